@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { cn } from "../lib/cn";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { Touchable, type TouchableProps } from "./touchable";
+
+interface ChipProps extends Omit<TouchableProps, "children"> {
+	label: string;
+	icon?: IconName;
+	/** Given without `dropdown`, it makes the chip a checkbox. */
+	selected?: boolean;
+	/** For a chip that opens a list of choices. */
+	dropdown?: boolean;
+}
+
+export function Chip({
+	label,
+	icon,
+	selected,
+	dropdown,
+	className,
+	...props
+}: ChipProps): ReactNode {
+	const tone = selected ? "accent" : "text";
+	const toggles = selected !== undefined && !dropdown;
+	return (
+		// The target is 44 px tall; the box drawn inside it is 36.
+		<Touchable
+			aria-label={label}
+			className={cn("min-h-11 min-w-11 max-w-full justify-center", className)}
+			{...(toggles && { role: "checkbox", "aria-checked": selected })}
+			{...props}
+		>
+			<View
+				className={cn(
+					"min-h-9 flex-row items-center justify-center gap-1 border px-2.5",
+					selected
+						? "border-accent bg-tint"
+						: "border-line web:hover:bg-raised",
+				)}
+			>
+				{icon && <Icon name={icon} tone={tone} size={15} />}
+				<Text
+					tone={tone}
+					numberOfLines={1}
+					className={cn(
+						"shrink text-[13px] leading-[18px]",
+						selected && "font-medium",
+					)}
+				>
+					{label}
+				</Text>
+				{dropdown && !selected && <Icon name="chevron-down" size={15} />}
+			</View>
+		</Touchable>
+	);
+}

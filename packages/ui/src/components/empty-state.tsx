@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Tone } from "../lib/colors";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+interface EmptyStateProps {
+	title: string;
+	message?: string;
+	icon?: IconName;
+	tone?: Tone;
+	/** A drawing, in place of the icon. */
+	art?: ReactNode;
+	/** The buttons that fill the screen. */
+	children?: ReactNode;
+}
+
+export function EmptyState({
+	title,
+	message,
+	icon,
+	tone = "accent",
+	art,
+	children,
+}: EmptyStateProps): ReactNode {
+	return (
+		<View className="w-full max-w-[400px] grow justify-center gap-6 self-center py-8">
+			{art}
+			{icon && (
+				<View className="h-20 w-20 items-center justify-center self-center border border-dashed border-muted">
+					<Icon name={icon} tone={tone} size={32} />
+				</View>
+			)}
+			<View className="gap-2 px-4">
+				<Text
+					variant="title"
+					level={2}
+					className="text-center text-[23px] leading-[30px]"
+				>
+					{title}
+				</Text>
+				{message ? (
+					<Text tone="muted" className="text-center">
+						{message}
+					</Text>
+				) : null}
+			</View>
+			{children ? <View className="gap-3">{children}</View> : null}
+		</View>
+	);
+}

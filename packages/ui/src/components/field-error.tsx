@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+export function FieldError({
+	message,
+	id,
+}: {
+	message?: string | null;
+	id?: string;
+}): ReactNode {
+	if (!message) return null;
+	return (
+		<View role="alert" accessible id={id} className="flex-row gap-1.5">
+			<View className="pt-0.5">
+				<Icon name="alert-circle-outline" tone="danger" size={16} />
+			</View>
+			<Text variant="muted" tone="danger" className="flex-1">
+				{message}
+			</Text>
+		</View>
+	);
+}

@@ -1,0 +1,125 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { cn } from "../lib/cn";
+import { useWide } from "../lib/use-wide";
+import { IconButton } from "./icon-button";
+import { Rise } from "./rise";
+import { ScrollArea } from "./scroll-area";
+import { Text } from "./text";
+import { ToastHost } from "./toast-host";
+
+interface SheetProps {
+	open: boolean;
+	title: string;
+	onClose: () => void;
+	/** Takes a fixed, large height and doesn't scroll: for a child that is a list. */
+	tall?: boolean;
+	/** A row that stays at the bottom, above the keyboard. */
+	footer?: ReactNode;
+	children?: ReactNode;
+}
+
+/** Leaves room above a sheet for a toast. */
+const HEADROOM = 72;
+
+function OpenSheet({
+	title,
+	onClose,
+	tall,
+	footer,
+	children,
+}: SheetProps): ReactNode {
+	const wide = useWide();
+	const insets = useSafeAreaInsets();
+	// A modal would otherwise stay over a screen that was opened from inside it.
+	const inFront = useIsFocused();
+
+	return (
+		<Modal
+			visible={inFront}
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={title}
+			onRequestClose={onClose}
+		>
+			<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+				<View
+					className={cn(
+						"flex-1 items-center",
+						wide ? "justify-center" : "justify-end",
+					)}
+					style={{
+						paddingTop: insets.top + HEADROOM,
+						paddingBottom: wide ? HEADROOM : 0,
+					}}
+				>
+					<View
+						className="absolute inset-0 bg-black/60"
+						onStartShouldSetResponder={() => true}
+						onResponderRelease={(event) => {
+							// Otherwise a browser follows the touch with a click on what lay beneath.
+							event.preventDefault();
+							onClose();
+						}}
+					/>
+					<Rise
+						distance={wide ? 12 : 64}
+						style={{
+							width: "100%",
+							maxWidth: wide ? 520 : 640,
+							maxHeight: wide ? 720 : undefined,
+							flexShrink: 1,
+							flexGrow: tall ? 1 : 0,
+						}}
+					>
+						<View
+							onAccessibilityEscape={onClose}
+							className={cn(
+								"border-line bg-card",
+								tall ? "flex-1" : "shrink",
+								wide ? "border" : "border-t",
+							)}
+							style={{ paddingBottom: wide ? 0 : insets.bottom }}
+						>
+							<View className="flex-row items-center gap-2 py-2 pl-4 pr-1.5">
+								<Text
+									variant="heading"
+									level={2}
+									numberOfLines={3}
+									className="flex-1"
+								>
+									{title}
+								</Text>
+								<IconButton
+									icon="close"
+									label="Close"
+									tone="muted"
+									onPress={onClose}
+								/>
+							</View>
+							{tall ? (
+								<View className="flex-1 gap-3 px-4">{children}</View>
+							) : (
+								<ScrollArea className="px-4 pb-4">{children}</ScrollArea>
+							)}
+							{footer ? (
+								<View className="flex-row items-center gap-2.5 border-t border-line px-4 py-3">
+									{footer}
+								</View>
+							) : null}
+						</View>
+					</Rise>
+				</View>
+			</KeyboardAvoidingView>
+			<ToastHost edge="top" />
+		</Modal>
+	);
+}
+
+/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
+export function Sheet(props: SheetProps): ReactNode {
+	return props.open ? <OpenSheet {...props} /> : null;
+}

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactNode, Ref } from "react";
+import {
+	Platform,
+	Pressable,
+	type GestureResponderEvent,
+	type PressableProps,
+	type View,
+} from "react-native";
+import { cn } from "../lib/cn";
+
+export interface TouchableProps extends Omit<
+	PressableProps,
+	"onPress" | "children"
+> {
+	/** Makes it a link to a screen of the app. */
+	href?: string;
+	onPress?: () => void;
+	children?: ReactNode;
+	ref?: Ref<View>;
+}
+
+const SPACE_ROLES = new Set<unknown>(["checkbox", "switch", "radio", "tab"]);
+
+function opensNewTab(event: object): boolean {
+	const { metaKey, ctrlKey, shiftKey } = event as Partial<MouseEvent>;
+	return Boolean(metaKey || ctrlKey || shiftKey);
+}
+
+/** What every tappable thing is made of: a role, a pressed look, and the keys that its role promises. */
+export function Touchable({
+	href,
+	onPress,
+	role = href ? "link" : "button",
+	className,
+	...props
+}: TouchableProps): ReactNode {
+	function press(event?: GestureResponderEvent) {
+		if (href && event && opensNewTab(event)) return;
+		onPress?.();
+		if (!href) return;
+		event?.preventDefault();
+		router.push(href);
+	}
+
+	// react-native-web presses on Space for buttons alone.
+	function onKeyDown(event: KeyboardEvent) {
+		if (event.key !== " " || props.disabled || !SPACE_ROLES.has(role)) return;
+		event.preventDefault();
+		onPress?.();
+	}
+
+	return (
+		<Pressable
+			role={role}
+			onPress={press}
+			className={cn(
+				"active:opacity-70",
+				props.disabled && "opacity-50",
+				className,
+			)}
+			{...(Platform.OS === "web" && {
+				href: props.disabled ? undefined : href,
+				onKeyDown,
+			})}
+			{...props}
+		/>
+	);
+}
