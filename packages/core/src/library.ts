@@ -1,0 +1,25 @@
+import type { Account } from "./shapes/account";
+import type { Game } from "./shapes/game";
+import type { Play } from "./shapes/play";
+import type { Person } from "./shapes/profile";
+import type { PersonalGameData, ShelfEntry } from "./shapes/shelf";
+
+/**
+ * Everything that one person has without a connection. It never changes in place:
+ * a part, or a record in it, keeps its identity until it changes, so both can key a memo.
+ */
+export interface Library {
+	account: Account;
+	/** Every game that the other parts name, by id. */
+	games: ReadonlyMap<string, Game>;
+	/** The shelf in use, which in a household is the shared one, by game id. */
+	shelf: ReadonlyMap<string, ShelfEntry>;
+	/** Personal games that were not brought into the household, by game id. */
+	keptAside: ReadonlyMap<string, ShelfEntry>;
+	/** By game id, for games on or off the shelf. */
+	personal: ReadonlyMap<string, PersonalGameData>;
+	/** Own and tagged plays, newest first by playedOn, loggedAt and id. Undated ones come last. */
+	plays: readonly Play[];
+	/** Oneself, friends, housemates and whoever sits in a play, by profile id. */
+	people: ReadonlyMap<string, Person>;
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { nothing } from "../shapes/fields";
+import { profile } from "../shapes/profile";
+import { defineRoute } from "./define-route";
+
+const NOT_AN_ADDRESS = "Enter an email address, such as you@example.com";
+const NOT_A_CODE = "Enter the six digits from the email";
+
+export const email = z
+	.string(NOT_AN_ADDRESS)
+	.trim()
+	.toLowerCase()
+	.max(254, NOT_AN_ADDRESS)
+	.pipe(z.email(NOT_AN_ADDRESS));
+
+export const signInCode = z
+	.string(NOT_A_CODE)
+	.trim()
+	.regex(/^\d{6}$/, NOT_A_CODE);
+
+export const authRoutes = {
+	requestCode: defineRoute({
+		method: "post",
+		path: "/auth/code",
+		summary: "Mail a six-digit sign-in code",
+		access: "public",
+		body: z.object({ email }),
+		response: z.object({ expiresInMinutes: z.int() }),
+	}),
+	createSession: defineRoute({
+		method: "post",
+		path: "/auth/session",
+		summary: "Trade a mailed code for a session token",
+		access: "public",
+		body: z.object({ email, code: signInCode }),
+		response: z.object({ token: z.string(), profile: profile.nullable() }),
+	}),
+	getSession: defineRoute({
+		method: "get",
+		path: "/auth/session",
+		summary: "Who is signed in",
+		access: "session",
+		response: z.object({ email: z.string(), profile: profile.nullable() }),
+	}),
+	endSession: defineRoute({
+		method: "delete",
+		path: "/auth/session",
+		summary: "Sign out here",
+		access: "session",
+		response: nothing,
+	}),
+};

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { id, idParams } from "../shapes/fields";
+import { game, gameFacts } from "../shapes/game";
+import { personalFields, personalGameData } from "../shapes/shelf";
+import { defineRoute } from "./define-route";
+
+export const gameRoutes = {
+	createGame: defineRoute({
+		method: "post",
+		path: "/games",
+		summary: "Make a manual game",
+		edit: true,
+		status: 201,
+		body: gameFacts
+			.partial()
+			.extend({ id: id.optional(), name: gameFacts.shape.name }),
+		response: game,
+	}),
+	updateGame: defineRoute({
+		method: "patch",
+		path: "/games/:id",
+		summary: "Change a manual game of yours",
+		edit: true,
+		params: idParams,
+		body: gameFacts.partial(),
+		response: game,
+	}),
+	linkGame: defineRoute({
+		method: "post",
+		path: "/games/:id/link",
+		summary:
+			"Replace a manual game of yours by a catalog game, keeping its plays, rating and note",
+		edit: true,
+		params: idParams,
+		body: z.object({ gameId: id }),
+		response: game,
+	}),
+	updatePersonal: defineRoute({
+		method: "patch",
+		path: "/games/:id/personal",
+		summary: "Set your rating, favorite or private note for any game",
+		edit: true,
+		params: idParams,
+		body: personalFields.partial(),
+		response: personalGameData,
+	}),
+};

@@ -1,0 +1,11 @@
+/** All optional. They let a queued edit arrive late, or twice, and still land once and in its place. */
+export const editHeaders = {
+	id: "Edit-Id",
+	/** When the edit was made, in milliseconds since 1970 by the server's clock. */
+	stamp: "Edit-Stamp",
+	/** The shelf that the edit was meant for: a household's id, or the person's own. */
+	shelfId: "Edit-Shelf",
+} as const;
+
+/** On every response, in milliseconds since 1970. */
+export const SERVER_TIME_HEADER = "Server-Time";

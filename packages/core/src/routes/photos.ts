@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { limits } from "../limits";
+import { idParams, nothing } from "../shapes/fields";
+import { defineRoute } from "./define-route";
+
+export const photoRoutes = {
+	getPlayPhoto: defineRoute({
+		method: "get",
+		path: "/plays/:id/photo",
+		summary: "A play's score photo, for the play's people",
+		params: idParams,
+		download: "image/jpeg",
+		response: z.unknown(),
+	}),
+	setPlayPhoto: defineRoute({
+		method: "put",
+		path: "/plays/:id/photo",
+		summary: "Attach a score photo to a play that you logged (members)",
+		edit: true,
+		params: idParams,
+		file: { label: "A photo", maxBytes: limits.photoBytes },
+		response: nothing,
+	}),
+	removePlayPhoto: defineRoute({
+		method: "delete",
+		path: "/plays/:id/photo",
+		summary: "Remove a play's score photo",
+		edit: true,
+		params: idParams,
+		response: nothing,
+	}),
+};
