@@ -1,0 +1,50 @@
+import { Umzug } from "umzug";
+import type { Database } from "./database";
+import { library } from "./migrations/0001-library";
+import { accounts } from "./migrations/0002-accounts";
+import { catalog } from "./migrations/0003-catalog";
+import { friends } from "./migrations/0004-friends";
+import { photos } from "./migrations/0005-photos";
+import { imports } from "./migrations/0006-imports";
+import { rules } from "./migrations/0007-rules";
+import { barcodes } from "./migrations/0008-barcodes";
+
+const steps = {
+	"0001-library": library,
+	"0002-accounts": accounts,
+	"0003-catalog": catalog,
+	"0004-friends": friends,
+	"0005-photos": photos,
+	"0006-imports": imports,
+	"0007-rules": rules,
+	"0008-barcodes": barcodes,
+};
+
+/** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */
+export async function migrate(database: Database): Promise<void> {
+	await database.inTransaction(async (db) => {
+		await db.lock("migrations");
+		await db.query(
+			"CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)",
+		);
+		await new Umzug({
+			logger: undefined,
+			migrations: Object.entries(steps).map(([name, sql]) => ({
+				name,
+				up: () => db.sequelize.query(sql, { transaction: db.transaction }),
+			})),
+			storage: {
+				executed: async () =>
+					(await db.query<{ name: string }>("SELECT name FROM migrations")).map(
+						(row) => row.name,
+					),
+				logMigration: async ({ name }) => {
+					await db.query("INSERT INTO migrations VALUES ($name)", { name });
+				},
+				unlogMigration: async ({ name }) => {
+					await db.query("DELETE FROM migrations WHERE name = $name", { name });
+				},
+			},
+		}).up();
+	});
+}

@@ -1,0 +1,42 @@
+import type { Sequelize } from "sequelize";
+import { defineAccountModels } from "./account-models";
+import { defineAppliedEdit } from "./applied-edit";
+import { defineCatalogModels } from "./catalog-models";
+import { defineFriendModels } from "./friend-models";
+import { defineFriendship } from "./friendship";
+import { defineGame } from "./game";
+import { defineHousehold } from "./household";
+import { defineImportModels } from "./import-models";
+import { definePersonalGameData } from "./personal-game-data";
+import { definePhotoModels } from "./photo-models";
+import { definePlay } from "./play";
+import { definePlayDeparture } from "./play-departure";
+import { definePlayParticipant } from "./play-participant";
+import { defineProfile } from "./profile";
+import { defineRulesModels } from "./rules-models";
+import { defineShelfItem } from "./shelf-item";
+
+/** Each model is named after its table. Constraints and defaults live in the migrations alone. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Models is derived from it
+export function defineModels(sequelize: Sequelize) {
+	return {
+		Profile: defineProfile(sequelize),
+		Household: defineHousehold(sequelize),
+		Friendship: defineFriendship(sequelize),
+		Game: defineGame(sequelize),
+		ShelfItem: defineShelfItem(sequelize),
+		PersonalGameData: definePersonalGameData(sequelize),
+		Play: definePlay(sequelize),
+		PlayParticipant: definePlayParticipant(sequelize),
+		PlayDeparture: definePlayDeparture(sequelize),
+		AppliedEdit: defineAppliedEdit(sequelize),
+		...defineAccountModels(sequelize),
+		...defineCatalogModels(sequelize),
+		...defineFriendModels(sequelize),
+		...definePhotoModels(sequelize),
+		...defineImportModels(sequelize),
+		...defineRulesModels(sequelize),
+	};
+}
+
+export type Models = ReturnType<typeof defineModels>;
