@@ -1,0 +1,32 @@
+import type { Database } from "@lidlift/db/database";
+import type { Settings } from "@lidlift/env/settings";
+import type { PgBoss } from "pg-boss";
+import type { Logger } from "pino";
+import type { PurchaseVerifier } from "./services/membership/purchase-verifier";
+import type { AnswerEngine } from "./services/rules/answer-engine";
+
+/** What an entry point may hand in. A feature whose part is missing says so. */
+export interface OutsideParts {
+	answerEngine?: AnswerEngine;
+	purchaseVerifier?: PurchaseVerifier;
+}
+
+/** One running server. */
+export interface Context extends OutsideParts {
+	settings: Settings;
+	db: Database;
+	boss: PgBoss;
+	log: Logger;
+	onClose(release: () => unknown): void;
+}
+
+/** Makes a thing on first use, once for each server. */
+export function oncePerServer<T>(
+	make: (context: Context) => T,
+): (context: Context) => T {
+	const made = new WeakMap<Context, T>();
+	return (context) => {
+		if (!made.has(context)) made.set(context, make(context));
+		return made.get(context) as T;
+	};
+}

@@ -1,0 +1,72 @@
+import { notFound } from "@lidlift/core/refusal";
+import { SERVER_TIME_HEADER } from "@lidlift/core/routes/headers";
+import { connectDatabase } from "@lidlift/db/database";
+import { migrate } from "@lidlift/db/migrate";
+import type { Settings } from "@lidlift/env/settings";
+import { Router } from "express";
+import { PgBoss } from "pg-boss";
+import type { Logger } from "pino";
+import type { Context, OutsideParts } from "./context";
+import { endpoints } from "./endpoints";
+import { answerErrors } from "./http/answer-errors";
+import { serveEndpoint } from "./http/serve-endpoint";
+import { startJobs } from "./jobs/start-jobs";
+import { loadStarterCatalog } from "./services/catalog/load-starter-catalog";
+
+export interface Api {
+	/** Belongs under /api. */
+	router: Router;
+	context: Context;
+	close(): Promise<void>;
+}
+
+export async function createApi(
+	settings: Settings,
+	log: Logger,
+	outsideParts: OutsideParts,
+): Promise<Api> {
+	const db = connectDatabase(settings.DATABASE_URL);
+	await migrate(db);
+	await loadStarterCatalog(db);
+
+	const boss = new PgBoss({
+		connectionString: settings.DATABASE_URL,
+		max: 3,
+		useListenNotify: true,
+		superviseIntervalSeconds: 5,
+		monitorIntervalSeconds: 5,
+	});
+	const releases: (() => unknown)[] = [];
+	const context: Context = {
+		...outsideParts,
+		settings,
+		db,
+		boss,
+		log,
+		onClose: (release) => releases.push(release),
+	};
+	await startJobs(context);
+
+	const router = Router();
+	router.use((_request, response, next) => {
+		response.set(SERVER_TIME_HEADER, String(Date.now()));
+		next();
+	});
+	for (const endpoint of endpoints) {
+		router[endpoint.route.method](
+			endpoint.route.path,
+			serveEndpoint(context, endpoint),
+		);
+	}
+	router.use(() => {
+		throw notFound("Route");
+	});
+	router.use(answerErrors(log));
+
+	async function close(): Promise<void> {
+		await boss.stop({ timeout: 5_000 });
+		await Promise.all(releases.map((release) => release()));
+		await db.sequelize.close();
+	}
+	return { router, context, close };
+}

@@ -1,0 +1,31 @@
+import type { Context } from "../context";
+import { catalogJobs } from "../services/catalog/catalog-jobs";
+import { importJobs } from "../services/imports/import-jobs";
+import { rulesJobs } from "../services/rules/rules-jobs";
+
+export async function startJobs(context: Context): Promise<void> {
+	const { boss, log } = context;
+	boss.on("error", (error) => log.warn({ err: error }, "job queue fault"));
+	await boss.start();
+	for (const job of [...catalogJobs, ...importJobs, ...rulesJobs]) {
+		// Without a heartbeat, the job of a killed process would wait 15 minutes.
+		await boss.createQueue(job.name, {
+			heartbeatSeconds: 10,
+			notify: true,
+			...job.queue,
+		});
+		if (job.schedule) await boss.schedule(job.name, job.schedule);
+		await boss.work(
+			job.name,
+			{ includeMetadata: true, localConcurrency: job.concurrency ?? 1 },
+			async (claimed) => {
+				for (const { data, signal, retryCount, retryLimit } of claimed) {
+					await job.run(context, data as never, {
+						signal,
+						isLast: retryCount >= retryLimit,
+					});
+				}
+			},
+		);
+	}
+}

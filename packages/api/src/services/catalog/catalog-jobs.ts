@@ -1,0 +1,3 @@
+import type { Job } from "../../jobs/define-job";
+
+export const catalogJobs: Job<never>[] = [];

@@ -1,0 +1,128 @@
+import { Refusal } from "@lidlift/core/refusal";
+import type {
+	Route,
+	RouteInput,
+	RouteResponse,
+} from "@lidlift/core/routes/define-route";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+
+/** A Blob, or on a phone the address of a local file. */
+export type Upload = Blob | { uri: string; name: string; type: string };
+
+export type CallInput<R extends Route> = RouteInput<R> & { file?: Upload };
+
+type CallOptions = Pick<
+	AxiosRequestConfig,
+	"headers" | "signal" | "timeout" | "responseType" | "onUploadProgress"
+>;
+
+export interface ApiClient {
+	/** Resolves to the route's answer. Rejects with a Refusal, or with NoConnection. */
+	call<R extends Route>(
+		route: R,
+		input: CallInput<R>,
+		options?: CallOptions,
+	): Promise<RouteResponse<R>>;
+	/** The same, for a caller that needs the status or headers. */
+	send<R extends Route>(
+		route: R,
+		input: CallInput<R>,
+		options?: CallOptions,
+	): Promise<AxiosResponse<RouteResponse<R>>>;
+}
+
+interface ApiClientOptions {
+	/** Empty for the page's own origin. */
+	serverUrl: string;
+	/** Without a token, the browser's cookie names the person. */
+	getToken?: () => string | null | Promise<string | null>;
+}
+
+/** No answer came. The request may or may not have been carried out. */
+export class NoConnection extends Error {
+	constructor(cause: unknown) {
+		super("You're offline", { cause });
+		this.name = "NoConnection";
+	}
+}
+
+const TIMEOUT_MS = 30_000;
+
+export function pathOf(
+	route: Route,
+	params: Record<string, unknown> = {},
+): string {
+	const path = route.path.replace(/:(\w+)/g, (_, name: string) =>
+		encodeURIComponent(String(params[name])),
+	);
+	return `/api${path}`;
+}
+
+function toMultipart(fields: object, file: Upload): FormData {
+	const form = new FormData();
+	for (const [name, value] of Object.entries(fields)) {
+		if (value === undefined) continue;
+		form.append(
+			name,
+			typeof value === "string" ? value : JSON.stringify(value),
+		);
+	}
+	form.append("file", file as Blob);
+	return form;
+}
+
+function toRefusal({
+	status,
+	data,
+}: AxiosResponse<Partial<Refusal> | undefined>): Refusal {
+	return new Refusal(
+		status,
+		data?.code ?? "unavailable",
+		data?.message ?? "Lidlift can't answer right now. Try again in a moment.",
+	);
+}
+
+export function createApiClient({
+	serverUrl,
+	getToken,
+}: ApiClientOptions): ApiClient {
+	const http = axios.create({ baseURL: serverUrl, validateStatus: null });
+
+	const send: ApiClient["send"] = async (route, input, options = {}) => {
+		const { params, query, body, file } = input as {
+			params?: Record<string, unknown>;
+			query?: object;
+			body?: object;
+			file?: Upload;
+		};
+		const token = await getToken?.();
+		const response = await http
+			.request({
+				// A large file on a slow line may take as long as it needs.
+				timeout: file || route.download ? 0 : TIMEOUT_MS,
+				...options,
+				method: route.method,
+				url: pathOf(route, params),
+				params: query,
+				data: file ? toMultipart(body ?? {}, file) : body,
+				withCredentials: !getToken,
+				headers: {
+					...(token && { Authorization: `Bearer ${token}` }),
+					// React Native needs the type named; elsewhere axios replaces it.
+					...(file && { "Content-Type": "multipart/form-data" }),
+					...options.headers,
+				},
+			})
+			.catch((error: unknown) => {
+				throw axios.isCancel(error) ? error : new NoConnection(error);
+			});
+		if (response.status >= 400) throw toRefusal(response);
+		return response;
+	};
+
+	return {
+		send,
+		call: async (route, input, options) =>
+			(await send(route, input, options)).data,
+	};
+}
