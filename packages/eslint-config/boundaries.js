@@ -6,7 +6,8 @@ const tooling = {
 		"**/dev/**",
 		"**/test/**",
 	],
-	message: "Product source holds interfaces only; a dev entry hands stand-ins in.",
+	message:
+		"Product source holds interfaces only; a dev entry hands stand-ins in.",
 };
 
 function mayImport(folder, packages) {
