@@ -1,0 +1,51 @@
+import type { Day } from "../days";
+import { foldName } from "../names";
+import type { Play } from "../shapes/play";
+import { playerKey } from "./seats";
+
+export interface Guest {
+	key: string;
+	/** As it was last written. */
+	name: string;
+	playCount: number;
+	lastPlayedOn: Day | null;
+}
+
+/** The guests in one person's own plays, given newest first. The most played come first. */
+export function guestsOf(plays: readonly Play[], loggerId: string): Guest[] {
+	const guests = new Map<string, Guest>();
+	for (const play of plays) {
+		if (play.createdBy !== loggerId) continue;
+		const counted = new Set<string>();
+		for (const seat of play.participants) {
+			const key = seat.profileId === null ? playerKey(seat) : null;
+			if (key === null || seat.guestName === null || counted.has(key)) continue;
+			counted.add(key);
+			const guest = guests.get(key) ?? {
+				key,
+				name: seat.guestName,
+				playCount: 0,
+				lastPlayedOn: play.playedOn,
+			};
+			guest.playCount += 1;
+			guests.set(key, guest);
+		}
+	}
+	return [...guests.values()].sort((a, b) => b.playCount - a.playCount);
+}
+
+/** Those with a word that starts as typed, whatever the case, accents and spaces. An exact match leads. */
+export function suggestByName<Named extends { name: string }>(
+	candidates: readonly Named[],
+	typed: string,
+): Named[] {
+	const wanted = foldName(typed);
+	const exact: Named[] = [];
+	const others: Named[] = [];
+	for (const candidate of candidates) {
+		const name = foldName(candidate.name);
+		if (name === wanted) exact.push(candidate);
+		else if (` ${name}`.includes(` ${wanted}`)) others.push(candidate);
+	}
+	return [...exact, ...others];
+}

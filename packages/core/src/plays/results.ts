@@ -1,0 +1,77 @@
+import type { Participant, Play, PlayRule } from "../shapes/play";
+import { type ScoredSeat, type Side, sidesOf } from "./sides";
+
+export type Outcome = "win" | "loss";
+
+type Result = Pick<Play, "rule" | "unfinished" | "nobodyWon" | "participants">;
+
+/** The ids of the seats that the scores make winners. Ties share. */
+export function proposeWinners(
+	rule: PlayRule,
+	seats: readonly ScoredSeat[],
+): string[] {
+	if (rule === "cooperative" || rule === "noPoints") return [];
+	const sides = sidesOf(seats);
+	// Alone at the table, a score says nothing about winning.
+	if (sides.length < 2) return [];
+	const scored = sides.filter((side) => side.total !== null);
+	return scored
+		.filter((side) => !scored.some((other) => outscores(other, side, rule)))
+		.flatMap((side) => side.seats.map((seat) => seat.id));
+}
+
+/** Only plays with a result count in win rates. */
+export function hasResult(play: Result): boolean {
+	if (play.unfinished) return false;
+	return play.nobodyWon || play.participants.some((seat) => seat.isWinner);
+}
+
+/** Null when the play has no result, or the person had no seat in it. */
+export function outcomeFor(play: Result, profileId: string): Outcome | null {
+	const seat = play.participants.find((one) => one.profileId === profileId);
+	if (!seat || !hasResult(play)) return null;
+	return seat.isWinner ? "win" : "loss";
+}
+
+/** Several sides shared the win. One team, or a table that won together, is no tie. */
+export function isTie(play: Result): boolean {
+	if (play.unfinished || play.rule === "cooperative") return false;
+	return sidesOf(play.participants).filter(hasWon).length > 1;
+}
+
+/**
+ * Places by seat id: 50, 50, 40 is 1, 1, 3. Winners come first whatever they scored,
+ * since a tie-break or the person may have overruled the scores. A seat that can't be placed is left out.
+ */
+export function placesOf(play: Result): Map<string, number> {
+	const places = new Map<string, number>();
+	if (!hasResult(play) || play.nobodyWon || play.rule === "cooperative") {
+		return places;
+	}
+	const sides = sidesOf(play.participants);
+	for (const side of sides) {
+		if (!hasWon(side) && side.total === null) continue;
+		const ahead = hasWon(side)
+			? []
+			: sides.filter(
+					(other) => hasWon(other) || outscores(other, side, play.rule),
+				);
+		for (const seat of side.seats) places.set(seat.id, ahead.length + 1);
+	}
+	return places;
+}
+
+function hasWon(side: Side<Participant>): boolean {
+	return side.seats.some((seat) => seat.isWinner);
+}
+
+function outscores(
+	side: Side<ScoredSeat>,
+	other: Side<ScoredSeat>,
+	rule: PlayRule,
+): boolean {
+	if (side.total === null || other.total === null) return false;
+	return rule === "lowest"
+		? side.total < other.total
+		: side.total > other.total;
+}

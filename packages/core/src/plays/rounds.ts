@@ -1,0 +1,58 @@
+import type { Day } from "../days";
+import type { Library } from "../library";
+import { compareText } from "../names";
+import type { RouteInput } from "../routes/define-route";
+import type { playRoutes } from "../routes/plays";
+import type { Play } from "../shapes/play";
+import { reseat } from "./seats";
+
+export type NewPlay = RouteInput<typeof playRoutes.createPlay>["body"] & {
+	id: string;
+};
+
+interface RoundSetting {
+	loggerId: string;
+	people: Library["people"];
+	makeId: () => string;
+	now: Date;
+	/** For a round after an imported play with no date. */
+	today: Day;
+}
+
+/** Shared by all rounds of one sitting: the id of the first. */
+export function sittingId(play: Pick<Play, "id" | "roundOf">): string {
+	return play.roundOf ?? play.id;
+}
+
+/** Every round of a play's sitting, itself included, first round first. */
+export function roundsOf(play: Play, plays: readonly Play[]): Play[] {
+	const sitting = sittingId(play);
+	return plays
+		.filter((other) => sittingId(other) === sitting)
+		.sort((a, b) => compareText(a.loggedAt, b.loggedAt));
+}
+
+/** The same game, date, place, players and score sheet, with nothing scored yet. */
+export function anotherRound(play: Play, setting: RoundSetting): NewPlay {
+	// A round follows the one before it even when this device's clock is behind.
+	const loggedAt = Math.max(
+		setting.now.getTime(),
+		Date.parse(play.loggedAt) + 1,
+	);
+	return {
+		id: setting.makeId(),
+		roundOf: sittingId(play),
+		loggedAt: new Date(loggedAt).toISOString(),
+		gameId: play.gameId,
+		playedOn: play.playedOn ?? setting.today,
+		place: play.place,
+		rule: play.rule,
+		categories: play.categories,
+		expansionIds: play.expansionIds,
+		participants: play.participants.map((seat) => ({
+			id: setting.makeId(),
+			team: seat.team,
+			...reseat(seat, setting.people, setting.loggerId),
+		})),
+	};
+}
