@@ -9,3 +9,9 @@ export const editHeaders = {
 
 /** On every response, in milliseconds since 1970. */
 export const SERVER_TIME_HEADER = "Server-Time";
+
+/**
+ * Optional: the profile that the caller takes itself for. Another person's session gets a 401.
+ * Browser tabs share one cookie, so a tab can't otherwise know whose name it writes in.
+ */
+export const PROFILE_HEADER = "For-Profile";
