@@ -15,6 +15,8 @@ export interface TouchableProps extends Omit<
 > {
 	/** Makes it a link to a screen of the app. */
 	href?: string;
+	/** How the link is followed. By default its screen opens over this one. */
+	follow?: (href: string) => void;
 	onPress?: () => void;
 	children?: ReactNode;
 	ref?: Ref<View>;
@@ -30,6 +32,7 @@ function opensNewTab(event: object): boolean {
 /** What every tappable thing is made of: a role, a pressed look, and the keys that its role promises. */
 export function Touchable({
 	href,
+	follow = router.push,
 	onPress,
 	role = href ? "link" : "button",
 	className,
@@ -40,7 +43,7 @@ export function Touchable({
 		onPress?.();
 		if (!href) return;
 		event?.preventDefault();
-		router.push(href);
+		follow(href);
 	}
 
 	// react-native-web presses on Space for buttons alone.

@@ -1,0 +1,47 @@
+import type { TouchableProps } from "@lidlift/ui/touchable";
+import { router, usePathname, useUnstableGlobalHref } from "expo-router";
+import { useState } from "react";
+import { places, type Place } from "./places";
+import { useWaitingCount } from "./use-waiting-count";
+
+interface PlaceLink {
+	place: Place;
+	/** The tab in view, or the one that the screen in view was opened from. */
+	current: boolean;
+	waiting: number;
+	link: TouchableProps;
+}
+
+function switchTab(href: string): void {
+	if (router.canDismiss()) router.dismissAll();
+	router.navigate(href);
+}
+
+/** Links to the five tabs, each to where it was left, filters included. */
+export function usePlaceLinks(): { onTab: boolean; links: PlaceLink[] } {
+	const pathname = usePathname();
+	const href = useUnstableGlobalHref();
+	const waitingIn = useWaitingCount();
+	const [visits, setVisits] = useState<{ place: Place; href: string }[]>([]);
+
+	const inView = places.find((place) => place.href === pathname);
+	if (inView && visits[0]?.href !== href) {
+		setVisits([
+			{ place: inView, href },
+			...visits.filter(({ place }) => place !== inView),
+		]);
+	}
+
+	const links = places.map((place) => {
+		const waiting = waitingIn(place);
+		const link = {
+			href: visits.find((visit) => visit.place === place)?.href ?? place.href,
+			follow: switchTab,
+			"aria-label":
+				waiting > 0 ? `${place.label}, ${waiting} waiting` : place.label,
+			"aria-current": place === inView ? "page" : undefined,
+		};
+		return { place, current: place === visits[0]?.place, waiting, link };
+	});
+	return { onTab: inView !== undefined, links };
+}

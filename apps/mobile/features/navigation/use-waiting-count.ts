@@ -1,0 +1,7 @@
+import type { Place } from "./places";
+
+/** How many things wait for the person's answer in each place. */
+export function useWaitingCount(): (place: Place) => number {
+	const waitingRequests = 0;
+	return (place) => (place.name === "friends" ? waitingRequests : 0);
+}

@@ -1,0 +1,57 @@
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
+import { Text } from "@lidlift/ui/text";
+import { TextField } from "@lidlift/ui/text-field";
+import type { ReactNode } from "react";
+import { Entrance } from "./entrance";
+import { useSendCode } from "./use-send-code";
+
+interface EmailStepProps {
+	value: string;
+	expired: boolean;
+	onChange: (value: string) => void;
+	onSent: (address: string) => void;
+}
+
+export function EmailStep({
+	value,
+	expired,
+	onChange,
+	onSent,
+}: EmailStepProps): ReactNode {
+	const send = useSendCode(onSent);
+	const submit = () => send.isPending || send.mutate(value);
+	return (
+		<Entrance
+			pageTitle="Sign in"
+			heading="What shall we play?"
+			message="Keep your shelf, log every play, and find the games you share with friends. Free, with no ads."
+		>
+			{expired && (
+				<Notice message="Your session has ended. Sign in again, and any changes that were waiting will sync." />
+			)}
+			<TextField
+				label="Email"
+				placeholder="you@example.com"
+				value={value}
+				onChangeText={onChange}
+				onSubmitEditing={submit}
+				error={send.error?.message}
+				inputMode="email"
+				autoComplete="email"
+				autoCapitalize="none"
+				autoCorrect={false}
+				enterKeyHint="send"
+			/>
+			<Button
+				label="Send code"
+				variant="primary"
+				busy={send.isPending}
+				onPress={submit}
+			/>
+			<Text variant="muted" className="text-center">
+				No password. New here? The code makes your account.
+			</Text>
+		</Entrance>
+	);
+}

@@ -1,0 +1,25 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+html {
+	color-scheme: light dark;
+	background-color: rgb(var(--background));
+	scrollbar-color: rgb(var(--line)) transparent;
+	-webkit-font-smoothing: antialiased;
+}
+
+body div {
+	scrollbar-width: thin;
+}
+
+/* Drawn inside the edge, where no list or scroller can clip it. */
+body :focus-visible {
+	outline: 2px solid rgb(var(--text));
+	outline-offset: -2px;
+}
+
+body input:focus-visible,
+body textarea:focus-visible {
+	outline-color: rgb(var(--accent));
+}

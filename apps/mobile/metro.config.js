@@ -1,0 +1,21 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+// The working directory, so that another entry's workspace can use this file as it is.
+const config = getDefaultConfig(process.cwd());
+
+config.resolver.assetExts.push("wasm");
+
+// Both are written into modules as they are compiled, and Metro's cache key knows of neither.
+config.cacheVersion = JSON.stringify([
+	process.env.EXPO_PUBLIC_SERVER_URL,
+	require("./app.json"),
+]);
+
+module.exports = withNativeWind(config, {
+	input: path.join(__dirname, "global.css"),
+	configPath: "tailwind.config.ts",
+	inlineRem: 16,
+	disableTypeScriptGeneration: true,
+});

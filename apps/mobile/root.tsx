@@ -1,0 +1,19 @@
+import "./global.css";
+import type { Billing } from "@lidlift/core/billing";
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactNode } from "react";
+import { BillingContext } from "./lib/billing";
+
+void preventAutoHideAsync();
+
+const routes = require.context("./app", true, /\.tsx$/);
+
+/** The whole app. Without `billing`, memberships are not on sale. */
+export function Root({ billing }: { billing?: Billing }): ReactNode {
+	return (
+		<BillingContext value={billing}>
+			<ExpoRoot context={routes} />
+		</BillingContext>
+	);
+}

@@ -1,0 +1,12 @@
+import path from "node:path";
+import { tailwindPreset } from "@lidlift/ui/lib/tailwind-preset";
+import nativewind from "nativewind/preset";
+import type { Config } from "tailwindcss";
+
+export default {
+	content: ["app", "features", "lib", "../../packages/ui/src"].map((folder) =>
+		path.join(__dirname, folder, "**/*.{ts,tsx}"),
+	),
+	presets: [nativewind],
+	...tailwindPreset,
+} satisfies Config;

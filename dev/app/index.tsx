@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { Root } from "@lidlift/mobile/root";
+import { registerRootComponent } from "expo";
+
+registerRootComponent(() => <Root />);

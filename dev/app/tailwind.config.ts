@@ -1,0 +1,1 @@
+export { default } from "@lidlift/mobile/tailwind.config";
