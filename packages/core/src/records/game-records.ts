@@ -1,0 +1,64 @@
+import { limits } from "../limits";
+import { invalid } from "../refusal";
+import type { Game, GameFacts } from "../shapes/game";
+import type { PersonalGameData } from "../shapes/shelf";
+import { writeFields, type Ledger } from "./ledger";
+import { notesTooLong } from "./refusals";
+
+export function changeGame<Facts extends GameFacts>(
+	game: Facts,
+	change: Partial<GameFacts>,
+	ledger?: Ledger,
+): Facts {
+	const changed = { ...game, ...writeFields<GameFacts>(game, change, ledger) };
+	if ((changed.minPlayers ?? 0) > (changed.maxPlayers ?? Infinity))
+		throw invalid("Fewest players can't be more than most players");
+	return changed;
+}
+
+/** A manual game as its maker sees it. */
+export function buildManualGame({
+	id,
+	...facts
+}: Partial<GameFacts> & Pick<Game, "id" | "name">): Game {
+	const blank: Game = {
+		id,
+		externalId: null,
+		name: facts.name,
+		year: null,
+		minPlayers: null,
+		maxPlayers: null,
+		playMinutes: null,
+		difficulty: null,
+		barcodes: [],
+		coverUrl: null,
+		isExpansion: false,
+		expansionOfId: null,
+		baseGameIds: [],
+		isManual: true,
+		isMine: true,
+	};
+	return changeGame(blank, facts);
+}
+
+export function blankPersonal(gameId: string): PersonalGameData {
+	return { gameId, rating: null, favorite: false, privateNote: "" };
+}
+
+/** What a person thinks of a catalog game once a manual game is linked to it. Neither note is lost. */
+export function mergePersonal(
+	catalog: PersonalGameData,
+	manual: PersonalGameData,
+): PersonalGameData {
+	const notes = new Set([catalog.privateNote, manual.privateNote]);
+	return {
+		gameId: catalog.gameId,
+		rating: manual.rating ?? catalog.rating,
+		favorite: catalog.favorite || manual.favorite,
+		privateNote: [...notes].filter(Boolean).join("\n\n"),
+	};
+}
+
+export function refuseOverlongNote({ privateNote }: PersonalGameData): void {
+	if (privateNote.length > limits.privateNoteLength) throw notesTooLong();
+}

@@ -1,0 +1,36 @@
+/** For each field of a record, when it was last written. */
+export type Stamps = Record<string, number>;
+
+/** Decides which fields of one record an edit may write: the last write wins, and a tie goes to the later arrival. */
+export interface Ledger {
+	/** Stamps the field and says yes, unless a later edit has written it. */
+	claim(field: string): boolean;
+	/** To be stored with the record once the edit is applied. */
+	readonly stamps: Stamps;
+}
+
+/** With no arguments every claim succeeds, which is how a device lays its queue over a snapshot. */
+export function openLedger(earlier: Stamps = {}, stamp = 0): Ledger {
+	const stamps = { ...earlier };
+	return {
+		stamps,
+		claim(field) {
+			if ((stamps[field] ?? 0) > stamp) return false;
+			stamps[field] = stamp;
+			return true;
+		},
+	};
+}
+
+/** The record with each given field that the edit can claim. */
+export function writeFields<T extends object>(
+	record: T,
+	changes: Partial<NoInfer<T>>,
+	ledger: Ledger = openLedger(),
+	prefix = "",
+): T {
+	const won = Object.entries(changes).filter(
+		([field, value]) => value !== undefined && ledger.claim(prefix + field),
+	);
+	return { ...record, ...Object.fromEntries(won) };
+}

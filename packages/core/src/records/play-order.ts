@@ -1,0 +1,18 @@
+import { compareText } from "../names";
+import type { Play } from "../shapes/play";
+import { UNDATED } from "../shapes/sync";
+
+type Placed = Pick<Play, "id" | "playedOn" | "loggedAt">;
+
+/** The order of a history: newest first, and undated plays last. */
+export function newestFirst(a: Placed, b: Placed): number {
+	return (
+		compareText(b.playedOn ?? "", a.playedOn ?? "") ||
+		compareText(b.loggedAt, a.loggedAt) ||
+		compareText(b.id, a.id)
+	);
+}
+
+export function monthOf({ playedOn }: Pick<Play, "playedOn">): string {
+	return playedOn?.slice(0, 7) ?? UNDATED;
+}

@@ -1,0 +1,97 @@
+import type { CheckedInput } from "../routes/define-route";
+import type { playRoutes } from "../routes/plays";
+import type { Play } from "../shapes/play";
+import { openLedger, writeFields, type Ledger } from "./ledger";
+import { buildSeat, changeSeats, checkSeats } from "./seats";
+
+export type PlayInput = CheckedInput<typeof playRoutes.createPlay>["body"];
+export type PlayChange = CheckedInput<typeof playRoutes.updatePlay>["body"];
+
+const DEPARTED = { profileId: null, guestName: "Anonymous", isAnonymous: true };
+
+/** Every score counts towards a total, so every score has a row on the sheet. */
+function withScoredCategories(play: Play): Play {
+	const scored = play.participants.flatMap((seat) =>
+		Object.keys(seat.categoryScores),
+	);
+	return { ...play, categories: [...new Set([...play.categories, ...scored])] };
+}
+
+/** `newId` makes the ids that the input leaves out. */
+export function buildPlay(
+	input: PlayInput,
+	logger: { profileId: string; stamp: number },
+	newId: () => string,
+): Play {
+	const participants = input.participants.map((seat) =>
+		buildSeat({ ...seat, id: seat.id ?? newId() }),
+	);
+	checkSeats(participants);
+	return withScoredCategories({
+		id: input.id ?? newId(),
+		createdBy: logger.profileId,
+		gameId: input.gameId,
+		playedOn: input.playedOn,
+		loggedAt: new Date(input.loggedAt ?? logger.stamp).toISOString(),
+		durationMin: input.durationMin ?? null,
+		place: input.place ?? null,
+		notes: input.notes ?? null,
+		rule: input.rule ?? "highest",
+		unfinished: input.unfinished ?? false,
+		nobodyWon: input.nobodyWon ?? false,
+		categories: input.categories ?? [],
+		expansionIds: input.expansionIds ?? [],
+		roundOf: input.roundOf ?? null,
+		photoUrl: null,
+		participants,
+	});
+}
+
+/** One ledger covers the play and its seats. */
+export function changePlay(
+	play: Play,
+	{ participants = [], removedParticipantIds = [], ...fields }: PlayChange,
+	ledger: Ledger = openLedger(),
+): Play {
+	const seats = changeSeats(
+		play.participants,
+		participants,
+		removedParticipantIds,
+		ledger,
+	);
+	checkSeats(seats, play.participants);
+	return withScoredCategories({
+		...writeFields(play, fields, ledger),
+		participants: seats,
+	});
+}
+
+/** The people whom a write tags, and who must therefore be the logger's friends now. */
+export function newlyTagged(play: Play, before?: Play): string[] {
+	const seated = new Set(before?.participants.map((seat) => seat.profileId));
+	return play.participants.flatMap(({ profileId }) =>
+		profileId && profileId !== play.createdBy && !seated.has(profileId)
+			? profileId
+			: [],
+	);
+}
+
+/** The play as the others see it once a tagged person has removed themselves. */
+export function leavePlay(play: Play, profileId: string): Play {
+	const participants = play.participants.map((seat) =>
+		seat.profileId === profileId ? { ...seat, ...DEPARTED } : seat,
+	);
+	return { ...play, participants };
+}
+
+/** Gives back the same play when it does not name the linked game. */
+export function relinkPlay(play: Play, fromId: string, toId: string): Play {
+	if (play.gameId !== fromId && !play.expansionIds.includes(fromId))
+		return play;
+	const follow = (id: string) => (id === fromId ? toId : id);
+	return {
+		...play,
+		gameId: follow(play.gameId),
+		expansionIds: [...new Set(play.expansionIds.map(follow))],
+	};
+}

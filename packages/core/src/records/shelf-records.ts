@@ -1,0 +1,92 @@
+import type { CheckedInput } from "../routes/define-route";
+import type { shelfRoutes } from "../routes/shelf";
+import type { ShelfEntry } from "../shapes/shelf";
+import { openLedger, writeFields, type Ledger } from "./ledger";
+import { alreadyOnShelf } from "./refusals";
+import { changeTags, uniteTags } from "./tags";
+
+export interface ShelfRecord extends ShelfEntry {
+	removed: boolean;
+}
+
+export type ShelfAddition = CheckedInput<typeof shelfRoutes.addToShelf>["body"];
+
+export type ShelfChange = Omit<
+	CheckedInput<typeof shelfRoutes.updateShelf>["body"],
+	"gameIds"
+>;
+
+/** For an add that is made now. One that waited in a queue merges instead, as its maker could not know. */
+export function refuseDuplicate(
+	existing: (Pick<ShelfRecord, "status"> & { removed?: boolean }) | undefined,
+	{ status }: Pick<ShelfAddition, "status">,
+): void {
+	if (!existing || existing.removed) return;
+	if (existing.status === "wishlist" && status === "owned") return;
+	throw alreadyOnShelf();
+}
+
+/** Adds a game, or merges with the item that is there: owned beats wishlist, and tags are united. */
+export function addShelfRecord(
+	existing: ShelfRecord | undefined,
+	{ gameId, status, tags, addedAt }: ShelfAddition,
+	adder: { profileId: string; stamp: number },
+	ledger: Ledger = openLedger(),
+): ShelfRecord {
+	const isLatest = ledger.claim("removed");
+	if (existing && !(existing.removed && isLatest)) {
+		const move = status === "owned" ? status : undefined;
+		return changeShelfRecord(existing, { status: move, addTags: tags }, ledger);
+	}
+	// A first wish leaves the status unstamped, so that it can't outvote an earlier "owned" from another device.
+	if (existing || status === "owned") ledger.claim("status");
+	const oldTags = existing?.tags ?? [];
+	return {
+		gameId,
+		status,
+		tags: changeTags(oldTags, { removeTags: oldTags, addTags: tags }, ledger),
+		addedAt: new Date(addedAt ?? adder.stamp).toISOString(),
+		addedBy: adder.profileId,
+		removed: false,
+	};
+}
+
+export function changeShelfRecord<Item extends ShelfRecord>(
+	item: Item,
+	change: ShelfChange,
+	ledger: Ledger = openLedger(),
+): Item {
+	const { status, removed } = change;
+	return {
+		...item,
+		...writeFields<ShelfRecord>(item, { status, removed }, ledger),
+		tags: changeTags(item.tags, change, ledger),
+	};
+}
+
+/** Two items become one, as when a manual game is linked or two shelves meet. */
+export function mergeShelfRecords(
+	kept: ShelfRecord,
+	other: ShelfRecord,
+): ShelfRecord {
+	if (other.removed) return kept;
+	if (kept.removed) return { ...other, gameId: kept.gameId };
+	const { addedAt, addedBy } = other.addedAt < kept.addedAt ? other : kept;
+	return {
+		...kept,
+		status: other.status === "owned" ? "owned" : kept.status,
+		tags: uniteTags(kept.tags, other.tags),
+		addedAt,
+		addedBy,
+	};
+}
+
+/** Who gets a game back on leaving the household, once this person has added or removed it. */
+export function contributorsAfter(
+	contributorIds: readonly string[],
+	profileId: string,
+	deed: "added" | "removed",
+): string[] {
+	const others = contributorIds.filter((id) => id !== profileId);
+	return deed === "added" ? [...others, profileId] : others;
+}
