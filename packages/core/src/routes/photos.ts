@@ -3,6 +3,9 @@ import { limits } from "../limits";
 import { idParams, nothing } from "../shapes/fields";
 import { defineRoute } from "./define-route";
 
+/** The longest side of a stored photo, in pixels: enough to read a score sheet. */
+export const PHOTO_SIDE = 1600;
+
 export const photoRoutes = {
 	getPlayPhoto: defineRoute({
 		method: "get",

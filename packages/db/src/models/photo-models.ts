@@ -1,7 +1,15 @@
-import type { Sequelize } from "sequelize";
+import { DataTypes, type Sequelize } from "sequelize";
+import { keyColumn, type Table } from "./table";
 
-export type PhotoModels = object;
+export interface PhotoModels {
+	PlayPhoto: Table<{ playId: string; jpeg: Buffer }>;
+}
 
-export function definePhotoModels(_sequelize: Sequelize): PhotoModels {
-	return {};
+export function definePhotoModels(sequelize: Sequelize): PhotoModels {
+	return {
+		PlayPhoto: sequelize.define("play_photos", {
+			playId: keyColumn(),
+			jpeg: DataTypes.BLOB,
+		}),
+	};
 }

@@ -1,0 +1,26 @@
+import { notFound } from "@lidlift/core/refusal";
+import type { Game } from "@lidlift/core/shapes/game";
+import type { Database } from "@lidlift/db/database";
+import { GAME_COLUMNS } from "../games/game-columns";
+
+/** A voter gets their own choice, and others the majority's. */
+export async function findBarcode(
+	db: Database,
+	viewerId: string,
+	code: string,
+): Promise<Game> {
+	const [game] = await db.query<Game>(
+		`SELECT ${GAME_COLUMNS} FROM games g
+		WHERE g.id = coalesce(
+			(
+				SELECT coalesce(chosen.linked_to_id, chosen.id)
+				FROM barcode_votes v JOIN games chosen ON chosen.id = v.game_id
+				WHERE v.code = $code AND v.profile_id = $viewerId
+			),
+			(SELECT id FROM games WHERE barcodes <> '{}' AND barcodes @> ARRAY[$code::text])
+		)`,
+		{ viewerId, code },
+	);
+	if (!game) throw notFound("Barcode");
+	return game;
+}

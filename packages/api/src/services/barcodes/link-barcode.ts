@@ -1,0 +1,29 @@
+import { notFound } from "@lidlift/core/refusal";
+import type { Game } from "@lidlift/core/shapes/game";
+import type { Database } from "@lidlift/db/database";
+import { countVotes } from "./count-votes";
+import { findBarcode } from "./find-barcode";
+
+/** Records a person's one vote. A vote for a manual game is only ever its maker's answer. */
+export function linkBarcode(
+	database: Database,
+	viewerId: string,
+	code: string,
+	gameId: string,
+): Promise<Game> {
+	return database.inTransaction(async (db) => {
+		const votes = await db.query(
+			`INSERT INTO barcode_votes AS v (code, profile_id, game_id)
+			SELECT $code, $viewerId::uuid, coalesce(linked_to_id, id) FROM games
+			WHERE id = $gameId AND (NOT is_manual OR created_by = $viewerId::uuid)
+			ON CONFLICT (code, profile_id) DO UPDATE SET
+				game_id = excluded.game_id,
+				voted_at = CASE WHEN v.game_id = excluded.game_id THEN v.voted_at ELSE excluded.voted_at END
+			RETURNING code`,
+			{ code, viewerId, gameId },
+		);
+		if (votes.length === 0) throw notFound("Game");
+		await countVotes(db, [code]);
+		return findBarcode(db, viewerId, code);
+	});
+}

@@ -1,0 +1,23 @@
+import { PHOTO_SIDE } from "@lidlift/core/routes/photos";
+import type { Database } from "@lidlift/db/database";
+import { decodePhoto } from "./decode-photo";
+
+/** Gives a play this picture, upright, reduced and without its location. The caller has checked the right to. */
+export async function storePhoto(
+	database: Database,
+	playId: string,
+	source: Buffer | string,
+): Promise<void> {
+	const pixels = await decodePhoto(source, PHOTO_SIDE);
+	const jpeg = await pixels.jpeg({ quality: 82 }).toBuffer();
+	await database.inTransaction(async (db) => {
+		await db.models.PlayPhoto.upsert(
+			{ playId, jpeg },
+			{ transaction: db.transaction, returning: false },
+		);
+		await db.query(
+			"UPDATE plays SET photo_id = gen_random_uuid(), revision = revision + 1 WHERE id = $playId",
+			{ playId },
+		);
+	});
+}
