@@ -1,3 +1,23 @@
-import type { Endpoint } from "../http/endpoint";
+import { signInLimits } from "@lidlift/core/account/sign-in-limits";
+import { authRoutes } from "@lidlift/core/routes/auth";
+import { handle, type Endpoint } from "../http/endpoint";
+import { mailSignInCode } from "../services/auth/mail-sign-in-code";
+import { signInWithCode } from "../services/auth/sign-in-with-code";
+import { signOut, signOutElsewhere } from "../services/auth/sign-out";
+import { clientOf } from "../services/limits/client-of";
 
-export const authRouter: Endpoint[] = [];
+export const authRouter: Endpoint[] = [
+	handle(authRoutes.requestCode, async ({ context, request, body }) => {
+		await mailSignInCode(context, clientOf(request), body.email);
+		return { expiresInMinutes: signInLimits.codeMinutes };
+	}),
+	handle(authRoutes.createSession, ({ context, request, body, response }) =>
+		signInWithCode(context, clientOf(request), body, response),
+	),
+	handle(authRoutes.getSession, async ({ session: { email, profile } }) => ({
+		email,
+		profile,
+	})),
+	handle(authRoutes.endSession, signOut),
+	handle(authRoutes.endOtherSessions, signOutElsewhere),
+];

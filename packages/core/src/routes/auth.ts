@@ -49,4 +49,11 @@ export const authRoutes = {
 		access: "session",
 		response: nothing,
 	}),
+	endOtherSessions: defineRoute({
+		method: "delete",
+		path: "/auth/other-sessions",
+		summary: "Sign out on every other device",
+		access: "session",
+		response: nothing,
+	}),
 };

@@ -1,7 +1,11 @@
 import { Refusal } from "@lidlift/core/refusal";
 import type { Profile } from "@lidlift/core/shapes/profile";
+import { isAPIError } from "better-auth/api";
 import type { Request, Response } from "express";
 import type { Context } from "../../context";
+import { findProfile } from "../profile/find-profile";
+import { authOf } from "./auth";
+import { credentialsOf, forwardCookies } from "./credentials";
 
 export interface Session {
 	/** Also the id of the person's profile. */
@@ -10,10 +14,28 @@ export interface Session {
 	profile: Profile | null;
 }
 
+function signedOut(): Refusal {
+	return new Refusal(401, "signed_out", "Sign in to continue");
+}
+
 export async function identify(
-	_context: Context,
-	_request: Request,
-	_response: Response,
+	context: Context,
+	request: Request,
+	response: Response,
 ): Promise<Session> {
-	throw new Refusal(401, "signed_out", "Sign in to continue");
+	const { headers, response: found } = await authOf(context)
+		.api.getSession({
+			headers: credentialsOf(context.settings, request),
+			returnHeaders: true,
+		})
+		.catch((error: unknown) => {
+			// Any other failure, such as a database outage, must not sign anyone out.
+			throw isAPIError(error) && error.statusCode === 401 ? signedOut() : error;
+		});
+	if (!found) throw signedOut();
+
+	// A session in use is renewed once a day, and the cookie must last as long.
+	forwardCookies(headers, response);
+	const { id, email } = found.user;
+	return { userId: id, email, profile: await findProfile(context.db, id) };
 }

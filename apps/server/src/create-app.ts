@@ -1,0 +1,40 @@
+import type { Api } from "@lidlift/api/create-api";
+import compression from "compression";
+import express, { type Express, type RequestHandler } from "express";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { constants } from "node:zlib";
+import { logRequests } from "./log-requests";
+import { securityHeaders } from "./security-headers";
+import { serveWebApp } from "./serve-web-app";
+
+// The app keeps its own copy, and wipes it at sign-out. No cache should keep another.
+const forbidCaching: RequestHandler = (_request, response, next) => {
+	response.set("Cache-Control", "private, no-store");
+	next();
+};
+
+// Every answer is compressed anew, so speed counts for more than the last few percent.
+const compressQuickly = compression({
+	level: constants.Z_BEST_SPEED,
+	brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+});
+
+function readPage(webRoot: string | undefined): string {
+	const path = webRoot && join(webRoot, "index.html");
+	return path && existsSync(path) ? readFileSync(path, "utf8") : "";
+}
+
+export function createApp(api: Api, webRoot: string | undefined): Express {
+	const { settings, log } = api.context;
+	const page = readPage(webRoot);
+	const app = express()
+		.set("trust proxy", settings.TRUST_PROXY ?? false)
+		.use(securityHeaders(settings.PUBLIC_URL, page))
+		.use("/api", logRequests(log), forbidCaching, compressQuickly, api.router);
+
+	if (webRoot && page) app.use(serveWebApp(webRoot, page));
+	else if (webRoot)
+		log.warn("Serving the API alone: `npm run build` makes the web app");
+	return app;
+}

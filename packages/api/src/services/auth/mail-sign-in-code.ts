@@ -1,0 +1,41 @@
+import { signInLimits } from "@lidlift/core/account/sign-in-limits";
+import type { Context } from "../../context";
+import { rateLimit } from "../limits/rate-limit";
+import { sendMail } from "../mail/send-mail";
+import { authOf } from "./auth";
+import { codeLetter } from "./code-letter";
+
+const { codesPerHour, peoplePerClient } = signInLimits;
+
+const codesByClient = rateLimit({
+	name: "codes-by-client",
+	times: codesPerHour * peoplePerClient,
+	perMinutes: 60,
+	excess: "Too many codes were asked for from this network",
+});
+
+const codesByAddress = rateLimit({
+	name: "codes-by-address",
+	times: codesPerHour,
+	perMinutes: 60,
+	excess: `An address gets at most ${codesPerHour} codes an hour`,
+});
+
+export async function mailSignInCode(
+	context: Context,
+	client: string,
+	email: string,
+): Promise<void> {
+	await codesByClient.spend(context, client);
+	await codesByAddress.spend(context, email);
+	const code = await authOf(context).api.createVerificationOTP({
+		body: { email, type: "sign-in" },
+	});
+	try {
+		await sendMail(context, email, codeLetter(code));
+	} catch (error) {
+		// A mail outage should not lock the person out for the hour after it.
+		await codesByAddress.refund(context, email);
+		throw error;
+	}
+}

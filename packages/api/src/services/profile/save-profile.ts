@@ -1,0 +1,28 @@
+import { Refusal } from "@lidlift/core/refusal";
+import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Database } from "@lidlift/db/database";
+import { UniqueConstraintError } from "sequelize";
+import { lockAccount } from "../auth/lock-account";
+import { toProfile } from "./lock-profile";
+
+export async function saveProfile(
+	database: Database,
+	id: string,
+	fields: Pick<Profile, "handle" | "displayName">,
+): Promise<Profile> {
+	try {
+		return await database.inTransaction(async (db) => {
+			const { models, transaction } = db;
+			await lockAccount(db, id);
+			const known = await models.Profile.findByPk(id, { transaction });
+			return toProfile(
+				known
+					? await known.update(fields, { transaction })
+					: await models.Profile.create({ id, ...fields }, { transaction }),
+			);
+		});
+	} catch (error) {
+		if (!(error instanceof UniqueConstraintError)) throw error;
+		throw new Refusal(409, "handle_taken", "That handle is taken");
+	}
+}

@@ -1,0 +1,77 @@
+import { freePortFrom } from "@lidlift/dev-server/free-port";
+import {
+	createDatabase,
+	developmentDatabaseUrl,
+	dropDatabase,
+	queryOnce,
+	siblingUrl,
+} from "@lidlift/dev-server/postgres";
+import { signUp, type Identity } from "@lidlift/dev-server/sign-up";
+import { startStandIns } from "@lidlift/dev-server/stand-ins";
+import type { SettingsSource } from "@lidlift/env/settings";
+import { createApiClient } from "@lidlift/sync/api-client";
+import { randomBytes, randomInt } from "node:crypto";
+
+export interface SurroundingsOptions {
+	/** Adds every stand-in that `npm run dev` has. Without it the server has mail alone, like a bare production one. */
+	standIns?: boolean;
+	settings?: SettingsSource;
+}
+
+// Below the range that the system hands out, so nothing takes the port while a server starts or restarts.
+export const sparePort = () => freePortFrom(randomInt(12_000, 32_000));
+
+/** All that a server under test needs around it: a fresh database, stand-ins, an address and settings. */
+export async function prepareSurroundings(options: SurroundingsOptions) {
+	const databaseUrl = siblingUrl(
+		developmentDatabaseUrl(),
+		`lidlift_test_${randomBytes(6).toString("hex")}`,
+	);
+	await createDatabase(databaseUrl);
+	const standIns = await startStandIns();
+	const { mailbox } = standIns;
+	const port = options.settings?.PORT ?? String(await sparePort());
+	const url = `http://127.0.0.1:${port}`;
+	const settings: SettingsSource = {
+		...standIns.basicSettings,
+		...(options.standIns && standIns.optionalSettings),
+		DATABASE_URL: databaseUrl,
+		PORT: port,
+		PUBLIC_URL: url,
+		TRUST_PROXY: "loopback",
+		...options.settings,
+	};
+
+	/** Takes a display name, or any of email, handle and displayName. A known email signs in again. */
+	function newPerson(who: string | Partial<Identity> = {}) {
+		const handle = `p${randomBytes(5).toString("hex")}`;
+		return signUp(
+			{ url, mailbox },
+			{
+				email: `${handle}@example.com`,
+				handle,
+				displayName: `Player ${handle}`,
+				...(typeof who === "string" ? { displayName: who } : who),
+			},
+			// As through a proxy, each from a network of their own, so the limit by client is not met.
+			{ "X-Forwarded-For": `10.${randomBytes(3).join(".")}` },
+		);
+	}
+
+	return {
+		url,
+		databaseUrl,
+		settings,
+		standIns,
+		mailbox,
+		newPerson,
+		/** A client that is not signed in. */
+		visitor: createApiClient({ serverUrl: url }),
+		sql: (text: string, values?: unknown[]) =>
+			queryOnce(databaseUrl, text, values),
+		async close() {
+			await standIns.close();
+			await dropDatabase(databaseUrl);
+		},
+	};
+}
