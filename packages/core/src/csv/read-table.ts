@@ -1,0 +1,107 @@
+import Papa from "papaparse";
+import { limits } from "../limits";
+import { invalid } from "../refusal";
+import { formatCount } from "../words";
+import { tidyCsv, tooManyRows } from "./tidy-csv";
+
+export interface CsvRow {
+	/** As a spreadsheet numbers it, from 1. */
+	number: number;
+	/** Untrimmed. A short row has fewer than the header. */
+	cells: string[];
+}
+
+export interface CsvTable {
+	/** Every row that holds something, titles and header included. */
+	rows: CsvRow[];
+	header: CsvRow | undefined;
+}
+
+/** How much a row looks like the header; 0 for not at all. */
+type RateHeader = (cells: string[]) => number;
+
+// On a tie the earlier wins, as commas also stand in decimals and lists.
+const SEPARATORS = ["\t", ";", ",", "|"];
+const SEPARATOR_LINE = /^"?sep=([\t;,|])"?[\t;,| ]*(?:\r\n?|\n)/i;
+const OPENING_CHARACTERS = 50_000;
+const OPENING_ROWS = 30;
+const MOST_COLUMNS = 16_384;
+
+function countFilled(cells: string[]): number {
+	return cells.filter((cell) => cell.trim()).length;
+}
+
+function guessSeparator(text: string, rateHeader: RateHeader): string {
+	const opening = text.trimStart().slice(0, OPENING_CHARACTERS);
+	const trials = SEPARATORS.map((separator) => {
+		const rows = Papa.parse<string[]>(tidyCsv(opening, separator), {
+			delimiter: separator,
+			newline: "\n",
+			skipEmptyLines: "greedy",
+		}).data.slice(0, OPENING_ROWS);
+		const split = rows.filter((cells) => cells.length > 1);
+		return {
+			separator,
+			rating: Math.max(0, ...split.map(rateHeader)),
+			share: split.length / (rows.length || 1),
+		};
+	});
+	const [best] = trials.sort(
+		(a, b) => b.rating - a.rating || b.share - a.share,
+	);
+	// In a plain list, the comma of "Unmatched: Battle of Legends, Volume One" separates nothing.
+	return best && (best.rating > 0 || best.share > 0.5)
+		? best.separator
+		: Papa.UNIT_SEP;
+}
+
+function readRows(text: string, separator: string): CsvRow[] {
+	const rows: CsvRow[] = [];
+	let number = 0;
+	Papa.parse<string[]>(tidyCsv(text, separator), {
+		delimiter: separator,
+		newline: "\n",
+		// Fast mode splits the whole text before the first row can be counted.
+		fastMode: false,
+		step: ({ data: cells, errors }) => {
+			number += 1;
+			if (errors.length > 0)
+				throw invalid(
+					`Row ${number} opens a quotation mark (") that is never closed. Close or remove it, and try again.`,
+				);
+			if (cells.length > MOST_COLUMNS)
+				throw invalid(
+					`Row ${number} has more than ${formatCount(MOST_COLUMNS)} columns`,
+				);
+			if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
+			if (rows.length > limits.importRows + 1) throw tooManyRows();
+		},
+	});
+	return rows;
+}
+
+function findHeader(
+	rows: CsvRow[],
+	rateHeader: RateHeader,
+): CsvRow | undefined {
+	const rated = rows
+		.slice(0, OPENING_ROWS)
+		.map((row) => ({ row, rating: rateHeader(row.cells) }));
+	const top = Math.max(...rated.map(({ rating }) => rating));
+	const best = rated.filter(({ rating }) => rating > 0 && rating === top);
+	// A title such as "Games" reads like a heading too, but stands alone in its row.
+	return (best.find(({ row }) => countFilled(row.cells) > 1) ?? best[0])?.row;
+}
+
+/** Reads a CSV as people save it: any separator, a `sep=` line, titles above the header, empty and short rows. */
+export function readTable(text: string, rateHeader: RateHeader): CsvTable {
+	const [line = "", named] = SEPARATOR_LINE.exec(text) ?? [];
+	const body = text.slice(line.length);
+	const rows = readRows(body, named ?? guessSeparator(body, rateHeader));
+	return { rows, header: findHeader(rows, rateHeader) };
+}
+
+/** The rows under the header, which is named by its row number; with 0, all of them. */
+export function rowsBelow({ rows }: CsvTable, headerRow: number): CsvRow[] {
+	return rows.filter((row) => row.number > headerRow);
+}
