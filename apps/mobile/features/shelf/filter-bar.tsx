@@ -1,0 +1,104 @@
+import { gameFacts } from "@lidlift/core/shapes/game";
+import type { Filters } from "@lidlift/core/shelf/filters";
+import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { plural } from "@lidlift/core/words";
+import { Chip } from "@lidlift/ui/chip";
+import { ChipRow } from "@lidlift/ui/chip-row";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { useState, type ReactNode } from "react";
+import { DifficultySheet } from "./filters/difficulty-sheet";
+import { NumberSheet } from "./filters/number-sheet";
+import { TagFilterSheet } from "./filters/tag-filter-sheet";
+
+interface FilterBarProps {
+	filters: Filters;
+	onChange: (filters: Filters) => void;
+	/** The tags on offer. Without it there is no tag filter. */
+	tags?: readonly TagCount[];
+	/** More chips, after the four. */
+	children?: ReactNode;
+}
+
+type FilterName = "Players" | "Time" | "Difficulty" | "Tags";
+
+export function FilterBar({
+	filters,
+	onChange,
+	tags,
+	children,
+}: FilterBarProps): ReactNode {
+	const wide = useWide();
+	const [open, setOpen] = useState<FilterName>();
+	const { players, maxMinutes, difficulty, tags: chosenTags = [] } = filters;
+	const close = () => setOpen(undefined);
+
+	function chip(name: FilterName, value: string | undefined) {
+		return (
+			<Chip
+				dropdown
+				label={value ?? name}
+				aria-label={value ? `${name}: ${value}` : name}
+				selected={value !== undefined}
+				onPress={() => setOpen(name)}
+			/>
+		);
+	}
+
+	return (
+		<>
+			<ChipRow scroll={!wide}>
+				{chip("Players", players ? plural(players, "player") : undefined)}
+				{chip("Time", maxMinutes ? `≤ ${maxMinutes} min` : undefined)}
+				{chip(
+					"Difficulty",
+					difficulty && `${difficulty.min}–${difficulty.max} of 5`,
+				)}
+				{tags &&
+					chip(
+						"Tags",
+						chosenTags.length > 1
+							? plural(chosenTags.length, "tag")
+							: chosenTags[0],
+					)}
+				{children}
+			</ChipRow>
+			{open === "Players" && (
+				<NumberSheet
+					title="How many players?"
+					presets={[1, 2, 3, 4, 5, 6, 7, 8]}
+					unitOf={(count) => (count === 1 ? "player" : "players")}
+					shape={gameFacts.shape.maxPlayers.unwrap()}
+					value={players}
+					onChange={(count) => onChange({ ...filters, players: count })}
+					onClose={close}
+				/>
+			)}
+			{open === "Time" && (
+				<NumberSheet
+					title="How long at most?"
+					presets={[15, 20, 30, 45, 60, 90, 120, 180]}
+					unitOf={() => "min"}
+					shape={gameFacts.shape.playMinutes.unwrap()}
+					value={maxMinutes}
+					onChange={(minutes) => onChange({ ...filters, maxMinutes: minutes })}
+					onClose={close}
+				/>
+			)}
+			{open === "Difficulty" && (
+				<DifficultySheet
+					value={difficulty}
+					onChange={(range) => onChange({ ...filters, difficulty: range })}
+					onClose={close}
+				/>
+			)}
+			{open === "Tags" && tags && (
+				<TagFilterSheet
+					tags={tags}
+					value={chosenTags}
+					onChange={(chosen) => onChange({ ...filters, tags: chosen })}
+					onClose={close}
+				/>
+			)}
+		</>
+	);
+}

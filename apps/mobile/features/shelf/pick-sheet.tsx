@@ -1,0 +1,95 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import { drawNext } from "@lidlift/core/shelf/draw-next";
+import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { Cover } from "@lidlift/ui/cover";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { Rise } from "@lidlift/ui/rise";
+import { Sheet } from "@lidlift/ui/sheet";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { GameFacts } from "./game-facts";
+
+interface PickSheetProps<Item> {
+	title: string;
+	items: readonly Item[];
+	/** A line under the game's facts. */
+	noteOf?: (item: Item) => string;
+	/** Friends to seat when the play is logged. */
+	friendIds?: readonly string[];
+	onClose: () => void;
+}
+
+/** Picks one of the games at random. Mount it to open it. */
+export function PickSheet<Item extends { game: Game }>({
+	title,
+	items,
+	noteOf,
+	friendIds,
+	onClose,
+}: PickSheetProps<Item>): ReactNode {
+	// The games as they stood on opening, so that a sync can't change the pick under the person.
+	const [pool] = useState(items);
+	const [drawn, setDrawn] = useState(() => drawNext(pool, []));
+	const item = drawn.at(-1);
+	if (!item) return null;
+	const { game } = item;
+	const seats = friendIds?.length ? `&friends=${friendIds.join(",")}` : "";
+
+	function pickAgain() {
+		haptic();
+		setDrawn(drawNext(pool, drawn));
+	}
+
+	return (
+		<Sheet
+			open
+			title={title}
+			onClose={onClose}
+			footer={
+				<>
+					<Button
+						label="Pick again"
+						icon="dice-multiple"
+						disabled={pool.length < 2}
+						onPress={pickAgain}
+						className="flex-1 px-2"
+					/>
+					<Button
+						label="Log play"
+						variant="primary"
+						href={`/log-play?gameId=${game.id}${seats}`}
+						onPress={onClose}
+						className="flex-1"
+					/>
+				</>
+			}
+		>
+			<View aria-live="polite">
+				<Rise key={game.id}>
+					<Touchable
+						href={`/games/${game.id}`}
+						onPress={onClose}
+						className="items-center gap-2 py-2"
+					>
+						<Cover name={game.name} url={game.coverUrl} size={180} />
+						<Text variant="label" className="pt-2">
+							Out of {plural(pool.length, "game")}
+						</Text>
+						<Text variant="title" numberOfLines={3} className="text-center">
+							{game.name}
+						</Text>
+						<GameFacts game={game} />
+						{noteOf && (
+							<Text variant="muted" className="text-center">
+								{noteOf(item)}
+							</Text>
+						)}
+					</Touchable>
+				</Rise>
+			</View>
+		</Sheet>
+	);
+}

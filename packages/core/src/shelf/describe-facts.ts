@@ -1,0 +1,21 @@
+import type { GameFacts } from "../shapes/game";
+
+function describePlayers({ minPlayers, maxPlayers }: GameFacts): string | null {
+	if (minPlayers === null)
+		return maxPlayers === null ? null : `≤ ${maxPlayers}`;
+	if (maxPlayers === null) return `${minPlayers}+`;
+	return minPlayers === maxPlayers
+		? `${minPlayers}`
+		: `${minPlayers}–${maxPlayers}`;
+}
+
+/** "2–4 · 45 min · 1.8/5", without whatever is not known. */
+export function describeFacts(game: GameFacts): string {
+	return [
+		describePlayers(game),
+		game.playMinutes && `${game.playMinutes} min`,
+		game.difficulty && `${game.difficulty.toFixed(1)}/5`,
+	]
+		.filter(Boolean)
+		.join(" · ");
+}

@@ -1,0 +1,34 @@
+import type { Library } from "../library";
+import type { Game } from "../shapes/game";
+import type { ShelfEntry } from "../shapes/shelf";
+import type { PlayTally } from "./play-tallies";
+
+/** A shelf entry with all that the shelf shows, filters or sorts by. */
+export interface ShelfGame
+	extends Pick<ShelfEntry, "status" | "tags" | "addedAt">, PlayTally {
+	game: Game;
+	rating: number | null;
+	favorite: boolean;
+}
+
+export function listShelfGames(
+	{ shelf, games, personal }: Pick<Library, "shelf" | "games" | "personal">,
+	tallies: ReadonlyMap<string, PlayTally>,
+): ShelfGame[] {
+	return [...shelf.values()].flatMap(({ gameId, status, tags, addedAt }) => {
+		const game = games.get(gameId);
+		if (!game) return [];
+		const { rating = null, favorite = false } = personal.get(gameId) ?? {};
+		const { playCount = 0, lastPlayedOn = null } = tallies.get(gameId) ?? {};
+		return {
+			game,
+			status,
+			tags,
+			addedAt,
+			rating,
+			favorite,
+			playCount,
+			lastPlayedOn,
+		};
+	});
+}

@@ -1,0 +1,70 @@
+import type { ShelfStatus } from "../shapes/shelf";
+import {
+	filtersFromParams,
+	filtersToParams,
+	type UrlParams,
+} from "./filter-params";
+import { applyFilters, type Filters } from "./filters";
+import { nameMatcher } from "./name-matcher";
+import type { ShelfGame } from "./shelf-games";
+import { shelfOrders, type ShelfOrder } from "./sorting";
+
+export const shelfToggles = ["favorites", "unplayed", "base"] as const;
+export type ShelfToggle = (typeof shelfToggles)[number];
+
+const passes: Record<ShelfToggle, (item: ShelfGame) => boolean> = {
+	favorites: (item) => item.favorite,
+	unplayed: (item) => item.playCount === 0,
+	base: (item) => !item.game.isExpansion,
+};
+
+/** How a person is looking at their own shelf. All of it fits in the address. */
+export interface ShelfView {
+	status: ShelfStatus;
+	order: ShelfOrder;
+	query: string;
+	filters: Filters;
+	only: readonly ShelfToggle[];
+}
+
+export function viewFromParams(params: UrlParams): ShelfView {
+	return {
+		status: params.list === "wishlist" ? "wishlist" : "owned",
+		order: shelfOrders.find((order) => order === params.sort) ?? "name",
+		query: typeof params.q === "string" ? params.q : "",
+		filters: filtersFromParams(params),
+		only: shelfToggles.filter((toggle) =>
+			[params.only].flat().includes(toggle),
+		),
+	};
+}
+
+export function viewToParams({
+	status,
+	order,
+	query,
+	filters,
+	only,
+}: ShelfView): UrlParams {
+	return {
+		list: status === "owned" ? undefined : status,
+		sort: order === "name" ? undefined : order,
+		q: query || undefined,
+		...filtersToParams(filters),
+		only: only.length > 0 ? [...only] : undefined,
+	};
+}
+
+export function narrowShelf(
+	items: readonly ShelfGame[],
+	{ query, filters, only }: Pick<ShelfView, "query" | "filters" | "only">,
+): { matches: ShelfGame[]; unknown: number } {
+	const isNamed = nameMatcher(query);
+	return applyFilters(
+		items.filter(
+			(item) =>
+				isNamed(item.game) && only.every((toggle) => passes[toggle](item)),
+		),
+		filters,
+	);
+}

@@ -1,0 +1,40 @@
+import { compareText } from "../names";
+import { sortKeyOf, type Named } from "./name-keys";
+import type { ShelfGame } from "./shelf-games";
+
+export function byName(a: Named, b: Named): number {
+	return compareText(sortKeyOf(a), sortKeyOf(b));
+}
+
+export const shelfOrders = [
+	"name",
+	"added",
+	"rating",
+	"lastPlayed",
+	"mostPlayed",
+] as const;
+export type ShelfOrder = (typeof shelfOrders)[number];
+
+const comparers: Record<ShelfOrder, (a: ShelfGame, b: ShelfGame) => number> = {
+	name: () => 0,
+	added: (a, b) => compareText(b.addedAt, a.addedAt),
+	rating: (a, b) => (b.rating ?? 0) - (a.rating ?? 0),
+	lastPlayed: (a, b) =>
+		compareText(b.lastPlayedOn ?? "", a.lastPlayedOn ?? "") ||
+		Math.sign(b.playCount) - Math.sign(a.playCount),
+	mostPlayed: (a, b) => b.playCount - a.playCount,
+};
+
+/** Newest, best or most first. Games with no such value come last, and ties go by name, then year. */
+export function sortShelf(
+	items: readonly ShelfGame[],
+	order: ShelfOrder,
+): ShelfGame[] {
+	const compare = comparers[order];
+	return [...items].sort(
+		(a, b) =>
+			compare(a, b) ||
+			byName(a.game, b.game) ||
+			(a.game.year ?? 0) - (b.game.year ?? 0),
+	);
+}
