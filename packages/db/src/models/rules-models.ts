@@ -1,7 +1,77 @@
-import type { Sequelize } from "sequelize";
+import type { GuidePart, Rulebook } from "@lidlift/core/shapes/rules";
+import { DataTypes, type Sequelize } from "sequelize";
+import { idColumn, keyColumn, type Table } from "./table";
 
-export type RulesModels = object;
+interface RulebookRow
+	extends Pick<Rulebook, "id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"> {
+	guide: GuidePart[];
+}
 
-export function defineRulesModels(_sequelize: Sequelize): RulesModels {
-	return {};
+interface RulebookPieceRow {
+	rulebookId: string;
+	position: number;
+	bytes: Buffer;
+}
+
+interface RulesQuestionRow {
+	id: string;
+	profileId: string;
+	gameId: string;
+	rulebookId: string | null;
+	question: string;
+	answer: string | null;
+	citedPages: number[];
+	chunkPositions: number[];
+	createdAt: Date;
+}
+
+interface QuestionChargeRow {
+	id: string;
+	profileId: string;
+	askedAt: Date;
+	reservedUntil: Date | null;
+}
+
+export interface RulesModels {
+	Rulebook: Table<RulebookRow, "gameId" | "uploadedBy" | "name" | "pages">;
+	RulebookPiece: Table<RulebookPieceRow>;
+	RulesQuestion: Table<RulesQuestionRow>;
+	QuestionCharge: Table<QuestionChargeRow, "profileId" | "askedAt">;
+}
+
+export function defineRulesModels(sequelize: Sequelize): RulesModels {
+	return {
+		Rulebook: sequelize.define("rulebooks", {
+			id: idColumn(),
+			gameId: DataTypes.UUID,
+			uploadedBy: DataTypes.UUID,
+			name: DataTypes.TEXT,
+			pages: DataTypes.INTEGER,
+			status: DataTypes.TEXT,
+			message: DataTypes.TEXT,
+			guide: DataTypes.JSONB,
+		}),
+		RulebookPiece: sequelize.define("rulebook_pieces", {
+			rulebookId: keyColumn(),
+			position: { type: DataTypes.INTEGER, primaryKey: true },
+			bytes: DataTypes.BLOB,
+		}),
+		RulesQuestion: sequelize.define("rules_questions", {
+			id: idColumn(),
+			profileId: DataTypes.UUID,
+			gameId: DataTypes.UUID,
+			rulebookId: DataTypes.UUID,
+			question: DataTypes.TEXT,
+			answer: DataTypes.TEXT,
+			citedPages: DataTypes.ARRAY(DataTypes.INTEGER),
+			chunkPositions: DataTypes.ARRAY(DataTypes.INTEGER),
+			createdAt: DataTypes.DATE,
+		}),
+		QuestionCharge: sequelize.define("question_charges", {
+			id: idColumn(),
+			profileId: DataTypes.UUID,
+			askedAt: DataTypes.DATE,
+			reservedUntil: DataTypes.DATE,
+		}),
+	};
 }

@@ -1,0 +1,43 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+import { tiers } from "../limits";
+import { Refusal } from "../refusal";
+import type { Quota } from "../shapes/rules";
+
+dayjs.extend(utc);
+
+export function startOfQuotaMonth(now: Date): Date {
+	return dayjs.utc(now).startOf("month").toDate();
+}
+
+export function quotaAfter(
+	used: number,
+	{ tier, hasEngine }: Pick<Quota, "tier" | "hasEngine">,
+	now: Date,
+): Quota {
+	return {
+		tier,
+		hasEngine,
+		// Someone whose membership lapsed may have used more than the free tier holds.
+		remaining: Math.max(0, tiers[tier].questionsPerMonth - used),
+		resetsAt: dayjs.utc(startOfQuotaMonth(now)).add(1, "month").toISOString(),
+	};
+}
+
+export function isSpent({ hasEngine, remaining }: Quota): boolean {
+	return hasEngine && remaining === 0;
+}
+
+/** "1 February". */
+export function describeReset({ resetsAt }: Quota): string {
+	return dayjs.utc(resetsAt).format("D MMMM");
+}
+
+export function requireQuestionLeft(quota: Quota): void {
+	if (!isSpent(quota)) return;
+	throw new Refusal(
+		402,
+		"quota_reached",
+		`You've used this month's ${tiers[quota.tier].questionsPerMonth} questions. More come on ${describeReset(quota)}.`,
+	);
+}
