@@ -1,0 +1,80 @@
+import type { Database } from "@lidlift/db/database";
+import type { GameRow } from "@lidlift/db/models/game";
+import type { CatalogEntry } from "./catalog-entry";
+import { searchTerms } from "./search/search-terms";
+
+export interface CatalogRow extends Omit<
+	GameRow,
+	"barcodes" | "isManual" | "createdBy" | "linkedToId" | "stamps"
+> {
+	/** Of its name and its alternate names. */
+	nameKeys: string[];
+	baseExternalIds: number[];
+}
+
+/** The catalog games that share an id or a name with one of the entries. */
+export function readCandidates(
+	db: Database,
+	entries: CatalogEntry[],
+): Promise<CatalogRow[]> {
+	return db.query<CatalogRow>(
+		`SELECT g.id, g.external_id AS "externalId", g.name, g.name_key AS "nameKey", g.year,
+			g.min_players AS "minPlayers", g.max_players AS "maxPlayers", g.play_minutes AS "playMinutes",
+			g.difficulty, g.cover_url AS "coverUrl", g.is_expansion AS "isExpansion", g.popularity,
+			ARRAY(SELECT name_key FROM game_names WHERE game_id = g.id) AS "nameKeys",
+			ARRAY(
+				SELECT base.external_id FROM game_expansions JOIN games base ON base.id = base_id
+				WHERE expansion_id = g.id AND base.external_id IS NOT NULL
+			) AS "baseExternalIds"
+		FROM games g
+		WHERE g.id = ANY (ARRAY(
+			SELECT id FROM games WHERE external_id = ANY ($externalIds::integer[]) AND NOT is_manual
+			UNION
+			SELECT game_id FROM game_names WHERE name_key = ANY ($keys::text[])
+		))`,
+		{
+			externalIds: entries.flatMap((entry) => entry.externalId ?? []),
+			keys: entries.map((entry) => searchTerms(entry.name).key),
+		},
+	);
+}
+
+export async function writeRows(
+	db: Database,
+	rows: CatalogRow[],
+): Promise<void> {
+	await db.query(
+		`INSERT INTO games (id, external_id, name, name_key, year, min_players, max_players,
+			play_minutes, difficulty, cover_url, is_expansion, popularity)
+		SELECT * FROM json_to_recordset($rows) AS row (id uuid, "externalId" integer, name text,
+			"nameKey" text, year integer, "minPlayers" integer, "maxPlayers" integer, "playMinutes" integer,
+			difficulty double precision, "coverUrl" text, "isExpansion" boolean, popularity integer)
+		ON CONFLICT (id) DO UPDATE SET external_id = excluded.external_id, name = excluded.name,
+			name_key = excluded.name_key, year = excluded.year, min_players = excluded.min_players,
+			max_players = excluded.max_players, play_minutes = excluded.play_minutes,
+			difficulty = excluded.difficulty, cover_url = excluded.cover_url,
+			is_expansion = excluded.is_expansion, popularity = excluded.popularity`,
+		{ rows: JSON.stringify(rows) },
+	);
+}
+
+/** Resolves to the expansions that gained a base game. One that the catalog lacks is passed over. */
+export async function linkBaseGames(
+	db: Database,
+	links: { gameId: string; baseExternalId: number }[],
+): Promise<{ gameId: string }[]> {
+	if (links.length === 0) return [];
+	return db.query(
+		`INSERT INTO game_expansions (expansion_id, base_id)
+		SELECT link.game_id, base.id
+		FROM unnest($gameIds::uuid[], $baseIds::integer[]) WITH ORDINALITY AS link (game_id, external_id, position)
+		JOIN games base ON base.external_id = link.external_id AND NOT base.is_manual AND base.id <> link.game_id
+		ORDER BY link.position
+		ON CONFLICT DO NOTHING
+		RETURNING expansion_id AS "gameId"`,
+		{
+			gameIds: links.map((link) => link.gameId),
+			baseIds: links.map((link) => link.baseExternalId),
+		},
+	);
+}
