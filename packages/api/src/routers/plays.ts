@@ -1,3 +1,35 @@
-import type { Endpoint } from "../http/endpoint";
+import { playRoutes } from "@lidlift/core/routes/plays";
+import { handle, type Endpoint } from "../http/endpoint";
+import { RawReply } from "../http/raw-reply";
+import { removeSelfFromPlay } from "../services/plays/leave-play";
+import { listPlaysJson } from "../services/plays/list-plays";
+import { renameGuestEverywhere } from "../services/plays/rename-guest";
+import {
+	createPlay,
+	setPlayDeleted,
+	updatePlay,
+} from "../services/plays/write-plays";
 
-export const playRouter: Endpoint[] = [];
+export const playRouter: Endpoint[] = [
+	handle(
+		playRoutes.listPlays,
+		async ({ db, viewer, query }) =>
+			new RawReply(await listPlaysJson(db, viewer.id, query.cursor)),
+	),
+	handle(playRoutes.createPlay, ({ edit, body }) => createPlay(edit, body)),
+	handle(playRoutes.updatePlay, ({ edit, params, body }) =>
+		updatePlay(edit, params.id, body),
+	),
+	handle(playRoutes.deletePlay, ({ edit, params }) =>
+		setPlayDeleted(edit, params.id, true),
+	),
+	handle(playRoutes.restorePlay, ({ edit, params }) =>
+		setPlayDeleted(edit, params.id, false),
+	),
+	handle(playRoutes.leavePlay, ({ edit, params }) =>
+		removeSelfFromPlay(edit, params.id),
+	),
+	handle(playRoutes.renameGuest, ({ edit, body }) =>
+		renameGuestEverywhere(edit, body),
+	),
+];

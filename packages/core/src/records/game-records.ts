@@ -53,7 +53,7 @@ export function mergePersonal(
 	const notes = new Set([catalog.privateNote, manual.privateNote]);
 	return {
 		gameId: catalog.gameId,
-		rating: manual.rating ?? catalog.rating,
+		rating: catalog.rating ?? manual.rating,
 		favorite: catalog.favorite || manual.favorite,
 		privateNote: [...notes].filter(Boolean).join("\n\n"),
 	};

@@ -73,3 +73,15 @@ export function guestsShareAPlay(from: string, to: string): Refusal {
 		`${from} and ${to} sat in the same play, so they can't be merged`,
 	);
 }
+
+export function notACatalogGame(): Refusal {
+	return new Refusal(400, "not_in_catalog", "Choose a game from the catalog");
+}
+
+export function cannotLeaveOwnPlay(): Refusal {
+	return new Refusal(
+		400,
+		"own_play",
+		"You logged this play, so edit it to give up your seat",
+	);
+}

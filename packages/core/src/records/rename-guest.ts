@@ -1,25 +1,20 @@
-import { foldName } from "../names";
-import type { Participant } from "../shapes/play";
+import { guestKey, playerKey, type Player } from "../plays/seats";
 import { guestsShareAPlay } from "./refusals";
-
-type Seat = Pick<Participant, "guestName" | "isAnonymous">;
 
 /**
  * Renames a guest in one of the logger's own plays; onto another guest's name, that merges the two.
  * Both take the new spelling. Gives back the same play when nothing in it changes.
  */
-export function renameGuest<Seated extends { participants: Seat[] }>(
+export function renameGuest<Seated extends { participants: Player[] }>(
 	play: Seated,
 	{ from, to }: { from: string; to: string },
 ): Seated {
-	const keys = play.participants.map((seat) =>
-		seat.guestName && !seat.isAnonymous ? foldName(seat.guestName) : null,
-	);
-	const [key, otherKey] = [...new Set([from, to].map(foldName))].filter(
+	const keys = play.participants.map(playerKey);
+	const [key, otherKey] = [...new Set([from, to].map(guestKey))].filter(
 		(candidate) => keys.includes(candidate),
 	);
 	if (otherKey) throw guestsShareAPlay(from, to);
-	const changes = (seat: Seat, index: number) =>
+	const changes = (seat: Player, index: number) =>
 		keys[index] === key && seat.guestName !== to;
 	if (!play.participants.some(changes)) return play;
 	const participants = play.participants.map((seat, index) =>

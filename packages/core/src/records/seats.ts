@@ -1,20 +1,19 @@
 import { limits } from "../limits";
-import { foldName } from "../names";
 import { totalOf } from "../plays/scores";
+import { playerKey, type Player } from "../plays/seats";
 import { invalid } from "../refusal";
 import type { Participant } from "../shapes/play";
 import { writeFields, type Ledger } from "./ledger";
 import { seatedTwice } from "./refusals";
 
 type SeatInput = Partial<Omit<Participant, "total">> & { id: string };
-type Occupant = Pick<Participant, "profileId" | "guestName" | "isAnonymous">;
 
 /** The stamp that covers who sits in a seat. */
 export function occupantField(seatId: string): string {
 	return `${seatId}:occupant`;
 }
 
-function occupantOf(input: SeatInput): Occupant | undefined {
+function occupantOf(input: SeatInput): Player | undefined {
 	const { profileId, guestName, isAnonymous = false } = input;
 	if (profileId && guestName)
 		throw invalid("A player is a friend or a guest, not both");
@@ -70,9 +69,9 @@ export function changeSeats(
 
 function repeatedSeats(seats: readonly Participant[]): Participant[] {
 	const seen = new Set<string>();
-	return seats.filter(({ profileId, guestName, isAnonymous }) => {
-		if (isAnonymous) return false;
-		const key = profileId ?? `guest:${foldName(guestName ?? "")}`;
+	return seats.filter((seat) => {
+		const key = playerKey(seat);
+		if (key === null) return false;
 		const isRepeat = seen.has(key);
 		seen.add(key);
 		return isRepeat;

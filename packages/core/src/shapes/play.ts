@@ -23,6 +23,22 @@ const score = z
 	.min(-limits.score, SCORE_RANGE)
 	.max(limits.score, SCORE_RANGE);
 
+// Checked as pairs, because z.record would drop a category named "__proto__".
+const categoryScores = z
+	.custom<Record<string, number>>(
+		(scores) =>
+			typeof scores === "object" && scores !== null && !Array.isArray(scores),
+		"Scores are given by category",
+	)
+	.meta({ type: "object", additionalProperties: { type: "number" } })
+	.transform((scores) => Object.entries(scores))
+	.pipe(
+		z
+			.array(z.tuple([category, score]))
+			.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+	)
+	.transform((pairs) => Object.fromEntries(pairs));
+
 export const participantFields = z.object({
 	profileId: id.nullable(),
 	/** A logger's guests are told apart by their folded names. */
@@ -30,16 +46,12 @@ export const participantFields = z.object({
 	team: shortText("A team's name").nullable(),
 	isWinner: z.boolean(),
 	/** A category with no score is left out. */
-	categoryScores: z
-		.record(category, score)
-		.refine(
-			(scores) => Object.keys(scores).length <= limits.categoriesPerPlay,
-			TOO_MANY_CATEGORIES,
-		),
+	categoryScores,
 });
 
 export const participant = participantFields.extend({
 	id,
+	categoryScores: z.record(category, score),
 	/** Nobody in particular, such as "Former player": never suggested, and may fill several seats. */
 	isAnonymous: z.boolean(),
 	/** Null with no score at all. */

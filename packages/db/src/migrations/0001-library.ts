@@ -80,6 +80,8 @@ CREATE TABLE shelf_items (
 	added_by uuid REFERENCES profiles ON DELETE SET NULL,
 	-- Who gets the game back on leaving: those who brought or added it and did not remove it themselves.
 	contributor_ids uuid[] NOT NULL DEFAULT '{}',
+	-- The contributor who removed it, and who is one again after Undo.
+	withdrawn_by uuid,
 	-- A removed item keeps its row, for its stamps, for Undo and for its contributors.
 	removed boolean NOT NULL DEFAULT false,
 	stamps jsonb NOT NULL DEFAULT '{}',
@@ -107,6 +109,8 @@ CREATE TABLE plays (
 	created_by uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
 	game_id uuid NOT NULL REFERENCES games,
 	played_on date,
+	-- Puts undated plays last, in a month of their own.
+	sort_day date NOT NULL GENERATED ALWAYS AS (coalesce(played_on, '0001-01-01')) STORED,
 	logged_at timestamptz(3) NOT NULL DEFAULT now(),
 	duration_min integer,
 	place text,
@@ -123,16 +127,21 @@ CREATE TABLE plays (
 	deleted boolean NOT NULL DEFAULT false,
 	-- Raised by every change to the play or its participants. Devices compare digests of it.
 	revision integer NOT NULL DEFAULT 1,
+	-- Those of its participants too, so that a removed seat keeps its stamp.
 	stamps jsonb NOT NULL DEFAULT '{}'
 );
-CREATE INDEX ON plays (created_by, played_on);
+-- Holds all that a device's poll reads.
+CREATE INDEX plays_history ON plays (created_by, sort_day, logged_at, id) INCLUDE (deleted, revision, game_id);
 CREATE INDEX ON plays (game_id);
+CREATE INDEX plays_with_expansions ON plays (created_by) WHERE expansion_ids <> '{}';
 
 CREATE TABLE play_participants (
 	play_id uuid REFERENCES plays ON DELETE CASCADE,
 	id uuid,
 	position integer NOT NULL,
 	profile_id uuid REFERENCES profiles,
+	-- The play's logger, in a seat that is someone else's.
+	tagged_by uuid,
 	guest_name text,
 	is_anonymous boolean NOT NULL DEFAULT false,
 	team text,
@@ -141,11 +150,12 @@ CREATE TABLE play_participants (
 	total double precision,
 	-- Set for a guest's past seat that a friend took over: the notes and photo were not written for them.
 	hides_notes boolean NOT NULL DEFAULT false,
-	stamps jsonb NOT NULL DEFAULT '{}',
 	PRIMARY KEY (play_id, id),
 	CHECK (num_nonnulls(profile_id, guest_name) = 1)
 );
 CREATE INDEX ON play_participants (profile_id, play_id) WHERE profile_id IS NOT NULL;
+CREATE INDEX tags_received ON play_participants (profile_id, play_id) WHERE tagged_by IS NOT NULL;
+CREATE INDEX tags_given ON play_participants (tagged_by, profile_id) WHERE tagged_by IS NOT NULL;
 
 CREATE TABLE play_departures (
 	profile_id uuid REFERENCES profiles ON DELETE CASCADE,

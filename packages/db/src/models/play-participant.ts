@@ -6,6 +6,7 @@ export interface PlayParticipantRow {
 	id: string;
 	position: number;
 	profileId: string | null;
+	taggedBy: string | null;
 	guestName: string | null;
 	isAnonymous: boolean;
 	team: string | null;
@@ -13,7 +14,6 @@ export interface PlayParticipantRow {
 	categoryScores: Record<string, number>;
 	total: number | null;
 	hidesNotes: boolean;
-	stamps: Record<string, number>;
 }
 
 export function definePlayParticipant(
@@ -24,6 +24,7 @@ export function definePlayParticipant(
 		id: idColumn(),
 		position: DataTypes.INTEGER,
 		profileId: DataTypes.UUID,
+		taggedBy: DataTypes.UUID,
 		guestName: DataTypes.TEXT,
 		isAnonymous: DataTypes.BOOLEAN,
 		team: DataTypes.TEXT,
@@ -31,6 +32,5 @@ export function definePlayParticipant(
 		categoryScores: DataTypes.JSONB,
 		total: DataTypes.DOUBLE,
 		hidesNotes: DataTypes.BOOLEAN,
-		stamps: DataTypes.JSONB,
 	});
 }

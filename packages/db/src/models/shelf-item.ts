@@ -13,6 +13,7 @@ export interface ShelfItemRow {
 	addedAt: Date;
 	addedBy: string | null;
 	contributorIds: string[];
+	withdrawnBy: string | null;
 	removed: boolean;
 	stamps: Record<string, number>;
 }
@@ -31,6 +32,7 @@ export function defineShelfItem(
 		addedAt: DataTypes.DATE,
 		addedBy: DataTypes.UUID,
 		contributorIds: DataTypes.ARRAY(DataTypes.UUID),
+		withdrawnBy: DataTypes.UUID,
 		removed: DataTypes.BOOLEAN,
 		stamps: DataTypes.JSONB,
 	});
