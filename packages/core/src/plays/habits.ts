@@ -1,0 +1,84 @@
+import type { Library } from "../library";
+import { foldName } from "../names";
+import { PLAIN_SCORE, type Play } from "../shapes/play";
+import { type Player, playerKey, profilePlayer, reseat } from "./seats";
+
+// Each function takes plays newest first, as a Library holds them.
+
+/** Habits change, so only this many plays speak for them. */
+const RECENT_PLAYS = 100;
+
+export type ScoreSheet = Pick<Play, "rule" | "categories">;
+
+/** How a game was last scored: by this person, or else by a friend who tagged them. */
+export function usualSheet(
+	plays: readonly Play[],
+	loggerId: string,
+	gameId: string,
+): ScoreSheet {
+	const ofGame = plays.filter((play) => play.gameId === gameId);
+	const own = ofGame.filter((play) => play.createdBy === loggerId);
+	const earlier = own.length > 0 ? own : ofGame;
+	const scored = earlier.find((play) => play.categories.length > 0);
+	return {
+		rule: earlier[0]?.rule ?? "highest",
+		categories: scored?.categories ?? [PLAIN_SCORE],
+	};
+}
+
+/** Who sat at the last play that this person logged with company. */
+export function lastLineUp(
+	{ plays, people }: Pick<Library, "plays" | "people">,
+	loggerId: string,
+): Player[] {
+	const last = plays.find(
+		(play) =>
+			play.createdBy === loggerId &&
+			play.participants.some((seat) => seat.profileId !== loggerId),
+	);
+	return last?.participants.map((seat) => reseat(seat, people, loggerId)) ?? [];
+}
+
+/** The logger, then whoever they have lately played with most, then their other friends. */
+export function likelyPlayers(
+	{ plays, people }: Pick<Library, "plays" | "people">,
+	loggerId: string,
+): Player[] {
+	const tally = new Map<string, { player: Player; seats: number }>();
+	function count(player: Player, seats: number) {
+		const key = playerKey(player);
+		if (key === null) return;
+		const entry = tally.get(key) ?? { player, seats: 0 };
+		entry.seats += seats;
+		tally.set(key, entry);
+	}
+
+	count(profilePlayer(loggerId), Infinity);
+	for (const play of plays.slice(0, RECENT_PLAYS)) {
+		for (const seat of play.participants) {
+			const player = reseat(seat, people, loggerId);
+			// The guests in a tagged play are the other logger's.
+			if (player.profileId || play.createdBy === loggerId) count(player, 1);
+		}
+	}
+	for (const person of people.values()) {
+		if (person.isFriend) count(profilePlayer(person.id), 0);
+	}
+	return [...tally.values()]
+		.sort((a, b) => b.seats - a.seats)
+		.map((entry) => entry.player);
+}
+
+/** Every place in this person's own plays, the latest first. */
+export function pastPlaces(plays: readonly Play[], loggerId: string): string[] {
+	const spellings = new Set<string>();
+	for (const play of plays) {
+		if (play.place && play.createdBy === loggerId) spellings.add(play.place);
+	}
+	const places = new Map<string, string>();
+	for (const place of spellings) {
+		const key = foldName(place);
+		if (!places.has(key)) places.set(key, place);
+	}
+	return [...places.values()];
+}
