@@ -1,15 +1,15 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-const setting: string = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
-
-function hostOfApp(): string {
-	if (Platform.OS === "web")
-		return `${location.protocol}//${location.hostname}`;
-	return `http://${Constants.expoConfig?.hostUri?.split(":")[0]}`;
+function originOfApp(): string {
+	const host =
+		Platform.OS === "web" ? undefined : Constants.expoConfig?.hostUri;
+	return host ? `http://${host}` : "";
 }
 
-/** Empty for the page's own origin. A bare ":3000" is that port of the host that served the app. */
-export const serverUrl = setting.startsWith(":")
-	? hostOfApp() + setting
-	: setting.replace(/\/$/, "");
+/**
+ * Unless it is set, the server is whoever served the app; empty is a page's own origin.
+ * Nobody serves a store build, so that needs the setting.
+ */
+export const serverUrl: string =
+	process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, "") || originOfApp();

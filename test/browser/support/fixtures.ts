@@ -1,0 +1,96 @@
+import type { Identity } from "@lidlift/dev-server/sign-up";
+import {
+	test as base,
+	expect,
+	type BrowserContext,
+	type BrowserContextOptions,
+	type Page,
+} from "@playwright/test";
+import {
+	startTestServer,
+	type TestPerson,
+	type TestServer,
+	type TestServerOptions,
+} from "../../support/test-server";
+import { WEB_ROOT } from "./build-web-app";
+import { watchForFaults } from "./watch-for-faults";
+
+export interface BrowserPerson extends TestPerson {
+	page: Page;
+	/** Waits until the app could be reopened without a connection, and then cuts it. */
+	goOffline(): Promise<void>;
+	goOnline(): Promise<void>;
+}
+
+interface TestFixtures {
+	/** Must be empty when the test ends. A test that provokes one takes it out. */
+	faults: string[];
+	/** A signed-in person with a browser of their own. Pass a person for their second device. */
+	newPerson(
+		who?: string | Partial<Identity> | TestPerson,
+		device?: BrowserContextOptions,
+	): Promise<BrowserPerson>;
+}
+
+interface WorkerFixtures {
+	serverOptions: TestServerOptions;
+	server: TestServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+	serverOptions: [{ standIns: true }, { scope: "worker", option: true }],
+	server: [
+		async ({ serverOptions }, use) => {
+			const server = await startTestServer({
+				webRoot: WEB_ROOT,
+				...serverOptions,
+			});
+			await use(server);
+			await server.close();
+		},
+		{ scope: "worker", timeout: 120_000 },
+	],
+	baseURL: ({ server }, use) => use(server.url),
+	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+	async faults({}, use) {
+		const faults: string[] = [];
+		await use(faults);
+		expect(faults).toEqual([]);
+	},
+	async context({ context, faults }, use) {
+		await watchForFaults(context, faults);
+		await use(context);
+	},
+	async newPerson({ browser, server, faults }, use) {
+		const contexts: BrowserContext[] = [];
+		await use(async (who, device) => {
+			const person =
+				typeof who === "object" && "token" in who
+					? who
+					: await server.newPerson(who);
+			const context = await browser.newContext(device);
+			contexts.push(context);
+			await watchForFaults(context, faults);
+			await context.addCookies([
+				{
+					name: "lidlift.session_token",
+					value: encodeURIComponent(person.token),
+					url: server.url,
+					httpOnly: true,
+				},
+			]);
+			return {
+				...person,
+				page: await context.newPage(),
+				async goOffline() {
+					await context
+						.pages()[0]
+						?.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+					await context.setOffline(true);
+				},
+				goOnline: () => context.setOffline(false),
+			};
+		});
+		await Promise.all(contexts.map((context) => context.close()));
+	},
+});
