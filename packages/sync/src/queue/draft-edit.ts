@@ -1,0 +1,89 @@
+import { newlyTagged } from "@lidlift/core/records/play-records";
+import { cannotTag } from "@lidlift/core/records/refusals";
+import { refuseDuplicate } from "@lidlift/core/records/shelf-records";
+import { checkInput } from "@lidlift/core/routes/check-input";
+import { shelfIdOf } from "@lidlift/core/shelf-id";
+import { applyEdit } from "../reducer/apply-edit";
+import type { LocalLibrary } from "../reducer/local-library";
+import { editRoutes, type EditName } from "./edit-routes";
+import { EDIT_FORMAT, type Known, type QueuedEdit } from "./queued-edit";
+import { gameIdsOf, playIdOf, seatsOf } from "./subjects";
+
+interface Request {
+	name: EditName;
+	input: object;
+	known: Known;
+	stamp: number;
+}
+
+/** The device makes the ids of new things, so that later edits can name them before the server has heard. */
+function giveIds({ name, input }: QueuedEdit, newId: () => string): void {
+	if (name === "createGame" || name === "createPlay") input.body.id ??= newId();
+	if (name === "createPlay")
+		for (const seat of input.body.participants) seat.id ??= newId();
+}
+
+/** A later snapshot may lack any of these, as when a housemate removes the game. */
+function remember(edit: QueuedEdit, library: LocalLibrary): Known {
+	const playId = playIdOf(edit);
+	const play =
+		edit.known.play ??
+		(playId ? library.plays.find(({ id }) => id === playId) : undefined);
+	const given = new Map(edit.known.games?.map((game) => [game.id, game]));
+	// A change to many games needs none of them, and is named by their number.
+	const named = gameIdsOf(edit).slice(
+		0,
+		edit.name === "updateShelf" ? 1 : undefined,
+	);
+	const gameIds = new Set([
+		...named,
+		...(play ? [play.gameId, ...play.expansionIds] : []),
+	]);
+	return {
+		play,
+		games: [...gameIds].flatMap(
+			(id) => library.games.get(id) ?? given.get(id) ?? [],
+		),
+		people: [...seatsOf(edit), ...(play?.participants ?? [])].flatMap(
+			({ profileId }) => library.people.get(profileId ?? "") ?? [],
+		),
+	};
+}
+
+/** Rules that hold when an edit is made, and not each time that it is laid over a snapshot. */
+function refuseNow(edit: QueuedEdit, before: LocalLibrary): void {
+	const after = applyEdit(before, edit);
+	if (edit.name === "addToShelf")
+		refuseDuplicate(before.shelf.get(edit.input.body.gameId), edit.input.body);
+	if (!seatsOf(edit).length) return;
+	const playId = playIdOf(edit);
+	const play = after.plays.find(({ id }) => id === playId);
+	const tagged = play ? newlyTagged(play, edit.known.play) : [];
+	if (tagged.some((id) => before.people.get(id)?.isFriend === false))
+		throw cannotTag();
+}
+
+/** Makes a request into an edit for the queue, or throws the Refusal that the server would give. */
+export function draftEdit(
+	{ name, input, known, stamp }: Request,
+	library: LocalLibrary,
+	newId: () => string,
+): QueuedEdit {
+	const { profile } = library.account;
+	const edit = {
+		format: EDIT_FORMAT,
+		id: newId(),
+		profileId: profile.id,
+		shelfId: shelfIdOf(profile),
+		stamp,
+		name,
+		input: { ...input, ...checkInput(editRoutes[name], input) },
+		known,
+		outcome: { state: "waiting" },
+	} as QueuedEdit;
+	giveIds(edit, newId);
+	edit.known = remember(edit, library);
+	refuseNow(edit, library);
+	// The edit is applied as it will be read back, so a restart changes nothing on screen.
+	return JSON.parse(JSON.stringify(edit)) as QueuedEdit;
+}

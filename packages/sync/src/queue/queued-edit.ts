@@ -1,0 +1,35 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import type { Play } from "@lidlift/core/shapes/play";
+import type { Person } from "@lidlift/core/shapes/profile";
+import type { CheckedEditInput, EditName } from "./edit-routes";
+
+/** An edit may wait across any number of app updates, so every later format must still read this one. */
+export const EDIT_FORMAT = 1;
+
+/** What it takes to show and name an edit, whatever the snapshot holds. The server never sees it. */
+export interface Known {
+	games?: readonly Game[];
+	people?: readonly Person[];
+	/** The play as it was before the edit, or before the deletion that it undoes. */
+	play?: Play;
+}
+
+export type Outcome =
+	| { state: "waiting" }
+	| { state: "acknowledged" }
+	| { state: "refused"; code: string; message: string };
+
+export interface EditOf<Name extends EditName> {
+	format: typeof EDIT_FORMAT;
+	id: string;
+	profileId: string;
+	/** The shelf in use when the edit was made. */
+	shelfId: string;
+	stamp: number;
+	name: Name;
+	input: CheckedEditInput<Name>;
+	known: Known;
+	outcome: Outcome;
+}
+
+export type QueuedEdit = { [Name in EditName]: EditOf<Name> }[EditName];

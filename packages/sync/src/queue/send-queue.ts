@@ -1,0 +1,58 @@
+import { Refusal } from "@lidlift/core/refusal";
+import type { Route } from "@lidlift/core/routes/define-route";
+import { editHeaders } from "@lidlift/core/routes/headers";
+import type { Device } from "../device";
+import type { Send } from "../send-as";
+import { backlogOf } from "./backlog";
+import type { EditQueue } from "./edit-queue";
+import { editRoutes } from "./edit-routes";
+import type { Outcome, QueuedEdit } from "./queued-edit";
+
+// An upload that stalls must not hold up the queue for ever.
+const PHOTO_TIMEOUT_MS = 120_000;
+
+/** A 401 is about the session, and 408, 429 and 5xx about the moment. Only the rest are about the edit. */
+function isFinal(error: unknown): error is Refusal {
+	return (
+		error instanceof Refusal &&
+		error.status < 500 &&
+		![401, 408, 429].includes(error.status)
+	);
+}
+
+async function sendEdit(
+	edit: QueuedEdit,
+	send: Send,
+	toUpload: Device["toUpload"],
+): Promise<Outcome> {
+	const file =
+		edit.name === "setPlayPhoto" ? toUpload(edit.input.photo) : undefined;
+	const headers = {
+		[editHeaders.id]: edit.id,
+		[editHeaders.stamp]: String(edit.stamp),
+		[editHeaders.shelfId]: edit.shelfId,
+	};
+	try {
+		await send<Route>(editRoutes[edit.name], { ...edit.input, file } as never, {
+			headers,
+			...(file && { timeout: PHOTO_TIMEOUT_MS }),
+		});
+		return { state: "acknowledged" };
+	} catch (error) {
+		if (!isFinal(error)) throw error;
+		return { state: "refused", code: error.code, message: error.message };
+	}
+}
+
+/** Sends the waiting edits in order. Throws at the first one that has to be tried again. */
+export async function sendQueue(
+	queue: EditQueue,
+	send: Send,
+	toUpload: Device["toUpload"],
+): Promise<void> {
+	for (;;) {
+		const [edit] = backlogOf(queue.edits()).waiting;
+		if (!edit) return;
+		await queue.settle(edit, await sendEdit(edit, send, toUpload));
+	}
+}

@@ -1,0 +1,60 @@
+import type { Play } from "@lidlift/core/shapes/play";
+import { sameData } from "../same-data";
+import type { LocalLibrary } from "./local-library";
+
+function keep<Value>(before: Value | undefined, after: Value): Value {
+	return before !== undefined && sameData(before, after) ? before : after;
+}
+
+function keepInMap<Value>(
+	before: ReadonlyMap<string, Value>,
+	after: ReadonlyMap<string, Value>,
+): ReadonlyMap<string, Value> {
+	if (before === after) return before;
+	const kept = new Map<string, Value>();
+	let changed = before.size !== after.size;
+	for (const [id, record] of after) {
+		const old = before.get(id);
+		const current = keep(old, record);
+		kept.set(id, current);
+		changed ||= current !== old;
+	}
+	return changed ? kept : before;
+}
+
+function keepPlays(
+	before: readonly Play[],
+	after: readonly Play[],
+): readonly Play[] {
+	if (before === after) return before;
+	const byId = new Map<string, Play>();
+	for (const play of before) byId.set(play.id, play);
+	const kept = after.map((play) => keep(byId.get(play.id), play));
+	const same =
+		kept.length === before.length &&
+		kept.every((play, at) => play === before[at]);
+	return same ? before : kept;
+}
+
+/** The new library, in which every part and record that says the same as before is the same object. */
+export function keepUnchanged(
+	before: LocalLibrary,
+	after: LocalLibrary,
+): LocalLibrary {
+	const kept: LocalLibrary = {
+		account: keep(before.account, {
+			...after.account,
+			profile: keep(before.account.profile, after.account.profile),
+			household: keep(before.account.household, after.account.household),
+		}),
+		games: keepInMap(before.games, after.games),
+		shelf: keepInMap(before.shelf, after.shelf),
+		keptAside: keepInMap(before.keptAside, after.keptAside),
+		removed: keepInMap(before.removed, after.removed),
+		personal: keepInMap(before.personal, after.personal),
+		people: keepInMap(before.people, after.people),
+		plays: keepPlays(before.plays, after.plays),
+	};
+	const parts = Object.keys(kept) as (keyof LocalLibrary)[];
+	return parts.every((part) => kept[part] === before[part]) ? before : kept;
+}

@@ -1,0 +1,88 @@
+import { newestFirst } from "@lidlift/core/records/play-order";
+import { buildPlay, changePlay } from "@lidlift/core/records/play-records";
+import { notYourPlay } from "@lidlift/core/records/refusals";
+import { renameGuest } from "@lidlift/core/records/rename-guest";
+import { notFound } from "@lidlift/core/refusal";
+import type { Play } from "@lidlift/core/shapes/play";
+import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
+
+function isOwn({ account }: LocalLibrary, play: Play): boolean {
+	return play.createdBy === account.profile.id;
+}
+
+function requireOwnPlay(library: LocalLibrary, playId: string): Play {
+	const play = library.plays.find(({ id }) => id === playId);
+	if (!play) throw notFound("Play");
+	if (!isOwn(library, play)) throw notYourPlay();
+	return play;
+}
+
+function withoutPlay(library: LocalLibrary, playId: string): LocalLibrary {
+	return { ...library, plays: library.plays.filter(({ id }) => id !== playId) };
+}
+
+function withPlay(library: LocalLibrary, play: Play): LocalLibrary {
+	for (const gameId of [play.gameId, ...play.expansionIds])
+		requireGame(library, gameId);
+	const plays = library.plays.filter(({ id }) => id !== play.id);
+	const older = plays.findIndex((other) => newestFirst(play, other) < 0);
+	plays.splice(older < 0 ? plays.length : older, 0, play);
+	return { ...library, plays };
+}
+
+/** After a lost reply the snapshot may hold the play already, and in a later state. */
+function withNewPlay(library: LocalLibrary, play: Play): LocalLibrary {
+	const isThere = library.plays.some(({ id }) => id === play.id);
+	return isThere ? library : withPlay(library, play);
+}
+
+function withPhoto(
+	library: LocalLibrary,
+	playId: string,
+	photoUrl: string | null,
+): LocalLibrary {
+	return withPlay(library, { ...requireOwnPlay(library, playId), photoUrl });
+}
+
+export const playEdits: Reducers<
+	| "createPlay"
+	| "updatePlay"
+	| "deletePlay"
+	| "restorePlay"
+	| "leavePlay"
+	| "renameGuest"
+	| "setPlayPhoto"
+	| "removePlayPhoto"
+> = {
+	// The play and its seats were given their ids when the edit was queued.
+	createPlay: (library, edit) =>
+		withNewPlay(
+			library,
+			buildPlay(edit.input.body, edit, () => edit.id),
+		),
+
+	updatePlay: (library, { input: { params, body } }) =>
+		withPlay(library, changePlay(requireOwnPlay(library, params.id), body)),
+
+	deletePlay: (library, { input: { params } }) =>
+		withoutPlay(library, requireOwnPlay(library, params.id).id),
+
+	restorePlay: (library, { known: { play } }) =>
+		play ? withNewPlay(library, play) : library,
+
+	leavePlay: (library, { input: { params } }) =>
+		withoutPlay(library, params.id),
+
+	renameGuest: (library, { input: { body } }) => ({
+		...library,
+		plays: library.plays.map((play) =>
+			isOwn(library, play) ? renameGuest(play, body) : play,
+		),
+	}),
+
+	setPlayPhoto: (library, { input: { params, photo } }) =>
+		withPhoto(library, params.id, photo),
+
+	removePlayPhoto: (library, { input: { params } }) =>
+		withPhoto(library, params.id, null),
+};

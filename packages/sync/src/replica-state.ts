@@ -1,0 +1,67 @@
+import type { Profile } from "@lidlift/core/shapes/profile";
+import { backlogOf, type Backlog } from "./queue/backlog";
+import type { QueuedEdit } from "./queue/queued-edit";
+import { emptyLibrary, type LocalLibrary } from "./reducer/local-library";
+import { createOverlay } from "./reducer/overlay";
+import { toLibrary, type Snapshot } from "./snapshot/snapshot";
+
+export interface ReplicaState {
+	/** The server's last snapshot with the queued edits applied on top. */
+	library: LocalLibrary;
+	loaded: { shelf: boolean; plays: boolean };
+	backlog: Backlog;
+	/** Why the last sync did not finish. */
+	trouble: Error | null;
+	/** By the server's clock. */
+	lastSyncedAt: number | null;
+}
+
+interface Sources {
+	snapshot: Snapshot | undefined;
+	edits: readonly QueuedEdit[];
+	trouble: Error | null;
+}
+
+export interface StateStore {
+	getState(): ReplicaState;
+	subscribe(listener: () => void): () => void;
+	update(changes: Partial<Sources>): void;
+}
+
+export function createStateStore(profile: Profile): StateStore {
+	const listeners = new Set<() => void>();
+	let sources: Sources = { snapshot: undefined, edits: [], trouble: null };
+	let base = emptyLibrary(profile);
+	let backlog = backlogOf([]);
+	const overlay = createOverlay(base);
+
+	function derive({ snapshot, edits, trouble }: Sources): ReplicaState {
+		return {
+			library: overlay(base, edits),
+			loaded: { shelf: Boolean(snapshot), plays: Boolean(snapshot?.months) },
+			backlog,
+			trouble,
+			lastSyncedAt: snapshot?.pulledAt ?? null,
+		};
+	}
+	let state = derive(sources);
+
+	return {
+		getState: () => state,
+		subscribe(listener) {
+			listeners.add(listener);
+			return () => listeners.delete(listener);
+		},
+		update(changes) {
+			const { snapshot, edits } = changes;
+			const isNews =
+				snapshot?.parts !== sources.snapshot?.parts ||
+				snapshot?.months !== sources.snapshot?.months;
+			if (snapshot && isNews) base = toLibrary(snapshot);
+			if (edits) backlog = backlogOf(edits);
+			sources = { ...sources, ...changes };
+			state = derive(sources);
+			for (const listener of listeners) listener();
+		},
+	};
+}

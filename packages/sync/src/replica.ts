@@ -1,0 +1,107 @@
+import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Device } from "./device";
+import { oneAtATime } from "./one-at-a-time";
+import { draftEdit } from "./queue/draft-edit";
+import { createEditQueue } from "./queue/edit-queue";
+import type { EditInput, EditName } from "./queue/edit-routes";
+import type { Known } from "./queue/queued-edit";
+import { createServerClock } from "./queue/server-clock";
+import type { WayOut } from "./queue/ways-out";
+import { createStateStore, type StateStore } from "./replica-state";
+import { openDeviceValues, type DeviceValues } from "./storage/device-values";
+import { openProfileStorage } from "./storage/profile-storage";
+import { createSyncer } from "./syncer";
+
+/** Resolves once the edit is stored and shows in the library. Rejects with a Refusal. */
+export type Edit = <Name extends EditName>(
+	name: Name,
+	input: EditInput<Name>,
+	known?: Known,
+) => Promise<void>;
+
+/** One person's library on one device. */
+export interface Replica extends Pick<StateStore, "getState" | "subscribe"> {
+	/** Reads what the device has stored: first the shelf, then the plays. */
+	load(): Promise<void>;
+	/** Takes up what other tabs store, until the returned function is called. */
+	followTabs(): () => void;
+	edit: Edit;
+	take(wayOut: WayOut): Promise<void>;
+	/** Sends the queue and then pulls. Never rejects: false says that it did not finish. */
+	sync(): Promise<boolean>;
+	/** Forgets everything stored for this person, in every tab. The replica is of no use afterwards. */
+	wipe(): Promise<void>;
+	values: DeviceValues;
+}
+
+export function createReplica(profile: Profile, device: Device): Replica {
+	const { tabs, newId } = device;
+	const store = createStateStore(profile);
+	const storage = openProfileStorage(device.storage, profile.id);
+	const clock = createServerClock(storage, device.now);
+	const queue = createEditQueue(storage, () =>
+		store.update({ edits: queue.edits() }),
+	);
+	const syncer = createSyncer({
+		profileId: profile.id,
+		device,
+		storage,
+		clock,
+		queue,
+		store,
+	});
+	const inTurn = oneAtATime();
+	let hasReadQueue = false;
+
+	function nextStamp(): number {
+		return Math.max(clock.now(), (queue.edits().at(-1)?.stamp ?? 0) + 1);
+	}
+
+	/** One change at a time, so that each is checked against those before it. */
+	function changeQueue(change: () => Promise<void>): Promise<void> {
+		return inTurn(async () => {
+			if (!hasReadQueue) await Promise.all([clock.load(), queue.load()]);
+			hasReadQueue = true;
+			await change();
+			tabs.announce("changed");
+		});
+	}
+
+	async function forget(): Promise<void> {
+		storage.seal();
+		await syncer.stop();
+		await inTurn(storage.wipe);
+	}
+
+	return {
+		getState: store.getState,
+		subscribe: store.subscribe,
+		load: syncer.catchUp,
+		sync: syncer.sync,
+		values: openDeviceValues(storage),
+		followTabs: () =>
+			tabs.listen(
+				(news) => void (news === "wiped" ? forget() : syncer.catchUp()),
+			),
+		edit: (name, input, known = {}) =>
+			changeQueue(() => {
+				const request = { name, input, known, stamp: nextStamp() };
+				return queue.put([draftEdit(request, store.getState().library, newId)]);
+			}),
+		take: (wayOut) =>
+			changeQueue(async () => {
+				const { queued = [], dropped = [] } = wayOut.plan({
+					newId,
+					stamp: nextStamp(),
+				});
+				await queue.put(
+					queued.map((edit) => ({ ...edit, outcome: { state: "waiting" } })),
+				);
+				await queue.remove(dropped);
+			}),
+		wipe() {
+			tabs.announce("wiped");
+			return forget();
+		},
+	};
+}

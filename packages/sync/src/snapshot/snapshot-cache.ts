@@ -1,0 +1,141 @@
+import type { Play } from "@lidlift/core/shapes/play";
+import {
+	partName,
+	type Manifest,
+	type MonthOfPlays,
+	type Parts,
+} from "@lidlift/core/shapes/sync";
+import { storageKeys } from "../storage/keys";
+import { parseStored } from "../storage/parse-stored";
+import type { ProfileStorage } from "../storage/profile-storage";
+import type { Snapshot } from "./snapshot";
+
+export type ListedMonth = Manifest["months"][number];
+
+/** Names the entries that make up the stored snapshot. Writing it is what replaces one snapshot by the next. */
+export interface CacheIndex extends Pick<Snapshot, "etag" | "pulledAt"> {
+	parts: Manifest["parts"];
+	months: ListedMonth[] | null;
+}
+
+// About 1 MB, which parses within a frame. Each page is read by itself, so the screen stays alive in between.
+const PLAYS_PER_PAGE = 1000;
+const INDEX_KEY = `${storageKeys.cache}index`;
+
+// A key holds its content's digest, so an entry is never overwritten and a crash can't mix two snapshots.
+const partKey = (name: string, digest: string): string =>
+	`${storageKeys.cache}${name}/${encodeURIComponent(digest)}`;
+
+function pageKeys({ month, digest, count }: ListedMonth): string[] {
+	return Array.from(
+		{ length: Math.ceil(count / PLAYS_PER_PAGE) },
+		(_, page) =>
+			`${storageKeys.cachedPlays}${month}/${encodeURIComponent(digest)}/${page}`,
+	);
+}
+
+function listed({ month, digest, plays }: MonthOfPlays): ListedMonth {
+	return { month, digest, count: plays.length };
+}
+
+function pagesOf(months: readonly MonthOfPlays[]): [string, unknown][] {
+	return months.flatMap((month) =>
+		pageKeys(listed(month)).map((key, page): [string, unknown] => [
+			key,
+			month.plays.slice(page * PLAYS_PER_PAGE, (page + 1) * PLAYS_PER_PAGE),
+		]),
+	);
+}
+
+/** Stops at the first entry that doesn't fit. The app works on from memory, and the next pull tries again. */
+async function writeMissing(
+	storage: ProfileStorage,
+	entries: Iterable<[string, unknown]>,
+): Promise<void> {
+	const stored = new Set(await storage.keys(storageKeys.cache));
+	try {
+		for (const [key, value] of entries)
+			if (!stored.has(key)) await storage.write(key, JSON.stringify(value));
+	} catch {
+		return;
+	}
+}
+
+export async function readIndex(
+	storage: ProfileStorage,
+): Promise<CacheIndex | undefined> {
+	return parseStored((await storage.read([INDEX_KEY]))[0]);
+}
+
+/** The parts with these digests, reading only those that are not held already. */
+export async function readParts(
+	storage: ProfileStorage,
+	digests: Manifest["parts"],
+	held: Parts | undefined,
+): Promise<Parts | undefined> {
+	const names = partName.options.filter(
+		(name) => held?.[name].digest !== digests[name],
+	);
+	const texts = await storage.read(
+		names.map((name) => partKey(name, digests[name])),
+	);
+	const read = names.map((name, at) => [name, parseStored(texts[at])] as const);
+	if (read.some(([, part]) => !part)) return undefined;
+	return { ...held, ...Object.fromEntries(read) } as Parts;
+}
+
+export async function readMonth(
+	storage: ProfileStorage,
+	wanted: ListedMonth,
+): Promise<MonthOfPlays | undefined> {
+	const plays: Play[] = [];
+	for (const key of pageKeys(wanted)) {
+		const page = parseStored<Play[]>((await storage.read([key]))[0]);
+		if (!page) return undefined;
+		plays.push(...page);
+	}
+	return { month: wanted.month, digest: wanted.digest, plays };
+}
+
+/** Months are stored as they arrive, so that a pull that is cut short need not start again. */
+export function writeMonths(
+	storage: ProfileStorage,
+	months: readonly MonthOfPlays[],
+): Promise<void> {
+	return writeMissing(storage, pagesOf(months));
+}
+
+export async function writeSnapshot(
+	storage: ProfileStorage,
+	{ parts, months, etag, pulledAt }: Snapshot,
+): Promise<void> {
+	const names = partName.options;
+	const entries = new Map([
+		...names.map((name): [string, unknown] => [
+			partKey(name, parts[name].digest),
+			parts[name],
+		]),
+		...pagesOf(months ?? []),
+	]);
+	const digests = Object.fromEntries(
+		names.map((name) => [name, parts[name].digest]),
+	);
+	const index = {
+		parts: digests,
+		months: months?.map(listed) ?? null,
+		etag,
+		pulledAt,
+	};
+
+	await writeMissing(storage, entries);
+	await storage
+		.write(INDEX_KEY, JSON.stringify(index))
+		// The old snapshot lacks edits that are about to leave the queue. None is better than that one.
+		.catch(() => storage.remove([INDEX_KEY]));
+	const unused = (await storage.keys(storageKeys.everyCache)).filter(
+		(key) => key !== INDEX_KEY && !entries.has(key),
+	);
+	await storage.remove(unused);
+	// What found no room beside the old snapshot may find it now.
+	if (unused.length) await writeMissing(storage, entries);
+}

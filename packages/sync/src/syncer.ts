@@ -1,0 +1,101 @@
+import { Refusal } from "@lidlift/core/refusal";
+import type { Device } from "./device";
+import { oneAtATime } from "./one-at-a-time";
+import type { EditQueue } from "./queue/edit-queue";
+import type { QueuedEdit } from "./queue/queued-edit";
+import { sendQueue } from "./queue/send-queue";
+import type { ServerClock } from "./queue/server-clock";
+import type { StateStore } from "./replica-state";
+import { sendAs } from "./send-as";
+import { createSnapshotKeeper } from "./snapshot/snapshot-keeper";
+import type { ProfileStorage } from "./storage/profile-storage";
+
+interface SyncerParts {
+	profileId: string;
+	device: Device;
+	storage: ProfileStorage;
+	clock: ServerClock;
+	queue: EditQueue;
+	store: StateStore;
+}
+
+/** Brings the queue and the snapshot up to date, from storage or from the server. Nothing here rejects. */
+interface Syncer {
+	catchUp(): Promise<void>;
+	sync(): Promise<boolean>;
+	/** For good. Resolves once nothing is in flight. */
+	stop(): Promise<void>;
+}
+
+const isAcknowledged = ({ outcome }: QueuedEdit): boolean =>
+	outcome.state === "acknowledged";
+
+export function createSyncer(parts: SyncerParts): Syncer {
+	const { profileId, device, storage, clock, queue, store } = parts;
+	const stopper = new AbortController();
+	const send = sendAs(profileId, device.api, clock, stopper.signal);
+	const snapshots = createSnapshotKeeper(storage, send, clock, (snapshot) =>
+		store.update({ snapshot }),
+	);
+	const inTurn = oneAtATime();
+	let nextRound: Promise<boolean> | undefined;
+
+	function attempt(work: () => Promise<void>): Promise<boolean> {
+		return inTurn(work).then(
+			() => true,
+			(trouble: Error) => {
+				if (!stopper.signal.aborted) store.update({ trouble });
+				return false;
+			},
+		);
+	}
+
+	// The queue is read first. An edit that is gone from it is then sure to be in the snapshot.
+	async function readStorage(): Promise<void> {
+		const [finished] = await Promise.all([queue.load(), clock.load()]);
+		const hasTheirPull = await snapshots.load();
+		await queue.remove(
+			finished.filter((edit) => hasTheirPull || !isAcknowledged(edit)),
+		);
+	}
+
+	async function pull(): Promise<void> {
+		const acknowledged = queue.edits().filter(isAcknowledged);
+		await snapshots.pull();
+		await clock.save();
+		await queue.remove(acknowledged);
+	}
+
+	async function runRound(): Promise<void> {
+		await readStorage();
+		try {
+			await sendQueue(queue, send, device.toUpload);
+		} catch (error) {
+			// An edit that the server fails on need not keep everyone else's changes away.
+			if (error instanceof Refusal && error.status >= 500) await pull();
+			throw error;
+		}
+		await pull();
+		store.update({ trouble: null });
+	}
+
+	return {
+		async catchUp() {
+			await attempt(readStorage);
+		},
+		// Callers share a round only while it has yet to begin, so each gets a pull that starts after its call.
+		sync: () =>
+			(nextRound ??= device.tabs.takeTurn(async () => {
+				const finished = await attempt(() => {
+					nextRound = undefined;
+					return runRound();
+				});
+				device.tabs.announce("changed");
+				return finished;
+			})),
+		stop() {
+			stopper.abort();
+			return inTurn(() => Promise.resolve());
+		},
+	};
+}
