@@ -1,0 +1,57 @@
+import dayjs from "dayjs";
+import { addToDay, type Day } from "../days";
+import type { Play } from "../shapes/play";
+
+export interface ActiveDay {
+	day: Day;
+	count: number;
+	/** From 0, the week of the first day. */
+	week: number;
+	/** Monday is 0. */
+	weekday: number;
+}
+
+export type HeatLevel = 0 | 1 | 2 | 3;
+
+/** Dated plays, counted by whatever `keyOf` makes of their day. */
+export function countPlaysBy(
+	plays: readonly Play[],
+	keyOf: (day: Day) => string,
+): Map<string, number> {
+	const counts = new Map<string, number>();
+	for (const { playedOn } of plays) {
+		if (playedOn === null) continue;
+		const key = keyOf(playedOn);
+		counts.set(key, (counts.get(key) ?? 0) + 1);
+	}
+	return counts;
+}
+
+/** Every day from `from` up to, but without, `until`. */
+export function activityBetween(
+	plays: readonly Play[],
+	from: Day,
+	until: Day,
+): ActiveDay[] {
+	const counts = countPlaysBy(plays, (day) => day);
+	const days: ActiveDay[] = [];
+	let cell = (dayjs(from).day() + 6) % 7;
+	for (let day = from; day < until; day = addToDay(day, 1, "day"), cell++) {
+		days.push({
+			day,
+			count: counts.get(day) ?? 0,
+			week: Math.floor(cell / 7),
+			weekday: cell % 7,
+		});
+	}
+	return days;
+}
+
+/** By square root, so that one convention weekend doesn't wash out every usual evening. */
+export function heatLevel(count: number, busiest: number): HeatLevel {
+	if (count === 0) return 0;
+	return Math.max(
+		1,
+		Math.ceil(3 * Math.sqrt((count - 1) / Math.max(busiest, 3))),
+	) as HeatLevel;
+}

@@ -1,0 +1,38 @@
+import type { Day } from "../days";
+import { sittingId } from "../plays/rounds";
+import type { Play } from "../shapes/play";
+
+export type HistoryRow =
+	| { kind: "day"; day: Day | null }
+	| { kind: "play"; play: Play }
+	/** Heads the rounds that follow it. `play` is the latest of them. */
+	| { kind: "sitting"; play: Play; rounds: Play[] }
+	| { kind: "round"; play: Play; isLast: boolean };
+
+/** One flat list, by day and with the rounds of a sitting together, from plays that are newest first. */
+export function historyRows(plays: readonly Play[]): HistoryRow[] {
+	const rows: HistoryRow[] = [];
+	const sittings = new Map<string, [Play, ...Play[]]>();
+	plays.forEach((play, index) => {
+		const sitting = sittings.get(sittingId(play));
+		if (sitting) sitting.push(play);
+		else sittings.set(sittingId(play), [play]);
+		if (plays[index + 1]?.playedOn === play.playedOn) return;
+
+		rows.push({ kind: "day", day: play.playedOn });
+		for (const rounds of sittings.values()) addSitting(rows, rounds);
+		sittings.clear();
+	});
+	return rows;
+}
+
+function addSitting(rows: HistoryRow[], rounds: [Play, ...Play[]]): void {
+	const [latest] = rounds;
+	if (rounds.length === 1) {
+		rows.push({ kind: "play", play: latest });
+		return;
+	}
+	rows.push({ kind: "sitting", play: latest, rounds });
+	for (const play of [...rounds].reverse())
+		rows.push({ kind: "round", play, isLast: play === latest });
+}

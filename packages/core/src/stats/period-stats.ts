@@ -1,0 +1,64 @@
+import type { Play } from "../shapes/play";
+import { inPeriod, type Period } from "./period";
+import { winRecord, type WinRecord } from "./win-record";
+
+export interface GameCount {
+	gameId: string;
+	playCount: number;
+}
+
+export interface PeriodStats extends WinRecord {
+	plays: Play[];
+	/** Of the plays that have a duration. None is guessed from the box. */
+	minutes: number;
+	/** Most played first. */
+	games: GameCount[];
+	/** Games first played in the period. */
+	newGames: number;
+	/** The largest n for which n games were each played n times. */
+	hIndex: number;
+	fives: GameCount[];
+	tens: GameCount[];
+}
+
+/** From plays that are newest first. */
+export function periodStats(
+	allPlays: readonly Play[],
+	profileId: string,
+	period: Period,
+): PeriodStats {
+	const plays: Play[] = [];
+	const counts = new Map<string, number>();
+	const playedBefore = new Set<string>();
+	for (const play of allPlays) {
+		if (inPeriod(play.playedOn, period)) {
+			plays.push(play);
+			counts.set(play.gameId, (counts.get(play.gameId) ?? 0) + 1);
+		} else if ((play.playedOn ?? "") < period) {
+			playedBefore.add(play.gameId);
+		}
+	}
+	const games = [...counts]
+		.map(([gameId, playCount]) => ({ gameId, playCount }))
+		.sort((a, b) => b.playCount - a.playCount);
+
+	return {
+		plays,
+		minutes: plays.reduce((sum, play) => sum + (play.durationMin ?? 0), 0),
+		games,
+		newGames: games.filter(({ gameId }) => !playedBefore.has(gameId)).length,
+		hIndex: games.filter(({ playCount }, rank) => playCount > rank).length,
+		fives: games.filter(({ playCount }) => playCount >= 5 && playCount < 10),
+		tens: games.filter(({ playCount }) => playCount >= 10),
+		...winRecord(plays, profileId),
+	};
+}
+
+/** The fewest further plays that would raise the H-index by one. */
+export function playsToNextHIndex({ games, hIndex }: PeriodStats): number {
+	const next = hIndex + 1;
+	const counted = games
+		.slice(0, next)
+		.reduce((sum, game) => sum + Math.min(game.playCount, next), 0);
+	return next * next - counted;
+}
