@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { limits } from "../limits";
 import { barcode } from "../shapes/barcode";
 import { id } from "../shapes/fields";
 import { game } from "../shapes/game";
@@ -21,5 +22,16 @@ export const scanRoutes = {
 		params: codeParams,
 		body: z.object({ gameId: id }),
 		response: game,
+	}),
+	scanBox: defineRoute({
+		method: "post",
+		path: "/scans/box",
+		summary: "Up to five catalog games that a box photo may show (members)",
+		file: { label: "A photo", maxBytes: limits.photoBytes },
+		response: z.object({
+			candidates: z.array(game),
+			/** The largest words that could be read, to start a search from. */
+			title: z.string(),
+		}),
 	}),
 };

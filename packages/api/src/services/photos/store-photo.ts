@@ -1,5 +1,7 @@
 import { PHOTO_SIDE } from "@lidlift/core/routes/photos";
 import type { Database } from "@lidlift/db/database";
+import { randomUUID } from "node:crypto";
+import { revisePlay } from "../plays/stored-play";
 import { decodePhoto } from "./decode-photo";
 
 /** Gives a play this picture, upright, reduced and without its location. The caller has checked the right to. */
@@ -15,9 +17,6 @@ export async function storePhoto(
 			{ playId, jpeg },
 			{ transaction: db.transaction, returning: false },
 		);
-		await db.query(
-			"UPDATE plays SET photo_id = gen_random_uuid(), revision = revision + 1 WHERE id = $playId",
-			{ playId },
-		);
+		await revisePlay(db, playId, { photoId: randomUUID() });
 	});
 }
