@@ -13,6 +13,8 @@ import {
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 const PRODUCTION_ENTRY = "apps/server/src/main.ts";
+/** Like the production entry, with the local answering engine and verifier handed in. */
+export const DEV_API_ENTRY = "test/support/dev-api-entry.ts";
 
 function controlProcess(entry: string, settings: SettingsSource) {
 	const url = `http://127.0.0.1:${settings.PORT}`;

@@ -1,7 +1,8 @@
 import { Router, type ErrorRequestHandler } from "express";
 import serveCompressed from "express-static-gzip";
 
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]+$/;
+// Not /assets, where the build trims the fonts after Metro has named them.
+const HASHED_NAME = /[/\\]_expo[/\\]static[/\\]/;
 const FILE_PATH = /^\/(_expo|assets)\/|\.\w+$/;
 
 // Express's own handler would show the stack.

@@ -1,6 +1,9 @@
 import type { OutsideParts } from "@lidlift/api/context";
 import type { SettingsSource } from "@lidlift/env/settings";
 import { startMailbox, type Mailbox } from "./mailbox/start-mailbox";
+import { localVerifier } from "./store/local-verifier";
+
+export const localParts: OutsideParts = { purchaseVerifier: localVerifier };
 
 export interface StandIns {
 	mailbox: Mailbox;
@@ -24,7 +27,7 @@ export async function startStandIns(): Promise<StandIns> {
 			LISTEN_ADDRESS: "127.0.0.1",
 		},
 		optionalSettings: {},
-		outsideParts: {},
+		outsideParts: localParts,
 		close: () => mailbox.close(),
 	};
 }

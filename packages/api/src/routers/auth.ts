@@ -1,6 +1,7 @@
 import { signInLimits } from "@lidlift/core/account/sign-in-limits";
 import { authRoutes } from "@lidlift/core/routes/auth";
 import { handle, type Endpoint } from "../http/endpoint";
+import { findSession } from "../services/auth/identify";
 import { mailSignInCode } from "../services/auth/mail-sign-in-code";
 import { signInWithCode } from "../services/auth/sign-in-with-code";
 import { signOut, signOutElsewhere } from "../services/auth/sign-out";
@@ -18,6 +19,10 @@ export const authRouter: Endpoint[] = [
 		email,
 		profile,
 	})),
+	handle(authRoutes.peekSession, async ({ context, request, response }) => {
+		const found = await findSession(context, request, response);
+		return { session: found && { email: found.email, profile: found.profile } };
+	}),
 	handle(authRoutes.endSession, signOut),
 	handle(authRoutes.endOtherSessions, signOutElsewhere),
 ];

@@ -18,6 +18,8 @@ export const signInCode = z
 	.trim()
 	.regex(/^\d{6}$/, NOT_A_CODE);
 
+const session = z.object({ email: z.string(), profile: profile.nullable() });
+
 export const authRoutes = {
 	requestCode: defineRoute({
 		method: "post",
@@ -40,7 +42,14 @@ export const authRoutes = {
 		path: "/auth/session",
 		summary: "Who is signed in",
 		access: "session",
-		response: z.object({ email: z.string(), profile: profile.nullable() }),
+		response: session,
+	}),
+	peekSession: defineRoute({
+		method: "get",
+		path: "/auth/status",
+		summary: "Who is signed in, if anyone is",
+		access: "public",
+		response: z.object({ session: session.nullable() }),
 	}),
 	endSession: defineRoute({
 		method: "delete",

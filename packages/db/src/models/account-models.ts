@@ -1,7 +1,11 @@
 import type { Sequelize } from "sequelize";
+import { definePurchase, type PurchaseRow } from "./purchase";
+import type { Table } from "./table";
 
-export type AccountModels = object;
+export interface AccountModels {
+	Purchase: Table<PurchaseRow>;
+}
 
-export function defineAccountModels(_sequelize: Sequelize): AccountModels {
-	return {};
+export function defineAccountModels(sequelize: Sequelize): AccountModels {
+	return { Purchase: definePurchase(sequelize) };
 }

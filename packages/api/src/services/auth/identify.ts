@@ -1,4 +1,5 @@
 import { Refusal } from "@lidlift/core/refusal";
+import { PROFILE_HEADER } from "@lidlift/core/routes/headers";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import { isAPIError } from "better-auth/api";
 import type { Request, Response } from "express";
@@ -14,8 +15,27 @@ export interface Session {
 	profile: Profile | null;
 }
 
-function signedOut(): Refusal {
-	return new Refusal(401, "signed_out", "Sign in to continue");
+export async function findSession(
+	context: Context,
+	request: Request,
+	response: Response,
+): Promise<Session | null> {
+	const found = await authOf(context)
+		.api.getSession({
+			headers: credentialsOf(context.settings, request),
+			returnHeaders: true,
+		})
+		.catch((error: unknown) => {
+			if (isAPIError(error) && error.statusCode === 401) return null;
+			// Any other failure, such as a database outage, must not sign anyone out.
+			throw error;
+		});
+	if (!found?.response) return null;
+
+	// A session in use is renewed once a day, and the cookie must last as long.
+	forwardCookies(found.headers, response);
+	const { id, email } = found.response.user;
+	return { userId: id, email, profile: await findProfile(context.db, id) };
 }
 
 export async function identify(
@@ -23,19 +43,9 @@ export async function identify(
 	request: Request,
 	response: Response,
 ): Promise<Session> {
-	const { headers, response: found } = await authOf(context)
-		.api.getSession({
-			headers: credentialsOf(context.settings, request),
-			returnHeaders: true,
-		})
-		.catch((error: unknown) => {
-			// Any other failure, such as a database outage, must not sign anyone out.
-			throw isAPIError(error) && error.statusCode === 401 ? signedOut() : error;
-		});
-	if (!found) throw signedOut();
-
-	// A session in use is renewed once a day, and the cookie must last as long.
-	forwardCookies(headers, response);
-	const { id, email } = found.user;
-	return { userId: id, email, profile: await findProfile(context.db, id) };
+	const session = await findSession(context, request, response);
+	const expectedId = request.get(PROFILE_HEADER);
+	if (!session || (expectedId && expectedId !== session.profile?.id))
+		throw new Refusal(401, "signed_out", "Sign in to continue");
+	return session;
 }

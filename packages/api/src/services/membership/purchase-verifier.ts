@@ -1,6 +1,12 @@
+export interface VerifiedPurchase {
+	/** The store's id for the subscription, which stays the same through renewals. */
+	purchaseId: string;
+	/** When the time paid for ends. */
+	renewsAt: Date;
+}
+
+/** The server's side of a store. */
 export interface PurchaseVerifier {
-	/** Resolves to null for a receipt that the store does not know. */
-	verify(
-		receipt: string,
-	): Promise<{ purchaseId: string; renewsAt: Date } | null>;
+	/** Resolves to null for a receipt that the store does not know, and rejects when the store can't be asked. */
+	verify(receipt: string): Promise<VerifiedPurchase | null>;
 }

@@ -1,0 +1,105 @@
+import {
+	claimsEnded,
+	gamesBrought,
+	gamesTakenHome,
+	type KeptItem,
+} from "@lidlift/core/households/moving-games";
+import type { Household } from "@lidlift/core/shapes/household";
+import { shelfIdOf } from "@lidlift/core/shelf-id";
+import type { Database } from "@lidlift/db/database";
+import { randomUUID } from "node:crypto";
+import { fn } from "sequelize";
+import { lockItems, saveItems } from "../shelf/stored-items";
+import { describeHousehold, type StoredHousehold } from "./stored-household";
+
+async function lockShelves(
+	db: Database,
+	profileId: string,
+	householdId: string,
+) {
+	await db.lock(`shelf:${householdId}`);
+	const itemsOn = (shelfId: string) =>
+		lockItems(db, "shelf_id = $shelfId", { shelfId });
+	return {
+		profileId,
+		personal: await itemsOn(profileId),
+		shared: await itemsOn(householdId),
+	};
+}
+
+function writeShelf(
+	db: Database,
+	shelf: { id: string; householdId: string | null },
+	items: KeptItem[],
+): Promise<void> {
+	const { householdId } = shelf;
+	const place = {
+		shelfId: shelfIdOf(shelf),
+		householdId,
+		ownerProfileId: householdId ? null : shelf.id,
+	};
+	// An item that is already on the shelf keeps the id that it has.
+	return saveItems(
+		db,
+		items.map((item) => ({ ...item, ...place, id: randomUUID() })),
+	);
+}
+
+/** The caller holds the locks of the profile and the household. */
+export async function moveIn(
+	db: Database,
+	id: string,
+	household: StoredHousehold,
+	bringGames: boolean,
+): Promise<Household> {
+	const householdId = household.id;
+	if (bringGames) {
+		const move = await lockShelves(db, id, householdId);
+		await writeShelf(db, { id, householdId }, gamesBrought(move));
+	}
+	await db.models.Profile.update(
+		{
+			householdId,
+			// The one clock that all server processes share, read under the lock.
+			householdJoinedAt: fn("clock_timestamp"),
+			broughtGames: bringGames,
+		},
+		{ where: { id }, transaction: db.transaction },
+	);
+	return describeHousehold(db, household);
+}
+
+/** The caller holds the same locks. Resolves to the household as the person leaves it. */
+export async function moveOut(
+	db: Database,
+	id: string,
+	household: StoredHousehold,
+): Promise<Household> {
+	const { transaction, models } = db;
+	const { memberIds } = await describeHousehold(db, household);
+	const heirId = memberIds.find((memberId) => memberId !== id);
+	const leaver = await models.Profile.findByPk(id, {
+		transaction,
+		rejectOnEmpty: true,
+	});
+
+	const move = await lockShelves(db, id, household.id);
+	const takenHome = gamesTakenHome(move, {
+		broughtGames: leaver.broughtGames,
+		isLast: !heirId,
+	});
+	await writeShelf(db, { id, householdId: null }, takenHome);
+	await leaver.update(
+		{ householdId: null, householdJoinedAt: null, broughtGames: true },
+		{ transaction },
+	);
+
+	if (heirId) {
+		await writeShelf(db, { id, householdId: household.id }, claimsEnded(move));
+		if (household.ownerId === id)
+			await household.update({ ownerId: heirId }, { transaction });
+	} else {
+		await household.destroy({ transaction });
+	}
+	return describeHousehold(db, household);
+}
