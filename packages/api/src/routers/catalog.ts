@@ -1,13 +1,28 @@
 import { catalogRoutes } from "@lidlift/core/routes/catalog";
 import { handle, type Endpoint } from "../http/endpoint";
+import { wantDetails } from "../services/bgg/growth/details-job";
+import { widenSearch } from "../services/bgg/growth/search-job";
 import { findByExternalId } from "../services/catalog/find-by-external-id";
+import { readRelatedGames } from "../services/catalog/read-related-games";
 import { searchGames } from "../services/catalog/search/search-games";
+import { requireVisibleGame } from "../services/games/visible-games";
 
 export const catalogRouter: Endpoint[] = [
-	handle(catalogRoutes.searchGames, async ({ db, viewer, query }) => {
-		const games = query.externalId
-			? await findByExternalId(db, viewer.id, query.externalId)
-			: (await searchGames(db, viewer.id, query.q ?? "")).games;
-		return { games, moreComing: false };
+	handle(
+		catalogRoutes.searchGames,
+		async ({ context, db, viewer, query: { q = "", externalId } }) => {
+			if (externalId) {
+				const games = await findByExternalId(db, viewer.id, externalId);
+				return { games, moreComing: false };
+			}
+			const found = await searchGames(db, viewer.id, q);
+			const moreComing = await widenSearch(context, viewer.id, q, found);
+			return { games: found.games, moreComing };
+		},
+	),
+	handle(catalogRoutes.getGame, async ({ context, db, viewer, params }) => {
+		const game = await requireVisibleGame(db, viewer, params.id);
+		await wantDetails(context, db, game.id);
+		return { ...game, ...(await readRelatedGames(db, viewer.id, game.id)) };
 	}),
 ];

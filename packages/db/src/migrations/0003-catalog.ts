@@ -24,15 +24,17 @@ CREATE TABLE starter_loads (digest text PRIMARY KEY);
 CREATE TABLE bgg_pace (
 	only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
 	next_call_at timestamptz NOT NULL DEFAULT now(),
-	-- Until then somebody is waiting for an answer, and background work stands back.
-	wanted_until timestamptz NOT NULL DEFAULT now()
+	-- The turns up to then are promised to imports and searches, and background work stands back.
+	booked_until timestamptz NOT NULL DEFAULT now()
 );
 INSERT INTO bgg_pace DEFAULT VALUES;
 
 CREATE TABLE bgg_lookups (
 	external_id integer PRIMARY KEY,
-	looked_up_at timestamptz NOT NULL DEFAULT now()
+	wanted_at timestamptz,
+	looked_up_at timestamptz
 );
+CREATE INDEX ON bgg_lookups (wanted_at) WHERE wanted_at IS NOT NULL;
 
 CREATE TABLE bgg_searches (
 	words text PRIMARY KEY,

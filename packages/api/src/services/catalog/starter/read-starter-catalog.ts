@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import Papa from "papaparse";
 import type { CatalogEntry } from "../catalog-entry";
 
@@ -14,7 +15,8 @@ function listOf(cell = ""): string[] {
 	return cell.split("|").filter(Boolean);
 }
 
-export function readStarterList(csv: string): CatalogEntry[] {
+async function readList(file: string): Promise<CatalogEntry[]> {
+	const csv = await readFile(new URL(file, import.meta.url), "utf8");
 	const { data } = Papa.parse<StarterRow>(csv, {
 		delimiter: ",",
 		header: true,
@@ -36,4 +38,11 @@ export function readStarterList(csv: string): CatalogEntry[] {
 			baseExternalIds: listOf(row.baseBggIds).map(Number),
 		};
 	});
+}
+
+export async function readStarterCatalog(): Promise<CatalogEntry[]> {
+	const lists = await Promise.all(
+		["games.csv", "expansions.csv"].map(readList),
+	);
+	return lists.flat();
 }

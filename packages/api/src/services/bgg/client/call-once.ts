@@ -1,0 +1,70 @@
+import type { Context } from "../../../context";
+import { threadPool } from "../../../threads/thread-pool";
+import type * as replies from "../xml/read-reply";
+import type { Reply, Resource } from "../xml/read-reply";
+
+const TIME_LIMIT_MS = 120_000;
+
+const inThread = threadPool<typeof replies>(
+	new URL("../xml/read-reply.ts", import.meta.url),
+	{
+		maxThreads: 1,
+	},
+);
+
+async function download(
+	{ settings }: Context,
+	path: string,
+	signal: AbortSignal,
+): Promise<{ response: Response; xml: string } | "faulty" | "unreachable"> {
+	const timeLimit = AbortSignal.timeout(TIME_LIMIT_MS);
+	try {
+		const response = await fetch(
+			`${settings.BGG_API_URL.replace(/\/$/, "")}/${path}`,
+			{
+				headers: {
+					Authorization: `Bearer ${settings.BGG_API_TOKEN}`,
+					"User-Agent": "Lidlift",
+				},
+				signal: AbortSignal.any([signal, timeLimit]),
+			},
+		);
+		return { response, xml: await response.text() };
+	} catch {
+		signal.throwIfAborted();
+		return timeLimit.aborted ? "faulty" : "unreachable";
+	}
+}
+
+export async function callOnce<R extends Resource>(
+	context: Context,
+	resource: R,
+	query: Record<string, string>,
+	signal: AbortSignal,
+): Promise<Reply<R> & { retryAfterMs?: number }> {
+	const answer = await download(
+		context,
+		`${resource}?${new URLSearchParams(query)}`,
+		signal,
+	);
+	if (typeof answer === "string") return { kind: answer };
+
+	const { response, xml } = answer;
+	const retryAfterMs = Number(response.headers.get("Retry-After")) * 1000 || 0;
+	switch (response.status) {
+		case 200:
+			return (await inThread(context, "readReply", {
+				resource,
+				xml,
+			})) as Reply<R>;
+		case 202:
+			return { kind: "building", retryAfterMs };
+		case 401:
+		case 403:
+			return { kind: "refusedToken" };
+		case 429:
+			return { kind: "throttled", retryAfterMs };
+		default:
+			return { kind: "faulty", retryAfterMs };
+	}
+}
