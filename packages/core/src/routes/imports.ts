@@ -1,1 +1,73 @@
-export const importRoutes = {};
+import { z } from "zod";
+import { limits } from "../limits";
+import { id, idParams, nothing, shortText } from "../shapes/fields";
+import { importHeadline, importJob, importSource } from "../shapes/import-job";
+import { mappingChoices } from "../shapes/import-mapping";
+import { importPreview } from "../shapes/import-preview";
+import { defineRoute } from "./define-route";
+
+// Only our own archive may be this large. Other files are measured once their kind is known.
+const file = { label: "A Lidlift archive", maxBytes: limits.archiveBytes };
+
+export const importRoutes = {
+	uploadImportFile: defineRoute({
+		method: "post",
+		path: "/imports/uploads",
+		summary: "Upload a file and see what importing it would bring",
+		status: 201,
+		file,
+		response: importPreview,
+	}),
+	previewImport: defineRoute({
+		method: "post",
+		path: "/imports/uploads/:id/preview",
+		summary: "See an uploaded CSV under another mapping",
+		params: idParams,
+		body: z.object({ mapping: mappingChoices }),
+		response: importPreview,
+	}),
+	startImport: defineRoute({
+		method: "post",
+		path: "/imports",
+		summary: "Import a BoardGameGeek user, a file, or a file uploaded earlier",
+		status: 201,
+		file,
+		body: z
+			.object({
+				source: importSource,
+				username: shortText("The BoardGameGeek username"),
+				uploadId: id,
+				mapping: mappingChoices,
+			})
+			.partial(),
+		response: importJob,
+	}),
+	listImports: defineRoute({
+		method: "get",
+		path: "/imports",
+		summary: "List your imports, newest first",
+		response: z.object({ imports: z.array(importHeadline) }),
+	}),
+	getImport: defineRoute({
+		method: "get",
+		path: "/imports/:id",
+		summary: "Follow an import, and read its summary",
+		params: idParams,
+		response: importJob,
+	}),
+	retryImport: defineRoute({
+		method: "post",
+		path: "/imports/:id/retry",
+		summary: "Carry on with an import that failed",
+		params: idParams,
+		response: importJob,
+	}),
+	undoImport: defineRoute({
+		method: "delete",
+		path: "/imports/:id",
+		summary:
+			"Stop an import and take back what it added, except what you have changed since",
+		params: idParams,
+		response: nothing,
+	}),
+};

@@ -16,7 +16,7 @@ const importStep = z.object({
 });
 export type ImportStep = z.infer<typeof importStep>;
 
-const importCounts = z.object({
+export const importCounts = z.object({
 	owned: z.int(),
 	wishlist: z.int(),
 	ratings: z.int(),

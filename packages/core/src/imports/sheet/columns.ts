@@ -1,0 +1,48 @@
+import { rowsBelow, type CsvTable } from "../../csv/read-table";
+import { saysNothing } from "../../csv/word-cells";
+import { holdsValues } from "./headings";
+
+export interface Column {
+	/** Empty where the file has none. */
+	heading: string;
+	/** The first cells that hold something. */
+	values: string[];
+}
+
+const MOST_COLUMNS = 500;
+const MOST_VALUES = 200;
+const MOST_TITLE_ROWS = 10;
+
+/** Where no heading is known, the first full row is the header unless it holds numbers or links. */
+export function guessHeaderRow({ rows, header }: CsvTable): number {
+	const isFull = (cells: string[]) =>
+		cells.filter((cell) => cell.trim()).length > 1;
+	const opening = rows.slice(0, MOST_TITLE_ROWS);
+	const full = opening.filter(({ cells }) => isFull(cells));
+	// A lone "Games" above a wide table is its title.
+	if (header && (isFull(header.cells) || full.length <= opening.length / 2))
+		return header.number;
+	const [first] = full;
+	return first && !holdsValues(first.cells) ? first.number : 0;
+}
+
+export function columnsOf(table: CsvTable, headerRow: number): Column[] {
+	const headings =
+		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const columns = headings
+		.slice(0, MOST_COLUMNS)
+		.map((heading): Column => ({ heading: heading.trim(), values: [] }));
+	for (const { cells } of rowsBelow(table, headerRow)) {
+		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
+			const { values } = (columns[index] ??= { heading: "", values: [] });
+			if (values.length === MOST_VALUES) continue;
+			const value = cells[index]?.trim() ?? "";
+			if (!saysNothing(value)) values.push(value);
+		}
+	}
+	return columns;
+}
+
+export function labelOf(columns: Column[], index: number): string {
+	return columns[index]?.heading || `Column ${index + 1}`;
+}

@@ -1,0 +1,71 @@
+import { parseRange, parseWhole } from "../../csv/number-cells";
+import type { CsvRow } from "../../csv/read-table";
+import {
+	parseDifficulty,
+	parseFlag,
+	parseRating,
+	parseStatus,
+	saysExpansion,
+} from "../../csv/word-cells";
+import type { SourceGame, SourceItem } from "../batch";
+import type { RowReader } from "./row-reader";
+
+function parseYear(cell: string): number | null {
+	return parseWhole(cell) ?? parseWhole(/\b(1[89]|20)\d\d\b/.exec(cell)?.[0]);
+}
+
+function parseCounts(cell: string): ReturnType<typeof parseRange> | null {
+	return /\d/.test(cell) ? parseRange(cell) : null;
+}
+
+function parseOwned(cell: string): ReturnType<typeof parseStatus> {
+	const flag = parseFlag(cell);
+	return flag === null ? parseStatus(cell) : flag ? "owned" : "neither";
+}
+
+function readStatus(reader: RowReader, row: CsvRow): SourceItem["status"] {
+	const said = [
+		reader.value(row, "owned", parseOwned),
+		reader.value(row, "status", parseStatus),
+	];
+	if (said.includes("owned")) return "owned";
+	const isWished = (cell: string) =>
+		parseFlag(cell) ?? parseStatus(cell) === "wishlist";
+	if (said.includes("wishlist") || reader.all(row, "wishlist").some(isWished))
+		return "wishlist";
+	// Where owned games are ticked, a blank says no.
+	const isUnticked = reader.has("owned") && !reader.text(row, "owned");
+	return said.includes("neither") || isUnticked ? null : reader.mapping.status;
+}
+
+function readGame(reader: RowReader, row: CsvRow): SourceGame {
+	const players = reader.value(row, "players", parseCounts);
+	const fewest = reader.value(row, "minPlayers", parseCounts);
+	const most = reader.value(row, "maxPlayers", parseCounts);
+	return {
+		name: reader.text(row, "name"),
+		externalId: reader.externalId(row),
+		year: reader.value(row, "year", parseYear),
+		minPlayers: fewest?.min ?? players?.min,
+		maxPlayers: most?.max ?? most?.min ?? players?.max,
+		playMinutes: reader.minutes(row),
+		difficulty: reader.value(row, "difficulty", parseDifficulty),
+		isExpansion: reader.value(row, "expansion", saysExpansion) ?? false,
+	};
+}
+
+export function readGameRow(reader: RowReader, row: CsvRow): SourceItem {
+	const added = reader.day(row, "added");
+	return {
+		game: readGame(reader, row),
+		status: readStatus(reader, row),
+		tags: reader.text(row, "tags").split(/[,;|\n]/),
+		// Noon is the same day in nearly every time zone.
+		addedAt: added && `${added}T12:00:00.000Z`,
+		rating:
+			reader.value(row, "rating", (cell) => parseRating(cell, 10)) ??
+			reader.value(row, "stars", (cell) => parseRating(cell, 5)),
+		favorite: reader.value(row, "favorite", parseFlag) ?? false,
+		privateNote: reader.text(row, "note"),
+	};
+}

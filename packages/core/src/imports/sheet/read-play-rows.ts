@@ -1,0 +1,97 @@
+import { parseWhole } from "../../csv/number-cells";
+import { parseFlag } from "../../csv/word-cells";
+import { limits } from "../../limits";
+import { tooManyRows } from "../../csv/tidy-csv";
+import type { Field } from "../../shapes/import-mapping";
+import type { Skip, SourcePlay } from "../batch";
+import type { PlayRows } from "./group-play-rows";
+import { readWinners, settleResult } from "./read-result";
+import { seatNamed, takeSeat } from "./read-row-seats";
+import type { RowReader } from "./row-reader";
+
+const MOST_REPEATS = 1_000;
+
+function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
+	const [{ row }] = rows;
+	const texts = (field: Field) =>
+		[...new Set(rows.map((one) => reader.text(one.row, field)))].filter(
+			Boolean,
+		);
+	const seats = rows.flatMap((one) => one.seats);
+	const looseScores = rows.flatMap((one) => one.looseScores);
+	const verdict = readWinners(reader, rows, seats);
+
+	// A log that names only opponents, or nobody, is written from the importer's own seat.
+	const myName = reader.mapping.me ?? "Me";
+	const isAlone = seats.length === 0;
+	const myScore =
+		reader.text(row, "myScore") ||
+		(isAlone && looseScores.length === 1 ? looseScores.pop() : "");
+	const me =
+		myScore || reader.has("opponent") || (isAlone && verdict)
+			? takeSeat(seats, { who: "me", name: myName, score: myScore })
+			: seatNamed(seats, myName);
+	if (me) me.who = "me";
+
+	const result = settleResult(seats, verdict, reader.has("opponent"));
+	const winners = seats.filter((seat) => seat.isWinner);
+	for (const winner of winners)
+		winner.score ||= reader.text(row, "winnerScore");
+	if (winners.length === 0) looseScores.push(...texts("winnerScore"));
+
+	const playedOn = reader.day(row, "date");
+	const notes = [
+		...texts("note"),
+		...looseScores.map((scores) => `Score: ${scores}`),
+		...(playedOn ? [] : texts("date").map((date) => `Date: ${date}`)),
+	];
+	return {
+		keys: [],
+		game: {
+			name: reader.text(row, "name"),
+			externalId: reader.externalId(row),
+		},
+		playedOn,
+		durationMin: reader.minutes(row),
+		place: texts("place")[0],
+		notes: notes.join("\n"),
+		unfinished: reader.value(row, "unfinished", parseFlag) ?? false,
+		seats,
+		...result,
+	};
+}
+
+export function readPlayRows(
+	reader: RowReader,
+	groups: PlayRows[],
+): { plays: SourcePlay[]; skipped: Skip[] } {
+	const plays: SourcePlay[] = [];
+	const skipped: Skip[] = [];
+	for (const rows of groups) {
+		const play = readPlay(reader, rows);
+		const quantity = reader.value(rows[0].row, "quantity", parseWhole) ?? 1;
+		if (quantity < 1 || quantity > MOST_REPEATS) {
+			const reason =
+				quantity < 1 ? "Its quantity is 0" : "Its quantity is over 1,000";
+			skipped.push({ name: play.game.name, reason });
+			continue;
+		}
+		plays.push(play);
+		for (let repeat = 1; repeat < quantity; repeat++) {
+			const seats = play.seats.map(({ who, name, team }) => ({
+				who,
+				name,
+				team,
+			}));
+			plays.push({
+				...play,
+				seats,
+				notes: null,
+				durationMin: null,
+				nobodyWon: false,
+			});
+		}
+		if (plays.length > limits.importRows) throw tooManyRows();
+	}
+	return { plays, skipped };
+}

@@ -1,0 +1,111 @@
+import { parseDate } from "../../csv/date-cells";
+import {
+	parseLinkedId,
+	parseMinutes,
+	parseWhole,
+} from "../../csv/number-cells";
+import type { CsvRow } from "../../csv/read-table";
+import { saysNothing } from "../../csv/word-cells";
+import type { Day } from "../../days";
+import type { Field, Mapping } from "../../shapes/import-mapping";
+import { plural } from "../../words";
+import { excerpt } from "../excerpt";
+import { labelOf, type Column } from "./columns";
+
+/** Reads rows by field, and remembers the cells that made no sense. */
+export class RowReader {
+	private readonly indexes = new Map<Field | null, number[]>();
+	private readonly unread = new Map<number, { count: number; first: string }>();
+
+	constructor(
+		readonly mapping: Mapping,
+		private readonly columns: Column[],
+	) {
+		mapping.columns.forEach((field, index) =>
+			this.indexes.set(field, [...this.indexesOf(field), index]),
+		);
+	}
+
+	private indexesOf(field: Field | null): number[] {
+		return this.indexes.get(field) ?? [];
+	}
+
+	has(field: Field): boolean {
+		return this.indexes.has(field);
+	}
+
+	headings(field: Field): string[] {
+		return this.indexesOf(field).map((index) => labelOf(this.columns, index));
+	}
+
+	/** A cell for each column of the field, empty ones included. */
+	all(row: CsvRow, field: Field): string[] {
+		return this.indexesOf(field).map((index) => {
+			const cell = row.cells[index]?.trim() ?? "";
+			// There are games called "Unknown" and "???".
+			return field !== "name" && saysNothing(cell) ? "" : cell;
+		});
+	}
+
+	text(row: CsvRow, field: Field): string {
+		return this.all(row, field).filter(Boolean).join("\n");
+	}
+
+	value<T>(
+		row: CsvRow,
+		field: Field,
+		parse: (cell: string) => T | null,
+	): T | null {
+		const [index] = this.indexesOf(field);
+		const [cell] = this.all(row, field);
+		if (index === undefined || !cell) return null;
+		const value = parse(cell);
+		if (value === null) {
+			const { count = 0, first = `"${excerpt(cell)}" in row ${row.number}` } =
+				this.unread.get(index) ?? {};
+			this.unread.set(index, { count: count + 1, first });
+		}
+		return value;
+	}
+
+	externalId(row: CsvRow): number | null {
+		return this.value(
+			row,
+			"bggId",
+			(cell) => parseLinkedId(cell) ?? parseWhole(cell),
+		);
+	}
+
+	minutes(row: CsvRow): number | null {
+		const inUnit = (unit: "minutes" | "hours") =>
+			this.value(
+				row,
+				unit,
+				(cell) => parseMinutes(cell, unit) ?? parseWhole(cell),
+			);
+		return inUnit("minutes") ?? inUnit("hours");
+	}
+
+	day(row: CsvRow, field: "date" | "added"): Day | null {
+		return (
+			this.value(row, field, parseDate)?.[
+				this.mapping.dateOrder ?? "dayFirst"
+			] ?? null
+		);
+	}
+
+	remarks(): string[] {
+		const remarks = [...this.unread].map(
+			([index, { count, first }]) =>
+				`${plural(count, "cell")} under "${excerpt(labelOf(this.columns, index))}" could not be read${count > 1 ? ", such as" : ":"} ${first}.`,
+		);
+		const unused = this.indexesOf(null)
+			.filter((index) => this.columns[index]?.values.length)
+			.map((index) => excerpt(labelOf(this.columns, index)));
+		if (unused.length > 0)
+			remarks.push(
+				`${plural(unused.length, "column")} left out: ${unused.join(", ")}.`,
+			);
+		return remarks;
+	}
+}
