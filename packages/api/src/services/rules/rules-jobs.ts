@@ -1,3 +1,5 @@
 import type { Job } from "../../jobs/define-job";
+import { abandonRulebook, processRulebook } from "./process-rulebook";
 
-export const rulesJobs: Job<never>[] = [];
+// A dead-letter queue must exist before the queue that names it.
+export const rulesJobs: Job<never>[] = [abandonRulebook, processRulebook];

@@ -1,5 +1,6 @@
 import { foldName } from "@lidlift/core/names";
 import { guideTopic, type GuidePart, type GuideStep, type GuideTopic } from "@lidlift/core/shapes/rules";
+import { pagesOf } from "../pages-of";
 import { splitSentences } from "../pdf/prose";
 import type { Section } from "../pdf/sections";
 import { stepsOf, withoutNumbering } from "./steps";
@@ -63,6 +64,6 @@ export function drawGuide(book: Section[]): GuidePart[] {
 			home && homes.indexOf(home) === index
 				? stepsWithin(home, sections.filter((section) => homeOf(section) === home), TOPIC_SIGNS[topic].mostSteps)
 				: straySteps(topic, home ? sections.filter((section) => homeOf(section) === home) : sections);
-		return { topic, steps, pages: [...new Set(steps.map((step) => step.page))] };
+		return { topic, steps, pages: pagesOf(steps) };
 	});
 }

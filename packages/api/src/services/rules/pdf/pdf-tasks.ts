@@ -2,6 +2,7 @@ import type { GuidePart } from "@lidlift/core/shapes/rules";
 import { readFile } from "node:fs/promises";
 import { getDocumentProxy } from "unpdf";
 import { drawGuide } from "../guide/draw-guide";
+import { pagesOf } from "../pages-of";
 import { toChunks } from "./chunks";
 import type { Page } from "./line";
 import { readPage, type Pdf } from "./read-page";
@@ -49,7 +50,6 @@ export async function readText(path: string): Promise<RulebookText> {
 	const lines = dropRunningHeaders(pages).map(inReadingOrder);
 	const sections = toSections(lines);
 	const chunks = toChunks(sections);
-	const pagesWithText = new Set(chunks.map((chunk) => chunk.page)).size;
-	if (pagesWithText < pages.length * LEAST_SHARE_WITH_TEXT) throw unreadable("scanned");
+	if (pagesOf(chunks).length < pages.length * LEAST_SHARE_WITH_TEXT) throw unreadable("scanned");
 	return { chunksJson: JSON.stringify(chunks), guide: drawGuide(sections) };
 }

@@ -1,0 +1,17 @@
+import type { AnswerEngine } from "@lidlift/api/services/rules/answer-engine";
+import { splitSentences } from "@lidlift/api/services/rules/pdf/prose";
+import { markWords } from "@lidlift/api/services/rules/search/mark-words";
+
+/** Understands nothing: it quotes the best passage from the sentence that has most of the question's words. */
+export const cannedAnswerEngine: AnswerEngine = {
+	async answer({ question, passages: [best] }) {
+		if (!best) throw new Error("There is no passage to answer from");
+		const sentences = best.text.split("\n").flatMap(splitSentences);
+		const matches = markWords(question, sentences.map((text, position) => ({ ...best, text, position }))).map(({ marks }) => marks.length);
+		const first = matches.indexOf(Math.max(...matches));
+		return {
+			answer: `The rulebook says: “${sentences.slice(first, first + 2).join(" ")}”`,
+			citedPages: [best.page],
+		};
+	},
+};

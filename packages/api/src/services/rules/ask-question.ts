@@ -1,0 +1,69 @@
+import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Passage, Rulebook, RulesQuestion } from "@lidlift/core/shapes/rules";
+import type { Database } from "@lidlift/db/database";
+import { randomUUID } from "node:crypto";
+import type { Context } from "../../context";
+import { lockProfile } from "../profile/lock-profile";
+import { findPassages } from "./find-passages";
+import { findUsableRulebook } from "./find-rulebooks";
+import { pagesOf } from "./pages-of";
+import { withReservedQuestion } from "./quota";
+import { wordAnswer } from "./word-answer";
+import { notFound } from "@lidlift/core/refusal";
+import { Transaction } from "sequelize";
+
+const MOST_UNWORDED_CITATIONS = 3;
+
+function unworded(viewer: Profile, rulebook: Rulebook, question: string, passages: Passage[]): RulesQuestion {
+	return {
+		id: randomUUID(),
+		profileId: viewer.id,
+		gameId: rulebook.gameId,
+		game: rulebook.game,
+		rulebookId: rulebook.id,
+		question,
+		answer: null,
+		citedPages: pagesOf(passages).slice(0, MOST_UNWORDED_CITATIONS),
+		passages,
+		createdAt: new Date().toISOString(),
+	};
+}
+
+/** The account or the rulebook may have been deleted while the answer was awaited. */
+async function keep(db: Database, asked: RulesQuestion): Promise<RulesQuestion> {
+	const { models, transaction } = db;
+	await lockProfile(db, asked.profileId);
+	await models.Rulebook.findByPk(asked.rulebookId ?? undefined, {
+		attributes: ["id"],
+		lock: Transaction.LOCK.KEY_SHARE,
+		rejectOnEmpty: notFound("Rulebook"),
+		transaction,
+	});
+	await models.RulesQuestion.create(
+		{ ...asked, chunkPositions: asked.passages.map(({ position }) => position), createdAt: new Date(asked.createdAt) },
+		{ transaction },
+	);
+	return asked;
+}
+
+/** Only a question that the engine has answered is counted. */
+export async function askQuestion(
+	{ db: database, answerEngine, log }: Context,
+	viewer: Profile,
+	{ gameId, rulebookId, question }: { gameId: string; rulebookId: string; question: string },
+): Promise<RulesQuestion> {
+	const rulebook = await findUsableRulebook(database, viewer, { id: rulebookId, gameId });
+	const passages = await findPassages(database, rulebookId, question);
+	const found = unworded(viewer, rulebook, question, passages);
+	if (!answerEngine) return passages.length > 0 ? database.inTransaction((db) => keep(db, found)) : found;
+
+	return withReservedQuestion(database, viewer.id, async (count) => {
+		if (passages.length === 0) return found;
+		const worded = await wordAnswer(answerEngine, question, passages, log);
+		return database.inTransaction(async (db) => {
+			const answered = await keep(db, { ...found, ...worded });
+			await count(db);
+			return answered;
+		});
+	});
+}
