@@ -25,8 +25,16 @@ const STYLES = [
 	{ mark: "", font: "Times-Roman", size: 11 },
 ];
 
-export function drawPdf(draw: (pdf: PDFKit.PDFDocument) => void, options: PDFKit.PDFDocumentOptions = {}) {
-	const pdf = new PDFDocument({ size: "A4", autoFirstPage: false, info: { CreationDate: new Date(0) }, ...options });
+export function drawPdf(
+	draw: (pdf: PDFKit.PDFDocument) => void,
+	options: PDFKit.PDFDocumentOptions = {},
+) {
+	const pdf = new PDFDocument({
+		size: "A4",
+		autoFirstPage: false,
+		info: { CreationDate: new Date(0) },
+		...options,
+	});
 	draw(pdf);
 	pdf.end();
 	return buffer(pdf);
@@ -50,17 +58,29 @@ function breakLines(text: string, fits: (line: string) => boolean) {
 	return [...lines, line];
 }
 
-function setLines(pdf: PDFKit.PDFDocument, page: string, width: number): SetLine[] {
-	return page.trim().split(/\n+/).flatMap((paragraph) => {
-		const { mark, font, size } = STYLES.find((style) => paragraph.startsWith(style.mark))!;
-		pdf.font(font).fontSize(size);
-		return breakLines(paragraph.slice(mark.length), (line) => pdf.widthOfString(line) <= width).map((text, index) => ({
-			text,
-			font,
-			size,
-			spaceAbove: index === 0 ? size * 0.6 : 0,
-		}));
-	});
+function setLines(
+	pdf: PDFKit.PDFDocument,
+	page: string,
+	width: number,
+): SetLine[] {
+	return page
+		.trim()
+		.split(/\n+/)
+		.flatMap((paragraph) => {
+			const { mark, font, size } = STYLES.find((style) =>
+				paragraph.startsWith(style.mark),
+			)!;
+			pdf.font(font).fontSize(size);
+			return breakLines(
+				paragraph.slice(mark.length),
+				(line) => pdf.widthOfString(line) <= width,
+			).map((text, index) => ({
+				text,
+				font,
+				size,
+				spaceAbove: index === 0 ? size * 0.6 : 0,
+			}));
+		});
 }
 
 function drawColumns(pdf: PDFKit.PDFDocument, page: string, columns: number) {
@@ -69,22 +89,37 @@ function drawColumns(pdf: PDFKit.PDFDocument, page: string, columns: number) {
 	const linesPerColumn = Math.max(6, Math.ceil(lines.length / columns));
 	let y = TOP;
 	const placed = lines.map((line, index) => {
-		y = index % linesPerColumn === 0 ? TOP : y + line.spaceAbove + line.size * LEADING;
-		return { ...line, y, x: MARGIN + pitch * Math.floor(index / linesPerColumn) };
+		y =
+			index % linesPerColumn === 0
+				? TOP
+				: y + line.spaceAbove + line.size * LEADING;
+		return {
+			...line,
+			y,
+			x: MARGIN + pitch * Math.floor(index / linesPerColumn),
+		};
 	});
 	// Across the page, not down the columns: only the places give the reading order away.
 	for (const { text, font, size, x, y } of placed.sort((a, b) => a.y - b.y)) {
-		pdf.font(font).fontSize(size).text(text, x, y, { lineBreak: false, baseline: "alphabetic" });
+		pdf
+			.font(font)
+			.fontSize(size)
+			.text(text, x, y, { lineBreak: false, baseline: "alphabetic" });
 	}
 }
 
 /** A PDF with columns, hyphenation, a running header and page numbers. */
-export function rulebookPdf({ title, columns = 2, pages }: Manuscript, options?: PDFKit.PDFDocumentOptions) {
+export function rulebookPdf(
+	{ title, columns = 2, pages }: Manuscript,
+	options?: PDFKit.PDFDocumentOptions,
+) {
 	return drawPdf((pdf) => {
 		pages.forEach((page, index) => {
 			pdf.addPage().font("Helvetica").fontSize(8);
 			pdf.text(`${title} rulebook`, MARGIN, 30, { lineBreak: false });
-			pdf.text(String(index + 1), pdf.page.width / 2, pdf.page.height - 40, { lineBreak: false });
+			pdf.text(String(index + 1), pdf.page.width / 2, pdf.page.height - 40, {
+				lineBreak: false,
+			});
 			drawColumns(pdf, page, columns);
 		});
 	}, options);

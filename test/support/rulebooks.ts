@@ -32,28 +32,58 @@ Each coin is worth 1 point. Lose 2 points for each traveller still aboard. In a 
 export function pdfOfLength(pages: number) {
 	return rulebookPdf({
 		title: "Long",
-		pages: Array.from({ length: pages }, (_, index) => `Landing ${index + 1} charges a toll of one coin.`),
+		pages: Array.from(
+			{ length: pages },
+			(_, index) => `Landing ${index + 1} charges a toll of one coin.`,
+		),
 	});
 }
 
 /** Uploads a PDF, for a new manual game unless one is given. */
-export async function uploadRulebook(person: ApiClient, pdf: Buffer, gameId?: string) {
-	gameId ??= (await person.call(gameRoutes.createGame, { body: { name: ferryman.title } })).id;
-	return person.call(rulesRoutes.uploadRulebook, { body: { gameId }, file: new File([new Uint8Array(pdf)], "Ferryman_rules.pdf") });
+export async function uploadRulebook(
+	person: ApiClient,
+	pdf: Buffer,
+	gameId?: string,
+) {
+	gameId ??= (
+		await person.call(gameRoutes.createGame, { body: { name: ferryman.title } })
+	).id;
+	return person.call(rulesRoutes.uploadRulebook, {
+		body: { gameId },
+		file: new File([new Uint8Array(pdf)], "Ferryman_rules.pdf"),
+	});
 }
 
-export async function processed(person: ApiClient, { id }: { id: string }): Promise<Rulebook> {
+export async function processed(
+	person: ApiClient,
+	{ id }: { id: string },
+): Promise<Rulebook> {
 	for (;;) {
-		const rulebook = await person.call(rulesRoutes.getRulebook, { params: { id } });
+		const rulebook = await person.call(rulesRoutes.getRulebook, {
+			params: { id },
+		});
 		if (rulebook.status !== "processing") return rulebook;
 		await pause(POLL_MS);
 	}
 }
 
-export async function readyRulebook(person: ApiClient, manuscript = ferryman, gameId?: string) {
-	return processed(person, await uploadRulebook(person, await rulebookPdf(manuscript), gameId));
+export async function readyRulebook(
+	person: ApiClient,
+	manuscript = ferryman,
+	gameId?: string,
+) {
+	return processed(
+		person,
+		await uploadRulebook(person, await rulebookPdf(manuscript), gameId),
+	);
 }
 
-export function ask(person: ApiClient, { id, gameId }: Pick<Rulebook, "id" | "gameId">, question = "Who wins a tie?") {
-	return person.call(rulesRoutes.askQuestion, { body: { gameId, rulebookId: id, question } });
+export function ask(
+	person: ApiClient,
+	{ id, gameId }: Pick<Rulebook, "id" | "gameId">,
+	question = "Who wins a tie?",
+) {
+	return person.call(rulesRoutes.askQuestion, {
+		body: { gameId, rulebookId: id, question },
+	});
 }

@@ -7,7 +7,10 @@ export const cannedAnswerEngine: AnswerEngine = {
 	async answer({ question, passages: [best] }) {
 		if (!best) throw new Error("There is no passage to answer from");
 		const sentences = best.text.split("\n").flatMap(splitSentences);
-		const matches = markWords(question, sentences.map((text, position) => ({ ...best, text, position }))).map(({ marks }) => marks.length);
+		const matches = markWords(
+			question,
+			sentences.map((text, position) => ({ ...best, text, position })),
+		).map(({ marks }) => marks.length);
 		const first = matches.indexOf(Math.max(...matches));
 		return {
 			answer: `The rulebook says: “${sentences.slice(first, first + 2).join(" ")}”`,

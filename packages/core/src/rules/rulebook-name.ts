@@ -4,5 +4,7 @@ const rulebookName = shortText("The name").catch("Rulebook");
 
 /** "Tidewright_rules_EN.pdf" is "Tidewright rules EN". */
 export function rulebookNameOf(fileName: string): string {
-	return rulebookName.parse(fileName.replace(/\.pdf$/i, "").replace(/[_\s]+/g, " "));
+	return rulebookName.parse(
+		fileName.replace(/\.pdf$/i, "").replace(/[_\s]+/g, " "),
+	);
 }

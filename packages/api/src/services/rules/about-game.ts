@@ -6,4 +6,5 @@ export const JOIN_GAME = `
 export const ABOUT_GAME = `g.id AS "gameId", json_build_object('name', g.name, 'coverUrl', g.cover_url) AS game`;
 
 /** The query binds `$gameId`, which is null for all games. */
-export const IS_OF_GAME = "($gameId::uuid IS NULL OR $gameId IN (given.id, g.id))";
+export const IS_OF_GAME =
+	"($gameId::uuid IS NULL OR $gameId IN (given.id, g.id))";

@@ -1,5 +1,9 @@
 import type { Profile } from "@lidlift/core/shapes/profile";
-import type { Passage, Rulebook, RulesQuestion } from "@lidlift/core/shapes/rules";
+import type {
+	Passage,
+	Rulebook,
+	RulesQuestion,
+} from "@lidlift/core/shapes/rules";
 import type { Database } from "@lidlift/db/database";
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../context";
@@ -12,9 +16,16 @@ import { wordAnswer } from "./word-answer";
 import { notFound } from "@lidlift/core/refusal";
 import { Transaction } from "sequelize";
 
+type NewQuestion = RulesQuestion & { rulebookId: string };
+
 const MOST_UNWORDED_CITATIONS = 3;
 
-function unworded(viewer: Profile, rulebook: Rulebook, question: string, passages: Passage[]): RulesQuestion {
+function unworded(
+	viewer: Profile,
+	rulebook: Rulebook,
+	question: string,
+	passages: Passage[],
+): NewQuestion {
 	return {
 		id: randomUUID(),
 		profileId: viewer.id,
@@ -30,17 +41,22 @@ function unworded(viewer: Profile, rulebook: Rulebook, question: string, passage
 }
 
 /** The account or the rulebook may have been deleted while the answer was awaited. */
-async function keep(db: Database, asked: RulesQuestion): Promise<RulesQuestion> {
+async function keep(db: Database, asked: NewQuestion): Promise<RulesQuestion> {
 	const { models, transaction } = db;
 	await lockProfile(db, asked.profileId);
-	await models.Rulebook.findByPk(asked.rulebookId ?? undefined, {
+	await models.Rulebook.findOne({
+		where: { id: asked.rulebookId },
 		attributes: ["id"],
 		lock: Transaction.LOCK.KEY_SHARE,
 		rejectOnEmpty: notFound("Rulebook"),
 		transaction,
 	});
 	await models.RulesQuestion.create(
-		{ ...asked, chunkPositions: asked.passages.map(({ position }) => position), createdAt: new Date(asked.createdAt) },
+		{
+			...asked,
+			chunkPositions: asked.passages.map(({ position }) => position),
+			createdAt: new Date(asked.createdAt),
+		},
 		{ transaction },
 	);
 	return asked;
@@ -50,12 +66,22 @@ async function keep(db: Database, asked: RulesQuestion): Promise<RulesQuestion> 
 export async function askQuestion(
 	{ db: database, answerEngine, log }: Context,
 	viewer: Profile,
-	{ gameId, rulebookId, question }: { gameId: string; rulebookId: string; question: string },
+	{
+		gameId,
+		rulebookId,
+		question,
+	}: { gameId: string; rulebookId: string; question: string },
 ): Promise<RulesQuestion> {
-	const rulebook = await findUsableRulebook(database, viewer, { id: rulebookId, gameId });
+	const rulebook = await findUsableRulebook(database, viewer, {
+		id: rulebookId,
+		gameId,
+	});
 	const passages = await findPassages(database, rulebookId, question);
 	const found = unworded(viewer, rulebook, question, passages);
-	if (!answerEngine) return passages.length > 0 ? database.inTransaction((db) => keep(db, found)) : found;
+	if (!answerEngine)
+		return passages.length > 0
+			? database.inTransaction((db) => keep(db, found))
+			: found;
 
 	return withReservedQuestion(database, viewer.id, async (count) => {
 		if (passages.length === 0) return found;

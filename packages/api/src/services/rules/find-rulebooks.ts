@@ -19,7 +19,12 @@ export function listRulebooks(
 		WHERE (uploader.id = $viewerId OR uploader.household_id = $householdId)
 			AND ($id::uuid IS NULL OR r.id = $id) AND ${IS_OF_GAME}
 		ORDER BY r.created_at DESC`,
-		{ viewerId: viewer.id, householdId: viewer.householdId, id: id ?? null, gameId: gameId ?? null },
+		{
+			viewerId: viewer.id,
+			householdId: viewer.householdId,
+			id: id ?? null,
+			gameId: gameId ?? null,
+		},
 	);
 }
 
@@ -41,7 +46,12 @@ export async function findUsableRulebook(
 ): Promise<Rulebook> {
 	const rulebook = await findRulebook(db, viewer, which);
 	if (rulebook.status !== "ready") {
-		throw new Refusal(409, "rulebook_not_ready", rulebook.message ?? "This rulebook is still being read. Try again in a moment.");
+		throw new Refusal(
+			409,
+			"rulebook_not_ready",
+			rulebook.message ??
+				"This rulebook is still being read. Try again in a moment.",
+		);
 	}
 	requirePagesAllowed(rulebook.pages, await tierOf(db, viewer));
 	return rulebook;

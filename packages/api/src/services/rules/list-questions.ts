@@ -8,7 +8,11 @@ import { markWords } from "./search/mark-words";
 const LATEST_OF_ONE_GAME = 50;
 const LATEST_OF_ALL_GAMES = 10;
 
-export async function listQuestions(db: Database, viewer: Profile, gameId: string | undefined): Promise<RulesQuestion[]> {
+export async function listQuestions(
+	db: Database,
+	viewer: Profile,
+	gameId: string | undefined,
+): Promise<RulesQuestion[]> {
 	const readable = await listRulebooks(db, viewer, { gameId });
 	const questions = await db.query<RulesQuestion>(
 		`SELECT r.id, r.profile_id AS "profileId", r.rulebook_id AS "rulebookId", r.question, r.answer,
@@ -29,5 +33,8 @@ export async function listQuestions(db: Database, viewer: Profile, gameId: strin
 			limit: gameId ? LATEST_OF_ONE_GAME : LATEST_OF_ALL_GAMES,
 		},
 	);
-	return questions.map((asked) => ({ ...asked, passages: markWords(asked.question, asked.passages) }));
+	return questions.map((asked) => ({
+		...asked,
+		passages: markWords(asked.question, asked.passages),
+	}));
 }

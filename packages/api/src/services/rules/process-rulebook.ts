@@ -10,7 +10,10 @@ import { readPdfText } from "./pdf/pdf-thread";
 import { readRulebookFile } from "./rulebook-file";
 import { randomUUID } from "node:crypto";
 
-async function readStoredPdf(context: Context, id: string): Promise<RulebookText> {
+async function readStoredPdf(
+	context: Context,
+	id: string,
+): Promise<RulebookText> {
 	const path = join(tmpdir(), `lidlift-rulebook-${randomUUID()}`);
 	try {
 		await writeFile(path, readRulebookFile(context.db, id), { mode: 0o600 });
@@ -20,7 +23,11 @@ async function readStoredPdf(context: Context, id: string): Promise<RulebookText
 	}
 }
 
-async function markReady(db: Database, id: string, { guide, chunksJson }: RulebookText): Promise<void> {
+async function markReady(
+	db: Database,
+	id: string,
+	{ guide, chunksJson }: RulebookText,
+): Promise<void> {
 	const [changed] = await db.models.Rulebook.update(
 		{ status: "ready", guide },
 		{ where: { id, status: "processing" }, transaction: db.transaction },
@@ -35,14 +42,26 @@ async function markReady(db: Database, id: string, { guide, chunksJson }: Rulebo
 	);
 }
 
-async function markFailed(db: Database, id: string, message: string): Promise<void> {
-	await db.models.Rulebook.update({ status: "failed", message }, { where: { id, status: "processing" } });
+async function markFailed(
+	db: Database,
+	id: string,
+	message: string,
+): Promise<void> {
+	await db.models.Rulebook.update(
+		{ status: "failed", message },
+		{ where: { id, status: "processing" } },
+	);
 }
 
 /** Takes over when every attempt has failed or been killed, so that no rulebook is processing for ever. */
 export const abandonRulebook: Job<{ id: string }> = {
 	name: "abandon-rulebook",
-	run: ({ db }, { id }) => markFailed(db, id, "Something went wrong while this rulebook was read. Upload it again."),
+	run: ({ db }, { id }) =>
+		markFailed(
+			db,
+			id,
+			"Something went wrong while this rulebook was read. Upload it again.",
+		),
 };
 
 export const processRulebook: Job<{ id: string }> = {

@@ -1,4 +1,8 @@
-import { quotaAfter, requireQuestionLeft, startOfQuotaMonth } from "@lidlift/core/rules/quota";
+import {
+	quotaAfter,
+	requireQuestionLeft,
+	startOfQuotaMonth,
+} from "@lidlift/core/rules/quota";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Quota } from "@lidlift/core/shapes/rules";
 import type { Database } from "@lidlift/db/database";
@@ -10,11 +14,18 @@ import { ANSWER_TIMEOUT_MS } from "./word-answer";
 // Long enough for any answer to be stored. Only a killed process leaves a reservation to run out.
 const RESERVATION_MS = 3 * ANSWER_TIMEOUT_MS;
 
-export async function tierOf(db: Database, viewer: Profile): Promise<Quota["tier"]> {
+export async function tierOf(
+	db: Database,
+	viewer: Profile,
+): Promise<Quota["tier"]> {
 	return (await isMember(db, viewer)) ? "member" : "free";
 }
 
-export async function readQuota(db: Database, viewer: Profile, hasEngine: boolean): Promise<Quota> {
+export async function readQuota(
+	db: Database,
+	viewer: Profile,
+	hasEngine: boolean,
+): Promise<Quota> {
 	const now = new Date();
 	const used = await db.models.QuestionCharge.count({
 		where: {
@@ -38,17 +49,28 @@ export async function withReservedQuestion<T>(
 ): Promise<T> {
 	const { QuestionCharge } = database.models;
 	const { id } = await database.inTransaction(async (db) => {
-		requireQuestionLeft(await readQuota(db, await lockProfile(db, profileId), true));
+		requireQuestionLeft(
+			await readQuota(db, await lockProfile(db, profileId), true),
+		);
 		return QuestionCharge.create(
-			{ profileId, askedAt: new Date(), reservedUntil: new Date(Date.now() + RESERVATION_MS) },
+			{
+				profileId,
+				askedAt: new Date(),
+				reservedUntil: new Date(Date.now() + RESERVATION_MS),
+			},
 			{ transaction: db.transaction },
 		);
 	});
 	try {
 		return await work(async ({ transaction }) => {
-			await QuestionCharge.update({ reservedUntil: null }, { where: { id }, transaction });
+			await QuestionCharge.update(
+				{ reservedUntil: null },
+				{ where: { id }, transaction },
+			);
 		});
 	} finally {
-		await QuestionCharge.destroy({ where: { id, reservedUntil: { [Op.ne]: null } } });
+		await QuestionCharge.destroy({
+			where: { id, reservedUntil: { [Op.ne]: null } },
+		});
 	}
 }

@@ -19,10 +19,16 @@ export async function readRulebookPage(
 	);
 }
 
-export async function readGuide(db: Database, viewer: Profile, id: string): Promise<GuidePart[]> {
+export async function readGuide(
+	db: Database,
+	viewer: Profile,
+	id: string,
+): Promise<GuidePart[]> {
 	await findUsableRulebook(db, viewer, { id });
 	await requireMember(db, viewer, "Guides are");
-	const rulebook = await db.models.Rulebook.findByPk(id, { attributes: ["guide"] });
+	const rulebook = await db.models.Rulebook.findByPk(id, {
+		attributes: ["guide"],
+	});
 	if (!rulebook) throw notFound("Rulebook");
 	return rulebook.guide;
 }

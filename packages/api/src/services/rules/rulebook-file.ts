@@ -3,17 +3,32 @@ import { notFound } from "@lidlift/core/refusal";
 import type { Database } from "@lidlift/db/database";
 import { createReadStream } from "node:fs";
 
-export async function storeRulebookFile({ models, transaction }: Database, rulebookId: string, path: string): Promise<void> {
+export async function storeRulebookFile(
+	{ models, transaction }: Database,
+	rulebookId: string,
+	path: string,
+): Promise<void> {
 	let position = 0;
-	for await (const bytes of createReadStream(path, { highWaterMark: MEGABYTE })) {
-		await models.RulebookPiece.create({ rulebookId, position: position++, bytes }, { transaction, returning: false });
+	for await (const bytes of createReadStream(path, {
+		highWaterMark: MEGABYTE,
+	})) {
+		await models.RulebookPiece.create(
+			{ rulebookId, position: position++, bytes },
+			{ transaction, returning: false },
+		);
 	}
 }
 
-export async function* readRulebookFile({ models }: Database, rulebookId: string): AsyncGenerator<Buffer> {
+export async function* readRulebookFile(
+	{ models }: Database,
+	rulebookId: string,
+): AsyncGenerator<Buffer> {
 	const pieces = await models.RulebookPiece.count({ where: { rulebookId } });
 	for (let position = 0; position < pieces; position++) {
-		const piece = await models.RulebookPiece.findOne({ where: { rulebookId, position }, rejectOnEmpty: notFound("Rulebook") });
+		const piece = await models.RulebookPiece.findOne({
+			where: { rulebookId, position },
+			rejectOnEmpty: notFound("Rulebook"),
+		});
 		yield piece.bytes;
 	}
 }

@@ -5,7 +5,7 @@ import type { Rulebook } from "@lidlift/core/shapes/rules";
 import type { Context } from "../../context";
 import type { UploadedFile } from "../../http/read-body";
 import { enqueue } from "../../jobs/define-job";
-import { requireGame } from "../games/find-games";
+import { requireVisibleGame } from "../games/visible-games";
 import { rateLimit } from "../limits/rate-limit";
 import { lockProfile } from "../profile/lock-profile";
 import { findRulebook } from "./find-rulebooks";
@@ -14,18 +14,33 @@ import { processRulebook } from "./process-rulebook";
 import { tierOf } from "./quota";
 import { storeRulebookFile } from "./rulebook-file";
 
-const uploads = rateLimit({ name: "rulebook-uploads", times: 100, perMinutes: 60, excess: "Too many rulebook uploads" });
+const uploads = rateLimit({
+	name: "rulebook-uploads",
+	times: 100,
+	perMinutes: 60,
+	excess: "Too many rulebook uploads",
+});
 
 /** Refuses a file that is locked, damaged or too long before anything is stored, and before any text is read. */
-export async function uploadRulebook(context: Context, viewer: Profile, gameId: string, file: UploadedFile): Promise<Rulebook> {
+export async function uploadRulebook(
+	context: Context,
+	viewer: Profile,
+	gameId: string,
+	file: UploadedFile,
+): Promise<Rulebook> {
 	await uploads.spend(context, viewer.id);
 	const pages = await countPdfPages(context, file.path);
 	return context.db.inTransaction(async (db) => {
 		const uploader = await lockProfile(db, viewer.id);
-		const game = await requireGame(db, uploader, gameId);
+		const game = await requireVisibleGame(db, uploader, gameId);
 		requirePagesAllowed(pages, await tierOf(db, uploader));
 		const { id } = await db.models.Rulebook.create(
-			{ gameId: game.id, uploadedBy: uploader.id, name: rulebookNameOf(file.originalname), pages },
+			{
+				gameId: game.id,
+				uploadedBy: uploader.id,
+				name: rulebookNameOf(file.originalname),
+				pages,
+			},
 			{ transaction: db.transaction },
 		);
 		await storeRulebookFile(db, id, file.path);

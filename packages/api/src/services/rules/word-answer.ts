@@ -24,7 +24,15 @@ export async function wordAnswer(
 	const signal = AbortSignal.timeout(ANSWER_TIMEOUT_MS);
 	try {
 		const reply = await Promise.race([
-			engine.answer({ question, passages: passages.map(({ page, heading, text }) => ({ page, heading, text })), signal }),
+			engine.answer({
+				question,
+				passages: passages.map(({ page, heading, text }) => ({
+					page,
+					heading,
+					text,
+				})),
+				signal,
+			}),
 			once(signal, "abort"),
 		]);
 		signal.throwIfAborted();
@@ -33,7 +41,14 @@ export async function wordAnswer(
 		return { answer, citedPages: pagesOf(cited.length > 0 ? cited : passages) };
 	} catch (error) {
 		// An engine's message may quote the question, which has no place in a log.
-		log.warn({ fault: error instanceof Error ? error.name : typeof error }, "the answering engine failed");
-		throw new Refusal(502, "answer_failed", "The answer didn't come through, so this question wasn't counted. Try again.");
+		log.warn(
+			{ fault: error instanceof Error ? error.name : typeof error },
+			"the answering engine failed",
+		);
+		throw new Refusal(
+			502,
+			"answer_failed",
+			"The answer didn't come through, so this question wasn't counted. Try again.",
+		);
 	}
 }

@@ -1,5 +1,10 @@
 import { foldName } from "@lidlift/core/names";
-import { guideTopic, type GuidePart, type GuideStep, type GuideTopic } from "@lidlift/core/shapes/rules";
+import {
+	guideTopic,
+	type GuidePart,
+	type GuideStep,
+	type GuideTopic,
+} from "@lidlift/core/shapes/rules";
 import { pagesOf } from "../pages-of";
 import { splitSentences } from "../pdf/prose";
 import type { Section } from "../pdf/sections";
@@ -19,23 +24,43 @@ function nameOf(section: Section): string {
 
 function findHome(topic: GuideTopic, sections: Section[]): Section | undefined {
 	// A heading with nothing under it is an entry in the table of contents.
-	const filled = new Set(sections.filter((section) => section.paragraphs.length > 0).flatMap(lineageOf));
+	const filled = new Set(
+		sections
+			.filter((section) => section.paragraphs.length > 0)
+			.flatMap(lineageOf),
+	);
 	const named = TOPIC_SIGNS[topic].headings.flatMap((heading) =>
-		sections.filter((section) => filled.has(section) && heading.test(nameOf(section))),
+		sections.filter(
+			(section) => filled.has(section) && heading.test(nameOf(section)),
+		),
 	);
 	// "Your turn" within "How to play" is only a part of what there is to teach.
-	return named[0] && lineageOf(named[0]).reverse().find((section) => named.includes(section));
+	return (
+		named[0] &&
+		lineageOf(named[0])
+			.reverse()
+			.find((section) => named.includes(section))
+	);
 }
 
 /** Every subsection gets a step before any gets a second, so that a long one can't crowd out the rest. */
-function stepsWithin(home: Section, parts: Section[], mostSteps: number): GuideStep[] {
+function stepsWithin(
+	home: Section,
+	parts: Section[],
+	mostSteps: number,
+): GuideStep[] {
 	const steps = parts.flatMap((part) =>
 		stepsOf(part).map((step, depth) => ({
 			depth,
-			step: part !== home && depth === 0 ? { ...step, title: withoutNumbering(part.heading) } : step,
+			step:
+				part !== home && depth === 0
+					? { ...step, title: withoutNumbering(part.heading) }
+					: step,
 		})),
 	);
-	const kept = new Set([...steps].sort((a, b) => a.depth - b.depth).slice(0, mostSteps));
+	const kept = new Set(
+		[...steps].sort((a, b) => a.depth - b.depth).slice(0, mostSteps),
+	);
 	return steps.filter((each) => kept.has(each)).map(({ step }) => step);
 }
 
@@ -45,25 +70,42 @@ function straySteps(topic: GuideTopic, sections: Section[]): GuideStep[] {
 		.flatMap(stepsOf)
 		.flatMap((step) => {
 			const sentences = splitSentences(step.text);
-			const first = sentences.findIndex((sentence) => TOPIC_SIGNS[topic].sentence.test(sentence));
-			return first < 0 ? [] : { ...step, text: sentences.slice(first).join(" ") };
+			const first = sentences.findIndex((sentence) =>
+				TOPIC_SIGNS[topic].sentence.test(sentence),
+			);
+			return first < 0
+				? []
+				: { ...step, text: sentences.slice(first).join(" ") };
 		})
 		.slice(0, MOST_STRAY_STEPS);
 }
 
 /** Picks what to read out at the table, in the rulebook's own words. */
 export function drawGuide(book: Section[]): GuidePart[] {
-	const sections = book.filter((section) => !lineageOf(section).some((each) => SIDELINE.test(nameOf(each))));
+	const sections = book.filter(
+		(section) =>
+			!lineageOf(section).some((each) => SIDELINE.test(nameOf(each))),
+	);
 	const homes = guideTopic.options.map((topic) => findHome(topic, sections));
-	const homeOf = (section: Section): Section | undefined => lineageOf(section).find((each) => homes.includes(each));
+	const homeOf = (section: Section): Section | undefined =>
+		lineageOf(section).find((each) => homes.includes(each));
 
 	return guideTopic.options.map((topic, index) => {
 		const home = homes[index];
 		// "Game end and scoring" is read out once.
 		const steps =
 			home && homes.indexOf(home) === index
-				? stepsWithin(home, sections.filter((section) => homeOf(section) === home), TOPIC_SIGNS[topic].mostSteps)
-				: straySteps(topic, home ? sections.filter((section) => homeOf(section) === home) : sections);
+				? stepsWithin(
+						home,
+						sections.filter((section) => homeOf(section) === home),
+						TOPIC_SIGNS[topic].mostSteps,
+					)
+				: straySteps(
+						topic,
+						home
+							? sections.filter((section) => homeOf(section) === home)
+							: sections,
+					);
 		return { topic, steps, pages: pagesOf(steps) };
 	});
 }

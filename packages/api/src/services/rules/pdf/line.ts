@@ -22,7 +22,10 @@ export function gapBetween(first: Line, second: Line): number {
 }
 
 export function shareBaseline(first: Line, second: Line): boolean {
-	return Math.abs(first.baseline - second.baseline) < 0.5 * Math.min(first.size, second.size);
+	return (
+		Math.abs(first.baseline - second.baseline) <
+		0.5 * Math.min(first.size, second.size)
+	);
 }
 
 export function joinLines(first: Line, second: Line, divider: string): Line {
@@ -38,11 +41,14 @@ export function joinLines(first: Line, second: Line, divider: string): Line {
 }
 
 /** The value that most of the text has. */
-export function commonest<T>(lines: Line[], valueOf: (line: Line, index: number) => T): T | undefined {
+export function commonest<T>(
+	lines: Line[],
+	valueOf: (line: Line) => T,
+): T | undefined {
 	const letters = new Map<T, number>();
-	lines.forEach((line, index) => {
-		const value = valueOf(line, index);
+	for (const line of lines) {
+		const value = valueOf(line);
 		letters.set(value, (letters.get(value) ?? 0) + line.text.length);
-	});
+	}
 	return [...letters].sort((a, b) => b[1] - a[1])[0]?.[0];
 }

@@ -22,14 +22,21 @@ const LEAST_SHARE_WITH_TEXT = 0.1;
 // On a damaged file PDF.js also rejects promises that nobody awaits. That would end this thread under the next person's file.
 process.on("unhandledRejection", () => {});
 
-async function withPdf<T>(path: string, read: (pdf: Pdf) => T | Promise<T>): Promise<T> {
+async function withPdf<T>(
+	path: string,
+	read: (pdf: Pdf) => T | Promise<T>,
+): Promise<T> {
 	const { buffer, byteOffset, length } = await readFile(path);
 	let pdf: Pdf | undefined;
 	try {
-		pdf = await getDocumentProxy(new Uint8Array(buffer, byteOffset, length), { verbosity: 0 });
+		pdf = await getDocumentProxy(new Uint8Array(buffer, byteOffset, length), {
+			verbosity: 0,
+		});
 		return await read(pdf);
 	} catch (error) {
-		throw unreadable((error as Error).name === "PasswordException" ? "locked" : "damaged");
+		throw unreadable(
+			(error as Error).name === "PasswordException" ? "locked" : "damaged",
+		);
 	} finally {
 		await pdf?.destroy();
 	}
@@ -44,12 +51,14 @@ export async function countPages(path: string): Promise<number> {
 export async function readText(path: string): Promise<RulebookText> {
 	const pages = await withPdf(path, async (pdf) => {
 		const read: Page[] = [];
-		while (read.length < pdf.numPages) read.push(await readPage(pdf, read.length + 1));
+		while (read.length < pdf.numPages)
+			read.push(await readPage(pdf, read.length + 1));
 		return read;
 	});
 	const lines = dropRunningHeaders(pages).map(inReadingOrder);
 	const sections = toSections(lines);
 	const chunks = toChunks(sections);
-	if (pagesOf(chunks).length < pages.length * LEAST_SHARE_WITH_TEXT) throw unreadable("scanned");
+	if (pagesOf(chunks).length < pages.length * LEAST_SHARE_WITH_TEXT)
+		throw unreadable("scanned");
 	return { chunksJson: JSON.stringify(chunks), guide: drawGuide(sections) };
 }

@@ -20,41 +20,84 @@ interface BodyType extends Pick<Line, "size" | "font"> {
 	leading: number;
 }
 
+const USUAL_LEADING = 1.2;
 const LONGEST_HEADING = 70;
 const LONGEST_SMALL_HEADING = 40;
 
+function startsInLowerCase(line: Line | undefined): boolean {
+	return /^\p{Ll}/u.test(line?.text ?? "");
+}
+
 function findBodyType(lines: Line[]): BodyType {
-	const leading = commonest(lines, (line, index) =>
-		((line.baseline - (lines[index - 1]?.baseline ?? 0)) / line.size).toFixed(1),
-	);
+	// Only a line that starts in mid-sentence surely has no space above it.
+	const wrapped = lines
+		.map((line, index) => ({
+			...line,
+			baseline: line.baseline - (lines[index - 1]?.baseline ?? 0),
+		}))
+		.filter(startsInLowerCase);
+	const leading =
+		commonest(wrapped, (line) => (line.baseline / line.size).toFixed(1)) ??
+		USUAL_LEADING;
 	return {
 		size: commonest(lines, (line) => line.size) ?? 0,
-		font: commonest(lines.filter((line) => line.font), (line) => line.font) ?? null,
+		font:
+			commonest(
+				lines.filter((line) => line.font),
+				(line) => line.font,
+			) ?? null,
 		leading: Math.min(Math.max(Number(leading), 1.1), 2),
 	};
 }
 
-function startsParagraph(line: Line, before: Line | undefined, body: BodyType): boolean {
-	if (!before || LIST_MARKER.test(line.text) || Math.abs(line.size - before.size) > 1) return true;
-	if ((line.baseline - before.baseline) / line.size > body.leading + 0.25) return true;
-	if (/^\p{Ll}/u.test(line.text)) return false;
+function startsParagraph(
+	line: Line,
+	before: Line | undefined,
+	body: BodyType,
+): boolean {
+	if (
+		!before ||
+		LIST_MARKER.test(line.text) ||
+		Math.abs(line.size - before.size) > 1
+	)
+		return true;
+	if ((line.baseline - before.baseline) / line.size > body.leading + 0.25)
+		return true;
+	if (startsInLowerCase(line)) return false;
 	if ((before.text + line.text).includes(CELL_DIVIDER)) return true;
 	const isNewColumn = line.baseline < before.baseline;
-	return endsSentence(before.text) && (isNewColumn || before.right < line.right - 6 * line.size);
+	return (
+		endsSentence(before.text) &&
+		(isNewColumn || before.right < line.right - 6 * line.size)
+	);
 }
 
 /** Zero for running text. A heading ranks above the headings within its section. */
-function headingRank(line: Line, before: Line | undefined, after: Line | undefined, body: BodyType): number {
+function headingRank(
+	line: Line,
+	before: Line | undefined,
+	after: Line | undefined,
+	body: BodyType,
+): number {
 	const { text, size, font } = line;
-	if (text.length > LONGEST_HEADING || !/\p{L}{2}/u.test(text) || /[.,;]$/.test(text) || text.includes(CELL_DIVIDER)) return 0;
+	if (
+		text.length > LONGEST_HEADING ||
+		!/\p{L}{2}/u.test(text) ||
+		/[.,;]$/.test(text) ||
+		text.includes(CELL_DIVIDER)
+	)
+		return 0;
 	const isCapitals = text === text.toUpperCase() && text !== text.toLowerCase();
 	const isSmallHeading =
 		size >= body.size &&
 		text.length <= LONGEST_SMALL_HEADING &&
-		(isCapitals || (font !== null && font !== body.font && font !== after?.font)) &&
+		(isCapitals ||
+			(font !== null && font !== body.font && font !== after?.font)) &&
 		startsParagraph(line, before, body) &&
-		!/^\p{Ll}/u.test(after?.text ?? "");
-	return size >= body.size * 1.15 || isSmallHeading ? size + (isCapitals ? 0.25 : 0) : 0;
+		!startsInLowerCase(after);
+	return size >= body.size * 1.15 || isSmallHeading
+		? size + (isCapitals ? 0.25 : 0)
+		: 0;
 }
 
 /** Finds the headings and paragraphs of pages whose lines are in reading order. */
@@ -71,7 +114,10 @@ export function toSections(pages: Line[][]): Section[] {
 			rank: headingRank(line, lines[index - 1], lines[index + 1], body),
 			isStart: startsParagraph(line, lines[index - 1], body),
 		}));
-		for (const block of groupAdjacent(ranked, (line, [first]) => line.rank === first.rank && !line.isStart)) {
+		for (const block of groupAdjacent(
+			ranked,
+			(line, [first]) => line.rank === first.rank && !line.isStart,
+		)) {
 			const [{ rank }] = block;
 			const text = joinLines(block.map((line) => line.text));
 			if (rank === 0) {
@@ -79,7 +125,11 @@ export function toSections(pages: Line[][]): Section[] {
 				continue;
 			}
 			open = open.filter((outer) => outer.rank > rank);
-			section = { heading: text.replace(/:$/, ""), parent: open.at(-1)?.section, paragraphs: [] };
+			section = {
+				heading: text.replace(/:$/, ""),
+				parent: open.at(-1)?.section,
+				paragraphs: [],
+			};
 			open.push({ rank, section });
 			sections.push(section);
 		}
@@ -87,6 +137,7 @@ export function toSections(pages: Line[][]): Section[] {
 
 	// A first heading that is still open at the end is the book's title, which says nothing about any one section.
 	const title = open[0]?.section === sections[1] ? sections[1] : undefined;
-	for (const each of sections) if (each.parent === title) each.parent = undefined;
+	for (const each of sections)
+		if (each.parent === title) each.parent = undefined;
 	return sections;
 }
