@@ -31,7 +31,7 @@ export interface ApiClient {
 	): Promise<AxiosResponse<RouteResponse<R>>>;
 }
 
-interface ApiClientOptions {
+interface ApiClientOptions extends Pick<AxiosRequestConfig, "adapter"> {
 	/** Empty for the page's own origin. */
 	serverUrl: string;
 	/** Without a token, the browser's cookie names the person. */
@@ -85,8 +85,13 @@ function toRefusal({
 export function createApiClient({
 	serverUrl,
 	getToken,
+	adapter,
 }: ApiClientOptions): ApiClient {
-	const http = axios.create({ baseURL: serverUrl, validateStatus: null });
+	const http = axios.create({
+		baseURL: serverUrl,
+		validateStatus: null,
+		adapter,
+	});
 
 	const send: ApiClient["send"] = async (route, input, options = {}) => {
 		const { params, query, body, file } = input as {

@@ -7,7 +7,7 @@ import {
 } from "@lidlift/core/records/game-records";
 import { writeFields } from "@lidlift/core/records/ledger";
 import { relinkPlay } from "@lidlift/core/records/play-records";
-import { notYourGame } from "@lidlift/core/records/refusals";
+import { notACatalogGame, notYourGame } from "@lidlift/core/records/refusals";
 import { mergeShelfRecords } from "@lidlift/core/records/shelf-records";
 import type { Game } from "@lidlift/core/shapes/game";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
@@ -74,7 +74,8 @@ export const gameEdits: Reducers<
 
 	linkGame(library, { input: { params, body } }) {
 		const fromId = requireOwnGame(library, params.id).id;
-		const toId = requireGame(library, body.gameId).id;
+		const { id: toId, isManual } = requireGame(library, body.gameId);
+		if (isManual) throw notACatalogGame();
 		return {
 			...library,
 			...relinkShelf(library, fromId, toId),

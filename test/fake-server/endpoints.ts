@@ -1,0 +1,19 @@
+import { authEndpoints } from "./nouns/auth";
+import { catalogEndpoints } from "./nouns/catalog";
+import { gameEndpoints } from "./nouns/games";
+import { photoEndpoints } from "./nouns/photos";
+import { playEndpoints } from "./nouns/plays";
+import { profileEndpoints } from "./nouns/profile";
+import { shelfEndpoints } from "./nouns/shelf";
+import { syncEndpoints } from "./nouns/sync";
+
+export const endpoints = [
+	...authEndpoints,
+	...catalogEndpoints,
+	...gameEndpoints,
+	...photoEndpoints,
+	...playEndpoints,
+	...profileEndpoints,
+	...shelfEndpoints,
+	...syncEndpoints,
+];

@@ -1,0 +1,40 @@
+import type {
+	CheckedInput,
+	Route,
+	RouteResponse,
+} from "@lidlift/core/routes/define-route";
+import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Upload } from "@lidlift/sync/api-client";
+import type { World } from "./world";
+
+export interface Caller {
+	world: World;
+	/** Missing only on routes whose `access` allows that. */
+	viewer: Profile;
+}
+
+export interface Call extends Caller {
+	email: string;
+	token: string;
+	file?: Upload;
+	/** The edit's stamp, capped at now. */
+	stamp: number;
+	header(name: string): string | undefined;
+	/** To change the answer's status or add a header. */
+	reply: { status?: number; headers: Record<string, string> };
+}
+
+export interface FakeEndpoint {
+	route: Route;
+	run(call: never): unknown;
+}
+
+/** There are no transactions, so a handler refuses before it writes. */
+export function handle<R extends Route>(
+	route: R,
+	run: (
+		call: Call & CheckedInput<R>,
+	) => RouteResponse<R> | Promise<RouteResponse<R>>,
+): FakeEndpoint {
+	return { route, run };
+}

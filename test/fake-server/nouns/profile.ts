@@ -1,0 +1,35 @@
+import { Refusal } from "@lidlift/core/refusal";
+import { profileRoutes } from "@lidlift/core/routes/profile";
+import type { Profile } from "@lidlift/core/shapes/profile";
+import { randomUUID } from "node:crypto";
+import { handle } from "../handle";
+import type { World } from "../world";
+
+export function saveProfile(
+	world: World,
+	email: string,
+	names: Pick<Profile, "handle" | "displayName">,
+): Profile {
+	const id = world.accounts.get(email) ?? randomUUID();
+	if (
+		[...world.profiles.values()].some(
+			(other) => other.handle === names.handle && other.id !== id,
+		)
+	)
+		throw new Refusal(409, "handle_taken", "That handle is taken");
+	const fresh = {
+		id,
+		householdId: null,
+		createdAt: new Date(world.now()).toISOString(),
+	};
+	const profile = { ...fresh, ...world.profiles.get(id), ...names };
+	world.accounts.set(email, id);
+	world.profiles.set(id, profile);
+	return profile;
+}
+
+export const profileEndpoints = [
+	handle(profileRoutes.saveProfile, ({ world, email, body }) =>
+		saveProfile(world, email, body),
+	),
+];

@@ -1,0 +1,12 @@
+import { openLedger, type Ledger } from "@lidlift/core/records/ledger";
+import type { Stamped } from "./world";
+
+/** The row as an edit leaves it. The row itself is not touched. */
+export function restamp<Row extends Stamped<unknown>>(
+	row: Row,
+	stamp: number,
+	change: (value: Row["value"], ledger: Ledger) => Row["value"],
+): Row {
+	const ledger = openLedger(row.stamps, stamp);
+	return { ...row, value: change(row.value, ledger), stamps: ledger.stamps };
+}

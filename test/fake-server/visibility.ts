@@ -1,0 +1,72 @@
+import { newestFirst } from "@lidlift/core/records/play-order";
+import { notFound } from "@lidlift/core/refusal";
+import type { Game } from "@lidlift/core/shapes/game";
+import { shelfIdOf } from "@lidlift/core/shelf-id";
+import type { Caller } from "./handle";
+
+export function friendIdsOf({ world, viewer }: Caller) {
+	return [...world.friendships.values()].flatMap(
+		({ requesterId, addresseeId, state }) => {
+			if (state !== "accepted") return [];
+			if (requesterId === viewer.id) return addresseeId;
+			return addresseeId === viewer.id ? requesterId : [];
+		},
+	);
+}
+
+export function publicProfileOf({ world }: Caller, profileId: string) {
+	const { id, handle, displayName } = world.profiles.get(profileId)!;
+	return { id, handle, displayName };
+}
+
+export function visiblePlays({ world, viewer }: Caller) {
+	return [...world.plays.values()]
+		.flatMap(({ value, deleted }) => (deleted ? [] : value))
+		.filter(
+			({ createdBy, participants }) =>
+				createdBy === viewer.id ||
+				participants.some((seat) => seat.profileId === viewer.id),
+		)
+		.sort(newestFirst);
+}
+
+/** The games that a person's shelves, notes and plays name. */
+export function namedGameIds(caller: Caller) {
+	const { world, viewer } = caller;
+	return new Set([
+		...world.shelves.of(viewer.id).keys(),
+		...world.shelves.of(shelfIdOf(viewer)).keys(),
+		...world.personal.of(viewer.id).keys(),
+		...visiblePlays(caller).flatMap((play) => [
+			play.gameId,
+			...play.expansionIds,
+		]),
+	]);
+}
+
+/** Checks nothing: for ids from rows that the viewer may see. */
+export function gameAsSeenBy({ world, viewer }: Caller, gameId: string): Game {
+	const { value, makerId } = world.games.get(gameId)!;
+	return { ...value, isMine: makerId === viewer.id };
+}
+
+/** A linked manual game gives its catalog game. */
+export function requireVisibleGame(caller: Caller, givenId: string): Game {
+	const { world, viewer } = caller;
+	const gameId = world.games.get(givenId)?.linkedToId ?? givenId;
+	const row = world.games.get(gameId);
+	const isOwnedBy = (friendId: string) => {
+		const item = world.shelves
+			.of(shelfIdOf(world.profiles.get(friendId)!))
+			.get(gameId)?.value;
+		return item?.status === "owned" && !item.removed;
+	};
+	const isVisible =
+		row &&
+		(!row.value.isManual ||
+			row.makerId === viewer.id ||
+			namedGameIds(caller).has(gameId) ||
+			friendIdsOf(caller).some(isOwnedBy));
+	if (!isVisible) throw notFound("Game");
+	return gameAsSeenBy(caller, gameId);
+}

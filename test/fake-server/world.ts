@@ -1,0 +1,70 @@
+import type { Stamps } from "@lidlift/core/records/ledger";
+import type { ShelfRecord } from "@lidlift/core/records/shelf-records";
+import type { Game } from "@lidlift/core/shapes/game";
+import type { Household } from "@lidlift/core/shapes/household";
+import type { Play } from "@lidlift/core/shapes/play";
+import type { Profile } from "@lidlift/core/shapes/profile";
+import type { PersonalGameData } from "@lidlift/core/shapes/shelf";
+
+export interface Stamped<Value> {
+	value: Value;
+	stamps: Stamps;
+}
+
+export interface FriendshipRow {
+	id: string;
+	requesterId: string;
+	addresseeId: string;
+	state: "pending" | "accepted" | "declined";
+}
+
+/** A table whose rows belong to someone, by owner's id and then by game id. */
+function byOwner<Row>() {
+	const all = new Map<string, Map<string, Row>>();
+	return {
+		all,
+		of(ownerId: string) {
+			if (!all.has(ownerId)) all.set(ownerId, new Map());
+			return all.get(ownerId)!;
+		},
+	};
+}
+
+export type World = ReturnType<typeof createWorld>;
+
+/** The fake server's database: the tables that more than one noun reads. */
+export function createWorld(now: () => number) {
+	return {
+		now,
+		/** The last code mailed to each address. */
+		codes: new Map<string, string>(),
+		/** Token to email address. */
+		sessions: new Map<string, string>(),
+		/** Email address to profile id. */
+		accounts: new Map<string, string>(),
+		profiles: new Map<string, Profile>(),
+		households: new Map<string, Household>(),
+		/** Who left their games out of their household. */
+		keepingAside: new Set<string>(),
+		friendships: new Map<string, FriendshipRow>(),
+		games: new Map<
+			string,
+			Stamped<Game> & { makerId?: string; linkedToId?: string }
+		>(),
+		shelves: byOwner<Stamped<ShelfRecord> & { id: string }>(),
+		personal: byOwner<Stamped<PersonalGameData>>(),
+		plays: new Map<
+			string,
+			Stamped<Play> & { deleted: boolean; departedIds: string[] }
+		>(),
+	};
+}
+
+/** State that one noun keeps to itself. */
+export function perWorld<State>(create: () => State) {
+	const states = new WeakMap<World, State>();
+	return (world: World) => {
+		if (!states.has(world)) states.set(world, create());
+		return states.get(world)!;
+	};
+}
