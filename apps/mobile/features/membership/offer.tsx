@@ -1,0 +1,57 @@
+import { Button } from "@lidlift/ui/button";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { Notice } from "@lidlift/ui/notice";
+import { Skeleton } from "@lidlift/ui/skeleton";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useBilling } from "@/lib/billing";
+import { Checkout } from "./checkout";
+import { describeDate } from "./describe-date";
+import { useMembership } from "./use-membership";
+
+/** The plans, or the reason why there are none. */
+export function Offer(): ReactNode {
+	const billing = useBilling();
+	const { details } = useMembership();
+	const plans = useQuery({
+		queryKey: ["plans"],
+		queryFn: billing ? () => billing.getPlans() : skipToken,
+	});
+
+	if (!billing || details.data?.onSale === false || plans.data?.length === 0)
+		return (
+			<Notice
+				icon="store-off-outline"
+				title="Memberships are not on sale here"
+				message="This Lidlift has no store connected. Everything that is free works as usual."
+			/>
+		);
+
+	if (details.data && plans.data) {
+		const { renewsAt } = details.data;
+		return (
+			<>
+				{renewsAt && (
+					<Notice
+						tone="win"
+						icon="calendar-alert"
+						message={`Your membership ended on ${describeDate(renewsAt)}. Nothing was deleted.`}
+					/>
+				)}
+				<Checkout billing={billing} plans={plans.data} />
+			</>
+		);
+	}
+
+	const failed = [details, plans].find(({ isError }) => isError);
+	if (!failed) return <Skeleton className="h-48" />;
+	return (
+		<Notice
+			icon="cloud-off-outline"
+			title={errorMessage(failed.error)}
+			message="The plans couldn't be loaded."
+		>
+			<Button label="Retry" size="small" onPress={failed.refetch} />
+		</Notice>
+	);
+}
