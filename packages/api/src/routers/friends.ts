@@ -1,3 +1,59 @@
-import type { Endpoint } from "../http/endpoint";
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import { handle, type Endpoint } from "../http/endpoint";
+import { RawReply } from "../http/raw-reply";
+import { acceptOffer } from "../services/friends/accept-offer";
+import { readFriendShelfJson } from "../services/friends/friend-shelf";
+import { listFriendsJson } from "../services/friends/list-friends";
+import { dropOffer, offerPlays } from "../services/friends/offers";
+import {
+	answerRequest,
+	cancelRequest,
+	removeFriend,
+	sendRequest,
+} from "../services/friends/requests";
+import { searchPeople } from "../services/friends/search-people";
 
-export const friendRouter: Endpoint[] = [];
+export const friendRouter: Endpoint[] = [
+	handle(friendRoutes.searchPeople, async ({ db, query }) => ({
+		people: await searchPeople(db, query.handle),
+	})),
+	handle(
+		friendRoutes.listFriends,
+		async ({ db, viewer }) => new RawReply(await listFriendsJson(db, viewer)),
+	),
+	handle(friendRoutes.sendFriendRequest, ({ db, viewer, body }) =>
+		sendRequest(db, viewer.id, body.handle),
+	),
+	handle(friendRoutes.acceptFriendRequest, ({ db, viewer, params }) =>
+		answerRequest(db, viewer.id, params.id, "accepted"),
+	),
+	handle(friendRoutes.declineFriendRequest, ({ db, viewer, params }) =>
+		answerRequest(db, viewer.id, params.id, "declined"),
+	),
+	handle(friendRoutes.cancelFriendRequest, ({ db, viewer, params }) =>
+		cancelRequest(db, viewer.id, params.id),
+	),
+	handle(friendRoutes.removeFriend, ({ db, viewer, params }) =>
+		removeFriend(db, viewer.id, params.id),
+	),
+	handle(
+		friendRoutes.getFriendShelf,
+		async ({ db, viewer, params, query }) =>
+			new RawReply(
+				await readFriendShelfJson(db, viewer, params.id, query.overlap),
+			),
+	),
+	handle(friendRoutes.offerPlays, ({ db, viewer, params, body }) =>
+		offerPlays(db, {
+			loggerId: viewer.id,
+			friendId: params.id,
+			guestName: body.guestName,
+		}),
+	),
+	handle(friendRoutes.acceptOffer, ({ db, viewer, params }) =>
+		acceptOffer(db, viewer.id, params.id),
+	),
+	handle(friendRoutes.dropOffer, ({ db, viewer, params }) =>
+		dropOffer(db, viewer.id, params.id),
+	),
+];

@@ -1,3 +1,4 @@
+import { profilePlayer } from "../plays/seats";
 import type { CheckedInput } from "../routes/define-route";
 import type { playRoutes } from "../routes/plays";
 import type { Play } from "../shapes/play";
@@ -80,6 +81,18 @@ export function newlyTagged(play: Play, before?: Play): string[] {
 export function leavePlay(play: Play, profileId: string): Play {
 	const participants = play.participants.map((seat) =>
 		seat.profileId === profileId ? { ...seat, ...DEPARTED } : seat,
+	);
+	return { ...play, participants };
+}
+
+/** The play once a friend has accepted a guest's seat in it. */
+export function takeSeat(
+	play: Play,
+	seatId: string | undefined,
+	profileId: string,
+): Play {
+	const participants = play.participants.map((seat) =>
+		seat.id === seatId ? { ...seat, ...profilePlayer(profileId) } : seat,
 	);
 	return { ...play, participants };
 }

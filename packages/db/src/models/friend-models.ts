@@ -1,7 +1,28 @@
-import type { Sequelize } from "sequelize";
+import { DataTypes, type Sequelize } from "sequelize";
+import { idColumn, type Table } from "./table";
 
-export type FriendModels = object;
+export interface PlayOfferRow {
+	id: string;
+	friendshipId: string;
+	loggerId: string;
+	friendId: string;
+	guestName: string;
+	playIds: string[];
+}
 
-export function defineFriendModels(_sequelize: Sequelize): FriendModels {
-	return {};
+export interface FriendModels {
+	PlayOffer: Table<PlayOfferRow, Exclude<keyof PlayOfferRow, "id">>;
+}
+
+export function defineFriendModels(sequelize: Sequelize): FriendModels {
+	return {
+		PlayOffer: sequelize.define("play_offers", {
+			id: idColumn(),
+			friendshipId: DataTypes.UUID,
+			loggerId: DataTypes.UUID,
+			friendId: DataTypes.UUID,
+			guestName: DataTypes.TEXT,
+			playIds: DataTypes.ARRAY(DataTypes.UUID),
+		}),
+	};
 }

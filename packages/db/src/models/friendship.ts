@@ -1,16 +1,10 @@
+import type { Friendship } from "@lidlift/core/shapes/friends";
 import { DataTypes, type Sequelize } from "sequelize";
 import { idColumn, type Table } from "./table";
 
-export interface FriendshipRow {
-	id: string;
-	requesterId: string;
-	addresseeId: string;
-	state: "pending" | "accepted" | "declined";
-}
-
 export function defineFriendship(
 	sequelize: Sequelize,
-): Table<FriendshipRow, "requesterId" | "addresseeId" | "state"> {
+): Table<Friendship, "requesterId" | "addresseeId" | "state"> {
 	return sequelize.define("friendships", {
 		id: idColumn(),
 		requesterId: DataTypes.UUID,

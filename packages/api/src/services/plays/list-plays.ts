@@ -5,6 +5,7 @@ import type { PublicProfile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
 import { z } from "zod";
 import { isoTime, jsonRows, selectJson } from "../../sql/json";
+import { publicProfileJson } from "../friends/public-profile";
 import {
 	NEWEST_FIRST,
 	NO_DAY,
@@ -21,9 +22,7 @@ const PAGE_SIZE = 1000;
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
-const TAGGED_BY = `
-	SELECT json_build_object('id', id, 'handle', handle, 'displayName', display_name)
-	FROM profiles WHERE id = p.created_by AND p.created_by <> $viewerId`;
+const TAGGED_BY = publicProfileJson("nullif(p.created_by, $viewerId)");
 
 function readCursor(cursor: string): Record<string, string> {
 	const parts = cursorParts.safeParse(cursor.split("_"));
@@ -46,7 +45,7 @@ export function listPlaysJson(
 		db,
 		`WITH page AS (SELECT * FROM (${visiblePlays(`${after} ${reach}`)}) p ${reach})
 		SELECT json_build_object(
-			'plays', ${jsonRows(`SELECT ${PLAY_COLUMNS}, (${TAGGED_BY}) AS "taggedBy" FROM page p ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`)},
+			'plays', ${jsonRows(`SELECT ${PLAY_COLUMNS}, ${TAGGED_BY} AS "taggedBy" FROM page p ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`)},
 			'nextCursor', (
 				SELECT concat_ws('_', to_char(p.sort_day, 'YYYY-MM-DD'), ${isoTime("p.logged_at")}, p.id) FROM page p
 				WHERE (SELECT count(*) FROM page) > ${PAGE_SIZE} ${NEWEST_FIRST} OFFSET ${PAGE_SIZE - 1} LIMIT 1

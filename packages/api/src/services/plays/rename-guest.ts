@@ -1,5 +1,6 @@
 import { guestsShareAPlay } from "@lidlift/core/records/refusals";
 import type { Edit } from "../edits/apply-once";
+import { renameOfferedGuest } from "../friends/offers";
 import { GUEST_SEATS, spellingsOf } from "./guest-seats";
 
 /** The rule of core's `renameGuest`, for thousands of plays in one statement. */
@@ -23,6 +24,7 @@ export async function renameGuestEverywhere(
 	);
 	if (shared.length > 0) throw guestsShareAPlay(from, to);
 
+	await renameOfferedGuest(db, viewer.id, { from, to });
 	await db.query(
 		`WITH chosen AS (
 			SELECT seat.play_id, seat.id ${GUEST_SEATS}

@@ -1,6 +1,7 @@
 import type { PartName } from "@lidlift/core/shapes/sync";
 import { isoTime, jsonRows } from "../../sql/json";
 import { FRIEND_IDS } from "../friends/friend-ids";
+import { PUBLIC_COLUMNS } from "../friends/public-profile";
 import { GAME_COLUMNS } from "../games/game-columns";
 import { visiblePlays } from "../plays/visible-plays";
 import { ENTRY_COLUMNS } from "../shelf/stored-items";
@@ -33,6 +34,7 @@ const account = digestedWhole(`
 			) FROM households h WHERE h.id = me.household_id
 		),
 		'waitingRequests', (SELECT count(*) FROM friendships WHERE addressee_id = me.id AND state = 'pending')
+			+ (SELECT count(*) FROM play_offers WHERE friend_id = me.id)
 	) FROM profiles me WHERE me.id = $viewerId`);
 
 function entries(condition: string): string {
@@ -80,7 +82,7 @@ const games: PartQuery = {
 
 const people = digestedWhole(
 	jsonRows(`
-		SELECT id, handle, display_name AS "displayName", id IN (${FRIEND_IDS}) AS "isFriend"
+		SELECT ${PUBLIC_COLUMNS}, id IN (${FRIEND_IDS}) AS "isFriend"
 		FROM profiles WHERE id = ANY (ARRAY(
 			SELECT id FROM profiles WHERE id = $viewerId OR household_id = $shelfId
 			UNION ${FRIEND_IDS}

@@ -1,0 +1,113 @@
+import type { Library } from "../library";
+import { foldName } from "../names";
+import { sittingId } from "../plays/rounds";
+import type { Participant, Play } from "../shapes/play";
+import type { PublicProfile } from "../shapes/profile";
+import { isSameGame } from "./same-game";
+
+interface Names {
+	games: Library["games"];
+	people: ReadonlyMap<string, PublicProfile>;
+}
+
+function namesOf(seat: Participant, { people }: Names): string[] {
+	const person = seat.profileId ? people.get(seat.profileId) : undefined;
+	return [seat.guestName, person?.displayName, person?.handle].flatMap(
+		(name) => (name ? foldName(name) : []),
+	);
+}
+
+/** One logger's friend "Ana Silva" is another's guest "Ana". */
+function couldBeOnePerson(
+	a: Participant,
+	b: Participant,
+	names: Names,
+): boolean {
+	if (a.profileId && b.profileId) return a.profileId === b.profileId;
+	const otherNames = namesOf(b, names);
+	return namesOf(a, names).some((name) =>
+		otherNames.some(
+			(other) =>
+				`${name} `.startsWith(`${other} `) || other.startsWith(`${name} `),
+		),
+	);
+}
+
+function haveSamePeople(a: Play, b: Play, names: Names): boolean {
+	if (a.participants.length !== b.participants.length) return false;
+	const free = new Set(b.participants);
+	return a.participants.every((seat) => {
+		const match = [...free].find((other) =>
+			couldBeOnePerson(seat, other, names),
+		);
+		return match !== undefined && free.delete(match);
+	});
+}
+
+function lookAlike(a: Play, b: Play, names: Names): boolean {
+	if (a.createdBy === b.createdBy || sittingId(a) === sittingId(b))
+		return false;
+	const [game, other] = [a, b].map((play) => names.games.get(play.gameId));
+	const sameGame =
+		a.gameId === b.gameId || (game && other && isSameGame(game, other));
+	return Boolean(sameGame) && haveSamePeople(a, b, names);
+}
+
+function totalsOf(play: Play): string {
+	return String(play.participants.map((seat) => seat.total).sort());
+}
+
+/**
+ * Pairs each of someone else's plays with a known one of the same game, day and people.
+ * No play is paired twice, so of three rounds only the one that both people logged is a double.
+ */
+export function pairLookAlikes(
+	arriving: readonly Play[],
+	known: readonly Play[],
+	names: Names,
+): Map<Play, Play> {
+	const unpairedByDay = new Map(
+		arriving.map((play) => [play.playedOn, new Set<Play>()]),
+	);
+	unpairedByDay.delete(null);
+	for (const play of known) unpairedByDay.get(play.playedOn)?.add(play);
+
+	const pairs = new Map<Play, Play>();
+	for (const needsEqualScores of [true, false]) {
+		for (const play of arriving) {
+			const unpaired = unpairedByDay.get(play.playedOn);
+			if (!unpaired || pairs.has(play)) continue;
+			const twin = [...unpaired].find(
+				(other) =>
+					lookAlike(play, other, names) &&
+					(!needsEqualScores || totalsOf(play) === totalsOf(other)),
+			);
+			if (!twin) continue;
+			unpaired.delete(twin);
+			pairs.set(play, twin);
+		}
+	}
+	return pairs;
+}
+
+export interface LookAlike {
+	tagged: Play;
+	own: Play;
+}
+
+/** Tagged plays that look like one's own, by the id of either play. */
+export function findLookAlikes(
+	plays: readonly Play[],
+	viewerId: string,
+	names: Names,
+): Map<string, LookAlike> {
+	const pairs = pairLookAlikes(
+		plays.filter((play) => play.createdBy !== viewerId),
+		plays.filter((play) => play.createdBy === viewerId),
+		names,
+	);
+	const byPlayId = new Map<string, LookAlike>();
+	for (const [tagged, own] of pairs)
+		byPlayId.set(tagged.id, { tagged, own }).set(own.id, { tagged, own });
+	return byPlayId;
+}
