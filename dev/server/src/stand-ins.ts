@@ -1,12 +1,18 @@
 import type { OutsideParts } from "@lidlift/api/context";
 import type { SettingsSource } from "@lidlift/env/settings";
+import { startBgg } from "./bgg/start-bgg";
+import { cannedAnswerEngine } from "./canned-answer-engine";
 import { startMailbox, type Mailbox } from "./mailbox/start-mailbox";
 import { localVerifier } from "./store/local-verifier";
 
-export const localParts: OutsideParts = { purchaseVerifier: localVerifier };
+export const localParts: OutsideParts = {
+	answerEngine: cannedAnswerEngine,
+	purchaseVerifier: localVerifier,
+};
 
 export interface StandIns {
 	mailbox: Mailbox;
+	bgg: Awaited<ReturnType<typeof startBgg>>;
 	/** What any server needs beside its database and address. */
 	basicSettings: SettingsSource;
 	/** The addresses of the services that a server can do without. */
@@ -17,17 +23,20 @@ export interface StandIns {
 
 /** Starts a local version of everything outside Lidlift, for development and for tests. */
 export async function startStandIns(): Promise<StandIns> {
-	const mailbox = await startMailbox();
+	const [mailbox, bgg] = await Promise.all([startMailbox(), startBgg()]);
 	return {
 		mailbox,
+		bgg,
 		basicSettings: {
 			AUTH_SECRET: "a secret for development and tests only",
 			SMTP_URL: mailbox.smtpUrl,
 			MAIL_FROM: "Lidlift <hello@lidlift.test>",
 			LISTEN_ADDRESS: "127.0.0.1",
 		},
-		optionalSettings: {},
+		optionalSettings: { ...bgg.settings },
 		outsideParts: localParts,
-		close: () => mailbox.close(),
+		async close() {
+			await Promise.all([mailbox.close(), bgg.close()]);
+		},
 	};
 }

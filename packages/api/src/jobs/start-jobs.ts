@@ -1,13 +1,19 @@
 import type { Context } from "../context";
 import { catalogJobs } from "../services/catalog/catalog-jobs";
 import { importJobs } from "../services/imports/import-jobs";
+import { followRenewals } from "../services/membership/follow-renewals";
 import { rulesJobs } from "../services/rules/rules-jobs";
 
 export async function startJobs(context: Context): Promise<void> {
 	const { boss, log } = context;
 	boss.on("error", (error) => log.warn({ err: error }, "job queue fault"));
 	await boss.start();
-	for (const job of [...catalogJobs, ...importJobs, ...rulesJobs]) {
+	for (const job of [
+		...catalogJobs,
+		...importJobs,
+		...rulesJobs,
+		followRenewals,
+	]) {
 		// Without a heartbeat, the job of a killed process would wait 15 minutes.
 		await boss.createQueue(job.name, {
 			heartbeatSeconds: 10,
