@@ -23,3 +23,8 @@ body input:focus-visible,
 body textarea:focus-visible {
 	outline-color: rgb(var(--accent));
 }
+
+/* Grows with its text, as on a phone. */
+body textarea {
+	field-sizing: content;
+}

@@ -5,6 +5,7 @@ import type { Profile } from "@lidlift/core/shapes/profile";
 import { createContext, use } from "react";
 import { api } from "./api";
 import {
+	expireSession,
 	recallSession,
 	sessionState,
 	setSession,
@@ -43,12 +44,13 @@ function enter({
 
 async function askServer(timeout?: number): Promise<void> {
 	const askedAs = sessionState.get();
-	const session = await api.call(
-		authRoutes.getSession,
+	const { session } = await api.call(
+		authRoutes.peekSession,
 		{},
 		timeout ? { timeout } : {},
 	);
-	if (sessionState.get() === askedAs) await enter(session);
+	if (sessionState.get() !== askedAs) return;
+	await (session ? enter(session) : expireSession());
 }
 
 /** Opens as the person last seen, without waiting for a connection, and then checks with the server. */

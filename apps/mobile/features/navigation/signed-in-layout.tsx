@@ -1,16 +1,34 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { LibraryProvider } from "@/lib/library/library-provider";
+import { useSession } from "@/lib/session";
 import { AppFrame } from "./app-frame";
 import { SessionGuard } from "./session-guard";
+
+const overTheScreenBeneath = {
+	presentation: "transparentModal",
+	animation: "none",
+	contentStyle: { backgroundColor: "transparent" },
+} as const;
+
+function Screens(): ReactNode {
+	const { profile } = useSession();
+	return (
+		<LibraryProvider profile={profile}>
+			<AppFrame>
+				<Stack screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="(tabs)" />
+					<Stack.Screen name="add-game" options={overTheScreenBeneath} />
+				</Stack>
+			</AppFrame>
+		</LibraryProvider>
+	);
+}
 
 export function SignedInLayout(): ReactNode {
 	return (
 		<SessionGuard stage="signedIn">
-			<AppFrame>
-				<Stack screenOptions={{ headerShown: false }}>
-					<Stack.Screen name="(tabs)" />
-				</Stack>
-			</AppFrame>
+			<Screens />
 		</SessionGuard>
 	);
 }

@@ -1,3 +1,4 @@
+import { describeYear } from "@lidlift/core/shelf/describe-facts";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
@@ -18,7 +19,7 @@ export function GameName({ name, year, favorite }: GameNameProps): ReactNode {
 				className="shrink text-[15px] leading-[20px]"
 			>
 				{name}
-				{year ? <Text variant="mono"> {year}</Text> : null}
+				{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}
 			</Text>
 			{favorite && <Icon name="star" tone="win" size={15} label="Favorite" />}
 		</View>

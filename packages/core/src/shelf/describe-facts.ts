@@ -19,3 +19,7 @@ export function describeFacts(game: GameFacts): string {
 		.filter(Boolean)
 		.join(" · ");
 }
+
+export function describeYear(year: number): string {
+	return year < 0 ? `${-year} BC` : String(year);
+}

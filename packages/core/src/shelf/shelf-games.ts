@@ -9,12 +9,19 @@ export interface ShelfGame
 	game: Game;
 	rating: number | null;
 	favorite: boolean;
+	/** Another game on the shelf has this very name, so the year must tell them apart. */
+	hasNamesake: boolean;
 }
 
 export function listShelfGames(
 	{ shelf, games, personal }: Pick<Library, "shelf" | "games" | "personal">,
 	tallies: ReadonlyMap<string, PlayTally>,
 ): ShelfGame[] {
+	const nameCounts = new Map<string | undefined, number>();
+	for (const gameId of shelf.keys()) {
+		const name = games.get(gameId)?.name;
+		nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
+	}
 	return [...shelf.values()].flatMap(({ gameId, status, tags, addedAt }) => {
 		const game = games.get(gameId);
 		if (!game) return [];
@@ -29,6 +36,7 @@ export function listShelfGames(
 			favorite,
 			playCount,
 			lastPlayedOn,
+			hasNamesake: nameCounts.get(game.name) !== 1,
 		};
 	});
 }

@@ -12,6 +12,7 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
 	selected?: boolean;
 	/** For a chip that opens a list of choices. */
 	dropdown?: boolean;
+	slim?: boolean;
 }
 
 export function Chip({
@@ -19,13 +20,14 @@ export function Chip({
 	icon,
 	selected,
 	dropdown,
+	slim,
 	className,
 	...props
 }: ChipProps): ReactNode {
 	const tone = selected ? "accent" : "text";
 	const toggles = selected !== undefined && !dropdown;
 	return (
-		// The target is 44 px tall; the box drawn inside it is 36.
+		// The target is 44 px tall; the box drawn inside it is smaller.
 		<Touchable
 			aria-label={label}
 			className={cn("min-h-11 min-w-11 max-w-full justify-center", className)}
@@ -34,23 +36,26 @@ export function Chip({
 		>
 			<View
 				className={cn(
-					"min-h-9 flex-row items-center justify-center gap-1 border px-2.5",
+					"flex-row items-center justify-center gap-1 border px-2.5",
+					slim ? "min-h-7" : "min-h-9",
 					selected
 						? "border-accent bg-tint"
 						: "border-line web:hover:bg-raised",
 				)}
 			>
 				{icon && <Icon name={icon} tone={tone} size={15} />}
-				<Text
-					tone={tone}
-					numberOfLines={1}
-					className={cn(
-						"shrink text-[13px] leading-[18px]",
-						selected && "font-medium",
-					)}
-				>
-					{label}
-				</Text>
+				{label !== "" && (
+					<Text
+						tone={tone}
+						numberOfLines={1}
+						className={cn(
+							"shrink text-[13px] leading-[18px]",
+							selected && "font-medium",
+						)}
+					>
+						{label}
+					</Text>
+				)}
 				{dropdown && !selected && <Icon name="chevron-down" size={15} />}
 			</View>
 		</Touchable>

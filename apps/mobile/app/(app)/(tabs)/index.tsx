@@ -1,6 +1,1 @@
-import { Screen } from "@lidlift/ui/screen";
-import type { ReactNode } from "react";
-
-export default function ShelfTab(): ReactNode {
-	return <Screen nav="tab" title="Shelf" />;
-}
+export { ShelfScreen as default } from "@/features/shelf/shelf-screen";

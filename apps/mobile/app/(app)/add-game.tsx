@@ -1,0 +1,1 @@
+export { AddGameScreen as default } from "@/features/shelf/add/add-game-screen";

@@ -1,0 +1,44 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { IconButton } from "@lidlift/ui/icon-button";
+import type { ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { GameRow } from "../game-row";
+import { listNames, statusLabels, statusMarks } from "../statuses";
+import { useAddGame } from "../use-add-game";
+
+export function AddRow({
+	game,
+	status,
+}: {
+	game: Game;
+	status: ShelfStatus;
+}): ReactNode {
+	const addGame = useAddGame();
+	const current = useLibrary(({ shelf }) => shelf.get(game.id)?.status);
+	const done = current === "owned" || current === status;
+	return (
+		<GameRow
+			game={game}
+			showYear
+			note={
+				current
+					? statusLabels[current]
+					: game.isExpansion
+						? "Expansion"
+						: undefined
+			}
+			noteTone={current && statusMarks[current].tone}
+			actions={
+				<IconButton
+					outlined
+					icon={done ? "check" : "plus"}
+					tone={done ? statusMarks[current].tone : "accent"}
+					label={`Add ${game.name} to ${listNames[status]}`}
+					onPress={() => addGame(game, status)}
+					className={done ? "border-transparent" : "border-accent bg-tint"}
+				/>
+			}
+		/>
+	);
+}

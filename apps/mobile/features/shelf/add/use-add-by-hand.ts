@@ -1,0 +1,37 @@
+import {
+	buildManualGame,
+	changeGame,
+} from "@lidlift/core/records/game-records";
+import type { GameFacts } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { findNamesake } from "@lidlift/core/shelf/find-namesake";
+import { newId } from "@/lib/library/new-id";
+import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
+import { useShelve } from "../use-shelve";
+
+export function useAddByHand(): (
+	facts: GameFacts,
+	status: ShelfStatus,
+) => Promise<void> {
+	const library = useLibrary();
+	const edit = useEdit();
+	const shelve = useShelve();
+
+	async function gameFor(facts: GameFacts) {
+		const namesake = findNamesake(facts, library);
+		if (!namesake) {
+			const body = { ...facts, id: newId() };
+			await edit("createGame", { body });
+			return buildManualGame(body);
+		}
+		if (library.shelf.has(namesake.id)) return namesake;
+		const filledIn = Object.fromEntries(
+			Object.entries(facts).filter(([, value]) => value !== null),
+		);
+		await edit("updateGame", { params: { id: namesake.id }, body: filledIn });
+		return changeGame(namesake, filledIn);
+	}
+
+	return async (facts, status) => shelve(await gameFor(facts), status);
+}

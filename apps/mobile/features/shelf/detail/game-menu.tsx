@@ -1,0 +1,101 @@
+import {
+	gameFacts,
+	type Game,
+	type GameFacts,
+} from "@lidlift/core/shapes/game";
+import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { goBack } from "@lidlift/ui/lib/go-back";
+import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useEdit } from "@/lib/library/use-edit";
+import { GameFormSheet } from "../game-form-sheet";
+import { LinkGameSheet } from "../link-game-sheet";
+import { moveFrom } from "../statuses";
+import { useShelfActions } from "../use-shelf-actions";
+
+export function GameMenu({
+	game,
+	entry,
+}: {
+	game: Game;
+	entry?: ShelfEntry;
+}): ReactNode {
+	const edit = useEdit();
+	const { move, remove } = useShelfActions();
+	const [open, setOpen] = useState<"menu" | "edit" | "link">();
+	const close = () => setOpen(undefined);
+	if (!entry && !game.isMine) return null;
+
+	// Only what changed is sent, so that another device's edit of another field stands.
+	async function saveFacts(facts: GameFacts) {
+		const changed = gameFacts
+			.keyof()
+			.options.filter((field) => facts[field] !== game[field]);
+		const body = Object.fromEntries(
+			changed.map((field) => [field, facts[field]]),
+		);
+		if (changed.length > 0)
+			await edit("updateGame", { params: { id: game.id }, body });
+	}
+
+	return (
+		<>
+			<IconButton
+				icon="dots-vertical"
+				label="Game options"
+				onPress={() => setOpen("menu")}
+				className="-ml-2 -mr-2.5"
+			/>
+			<MenuSheet
+				open={open === "menu"}
+				title={game.name}
+				onClose={close}
+				items={[
+					game.isMine && {
+						label: "Edit details",
+						icon: "pencil-outline",
+						onPress: () => setOpen("edit"),
+					},
+					game.isMine && {
+						label: "Link to the catalog",
+						hint: "Get its details and expansions, and keep your plays.",
+						icon: "link-variant",
+						onPress: () => setOpen("link"),
+					},
+					entry !== undefined && {
+						...moveFrom[entry.status],
+						onPress: () => move([game], entry.status),
+					},
+					entry !== undefined && {
+						label: "Remove",
+						hint: "Your plays, rating and note stay.",
+						icon: "trash-can-outline",
+						danger: true,
+						onPress() {
+							goBack();
+							void remove([game], entry.status);
+						},
+					},
+				]}
+			/>
+			{open === "edit" && (
+				<GameFormSheet
+					title="Edit details"
+					saveLabel="Save"
+					initial={game}
+					onSave={saveFacts}
+					onClose={close}
+				/>
+			)}
+			{open === "link" && (
+				<LinkGameSheet
+					game={game}
+					onLinked={({ id }) => router.replace(`/games/${id}`)}
+					onClose={close}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,91 @@
+import type { GameFacts } from "@lidlift/core/shapes/game";
+import type { GameField } from "@lidlift/forms/game/game-values";
+import { useGameForm } from "@lidlift/forms/game/use-game-form";
+import { Button } from "@lidlift/ui/button";
+import { Dialog } from "@lidlift/ui/dialog";
+import { Sheet } from "@lidlift/ui/sheet";
+import { TextField } from "@lidlift/ui/text-field";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+interface GameFormSheetProps {
+	title: string;
+	saveLabel: string;
+	initial: Partial<GameFacts>;
+	onSave: (facts: GameFacts) => Promise<void>;
+	onClose: () => void;
+}
+
+export function GameFormSheet({
+	title,
+	saveLabel,
+	initial,
+	onSave,
+	onClose,
+}: GameFormSheetProps): ReactNode {
+	const form = useGameForm(initial, (facts) => onSave(facts).then(onClose));
+	const [leaving, setLeaving] = useState(false);
+	const name = form.field("name");
+
+	function numberField(field: GameField, label: string) {
+		return (
+			<TextField
+				{...form.field(field)}
+				label={label}
+				inputMode={field === "difficulty" ? "decimal" : "numeric"}
+				onSubmitEditing={form.submit}
+				className="flex-1"
+				inputClassName="font-mono"
+			/>
+		);
+	}
+
+	return (
+		<Sheet
+			open
+			title={title}
+			onClose={form.changed ? () => setLeaving(true) : onClose}
+			footer={
+				<Button
+					label={saveLabel}
+					variant="primary"
+					busy={form.saving}
+					onPress={form.submit}
+					className="flex-1"
+				/>
+			}
+		>
+			<TextField
+				{...name}
+				label="Name"
+				error={name.error ?? form.failure}
+				hint="The rest is optional, and lets filters find the game."
+				autoFocus
+				autoCapitalize="words"
+				onSubmitEditing={form.submit}
+			/>
+			<View className="flex-row gap-2.5">
+				{numberField("minPlayers", "Fewest players")}
+				{numberField("maxPlayers", "Most players")}
+			</View>
+			<View className="flex-row gap-2.5">
+				{numberField("playMinutes", "Minutes")}
+				{numberField("difficulty", "Difficulty, 1–5")}
+			</View>
+			<View className="flex-row gap-2.5">
+				{numberField("year", "Year")}
+				<View className="flex-1" />
+			</View>
+			<Dialog
+				open={leaving}
+				danger
+				title="Discard what you typed?"
+				message="It hasn't been saved."
+				confirmLabel="Discard"
+				cancelLabel="Keep editing"
+				onConfirm={onClose}
+				onClose={() => setLeaving(false)}
+			/>
+		</Sheet>
+	);
+}

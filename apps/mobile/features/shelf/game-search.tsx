@@ -1,0 +1,93 @@
+import { limits } from "@lidlift/core/limits";
+import type { Game } from "@lidlift/core/shapes/game";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { SearchField } from "@lidlift/ui/search-field";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { Text } from "@lidlift/ui/text";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { BggCredit } from "./bgg-credit";
+import { GameRow } from "./game-row";
+import { LoadNotice } from "./load-notice";
+import { useGameSearch } from "./use-game-search";
+
+interface GameSearchProps {
+	onPick?: (game: Game) => void;
+	/** A row of your own, in place of one that picks. */
+	renderGame?: (game: Game) => ReactElement;
+	accept?: (game: Game) => boolean;
+	initialQuery?: string;
+	/** Shown while nothing is typed. */
+	idle?: ReactNode;
+	/** Shown under the results. */
+	footer?: (query: string) => ReactNode;
+}
+
+/** Catalog search as you type. It fills its parent. */
+export function GameSearch({
+	onPick,
+	renderGame,
+	accept,
+	initialQuery = "",
+	idle,
+	footer,
+}: GameSearchProps): ReactNode {
+	const [typed, setTyped] = useState(initialQuery);
+	const list = useRef<FlashListRef<Game>>(null);
+	const query = typed.trim();
+	const { games, searching, moreComing, error, retry } = useGameSearch(query);
+	const shown = accept ? games.filter(accept) : games;
+
+	function type(text: string) {
+		setTyped(text);
+		list.current?.scrollToTop();
+	}
+
+	return (
+		<View className="flex-1 gap-2">
+			<SearchField
+				label="Search games"
+				value={typed}
+				onChangeText={type}
+				maxLength={limits.nameLength}
+				autoFocus
+				selectTextOnFocus
+			/>
+			{query === "" ? (
+				<ScrollArea className="gap-0 pb-4">{idle}</ScrollArea>
+			) : (
+				<FlashList
+					ref={list}
+					data={shown}
+					keyExtractor={({ id }) => id}
+					renderItem={({ item }) =>
+						renderGame?.(item) ?? (
+							<GameRow game={item} showYear onPress={() => onPick?.(item)} />
+						)
+					}
+					keyboardShouldPersistTaps="handled"
+					maintainVisibleContentPosition={{ disabled: true }}
+					ListHeaderComponent={<LoadNotice error={error} onRetry={retry} />}
+					ListFooterComponent={
+						<View className="gap-3 pb-4">
+							{searching && <SkeletonRows count={shown.length > 0 ? 1 : 3} />}
+							{moreComing && (
+								<Text variant="muted" className="text-center">
+									Asking BoardGameGeek…
+								</Text>
+							)}
+							{!searching && shown.length === 0 && (
+								<Text tone="muted" className="pb-2 pt-8 text-center">
+									No game found for “{query}”.
+								</Text>
+							)}
+							{footer?.(query)}
+							{shown.length > 0 && <BggCredit />}
+						</View>
+					}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,110 @@
+import { formatCount } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { Screen } from "@lidlift/ui/screen";
+import { SearchField } from "@lidlift/ui/search-field";
+import { useState, type ReactNode } from "react";
+import { SyncIndicator } from "@/features/sync/sync-indicator";
+import { listNames } from "../statuses";
+import { SelectionActions } from "./selection-actions";
+import { SelectionBar } from "./selection-bar";
+import { ShelfControls } from "./shelf-controls";
+import { ShelfList } from "./shelf-list";
+import { ShelfSummary } from "./shelf-summary";
+import { useSelection } from "./use-selection";
+import type { ShelfLayout } from "./use-shelf-layout";
+import { useShelfView } from "./use-shelf-view";
+
+export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
+	const wide = useWide();
+	const shelf = useShelfView();
+	const selection = useSelection();
+	const { status, query } = shelf.view;
+	const [searchOpened, setSearchOpened] = useState(false);
+	const searching = searchOpened || query !== "";
+	const { ids } = selection;
+	const selected =
+		ids && shelf.listed.map(({ game }) => game).filter(({ id }) => ids.has(id));
+
+	function search(text: string | null) {
+		setSearchOpened(text !== null);
+		shelf.changeView({ query: text ?? "" });
+	}
+
+	const searchField = (
+		<SearchField
+			label={`Search ${listNames[status]}`}
+			value={query}
+			onChangeText={search}
+			autoFocus={searchOpened && !wide}
+			className={wide ? "w-[280px]" : undefined}
+		/>
+	);
+
+	const actions = (
+		<>
+			<SyncIndicator />
+			{wide ? (
+				searchField
+			) : (
+				<IconButton
+					outlined
+					icon={searching ? "close" : "magnify"}
+					label={searching ? "Close search" : "Search"}
+					onPress={() => search(searching ? null : "")}
+				/>
+			)}
+			<Button
+				label="Add game"
+				icon="plus"
+				variant={wide ? "outline" : "primary"}
+				href={status === "owned" ? "/add-game" : "/add-game?list=wishlist"}
+				className="gap-1.5 px-3"
+			/>
+		</>
+	);
+
+	return (
+		<Screen
+			nav="tab"
+			width="full"
+			title={selected ? `${formatCount(selected.length)} selected` : "Shelf"}
+			actions={
+				selected ? (
+					<SelectionActions shelf={shelf} selection={selection} />
+				) : (
+					actions
+				)
+			}
+			footer={
+				selected && (
+					<SelectionBar
+						games={selected}
+						status={status}
+						onDone={() => selection.select(null)}
+					/>
+				)
+			}
+		>
+			{searching && !wide && searchField}
+			<ShelfList
+				shelf={shelf}
+				columns={layout.columns}
+				selection={selection}
+				header={
+					<>
+						<ShelfControls shelf={shelf} />
+						{shelf.listed.length > 0 && (
+							<ShelfSummary
+								shelf={shelf}
+								layout={layout}
+								onSelect={() => selection.select([])}
+							/>
+						)}
+					</>
+				}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,26 @@
+import { Button } from "@lidlift/ui/button";
+import { TextButton } from "@lidlift/ui/text-button";
+import type { ReactNode } from "react";
+import type { Selection } from "./use-selection";
+import type { ViewedShelf } from "./use-shelf-view";
+
+export function SelectionActions({
+	shelf,
+	selection: { ids, select },
+}: {
+	shelf: ViewedShelf;
+	selection: Selection;
+}): ReactNode {
+	const inView = shelf.matches.map(({ game }) => game.id);
+	const hasAll = inView.every((id) => ids?.has(id));
+	return (
+		<>
+			<TextButton
+				label={hasAll ? "None" : "All"}
+				aria-label={hasAll ? "Select none" : "Select all"}
+				onPress={() => select(hasAll ? [] : [...(ids ?? []), ...inView])}
+			/>
+			<Button label="Done" onPress={() => select(null)} />
+		</>
+	);
+}

@@ -1,0 +1,55 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { Button } from "@lidlift/ui/button";
+import { useState, type ReactNode } from "react";
+import { moveFrom } from "../statuses";
+import { TagGamesSheet } from "../tags/tag-games-sheet";
+import { useShelfActions } from "../use-shelf-actions";
+
+interface SelectionBarProps {
+	games: Game[];
+	status: ShelfStatus;
+	onDone: () => void;
+}
+
+export function SelectionBar({
+	games,
+	status,
+	onDone,
+}: SelectionBarProps): ReactNode {
+	const { move, remove } = useShelfActions();
+	const [tagging, setTagging] = useState(false);
+	const button = {
+		size: "small",
+		disabled: games.length === 0,
+		className: "shrink grow",
+	} as const;
+	return (
+		<>
+			<Button
+				{...button}
+				label="Tag"
+				icon="tag-outline"
+				variant="primary"
+				onPress={() => setTagging(true)}
+			/>
+			<Button
+				{...button}
+				label={moveFrom[status].label}
+				onPress={() => move(games, status).then(onDone)}
+			/>
+			<Button
+				{...button}
+				label="Remove"
+				variant="danger"
+				onPress={() => remove(games, status).then(onDone)}
+			/>
+			{tagging && (
+				<TagGamesSheet
+					gameIds={games.map(({ id }) => id)}
+					onClose={() => setTagging(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,80 @@
+import { describeTimeSince } from "@lidlift/core/days";
+import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
+import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
+import { CheckMark } from "@lidlift/ui/check-mark";
+import { Text } from "@lidlift/ui/text";
+import dayjs from "dayjs";
+import { memo } from "react";
+import { Platform } from "react-native";
+import { GameRow } from "../game-row";
+import { GameTile } from "../game-tile";
+import { describePlays } from "./describe-plays";
+
+interface ShelfItemProps {
+	item: ShelfGame;
+	order: ShelfOrder;
+	grid: boolean;
+	/** Undefined while not selecting. */
+	selected?: boolean;
+	onToggle: (gameId: string) => void;
+}
+
+/** The value that the shelf is sorted by, where a row doesn't show it anyway. */
+function noteFor(item: ShelfGame, order: ShelfOrder): string | undefined {
+	if (order === "added")
+		return `Added ${describeTimeSince(dayjs(item.addedAt).format("YYYY-MM-DD"))}`;
+	if (order === "lastPlayed" || order === "mostPlayed")
+		return describePlays(item);
+}
+
+export const ShelfItem = memo(function ShelfItem({
+	item,
+	order,
+	grid,
+	selected,
+	onToggle,
+}: ShelfItemProps) {
+	const { game, favorite, rating, hasNamesake } = item;
+	const toggle = () => onToggle(game.id);
+	const press =
+		selected === undefined
+			? // In a browser, holding a link belongs to the browser's own menu.
+				{
+					href: `/games/${game.id}`,
+					onLongPress: Platform.OS === "web" ? undefined : toggle,
+				}
+			: ({
+					role: "checkbox",
+					"aria-checked": selected,
+					onPress: toggle,
+				} as const);
+	const mark =
+		selected !== undefined ? (
+			<CheckMark checked={selected} />
+		) : (
+			rating && (
+				<Text
+					role="img"
+					aria-label={`Rated ${rating}`}
+					variant="mono"
+					tone="accent"
+					className="text-[15px]"
+				>
+					{rating}
+				</Text>
+			)
+		);
+
+	const shown = {
+		game,
+		favorite,
+		showYear: hasNamesake,
+		note: noteFor(item, order),
+		...press,
+	};
+	return grid ? (
+		<GameTile {...shown} corner={mark} />
+	) : (
+		<GameRow {...shown} trailing={mark} />
+	);
+});

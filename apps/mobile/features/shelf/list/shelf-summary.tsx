@@ -1,0 +1,135 @@
+import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
+import { formatCount, plural } from "@lidlift/core/words";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { OptionSheet } from "@lidlift/ui/option-sheet";
+import { Text } from "@lidlift/ui/text";
+import { TextButton } from "@lidlift/ui/text-button";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { PickSheet } from "../pick-sheet";
+import { ManageTagsSheet } from "../tags/manage-tags-sheet";
+import { UnknownNote } from "../unknown-note";
+import { describePlays } from "./describe-plays";
+import type { ShelfLayout } from "./use-shelf-layout";
+import type { ViewedShelf } from "./use-shelf-view";
+
+interface ShelfSummaryProps {
+	shelf: ViewedShelf;
+	layout: ShelfLayout;
+	onSelect: () => void;
+}
+
+const orderLabels: Record<ShelfOrder, string> = {
+	name: "Name",
+	added: "Added",
+	rating: "Rating",
+	lastPlayed: "Last played",
+	mostPlayed: "Most played",
+};
+
+const orderOptions = shelfOrders.map((value) => ({
+	value,
+	label: orderLabels[value],
+}));
+
+/** How many games are in view, and what can be done with them as a whole. */
+export function ShelfSummary({
+	shelf,
+	layout,
+	onSelect,
+}: ShelfSummaryProps): ReactNode {
+	const { view, changeView, listed, matches, unknown } = shelf;
+	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
+	const close = () => setOpen(undefined);
+	const narrowed = matches.length < listed.length;
+
+	return (
+		<View>
+			<View className="flex-row items-center gap-3">
+				<Text variant="label" aria-live="polite" className="flex-1">
+					{narrowed ? `${formatCount(matches.length)} of ` : ""}
+					{plural(listed.length, "game")}
+				</Text>
+				{view.status === "owned" && matches.length > 0 && (
+					<TextButton
+						label="Pick for me"
+						icon="dice-multiple"
+						onPress={() => setOpen("pick")}
+						className="max-w-[36%]"
+					/>
+				)}
+				<TextButton
+					label={orderLabels[view.order]}
+					aria-label={`Sort: ${orderLabels[view.order]}`}
+					icon="sort"
+					tone="muted"
+					onPress={() => setOpen("sort")}
+					className="max-w-[28%]"
+				/>
+				<IconButton
+					icon="dots-vertical"
+					label="Shelf options"
+					tone="muted"
+					onPress={() => setOpen("menu")}
+					className="-mx-3"
+				/>
+			</View>
+			<UnknownNote count={unknown} filters={view.filters} />
+
+			{open === "pick" && (
+				<PickSheet
+					title="Pick for me"
+					items={matches}
+					noteOf={describePlays}
+					onClose={close}
+				/>
+			)}
+			{open === "tags" && <ManageTagsSheet onClose={close} />}
+			<OptionSheet
+				open={open === "sort"}
+				title="Sort by"
+				options={orderOptions}
+				value={view.order}
+				onChange={(order) => changeView({ order })}
+				onClose={close}
+			/>
+			<MenuSheet
+				open={open === "menu"}
+				title="Shelf options"
+				onClose={close}
+				items={[
+					layout.columns > 1
+						? {
+								label: "Show as a list",
+								icon: "view-list-outline",
+								onPress: layout.toggle,
+							}
+						: {
+								label: "Show as a grid",
+								icon: "view-grid-outline",
+								onPress: layout.toggle,
+							},
+					{
+						label: "Select games",
+						hint: "Tag, move or remove several at once.",
+						icon: "checkbox-multiple-outline",
+						onPress: onSelect,
+					},
+					{
+						label: "Manage tags",
+						hint: "Rename or delete a tag everywhere.",
+						icon: "tag-outline",
+						onPress: () => setOpen("tags"),
+					},
+					narrowed && {
+						label: "Show all games",
+						hint: "Clear every filter.",
+						icon: "filter-off-outline",
+						onPress: shelf.showAll,
+					},
+				]}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,61 @@
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
+import {
+	listShelfGames,
+	type ShelfGame,
+} from "@lidlift/core/shelf/shelf-games";
+import {
+	narrowShelf,
+	viewFromParams,
+	viewToParams,
+	type ShelfView,
+} from "@lidlift/core/shelf/shelf-view";
+import { sortShelf } from "@lidlift/core/shelf/sorting";
+import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
+import { useMemo } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useUrlParams } from "@/lib/use-url-params";
+
+export interface ViewedShelf {
+	view: ShelfView;
+	changeView: (changes: Partial<ShelfView>) => void;
+	showAll: () => void;
+	counts: Record<ShelfStatus, number>;
+	/** The list in view, before any filter. */
+	listed: ShelfGame[];
+	tags: TagCount[];
+	matches: ShelfGame[];
+	unknown: number;
+}
+
+/** Each step has a memo of its own, so that a filter change only filters. */
+export function useShelfView(): ViewedShelf {
+	const { shelf, games, personal, plays } = useLibrary();
+	const [params, setParams] = useUrlParams();
+	const view = useMemo(() => viewFromParams(params), [params]);
+	const changeView = (changes: Partial<ShelfView>) =>
+		setParams(viewToParams({ ...view, ...changes }));
+
+	const tallies = useMemo(() => tallyPlays(plays), [plays]);
+	const lists = useMemo(() => {
+		const all = listShelfGames({ shelf, games, personal }, tallies);
+		return {
+			owned: all.filter(({ status }) => status === "owned"),
+			wishlist: all.filter(({ status }) => status === "wishlist"),
+		};
+	}, [shelf, games, personal, tallies]);
+	const list = lists[view.status];
+	const tags = useMemo(() => countTags(list), [list]);
+	const listed = useMemo(() => sortShelf(list, view.order), [list, view.order]);
+	const narrowed = useMemo(() => narrowShelf(listed, view), [listed, view]);
+
+	return {
+		view,
+		changeView,
+		showAll: () => changeView({ query: "", filters: {}, only: [] }),
+		counts: { owned: lists.owned.length, wishlist: lists.wishlist.length },
+		listed,
+		tags,
+		...narrowed,
+	};
+}

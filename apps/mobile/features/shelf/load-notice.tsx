@@ -1,0 +1,29 @@
+import { NoConnection } from "@lidlift/sync/api-client";
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
+import type { ReactNode } from "react";
+
+/** For a list that falls back on the device's own games when the catalog doesn't answer. */
+export function LoadNotice({
+	error,
+	onRetry,
+}: {
+	error: Error | null;
+	onRetry: () => void;
+}): ReactNode {
+	if (!error) return null;
+	if (error instanceof NoConnection) {
+		return (
+			<Notice
+				icon="cloud-off-outline"
+				title={error.message}
+				message="Only games already on this device are listed."
+			/>
+		);
+	}
+	return (
+		<Notice tone="danger" message={error.message}>
+			<Button label="Retry" size="small" onPress={onRetry} />
+		</Notice>
+	);
+}

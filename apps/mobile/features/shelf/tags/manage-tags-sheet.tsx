@@ -1,0 +1,86 @@
+import { tagKey } from "@lidlift/core/records/tags";
+import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { plural } from "@lidlift/core/words";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Sheet } from "@lidlift/ui/sheet";
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
+import { toastFailure } from "@/lib/toast-failure";
+import { RenameTagDialog } from "./rename-tag-dialog";
+import { useShelfTags } from "./use-shelf-tags";
+
+export function ManageTagsSheet({
+	onClose,
+}: {
+	onClose: () => void;
+}): ReactNode {
+	const edit = useEdit();
+	const shelf = useLibrary((library) => library.shelf);
+	const tags = useShelfTags();
+	const [renaming, setRenaming] = useState<TagCount>();
+
+	async function deleteTag(tag: string) {
+		const gameIds = [...shelf.values()]
+			.filter((entry) => entry.tags.map(tagKey).includes(tagKey(tag)))
+			.map(({ gameId }) => gameId);
+		if (
+			!(await toastFailure(
+				edit("renameTag", { body: { from: tag, to: null } }),
+			))
+		)
+			return;
+		showToast(`Took “${tag}” off ${plural(gameIds.length, "game")}`, {
+			onUndo: () =>
+				toastFailure(
+					edit("updateShelf", { body: { gameIds, addTags: [tag] } }),
+				),
+		});
+	}
+
+	return (
+		<Sheet open tall title="Manage tags" onClose={onClose}>
+			<FlashList
+				data={tags}
+				keyExtractor={({ tag }) => `tag:${tag}`}
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListEmptyComponent={
+					<EmptyState
+						icon="tag-outline"
+						title="No tags yet"
+						message="Open a game, or select several, to give them a tag."
+					/>
+				}
+				renderItem={({ item }) => (
+					<ListRow
+						title={item.tag}
+						subtitle={plural(item.count, "game")}
+						actions={
+							<>
+								<IconButton
+									icon="pencil-outline"
+									tone="muted"
+									label={`Rename ${item.tag}`}
+									onPress={() => setRenaming(item)}
+								/>
+								<IconButton
+									icon="trash-can-outline"
+									tone="muted"
+									label={`Delete ${item.tag}`}
+									onPress={() => deleteTag(item.tag)}
+								/>
+							</>
+						}
+					/>
+				)}
+			/>
+			{renaming && (
+				<RenameTagDialog {...renaming} onClose={() => setRenaming(undefined)} />
+			)}
+		</Sheet>
+	);
+}

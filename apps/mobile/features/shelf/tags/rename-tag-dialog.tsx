@@ -1,0 +1,52 @@
+import { tagKey } from "@lidlift/core/records/tags";
+import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { plural } from "@lidlift/core/words";
+import { Dialog } from "@lidlift/ui/dialog";
+import { TextField } from "@lidlift/ui/text-field";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { useEdit } from "@/lib/library/use-edit";
+import { useShelfTags } from "./use-shelf-tags";
+
+export function RenameTagDialog({
+	tag: from,
+	count,
+	onClose,
+}: TagCount & { onClose: () => void }): ReactNode {
+	const edit = useEdit();
+	const [typed, setTyped] = useState(from);
+	const other = useShelfTags().find(
+		({ tag }) =>
+			tagKey(tag) !== tagKey(from) && tagKey(tag) === tagKey(typed.trim()),
+	);
+	const rename = useMutation({
+		mutationFn: () =>
+			edit("renameTag", { body: { from, to: other?.tag ?? typed } }),
+		onSuccess: onClose,
+	});
+
+	return (
+		<Dialog
+			open
+			title={`Rename “${from}”`}
+			message={`It changes on ${plural(count, "game")}.`}
+			confirmLabel={other ? "Merge" : "Rename"}
+			onConfirm={() => rename.mutate()}
+			onClose={onClose}
+		>
+			<TextField
+				label="New name"
+				value={typed}
+				onChangeText={setTyped}
+				onSubmitEditing={() => rename.mutate()}
+				error={rename.error?.message}
+				hint={
+					other &&
+					`“${other.tag}” already exists. The two become one tag, for good.`
+				}
+				autoCapitalize="none"
+				autoFocus
+			/>
+		</Dialog>
+	);
+}

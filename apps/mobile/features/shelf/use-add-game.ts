@@ -1,0 +1,13 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { toastFailure } from "@/lib/toast-failure";
+import { useShelve } from "./use-shelve";
+
+/** Resolves to whether the game was added. A toast says so, or says why not. */
+export function useAddGame(): (
+	game: Game,
+	status: ShelfStatus,
+) => Promise<boolean> {
+	const shelve = useShelve();
+	return (game, status) => toastFailure(shelve(game, status));
+}

@@ -1,0 +1,53 @@
+import { catalogRoutes } from "@lidlift/core/routes/catalog";
+import type { Game } from "@lidlift/core/shapes/game";
+import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
+import { byName } from "@lidlift/core/shelf/sorting";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { api } from "@/lib/api";
+import { useLibrary } from "@/lib/library/use-library";
+import { useSettled } from "@/lib/use-settled";
+
+interface GameSearchResult {
+	games: Game[];
+	/** More may still come. */
+	searching: boolean;
+	/** The server is asking BoardGameGeek too. */
+	moreComing: boolean;
+	error: Error | null;
+	retry: () => void;
+}
+
+const TYPING_PAUSE_MS = 120;
+const ASK_AGAIN_MS = 2000;
+
+/** Searches the catalog, and the games on this device when the catalog can't be reached. */
+export function useGameSearch(query: string): GameSearchResult {
+	const q = useSettled(query, TYPING_PAUSE_MS);
+	const known = useLibrary((library) => library.games);
+	const { data, error, isFetching, refetch } = useQuery({
+		queryKey: ["game-search", q],
+		queryFn: ({ signal }) =>
+			q
+				? api.call(catalogRoutes.searchGames, { query: { q } }, { signal })
+				: { games: [], moreComing: false },
+		placeholderData: keepPreviousData,
+		refetchInterval: ({ state }) =>
+			state.status === "success" &&
+			state.data?.moreComing === true &&
+			ASK_AGAIN_MS,
+	});
+
+	const games = useMemo(() => {
+		const found = data?.games ?? [];
+		const foundIds = new Set(found.map(({ id }) => id));
+		const onDevice = q
+			? [...known.values()].filter(nameMatcher(q)).sort(byName)
+			: [];
+		return [...found, ...onDevice.filter(({ id }) => !foundIds.has(id))];
+	}, [data, known, q]);
+
+	const moreComing = !error && data?.moreComing === true;
+	const searching = q !== query || isFetching || moreComing;
+	return { games, searching, moreComing, error, retry: () => void refetch() };
+}

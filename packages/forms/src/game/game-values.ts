@@ -1,0 +1,46 @@
+import { changeGame } from "@lidlift/core/records/game-records";
+import type { Refusal } from "@lidlift/core/refusal";
+import { gameFacts, type GameFacts } from "@lidlift/core/shapes/game";
+
+export type GameField = keyof GameFacts;
+
+/** The form holds text, so that what was typed stays as typed. */
+export type GameValues = Record<GameField, string>;
+
+type Reading =
+	| { facts: GameFacts; problems?: undefined }
+	| { facts?: undefined; problems: Partial<GameValues> };
+
+const fields = gameFacts.keyof().options;
+
+export function toGameValues(facts: Partial<GameFacts>): GameValues {
+	return Object.fromEntries(
+		fields.map((field) => [field, String(facts[field] ?? "")]),
+	) as GameValues;
+}
+
+function readNumber(text: string): number | null {
+	return text.trim() === "" ? null : Number(text);
+}
+
+export function readGameValues(values: GameValues): Reading {
+	const { data, error } = gameFacts.safeParse({
+		name: values.name,
+		year: readNumber(values.year),
+		minPlayers: readNumber(values.minPlayers),
+		maxPlayers: readNumber(values.maxPlayers),
+		playMinutes: readNumber(values.playMinutes),
+		difficulty: readNumber(values.difficulty.replace(",", ".")),
+	});
+	if (error)
+		return {
+			problems: Object.fromEntries(
+				error.issues.map(({ path, message }) => [path[0], message]),
+			),
+		};
+	try {
+		return { facts: changeGame(data, {}) };
+	} catch (playersReversed) {
+		return { problems: { maxPlayers: (playersReversed as Refusal).message } };
+	}
+}
