@@ -1,3 +1,25 @@
-import type { Endpoint } from "../http/endpoint";
+import { exportFiles } from "@lidlift/core/export/format";
+import { gamesCsv } from "@lidlift/core/export/games-csv";
+import { playsCsv } from "@lidlift/core/export/plays-csv";
+import { exportRoutes } from "@lidlift/core/routes/export";
+import { handle, type Endpoint } from "../http/endpoint";
+import { RawReply } from "../http/raw-reply";
+import { archiveStream } from "../services/export/archive-stream";
+import { openExport } from "../services/export/open-export";
+import { textStream } from "../services/export/text-stream";
 
-export const exportRouter: Endpoint[] = [];
+export const exportRouter: Endpoint[] = [
+	handle(exportRoutes.exportGames, async ({ db, viewer }) => {
+		const { games } = await openExport(db, viewer);
+		return new RawReply(gamesCsv(games()), exportFiles.games);
+	}),
+	handle(exportRoutes.exportPlays, async ({ db, viewer }) => {
+		const { playPages } = await openExport(db, viewer);
+		return new RawReply(textStream(playsCsv(playPages())), exportFiles.plays);
+	}),
+	handle(
+		exportRoutes.exportEverything,
+		async ({ db, viewer }) =>
+			new RawReply(await archiveStream(db, viewer), exportFiles.archive),
+	),
+];

@@ -1,0 +1,76 @@
+import type { Library } from "../library";
+import { hasResult, placesOf } from "../plays/results";
+import { scoreIn } from "../plays/scores";
+import { profilePlayer, seatName } from "../plays/seats";
+import type { Participant, Play } from "../shapes/play";
+import { toNamedGame } from "./exported-games";
+import type { ExportedPlay, ExportedPlayer, NamedGame } from "./format";
+
+export type ExportNames = Pick<Library, "account" | "games" | "people">;
+
+/** False for a play that was read after the names were, and is about a game or person new to them. */
+export function canName(play: Play, { games, people }: ExportNames): boolean {
+	return (
+		[play.gameId, ...play.expansionIds].every((id) => games.has(id)) &&
+		play.participants.every(
+			({ profileId }) => profileId === null || people.has(profileId),
+		)
+	);
+}
+
+function kindOf(seat: Participant, viewerId: string): ExportedPlayer["kind"] {
+	if (seat.profileId !== null)
+		return seat.profileId === viewerId ? "me" : "friend";
+	return seat.isAnonymous ? "anonymous" : "guest";
+}
+
+/** A play that stands by itself: it names its games and people, and holds nobody's profile id. */
+export function exportedPlay(
+	play: Play,
+	{ account, games, people }: ExportNames,
+): ExportedPlay {
+	const viewerId = account.profile.id;
+	const ranks = placesOf(play);
+	const decided = hasResult(play);
+	const named = (id: string): NamedGame => {
+		const game = games.get(id);
+		if (!game)
+			throw new Error(
+				"A play's game has not synced yet. Try again in a moment.",
+			);
+		return toNamedGame(game);
+	};
+
+	return {
+		id: play.id,
+		game: named(play.gameId),
+		expansions: play.expansionIds.map(named),
+		playedOn: play.playedOn,
+		loggedAt: play.loggedAt,
+		taggedBy:
+			play.createdBy === viewerId
+				? null
+				: seatName(profilePlayer(play.createdBy), people),
+		durationMin: play.durationMin,
+		place: play.place,
+		notes: play.notes,
+		rule: play.rule,
+		unfinished: play.unfinished,
+		nobodyWon: play.nobodyWon,
+		roundOf: play.roundOf,
+		photo: play.photoUrl && `photos/${play.id}.jpg`,
+		categories: play.categories,
+		players: play.participants.map((seat) => ({
+			name: seatName(seat, people),
+			kind: kindOf(seat, viewerId),
+			team: seat.team,
+			isWinner: seat.isWinner,
+			scores: play.categories.map((category) =>
+				scoreIn(seat.categoryScores, category),
+			),
+			total: seat.total,
+			outcome: decided ? (seat.isWinner ? "win" : "loss") : null,
+			rank: ranks.get(seat.id) ?? null,
+		})),
+	};
+}

@@ -1,0 +1,81 @@
+import { z } from "zod";
+import { gameFacts } from "../shapes/game";
+import { playRule } from "../shapes/play";
+import { shelfStatus } from "../shapes/shelf";
+
+export const FORMAT_NAME = "lidlift";
+
+/** Raise it only with a reader for every earlier version: people keep these files for years. */
+export const FORMAT_VERSION = 1;
+
+export const exportFiles = {
+	games: "games.csv",
+	plays: "plays.csv",
+	json: "lidlift.json",
+	archive: "lidlift.zip",
+} as const;
+
+const namedGame = z.object({
+	id: z.string().nullable(),
+	name: z.string(),
+	year: z.number().nullable(),
+	externalId: z.number().nullable(),
+	isManual: z.boolean(),
+});
+export type NamedGame = z.infer<typeof namedGame>;
+
+const exportedGame = gameFacts.extend({
+	...namedGame.shape,
+	isExpansion: z.boolean(),
+	/** Null, with the status, for a game that is only rated, noted or played. */
+	shelf: z.enum(["personal", "household", "kept aside"]).nullable(),
+	status: shelfStatus.nullable(),
+	tags: z.array(z.string()),
+	addedAt: z.string().nullable(),
+	rating: z.number().nullable(),
+	favorite: z.boolean(),
+	privateNote: z.string().nullable(),
+});
+export type ExportedGame = z.infer<typeof exportedGame>;
+
+const exportedPlayer = z.object({
+	name: z.string(),
+	kind: z.enum(["me", "friend", "guest", "anonymous"]),
+	team: z.string().nullable(),
+	isWinner: z.boolean(),
+	/** One for each of the play's categories. */
+	scores: z.array(z.number().nullable()),
+	total: z.number().nullable(),
+	/** Null in a play with no result. */
+	outcome: z.enum(["win", "loss"]).nullable(),
+	rank: z.number().nullable(),
+});
+export type ExportedPlayer = z.infer<typeof exportedPlayer>;
+
+const exportedPlay = z.object({
+	id: z.string().nullable(),
+	game: namedGame,
+	expansions: z.array(namedGame.partial().required({ name: true })),
+	playedOn: z.string().nullable(),
+	loggedAt: z.string().nullable(),
+	/** Null for the person's own plays. */
+	taggedBy: z.string().nullable(),
+	durationMin: z.number().nullable(),
+	place: z.string().nullable(),
+	notes: z.string().nullable(),
+	rule: playRule,
+	unfinished: z.boolean(),
+	nobodyWon: z.boolean(),
+	roundOf: z.string().nullable(),
+	/** The photo's path in the archive. */
+	photo: z.string().nullable(),
+	categories: z.array(z.string()),
+	players: z.array(exportedPlayer),
+});
+export type ExportedPlay = z.infer<typeof exportedPlay>;
+
+export const exportedData = z.object({
+	games: z.array(exportedGame),
+	plays: z.array(exportedPlay),
+});
+export type ExportedData = z.infer<typeof exportedData>;

@@ -1,0 +1,34 @@
+import { csvHeader, csvLines, joinList, type Cell } from "./cells";
+import type { ExportedGame } from "./format";
+
+const columns = {
+	Name: (game) => game.name,
+	Year: (game) => game.year,
+	Status: (game) => game.status,
+	Shelf: (game) => game.shelf,
+	Tags: (game) => joinList(game.tags),
+	Rating: (game) => game.rating,
+	Favorite: (game) => game.favorite,
+	"Private note": (game) => game.privateNote,
+	"Min players": (game) => game.minPlayers,
+	"Max players": (game) => game.maxPlayers,
+	Minutes: (game) => game.playMinutes,
+	Difficulty: (game) => game.difficulty,
+	Expansion: (game) => game.isExpansion,
+	"Added at": (game) => game.addedAt,
+	"Manual game": (game) => game.isManual,
+	"BGG id": (game) => game.externalId,
+	"Lidlift game id": (game) => game.id,
+} satisfies Record<string, (game: ExportedGame) => Cell>;
+
+export type GameHeading = keyof typeof columns;
+
+export const gameHeadings = Object.keys(columns) as GameHeading[];
+
+export function gamesCsv(games: readonly ExportedGame[]): string {
+	const cellsOf = Object.values(columns);
+	return (
+		csvHeader(gameHeadings) +
+		csvLines(games.map((game) => cellsOf.map((cellOf) => cellOf(game))))
+	);
+}

@@ -1,0 +1,64 @@
+import {
+	playKey,
+	type ImportBatch,
+	type SourceItem,
+	type SourcePlay,
+	type SourceSeat,
+} from "../imports/batch";
+import type {
+	ExportedData,
+	ExportedGame,
+	ExportedPlay,
+	ExportedPlayer,
+} from "./format";
+
+function toItem({
+	shelf,
+	status,
+	tags,
+	addedAt,
+	rating,
+	favorite,
+	privateNote,
+	...game
+}: ExportedGame): SourceItem {
+	return { game, status, tags, addedAt, rating, favorite, privateNote };
+}
+
+function toSeat(
+	{ name, kind, team, isWinner, scores }: ExportedPlayer,
+	categories: readonly string[],
+): SourceSeat {
+	const categoryScores = new Map<string, number>();
+	categories.forEach((category, index) => {
+		const score = scores[index];
+		if (typeof score === "number") categoryScores.set(category, score);
+	});
+	// An import tags nobody.
+	return {
+		who: kind === "friend" ? "guest" : kind,
+		name,
+		team,
+		isWinner,
+		categoryScores,
+	};
+}
+
+function toPlay({
+	id,
+	roundOf,
+	players,
+	taggedBy,
+	...details
+}: ExportedPlay): SourcePlay {
+	return {
+		...details,
+		keys: id ? [playKey("lidlift", id)] : [],
+		roundOf: roundOf && playKey("lidlift", roundOf),
+		seats: players.map((player) => toSeat(player, details.categories)),
+	};
+}
+
+export function toImportBatch({ games, plays }: ExportedData): ImportBatch {
+	return { items: games.map(toItem), plays: plays.map(toPlay) };
+}
