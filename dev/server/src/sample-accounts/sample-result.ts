@@ -1,0 +1,39 @@
+import { proposeWinners } from "@lidlift/core/plays/results";
+import { buildSeat } from "@lidlift/core/records/seats";
+import type { Play } from "@lidlift/core/shapes/play";
+import { randomUUID } from "node:crypto";
+import type { Dice } from "./dice";
+import type { ScoreSheet } from "./score-sheets";
+
+export type Player = { profileId: string } | { guestName: string };
+
+export function sampleResult(
+	{ rule = "highest", points = {} }: ScoreSheet,
+	players: Player[],
+	dice: Dice,
+): Pick<Play, "rule" | "categories" | "nobodyWon" | "participants"> {
+	const seats = players.map((player) => {
+		const scores = Object.entries(points).map(([category, range]) => [
+			category,
+			dice.between(...range),
+		]);
+		return buildSeat({
+			...player,
+			id: randomUUID(),
+			categoryScores: Object.fromEntries(scores),
+		});
+	});
+	const seatIds = seats.map(({ id }) => id);
+	let winnerIds = proposeWinners(rule, seats);
+	if (rule === "noPoints") winnerIds = [dice.favor(seatIds)];
+	if (rule === "cooperative" && dice.chance(60)) winnerIds = seatIds;
+	return {
+		rule,
+		categories: Object.keys(points),
+		nobodyWon: winnerIds.length === 0,
+		participants: seats.map((seat) => ({
+			...seat,
+			isWinner: winnerIds.includes(seat.id),
+		})),
+	};
+}

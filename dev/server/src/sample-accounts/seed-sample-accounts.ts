@@ -1,0 +1,62 @@
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import { gameRoutes } from "@lidlift/core/routes/games";
+import { playRoutes } from "@lidlift/core/routes/plays";
+import { shelfRoutes } from "@lidlift/core/routes/shelf";
+import type { Database } from "@lidlift/db/database";
+import { signUp, type SignedInPerson } from "../sign-up";
+import { createDice } from "./dice";
+import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
+import { samplePeople, type SamplePerson } from "./sample-people";
+import { samplePlays } from "./sample-plays";
+import { sampleShelf } from "./sample-shelf";
+
+type Server = Parameters<typeof signUp>[0] & { db: Database };
+type Person = SamplePerson & SignedInPerson;
+
+async function fillAccount(
+	person: Person,
+	everyone: Person[],
+	catalog: SampleCatalog,
+): Promise<void> {
+	const dice = createDice(everyone.indexOf(person) + 1);
+	const ownedIds = new Set<string>();
+	for (const { addition, opinion } of sampleShelf(person, catalog, dice)) {
+		const params = { id: addition.gameId };
+		await person.call(shelfRoutes.addToShelf, { body: addition });
+		if (opinion)
+			await person.call(gameRoutes.updatePersonal, { params, body: opinion });
+		if (addition.status === "owned") ownedIds.add(addition.gameId);
+	}
+	const friendIds = everyone
+		.filter(
+			(other) =>
+				person.befriends.includes(other.handle) &&
+				other.befriends.includes(person.handle),
+		)
+		.map(({ id }) => id);
+	for (const body of samplePlays(
+		{ ...person, friendIds, ownedIds },
+		catalog,
+		dice,
+	))
+		await person.call(playRoutes.createPlay, { body });
+}
+
+/** Fills a database that has no accounts yet, through the same routes as the app. */
+export async function seedSampleAccounts(server: Server): Promise<void> {
+	if (await server.db.models.Profile.count()) return;
+	const catalog = await readSampleCatalog(server.db);
+	const everyone = await Promise.all(
+		samplePeople.map(async ({ email, handle, displayName, ...habits }) => ({
+			...habits,
+			...(await signUp(server, { email, handle, displayName })),
+		})),
+	);
+	// Crossed requests accept each other.
+	for (const person of everyone)
+		for (const handle of person.befriends)
+			await person.call(friendRoutes.sendFriendRequest, { body: { handle } });
+	await Promise.all(
+		everyone.map((person) => fillAccount(person, everyone, catalog)),
+	);
+}
