@@ -1,0 +1,34 @@
+import { describeEdit, gameOf } from "@lidlift/sync/queue/describe-edit";
+import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
+import { Cover } from "@lidlift/ui/cover";
+import { Icon } from "@lidlift/ui/icon";
+import { ListRow } from "@lidlift/ui/list-row";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { describeMoment } from "./describe-moment";
+
+export function EditRow({
+	edit,
+	className,
+}: {
+	edit: QueuedEdit;
+	className?: string;
+}): ReactNode {
+	const game = gameOf(edit);
+	return (
+		<ListRow
+			title={describeEdit(edit)}
+			subtitle={describeMoment(edit.stamp)}
+			className={className}
+			leading={
+				game ? (
+					<Cover name={game.name} url={game.coverUrl} size={44} />
+				) : (
+					<View className="h-11 w-11 items-center justify-center bg-raised">
+						<Icon name="pencil-outline" tone="muted" />
+					</View>
+				)
+			}
+		/>
+	);
+}

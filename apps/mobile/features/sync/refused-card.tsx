@@ -1,0 +1,74 @@
+import { plural } from "@lidlift/core/words";
+import type { RefusedEdit } from "@lidlift/sync/queue/backlog";
+import { describeEdit } from "@lidlift/sync/queue/describe-edit";
+import { waysOut, type WayOut } from "@lidlift/sync/queue/ways-out";
+import { Button } from "@lidlift/ui/button";
+import { Card } from "@lidlift/ui/card";
+import { Dialog } from "@lidlift/ui/dialog";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { Text } from "@lidlift/ui/text";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
+import { useReplica } from "@/lib/library/use-replica";
+import { EditRow } from "./edit-row";
+
+const buttons = {
+	saveAsGuest: { label: "Save as guest", icon: "account-outline" },
+	toMyShelf: { label: "Add to my shelf", icon: "bookshelf" },
+	withOwnGame: { label: "Save as my own game", icon: "pencil-outline" },
+	tryAgain: { label: "Try again", variant: "ghost" },
+	discard: { label: "Discard", variant: "ghost" },
+} as const;
+
+export function RefusedCard({ refused }: { refused: RefusedEdit }): ReactNode {
+	const { edit, message, dependents } = refused;
+	const replica = useReplica();
+	const ways = waysOut(refused, useLibrary());
+	const [discard, setDiscard] = useState<WayOut | null>(null);
+
+	function take(way: WayOut): void {
+		setDiscard(null);
+		replica
+			.take(way)
+			.catch((error) => showToast(errorMessage(error), { tone: "danger" }));
+	}
+
+	return (
+		<Card role="group" aria-label={describeEdit(edit)} className="mb-2.5">
+			<EditRow edit={edit} className="-my-2 border-b-0" />
+			<Text tone="danger">{message}</Text>
+			{dependents.length > 0 && (
+				<Text variant="muted">
+					Waiting with it: {plural(dependents.length, "later change")}
+				</Text>
+			)}
+			<View className="flex-row flex-wrap gap-1">
+				{ways.map((way) => (
+					<Button
+						key={way.kind}
+						size="small"
+						{...buttons[way.kind]}
+						{...(way.kind === "toMyShelf" &&
+							edit.name !== "addToShelf" && { label: "Apply to my shelf" })}
+						onPress={() =>
+							way.kind === "discard" ? setDiscard(way) : take(way)
+						}
+					/>
+				))}
+			</View>
+			{discard && (
+				<Dialog
+					open
+					danger
+					title="Discard this change?"
+					message={`${describeEdit(edit)}: this is only on this device, so it will be gone for good.`}
+					confirmLabel="Discard"
+					onConfirm={() => take(discard)}
+					onClose={() => setDiscard(null)}
+				/>
+			)}
+		</Card>
+	);
+}
