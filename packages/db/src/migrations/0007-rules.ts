@@ -44,8 +44,8 @@ CREATE TABLE rules_questions (
 	question text NOT NULL,
 	answer text,
 	cited_pages integer[] NOT NULL,
-	-- Not the text itself, which must go when the right to read the rulebook does.
-	chunk_positions integer[] NOT NULL,
+	-- Each chunk's position and marks, but not its text, which must go when the right to read the rulebook does.
+	passages jsonb NOT NULL,
 	created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON rules_questions (profile_id, created_at);

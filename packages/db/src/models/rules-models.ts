@@ -1,9 +1,11 @@
-import type { GuidePart, Rulebook } from "@lidlift/core/shapes/rules";
+import type { GuidePart, Passage, Rulebook } from "@lidlift/core/shapes/rules";
 import { DataTypes, type Sequelize } from "sequelize";
 import { idColumn, keyColumn, type Table } from "./table";
 
-interface RulebookRow
-	extends Pick<Rulebook, "id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"> {
+interface RulebookRow extends Pick<
+	Rulebook,
+	"id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"
+> {
 	guide: GuidePart[];
 }
 
@@ -21,7 +23,7 @@ interface RulesQuestionRow {
 	question: string;
 	answer: string | null;
 	citedPages: number[];
-	chunkPositions: number[];
+	passages: Pick<Passage, "position" | "marks">[];
 	createdAt: Date;
 }
 
@@ -64,7 +66,7 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			question: DataTypes.TEXT,
 			answer: DataTypes.TEXT,
 			citedPages: DataTypes.ARRAY(DataTypes.INTEGER),
-			chunkPositions: DataTypes.ARRAY(DataTypes.INTEGER),
+			passages: DataTypes.JSONB,
 			createdAt: DataTypes.DATE,
 		}),
 		QuestionCharge: sequelize.define("question_charges", {

@@ -54,7 +54,10 @@ async function keep(db: Database, asked: NewQuestion): Promise<RulesQuestion> {
 	await models.RulesQuestion.create(
 		{
 			...asked,
-			chunkPositions: asked.passages.map(({ position }) => position),
+			passages: asked.passages.map(({ position, marks }) => ({
+				position,
+				marks,
+			})),
 			createdAt: new Date(asked.createdAt),
 		},
 		{ transaction },
@@ -64,7 +67,7 @@ async function keep(db: Database, asked: NewQuestion): Promise<RulesQuestion> {
 
 /** Only a question that the engine has answered is counted. */
 export async function askQuestion(
-	{ db: database, answerEngine, log }: Context,
+	context: Context,
 	viewer: Profile,
 	{
 		gameId,
@@ -72,11 +75,12 @@ export async function askQuestion(
 		question,
 	}: { gameId: string; rulebookId: string; question: string },
 ): Promise<RulesQuestion> {
+	const { db: database, answerEngine, log } = context;
 	const rulebook = await findUsableRulebook(database, viewer, {
 		id: rulebookId,
 		gameId,
 	});
-	const passages = await findPassages(database, rulebookId, question);
+	const passages = await findPassages(context, rulebookId, question);
 	const found = unworded(viewer, rulebook, question, passages);
 	if (!answerEngine)
 		return passages.length > 0

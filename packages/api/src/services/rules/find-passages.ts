@@ -1,27 +1,39 @@
 import type { Passage } from "@lidlift/core/shapes/rules";
-import type { Database } from "@lidlift/db/database";
-import { markWords, type UnmarkedPassage } from "./search/mark-words";
-import { rankChunks, type IndexedChunk } from "./search/rank-chunks";
+import type { Context } from "../../context";
+import { threadPool } from "../../threads/thread-pool";
+import { markWords } from "./search/mark-words";
+import type * as ranking from "./search/rank-chunks";
 
 const MOST_PASSAGES = 5;
 
+// Questions come in bursts during a game, so the thread outlives the pauses between them.
+const inThread = threadPool<typeof ranking>(
+	new URL("./search/rank-chunks.ts", import.meta.url),
+	{ maxThreads: 1, idleTimeout: 15 * 60_000 },
+);
+
 /** The passages that bear on a question, the best first. */
 export async function findPassages(
-	db: Database,
+	context: Context,
 	rulebookId: string,
 	question: string,
 ): Promise<Passage[]> {
-	const chunks = await db.query<IndexedChunk>(
-		`SELECT position, heading_terms AS "headingTerms", terms FROM rulebook_chunks WHERE rulebook_id = $rulebookId`,
+	const chunks = await context.db.query<ranking.IndexedChunk>(
+		`SELECT position, page, heading_terms AS "headingTerms", terms FROM rulebook_chunks
+		WHERE rulebook_id = $rulebookId ORDER BY position`,
 		{ rulebookId },
 	);
-	const passages = await db.query<UnmarkedPassage>(
+	const { positions, concepts } = await inThread(context, "rankChunks", {
+		question,
+		chunks,
+	});
+	const passages = await context.db.query<Omit<Passage, "marks">>(
 		`SELECT position, page, heading, text FROM rulebook_chunks
 		WHERE rulebook_id = $rulebookId AND position = ANY($positions) ORDER BY array_position($positions, position)`,
-		{
-			rulebookId,
-			positions: rankChunks({ question, chunks }).slice(0, MOST_PASSAGES),
-		},
+		{ rulebookId, positions: positions.slice(0, MOST_PASSAGES) },
 	);
-	return markWords(question, passages);
+	return passages.map((passage) => ({
+		...passage,
+		marks: markWords(passage.text, concepts),
+	}));
 }

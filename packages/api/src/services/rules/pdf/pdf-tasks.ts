@@ -18,6 +18,7 @@ export interface RulebookText {
 }
 
 const LEAST_SHARE_WITH_TEXT = 0.1;
+const CONTENTS_ENTRY = /(\. ?){5}[\s|]*\d+$/;
 
 // On a damaged file PDF.js also rejects promises that nobody awaits. That would end this thread under the next person's file.
 process.on("unhandledRejection", () => {});
@@ -55,7 +56,9 @@ export async function readText(path: string): Promise<RulebookText> {
 			read.push(await readPage(pdf, read.length + 1));
 		return read;
 	});
-	const lines = dropRunningHeaders(pages).map(inReadingOrder);
+	const lines = dropRunningHeaders(pages).map((page) =>
+		inReadingOrder(page).filter(({ text }) => !CONTENTS_ENTRY.test(text)),
+	);
 	const sections = toSections(lines);
 	const chunks = toChunks(sections);
 	if (pagesOf(chunks).length < pages.length * LEAST_SHARE_WITH_TEXT)

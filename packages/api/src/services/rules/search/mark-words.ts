@@ -1,24 +1,27 @@
 import type { Passage } from "@lidlift/core/shapes/rules";
-import { conceptsOf, placesOf, type Phrase } from "./concepts";
+import type { Concept } from "./concepts";
 import { wordsOf } from "./terms";
 
-export type UnmarkedPassage = Omit<Passage, "marks">;
-
-/** Marks the question's words in each passage, or their synonyms where the words themselves are missing. */
-export function markWords(question: string, passages: UnmarkedPassage[]): Passage[] {
-	const concepts = conceptsOf(question);
-	return passages.map((passage) => {
-		const words = wordsOf(passage.text);
-		const terms = words.map((word) => word.term);
-		const indexesOf = (phrase: Phrase): number[] =>
-			placesOf(phrase, terms).flatMap((place) => phrase.map((_, offset) => place + offset));
-		const matching = new Set(
-			concepts.flatMap(({ asked, synonyms }) => {
-				const exact = indexesOf(asked);
-				return exact.length > 0 ? exact : synonyms.flatMap(indexesOf);
-			}),
+/** Marks, for each concept, the closest of its wordings that the text has. */
+export function markWords(text: string, concepts: Concept[]): Passage["marks"] {
+	const words = wordsOf(text);
+	function indexesOf(phrase: string): number[] {
+		const terms = phrase.split(" ");
+		return words.flatMap((_, first) =>
+			terms.every((term, offset) => words[first + offset]?.term === term)
+				? terms.map((_term, offset) => first + offset)
+				: [],
 		);
-		const marks = words.filter((_, index) => matching.has(index)).map(({ start, end }) => ({ start, end }));
-		return { ...passage, marks };
-	});
+	}
+	const matching = new Set(
+		concepts.flatMap(
+			(concept) =>
+				concept
+					.map(({ phrases }) => phrases.flatMap(indexesOf))
+					.find((indexes) => indexes.length > 0) ?? [],
+		),
+	);
+	return words
+		.filter((_, index) => matching.has(index))
+		.map(({ start, end }) => ({ start, end }));
 }

@@ -8,6 +8,11 @@ export const FILLER_WORDS = `
 	those to us want was we were weve what whats when whenever where whether which while who whom whos whose why will
 	with wont would you youre your yours yourself`;
 
+/** Words that most questions and most rules have, and that so count for less. */
+export const LIGHT_WORDS = `
+	bad become count game get go good make many more need new no now other own play player
+	take thing time use way work`;
+
 /** Forms that a stemmer can't bring together, each after its plain form. */
 export const IRREGULAR_FORMS = `
 	begin began begun, break broke broken, bring brought, build built, buy bought, catch caught, choose chose chosen choice,
@@ -17,6 +22,16 @@ export const IRREGULAR_FORMS = `
 	spend spent, steal stole stolen, take took taken, tell told, thief thieves, throw threw thrown, tie ties tied tying, win won winner winners,
 	color colour colours, neighbor neighbour neighbours neighbouring, defend defense defence,
 	1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten, 0 zero`;
+
+/** Players' turns of phrase whose single words would mislead. */
+export const IDIOMS: [RegExp, string][] = [
+	[
+		/\b(start|begin)s? with\b|\b(starting|opening) (hand|money|resources)\b/i,
+		"$& setup",
+	],
+	[/\b(i|we|you|they|to) die\b/i, "dead"],
+	[/\b(my|your|their|a) go\b/i, "turn"],
+];
 
 /** One line for each thing that players and rulebooks have several words for. */
 export const SYNONYMS = `
@@ -33,11 +48,12 @@ export const SYNONYMS = `
 	give, donate, lend, hand over, share
 	start, begin, first, initial
 	go first, start player, first player, first turn
-	setup, set up, prepare, preparation, start with
+	setup, set up, prepare, getting ready
 	end, finish, game over, final, last
+	round, season, year, age, era, epoch, generation
 	turn order, clockwise, initiative, go next
 	pass, skip, do nothing, forfeit
-	limit, maximum, max, cap, more than, up to
+	limit, maximum, max, cap, highest, no more than, above, exceed
 	hand limit, hand size, hold, keep
 	minimum, least, fewest, lowest
 	many, number, amount
@@ -67,7 +83,7 @@ export const SYNONYMS = `
 	defend, block, protect, shield
 	damage, wound, hurt, injury, harm
 	health, life, hp, hit points
-	kill, dead, death, dies, defeat
+	kill, dead, death, dies, defeat, fallen, casualty
 	heal, recover, restore, repair, fix, cure
 	retreat, flee, escape, run away, withdraw
 	roll, throw, dice
@@ -79,7 +95,7 @@ export const SYNONYMS = `
 	talk, discuss, communicate, tell, say, speak
 	opponent, other player, another player, rival, enemy
 	team, partner, teammate, ally
-	solo, alone, solitaire, single player, 1 player
+	solo, alone, solitaire, play on my own, single player, 1 player
 	choose, pick, select, decide
 	optional, mandatory, forced, required, compulsory
 	extra, additional, bonus
@@ -89,7 +105,13 @@ export const SYNONYMS = `
 	ability, power, effect, skill
 	goal, objective, mission, quest, contract
 	complete, fulfil, fulfill, finish
-	loan, borrow, debt
+	loan, borrow, debt, promissory, mortgage
+	stack, cumulative, combine
+	spawn, appear, summon
+	variant, version, mode
+	quicker, shorter, short, faster
+	teleport, portal, warp
+	capture, conquer, occupy, control
 	undo, take back, cancel
 	easier, harder, difficulty, easy, hard
 	return, put back, get back, retrieve`;
