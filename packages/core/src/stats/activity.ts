@@ -55,3 +55,7 @@ export function heatLevel(count: number, busiest: number): HeatLevel {
 		Math.ceil(3 * Math.sqrt((count - 1) / Math.max(busiest, 3))),
 	) as HeatLevel;
 }
+
+export function busiestCount(days: readonly { count: number }[]): number {
+	return Math.max(0, ...days.map(({ count }) => count));
+}

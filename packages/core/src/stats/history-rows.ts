@@ -6,8 +6,8 @@ export type HistoryRow =
 	| { kind: "day"; day: Day | null }
 	| { kind: "play"; play: Play }
 	/** Heads the rounds that follow it. `play` is the latest of them. */
-	| { kind: "sitting"; play: Play; rounds: Play[] }
-	| { kind: "round"; play: Play; isLast: boolean };
+	| { kind: "sitting"; play: Play; rounds: number }
+	| { kind: "round"; play: Play; isLast: boolean; hasOtherLogger: boolean };
 
 /** One flat list, by day and with the rounds of a sitting together, from plays that are newest first. */
 export function historyRows(plays: readonly Play[]): HistoryRow[] {
@@ -32,7 +32,12 @@ function addSitting(rows: HistoryRow[], rounds: [Play, ...Play[]]): void {
 		rows.push({ kind: "play", play: latest });
 		return;
 	}
-	rows.push({ kind: "sitting", play: latest, rounds });
+	rows.push({ kind: "sitting", play: latest, rounds: rounds.length });
 	for (const play of [...rounds].reverse())
-		rows.push({ kind: "round", play, isLast: play === latest });
+		rows.push({
+			kind: "round",
+			play,
+			isLast: play === latest,
+			hasOtherLogger: play.createdBy !== latest.createdBy,
+		});
 }

@@ -1,6 +1,1 @@
-import { Screen } from "@lidlift/ui/screen";
-import type { ReactNode } from "react";
-
-export default function PlaysTab(): ReactNode {
-	return <Screen nav="tab" title="Plays" />;
-}
+export { PlaysScreen as default } from "@/features/plays/plays-screen";

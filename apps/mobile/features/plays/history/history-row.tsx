@@ -1,0 +1,103 @@
+import { GameName } from "@/features/shelf/game-name";
+import { useLibrary } from "@/lib/library/use-library";
+import { describeDay } from "@lidlift/core/days";
+import type { Play } from "@lidlift/core/shapes/play";
+import type { HistoryRow } from "@lidlift/core/stats/history-rows";
+import { plural } from "@lidlift/core/words";
+import { Cover } from "@lidlift/ui/cover";
+import { Icon } from "@lidlift/ui/icon";
+import { cn } from "@lidlift/ui/lib/cn";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Logger, OwnOutcome, PlayMarks, type Highlights } from "./play-marks";
+import { ResultLine } from "./result-line";
+
+interface PlayLinkProps {
+	play: Play;
+	/** A round stands under its game's cover and name, and repeats neither. */
+	isRound?: boolean;
+	ruled: boolean;
+	trailing: ReactNode;
+	children: ReactNode;
+}
+
+function PlayLink({
+	play,
+	isRound,
+	ruled,
+	trailing,
+	children,
+}: PlayLinkProps): ReactNode {
+	const game = useLibrary(({ games }) => games.get(play.gameId));
+	if (!game) return null;
+	return (
+		<Touchable
+			href={`/plays/${play.id}`}
+			className={cn(
+				"min-h-11 flex-row items-center gap-3 web:hover:opacity-80",
+				isRound ? "py-1" : "py-2",
+				ruled && "border-b border-line",
+			)}
+		>
+			{isRound ? (
+				<View className="w-12 items-end">
+					<Icon
+						name="subdirectory-arrow-right"
+						tone="muted"
+						size={16}
+						label={`Round of ${game.name}`}
+					/>
+				</View>
+			) : (
+				<Cover name={game.name} url={game.coverUrl} size={48} />
+			)}
+			<View className="flex-1">
+				{!isRound && <GameName name={game.name} />}
+				{children}
+			</View>
+			{trailing}
+		</Touchable>
+	);
+}
+
+export function HistoryRowView({
+	row,
+	highlights,
+}: {
+	row: HistoryRow;
+	highlights: Highlights;
+}): ReactNode {
+	if (row.kind === "day")
+		return (
+			<SectionLabel className="pt-3.5">{describeDay(row.day)}</SectionLabel>
+		);
+	const { play } = row;
+	if (row.kind === "sitting") {
+		return (
+			<PlayLink
+				play={play}
+				ruled={false}
+				trailing={<Text variant="mono">{plural(row.rounds, "round")}</Text>}
+			>
+				<Logger play={play} />
+			</PlayLink>
+		);
+	}
+	const isRound = row.kind === "round";
+	return (
+		<PlayLink
+			play={play}
+			isRound={isRound}
+			ruled={!isRound || row.isLast}
+			trailing={<OwnOutcome play={play} />}
+		>
+			<ResultLine play={play} />
+			<PlayMarks play={play} highlights={highlights}>
+				{(!isRound || row.hasOtherLogger) && <Logger play={play} />}
+			</PlayMarks>
+		</PlayLink>
+	);
+}

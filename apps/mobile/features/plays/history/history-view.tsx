@@ -1,0 +1,98 @@
+import { useLibrary } from "@/lib/library/use-library";
+import { useSyncStatus } from "@/lib/library/use-sync-status";
+import { findLookAlikes } from "@lidlift/core/friends/look-alikes";
+import {
+	createPlaySearch,
+	filterHistory,
+} from "@lidlift/core/stats/history-filter";
+import { formatCount, plural } from "@lidlift/core/words";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { TextButton } from "@lidlift/ui/text-button";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { LatestBests } from "../bests/latest-bests";
+import { usePersonalBests } from "../bests/use-personal-bests";
+import { RecentActivity } from "../stats/recent-activity";
+import { historyWith, type PlaysViewProps } from "../use-plays-params";
+import { HistoryFilters } from "./history-filters";
+import { HistoryList } from "./history-list";
+
+export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
+	const { plays, games, people, account } = useLibrary();
+	const { waitingPlayIds } = useSyncStatus();
+	const { standing, recordPlayIds } = usePersonalBests();
+	const lookAlikes = useMemo(
+		() => findLookAlikes(plays, account.profile.id, { games, people }),
+		[plays, account.profile.id, games, people],
+	);
+	const wide = useWide();
+
+	const { q: query, game: gameId, player: playerKey, period } = params;
+	const filtered = Boolean(query.trim() || gameId || playerKey || period);
+	const search = useMemo(
+		() => createPlaySearch({ games, people }),
+		[games, people],
+	);
+	const shown = useMemo(
+		() =>
+			filtered
+				? filterHistory(plays, { query, gameId, playerKey, period }, search)
+				: plays,
+		[plays, search, filtered, query, gameId, playerKey, period],
+	);
+
+	const overview = (
+		<View className="gap-2">
+			<RecentActivity plays={plays} />
+			<LatestBests
+				bests={standing}
+				count={wide ? 6 : 1}
+				onShowAll={() => change({ view: "bests" })}
+			/>
+		</View>
+	);
+	const count = (
+		<SectionLabel
+			trailing={
+				<TextButton
+					label="Clear filters"
+					onPress={() => change(historyWith({}))}
+				/>
+			}
+		>
+			{formatCount(shown.length)} of {plural(plays.length, "play")}
+		</SectionLabel>
+	);
+
+	return (
+		<View className="flex-1 flex-row gap-8">
+			<View className="flex-1 gap-2">
+				<HistoryFilters params={params} change={change} />
+				<HistoryList
+					plays={shown}
+					highlights={{
+						records: recordPlayIds,
+						waiting: waitingPlayIds,
+						lookAlikes,
+					}}
+					header={filtered ? count : wide ? null : overview}
+					empty={
+						<EmptyState
+							icon="magnify"
+							title="No plays match"
+							message="Try fewer filters, or another spelling."
+						/>
+					}
+				/>
+			</View>
+			{wide && (
+				<View className="w-[38%]">
+					<ScrollArea className="pb-6">{overview}</ScrollArea>
+				</View>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,77 @@
+import { SyncIndicator } from "@/features/sync/sync-indicator";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { Button } from "@lidlift/ui/button";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { Screen } from "@lidlift/ui/screen";
+import { Segmented } from "@lidlift/ui/segmented";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import type { ReactNode } from "react";
+import { BestsView } from "./bests/bests-view";
+import { HistoryView } from "./history/history-view";
+import { NoPlays } from "./history/no-plays";
+import { StatsView } from "./stats/stats-view";
+import { usePlaysParams } from "./use-plays-params";
+
+const views = [
+	{ value: "history", label: "History", Content: HistoryView },
+	{ value: "bests", label: "Best scores", Content: BestsView },
+	{ value: "stats", label: "Stats", Content: StatsView },
+] as const;
+
+function PlaysViews(): ReactNode {
+	const { params, change } = usePlaysParams();
+	const { value, Content } =
+		views.find((view) => view.value === params.view) ?? views[0];
+	return (
+		<>
+			<Segmented
+				label="View"
+				options={views}
+				value={value}
+				onChange={(view) => change({ view })}
+				className={useWide() ? "w-[420px]" : undefined}
+			/>
+			<Content params={params} change={change} />
+		</>
+	);
+}
+
+export function PlaysScreen(): ReactNode {
+	const { ready, error, retry } = useLoadState("plays");
+	const hasPlays = useLibrary((library) => library.plays.length > 0);
+	const wide = useWide();
+
+	function content(): ReactNode {
+		if (!ready)
+			return error ? (
+				<ErrorState cause={error} onRetry={retry} />
+			) : (
+				<SkeletonRows />
+			);
+		return hasPlays ? <PlaysViews /> : <NoPlays />;
+	}
+
+	return (
+		<Screen
+			nav="tab"
+			title="Plays"
+			actions={
+				<>
+					<SyncIndicator />
+					{(hasPlays || !ready) && (
+						<Button
+							label="Log play"
+							icon="plus"
+							variant={wide ? "outline" : "primary"}
+							href="/log-play"
+						/>
+					)}
+				</>
+			}
+		>
+			{content()}
+		</Screen>
+	);
+}

@@ -1,0 +1,59 @@
+import type { Play } from "@lidlift/core/shapes/play";
+import {
+	activityBetween,
+	busiestCount,
+	countPlaysBy,
+} from "@lidlift/core/stats/activity";
+import {
+	firstDayOf,
+	kindOf,
+	shiftPeriod,
+	type Period,
+} from "@lidlift/core/stats/period";
+import { plural } from "@lidlift/core/words";
+import type { ReactNode } from "react";
+import { ChartCard } from "./chart-card";
+import { MonthCalendar } from "./month-calendar";
+import { WeekGrid } from "./week-grid";
+import { YearRows } from "./year-rows";
+
+interface ActivityProps {
+	/** The period's own. */
+	plays: readonly Play[];
+	period: Period;
+	onOpen: (year: Period) => void;
+}
+
+function Calendar({ plays, period, onOpen }: ActivityProps): ReactNode {
+	if (kindOf(period) === "all")
+		return <YearRows plays={plays} onOpen={onOpen} />;
+	const days = activityBetween(
+		plays,
+		firstDayOf(period),
+		firstDayOf(shiftPeriod(period, 1)),
+	);
+	if (kindOf(period) === "month") return <MonthCalendar days={days} />;
+	// In one strip, a year's days would be too small to tell apart on a phone.
+	return [`${period}-01`, `${period}-07`].map((month) => (
+		<WeekGrid
+			key={month}
+			days={activityBetween(
+				plays,
+				firstDayOf(month),
+				firstDayOf(shiftPeriod(month, 6)),
+			)}
+			busiest={busiestCount(days)}
+		/>
+	));
+}
+
+export function ActivityCard(props: ActivityProps): ReactNode {
+	return (
+		<ChartCard
+			title="Activity"
+			aside={`${plural(countPlaysBy(props.plays, (day) => day).size, "day")} played`}
+		>
+			<Calendar {...props} />
+		</ChartCard>
+	);
+}

@@ -1,0 +1,26 @@
+import { addToDay, today } from "@lidlift/core/days";
+import type { Play } from "@lidlift/core/shapes/play";
+import { activityBetween, busiestCount } from "@lidlift/core/stats/activity";
+import { plural } from "@lidlift/core/words";
+import { memo } from "react";
+import { ChartCard } from "./chart-card";
+import { WeekGrid } from "./week-grid";
+
+export const RecentActivity = memo(function RecentActivity({
+	plays,
+}: {
+	plays: readonly Play[];
+}) {
+	const tomorrow = addToDay(today(), 1, "day");
+	const days = activityBetween(
+		plays,
+		addToDay(tomorrow, -6, "month"),
+		tomorrow,
+	);
+	const playCount = days.reduce((sum, { count }) => sum + count, 0);
+	return (
+		<ChartCard title="Last 6 months" aside={plural(playCount, "play")}>
+			<WeekGrid days={days} busiest={busiestCount(days)} />
+		</ChartCard>
+	);
+});

@@ -1,0 +1,44 @@
+import { useUrlParams } from "@/lib/use-url-params";
+import { readPeriod } from "@lidlift/core/stats/period";
+
+export type PlaysParams = Record<
+	"view" | "q" | "game" | "player" | "period" | "stats",
+	string
+>;
+
+export interface PlaysViewProps {
+	params: PlaysParams;
+	change: (changes: Partial<PlaysParams>) => void;
+}
+
+/** The Plays tab's place in the address. History and Stats each keep a period of their own. */
+export function usePlaysParams(): PlaysViewProps {
+	const [params, setParams] = useUrlParams();
+	const read = (name: keyof PlaysParams): string => String(params[name] ?? "");
+	return {
+		params: {
+			view: read("view"),
+			q: read("q"),
+			game: read("game"),
+			player: read("player"),
+			period: readPeriod(read("period")),
+			stats: readPeriod(read("stats")),
+		},
+		change: (changes) =>
+			setParams(
+				Object.fromEntries(
+					Object.entries(changes).map(([name, value]) => [
+						name,
+						value || undefined,
+					]),
+				),
+			),
+	};
+}
+
+/** History with these filters and no others. */
+export function historyWith(
+	filters: Partial<PlaysParams>,
+): Partial<PlaysParams> {
+	return { view: "", q: "", game: "", player: "", period: "", ...filters };
+}
