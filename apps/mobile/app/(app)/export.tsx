@@ -1,0 +1,7 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand(
+	{ title: "Export" },
+	async () =>
+		(await import("@/features/transfer/export/export-screen")).ExportScreen,
+);

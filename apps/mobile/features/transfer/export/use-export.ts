@@ -1,0 +1,34 @@
+import { useReplica } from "@/lib/library/use-replica";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { useMutation } from "@tanstack/react-query";
+import { makeExport, type ExportKind } from "./make-export";
+
+/** How long a CSV waits for news from other devices before it is made from this one. */
+const SYNC_PATIENCE_MS = 3_000;
+
+export function useExport(kind: ExportKind): {
+	start: () => void;
+	busy: boolean;
+} {
+	const replica = useReplica();
+	const { mutate, isPending } = useMutation({
+		async mutationFn() {
+			if (kind !== "archive") {
+				await Promise.race([
+					replica.sync(),
+					new Promise((resolve) => setTimeout(resolve, SYNC_PATIENCE_MS)),
+				]);
+			} else if (!(await replica.sync())) {
+				// The server makes the zip, so it would lack whatever still waits here.
+				throw (
+					replica.getState().trouble ??
+					new Error("Your latest edits have not synced yet. Try again.")
+				);
+			}
+			await makeExport[kind](replica.getState().library);
+		},
+		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+	});
+	return { start: mutate, busy: isPending };
+}
