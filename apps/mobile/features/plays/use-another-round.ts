@@ -1,7 +1,6 @@
 import { today } from "@lidlift/core/days";
 import { anotherRound } from "@lidlift/core/plays/rounds";
 import type { Play } from "@lidlift/core/shapes/play";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { router } from "expo-router";
@@ -10,12 +9,9 @@ import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
+import { toastFailure } from "@/lib/toast-failure";
 
 const DOUBLE_TAP_MS = 400;
-
-function showFailure(error: unknown): void {
-	showToast(errorMessage(error), { tone: "danger" });
-}
 
 /** Saves the next round of a play at once and opens it for scoring, with Undo. */
 export function useAnotherRound(): (play: Play) => void {
@@ -25,7 +21,7 @@ export function useAnotherRound(): (play: Play) => void {
 	const lastTap = useRef({ playId: "", at: 0 });
 
 	return useCallback(
-		(play) => {
+		async (play) => {
 			const { playId, at } = lastTap.current;
 			lastTap.current = { playId: play.id, at: performance.now() };
 			if (playId === play.id && performance.now() - at < DOUBLE_TAP_MS) return;
@@ -39,13 +35,12 @@ export function useAnotherRound(): (play: Play) => void {
 			});
 			function undo() {
 				lastTap.current.playId = "";
-				edit("deletePlay", { params: { id: round.id } }).catch(showFailure);
+				void toastFailure(edit("deletePlay", { params: { id: round.id } }));
 			}
-			edit("createPlay", { body: round }).then(() => {
-				haptic();
-				router.push(`/log-play?playId=${round.id}&round=new`);
-				showToast("Round added", { onUndo: undo });
-			}, showFailure);
+			if (!(await toastFailure(edit("createPlay", { body: round })))) return;
+			haptic();
+			router.push(`/log-play?playId=${round.id}&round=new`);
+			showToast("Round added", { onUndo: undo });
 		},
 		[edit, loggerId, people],
 	);

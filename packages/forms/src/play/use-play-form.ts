@@ -15,7 +15,6 @@ export interface PlayForm {
 	values: PlayValues;
 	/** Empty until the first try at saving, and from then on up to date. */
 	problems: PlayProblems;
-	saving: boolean;
 	change: (step: PlayStep | Partial<PlayValues>) => void;
 	save: () => Promise<void>;
 }
@@ -56,7 +55,6 @@ export function usePlayForm({
 		values: useStore(form.store, (state) => state.values),
 		problems:
 			useStore(form.store, (state) => state.errorMap.onDynamic) ?? NO_PROBLEMS,
-		saving: useStore(form.store, (state) => state.isSubmitting),
 		change,
 		save: () => form.handleSubmit(),
 	};

@@ -1,0 +1,1 @@
+export { LogPlayScreen as default } from "@/features/plays/log/log-play-screen";

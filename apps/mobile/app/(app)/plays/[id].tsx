@@ -1,0 +1,1 @@
+export { PlayDetailScreen as default } from "@/features/plays/detail/play-detail-screen";

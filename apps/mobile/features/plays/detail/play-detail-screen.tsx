@@ -1,0 +1,78 @@
+import { Button } from "@lidlift/ui/button";
+import { Columns } from "@lidlift/ui/columns";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { Screen } from "@lidlift/ui/screen";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
+import { MissingPlay } from "../missing-play";
+import { ScorePhoto } from "../photo/score-photo";
+import { useAnotherRound } from "../use-another-round";
+import { usePlay } from "../use-play";
+import { LoggerActions } from "./logger-actions";
+import { PlaySummary } from "./play-summary";
+import { RemoveMe } from "./remove-me";
+import { Rounds } from "./rounds";
+import { ScoreSheet } from "./score-sheet";
+import { Standings } from "./standings";
+
+export function PlayDetailScreen(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const { account, games } = useLibrary();
+	const play = usePlay(id);
+	const startRound = useAnotherRound();
+	const wide = useWide();
+	const game = play && games.get(play.gameId);
+	if (!game) return <MissingPlay title="Play" />;
+
+	const isOwn = play.createdBy === account.profile.id;
+	return (
+		<Screen
+			title={`Play of ${game.name}`}
+			hideTitle
+			backTo="/plays"
+			scroll
+			actions={isOwn && <LoggerActions play={play} />}
+			footer={
+				<>
+					{wide && <View className="flex-1" />}
+					{!isOwn && <RemoveMe play={play} />}
+					<Button
+						label="Another round"
+						icon="repeat"
+						variant="primary"
+						onPress={() => startRound(play)}
+						className={wide ? "w-64" : "flex-1"}
+					/>
+				</>
+			}
+		>
+			<Columns
+				left={
+					<>
+						<PlaySummary play={play} game={game} />
+						<Standings play={play} />
+					</>
+				}
+				right={
+					<>
+						<ScoreSheet play={play} />
+						{play.notes ? (
+							<View className="gap-2">
+								<SectionLabel>Notes</SectionLabel>
+								<Text selectable>{play.notes}</Text>
+							</View>
+						) : null}
+						{play.photoUrl !== null && (
+							<ScorePhoto playId={play.id} photoUrl={play.photoUrl} />
+						)}
+						<Rounds play={play} />
+					</>
+				}
+			/>
+		</Screen>
+	);
+}

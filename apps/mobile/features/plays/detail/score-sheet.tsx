@@ -1,0 +1,42 @@
+import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
+import type { Play } from "@lidlift/core/shapes/play";
+import { isPlainSheet } from "@lidlift/forms/play/score-steps";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RowLabel, SheetGrid, totalRow, type SheetRow } from "../sheet-grid";
+
+function categoryRow(category: string, row: number): SheetRow {
+	return {
+		key: String(row),
+		label: <RowLabel>{category}</RowLabel>,
+		cell(seat) {
+			const score = scoreIn(seat.categoryScores, category);
+			return (
+				<Text
+					tone={score === null ? "muted" : "text"}
+					numberOfLines={1}
+					className="text-center font-mono text-[16px]"
+				>
+					{score === null ? "–" : formatScore(score)}
+				</Text>
+			);
+		},
+	};
+}
+
+/** Left out for a plain score, which the result already shows. */
+export function ScoreSheet({ play }: { play: Play }): ReactNode {
+	const isScored = play.participants.some((seat) => seat.total !== null);
+	if (!isScored || isPlainSheet(play.categories)) return null;
+	return (
+		<View className="gap-2">
+			<SectionLabel>Score sheet</SectionLabel>
+			<SheetGrid
+				seats={play.participants}
+				rows={[...play.categories.map(categoryRow), totalRow]}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,93 @@
+import { hasResult, isTie, placesOf } from "@lidlift/core/plays/results";
+import { formatScore } from "@lidlift/core/plays/scores";
+import type { Participant, Play } from "@lidlift/core/shapes/play";
+import { isPersonalBest } from "@lidlift/core/stats/personal-bests";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Icon } from "@lidlift/ui/icon";
+import { ListRow } from "@lidlift/ui/list-row";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
+import { ruleWords } from "../rule-words";
+import { usePlayerLook } from "../use-player-look";
+
+function verdictOf(play: Play): string {
+	if (play.unfinished) return "Unfinished";
+	if (!hasResult(play)) return "No result";
+	if (play.rule === "cooperative")
+		return play.nobodyWon ? "Lost together" : "Won together";
+	if (play.nobodyWon) return "Nobody won";
+	return isTie(play) ? "Tie" : ruleWords[play.rule].label;
+}
+
+export function Standings({ play }: { play: Play }): ReactNode {
+	const { account, plays } = useLibrary();
+	const lookOf = usePlayerLook();
+	const places = placesOf(play);
+	const rankOf = (seat: Participant) => places.get(seat.id) ?? places.size + 1;
+	const ranked = [...play.participants].sort((a, b) => rankOf(a) - rankOf(b));
+	const isBest = isPersonalBest(play, plays, account.profile.id);
+
+	return (
+		<View className="gap-2">
+			<SectionLabel trailing={<Text variant="muted">{verdictOf(play)}</Text>}>
+				Result
+			</SectionLabel>
+			{ranked.length === 0 ? (
+				<Text variant="muted">No players noted</Text>
+			) : (
+				<View
+					role="list"
+					aria-label="Result"
+					className="border-x border-t border-line bg-card"
+				>
+					{ranked.map((seat) => {
+						const look = lookOf(seat);
+						const tone = seat.isWinner ? "win" : undefined;
+						const remarks = [
+							seat.team,
+							isBest && look.tone === "accent" && "Personal best",
+						];
+						return (
+							<View key={seat.id} role="listitem">
+								<ListRow
+									title={look.name}
+									subtitle={remarks.filter(Boolean).join(" · ") || undefined}
+									className="px-3"
+									leading={
+										<>
+											{places.size > 0 && (
+												<Text
+													variant="mono"
+													tone={tone}
+													className="min-w-3 text-[14px]"
+												>
+													{places.get(seat.id) ?? "–"}
+												</Text>
+											)}
+											<Avatar {...look} size={32} />
+										</>
+									}
+									trailing={
+										<>
+											{seat.isWinner && (
+												<Icon name="crown" tone="win" label="Winner" />
+											)}
+											{seat.total !== null && (
+												<Text variant="figure" tone={tone}>
+													{formatScore(seat.total)}
+												</Text>
+											)}
+										</>
+									}
+								/>
+							</View>
+						);
+					})}
+				</View>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,106 @@
+import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
+import { guestKey } from "@lidlift/core/plays/seats";
+import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { Chip } from "@lidlift/ui/chip";
+import { ChipRow } from "@lidlift/ui/chip-row";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { Notice } from "@lidlift/ui/notice";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Sheet } from "@lidlift/ui/sheet";
+import { TextField } from "@lidlift/ui/text-field";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useEdit } from "@/lib/library/use-edit";
+
+interface RenameGuestSheetProps {
+	guest: Guest;
+	guests: Guest[];
+	onClose: () => void;
+}
+
+const MOST_SUGGESTIONS = 8;
+
+/** Giving a guest another guest's name merges the two. */
+export function RenameGuestSheet({
+	guest,
+	guests,
+	onClose,
+}: RenameGuestSheetProps): ReactNode {
+	const edit = useEdit();
+	const [name, setName] = useState(guest.name);
+	const others = guests.filter(({ key }) => key !== guest.key);
+	const twin = others.find(({ key }) => key === guestKey(name));
+	const suggestions =
+		name === guest.name
+			? [...new Set([...suggestByName(others, name.slice(0, 2)), ...others])]
+			: suggestByName(others, name);
+
+	const rename = useMutation({
+		async mutationFn() {
+			const to = twin?.name ?? name.trim();
+			await edit("renameGuest", { body: { from: guest.name, to } });
+			onClose();
+			showToast(twin ? `Merged into ${to}` : `Renamed to ${to}`);
+		},
+	});
+
+	function type(text: string) {
+		setName(text);
+		rename.reset();
+	}
+
+	return (
+		<Sheet
+			open
+			title={`Rename ${guest.name}`}
+			onClose={onClose}
+			footer={
+				<Button
+					label={twin ? "Merge" : "Rename"}
+					variant="primary"
+					busy={rename.isPending}
+					onPress={() => rename.mutate()}
+					className="flex-1"
+				/>
+			}
+		>
+			<TextField
+				label="Name"
+				hint={`Changes it in ${plural(guest.playCount, "play")}.`}
+				autoFocus
+				selectTextOnFocus
+				autoCapitalize="words"
+				autoComplete="off"
+				value={name}
+				error={rename.error && errorMessage(rename.error)}
+				onChangeText={type}
+				onSubmitEditing={twin ? undefined : () => rename.mutate()}
+			/>
+			{suggestions.length > 0 && (
+				<View className="gap-1">
+					<SectionLabel>Or merge into</SectionLabel>
+					<ChipRow>
+						{suggestions.slice(0, MOST_SUGGESTIONS).map((other) => (
+							<Chip
+								key={other.key}
+								label={other.name}
+								selected={other === twin}
+								onPress={() => type(other === twin ? guest.name : other.name)}
+							/>
+						))}
+					</ChipRow>
+				</View>
+			)}
+			{twin && (
+				<Notice
+					icon="call-merge"
+					tone="accent"
+					message={`${guest.name} and ${twin.name} become one guest with ${plural(guest.playCount + twin.playCount, "play")}. This can't be undone.`}
+				/>
+			)}
+		</Sheet>
+	);
+}

@@ -1,0 +1,75 @@
+import { roundsOf } from "@lidlift/core/plays/rounds";
+import { valuesOfPlay } from "@lidlift/forms/play/play-values";
+import { goBack } from "@lidlift/ui/lib/go-back";
+import { Redirect, useIsFocused } from "expo-router";
+import {
+	useCallback,
+	useEffect,
+	useMemo,
+	useState,
+	type ReactNode,
+} from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { MissingPlay } from "../missing-play";
+import { usePlay } from "../use-play";
+import { PlayEditor } from "./play-editor";
+import { usePlayDrafts } from "./use-play-drafts";
+import type { Opening } from "./use-play-editor";
+
+interface EditPlayProps {
+	playId: string;
+	/** It was saved a moment ago by "Another round", and is here to be scored. */
+	isNewRound: boolean;
+}
+
+export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
+	const { account, games, plays } = useLibrary();
+	const play = usePlay(playId);
+	const { drafts, keep } = usePlayDrafts();
+	const [opening, setOpening] = useState<Opening>();
+
+	const asSaved = useMemo((): Opening | undefined => {
+		const game = play && games.get(play.gameId);
+		if (!game) return undefined;
+		const expansions = play.expansionIds.flatMap((id) => games.get(id) ?? []);
+		const values = valuesOfPlay(play, game, expansions);
+		return { values, original: values, resumed: false };
+	}, [play, games]);
+	const startOver = useCallback(() => setOpening(asSaved), [asSaved]);
+	const title = useMemo(
+		() =>
+			play && isNewRound
+				? `Round ${roundsOf(play, plays).indexOf(play) + 1}`
+				: "Edit play",
+		[play, plays, isNewRound],
+	);
+
+	const wasUndone = useIsFocused() && isNewRound && opening && !play;
+	useEffect(() => {
+		if (!wasUndone) return;
+		keep(playId, null);
+		goBack("/plays");
+	}, [wasUndone, keep, playId]);
+
+	if (wasUndone) return null;
+	if (!play || !asSaved) return <MissingPlay title={title} />;
+	if (play.createdBy !== account.profile.id) {
+		return <Redirect href={`/plays/${playId}`} />;
+	}
+	if (!opening) {
+		const draft = drafts?.find(({ original }) => original?.id === playId);
+		if (drafts) setOpening(draft ? { ...draft, resumed: true } : asSaved);
+		return null;
+	}
+	return (
+		<PlayEditor
+			key={String(opening.resumed)}
+			title={title}
+			opening={opening}
+			savedPhotoUrl={play.photoUrl}
+			keep={keep}
+			onStartOver={startOver}
+			leadsToHistory={isNewRound}
+		/>
+	);
+}

@@ -1,0 +1,57 @@
+import { usualSheet } from "@lidlift/core/plays/habits";
+import type { Game } from "@lidlift/core/shapes/game";
+import { chooseGame } from "@lidlift/forms/play/score-steps";
+import type { PlayForm } from "@lidlift/forms/play/use-play-form";
+import { Card } from "@lidlift/ui/card";
+import { Cover } from "@lidlift/ui/cover";
+import { Sheet } from "@lidlift/ui/sheet";
+import { Text } from "@lidlift/ui/text";
+import { TextButton } from "@lidlift/ui/text-button";
+import { router } from "expo-router";
+import { memo, useState } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { GamePicker } from "./game-picker";
+
+interface GameFieldProps {
+	game: Game;
+	change: PlayForm["change"];
+}
+
+export const GameField = memo(function GameField({
+	game,
+	change,
+}: GameFieldProps) {
+	const { account, plays } = useLibrary();
+	const [choosing, setChoosing] = useState(false);
+
+	function choose(picked: Game) {
+		change(
+			chooseGame(picked, usualSheet(plays, account.profile.id, picked.id)),
+		);
+		// A reload finds the draft by its game.
+		router.setParams({ gameId: picked.id });
+		setChoosing(false);
+	}
+
+	return (
+		<Card className="flex-row items-center gap-3">
+			<Cover name={game.name} url={game.coverUrl} size={44} />
+			<Text variant="strong" numberOfLines={2} className="flex-1">
+				{game.name}
+			</Text>
+			<TextButton
+				label="Change"
+				aria-label="Change game"
+				onPress={() => setChoosing(true)}
+			/>
+			<Sheet
+				tall
+				open={choosing}
+				title="Choose a game"
+				onClose={() => setChoosing(false)}
+			>
+				<GamePicker onPick={choose} />
+			</Sheet>
+		</Card>
+	);
+});

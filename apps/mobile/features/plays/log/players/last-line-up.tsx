@@ -1,0 +1,40 @@
+import { lastLineUp } from "@lidlift/core/plays/habits";
+import { seatLineUp } from "@lidlift/forms/play/player-steps";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Text } from "@lidlift/ui/text";
+import { useMemo, type ReactNode } from "react";
+import { newId } from "@/lib/library/new-id";
+import { useLibrary } from "@/lib/library/use-library";
+import { usePlayerLook } from "../../use-player-look";
+import type { SeatingProps } from "./seating-props";
+
+/** On offer until the logger has company. */
+export function LastLineUp({ seats, change }: SeatingProps): ReactNode {
+	const library = useLibrary();
+	const loggerId = library.account.profile.id;
+	const lookOf = usePlayerLook();
+	const players = useMemo(
+		() => lastLineUp(library, loggerId),
+		[library, loggerId],
+	);
+	const hasCompany = seats.some((seat) => seat.profileId !== loggerId);
+	if (hasCompany || players.length === 0) return null;
+	return (
+		<ListRow
+			icon="history"
+			tone="accent"
+			title="Same players as last time"
+			subtitle={
+				<Text variant="muted" numberOfLines={1}>
+					{players.map((player) => lookOf(player).name).join(" · ")}
+				</Text>
+			}
+			onPress={() => {
+				haptic();
+				change(seatLineUp(players, newId));
+			}}
+			className="mt-1 border px-3"
+		/>
+	);
+}

@@ -1,0 +1,34 @@
+import type { Participant } from "@lidlift/core/shapes/play";
+import { toggleWinner } from "@lidlift/forms/play/result-steps";
+import type { PlayForm } from "@lidlift/forms/play/use-play-form";
+import { Icon } from "@lidlift/ui/icon";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { Touchable } from "@lidlift/ui/touchable";
+import type { ReactNode } from "react";
+
+export interface SeatControlProps {
+	seat: Participant;
+	name: string;
+	change: PlayForm["change"];
+}
+
+export function Crown({ seat, name, change }: SeatControlProps): ReactNode {
+	return (
+		<Touchable
+			role="checkbox"
+			aria-label={`${name} won`}
+			aria-checked={seat.isWinner}
+			onPress={() => {
+				haptic();
+				change(toggleWinner(seat.id));
+			}}
+			className="min-h-11 flex-1 items-center justify-center web:hover:bg-raised"
+		>
+			<Icon
+				name={seat.isWinner ? "crown" : "crown-outline"}
+				tone={seat.isWinner ? "win" : "muted"}
+				size={22}
+			/>
+		</Touchable>
+	);
+}

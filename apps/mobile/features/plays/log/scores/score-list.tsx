@@ -1,0 +1,106 @@
+import { readSeats } from "@lidlift/forms/play/read-play";
+import { hasTeams } from "@lidlift/forms/play/team-steps";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { usePlayerLook } from "../../use-player-look";
+import { Crown, type SeatControlProps } from "./crown";
+import { ScoreCell } from "./score-cell";
+import { TeamButton } from "./team-button";
+import type { ScoringProps } from "./use-score-pad";
+
+interface Column {
+	title: string;
+	width: number;
+	cell: (control: SeatControlProps) => ReactNode;
+}
+
+/** With one score or none, each player gets a row, so any table fits a phone. */
+export function ScoreList({
+	form,
+	pad,
+	addCategory,
+}: ScoringProps & { addCategory: ReactNode }): ReactNode {
+	const lookOf = usePlayerLook();
+	const { values, change } = form;
+	const seats = readSeats(values);
+	const hasPoints = values.rule !== "noPoints";
+	const offered: (Column | false)[] = [
+		hasTeams(seats) && {
+			title: "Team",
+			width: 62,
+			cell: (control) => <TeamButton {...control} />,
+		},
+		hasPoints && {
+			title: "Score",
+			width: hasTeams(seats) ? 64 : 92,
+			cell: ({ seat, name }) => (
+				<ScoreCell
+					form={form}
+					pad={pad}
+					seatId={seat.id}
+					row={0}
+					label={`Score for ${name}`}
+				/>
+			),
+		},
+		values.rule !== "cooperative" && {
+			title: "Winner",
+			width: 60,
+			cell: (control) => <Crown {...control} />,
+		},
+	];
+	const columns = offered.filter((column) => column !== false);
+
+	return (
+		<View className="border border-line bg-card">
+			<View aria-hidden className="flex-row justify-end">
+				{columns.map(({ title, width }) => (
+					<View
+						key={title}
+						style={{ width }}
+						className="border-l border-line py-1.5"
+					>
+						<Text
+							variant="muted"
+							numberOfLines={1}
+							className="text-center text-[13px]"
+						>
+							{title}
+						</Text>
+					</View>
+				))}
+			</View>
+			{seats.map((seat) => {
+				const { name, tone } = lookOf(seat);
+				return (
+					<View key={seat.id} className="flex-row border-t border-line">
+						<View className="flex-1 flex-row items-center gap-2 px-3">
+							{columns.length < 3 && (
+								<Avatar name={name} tone={tone} size={26} />
+							)}
+							<Text
+								tone={seat.isWinner ? "win" : "text"}
+								numberOfLines={1}
+								className="flex-1 font-semibold"
+							>
+								{name}
+							</Text>
+						</View>
+						{columns.map(({ title, width, cell }) => (
+							<View
+								key={title}
+								style={{ width }}
+								className="justify-center border-l border-line"
+							>
+								{cell({ seat, name, change })}
+							</View>
+						))}
+					</View>
+				);
+			})}
+			{hasPoints && <View className="border-t border-line">{addCategory}</View>}
+		</View>
+	);
+}
