@@ -3,6 +3,7 @@ import type { SettingsSource } from "@lidlift/env/settings";
 import { startBgg } from "./bgg/start-bgg";
 import { cannedAnswerEngine } from "./canned-answer-engine";
 import { startMailbox, type Mailbox } from "./mailbox/start-mailbox";
+import { startProvider } from "./start-provider";
 import { localVerifier } from "./store/local-verifier";
 
 export const localParts: OutsideParts = {
@@ -23,7 +24,11 @@ export interface StandIns {
 
 /** Starts a local version of everything outside Lidlift, for development and for tests. */
 export async function startStandIns(): Promise<StandIns> {
-	const [mailbox, bgg] = await Promise.all([startMailbox(), startBgg()]);
+	const [mailbox, bgg, provider] = await Promise.all([
+		startMailbox(),
+		startBgg(),
+		startProvider(),
+	]);
 	return {
 		mailbox,
 		bgg,
@@ -33,10 +38,10 @@ export async function startStandIns(): Promise<StandIns> {
 			MAIL_FROM: "Lidlift <hello@lidlift.test>",
 			LISTEN_ADDRESS: "127.0.0.1",
 		},
-		optionalSettings: { ...bgg.settings },
+		optionalSettings: { ...bgg.settings, ...provider.settings },
 		outsideParts: localParts,
 		async close() {
-			await Promise.all([mailbox.close(), bgg.close()]);
+			await Promise.all([mailbox.close(), bgg.close(), provider.close()]);
 		},
 	};
 }
