@@ -26,6 +26,11 @@ export async function createApi(
 	outsideParts: OutsideParts,
 ): Promise<Api> {
 	const db = connectDatabase(settings.DATABASE_URL);
+	await db.sequelize.authenticate().catch((cause: Error) => {
+		// Node gives no message when every address of a host refuses.
+		const reason = cause.message || "connection refused";
+		throw new Error(`DATABASE_URL can't be used (${reason})`, { cause });
+	});
 	await migrate(db);
 	await loadStarterCatalog(db);
 

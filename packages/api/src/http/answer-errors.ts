@@ -1,6 +1,27 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { invalid, Refusal } from "@lidlift/core/refusal";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
+import { isConflict } from "../services/edits/retry-conflicts";
+import { isDatabaseOutage } from "./is-database-outage";
+
+function toRefusal(error: unknown, log: Logger): Refusal {
+	if (error instanceof Refusal) return error;
+	if (error instanceof URIError) return invalid("That address is not valid");
+	if (isConflict(error) || isDatabaseOutage(error)) {
+		log.warn({ err: error }, "request interrupted");
+		return new Refusal(
+			503,
+			"unavailable",
+			"Lidlift can't answer right now. Try again in a moment.",
+		);
+	}
+	log.error({ err: error }, "request failed");
+	return new Refusal(
+		500,
+		"unavailable",
+		"Something went wrong on our side. Try again.",
+	);
+}
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
 	return (error: unknown, _request, response, _next) => {
@@ -8,20 +29,11 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
 			// Cutting the connection keeps half a file from passing for a whole one.
 			log.warn({ err: error }, "response cut short");
 			response.destroy();
-		} else if (error instanceof Refusal) {
-			response
-				.status(error.status)
-				.json({ code: error.code, message: error.message });
-		} else if (error instanceof URIError) {
-			response
-				.status(400)
-				.json({ code: "invalid", message: "That address is not valid" });
-		} else {
-			log.error({ err: error }, "request failed");
-			response.status(500).json({
-				code: "unavailable",
-				message: "Something went wrong on our side. Try again.",
-			});
+			return;
 		}
+		const { status, code, message } = toRefusal(error, log);
+		// The route may already have named the file that it meant to send.
+		response.removeHeader("Content-Disposition");
+		response.status(status).type("json").json({ code, message });
 	};
 }

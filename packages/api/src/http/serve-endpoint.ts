@@ -8,6 +8,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { identify } from "../services/auth/identify";
 import { applyOnce, type EditMarks } from "../services/edits/apply-once";
+import { retryConflicts } from "../services/edits/retry-conflicts";
 import type { Endpoint } from "./endpoint";
 import { RawReply } from "./raw-reply";
 import { readBody } from "./read-body";
@@ -53,8 +54,10 @@ async function answer(
 		response,
 	};
 	if (!route.edit || !viewer) return run(call as never);
-	return applyOnce(context.db, viewer.id, readEditMarks(request), (edit) =>
-		run({ ...call, edit, db: edit.db, viewer: edit.viewer } as never),
+	return retryConflicts(() =>
+		applyOnce(context.db, viewer.id, readEditMarks(request), (edit) =>
+			run({ ...call, edit, db: edit.db, viewer: edit.viewer } as never),
+		),
 	);
 }
 

@@ -3,6 +3,11 @@ import { authRoutes } from "@lidlift/core/routes/auth";
 import { handle, type Endpoint } from "../http/endpoint";
 import { findSession } from "../services/auth/identify";
 import { mailSignInCode } from "../services/auth/mail-sign-in-code";
+import {
+	finishProviderSignIn,
+	providerName,
+	startProviderSignIn,
+} from "../services/auth/provider-sign-in";
 import { signInWithCode } from "../services/auth/sign-in-with-code";
 import { signOut, signOutElsewhere } from "../services/auth/sign-out";
 import { clientOf } from "../services/limits/client-of";
@@ -23,6 +28,17 @@ export const authRouter: Endpoint[] = [
 		const found = await findSession(context, request, response);
 		return { session: found && { email: found.email, profile: found.profile } };
 	}),
+	handle(authRoutes.getProvider, async ({ context }) => ({
+		name: providerName(context.settings),
+	})),
+	handle(
+		authRoutes.startProviderSignIn,
+		({ context, request, query, response }) =>
+			startProviderSignIn(context, clientOf(request), query, response),
+	),
+	handle(authRoutes.finishProviderSignIn, ({ context, request, response }) =>
+		finishProviderSignIn(context, request, response),
+	),
 	handle(authRoutes.endSession, signOut),
 	handle(authRoutes.endOtherSessions, signOutElsewhere),
 ];

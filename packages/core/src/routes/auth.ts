@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { nothing } from "../shapes/fields";
+import { freeText, nothing } from "../shapes/fields";
 import { profile } from "../shapes/profile";
 import { defineRoute } from "./define-route";
 
@@ -50,6 +50,33 @@ export const authRoutes = {
 		summary: "Who is signed in, if anyone is",
 		access: "public",
 		response: z.object({ session: session.nullable() }),
+	}),
+	getProvider: defineRoute({
+		method: "get",
+		path: "/auth/provider",
+		summary: "The name of the sign-in provider, if one is set",
+		access: "public",
+		response: z.object({ name: z.string().nullable() }),
+	}),
+	startProviderSignIn: defineRoute({
+		method: "get",
+		path: "/auth/provider/start",
+		summary: "Redirect a browser to the sign-in provider",
+		access: "public",
+		status: 302,
+		query: z.object({
+			from: z.enum(["web", "app"]).default("web"),
+			next: freeText("The page to open", 2000).optional(),
+		}),
+		response: nothing,
+	}),
+	finishProviderSignIn: defineRoute({
+		method: "get",
+		path: "/auth/callback/oidc",
+		summary: "Where the sign-in provider sends the browser back to",
+		access: "public",
+		status: 302,
+		response: nothing,
 	}),
 	endSession: defineRoute({
 		method: "delete",

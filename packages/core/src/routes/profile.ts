@@ -1,3 +1,4 @@
+import { nothing } from "../shapes/fields";
 import { profile, profileInput } from "../shapes/profile";
 import { defineRoute } from "./define-route";
 
@@ -9,5 +10,12 @@ export const profileRoutes = {
 		access: "session",
 		body: profileInput,
 		response: profile,
+	}),
+	deleteAccount: defineRoute({
+		method: "delete",
+		path: "/profile",
+		summary: "Delete your account and all that is yours",
+		access: "session",
+		response: nothing,
 	}),
 };

@@ -1,5 +1,5 @@
 import { signInLimits } from "@lidlift/core/account/sign-in-limits";
-import { betterAuth } from "better-auth";
+import { betterAuth, type BetterAuthOptions } from "better-auth";
 import { bearer } from "better-auth/plugins/bearer";
 import { emailOTP } from "better-auth/plugins/email-otp";
 import pg from "pg";
@@ -17,12 +17,12 @@ function openPool({ settings, log, onClose }: Context): pg.Pool {
 	return pool;
 }
 
-export const authOf = oncePerServer((context) => {
+export const authOptionsOf = oncePerServer((context) => {
 	const { settings, log } = context;
 	const hash = async (text: string): Promise<string> =>
 		keyedHash(settings, text);
 
-	return betterAuth({
+	return {
 		baseURL: settings.PUBLIC_URL,
 		secret: settings.AUTH_SECRET,
 		database: openPool(context),
@@ -32,7 +32,7 @@ export const authOf = oncePerServer((context) => {
 			expiresIn: 90 * DAY_SECONDS,
 			updateAge: DAY_SECONDS,
 		},
-		account: { modelName: "auth_provider_accounts" },
+		account: { modelName: "auth_provider_accounts", encryptOAuthTokens: true },
 		verification: {
 			modelName: "auth_verifications",
 			storeIdentifier: { hash },
@@ -61,5 +61,9 @@ export const authOf = oncePerServer((context) => {
 			// Tokens are stored in clear, so only one with our signature counts.
 			bearer({ requireSignature: true }),
 		],
-	});
+	} satisfies BetterAuthOptions;
 });
+
+export const authOf = oncePerServer((context) =>
+	betterAuth(authOptionsOf(context)),
+);

@@ -1,0 +1,64 @@
+import { FORMER_PLAYER } from "@lidlift/core/account/former-player";
+import type { Database } from "@lidlift/db/database";
+import { Transaction } from "sequelize";
+import { lockAccount } from "../auth/lock-account";
+import { retryConflicts } from "../edits/retry-conflicts";
+import { leaveHousehold } from "../households/leave-household";
+import { deleteUnusedGames } from "./delete-unused-games";
+
+async function vacateSeats(db: Database, id: string): Promise<void> {
+	// The play before its seats, as an edit locks them.
+	await db.query(
+		`UPDATE plays SET revision = revision + 1
+		WHERE id IN (SELECT play_id FROM play_participants WHERE profile_id = $id)`,
+		{ id },
+	);
+	await db.query(
+		`UPDATE play_participants
+		SET profile_id = NULL, tagged_by = NULL, hides_notes = false, guest_name = $name, is_anonymous = true
+		WHERE profile_id = $id`,
+		{ id, name: FORMER_PLAYER },
+	);
+}
+
+/** The places that hold an id inside JSON, where no foreign key reaches. */
+async function forgetMentions(db: Database, id: string): Promise<void> {
+	await db.query(
+		"UPDATE applied_edits SET outcome = NULL WHERE strpos(outcome::text, $id) > 0",
+		{ id },
+	);
+	await db.query("DELETE FROM pgboss.job WHERE strpos(data::text, $id) > 0", {
+		id,
+	});
+}
+
+async function deleteProfile(db: Database, id: string): Promise<void> {
+	const { transaction, models } = db;
+	const profile = await models.Profile.findByPk(id, {
+		transaction,
+		lock: Transaction.LOCK.NO_KEY_UPDATE,
+	});
+	if (!profile) return;
+	if (profile.householdId) await leaveHousehold(db, id);
+
+	// The stronger lock keeps anyone from tagging them from here on.
+	await profile.reload({ transaction, lock: Transaction.LOCK.UPDATE });
+	await models.Play.destroy({ where: { createdBy: id }, transaction });
+	await vacateSeats(db, id);
+	await profile.destroy({ transaction });
+	await deleteUnusedGames(db);
+	await forgetMentions(db, id);
+}
+
+/** All or nothing. Whatever else is the person's own goes by cascade. */
+export function deleteAccount(database: Database, id: string): Promise<void> {
+	return retryConflicts(() =>
+		database.inTransaction(async (db) => {
+			// Two friends' deletions would each wait for the other's plays.
+			await db.lock("account-deletion");
+			await lockAccount(db, id);
+			await deleteProfile(db, id);
+			await db.query("DELETE FROM auth_users WHERE id = $id", { id });
+		}),
+	);
+}
