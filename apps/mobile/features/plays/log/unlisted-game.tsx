@@ -1,5 +1,6 @@
 import { buildManualGame } from "@lidlift/core/records/game-records";
 import type { Game } from "@lidlift/core/shapes/game";
+import { findNamesake } from "@lidlift/core/shelf/find-namesake";
 import { FieldError } from "@lidlift/ui/field-error";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { ListRow } from "@lidlift/ui/list-row";
@@ -7,6 +8,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
 
 interface UnlistedGameProps {
 	name: string;
@@ -16,8 +18,11 @@ interface UnlistedGameProps {
 /** Makes a manual game of the typed name, so that neither a prototype nor a dead signal stops a play being logged. */
 export function UnlistedGame({ name, onPick }: UnlistedGameProps): ReactNode {
 	const edit = useEdit();
+	const library = useLibrary();
 	const create = useMutation({
 		async mutationFn() {
+			const namesake = findNamesake({ name, year: null }, library);
+			if (namesake) return onPick(namesake);
 			const body = { id: newId(), name: name.trim() };
 			await edit("createGame", { body });
 			onPick(buildManualGame(body));

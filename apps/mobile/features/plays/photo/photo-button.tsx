@@ -19,7 +19,7 @@ export function PhotoButton({ hasPhoto, onPick }: PhotoButtonProps): ReactNode {
 		mutationFn: pickPhoto,
 		onSuccess(photo) {
 			if (!photo) return;
-			onPick(photo.dataUri);
+			onPick(photo);
 			setOpen(false);
 		},
 	});

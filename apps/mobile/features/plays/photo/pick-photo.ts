@@ -7,15 +7,11 @@ import {
 	requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
-export interface Photo {
-	/** A temporary file. */
-	uri: string;
-	/** The same picture as text, which can wait in the offline queue. */
-	dataUri: string;
-}
-
-/** A JPEG of the size that the server keeps. It is drawn afresh, so its location never leaves the device. */
-export async function shrinkPhoto(uri: string): Promise<Photo> {
+/**
+ * A JPEG of the size that the server keeps, as a data URI, which can wait in the offline queue.
+ * It is drawn afresh, so its location never leaves the device.
+ */
+export async function shrinkPhoto(uri: string): Promise<string> {
 	const original = await ImageManipulator.manipulate(uri).renderAsync();
 	const { width, height } = original;
 	const scale = Math.min(1, PHOTO_SIDE / Math.max(width, height));
@@ -27,13 +23,13 @@ export async function shrinkPhoto(uri: string): Promise<Photo> {
 		compress: 0.7,
 		base64: true,
 	});
-	return { uri: saved.uri, dataUri: `data:image/jpeg;base64,${saved.base64}` };
+	return `data:image/jpeg;base64,${saved.base64}`;
 }
 
 /** Null when the person backs out. */
 export async function pickPhoto(
 	source: "camera" | "library",
-): Promise<Photo | null> {
+): Promise<string | null> {
 	if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) {
 		throw invalid(
 			"Allow the camera in your device's settings, or choose a photo",

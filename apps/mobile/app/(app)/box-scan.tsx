@@ -1,0 +1,6 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand(
+	{ title: "Scan a box" },
+	async () => (await import("@/features/scan/box-scan-screen")).BoxScanScreen,
+);

@@ -1,0 +1,14 @@
+import { Screen } from "@lidlift/ui/screen";
+import type { ReactNode } from "react";
+import { MemberGate } from "@/features/membership/member-gate";
+import { BoxScanner } from "./box-scanner";
+
+export function BoxScanScreen(): ReactNode {
+	return (
+		<Screen title="Scan a box" scroll>
+			<MemberGate feature="box-scan">
+				<BoxScanner />
+			</MemberGate>
+		</Screen>
+	);
+}

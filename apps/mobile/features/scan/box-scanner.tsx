@@ -1,0 +1,91 @@
+import { invalid } from "@lidlift/core/refusal";
+import { scanRoutes } from "@lidlift/core/routes/scans";
+import { Button } from "@lidlift/ui/button";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { Notice } from "@lidlift/ui/notice";
+import { useMutation } from "@tanstack/react-query";
+import type { CameraView } from "expo-camera";
+import { useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { pickPhoto, shrinkPhoto } from "@/features/plays/photo/pick-photo";
+import { api } from "@/lib/api";
+import { openPlatform } from "@/lib/library/platform";
+import { CandidatesSheet } from "./candidates-sheet";
+import { NoCamera } from "./no-camera";
+import { useCameraAccess } from "./use-camera-access";
+import { useTargetList } from "./use-target-list";
+import { Viewfinder } from "./viewfinder";
+
+export function BoxScanner(): ReactNode {
+	const access = useCameraAccess();
+	const camera = useRef<CameraView>(null);
+	const { status, chooser } = useTargetList();
+	const [photo, setPhoto] = useState<string | null>(null);
+
+	const scan = useMutation({
+		async mutationFn(source: "camera" | "library") {
+			const taken = await (source === "camera"
+				? takePhoto()
+				: pickPhoto(source));
+			setPhoto(taken);
+			if (!taken) return undefined;
+			return api.call(scanRoutes.scanBox, {
+				file: openPlatform("").toUpload(taken),
+			});
+		},
+		onError: () => setPhoto(null),
+	});
+
+	async function takePhoto() {
+		const picture = await camera.current?.takePictureAsync().catch(() => null);
+		if (!picture) throw invalid("The camera isn't ready yet. Try again.");
+		return shrinkPhoto(picture.uri);
+	}
+
+	return (
+		<View className="w-full max-w-[616px] gap-4 self-center">
+			{chooser}
+			{access.state === "unavailable" ? (
+				<NoCamera status={status} onRetry={access.retry} />
+			) : (
+				<Viewfinder
+					ref={camera}
+					allowed={access.state === "allowed"}
+					hint="Fill the frame with the lid, title upright"
+					className="h-[380px]"
+					frameClassName="h-64 w-64"
+					onMountError={access.onMountError}
+				/>
+			)}
+			{scan.error && (
+				<Notice tone="danger" message={errorMessage(scan.error)} />
+			)}
+			<View className="flex-row gap-2.5">
+				<Button
+					label="Choose photo"
+					icon="image-outline"
+					onPress={() => scan.mutate("library")}
+					className="flex-1 px-2"
+				/>
+				{access.state === "allowed" && (
+					<Button
+						label="Take photo"
+						icon="camera-outline"
+						variant="primary"
+						busy={scan.isPending && scan.variables === "camera"}
+						onPress={() => scan.mutate("camera")}
+						className="flex-1 px-2"
+					/>
+				)}
+			</View>
+			{photo && (
+				<CandidatesSheet
+					photo={photo}
+					result={scan.data}
+					status={status}
+					onClose={() => setPhoto(null)}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,94 @@
+import type { RouteResponse } from "@lidlift/core/routes/define-route";
+import type { scanRoutes } from "@lidlift/core/routes/scans";
+import type { Game } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { Button } from "@lidlift/ui/button";
+import { Icon } from "@lidlift/ui/icon";
+import { Sheet } from "@lidlift/ui/sheet";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { Text } from "@lidlift/ui/text";
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { GameRow } from "@/features/shelf/game-row";
+import { listNames } from "@/features/shelf/statuses";
+import { useAddGame } from "@/features/shelf/use-add-game";
+
+interface CandidatesSheetProps {
+	photo: string;
+	/** Undefined while the server reads. */
+	result: RouteResponse<typeof scanRoutes.scanBox> | undefined;
+	status: ShelfStatus;
+	onClose: () => void;
+}
+
+function wordsFor({ result, status }: CandidatesSheetProps): [string, string] {
+	if (!result)
+		return ["Reading the box…", "This takes a moment. The photo isn't kept."];
+	return result.candidates.length > 0
+		? [
+				"Which game is it?",
+				`Tap the right one to add it to ${listNames[status]}.`,
+			]
+		: [
+				"No game recognized",
+				"Try again from straight above, without glare on the title.",
+			];
+}
+
+export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
+	const { photo, result, status, onClose } = props;
+	const addGame = useAddGame();
+	const [title, advice] = wordsFor(props);
+
+	async function confirm(game: Game) {
+		if (await addGame(game, status)) onClose();
+	}
+
+	return (
+		<Sheet
+			open
+			title={title}
+			onClose={onClose}
+			footer={
+				result && (
+					<>
+						<Button label="Try again" onPress={onClose} className="flex-1" />
+						<Button
+							label="Search by name"
+							href={`/add-game?list=${status}&q=${encodeURIComponent(result.title)}`}
+							onPress={onClose}
+							className="flex-1 px-2"
+						/>
+					</>
+				)
+			}
+		>
+			<View className="flex-row items-center gap-3">
+				<Image
+					source={photo}
+					accessibilityLabel="Your photo"
+					style={{ width: 56, height: 56 }}
+				/>
+				<Text variant="muted" aria-live="polite" className="flex-1">
+					{advice}
+				</Text>
+			</View>
+			{result ? (
+				<View className="border-t border-line">
+					{result.candidates.map((game) => (
+						<GameRow
+							key={game.id}
+							game={game}
+							showYear
+							trailing={<Icon name="plus" tone="accent" />}
+							onPress={() => confirm(game)}
+						/>
+					))}
+				</View>
+			) : (
+				<SkeletonRows count={3} />
+			)}
+		</Sheet>
+	);
+}

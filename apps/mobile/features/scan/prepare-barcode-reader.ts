@@ -1,0 +1,2 @@
+/** A phone reads barcodes by itself. */
+export function prepareBarcodeReader(): void {}

@@ -1,0 +1,83 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import { Screen } from "@lidlift/ui/screen";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import type { BarcodeSettings } from "expo-camera";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { GameRow } from "@/features/shelf/game-row";
+import { useAddGame } from "@/features/shelf/use-add-game";
+import { useLibrary } from "@/lib/library/use-library";
+import { NoCamera } from "./no-camera";
+import { prepareBarcodeReader } from "./prepare-barcode-reader";
+import { ScannedGame } from "./scanned-game";
+import { TypedBarcode } from "./typed-barcode";
+import { useBarcodeSightings } from "./use-barcode-sightings";
+import { useCameraAccess } from "./use-camera-access";
+import { useTargetList } from "./use-target-list";
+import { Viewfinder } from "./viewfinder";
+
+prepareBarcodeReader();
+
+const LATEST_SHOWN = 20;
+const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
+
+/** The camera stays on, so a whole shelf is one tap a box. */
+export function ScanScreen(): ReactNode {
+	const camera = useCameraAccess();
+	const { status, chooser } = useTargetList();
+	const addGame = useAddGame();
+	const shelf = useLibrary((library) => library.shelf);
+	const [code, setCode] = useState<string>();
+	const [scanned, setScanned] = useState<Game[]>([]);
+	const onBarcodeScanned = useBarcodeSightings(setCode);
+	const added = scanned.filter(({ id }) => shelf.has(id));
+
+	async function add(game: Game) {
+		if (!(await addGame(game, status))) return;
+		setScanned((earlier) => [
+			game,
+			...earlier.filter(({ id }) => id !== game.id),
+		]);
+		setCode((latest) => (latest === code ? undefined : latest));
+	}
+
+	return (
+		<Screen
+			title="Scan a barcode"
+			width="narrow"
+			scroll
+			footer={<TypedBarcode onCode={setCode} />}
+		>
+			{chooser}
+			{camera.state === "unavailable" ? (
+				<NoCamera status={status} onRetry={camera.retry} />
+			) : (
+				<Viewfinder
+					allowed={camera.state === "allowed"}
+					hint={
+						added.length > 0
+							? "Ready for the next box"
+							: "Hold the barcode inside the frame"
+					}
+					className="h-60 sm:h-80"
+					frameClassName="h-28 w-56"
+					barcodeScannerSettings={RETAIL_CODES}
+					onBarcodeScanned={onBarcodeScanned}
+					onMountError={camera.onMountError}
+				/>
+			)}
+			{code && <ScannedGame code={code} status={status} onAdd={add} />}
+			{added.length > 0 && (
+				<View>
+					<SectionLabel trailing={<Text variant="mono">{added.length}</Text>}>
+						Added
+					</SectionLabel>
+					{added.slice(0, LATEST_SHOWN).map((game) => (
+						<GameRow key={game.id} game={game} />
+					))}
+				</View>
+			)}
+		</Screen>
+	);
+}

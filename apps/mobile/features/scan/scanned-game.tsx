@@ -1,0 +1,112 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { Button } from "@lidlift/ui/button";
+import { Card } from "@lidlift/ui/card";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { Notice } from "@lidlift/ui/notice";
+import { Sheet } from "@lidlift/ui/sheet";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { Text } from "@lidlift/ui/text";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { UnlistedGame } from "@/features/plays/log/unlisted-game";
+import { GameRow } from "@/features/shelf/game-row";
+import { GameSearch } from "@/features/shelf/game-search";
+import { useLibrary } from "@/lib/library/use-library";
+import { toastFailure } from "@/lib/toast-failure";
+import { useBarcodeGame } from "./use-barcode-game";
+
+interface ScannedGameProps {
+	code: string;
+	status: ShelfStatus;
+	onAdd: (game: Game) => void;
+}
+
+function LinkSheet({
+	code,
+	onClose,
+}: {
+	code: string;
+	onClose: () => void;
+}): ReactNode {
+	const { link } = useBarcodeGame(code);
+	const pick = (game: Game) => toastFailure(link(game).then(onClose));
+	return (
+		<Sheet open tall title="Which game is it?" onClose={onClose}>
+			<GameSearch
+				onPick={pick}
+				idle={
+					<Text variant="muted">
+						Search for the game with barcode {code}. It will be found by that
+						code from now on.
+					</Text>
+				}
+				footer={(query) => <UnlistedGame name={query} onPick={pick} />}
+			/>
+		</Sheet>
+	);
+}
+
+export function ScannedGame({
+	code,
+	status,
+	onAdd,
+}: ScannedGameProps): ReactNode {
+	const { game, error, retry } = useBarcodeGame(code);
+	const held = useLibrary(({ shelf }) => game && shelf.get(game.id)?.status);
+	// Kept apart from `code`, which changes if the camera meets another box meanwhile.
+	const [linking, setLinking] = useState<string>();
+	const isRepeat = held === "owned" || held === status;
+
+	return (
+		<Card aria-live="polite">
+			<Text variant="label">Barcode {code}</Text>
+			{game === undefined &&
+				(error ? (
+					<Notice tone="danger" message={errorMessage(error)}>
+						<Button label="Retry" size="small" onPress={retry} />
+					</Notice>
+				) : (
+					<SkeletonRows count={1} />
+				))}
+			{game === null && (
+				<>
+					<Text variant="strong">Nobody has scanned this one yet</Text>
+					<Text variant="muted">
+						Say which game it is, and it will be linked for everyone.
+					</Text>
+					<Button
+						label="Search for the game"
+						icon="magnify"
+						variant="primary"
+						onPress={() => setLinking(code)}
+					/>
+				</>
+			)}
+			{game && (
+				<>
+					<GameRow
+						game={game}
+						showYear
+						note={isRepeat ? "Already on your shelf" : undefined}
+						noteTone="friend"
+					/>
+					<View className="flex-row gap-2.5 pt-1">
+						<Button label="Wrong game?" onPress={() => setLinking(code)} />
+						{!isRepeat && (
+							<Button
+								label={status === "owned" ? "Add to shelf" : "Add to wishlist"}
+								variant="primary"
+								onPress={() => onAdd(game)}
+								className="flex-1"
+							/>
+						)}
+					</View>
+				</>
+			)}
+			{linking && (
+				<LinkSheet code={linking} onClose={() => setLinking(undefined)} />
+			)}
+		</Card>
+	);
+}
