@@ -52,6 +52,12 @@ export function connectDatabase(url: string): Database {
 		logging: false,
 		pool: { max: 10 },
 		define: { underscored: true, timestamps: false, freezeTableName: true },
+		hooks: {
+			// Compiling the JSON queries of a large account takes seconds, and running them milliseconds.
+			async afterConnect(connection) {
+				await (connection as pg.Client).query("SET jit = off");
+			},
+		},
 	});
 	return scoped(sequelize, defineModels(sequelize));
 }
