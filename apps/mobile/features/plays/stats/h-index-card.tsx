@@ -17,7 +17,7 @@ const HEIGHT = 100;
 export function HIndexCard({ stats }: { stats: PeriodStats }): ReactNode {
 	const colors = useColors();
 	const { hIndex, games } = stats;
-	const columns = Math.max(12, 3 * hIndex);
+	const columns = Math.max(12, hIndex + 2, Math.min(games.length, 3 * hIndex));
 	const step = WIDTH / columns;
 	const unit = HEIGHT / Math.max(4, 1.6 * hIndex);
 	const bars = (counts: number[]): string =>

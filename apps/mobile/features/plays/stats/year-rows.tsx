@@ -1,16 +1,15 @@
 import type { Play } from "@lidlift/core/shapes/play";
-import { countPlaysBy, heatLevel } from "@lidlift/core/stats/activity";
+import { countPlaysBy } from "@lidlift/core/stats/activity";
 import { periodAround, type Period } from "@lidlift/core/stats/period";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useHeatColors } from "./use-heat-colors";
 
 const MONTH_LETTERS = [..."JFMAMJJASOND"];
 
-/** A row of twelve months for each year. */
+/** A row for each year, with a bar for each month. */
 export function YearRows({
 	plays,
 	onOpen,
@@ -18,7 +17,6 @@ export function YearRows({
 	plays: readonly Play[];
 	onOpen: (year: Period) => void;
 }): ReactNode {
-	const heat = useHeatColors();
 	const months = countPlaysBy(plays, (day) => periodAround(day, "month"));
 	const years = new Set(
 		[...months.keys()].map((month) => periodAround(month, "year")),
@@ -51,7 +49,7 @@ export function YearRows({
 						key={year}
 						aria-label={`${year}: ${plural(total, "play")}`}
 						onPress={() => onOpen(year)}
-						className="h-11 flex-row items-center gap-0.5 py-px web:hover:opacity-80"
+						className="h-11 flex-row items-center gap-0.5 py-0.5 web:hover:opacity-80"
 					>
 						<Text
 							variant="mono"
@@ -62,13 +60,12 @@ export function YearRows({
 							{year}
 						</Text>
 						{counts.map((count, month) => (
-							<View
-								key={month}
-								className="h-full flex-1"
-								style={{
-									backgroundColor: heat[heatLevel(count, busiest)].fill,
-								}}
-							/>
+							<View key={month} className="h-full flex-1 justify-end bg-raised">
+								<View
+									className="bg-accent"
+									style={{ height: `${Math.ceil((100 * count) / busiest)}%` }}
+								/>
+							</View>
 						))}
 						<Text
 							variant="mono"
