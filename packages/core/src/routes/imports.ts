@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { limits } from "../limits";
+import { FILE_LIMITS } from "../imports/file-size";
 import { id, idParams, nothing, shortText } from "../shapes/fields";
 import { importHeadline, importJob, importSource } from "../shapes/import-job";
 import { mappingChoices } from "../shapes/import-mapping";
@@ -7,7 +7,7 @@ import { importPreview } from "../shapes/import-preview";
 import { defineRoute } from "./define-route";
 
 // Only our own archive may be this large. Other files are measured once their kind is known.
-const file = { label: "A Lidlift archive", maxBytes: limits.archiveBytes };
+const file = FILE_LIMITS.archive;
 
 export const importRoutes = {
 	uploadImportFile: defineRoute({
@@ -46,7 +46,10 @@ export const importRoutes = {
 		method: "get",
 		path: "/imports",
 		summary: "List your imports, newest first",
-		response: z.object({ imports: z.array(importHeadline) }),
+		response: z.object({
+			imports: z.array(importHeadline),
+			bggConnected: z.boolean(),
+		}),
 	}),
 	getImport: defineRoute({
 		method: "get",

@@ -81,7 +81,7 @@ function chooseFields(
 export function readSheet(
 	table: CsvTable,
 	choices: MappingChoices,
-	importer: Importer,
+	importer?: Importer,
 ): { batch: ImportBatch; sheet: SheetOutline } {
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
 	const columns = columnsOf(table, headerRow);
@@ -114,7 +114,8 @@ export function readSheet(
 			isNamed(row),
 		);
 		playerNames = listPlayers(reader, groups);
-		if (choices.me === undefined) mapping.me = guessMe(playerNames, importer);
+		if (importer && choices.me === undefined)
+			mapping.me = guessMe(playerNames, importer);
 		if (
 			mapping.me === null &&
 			playerNames.length > 0 &&

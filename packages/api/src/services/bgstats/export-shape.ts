@@ -1,0 +1,137 @@
+import { z } from "zod";
+
+// The app has changed over the years: flags are booleans or 0 and 1, and any field may be null or missing.
+const flag = z
+	.unknown()
+	.optional()
+	.transform(
+		(value) =>
+			value === true || value === 1 || value === "true" || value === "1",
+	);
+const text = z
+	.unknown()
+	.optional()
+	.transform((value) =>
+		typeof value === "string" || typeof value === "number" ? String(value) : "",
+	);
+const number = text.transform((value) => Number(value) || 0);
+
+function listOf<Item extends z.ZodType>(item: Item) {
+	return z
+		.array(item)
+		.nullish()
+		.transform((items) => items ?? []);
+}
+
+/** Some fields are JSON inside a string. Null when that is missing or damaged. */
+function nested<Shape extends z.ZodType>(shape: Shape) {
+	return z
+		.unknown()
+		.optional()
+		.transform((value): z.output<Shape> | null => {
+			try {
+				return value
+					? shape.parse(typeof value === "string" ? JSON.parse(value) : value)
+					: null;
+			} catch {
+				return null;
+			}
+		});
+}
+
+const copy = z.object({
+	statusOwned: flag,
+	statusWishlist: flag,
+	statusWantToBuy: flag,
+	statusPreordered: flag,
+	metaData: nested(
+		z.object({
+			Rating: number,
+			AcquisitionDate: text,
+			PublicComment: text,
+			PrivateComment: text,
+		}),
+	),
+});
+
+const game = z.object({
+	id: text,
+	name: text,
+	bggName: text,
+	bggId: number,
+	bggYear: number,
+	minPlayerCount: number,
+	maxPlayerCount: number,
+	minPlayTime: number,
+	maxPlayTime: number,
+	isBaseGame: flag,
+	isExpansion: flag,
+	cooperative: flag,
+	highestWins: flag.prefault(true),
+	noPoints: flag,
+	/** Out of 100. */
+	rating: number,
+	tags: listOf(z.object({ tagRefId: text })),
+	copies: listOf(copy),
+});
+export type BgStatsGame = z.infer<typeof game>;
+
+const sheetGroup = z.object({
+	label: text,
+	templateId: text,
+	rows: listOf(
+		z.object({
+			label: text,
+			type: text,
+			repetition: number,
+			negative: flag,
+			scores: z.record(z.string(), text).catch({}),
+		}),
+	),
+});
+
+const play = z.object({
+	uuid: text,
+	/** The play's id on BoardGameGeek. */
+	bggId: number,
+	gameRefId: text,
+	locationRefId: text,
+	playDate: text,
+	durationMin: number,
+	usesTeams: flag,
+	ignored: flag,
+	scoringSetting: number,
+	board: text,
+	comments: text,
+	rating: number,
+	playImages: text,
+	scoresheet: nested(
+		z.object({ groups: listOf(sheetGroup), rounds: listOf(sheetGroup) }),
+	),
+	expansionPlays: listOf(z.object({ gameRefId: text })),
+	playerScores: listOf(
+		z.object({
+			playerRefId: text,
+			anonymousName: text,
+			score: text,
+			winner: flag,
+			team: text,
+			role: text,
+			teamRole: text,
+			metaData: nested(z.object({ scoreUuid: text })),
+		}),
+	),
+});
+export type BgStatsPlay = z.infer<typeof play>;
+
+export const bgStatsExport = z.object({
+	games: z.array(game),
+	plays: z.array(play),
+	players: listOf(
+		z.object({ id: text, uuid: text, name: text, isAnonymous: flag }),
+	),
+	locations: listOf(z.object({ id: text, name: text })),
+	tags: listOf(z.object({ id: text, name: text, isInternal: flag })),
+	userInfo: nested(z.object({ meRefId: text })),
+});
+export type BgStatsExport = z.infer<typeof bgStatsExport>;

@@ -1,0 +1,108 @@
+import { limits } from "@lidlift/core/limits";
+import { parseScore } from "@lidlift/core/plays/parse-score";
+import { sumScores } from "@lidlift/core/plays/scores";
+import type { BgStatsPlay } from "./export-shape";
+
+type Column = Map<string, number>;
+
+interface ScoreSheet {
+	categories: string[];
+	/** For each seat. Without a column, the seat keeps its plain score. */
+	columns: (Column | undefined)[];
+	isWhole: boolean;
+}
+
+function numberIn(text: string): number | null {
+	const parsed = parseScore(text);
+	return parsed.kind === "score" ? parsed.value : null;
+}
+
+function readColumns({
+	groups,
+	rounds,
+}: NonNullable<BgStatsPlay["scoresheet"]>): [string[], Map<string, Column>] {
+	const all = [...groups, ...rounds].slice(0, limits.categoriesPerPlay);
+	const categories = new Set<string>();
+	const columns = new Map<string, Column>();
+	for (const group of all) {
+		const repeats = all.filter(
+			({ templateId }) => templateId === group.templateId,
+		);
+		const round = String(repeats.indexOf(group) + 1);
+		const isNumbered = repeats.length === 1 || group.label.includes("{");
+		const heading = isNumbered
+			? group.label.replace(/\{\w+\}/g, round)
+			: `${group.label || "Round"} ${round}`;
+		for (const row of group.rows.filter(
+			({ type }) => type !== "ignoredForTotal",
+		)) {
+			const label = row.label
+				.replace(/\{row\}/g, String(row.repetition))
+				.replace(/\{\w+\}/g, round);
+			const parts = all.length > 1 ? [heading, label] : [label];
+			const category =
+				parts
+					.map((part) => part.trim())
+					.filter(Boolean)
+					.join(": ") || "Points";
+			for (const [seatId, text] of Object.entries(row.scores)) {
+				const score = numberIn(text);
+				if (score === null) continue;
+				const column =
+					columns.get(seatId.toLowerCase()) ?? new Map<string, number>();
+				column.set(
+					category,
+					sumScores([
+						column.get(category) ?? 0,
+						row.negative ? -Math.abs(score) : score,
+					]),
+				);
+				columns.set(seatId.toLowerCase(), column);
+				categories.add(category);
+			}
+		}
+	}
+	return [[...categories], columns];
+}
+
+/**
+ * A sheet's columns are headed by ids that only some exports repeat on the seats. Elsewhere a column
+ * belongs to the one seat whose score it adds up to. A column that would change a score is not used.
+ */
+export function readScoreSheet(
+	{ scoresheet, playerScores }: BgStatsPlay,
+	playerUuid: (refId: string) => string | undefined,
+): ScoreSheet {
+	if (!scoresheet) return { categories: [], columns: [], isWhole: true };
+	const [categories, byId] = readColumns(scoresheet);
+	if (
+		categories.length >= limits.categoriesPerPlay ||
+		playerScores.length > limits.playersPerPlay
+	)
+		return { categories: [], columns: [], isWhole: false };
+
+	const totalOf = (column: Column) => sumScores([...column.values()]);
+	const columns = playerScores.map((seat) => {
+		const score = numberIn(seat.score);
+		const named = byId.get(
+			(
+				seat.metaData?.scoreUuid ||
+				playerUuid(seat.playerRefId) ||
+				""
+			).toLowerCase(),
+		);
+		if (named)
+			return !seat.score || totalOf(named) === score ? named : undefined;
+		const fitting = [...byId.values()].filter(
+			(column) => totalOf(column) === score,
+		);
+		return fitting.length === 1 ? fitting[0] : undefined;
+	});
+	return {
+		categories: categories.filter((category) =>
+			columns.some((column) => column?.has(category)),
+		),
+		columns,
+		isWhole: [...byId.values()].every((column) => columns.includes(column)),
+	};
+}

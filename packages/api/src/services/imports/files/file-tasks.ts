@@ -1,0 +1,89 @@
+import type { ImportPreview } from "@lidlift/core/shapes/import-preview";
+import { serialize } from "node:v8";
+import { prepareBatch, ROW_KEY } from "../prepare/prepare-batch";
+import type { SummaryParts } from "../summary";
+import { inChunks } from "../turn";
+import { readSourceFile, type SourceFile } from "./read-source-file";
+
+const PREVIEW_ROWS = 5;
+
+export type FilePreview = Omit<ImportPreview, "uploadId" | "name">;
+
+/** Serialized chunk by chunk: taking over a whole file's objects at once would stall the event loop. */
+export interface Packed {
+	total: number;
+	chunks: Uint8Array[];
+}
+
+export interface PackedFile {
+	items: Packed;
+	rowKeys: Packed;
+	plays: Packed;
+	photos: { key: string; name: string; gameName: string }[];
+	summary: SummaryParts;
+}
+
+export async function previewFile(file: SourceFile): Promise<FilePreview> {
+	const { source, batch, sheet } = await readSourceFile(file);
+	const { items, plays, summary } = prepareBatch(batch);
+	return {
+		source,
+		sheet,
+		counts: {
+			owned: items.filter((item) => item.status === "owned").length,
+			wishlist: items.filter((item) => item.status === "wishlist").length,
+			ratings: items.filter((item) => item.rating).length,
+			plays: plays.length,
+		},
+		games: items.slice(0, PREVIEW_ROWS).map(({ game, status, rating }) => {
+			const { name, year, minPlayers, maxPlayers, playMinutes, difficulty } =
+				game;
+			return {
+				name,
+				year,
+				minPlayers,
+				maxPlayers,
+				playMinutes,
+				difficulty,
+				status,
+				rating,
+			};
+		}),
+		plays: plays.slice(0, PREVIEW_ROWS).map(({ game, playedOn, seats }) => ({
+			name: game.name,
+			playedOn,
+			seats: seats.map(({ guestName, total, isWinner }) => ({
+				guestName,
+				total,
+				isWinner,
+			})),
+		})),
+		remarks: summary.remarks,
+	};
+}
+
+function pack(things: unknown[]): Packed {
+	return {
+		total: things.length,
+		chunks: inChunks(things).map((chunk) => serialize(chunk)),
+	};
+}
+
+export async function packFile(file: SourceFile): Promise<PackedFile> {
+	const { items, plays, summary } = prepareBatch(
+		(await readSourceFile(file)).batch,
+	);
+	return {
+		items: pack(items),
+		rowKeys: pack(
+			plays.flatMap(({ keys }) =>
+				keys.filter((key) => key.startsWith(ROW_KEY)),
+			),
+		),
+		plays: pack(plays),
+		photos: plays.flatMap(({ keys: [key], photo, game }) =>
+			key && photo ? { key, name: photo, gameName: game.name } : [],
+		),
+		summary,
+	};
+}

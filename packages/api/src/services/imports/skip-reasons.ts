@@ -1,0 +1,9 @@
+export const LISTED_TWICE = "Listed more than once";
+export const OFF_THE_SHELF = "Neither owned nor wished for";
+export const ONLY_RATED = "Neither owned nor wished for (rating and note kept)";
+export const ALREADY_ON_SHELF = "Already on your shelf";
+export const REMOVED_FROM_SHELF = "Removed from your shelf earlier";
+export const ALREADY_IN_HISTORY = "Plays already in your history";
+export const DELETED_PLAY = "Plays that you deleted or left";
+export const PLAY_LISTED_TWICE = "Plays listed more than once";
+export const UNREADABLE_PHOTO = "Photos that are missing or can't be read";

@@ -1,0 +1,145 @@
+import { blankPersonal } from "@lidlift/core/records/game-records";
+import type { Stamps } from "@lidlift/core/records/ledger";
+import { contributorsAfter } from "@lidlift/core/records/shelf-records";
+import { shelfIdOf } from "@lidlift/core/shelf-id";
+import {
+	lockItems,
+	saveItems,
+	type StoredItem,
+} from "../../shelf/stored-items";
+import { offersOf, PERSONAL_FIELDS, type Written } from "../items/fill-item";
+import {
+	lockPersonal,
+	savePersonal,
+	type StoredPersonal,
+} from "../items/stored-personal";
+import { CHUNK_SIZE } from "../turn";
+import type { Undoing } from "./undoing";
+
+/** The item without the import's part in it, or nothing when that was all of it. */
+function withoutImport(
+	item: StoredItem,
+	{ status, addedAt, tags = [] }: Written,
+	viewerId: string,
+): StoredItem | undefined {
+	if (addedAt === item.addedAt) {
+		// A housemate who brought the same game keeps it.
+		const contributorIds = contributorsAfter(
+			item.contributorIds,
+			viewerId,
+			"removed",
+		);
+		return contributorIds.length > 0 && item.householdId
+			? { ...item, contributorIds }
+			: undefined;
+	}
+	return {
+		...item,
+		status: status && !addedAt ? "wishlist" : item.status,
+		tags: item.tags.filter((tag) => !tags.includes(tag)),
+	};
+}
+
+function blankAgain(
+	personal: StoredPersonal,
+	written: Written,
+): StoredPersonal {
+	const blank = blankPersonal(personal.gameId);
+	const fields = PERSONAL_FIELDS.filter(
+		(field) => written[field] === personal[field],
+	);
+	return {
+		...personal,
+		...Object.fromEntries(fields.map((field) => [field, blank[field]])),
+	};
+}
+
+async function takeReceipts({
+	db,
+	jobId,
+}: Undoing): Promise<{ gameId: string; written: Written }[]> {
+	return db.query(
+		`DELETE FROM imported_items
+		WHERE ctid = ANY (ARRAY(SELECT ctid FROM imported_items WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
+		RETURNING (SELECT coalesce(linked_to_id, id) FROM games WHERE id = game_id) AS "gameId", written`,
+		{ jobId },
+	);
+}
+
+/** A blank that Undo makes is no edit, so it must not stop the same value from being imported again. */
+async function forgetOffers(
+	{ db, viewer }: Undoing,
+	writes: Map<string, Written>,
+): Promise<void> {
+	const undone = [...writes].map(([gameId, written]) => ({
+		gameId,
+		offers: offersOf(written),
+	}));
+	await db.query(
+		`UPDATE imported_items item SET offered = ARRAY(SELECT unnest(offered) EXCEPT SELECT unnest(undone.offers))
+		FROM json_to_recordset($undone) AS undone ("gameId" uuid, offers text[]),
+			LATERAL (SELECT undone."gameId" AS id UNION ALL SELECT id FROM games WHERE linked_to_id = undone."gameId") game
+		WHERE item.game_id = game.id AND item.profile_id = $viewerId`,
+		{ undone: JSON.stringify(undone), viewerId: viewer.id },
+	);
+}
+
+/** A game that has been tagged, moved, rated or noted since the import stays as it is. */
+export async function takeBackItems(undoing: Undoing): Promise<number> {
+	const { db, viewer, startedAt } = undoing;
+	const { transaction, models } = db;
+	const shelfId = shelfIdOf(viewer);
+	await db.lock(`shelf:${shelfId}`);
+	const receipts = await takeReceipts(undoing);
+	const gameIds = receipts.map(({ gameId }) => gameId);
+	// Joining a household copies items, so the personal shelf may hold them too.
+	const stored = await lockItems(
+		db,
+		"shelf_id IN ($shelfId, $viewerId) AND game_id = ANY ($gameIds::uuid[])",
+		{
+			shelfId,
+			viewerId: viewer.id,
+			gameIds,
+		},
+	);
+	const personals = await lockPersonal(db, viewer.id, gameIds);
+
+	const isEdited = ({ stamps }: { stamps: Stamps }) =>
+		Object.values(stamps).some((stamp) => stamp > startedAt);
+	const edited = [
+		...stored.filter((item) => !item.removed),
+		...personals.values(),
+	].filter(isEdited);
+	const keptGameIds = new Set(edited.map(({ gameId }) => gameId));
+
+	const writes = new Map(
+		receipts.map(({ gameId, written }) => [
+			gameId,
+			keptGameIds.has(gameId) ? {} : written,
+		]),
+	);
+	const items = stored.flatMap(
+		(item) =>
+			withoutImport(item, writes.get(item.gameId) ?? {}, viewer.id) ?? [],
+	);
+	const left = new Set(items.map(({ id }) => id));
+	await models.ShelfItem.destroy({
+		where: { id: stored.map(({ id }) => id).filter((id) => !left.has(id)) },
+		transaction,
+	});
+	await saveItems(db, items);
+	await savePersonal(
+		db,
+		viewer.id,
+		[...personals.values()].map((personal) =>
+			blankAgain(personal, writes.get(personal.gameId) ?? {}),
+		),
+	);
+	await db.query(
+		`DELETE FROM personal_game_data WHERE profile_id = $viewerId AND game_id = ANY ($gameIds::uuid[])
+			AND rating IS NULL AND NOT favorite AND private_note = '' AND stamps = '{}'`,
+		{ viewerId: viewer.id, gameIds },
+	);
+	await forgetOffers(undoing, writes);
+	return receipts.length;
+}
