@@ -8,6 +8,8 @@ import { listenLocally } from "./listen-locally";
 import { mailboxSite } from "./mailbox/mailbox-site";
 import { developmentDatabaseUrl } from "./postgres";
 import { printAddresses } from "./print-addresses";
+import { samplePeople } from "./sample-accounts/sample-people";
+import { seedSampleAccounts } from "./sample-accounts/seed-sample-accounts";
 import { startStandIns } from "./stand-ins";
 import { startExpo } from "./start-expo";
 
@@ -33,8 +35,14 @@ await runUntilStopped(async () => {
 	const [expo, inbox] = await Promise.all([
 		startExpo(appPort, apiUrl),
 		listenLocally(mailboxSite(mailbox), await freePortFrom(8025)),
+		seedSampleAccounts({ url: apiUrl, mailbox, db: server.context.db }),
 	]);
-	printAddresses({ appPort, apiUrl, mailboxUrl: inbox.url, sampleEmails: [] });
+	printAddresses({
+		appPort,
+		apiUrl,
+		mailboxUrl: inbox.url,
+		sampleEmails: samplePeople.map(({ email }) => email),
+	});
 
 	return {
 		async close() {

@@ -4,6 +4,7 @@ import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import type { ReactNode } from "react";
 import { Entrance } from "./entrance";
+import { ProviderButton } from "./provider-button";
 import { useSendCode } from "./use-send-code";
 
 interface EmailStepProps {
@@ -49,6 +50,7 @@ export function EmailStep({
 				busy={send.isPending}
 				onPress={submit}
 			/>
+			<ProviderButton />
 			<Text variant="muted" className="text-center">
 				No password. New here? The code makes your account.
 			</Text>

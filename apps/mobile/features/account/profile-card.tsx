@@ -1,0 +1,46 @@
+import { formatCount } from "@lidlift/core/words";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Card } from "@lidlift/ui/card";
+import { StatCells } from "@lidlift/ui/stat-cells";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+
+function cell(count: number, noun: string, isKnown: boolean) {
+	return {
+		label: count === 1 ? noun : `${noun}s`,
+		value: isKnown ? formatCount(count) : "–",
+	};
+}
+
+export function ProfileCard(): ReactNode {
+	const { account, shelf, plays, people } = useLibrary();
+	const hasShelf = useLoadState("shelf").ready;
+	const hasPlays = useLoadState("plays").ready;
+	const { displayName, handle } = account.profile;
+	const owned = [...shelf.values()].filter(({ status }) => status === "owned");
+	const friends = [...people.values()].filter(({ isFriend }) => isFriend);
+
+	return (
+		<View>
+			<Card className="flex-row items-center gap-4 border-b-0 p-4">
+				<Avatar name={displayName} size={56} tone="accent" />
+				<View className="flex-1">
+					<Text variant="heading" level={2} numberOfLines={2}>
+						{displayName}
+					</Text>
+					<Text variant="mono">@{handle}</Text>
+				</View>
+			</Card>
+			<StatCells
+				cells={[
+					{ ...cell(owned.length, "Game", hasShelf), tone: "accent" },
+					cell(plays.length, "Play", hasPlays),
+					{ ...cell(friends.length, "Friend", hasShelf), tone: "friend" },
+				]}
+			/>
+		</View>
+	);
+}

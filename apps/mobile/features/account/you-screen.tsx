@@ -1,0 +1,84 @@
+import { limits } from "@lidlift/core/limits";
+import { Columns } from "@lidlift/ui/columns";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Screen } from "@lidlift/ui/screen";
+import type { ReactNode } from "react";
+import { describeDate } from "@/features/membership/describe-date";
+import { useMembership } from "@/features/membership/use-membership";
+import { SyncIndicator } from "@/features/sync/sync-indicator";
+import { useLibrary } from "@/lib/library/use-library";
+import { ProfileCard } from "./profile-card";
+import { RowGroup } from "./row-group";
+import { SyncRow } from "./sync-row";
+
+export function YouScreen(): ReactNode {
+	const household = useLibrary(({ account }) => account.household);
+	const renewsAt = useMembership().active && household?.membershipRenewsAt;
+	return (
+		<Screen nav="tab" title="You" actions={<SyncIndicator />} scroll>
+			<Columns
+				left={
+					<>
+						<ProfileCard />
+						<RowGroup label="Home">
+							<ListRow
+								href="/household"
+								icon="home-outline"
+								title="Household"
+								subtitle={
+									household
+										? `${household.memberIds.length} of ${limits.householdSize} seats taken`
+										: "Share one shelf at home"
+								}
+							/>
+							<ListRow
+								href="/membership"
+								icon="star-four-points-outline"
+								title="Membership"
+								subtitle={
+									renewsAt
+										? `Active, renews on ${describeDate(renewsAt)}`
+										: "Free account"
+								}
+							/>
+						</RowGroup>
+					</>
+				}
+				right={
+					<>
+						<RowGroup label="Your data">
+							<ListRow
+								href="/import"
+								icon="tray-arrow-down"
+								title="Import"
+								subtitle="From BoardGameGeek, BG Stats or CSV"
+							/>
+							<ListRow
+								href="/export"
+								icon="tray-arrow-up"
+								title="Export"
+								subtitle="Take everything with you, any time"
+							/>
+							<ListRow
+								href="/guests"
+								icon="account-multiple-outline"
+								title="Guests"
+								subtitle="Players who have no account"
+							/>
+						</RowGroup>
+						<RowGroup label="App">
+							<ListRow
+								href="/settings"
+								icon="cog-outline"
+								title="Settings"
+								subtitle="Profile, theme and account"
+							/>
+							<SyncRow />
+							<ListRow href="/about" icon="information-outline" title="About" />
+						</RowGroup>
+					</>
+				}
+			/>
+		</Screen>
+	);
+}

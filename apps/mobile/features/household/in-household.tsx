@@ -1,0 +1,58 @@
+import type { Household } from "@lidlift/core/shapes/household";
+import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { Columns } from "@lidlift/ui/columns";
+import { Notice } from "@lidlift/ui/notice";
+import { useState, type ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
+import { InviteCard } from "./invite-card";
+import { LeaveDialog } from "./leave-dialog";
+import { MemberList } from "./member-list";
+import { Seats } from "./seats";
+import { SharingRules } from "./sharing-rules";
+import { ShelfPreview } from "./shelf-preview";
+
+export function InHousehold({
+	household,
+}: {
+	household: Household;
+}): ReactNode {
+	const isOwner = useSession().profile.id === household.ownerId;
+	const keptAside = useLibrary((library) => library.keptAside.size);
+	const [leaving, setLeaving] = useState(false);
+	return (
+		<>
+			<Columns
+				left={
+					<>
+						<Seats label="Your household">
+							<ShelfPreview place="the shared shelf" />
+						</Seats>
+						{isOwner && <InviteCard household={household} />}
+						{keptAside > 0 && (
+							<Notice
+								icon="archive-outline"
+								title={`${plural(keptAside, "game")} kept aside`}
+								message="What you didn't bring is in your export, and comes back when you leave."
+							/>
+						)}
+					</>
+				}
+				right={
+					<>
+						<MemberList canRemove={isOwner} />
+						<SharingRules />
+						<Button
+							label="Leave household"
+							icon="exit-run"
+							variant="danger"
+							onPress={() => setLeaving(true)}
+						/>
+					</>
+				}
+			/>
+			{leaving && <LeaveDialog onClose={() => setLeaving(false)} />}
+		</>
+	);
+}

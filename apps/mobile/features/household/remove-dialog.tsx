@@ -1,0 +1,33 @@
+import { householdRoutes } from "@lidlift/core/routes/households";
+import { Dialog } from "@lidlift/ui/dialog";
+import type { ReactNode } from "react";
+import { api } from "@/lib/api";
+import { useHouseholdChange } from "./use-household-change";
+import type { Member } from "./use-members";
+
+export function RemoveDialog({
+	member: { id, displayName },
+	onClose,
+}: {
+	member: Member;
+	onClose: () => void;
+}): ReactNode {
+	const remove = useHouseholdChange(
+		() => api.call(householdRoutes.removeMember, { params: { id } }),
+		`${displayName} was removed`,
+		onClose,
+	);
+	return (
+		<Dialog
+			open
+			title={`Remove ${displayName}?`}
+			message="They get back the games that they brought or added, and the shared shelf keeps its copies. A membership stays with the household. The invite code changes, so they can't rejoin with it."
+			confirmLabel="Remove"
+			danger
+			busy={remove.isPending}
+			error={remove.error?.message}
+			onConfirm={remove.mutate}
+			onClose={onClose}
+		/>
+	);
+}
