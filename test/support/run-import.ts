@@ -1,0 +1,37 @@
+import { importRoutes } from "@lidlift/core/routes/imports";
+import { isUnderWay, type ImportJob } from "@lidlift/core/shapes/import-job";
+import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
+import type { ApiClient } from "@lidlift/sync/api-client";
+import { setTimeout } from "node:timers/promises";
+
+const POLL_MS = 25;
+
+/** Polls until the job has ended, or until it is as wanted. */
+export async function followImport(
+	person: ApiClient,
+	{ id }: { id: string },
+	isWanted: (job: ImportJob) => boolean = () => false,
+): Promise<ImportJob> {
+	for (;;) {
+		const job = await person.call(importRoutes.getImport, { params: { id } });
+		if (!isUnderWay(job) || isWanted(job)) return job;
+		await setTimeout(POLL_MS);
+	}
+}
+
+export function startFileImport(
+	person: ApiClient,
+	content: string | Uint8Array,
+	mapping?: MappingChoices,
+): Promise<ImportJob> {
+	const file = new File([Buffer.from(content)], "import.csv");
+	return person.call(importRoutes.startImport, { body: { mapping }, file });
+}
+
+export async function importFile(
+	person: ApiClient,
+	content: string | Uint8Array,
+	mapping?: MappingChoices,
+): Promise<ImportJob> {
+	return followImport(person, await startFileImport(person, content, mapping));
+}
