@@ -32,18 +32,18 @@ function useNavigationTheme(): Theme {
 
 export function RootLayout(): ReactNode {
 	const theme = useNavigationTheme();
-	const sessionKnown = useStore(sessionState) !== null;
-	const ready = useAppFonts() && sessionKnown;
+	const fontsReady = useAppFonts();
+	const ready = useStore(sessionState) !== null;
 
+	// The guard draws nothing until the session is known, so no screen is drawn in the wrong type or theme.
 	useEffect(() => {
-		void restoreTheme().then(restoreSession);
-	}, []);
+		if (fontsReady) void restoreTheme().then(restoreSession);
+	}, [fontsReady]);
 
 	useEffect(() => {
 		if (ready) void hideAsync();
 	}, [ready]);
 
-	if (!ready) return null;
 	return (
 		<QueryClientProvider client={queryClient}>
 			<ThemeProvider value={theme}>

@@ -1,0 +1,19 @@
+function project(platform) {
+	const { transformIgnorePatterns, moduleNameMapper } = require(
+		`jest-expo/${platform}/jest-preset`,
+	);
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ["<rootDir>/test/**/*.test.tsx"],
+		setupFilesAfterEnv: ["<rootDir>/test/support/device.ts"],
+		moduleNameMapper: { ...moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
+		transformIgnorePatterns,
+	};
+}
+
+module.exports = {
+	projects: ["ios", "android"].map(project),
+	maxWorkers: 2,
+	testTimeout: 180_000,
+};

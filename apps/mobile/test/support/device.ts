@@ -1,0 +1,25 @@
+// The parts of a phone that jest-expo leaves without behaviour.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+	jest.requireActual(
+		"@react-native-async-storage/async-storage/jest/async-storage-mock",
+	),
+);
+
+jest.mock("expo-secure-store", () => {
+	const keychain = new Map();
+	return {
+		getItemAsync: async (key) => keychain.get(key) ?? null,
+		setItemAsync: async (key, value) => void keychain.set(key, value),
+		deleteItemAsync: async (key) => void keychain.delete(key),
+	};
+});
+
+jest.mock("expo-crypto", () => ({
+	...jest.requireActual("expo-crypto"),
+	randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
+
+jest.mock("expo-network", () => ({
+	addNetworkStateListener: () => ({ remove() {} }),
+}));
