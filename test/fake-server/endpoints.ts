@@ -1,5 +1,6 @@
 import { authEndpoints } from "./nouns/auth";
 import { catalogEndpoints } from "./nouns/catalog";
+import { exportEndpoints } from "./nouns/export";
 import { gameEndpoints } from "./nouns/games";
 import { photoEndpoints } from "./nouns/photos";
 import { playEndpoints } from "./nouns/plays";
@@ -10,6 +11,7 @@ import { syncEndpoints } from "./nouns/sync";
 export const endpoints = [
 	...authEndpoints,
 	...catalogEndpoints,
+	...exportEndpoints,
 	...gameEndpoints,
 	...photoEndpoints,
 	...playEndpoints,

@@ -17,7 +17,7 @@ const digestOf = (data: unknown) =>
 
 const digested = <Data>(data: Data) => ({ digest: digestOf(data), data });
 
-function partsOf(caller: Caller): Parts {
+export function partsOf(caller: Caller): Parts {
 	const { world, viewer } = caller;
 	const household = world.households.get(viewer.householdId ?? "") ?? null;
 	const friendIds = friendIdsOf(caller);

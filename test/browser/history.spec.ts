@@ -1,0 +1,150 @@
+import { expect } from "@playwright/test";
+import { catalogGame, logPlay } from "../support/records";
+import { expectAccessible } from "./support/expect-accessible";
+import { test } from "./support/fixtures";
+
+function scored(
+	person,
+	Score,
+	{ guestName = "Jon", won = false, ...play } = {},
+) {
+	const participants = [
+		{ profileId: person.id, categoryScores: { Score }, isWinner: won },
+		{ guestName, isWinner: !won },
+	];
+	return { participants, ...play };
+}
+
+test("acceptance 10: plays with totals of 40 and 55 show a best score of 55", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const azul = await catalogGame(ana, "Azul");
+	const best = await logPlay(ana, azul, scored(ana, 55));
+	await logPlay(ana, azul, scored(ana, 40));
+
+	await page.goto("/plays");
+	const record = page.getByRole("link", { name: /Azul.*Best score 55/i });
+	await expect(record).toBeVisible();
+	await page.getByRole("radio", { name: "Best scores" }).click();
+	await expect(
+		page.getByRole("searchbox", { name: "Find a game" }),
+	).toBeVisible();
+	await expectAccessible(page);
+	await record.click();
+	await expect(page).toHaveURL(`/plays/${best.id}`);
+});
+
+test("marked lowest-wins, 12 and 40 show a lowest score of 12", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const game = await catalogGame(ana, "No Thanks");
+	for (const score of [12, 40])
+		await logPlay(ana, game, scored(ana, score, { rule: "lowest" }));
+
+	await ana.page.goto("/plays?view=bests");
+	await expect(
+		ana.page.getByRole("link", { name: /Lowest score 12/i }),
+	).toBeVisible();
+});
+
+test("history is searched and filtered, and keeps its filters through a reload", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const [azul, wingspan] = [
+		await catalogGame(ana, "Azul"),
+		await catalogGame(ana, "Wingspan"),
+	];
+	await logPlay(
+		ana,
+		azul,
+		scored(ana, 40, { playedOn: "2025-03-01", place: "Café Central" }),
+	);
+	await logPlay(ana, azul, scored(ana, 55, { guestName: "Priya" }));
+	await logPlay(ana, wingspan, scored(ana, 80));
+	const rows = page.getByRole("link", { name: /logged by you/ });
+	async function choose(filter, choice) {
+		await page.getByRole("button", { name: filter, exact: true }).click();
+		await page
+			.getByRole("dialog")
+			.getByRole("button", { name: choice })
+			.click();
+	}
+
+	await page.goto("/plays");
+	await expect(rows).toHaveCount(3);
+	await expect(rows.filter({ hasText: "New personal best" })).toHaveText(
+		/You 55/,
+	);
+	await expectAccessible(page);
+
+	await choose("Game", /^Azul/);
+	await expect(rows).toHaveCount(2);
+	await choose("Player", /^Jon/);
+	await expect(page).toHaveURL(/player=/);
+	await page.reload();
+	await expect(rows).toHaveText([/You 40/]);
+	await choose("Period", /^April 2026/);
+	await expect(page.getByText("No plays match")).toBeVisible();
+
+	await page.getByRole("button", { name: "Clear filters" }).click();
+	await page.getByRole("button", { name: "Search" }).click();
+	await page.getByRole("searchbox", { name: "Search plays" }).fill("cafe");
+	await expect(rows).toHaveText([/You 40/]);
+});
+
+test("stats follow the period, and a game's own stats lead to its plays", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const azul = await catalogGame(ana, "Azul");
+	await logPlay(
+		ana,
+		azul,
+		scored(ana, 40, { playedOn: "2025-03-01", durationMin: 30 }),
+	);
+	await logPlay(
+		ana,
+		azul,
+		scored(ana, 55, { playedOn: "2025-12-24", durationMin: 60, won: true }),
+	);
+	await logPlay(
+		ana,
+		await catalogGame(ana, "Wingspan"),
+		scored(ana, 80, { playedOn: "2024-06-01" }),
+	);
+	const figure = (label) =>
+		page
+			.getByText(label, { exact: true })
+			.filter({ visible: true })
+			.locator("..");
+
+	await page.goto("/plays?view=stats");
+	await expect(figure("Win rate")).toContainText("33%");
+	await expectAccessible(page);
+	await page.getByRole("button", { name: "2025: 2 plays" }).click();
+	await expect(figure("Hours")).toContainText("1.5");
+	await expect(page.getByRole("img", { name: /Played on 1 day/ })).toHaveCount(
+		2,
+	);
+	await page.getByRole("radio", { name: "Month" }).click();
+	await expect(page.getByText("December 2025")).toBeVisible();
+	await expect(figure("Win rate")).toContainText("100%");
+	await expectAccessible(page);
+
+	await page.goto(`/games/${azul.id}`);
+	await expect(figure("Average score")).toContainText("47.5");
+	await expect(figure("Average length")).toContainText("45 min");
+	await expect(
+		page.getByRole("img", { name: "Your scores, oldest first: 40, 55" }),
+	).toBeVisible();
+	await page.getByRole("link", { name: /See 2 plays/ }).click();
+	await expect(
+		page.getByRole("heading", { name: "2 of 3 plays" }),
+	).toBeVisible();
+});

@@ -1,0 +1,23 @@
+import { exportedGames } from "@lidlift/core/export/exported-games";
+import { exportedPlay } from "@lidlift/core/export/exported-play";
+import { gamesCsv } from "@lidlift/core/export/games-csv";
+import { playsCsv } from "@lidlift/core/export/plays-csv";
+import { libraryOfParts } from "@lidlift/core/library-of-parts";
+import { exportRoutes } from "@lidlift/core/routes/export";
+import { Readable } from "node:stream";
+import { handle } from "../handle";
+import { visiblePlays } from "../visibility";
+import { partsOf } from "./sync";
+
+export const exportEndpoints = [
+	handle(exportRoutes.exportGames, (call) =>
+		gamesCsv(exportedGames(libraryOfParts(partsOf(call)))),
+	),
+	handle(exportRoutes.exportPlays, async (call) => {
+		const library = libraryOfParts(partsOf(call));
+		const plays = visiblePlays(call).map((play) => exportedPlay(play, library));
+		let csv = "";
+		for await (const piece of playsCsv(Readable.from([plays]))) csv += piece;
+		return csv;
+	}),
+];
