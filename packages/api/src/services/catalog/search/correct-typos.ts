@@ -1,8 +1,10 @@
 import type { Database } from "@lidlift/db/database";
 import type { SearchPattern } from "./search-catalog";
+import type { SearchTerms } from "./search-terms";
+import { oneSlipAway } from "./slips";
 
 const MOST_WORDS = 12;
-const MOST_CORRECTED = 4;
+const MOST_CORRECTED = 3;
 const MOST_SPELLINGS = 20;
 const MOST_KEYS = 24;
 
@@ -10,61 +12,74 @@ const MOST_KEYS = 24;
 const IS_KNOWN =
 	"coalesce((SELECT word FROM game_words WHERE word >= guess ORDER BY word LIMIT 1) ^@ guess, false)";
 
-/** The likelier slips first: letters swapped, one too many, one missing, one wrong. */
-function oneSlipAway(word: string): string[] {
-	const letters = [...word];
-	const alphabet = [...new Set([..."abcdefghijklmnopqrstuvwxyz", ...letters])];
-	const spliced = (at: number, count: number, ...added: string[]): string =>
-		letters.toSpliced(at, count, ...added).join("");
-	const places = [...letters.keys()];
-	const guesses = [
-		...places.map((at) =>
-			spliced(at, 2, ...letters.slice(at, at + 2).reverse()),
-		),
-		// Too many words begin with what is left of a short one.
-		...(letters.length > 4 ? places.map((at) => spliced(at, 1)) : []),
-		...places.flatMap((at) => alphabet.map((letter) => spliced(at, 0, letter))),
-		...places.flatMap((at) => alphabet.map((letter) => spliced(at, 1, letter))),
-	];
-	return [...new Set([word, ...guesses])];
+function canCorrect(text: string): boolean {
+	return text.length >= 3 && text.length <= 48 && /\p{L}/u.test(text);
 }
 
+/** Trigrams find what is two or more slips away, but cost more, so they come second. */
 async function spellingsOf(db: Database, word: string): Promise<string[]> {
+	// Too many words begin with what is left when a short one loses a letter.
+	const guesses = oneSlipAway(word).filter(
+		(guess) => guess.length >= Math.min(word.length, 4),
+	);
 	const rows = await db.query<{ guess: string }>(
-		`(SELECT guess FROM unnest($guesses::text[]) AS guess WHERE ${IS_KNOWN} LIMIT ${MOST_SPELLINGS})
-		UNION ALL
-		(SELECT word FROM game_words
-		WHERE length($word) > 5 AND word % $word AND similarity(word, $word) >= 0.4
-		ORDER BY word <-> $word LIMIT 4)`,
-		{ word, guesses: oneSlipAway(word) },
+		`WITH near AS (
+			SELECT guess FROM unnest($guesses::text[]) AS guess WHERE ${IS_KNOWN} LIMIT ${MOST_SPELLINGS}
+		)
+		SELECT guess FROM near
+		UNION ALL (
+			SELECT word FROM game_words
+			WHERE length($word) > 5 AND NOT EXISTS (SELECT FROM near JOIN game_words ON word = guess)
+				AND word % $word AND similarity(word, $word) >= 0.4
+			ORDER BY word <-> $word LIMIT 4
+		)`,
+		{ word, guesses },
 	);
 	return rows.length > 0 ? [...new Set(rows.map((row) => row.guess))] : [word];
 }
 
 /** The words that no game has. If each is real ("ticket to rode"), any may be the wrong one. */
-async function findSuspects(db: Database, words: string[]): Promise<string[]> {
+async function findSuspects(
+	db: Database,
+	words: string[],
+	orAny: boolean,
+): Promise<string[]> {
 	const unknown = await db.query<{ guess: string }>(
 		`SELECT guess FROM unnest($words::text[]) AS guess WHERE NOT ${IS_KNOWN}`,
 		{ words },
 	);
-	return (unknown.length > 0 ? unknown.map((row) => row.guess) : words)
-		.filter(
-			(word) => word.length >= 3 && word.length <= 24 && /\p{L}/u.test(word),
-		)
-		.slice(0, MOST_CORRECTED);
+	const suspects =
+		unknown.length === 0 && orAny ? words : unknown.map((row) => row.guess);
+	return suspects.filter(canCorrect).slice(0, MOST_CORRECTED);
 }
 
-/** What the person may have meant, going by the words that games really have. */
+/** The keys of whole names that are one slip away. This also catches a slip in "of", or on the space bar. */
+export async function findNearNames(
+	db: Database,
+	key: string,
+): Promise<string[]> {
+	if (!canCorrect(key)) return [];
+	const rows = await db.query<{ key: string }>(
+		`SELECT name_key AS key FROM game_names
+		WHERE name_key = ANY ((SELECT $guesses::text[])::text[]) ORDER BY weight DESC LIMIT 3`,
+		{ guesses: oneSlipAway(key) },
+	);
+	return rows.map((row) => row.key);
+}
+
+/** What the person may have meant, going by the names and words that games really have. */
 export async function correctTypos(
 	db: Database,
-	typedWords: string[],
+	typed: SearchTerms,
 ): Promise<SearchPattern> {
-	const words = typedWords.slice(0, MOST_WORDS);
+	const words = typed.words.slice(0, MOST_WORDS);
+	const nearNames = await findNearNames(db, typed.key);
 	const corrections = new Map<string, string[]>();
-	for (const suspect of await findSuspects(db, words)) {
+	for (const suspect of await findSuspects(db, words, nearNames.length === 0)) {
 		corrections.set(suspect, await spellingsOf(db, suspect));
 	}
 	const spellings = words.map((word) => corrections.get(word) ?? [word]);
+	if (nearNames.length > 0) return { spellings, keys: nearNames };
 	const keys = spellings.reduce(
 		(starts, ways) =>
 			starts
