@@ -1,7 +1,7 @@
 import { readCollection } from "./read-collection";
 import { readPlays } from "./read-plays";
 import { readSearchHits, readThings } from "./read-things";
-import { child, children, parseXml } from "./xml-element";
+import { child, parseXml } from "./xml-element";
 
 const READERS = {
 	collection: readCollection,
@@ -28,14 +28,13 @@ export function readReply<R extends Resource>({
 	resource: R;
 	xml: string;
 }): Reply<R> {
-	const rowName = resource === "plays" ? "play" : "item";
+	const rootName = resource === "plays" ? "plays" : "items";
 	const document = parseXml(xml);
-	const root = child(document, `${rowName}s`);
+	const root = child(document, rootName);
 	if (root) {
 		// The parser forgives a missing end, and half a collection must not pass for a whole one.
-		const isCutShort =
-			children(root, rowName).length > 0 && !xml.includes(`</${rowName}s>`);
-		if (isCutShort) return { kind: "faulty" };
+		const end = new RegExp(`</${rootName}>|<${rootName}[^<>]*/>`);
+		if (!end.test(xml)) return { kind: "faulty" };
 		return { kind: "content", content: READERS[resource](root) as Content<R> };
 	}
 	if (/rate limit/i.test(xml)) return { kind: "throttled" };

@@ -1,0 +1,176 @@
+import { loadStarterCatalog } from "@lidlift/api/services/catalog/load-starter-catalog";
+import { saveCatalogGames } from "@lidlift/api/services/catalog/save-catalog-games";
+import { readStarterCatalog } from "@lidlift/api/services/catalog/starter/read-starter-catalog";
+import { catalogRoutes } from "@lidlift/core/routes/catalog";
+import { gameRoutes } from "@lidlift/core/routes/games";
+import { gameFacts } from "@lidlift/core/shapes/game";
+import { beforeAll, describe, expect, it } from "vitest";
+import { catalogGame, manualGame } from "../support/records";
+import type { TestPerson } from "../support/test-server";
+import { useTestServer } from "../support/use-test-server";
+
+describe("the catalog", () => {
+	const server = useTestServer();
+	let ana: TestPerson;
+	beforeAll(async () => {
+		ana = await server.newPerson();
+	});
+
+	const search = (q: string, person = ana) =>
+		person.call(catalogRoutes.searchGames, { query: { q } });
+	const namesFor = async (q: string, person = ana) =>
+		(await search(q, person)).games.map((game) => game.name);
+
+	it.each([
+		["one letter", "w", "Wingspan"],
+		["the start of each word", "terr mar", "Terraforming Mars"],
+		["a later word", "arnak", "Lost Ruins of Arnak"],
+		["no accents", "ORLEANS", "Orléans"],
+		["no spaces", "7wonders", "7 Wonders"],
+		["no apostrophe", "tzolkin", "Tzolk'in: The Mayan Calendar"],
+		["an alternate name", "zug um zug", "Ticket to Ride"],
+		["another script", "囲碁", "Go"],
+		["swapped letters", "azlu", "Azul"],
+		["a wrong first letter", "qingspan", "Wingspan"],
+		["a typo before the name is complete", "terafor", "Terraforming Mars"],
+		["two missing letters", "carcasone", "Carcassonne"],
+		["a typo that is a real word", "ticket to rise", "Ticket to Ride"],
+		["a typo in a short word", "king fo tokyo", "King of Tokyo"],
+	])("finds a game by %s", async (_way, q, name) => {
+		expect((await namesFor(q))[0]).toBe(name);
+	});
+
+	it("puts exact names first, then the popular", async () => {
+		const { games } = await search("dune");
+		expect(games.slice(0, 3).map(({ name, year }) => [name, year])).toEqual([
+			["Dune", 2019],
+			["Dune", 1979],
+			["Dune: Imperium", 2020],
+		]);
+	});
+
+	it("finds obscure games behind thousands of better-known ones", async () => {
+		const crowd = Array.from({ length: 2_100 }, (_, index) => ({
+			name: `Quokka ${index}`,
+			externalId: 5_000_000 + index,
+			popularity: 100 + index,
+		}));
+		const obscure = ["Quokka", "Quokka Picnic", "Jaiprakash"].map((name) => ({
+			name,
+			externalId: null,
+		}));
+		await saveCatalogGames(server.db, [...crowd, ...obscure], "fill");
+
+		const names = await namesFor("quokka");
+		expect(names).toHaveLength(25);
+		expect(names.slice(0, 3)).toEqual(["Quokka", "Quokka 2099", "Quokka 2098"]);
+		expect(await namesFor("quok pic")).toEqual(["Quokka Picnic"]);
+		expect(await namesFor("jaipr")).toEqual(["Jaiprakash", "Jaipur"]);
+	});
+
+	it.each([
+		"",
+		"   ",
+		"zzzzqqq",
+		"%",
+		"_",
+		"'\\ :* & | !(",
+		"ﷺ".repeat(300),
+		"鬱".repeat(300),
+	])("finds nothing, and does not fail, for odd text %#", async (q) => {
+		expect(await search(q)).toEqual({ games: [], moreComing: false });
+	});
+
+	it("finds your own manual games until they are linked, and nobody else's", async () => {
+		const ben = await server.newPerson();
+		const own = await manualGame(ben, "Grandpa's Öcean Race");
+		for (const q of ["grandp", "ocean ra", "grandpas ocaen race"]) {
+			expect(await namesFor(q, ben)).toContain(own.name);
+			expect(await namesFor(q)).not.toContain(own.name);
+		}
+		await expect(
+			ana.call(catalogRoutes.getGame, { params: own }),
+		).rejects.toMatchObject({ status: 404 });
+
+		const azul = await catalogGame(ben, "Azul");
+		await ben.call(gameRoutes.linkGame, {
+			params: own,
+			body: { gameId: azul.id },
+		});
+		expect(await namesFor("grandp", ben)).not.toContain(own.name);
+	});
+
+	it("finds a game by its BoardGameGeek id", async () => {
+		const find = (externalId: number) =>
+			ana.call(catalogRoutes.searchGames, { query: { externalId } });
+		expect((await find(266_192)).games).toMatchObject([
+			{ name: "Wingspan", minPlayers: 1, maxPlayers: 5, playMinutes: 70 },
+		]);
+		expect((await find(1_999_999_999)).games).toEqual([]);
+	});
+
+	it("gives a game's expansions, and every base game of an expansion", async () => {
+		const dominion = await catalogGame(ana, "Dominion");
+		const seaside = await catalogGame(ana, "Dominion: Seaside");
+		const { expansions } = await ana.call(catalogRoutes.getGame, {
+			params: dominion,
+		});
+		expect(expansions).toContainEqual(seaside);
+		expect(
+			await ana.call(catalogRoutes.getGame, { params: seaside }),
+		).toMatchObject({
+			expansionOfId: dominion.id,
+			baseGames: [{ name: "Dominion" }, { name: "Dominion (Second Edition)" }],
+			expansions: [],
+		});
+	});
+});
+
+describe("the starter list", () => {
+	const server = useTestServer();
+	const countOf = async (table: string) =>
+		(await server.sql(`SELECT FROM ${table}`)).length;
+
+	it("holds only possible facts", async () => {
+		for (const entry of await readStarterCatalog()) {
+			expect(gameFacts.safeParse(entry).error, entry.name).toBeUndefined();
+			expect(entry.minPlayers, entry.name).toBeLessThanOrEqual(
+				Number(entry.maxPlayers),
+			);
+		}
+	});
+
+	it("loads whole and once, when two servers start together", async () => {
+		await server.sql("DELETE FROM games; DELETE FROM starter_loads");
+		await Promise.all([
+			loadStarterCatalog(server.db),
+			loadStarterCatalog(server.db),
+		]);
+		const entries = await readStarterCatalog();
+		expect(await countOf("games")).toBe(entries.length);
+		expect(await countOf("game_expansions")).toBe(
+			entries.flatMap((entry) => entry.baseExternalIds).length,
+		);
+	});
+
+	it("in a new edition, neither undoes nor doubles what others have changed", async () => {
+		const name = "Wingspan: European Expansion";
+		await saveCatalogGames(
+			server.db,
+			[{ externalId: 290_448, name }],
+			"replace",
+		);
+		await saveCatalogGames(
+			server.db,
+			[
+				{ externalId: 290_448, name: "Wingspan: Birds of Europe" },
+				{ externalId: 266_192, name: "Wingspan", playMinutes: 55 },
+			],
+			"replace",
+		);
+		const before = await server.sql("SELECT * FROM games ORDER BY id");
+		await server.sql("DELETE FROM starter_loads");
+		await loadStarterCatalog(server.db);
+		expect(await server.sql("SELECT * FROM games ORDER BY id")).toEqual(before);
+	});
+});
