@@ -1,6 +1,3 @@
-import { Screen } from "@lidlift/ui/screen";
-import type { ReactNode } from "react";
+import { onDemand } from "@/lib/on-demand";
 
-export default function RulesTab(): ReactNode {
-	return <Screen nav="tab" title="Rules" />;
-}
+export default onDemand({ title: "Rules", nav: "tab" }, async () => (await import("@/features/rules/tab/rules-screen")).RulesScreen);

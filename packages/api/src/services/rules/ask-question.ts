@@ -1,3 +1,4 @@
+import { pagesOf } from "@lidlift/core/rules/pages-of";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type {
 	Passage,
@@ -10,7 +11,6 @@ import type { Context } from "../../context";
 import { lockProfile } from "../profile/lock-profile";
 import { findPassages } from "./find-passages";
 import { findUsableRulebook } from "./find-rulebooks";
-import { pagesOf } from "./pages-of";
 import { withReservedQuestion } from "./quota";
 import { wordAnswer } from "./word-answer";
 import { notFound } from "@lidlift/core/refusal";

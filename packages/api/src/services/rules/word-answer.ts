@@ -1,3 +1,4 @@
+import { pagesOf } from "@lidlift/core/rules/pages-of";
 import { Refusal } from "@lidlift/core/refusal";
 import { shortText } from "@lidlift/core/shapes/fields";
 import type { Passage } from "@lidlift/core/shapes/rules";
@@ -5,7 +6,6 @@ import { once } from "node:events";
 import type { Logger } from "pino";
 import { z } from "zod";
 import type { AnswerEngine, WordedAnswer } from "./answer-engine";
-import { pagesOf } from "./pages-of";
 
 export const ANSWER_TIMEOUT_MS = 25_000;
 

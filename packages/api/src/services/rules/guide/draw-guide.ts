@@ -1,3 +1,4 @@
+import { pagesOf } from "@lidlift/core/rules/pages-of";
 import { foldName } from "@lidlift/core/names";
 import {
 	guideTopic,
@@ -5,7 +6,6 @@ import {
 	type GuideStep,
 	type GuideTopic,
 } from "@lidlift/core/shapes/rules";
-import { pagesOf } from "../pages-of";
 import { splitSentences } from "../pdf/prose";
 import type { Section } from "../pdf/sections";
 import { stepsOf, withoutNumbering } from "./steps";

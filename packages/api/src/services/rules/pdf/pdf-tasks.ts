@@ -1,8 +1,8 @@
+import { pagesOf } from "@lidlift/core/rules/pages-of";
 import type { GuidePart } from "@lidlift/core/shapes/rules";
 import { readFile } from "node:fs/promises";
 import { getDocumentProxy } from "unpdf";
 import { drawGuide } from "../guide/draw-guide";
-import { pagesOf } from "../pages-of";
 import { toChunks } from "./chunks";
 import type { Page } from "./line";
 import { readPage, type Pdf } from "./read-page";

@@ -1,0 +1,3 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand({ title: "Guide" }, async () => (await import("@/features/rules/guide/guide-screen")).GuideScreen);

@@ -1,0 +1,3 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand({ title: "Rules" }, async () => (await import("@/features/rules/assistant/assistant-screen")).AssistantScreen);

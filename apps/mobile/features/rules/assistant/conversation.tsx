@@ -1,0 +1,43 @@
+import type { RulesQuestion } from "@lidlift/core/shapes/rules";
+import { Card } from "@lidlift/ui/card";
+import { Notice } from "@lidlift/ui/notice";
+import { Spinner } from "@lidlift/ui/spinner";
+import { Text } from "@lidlift/ui/text";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { FailureNotice } from "../failure-notice";
+import { AnswerCard } from "./answer-card";
+import { EarlierQuestions } from "./earlier-questions";
+import type { Asking } from "./use-ask";
+
+function unanswered({ awaited, error, last }: Asking): ReactNode {
+	if (awaited) {
+		return (
+			<Card className="gap-3 border-accent p-4">
+				<Text variant="strong">{awaited}</Text>
+				<View className="flex-row items-center gap-2.5">
+					<Spinner label="Answering" />
+					<Text variant="muted">Looking through the rulebook…</Text>
+				</View>
+			</Card>
+		);
+	}
+	if (error) return <FailureNotice error={error} />;
+	if (last?.passages.length !== 0) return null;
+	return <Notice icon="text-search" title="Nothing found in this rulebook" message="That question wasn't counted. Try the words that the game itself uses." />;
+}
+
+/** What was asked last, or opened from the Rules tab, stands above the earlier questions. */
+export function Conversation({ asking, questions }: { asking: Asking; questions: RulesQuestion[] }): ReactNode {
+	const { question: openedId } = useLocalSearchParams();
+	const news = unanswered(asking);
+	const top = news ? undefined : (questions.find(({ id }) => id === (asking.last?.id ?? openedId)) ?? questions[0]);
+	if (!news && !top) return null;
+	return (
+		<>
+			<View aria-live="polite">{top ? <AnswerCard key={top.id} asked={top} level={2} /> : news}</View>
+			<EarlierQuestions questions={questions.filter((question) => question !== top)} />
+		</>
+	);
+}

@@ -1,0 +1,16 @@
+import type { RulesQuestion } from "@lidlift/core/shapes/rules";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import type { ReactNode } from "react";
+import { AnswerCard } from "./answer-card";
+
+export function EarlierQuestions({ questions }: { questions: RulesQuestion[] }): ReactNode {
+	if (questions.length === 0) return null;
+	return (
+		<>
+			<SectionLabel className="pt-2">Earlier questions</SectionLabel>
+			{questions.map((asked) => (
+				<AnswerCard key={asked.id} asked={asked} level={3} />
+			))}
+		</>
+	);
+}

@@ -1,0 +1,36 @@
+import { Screen } from "@lidlift/ui/screen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { MemberGate } from "../../membership/member-gate";
+import { useMembership } from "../../membership/use-membership";
+import { useGame } from "../../shelf/use-game";
+import { OfflineNotice } from "../offline-notice";
+import { AddRulebook } from "../rulebooks/add-rulebook";
+import { useGameRulebooks } from "../rulebooks/use-game-rulebooks";
+import { Unloaded } from "../unloaded";
+import { Guide } from "./guide";
+
+export function GuideScreen(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const { game, error, retry } = useGame(id);
+	const { active } = useMembership();
+	const rulebooks = useGameRulebooks(id);
+	const name = (game ?? rulebooks.chosen?.game)?.name;
+	const header = { title: name ?? "Guide", subtitle: name && "guide", backTo: "/rules" };
+
+	if (active && rulebooks.chosen) return <Guide header={header} rulebook={rulebooks.chosen} rulebooks={rulebooks} />;
+	return (
+		<Screen {...header} scroll={active}>
+			<MemberGate feature="guides">
+				{game && rulebooks.stored.data ? (
+					<>
+						<OfflineNotice />
+						<AddRulebook message="The guide is drawn from the game's own rulebook." upload={rulebooks.upload} />
+					</>
+				) : (
+					<Unloaded sources={[{ error, refetch: retry }, rulebooks.stored]} />
+				)}
+			</MemberGate>
+		</Screen>
+	);
+}

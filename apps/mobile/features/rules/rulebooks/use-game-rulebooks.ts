@@ -1,0 +1,31 @@
+import type { Rulebook } from "@lidlift/core/shapes/rules";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useUrlParams } from "@/lib/use-url-params";
+import { useRulebooks } from "../rules-queries";
+import { useRulebookUpload, type RulebookUpload } from "./use-rulebook-upload";
+
+export interface GameRulebooks {
+	stored: UseQueryResult<Rulebook[]>;
+	chosen: Rulebook | undefined;
+	choose: (rulebook: Rulebook) => void;
+	upload: RulebookUpload;
+}
+
+/** The newest that can be used. */
+export function usualRulebook(rulebooks: Rulebook[]): Rulebook | undefined {
+	return rulebooks.find(({ status }) => status === "ready") ?? rulebooks[0];
+}
+
+/** The choice is kept in the address, so that it outlasts a reload. */
+export function useGameRulebooks(gameId: string): GameRulebooks {
+	const stored = useRulebooks(gameId);
+	const [params, setParams] = useUrlParams();
+	const choose = ({ id }: Rulebook) => setParams({ rulebook: id });
+	const rulebooks = stored.data ?? [];
+	return {
+		stored,
+		chosen: rulebooks.find(({ id }) => id === params.rulebook) ?? usualRulebook(rulebooks),
+		choose,
+		upload: useRulebookUpload(gameId, choose),
+	};
+}

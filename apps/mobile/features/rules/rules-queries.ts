@@ -1,0 +1,40 @@
+import { rulesRoutes } from "@lidlift/core/routes/rules";
+import type { Quota, Rulebook, RulesQuestion } from "@lidlift/core/shapes/rules";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { api } from "@/lib/api";
+import { queryClient } from "@/lib/query-client";
+import { useMembership } from "../membership/use-membership";
+
+const PROCESSING_POLL_MS = 700;
+
+export function refreshRules(): Promise<void> {
+	return queryClient.invalidateQueries({ queryKey: ["rules"] });
+}
+
+/** Of one game, or of all. A screen that comes back to the front asks again, as housemates upload too. */
+export function useRulebooks(gameId?: string): UseQueryResult<Rulebook[]> {
+	return useQuery({
+		queryKey: ["rules", "rulebooks", gameId],
+		queryFn: async () => (await api.call(rulesRoutes.listRulebooks, { query: { gameId } })).rulebooks,
+		refetchInterval: ({ state }) => (state.data?.some(({ status }) => status === "processing") ? PROCESSING_POLL_MS : false),
+		subscribed: useIsFocused(),
+	});
+}
+
+export function useQuestions(gameId?: string): UseQueryResult<RulesQuestion[]> {
+	return useQuery({
+		queryKey: ["rules", "questions", gameId],
+		queryFn: async () => (await api.call(rulesRoutes.listQuestions, { query: { gameId } })).questions,
+		subscribed: useIsFocused(),
+	});
+}
+
+export function useQuota(): UseQueryResult<Quota> {
+	return useQuery({
+		queryKey: ["rules", "quota", useMembership().active],
+		queryFn: () => api.call(rulesRoutes.getQuota, {}),
+		placeholderData: keepPreviousData,
+		subscribed: useIsFocused(),
+	});
+}
