@@ -5,6 +5,7 @@ import { gameEndpoints } from "./nouns/games";
 import { photoEndpoints } from "./nouns/photos";
 import { playEndpoints } from "./nouns/plays";
 import { profileEndpoints } from "./nouns/profile";
+import { rulesEndpoints } from "./nouns/rules";
 import { shelfEndpoints } from "./nouns/shelf";
 import { syncEndpoints } from "./nouns/sync";
 
@@ -16,6 +17,7 @@ export const endpoints = [
 	...photoEndpoints,
 	...playEndpoints,
 	...profileEndpoints,
+	...rulesEndpoints,
 	...shelfEndpoints,
 	...syncEndpoints,
 ];

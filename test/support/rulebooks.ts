@@ -3,7 +3,7 @@ import { rulesRoutes } from "@lidlift/core/routes/rules";
 import type { Rulebook } from "@lidlift/core/shapes/rules";
 import type { ApiClient } from "@lidlift/sync/api-client";
 import { setTimeout as pause } from "node:timers/promises";
-import { rulebookPdf, type Manuscript } from "./rulebook-pdf";
+import { drawPdf, rulebookPdf, type Manuscript } from "./rulebook-pdf";
 
 const POLL_MS = 50;
 
@@ -85,5 +85,16 @@ export function ask(
 ) {
 	return person.call(rulesRoutes.askQuestion, {
 		body: { gameId, rulebookId: id, question },
+	});
+}
+
+export function scannedPdf() {
+	return drawPdf((pdf) => {
+		for (let page = 0; page < 3; page++) {
+			pdf.addPage().rect(20, 20, 555, 760).fill("#ddd");
+			pdf
+				.fill("black")
+				.text("Scanned with a phone", 400, 810, { lineBreak: false });
+		}
 	});
 }

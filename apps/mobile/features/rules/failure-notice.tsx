@@ -5,11 +5,19 @@ import type { ReactNode } from "react";
 
 /** Offers the membership where that would lift the page limit. */
 export function FailureNotice({ error }: { error: Error }): ReactNode {
-	const needsMembership = error instanceof Refusal && error.code === "too_many_pages" && error.status === 402;
+	const needsMembership =
+		error instanceof Refusal &&
+		error.code === "too_many_pages" &&
+		error.status === 402;
 	return (
 		<Notice tone="danger" message={error.message}>
-			{needsMembership && <Button label="See membership" size="small" href="/membership?feature=rulebooks" />}
+			{needsMembership && (
+				<Button
+					label="See membership"
+					size="small"
+					href="/membership?feature=rulebooks"
+				/>
+			)}
 		</Notice>
 	);
 }
-

@@ -5,5 +5,11 @@ import { useOnline } from "@/lib/library/use-online";
 /** Goes above what was loaded before the connection went. */
 export function OfflineNotice(): ReactNode {
 	if (useOnline()) return null;
-	return <Notice icon="cloud-off-outline" title="You're offline" message="Questions and uploads need a connection." />;
+	return (
+		<Notice
+			icon="cloud-off-outline"
+			title="You're offline"
+			message="Questions and uploads need a connection."
+		/>
+	);
 }

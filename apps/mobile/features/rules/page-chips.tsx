@@ -13,19 +13,36 @@ interface PageChipsProps {
 }
 
 /** Each chip opens its page, at the passages that were found there. */
-export function PageChips({ label, rulebookId, pages, passages = [] }: PageChipsProps): ReactNode {
+export function PageChips({
+	label,
+	rulebookId,
+	pages,
+	passages = [],
+}: PageChipsProps): ReactNode {
 	const [openPage, setOpenPage] = useState<number | null>(null);
 	if (pages.length === 0) return null;
 	return (
 		<View className="flex-row gap-2">
-			<Text variant="label" className="min-w-10 pt-3.5">{label}</Text>
+			<Text variant="label" className="min-w-10 pt-3.5">
+				{label}
+			</Text>
 			<View className="flex-1 flex-row flex-wrap gap-x-2">
 				{pages.map((page) => (
-					<Chip key={page} label={`Page ${page}`} icon="book-open-outline" onPress={() => setOpenPage(page)} />
+					<Chip
+						key={page}
+						label={`Page ${page}`}
+						icon="book-open-outline"
+						onPress={() => setOpenPage(page)}
+					/>
 				))}
 			</View>
 			{openPage !== null && (
-				<PageSheet rulebookId={rulebookId} page={openPage} cited={passages.filter(({ page }) => page === openPage)} onClose={() => setOpenPage(null)} />
+				<PageSheet
+					rulebookId={rulebookId}
+					page={openPage}
+					cited={passages.filter(({ page }) => page === openPage)}
+					onClose={() => setOpenPage(null)}
+				/>
 			)}
 		</View>
 	);

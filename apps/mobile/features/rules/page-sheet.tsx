@@ -17,14 +17,26 @@ interface PageSheetProps {
 	onClose: () => void;
 }
 
-export function PageSheet({ rulebookId, page, cited, onClose }: PageSheetProps): ReactNode {
+export function PageSheet({
+	rulebookId,
+	page,
+	cited,
+	onClose,
+}: PageSheetProps): ReactNode {
 	const whole = useQuery({
 		queryKey: ["rulebook-page", rulebookId, page],
-		queryFn: () => api.call(rulesRoutes.readRulebookPage, { params: { id: rulebookId, page } }),
+		queryFn: () =>
+			api.call(rulesRoutes.readRulebookPage, {
+				params: { id: rulebookId, page },
+			}),
 		enabled: cited.length === 0,
 		gcTime: 0,
 	});
-	const shown = whole.data?.passages.map((passage) => cited.find(({ position }) => position === passage.position) ?? passage) ?? cited;
+	const shown =
+		whole.data?.passages.map(
+			(passage) =>
+				cited.find(({ position }) => position === passage.position) ?? passage,
+		) ?? cited;
 	const offersWhole = cited.length > 0 && !whole.data;
 
 	return (
@@ -32,11 +44,26 @@ export function PageSheet({ rulebookId, page, cited, onClose }: PageSheetProps):
 			open
 			title={`Page ${page}`}
 			onClose={onClose}
-			footer={offersWhole && <Button label="Read the whole page" icon="book-open-page-variant-outline" busy={whole.isFetching} onPress={() => void whole.refetch()} className="flex-1" />}
+			footer={
+				offersWhole && (
+					<Button
+						label="Read the whole page"
+						icon="book-open-page-variant-outline"
+						busy={whole.isFetching}
+						onPress={() => void whole.refetch()}
+						className="flex-1"
+					/>
+				)
+			}
 		>
 			{shown.length === 0 && <Unloaded sources={[whole]} />}
 			{shown.map((passage, index) => (
-				<PassageText key={passage.position} passage={passage} cited={cited.includes(passage)} hideHeading={passage.heading === shown[index - 1]?.heading} />
+				<PassageText
+					key={passage.position}
+					passage={passage}
+					cited={cited.includes(passage)}
+					hideHeading={passage.heading === shown[index - 1]?.heading}
+				/>
 			))}
 			{offersWhole && <FieldError message={whole.error?.message} />}
 		</Sheet>

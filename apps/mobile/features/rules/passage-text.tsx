@@ -11,7 +11,11 @@ interface PassageTextProps {
 	hideHeading?: boolean;
 }
 
-export function PassageText({ passage: { heading, text, marks }, cited, hideHeading }: PassageTextProps): ReactNode {
+export function PassageText({
+	passage: { heading, text, marks },
+	cited,
+	hideHeading,
+}: PassageTextProps): ReactNode {
 	return (
 		<View className={cn("gap-1", cited && "border-l-2 border-accent pl-3")}>
 			{heading && !hideHeading ? <Text variant="label">{heading}</Text> : null}
@@ -19,7 +23,9 @@ export function PassageText({ passage: { heading, text, marks }, cited, hideHead
 				{marks.map(({ start, end }, index) => (
 					<Fragment key={start}>
 						{text.slice(marks[index - 1]?.end ?? 0, start)}
-						<Text tone="accent" className="bg-tint font-semibold">{text.slice(start, end)}</Text>
+						<Text tone="accent" className="bg-tint font-semibold">
+							{text.slice(start, end)}
+						</Text>
 					</Fragment>
 				))}
 				{text.slice(marks.at(-1)?.end ?? 0)}

@@ -1,6 +1,14 @@
 import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Quota, Rulebook, RulesQuestion } from "@lidlift/core/shapes/rules";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type {
+	Quota,
+	Rulebook,
+	RulesQuestion,
+} from "@lidlift/core/shapes/rules";
+import {
+	keepPreviousData,
+	useQuery,
+	type UseQueryResult,
+} from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
@@ -16,8 +24,13 @@ export function refreshRules(): Promise<void> {
 export function useRulebooks(gameId?: string): UseQueryResult<Rulebook[]> {
 	return useQuery({
 		queryKey: ["rules", "rulebooks", gameId],
-		queryFn: async () => (await api.call(rulesRoutes.listRulebooks, { query: { gameId } })).rulebooks,
-		refetchInterval: ({ state }) => (state.data?.some(({ status }) => status === "processing") ? PROCESSING_POLL_MS : false),
+		queryFn: async () =>
+			(await api.call(rulesRoutes.listRulebooks, { query: { gameId } }))
+				.rulebooks,
+		refetchInterval: ({ state }) =>
+			state.data?.some(({ status }) => status === "processing")
+				? PROCESSING_POLL_MS
+				: false,
 		subscribed: useIsFocused(),
 	});
 }
@@ -25,7 +38,9 @@ export function useRulebooks(gameId?: string): UseQueryResult<Rulebook[]> {
 export function useQuestions(gameId?: string): UseQueryResult<RulesQuestion[]> {
 	return useQuery({
 		queryKey: ["rules", "questions", gameId],
-		queryFn: async () => (await api.call(rulesRoutes.listQuestions, { query: { gameId } })).questions,
+		queryFn: async () =>
+			(await api.call(rulesRoutes.listQuestions, { query: { gameId } }))
+				.questions,
 		subscribed: useIsFocused(),
 	});
 }

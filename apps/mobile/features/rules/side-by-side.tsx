@@ -3,7 +3,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 /** A narrow column beside the reading on a wide screen, and above it on a phone. */
-export function SideBySide({ side, children }: { side: ReactNode; children: ReactNode }): ReactNode {
+export function SideBySide({
+	side,
+	children,
+}: {
+	side: ReactNode;
+	children: ReactNode;
+}): ReactNode {
 	const wide = useWide();
 	return (
 		<View className={wide ? "flex-row items-start gap-8" : "gap-4"}>

@@ -14,5 +14,9 @@ export function Unloaded({ sources }: { sources: Source[] }): ReactNode {
 	const error = sources.find((source) => source.error)?.error;
 	const retry = () => sources.forEach((source) => source.refetch());
 	if (!error) return <SkeletonRows count={4} />;
-	return error instanceof NoConnection ? <OfflineState onRetry={retry} /> : <ErrorState cause={error} onRetry={retry} />;
+	return error instanceof NoConnection ? (
+		<OfflineState onRetry={retry} />
+	) : (
+		<ErrorState cause={error} onRetry={retry} />
+	);
 }

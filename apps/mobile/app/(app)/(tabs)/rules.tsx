@@ -1,3 +1,6 @@
 import { onDemand } from "@/lib/on-demand";
 
-export default onDemand({ title: "Rules", nav: "tab" }, async () => (await import("@/features/rules/tab/rules-screen")).RulesScreen);
+export default onDemand(
+	{ title: "Rules", nav: "tab" },
+	async () => (await import("@/features/rules/tab/rules-screen")).RulesScreen,
+);

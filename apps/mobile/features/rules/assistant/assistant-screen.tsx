@@ -17,13 +17,25 @@ export function AssistantScreen(): ReactNode {
 	const questions = useQuestions(id);
 	const quota = useQuota();
 	// A housemate's rulebook may be for a manual game that only they can open.
-	const name = (game ?? rulebooks.chosen?.game ?? questions.data?.[0]?.game)?.name;
-	const header = { title: name ?? "Rules", subtitle: name && "rules", backTo: "/rules" };
+	const name = (game ?? rulebooks.chosen?.game ?? questions.data?.[0]?.game)
+		?.name;
+	const header = {
+		title: name ?? "Rules",
+		subtitle: name && "rules",
+		backTo: "/rules",
+	};
 
 	if (!name || !rulebooks.stored.data || !questions.data || !quota.data) {
 		return (
 			<Screen {...header} scroll>
-				<Unloaded sources={[{ error, refetch: retry }, rulebooks.stored, questions, quota]} />
+				<Unloaded
+					sources={[
+						{ error, refetch: retry },
+						rulebooks.stored,
+						questions,
+						quota,
+					]}
+				/>
 			</Screen>
 		);
 	}
@@ -31,10 +43,21 @@ export function AssistantScreen(): ReactNode {
 		return (
 			<Screen {...header} scroll>
 				<OfflineNotice />
-				<AddRulebook message="Answers come from the game's own rulebook, with their pages." upload={rulebooks.upload} />
+				<AddRulebook
+					message="Answers come from the game's own rulebook, with their pages."
+					upload={rulebooks.upload}
+				/>
 				<EarlierQuestions questions={questions.data} />
 			</Screen>
 		);
 	}
-	return <Assistant header={header} rulebook={rulebooks.chosen} rulebooks={rulebooks} questions={questions.data} quota={quota.data} />;
+	return (
+		<Assistant
+			header={header}
+			rulebook={rulebooks.chosen}
+			rulebooks={rulebooks}
+			questions={questions.data}
+			quota={quota.data}
+		/>
+	);
 }

@@ -1,10 +1,20 @@
-import { QUESTION_LENGTH, type Quota, type Rulebook, type RulesQuestion } from "@lidlift/core/shapes/rules";
+import {
+	QUESTION_LENGTH,
+	type Quota,
+	type Rulebook,
+	type RulesQuestion,
+} from "@lidlift/core/shapes/rules";
 import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
 import { TextField } from "@lidlift/ui/text-field";
 import { useRef, type ReactNode } from "react";
-import { Keyboard, Platform, type ScrollView, type TextInput } from "react-native";
+import {
+	Keyboard,
+	Platform,
+	type ScrollView,
+	type TextInput,
+} from "react-native";
 import { OfflineNotice } from "../offline-notice";
 import { QuotaCard } from "../quota-card";
 import { RulebookCard } from "../rulebooks/rulebook-card";
@@ -22,7 +32,13 @@ interface AssistantProps {
 	quota: Quota;
 }
 
-export function Assistant({ header, rulebook, rulebooks, questions, quota }: AssistantProps): ReactNode {
+export function Assistant({
+	header,
+	rulebook,
+	rulebooks,
+	questions,
+	quota,
+}: AssistantProps): ReactNode {
 	const asking = useAsk(rulebook, quota);
 	const scroller = useRef<ScrollView>(null);
 	const box = useRef<TextInput>(null);
@@ -61,7 +77,14 @@ export function Assistant({ header, rulebook, rulebooks, questions, quota }: Ass
 						maxLength={QUESTION_LENGTH}
 						className="flex-1"
 					/>
-					<Button label="Ask" variant="primary" icon="arrow-up" busy={asking.awaited !== undefined} disabled={!isReady} onPress={send} />
+					<Button
+						label="Ask"
+						variant="primary"
+						icon="arrow-up"
+						busy={asking.awaited !== undefined}
+						disabled={!isReady}
+						onPress={send}
+					/>
 				</>
 			}
 		>
@@ -75,7 +98,9 @@ export function Assistant({ header, rulebook, rulebooks, questions, quota }: Ass
 				}
 			>
 				<Conversation asking={asking} questions={questions} />
-				{isReady && questions.length === 0 && !asking.awaited && <Suggestions onPick={suggest} />}
+				{isReady && questions.length === 0 && !asking.awaited && (
+					<Suggestions onPick={suggest} />
+				)}
 			</SideBySide>
 		</Screen>
 	);

@@ -25,19 +25,38 @@ function unanswered({ awaited, error, last }: Asking): ReactNode {
 	}
 	if (error) return <FailureNotice error={error} />;
 	if (last?.passages.length !== 0) return null;
-	return <Notice icon="text-search" title="Nothing found in this rulebook" message="That question wasn't counted. Try the words that the game itself uses." />;
+	return (
+		<Notice
+			icon="text-search"
+			title="Nothing found in this rulebook"
+			message="That question wasn't counted. Try the words that the game itself uses."
+		/>
+	);
 }
 
 /** What was asked last, or opened from the Rules tab, stands above the earlier questions. */
-export function Conversation({ asking, questions }: { asking: Asking; questions: RulesQuestion[] }): ReactNode {
+export function Conversation({
+	asking,
+	questions,
+}: {
+	asking: Asking;
+	questions: RulesQuestion[];
+}): ReactNode {
 	const { question: openedId } = useLocalSearchParams();
 	const news = unanswered(asking);
-	const top = news ? undefined : (questions.find(({ id }) => id === (asking.last?.id ?? openedId)) ?? questions[0]);
+	const top = news
+		? undefined
+		: (questions.find(({ id }) => id === (asking.last?.id ?? openedId)) ??
+			questions[0]);
 	if (!news && !top) return null;
 	return (
 		<>
-			<View aria-live="polite">{top ? <AnswerCard key={top.id} asked={top} level={2} /> : news}</View>
-			<EarlierQuestions questions={questions.filter((question) => question !== top)} />
+			<View aria-live="polite">
+				{top ? <AnswerCard key={top.id} asked={top} level={2} /> : news}
+			</View>
+			<EarlierQuestions
+				questions={questions.filter((question) => question !== top)}
+			/>
 		</>
 	);
 }

@@ -3,7 +3,11 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
 import { AnswerCard } from "./answer-card";
 
-export function EarlierQuestions({ questions }: { questions: RulesQuestion[] }): ReactNode {
+export function EarlierQuestions({
+	questions,
+}: {
+	questions: RulesQuestion[];
+}): ReactNode {
 	if (questions.length === 0) return null;
 	return (
 		<>

@@ -1,7 +1,11 @@
 import { Refusal } from "@lidlift/core/refusal";
 import { rulesRoutes } from "@lidlift/core/routes/rules";
 import { requireQuestionLeft } from "@lidlift/core/rules/quota";
-import type { Quota, Rulebook, RulesQuestion } from "@lidlift/core/shapes/rules";
+import type {
+	Quota,
+	Rulebook,
+	RulesQuestion,
+} from "@lidlift/core/shapes/rules";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -23,14 +27,26 @@ export interface Asking {
 const TIMEOUT_MS = 90_000;
 
 /** The draft stays in the box until it has been answered. */
-export function useAsk({ id: rulebookId, gameId }: Rulebook, quota: Quota): Asking {
+export function useAsk(
+	{ id: rulebookId, gameId }: Rulebook,
+	quota: Quota,
+): Asking {
 	const [draft, setDraft] = useState("");
-	const leadsToPaywall = (error: unknown) => error instanceof Refusal && error.code === "quota_reached" && quota.tier === "free";
+	const leadsToPaywall = (error: unknown) =>
+		error instanceof Refusal &&
+		error.code === "quota_reached" &&
+		quota.tier === "free";
 
 	const { mutate, reset, isPending, variables, data, error } = useMutation({
 		async mutationFn(question: string) {
 			requireQuestionLeft(quota);
-			return api.call(rulesRoutes.askQuestion, { body: { gameId, rulebookId, question } }, { timeout: TIMEOUT_MS }).finally(refreshRules);
+			return api
+				.call(
+					rulesRoutes.askQuestion,
+					{ body: { gameId, rulebookId, question } },
+					{ timeout: TIMEOUT_MS },
+				)
+				.finally(refreshRules);
 		},
 		onSuccess({ passages }, question) {
 			if (passages.length === 0) return;
@@ -48,5 +64,12 @@ export function useAsk({ id: rulebookId, gameId }: Rulebook, quota: Quota): Aski
 	function send() {
 		if (draft.trim() && !isPending) mutate(draft.trim(), { onError });
 	}
-	return { draft, setDraft, send, awaited: isPending ? variables : undefined, last: data, error };
+	return {
+		draft,
+		setDraft,
+		send,
+		awaited: isPending ? variables : undefined,
+		last: data,
+		error,
+	};
 }

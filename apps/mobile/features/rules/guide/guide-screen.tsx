@@ -16,16 +16,30 @@ export function GuideScreen(): ReactNode {
 	const { active } = useMembership();
 	const rulebooks = useGameRulebooks(id);
 	const name = (game ?? rulebooks.chosen?.game)?.name;
-	const header = { title: name ?? "Guide", subtitle: name && "guide", backTo: "/rules" };
+	const header = {
+		title: name ?? "Guide",
+		subtitle: name && "guide",
+		backTo: "/rules",
+	};
 
-	if (active && rulebooks.chosen) return <Guide header={header} rulebook={rulebooks.chosen} rulebooks={rulebooks} />;
+	if (active && rulebooks.chosen)
+		return (
+			<Guide
+				header={header}
+				rulebook={rulebooks.chosen}
+				rulebooks={rulebooks}
+			/>
+		);
 	return (
 		<Screen {...header} scroll={active}>
 			<MemberGate feature="guides">
 				{game && rulebooks.stored.data ? (
 					<>
 						<OfflineNotice />
-						<AddRulebook message="The guide is drawn from the game's own rulebook." upload={rulebooks.upload} />
+						<AddRulebook
+							message="The guide is drawn from the game's own rulebook."
+							upload={rulebooks.upload}
+						/>
 					</>
 				) : (
 					<Unloaded sources={[{ error, refetch: retry }, rulebooks.stored]} />

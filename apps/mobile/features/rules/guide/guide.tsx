@@ -1,5 +1,9 @@
 import { rulesRoutes } from "@lidlift/core/routes/rules";
-import { guideTopic, type GuideTopic, type Rulebook } from "@lidlift/core/shapes/rules";
+import {
+	guideTopic,
+	type GuideTopic,
+	type Rulebook,
+} from "@lidlift/core/shapes/rules";
 import { Button } from "@lidlift/ui/button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
@@ -51,11 +55,25 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 			footer={
 				part && (
 					<>
-						<Button label="Ask rules" href={`/games/${gameId}/rules?rulebook=${id}`} />
+						<Button
+							label="Ask rules"
+							href={`/games/${gameId}/rules?rulebook=${id}`}
+						/>
 						{next ? (
-							<Button label={`Next: ${TOPICS[next].label}`} variant="primary" onPress={() => turnTo(next)} className={onward} />
+							<Button
+								label={`Next: ${TOPICS[next].label}`}
+								variant="primary"
+								onPress={() => turnTo(next)}
+								className={onward}
+							/>
 						) : (
-							<Button label="Log play" icon="plus" variant="primary" href={`/log-play?gameId=${gameId}`} className={onward} />
+							<Button
+								label="Log play"
+								icon="plus"
+								variant="primary"
+								href={`/log-play?gameId=${gameId}`}
+								className={onward}
+							/>
 						)}
 					</>
 				)
@@ -69,7 +87,11 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 					</>
 				}
 			>
-				{part ? <GuideSteps part={part} rulebook={rulebook} /> : status !== "failed" && <Unloaded sources={[guide]} />}
+				{part ? (
+					<GuideSteps part={part} rulebook={rulebook} />
+				) : (
+					status !== "failed" && <Unloaded sources={[guide]} />
+				)}
 			</SideBySide>
 		</Screen>
 	);

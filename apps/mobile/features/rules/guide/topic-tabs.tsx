@@ -8,10 +8,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TOPICS } from "./topics";
 
-export function TopicTabs({ value, onChange }: { value: GuideTopic; onChange: (topic: GuideTopic) => void }): ReactNode {
+export function TopicTabs({
+	value,
+	onChange,
+}: {
+	value: GuideTopic;
+	onChange: (topic: GuideTopic) => void;
+}): ReactNode {
 	const wide = useWide();
 	return (
-		<View role="radiogroup" aria-label="Part of the guide" className={cn("border border-line", !wide && "flex-row")}>
+		<View
+			role="radiogroup"
+			aria-label="Part of the guide"
+			className={cn("border border-line", !wide && "flex-row")}
+		>
 			{guideTopic.options.map((topic) => {
 				const { label, icon } = TOPICS[topic];
 				const chosen = topic === value;
@@ -23,10 +33,22 @@ export function TopicTabs({ value, onChange }: { value: GuideTopic; onChange: (t
 						aria-label={label}
 						aria-checked={chosen}
 						onPress={() => onChange(topic)}
-						className={cn("items-center", wide ? "min-h-12 flex-row gap-3 px-3" : "flex-1 gap-0.5 py-2", chosen ? "bg-tint" : "web:hover:bg-raised")}
+						className={cn(
+							"items-center",
+							wide ? "min-h-12 flex-row gap-3 px-3" : "flex-1 gap-0.5 py-2",
+							chosen ? "bg-tint" : "web:hover:bg-raised",
+						)}
 					>
 						<Icon name={icon} tone={tone} />
-						<Text tone={tone} className={cn("text-center font-medium", !wide && "text-[12px] leading-[16px]")}>{label}</Text>
+						<Text
+							tone={tone}
+							className={cn(
+								"text-center font-medium",
+								!wide && "text-[12px] leading-[16px]",
+							)}
+						>
+							{label}
+						</Text>
 					</Touchable>
 				);
 			})}

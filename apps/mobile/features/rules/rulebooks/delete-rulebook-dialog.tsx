@@ -7,7 +7,13 @@ import type { ReactNode } from "react";
 import { api } from "@/lib/api";
 import { refreshRules } from "../rules-queries";
 
-export function DeleteRulebookDialog({ rulebook: { id, name, householdId }, onClose }: { rulebook: Rulebook; onClose: () => void }): ReactNode {
+export function DeleteRulebookDialog({
+	rulebook: { id, name, householdId },
+	onClose,
+}: {
+	rulebook: Rulebook;
+	onClose: () => void;
+}): ReactNode {
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: () => api.call(rulesRoutes.deleteRulebook, { params: { id } }),
 		async onSuccess() {

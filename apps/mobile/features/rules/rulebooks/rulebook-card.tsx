@@ -14,27 +14,54 @@ import { UploadStatus } from "./upload-status";
 import type { GameRulebooks } from "./use-game-rulebooks";
 
 /** The rulebook in use, and the way to the game's others. */
-export function RulebookCard({ rulebook, rulebooks }: { rulebook: Rulebook; rulebooks: GameRulebooks }): ReactNode {
+export function RulebookCard({
+	rulebook,
+	rulebooks,
+}: {
+	rulebook: Rulebook;
+	rulebooks: GameRulebooks;
+}): ReactNode {
 	const [changing, setChanging] = useState(false);
 	const { upload } = rulebooks;
 	return (
 		<>
 			<Card className="flex-row items-center gap-3">
-				<Cover name={rulebook.game.name} url={rulebook.game.coverUrl} size={44} />
+				<Cover
+					name={rulebook.game.name}
+					url={rulebook.game.coverUrl}
+					size={44}
+				/>
 				<View aria-live="polite" className="flex-1 gap-0.5">
-					<Text variant="strong" numberOfLines={1}>{rulebook.name}</Text>
+					<Text variant="strong" numberOfLines={1}>
+						{rulebook.name}
+					</Text>
 					<RulebookFacts rulebook={rulebook} />
 				</View>
-				{rulebook.status === "processing" && <Spinner label="Reading the rulebook" />}
-				<TextButton label="Change" aria-label="Change rulebook" onPress={() => setChanging(true)} />
+				{rulebook.status === "processing" && (
+					<Spinner label="Reading the rulebook" />
+				)}
+				<TextButton
+					label="Change"
+					aria-label="Change rulebook"
+					onPress={() => setChanging(true)}
+				/>
 			</Card>
 			{rulebook.message && !upload.transfer ? (
 				<Notice tone="danger" message={rulebook.message}>
-					<Button label="Upload another PDF" size="small" onPress={upload.start} />
+					<Button
+						label="Upload another PDF"
+						size="small"
+						onPress={upload.start}
+					/>
 				</Notice>
 			) : null}
 			<UploadStatus upload={upload} />
-			{changing && <RulebooksSheet rulebooks={rulebooks} onClose={() => setChanging(false)} />}
+			{changing && (
+				<RulebooksSheet
+					rulebooks={rulebooks}
+					onClose={() => setChanging(false)}
+				/>
+			)}
 		</>
 	);
 }

@@ -11,14 +11,27 @@ const STATUSES = {
 } as const;
 
 /** "Ready · 12 pages · from Maya". */
-export function RulebookFacts({ rulebook: { status, pages, uploadedBy } }: { rulebook: Rulebook }): ReactNode {
-	const housemate = useLibrary(({ account, people }) => (uploadedBy === account.profile.id ? undefined : people.get(uploadedBy)));
+export function RulebookFacts({
+	rulebook: { status, pages, uploadedBy },
+}: {
+	rulebook: Rulebook;
+}): ReactNode {
+	const housemate = useLibrary(({ account, people }) =>
+		uploadedBy === account.profile.id ? undefined : people.get(uploadedBy),
+	);
 	const { label, tone } = STATUSES[status];
 	return (
 		<Text variant="mono">
-			<Text variant="mono" tone={tone}>{label}</Text>
+			<Text variant="mono" tone={tone}>
+				{label}
+			</Text>
 			{` · ${plural(pages, "page")}`}
-			{housemate && <Text variant="mono" tone="friend">{` · from ${housemate.displayName}`}</Text>}
+			{housemate && (
+				<Text
+					variant="mono"
+					tone="friend"
+				>{` · from ${housemate.displayName}`}</Text>
+			)}
 		</Text>
 	);
 }

@@ -1,20 +1,27 @@
 import { rulesRoutes } from "@lidlift/core/routes/rules";
 import type { Rulebook } from "@lidlift/core/shapes/rules";
+import { pathOf } from "@lidlift/sync/api-client";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { saveDownload } from "@/lib/save-download";
 import { useSession } from "@/lib/session";
 import { toastFailure } from "@/lib/toast-failure";
+import { handOverZip } from "../../transfer/export/hand-over";
 import { DeleteRulebookDialog } from "./delete-rulebook-dialog";
 import { FailureNotice } from "../failure-notice";
 import { RulebookFacts } from "./rulebook-facts";
 import type { GameRulebooks } from "./use-game-rulebooks";
 
-export function RulebooksSheet({ rulebooks: { stored, chosen, choose, upload }, onClose }: { rulebooks: GameRulebooks; onClose: () => void }): ReactNode {
+export function RulebooksSheet({
+	rulebooks: { stored, chosen, choose, upload },
+	onClose,
+}: {
+	rulebooks: GameRulebooks;
+	onClose: () => void;
+}): ReactNode {
 	const { profile } = useSession();
 	const [deleting, setDeleting] = useState<Rulebook | null>(null);
 
@@ -24,7 +31,19 @@ export function RulebooksSheet({ rulebooks: { stored, chosen, choose, upload }, 
 	}, [upload.transfer, onClose]);
 
 	return (
-		<Sheet open title="Rulebooks" onClose={onClose} footer={<Button label="Upload another PDF" icon="tray-arrow-up" onPress={upload.start} className="flex-1" />}>
+		<Sheet
+			open
+			title="Rulebooks"
+			onClose={onClose}
+			footer={
+				<Button
+					label="Upload another PDF"
+					icon="tray-arrow-up"
+					onPress={upload.start}
+					className="flex-1"
+				/>
+			}
+		>
 			<View className="border-t border-line">
 				{stored.data?.map((rulebook) => {
 					const { id, name, uploadedBy } = rulebook;
@@ -43,8 +62,27 @@ export function RulebooksSheet({ rulebooks: { stored, chosen, choose, upload }, 
 							}}
 							actions={
 								<View className="-mr-2.5 flex-row">
-									<IconButton icon="tray-arrow-down" tone="muted" label={`Save ${name}`} onPress={() => void toastFailure(saveDownload(rulesRoutes.downloadRulebook, { params: { id } }, `${name}.pdf`))} />
-									{uploadedBy === profile.id && <IconButton icon="trash-can-outline" tone="muted" label={`Delete ${name}`} onPress={() => setDeleting(rulebook)} />}
+									<IconButton
+										icon="tray-arrow-down"
+										tone="muted"
+										label={`Save ${name}`}
+										onPress={() =>
+											void toastFailure(
+												handOverZip(
+													`${name}.pdf`,
+													pathOf(rulesRoutes.downloadRulebook, { id }),
+												),
+											)
+										}
+									/>
+									{uploadedBy === profile.id && (
+										<IconButton
+											icon="trash-can-outline"
+											tone="muted"
+											label={`Delete ${name}`}
+											onPress={() => setDeleting(rulebook)}
+										/>
+									)}
 								</View>
 							}
 						/>
@@ -52,7 +90,12 @@ export function RulebooksSheet({ rulebooks: { stored, chosen, choose, upload }, 
 				})}
 			</View>
 			{upload.error && <FailureNotice error={upload.error} />}
-			{deleting && <DeleteRulebookDialog rulebook={deleting} onClose={() => setDeleting(null)} />}
+			{deleting && (
+				<DeleteRulebookDialog
+					rulebook={deleting}
+					onClose={() => setDeleting(null)}
+				/>
+			)}
 		</Sheet>
 	);
 }

@@ -24,7 +24,9 @@ export function useGameRulebooks(gameId: string): GameRulebooks {
 	const rulebooks = stored.data ?? [];
 	return {
 		stored,
-		chosen: rulebooks.find(({ id }) => id === params.rulebook) ?? usualRulebook(rulebooks),
+		chosen:
+			rulebooks.find(({ id }) => id === params.rulebook) ??
+			usualRulebook(rulebooks),
 		choose,
 		upload: useRulebookUpload(gameId, choose),
 	};

@@ -21,22 +21,46 @@ export interface RulebookUpload {
 	error: Error | null;
 }
 
-export function useRulebookUpload(gameId: string, onUploaded: (rulebook: Rulebook) => void): RulebookUpload {
+export function useRulebookUpload(
+	gameId: string,
+	onUploaded: (rulebook: Rulebook) => void,
+): RulebookUpload {
 	const pull = usePull();
 	const [transfer, setTransfer] = useState<Transfer | null>(null);
 
 	async function pickAndSend(): Promise<void> {
-		const picked = await pickFile("application/pdf", rulesRoutes.uploadRulebook.file);
+		const picked = await pickFile(
+			"application/pdf",
+			rulesRoutes.uploadRulebook.file,
+		);
 		if (!picked) return;
 		const stopper = new AbortController();
-		const report = ({ progress = 0 }) => setTransfer({ name: picked.name, progress, cancel: () => stopper.abort() });
+		const report = ({ progress = 0 }) =>
+			setTransfer({
+				name: picked.name,
+				progress,
+				cancel: () => stopper.abort(),
+			});
 		report({});
 		// A game that was entered by hand may still be waiting in the queue.
 		await pull();
-		onUploaded(await api.call(rulesRoutes.uploadRulebook, { body: { gameId }, file: picked.file }, { signal: stopper.signal, onUploadProgress: report }));
+		onUploaded(
+			await api.call(
+				rulesRoutes.uploadRulebook,
+				{ body: { gameId }, file: picked.file },
+				{ signal: stopper.signal, onUploadProgress: report },
+			),
+		);
 		await refreshRules();
 	}
 
-	const { mutate, error, isPending } = useMutation({ mutationFn: pickAndSend, onMutate: () => setTransfer(null) });
-	return { start: () => mutate(), transfer: isPending ? transfer : null, error: isCancel(error) ? null : error };
+	const { mutate, error, isPending } = useMutation({
+		mutationFn: pickAndSend,
+		onMutate: () => setTransfer(null),
+	});
+	return {
+		start: () => mutate(),
+		transfer: isPending ? transfer : null,
+		error: isCancel(error) ? null : error,
+	};
 }

@@ -10,11 +10,25 @@ import { GameSearch } from "../../shelf/game-search";
 
 const MOST_SUGGESTIONS = 12;
 
-export function ChooseGameSheet({ rulebooks, onClose }: { rulebooks: Rulebook[]; onClose: () => void }): ReactNode {
+export function ChooseGameSheet({
+	rulebooks,
+	onClose,
+}: {
+	rulebooks: Rulebook[];
+	onClose: () => void;
+}): ReactNode {
 	const { games, plays, shelf } = useLibrary();
-	const withRulebook = new Set(rulebooks.filter(({ status }) => status === "ready").map(({ gameId }) => gameId));
-	const lastPlayed = plays.slice(0, MOST_SUGGESTIONS).map(({ gameId }) => gameId);
-	const suggested = [...new Set([...withRulebook, ...lastPlayed, ...shelf.keys()])]
+	const withRulebook = new Set(
+		rulebooks
+			.filter(({ status }) => status === "ready")
+			.map(({ gameId }) => gameId),
+	);
+	const lastPlayed = plays
+		.slice(0, MOST_SUGGESTIONS)
+		.map(({ gameId }) => gameId);
+	const suggested = [
+		...new Set([...withRulebook, ...lastPlayed, ...shelf.keys()]),
+	]
 		.slice(0, MOST_SUGGESTIONS)
 		.flatMap((id) => games.get(id) ?? []);
 
@@ -30,9 +44,17 @@ export function ChooseGameSheet({ rulebooks, onClose }: { rulebooks: Rulebook[];
 				idle={
 					<>
 						{suggested.map((game) => (
-							<GameRow key={game.id} game={game} note={withRulebook.has(game.id) ? "Rulebook ready" : undefined} noteTone="accent" onPress={() => open(game)} />
+							<GameRow
+								key={game.id}
+								game={game}
+								note={withRulebook.has(game.id) ? "Rulebook ready" : undefined}
+								noteTone="accent"
+								onPress={() => open(game)}
+							/>
 						))}
-						<Text variant="muted" className="pt-4 text-center">Search for any game, whether you own it or not.</Text>
+						<Text variant="muted" className="pt-4 text-center">
+							Search for any game, whether you own it or not.
+						</Text>
 					</>
 				}
 			/>

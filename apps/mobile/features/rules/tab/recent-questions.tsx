@@ -7,21 +7,39 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { describeMoment } from "../../sync/describe-moment";
 
-export function RecentQuestions({ questions }: { questions: RulesQuestion[] }): ReactNode {
+export function RecentQuestions({
+	questions,
+}: {
+	questions: RulesQuestion[];
+}): ReactNode {
 	return (
 		<View>
 			<SectionLabel className="pb-1">Recent questions</SectionLabel>
-			{questions.length === 0 && <Text variant="muted" className="py-2">None yet. Open a game to ask the first.</Text>}
-			{questions.map(({ id, gameId, game, question, citedPages, createdAt }) => (
-				<ListRow
-					key={id}
-					title={question}
-					subtitle={<Text variant="muted" numberOfLines={1}>{game.name} · {describeMoment(Date.parse(createdAt))}</Text>}
-					leading={<Cover name={game.name} url={game.coverUrl} size={40} />}
-					trailing={<Text variant="mono" tone="accent">p. {citedPages[0]}</Text>}
-					href={`/games/${gameId}/rules?question=${id}`}
-				/>
-			))}
+			{questions.length === 0 && (
+				<Text variant="muted" className="py-2">
+					None yet. Open a game to ask the first.
+				</Text>
+			)}
+			{questions.map(
+				({ id, gameId, game, question, citedPages, createdAt }) => (
+					<ListRow
+						key={id}
+						title={question}
+						subtitle={
+							<Text variant="muted" numberOfLines={1}>
+								{game.name} · {describeMoment(Date.parse(createdAt))}
+							</Text>
+						}
+						leading={<Cover name={game.name} url={game.coverUrl} size={40} />}
+						trailing={
+							<Text variant="mono" tone="accent">
+								p. {citedPages[0]}
+							</Text>
+						}
+						href={`/games/${gameId}/rules?question=${id}`}
+					/>
+				),
+			)}
 		</View>
 	);
 }

@@ -9,13 +9,24 @@ import { View } from "react-native";
 import { RulebookFacts } from "../rulebooks/rulebook-facts";
 import { usualRulebook } from "../rulebooks/use-game-rulebooks";
 
-export function RulebookGames({ rulebooks }: { rulebooks: Rulebook[] }): ReactNode {
-	const oneForEachGame = [...new Set(rulebooks.map(({ gameId }) => gameId))].flatMap(
-		(gameId) => usualRulebook(rulebooks.filter((rulebook) => rulebook.gameId === gameId)) ?? [],
+export function RulebookGames({
+	rulebooks,
+}: {
+	rulebooks: Rulebook[];
+}): ReactNode {
+	const oneForEachGame = [
+		...new Set(rulebooks.map(({ gameId }) => gameId)),
+	].flatMap(
+		(gameId) =>
+			usualRulebook(
+				rulebooks.filter((rulebook) => rulebook.gameId === gameId),
+			) ?? [],
 	);
 	return (
 		<View>
-			<SectionLabel className="pb-1">{plural(oneForEachGame.length, "game")} with a rulebook</SectionLabel>
+			<SectionLabel className="pb-1">
+				{plural(oneForEachGame.length, "game")} with a rulebook
+			</SectionLabel>
 			{oneForEachGame.map((rulebook) => {
 				const { gameId, game, status } = rulebook;
 				return (
@@ -26,7 +37,16 @@ export function RulebookGames({ rulebooks }: { rulebooks: Rulebook[] }): ReactNo
 						leading={<Cover name={game.name} url={game.coverUrl} size={56} />}
 						trailing={false}
 						href={`/games/${gameId}/rules`}
-						actions={status === "ready" && <Button label="Guide" aria-label={`Guide to ${game.name}`} size="small" href={`/games/${gameId}/guide`} />}
+						actions={
+							status === "ready" && (
+								<Button
+									label="Guide"
+									aria-label={`Guide to ${game.name}`}
+									size="small"
+									href={`/games/${gameId}/guide`}
+								/>
+							)
+						}
 					/>
 				);
 			})}

@@ -22,13 +22,23 @@ export function RulesScreen(): ReactNode {
 	const isEmpty = rulebooks.data?.length === 0 && questions.data?.length === 0;
 
 	function body(): ReactNode {
-		if (!rulebooks.data || !questions.data || !quota.data) return <Unloaded sources={[rulebooks, questions, quota]} />;
+		if (!rulebooks.data || !questions.data || !quota.data)
+			return <Unloaded sources={[rulebooks, questions, quota]} />;
 		return (
 			<>
 				<OfflineNotice />
 				{isEmpty ? (
-					<EmptyState art={<RulebookArt />} title="Settle it by the book" message="Add a game's rulebook, ask in your own words, and get the page that says so.">
-						<Button label="Choose a game" icon="magnify" variant="primary" onPress={choose} />
+					<EmptyState
+						art={<RulebookArt />}
+						title="Settle it by the book"
+						message="Add a game's rulebook, ask in your own words, and get the page that says so."
+					>
+						<Button
+							label="Choose a game"
+							icon="magnify"
+							variant="primary"
+							onPress={choose}
+						/>
 						<QuotaCard quota={quota.data} />
 					</EmptyState>
 				) : (
@@ -54,12 +64,24 @@ export function RulesScreen(): ReactNode {
 			actions={
 				<>
 					<SyncIndicator />
-					{!isEmpty && <Button label="Ask rules" icon="chat-question-outline" variant="primary" onPress={choose} />}
+					{!isEmpty && (
+						<Button
+							label="Ask rules"
+							icon="chat-question-outline"
+							variant="primary"
+							onPress={choose}
+						/>
+					)}
 				</>
 			}
 		>
 			{body()}
-			{choosing && <ChooseGameSheet rulebooks={rulebooks.data ?? []} onClose={() => setChoosing(false)} />}
+			{choosing && (
+				<ChooseGameSheet
+					rulebooks={rulebooks.data ?? []}
+					onClose={() => setChoosing(false)}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { requireUploader } from "@lidlift/core/rules/rulebook-checks";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
 import { findRulebook } from "./find-rulebooks";
@@ -8,12 +8,6 @@ export async function deleteRulebook(
 	viewer: Profile,
 	id: string,
 ): Promise<void> {
-	const { uploadedBy } = await findRulebook(db, viewer, { id });
-	if (uploadedBy !== viewer.id)
-		throw new Refusal(
-			403,
-			"not_your_rulebook",
-			"Only the person who uploaded a rulebook can delete it",
-		);
+	requireUploader(await findRulebook(db, viewer, { id }), viewer.id);
 	await db.models.Rulebook.destroy({ where: { id } });
 }

@@ -1,5 +1,5 @@
-import { notFound, Refusal } from "@lidlift/core/refusal";
-import { requirePagesAllowed } from "@lidlift/core/rules/page-limit";
+import { notFound } from "@lidlift/core/refusal";
+import { requireUsable } from "@lidlift/core/rules/rulebook-checks";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Rulebook } from "@lidlift/core/shapes/rules";
 import type { Database } from "@lidlift/db/database";
@@ -38,21 +38,13 @@ export async function findRulebook(
 	return rulebook;
 }
 
-/** A rulebook whose text the viewer may use. The page limit is checked again, as a membership can end. */
+/** A rulebook whose text the viewer may use. */
 export async function findUsableRulebook(
 	db: Database,
 	viewer: Profile,
 	which: { id: string; gameId?: string },
 ): Promise<Rulebook> {
 	const rulebook = await findRulebook(db, viewer, which);
-	if (rulebook.status !== "ready") {
-		throw new Refusal(
-			409,
-			"rulebook_not_ready",
-			rulebook.message ??
-				"This rulebook is still being read. Try again in a moment.",
-		);
-	}
-	requirePagesAllowed(rulebook.pages, await tierOf(db, viewer));
+	requireUsable(rulebook, await tierOf(db, viewer));
 	return rulebook;
 }

@@ -1,4 +1,4 @@
-import { requirePagesAllowed } from "@lidlift/core/rules/page-limit";
+import { requirePagesAllowed } from "@lidlift/core/rules/rulebook-checks";
 import { rulebookNameOf } from "@lidlift/core/rules/rulebook-name";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Rulebook } from "@lidlift/core/shapes/rules";

@@ -1,3 +1,6 @@
 import { onDemand } from "@/lib/on-demand";
 
-export default onDemand({ title: "Guide" }, async () => (await import("@/features/rules/guide/guide-screen")).GuideScreen);
+export default onDemand(
+	{ title: "Guide" },
+	async () => (await import("@/features/rules/guide/guide-screen")).GuideScreen,
+);

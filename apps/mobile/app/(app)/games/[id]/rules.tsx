@@ -1,3 +1,8 @@
 import { onDemand } from "@/lib/on-demand";
 
-export default onDemand({ title: "Rules" }, async () => (await import("@/features/rules/assistant/assistant-screen")).AssistantScreen);
+export default onDemand(
+	{ title: "Rules" },
+	async () =>
+		(await import("@/features/rules/assistant/assistant-screen"))
+			.AssistantScreen,
+);
