@@ -62,7 +62,6 @@ export function createSyncer(parts: SyncerParts): Syncer {
 	async function pull(): Promise<void> {
 		const acknowledged = queue.edits().filter(isAcknowledged);
 		await snapshots.pull();
-		await clock.save();
 		await queue.remove(acknowledged);
 	}
 

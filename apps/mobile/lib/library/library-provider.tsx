@@ -1,27 +1,17 @@
 import type { Profile } from "@lidlift/core/shapes/profile";
-import { keepSynced, type Surroundings } from "@lidlift/sync/keep-synced";
+import { keepSynced } from "@lidlift/sync/keep-synced";
 import { createReplica } from "@lidlift/sync/replica";
-import { focusManager, onlineManager } from "@tanstack/react-query";
-import { useLayoutEffect, useState, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { api } from "../api";
 import { newId } from "./new-id";
 import { openPlatform } from "./platform";
+import { reportConnection, surroundings } from "./surroundings";
 import { ReplicaContext } from "./use-replica";
 
 interface LibraryProviderProps {
 	profile: Profile;
 	children: ReactNode;
 }
-
-const surroundings: Surroundings = {
-	isInFront: () => focusManager.isFocused(),
-	onWake(listener) {
-		const stops = [focusManager, onlineManager].map((manager) =>
-			manager.subscribe((isBack) => isBack && listener()),
-		);
-		return () => stops.forEach((stop) => stop());
-	},
-};
 
 function OpenLibrary({ profile, children }: LibraryProviderProps): ReactNode {
 	const [replica] = useState(() =>
@@ -34,6 +24,7 @@ function OpenLibrary({ profile, children }: LibraryProviderProps): ReactNode {
 	);
 	// Before the first paint, so that storage is read while the screen is being drawn.
 	useLayoutEffect(() => keepSynced(replica, surroundings), [replica]);
+	useEffect(() => reportConnection(replica), [replica]);
 	return <ReplicaContext value={replica}>{children}</ReplicaContext>;
 }
 

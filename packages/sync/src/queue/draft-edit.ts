@@ -26,9 +26,9 @@ function giveIds({ name, input }: QueuedEdit, newId: () => string): void {
 /** A later snapshot may lack any of these, as when a housemate removes the game. */
 function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	const playId = playIdOf(edit);
-	const play =
-		edit.known.play ??
-		(playId ? library.plays.find(({ id }) => id === playId) : undefined);
+	const shown = playId && library.plays.find(({ id }) => id === playId);
+	// A photo that waits is large, and only a restore, which is given its play, needs it.
+	const play = edit.known.play ?? (shown ? { ...shown, photoUrl: null } : undefined);
 	const given = new Map(edit.known.games?.map((game) => [game.id, game]));
 	// A change to many games needs none of them, and is named by their number.
 	const named = gameIdsOf(edit).slice(

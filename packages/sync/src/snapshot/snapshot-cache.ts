@@ -61,10 +61,18 @@ async function writeMissing(
 	}
 }
 
-export async function readIndex(
+/** A damaged entry is removed, so that the next pull writes it anew. */
+async function readEntry<Value>(storage: ProfileStorage, key: string): Promise<Value | undefined> {
+	const [text] = await storage.read([key]);
+	const value = parseStored<Value>(text);
+	if (text !== undefined && !value) await storage.remove([key]);
+	return value;
+}
+
+export function readIndex(
 	storage: ProfileStorage,
 ): Promise<CacheIndex | undefined> {
-	return parseStored((await storage.read([INDEX_KEY]))[0]);
+	return readEntry(storage, INDEX_KEY);
 }
 
 /** The parts with these digests, reading only those that are not held already. */
@@ -76,10 +84,9 @@ export async function readParts(
 	const names = partName.options.filter(
 		(name) => held?.[name].digest !== digests[name],
 	);
-	const texts = await storage.read(
-		names.map((name) => partKey(name, digests[name])),
+	const read = await Promise.all(
+		names.map(async (name) => [name, await readEntry(storage, partKey(name, digests[name]))]),
 	);
-	const read = names.map((name, at) => [name, parseStored(texts[at])] as const);
 	if (read.some(([, part]) => !part)) return undefined;
 	return { ...held, ...Object.fromEntries(read) } as Parts;
 }
@@ -90,7 +97,7 @@ export async function readMonth(
 ): Promise<MonthOfPlays | undefined> {
 	const plays: Play[] = [];
 	for (const key of pageKeys(wanted)) {
-		const page = parseStored<Play[]>((await storage.read([key]))[0]);
+		const page = await readEntry<Play[]>(storage, key);
 		if (!page) return undefined;
 		plays.push(...page);
 	}

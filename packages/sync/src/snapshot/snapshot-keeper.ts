@@ -76,6 +76,12 @@ export function createSnapshotKeeper(
 		return true;
 	}
 
+	/** The clock goes first, so that no edit is ever stamped earlier than what was on screen. */
+	async function store(snapshot: Snapshot): Promise<void> {
+		await clock.save();
+		await writeSnapshot(storage, snapshot);
+	}
+
 	/** On a new device the shelf takes one request. */
 	async function pullShelf(): Promise<Snapshot> {
 		const parts = await fetchAllParts(send);
@@ -85,7 +91,7 @@ export function createSnapshotKeeper(
 			etag: null,
 			pulledAt: clock.now(),
 		});
-		await writeSnapshot(storage, snapshot);
+		await store(snapshot);
 		return snapshot;
 	}
 
@@ -119,7 +125,7 @@ export function createSnapshotKeeper(
 		load,
 		async pull() {
 			const snapshot = await fetchSnapshot(held ?? (await pullShelf()));
-			await writeSnapshot(storage, snapshot);
+			await store(snapshot);
 			hold(snapshot);
 		},
 	};

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from "../device";
 /** One person's corner of the device's storage. Values may be of any length. */
 export interface ProfileStorage {
 	keys(prefix: string): Promise<string[]>;
+	/** Undefined for a missing value, and empty for one that lacks a chunk. */
 	read(keys: string[]): Promise<(string | undefined)[]>;
 	write(key: string, text: string): Promise<void>;
 	remove(keys: string[]): Promise<void>;
@@ -55,7 +56,7 @@ export function openProfileStorage(
 					Array.from({ length }, (_, index) => chunkKey(key, index)),
 				)
 			: [];
-		if (rest.some((chunk) => !chunk)) return undefined;
+		if (rest.some((chunk) => !chunk)) return "";
 		return head.slice(colon + 1) + rest.join("");
 	}
 

@@ -1,0 +1,95 @@
+import { expect, test } from "vitest";
+import { setUp } from "./support/set-up";
+
+const LONG_NOTES = "🎲".repeat(9999);
+
+test("a month larger than a storage entry is read back exactly", async () => {
+	const { ana, app, phone, logPlay } = await setUp();
+	for (let count = 0; count < 120; count++)
+		await logPlay({ notes: LONG_NOTES });
+	await app.sync();
+	const { plays } = (await phone.open(ana)).library();
+	expect(plays.filter((play) => play.notes === LONG_NOTES)).toHaveLength(120);
+});
+
+test("full storage gives up the cached plays, then the shelf, and never an edit", async () => {
+	const { ana, app, phone, logPlay, addAzul, playsOnServer } = await setUp();
+	await addAzul();
+	await logPlay({ notes: LONG_NOTES });
+	await app.sync();
+
+	phone.storage.room = phone.storage.used();
+	await logPlay();
+	expect((await phone.open(ana)).getState().loaded).toEqual({
+		shelf: true,
+		plays: false,
+	});
+	phone.storage.room = phone.storage.used();
+	await logPlay();
+	await expect(logPlay({ notes: LONG_NOTES })).rejects.toThrow("no room left");
+	expect(app.library().plays).toHaveLength(3);
+
+	const reopened = await phone.open(ana);
+	expect(reopened.getState().loaded.shelf).toBe(false);
+	expect(await reopened.sync()).toBe(true);
+	expect(playsOnServer()).toHaveLength(3);
+	expect(reopened.library().plays).toHaveLength(3);
+});
+
+test("a damaged cache is pulled again, and mended", async () => {
+	const { ana, app, phone, logPlay } = await setUp();
+	await logPlay();
+	await app.sync();
+	for (const [key, text] of phone.storage.entries)
+		if (/\/(plays|games)\//.test(key))
+			phone.storage.entries.set(key, text.slice(0, -9));
+
+	await phone.launch(ana).sync();
+	expect((await phone.open(ana)).library()).toEqual(app.library());
+});
+
+test("two tabs show each other's edits, and send each once", async () => {
+	const { server, ana, app, phone, logPlay } = await setUp();
+	const tabs = [app, await phone.open(ana)];
+	const counts = () =>
+		tabs.map((tab) => [
+			tab.library().plays.length,
+			tab.backlog().waiting.length,
+		]);
+	for (const tab of tabs) tab.followTabs();
+	await Promise.all(tabs.map((tab) => logPlay({}, tab)));
+	await expect.poll(counts).toEqual([
+		[2, 2],
+		[2, 2],
+	]);
+
+	const seen = new Set<number>();
+	for (const tab of tabs)
+		tab.subscribe(() => seen.add(tab.library().plays.length));
+	await Promise.all(tabs.map((tab) => tab.sync()));
+	await expect.poll(counts).toEqual([
+		[2, 0],
+		[2, 0],
+	]);
+	expect([...seen]).toEqual([2]);
+	expect(server.requests.filter(({ route }) => route.edit)).toHaveLength(2);
+});
+
+test("a wipe takes one person's all, also from under another tab's sync, and nobody else's", async () => {
+	const { server, ana, app, phone, logPlay } = await setUp();
+	const bens = await phone.open(server.newPerson("Ben"));
+	await bens.values.write("draft", "Ben's");
+	await app.values.write("draft", "Ana's");
+	await logPlay();
+	const otherTab = await phone.open(ana);
+	otherTab.followTabs();
+	const release = server.delay();
+	const syncing = otherTab.sync();
+	await expect.poll(() => server.requests.at(-1)?.route.edit).toBe(true);
+
+	await app.wipe();
+	release();
+	await syncing;
+	expect([...phone.storage.entries.values()]).toEqual([`0:"Ben's"`]);
+	expect(await bens.values.read("draft")).toBe("Ben's");
+});
