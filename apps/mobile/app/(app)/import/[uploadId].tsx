@@ -1,0 +1,7 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand(
+	{ title: "Check your file" },
+	async () =>
+		(await import("@/features/transfer/import/screens")).PreviewScreen,
+);

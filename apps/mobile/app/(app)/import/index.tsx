@@ -1,0 +1,6 @@
+import { onDemand } from "@/lib/on-demand";
+
+export default onDemand(
+	{ title: "Import" },
+	async () => (await import("@/features/transfer/import/screens")).ImportScreen,
+);

@@ -1,0 +1,38 @@
+import { Unloaded } from "@/features/rules/unloaded";
+import { useOnline } from "@/lib/library/use-online";
+import { Refusal } from "@lidlift/core/refusal";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { OfflineState } from "@lidlift/ui/offline-state";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+interface ImportFallbackProps {
+	query: UseQueryResult;
+	notFoundTitle: string;
+}
+
+export function isNotFound(error: Error | null): boolean {
+	return error instanceof Refusal && error.status === 404;
+}
+
+/** The offline, not-found, error and loading states of an upload or a job. */
+export function ImportFallback({
+	query,
+	notFoundTitle,
+}: ImportFallbackProps): ReactNode {
+	const isOnline = useOnline();
+	if (!isOnline) return <OfflineState />;
+	if (!isNotFound(query.error)) return <Unloaded sources={[query]} />;
+	return (
+		<EmptyState icon="file-question-outline" tone="muted" title={notFoundTitle}>
+			<Button
+				label="Start a new import"
+				variant="primary"
+				href="/import"
+				follow={router.dismissTo}
+			/>
+		</EmptyState>
+	);
+}

@@ -1,0 +1,46 @@
+import { api } from "@/lib/api";
+import { importRoutes } from "@lidlift/core/routes/imports";
+import {
+	BGG_NOT_CONNECTED,
+	type ImportJob,
+} from "@lidlift/core/shapes/import-job";
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { BggCsvSteps } from "../bgg-csv-steps";
+import { FilePicker } from "../file-picker";
+import { cacheJob } from "../import-queries";
+
+export function FailureNotice({ job }: { job: ImportJob }): ReactNode {
+	const retry = useMutation({
+		mutationFn: () =>
+			api.call(importRoutes.retryImport, { params: { id: job.id } }),
+		onSuccess: cacheJob,
+	});
+	const isNotConnected = job.code === BGG_NOT_CONNECTED;
+	return (
+		<>
+			<Notice
+				tone="danger"
+				title="This import didn't finish"
+				message={retry.error?.message ?? job.message ?? ""}
+			/>
+			{isNotConnected && (
+				<>
+					<BggCsvSteps />
+					<FilePicker isPrimary />
+				</>
+			)}
+			{job.canRetry && (
+				<Button
+					label="Retry"
+					icon="refresh"
+					variant={isNotConnected ? "outline" : "primary"}
+					busy={retry.isPending}
+					onPress={() => retry.mutate()}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,45 @@
+import { describeMoment } from "@/features/sync/describe-moment";
+import {
+	isUnderWay,
+	type ImportHeadline,
+} from "@lidlift/core/shapes/import-job";
+import { ListRow } from "@lidlift/ui/list-row";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Spinner } from "@lidlift/ui/spinner";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { formatCounts } from "../format-counts";
+import { SOURCES } from "../sources";
+
+function formatOutcome(job: ImportHeadline): string {
+	if (isUnderWay(job)) return "Importing";
+	if (job.state === "failed") return "Didn't finish";
+	return formatCounts(job.counts) || "Nothing new";
+}
+
+export function EarlierImports({
+	imports,
+}: {
+	imports: ImportHeadline[];
+}): ReactNode {
+	if (imports.length === 0) return null;
+	return (
+		<View className="pt-2">
+			<SectionLabel>Your imports</SectionLabel>
+			{imports.map((job) => (
+				<ListRow
+					key={job.id}
+					href={`/imports/${job.id}`}
+					icon={
+						job.state === "failed"
+							? "alert-circle-outline"
+							: SOURCES[job.source].icon
+					}
+					title={job.name}
+					subtitle={`${formatOutcome(job)} · ${describeMoment(Date.parse(job.createdAt))}`}
+					trailing={isUnderWay(job) ? <Spinner /> : undefined}
+				/>
+			))}
+		</View>
+	);
+}

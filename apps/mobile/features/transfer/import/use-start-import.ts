@@ -1,0 +1,25 @@
+import { api } from "@/lib/api";
+import { usePull } from "@/lib/library/use-pull";
+import type { RouteInput } from "@lidlift/core/routes/define-route";
+import { importRoutes } from "@lidlift/core/routes/imports";
+import type { ImportJob } from "@lidlift/core/shapes/import-job";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { cacheJob } from "./import-queries";
+
+type StartRequest = RouteInput<typeof importRoutes.startImport>["body"];
+
+export function useStartImport(): UseMutationResult<
+	ImportJob,
+	Error,
+	StartRequest
+> {
+	const pull = usePull();
+	return useMutation({
+		async mutationFn(body: StartRequest) {
+			// Flush the edit queue first, so that the import can match the games and plays in it.
+			await pull();
+			return api.call(importRoutes.startImport, { body });
+		},
+		onSuccess: cacheJob,
+	});
+}
