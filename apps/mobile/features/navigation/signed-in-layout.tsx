@@ -1,15 +1,10 @@
+import { sheetScreenOptions } from "@lidlift/ui/sheet-screen";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useSession } from "@/lib/session";
 import { AppFrame } from "./app-frame";
 import { SessionGuard } from "./session-guard";
-
-const overTheScreenBeneath = {
-	presentation: "transparentModal",
-	animation: "none",
-	contentStyle: { backgroundColor: "transparent" },
-} as const;
 
 function Screens(): ReactNode {
 	const { profile } = useSession();
@@ -18,7 +13,7 @@ function Screens(): ReactNode {
 			<AppFrame>
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
-					<Stack.Screen name="add-game" options={overTheScreenBeneath} />
+					<Stack.Screen name="add-game" options={sheetScreenOptions} />
 				</Stack>
 			</AppFrame>
 		</LibraryProvider>

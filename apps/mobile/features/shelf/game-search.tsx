@@ -18,6 +18,7 @@ interface GameSearchProps {
 	renderGame?: (game: Game) => ReactElement;
 	accept?: (game: Game) => boolean;
 	initialQuery?: string;
+	onQueryChange?: (query: string) => void;
 	/** Shown while nothing is typed. */
 	idle?: ReactNode;
 	/** Shown under the results. */
@@ -30,6 +31,7 @@ export function GameSearch({
 	renderGame,
 	accept,
 	initialQuery = "",
+	onQueryChange,
 	idle,
 	footer,
 }: GameSearchProps): ReactNode {
@@ -39,8 +41,9 @@ export function GameSearch({
 	const { games, searching, moreComing, error, retry } = useGameSearch(query);
 	const shown = accept ? games.filter(accept) : games;
 
-	function type(text: string) {
+	function handleChangeText(text: string) {
 		setTyped(text);
+		onQueryChange?.(text);
 		list.current?.scrollToTop();
 	}
 
@@ -49,7 +52,7 @@ export function GameSearch({
 			<SearchField
 				label="Search games"
 				value={typed}
-				onChangeText={type}
+				onChangeText={handleChangeText}
 				maxLength={limits.nameLength}
 				autoFocus
 				selectTextOnFocus

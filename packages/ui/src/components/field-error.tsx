@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -10,6 +10,11 @@ export function FieldError({
 	message?: string | null;
 	id?: string;
 }): ReactNode {
+	// Only browsers announce `role="alert"`; this call is a no-op there.
+	useEffect(() => {
+		if (message) AccessibilityInfo.announceForAccessibility(message);
+	}, [message]);
+
 	if (!message) return null;
 	return (
 		<View role="alert" accessible id={id} className="flex-row gap-1.5">

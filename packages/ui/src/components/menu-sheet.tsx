@@ -22,7 +22,7 @@ interface MenuSheetProps {
 
 export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactNode {
 	return (
-		<Sheet {...sheet}>
+		<Sheet isMenu {...sheet}>
 			<View className="border-t border-line">
 				{items.map(
 					(item) =>

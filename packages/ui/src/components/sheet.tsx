@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "../lib/cn";
 import { useWide } from "../lib/use-wide";
 import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
 import { Rise } from "./rise";
 import { ScrollArea } from "./scroll-area";
 import { Text } from "./text";
@@ -18,13 +19,15 @@ interface SheetProps {
 	tall?: boolean;
 	/** A row that stays at the bottom, above the keyboard. */
 	footer?: ReactNode;
+	/** See `Overlay`. */
+	isMenu?: boolean;
 	children?: ReactNode;
 }
 
 /** Leaves room above a sheet for a toast. */
 const HEADROOM = 72;
 
-function OpenSheet({
+function SheetContent({
 	title,
 	onClose,
 	tall,
@@ -33,18 +36,9 @@ function OpenSheet({
 }: SheetProps): ReactNode {
 	const wide = useWide();
 	const insets = useSafeAreaInsets();
-	// A modal would otherwise stay over a screen that was opened from inside it.
-	const inFront = useIsFocused();
 
 	return (
-		<Modal
-			visible={inFront}
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={onClose}
-		>
+		<>
 			<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
 				<View
 					className={cn(
@@ -115,11 +109,19 @@ function OpenSheet({
 				</View>
 			</KeyboardAvoidingView>
 			<ToastHost edge="top" />
-		</Modal>
+		</>
 	);
 }
 
 /** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
 export function Sheet(props: SheetProps): ReactNode {
-	return props.open ? <OpenSheet {...props} /> : null;
+	const { open, title, isMenu, onClose } = props;
+	// The overlay would otherwise cover a screen that was pushed from inside the sheet.
+	const isFocused = useIsFocused();
+	if (!open || !isFocused) return null;
+	return (
+		<Overlay label={title} isMenu={isMenu} onRequestClose={onClose}>
+			<SheetContent {...props} />
+		</Overlay>
+	);
 }

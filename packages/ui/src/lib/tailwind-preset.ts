@@ -33,13 +33,16 @@ export const tailwindPreset = {
 				]),
 			),
 		},
-		fontFamily: {
-			sans: ["Geist_400Regular", ...words],
-			medium: ["Geist_500Medium", ...words],
-			semibold: ["Geist_600SemiBold", ...words],
-			bold: ["Geist_700Bold", ...words],
-			mono: ["JetBrainsMono_400Regular", ...figures],
-			"mono-bold": ["JetBrainsMono_600SemiBold", ...figures],
+		// Under `extend`, to override the system fonts that the NativeWind preset puts there for phones.
+		extend: {
+			fontFamily: {
+				sans: ["Geist_400Regular", ...words],
+				medium: ["Geist_500Medium", ...words],
+				semibold: ["Geist_600SemiBold", ...words],
+				bold: ["Geist_700Bold", ...words],
+				mono: ["JetBrainsMono_400Regular", ...figures],
+				"mono-bold": ["JetBrainsMono_600SemiBold", ...figures],
+			},
 		},
 	},
 	plugins: [

@@ -1,10 +1,8 @@
 import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
 import { viewFromParams } from "@lidlift/core/shelf/shelf-view";
-import { goBack } from "@lidlift/ui/lib/go-back";
-import { useDocumentTitle } from "@lidlift/ui/lib/use-document-title";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Segmented } from "@lidlift/ui/segmented";
-import { Sheet } from "@lidlift/ui/sheet";
+import { SheetScreen } from "@lidlift/ui/sheet-screen";
 import { useState, type ReactNode } from "react";
 import { useUrlParams } from "@/lib/use-url-params";
 import { GameFormSheet } from "../game-form-sheet";
@@ -14,25 +12,24 @@ import { AddRow } from "./add-row";
 import { useAddByHand } from "./use-add-by-hand";
 
 export function AddGameScreen(): ReactNode {
-	useDocumentTitle("Add game");
 	const [params, setParams] = useUrlParams();
 	const { status, query } = viewFromParams(params);
-	const [nameByHand, setNameByHand] = useState<string>();
+	const [manualName, setManualName] = useState<string>();
 	const addByHand = useAddByHand();
 
-	function byHandRow(name: string, hint: string) {
+	function renderManualEntryRow(name: string, hint: string) {
 		return (
 			<ListRow
 				icon="pencil-outline"
 				title="Enter it by hand"
 				subtitle={hint}
-				onPress={() => setNameByHand(name)}
+				onPress={() => setManualName(name)}
 			/>
 		);
 	}
 
 	return (
-		<Sheet open tall title="Add game" onClose={() => goBack()}>
+		<SheetScreen title="Add game">
 			<Segmented<ShelfStatus>
 				label="Add to"
 				options={statusOptions}
@@ -41,9 +38,13 @@ export function AddGameScreen(): ReactNode {
 			/>
 			<GameSearch
 				initialQuery={query}
+				onQueryChange={(q) => setParams({ q: q || undefined })}
 				renderGame={(game) => <AddRow game={game} status={status} />}
 				footer={(typed) =>
-					byHandRow(typed, "Not in the list? A name is all it takes.")
+					renderManualEntryRow(
+						typed,
+						"Not in the list? A name is all it takes.",
+					)
 				}
 				idle={
 					<>
@@ -59,7 +60,10 @@ export function AddGameScreen(): ReactNode {
 							subtitle="Members can photograph the lid instead."
 							href={`/box-scan?list=${status}`}
 						/>
-						{byHandRow("", "For a prototype, or a game too rare to find.")}
+						{renderManualEntryRow(
+							"",
+							"For a prototype, or a game too rare to find.",
+						)}
 						<ListRow
 							icon="tray-arrow-down"
 							title="Import a collection"
@@ -69,15 +73,15 @@ export function AddGameScreen(): ReactNode {
 					</>
 				}
 			/>
-			{nameByHand !== undefined && (
+			{manualName !== undefined && (
 				<GameFormSheet
 					title="Enter a game"
 					saveLabel={status === "owned" ? "Add to shelf" : "Add to wishlist"}
-					initial={{ name: nameByHand }}
+					initial={{ name: manualName }}
 					onSave={(facts) => addByHand(facts, status)}
-					onClose={() => setNameByHand(undefined)}
+					onClose={() => setManualName(undefined)}
 				/>
 			)}
-		</Sheet>
+		</SheetScreen>
 	);
 }
