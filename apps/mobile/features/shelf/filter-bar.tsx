@@ -12,7 +12,7 @@ import { TagFilterSheet } from "./filters/tag-filter-sheet";
 
 interface FilterBarProps {
 	filters: Filters;
-	onChange: (filters: Filters) => void;
+	onChange: (filters: Filters, changedKey: keyof Filters) => void;
 	/** The tags on offer. Without it there is no tag filter. */
 	tags?: readonly TagCount[];
 	/** More chips, after the four. */
@@ -32,7 +32,11 @@ export function FilterBar({
 	const { players, maxMinutes, difficulty, tags: chosenTags = [] } = filters;
 	const close = () => setOpen(undefined);
 
-	function chip(name: FilterName, value: string | undefined) {
+	function setFilter<Key extends keyof Filters>(key: Key, value: Filters[Key]) {
+		onChange({ ...filters, [key]: value }, key);
+	}
+
+	function renderChip(name: FilterName, value: string | undefined) {
 		return (
 			<Chip
 				dropdown
@@ -47,14 +51,14 @@ export function FilterBar({
 	return (
 		<>
 			<ChipRow scroll={!wide}>
-				{chip("Players", players ? plural(players, "player") : undefined)}
-				{chip("Time", maxMinutes ? `≤ ${maxMinutes} min` : undefined)}
-				{chip(
+				{renderChip("Players", players ? plural(players, "player") : undefined)}
+				{renderChip("Time", maxMinutes ? `≤ ${maxMinutes} min` : undefined)}
+				{renderChip(
 					"Difficulty",
 					difficulty && `${difficulty.min}–${difficulty.max} of 5`,
 				)}
 				{tags &&
-					chip(
+					renderChip(
 						"Tags",
 						chosenTags.length > 1
 							? plural(chosenTags.length, "tag")
@@ -69,7 +73,7 @@ export function FilterBar({
 					unitOf={(count) => (count === 1 ? "player" : "players")}
 					shape={gameFacts.shape.maxPlayers.unwrap()}
 					value={players}
-					onChange={(count) => onChange({ ...filters, players: count })}
+					onChange={(count) => setFilter("players", count)}
 					onClose={close}
 				/>
 			)}
@@ -80,14 +84,14 @@ export function FilterBar({
 					unitOf={() => "min"}
 					shape={gameFacts.shape.playMinutes.unwrap()}
 					value={maxMinutes}
-					onChange={(minutes) => onChange({ ...filters, maxMinutes: minutes })}
+					onChange={(minutes) => setFilter("maxMinutes", minutes)}
 					onClose={close}
 				/>
 			)}
 			{open === "Difficulty" && (
 				<DifficultySheet
 					value={difficulty}
-					onChange={(range) => onChange({ ...filters, difficulty: range })}
+					onChange={(range) => setFilter("difficulty", range)}
 					onClose={close}
 				/>
 			)}
@@ -95,7 +99,7 @@ export function FilterBar({
 				<TagFilterSheet
 					tags={tags}
 					value={chosenTags}
-					onChange={(chosen) => onChange({ ...filters, tags: chosen })}
+					onChange={(chosen) => setFilter("tags", chosen)}
 					onClose={close}
 				/>
 			)}

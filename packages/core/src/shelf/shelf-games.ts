@@ -5,7 +5,9 @@ import type { PlayTally } from "./play-tallies";
 
 /** A shelf entry with all that the shelf shows, filters or sorts by. */
 export interface ShelfGame
-	extends Pick<ShelfEntry, "status" | "tags" | "addedAt">, PlayTally {
+	extends
+		Pick<ShelfEntry, "status" | "tags" | "addedAt" | "addedBy">,
+		PlayTally {
 	game: Game;
 	rating: number | null;
 	favorite: boolean;
@@ -22,21 +24,24 @@ export function listShelfGames(
 		const name = games.get(gameId)?.name;
 		nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
 	}
-	return [...shelf.values()].flatMap(({ gameId, status, tags, addedAt }) => {
-		const game = games.get(gameId);
-		if (!game) return [];
-		const { rating = null, favorite = false } = personal.get(gameId) ?? {};
-		const { playCount = 0, lastPlayedOn = null } = tallies.get(gameId) ?? {};
-		return {
-			game,
-			status,
-			tags,
-			addedAt,
-			rating,
-			favorite,
-			playCount,
-			lastPlayedOn,
-			hasNamesake: nameCounts.get(game.name) !== 1,
-		};
-	});
+	return [...shelf.values()].flatMap(
+		({ gameId, status, tags, addedAt, addedBy }) => {
+			const game = games.get(gameId);
+			if (!game) return [];
+			const { rating = null, favorite = false } = personal.get(gameId) ?? {};
+			const { playCount = 0, lastPlayedOn = null } = tallies.get(gameId) ?? {};
+			return {
+				game,
+				status,
+				tags,
+				addedAt,
+				addedBy,
+				rating,
+				favorite,
+				playCount,
+				lastPlayedOn,
+				hasNamesake: nameCounts.get(game.name) !== 1,
+			};
+		},
+	);
 }

@@ -4,14 +4,17 @@ import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
+import { useWide } from "@lidlift/ui/lib/use-wide";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { GameStats, GameStatsInDepth } from "@/features/plays/stats/game-stats";
 import { useLibrary } from "@/lib/library/use-library";
 import { BggCredit } from "../bgg-credit";
 import { useGame, type GameLookup } from "../use-game";
+import { AddedBy } from "./added-by";
 import { FavoriteButton } from "./favorite-button";
 import { GameButtons } from "./game-buttons";
 import { GameHeader } from "./game-header";
@@ -44,6 +47,7 @@ function NoGame({ error, retry }: GameLookup): ReactNode {
 
 export function GameScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
+	const isWide = useWide();
 	const lookup = useGame(id);
 	const { game } = lookup;
 	const entry = useLibrary(({ shelf }) => game && shelf.get(game.id));
@@ -72,7 +76,10 @@ export function GameScreen(): ReactNode {
 				left={
 					<>
 						<GameHeader game={game} entry={entry} />
+						{entry && <AddedBy entry={entry} />}
 						<GameButtons game={game} entry={entry} />
+						<GameStats gameId={game.id} />
+						{isWide && <GameStatsInDepth gameId={game.id} />}
 					</>
 				}
 				right={
@@ -80,6 +87,7 @@ export function GameScreen(): ReactNode {
 						<RatingBar game={game} />
 						<PrivateNote game={game} />
 						{!game.isManual && <Relatives game={game} lookup={lookup} />}
+						{!isWide && <GameStatsInDepth gameId={game.id} />}
 					</>
 				}
 			/>

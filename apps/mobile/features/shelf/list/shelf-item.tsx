@@ -1,13 +1,12 @@
-import { describeTimeSince } from "@lidlift/core/days";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { CheckMark } from "@lidlift/ui/check-mark";
 import { Text } from "@lidlift/ui/text";
-import dayjs from "dayjs";
 import { memo } from "react";
 import { Platform } from "react-native";
 import { GameRow } from "../game-row";
 import { GameTile } from "../game-tile";
+import { describeAddition, useAdder, type Adder } from "../use-adder";
 import { describePlays } from "./describe-plays";
 
 interface ShelfItemProps {
@@ -20,9 +19,12 @@ interface ShelfItemProps {
 }
 
 /** The value that the shelf is sorted by, where a row doesn't show it anyway. */
-function noteFor(item: ShelfGame, order: ShelfOrder): string | undefined {
-	if (order === "added")
-		return `Added ${describeTimeSince(dayjs(item.addedAt).format("YYYY-MM-DD"))}`;
+function describeSortValue(
+	item: ShelfGame,
+	order: ShelfOrder,
+	adder?: Adder,
+): string | undefined {
+	if (order === "added") return describeAddition(item.addedAt, adder);
 	if (order === "lastPlayed" || order === "mostPlayed")
 		return describePlays(item);
 }
@@ -35,6 +37,7 @@ export const ShelfItem = memo(function ShelfItem({
 	onToggle,
 }: ShelfItemProps) {
 	const { game, favorite, rating, hasNamesake } = item;
+	const adder = useAdder(item.addedBy);
 	const toggle = () => onToggle(game.id);
 	const press =
 		selected === undefined
@@ -69,7 +72,7 @@ export const ShelfItem = memo(function ShelfItem({
 		game,
 		favorite,
 		showYear: hasNamesake,
-		note: noteFor(item, order),
+		note: describeSortValue(item, order, adder),
 		...press,
 	};
 	return grid ? (

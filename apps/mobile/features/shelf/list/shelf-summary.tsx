@@ -42,6 +42,7 @@ export function ShelfSummary({
 	const { view, changeView, listed, matches, unknown } = shelf;
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
+	const baseGames = matches.filter(({ game }) => !game.isExpansion);
 	const narrowed = matches.length < listed.length;
 
 	return (
@@ -51,7 +52,7 @@ export function ShelfSummary({
 					{narrowed ? `${formatCount(matches.length)} of ` : ""}
 					{plural(listed.length, "game")}
 				</Text>
-				{view.status === "owned" && matches.length > 0 && (
+				{view.status === "owned" && baseGames.length > 0 && (
 					<TextButton
 						label="Pick for me"
 						icon="dice-multiple"
@@ -80,7 +81,7 @@ export function ShelfSummary({
 			{open === "pick" && (
 				<PickSheet
 					title="Pick for me"
-					items={matches}
+					items={baseGames}
 					noteOf={describePlays}
 					onClose={close}
 				/>

@@ -1,0 +1,24 @@
+import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { describeAddition, useAdder } from "../use-adder";
+
+/** Renders nothing unless the shelf is shared. */
+export function AddedBy({ entry }: { entry: ShelfEntry }): ReactNode {
+	const adder = useAdder(entry.addedBy);
+	if (!adder) return null;
+	return (
+		<View className="flex-row items-center gap-2">
+			<Avatar
+				name={adder.displayName}
+				size={24}
+				tone={adder.isCurrentUser ? "accent" : "friend"}
+			/>
+			<Text variant="muted" className="shrink">
+				{describeAddition(entry.addedAt, adder)}
+			</Text>
+		</View>
+	);
+}
