@@ -3,7 +3,7 @@ import { backlogOf, type Backlog } from "./queue/backlog";
 import type { QueuedEdit } from "./queue/queued-edit";
 import { emptyLibrary, type LocalLibrary } from "./reducer/local-library";
 import { createOverlay } from "./reducer/overlay";
-import { toLibrary, type Snapshot } from "./snapshot/snapshot";
+import { buildLibrary, type Snapshot } from "./snapshot/snapshot";
 
 export interface ReplicaState {
 	/** The server's last snapshot with the queued edits applied on top. */
@@ -57,7 +57,7 @@ export function createStateStore(profile: Profile): StateStore {
 			const isNews =
 				snapshot?.parts !== sources.snapshot?.parts ||
 				snapshot?.months !== sources.snapshot?.months;
-			if (snapshot && isNews) base = toLibrary(snapshot);
+			if (snapshot && isNews) base = buildLibrary(snapshot);
 			if (edits) backlog = backlogOf(edits);
 			sources = { ...sources, ...changes };
 			state = derive(sources);

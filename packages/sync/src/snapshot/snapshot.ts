@@ -1,30 +1,21 @@
+import { byGameId, libraryOfParts } from "@lidlift/core/library-of-parts";
 import type { Play } from "@lidlift/core/shapes/play";
 import type { MonthOfPlays, Parts } from "@lidlift/core/shapes/sync";
 import type { LocalLibrary } from "../reducer/local-library";
 
-/** What the server last said. */
+/** The server's state as of the last pull. */
 export interface Snapshot {
 	parts: Parts;
-	/** Null while the plays are still on their way: the shelf doesn't wait for them. */
+	/** Null until the plays are loaded: the shelf renders without them. */
 	months: readonly MonthOfPlays[] | null;
-	/** The ETag of the manifest that all of this matches. */
+	/** The ETag of the manifest that `parts` and `months` match. */
 	etag: string | null;
-	/** By the server's clock. */
+	/** Server time, in milliseconds. */
 	pulledAt: number;
 }
 
-function byKey<Value>(
-	records: readonly Value[],
-	keyOf: (record: Value) => string,
-): Map<string, Value> {
-	return new Map(records.map((record) => [keyOf(record), record]));
-}
-
-const idOf = ({ id }: { id: string }): string => id;
-const gameIdOf = ({ gameId }: { gameId: string }): string => gameId;
-
-/** A play that changed in the middle of a pull may be in two months, or name a game that the next pull brings. */
-function playsOf(
+/** A play that changed during a pull may appear in two months, or reference a game that only the next pull fetches. */
+function collectPlays(
 	months: readonly MonthOfPlays[],
 	games: LocalLibrary["games"],
 ): Play[] {
@@ -39,17 +30,11 @@ function playsOf(
 	return [...plays.values()];
 }
 
-export function toLibrary({ parts, months }: Snapshot): LocalLibrary {
-	const games = byKey(parts.games.data, idOf);
-	const { items, keptAside, removed } = parts.shelf.data;
+export function buildLibrary({ parts, months }: Snapshot): LocalLibrary {
+	const library = libraryOfParts(parts);
 	return {
-		account: parts.account.data,
-		games,
-		shelf: byKey(items, gameIdOf),
-		keptAside: byKey(keptAside, gameIdOf),
-		removed: byKey(removed, gameIdOf),
-		personal: byKey(parts.personal.data, gameIdOf),
-		people: byKey(parts.people.data, idOf),
-		plays: playsOf(months ?? [], games),
+		...library,
+		removed: byGameId(parts.shelf.data.removed),
+		plays: collectPlays(months ?? [], library.games),
 	};
 }
