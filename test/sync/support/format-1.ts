@@ -1,7 +1,7 @@
 import { playRoutes } from "@lidlift/core/routes/plays";
 import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { readFile } from "node:fs/promises";
-import { findGame } from "../../support/find-game";
+import { catalogGame } from "../../support/records";
 import type { TestPerson } from "../../support/test-server";
 
 /**
@@ -9,12 +9,17 @@ import type { TestPerson } from "../../support/test-server";
  * The fixture is frozen. If a test of it fails, teach the app to read it; don't write it anew.
  */
 export async function storageInFormat1(person: TestPerson) {
-	const { id: gameId } = await findGame(person, "Azul");
+	const { id: gameId } = await catalogGame(person, "Azul");
 	const participants = [{ guestName: "Jon", categoryScores: { Score: 61 } }];
 	await person.call(shelfRoutes.addToShelf, { body: { gameId } });
-	const play = await person.call(playRoutes.createPlay, { body: { gameId, playedOn: "2026-03-14", participants } });
+	const play = await person.call(playRoutes.createPlay, {
+		body: { gameId, playedOn: "2026-03-14", participants },
+	});
 
-	const fixture = await readFile(new URL("../fixtures/format-1.txt", import.meta.url), "utf8");
+	const fixture = await readFile(
+		new URL("../fixtures/format-1.txt", import.meta.url),
+		"utf8",
+	);
 	const lines = fixture
 		.replaceAll("PROFILE_ID", person.id)
 		.replaceAll("AZUL_ID", gameId)
