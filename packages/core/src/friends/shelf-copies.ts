@@ -1,0 +1,29 @@
+import type { Library } from "../library";
+import type { OwnedGame } from "../shapes/friends";
+import type { Game } from "../shapes/game";
+import type { ShelfStatus } from "../shapes/shelf";
+
+/** The viewer's games with this `status`, in the shape that the server gives for a friend's shelf. */
+export function listShelfCopies(
+	{ shelf, games }: Pick<Library, "shelf" | "games">,
+	status: ShelfStatus,
+): OwnedGame[] {
+	return [...shelf.values()].flatMap((entry) => {
+		const game = games.get(entry.gameId);
+		return game && entry.status === status ? { game, tags: entry.tags } : [];
+	});
+}
+
+/** Returns `game` with each null value taken from `fallback`. */
+export function fillUnknownFacts(game: Game, fallback: Game): Game {
+	// Keeps the object's identity, which keys the cache of normalized names.
+	if (game.id === fallback.id) return game;
+	return {
+		...game,
+		minPlayers: game.minPlayers ?? fallback.minPlayers,
+		maxPlayers: game.maxPlayers ?? fallback.maxPlayers,
+		playMinutes: game.playMinutes ?? fallback.playMinutes,
+		difficulty: game.difficulty ?? fallback.difficulty,
+		coverUrl: game.coverUrl ?? fallback.coverUrl,
+	};
+}
