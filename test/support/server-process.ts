@@ -6,89 +6,107 @@ import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { keepLogLine } from "./keep-log-line";
 import {
-	prepareSurroundings,
-	sparePort,
-	type SurroundingsOptions,
-} from "./surroundings";
+	createTestEnvironment,
+	findFreePort,
+	type TestEnvironmentOptions,
+} from "./test-environment";
 
-const ROOT = fileURLToPath(new URL("../..", import.meta.url));
-const PRODUCTION_ENTRY = "apps/server/src/main.ts";
-/** Like the production entry, with the local answering engine and verifier handed in. */
+export const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
+export const PRODUCTION_ENTRY = "apps/server/src/main.ts";
+/** The production server with the local answering engine and verifier injected. */
 export const DEV_API_ENTRY = "test/support/dev-api-entry.ts";
 
-function controlProcess(entry: string, settings: SettingsSource) {
+export interface ServerProcessOptions extends TestEnvironmentOptions {
+	/** Relative to the repository root. */
+	entry?: string;
+}
+
+function createProcessController(entry: string, settings: SettingsSource) {
 	const url = `http://127.0.0.1:${settings.PORT}`;
 	const logLines: string[] = [];
 	let child: ChildProcess | undefined;
-	let exited: Promise<unknown[]> = Promise.resolve([]);
+	let closed: Promise<unknown[]> = Promise.resolve([]);
 
-	/** Resolves to the exit code, which is null when the signal ended the process. */
+	/** Resolves to the exit code, which is null when the signal terminated the process. */
 	async function kill(signal: NodeJS.Signals = "SIGKILL") {
 		child?.kill(signal);
-		return (await exited)[0];
+		const [exitCode] = await closed;
+		return exitCode;
 	}
 
-	/** Kills the process if it runs, and starts it on the same database and port. */
+	/** Kills the process if it is running, and starts it on the same database and port. */
 	async function restart() {
 		await kill();
 		const started = spawn(process.execPath, ["--import", "tsx", entry], {
-			cwd: ROOT,
+			cwd: ROOT_DIRECTORY,
 			env: { ...process.env, ...settings },
-			stdio: ["ignore", "pipe", "inherit"],
+			stdio: ["ignore", "pipe", "pipe"],
 		});
 		child = started;
-		exited = once(started, "exit");
+		closed = once(started, "close");
+		createInterface(started.stderr).on("line", (line) => {
+			logLines.push(line);
+			console.error(line);
+		});
 		await new Promise<void>((resolve, reject) => {
 			createInterface(started.stdout).on("line", (line) => {
 				keepLogLine(logLines, line);
 				if (line.includes('"msg":"listening"')) resolve();
 			});
-			exited.then(() => reject(new Error("The server did not start")), reject);
+			closed.then(
+				([exitCode]) =>
+					reject(
+						new Error(`${entry} exited with code ${exitCode} before listening`),
+					),
+				reject,
+			);
 		});
 	}
 
 	return {
 		url,
+		/** Both stdout and stderr. */
 		logLines,
 		kill,
 		restart,
-		pid: () => child?.pid,
-		/** The same person, talking to this process. */
-		as: ({ token }: { token: string }) =>
+		getPid: () => child?.pid,
+		/** An API client that sends `token` to this process. */
+		createClient: ({ token }: { token: string | null }) =>
 			createApiClient({ serverUrl: url, getToken: () => token }),
 	};
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-/** The production entry, or another `entry` (a path from the root), as a child process on a database of its own. */
+/** Starts `entry` as a child process on a new database. */
 export async function startServerProcess({
 	entry = PRODUCTION_ENTRY,
 	...options
-}: SurroundingsOptions & { entry?: string } = {}) {
-	const surroundings = await prepareSurroundings(options);
-	const first = controlProcess(entry, surroundings.settings);
-	const processes = [first];
+}: ServerProcessOptions = {}) {
+	const environment = await createTestEnvironment(options);
+	const firstProcess = createProcessController(entry, environment.settings);
+	const processes = [firstProcess];
 
-	/** Another process on the same database, with a port of its own. */
-	async function startTwin() {
-		const twin = controlProcess(entry, {
-			...surroundings.settings,
-			PORT: String(await sparePort()),
+	/** Starts another process on its own port, with the same settings except for `overrides`. */
+	async function startAdditionalProcess(overrides: SettingsSource = {}) {
+		const additionalProcess = createProcessController(entry, {
+			...environment.settings,
+			PORT: String(await findFreePort()),
+			...overrides,
 		});
-		processes.push(twin);
-		await twin.restart();
-		return twin;
+		processes.push(additionalProcess);
+		await additionalProcess.restart();
+		return additionalProcess;
 	}
 
 	async function close() {
 		await Promise.all(processes.map(({ kill }) => kill()));
-		await surroundings.close();
+		await environment.close();
 	}
 
-	await first.restart().catch(async (error) => {
+	await firstProcess.restart().catch(async (error) => {
 		await close();
 		throw error;
 	});
-	return { ...surroundings, ...first, startTwin, close };
+	return { ...environment, ...firstProcess, startAdditionalProcess, close };
 }

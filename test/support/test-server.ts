@@ -3,11 +3,15 @@ import { readSettings } from "@lidlift/env/settings";
 import { createLog } from "@lidlift/server/create-log";
 import { startServer } from "@lidlift/server/start-server";
 import { keepLogLine } from "./keep-log-line";
-import { prepareSurroundings, type SurroundingsOptions } from "./surroundings";
+import {
+	createTestEnvironment,
+	type TestEnvironmentOptions,
+} from "./test-environment";
 
 export type { SignedInPerson as TestPerson } from "@lidlift/dev-server/sign-up";
 
-export interface TestServerOptions extends SurroundingsOptions, OutsideParts {
+export interface TestServerOptions
+	extends TestEnvironmentOptions, OutsideParts {
 	webRoot?: string;
 }
 
@@ -19,27 +23,27 @@ export async function startTestServer({
 	settings,
 	...parts
 }: TestServerOptions = {}) {
-	const surroundings = await prepareSurroundings({ standIns, settings });
+	const environment = await createTestEnvironment({ standIns, settings });
 	const logLines: string[] = [];
 	try {
 		const server = await startServer({
-			...(standIns && surroundings.standIns.outsideParts),
+			...(standIns && environment.standIns.outsideParts),
 			...parts,
-			settings: readSettings(surroundings.settings),
+			settings: readSettings(environment.settings),
 			log: createLog({ write: (line) => keepLogLine(logLines, line) }),
 		});
 		return {
-			...surroundings,
+			...environment,
 			context: server.context,
 			db: server.context.db,
 			logLines,
 			async close() {
 				await server.close();
-				await surroundings.close();
+				await environment.close();
 			},
 		};
 	} catch (error) {
-		await surroundings.close();
+		await environment.close();
 		throw error;
 	}
 }

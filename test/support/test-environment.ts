@@ -12,17 +12,17 @@ import type { SettingsSource } from "@lidlift/env/settings";
 import { createApiClient } from "@lidlift/sync/api-client";
 import { randomBytes, randomInt } from "node:crypto";
 
-export interface SurroundingsOptions {
+export interface TestEnvironmentOptions {
 	/** Adds every stand-in that `npm run dev` has. Without it the server has mail alone, like a bare production one. */
 	standIns?: boolean;
 	settings?: SettingsSource;
 }
 
-// Below the range that the system hands out, so nothing takes the port while a server starts or restarts.
-export const sparePort = () => freePortFrom(randomInt(12_000, 32_000));
+// Below the ephemeral range, so no outgoing connection binds the port while a server starts or restarts.
+export const findFreePort = () => freePortFrom(randomInt(12_000, 32_000));
 
-/** All that a server under test needs around it: a fresh database, stand-ins, an address and settings. */
-export async function prepareSurroundings(options: SurroundingsOptions) {
+/** Creates the dependencies of a server under test: a new database, stand-ins, a URL and settings. */
+export async function createTestEnvironment(options: TestEnvironmentOptions) {
 	const databaseUrl = siblingUrl(
 		developmentDatabaseUrl(),
 		`lidlift_test_${randomBytes(6).toString("hex")}`,
@@ -30,7 +30,7 @@ export async function prepareSurroundings(options: SurroundingsOptions) {
 	await createDatabase(databaseUrl);
 	const standIns = await startStandIns();
 	const { mailbox } = standIns;
-	const port = options.settings?.PORT ?? String(await sparePort());
+	const port = options.settings?.PORT ?? String(await findFreePort());
 	const url = `http://127.0.0.1:${port}`;
 	const settings: SettingsSource = {
 		...standIns.basicSettings,
@@ -53,7 +53,7 @@ export async function prepareSurroundings(options: SurroundingsOptions) {
 				displayName: `Player ${handle}`,
 				...(typeof who === "string" ? { displayName: who } : who),
 			},
-			// As through a proxy, each from a network of their own, so the limit by client is not met.
+			// A distinct client IP address for each account avoids the per-client rate limit.
 			{ "X-Forwarded-For": `10.${randomBytes(3).join(".")}` },
 		);
 	}
