@@ -1,7 +1,10 @@
+import { accountEndpoints } from "./nouns/account";
 import { authEndpoints } from "./nouns/auth";
 import { catalogEndpoints } from "./nouns/catalog";
 import { exportEndpoints } from "./nouns/export";
 import { gameEndpoints } from "./nouns/games";
+import { householdEndpoints } from "./nouns/households";
+import { membershipEndpoints } from "./nouns/membership";
 import { photoEndpoints } from "./nouns/photos";
 import { playEndpoints } from "./nouns/plays";
 import { profileEndpoints } from "./nouns/profile";
@@ -10,10 +13,13 @@ import { shelfEndpoints } from "./nouns/shelf";
 import { syncEndpoints } from "./nouns/sync";
 
 export const endpoints = [
+	...accountEndpoints,
 	...authEndpoints,
 	...catalogEndpoints,
 	...exportEndpoints,
 	...gameEndpoints,
+	...householdEndpoints,
+	...membershipEndpoints,
 	...photoEndpoints,
 	...playEndpoints,
 	...profileEndpoints,

@@ -1,6 +1,7 @@
 import type { Route } from "@lidlift/core/routes/define-route";
 import { catalogRoutes } from "@lidlift/core/routes/catalog";
 import type { Identity } from "@lidlift/dev-server/sign-up";
+import { localParts } from "@lidlift/dev-server/stand-ins";
 import type { ApiClient } from "@lidlift/sync/api-client";
 import { describe } from "vitest";
 import { createFakeServer } from "../../fake-server/fake-server";
@@ -30,7 +31,7 @@ function checked(server: ContractServer): ContractServer {
 /** Runs the same tests against the fake server and the real one, which keeps the fake honest. */
 export function describeBothServers(define: (server: ContractServer) => void) {
 	describe("the fake server", () => define(checked(createFakeServer())));
-	describe("the real server", () => define(checked(useTestServer())));
+	describe("the real server", () => define(checked(useTestServer(localParts))));
 }
 
 export async function findGame(person: ApiClient, name: string) {

@@ -1,7 +1,9 @@
+import {
+	requireActivePurchase,
+	requireRedeemable,
+} from "@lidlift/core/households/purchases";
 import { Refusal } from "@lidlift/core/refusal";
 import type { Membership } from "@lidlift/core/shapes/membership";
-import type { Profile } from "@lidlift/core/shapes/profile";
-import type { PurchaseRow } from "@lidlift/db/models/purchase";
 import type { Context } from "../../context";
 import { createHousehold } from "../households/enter-household";
 import { lockHouseholdOf } from "../households/stored-household";
@@ -10,7 +12,7 @@ import type { VerifiedPurchase } from "./purchase-verifier";
 import { readMembership } from "./read-membership";
 import { settleRenewal } from "./settle-renewal";
 
-async function verify(
+async function verifyReceipt(
 	{ purchaseVerifier, log }: Context,
 	receipt: string,
 ): Promise<VerifiedPurchase> {
@@ -24,21 +26,7 @@ async function verify(
 			"We couldn't check your purchase with the store. Restore it in a moment.",
 		);
 	});
-	if (!purchase)
-		throw new Refusal(
-			400,
-			"bad_receipt",
-			"The store doesn't know that purchase",
-		);
-	if (purchase.renewsAt.getTime() <= Date.now())
-		throw new Refusal(410, "purchase_lapsed", "That membership has ended");
-	return purchase;
-}
-
-function mayBind(known: PurchaseRow, viewer: Profile): boolean {
-	if (known.householdId) return known.householdId === viewer.householdId;
-	// A buyer who deleted their account still pays the store, and has only the receipt to show for it.
-	return known.buyerId === viewer.id || known.buyerId === null;
+	return requireActivePurchase(purchase);
 }
 
 export async function redeemReceipt(
@@ -46,8 +34,8 @@ export async function redeemReceipt(
 	id: string,
 	receipt: string,
 ): Promise<Membership> {
-	const { purchaseId, renewsAt } = await verify(context, receipt);
-	const covered = await context.db.inTransaction(async (db) => {
+	const { purchaseId, renewsAt } = await verifyReceipt(context, receipt);
+	const coveredHousehold = await context.db.inTransaction(async (db) => {
 		const { transaction, models } = db;
 		const viewer = await lockProfile(db, id);
 		const household = viewer.householdId
@@ -55,19 +43,16 @@ export async function redeemReceipt(
 			: await createHousehold(db, id, true);
 
 		await db.lock(`purchase:${purchaseId}`);
-		const known = await models.Purchase.findByPk(purchaseId, { transaction });
-		if (known && !mayBind(known, viewer))
-			throw new Refusal(
-				409,
-				"receipt_taken",
-				`That purchase belongs to another ${known.householdId ? "household" : "account"}`,
-			);
+		const existing = await models.Purchase.findByPk(purchaseId, {
+			transaction,
+		});
+		if (existing) requireRedeemable(existing, viewer);
 		await models.Purchase.upsert(
 			{
 				id: purchaseId,
 				receipt,
 				renewsAt,
-				buyerId: known?.buyerId ?? id,
+				buyerId: existing?.buyerId ?? id,
 				householdId: household.id,
 			},
 			{ transaction },
@@ -75,5 +60,5 @@ export async function redeemReceipt(
 		await settleRenewal(db, household.id);
 		return household;
 	});
-	return readMembership(context, { id, householdId: covered.id });
+	return readMembership(context, { id, householdId: coveredHousehold.id });
 }

@@ -1,0 +1,42 @@
+import { Refusal } from "../refusal";
+import type { Profile } from "../shapes/profile";
+
+/** Either id is null once that account or household is deleted. */
+export interface PurchaseBinding {
+	buyerId: string | null;
+	householdId: string | null;
+}
+
+/** `purchase` is the verifier's result, which is null for an unknown receipt. */
+export function requireActivePurchase<Purchase extends { renewsAt: Date }>(
+	purchase: Purchase | null,
+): Purchase {
+	if (!purchase)
+		throw new Refusal(
+			400,
+			"bad_receipt",
+			"The store doesn't know that purchase",
+		);
+	if (purchase.renewsAt.getTime() <= Date.now())
+		throw new Refusal(410, "purchase_lapsed", "That membership has ended");
+	return purchase;
+}
+
+function canRedeem(binding: PurchaseBinding, viewer: Profile): boolean {
+	if (binding.householdId) return binding.householdId === viewer.householdId;
+	// After the buyer's account is deleted, the receipt is the only proof of ownership.
+	return binding.buyerId === viewer.id || binding.buyerId === null;
+}
+
+/** Throws 409 unless `viewer` may redeem a purchase that already has `binding`. */
+export function requireRedeemable(
+	binding: PurchaseBinding,
+	viewer: Profile,
+): void {
+	if (canRedeem(binding, viewer)) return;
+	throw new Refusal(
+		409,
+		"receipt_taken",
+		`That purchase belongs to another ${binding.householdId ? "household" : "account"}`,
+	);
+}

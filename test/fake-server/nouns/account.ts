@@ -1,0 +1,45 @@
+import { FORMER_PLAYER } from "@lidlift/core/account/former-player";
+import { authRoutes } from "@lidlift/core/routes/auth";
+import { profileRoutes } from "@lidlift/core/routes/profile";
+import { handle, type Call, type Caller } from "../handle";
+import { leaveHousehold } from "./households";
+
+function deleteOtherSessions({ world, email, token }: Call) {
+	for (const [sessionToken, sessionEmail] of world.sessions)
+		if (sessionEmail === email && sessionToken !== token)
+			world.sessions.delete(sessionToken);
+}
+
+function removeFromPlays({ world, viewer }: Caller) {
+	for (const [playId, { value: play }] of world.plays) {
+		if (play.createdBy === viewer.id) world.plays.delete(playId);
+		for (const participant of play.participants) {
+			if (participant.profileId !== viewer.id) continue;
+			participant.profileId = null;
+			participant.guestName = FORMER_PLAYER;
+			participant.isAnonymous = true;
+		}
+	}
+}
+
+function deleteProfile(caller: Caller) {
+	const { world, viewer } = caller;
+	if (viewer.householdId) leaveHousehold(caller);
+	removeFromPlays(caller);
+	for (const { id, requesterId, addresseeId } of world.friendships.values())
+		if (requesterId === viewer.id || addresseeId === viewer.id)
+			world.friendships.delete(id);
+	world.shelves.all.delete(viewer.id);
+	world.personal.all.delete(viewer.id);
+	world.profiles.delete(viewer.id);
+}
+
+export const accountEndpoints = [
+	handle(authRoutes.endOtherSessions, deleteOtherSessions),
+	handle(profileRoutes.deleteAccount, (call) => {
+		if (call.viewer) deleteProfile(call);
+		deleteOtherSessions(call);
+		call.world.sessions.delete(call.token);
+		call.world.accounts.delete(call.email);
+	}),
+];

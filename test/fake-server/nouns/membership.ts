@@ -1,0 +1,76 @@
+import {
+	requireActivePurchase,
+	requireRedeemable,
+} from "@lidlift/core/households/purchases";
+import { membershipRoutes } from "@lidlift/core/routes/membership";
+import type { Membership } from "@lidlift/core/shapes/membership";
+import { readReceipt } from "@lidlift/dev-server/store/local-receipt";
+import { handle, type Caller } from "../handle";
+import { perWorld } from "../world";
+import { createHousehold, findHousehold } from "./households";
+
+interface Purchase {
+	buyerId: string;
+	householdId: string;
+	renewsAt: Date;
+}
+
+const getPurchases = perWorld(() => new Map<string, Purchase>());
+
+function listHouseholdPurchases({ world, viewer }: Caller) {
+	return [...getPurchases(world).values()].filter(
+		({ householdId }) => householdId === viewer.householdId,
+	);
+}
+
+function getMembership(caller: Caller): Membership {
+	const household = findHousehold(caller);
+	const active = household?.membershipActive ?? false;
+	const isBuyer = listHouseholdPurchases(caller).some(
+		({ buyerId }) => buyerId === caller.viewer.id,
+	);
+	return {
+		active,
+		renewsAt: household?.membershipRenewsAt ?? null,
+		householdId: caller.viewer.householdId,
+		boughtByYou: active && isBuyer,
+		onSale: true,
+	};
+}
+
+/** Emulates the real table's ON DELETE SET NULL. */
+function findBinding({ world }: Caller, purchaseId: string) {
+	const purchase = getPurchases(world).get(purchaseId);
+	if (!purchase) return undefined;
+	const { buyerId, householdId } = purchase;
+	return {
+		buyerId: world.profiles.has(buyerId) ? buyerId : null,
+		householdId: world.households.has(householdId) ? householdId : null,
+	};
+}
+
+export const membershipEndpoints = [
+	handle(membershipRoutes.getMembership, getMembership),
+	handle(membershipRoutes.redeemReceipt, ({ body, ...caller }) => {
+		const { purchaseId, renewsAt } = requireActivePurchase(
+			readReceipt(body.receipt),
+		);
+		const binding = findBinding(caller, purchaseId);
+		if (binding) requireRedeemable(binding, caller.viewer);
+
+		const household = findHousehold(caller) ?? createHousehold(caller, true);
+		getPurchases(caller.world).set(purchaseId, {
+			buyerId: binding?.buyerId ?? caller.viewer.id,
+			householdId: household.id,
+			renewsAt,
+		});
+		const renewalTimes = listHouseholdPurchases(caller).map((purchase) =>
+			purchase.renewsAt.getTime(),
+		);
+		household.membershipActive = true;
+		household.membershipRenewsAt = new Date(
+			Math.max(...renewalTimes),
+		).toISOString();
+		return getMembership(caller);
+	}),
+];
