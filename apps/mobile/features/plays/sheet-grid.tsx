@@ -1,28 +1,42 @@
 import { formatScore } from "@lidlift/core/plays/scores";
 import type { Participant } from "@lidlift/core/shapes/play";
+import { plural } from "@lidlift/core/words";
+import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode, Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
 import { usePlayerLook } from "./use-player-look";
 
 export interface SheetRow {
 	key: string;
 	label: ReactNode;
-	raised?: boolean;
-	/** Without it the row is one open strip. */
-	cell?: (seat: Participant, column: number) => ReactNode;
+	isRaised?: boolean;
+	/** If omitted, the row has no column dividers. */
+	renderCell?: (seat: Participant) => ReactNode;
 }
 
 interface SheetGridProps {
 	seats: readonly Participant[];
-	/** False entries are left out. */
+	/** `false` entries are skipped. */
 	rows: readonly (SheetRow | false)[];
 	columnsRef?: Ref<ScrollView>;
 }
 
-const COLUMN_WIDTH = 56;
+const MIN_COLUMN_WIDTH = 56;
 const ROW_HEIGHT = 46;
+/** The advance of JetBrains Mono at 16 px, rounded up. */
+const DIGIT_WIDTH = 10;
+const CELL_PADDING = 14;
+
+/** Returns a width at which none of the seat's scores is truncated. */
+function getColumnWidth({ categoryScores, total }: Participant): number {
+	const lengths = [...Object.values(categoryScores), total ?? 0].map(
+		(score) => formatScore(score).length,
+	);
+	const scoreWidth = Math.max(...lengths) * DIGIT_WIDTH + CELL_PADDING;
+	return Math.max(MIN_COLUMN_WIDTH, scoreWidth);
+}
 
 export function RowLabel({ children }: { children: string }): ReactNode {
 	return (
@@ -30,6 +44,21 @@ export function RowLabel({ children }: { children: string }): ReactNode {
 			{children}
 		</Text>
 	);
+}
+
+/** Two single-line texts, because one wrapping text would break a long first name mid-word. */
+export function PlayerName({ seat }: { seat: Participant }): ReactNode {
+	const [firstName, ...otherNames] = usePlayerLook()(seat).name.split(" ");
+	const lines = [firstName, otherNames.join(" ")].filter(Boolean);
+	return lines.map((line, index) => (
+		<Text
+			key={index}
+			numberOfLines={1}
+			className="px-1 text-center font-semibold text-[13px] leading-[16px]"
+		>
+			{line}
+		</Text>
+	));
 }
 
 function Total({ seat }: { seat: Participant }): ReactNode {
@@ -47,44 +76,56 @@ function Total({ seat }: { seat: Participant }): ReactNode {
 export const totalRow: SheetRow = {
 	key: "total",
 	label: <RowLabel>Total</RowLabel>,
-	raised: true,
-	cell: (seat) => <Total seat={seat} />,
+	isRaised: true,
+	renderCell: (seat) => <Total seat={seat} />,
 };
 
-/** A score pad with a column for each player. The labels stay put while a large table scrolls sideways. */
+function ScrollHint({ playerCount }: { playerCount: number }): ReactNode {
+	return (
+		<View className="flex-row flex-wrap items-center gap-x-1 pl-3">
+			<Text variant="muted" className="text-[13px] leading-[16px]">
+				{plural(playerCount, "player")}
+			</Text>
+			<Icon name="arrow-left-right" tone="accent" size={16} />
+		</View>
+	);
+}
+
+/** A table with one column per player. The label column is fixed and the others scroll horizontally. */
 export function SheetGrid({
 	seats,
 	rows,
 	columnsRef,
 }: SheetGridProps): ReactNode {
-	const lookOf = usePlayerLook();
-	// The two halves line up only at one fixed height, which therefore grows with the text.
+	// Labels and cells are in separate containers, so they align only at a fixed row height.
 	const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
-	const height = { height: ROW_HEIGHT * scale };
-	const names: SheetRow = {
-		key: "names",
-		label: null,
-		cell: (seat) => (
-			<Text
-				numberOfLines={2}
-				className="px-1 text-center font-semibold text-[13px] leading-[16px]"
-			>
-				{lookOf(seat).name}
-			</Text>
+	const rowStyle = { height: ROW_HEIGHT * scale };
+	const columns = seats.map((seat) => ({
+		seat,
+		width: getColumnWidth(seat) * scale,
+	}));
+	const contentWidth = columns.reduce((sum, { width }) => sum + width, 0);
+	const [viewportWidth, setViewportWidth] = useState(Infinity);
+
+	const headerRow: SheetRow = {
+		key: "header",
+		label: contentWidth > viewportWidth && (
+			<ScrollHint playerCount={seats.length} />
 		),
+		renderCell: (seat) => <PlayerName seat={seat} />,
 	};
-	const shown = [names, ...rows.filter((row) => row !== false)];
-	const lined = (row: SheetRow) =>
-		cn("border-b border-line", row.raised && "bg-raised");
+	const visibleRows = [headerRow, ...rows.filter((row) => row !== false)];
+	const getRowClassName = (row: SheetRow) =>
+		cn("border-b border-line", row.isRaised && "bg-raised");
 
 	return (
 		<View className="flex-row border-x border-t border-line bg-card">
 			<View className={seats.length > 3 ? "w-[30%]" : "w-[40%]"}>
-				{shown.map((row) => (
+				{visibleRows.map((row) => (
 					<View
 						key={row.key}
-						style={height}
-						className={cn(lined(row), "justify-center border-r")}
+						style={rowStyle}
+						className={cn(getRowClassName(row), "justify-center border-r")}
 					>
 						{row.label}
 					</View>
@@ -96,31 +137,29 @@ export function SheetGrid({
 				bounces={false}
 				tabIndex={Platform.OS === "web" && !columnsRef ? 0 : undefined}
 				keyboardShouldPersistTaps="always"
+				onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
 				className="flex-1"
 				contentContainerClassName="grow"
 			>
-				<View
-					className="grow"
-					style={{ width: seats.length * COLUMN_WIDTH * scale }}
-				>
-					{shown.map(({ cell, ...row }) => (
+				<View className="grow" style={{ width: contentWidth }}>
+					{visibleRows.map((row) => (
 						<View
 							key={row.key}
-							style={height}
-							className={cn(lined(row), "flex-row")}
+							style={rowStyle}
+							className={cn(getRowClassName(row), "flex-row")}
 						>
-							{cell &&
-								seats.map((seat, column) => (
-									<View
-										key={seat.id}
-										className={cn(
-											"flex-1 justify-center border-line",
-											column > 0 && "border-l",
-										)}
-									>
-										{cell(seat, column)}
-									</View>
-								))}
+							{columns.map(({ seat, width }, index) => (
+								<View
+									key={seat.id}
+									style={{ width }}
+									className={cn(
+										"grow justify-center border-line",
+										index > 0 && row.renderCell && "border-l",
+									)}
+								>
+									{row.renderCell?.(seat)}
+								</View>
+							))}
 						</View>
 					))}
 				</View>

@@ -1,5 +1,4 @@
 import { Button } from "@lidlift/ui/button";
-import { Columns } from "@lidlift/ui/columns";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
@@ -10,6 +9,7 @@ import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { MissingPlay } from "../missing-play";
 import { ScorePhoto } from "../photo/score-photo";
+import { PlayColumns } from "../play-columns";
 import { useAnotherRound } from "../use-another-round";
 import { usePlay } from "../use-play";
 import { LoggerActions } from "./logger-actions";
@@ -24,7 +24,7 @@ export function PlayDetailScreen(): ReactNode {
 	const { account, games } = useLibrary();
 	const play = usePlay(id);
 	const startRound = useAnotherRound();
-	const wide = useWide();
+	const isWide = useWide();
 	const game = play && games.get(play.gameId);
 	if (!game) return <MissingPlay title="Play" />;
 
@@ -38,19 +38,21 @@ export function PlayDetailScreen(): ReactNode {
 			actions={isOwn && <LoggerActions play={play} />}
 			footer={
 				<>
-					{wide && <View className="flex-1" />}
+					{isWide && <View className="flex-1" />}
 					{!isOwn && <RemoveMe play={play} />}
 					<Button
 						label="Another round"
 						icon="repeat"
 						variant="primary"
 						onPress={() => startRound(play)}
-						className={wide ? "w-64" : "flex-1"}
+						className={isWide ? "w-64" : "flex-1"}
 					/>
 				</>
 			}
 		>
-			<Columns
+			<PlayColumns
+				playerCount={play.participants.length}
+				categories={play.categories}
 				left={
 					<>
 						<PlaySummary play={play} game={game} />

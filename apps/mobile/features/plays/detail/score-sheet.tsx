@@ -7,11 +7,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RowLabel, SheetGrid, totalRow, type SheetRow } from "../sheet-grid";
 
-function categoryRow(category: string, row: number): SheetRow {
+function createCategoryRow(category: string, index: number): SheetRow {
 	return {
-		key: String(row),
+		key: String(index),
 		label: <RowLabel>{category}</RowLabel>,
-		cell(seat) {
+		renderCell(seat) {
 			const score = scoreIn(seat.categoryScores, category);
 			return (
 				<Text
@@ -35,7 +35,7 @@ export function ScoreSheet({ play }: { play: Play }): ReactNode {
 			<SectionLabel>Score sheet</SectionLabel>
 			<SheetGrid
 				seats={play.participants}
-				rows={[...play.categories.map(categoryRow), totalRow]}
+				rows={[...play.categories.map(createCategoryRow), totalRow]}
 			/>
 		</View>
 	);

@@ -1,5 +1,6 @@
 import { hasResult, isTie, placesOf } from "@lidlift/core/plays/results";
 import { formatScore } from "@lidlift/core/plays/scores";
+import { sidesOf, type Side } from "@lidlift/core/plays/sides";
 import type { Participant, Play } from "@lidlift/core/shapes/play";
 import { isPersonalBest } from "@lidlift/core/stats/personal-bests";
 import { Avatar } from "@lidlift/ui/avatar";
@@ -13,7 +14,7 @@ import { useLibrary } from "@/lib/library/use-library";
 import { ruleWords } from "../rule-words";
 import { usePlayerLook } from "../use-player-look";
 
-function verdictOf(play: Play): string {
+function describeOutcome(play: Play): string {
 	if (play.unfinished) return "Unfinished";
 	if (!hasResult(play)) return "No result";
 	if (play.rule === "cooperative")
@@ -22,17 +23,30 @@ function verdictOf(play: Play): string {
 	return isTie(play) ? "Tie" : ruleWords[play.rule].label;
 }
 
+/** Includes the team's total, because that total determines the rank. */
+function describeTeam(
+	seat: Participant,
+	sides: Side<Participant>[],
+): string | null {
+	const total = sides.find((side) => side.seats.includes(seat))?.total ?? null;
+	if (seat.team === null || total === null) return seat.team;
+	return `${seat.team} · ${formatScore(total)} in all`;
+}
+
 export function Standings({ play }: { play: Play }): ReactNode {
 	const { account, plays } = useLibrary();
-	const lookOf = usePlayerLook();
+	const getPlayerLook = usePlayerLook();
+	const sides = sidesOf(play.participants);
 	const places = placesOf(play);
-	const rankOf = (seat: Participant) => places.get(seat.id) ?? places.size + 1;
-	const ranked = [...play.participants].sort((a, b) => rankOf(a) - rankOf(b));
+	const getRank = (seat: Participant) => places.get(seat.id) ?? places.size + 1;
+	const ranked = [...play.participants].sort((a, b) => getRank(a) - getRank(b));
 	const isBest = isPersonalBest(play, plays, account.profile.id);
 
 	return (
 		<View className="gap-2">
-			<SectionLabel trailing={<Text variant="muted">{verdictOf(play)}</Text>}>
+			<SectionLabel
+				trailing={<Text variant="muted">{describeOutcome(play)}</Text>}
+			>
 				Result
 			</SectionLabel>
 			{ranked.length === 0 ? (
@@ -44,17 +58,17 @@ export function Standings({ play }: { play: Play }): ReactNode {
 					className="border-x border-t border-line bg-card"
 				>
 					{ranked.map((seat) => {
-						const look = lookOf(seat);
+						const look = getPlayerLook(seat);
 						const tone = seat.isWinner ? "win" : undefined;
-						const remarks = [
-							seat.team,
+						const labels = [
+							describeTeam(seat, sides),
 							isBest && look.tone === "accent" && "Personal best",
 						];
 						return (
 							<View key={seat.id} role="listitem">
 								<ListRow
 									title={look.name}
-									subtitle={remarks.filter(Boolean).join(" · ") || undefined}
+									subtitle={labels.filter(Boolean).join(" · ") || undefined}
 									className="px-3"
 									leading={
 										<>

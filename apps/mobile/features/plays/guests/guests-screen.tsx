@@ -24,7 +24,7 @@ import { RenameGuestSheet } from "./rename-guest-sheet";
 function describeGuest({ playCount, lastPlayedOn }: Guest): string {
 	const plays = plural(playCount, "play");
 	return lastPlayedOn
-		? `${plays} · last ${describeTimeSince(lastPlayedOn)}`
+		? `${plays} · last played ${describeTimeSince(lastPlayedOn)}`
 		: plays;
 }
 

@@ -14,7 +14,7 @@ import { MissingPlay } from "../missing-play";
 import { usePlay } from "../use-play";
 import { PlayEditor } from "./play-editor";
 import { usePlayDrafts } from "./use-play-drafts";
-import type { Opening } from "./use-play-editor";
+import type { InitialDraft } from "./use-play-editor";
 
 interface EditPlayProps {
 	playId: string;
@@ -25,17 +25,20 @@ interface EditPlayProps {
 export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
 	const { account, games, plays } = useLibrary();
 	const play = usePlay(playId);
-	const { drafts, keep } = usePlayDrafts();
-	const [opening, setOpening] = useState<Opening>();
+	const { drafts, storeDraft } = usePlayDrafts();
+	const [initialDraft, setInitialDraft] = useState<InitialDraft>();
 
-	const asSaved = useMemo((): Opening | undefined => {
+	const savedDraft = useMemo((): InitialDraft | undefined => {
 		const game = play && games.get(play.gameId);
 		if (!game) return undefined;
 		const expansions = play.expansionIds.flatMap((id) => games.get(id) ?? []);
 		const values = valuesOfPlay(play, game, expansions);
-		return { values, original: values, resumed: false };
+		return { values, original: values, isResumed: false };
 	}, [play, games]);
-	const startOver = useCallback(() => setOpening(asSaved), [asSaved]);
+	const resetDraft = useCallback(
+		() => setInitialDraft(savedDraft),
+		[savedDraft],
+	);
 	const title = useMemo(
 		() =>
 			play && isNewRound
@@ -44,31 +47,32 @@ export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
 		[play, plays, isNewRound],
 	);
 
-	const wasUndone = useIsFocused() && isNewRound && opening && !play;
+	const wasUndone = useIsFocused() && isNewRound && initialDraft && !play;
 	useEffect(() => {
 		if (!wasUndone) return;
-		keep(playId, null);
+		storeDraft(playId, null);
 		goBack("/plays");
-	}, [wasUndone, keep, playId]);
+	}, [wasUndone, storeDraft, playId]);
 
 	if (wasUndone) return null;
-	if (!play || !asSaved) return <MissingPlay title={title} />;
+	if (!play || !savedDraft) return <MissingPlay title={title} />;
 	if (play.createdBy !== account.profile.id) {
 		return <Redirect href={`/plays/${playId}`} />;
 	}
-	if (!opening) {
+	if (!initialDraft) {
 		const draft = drafts?.find(({ original }) => original?.id === playId);
-		if (drafts) setOpening(draft ? { ...draft, resumed: true } : asSaved);
+		if (drafts)
+			setInitialDraft(draft ? { ...draft, isResumed: true } : savedDraft);
 		return null;
 	}
 	return (
 		<PlayEditor
-			key={String(opening.resumed)}
+			key={String(initialDraft.isResumed)}
 			title={title}
-			opening={opening}
+			initialDraft={initialDraft}
 			savedPhotoUrl={play.photoUrl}
-			keep={keep}
-			onStartOver={startOver}
+			storeDraft={storeDraft}
+			onStartOver={resetDraft}
 			leadsToHistory={isNewRound}
 		/>
 	);

@@ -9,17 +9,17 @@ import { GameSearch } from "@/features/shelf/game-search";
 import { useLibrary } from "@/lib/library/use-library";
 import { UnlistedGame } from "./unlisted-game";
 
-const MOST_GAMES = 20;
+const MAX_SUGGESTIONS = 20;
 
-/** The games played lately, and then others from the shelf. */
-function likelyGames({
+/** Returns recently played games first, then other owned games by name. */
+function getSuggestedGames({
 	games,
 	plays,
 	shelf,
 }: Library): { game: Game; note?: string }[] {
 	const recent = new Map<string, { game: Game; note: string }>();
 	for (const { gameId, playedOn } of plays) {
-		if (recent.size === MOST_GAMES || playedOn === null) break;
+		if (recent.size === MAX_SUGGESTIONS || playedOn === null) break;
 		const game = games.get(gameId);
 		if (!game || recent.has(gameId)) continue;
 		recent.set(gameId, { game, note: `Played ${describeTimeSince(playedOn)}` });
@@ -31,37 +31,41 @@ function likelyGames({
 		.sort(byName);
 	return [...recent.values(), ...owned.map((game) => ({ game }))].slice(
 		0,
-		MOST_GAMES,
+		MAX_SUGGESTIONS,
 	);
 }
 
-export function GamePicker({
-	onPick,
-}: {
+interface GamePickerProps {
+	/** Rendered above the suggestions while the query is empty. */
+	header?: ReactNode;
 	onPick: (game: Game) => void;
-}): ReactNode {
+}
+
+export function GamePicker({ header, onPick }: GamePickerProps): ReactNode {
 	const library = useLibrary();
-	const likely = useMemo(() => likelyGames(library), [library]);
+	const suggestions = useMemo(() => getSuggestedGames(library), [library]);
 	return (
 		<GameSearch
 			onPick={onPick}
 			footer={(query) => <UnlistedGame name={query} onPick={onPick} />}
 			idle={
-				likely.length === 0 ? (
-					<EmptyState
-						icon="dice-multiple-outline"
-						title="What did you play?"
-						message="Search for any game. It doesn't have to be on your shelf."
-					/>
-				) : (
-					likely.map((row) => (
+				<>
+					{header}
+					{suggestions.map((row) => (
 						<GameRow
 							key={row.game.id}
 							{...row}
 							onPress={() => onPick(row.game)}
 						/>
-					))
-				)
+					))}
+					{suggestions.length === 0 && (
+						<EmptyState
+							icon="dice-multiple-outline"
+							title="What did you play?"
+							message="Search for any game. It doesn't have to be on your shelf."
+						/>
+					)}
+				</>
 			}
 		/>
 	);

@@ -1,5 +1,5 @@
 import type { Game } from "@lidlift/core/shapes/game";
-import { startPlay, type Invited } from "@lidlift/forms/play/start-play";
+import { startPlay } from "@lidlift/forms/play/start-play";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { router } from "expo-router";
@@ -8,71 +8,81 @@ import { useGame } from "@/features/shelf/use-game";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { DraftList } from "./draft-list";
 import { GamePicker } from "./game-picker";
+import type { LogPlayPreset } from "./log-play-href";
 import { PlayEditor } from "./play-editor";
 import { usePlayDrafts } from "./use-play-drafts";
-import type { Opening } from "./use-play-editor";
+import type { InitialDraft } from "./use-play-editor";
 
-interface NewPlayProps {
-	gameId: string | undefined;
-	invited: Invited;
-}
-
-/** Takes up an unsaved play where there is one, and otherwise starts from the game. */
-export function NewPlay({ gameId, invited }: NewPlayProps): ReactNode {
+/** Resumes the chosen game's draft if it has one, and otherwise starts a play from `preset`. */
+export function NewPlay({ preset }: { preset: LogPlayPreset }): ReactNode {
 	const library = useLibrary();
-	const { drafts, keep } = usePlayDrafts();
-	const named = useGame(gameId ?? "");
+	const { drafts, storeDraft } = usePlayDrafts();
+	const lookup = useGame(preset.gameId ?? "");
 	const history = useLoadState("plays");
-	// Undefined until what it depends on has loaded; null while a game is being chosen.
-	const [opening, setOpening] = useState<Opening | null>();
+	// Undefined while loading; null while the game picker is shown.
+	const [initialDraft, setInitialDraft] = useState<InitialDraft | null>();
 
-	function open(game: Game | undefined): Opening | null {
-		const draft = drafts?.find(
-			({ values, original }) =>
-				!original && (!game || values.game.id === game.id),
-		);
-		if (draft) return { ...draft, resumed: true };
-		if (!game) return null;
-		const values = startPlay(library, game, invited, newId);
-		return { values, original: null, resumed: false };
-	}
-
-	const { friends, guests } = invited;
-	const startOver = useCallback(
-		(game: Game) => {
-			const values = startPlay(library, game, { friends, guests }, newId);
-			setOpening(gameId ? { values, original: null, resumed: false } : null);
+	const catalogExpansions = lookup.relatives?.expansions;
+	const createDraft = useCallback(
+		(game: Game): InitialDraft => {
+			const expansions = preset.expansionIds
+				.flatMap(
+					(id) =>
+						library.games.get(id) ??
+						catalogExpansions?.find((expansion) => expansion.id === id) ??
+						[],
+				)
+				.filter((expansion) => expansion.baseGameIds.includes(game.id));
+			const values = startPlay(library, { ...preset, game, expansions }, newId);
+			return { values, original: null, isResumed: false };
 		},
-		[library, gameId, friends, guests],
+		[library, preset, catalogExpansions],
+	);
+	const resetDraft = useCallback(
+		(game: Game) => setInitialDraft(createDraft(game)),
+		[createDraft],
 	);
 
-	const ready =
-		drafts &&
-		(history.ready || history.error) &&
-		(!gameId || named.game || named.error);
-	if (opening === undefined && ready) setOpening(open(named.game));
+	function findOrCreateDraft(game: Game): InitialDraft {
+		const draft = drafts?.find(
+			({ values, original }) => !original && values.game.id === game.id,
+		);
+		return draft ? { ...draft, isResumed: true } : createDraft(game);
+	}
 
-	if (opening) {
+	const isGamePending = preset.gameId && !lookup.game && !lookup.error;
+	const areExpansionsPending =
+		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
+	const isHistoryPending = !history.ready && !history.error;
+	const isLoading =
+		!drafts || isGamePending || areExpansionsPending || isHistoryPending;
+	if (initialDraft === undefined && !isLoading) {
+		setInitialDraft(lookup.game ? findOrCreateDraft(lookup.game) : null);
+	}
+
+	if (initialDraft) {
 		return (
 			<PlayEditor
-				key={opening.values.id}
+				key={initialDraft.values.id}
 				title="Log play"
-				opening={opening}
-				keep={keep}
-				onStartOver={startOver}
+				initialDraft={initialDraft}
+				storeDraft={storeDraft}
+				onStartOver={resetDraft}
 				leadsToHistory
 			/>
 		);
 	}
 	return (
 		<Screen title="Log play" nav="close" backTo="/plays" width="narrow">
-			{opening === undefined ? (
+			{initialDraft === undefined ? (
 				<SkeletonRows />
 			) : (
 				<GamePicker
+					header={<DraftList navigate={router.replace} />}
 					onPick={(game) => {
-						setOpening(open(game));
+						setInitialDraft(findOrCreateDraft(game));
 						router.setParams({ gameId: game.id });
 					}}
 				/>

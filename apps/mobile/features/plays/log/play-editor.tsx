@@ -1,6 +1,5 @@
 import type { Game } from "@lidlift/core/shapes/game";
 import { Button } from "@lidlift/ui/button";
-import { Columns } from "@lidlift/ui/columns";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
@@ -9,6 +8,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { PhotoButton } from "../photo/photo-button";
+import { PlayColumns } from "../play-columns";
 import { DraftNote } from "./draft-note";
 import { ExpansionsField } from "./expansions-field";
 import { GameField } from "./game-field";
@@ -18,35 +18,35 @@ import { PlayersField } from "./players/players-field";
 import { Keypad } from "./scores/keypad";
 import { ScoresField } from "./scores/scores-field";
 import { useScorePad } from "./scores/use-score-pad";
-import type { KeepDraft } from "./use-play-drafts";
-import { usePlayEditor, type Opening } from "./use-play-editor";
+import type { StoreDraft } from "./use-play-drafts";
+import { usePlayEditor, type InitialDraft } from "./use-play-editor";
 import { WhenFields } from "./when-fields";
 
 interface PlayEditorProps {
 	title: string;
-	opening: Opening;
+	initialDraft: InitialDraft;
 	savedPhotoUrl?: string | null;
-	keep: KeepDraft;
+	storeDraft: StoreDraft;
 	onStartOver: (game: Game) => void;
-	/** Otherwise Save leads back to where the person came from. */
+	/** If false, saving navigates back to the previous screen. */
 	leadsToHistory: boolean;
 }
 
 // Memoized, since its parent renders again each time that the draft is stored.
 export const PlayEditor = memo(function PlayEditor({
 	title,
-	opening,
+	initialDraft,
 	savedPhotoUrl = null,
-	keep,
+	storeDraft,
 	onStartOver,
 	leadsToHistory,
 }: PlayEditorProps) {
-	const wide = useWide();
+	const isWide = useWide();
 	// Logging is free of upsell, so only members see the photo button.
 	const isMember = useLibrary(
 		({ account }) => account.household?.membershipActive,
 	);
-	const editor = usePlayEditor(opening, keep, () =>
+	const editor = usePlayEditor(initialDraft, storeDraft, () =>
 		leadsToHistory ? router.dismissTo("/plays?view=history") : goBack("/plays"),
 	);
 	const { form } = editor;
@@ -54,15 +54,19 @@ export const PlayEditor = memo(function PlayEditor({
 	const pad = useScorePad(form);
 	const photoUrl = editor.photo === undefined ? savedPhotoUrl : editor.photo;
 
-	const saveButton = (className: string) => (
+	const renderSaveButton = (className: string) => (
 		<Button
 			label="Save play"
 			variant="primary"
-			onPress={form.save}
+			onPress={() => {
+				// The keypad would hide a validation error.
+				pad.close();
+				void form.save();
+			}}
 			className={className}
 		/>
 	);
-	const setting = (
+	const optionalFields = (
 		<>
 			<PlaceField
 				place={values.place}
@@ -82,43 +86,45 @@ export const PlayEditor = memo(function PlayEditor({
 		<Screen
 			title={title}
 			nav="close"
-			onBack={editor.close}
+			backTo="/plays"
 			scroll
 			scrollRef={pad.pageRef}
 			footer={
 				pad.hasKeypad && pad.active ? (
 					<Keypad form={form} pad={pad} cell={pad.active}>
-						{saveButton("px-5")}
+						{renderSaveButton("px-5")}
 					</Keypad>
 				) : (
 					<>
-						{wide && <View className="flex-1" />}
+						{isWide && <View className="flex-1" />}
 						{isMember && (
 							<PhotoButton
 								hasPhoto={photoUrl !== null}
 								onPick={editor.setPhoto}
 							/>
 						)}
-						{saveButton(wide ? "w-64" : "flex-1")}
+						{renderSaveButton(isWide ? "w-64" : "flex-1")}
 					</>
 				)
 			}
 		>
-			{opening.resumed && (
+			{initialDraft.isResumed && (
 				<DraftNote
 					onDiscard={() => {
-						editor.discard();
+						editor.discardDraft();
 						onStartOver(values.game);
 					}}
 				/>
 			)}
-			<Columns
+			<PlayColumns
+				playerCount={values.seats.length}
+				categories={values.categories}
 				left={
 					<>
 						<GameField game={values.game} change={change} />
 						<WhenFields form={form} onFocus={pad.close} />
 						<PlayersField seats={values.seats} change={change} />
-						{wide && setting}
+						{isWide && optionalFields}
 					</>
 				}
 				right={
@@ -132,7 +138,7 @@ export const PlayEditor = memo(function PlayEditor({
 								editor.setPhoto(savedPhotoUrl ? null : undefined)
 							}
 						/>
-						{!wide && setting}
+						{!isWide && optionalFields}
 					</>
 				}
 			/>

@@ -12,12 +12,12 @@ export type PlayDraft = z.infer<typeof playDraft>;
 
 const playDrafts = z.array(playDraft);
 
-export type KeepDraft = (playId: string, draft: PlayDraft | null) => void;
+export type StoreDraft = (playId: string, draft: PlayDraft | null) => void;
 
 interface PlayDrafts {
 	/** The last one touched comes first. Null until they have been read. */
 	drafts: PlayDraft[] | null;
-	keep: KeepDraft;
+	storeDraft: StoreDraft;
 }
 
 /** There can be several, so that a filler is logged while the long game's timer runs on. */
@@ -28,7 +28,7 @@ export function usePlayDrafts(): PlayDrafts {
 		latest.current = value;
 	}, [value]);
 
-	const keep = useCallback<KeepDraft>(
+	const storeDraft = useCallback<StoreDraft>(
 		(playId, draft) => {
 			const others = (latest.current ?? []).filter(
 				({ values }) => values.id !== playId,
@@ -38,5 +38,5 @@ export function usePlayDrafts(): PlayDrafts {
 		},
 		[save],
 	);
-	return { drafts: loaded ? (value ?? []) : null, keep };
+	return { drafts: loaded ? (value ?? []) : null, storeDraft };
 }

@@ -1,66 +1,70 @@
 import type { PlayValues } from "@lidlift/forms/play/play-values";
 import { usePlayForm, type PlayForm } from "@lidlift/forms/play/use-play-form";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { goBack } from "@lidlift/ui/lib/go-back";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { useCallback, useRef } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useRef } from "react";
 import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
-import type { KeepDraft, PlayDraft } from "./use-play-drafts";
+import type { StoreDraft, PlayDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
 
-/** What the form starts with. */
-export interface Opening extends PlayDraft {
-	/** It was left unsaved earlier. */
-	resumed: boolean;
+export interface InitialDraft extends PlayDraft {
+	/** True if it was loaded from the stored drafts. */
+	isResumed: boolean;
 }
 
 interface PlayEditorState {
 	form: PlayForm;
-	/** A new picture, null once the saved one is removed, or undefined while neither has happened. */
+	/** A data URI for a new photo, null if the saved photo is removed, undefined if unchanged. */
 	photo: string | null | undefined;
 	setPhoto: (photo: string | null | undefined) => void;
-	discard: () => void;
-	close: () => void;
+	discardDraft: () => void;
 }
 
 const photoChange = z.object({ photo: z.string().nullable() });
 
 /** The form, kept as a draft from its first change until it is saved or discarded. */
 export function usePlayEditor(
-	{ values: start, original, resumed }: Opening,
-	keep: KeepDraft,
+	{ values: initialValues, original, isResumed }: InitialDraft,
+	storeDraft: StoreDraft,
 	onSaved: () => void,
 ): PlayEditorState {
 	const savePlay = useSavePlay();
 	const isSaved = useRef(false);
-	// Stored apart, because the draft is written again at every key.
-	const stored = useDeviceValue(`play-photo:${start.id}`, photoChange);
-	const photo = stored.value?.photo;
+	// A separate storage key, because the draft is rewritten on every keystroke.
+	const storedPhoto = useDeviceValue(
+		`play-photo:${initialValues.id}`,
+		photoChange,
+	);
+	const photo = storedPhoto.value?.photo;
 
 	const isUntouched = useCallback(
 		(values: PlayValues) =>
-			!resumed &&
+			!isResumed &&
 			photo === undefined &&
-			JSON.stringify(values) === JSON.stringify(start),
-		[resumed, photo, start],
+			JSON.stringify(values) === JSON.stringify(initialValues),
+		[isResumed, photo, initialValues],
 	);
 
-	function discard() {
-		keep(start.id, null);
-		if (photo !== undefined) void stored.save(null);
+	function discardDraft() {
+		storeDraft(initialValues.id, null);
+		if (photo !== undefined) void storedPhoto.save(null);
 	}
 
 	const form = usePlayForm({
-		defaultValues: start,
+		defaultValues: initialValues,
 		onChange: useCallback(
 			(values) =>
-				keep(values.id, isUntouched(values) ? null : { values, original }),
-			[keep, isUntouched, original],
+				storeDraft(
+					values.id,
+					isUntouched(values) ? null : { values, original },
+				),
+			[storeDraft, isUntouched, original],
 		),
 		onProblem: (message) => showToast(message, { tone: "danger" }),
 		async onSubmit(values) {
-			// The button can still be pressed while the screen slides away.
+			// The button stays pressable during the exit transition.
 			if (isSaved.current) return;
 			isSaved.current = true;
 			try {
@@ -69,25 +73,28 @@ export function usePlayEditor(
 				isSaved.current = false;
 				return showToast(errorMessage(error), { tone: "danger" });
 			}
-			discard();
+			discardDraft();
 			onSaved();
 		},
 	});
+
+	function announceDraft() {
+		if (isSaved.current || isUntouched(form.values)) return;
+		showToast("Not saved yet. Your draft is kept.", {
+			action: { label: "Discard", onPress: discardDraft },
+		});
+	}
+	// Covers the Close button, Android's Back button and the iOS back gesture.
+	const navigation = useNavigation();
+	useEffect(() => navigation.addListener("beforeRemove", announceDraft));
 
 	return {
 		form,
 		photo,
 		setPhoto(next) {
-			void stored.save(next === undefined ? null : { photo: next });
-			keep(start.id, { values: form.values, original });
+			void storedPhoto.save(next === undefined ? null : { photo: next });
+			storeDraft(initialValues.id, { values: form.values, original });
 		},
-		discard,
-		close() {
-			goBack("/plays");
-			if (isUntouched(form.values)) return;
-			showToast("Not saved yet. Your draft is kept.", {
-				action: { label: "Discard", onPress: discard },
-			});
-		},
+		discardDraft,
 	};
 }

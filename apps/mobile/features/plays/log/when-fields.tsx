@@ -1,4 +1,4 @@
-import { describeDay } from "@lidlift/core/days";
+import { addToDay, describeDay, today } from "@lidlift/core/days";
 import { startTimer, stopTimer } from "@lidlift/forms/play/timer-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { DateField } from "@lidlift/ui/date-field";
@@ -18,13 +18,17 @@ interface WhenFieldsProps {
 
 export function WhenFields({ form, onFocus }: WhenFieldsProps): ReactNode {
 	const { values, problems, change } = form;
+	const isRecent =
+		values.playedOn === today() ||
+		values.playedOn === addToDay(today(), -1, "day");
 	return (
 		<View className="gap-1.5">
 			<View className="flex-row gap-2">
 				<DateField
 					label="Date"
 					value={values.playedOn}
-					text={describeDay(values.playedOn)}
+					// The long form of any other date is truncated on a narrow phone.
+					text={isRecent ? describeDay(values.playedOn) : undefined}
 					onChange={(playedOn) => change({ playedOn })}
 					className="flex-1"
 				/>

@@ -1,7 +1,9 @@
 import { IconButton } from "@lidlift/ui/icon-button";
+import { Overlay } from "@lidlift/ui/overlay";
 import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
-import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 interface PhotoViewerProps {
@@ -9,32 +11,29 @@ interface PhotoViewerProps {
 	onClose: () => void;
 }
 
-const ZOOM = 2.5;
+const ZOOM_FACTOR = 2.5;
 
 export function PhotoViewer({ uri, onClose }: PhotoViewerProps): ReactNode {
 	const window = useWindowDimensions();
 	const insets = useSafeAreaInsets();
-	const [zoomed, setZoomed] = useState(false);
+	const [isZoomed, setIsZoomed] = useState(false);
 	const [aspectRatio, setAspectRatio] = useState(1);
-	const fitted = Math.min(window.width, window.height * aspectRatio);
-	const width = Math.floor(fitted * (zoomed ? ZOOM : 1));
+	const fittedWidth = Math.min(window.width, window.height * aspectRatio);
+	const width = Math.floor(fittedWidth * (isZoomed ? ZOOM_FACTOR : 1));
 
 	return (
-		<Modal
-			statusBarTranslucent
-			aria-label="Score photo"
-			onRequestClose={onClose}
-		>
+		<Overlay label="Score photo" onRequestClose={onClose}>
+			<StatusBar style="light" />
 			<View className="flex-1 bg-black" onAccessibilityEscape={onClose}>
 				<View
 					className="absolute z-10 flex-row bg-black/60"
 					style={{ top: insets.top + 8, right: insets.right + 8 }}
 				>
 					<IconButton
-						icon={zoomed ? "magnify-minus-outline" : "magnify-plus-outline"}
-						label={zoomed ? "Zoom out" : "Zoom in"}
+						icon={isZoomed ? "magnify-minus-outline" : "magnify-plus-outline"}
+						label={isZoomed ? "Zoom out" : "Zoom in"}
 						tone="white"
-						onPress={() => setZoomed(!zoomed)}
+						onPress={() => setIsZoomed(!isZoomed)}
 						className="web:hover:bg-white/20"
 					/>
 					<IconButton
@@ -45,7 +44,11 @@ export function PhotoViewer({ uri, onClose }: PhotoViewerProps): ReactNode {
 						className="web:hover:bg-white/20"
 					/>
 				</View>
-				<ScrollView contentContainerClassName="grow">
+				{/* maximumZoomScale enables pinch zoom on iOS only, hence the zoom button. */}
+				<ScrollView
+					maximumZoomScale={ZOOM_FACTOR}
+					contentContainerClassName="grow"
+				>
 					<ScrollView
 						horizontal
 						tabIndex={0}
@@ -63,6 +66,6 @@ export function PhotoViewer({ uri, onClose }: PhotoViewerProps): ReactNode {
 					</ScrollView>
 				</ScrollView>
 			</View>
-		</Modal>
+		</Overlay>
 	);
 }

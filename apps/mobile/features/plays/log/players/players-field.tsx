@@ -22,19 +22,22 @@ import { AddPlayerSheet } from "./add-player-sheet";
 import { LastLineUp } from "./last-line-up";
 import type { SeatingProps } from "./seating-props";
 
-const MOST_CHIPS = 9;
+const MAX_CHIP_COUNT = 9;
 
 export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 	const library = useLibrary();
-	const lookOf = usePlayerLook();
-	const [adding, setAdding] = useState(false);
-	const [leaving, setLeaving] = useState<SeatValues>();
+	const getPlayerLook = usePlayerLook();
+	const [isAdding, setIsAdding] = useState(false);
+	const [seatToRemove, setSeatToRemove] = useState<SeatValues>();
 	const likely = useMemo(
 		() =>
-			likelyPlayers(library, library.account.profile.id).slice(0, MOST_CHIPS),
+			likelyPlayers(library, library.account.profile.id).slice(
+				0,
+				MAX_CHIP_COUNT,
+			),
 		[library],
 	);
-	// A chip keeps its place when it is tapped, so a line-up can be tapped out without looking.
+	// Chips keep their order when toggled, so no target moves between taps.
 	const regulars = likely.map((player) => ({
 		player,
 		seat: findSeat(seats, player),
@@ -43,10 +46,10 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 		.filter((seat) => !regulars.some((chip) => chip.seat === seat))
 		.map((seat) => ({ player: seat, seat }));
 
-	function toggle(player: Player, seat: SeatValues | undefined) {
+	function togglePlayer(player: Player, seat: SeatValues | undefined) {
 		haptic();
 		if (!seat) change(addPlayer(player, newId));
-		else if (hasScores(seat)) setLeaving(seat);
+		else if (hasScores(seat)) setSeatToRemove(seat);
 		else change(removeSeat(seat.id));
 	}
 
@@ -55,14 +58,15 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 			<SectionLabel>Players</SectionLabel>
 			<ChipRow>
 				{[...regulars, ...others].map(({ player, seat }) => {
-					const { name, tone } = lookOf(player);
+					const { name, tone } = getPlayerLook(player);
 					return (
 						<Chip
 							key={player === seat ? seat.id : playerKey(player)}
 							label={name}
 							icon={tone === "friend" ? "account-check" : undefined}
 							selected={seat !== undefined}
-							onPress={() => toggle(player, seat)}
+							onPress={() => togglePlayer(player, seat)}
+							className="max-w-[150px]"
 						/>
 					);
 				})}
@@ -71,30 +75,30 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 						label="Add"
 						aria-label="Add player"
 						icon="plus"
-						onPress={() => setAdding(true)}
+						onPress={() => setIsAdding(true)}
 					/>
 				)}
 			</ChipRow>
 			<LastLineUp seats={seats} change={change} />
-			{adding && (
+			{isAdding && (
 				<AddPlayerSheet
 					seats={seats}
 					change={change}
-					onClose={() => setAdding(false)}
+					onClose={() => setIsAdding(false)}
 				/>
 			)}
-			{leaving && (
+			{seatToRemove && (
 				<Dialog
 					open
-					title={`Remove ${lookOf(leaving).name}?`}
+					title={`Remove ${getPlayerLook(seatToRemove).name}?`}
 					message="The scores in that seat go too."
 					confirmLabel="Remove"
 					danger
 					onConfirm={() => {
-						change(removeSeat(leaving.id));
-						setLeaving(undefined);
+						change(removeSeat(seatToRemove.id));
+						setSeatToRemove(undefined);
 					}}
-					onClose={() => setLeaving(undefined)}
+					onClose={() => setSeatToRemove(undefined)}
 				/>
 			)}
 		</View>

@@ -19,48 +19,57 @@ interface KeypadProps extends ScoringProps {
 }
 
 const DECIMAL_MARK = (0.5).toLocaleString().includes(",") ? "," : ".";
-const LONGEST_SHOWN = 12;
+const MAX_READOUT_LENGTH = 12;
 
-/** The end of what is typed, with what it comes to when it is a sum. */
-function readout(typed: string): string {
+/** Returns the last characters of `typed`, followed by the result if it is a sum. */
+function formatReadout(typed: string): string {
 	const parsed = parseScore(typed);
 	const tail =
-		typed.length > LONGEST_SHOWN ? `…${typed.slice(1 - LONGEST_SHOWN)}` : typed;
+		typed.length > MAX_READOUT_LENGTH
+			? `…${typed.slice(1 - MAX_READOUT_LENGTH)}`
+			: typed;
 	const isSum = parsed.kind === "score" && /\d\s*[+−-]\s*\S/.test(typed);
 	return isSum ? `${tail} = ${formatScore(parsed.value)}` : tail;
 }
 
 export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 	const { values, change } = form;
-	const lookOf = usePlayerLook();
+	const getPlayerLook = usePlayerLook();
 	const seat = values.seats.find(({ id }) => id === cell.seatId);
 	const typed = seat?.scores[cell.row] ?? "";
 
 	const { close } = pad;
 	useEffect(() => {
 		if (Platform.OS !== "android") return;
-		const back = BackHandler.addEventListener("hardwareBackPress", () => {
-			close();
-			return true;
-		});
-		return () => back.remove();
+		const subscription = BackHandler.addEventListener(
+			"hardwareBackPress",
+			() => {
+				close();
+				return true;
+			},
+		);
+		return () => subscription.remove();
 	}, [close]);
 
-	function write(text: string) {
+	function setCellText(text: string) {
 		change(typeScore(cell, text));
 		pad.focus(cell);
 	}
-	const digits = (row: string) =>
-		[...row].map((digit) => (
-			<Key key={digit} face={digit} onPress={() => write(typed + digit)} />
+	const renderDigitKeys = (digits: string) =>
+		[...digits].map((digit) => (
+			<Key
+				key={digit}
+				face={digit}
+				onPress={() => setCellText(typed + digit)}
+			/>
 		));
-	// A second sign corrects the first.
-	const sign = (face: string, label: string) => (
+	// A sign replaces a trailing sign.
+	const renderSignKey = (face: string, label: string) => (
 		<Key
 			quiet
 			face={face}
 			label={label}
-			onPress={() => write(typed.replace(/[+−-]$/, "") + face)}
+			onPress={() => setCellText(typed.replace(/[+−-]$/, "") + face)}
 		/>
 	);
 
@@ -72,44 +81,50 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 		>
 			<View className="flex-row items-center gap-3 pb-1">
 				<View className="flex-1">
-					<Text variant="label" numberOfLines={1}>
-						{seat && lookOf(seat).name} · {values.categories[cell.row]}
-					</Text>
+					{/* Truncated separately, so that a long name cannot hide the category. */}
+					<View className="flex-row items-center gap-2">
+						<Text variant="strong" numberOfLines={1} className="max-w-[55%]">
+							{seat && getPlayerLook(seat).name}
+						</Text>
+						<Text variant="muted" numberOfLines={1} className="flex-1">
+							{values.categories[cell.row]}
+						</Text>
+					</View>
 					<Text
 						numberOfLines={1}
 						className="min-h-[26px] font-mono-bold text-[17px] leading-[26px]"
 					>
-						{readout(typed)}
+						{formatReadout(typed)}
 					</Text>
 				</View>
 				{children}
 			</View>
 			<View className="flex-row gap-1.5">
-				{digits("123")}
+				{renderDigitKeys("123")}
 				<Key
 					quiet
 					icon="backspace-outline"
 					label="Backspace"
-					onPress={() => write(typed.slice(0, -1))}
-					onLongPress={() => write("")}
+					onPress={() => setCellText(typed.slice(0, -1))}
+					onLongPress={() => setCellText("")}
 				/>
 			</View>
 			<View className="flex-row gap-1.5">
-				{digits("456")}
-				{sign("−", "Minus")}
+				{renderDigitKeys("456")}
+				{renderSignKey("−", "Minus")}
 			</View>
 			<View className="flex-row gap-1.5">
-				{digits("789")}
-				{sign("+", "Plus")}
+				{renderDigitKeys("789")}
+				{renderSignKey("+", "Plus")}
 			</View>
 			<View className="flex-row gap-1.5">
 				<Key quiet icon="keyboard-close" label="Hide keypad" onPress={close} />
-				{digits("0")}
+				{renderDigitKeys("0")}
 				<Key
 					quiet
 					face={DECIMAL_MARK}
 					label="Decimal mark"
-					onPress={() => write(typed + DECIMAL_MARK)}
+					onPress={() => setCellText(typed + DECIMAL_MARK)}
 				/>
 				<Key
 					word={cellAfter(values, cell) ? "Next" : "Done"}

@@ -2,37 +2,47 @@ import type { Participant } from "@lidlift/core/shapes/play";
 import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import type { ReactNode } from "react";
-import { RowLabel, SheetGrid, totalRow, type SheetRow } from "../../sheet-grid";
+import {
+	PlayerName,
+	RowLabel,
+	SheetGrid,
+	totalRow,
+	type SheetRow,
+} from "../../sheet-grid";
 import { usePlayerLook } from "../../use-player-look";
 import { Crown } from "./crown";
 import { ScoreCell } from "./score-cell";
 import { TeamButton } from "./team-button";
 import type { ScoringProps } from "./use-score-pad";
 
+/** From this many categories the header scrolls out of view, so the names are repeated above the totals. */
+const LONG_SHEET_ROW_COUNT = 6;
+
 export function ScoreGrid({
 	form,
 	pad,
 	addCategory,
 }: ScoringProps & { addCategory: ReactNode }): ReactNode {
-	const lookOf = usePlayerLook();
+	const getPlayerLook = usePlayerLook();
 	const { values, change } = form;
 	const seats = readSeats(values);
-	const control = (seat: Participant) => ({
+	const isLongSheet = values.categories.length >= LONG_SHEET_ROW_COUNT;
+	const getControlProps = (seat: Participant) => ({
 		seat,
-		name: lookOf(seat).name,
+		name: getPlayerLook(seat).name,
 		change,
 	});
 
 	const categoryRows = values.categories.map((category, row): SheetRow => ({
 		key: String(row),
 		label: <RowLabel>{category}</RowLabel>,
-		cell: (seat) => (
+		renderCell: (seat) => (
 			<ScoreCell
 				form={form}
 				pad={pad}
 				seatId={seat.id}
 				row={row}
-				label={`${category} for ${lookOf(seat).name}`}
+				label={`${category} for ${getPlayerLook(seat).name}`}
 			/>
 		),
 	}));
@@ -44,15 +54,21 @@ export function ScoreGrid({
 				hasTeams(seats) && {
 					key: "team",
 					label: <RowLabel>Team</RowLabel>,
-					cell: (seat) => <TeamButton {...control(seat)} />,
+					renderCell: (seat) => <TeamButton {...getControlProps(seat)} />,
 				},
 				...categoryRows,
-				{ key: "add", label: addCategory },
+				{
+					key: "add",
+					label: addCategory,
+					renderCell: isLongSheet
+						? (seat) => <PlayerName seat={seat} />
+						: undefined,
+				},
 				totalRow,
 				values.rule !== "cooperative" && {
 					key: "winner",
 					label: <RowLabel>Winner</RowLabel>,
-					cell: (seat) => <Crown {...control(seat)} />,
+					renderCell: (seat) => <Crown {...getControlProps(seat)} />,
 				},
 			]}
 		/>

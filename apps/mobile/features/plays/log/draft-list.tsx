@@ -1,0 +1,63 @@
+import { describeDay } from "@lidlift/core/days";
+import { Cover } from "@lidlift/ui/cover";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Text } from "@lidlift/ui/text";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
+import { getLogPlayHref } from "./log-play-href";
+import { useElapsedTime } from "./use-elapsed-time";
+import { usePlayDrafts } from "./use-play-drafts";
+
+interface DraftListProps {
+	/** Defaults to `router.push`. */
+	navigate?: (href: string) => void;
+	maxCount?: number;
+}
+
+function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
+	return (
+		<Text tone="accent" className="font-mono-bold text-[16px]">
+			{useElapsedTime(startedAt)}
+		</Text>
+	);
+}
+
+/** Links to the unsaved plays, most recently changed first. Renders nothing without one. */
+export function DraftList({ navigate, maxCount }: DraftListProps): ReactNode {
+	const plays = useLibrary((library) => library.plays);
+	const drafts = (usePlayDrafts().drafts ?? []).filter(
+		({ original }) => !original || plays.some(({ id }) => id === original.id),
+	);
+	if (drafts.length === 0) return null;
+	return (
+		<View className="gap-2">
+			{drafts.slice(0, maxCount).map(({ values, original }) => (
+				<ListRow
+					key={values.id}
+					title={`Continue ${values.game.name}`}
+					subtitle={`Not saved yet · ${describeDay(values.playedOn)}`}
+					href={
+						original
+							? `/log-play?playId=${values.id}`
+							: getLogPlayHref({ gameId: values.game.id })
+					}
+					follow={navigate}
+					leading={
+						<Cover
+							name={values.game.name}
+							url={values.game.coverUrl}
+							size={36}
+						/>
+					}
+					trailing={
+						values.timerStartedAt === null ? undefined : (
+							<ElapsedTime startedAt={values.timerStartedAt} />
+						)
+					}
+					className="border border-accent bg-tint px-3"
+				/>
+			))}
+		</View>
+	);
+}
