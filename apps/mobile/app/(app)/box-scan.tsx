@@ -2,5 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Scan a box" },
-	async () => (await import("@/features/scan/box-scan-screen")).BoxScanScreen,
+	async () => (await import("@/features/scan/scan-screens")).BoxScanScreen,
 );

@@ -1,6 +1,7 @@
 import { onDemand } from "@/lib/on-demand";
 
-export default onDemand(
-	{ title: "Scan a barcode" },
-	async () => (await import("@/features/scan/scan-screen")).ScanScreen,
-);
+export default onDemand({ title: "Scan a barcode" }, async () => {
+	const screens = await import("@/features/scan/scan-screens");
+	await screens.prepareBarcodeReader();
+	return screens.ScanScreen;
+});

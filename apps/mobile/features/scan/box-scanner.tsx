@@ -21,16 +21,17 @@ export function BoxScanner(): ReactNode {
 	const camera = useRef<CameraView>(null);
 	const { status, chooser } = useTargetList();
 	const [photo, setPhoto] = useState<string | null>(null);
+	const [isCameraReady, setIsCameraReady] = useState(false);
 
 	const scan = useMutation({
 		async mutationFn(source: "camera" | "library") {
-			const taken = await (source === "camera"
+			const dataUri = await (source === "camera"
 				? takePhoto()
 				: pickPhoto(source));
-			setPhoto(taken);
-			if (!taken) return undefined;
+			setPhoto(dataUri);
+			if (!dataUri) return undefined;
 			return api.call(scanRoutes.scanBox, {
-				file: openPlatform("").toUpload(taken),
+				file: openPlatform("").toUpload(dataUri),
 			});
 		},
 		onError: () => setPhoto(null),
@@ -52,8 +53,9 @@ export function BoxScanner(): ReactNode {
 					ref={camera}
 					allowed={access.state === "allowed"}
 					hint="Fill the frame with the lid, title upright"
-					className="h-[380px]"
+					className="h-[360px]"
 					frameClassName="h-64 w-64"
+					onCameraReady={() => setIsCameraReady(true)}
 					onMountError={access.onMountError}
 				/>
 			)}
@@ -72,6 +74,7 @@ export function BoxScanner(): ReactNode {
 						label="Take photo"
 						icon="camera-outline"
 						variant="primary"
+						disabled={!isCameraReady}
 						busy={scan.isPending && scan.variables === "camera"}
 						onPress={() => scan.mutate("camera")}
 						className="flex-1 px-2"

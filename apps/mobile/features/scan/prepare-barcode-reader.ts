@@ -1,2 +1,2 @@
-/** A phone reads barcodes by itself. */
-export function prepareBarcodeReader(): void {}
+/** iOS and Android have a native barcode reader that needs no setup. */
+export async function prepareBarcodeReader(): Promise<void> {}

@@ -9,15 +9,12 @@ import { GameRow } from "@/features/shelf/game-row";
 import { useAddGame } from "@/features/shelf/use-add-game";
 import { useLibrary } from "@/lib/library/use-library";
 import { NoCamera } from "./no-camera";
-import { prepareBarcodeReader } from "./prepare-barcode-reader";
 import { ScannedGame } from "./scanned-game";
 import { TypedBarcode } from "./typed-barcode";
 import { useBarcodeSightings } from "./use-barcode-sightings";
 import { useCameraAccess } from "./use-camera-access";
 import { useTargetList } from "./use-target-list";
 import { Viewfinder } from "./viewfinder";
-
-prepareBarcodeReader();
 
 const LATEST_SHOWN = 20;
 const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };

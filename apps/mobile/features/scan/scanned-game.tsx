@@ -29,19 +29,19 @@ function LinkSheet({
 	code: string;
 	onClose: () => void;
 }): ReactNode {
-	const { link } = useBarcodeGame(code);
-	const pick = (game: Game) => toastFailure(link(game).then(onClose));
+	const { linkGame } = useBarcodeGame(code);
+	const pickGame = (game: Game) => toastFailure(linkGame(game).then(onClose));
 	return (
 		<Sheet open tall title="Which game is it?" onClose={onClose}>
 			<GameSearch
-				onPick={pick}
+				onPick={pickGame}
 				idle={
 					<Text variant="muted">
 						Search for the game with barcode {code}. It will be found by that
 						code from now on.
 					</Text>
 				}
-				footer={(query) => <UnlistedGame name={query} onPick={pick} />}
+				footer={(query) => <UnlistedGame name={query} onPick={pickGame} />}
 			/>
 		</Sheet>
 	);

@@ -3,39 +3,51 @@ import { scanRoutes } from "@lidlift/core/routes/scans";
 import type { Game } from "@lidlift/core/shapes/game";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { api } from "@/lib/api";
+import { useLibrary } from "@/lib/library/use-library";
 import { usePull } from "@/lib/library/use-pull";
 
 interface BarcodeGame {
-	/** Null for a code that nobody has linked. */
+	/** Null if the code has no link; undefined while loading or after an error. */
 	game: Game | null | undefined;
 	error: Error | null;
 	retry: () => void;
-	link: (game: Game) => Promise<void>;
+	linkGame: (game: Game) => Promise<void>;
+}
+
+async function fetchGame(code: string): Promise<Game | null> {
+	try {
+		return await api.call(scanRoutes.findBarcode, { params: { code } });
+	} catch (error) {
+		if (error instanceof Refusal && error.status === 404) return null;
+		throw error;
+	}
 }
 
 export function useBarcodeGame(code: string): BarcodeGame {
 	const queryClient = useQueryClient();
+	const cachedGames = useLibrary((library) => library.games);
 	const pull = usePull();
 	const queryKey = ["barcode", code];
-	const params = { code };
 	const { data, error, refetch } = useQuery({
 		queryKey,
-		queryFn: () =>
-			api.call(scanRoutes.findBarcode, { params }).catch((error: unknown) => {
-				if (error instanceof Refusal && error.status === 404) return null;
-				throw error;
-			}),
+		queryFn: () => fetchGame(code),
 	});
+	// In a shop with no signal, the cache can still tell whether the game is owned.
+	const cachedGame =
+		error &&
+		[...cachedGames.values()].find((game) => game.barcodes.includes(code));
 	return {
-		game: data,
+		game: data === undefined && cachedGame ? cachedGame : data,
 		error,
 		retry: () => void refetch(),
-		async link({ id, isManual }) {
-			// A game entered a moment ago is still in the queue.
+		async linkGame({ id, isManual }) {
+			// A new manual game may still be in the edit queue, which a pull drains first.
 			if (isManual) await pull();
-			const body = { gameId: id };
-			const linked = await api.call(scanRoutes.linkBarcode, { params, body });
-			queryClient.setQueryData(queryKey, linked);
+			const linkedGame = await api.call(scanRoutes.linkBarcode, {
+				params: { code },
+				body: { gameId: id },
+			});
+			queryClient.setQueryData(queryKey, linkedGame);
 		},
 	};
 }

@@ -1,24 +1,37 @@
 import { useCameraPermissions } from "expo-camera";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { AppState } from "react-native";
 
 export interface CameraAccess {
 	state: "asking" | "allowed" | "unavailable";
-	/** For a camera that is allowed but won't start. */
+	/** Call when permission is granted but the camera fails to start. */
 	onMountError: () => void;
 	retry: () => void;
 }
 
-/** Asks at once: the person has just chosen to scan. */
+/** Requests the camera permission on mount. */
 export function useCameraAccess(): CameraAccess {
-	const [permission, request] = useCameraPermissions({ request: true });
-	const [broken, setBroken] = useState(false);
-	const answered = permission?.granted && !broken ? "allowed" : "unavailable";
+	const [permission, requestPermission, refreshPermission] =
+		useCameraPermissions({ request: true });
+	const [hasMountError, setHasMountError] = useState(false);
+
+	// The user may grant the permission in system settings and then return to the app.
+	const isDenied = permission?.granted === false;
+	useEffect(() => {
+		if (!isDenied) return;
+		const subscription = AppState.addEventListener("change", (appState) => {
+			if (appState === "active") void refreshPermission();
+		});
+		return () => subscription.remove();
+	}, [isDenied, refreshPermission]);
+
+	const resolvedState = isDenied || hasMountError ? "unavailable" : "allowed";
 	return {
-		state: permission ? answered : "asking",
-		onMountError: useCallback(() => setBroken(true), []),
+		state: permission ? resolvedState : "asking",
+		onMountError: useCallback(() => setHasMountError(true), []),
 		retry() {
-			setBroken(false);
-			void request();
+			setHasMountError(false);
+			void requestPermission();
 		},
 	};
 }

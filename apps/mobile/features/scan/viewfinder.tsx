@@ -8,7 +8,10 @@ import { Platform, StyleSheet, View } from "react-native";
 
 interface ViewfinderProps extends Pick<
 	CameraViewProps,
-	"barcodeScannerSettings" | "onBarcodeScanned" | "onMountError"
+	| "barcodeScannerSettings"
+	| "onBarcodeScanned"
+	| "onCameraReady"
+	| "onMountError"
 > {
 	/** False while the person is being asked for the camera. */
 	allowed: boolean;
