@@ -35,3 +35,7 @@ export async function importFile(
 ): Promise<ImportJob> {
 	return followImport(person, await startFileImport(person, content, mapping));
 }
+
+export function undoImport(person: ApiClient, { id }: { id: string }): Promise<void> {
+	return person.call(importRoutes.undoImport, { params: { id } });
+}

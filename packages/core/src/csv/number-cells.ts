@@ -52,12 +52,15 @@ export function parseMinutes(
 	cell: string | undefined,
 	bareUnit: "minutes" | "hours" = "minutes",
 ): number | null {
-	const ends = plain(cell).split(/[-/~]|\s(?:to|bis|à|a|tot|or)\s/);
-	const upper = ends.filter((end) => /\d/.test(end)).at(-1) ?? "";
-	const clock = /(\d+):(\d\d)/.exec(upper);
+	const wholeMinutes = bareUnit === "minutes" ? parseWhole(cell) : null;
+	if (wholeMinutes !== null && wholeMinutes > 0) return wholeMinutes;
+
+	const bounds = plain(cell).split(/[-/~]|\s(?:to|bis|à|a|tot|or)\s/);
+	const upperBound = bounds.filter((bound) => /\d/.test(bound)).at(-1) ?? "";
+	const clock = /(\d+):(\d\d)/.exec(upperBound);
 	if (clock) return Number(clock[1]) * 60 + Number(clock[2]) || null;
 
-	const [first, second] = upper.matchAll(/(\d*[.,]?\d+)[\s+]*(\p{L}*)/gu);
+	const [first, second] = upperBound.matchAll(/(\d*[.,]?\d+)[\s+]*(\p{L}*)/gu);
 	const [, amount, unit] = first ?? [];
 	const isHours = unit ? HOURS.test(unit) : bareUnit === "hours";
 	const minutes = isHours

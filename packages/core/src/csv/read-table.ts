@@ -23,6 +23,7 @@ type RateHeader = (cells: string[]) => number;
 // On a tie the earlier wins, as commas also stand in decimals and lists.
 const SEPARATORS = ["\t", ";", ",", "|"];
 const SEPARATOR_LINE = /^"?sep=([\t;,|])"?[\t;,| ]*(?:\r\n?|\n)/i;
+const MARKDOWN_FENCE = /^```\w*$/;
 const OPENING_CHARACTERS = 50_000;
 const OPENING_ROWS = 30;
 const MOST_COLUMNS = 16_384;
@@ -73,6 +74,7 @@ function readRows(text: string, separator: string): CsvRow[] {
 				throw invalid(
 					`Row ${number} has more than ${formatCount(MOST_COLUMNS)} columns`,
 				);
+			if (MARKDOWN_FENCE.test(cells[0] ?? "") && cells.length === 1) return;
 			if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
 			if (rows.length > limits.importRows + 1) throw tooManyRows();
 		},

@@ -1,6 +1,5 @@
-import { limits, MEGABYTE } from "../limits";
-import { Refusal } from "../refusal";
-import { formatCount } from "../words";
+import { limits } from "../limits";
+import { tooLarge } from "../too-large";
 
 export const FILE_LIMITS = {
 	text: { label: "An import file", maxBytes: limits.importBytes },
@@ -12,10 +11,5 @@ export function refuseOversize(
 	kind: keyof typeof FILE_LIMITS,
 ): void {
 	const { label, maxBytes } = FILE_LIMITS[kind];
-	if (bytes > maxBytes)
-		throw new Refusal(
-			413,
-			"too_large",
-			`${label} can be at most ${formatCount(maxBytes / MEGABYTE)} MB`,
-		);
+	if (bytes > maxBytes) throw tooLarge(label, maxBytes);
 }

@@ -39,6 +39,8 @@ function nested<Shape extends z.ZodType>(shape: Shape) {
 		});
 }
 
+const tagReferences = listOf(z.object({ tagRefId: text }));
+
 const copy = z.object({
 	statusOwned: flag,
 	statusWishlist: flag,
@@ -50,9 +52,14 @@ const copy = z.object({
 			AcquisitionDate: text,
 			PublicComment: text,
 			PrivateComment: text,
+			PricePaid: text,
+			PricePaidCurrency: text,
+			AcquiredFrom: text,
+			InventoryLocation: text,
 		}),
 	),
 });
+export type BgStatsCopy = z.infer<typeof copy>;
 
 const game = z.object({
 	id: text,
@@ -71,7 +78,8 @@ const game = z.object({
 	noPoints: flag,
 	/** Out of 100. */
 	rating: number,
-	tags: listOf(z.object({ tagRefId: text })),
+	previouslyPlayedAmount: number,
+	tags: tagReferences,
 	copies: listOf(copy),
 });
 export type BgStatsGame = z.infer<typeof game>;
@@ -102,6 +110,8 @@ const play = z.object({
 	ignored: flag,
 	scoringSetting: number,
 	board: text,
+	rounds: number,
+	tags: tagReferences,
 	comments: text,
 	rating: number,
 	playImages: text,
@@ -113,7 +123,10 @@ const play = z.object({
 		z.object({
 			playerRefId: text,
 			anonymousName: text,
-			score: text,
+			// The app's keypad allows a double minus, as in "5--3".
+			score: text.transform((sum) => sum.replaceAll("--", "+")),
+			startPlayer: flag,
+			newPlayer: flag,
 			winner: flag,
 			team: text,
 			role: text,
@@ -128,9 +141,10 @@ export const bgStatsExport = z.object({
 	games: z.array(game),
 	plays: z.array(play),
 	players: listOf(
-		z.object({ id: text, uuid: text, name: text, isAnonymous: flag }),
+		z.object({ id: text, uuid: text, name: text, isAnonymous: flag, tags: tagReferences }),
 	),
-	locations: listOf(z.object({ id: text, name: text })),
+	locations: listOf(z.object({ id: text, name: text, tags: tagReferences })),
+	challenges: listOf(z.unknown()),
 	tags: listOf(z.object({ id: text, name: text, isInternal: flag })),
 	userInfo: nested(z.object({ meRefId: text })),
 });

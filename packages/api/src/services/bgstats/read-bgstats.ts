@@ -2,59 +2,14 @@ import {
 	playKey,
 	type ImportBatch,
 	type Skip,
-	type SourceGame,
-	type SourceItem,
 	type SourcePlay,
 } from "@lidlift/core/imports/batch";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { invalid } from "@lidlift/core/refusal";
-import {
-	bgStatsExport,
-	type BgStatsExport,
-	type BgStatsGame,
-} from "./export-shape";
+import { describeOmissions } from "./describe-omissions";
+import { bgStatsExport, type BgStatsExport } from "./export-shape";
+import { readGame, readItem } from "./read-game";
 import { readPlay, type References } from "./read-play";
-
-function toGame(game: BgStatsGame): SourceGame {
-	return {
-		name: game.name.trim() || game.bggName,
-		externalId: game.bggId,
-		year: game.bggYear,
-		minPlayers: game.minPlayerCount,
-		maxPlayers: game.maxPlayerCount,
-		playMinutes: game.maxPlayTime || game.minPlayTime,
-		isExpansion: game.isExpansion && !game.isBaseGame,
-	};
-}
-
-function toItem(game: BgStatsGame, tagNames: Map<string, string>): SourceItem {
-	const isWished = game.copies.some(
-		(copy) =>
-			copy.statusWishlist || copy.statusWantToBuy || copy.statusPreordered,
-	);
-	const details = game.copies.flatMap((copy) => copy.metaData ?? []);
-	const acquired = details.find(
-		(copy) => copy.AcquisitionDate,
-	)?.AcquisitionDate;
-	const comments = new Set(
-		details.flatMap((copy) => [copy.PublicComment, copy.PrivateComment]),
-	);
-	return {
-		game: toGame(game),
-		status: game.copies.some((copy) => copy.statusOwned)
-			? "owned"
-			: isWished
-				? "wishlist"
-				: null,
-		tags: game.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []),
-		addedAt: acquired && `${acquired}T12:00:00Z`,
-		rating:
-			game.rating > 0
-				? game.rating / 10
-				: details.find((copy) => copy.Rating > 0)?.Rating,
-		privateNote: [...comments].filter(Boolean).join("\n\n"),
-	};
-}
 
 /** Counts each call for a key, from 1. */
 function counter(): (key: string) => number {
@@ -102,41 +57,37 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		games: new Map(
 			file.games.map((game) => [
 				game.id,
-				{ game: toGame(game), settings: game },
+				{ game: readGame(game), settings: game },
 			]),
 		),
 		players: readPlayers(file),
 		places: new Map(file.locations.map(({ id, name }) => [id, name])),
-		remarks: new Set(),
+		tagNames: new Map(file.tags.filter((tag) => !tag.isInternal).map(({ id, name }) => [id, name])),
+		remarks: new Set(describeOmissions(file)),
 	};
 	const plays: SourcePlay[] = [];
 	const skipped: Skip[] = [];
 	const nth = counter();
-	for (const rough of file.plays) {
-		const play = readPlay(rough, references);
+	for (const filePlay of file.plays) {
+		const play = readPlay(filePlay, references);
 		if (!play) {
 			skipped.push({
-				name: `Play of ${rough.playDate.slice(0, 10)}`,
+				name: `Play of ${filePlay.playDate.slice(0, 10)}`,
 				reason: "Its game is not in the file",
 			});
 			continue;
 		}
-		if (rough.bggId > 0) {
+		if (filePlay.bggId > 0) {
 			// BoardGameGeek's one record with a quantity is several plays with one id.
-			const count = nth(String(rough.bggId));
+			const count = nth(String(filePlay.bggId));
 			play.keys.push(
-				playKey("bgg", count > 1 ? `${rough.bggId}:${count}` : rough.bggId),
+				playKey("bgg", count > 1 ? `${filePlay.bggId}:${count}` : filePlay.bggId),
 			);
 		}
 		plays.push(play);
 	}
-	const tagNames = new Map(
-		file.tags
-			.filter((tag) => !tag.isInternal)
-			.map(({ id, name }) => [id, name]),
-	);
-	// A game that was only played comes with its plays, and is not something left out.
-	const played = new Set(
+	// A game that was only played is created by its plays, so it must not be reported as skipped.
+	const playedGameIds = new Set(
 		file.plays
 			.flatMap((play) => [play, ...play.expansionPlays])
 			.map(({ gameRefId }) => gameRefId),
@@ -144,8 +95,8 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 	const items = file.games
 		.filter(
 			(game) =>
-				game.copies.length > 0 || game.rating > 0 || !played.has(game.id),
+				game.copies.length > 0 || game.rating > 0 || !playedGameIds.has(game.id),
 		)
-		.map((game) => toItem(game, tagNames));
+		.map((game) => readItem(game, references.tagNames));
 	return { items, plays, skipped, remarks: [...references.remarks] };
 }

@@ -13,6 +13,7 @@ export interface References {
 	games: Map<string, { game: SourceGame; settings: BgStatsGame }>;
 	players: Map<string, Pick<SourceSeat, "who" | "name"> & { uuid: string }>;
 	places: Map<string, string>;
+	tagNames: Map<string, string>;
 	remarks: Set<string>;
 }
 
@@ -50,21 +51,26 @@ function teamName(team: string): string {
 	return /^\d+$/.test(team) ? `Team ${Number(team) + 1}` : team;
 }
 
-function notesOf(play: BgStatsPlay, seats: SourceSeat[]): string {
+/** Details with no field of their own are preserved as text. */
+function buildNotes(play: BgStatsPlay, seats: SourceSeat[], tagNames: References["tagNames"]): string {
+	const tags = play.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []);
 	const roles = play.playerScores.flatMap(({ role, teamRole }, index) =>
-		role || teamRole
-			? `${seats[index]?.name ?? "Anonymous"}: ${role || teamRole}`
-			: [],
+		role || teamRole ? `${seats[index]?.name ?? "Anonymous"}: ${role || teamRole}` : [],
 	);
-	return [play.comments, play.board && `Board: ${play.board}`, ...roles]
-		.filter(Boolean)
-		.join("\n");
+	const lines = [
+		play.comments,
+		play.board && `Board: ${play.board}`,
+		play.rounds > 0 && `Rounds: ${play.rounds}`,
+		tags.length > 0 && `Tags: ${tags.join(", ")}`,
+		...roles,
+	];
+	return lines.filter(Boolean).join("\n");
 }
 
-/** Gives nothing for a play whose game is not in the file. */
+/** Returns undefined when `play.gameRefId` is not in the file. */
 export function readPlay(
 	play: BgStatsPlay,
-	{ games, players, places, remarks }: References,
+	{ games, players, places, tagNames, remarks }: References,
 ): SourcePlay | undefined {
 	const played = games.get(play.gameRefId);
 	if (!played) return undefined;
@@ -84,13 +90,7 @@ export function readPlay(
 		remarks.add(
 			"Where a score sheet could not be tied to a player's score, the score alone was kept.",
 		);
-	if (play.ignored)
-		remarks.add(
-			"Plays that BG Stats ignores are marked unfinished, which keeps them out of win rates and bests.",
-		);
 	if (play.rating) remarks.add("Ratings of single plays were not imported.");
-	if (play.playImages.includes("{"))
-		remarks.add("Photos are not part of a BG Stats export.");
 
 	const rule = ruleOf(play, played.settings);
 	const isLost =
@@ -105,7 +105,7 @@ export function readPlay(
 		loggedAt: `${play.playDate.slice(0, 10)}T${play.playDate.slice(11, 19)}Z`,
 		durationMin: play.durationMin,
 		place: places.get(play.locationRefId),
-		notes: notesOf(play, seats),
+		notes: buildNotes(play, seats, tagNames),
 		rule,
 		unfinished: play.ignored,
 		nobodyWon: rule === "cooperative" && isLost && !play.ignored,

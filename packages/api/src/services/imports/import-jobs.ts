@@ -1,5 +1,6 @@
 import type { Job } from "../../jobs/define-job";
 import { dropStaleUploads } from "./files/uploads";
+import { linkByExternalId } from "./games/link-by-external-id";
 import { giveUpImport, runImport } from "./jobs/run-import";
 
 type ImportWork = Job<{ id: string }>;
@@ -37,9 +38,17 @@ const tidyJob: Job<object> = {
 	run: ({ db }) => dropStaleUploads(db),
 };
 
+const linkJob: Job<object> = {
+	name: "import-link",
+	queue: { policy: "stately", retryLimit: 0, deleteAfterSeconds: 3_600 },
+	schedule: "* * * * *",
+	run: ({ db }) => linkByExternalId(db),
+};
+
 export const importJobs: Job<never>[] = [
 	giveUpJob,
 	fileImportJob,
 	bggImportJob,
 	tidyJob,
+	linkJob,
 ];

@@ -7,6 +7,8 @@ export interface Column {
 	heading: string;
 	/** The first cells that hold something. */
 	values: string[];
+	/** The number of non-blank cells in the whole column. */
+	filledCount: number;
 }
 
 const MOST_COLUMNS = 500;
@@ -26,18 +28,19 @@ export function guessHeaderRow({ rows, header }: CsvTable): number {
 	return first && !holdsValues(first.cells) ? first.number : 0;
 }
 
-export function columnsOf(table: CsvTable, headerRow: number): Column[] {
-	const headings =
-		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
-	const columns = headings
-		.slice(0, MOST_COLUMNS)
-		.map((heading): Column => ({ heading: heading.trim(), values: [] }));
+function createColumn(heading = ""): Column {
+	return { heading: heading.trim(), values: [], filledCount: 0 };
+}
+
+export function getColumns(table: CsvTable, headerRow: number): Column[] {
+	const headings = table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const columns = headings.slice(0, MOST_COLUMNS).map(createColumn);
 	for (const { cells } of rowsBelow(table, headerRow)) {
 		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
-			const { values } = (columns[index] ??= { heading: "", values: [] });
-			if (values.length === MOST_VALUES) continue;
+			const column = (columns[index] ??= createColumn());
 			const value = cells[index]?.trim() ?? "";
-			if (!saysNothing(value)) values.push(value);
+			if (value) column.filledCount += 1;
+			if (column.values.length < MOST_VALUES && !saysNothing(value)) column.values.push(value);
 		}
 	}
 	return columns;

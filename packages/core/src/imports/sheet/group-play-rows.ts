@@ -1,5 +1,6 @@
 import type { CsvRow } from "../../csv/read-table";
 import { limits } from "../../limits";
+import { nameKey } from "../../names";
 import { readRowSeats, seatNamed, type NamedSeat } from "./read-row-seats";
 import type { RowReader } from "./row-reader";
 
@@ -11,6 +12,8 @@ export interface PlayRow {
 
 export type PlayRows = [PlayRow, ...PlayRow[]];
 
+const MAX_MULTI_PLAYER_SHARE = 0.25;
+
 function canJoin(play: PlayRows, { seats: [seat] }: PlayRow): boolean {
 	if (!seat || play.length > limits.playersPerPlay) return false;
 	return play.every(
@@ -18,33 +21,36 @@ function canJoin(play: PlayRows, { seats: [seat] }: PlayRow): boolean {
 	);
 }
 
+/** A row-per-player log may still name a few teams ("Ana & Ben") in one cell. */
+function hasRowPerPlayer(reader: RowReader, rows: PlayRow[]): boolean {
+	const multiPlayerRowCount = rows.filter(({ seats }) => seats.length > 1).length;
+	return reader.headings("player").length === 1 && multiPlayerRowCount <= rows.length * MAX_MULTI_PLAYER_SHARE;
+}
+
 /**
- * Gives each play its rows. Where every row names one player, rows of one game and day are one
- * play until a player comes again; they must follow each other unless a column numbers the plays.
+ * Groups rows by play. In a row-per-player log, rows with the same game and date form one play until
+ * a player repeats. They must be adjacent unless there is a `playId` column.
  */
 export function groupPlayRows(reader: RowReader, rows: CsvRow[]): PlayRows[] {
-	const read = rows.map((row) => ({ row, ...readRowSeats(reader, row) }));
-	const isRowAPlayer =
-		reader.headings("player").length === 1 &&
-		read.every(({ seats }) => seats.length <= 1);
-	if (!isRowAPlayer) return read.map((playRow) => [playRow]);
+	const playRows = rows.map((row) => ({ row, ...readRowSeats(reader, row) }));
+	if (!hasRowPerPlayer(reader, playRows)) return playRows.map((playRow) => [playRow]);
 
-	const plays: PlayRows[] = [];
-	const latest = new Map<string, PlayRows>();
-	for (const playRow of read) {
-		const [name, date, playId] = (["name", "date", "playId"] as const).map(
-			(field) => reader.text(playRow.row, field).toLowerCase(),
-		);
+	const groups: PlayRows[] = [];
+	const latestGroupByKey = new Map<string, PlayRows>();
+	for (const playRow of playRows) {
+		const name = nameKey(reader.text(playRow.row, "name"));
+		const date = reader.text(playRow.row, "date").toLowerCase();
+		const playId = reader.text(playRow.row, "playId").toLowerCase();
 		const key = JSON.stringify([name, date, playId]);
-		// Merged cells leave the game and date on a play's first row only.
-		const open = name || date ? latest.get(key) : plays.at(-1);
-		if (open && (playId || open === plays.at(-1)) && canJoin(open, playRow)) {
-			open.push(playRow);
+		// With merged cells, only a play's first row has the game and date.
+		const group = name || date ? latestGroupByKey.get(key) : groups.at(-1);
+		if (group && (playId || group === groups.at(-1)) && canJoin(group, playRow)) {
+			group.push(playRow);
 		} else {
-			const play: PlayRows = [playRow];
-			plays.push(play);
-			latest.set(key, play);
+			const newGroup: PlayRows = [playRow];
+			groups.push(newGroup);
+			latestGroupByKey.set(key, newGroup);
 		}
 	}
-	return plays;
+	return groups;
 }

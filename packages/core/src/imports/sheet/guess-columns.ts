@@ -80,16 +80,16 @@ function countsHours(values: string[]): boolean {
 	);
 }
 
-function byHeading(columns: Column[], wanted: readonly Field[]): Fields {
+function guessFieldsByHeading(columns: Column[], allowedFields: readonly Field[]): Fields {
 	const fields: Fields = columns.map(() => null);
-	const fullest = Math.max(...columns.map(({ values }) => values.length));
+	const maxFilledCount = Math.max(...columns.map((column) => column.filledCount));
 	const options = columns.flatMap((column, index) =>
 		meaningsFor(column).map(({ field, doubt }) => ({
 			index,
 			field,
 			// "Original name" may be filled for a few translated games only.
 			doubt:
-				field === "name" && doubt === 0 && column.values.length < fullest
+				field === "name" && doubt === 0 && column.filledCount < maxFilledCount
 					? 8
 					: doubt,
 		})),
@@ -99,7 +99,7 @@ function byHeading(columns: Column[], wanted: readonly Field[]): Fields {
 	)) {
 		const isFree =
 			!fields.includes(field) || (doubt === 0 && REPEATABLE_FIELDS.has(field));
-		if (isFree && wanted.includes(field)) fields[index] ??= field;
+		if (isFree && allowedFields.includes(field)) fields[index] ??= field;
 	}
 	return fields;
 }
@@ -120,8 +120,8 @@ function isHeadedByPlayer(column: Column): boolean {
 }
 
 export function guessColumns(columns: Column[], kind: Mapping["kind"]): Fields {
-	if (kind === "games") return byHeading(columns, GAME_FIELDS);
-	const fields = byHeading(columns, PLAY_FIELDS);
+	if (kind === "games") return guessFieldsByHeading(columns, GAME_FIELDS);
+	const fields = guessFieldsByHeading(columns, PLAY_FIELDS);
 	const personal = new Set(columns.filter(isHeadedByPlayer));
 	if (
 		fields.includes("player") ||

@@ -1,4 +1,5 @@
 import { parseWhole } from "../../csv/number-cells";
+import { normalizeScoreCell } from "../../csv/score-cells";
 import { parseFlag } from "../../csv/word-cells";
 import { limits } from "../../limits";
 import { tooManyRows } from "../../csv/tidy-csv";
@@ -13,37 +14,38 @@ const MOST_REPEATS = 1_000;
 
 function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 	const [{ row }] = rows;
-	const texts = (field: Field) =>
-		[...new Set(rows.map((one) => reader.text(one.row, field)))].filter(
+	const getDistinctTexts = (field: Field) =>
+		[...new Set(rows.map((playRow) => reader.text(playRow.row, field)))].filter(
 			Boolean,
 		);
-	const seats = rows.flatMap((one) => one.seats);
-	const looseScores = rows.flatMap((one) => one.looseScores);
+	const seats = rows.flatMap((playRow) => playRow.seats);
+	const looseScores = rows.flatMap((playRow) => playRow.looseScores);
 	const verdict = readWinners(reader, rows, seats);
 
 	// A log that names only opponents, or nobody, is written from the importer's own seat.
 	const myName = reader.mapping.me ?? "Me";
-	const isAlone = seats.length === 0;
+	const hasNoPlayers = seats.length === 0;
 	const myScore =
 		reader.text(row, "myScore") ||
-		(isAlone && looseScores.length === 1 ? looseScores.pop() : "");
+		(hasNoPlayers && looseScores.length === 1 ? looseScores.pop() : "");
 	const me =
-		myScore || reader.has("opponent") || (isAlone && verdict)
+		myScore || reader.has("opponent") || (hasNoPlayers && verdict)
 			? takeSeat(seats, { who: "me", name: myName, score: myScore })
 			: seatNamed(seats, myName);
 	if (me) me.who = "me";
+	for (const seat of seats) seat.score &&= normalizeScoreCell(seat.score);
 
 	const result = settleResult(seats, verdict, reader.has("opponent"));
 	const winners = seats.filter((seat) => seat.isWinner);
 	for (const winner of winners)
-		winner.score ||= reader.text(row, "winnerScore");
-	if (winners.length === 0) looseScores.push(...texts("winnerScore"));
+		winner.score ||= normalizeScoreCell(reader.text(row, "winnerScore"));
+	if (winners.length === 0) looseScores.push(...getDistinctTexts("winnerScore"));
 
 	const playedOn = reader.day(row, "date");
 	const notes = [
-		...texts("note"),
+		...getDistinctTexts("note"),
 		...looseScores.map((scores) => `Score: ${scores}`),
-		...(playedOn ? [] : texts("date").map((date) => `Date: ${date}`)),
+		...(playedOn ? [] : getDistinctTexts("date").map((date) => `Date: ${date}`)),
 	];
 	return {
 		keys: [],
@@ -53,7 +55,7 @@ function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 		},
 		playedOn,
 		durationMin: reader.minutes(row),
-		place: texts("place")[0],
+		place: getDistinctTexts("place")[0],
 		notes: notes.join("\n"),
 		unfinished: reader.value(row, "unfinished", parseFlag) ?? false,
 		seats,

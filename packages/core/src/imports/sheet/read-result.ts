@@ -14,29 +14,23 @@ import { parseVerdict, type Verdict } from "./verdicts";
 
 type Result = Pick<SourcePlay, "rule" | "nobodyWon">;
 
-function crown(seats: NamedSeat[]): void {
+function markWinners(seats: NamedSeat[]): void {
 	for (const seat of seats) seat.isWinner = true;
 }
 
-/** Marks the winners that the rows name, seating any who are not listed, and gives what they say of the whole table. */
-export function readWinners(
-	reader: RowReader,
-	rows: PlayRows,
-	seats: NamedSeat[],
-): Verdict | null {
+/** Marks the winners that `rows` name, adding missing ones to `seats`. Returns the verdict that applies to the whole play, if any. */
+export function readWinners(reader: RowReader, rows: PlayRows, seats: NamedSeat[]): Verdict | null {
 	const verdicts = new Set<Verdict>();
-	for (const { row, seats: own } of rows) {
-		if (own.length === 1 && parseInt(reader.text(row, "rank")) === 1)
-			crown(own);
+	for (const { row, seats: rowSeats } of rows) {
+		const isSingleSide = rowSeats.length === 1 || rows.length > 1;
+		if (isSingleSide && parseInt(reader.text(row, "rank")) === 1) markWinners(rowSeats);
 		for (const cell of reader.all(row, "winner").filter(Boolean)) {
 			const team = seats.filter((seat) => seat.team === cell);
 			const verdict = seatNamed(seats, cell) ? null : parseVerdict(cell);
-			if (verdict === "won" && own.length === 1 && !reader.has("opponent"))
-				crown(own);
+			if (verdict === "won" && isSingleSide && !reader.has("opponent")) markWinners(rowSeats);
 			else if (verdict) verdicts.add(verdict);
-			else if (team.length > 0) crown(team);
-			else if (/\p{L}/u.test(cell))
-				crown(parsePlayers(cell).map((winner) => takeSeat(seats, winner)));
+			else if (team.length > 0) markWinners(team);
+			else if (/\p{L}/u.test(cell)) markWinners(parsePlayers(cell).map((winner) => takeSeat(seats, winner)));
 		}
 	}
 	return [...verdicts][0] ?? null;
@@ -68,23 +62,23 @@ export function settleResult(
 	const top = topScorers(seats);
 	switch (verdict) {
 		case "allWon":
-			crown(seats);
+			markWinners(seats);
 			return { rule: "cooperative" };
 		case "allLost":
 			return { rule: "cooperative", nobodyWon: true };
 		case "won":
-			crown(mine.length > 0 ? mine : top.length > 0 ? top : seats);
+			markWinners(mine.length > 0 ? mine : top.length > 0 ? top : seats);
 			return {};
 		case "lost": {
 			const winners =
 				hasOpponents && others.length === 1
 					? others
 					: top.filter((seat) => seat.who !== "me");
-			crown(winners);
+			markWinners(winners);
 			return { nobodyWon: winners.length === 0 };
 		}
 		default:
-			crown(verdict === "tie" && top.length === 0 ? seats : top);
+			markWinners(verdict === "tie" && top.length === 0 ? seats : top);
 			return {};
 	}
 }

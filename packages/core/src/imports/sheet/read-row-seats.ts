@@ -1,4 +1,5 @@
 import type { CsvRow } from "../../csv/read-table";
+import { normalizeScoreCell } from "../../csv/score-cells";
 import { parseFlag } from "../../csv/word-cells";
 import { limits } from "../../limits";
 import { parseScore } from "../../plays/parse-score";
@@ -69,7 +70,7 @@ function dealScores(seats: NamedSeat[], cell: string): boolean {
 	return scores !== undefined;
 }
 
-function readOwnColumns(reader: RowReader, row: CsvRow): NamedSeat[] {
+function readPlayerColumns(reader: RowReader, row: CsvRow): NamedSeat[] {
 	const cells = reader.all(row, "playerScore");
 	return reader
 		.headings("playerScore")
@@ -80,7 +81,7 @@ function readOwnColumns(reader: RowReader, row: CsvRow): NamedSeat[] {
 				/(['’]s)?[\s_](score|points|pts)$|^(score|points)[\s_:]+/i,
 				"",
 			);
-			if (parseScore(cell).kind === "score")
+			if (parseScore(normalizeScoreCell(cell)).kind === "score")
 				return [{ who: "guest", name, score: cell }];
 			// A tick says that they played, not that they won.
 			const played = parseFlag(cell);
@@ -132,7 +133,7 @@ export function readRowSeats(
 	return {
 		seats: [
 			...deals.flatMap(([group]) => group),
-			...readOwnColumns(reader, row),
+			...readPlayerColumns(reader, row),
 		],
 		looseScores,
 	};

@@ -1,4 +1,4 @@
-import { rowsBelow, type CsvRow, type CsvTable } from "../../csv/read-table";
+import { type CsvRow, type CsvTable } from "../../csv/read-table";
 import {
 	GAME_FIELDS,
 	PLAY_FIELDS,
@@ -7,54 +7,23 @@ import {
 	type MappingChoices,
 } from "../../shapes/import-mapping";
 import type { SheetOutline } from "../../shapes/import-preview";
-import { plural } from "../../words";
-import type { ImportBatch, Skip } from "../batch";
-import { excerpt } from "../excerpt";
-import { columnsOf, guessHeaderRow, type Column } from "./columns";
+import type { ImportBatch, SourceItem } from "../batch";
+import { getColumns, guessHeaderRow, type Column } from "./columns";
 import { groupPlayRows } from "./group-play-rows";
 import { guessColumns, guessKind } from "./guess-columns";
-import { outlineSheet, quoteRow } from "./outline-sheet";
+import { outlineSheet } from "./outline-sheet";
 import { readGameRow } from "./read-game-row";
 import { readPlayRows } from "./read-play-rows";
 import { RowReader } from "./row-reader";
+import { createRowSkip, selectDataRows } from "./select-data-rows";
 import { surveyDates } from "./survey-dates";
 import { guessMe, listPlayers, type Importer } from "./survey-players";
 
-const TOTAL =
-	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*)?$/i;
+const MAX_STARS = 5;
 
-/** Drops headers that come again, as where two sheets were pasted together, and a closing total. */
-function dataRows(
-	table: CsvTable,
-	headerRow: number,
-): { rows: CsvRow[]; skipped: Skip[]; remarks: string[] } {
-	const header =
-		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
-	const rows = rowsBelow(table, headerRow).filter(
-		({ cells }) =>
-			header.length < 2 ||
-			header.some((heading, index) => heading !== cells[index]),
-	);
-	const closing = rows.at(-1)?.cells.find((cell) => cell.trim()) ?? "";
-	const totals = TOTAL.test(closing.trim()) ? rows.splice(-1) : [];
-	const overlong = rows.filter(
-		({ cells }) =>
-			header.length > 0 && cells.slice(header.length).join("").trim(),
-	);
-	return {
-		rows,
-		skipped: totals.map((row) => skipRow(row, "A total, not a game")),
-		remarks: overlong
-			.slice(0, 1)
-			.map(
-				({ number }) =>
-					`${plural(overlong.length, "row has", "rows have")} more cells than the header, starting with row ${number}. A name with a comma in it needs quotation marks.`,
-			),
-	};
-}
-
-function skipRow(row: CsvRow, reason: string): Skip {
-	return { name: `Row ${row.number}: ${excerpt(quoteRow(row))}`, reason };
+function isPossiblyStarScale(items: SourceItem[]): boolean {
+	const ratings = items.flatMap((item) => item.rating || []);
+	return ratings.length > 1 && ratings.every((rating) => rating <= MAX_STARS);
 }
 
 function chooseFields(
@@ -77,15 +46,15 @@ function chooseFields(
 	};
 }
 
-/** Reads a person's spreadsheet as a collection or a play log, guessing whatever they have not chosen. */
+/** Reads `table` as a collection or a play log. Mapping options that `choices` omits are guessed. */
 export function readSheet(
 	table: CsvTable,
 	choices: MappingChoices,
 	importer?: Importer,
 ): { batch: ImportBatch; sheet: SheetOutline } {
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
-	const columns = columnsOf(table, headerRow);
-	const { rows, skipped, remarks } = dataRows(table, headerRow);
+	const columns = getColumns(table, headerRow);
+	const { rows, skipped, remarks } = selectDataRows(table, headerRow);
 	const fields = chooseFields(columns, choices);
 	const { ambiguousDate, order } = surveyDates(rows, fields.columns);
 	const mapping: Mapping = {
@@ -99,16 +68,17 @@ export function readSheet(
 	const reader = new RowReader(mapping, columns);
 	function isNamed(row: CsvRow): boolean {
 		if (reader.text(row, "name")) return true;
-		skipped.push(skipRow(row, "No game name"));
+		skipped.push(createRowSkip(row, "No game name"));
 		return false;
 	}
 
 	let batch: ImportBatch = {};
 	let playerNames: string[] = [];
 	if (reader.has("name") && mapping.kind === "games") {
-		batch = {
-			items: rows.filter(isNamed).map((row) => readGameRow(reader, row)),
-		};
+		const items = rows.filter(isNamed).map((row) => readGameRow(reader, row));
+		if (reader.has("rating") && isPossiblyStarScale(items))
+			remarks.push('Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".');
+		batch = { items };
 	} else if (reader.has("name")) {
 		const groups = groupPlayRows(reader, rows).filter(([{ row }]) =>
 			isNamed(row),

@@ -1,5 +1,6 @@
 import type { ImportPreview } from "@lidlift/core/shapes/import-preview";
 import { serialize } from "node:v8";
+import type { CleanItem } from "../prepare/clean-item";
 import { prepareBatch, ROW_KEY } from "../prepare/prepare-batch";
 import type { SummaryParts } from "../summary";
 import { inChunks } from "../turn";
@@ -23,9 +24,19 @@ export interface PackedFile {
 	summary: SummaryParts;
 }
 
+/** Keeps the first row of each game. `prepareBatch` sorts owned copies first. */
+function removeDuplicateCopies(items: CleanItem[]): CleanItem[] {
+	const itemsByGame = new Map<string, CleanItem>();
+	for (const item of items)
+		if (!itemsByGame.has(item.game.identity))
+			itemsByGame.set(item.game.identity, item);
+	return [...itemsByGame.values()];
+}
+
 export async function previewFile(file: SourceFile): Promise<FilePreview> {
 	const { source, batch, sheet } = await readSourceFile(file);
-	const { items, plays, summary } = prepareBatch(batch);
+	const { items: rows, plays, summary } = prepareBatch(batch);
+	const items = removeDuplicateCopies(rows);
 	return {
 		source,
 		sheet,

@@ -1,4 +1,5 @@
 import { deserialize } from "node:v8";
+import { requestUnmatchedLookups } from "../games/link-by-external-id";
 import { importItems } from "../items/import-items";
 import type { Attempt } from "../jobs/attempt";
 import { openArchivePhotos } from "../own/read-own-archive";
@@ -67,4 +68,5 @@ export async function importFile(
 	await saveChunks(attempt, packed.plays, importPlays, "plays");
 	if (packed.photos.length > 0)
 		await savePhotos(attempt, file.path, packed.photos);
+	await requestUnmatchedLookups(attempt);
 }
