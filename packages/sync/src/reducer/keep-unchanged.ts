@@ -22,18 +22,33 @@ function keepInMap<Value>(
 	return changed ? kept : before;
 }
 
+function countCommonSuffix(
+	before: readonly Play[],
+	after: readonly Play[],
+): number {
+	const maxCount = Math.min(before.length, after.length);
+	let count = 0;
+	while (count < maxCount && before.at(-1 - count) === after.at(-1 - count))
+		count++;
+	return count;
+}
+
+/** Most changes affect the newest plays, so the unchanged suffix is neither indexed nor compared. */
 function keepPlays(
 	before: readonly Play[],
 	after: readonly Play[],
 ): readonly Play[] {
 	if (before === after) return before;
-	const byId = new Map<string, Play>();
-	for (const play of before) byId.set(play.id, play);
-	const kept = after.map((play) => keep(byId.get(play.id), play));
-	const same =
-		kept.length === before.length &&
-		kept.every((play, at) => play === before[at]);
-	return same ? before : kept;
+	const suffixLength = countCommonSuffix(before, after);
+	const oldHead = before.slice(0, before.length - suffixLength);
+	const oldPlaysById = new Map(oldHead.map((play) => [play.id, play]));
+	const newHead = after
+		.slice(0, after.length - suffixLength)
+		.map((play) => keep(oldPlaysById.get(play.id), play));
+	const isUnchanged =
+		newHead.length === oldHead.length &&
+		newHead.every((play, index) => play === oldHead[index]);
+	return isUnchanged ? before : newHead.concat(after.slice(newHead.length));
 }
 
 /** The new library, in which every part and record that says the same as before is the same object. */
