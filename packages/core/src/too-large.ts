@@ -1,11 +1,12 @@
 import { MEGABYTE } from "./limits";
 import { Refusal } from "./refusal";
-import { formatCount } from "./words";
+
+const GIGABYTE = 1024 * MEGABYTE;
 
 export function tooLarge(label: string, maxBytes: number): Refusal {
-	return new Refusal(
-		413,
-		"too_large",
-		`${label} can be at most ${formatCount(maxBytes / MEGABYTE)} MB`,
-	);
+	const limit =
+		maxBytes < GIGABYTE
+			? `${maxBytes / MEGABYTE} MB`
+			: `${maxBytes / GIGABYTE} GB`;
+	return new Refusal(413, "too_large", `${label} can be at most ${limit}`);
 }

@@ -1,7 +1,7 @@
-import { limits, MEGABYTE } from "@lidlift/core/limits";
+import { limits } from "@lidlift/core/limits";
 import { invalid, Refusal } from "@lidlift/core/refusal";
 import type { Route } from "@lidlift/core/routes/define-route";
-import { formatCount } from "@lidlift/core/words";
+import { tooLarge } from "@lidlift/core/too-large";
 import express, {
 	type Request,
 	type RequestHandler,
@@ -16,58 +16,80 @@ export type UploadedFile = Pick<
 	"path" | "size" | "originalname"
 >;
 
-const readJson = express.json({ limit: limits.jsonBytes });
-
-function tooLarge(label: string, maxBytes: number): Refusal {
-	return new Refusal(
-		413,
-		"too_large",
-		`${label} can be at most ${formatCount(maxBytes / MEGABYTE)} MB`,
-	);
+interface ParserError {
+	code?: string;
+	type?: string;
+	syscall?: string;
 }
 
-function failureOf(
-	middleware: RequestHandler,
+const MAX_TEXT_FIELDS = 20;
+
+const jsonParser = express.json({ limit: limits.jsonBytes });
+
+/** Resolves to the error that `parser` passes to `next`, if any. */
+function runParser(
+	parser: RequestHandler,
 	request: Request,
 	response: Response,
-): Promise<{ code?: string; type?: string; syscall?: string } | undefined> {
+): Promise<ParserError | undefined> {
 	return new Promise((resolve) =>
-		middleware(request, response, (error) => resolve(error as never)),
+		parser(request, response, (error) => resolve(error as never)),
 	);
 }
 
-export async function readBody(
+async function readJsonBody(
+	request: Request,
+	response: Response,
+): Promise<void> {
+	// The parser skips other media types, so a PATCH would succeed without applying its fields.
+	const isEmpty = request.get("Content-Length") === "0";
+	if (!isEmpty && request.is("json") === false) {
+		throw new Refusal(
+			415,
+			"unsupported_type",
+			"Send the request as JSON, with Content-Type: application/json",
+		);
+	}
+	const error = await runParser(jsonParser, request, response);
+	if (error?.type === "entity.too.large")
+		throw tooLarge("A request", limits.jsonBytes);
+	if (error) throw invalid("The request is not valid JSON");
+}
+
+async function readMultipartBody(
+	{ label, maxBytes }: NonNullable<Route["file"]>,
+	request: Request,
+	response: Response,
+): Promise<void> {
+	if (Number(request.get("Content-Length")) > maxBytes + limits.jsonBytes)
+		throw tooLarge(label, maxBytes);
+	const multipartParser = multer({
+		dest: tmpdir(),
+		defParamCharset: "utf8",
+		limits: {
+			fileSize: maxBytes,
+			fields: MAX_TEXT_FIELDS,
+			fieldNestingDepth: 0,
+		},
+	}).single("file");
+	const error = await runParser(multipartParser, request, response);
+	if (error?.code === "LIMIT_FILE_SIZE") throw tooLarge(label, maxBytes);
+	// A file system error, such as ENOSPC, is a server error that the client may retry.
+	if (error?.syscall) throw error;
+	if (error)
+		throw invalid(
+			'The upload could not be read. Send one file, in the field "file".',
+		);
+}
+
+export function readBody(
 	{ file }: Route,
 	request: Request,
 	response: Response,
 ): Promise<void> {
-	if (!file || !request.is("multipart")) {
-		const failure = await failureOf(readJson, request, response);
-		if (failure?.type === "entity.too.large")
-			throw tooLarge("A request", limits.jsonBytes);
-		if (failure) throw invalid("The request is not valid JSON");
-		return;
-	}
-	if (
-		Number(request.get("Content-Length")) >
-		file.maxBytes + limits.jsonBytes
-	) {
-		throw tooLarge(file.label, file.maxBytes);
-	}
-	const readUpload = multer({
-		dest: tmpdir(),
-		defParamCharset: "utf8",
-		limits: { fileSize: file.maxBytes, fields: 20 },
-	}).single("file");
-	const failure = await failureOf(readUpload, request, response);
-	if (failure?.code === "LIMIT_FILE_SIZE")
-		throw tooLarge(file.label, file.maxBytes);
-	// A full disk is our fault, and worth a retry.
-	if (failure?.syscall) throw failure;
-	if (failure)
-		throw invalid(
-			'The upload could not be read. Send one file, in the field "file".',
-		);
+	return file && request.is("multipart")
+		? readMultipartBody(file, request, response)
+		: readJsonBody(request, response);
 }
 
 export function requireFile(file: UploadedFile | undefined): UploadedFile {
