@@ -8,6 +8,7 @@ import { healthRouter } from "./routers/health";
 import { householdRouter } from "./routers/households";
 import { importRouter } from "./routers/imports";
 import { membershipRouter } from "./routers/membership";
+import { openApiRouter } from "./routers/openapi";
 import { photoRouter } from "./routers/photos";
 import { playRouter } from "./routers/plays";
 import { profileRouter } from "./routers/profile";
@@ -19,6 +20,7 @@ import { syncRouter } from "./routers/sync";
 // In matching order: /games/barcode/:code stands before the routes under /games/:id.
 export const endpoints: Endpoint[] = [
 	...healthRouter,
+	...openApiRouter,
 	...authRouter,
 	...profileRouter,
 	...scanRouter,

@@ -7,6 +7,7 @@ import { healthRoutes } from "./health";
 import { householdRoutes } from "./households";
 import { importRoutes } from "./imports";
 import { membershipRoutes } from "./membership";
+import { openApiRoutes } from "./openapi";
 import { photoRoutes } from "./photos";
 import { playRoutes } from "./plays";
 import { profileRoutes } from "./profile";
@@ -18,6 +19,7 @@ import { syncRoutes } from "./sync";
 /** Every route of the API. The app imports one noun's routes at a time, to keep its first download small. */
 export const routeTable = {
 	...healthRoutes,
+	...openApiRoutes,
 	...authRoutes,
 	...profileRoutes,
 	...scanRoutes,
