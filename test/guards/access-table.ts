@@ -1,0 +1,200 @@
+import type { MarkerName } from "./support/scenario";
+import type { RouteName } from "./support/valid-requests";
+
+/** In the order in which they send the route's request. The owner is last, as their request may delete its target. */
+export const ROLES = [
+	"visitor",
+	"stranger",
+	"formerHousemate",
+	"housemate",
+	"friend",
+	"owner",
+] as const;
+
+export type Role = (typeof ROLES)[number];
+
+interface AccessRow {
+	/** One status for each of ROLES. */
+	statuses: [number, number, number, number, number, number];
+	/** All of the owner's data in a role's response. The owner's own entry is a control: it proves that a marker is detected. */
+	reads?: Partial<Record<Role, MarkerName[]>>;
+	/** The roles, besides the owner, whose request changes the owner's library. */
+	writers?: Role[];
+}
+
+type Statuses = AccessRow["statuses"];
+
+const allowAnyone = (status: number): Statuses => [
+	status,
+	status,
+	status,
+	status,
+	status,
+	status,
+];
+const allowSignedIn = (status: number): Statuses => [
+	401,
+	status,
+	status,
+	status,
+	status,
+	status,
+];
+const allowOwner = (status: number): Statuses => [
+	401,
+	404,
+	404,
+	404,
+	404,
+	status,
+];
+
+const HOUSEHOLD_ONLY: Statuses = [401, 404, 404, 200, 404, 200];
+const LOGGER_ONLY: Statuses = [401, 404, 404, 404, 403, 204];
+const MAKER_ONLY: Statuses = [401, 404, 404, 403, 403, 200];
+
+const SHELF: MarkerName[] = ["ownedGame", "wishlistGame"];
+const RULEBOOK: MarkerName[] = ["ownedGame", "rulebook"];
+const TAGGED_PLAY: MarkerName[] = ["ownedGame", "taggedPlay"];
+
+/** The expected outcome of each route's request from support/valid-requests.ts. */
+export const accessTable: Record<RouteName, AccessRow> = {
+	checkHealth: { statuses: allowAnyone(200) },
+	getOpenApiDocument: { statuses: allowAnyone(200) },
+	// The sixth request is over the hourly limit for one address.
+	requestCode: { statuses: [200, 200, 200, 200, 200, 429] },
+	// A code is valid once.
+	createSession: { statuses: [200, 400, 400, 400, 400, 400] },
+	getSession: { statuses: allowSignedIn(200), reads: { owner: ["email"] } },
+	peekSession: { statuses: allowAnyone(200) },
+	getProvider: { statuses: allowAnyone(200) },
+	startProviderSignIn: { statuses: allowAnyone(302) },
+	finishProviderSignIn: { statuses: allowAnyone(302) },
+	endSession: { statuses: allowSignedIn(204) },
+	endOtherSessions: { statuses: allowSignedIn(204) },
+	saveProfile: { statuses: [401, 409, 409, 409, 409, 200] },
+	deleteAccount: {
+		statuses: allowSignedIn(204),
+		writers: ["housemate", "friend"],
+	},
+
+	findBarcode: { statuses: allowOwner(200) },
+	linkBarcode: { statuses: allowOwner(200) },
+	scanBox: { statuses: [401, 402, 402, 200, 402, 200] },
+
+	searchGames: {
+		statuses: allowSignedIn(200),
+		reads: { owner: [...SHELF, "privateGame"] },
+	},
+	getGame: { statuses: HOUSEHOLD_ONLY, reads: { housemate: ["wishlistGame"] } },
+	createGame: { statuses: allowSignedIn(201) },
+	updateGame: { statuses: MAKER_ONLY },
+	linkGame: { statuses: MAKER_ONLY },
+	updatePersonal: { statuses: [401, 404, 404, 200, 200, 200] },
+
+	getShelf: {
+		statuses: allowSignedIn(200),
+		reads: { housemate: SHELF, owner: ["privateNote"] },
+	},
+	addToShelf: { statuses: allowOwner(201) },
+	updateShelf: { statuses: allowSignedIn(204), writers: ["housemate"] },
+	renameTag: { statuses: allowSignedIn(204), writers: ["housemate"] },
+
+	listPlays: {
+		statuses: allowSignedIn(200),
+		reads: { friend: ["taggedPlay"], owner: ["privatePlay"] },
+	},
+	createPlay: { statuses: [401, 404, 404, 403, 201, 201], writers: ["friend"] },
+	updatePlay: { statuses: LOGGER_ONLY },
+	deletePlay: { statuses: LOGGER_ONLY },
+	restorePlay: { statuses: LOGGER_ONLY },
+	leavePlay: { statuses: [401, 404, 404, 404, 204, 400], writers: ["friend"] },
+	renameGuest: { statuses: allowSignedIn(204) },
+	getPlayPhoto: { statuses: [401, 404, 404, 404, 200, 200] },
+	setPlayPhoto: { statuses: LOGGER_ONLY },
+	removePlayPhoto: { statuses: LOGGER_ONLY },
+
+	getManifest: { statuses: allowSignedIn(200) },
+	getParts: {
+		statuses: allowSignedIn(200),
+		reads: { housemate: [...SHELF, "inviteCode"], friend: ["ownedGame"] },
+	},
+	getMonths: {
+		statuses: allowSignedIn(200),
+		reads: { friend: ["taggedPlay"] },
+	},
+
+	searchPeople: { statuses: allowSignedIn(200) },
+	listFriends: { statuses: allowSignedIn(200) },
+	sendFriendRequest: {
+		statuses: [401, 201, 201, 201, 409, 400],
+		writers: ["stranger", "formerHousemate", "housemate"],
+	},
+	acceptFriendRequest: { statuses: allowOwner(200) },
+	declineFriendRequest: { statuses: allowOwner(200) },
+	cancelFriendRequest: { statuses: allowOwner(204) },
+	removeFriend: {
+		statuses: [401, 403, 403, 403, 204, 403],
+		writers: ["friend"],
+	},
+	getFriendShelf: {
+		statuses: [401, 403, 403, 403, 200, 403],
+		reads: { friend: ["ownedGame"] },
+	},
+	offerPlays: { statuses: [401, 403, 403, 403, 403, 201] },
+	acceptOffer: {
+		statuses: [401, 404, 404, 404, 200, 404],
+		writers: ["friend"],
+	},
+	dropOffer: { statuses: [401, 404, 404, 404, 204, 404] },
+
+	createHousehold: { statuses: [401, 201, 201, 409, 201, 409] },
+	joinHousehold: { statuses: [401, 404, 404, 409, 404, 409] },
+	leaveHousehold: {
+		statuses: [401, 409, 409, 200, 409, 200],
+		reads: { housemate: ["inviteCode"] },
+		writers: ["housemate"],
+	},
+	renewInvite: { statuses: [401, 409, 409, 403, 409, 200] },
+	removeMember: { statuses: [401, 404, 409, 403, 409, 200] },
+	getMembership: { statuses: allowSignedIn(200) },
+	redeemReceipt: { statuses: [401, 409, 409, 200, 409, 200] },
+
+	uploadRulebook: { statuses: allowOwner(201) },
+	listRulebooks: {
+		statuses: allowSignedIn(200),
+		reads: { housemate: RULEBOOK },
+	},
+	getRulebook: { statuses: HOUSEHOLD_ONLY, reads: { housemate: RULEBOOK } },
+	deleteRulebook: { statuses: [401, 404, 404, 403, 404, 204] },
+	downloadRulebook: { statuses: HOUSEHOLD_ONLY },
+	readRulebookPage: { statuses: HOUSEHOLD_ONLY },
+	getGuide: { statuses: HOUSEHOLD_ONLY },
+	askQuestion: {
+		statuses: HOUSEHOLD_ONLY,
+		reads: { housemate: ["ownedGame"] },
+	},
+	listQuestions: {
+		statuses: allowSignedIn(200),
+		reads: { owner: ["question"] },
+	},
+	getQuota: { statuses: allowSignedIn(200) },
+
+	uploadImportFile: { statuses: allowSignedIn(201) },
+	previewImport: { statuses: allowOwner(200) },
+	startImport: { statuses: allowOwner(201) },
+	listImports: {
+		statuses: allowSignedIn(200),
+		reads: { owner: ["importFile"] },
+	},
+	getImport: { statuses: allowOwner(200) },
+	retryImport: { statuses: allowOwner(200) },
+	undoImport: { statuses: allowOwner(204) },
+
+	exportGames: { statuses: allowSignedIn(200), reads: { housemate: SHELF } },
+	exportPlays: { statuses: allowSignedIn(200), reads: { friend: TAGGED_PLAY } },
+	exportEverything: {
+		statuses: allowSignedIn(200),
+		reads: { housemate: SHELF, friend: TAGGED_PLAY },
+	},
+};

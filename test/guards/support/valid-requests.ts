@@ -1,0 +1,231 @@
+import { authRoutes } from "@lidlift/core/routes/auth";
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import { importRoutes } from "@lidlift/core/routes/imports";
+import { photoRoutes } from "@lidlift/core/routes/photos";
+import type { routeTable } from "@lidlift/core/routes/route-table";
+import { rulesRoutes } from "@lidlift/core/routes/rules";
+import { scanRoutes } from "@lidlift/core/routes/scans";
+import { partName } from "@lidlift/core/shapes/sync";
+import { createHousehold } from "../../support/households";
+import { catalogGame } from "../../support/records";
+import { ask, processed } from "../../support/rulebooks";
+import { followImport } from "../../support/run-import";
+import {
+	createCsvFile,
+	createPhotoFile,
+	createRulebookFile,
+} from "./sample-files";
+import { GUEST_NAME, MARKERS, type Scenario } from "./scenario";
+import type { RequestInput } from "./send-request";
+
+export type RouteName = keyof typeof routeTable;
+
+type RequestBuilder = (
+	scenario: Scenario,
+) => RequestInput | Promise<RequestInput>;
+
+/** From the range reserved for in-store use, so it is on no real box. */
+const BARCODE = "2000000000008";
+
+function targetId({ id }: { id: string }): RequestInput {
+	return { params: { id } };
+}
+
+function targetTaggedPlay({ taggedPlay }: Scenario): RequestInput {
+	return targetId(taggedPlay);
+}
+
+async function createRulebook({ owner, ownedGame }: Scenario) {
+	const uploaded = await owner.call(rulesRoutes.uploadRulebook, {
+		body: { gameId: ownedGame.id },
+		file: await createRulebookFile(),
+	});
+	return processed(owner, uploaded);
+}
+
+async function targetRulebook(scenario: Scenario) {
+	return targetId(await createRulebook(scenario));
+}
+
+async function targetImport({ owner }: Scenario) {
+	const job = await owner.call(importRoutes.startImport, {
+		body: {},
+		file: createCsvFile(),
+	});
+	return targetId(await followImport(owner, job));
+}
+
+async function createImportUpload({ owner }: Scenario) {
+	const { uploadId } = await owner.call(importRoutes.uploadImportFile, {
+		file: createCsvFile(),
+	});
+	return uploadId;
+}
+
+async function targetIncomingRequest({ server, owner }: Scenario) {
+	const requester = await server.newPerson();
+	const body = { handle: owner.handle };
+	return targetId(
+		await requester.call(friendRoutes.sendFriendRequest, { body }),
+	);
+}
+
+async function targetOffer({ owner, friend }: Scenario) {
+	const offer = await owner.call(friendRoutes.offerPlays, {
+		params: { id: friend.id },
+		body: { guestName: GUEST_NAME },
+	});
+	return targetId(offer);
+}
+
+/** Each request targets the owner's data, if the route can. A route without input needs no builder. */
+const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
+	requestCode: ({ owner }) => ({ body: { email: `new-${owner.email}` } }),
+	createSession: async ({ server, owner }) => {
+		const email = `new-${owner.email}`;
+		await server.visitor.call(authRoutes.requestCode, { body: { email } });
+		return { body: { email, code: server.mailbox.codeFor(email) } };
+	},
+	saveProfile: ({ owner }) => ({
+		body: { handle: owner.handle, displayName: "Ana" },
+	}),
+
+	findBarcode: async ({ owner, ownedGame }) => {
+		const params = { code: BARCODE };
+		await owner.call(scanRoutes.linkBarcode, {
+			params,
+			body: { gameId: ownedGame.id },
+		});
+		return { params };
+	},
+	linkBarcode: ({ privateGame }) => ({
+		params: { code: BARCODE },
+		body: { gameId: privateGame.id },
+	}),
+	scanBox: async () => ({ file: await createPhotoFile() }),
+
+	searchGames: () => ({ query: { q: "Quokka" } }),
+	getGame: ({ wishlistGame }) => targetId(wishlistGame),
+	createGame: () => ({ body: { name: "Ferryman" } }),
+	updateGame: ({ ownedGame }) => ({
+		...targetId(ownedGame),
+		body: { year: 2020 },
+	}),
+	linkGame: async ({ owner, ownedGame }) => ({
+		...targetId(ownedGame),
+		body: { gameId: (await catalogGame(owner, "Azul")).id },
+	}),
+	updatePersonal: ({ ownedGame }) => ({
+		...targetId(ownedGame),
+		body: { rating: 3 },
+	}),
+
+	addToShelf: ({ privateGame }) => ({ body: { gameId: privateGame.id } }),
+	updateShelf: ({ ownedGame }) => ({
+		body: { gameIds: [ownedGame.id], addTags: ["lent"] },
+	}),
+	renameTag: () => ({ body: { from: "quick", to: "short" } }),
+
+	createPlay: ({ owner, ownedGame }) => ({
+		body: {
+			gameId: ownedGame.id,
+			playedOn: "2026-04-16",
+			participants: [{ guestName: GUEST_NAME }, { profileId: owner.id }],
+		},
+	}),
+	updatePlay: ({ taggedPlay }) => ({
+		...targetId(taggedPlay),
+		body: {
+			participants: [{ id: taggedPlay.participants[0]?.id, isWinner: true }],
+		},
+	}),
+	deletePlay: targetTaggedPlay,
+	restorePlay: targetTaggedPlay,
+	leavePlay: targetTaggedPlay,
+	renameGuest: () => ({ body: { from: GUEST_NAME, to: "Jonathan" } }),
+	getPlayPhoto: async ({ owner, taggedPlay }) => {
+		const params = { id: taggedPlay.id };
+		await owner.call(photoRoutes.setPlayPhoto, {
+			params,
+			file: await createPhotoFile(),
+		});
+		return { params };
+	},
+	setPlayPhoto: async ({ taggedPlay }) => ({
+		...targetId(taggedPlay),
+		file: await createPhotoFile(),
+	}),
+	removePlayPhoto: targetTaggedPlay,
+
+	getParts: () => ({ query: { names: partName.options.join() } }),
+	getMonths: () => ({ query: { months: "2026-04" } }),
+
+	searchPeople: ({ owner }) => ({ query: { handle: owner.handle } }),
+	sendFriendRequest: ({ owner }) => ({ body: { handle: owner.handle } }),
+	acceptFriendRequest: targetIncomingRequest,
+	declineFriendRequest: targetIncomingRequest,
+	cancelFriendRequest: async ({ owner, stranger }) => {
+		const body = { handle: stranger.handle };
+		return targetId(await owner.call(friendRoutes.sendFriendRequest, { body }));
+	},
+	removeFriend: ({ owner }) => targetId(owner),
+	getFriendShelf: ({ owner }) => targetId(owner),
+	offerPlays: ({ friend }) => ({
+		...targetId(friend),
+		body: { guestName: GUEST_NAME },
+	}),
+	acceptOffer: targetOffer,
+	dropOffer: targetOffer,
+
+	joinHousehold: ({ revokedInviteCode }) => ({
+		body: { code: revokedInviteCode },
+	}),
+	removeMember: async ({ stranger, housemate }) => {
+		// Owning another household must give no rights over this one.
+		await createHousehold(stranger);
+		return targetId(housemate);
+	},
+	redeemReceipt: ({ receipt }) => ({ body: { receipt } }),
+
+	uploadRulebook: async ({ privateGame }) => ({
+		body: { gameId: privateGame.id },
+		file: await createRulebookFile(),
+	}),
+	listRulebooks: targetRulebook,
+	getRulebook: targetRulebook,
+	deleteRulebook: targetRulebook,
+	downloadRulebook: targetRulebook,
+	getGuide: targetRulebook,
+	readRulebookPage: async (scenario) => ({
+		params: { id: (await createRulebook(scenario)).id, page: 1 },
+	}),
+	askQuestion: async (scenario) => {
+		const { id, gameId } = await createRulebook(scenario);
+		return { body: { gameId, rulebookId: id, question: "Who wins a tie?" } };
+	},
+	listQuestions: async (scenario) => {
+		const rulebook = await createRulebook(scenario);
+		await ask(scenario.owner, rulebook, `Who wins? ${MARKERS.question}`);
+		return {};
+	},
+
+	uploadImportFile: () => ({ file: createCsvFile("games") }),
+	previewImport: async (scenario) => ({
+		params: { id: await createImportUpload(scenario) },
+		body: { mapping: {} },
+	}),
+	startImport: async (scenario) => ({
+		body: { uploadId: await createImportUpload(scenario) },
+	}),
+	listImports: targetImport,
+	getImport: targetImport,
+	retryImport: targetImport,
+	undoImport: targetImport,
+};
+
+export async function buildValidRequest(
+	routeName: RouteName,
+	scenario: Scenario,
+): Promise<RequestInput> {
+	return (await requestBuilders[routeName]?.(scenario)) ?? {};
+}
