@@ -1,6 +1,11 @@
+import { deleteSavedFiles } from "../files/save-file";
 import { useReplica } from "./use-replica";
 
-/** Forgets the person's cache, queue, drafts and preferences. End their session next. */
+/** Returns a function that deletes the user's cache, queue, drafts, preferences and exported files. Call it before the session ends. */
 export function useWipeDevice(): () => Promise<void> {
-	return useReplica().wipe;
+	const replica = useReplica();
+	return async () => {
+		await replica.wipe();
+		deleteSavedFiles();
+	};
 }

@@ -9,7 +9,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSession } from "@/lib/session";
 import { toastFailure } from "@/lib/toast-failure";
-import { handOverZip } from "../../transfer/export/hand-over";
+import { saveRemoteFile } from "@/lib/files/save-file";
 import { DeleteRulebookDialog } from "./delete-rulebook-dialog";
 import { FailureNotice } from "../failure-notice";
 import { RulebookFacts } from "./rulebook-facts";
@@ -68,8 +68,8 @@ export function RulebooksSheet({
 										label={`Save ${name}`}
 										onPress={() =>
 											void toastFailure(
-												handOverZip(
-													`${name}.pdf`,
+												saveRemoteFile(
+													{ name: `${name}.pdf`, type: "pdf" },
 													pathOf(rulesRoutes.downloadRulebook, { id }),
 												),
 											)

@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { ExportKind } from "./make-export";
+import type { ExportKind } from "./save-export";
 import { useExport } from "./use-export";
 
 interface ExportCardProps {

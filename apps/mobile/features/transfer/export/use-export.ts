@@ -2,10 +2,10 @@ import { useReplica } from "@/lib/library/use-replica";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useMutation } from "@tanstack/react-query";
-import { makeExport, type ExportKind } from "./make-export";
+import { saveExport, type ExportKind } from "./save-export";
 
-/** How long a CSV waits for news from other devices before it is made from this one. */
-const SYNC_PATIENCE_MS = 3_000;
+/** How long a CSV export waits for a sync before it uses the local library as it is. */
+const SYNC_TIMEOUT_MS = 3_000;
 
 export function useExport(kind: ExportKind): {
 	start: () => void;
@@ -17,16 +17,16 @@ export function useExport(kind: ExportKind): {
 			if (kind !== "archive") {
 				await Promise.race([
 					replica.sync(),
-					new Promise((resolve) => setTimeout(resolve, SYNC_PATIENCE_MS)),
+					new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS)),
 				]);
 			} else if (!(await replica.sync())) {
-				// The server makes the zip, so it would lack whatever still waits here.
+				// The server makes the zip, so it would omit the queued edits.
 				throw (
 					replica.getState().trouble ??
 					new Error("Your latest edits have not synced yet. Try again.")
 				);
 			}
-			await makeExport[kind](replica.getState().library);
+			await saveExport(kind, replica.getState().library);
 		},
 		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
 	});

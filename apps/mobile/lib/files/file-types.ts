@@ -1,0 +1,11 @@
+/** Android's share sheet selects target apps by MIME type, and iOS's by UTI. */
+export const fileTypes = {
+	csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+	pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+	zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+} as const;
+
+export interface OutputFile {
+	name: string;
+	type: keyof typeof fileTypes;
+}
