@@ -11,6 +11,7 @@ import type { ReactNode } from "react";
 import { BestsView } from "./bests/bests-view";
 import { HistoryView } from "./history/history-view";
 import { NoPlays } from "./history/no-plays";
+import { DraftList } from "./log/draft-list";
 import { StatsView } from "./stats/stats-view";
 import { usePlaysParams } from "./use-plays-params";
 
@@ -43,7 +44,7 @@ export function PlaysScreen(): ReactNode {
 	const hasPlays = useLibrary((library) => library.plays.length > 0);
 	const wide = useWide();
 
-	function content(): ReactNode {
+	function renderContent(): ReactNode {
 		if (!ready)
 			return error ? (
 				<ErrorState cause={error} onRetry={retry} />
@@ -71,7 +72,8 @@ export function PlaysScreen(): ReactNode {
 				</>
 			}
 		>
-			{content()}
+			<DraftList maxCount={2} />
+			{renderContent()}
 		</Screen>
 	);
 }

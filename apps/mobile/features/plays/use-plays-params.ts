@@ -2,7 +2,7 @@ import { useUrlParams } from "@/lib/use-url-params";
 import { readPeriod } from "@lidlift/core/stats/period";
 
 export type PlaysParams = Record<
-	"view" | "q" | "game" | "player" | "period" | "stats",
+	"view" | "q" | "game" | "player" | "place" | "period" | "stats",
 	string
 >;
 
@@ -11,7 +11,7 @@ export interface PlaysViewProps {
 	change: (changes: Partial<PlaysParams>) => void;
 }
 
-/** The Plays tab's place in the address. History and Stats each keep a period of their own. */
+/** The Plays tab's state in the URL query. History (`period`) and Stats (`stats`) have separate periods. */
 export function usePlaysParams(): PlaysViewProps {
 	const [params, setParams] = useUrlParams();
 	const read = (name: keyof PlaysParams): string => String(params[name] ?? "");
@@ -21,6 +21,7 @@ export function usePlaysParams(): PlaysViewProps {
 			q: read("q"),
 			game: read("game"),
 			player: read("player"),
+			place: read("place"),
 			period: readPeriod(read("period")),
 			stats: readPeriod(read("stats")),
 		},
@@ -40,5 +41,13 @@ export function usePlaysParams(): PlaysViewProps {
 export function historyWith(
 	filters: Partial<PlaysParams>,
 ): Partial<PlaysParams> {
-	return { view: "", q: "", game: "", player: "", period: "", ...filters };
+	return {
+		view: "",
+		q: "",
+		game: "",
+		player: "",
+		place: "",
+		period: "",
+		...filters,
+	};
 }

@@ -4,12 +4,14 @@ import { playerKey, seatName } from "../plays/seats";
 import type { Play } from "../shapes/play";
 import { usesGame } from "./game-stats";
 import { inPeriod, type Period } from "./period";
+import { filterPlaysByPlace } from "./place-stats";
 
 /** An empty value leaves that filter off. */
 export interface HistoryFilter {
 	query: string;
 	gameId: string;
 	playerKey: string;
+	placeKey: string;
 	period: Period;
 }
 
@@ -52,7 +54,10 @@ export function filterHistory(
 	search: ReturnType<typeof createPlaySearch>,
 ): Play[] {
 	const matchesQuery = search(filter.query);
-	return plays.filter(
+	const candidates = filter.placeKey
+		? filterPlaysByPlace(plays, filter.placeKey)
+		: plays;
+	return candidates.filter(
 		(play) =>
 			inPeriod(play.playedOn, filter.period) &&
 			(!filter.gameId || usesGame(play, filter.gameId)) &&

@@ -8,6 +8,10 @@ export const recordLabels: Record<RecordKind, string> = {
 	lowest: "Lowest score",
 };
 
+export function getRecordKind(play: Play): RecordKind {
+	return play.rule === "lowest" ? "lowest" : "highest";
+}
+
 /** One person's score in one finished play. */
 export interface OwnScore {
 	play: Play;
@@ -23,7 +27,7 @@ export function ownScore(play: Play, profileId: string): OwnScore | null {
 	return {
 		play,
 		seat,
-		kind: play.rule === "lowest" ? "lowest" : "highest",
+		kind: getRecordKind(play),
 		total: seat.total,
 	};
 }

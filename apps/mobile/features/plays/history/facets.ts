@@ -2,16 +2,17 @@ import type { Library } from "@lidlift/core/library";
 import { seatName } from "@lidlift/core/plays/seats";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import { countPlaysBy } from "@lidlift/core/stats/activity";
-import { companyIn } from "@lidlift/core/stats/company";
 import {
 	describePeriod,
 	inPeriod,
 	periodAround,
 } from "@lidlift/core/stats/period";
+import { getPlaceStats } from "@lidlift/core/stats/place-stats";
+import { getOtherPlayerStats } from "@lidlift/core/stats/player-stats";
 import type { Choice } from "./choice-sheet";
 
 export interface Facet {
-	param: "game" | "player" | "period";
+	param: "game" | "player" | "period" | "place";
 	label: string;
 	/** The choice that turns the filter off. */
 	all: string;
@@ -35,7 +36,7 @@ export const facets: Facet[] = [
 		label: "Player",
 		all: "Anyone",
 		choices: ({ plays, people, account }) =>
-			companyIn(plays, account.profile.id).map(
+			getOtherPlayerStats(plays, account.profile.id).map(
 				({ key, player, playCount }) => ({
 					value: key,
 					name: seatName(player, people),
@@ -62,5 +63,16 @@ export const facets: Facet[] = [
 					playCount,
 				}));
 		},
+	},
+	{
+		param: "place",
+		label: "Place",
+		all: "Anywhere",
+		choices: ({ plays }) =>
+			getPlaceStats(plays).map(({ key, name, playCount }) => ({
+				value: key,
+				name,
+				playCount,
+			})),
 	},
 ];

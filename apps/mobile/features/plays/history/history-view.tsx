@@ -30,18 +30,30 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 	);
 	const wide = useWide();
 
-	const { q: query, game: gameId, player: playerKey, period } = params;
-	const filtered = Boolean(query.trim() || gameId || playerKey || period);
+	const {
+		q: query,
+		game: gameId,
+		player: playerKey,
+		place: placeKey,
+		period,
+	} = params;
+	const isFiltered = Boolean(
+		query.trim() || gameId || playerKey || placeKey || period,
+	);
 	const search = useMemo(
 		() => createPlaySearch({ games, people }),
 		[games, people],
 	);
-	const shown = useMemo(
+	const visiblePlays = useMemo(
 		() =>
-			filtered
-				? filterHistory(plays, { query, gameId, playerKey, period }, search)
+			isFiltered
+				? filterHistory(
+						plays,
+						{ query, gameId, playerKey, placeKey, period },
+						search,
+					)
 				: plays,
-		[plays, search, filtered, query, gameId, playerKey, period],
+		[plays, search, isFiltered, query, gameId, playerKey, placeKey, period],
 	);
 
 	const overview = (
@@ -63,7 +75,7 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 				/>
 			}
 		>
-			{formatCount(shown.length)} of {plural(plays.length, "play")}
+			{formatCount(visiblePlays.length)} of {plural(plays.length, "play")}
 		</SectionLabel>
 	);
 
@@ -72,13 +84,13 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 			<View className="flex-1 gap-2">
 				<HistoryFilters params={params} change={change} />
 				<HistoryList
-					plays={shown}
+					plays={visiblePlays}
 					highlights={{
 						records: recordPlayIds,
 						waiting: waitingPlayIds,
 						lookAlikes,
 					}}
-					header={filtered ? count : wide ? null : overview}
+					header={isFiltered ? count : wide ? null : overview}
 					empty={
 						<EmptyState
 							icon="magnify"

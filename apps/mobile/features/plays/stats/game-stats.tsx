@@ -3,7 +3,10 @@ import { useLoadState } from "@/lib/library/use-load-state";
 import { describeTimeSince } from "@lidlift/core/days";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { gameStats } from "@lidlift/core/stats/game-stats";
-import { recordLabels } from "@lidlift/core/stats/personal-bests";
+import {
+	getRecordKind,
+	recordLabels,
+} from "@lidlift/core/stats/personal-bests";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
 import { formatCount, plural } from "@lidlift/core/words";
 import { ListRow } from "@lidlift/ui/list-row";
@@ -14,6 +17,7 @@ import { router } from "expo-router";
 import { Fragment, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { CategoryBests } from "./category-bests";
+import { Leaderboard } from "./leaderboard";
 import { ScoreTrend } from "./score-trend";
 
 function useGameStats(gameId: string): ReturnType<typeof gameStats> {
@@ -56,7 +60,7 @@ export function GameStats({ gameId }: { gameId: string }): ReactNode {
 	);
 }
 
-/** Averages, the trend and bests by category. Nothing for a game that was never played. */
+/** Averages, the score trend, bests by category and the leaderboard. Renders nothing for a game with no plays. */
 export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
 	const { ready } = useLoadState("plays");
 	const { plays, scoring, averageMinutes } = useGameStats(gameId);
@@ -95,6 +99,11 @@ export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
 					<CategoryBests scoring={scores} />
 				</Fragment>
 			))}
+			<Leaderboard
+				gameId={gameId}
+				plays={plays}
+				recordKind={getRecordKind(latest)}
+			/>
 		</View>
 	);
 }

@@ -10,48 +10,54 @@ import { ChartCard } from "./chart-card";
 interface RankingCardProps<Entry> {
 	title: string;
 	tone: "accent" | "friend";
-	/** Most plays first. */
+	/** Sorted by `playCount` descending. */
 	entries: readonly Entry[];
-	describe: (entry: Entry) => { name: string; picture: ReactNode };
+	describeEntry: (entry: Entry) => {
+		name: string;
+		detail?: string;
+		image: ReactNode;
+	};
 	onOpen: (entry: Entry) => void;
 }
 
-const FIRST_ROWS = 5;
-const MORE_ROWS = 20;
+const INITIAL_ROW_COUNT = 5;
+const PAGE_SIZE = 20;
 
 export function RankingCard<Entry extends { playCount: number }>({
 	title,
 	tone,
 	entries,
-	describe,
+	describeEntry,
 	onOpen,
 }: RankingCardProps<Entry>): ReactNode {
-	const [shown, setShown] = useState(FIRST_ROWS);
-	const most = entries[0]?.playCount;
-	if (!most) return null;
+	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+	const maxPlayCount = entries[0]?.playCount;
+	if (!maxPlayCount) return null;
 	return (
 		<ChartCard title={title}>
 			<View>
-				{entries.slice(0, shown).map((entry, rank) => {
-					const { name, picture } = describe(entry);
+				{entries.slice(0, rowCount).map((entry, index) => {
+					const { name, detail, image } = describeEntry(entry);
+					const label = `${name}: ${plural(entry.playCount, "play")}`;
 					return (
 						<Touchable
-							key={rank}
-							aria-label={`${name}: ${plural(entry.playCount, "play")}`}
+							key={index}
+							aria-label={detail ? `${label}, ${detail}` : label}
 							onPress={() => onOpen(entry)}
 							className="min-h-11 flex-row items-center gap-3 py-1 web:hover:opacity-80"
 						>
-							{picture}
+							{image}
 							<View className="flex-1 gap-1">
 								<View className="flex-row items-center justify-between gap-3">
 									<Text
 										variant="muted"
 										tone="text"
 										numberOfLines={1}
-										className="shrink font-medium"
+										className="flex-1 font-medium"
 									>
 										{name}
 									</Text>
+									{detail && <Text variant="mono">{detail}</Text>}
 									<Text variant="mono" tone={tone}>
 										{formatCount(entry.playCount)}
 									</Text>
@@ -62,18 +68,20 @@ export function RankingCard<Entry extends { playCount: number }>({
 											"h-1.5",
 											tone === "friend" ? "bg-friend" : "bg-accent",
 										)}
-										style={{ width: `${(100 * entry.playCount) / most}%` }}
+										style={{
+											width: `${(100 * entry.playCount) / maxPlayCount}%`,
+										}}
 									/>
 								</View>
 							</View>
 						</Touchable>
 					);
 				})}
-				{entries.length > shown && (
+				{entries.length > rowCount && (
 					<TextButton
 						label="Show more"
 						className="-mb-2 self-start"
-						onPress={() => setShown(shown + MORE_ROWS)}
+						onPress={() => setRowCount(rowCount + PAGE_SIZE)}
 					/>
 				)}
 			</View>

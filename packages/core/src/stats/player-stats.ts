@@ -1,0 +1,58 @@
+import { hasResult } from "../plays/results";
+import { playerKey, type Player } from "../plays/seats";
+import type { Participant, Play } from "../shapes/play";
+import { beats, getRecordKind, type RecordKind } from "./personal-bests";
+import type { WinRecord } from "./win-record";
+
+export interface PlayerStats extends WinRecord {
+	key: string;
+	player: Player;
+	playCount: number;
+}
+
+/** Returns one entry for each named player, sorted by `playCount` descending. */
+export function getPlayerStats(plays: readonly Play[]): PlayerStats[] {
+	const statsByKey = new Map<string, PlayerStats>();
+	for (const play of plays) {
+		const isDecided = hasResult(play);
+		for (const player of play.participants) {
+			const key = playerKey(player);
+			if (key === null) continue;
+			let stats = statsByKey.get(key);
+			if (!stats) {
+				stats = { key, player, playCount: 0, wins: 0, losses: 0 };
+				statsByKey.set(key, stats);
+			}
+			stats.playCount++;
+			if (isDecided && player.isWinner) stats.wins++;
+			if (isDecided && !player.isWinner) stats.losses++;
+		}
+	}
+	return [...statsByKey.values()].sort((a, b) => b.playCount - a.playCount);
+}
+
+export function getOtherPlayerStats(
+	plays: readonly Play[],
+	profileId: string,
+): PlayerStats[] {
+	return getPlayerStats(plays).filter(({ key }) => key !== profileId);
+}
+
+/** Returns each player's best total in the finished plays of `kind`, by player key. */
+export function getBestTotals(
+	plays: readonly Play[],
+	kind: RecordKind,
+): Map<string, number> {
+	const participants: Participant[] = plays
+		.filter((play) => !play.unfinished && getRecordKind(play) === kind)
+		.flatMap((play) => play.participants);
+	const bestTotals = new Map<string, number>();
+	for (const participant of participants) {
+		const key = playerKey(participant);
+		if (key === null || participant.total === null) continue;
+		const bestTotal = bestTotals.get(key);
+		if (bestTotal === undefined || beats(participant.total, bestTotal, kind))
+			bestTotals.set(key, participant.total);
+	}
+	return bestTotals;
+}
