@@ -5,7 +5,7 @@ import { getBestTotals, getPlayerStats } from "./player-stats";
 
 function createPlay(fields) {
 	return buildPlay(
-		{ gameId: "azul", playedOn: "2026-04-16", ...fields },
+		{ gameId: "azul", playedOn: "2026-04-16", participants: [], ...fields },
 		{ profileId: "me", stamp: 1 },
 		() => crypto.randomUUID(),
 	);
