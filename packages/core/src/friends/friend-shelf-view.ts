@@ -22,6 +22,7 @@ export interface FriendShelfView {
 	filters: Filters;
 	/** True until the user sets the player filter. The default keeps games with an unknown player count. */
 	hasDefaultPlayers: boolean;
+	isWishlistOnly: boolean;
 }
 
 export function parseFriendShelfView(params: UrlParams): FriendShelfView {
@@ -34,6 +35,7 @@ export function parseFriendShelfView(params: UrlParams): FriendShelfView {
 			? { ...filters, players: DEFAULT_PLAYER_COUNT }
 			: filters,
 		hasDefaultPlayers,
+		isWishlistOnly: params.only === "wishlist",
 	};
 }
 
@@ -46,6 +48,7 @@ export function serializeFriendShelfView(view: FriendShelfView): UrlParams {
 		q: view.query || undefined,
 		players: view.hasDefaultPlayers ? undefined : players,
 		...otherFilters,
+		only: view.isWishlistOnly ? "wishlist" : undefined,
 	};
 }
 
@@ -61,11 +64,14 @@ export function selectRegion(
 /** Applies the view's query and filters, but not its region. */
 export function filterOverlapGames(
 	items: readonly OverlapGame[],
-	{ query, filters, hasDefaultPlayers }: FriendShelfView,
+	{ query, filters, hasDefaultPlayers, isWishlistOnly }: FriendShelfView,
 ): { matches: OverlapGame[]; unknown: number } {
 	const matchesQuery = nameMatcher(query);
 	return applyFilters(
-		items.filter((item) => matchesQuery(item.game)),
+		items.filter(
+			(item) =>
+				matchesQuery(item.game) && (item.isWishlisted || !isWishlistOnly),
+		),
 		filters,
 		{ keepUnknownPlayers: hasDefaultPlayers },
 	);

@@ -77,7 +77,8 @@ export function tallySharedPlays(
 			if (profileId === null || profileId === viewerId) continue;
 			const tally = tallies.get(profileId);
 			if (tally) tally.playCount++;
-			else tallies.set(profileId, { playCount: 1, lastPlayedOn: play.playedOn });
+			else
+				tallies.set(profileId, { playCount: 1, lastPlayedOn: play.playedOn });
 		}
 	}
 	return tallies;

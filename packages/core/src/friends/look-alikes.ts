@@ -10,27 +10,33 @@ interface Names {
 	people: ReadonlyMap<string, PublicProfile>;
 }
 
-function namesOf(seat: Participant, { people }: Names): string[] {
-	const person = seat.profileId ? people.get(seat.profileId) : undefined;
-	return [seat.guestName, person?.displayName, person?.handle].flatMap(
-		(name) => (name ? foldName(name) : []),
+/** True when one name starts with all the words of the other, as "Ana Silva" and "ana" do. */
+function haveMatchingNames(a: string, b: string): boolean {
+	const [first, second] = [`${foldName(a)} `, `${foldName(b)} `];
+	return first.startsWith(second) || second.startsWith(first);
+}
+
+/** Whether `guestName` could refer to the owner of `profile`. */
+export function couldBeGuest(
+	profile: PublicProfile,
+	guestName: string,
+): boolean {
+	return [profile.displayName, profile.handle].some((name) =>
+		haveMatchingNames(name, guestName),
 	);
 }
 
-/** One logger's friend "Ana Silva" is another's guest "Ana". */
 function couldBeOnePerson(
 	a: Participant,
 	b: Participant,
-	names: Names,
+	{ people }: Names,
 ): boolean {
-	if (a.profileId && b.profileId) return a.profileId === b.profileId;
-	const otherNames = namesOf(b, names);
-	return namesOf(a, names).some((name) =>
-		otherNames.some(
-			(other) =>
-				`${name} `.startsWith(`${other} `) || other.startsWith(`${name} `),
-		),
-	);
+	if (a.guestName && b.guestName)
+		return haveMatchingNames(a.guestName, b.guestName);
+	const guestName = a.guestName ?? b.guestName;
+	if (guestName === null) return a.profileId === b.profileId;
+	const profile = people.get(a.profileId ?? b.profileId ?? "");
+	return profile !== undefined && couldBeGuest(profile, guestName);
 }
 
 function haveSamePeople(a: Play, b: Play, names: Names): boolean {

@@ -13,6 +13,8 @@ export interface OverlapGame extends OwnedGame {
 	region: OverlapRegion;
 	/** Only the friend owns it, and it is on the viewer's wishlist. */
 	isWishlisted: boolean;
+	/** Another game on either shelf has the same name, so the row must show the year. */
+	hasNamesake: boolean;
 }
 
 interface Shelves {
@@ -33,7 +35,7 @@ export function compareShelves({
 	const myIndex = indexGames(mine);
 	const wishlistIndex = indexGames(myWishlist);
 	const matchedCopies = new Set<OwnedGame>();
-	const items: OverlapGame[] = [];
+	const items: Omit<OverlapGame, "hasNamesake">[] = [];
 
 	for (const theirCopy of theirs) {
 		const myCopies = myIndex.matches(theirCopy.game);
@@ -56,7 +58,14 @@ export function compareShelves({
 		if (!matchedCopies.has(myCopy))
 			items.push({ ...myCopy, region: "mine", isWishlisted: false });
 	}
-	return items.sort((a, b) => byName(a.game, b.game));
+
+	items.sort((a, b) => byName(a.game, b.game));
+	return items.map((item, index) => ({
+		...item,
+		hasNamesake: [items[index - 1], items[index + 1]].some(
+			(neighbour) => neighbour?.game.name === item.game.name,
+		),
+	}));
 }
 
 export function countRegions(items: readonly OverlapGame[]): OverlapCounts {

@@ -1,6 +1,6 @@
-import { Screen } from "@lidlift/ui/screen";
-import type { ReactNode } from "react";
+import { onDemand } from "@/lib/on-demand";
 
-export default function FriendsTab(): ReactNode {
-	return <Screen nav="tab" title="Friends" />;
-}
+export default onDemand(
+	{ title: "Friends", nav: "tab" },
+	async () => (await import("@/features/friends/screens")).FriendsScreen,
+);

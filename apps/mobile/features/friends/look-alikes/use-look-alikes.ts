@@ -1,0 +1,33 @@
+import {
+	findLookAlikes,
+	type LookAlike,
+} from "@lidlift/core/friends/look-alikes";
+import { useMemo } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useDismissedKeys } from "../use-dismissed-keys";
+
+interface LookAlikes {
+	/** By the id of either play. */
+	lookAlikes: ReadonlyMap<string, LookAlike>;
+	dismissPair: (pair: LookAlike) => void;
+}
+
+function getPairKey({ own, tagged }: LookAlike): string {
+	return `${own.id}:${tagged.id}`;
+}
+
+/** Tagged plays that appear to duplicate the viewer's own, except the pairs that the viewer has dismissed. */
+export function useLookAlikes(): LookAlikes {
+	const { plays, games, people, account } = useLibrary();
+	const { keys, dismissKey } = useDismissedKeys("dismissed-look-alikes");
+	const viewerId = account.profile.id;
+
+	const lookAlikes = useMemo(() => {
+		if (!keys) return new Map<string, LookAlike>();
+		const pairs = findLookAlikes(plays, viewerId, { games, people });
+		return new Map(
+			[...pairs].filter(([, pair]) => !keys.includes(getPairKey(pair))),
+		);
+	}, [plays, viewerId, games, people, keys]);
+	return { lookAlikes, dismissPair: (pair) => dismissKey(getPairKey(pair)) };
+}

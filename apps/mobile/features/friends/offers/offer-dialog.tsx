@@ -1,0 +1,50 @@
+import type { Guest } from "@lidlift/core/plays/guests";
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { plural } from "@lidlift/core/words";
+import { Dialog } from "@lidlift/ui/dialog";
+import type { ReactNode } from "react";
+import { api } from "@/lib/api";
+import { usePull } from "@/lib/library/use-pull";
+import { getFirstName } from "../first-name";
+import { useFriendMutation } from "../use-friend-mutation";
+
+interface OfferDialogProps {
+	guest: Guest;
+	friend: PublicProfile;
+	onOffered: () => void;
+	onClose: () => void;
+}
+
+/** Confirms and sends an offer of a guest's past plays. Mount it to open it. */
+export function OfferDialog({
+	guest,
+	friend,
+	onOffered,
+	onClose,
+}: OfferDialogProps): ReactNode {
+	const pull = usePull();
+	const name = getFirstName(friend);
+	const offer = useFriendMutation(async () => {
+		// Flushes the edit queue, as the server can offer only the plays that it has.
+		await pull();
+		const { playCount } = await api.call(friendRoutes.offerPlays, {
+			params: { id: friend.id },
+			body: { guestName: guest.name },
+		});
+		onOffered();
+		return `Offered ${plural(playCount, "play")} to ${name}`;
+	});
+
+	return (
+		<Dialog
+			open
+			title={`Offer ${plural(guest.playCount, "play")} to ${name}?`}
+			message={`If @${friend.handle} accepts, they take the place of your guest “${guest.name}”, and those plays join their history and stats. Your notes and photos stay private.`}
+			confirmLabel="Offer plays"
+			busy={offer.isPending}
+			onConfirm={() => offer.mutate()}
+			onClose={onClose}
+		/>
+	);
+}

@@ -1,0 +1,56 @@
+import { couldBeGuest } from "@lidlift/core/friends/look-alikes";
+import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
+import { useState, type ReactNode } from "react";
+import { getFirstName } from "../first-name";
+import { useFriendList } from "../friend-queries";
+import { useDismissedKeys } from "../use-dismissed-keys";
+import { useGuests } from "../use-guests";
+import { OfferDialog } from "./offer-dialog";
+
+/** Suggests an offer when one of the viewer's guests has the friend's name. */
+export function OfferSuggestion({
+	friend,
+}: {
+	friend: PublicProfile;
+}): ReactNode {
+	const guest = useGuests().find(({ name }) => couldBeGuest(friend, name));
+	const offers = useFriendList().data?.offers;
+	const { keys, dismissKey } = useDismissedKeys("dismissed-offer-suggestions");
+	const [isDialogOpen, setDialogOpen] = useState(false);
+
+	if (!guest || !offers || !keys || keys.includes(friend.id)) return null;
+	if (offers.some(({ isMine, person }) => isMine && person.id === friend.id))
+		return null;
+
+	return (
+		<Notice
+			icon="account-convert-outline"
+			tone="friend"
+			title={`Was ${getFirstName(friend)} your guest?`}
+			message={`You logged ${plural(guest.playCount, "play")} with a guest named “${guest.name}”.`}
+		>
+			<Button
+				label="Offer those plays"
+				size="small"
+				onPress={() => setDialogOpen(true)}
+			/>
+			<Button
+				label="No thanks"
+				size="small"
+				variant="ghost"
+				onPress={() => dismissKey(friend.id)}
+			/>
+			{isDialogOpen && (
+				<OfferDialog
+					guest={guest}
+					friend={friend}
+					onOffered={() => dismissKey(friend.id)}
+					onClose={() => setDialogOpen(false)}
+				/>
+			)}
+		</Notice>
+	);
+}

@@ -1,0 +1,143 @@
+import {
+	overlapRegions,
+	type OverlapCounts,
+	type OverlapRegion,
+} from "@lidlift/core/friends/overlap";
+import { findRegionAt } from "@lidlift/core/friends/overlap-geometry";
+import {
+	COVER_GAP,
+	getOverlapLayout,
+	type OverlapLayout,
+} from "@lidlift/core/friends/overlap-layout";
+import type { Game } from "@lidlift/core/shapes/game";
+import { Cover } from "@lidlift/ui/cover";
+import { useMemo, type ReactNode } from "react";
+import { View, type GestureResponderEvent } from "react-native";
+import Svg from "react-native-svg";
+import { LeaderLine } from "./leader-line";
+import { OverlapShapes } from "./overlap-shapes";
+import { RegionButton } from "./region-button";
+import { REGION_TONES } from "./region-tones";
+import { useAnimatedLayout } from "./use-animated-layout";
+
+interface OverlapDiagramProps {
+	width: number;
+	counts: OverlapCounts;
+	/** The lens shows the covers of the first few. */
+	commonGames: readonly Game[];
+	friendName: string;
+	selectedRegion: OverlapRegion | null;
+	onSelect: (region: OverlapRegion) => void;
+}
+
+const ASPECT_RATIO = 1.52;
+const MIN_HEIGHT = 208;
+const COVER_MARGIN = 8;
+const MAX_CAPTION_NAME_LENGTH = 8;
+
+function getCoverRow(games: readonly Game[], covers: OverlapLayout["covers"]) {
+	if (covers.count === 0) return undefined;
+	return {
+		height: covers.size + COVER_MARGIN,
+		content: (
+			<View
+				className="flex-row"
+				style={{ gap: COVER_GAP, marginTop: COVER_MARGIN }}
+			>
+				{games.slice(0, covers.count).map(({ id, name, coverUrl }) => (
+					<Cover key={id} name={name} url={coverUrl} size={covers.size} />
+				))}
+			</View>
+		),
+	};
+}
+
+export function OverlapDiagram({
+	width,
+	counts,
+	commonGames,
+	friendName,
+	selectedRegion,
+	onSelect,
+}: OverlapDiagramProps): ReactNode {
+	const height = Math.max(MIN_HEIGHT, Math.round(width / ASPECT_RATIO));
+	const { mine, both, theirs } = counts;
+	const targetLayout = useMemo(
+		() => getOverlapLayout({ mine, both, theirs }, { width, height }),
+		[mine, both, theirs, width, height],
+	);
+	const { circles, labels, covers } = useAnimatedLayout(targetLayout);
+
+	const solidRegion = selectedRegion ?? "both";
+	const accessibleNames = {
+		mine: "Only you",
+		both: "Both",
+		theirs: `Only ${friendName}`,
+	};
+	const captions =
+		friendName.length > MAX_CAPTION_NAME_LENGTH
+			? { ...accessibleNames, theirs: "Only them" }
+			: accessibleNames;
+
+	function getLabelTone(region: OverlapRegion) {
+		const isOnSolidFill =
+			region === solidRegion && counts[region] > 0 && !labels[region].isCallout;
+		return isOnSolidFill ? "background" : REGION_TONES[region];
+	}
+
+	// The buttons serve the keyboard and screen readers. A touch can land anywhere in a region.
+	function handleRelease({ nativeEvent }: GestureResponderEvent) {
+		const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+		const region = findRegionAt(circles, point);
+		if (region) onSelect(region);
+	}
+
+	return (
+		<View
+			role="group"
+			aria-label={`Your shelf compared with ${friendName}'s`}
+			className="self-center"
+			style={{ width, height }}
+		>
+			<View
+				aria-hidden
+				style={{ pointerEvents: "box-only" }}
+				onStartShouldSetResponder={() => true}
+				onResponderRelease={handleRelease}
+			>
+				<Svg width={width} height={height}>
+					<OverlapShapes
+						circles={circles}
+						counts={counts}
+						solidRegion={solidRegion}
+					/>
+					{overlapRegions
+						.filter((region) => labels[region].isCallout && counts[region] > 0)
+						.map((region) => (
+							<LeaderLine
+								key={region}
+								label={labels[region]}
+								axisY={circles.mine.y}
+							/>
+						))}
+				</Svg>
+			</View>
+			{overlapRegions.map((region) => (
+				<RegionButton
+					key={region}
+					label={labels[region]}
+					gameCount={counts[region]}
+					caption={captions[region]}
+					accessibleName={accessibleNames[region]}
+					tone={getLabelTone(region)}
+					maxFontSize={region === "both" ? 34 : 28}
+					isSelected={region === selectedRegion}
+					onPress={() => onSelect(region)}
+					footer={
+						region === "both" ? getCoverRow(commonGames, covers) : undefined
+					}
+				/>
+			))}
+		</View>
+	);
+}

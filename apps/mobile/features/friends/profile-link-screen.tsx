@@ -1,0 +1,77 @@
+import type { FriendList } from "@lidlift/core/shapes/friends";
+import {
+	handle as handleShape,
+	type PublicProfile,
+} from "@lidlift/core/shapes/profile";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { Screen } from "@lidlift/ui/screen";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useOnline } from "@/lib/library/use-online";
+import { useSession } from "@/lib/session";
+import { getPeopleSearchQuery, useFriendList } from "./friend-queries";
+import { FriendshipButtons } from "./friendship-buttons";
+import { OverlapIllustration } from "./overlap/overlap-illustration";
+import { QueryFallback } from "./query-fallback";
+
+function describeFriendship(
+	{ id, handle }: PublicProfile,
+	{ friends, requests }: FriendList,
+	viewerId: string,
+): string {
+	if (id === viewerId)
+		return `This is your link. Whoever opens it can send @${handle} a friend request.`;
+	if (friends.some((friend) => friend.id === id))
+		return `You and @${handle} are friends.`;
+	const request = requests.find(({ person }) => person.id === id);
+	if (request?.isMine) return `Your request is waiting for @${handle}.`;
+	if (request) return `@${handle} would like to be your friend.`;
+	return `Add @${handle} to see which games you both own, and to tag each other in plays.`;
+}
+
+/** The target of a shared link, /u/[handle]. */
+export function ProfileLinkScreen(): ReactNode {
+	const params = useLocalSearchParams<{ handle: string }>();
+	const handle = handleShape.safeParse(params.handle).data ?? "";
+	const viewerId = useSession().profile.id;
+	const isOnline = useOnline();
+	const list = useFriendList();
+	const search = useQuery(getPeopleSearchQuery(handle));
+
+	function renderContent() {
+		if (!isOnline || !list.data)
+			return <QueryFallback error={list.error} onRetry={list.refetch} />;
+		if (!search.data)
+			return <QueryFallback error={search.error} onRetry={search.refetch} />;
+
+		const person = search.data.find((result) => result.handle === handle);
+		if (!person) {
+			return (
+				<EmptyState
+					icon="account-question-outline"
+					title="Nobody has this handle"
+					message="It may have changed since the link was shared."
+				>
+					<Button label="Find a friend" icon="magnify" href="/friends" />
+				</EmptyState>
+			);
+		}
+		return (
+			<EmptyState
+				art={<OverlapIllustration />}
+				title={person.displayName}
+				message={describeFriendship(person, list.data, viewerId)}
+			>
+				<FriendshipButtons person={person} list={list.data} isMainAction />
+			</EmptyState>
+		);
+	}
+
+	return (
+		<Screen title="Add friend" backTo="/friends" width="narrow" scroll>
+			{renderContent()}
+		</Screen>
+	);
+}

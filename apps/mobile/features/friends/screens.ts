@@ -1,0 +1,6 @@
+// A single entry point keeps these screens in one web chunk. Metro moves a module that
+// several chunks share into the common chunk, which every page load downloads.
+export { ProfileLinkScreen } from "./profile-link-screen";
+export { FriendShelfScreen } from "./shelf/friend-shelf-screen";
+export { FriendsScreen } from "./tab/friends-screen";
+export { TonightScreen } from "./tonight/tonight-screen";

@@ -1,0 +1,78 @@
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { Dialog } from "@lidlift/ui/dialog";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { goBack } from "@lidlift/ui/lib/go-back";
+import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import { api } from "@/lib/api";
+import { getFirstName } from "../first-name";
+import { OfferToFriendSheet } from "../offers/offer-to-friend-sheet";
+import { useFriendMutation } from "../use-friend-mutation";
+
+export function FriendMenu({ friend }: { friend: PublicProfile }): ReactNode {
+	const [openSheet, setOpenSheet] = useState<"menu" | "offer" | "remove">();
+	const closeSheet = () => setOpenSheet(undefined);
+	const name = getFirstName(friend);
+	const removal = useFriendMutation(async () => {
+		await api.call(friendRoutes.removeFriend, { params: { id: friend.id } });
+		goBack("/friends");
+		return `Removed ${name} from your friends`;
+	});
+
+	return (
+		<>
+			<IconButton
+				icon="dots-vertical"
+				label="More"
+				onPress={() => setOpenSheet("menu")}
+				className="-mr-2.5"
+			/>
+			<MenuSheet
+				open={openSheet === "menu"}
+				title={friend.displayName}
+				onClose={closeSheet}
+				items={[
+					{
+						label: "Log a play together",
+						icon: "dice-5-outline",
+						onPress: () =>
+							router.push(getLogPlayHref({ friendIds: [friend.id] })),
+					},
+					{
+						label: "What can we play tonight?",
+						icon: "weather-night",
+						onPress: () => router.push(`/tonight?friend=${friend.id}`),
+					},
+					{
+						label: "Offer past plays",
+						hint: `If you logged ${name} as a guest before`,
+						icon: "account-convert-outline",
+						onPress: () => setOpenSheet("offer"),
+					},
+					{
+						label: "Remove friend",
+						icon: "account-remove-outline",
+						danger: true,
+						onPress: () => setOpenSheet("remove"),
+					},
+				]}
+			/>
+			{openSheet === "offer" && (
+				<OfferToFriendSheet friend={friend} onClose={closeSheet} />
+			)}
+			<Dialog
+				open={openSheet === "remove"}
+				title={`Remove ${name}?`}
+				message="You'll no longer see each other's shelves or tag each other. Your past plays stay."
+				confirmLabel="Remove friend"
+				danger
+				busy={removal.isPending}
+				onConfirm={() => removal.mutate()}
+				onClose={closeSheet}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,131 @@
+import type { OverlapRegion } from "@lidlift/core/friends/overlap";
+import type { OwnedGame } from "@lidlift/core/shapes/friends";
+import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { Card } from "@lidlift/ui/card";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Switch } from "@lidlift/ui/switch";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { UnknownNote } from "@/features/shelf/unknown-note";
+import { getFirstName } from "../first-name";
+import { OfferSuggestion } from "../offers/offer-suggestion";
+import { OverlapDiagram } from "../overlap/overlap-diagram";
+import { SIDEBAR_WIDTH, SplitLayout, useSplitLayout } from "../split-layout";
+import { useGameHistory } from "../use-game-history";
+import { VirtualList } from "../virtual-list";
+import { EmptyRegion } from "./empty-region";
+import { FriendShelfFilters } from "./friend-shelf-filters";
+import { HeadToHeadButton } from "./head-to-head-button";
+import { HeadToHeadDetails } from "./head-to-head-details";
+import { OverlapGameRow } from "./overlap-game-row";
+import { RegionHeading } from "./region-heading";
+import type { FriendShelfViewState } from "./use-friend-shelf-view";
+import { useShelfComparison } from "./use-shelf-comparison";
+
+interface FriendShelfProps extends FriendShelfViewState {
+	friend: PublicProfile;
+	theirGames: readonly OwnedGame[];
+	isSearchOpen: boolean;
+}
+
+const SCREEN_PADDING = 16;
+
+export function FriendShelf({
+	friend,
+	theirGames,
+	isSearchOpen,
+	view,
+	updateView,
+}: FriendShelfProps): ReactNode {
+	const isSplit = useSplitLayout();
+	const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
+	const getHistory = useGameHistory();
+	const comparison = useShelfComparison(theirGames, view);
+	const friendName = getFirstName(friend);
+
+	function toggleRegion(region: OverlapRegion) {
+		haptic();
+		updateView({ region: region === view.region ? null : region });
+	}
+
+	const overlap = (
+		<>
+			<OverlapDiagram
+				width={Math.min(contentWidth, SIDEBAR_WIDTH)}
+				counts={comparison.counts}
+				commonGames={comparison.commonGames}
+				friendName={friendName}
+				selectedRegion={view.region}
+				onSelect={toggleRegion}
+			/>
+			<Card className="py-2">
+				<Switch
+					label="Overlap"
+					hint="Only games you both own"
+					value={view.region === "both"}
+					onChange={() => toggleRegion("both")}
+				/>
+			</Card>
+		</>
+	);
+
+	const sidebar = (
+		<>
+			{overlap}
+			<OfferSuggestion friend={friend} />
+			<SectionLabel className="-mb-2">Head to head</SectionLabel>
+			<HeadToHeadDetails friend={friend} />
+		</>
+	);
+
+	const listHeader = (
+		<View>
+			{/* Hidden during a search, so that the results stay above the keyboard. */}
+			{!isSplit && !isSearchOpen && (
+				<View className="gap-3 pb-2.5">
+					<HeadToHeadButton friend={friend} />
+					{overlap}
+					<OfferSuggestion friend={friend} />
+				</View>
+			)}
+			<FriendShelfFilters
+				tags={comparison.tags}
+				wishlistedCount={comparison.wishlistedCount}
+				view={view}
+				updateView={updateView}
+			/>
+			<RegionHeading
+				friend={friend}
+				region={view.region}
+				rows={comparison.rows}
+			/>
+			<UnknownNote count={comparison.unknownCount} filters={view.filters} />
+		</View>
+	);
+
+	return (
+		<SplitLayout sidebar={isSplit && sidebar}>
+			<VirtualList
+				data={comparison.rows}
+				renderItem={({ item }) => (
+					<OverlapGameRow
+						item={item}
+						friendId={friend.id}
+						listedRegion={view.region}
+						isFavorite={getHistory(item.game).isFavorite}
+					/>
+				)}
+				ListHeaderComponent={listHeader}
+				ListEmptyComponent={
+					<EmptyRegion
+						friendName={friendName}
+						hiddenCount={comparison.hiddenCount}
+						view={view}
+						updateView={updateView}
+					/>
+				}
+			/>
+		</SplitLayout>
+	);
+}

@@ -1,0 +1,89 @@
+import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
+import type { Game } from "@lidlift/core/shapes/game";
+import { Button } from "@lidlift/ui/button";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { memo, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import { GameRow } from "@/features/shelf/game-row";
+import { useShelve } from "@/features/shelf/use-shelve";
+import { toastFailure } from "@/lib/toast-failure";
+
+interface OverlapGameRowProps {
+	item: OverlapGame;
+	friendId: string;
+	listedRegion: OverlapRegion | null;
+	isFavorite: boolean;
+}
+
+/** The window width from which a row fits the text of "Log play" beside its facts. */
+const MIN_WIDTH_FOR_TEXT_BUTTON = 360;
+const WISHLIST_BUTTON_WIDTH = 44;
+
+function WishlistButton({ game }: { game: Game }): ReactNode {
+	const shelve = useShelve();
+	return (
+		<IconButton
+			icon="heart-plus-outline"
+			tone="muted"
+			label={`Add to wishlist: ${game.name}`}
+			onPress={() => toastFailure(shelve(game, "wishlist"))}
+		/>
+	);
+}
+
+function getNoteProps(item: OverlapGame, listedRegion: OverlapRegion | null) {
+	if (item.isWishlisted)
+		return { note: "On your wishlist", noteTone: "accent" } as const;
+	if (item.region === "both" && listedRegion === null)
+		return { note: "You both own it", noteTone: "friend" } as const;
+	return {};
+}
+
+export const OverlapGameRow = memo(function OverlapGameRow({
+	item,
+	friendId,
+	listedRegion,
+	isFavorite,
+}: OverlapGameRowProps) {
+	const { game } = item;
+	const { width, fontScale } = useWindowDimensions();
+	// Depends on the list and not on the row, so that the buttons of all rows line up.
+	const hasWishlistColumn = listedRegion === null || listedRegion === "theirs";
+	const availableWidth =
+		width - (hasWishlistColumn ? WISHLIST_BUTTON_WIDTH : 0);
+	const hasTextButton = availableWidth >= MIN_WIDTH_FOR_TEXT_BUTTON * fontScale;
+	const href = getLogPlayHref({ gameId: game.id, friendIds: [friendId] });
+	const label = `Log play: ${game.name}`;
+
+	return (
+		<GameRow
+			game={game}
+			favorite={isFavorite}
+			showYear={item.hasNamesake}
+			{...getNoteProps(item, listedRegion)}
+			actions={
+				<View className="flex-row items-center">
+					{item.region === "theirs" && !item.isWishlisted && (
+						<WishlistButton game={game} />
+					)}
+					{hasTextButton ? (
+						<Button
+							label="Log play"
+							aria-label={label}
+							size="small"
+							href={href}
+						/>
+					) : (
+						<IconButton
+							outlined
+							icon="dice-5-outline"
+							label={label}
+							href={href}
+						/>
+					)}
+				</View>
+			}
+		/>
+	);
+});

@@ -1,0 +1,96 @@
+import type { FriendList } from "@lidlift/core/shapes/friends";
+import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { useSession } from "@/lib/session";
+import { OverlapIllustration } from "../overlap/overlap-illustration";
+import { shareProfileLink } from "../share-profile-link";
+import { SplitLayout, useSplitLayout } from "../split-layout";
+import { useSharedPlayTallies } from "../use-shared-play-tallies";
+import { VirtualList } from "../virtual-list";
+import { FriendRow } from "./friend-row";
+import { PendingSection } from "./pending-section";
+import { TonightLink } from "./tonight-link";
+
+interface FriendOverviewProps {
+	list: FriendList;
+	onRefresh: () => Promise<unknown>;
+}
+
+function NoFriends(): ReactNode {
+	const { handle } = useSession().profile;
+	return (
+		<EmptyState
+			art={<OverlapIllustration />}
+			title="See what you both own"
+			message={`Find a friend by their handle, or let them find @${handle}. Friends see your owned games, never your wishlist, ratings or private notes.`}
+		>
+			<Button
+				label="Invite a friend"
+				icon="share-variant-outline"
+				variant="primary"
+				onPress={() => shareProfileLink(handle)}
+			/>
+		</EmptyState>
+	);
+}
+
+export function FriendOverview({
+	list,
+	onRefresh,
+}: FriendOverviewProps): ReactNode {
+	const isSplit = useSplitLayout();
+	const sharedPlays = useSharedPlayTallies();
+	const refresh = useMutation({ mutationFn: () => onRefresh() });
+
+	const actionItems = (
+		<>
+			<TonightLink />
+			<PendingSection list={list} direction="received" />
+		</>
+	);
+	const sentItems = <PendingSection list={list} direction="sent" />;
+
+	return (
+		<SplitLayout
+			sidebar={
+				isSplit && (
+					<>
+						{actionItems}
+						{sentItems}
+					</>
+				)
+			}
+		>
+			<VirtualList
+				data={list.friends}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => (
+					<FriendRow friend={item} sharedPlays={sharedPlays.get(item.id)} />
+				)}
+				ListHeaderComponent={
+					<View className="gap-5">
+						{!isSplit && actionItems}
+						{list.friends.length > 0 && (
+							<SectionLabel>
+								{plural(list.friends.length, "friend")}
+							</SectionLabel>
+						)}
+					</View>
+				}
+				ListEmptyComponent={NoFriends}
+				ListFooterComponent={
+					isSplit ? null : <View className="pt-5">{sentItems}</View>
+				}
+				{...(Platform.OS !== "web" && {
+					refreshing: refresh.isPending,
+					onRefresh: () => refresh.mutate(),
+				})}
+			/>
+		</SplitLayout>
+	);
+}

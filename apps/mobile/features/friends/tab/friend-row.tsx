@@ -1,0 +1,54 @@
+import { describeTimeSince } from "@lidlift/core/days";
+import type { Friend } from "@lidlift/core/shapes/friends";
+import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
+import { formatCount, plural } from "@lidlift/core/words";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+interface FriendRowProps {
+	friend: Friend;
+	sharedPlays: PlayTally | undefined;
+}
+
+function describeSharedPlays(tally: PlayTally | undefined): string {
+	if (!tally) return "No plays together yet";
+	return tally.lastPlayedOn
+		? `Last played ${describeTimeSince(tally.lastPlayedOn)}`
+		: `${plural(tally.playCount, "play")} together`;
+}
+
+export function FriendRow({ friend, sharedPlays }: FriendRowProps): ReactNode {
+	const { id, displayName, handle, gamesInCommon } = friend;
+	const playSummary = describeSharedPlays(sharedPlays);
+	return (
+		<Touchable
+			href={`/friends/${id}`}
+			aria-label={`${displayName}, @${handle}, ${plural(gamesInCommon, "game")} in common. ${playSummary}`}
+			className="flex-row items-center gap-3 border-b border-line py-3 web:hover:opacity-80"
+		>
+			<Avatar name={displayName} size={44} />
+			<View className="flex-1 gap-0.5">
+				<View className="flex-row flex-wrap items-baseline gap-x-2">
+					<Text variant="strong" numberOfLines={1} className="shrink">
+						{displayName}
+					</Text>
+					<Text variant="mono" numberOfLines={1} className="shrink">
+						@{handle}
+					</Text>
+				</View>
+				<Text variant="muted">{playSummary}</Text>
+			</View>
+			<View className="items-end">
+				<Text variant="figure" tone={gamesInCommon > 0 ? "text" : "muted"}>
+					{formatCount(gamesInCommon)}
+				</Text>
+				<Text variant="label" className="tracking-[0.3px]">
+					in common
+				</Text>
+			</View>
+		</Touchable>
+	);
+}

@@ -1,0 +1,59 @@
+import type { FriendList } from "@lidlift/core/shapes/friends";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSettled } from "@/lib/use-settled";
+import { getPeopleSearchQuery } from "../friend-queries";
+import { FriendshipButtons } from "../friendship-buttons";
+import { QueryFallback } from "../query-fallback";
+import { PersonRow } from "./person-row";
+
+interface PeopleSearchResultsProps {
+	prefix: string;
+	list: FriendList;
+}
+
+const DEBOUNCE_MS = 200;
+
+export function PeopleSearchResults({
+	prefix,
+	list,
+}: PeopleSearchResultsProps): ReactNode {
+	const debouncedPrefix = useSettled(prefix, DEBOUNCE_MS);
+	const {
+		data: people,
+		error,
+		refetch,
+	} = useQuery({
+		...getPeopleSearchQuery(debouncedPrefix),
+		placeholderData: keepPreviousData,
+	});
+
+	return (
+		<ScrollArea className="pb-6">
+			<View aria-live="polite">
+				{!people && (
+					<QueryFallback
+						error={error}
+						onRetry={refetch}
+						skeleton={<SkeletonRows count={2} />}
+					/>
+				)}
+				{people?.length === 0 && (
+					<EmptyState
+						title="Nobody has that handle"
+						message="Check the spelling, or send them your link. Their handle is on their You tab."
+					/>
+				)}
+				{people?.map((person) => (
+					<PersonRow key={person.id} person={person}>
+						<FriendshipButtons person={person} list={list} />
+					</PersonRow>
+				))}
+			</View>
+		</ScrollArea>
+	);
+}

@@ -1,0 +1,23 @@
+import { Icon } from "@lidlift/ui/icon";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+export function TonightLink(): ReactNode {
+	return (
+		<Touchable
+			href="/tonight"
+			className="flex-row items-center gap-3 border border-accent bg-tint p-3 web:hover:opacity-90"
+		>
+			<View className="h-11 w-11 items-center justify-center bg-primary">
+				<Icon name="weather-night" tone="white" size={24} />
+			</View>
+			<View className="flex-1">
+				<Text variant="strong">Tonight</Text>
+				<Text variant="muted">Pick who's coming, see what fits</Text>
+			</View>
+			<Icon name="chevron-right" tone="accent" />
+		</Touchable>
+	);
+}

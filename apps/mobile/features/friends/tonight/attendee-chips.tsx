@@ -1,0 +1,99 @@
+import { limits } from "@lidlift/core/limits";
+import { guestKey } from "@lidlift/core/plays/seats";
+import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { plural } from "@lidlift/core/words";
+import { Chip } from "@lidlift/ui/chip";
+import { ChipRow } from "@lidlift/ui/chip-row";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useGuests } from "../use-guests";
+import { useSharedPlayTallies } from "../use-shared-play-tallies";
+import { AttendeePickerSheet } from "./attendee-picker-sheet";
+import type { TonightPlan } from "./use-tonight-plan";
+
+interface AttendeeChipsProps {
+	allFriends: readonly PublicProfile[];
+	plan: TonightPlan;
+}
+
+const SUGGESTED_FRIEND_COUNT = 6;
+const SUGGESTED_GUEST_COUNT = 3;
+
+/** The viewer's most frequent friends and guests, plus whoever else is selected. */
+export function AttendeeChips({
+	allFriends,
+	plan,
+}: AttendeeChipsProps): ReactNode {
+	const allGuests = useGuests();
+	const sharedPlays = useSharedPlayTallies();
+	const [isPickerOpen, setPickerOpen] = useState(false);
+
+	const getPlayCount = ({ id }: PublicProfile) =>
+		sharedPlays.get(id)?.playCount ?? 0;
+	const friends = [...allFriends]
+		.sort((a, b) => getPlayCount(b) - getPlayCount(a))
+		.filter(
+			(friend, index) =>
+				index < SUGGESTED_FRIEND_COUNT || plan.friends.includes(friend),
+		);
+	const suggestedGuests = allGuests.slice(0, SUGGESTED_GUEST_COUNT);
+	const guestNames = [
+		...suggestedGuests.map(({ name }) => name),
+		...plan.guestNames.filter(
+			(name) => !suggestedGuests.some(({ key }) => key === guestKey(name)),
+		),
+	];
+
+	return (
+		<View className="gap-1">
+			<SectionLabel
+				trailing={
+					<Text variant="mono">
+						{plan.playerCount === 1
+							? "Just you"
+							: `${plural(plan.playerCount, "player")}, with you`}
+					</Text>
+				}
+			>
+				Who's coming
+			</SectionLabel>
+			<ChipRow>
+				{friends.map((friend) => (
+					<Chip
+						key={friend.id}
+						icon="account-check"
+						label={friend.displayName}
+						selected={plan.friends.includes(friend)}
+						onPress={() => plan.toggleFriend(friend.id)}
+					/>
+				))}
+				{guestNames.map((name) => (
+					<Chip
+						key={name}
+						label={name}
+						aria-label={`${name}, guest`}
+						selected={plan.hasGuest(name)}
+						onPress={() => plan.toggleGuest(name)}
+					/>
+				))}
+				<Chip
+					icon="plus"
+					label="Add"
+					aria-label="Add a friend or guest"
+					disabled={plan.playerCount >= limits.playersPerPlay}
+					onPress={() => setPickerOpen(true)}
+				/>
+			</ChipRow>
+			{isPickerOpen && (
+				<AttendeePickerSheet
+					allFriends={allFriends}
+					allGuests={allGuests}
+					plan={plan}
+					onClose={() => setPickerOpen(false)}
+				/>
+			)}
+		</View>
+	);
+}

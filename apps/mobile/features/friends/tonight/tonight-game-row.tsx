@@ -1,0 +1,81 @@
+import { describeTimeSince } from "@lidlift/core/days";
+import type { TonightGame } from "@lidlift/core/friends/tonight";
+import { expansionName } from "@lidlift/core/shelf/expansion-name";
+import { Cover } from "@lidlift/ui/cover";
+import { Icon } from "@lidlift/ui/icon";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import { GameFacts } from "@/features/shelf/game-facts";
+import { GameName } from "@/features/shelf/game-name";
+import { getFirstName } from "../first-name";
+import type { TonightPlan } from "./use-tonight-plan";
+
+interface TonightGameRowProps {
+	item: TonightGame;
+	plan: TonightPlan;
+}
+
+const DETAIL_CLASS = "text-[13px] leading-[18px]";
+
+/** Uses the handle where two of `friends` share a first name. An id that is not in `friends` is the viewer's. */
+function getOwnerName(
+	ownerId: string,
+	friends: TonightPlan["friends"],
+): string {
+	const owner = friends.find(({ id }) => id === ownerId);
+	if (!owner) return "You";
+	const name = getFirstName(owner);
+	const isAmbiguous = friends.some(
+		(friend) => friend !== owner && getFirstName(friend) === name,
+	);
+	return isAmbiguous ? `@${owner.handle}` : name;
+}
+
+/** "You", "You or Maya", "You, Maya or Leo". */
+function formatOwners(ownerIds: string[], { friends }: TonightPlan): string {
+	const names = ownerIds.map((id) => getOwnerName(id, friends));
+	return [names.slice(0, -1).join(", "), names.at(-1)]
+		.filter(Boolean)
+		.join(" or ");
+}
+
+/** A link that opens Log play with the game and the whole group. */
+export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
+	const { game, requiredExpansion: expansion, lastPlayedOn } = item;
+	const href = getLogPlayHref({
+		gameId: game.id,
+		friendIds: plan.friends.map(({ id }) => id),
+		guestNames: plan.guestNames,
+		expansionIds: expansion ? [expansion.game.id] : [],
+	});
+
+	return (
+		<Touchable
+			href={href}
+			className="flex-row items-center gap-3 border-b border-line py-[9px] web:hover:opacity-80"
+		>
+			<Cover name={game.name} url={game.coverUrl} size={56} />
+			<View className="flex-1 gap-0.5">
+				<GameName name={game.name} favorite={item.isFavorite} />
+				<GameFacts game={game} />
+				<Text variant="muted" className={DETAIL_CLASS}>
+					<Text tone="friend" className={DETAIL_CLASS}>
+						{formatOwners(item.ownerIds, plan)} can bring it
+					</Text>
+					{lastPlayedOn && ` · played ${describeTimeSince(lastPlayedOn)}`}
+				</Text>
+				{expansion && (
+					<Text tone="accent" className={DETAIL_CLASS}>
+						{`Needs ${expansionName(expansion.game.name, game.name)} (${formatOwners(expansion.ownerIds, plan)})`}
+					</Text>
+				)}
+			</View>
+			<View className="h-9 w-9 items-center justify-center border border-line">
+				<Icon name="play" tone="accent" label="Start play" />
+			</View>
+		</Touchable>
+	);
+}

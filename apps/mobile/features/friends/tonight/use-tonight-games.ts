@@ -1,0 +1,70 @@
+import { today } from "@lidlift/core/days";
+import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
+import {
+	listTonightGames,
+	poolShelves,
+	type TonightGame,
+} from "@lidlift/core/friends/tonight";
+import type { OwnedGame } from "@lidlift/core/shapes/friends";
+import { useQueries, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { getFriendShelfQuery } from "../friend-queries";
+import { useGameHistory } from "../use-game-history";
+import type { TonightPlan } from "./use-tonight-plan";
+
+interface TonightGames {
+	/** Undefined until every shelf has loaded. */
+	result: { games: TonightGame[]; unknownCount: number } | undefined;
+	error: Error | null;
+	refetch: () => void;
+}
+
+function combineShelfQueries(queries: UseQueryResult<OwnedGame[]>[]) {
+	return {
+		friendShelves: queries.map(({ data }) => data),
+		error: queries.find(({ error }) => error)?.error ?? null,
+		refetch: () => queries.forEach((query) => void query.refetch()),
+	};
+}
+
+export function useTonightGames({
+	friends,
+	playerCount,
+	maxMinutes,
+}: TonightPlan): TonightGames {
+	const { shelf, games, account } = useLibrary();
+	const viewerId = account.profile.id;
+	const myShelf = useLoadState("shelf");
+	const getHistory = useGameHistory();
+	const { friendShelves, error, refetch } = useQueries({
+		queries: friends.map(({ id }) => getFriendShelfQuery(id)),
+		combine: combineShelfQueries,
+	});
+	const isLoaded = myShelf.ready && !friendShelves.includes(undefined);
+
+	const pool = useMemo(() => {
+		if (!isLoaded) return undefined;
+		return poolShelves([
+			{ ownerId: viewerId, items: listShelfCopies({ shelf, games }, "owned") },
+			...friends.map(({ id }, index) => ({
+				ownerId: id,
+				items: friendShelves[index] ?? [],
+			})),
+		]);
+	}, [isLoaded, viewerId, shelf, games, friends, friendShelves]);
+
+	const result = useMemo(
+		() =>
+			pool &&
+			listTonightGames(pool, {
+				filters: { players: playerCount, maxMinutes },
+				getHistory,
+				viewerId,
+				today: today(),
+			}),
+		[pool, playerCount, maxMinutes, getHistory, viewerId],
+	);
+	return { result, error: error ?? myShelf.error, refetch };
+}
