@@ -2,9 +2,11 @@ import { accountEndpoints } from "./nouns/account";
 import { authEndpoints } from "./nouns/auth";
 import { catalogEndpoints } from "./nouns/catalog";
 import { exportEndpoints } from "./nouns/export";
+import { friendEndpoints } from "./nouns/friends";
 import { gameEndpoints } from "./nouns/games";
 import { householdEndpoints } from "./nouns/households";
 import { membershipEndpoints } from "./nouns/membership";
+import { offerEndpoints } from "./nouns/offers";
 import { photoEndpoints } from "./nouns/photos";
 import { playEndpoints } from "./nouns/plays";
 import { profileEndpoints } from "./nouns/profile";
@@ -17,9 +19,11 @@ export const endpoints = [
 	...authEndpoints,
 	...catalogEndpoints,
 	...exportEndpoints,
+	...friendEndpoints,
 	...gameEndpoints,
 	...householdEndpoints,
 	...membershipEndpoints,
+	...offerEndpoints,
 	...photoEndpoints,
 	...playEndpoints,
 	...profileEndpoints,

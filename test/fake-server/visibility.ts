@@ -27,6 +27,11 @@ export function visiblePlays({ world, viewer }: Caller) {
 				createdBy === viewer.id ||
 				participants.some((seat) => seat.profileId === viewer.id),
 		)
+		.map((play) =>
+			play.participants.some((seat) => seat.profileId === viewer.id && world.offeredSeatIds.has(seat.id))
+				? { ...play, notes: null, photoUrl: null }
+				: play,
+		)
 		.sort(newestFirst);
 }
 

@@ -18,6 +18,14 @@ export interface FriendshipRow {
 	state: "pending" | "accepted" | "declined";
 }
 
+export interface OfferRow {
+	id: string;
+	loggerId: string;
+	friendId: string;
+	guestName: string;
+	playIds: string[];
+}
+
 /** A table whose rows belong to someone, by owner's id and then by game id. */
 function byOwner<Row>() {
 	const all = new Map<string, Map<string, Row>>();
@@ -47,6 +55,9 @@ export function createWorld(now: () => number) {
 		/** Who left their games out of their household. */
 		keepingAside: new Set<string>(),
 		friendships: new Map<string, FriendshipRow>(),
+		offers: new Map<string, OfferRow>(),
+		/** The seats taken through an offer, whose occupants see no notes or photo. */
+		offeredSeatIds: new Set<string>(),
 		games: new Map<
 			string,
 			Stamped<Game> & { makerId?: string; linkedToId?: string }

@@ -39,11 +39,12 @@ export function partsOf(caller: Caller): Parts {
 		({ addresseeId, state }) =>
 			addresseeId === viewer.id && state === "pending",
 	);
+	const offers = [...world.offers.values()].filter(({ friendId }) => friendId === viewer.id);
 	return {
 		account: digested({
 			profile: viewer,
 			household,
-			waitingRequests: requests.length,
+			waitingRequests: requests.length + offers.length,
 		}),
 		shelf: digested({
 			items: entries(shelfIdOf(viewer), false),

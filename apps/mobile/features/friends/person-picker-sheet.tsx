@@ -15,7 +15,7 @@ interface PersonPickerSheetProps<Person> {
 	searchLabel: string;
 	people: readonly Person[];
 	/** Shown when `people` is empty. */
-	emptyMessage: string;
+	emptyMessage?: string;
 	/** Renders a row below the results for the trimmed search text. */
 	renderFooter?: (query: string) => ReactElement | null;
 	onPick: (person: Person) => void;

@@ -18,21 +18,19 @@ export function OfferToFriendSheet({
 }: OfferToFriendSheetProps): ReactNode {
 	const guests = useGuests();
 	const [guest, setGuest] = useState<Guest>();
-	return guest ? (
-		<OfferDialog
-			guest={guest}
-			friend={friend}
-			onOffered={onClose}
-			onClose={onClose}
-		/>
-	) : (
-		<PersonPickerSheet
-			title={`Which guest was ${getFirstName(friend)}?`}
-			searchLabel="Search guests"
-			people={guests}
-			emptyMessage="None of your plays has a guest."
-			onPick={setGuest}
-			onClose={onClose}
-		/>
+	return (
+		<>
+			<PersonPickerSheet
+				title={`Which guest was ${getFirstName(friend)}?`}
+				searchLabel="Search guests"
+				people={guests}
+				emptyMessage="None of your plays has a guest."
+				onPick={setGuest}
+				onClose={onClose}
+			/>
+			{guest && (
+				<OfferDialog guest={guest} friend={friend} onOffered={onClose} onClose={() => setGuest(undefined)} />
+			)}
+		</>
 	);
 }

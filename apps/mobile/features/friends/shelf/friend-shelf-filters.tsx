@@ -17,7 +17,7 @@ export function FriendShelfFilters({
 	view,
 	updateView,
 }: FriendShelfFiltersProps): ReactNode {
-	function handleChange(filters: Filters, changedKey?: keyof Filters) {
+	function handleChange(filters: Filters, changedKey: keyof Filters) {
 		const hasDefaultPlayers =
 			view.hasDefaultPlayers && changedKey !== "players";
 		updateView({ filters, hasDefaultPlayers });

@@ -1,0 +1,78 @@
+import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
+import type { Play } from "@lidlift/core/shapes/play";
+import { describeResult } from "@lidlift/core/stats/describe-result";
+import { Button } from "@lidlift/ui/button";
+import { Dialog } from "@lidlift/ui/dialog";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { Notice } from "@lidlift/ui/notice";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useDeletePlay } from "@/features/plays/use-delete-play";
+import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
+import { toastFailure } from "@/lib/toast-failure";
+import { getFirstName } from "../first-name";
+import { useLookAlikes } from "./use-look-alikes";
+
+/** Offers to keep one of two plays that appear to be duplicates. Renders nothing when `play` has no duplicate. */
+export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
+	const { people, account } = useLibrary();
+	const { lookAlikes, dismissPair } = useLookAlikes();
+	const edit = useEdit();
+	const deletePlay = useDeletePlay();
+	const [openDialog, setOpenDialog] = useState<"keepOwn" | "keepTagged">();
+	const closeDialog = () => setOpenDialog(undefined);
+
+	const pair = lookAlikes.get(play.id);
+	if (!pair) return null;
+	const { own, tagged } = pair;
+	const name = getFirstName({
+		displayName: seatName(profilePlayer(tagged.createdBy), people),
+	});
+	const [ownResult, taggedResult] = [own, tagged].map((item) =>
+		describeResult(item, people, account.profile.id),
+	);
+
+	async function keepOwnPlay() {
+		closeDialog();
+		await edit("leavePlay", { params: { id: tagged.id } });
+		router.setParams({ id: own.id });
+		showToast("Kept your play");
+	}
+
+	async function keepTaggedPlay() {
+		closeDialog();
+		await deletePlay(own);
+		router.setParams({ id: tagged.id });
+	}
+
+	return (
+		<Notice
+			icon="content-copy"
+			tone="accent"
+			title={`You and ${name} both logged this`}
+			message={`Same game, day and people.\nYours: ${ownResult}\n${name}'s: ${taggedResult}`}
+		>
+			<Button label="Keep mine" size="small" onPress={() => setOpenDialog("keepOwn")} />
+			<Button label={`Keep ${name}'s`} size="small" onPress={() => setOpenDialog("keepTagged")} />
+			<Button label="Keep both" size="small" onPress={() => dismissPair(pair)} />
+			<Dialog
+				open={openDialog === "keepOwn"}
+				title="Keep only your play?"
+				message={`${name}'s play leaves your history, and an anonymous guest takes your seat in it. You can't be tagged in it again.`}
+				confirmLabel="Keep mine"
+				onConfirm={() => toastFailure(keepOwnPlay())}
+				onClose={closeDialog}
+			/>
+			<Dialog
+				open={openDialog === "keepTagged"}
+				title={`Keep only ${name}'s play?`}
+				message={`Yours is deleted with its notes and photo, also for anyone you tagged. Only ${name} can edit the one that stays.`}
+				confirmLabel="Delete mine"
+				danger
+				onConfirm={() => toastFailure(keepTaggedPlay())}
+				onClose={closeDialog}
+			/>
+		</Notice>
+	);
+}

@@ -1,0 +1,80 @@
+import { nothingToOffer } from "@lidlift/core/friends/friendships";
+import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
+import { guestKey, playerKey } from "@lidlift/core/plays/seats";
+import { takeSeat } from "@lidlift/core/records/play-records";
+import { occupantField } from "@lidlift/core/records/seats";
+import { notFound } from "@lidlift/core/refusal";
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import { randomUUID } from "node:crypto";
+import { handle } from "../handle";
+import { restamp } from "../restamp";
+import { visiblePlays } from "../visibility";
+import type { OfferRow, World } from "../world";
+import { requireFriendship } from "./friends";
+
+/** Each play of the guest that the friend can join, as it would be with the friend in the guest's seat. */
+function listOfferablePlays(
+	world: World,
+	{ loggerId, friendId, guestName }: Omit<OfferRow, "id" | "playIds">,
+) {
+	return [...world.plays.values()].flatMap(({ value, deleted, departedIds }) => {
+		const seat = value.participants.find(
+			(participant) => playerKey(participant) === guestKey(guestName),
+		);
+		const hasOrHadSeat =
+			departedIds.includes(friendId) ||
+			value.participants.some(({ profileId }) => profileId === friendId);
+		if (!seat || deleted || hasOrHadSeat || value.createdBy !== loggerId)
+			return [];
+		return { seatId: seat.id, play: takeSeat(value, seat.id, friendId) };
+	});
+}
+
+export const offerEndpoints = [
+	handle(friendRoutes.offerPlays, ({ params, body, ...caller }) => {
+		const { world, viewer } = caller;
+		requireFriendship(caller, params.id);
+		const offer = { id: randomUUID(), loggerId: viewer.id, friendId: params.id, ...body };
+		const playIds = listOfferablePlays(world, offer).map(({ play }) => play.id);
+		if (playIds.length === 0) throw nothingToOffer(body.guestName);
+
+		for (const { id, loggerId, guestName } of world.offers.values()) {
+			if (loggerId === viewer.id && guestKey(guestName) === guestKey(body.guestName))
+				world.offers.delete(id);
+		}
+		world.offers.set(offer.id, { ...offer, playIds });
+		return { id: offer.id, playCount: playIds.length };
+	}),
+	handle(friendRoutes.acceptOffer, ({ params, ...caller }) => {
+		const { world, viewer } = caller;
+		const offer = world.offers.get(params.id);
+		if (offer?.friendId !== viewer.id) throw notFound("Offer");
+		world.offers.delete(offer.id);
+
+		const offered = listOfferablePlays(world, offer).filter(({ play }) =>
+			offer.playIds.includes(play.id),
+		);
+		const games = new Map([...world.games].map(([id, row]) => [id, row.value]));
+		const duplicates = pairLookAlikes(
+			offered.map(({ play }) => play),
+			visiblePlays(caller),
+			{ games, people: world.profiles },
+		);
+		const accepted = offered.filter(({ play }) => !duplicates.has(play));
+		for (const { play, seatId } of accepted) {
+			const row = restamp(world.plays.get(play.id)!, world.now(), (_, ledger) => {
+				ledger.claim(occupantField(seatId));
+				return play;
+			});
+			world.plays.set(play.id, row);
+			world.offeredSeatIds.add(seatId);
+		}
+		return { added: accepted.length, alreadyLogged: duplicates.size };
+	}),
+	handle(friendRoutes.dropOffer, ({ world, viewer, params }) => {
+		const offer = world.offers.get(params.id);
+		if (offer?.loggerId !== viewer.id && offer?.friendId !== viewer.id)
+			throw notFound("Offer");
+		world.offers.delete(params.id);
+	}),
+];
