@@ -1,7 +1,13 @@
 import { friendRoutes } from "@lidlift/core/routes/friends";
 import { syncRoutes } from "@lidlift/core/routes/sync";
 import { expect, test } from "vitest";
-import { befriend, logPlay, manualGame, playsOf, shelve } from "../support/records";
+import {
+	befriend,
+	logPlay,
+	manualGame,
+	playsOf,
+	shelve,
+} from "../support/records";
 import { describeBothServers, findGame } from "./support/both-servers";
 
 const getFriendList = (person) => person.call(friendRoutes.listFriends, {});
@@ -10,13 +16,19 @@ const sendRequest = (sender, { handle }) =>
 	sender.call(friendRoutes.sendFriendRequest, { body: { handle } });
 
 async function getShelfNames(viewer, { id }, query = {}) {
-	const { items } = await viewer.call(friendRoutes.getFriendShelf, { params: { id }, query });
+	const { items } = await viewer.call(friendRoutes.getFriendShelf, {
+		params: { id },
+		query,
+	});
 	return items.map(({ game }) => game.name);
 }
 
 describeBothServers((server) => {
 	async function createStrangers() {
-		return { ana: await server.newPerson("Ana"), ben: await server.newPerson("Ben") };
+		return {
+			ana: await server.newPerson("Ana"),
+			ben: await server.newPerson("Ben"),
+		};
 	}
 
 	async function createFriends() {
@@ -40,15 +52,21 @@ describeBothServers((server) => {
 
 	test("finds a profile by a case-insensitive handle prefix", async () => {
 		const zoe = await server.newPerson({ handle: "zoe_plays" });
-		const { people } = await zoe.call(friendRoutes.searchPeople, { query: { handle: "@ZOE" } });
+		const { people } = await zoe.call(friendRoutes.searchPeople, {
+			query: { handle: "@ZOE" },
+		});
 		expect(people).toMatchObject([{ id: zoe.id }]);
 	});
 
 	test("lists a pending request for its sender and its recipient", async () => {
 		const { ana, ben } = await createStrangers();
 		await sendRequest(ana, ben);
-		expect((await getFriendList(ana)).requests).toMatchObject([{ isMine: true, person: { id: ben.id } }]);
-		expect((await getFriendList(ben)).requests).toMatchObject([{ isMine: false, person: { id: ana.id } }]);
+		expect((await getFriendList(ana)).requests).toMatchObject([
+			{ isMine: true, person: { id: ben.id } },
+		]);
+		expect((await getFriendList(ben)).requests).toMatchObject([
+			{ isMine: false, person: { id: ana.id } },
+		]);
 	});
 
 	test("accepts crossed requests", async () => {
@@ -59,14 +77,21 @@ describeBothServers((server) => {
 
 	test("deletes a cancelled request", async () => {
 		const { ana, ben } = await createStrangers();
-		await ana.call(friendRoutes.cancelFriendRequest, { params: await sendRequest(ana, ben) });
+		await ana.call(friendRoutes.cancelFriendRequest, {
+			params: await sendRequest(ana, ben),
+		});
 		expect((await getFriendList(ben)).requests).toEqual([]);
 	});
 
 	test("returns 403 for a repeat of a declined request", async () => {
 		const { ana, ben } = await createStrangers();
-		await ben.call(friendRoutes.declineFriendRequest, { params: await sendRequest(ana, ben) });
-		await expect(sendRequest(ana, ben)).rejects.toMatchObject({ status: 403, code: "declined" });
+		await ben.call(friendRoutes.declineFriendRequest, {
+			params: await sendRequest(ana, ben),
+		});
+		await expect(sendRequest(ana, ben)).rejects.toMatchObject({
+			status: 403,
+			code: "declined",
+		});
 	});
 
 	test("omits wishlisted games from a friend's shelf", async () => {
@@ -83,37 +108,56 @@ describeBothServers((server) => {
 		await shelve(ben, azul);
 		await shelve(ben, await manualGame(ben, "cafe intl"));
 		await shelve(ben, await findGame(ben, "Wingspan"));
-		expect(await getShelfNames(ana, ben, { overlap: "1" })).toEqual(["Azul", "cafe intl"]);
-		expect((await getFriendList(ana)).friends).toMatchObject([{ gamesInCommon: 2 }]);
+		expect(await getShelfNames(ana, ben, { overlap: "1" })).toEqual([
+			"Azul",
+			"cafe intl",
+		]);
+		expect((await getFriendList(ana)).friends).toMatchObject([
+			{ gamesInCommon: 2 },
+		]);
 	});
 
 	test("returns 403 for the shelf of a removed friend", async () => {
 		const { ana, ben } = await createFriends();
 		await ben.call(friendRoutes.removeFriend, { params: { id: ana.id } });
-		await expect(getShelfNames(ana, ben)).rejects.toMatchObject({ status: 403, code: "not_friends" });
+		await expect(getShelfNames(ana, ben)).rejects.toMatchObject({
+			status: 403,
+			code: "not_friends",
+		});
 	});
 
 	test("counts a received offer in waitingRequests", async () => {
 		const { ben } = await createOffer();
-		const { account } = await ben.call(syncRoutes.getParts, { query: { names: "account" } });
+		const { account } = await ben.call(syncRoutes.getParts, {
+			query: { names: "account" },
+		});
 		expect(account?.data.waitingRequests).toBe(1);
 	});
 
 	test("adds the plays of an accepted offer without their notes", async () => {
 		const { ana, ben, params } = await createOffer();
 		await ben.call(friendRoutes.acceptOffer, { params });
-		expect(await playsOf(ben)).toMatchObject([{ notes: null, taggedBy: { id: ana.id } }]);
+		expect(await playsOf(ben)).toMatchObject([
+			{ notes: null, taggedBy: { id: ana.id } },
+		]);
 	});
 
 	test("skips an offered play that the recipient has logged too", async () => {
 		const { ben, azul, params } = await createOffer();
-		await logPlay(ben, azul, { participants: [{ profileId: ben.id }, { guestName: "Ana" }] });
-		expect(await ben.call(friendRoutes.acceptOffer, { params })).toEqual({ added: 0, alreadyLogged: 1 });
+		await logPlay(ben, azul, {
+			participants: [{ profileId: ben.id }, { guestName: "Ana" }],
+		});
+		expect(await ben.call(friendRoutes.acceptOffer, { params })).toEqual({
+			added: 0,
+			alreadyLogged: 1,
+		});
 	});
 
 	test("deletes a declined offer", async () => {
 		const { ana, ben, params } = await createOffer();
-		expect((await getFriendList(ana)).offers).toMatchObject([{ isMine: true, playCount: 1 }]);
+		expect((await getFriendList(ana)).offers).toMatchObject([
+			{ isMine: true, playCount: 1 },
+		]);
 		await ben.call(friendRoutes.dropOffer, { params });
 		expect((await getFriendList(ana)).offers).toEqual([]);
 	});

@@ -28,7 +28,10 @@ export function visiblePlays({ world, viewer }: Caller) {
 				participants.some((seat) => seat.profileId === viewer.id),
 		)
 		.map((play) =>
-			play.participants.some((seat) => seat.profileId === viewer.id && world.offeredSeatIds.has(seat.id))
+			play.participants.some(
+				(seat) =>
+					seat.profileId === viewer.id && world.offeredSeatIds.has(seat.id),
+			)
 				? { ...play, notes: null, photoUrl: null }
 				: play,
 		)

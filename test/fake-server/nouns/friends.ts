@@ -50,7 +50,10 @@ function listCommonGames(caller: Caller, friendId: string) {
 function getViewerSide(caller: Caller, senderId: string, recipientId: string) {
 	const isMine = senderId === caller.viewer.id;
 	if (!isMine && recipientId !== caller.viewer.id) return null;
-	return { isMine, person: publicProfileOf(caller, isMine ? recipientId : senderId) };
+	return {
+		isMine,
+		person: publicProfileOf(caller, isMine ? recipientId : senderId),
+	};
 }
 
 function answerRequest(

@@ -17,29 +17,39 @@ function listOfferablePlays(
 	world: World,
 	{ loggerId, friendId, guestName }: Omit<OfferRow, "id" | "playIds">,
 ) {
-	return [...world.plays.values()].flatMap(({ value, deleted, departedIds }) => {
-		const seat = value.participants.find(
-			(participant) => playerKey(participant) === guestKey(guestName),
-		);
-		const hasOrHadSeat =
-			departedIds.includes(friendId) ||
-			value.participants.some(({ profileId }) => profileId === friendId);
-		if (!seat || deleted || hasOrHadSeat || value.createdBy !== loggerId)
-			return [];
-		return { seatId: seat.id, play: takeSeat(value, seat.id, friendId) };
-	});
+	return [...world.plays.values()].flatMap(
+		({ value, deleted, departedIds }) => {
+			const seat = value.participants.find(
+				(participant) => playerKey(participant) === guestKey(guestName),
+			);
+			const hasOrHadSeat =
+				departedIds.includes(friendId) ||
+				value.participants.some(({ profileId }) => profileId === friendId);
+			if (!seat || deleted || hasOrHadSeat || value.createdBy !== loggerId)
+				return [];
+			return { seatId: seat.id, play: takeSeat(value, seat.id, friendId) };
+		},
+	);
 }
 
 export const offerEndpoints = [
 	handle(friendRoutes.offerPlays, ({ params, body, ...caller }) => {
 		const { world, viewer } = caller;
 		requireFriendship(caller, params.id);
-		const offer = { id: randomUUID(), loggerId: viewer.id, friendId: params.id, ...body };
+		const offer = {
+			id: randomUUID(),
+			loggerId: viewer.id,
+			friendId: params.id,
+			...body,
+		};
 		const playIds = listOfferablePlays(world, offer).map(({ play }) => play.id);
 		if (playIds.length === 0) throw nothingToOffer(body.guestName);
 
 		for (const { id, loggerId, guestName } of world.offers.values()) {
-			if (loggerId === viewer.id && guestKey(guestName) === guestKey(body.guestName))
+			if (
+				loggerId === viewer.id &&
+				guestKey(guestName) === guestKey(body.guestName)
+			)
 				world.offers.delete(id);
 		}
 		world.offers.set(offer.id, { ...offer, playIds });
@@ -62,10 +72,14 @@ export const offerEndpoints = [
 		);
 		const accepted = offered.filter(({ play }) => !duplicates.has(play));
 		for (const { play, seatId } of accepted) {
-			const row = restamp(world.plays.get(play.id)!, world.now(), (_, ledger) => {
-				ledger.claim(occupantField(seatId));
-				return play;
-			});
+			const row = restamp(
+				world.plays.get(play.id)!,
+				world.now(),
+				(_, ledger) => {
+					ledger.claim(occupantField(seatId));
+					return play;
+				},
+			);
 			world.plays.set(play.id, row);
 			world.offeredSeatIds.add(seatId);
 		}

@@ -39,7 +39,9 @@ export function partsOf(caller: Caller): Parts {
 		({ addresseeId, state }) =>
 			addresseeId === viewer.id && state === "pending",
 	);
-	const offers = [...world.offers.values()].filter(({ friendId }) => friendId === viewer.id);
+	const offers = [...world.offers.values()].filter(
+		({ friendId }) => friendId === viewer.id,
+	);
 	return {
 		account: digested({
 			profile: viewer,

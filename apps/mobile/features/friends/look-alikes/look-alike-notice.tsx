@@ -53,9 +53,21 @@ export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 			title={`You and ${name} both logged this`}
 			message={`Same game, day and people.\nYours: ${ownResult}\n${name}'s: ${taggedResult}`}
 		>
-			<Button label="Keep mine" size="small" onPress={() => setOpenDialog("keepOwn")} />
-			<Button label={`Keep ${name}'s`} size="small" onPress={() => setOpenDialog("keepTagged")} />
-			<Button label="Keep both" size="small" onPress={() => dismissPair(pair)} />
+			<Button
+				label="Keep mine"
+				size="small"
+				onPress={() => setOpenDialog("keepOwn")}
+			/>
+			<Button
+				label={`Keep ${name}'s`}
+				size="small"
+				onPress={() => setOpenDialog("keepTagged")}
+			/>
+			<Button
+				label="Keep both"
+				size="small"
+				onPress={() => dismissPair(pair)}
+			/>
 			<Dialog
 				open={openDialog === "keepOwn"}
 				title="Keep only your play?"

@@ -29,7 +29,12 @@ export function OfferToFriendSheet({
 				onClose={onClose}
 			/>
 			{guest && (
-				<OfferDialog guest={guest} friend={friend} onOffered={onClose} onClose={() => setGuest(undefined)} />
+				<OfferDialog
+					guest={guest}
+					friend={friend}
+					onOffered={onClose}
+					onClose={() => setGuest(undefined)}
+				/>
 			)}
 		</>
 	);

@@ -1,28 +1,16 @@
 import type { Play } from "@lidlift/core/shapes/play";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
-import { showToast } from "@lidlift/ui/lib/toast";
 import type { ReactNode } from "react";
-import { useEdit } from "@/lib/library/use-edit";
-import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";
+import { useDeletePlay } from "../use-delete-play";
 
 export function LoggerActions({ play }: { play: Play }): ReactNode {
-	const edit = useEdit();
-	const knownGames = useLibrary((library) => library.games);
+	const deletePlay = useDeletePlay();
 
-	async function remove() {
-		const params = { id: play.id };
-		// A game that only this play named leaves the device with it, and Undo needs it back.
-		const games = [play.gameId, ...play.expansionIds].flatMap(
-			(id) => knownGames.get(id) ?? [],
-		);
-		await edit("deletePlay", { params });
+	async function handleDelete() {
+		await deletePlay(play);
 		goBack("/plays");
-		showToast("Play deleted", {
-			onUndo: () =>
-				toastFailure(edit("restorePlay", { params }, { play, games })),
-		});
 	}
 
 	return (
@@ -35,7 +23,7 @@ export function LoggerActions({ play }: { play: Play }): ReactNode {
 			<IconButton
 				icon="trash-can-outline"
 				label="Delete play"
-				onPress={() => toastFailure(remove())}
+				onPress={() => toastFailure(handleDelete())}
 				className="-mr-2.5"
 			/>
 		</>

@@ -6,6 +6,7 @@ import { Text } from "@lidlift/ui/text";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { LookAlikeNotice } from "@/features/friends/look-alikes/look-alike-notice";
 import { useLibrary } from "@/lib/library/use-library";
 import { MissingPlay } from "../missing-play";
 import { ScorePhoto } from "../photo/score-photo";
@@ -56,6 +57,7 @@ export function PlayDetailScreen(): ReactNode {
 				left={
 					<>
 						<PlaySummary play={play} game={game} />
+						<LookAlikeNotice play={play} />
 						<Standings play={play} />
 					</>
 				}

@@ -17,6 +17,7 @@ import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
+import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { RenameGuestSheet } from "./rename-guest-sheet";
@@ -56,12 +57,15 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
 						trailing={false}
 						actions={
-							<IconButton
-								icon="pencil-outline"
-								tone="muted"
-								label={`Rename or merge ${guest.name}`}
-								onPress={() => setRenaming(guest)}
-							/>
+							<>
+								<OfferGuestButton key={guest.key} guest={guest} />
+								<IconButton
+									icon="pencil-outline"
+									tone="muted"
+									label={`Rename or merge ${guest.name}`}
+									onPress={() => setRenaming(guest)}
+								/>
+							</>
 						}
 					/>
 				)}

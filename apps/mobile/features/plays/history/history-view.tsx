@@ -1,6 +1,6 @@
+import { useLookAlikes } from "@/features/friends/look-alikes/use-look-alikes";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
-import { findLookAlikes } from "@lidlift/core/friends/look-alikes";
 import {
 	createPlaySearch,
 	filterHistory,
@@ -21,13 +21,10 @@ import { HistoryFilters } from "./history-filters";
 import { HistoryList } from "./history-list";
 
 export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
-	const { plays, games, people, account } = useLibrary();
+	const { plays, games, people } = useLibrary();
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
-	const lookAlikes = useMemo(
-		() => findLookAlikes(plays, account.profile.id, { games, people }),
-		[plays, account.profile.id, games, people],
-	);
+	const { lookAlikes } = useLookAlikes();
 	const wide = useWide();
 
 	const {
