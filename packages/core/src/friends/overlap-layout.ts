@@ -36,8 +36,9 @@ export const COVER_GAP = 2;
 const CALLOUT_WIDTH = 92;
 const MIN_LABEL_WIDTHS: OverlapCounts = { mine: 64, both: 44, theirs: 64 };
 const LENS_LABEL_HEIGHT = 96;
-const LENS_PADDING = 6;
-const WIDE_LENS_WIDTH = 140;
+const LENS_PADDING = 2;
+const MIN_COVER_SIZE = 22;
+const MAX_COVER_SIZE = 36;
 const MAX_COVER_COUNT = 4;
 
 interface Span {
@@ -107,10 +108,11 @@ function fitCovers(
 	gameCount: number,
 ): OverlapLayout["covers"] {
 	const { width } = getRegionSpan(circles, "both", LENS_LABEL_HEIGHT);
-	const size = width >= WIDE_LENS_WIDTH ? 32 : 22;
-	const capacity = Math.floor((width - LENS_PADDING) / (size + COVER_GAP));
-	const count = Math.max(0, Math.min(capacity, gameCount, MAX_COVER_COUNT));
-	return { count, size };
+	const capacity = Math.floor(width / (MIN_COVER_SIZE + COVER_GAP));
+	const count = Math.min(capacity, gameCount, MAX_COVER_COUNT);
+	if (count === 0) return { count, size: 0 };
+	const size = Math.floor((width - LENS_PADDING) / count) - COVER_GAP;
+	return { count, size: Math.min(size, MAX_COVER_SIZE) };
 }
 
 function mapRegions<Value>(
