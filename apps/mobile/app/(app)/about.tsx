@@ -1,1 +1,3 @@
-export { AboutScreen as default } from "@/features/account/about-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.about;

@@ -1,1 +1,3 @@
-export { AddGameScreen as default } from "@/features/shelf/add/add-game-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.addGame;

@@ -1,1 +1,3 @@
-export { GuestsScreen as default } from "@/features/plays/guests/guests-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.guests;

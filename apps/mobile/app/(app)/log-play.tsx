@@ -1,1 +1,3 @@
-export { LogPlayScreen as default } from "@/features/plays/log/log-play-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.logPlay;

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/features/account/settings-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.settings;

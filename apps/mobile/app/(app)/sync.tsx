@@ -1,1 +1,3 @@
-export { SyncScreen as default } from "@/features/sync/sync-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.sync;

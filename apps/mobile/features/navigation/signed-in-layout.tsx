@@ -4,17 +4,25 @@ import type { ReactNode } from "react";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useSession } from "@/lib/session";
 import { AppFrame } from "./app-frame";
+import { useCoreRoutesPreload } from "./core-routes";
 import { SessionGuard } from "./session-guard";
 
-function Screens(): ReactNode {
+function ScreenStack(): ReactNode {
+	useCoreRoutesPreload();
+	return (
+		<Stack screenOptions={{ headerShown: false }}>
+			<Stack.Screen name="(tabs)" />
+			<Stack.Screen name="add-game" options={sheetScreenOptions} />
+		</Stack>
+	);
+}
+
+function SignedInApp(): ReactNode {
 	const { profile } = useSession();
 	return (
 		<LibraryProvider profile={profile}>
 			<AppFrame>
-				<Stack screenOptions={{ headerShown: false }}>
-					<Stack.Screen name="(tabs)" />
-					<Stack.Screen name="add-game" options={sheetScreenOptions} />
-				</Stack>
+				<ScreenStack />
 			</AppFrame>
 		</LibraryProvider>
 	);
@@ -23,7 +31,7 @@ function Screens(): ReactNode {
 export function SignedInLayout(): ReactNode {
 	return (
 		<SessionGuard stage="signedIn">
-			<Screens />
+			<SignedInApp />
 		</SessionGuard>
 	);
 }

@@ -4,7 +4,8 @@ import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SearchField } from "@lidlift/ui/search-field";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { VirtualList } from "@lidlift/ui/virtual-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { BggCredit } from "./bgg-credit";
@@ -60,7 +61,7 @@ export function GameSearch({
 			{query === "" ? (
 				<ScrollArea className="gap-0 pb-4">{idle}</ScrollArea>
 			) : (
-				<FlashList
+				<VirtualList
 					ref={list}
 					data={shown}
 					keyExtractor={({ id }) => id}
@@ -69,8 +70,6 @@ export function GameSearch({
 							<GameRow game={item} showYear onPress={() => onPick?.(item)} />
 						)
 					}
-					keyboardShouldPersistTaps="handled"
-					maintainVisibleContentPosition={{ disabled: true }}
 					ListHeaderComponent={<LoadNotice error={error} onRetry={retry} />}
 					ListFooterComponent={
 						<View className="gap-3 pb-4">

@@ -1,10 +1,11 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo } from "react";
 import { View } from "react-native";
 import type { Tone } from "../lib/colors";
+import type { GlyphProps } from "../lib/glyph-props";
 import { useColors } from "../lib/theme";
+import { Glyph } from "./glyph";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = GlyphProps["name"];
 
 interface IconProps {
 	name: IconName;
@@ -22,19 +23,14 @@ export const Icon = memo(function Icon({
 }: IconProps) {
 	const color = useColors()[tone];
 	return (
-		// The box holds the icon's place while its font loads.
+		// The fixed size prevents a layout shift while the font loads.
 		<View
 			style={{ width: size, height: size }}
 			{...(label
 				? { accessible: true, role: "img", "aria-label": label }
 				: { "aria-hidden": true })}
 		>
-			<MaterialCommunityIcons
-				name={name}
-				size={size}
-				color={color}
-				style={{ lineHeight: size }}
-			/>
+			<Glyph name={name} size={size} color={color} />
 		</View>
 	);
 });

@@ -1,1 +1,3 @@
-export { PlaysScreen as default } from "@/features/plays/plays-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.plays;

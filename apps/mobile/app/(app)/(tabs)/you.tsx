@@ -1,1 +1,3 @@
-export { YouScreen as default } from "@/features/account/you-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.you;

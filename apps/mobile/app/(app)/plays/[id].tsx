@@ -1,1 +1,3 @@
-export { PlayDetailScreen as default } from "@/features/plays/detail/play-detail-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.play;

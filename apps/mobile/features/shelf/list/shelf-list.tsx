@@ -1,5 +1,6 @@
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { VirtualList } from "@lidlift/ui/virtual-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { useCallback, useEffect, useRef, type ReactNode } from "react";
 import { Platform, View } from "react-native";
@@ -15,9 +16,6 @@ interface ShelfListProps {
 	selection: Selection;
 	header: ReactNode;
 }
-
-// A filter shows its results from the top, rather than holding on to a row that was in view.
-const FROM_THE_TOP = { disabled: true };
 
 export function ShelfList({
 	shelf,
@@ -49,7 +47,7 @@ export function ShelfList({
 	return (
 		// Out into the screen's margin, so that the scroll bar doesn't lie over the rows.
 		<View className="-mx-4 flex-1">
-			<FlashList
+			<VirtualList
 				key={columns}
 				ref={list}
 				data={shelf.matches}
@@ -59,8 +57,6 @@ export function ShelfList({
 					paddingHorizontal: grid ? 8 : 16,
 					paddingBottom: 24,
 				}}
-				maintainVisibleContentPosition={FROM_THE_TOP}
-				keyboardShouldPersistTaps="handled"
 				ListHeaderComponent={
 					<View className={grid ? "px-2 pb-2" : undefined}>{header}</View>
 				}

@@ -6,7 +6,7 @@ import { IconButton } from "@lidlift/ui/icon-button";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
@@ -44,10 +44,9 @@ export function ManageTagsSheet({
 
 	return (
 		<Sheet open tall title="Manage tags" onClose={onClose}>
-			<FlashList
+			<VirtualList
 				data={tags}
 				keyExtractor={({ tag }) => `tag:${tag}`}
-				maintainVisibleContentPosition={{ disabled: true }}
 				ListEmptyComponent={
 					<EmptyState
 						icon="tag-outline"

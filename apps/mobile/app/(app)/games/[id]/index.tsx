@@ -1,1 +1,3 @@
-export { GameScreen as default } from "@/features/shelf/detail/game-screen";
+import { coreRoutes } from "@/features/navigation/core-routes";
+
+export default coreRoutes.game;

@@ -1,0 +1,41 @@
+import type { KeyboardEvent, ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+const TAB_STOP_SELECTOR = 'a[href], button, input, [tabindex="0"]';
+
+function getTabStops(
+	root: Element | null | undefined,
+	isBackward: boolean,
+): HTMLElement[] {
+	const tabStops = Array.from(
+		root?.querySelectorAll<HTMLElement>(TAB_STOP_SELECTOR) ?? [],
+	).filter((element) => element.tabIndex >= 0);
+	return isBackward ? tabStops.reverse() : tabStops;
+}
+
+/** FlashList recycles cells without reordering the DOM, so Tab is redirected to follow `index`. */
+export function ListCell({
+	index,
+	...props
+}: ViewProps & { index: number }): ReactNode {
+	function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
+		const { key, shiftKey: isBackward, currentTarget: cell, target } = event;
+		if (key !== "Tab" || target !== getTabStops(cell, isBackward).at(-1))
+			return;
+
+		const list = cell.parentElement;
+		const nextIndex = isBackward ? index - 1 : index + 1;
+		const nextCell = list?.querySelector(`[data-index="${nextIndex}"]`);
+		const [nextTabStop] = getTabStops(nextCell, isBackward);
+		if (nextTabStop) {
+			event.preventDefault();
+			nextTabStop.focus();
+		} else {
+			// From the last tab stop in DOM order, the default action leaves the list.
+			getTabStops(list, isBackward).at(-1)?.focus({ preventScroll: true });
+		}
+	}
+
+	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
+	return <View {...webProps} {...props} />;
+}

@@ -1,0 +1,25 @@
+import {
+	FlashList,
+	type FlashListProps,
+	type FlashListRef,
+} from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+import { ListCell } from "./list-cell";
+
+// New data is shown from the current offset, instead of following a row that was in view.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** FlashList with the app's defaults. For lists in which every row has a tab stop. */
+export function VirtualList<Item>(
+	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
+	return (
+		<FlashList
+			CellRendererComponent={ListCell}
+			drawDistance={250}
+			keyboardShouldPersistTaps="handled"
+			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+			{...props}
+		/>
+	);
+}
