@@ -28,3 +28,15 @@ body textarea:focus-visible {
 body textarea {
 	field-sizing: content;
 }
+
+/* The mark, as a splash screen until the app has rendered. */
+#root:empty::before {
+	content: "";
+	margin: auto;
+	width: 90px;
+	height: 90px;
+	background:
+		linear-gradient(rgb(var(--text)) 0 0) center / 30px 30px no-repeat,
+		linear-gradient(#2dd4bf 0 0) right top / 60px 60px no-repeat,
+		linear-gradient(rgb(var(--primary)) 0 0) left bottom / 60px 60px no-repeat;
+}

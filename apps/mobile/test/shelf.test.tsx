@@ -1,5 +1,6 @@
 import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Modal, Platform } from "react-native";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 async function press(role, name) {
@@ -90,4 +91,31 @@ test("a game is rated, starred and noted offline, and an expansion wished for", 
 			privateNote: "One egg is missing",
 		});
 	});
+});
+
+test("a modal's close request, as from Android's Back, closes the sheet", async () => {
+	const ana = server.newPerson("Ana");
+	await shelve(ana, server.game("Azul"));
+	await renderApp("/", { as: ana });
+	await press("button", "Players");
+	await screen.findByText("How many players?");
+
+	fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+	expect(screen.queryByText("How many players?")).toBeNull();
+});
+
+test("a dialog over a sheet is a second native modal on Android only", async () => {
+	const ana = server.newPerson("Ana");
+	const game = await manualGame(ana, "Garden");
+	await shelve(ana, game);
+	await renderApp(`/games/${game.id}`, { as: ana });
+	await press("button", "Game options");
+	await press("button", "Edit details");
+	fireEvent.changeText(await screen.findByLabelText("Minutes"), "25");
+	await press("button", "Close");
+	await screen.findByText("Discard what you typed?");
+
+	const expectedCount = Platform.OS === "ios" ? 1 : 2;
+	expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(expectedCount);
 });

@@ -12,8 +12,8 @@ interface GameTileProps extends Omit<TouchableProps, "children" | "className"> {
 	favorite?: boolean;
 	showYear?: boolean;
 	note?: string;
-	/** Over the cover's top right corner. */
-	corner?: ReactNode;
+	/** Beside the name. */
+	trailing?: ReactNode;
 }
 
 export function GameTile({
@@ -21,7 +21,7 @@ export function GameTile({
 	favorite,
 	showYear,
 	note,
-	corner,
+	trailing,
 	...press
 }: GameTileProps): ReactNode {
 	return (
@@ -29,11 +29,16 @@ export function GameTile({
 			<Touchable className="gap-2 web:hover:opacity-80" {...press}>
 				<Cover name={game.name} url={game.coverUrl} />
 				<View className="gap-0.5">
-					<GameName
-						name={game.name}
-						year={showYear ? game.year : null}
-						favorite={favorite}
-					/>
+					<View className="flex-row items-start gap-1.5">
+						<View className="flex-1">
+							<GameName
+								name={game.name}
+								year={showYear ? game.year : null}
+								favorite={favorite}
+							/>
+						</View>
+						{trailing}
+					</View>
 					<Text variant="mono" className="tracking-[-0.3px]">
 						{describeFacts(game)}
 					</Text>
@@ -43,11 +48,6 @@ export function GameTile({
 						</Text>
 					) : null}
 				</View>
-				{corner ? (
-					<View className="absolute right-0 top-0 min-w-7 items-center bg-background p-1">
-						{corner}
-					</View>
-				) : null}
 			</Touchable>
 		</View>
 	);

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 import { cn } from "../lib/cn";
 import { useColors } from "../lib/theme";
 
@@ -19,6 +19,12 @@ export function Input({ className, ...props }: InputProps): ReactNode {
 				"min-h-11 min-w-0 font-sans text-[16px] text-text",
 				className,
 			)}
+			{...(Platform.OS === "ios" && {
+				// `cursorColor` is Android-only.
+				selectionColor: colors.accent,
+				// The parent ScrollView keeps the caret above the keyboard only if the input does not scroll.
+				scrollEnabled: !props.multiline,
+			})}
 			{...props}
 		/>
 	);

@@ -7,6 +7,8 @@ import { Touchable, type TouchableProps } from "./touchable";
 
 interface TextButtonProps extends Omit<TouchableProps, "children"> {
 	label: string;
+	/** Keeps the label for screen readers alone. */
+	hideLabel?: boolean;
 	icon?: IconName;
 	tone?: Tone;
 	/** Ends in a chevron, for a button that opens a list of choices. */
@@ -15,6 +17,7 @@ interface TextButtonProps extends Omit<TouchableProps, "children"> {
 
 export function TextButton({
 	label,
+	hideLabel,
 	icon,
 	tone = "accent",
 	dropdown,
@@ -30,10 +33,12 @@ export function TextButton({
 			)}
 			{...props}
 		>
-			{icon && <Icon name={icon} tone={tone} size={16} />}
-			<Text variant="muted" tone={tone} className="shrink">
-				{label}
-			</Text>
+			{icon && <Icon name={icon} tone={tone} size={hideLabel ? 22 : 16} />}
+			{!hideLabel && (
+				<Text variant="muted" tone={tone} className="shrink">
+					{label}
+				</Text>
+			)}
 			{dropdown && <Icon name="chevron-down" tone={tone} size={16} />}
 		</Touchable>
 	);

@@ -9,6 +9,9 @@ import { ListCell } from "./list-cell";
 // New data is shown from the current offset, instead of following a row that was in view.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+// A filter change renders every mounted row again, and FlashList's default on web is 500 px.
+const DRAW_DISTANCE = 150;
+
 /** FlashList with the app's defaults. For lists in which every row has a tab stop. */
 export function VirtualList<Item>(
 	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
@@ -16,7 +19,7 @@ export function VirtualList<Item>(
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
-			drawDistance={250}
+			drawDistance={DRAW_DISTANCE}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 			{...props}

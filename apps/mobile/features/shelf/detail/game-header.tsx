@@ -10,7 +10,10 @@ import { GameFacts } from "../game-facts";
 import { statusLabels } from "../statuses";
 import { GameTags } from "./game-tags";
 
-const LONG_NAME = 24;
+function getTitleVariant({ length }: string) {
+	if (length > 60) return "strong";
+	return length > 24 ? "heading" : "title";
+}
 
 export function GameHeader({
 	game,
@@ -31,10 +34,7 @@ export function GameHeader({
 			<Cover name={game.name} url={game.coverUrl} size={coverSize} />
 			<View className="flex-1 justify-end gap-1">
 				<Text variant="label">{overline.filter(Boolean).join(" · ")}</Text>
-				<Text
-					variant={game.name.length > LONG_NAME ? "heading" : "title"}
-					level={1}
-				>
+				<Text variant={getTitleVariant(game.name)} level={1}>
 					{game.name}
 				</Text>
 				<GameFacts game={game} />

@@ -63,7 +63,7 @@ export function PrivateNote({ game }: { game: Game }): ReactNode {
 				value={text}
 				onChangeText={setDraft}
 				onBlur={save}
-				className="max-h-80 min-h-16 px-3 pb-3 pt-1.5 leading-[22px]"
+				className="min-h-16 px-3 pb-3 pt-1.5 leading-[22px]"
 			/>
 		</Card>
 	);

@@ -1,6 +1,8 @@
+import { nameKeyOf } from "@lidlift/core/shelf/name-keys";
 import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
@@ -18,6 +20,7 @@ import { useShelfView } from "./use-shelf-view";
 
 export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 	const wide = useWide();
+	const isNarrow = useNarrow();
 	const shelf = useShelfView();
 	const selection = useSelection();
 	const { status, query } = shelf.view;
@@ -32,11 +35,17 @@ export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 		shelf.changeView({ query: text ?? "" });
 	}
 
+	// Normalizing 2,000 names would otherwise delay the first keystroke's results.
+	function cacheNameKeys() {
+		for (const { game } of shelf.listed) nameKeyOf(game);
+	}
+
 	const searchField = (
 		<SearchField
 			label={`Search ${listNames[status]}`}
 			value={query}
 			onChangeText={search}
+			onFocus={cacheNameKeys}
 			autoFocus={searchOpened && !wide}
 			className={wide ? "w-[280px]" : undefined}
 		/>
@@ -56,7 +65,8 @@ export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 				/>
 			)}
 			<Button
-				label="Add game"
+				label={isNarrow ? "Add" : "Add game"}
+				aria-label="Add game"
 				icon="plus"
 				variant={wide ? "outline" : "primary"}
 				href={status === "owned" ? "/add-game" : "/add-game?list=wishlist"}

@@ -1,4 +1,3 @@
-import { Button } from "@lidlift/ui/button";
 import { TextButton } from "@lidlift/ui/text-button";
 import type { ReactNode } from "react";
 import type { Selection } from "./use-selection";
@@ -17,10 +16,11 @@ export function SelectionActions({
 		<>
 			<TextButton
 				label={hasAll ? "None" : "All"}
+				tone="muted"
 				aria-label={hasAll ? "Select none" : "Select all"}
 				onPress={() => select(hasAll ? [] : [...(ids ?? []), ...inView])}
 			/>
-			<Button label="Done" onPress={() => select(null)} />
+			<TextButton label="Done" onPress={() => select(null)} />
 		</>
 	);
 }

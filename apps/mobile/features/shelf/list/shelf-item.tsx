@@ -68,16 +68,13 @@ export const ShelfItem = memo(function ShelfItem({
 			)
 		);
 
-	const shown = {
+	const props = {
 		game,
 		favorite,
 		showYear: hasNamesake,
 		note: describeSortValue(item, order, adder),
+		trailing: mark,
 		...press,
 	};
-	return grid ? (
-		<GameTile {...shown} corner={mark} />
-	) : (
-		<GameRow {...shown} trailing={mark} />
-	);
+	return grid ? <GameTile {...props} /> : <GameRow {...props} />;
 });

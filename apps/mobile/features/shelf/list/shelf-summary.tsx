@@ -1,6 +1,8 @@
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { formatCount, plural } from "@lidlift/core/words";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { cn } from "@lidlift/ui/lib/cn";
+import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
 import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { Text } from "@lidlift/ui/text";
@@ -40,16 +42,17 @@ export function ShelfSummary({
 	onSelect,
 }: ShelfSummaryProps): ReactNode {
 	const { view, changeView, listed, matches, unknown } = shelf;
+	const isNarrow = useNarrow();
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
 	const baseGames = matches.filter(({ game }) => !game.isExpansion);
-	const narrowed = matches.length < listed.length;
+	const isFiltered = matches.length < listed.length;
 
 	return (
 		<View>
-			<View className="flex-row items-center gap-3">
+			<View className={cn("flex-row items-center", !isNarrow && "gap-3")}>
 				<Text variant="label" aria-live="polite" className="flex-1">
-					{narrowed ? `${formatCount(matches.length)} of ` : ""}
+					{isFiltered ? `${formatCount(matches.length)} of ` : ""}
 					{plural(listed.length, "game")}
 				</Text>
 				{view.status === "owned" && baseGames.length > 0 && (
@@ -63,17 +66,17 @@ export function ShelfSummary({
 				<TextButton
 					label={orderLabels[view.order]}
 					aria-label={`Sort: ${orderLabels[view.order]}`}
+					hideLabel={isNarrow}
 					icon="sort"
 					tone="muted"
 					onPress={() => setOpen("sort")}
-					className="max-w-[28%]"
 				/>
 				<IconButton
 					icon="dots-vertical"
 					label="Shelf options"
 					tone="muted"
 					onPress={() => setOpen("menu")}
-					className="-mx-3"
+					className={isNarrow ? "-mr-3" : "-mx-3"}
 				/>
 			</View>
 			<UnknownNote count={unknown} filters={view.filters} />
@@ -123,7 +126,7 @@ export function ShelfSummary({
 						icon: "tag-outline",
 						onPress: () => setOpen("tags"),
 					},
-					narrowed && {
+					isFiltered && {
 						label: "Show all games",
 						hint: "Clear every filter.",
 						icon: "filter-off-outline",

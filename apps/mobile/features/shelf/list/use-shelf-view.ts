@@ -38,7 +38,11 @@ export function useShelfView(): ViewedShelf {
 
 	const tallies = useMemo(() => tallyPlays(plays), [plays]);
 	const lists = useMemo(() => {
-		const all = listShelfGames({ shelf, games, personal }, tallies);
+		// In name order, so that a later sort meets its ties already ordered.
+		const all = sortShelf(
+			listShelfGames({ shelf, games, personal }, tallies),
+			"name",
+		);
 		return {
 			owned: all.filter(({ status }) => status === "owned"),
 			wishlist: all.filter(({ status }) => status === "wishlist"),
