@@ -1,7 +1,9 @@
+import { limits } from "../limits";
 import { profilePlayer } from "../plays/seats";
+import { invalid } from "../refusal";
 import type { CheckedInput } from "../routes/define-route";
 import type { playRoutes } from "../routes/plays";
-import type { Play } from "../shapes/play";
+import { TOO_MANY_CATEGORIES, type Play } from "../shapes/play";
 import { openLedger, writeFields, type Ledger } from "./ledger";
 import { buildSeat, changeSeats, checkSeats } from "./seats";
 
@@ -10,12 +12,16 @@ export type PlayChange = CheckedInput<typeof playRoutes.updatePlay>["body"];
 
 const DEPARTED = { profileId: null, guestName: "Anonymous", isAnonymous: true };
 
-/** Every score counts towards a total, so every score has a row on the sheet. */
-function withScoredCategories(play: Play): Play {
+/** Adds each key of a participant's `categoryScores` to `categories`, as all of them count towards the total. */
+function addScoredCategories(play: Play): Play {
 	const scored = play.participants.flatMap((seat) =>
 		Object.keys(seat.categoryScores),
 	);
-	return { ...play, categories: [...new Set([...play.categories, ...scored])] };
+	const categories = [...new Set([...play.categories, ...scored])];
+	// The request schema limits each participant's categories, not their union.
+	if (categories.length > limits.categoriesPerPlay)
+		throw invalid(TOO_MANY_CATEGORIES);
+	return { ...play, categories };
 }
 
 /** `newId` makes the ids that the input leaves out. */
@@ -28,7 +34,7 @@ export function buildPlay(
 		buildSeat({ ...seat, id: seat.id ?? newId() }),
 	);
 	checkSeats(participants);
-	return withScoredCategories({
+	return addScoredCategories({
 		id: input.id ?? newId(),
 		createdBy: logger.profileId,
 		gameId: input.gameId,
@@ -61,7 +67,7 @@ export function changePlay(
 		ledger,
 	);
 	checkSeats(seats, play.participants);
-	return withScoredCategories({
+	return addScoredCategories({
 		...writeFields(play, fields, ledger),
 		participants: seats,
 	});

@@ -6,7 +6,7 @@ import { day, freeText, id, instant, shortText, wholeNumber } from "./fields";
 export const PLAIN_SCORE = "Score";
 
 const SCORE_RANGE = "A score is a number between minus and plus one billion";
-const TOO_MANY_CATEGORIES = `A play can have at most ${limits.categoriesPerPlay} categories`;
+export const TOO_MANY_CATEGORIES = `A play can have at most ${limits.categoriesPerPlay} categories`;
 
 export const playRule = z.enum([
 	"highest",
