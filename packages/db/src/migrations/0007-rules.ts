@@ -30,7 +30,7 @@ CREATE TABLE rulebook_chunks (
 	page integer NOT NULL,
 	heading text NOT NULL,
 	text text NOT NULL,
-	-- Stems in their order, parted by spaces.
+	-- Stems in text order, separated by spaces. terms has one line for each sentence.
 	heading_terms text NOT NULL,
 	terms text NOT NULL,
 	PRIMARY KEY (rulebook_id, position)

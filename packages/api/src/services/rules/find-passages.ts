@@ -3,8 +3,9 @@ import type { Context } from "../../context";
 import { threadPool } from "../../threads/thread-pool";
 import { markWords } from "./search/mark-words";
 import type * as ranking from "./search/rank-chunks";
+import type { IndexedChunk } from "./search/sentence-index";
 
-const MOST_PASSAGES = 5;
+const MAX_PASSAGES = 5;
 
 // Questions come in bursts during a game, so the thread outlives the pauses between them.
 const inThread = threadPool<typeof ranking>(
@@ -12,13 +13,13 @@ const inThread = threadPool<typeof ranking>(
 	{ maxThreads: 1, idleTimeout: 15 * 60_000 },
 );
 
-/** The passages that bear on a question, the best first. */
+/** The passages that match `question`, by descending score. */
 export async function findPassages(
 	context: Context,
 	rulebookId: string,
 	question: string,
 ): Promise<Passage[]> {
-	const chunks = await context.db.query<ranking.IndexedChunk>(
+	const chunks = await context.db.query<IndexedChunk>(
 		`SELECT position, page, heading_terms AS "headingTerms", terms FROM rulebook_chunks
 		WHERE rulebook_id = $rulebookId ORDER BY position`,
 		{ rulebookId },
@@ -30,7 +31,7 @@ export async function findPassages(
 	const passages = await context.db.query<Omit<Passage, "marks">>(
 		`SELECT position, page, heading, text FROM rulebook_chunks
 		WHERE rulebook_id = $rulebookId AND position = ANY($positions) ORDER BY array_position($positions, position)`,
-		{ rulebookId, positions: positions.slice(0, MOST_PASSAGES) },
+		{ rulebookId, positions: positions.slice(0, MAX_PASSAGES) },
 	);
 	return passages.map((passage) => ({
 		...passage,

@@ -1,124 +1,112 @@
+import type { SentenceIndex } from "./sentence-index";
+import { getSynonymGroups } from "./synonyms";
 import { termsOf, wordsOf } from "./terms";
-import { IDIOMS, LIGHT_WORDS, SYNONYMS } from "./vocabulary";
+import { IDIOMS, LIGHT_WORDS } from "./vocabulary";
 import { lookUp } from "./wordnet";
 
-/** Phrases, as terms parted by spaces, that count as one word. */
-export interface Wording {
+/** Phrases that match with the same weight. A phrase is one or more terms, separated by spaces. */
+export interface Expansion {
 	phrases: string[];
 	weight: number;
 }
 
-/** One thing that a question is about: as it was asked, then ever more loosely as the rulebook might put it. */
-export type Concept = Wording[];
+/** One word or phrase of a question, as expansions from the literal to the loosest. */
+export type Concept = Expansion[];
 
 const WEIGHTS = {
-	synonym: 0.7,
+	synonym: 0.8,
 	sameSense: 0.6,
 	nearSense: 0.4,
 	pair: 0.4,
-	count: 0.5,
-	light: 0.4,
+	quantity: 0.5,
+	lightWord: 0.4,
 };
-const FEWEST_THEME_USES = 3;
 
 const lightTerms = new Set(termsOf(LIGHT_WORDS));
 
-const hobbySynonyms = SYNONYMS.trim()
-	.split("\n")
-	.map((line) => line.split(",").map((phrase) => termsOf(phrase).join(" ")));
-
-// Games name their money and points after their theme. What a rulebook has you pay, and gain, gives the names away.
-const THEME_CLUES = [
-	{ meaning: "money", verbs: "pay cost" },
-	{ meaning: "points", verbs: "gain score add worth" },
-];
-
-function commonestObject(verbs: string, book: string): string[] {
-	const uses = new Map<string, number>();
-	for (const [, term = ""] of book.matchAll(
-		new RegExp(` (?:${termsOf(verbs).join("|")}) \\d+ (\\p{L}+)`, "gu"),
-	)) {
-		uses.set(term, (uses.get(term) ?? 0) + 1);
-	}
-	return [...uses]
-		.filter(([, count]) => count >= FEWEST_THEME_USES)
-		.sort((a, b) => b[1] - a[1])
-		.slice(0, 1)
-		.map(([term]) => term);
+function getContentTerms(words: string[]): string[] {
+	return words.flatMap(termsOf).filter((term) => !lightTerms.has(term));
 }
 
-function synonymGroupsFor(book: string): string[][] {
-	return hobbySynonyms.map((group) => {
-		const clue = THEME_CLUES.find(
-			({ meaning }) => group[0] === termsOf(meaning)[0],
-		);
-		return clue ? [...group, ...commonestObject(clue.verbs, book)] : group;
-	});
+function replaceIdioms(question: string): string {
+	return IDIOMS.reduce(
+		(text, [idiom, replacement]) => text.replace(idiom, replacement),
+		question,
+	);
 }
 
-/** A concept for each word of the question and for each pair of neighbours. `book` is all of the rulebook's terms. */
-export function conceptsOf(asked: string, book: string): Concept[] {
-	const groups = synonymGroupsFor(book);
-	const isInBook = (phrase: string): boolean => book.includes(` ${phrase} `);
-	const synonymsOf = (phrase: string): string[] =>
+/** A concept for each word of `rawQuestion` and each adjacent pair, with only the phrases that occur in `index`. */
+export function extractConcepts(
+	rawQuestion: string,
+	index: SentenceIndex,
+): Concept[] {
+	const groups = getSynonymGroups(index);
+	const isIndexed = (phrase: string): boolean =>
+		index.findSentences(phrase).length > 0;
+	const getSynonyms = (phrase: string): string[] =>
 		groups.filter((group) => group.includes(phrase)).flat();
-	const wording = (phrases: string[], weight: number): Wording => ({
-		phrases: [...new Set(phrases)].filter(isInBook),
-		weight,
-	});
+	const getEquivalents = (term: string): string[] =>
+		[term, ...getSynonyms(term)].filter(isIndexed);
 
-	function ofWord(term: string, written: string): Concept {
-		const weight = lightTerms.has(term) ? WEIGHTS.light : 1;
-		// A dictionary's many senses are only worth their noise for a word that the rulebook never uses.
-		const { same = [], near = [] } =
-			weight < 1 || isInBook(term) ? {} : lookUp(written.toLowerCase());
+	function expandWord(term: string, word: string): Concept {
+		const weight = lightTerms.has(term) ? WEIGHTS.lightWord : 1;
+		// WordNet's many senses add noise, so it is used only for a word that matches nothing else.
+		const needsWordNet = weight === 1 && getEquivalents(term).length === 0;
+		const { same = [], near = [] } = needsWordNet
+			? lookUp(word.toLowerCase())
+			: {};
 		return [
-			wording([term], weight),
-			wording(synonymsOf(term), weight * WEIGHTS.synonym),
-			wording(
-				same.flatMap(termsOf).filter((each) => !lightTerms.has(each)),
-				WEIGHTS.sameSense,
-			),
-			wording(
-				near.flatMap(termsOf).filter((each) => !lightTerms.has(each)),
-				WEIGHTS.nearSense,
-			),
+			{ phrases: [term], weight },
+			{ phrases: getSynonyms(term), weight: weight * WEIGHTS.synonym },
+			{ phrases: getContentTerms(same), weight: WEIGHTS.sameSense },
+			{ phrases: getContentTerms(near), weight: WEIGHTS.nearSense },
 		];
 	}
 
-	// A pair's words score by themselves too. Together they may mean something else ("run out").
-	const ofPair = (pair: string): Concept => [
-		wording([pair], WEIGHTS.pair),
-		wording(synonymsOf(pair), WEIGHTS.synonym),
-	];
+	// A pair can have a meaning of its own ("run out"). Otherwise it rewards the same word order.
+	function expandPair(pair: string): Concept {
+		const [first = "", second = ""] = pair.split(" ");
+		const equivalentPairs = getEquivalents(first).flatMap((left) =>
+			getEquivalents(second).map((right) => `${left} ${right}`),
+		);
+		return [
+			{ phrases: getSynonyms(pair), weight: WEIGHTS.synonym },
+			{ phrases: equivalentPairs, weight: WEIGHTS.pair },
+		];
+	}
 
-	// "How many rounds?" is answered where a number stands before the word.
-	const ofCount = (term: string): Concept => [
-		wording(
-			[term, ...synonymsOf(term)].flatMap(
-				(thing) => book.match(new RegExp(`\\d+ ${thing}(?= )`, "g")) ?? [],
-			),
-			WEIGHTS.count,
-		),
-	];
+	// "How many rounds?" is answered where a number precedes the term.
+	function expandQuantity(term: string): Concept {
+		const phrases = getEquivalents(term).flatMap((noun) => {
+			const pattern = new RegExp(`\\d+ ${noun}(?= )`, "g");
+			return index
+				.findSentences(noun)
+				.flatMap(({ terms }) => terms.match(pattern) ?? []);
+		});
+		return [{ phrases, weight: WEIGHTS.quantity }];
+	}
 
-	const question = IDIOMS.reduce(
-		(text, [idiom, meaning]) => text.replace(idiom, meaning),
-		asked,
-	);
-	const counted = termsOf(
-		/\bhow (?:many|much) (\w+)/i.exec(question)?.[1] ?? "",
-	);
+	const question = replaceIdioms(rawQuestion);
 	const words = wordsOf(question);
-	const written = new Map(
+	const wordsByTerm = new Map(
 		words.map(({ term, start, end }) => [term, question.slice(start, end)]),
 	);
 	const pairs = new Set(
-		words.slice(1).map(({ term }, index) => `${words[index]?.term} ${term}`),
+		words
+			.slice(1)
+			.map(({ term }, previous) => `${words[previous]?.term} ${term}`),
+	);
+	const quantifiedTerms = termsOf(
+		/\bhow (?:many|much) (\w+)/i.exec(question)?.[1] ?? "",
 	);
 	return [
-		...[...written].map(([term, word]) => ofWord(term, word)),
-		...[...pairs].map(ofPair),
-		...counted.map(ofCount),
-	];
+		...[...wordsByTerm].map(([term, word]) => expandWord(term, word)),
+		...[...pairs].map(expandPair),
+		...quantifiedTerms.map(expandQuantity),
+	].map((concept) =>
+		concept.map(({ phrases, weight }) => ({
+			phrases: [...new Set(phrases)].filter(isIndexed),
+			weight,
+		})),
+	);
 }

@@ -1,82 +1,113 @@
-import type { Chunk } from "../pdf/chunks";
-import { conceptsOf, type Concept, type Wording } from "./concepts";
-
-export type IndexedChunk = Pick<
-	Chunk,
-	"position" | "page" | "headingTerms" | "terms"
->;
+import { extractConcepts, type Concept } from "./concepts";
+import {
+	createSentenceIndex,
+	type IndexedChunk,
+	type Sentence,
+	type SentenceIndex,
+} from "./sentence-index";
+import { termsOf } from "./terms";
+import { SECONDARY_HEADING_WORDS } from "./vocabulary";
 
 interface Ranking {
-	/** Of the chunks that bear on the question, the best first. */
+	/** The positions of the matching chunks, by descending score. */
 	positions: number[];
 	concepts: Concept[];
 }
 
-interface Candidate extends IndexedChunk {
-	/** Above 1 for a chunk that is longer than most, where a match says less. */
-	dilution: number;
+interface ScoredChunk {
+	chunk: IndexedChunk;
+	score: number;
 }
 
-// BM25's usual constants, with less weight on length as chunks are much alike in it.
-const SATURATION = 1.2;
-const LENGTH_WEIGHT = 0.5;
-const HEADING_WEIGHT = 1.5;
-/** Each further passage from one page yields a little to other pages, which may hold the exception to its rule. */
-const SAME_PAGE_WEIGHT = 0.75;
-/** A passage that scores less than this share of the best one is noise. */
-const LEAST_SHARE_OF_BEST = 0.2;
+interface Match extends ScoredChunk {
+	isHeading: boolean;
+}
 
-function countIn(terms: string, phrases: string[]): number {
-	return phrases.reduce(
-		(count, phrase) => count + terms.split(` ${phrase} `).length - 1,
-		0,
+const WEIGHTS = {
+	/** Of the logarithm of a concept's match count in one chunk. */
+	repetition: 0.2,
+	/** For variants, tips and examples, unless the question matches their heading. */
+	secondarySection: 0.7,
+	/** For each further chunk of one page, as another page may hold the exception to its rule. */
+	repeatedPage: 0.75,
+};
+
+/** A chunk that scores less than this fraction of the best one is dropped as noise. */
+const MIN_RELATIVE_SCORE = 0.2;
+
+const secondaryTerms = termsOf(SECONDARY_HEADING_WORDS);
+
+function findMatches(
+	concept: Concept,
+	index: SentenceIndex,
+	chunkCount: number,
+): Match[] {
+	/** BM25's inverse document frequency. */
+	function getIdf(phrases: string[]): number {
+		const { size } = new Set(
+			phrases.flatMap(index.findSentences).map(({ chunk }) => chunk),
+		);
+		return Math.log(1 + (chunkCount - size + 0.5) / (size + 0.5));
+	}
+	// A rare word is weak evidence when its synonyms are on every page, so the two frequencies are averaged.
+	const conceptIdf = getIdf(concept.flatMap(({ phrases }) => phrases));
+	return concept.flatMap(({ phrases, weight }) => {
+		const score = (weight * (getIdf(phrases) + conceptIdf)) / 2;
+		return phrases
+			.flatMap(index.findSentences)
+			.map(({ chunk, isHeading }) => ({ chunk, isHeading, score }));
+	});
+}
+
+/** For each chunk, the sum of every concept's best match, raised slightly by its further matches. */
+function sumConceptScores(
+	matchesByConcept: Match[][],
+): Map<IndexedChunk, number> {
+	const totals = new Map<IndexedChunk, number>();
+	for (const matches of matchesByConcept) {
+		const statsByChunk = new Map<
+			IndexedChunk,
+			{ maxScore: number; count: number }
+		>();
+		for (const { chunk, score } of matches) {
+			const { maxScore = 0, count = 0 } = statsByChunk.get(chunk) ?? {};
+			statsByChunk.set(chunk, {
+				maxScore: Math.max(maxScore, score),
+				count: count + 1,
+			});
+		}
+		for (const [chunk, { maxScore, count }] of statsByChunk) {
+			const score = maxScore * (1 + WEIGHTS.repetition * Math.log(count));
+			totals.set(chunk, (totals.get(chunk) ?? 0) + score);
+		}
+	}
+	return totals;
+}
+
+function isSecondarySection({ headingTerms }: IndexedChunk): boolean {
+	return headingTerms.split(" ").some((term) => secondaryTerms.includes(term));
+}
+
+/** A match in the heading counts twice. */
+function scoreChunks(matchesByConcept: Match[][]): ScoredChunk[] {
+	const headingScores = sumConceptScores(
+		matchesByConcept.map((matches) =>
+			matches.filter(({ isHeading }) => isHeading),
+		),
 	);
+	return [...sumConceptScores(matchesByConcept)].map(([chunk, score]) => {
+		const headingScore = headingScores.get(chunk);
+		if (headingScore) return { chunk, score: score + headingScore };
+		const weight = isSecondarySection(chunk) ? WEIGHTS.secondarySection : 1;
+		return { chunk, score: score * weight };
+	});
 }
 
-/** BM25. */
-function scoreWording(
-	{ phrases, weight }: Wording,
-	candidates: Candidate[],
-): number[] {
-	const strengths = candidates.map(
-		({ headingTerms, terms, dilution }) =>
-			countIn(terms, phrases) / dilution +
-			HEADING_WEIGHT * countIn(headingTerms, phrases),
-	);
-	const holders = strengths.filter(Boolean).length;
-	const rarity = Math.log(
-		1 + (candidates.length - holders + 0.5) / (holders + 0.5),
-	);
-	return strengths.map(
-		(strength) => (weight * rarity * strength) / (strength + SATURATION),
-	);
+function sortByScore(results: ScoredChunk[]): ScoredChunk[] {
+	return results.sort((left, right) => right.score - left.score);
 }
 
-/** A concept scores once in a chunk, by its best wording. */
-function scoreConcept(concept: Concept, candidates: Candidate[]): number[] {
-	const scores = concept.map((wording) => scoreWording(wording, candidates));
-	return candidates.map((_, index) =>
-		Math.max(...scores.map((row) => row[index] ?? 0)),
-	);
-}
-
-function toCandidates(chunks: IndexedChunk[]): Candidate[] {
-	const usualLength =
-		chunks.reduce((sum, chunk) => sum + chunk.terms.length, 1) / chunks.length;
-	return chunks.map((chunk) => ({
-		...chunk,
-		headingTerms: ` ${chunk.headingTerms} `,
-		terms: ` ${chunk.terms} `,
-		dilution:
-			1 - LENGTH_WEIGHT + (LENGTH_WEIGHT * chunk.terms.length) / usualLength,
-	}));
-}
-
-function bestFirst<T extends { score: number }>(scored: T[]): T[] {
-	return scored.sort((a, b) => b.score - a.score);
-}
-
-/** Any one of the question's words is enough to match. */
+/** A chunk matches if it has any one of the question's concepts. */
 export function rankChunks({
 	question,
 	chunks,
@@ -84,30 +115,24 @@ export function rankChunks({
 	question: string;
 	chunks: IndexedChunk[];
 }): Ranking {
-	const candidates = toCandidates(chunks);
-	const concepts = conceptsOf(
-		question,
-		candidates.map(({ headingTerms, terms }) => headingTerms + terms).join(""),
-	);
-	const scores = concepts.map((concept) => scoreConcept(concept, candidates));
-	const ranked = bestFirst(
-		chunks.map(({ position, page }, index) => ({
-			position,
-			page,
-			score: scores.reduce((sum, row) => sum + (row[index] ?? 0), 0),
-		})),
+	const index = createSentenceIndex(chunks);
+	const concepts = extractConcepts(question, index);
+	const results = sortByScore(
+		scoreChunks(
+			concepts.map((concept) => findMatches(concept, index, chunks.length)),
+		),
 	);
 
 	const pageWeights = new Map<number, number>();
-	for (const chunk of ranked) {
-		const weight = pageWeights.get(chunk.page) ?? 1;
-		chunk.score *= weight;
-		pageWeights.set(chunk.page, weight * SAME_PAGE_WEIGHT);
+	for (const result of results) {
+		const weight = pageWeights.get(result.chunk.page) ?? 1;
+		result.score *= weight;
+		pageWeights.set(result.chunk.page, weight * WEIGHTS.repeatedPage);
 	}
-	const floor = (ranked[0]?.score ?? 0) * LEAST_SHARE_OF_BEST;
+	const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
 	return {
-		positions: bestFirst(ranked.filter(({ score }) => score > floor)).map(
-			({ position }) => position,
+		positions: sortByScore(results.filter(({ score }) => score > minScore)).map(
+			({ chunk }) => chunk.position,
 		),
 		concepts,
 	};
