@@ -1,7 +1,5 @@
-import type { Manuscript } from "@lidlift/test/support/rulebook-pdf";
-
 /** An invented worker-placement game. */
-export const saltmarshGuild: Manuscript = {
+export const saltmarshGuild = {
 	title: "Saltmarsh Guild",
 	columns: 2,
 	pages: [
