@@ -1,4 +1,7 @@
-import { APP_RETURN_URL } from "@lidlift/core/account/provider-return";
+import {
+	APP_RETURN_URL,
+	UNVERIFIED_ADDRESS,
+} from "@lidlift/core/account/provider-return";
 import { signInLimits } from "@lidlift/core/account/sign-in-limits";
 import type { Settings } from "@lidlift/env/settings";
 import type { Request as Incoming, Response } from "express";
@@ -8,7 +11,7 @@ import { rateLimit } from "../limits/rate-limit";
 import { forwardCookies } from "./credentials";
 import { PROVIDER_ID, providerAuthOf } from "./provider-auth";
 
-const PATIENCE_MS = 10_000;
+const DISCOVERY_TIMEOUT_MS = 10_000;
 
 const startsByClient = rateLimit({
 	name: "provider-by-client",
@@ -47,7 +50,7 @@ export async function startProviderSignIn(
 			},
 			returnHeaders: true,
 		}),
-		sleep(PATIENCE_MS, undefined, { ref: false }),
+		sleep(DISCOVERY_TIMEOUT_MS, undefined, { ref: false }),
 	]).catch((error: unknown) =>
 		context.log.warn({ err: error }, "sign-in provider not reached"),
 	);
@@ -67,12 +70,19 @@ export async function finishProviderSignIn(
 	request: Incoming,
 	response: Response,
 ): Promise<void> {
-	const callback = new URL(request.originalUrl, context.settings.PUBLIC_URL);
+	const callbackUrl = new URL(request.originalUrl, context.settings.PUBLIC_URL);
 	const { headers } = await providerAuthOf(context).handler(
-		new Request(callback, {
+		new Request(callbackUrl, {
 			headers: { cookie: request.headers.cookie ?? "" },
 		}),
 	);
 	forwardCookies(headers, response);
-	response.redirect(headers.get("Location") ?? "/sign-in?error=failed");
+	const returnUrl = new URL(
+		headers.get("Location") ?? "/sign-in?error=failed",
+		context.settings.PUBLIC_URL,
+	);
+	// For an existing account, better-auth rejects an unverified address with its own code, before validateUserInfo runs.
+	if (returnUrl.searchParams.get("error") === "account_not_linked")
+		returnUrl.searchParams.set("error", UNVERIFIED_ADDRESS);
+	response.redirect(returnUrl.href);
 }

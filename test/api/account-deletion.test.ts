@@ -1,0 +1,140 @@
+import { authRoutes } from "@lidlift/core/routes/auth";
+import { friendRoutes } from "@lidlift/core/routes/friends";
+import { playRoutes } from "@lidlift/core/routes/plays";
+import { profileRoutes } from "@lidlift/core/routes/profile";
+import { shelfRoutes } from "@lidlift/core/routes/shelf";
+import { syncRoutes } from "@lidlift/core/routes/sync";
+import type { ApiClient } from "@lidlift/sync/api-client";
+import { expect, test } from "vitest";
+import { createPeople } from "../support/create-people";
+import { createHousehold } from "../support/households";
+import { populateAccount } from "../support/populate-account";
+import {
+	befriend,
+	catalogGame,
+	logPlay,
+	manualGame,
+	playsOf,
+	queued,
+	shelfOf,
+	shelve,
+} from "../support/records";
+import { useTestServer } from "../support/use-test-server";
+
+const server = useTestServer({ standIns: true });
+
+const deleteAccount = (person: ApiClient) =>
+	person.call(profileRoutes.deleteAccount, {});
+
+/** Searches every row of every table, the job queue's included. */
+async function findTablesContaining(text: string) {
+	const tables = await server.db.query<{ name: string }>(
+		"SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",
+	);
+	const matches = [];
+	for (const { name } of tables) {
+		const rows = await server.db.query(
+			`SELECT 1 FROM ${name} AS record WHERE strpos(record::text, $text) > 0 LIMIT 1`,
+			{ text },
+		);
+		if (rows.length > 0) matches.push(name);
+	}
+	return matches;
+}
+
+async function createTaggedPlay() {
+	const [logger, tagged] = await createPeople(server, 2);
+	await befriend(logger, tagged);
+	await logPlay(logger, await catalogGame(logger, "Azul"), {
+		participants: [
+			{ profileId: tagged.id, isWinner: true, categoryScores: { Score: 55 } },
+		],
+	});
+	return { logger, tagged };
+}
+
+test("leaves the address, name, handle and id in no table", async () => {
+	const person = await server.newPerson({
+		email: "erased@example.com",
+		handle: "zq_handle",
+		displayName: "Zenobia Quill",
+	});
+	const friend = await server.newPerson();
+	await befriend(person, friend);
+	await createHousehold(person, friend);
+	const { game } = await populateAccount(person);
+	const participants = [
+		{ profileId: person.id },
+		{ profileId: friend.id },
+		{ guestName: "Zen" },
+	];
+	for (const logger of [person, friend])
+		await logger.call(
+			playRoutes.createPlay,
+			{ body: { gameId: game.id, playedOn: "2026-04-16", participants } },
+			queued(),
+		);
+	await logPlay(friend, game, { participants: [{ guestName: "Zen" }] });
+	await friend.call(friendRoutes.offerPlays, {
+		params: { id: person.id },
+		body: { guestName: "Zen" },
+	});
+	await person.call(shelfRoutes.updateShelf, {
+		body: { gameIds: [game.id], removed: true },
+	});
+	await server.visitor.call(authRoutes.requestCode, {
+		body: { email: person.email },
+	});
+
+	const identifiers = [
+		person.email,
+		person.displayName,
+		person.handle,
+		person.id,
+	];
+	for (const identifier of identifiers)
+		expect(await findTablesContaining(identifier)).not.toEqual([]);
+	await deleteAccount(person);
+	for (const identifier of identifiers)
+		expect(await findTablesContaining(identifier)).toEqual([]);
+});
+
+test('keeps the participant and scores in a friend\'s play as "Former player"', async () => {
+	const { logger, tagged } = await createTaggedPlay();
+	await deleteAccount(tagged);
+	const [play] = await playsOf(logger);
+	expect(play.participants).toMatchObject([
+		{ profileId: null, guestName: "Former player", isWinner: true, total: 55 },
+	]);
+});
+
+test("changes the month digest of a friend's play", async () => {
+	const { logger, tagged } = await createTaggedPlay();
+	const before = await logger.call(syncRoutes.getManifest, {});
+	await deleteAccount(tagged);
+	const after = await logger.call(syncRoutes.getManifest, {});
+	expect(after.months[0].digest).not.toBe(before.months[0].digest);
+});
+
+test("removes the account's own plays from a tagged friend's history", async () => {
+	const { logger, tagged } = await createTaggedPlay();
+	await deleteAccount(logger);
+	expect(await playsOf(tagged)).toEqual([]);
+});
+
+test("keeps a manual game that is on another person's shelf", async () => {
+	const [creator, housemate] = await createPeople(server, 2);
+	await createHousehold(creator, housemate);
+	await shelve(creator, await manualGame(creator, "Shared Prototype"));
+	await deleteAccount(creator);
+	expect(await shelfOf(housemate)).toMatchObject([
+		{ game: { name: "Shared Prototype" }, addedBy: null },
+	]);
+});
+
+test("deletes a manual game that nobody else uses", async () => {
+	const creator = await server.newPerson();
+	await shelve(creator, await manualGame(creator, "Private Prototype"));
+	await deleteAccount(creator);
+	expect(await findTablesContaining("Private Prototype")).toEqual([]);
+});
