@@ -1,22 +1,21 @@
 import { invalid } from "@lidlift/core/refusal";
-import chardet from "chardet";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 
-const SAMPLE_BYTES = 64 * 1024;
-
-/** chardet takes a third of a second a megabyte, so it gets the first part that is more than ASCII. */
-function sampleOf(bytes: Buffer): Buffer {
-	const first = Math.max(
-		0,
-		bytes.findIndex((byte) => byte > 0x7f),
-	);
-	const start = first - (first % (SAMPLE_BYTES / 2));
-	return bytes.subarray(start, start + SAMPLE_BYTES);
-}
+const DETECT_OPTIONS = {
+	encodingEra: chardet.EncodingEra.MODERN_WEB,
+	preferSuperset: true,
+	// The default reads only the first 200 KB, which may be all ASCII.
+	maxBytes: Number.MAX_SAFE_INTEGER,
+	// iconv-lite needs the byte order in the name, and plain ASCII can resemble the two escape encodings.
+	excludeEncodings: ["utf-8-sig", "utf-16", "utf-7", "hz-gb-2312"],
+};
 
 export function decodeText(bytes: Buffer): string {
-	const encoding = chardet.detect(sampleOf(bytes));
+	const { encoding } = chardet.detect(bytes, DETECT_OPTIONS);
 	if (!encoding || !iconv.encodingExists(encoding))
-		throw invalid("This file's text can't be read. Save it as CSV UTF-8.");
+		throw invalid(
+			"This file isn't text that can be read. If it is a spreadsheet, save it as CSV UTF-8.",
+		);
 	return iconv.decode(bytes, encoding);
 }
