@@ -1,6 +1,11 @@
 import { expect, it } from "vitest";
 import { parseDate } from "./date-cells";
-import { parseDecimal, parseLinkedId, parseMinutes, parseRange } from "./number-cells";
+import {
+	parseDecimal,
+	parseLinkedId,
+	parseMinutes,
+	parseRange,
+} from "./number-cells";
 import { normalizeScoreCell } from "./score-cells";
 import { parseRating, parseStatus } from "./word-cells";
 
@@ -61,11 +66,17 @@ it.each([
 	"20240325",
 	"45376",
 ])("parseDate(%j) has a single reading", (cell) => {
-	expect(parseDate(cell)).toEqual({ dayFirst: "2024-03-25", monthFirst: "2024-03-25" });
+	expect(parseDate(cell)).toEqual({
+		dayFirst: "2024-03-25",
+		monthFirst: "2024-03-25",
+	});
 });
 
 it("parseDate returns both readings of an ambiguous date", () => {
-	expect(parseDate("03/04/2024")).toEqual({ dayFirst: "2024-04-03", monthFirst: "2024-03-04" });
+	expect(parseDate("03/04/2024")).toEqual({
+		dayFirst: "2024-04-03",
+		monthFirst: "2024-03-04",
+	});
 });
 
 it("parseDate returns null for a nonexistent date", () => {
@@ -92,5 +103,7 @@ it.each([
 });
 
 it("parseLinkedId extracts the id from a BoardGameGeek URL", () => {
-	expect(parseLinkedId("https://boardgamegeek.com/boardgame/13/catan")).toBe(13);
+	expect(parseLinkedId("https://boardgamegeek.com/boardgame/13/catan")).toBe(
+		13,
+	);
 });

@@ -6,8 +6,11 @@ export function describeOmissions(file: BgStatsExport): string[] {
 	const seats = plays.flatMap((play) => play.playerScores);
 	const remarks = [];
 	if (plays.some((play) => play.ignored))
-		remarks.push("Plays that BG Stats ignores are marked unfinished, which keeps them out of win rates and bests.");
-	if (plays.some((play) => play.playImages.includes("{"))) remarks.push("Photos are not part of a BG Stats export.");
+		remarks.push(
+			"Plays that BG Stats ignores are marked unfinished, which keeps them out of win rates and bests.",
+		);
+	if (plays.some((play) => play.playImages.includes("{")))
+		remarks.push("Photos are not part of a BG Stats export.");
 	if (seats.some((seat) => seat.startPlayer || seat.newPlayer))
 		remarks.push("Left out: the marks for starting player and new player.");
 	if (games.some((game) => game.previouslyPlayedAmount > 0))

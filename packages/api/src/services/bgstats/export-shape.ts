@@ -141,7 +141,13 @@ export const bgStatsExport = z.object({
 	games: z.array(game),
 	plays: z.array(play),
 	players: listOf(
-		z.object({ id: text, uuid: text, name: text, isAnonymous: flag, tags: tagReferences }),
+		z.object({
+			id: text,
+			uuid: text,
+			name: text,
+			isAnonymous: flag,
+			tags: tagReferences,
+		}),
 	),
 	locations: listOf(z.object({ id: text, name: text, tags: tagReferences })),
 	challenges: listOf(z.unknown()),

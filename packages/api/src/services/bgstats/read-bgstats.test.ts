@@ -1,7 +1,15 @@
 import { describe, expect, it } from "vitest";
 import { readBgStats } from "./read-bgstats";
 
-function readExport({ game = {}, play = {}, ...overrides }: { game?: object; play?: object; challenges?: object[] }) {
+function readExport({
+	game = {},
+	play = {},
+	...overrides
+}: {
+	game?: object;
+	play?: object;
+	challenges?: object[];
+}) {
 	return readBgStats({
 		userInfo: { meRefId: 1 },
 		players: [
@@ -18,13 +26,16 @@ function readExport({ game = {}, play = {}, ...overrides }: { game?: object; pla
 			{ id: 1, name: "Harbor", ...game },
 			{ id: 2, name: "Harbor: Ferries", isExpansion: 1 },
 		],
-		plays: [{ uuid: "A1", gameRefId: 1, playDate: "2025-03-14 23:30:00", ...play }],
+		plays: [
+			{ uuid: "A1", gameRefId: 1, playDate: "2025-03-14 23:30:00", ...play },
+		],
 		...overrides,
 	});
 }
 
 const readItem = (game: object) => readExport({ game })?.items?.[0];
-const readPlay = (play: object, game = {}) => readExport({ play, game })?.plays?.[0];
+const readPlay = (play: object, game = {}) =>
+	readExport({ play, game })?.plays?.[0];
 
 it("returns undefined for other JSON", () => {
 	expect(readBgStats({ books: [] })).toBeUndefined();
@@ -35,7 +46,9 @@ it("throws with the path of a malformed record", () => {
 });
 
 it("reports challenges as left out", () => {
-	expect(readExport({ challenges: [{}] })?.remarks).toEqual(["Left out: challenges."]);
+	expect(readExport({ challenges: [{}] })?.remarks).toEqual([
+		"Left out: challenges.",
+	]);
 });
 
 describe("games", () => {
@@ -52,12 +65,21 @@ describe("games", () => {
 	});
 
 	it("omits internal tags", () => {
-		expect(readItem({ copies: [{}], tags: [{ tagRefId: 1 }, { tagRefId: 2 }] })?.tags).toEqual(["Travel"]);
+		expect(
+			readItem({ copies: [{}], tags: [{ tagRefId: 1 }, { tagRefId: 2 }] })
+				?.tags,
+		).toEqual(["Travel"]);
 	});
 
 	it("keeps purchase details in the private note", () => {
-		const metaData = JSON.stringify({ PricePaid: "17.99", PricePaidCurrency: "GBP", AcquiredFrom: "Flea market" });
-		expect(readItem({ copies: [{ metaData }] })?.privateNote).toBe("Price paid: 17.99 GBP\nAcquired from: Flea market");
+		const metaData = JSON.stringify({
+			PricePaid: "17.99",
+			PricePaidCurrency: "GBP",
+			AcquiredFrom: "Flea market",
+		});
+		expect(readItem({ copies: [{ metaData }] })?.privateNote).toBe(
+			"Price paid: 17.99 GBP\nAcquired from: Flea market",
+		);
 	});
 });
 
@@ -67,19 +89,32 @@ describe("plays", () => {
 	});
 
 	it("distinguishes two players with the same name", () => {
-		expect(readPlay({ playerScores: [{ playerRefId: 2 }, { playerRefId: 3 }] })?.seats).toMatchObject([{ name: "Chris" }, { name: "Chris (2)" }]);
+		expect(
+			readPlay({ playerScores: [{ playerRefId: 2 }, { playerRefId: 3 }] })
+				?.seats,
+		).toMatchObject([{ name: "Chris" }, { name: "Chris (2)" }]);
 	});
 
 	it("lets the anonymous player fill several seats", () => {
-		expect(readPlay({ playerScores: [{ playerRefId: 4 }, { playerRefId: 4 }] })?.seats).toMatchObject([{ who: "anonymous" }, { who: "anonymous" }]);
+		expect(
+			readPlay({ playerScores: [{ playerRefId: 4 }, { playerRefId: 4 }] })
+				?.seats,
+		).toMatchObject([{ who: "anonymous" }, { who: "anonymous" }]);
 	});
 
 	it("numbers teams from 1", () => {
-		expect(readPlay({ usesTeams: true, playerScores: [{ team: "0" }, { team: "1" }] })?.seats).toMatchObject([{ team: "Team 1" }, { team: "Team 2" }]);
+		expect(
+			readPlay({
+				usesTeams: true,
+				playerScores: [{ team: "0" }, { team: "1" }],
+			})?.seats,
+		).toMatchObject([{ team: "Team 1" }, { team: "Team 2" }]);
 	});
 
 	it("attaches expansionPlays to their play", () => {
-		expect(readExport({ play: { expansionPlays: [{ gameRefId: 2 }] } })?.plays).toMatchObject([{ expansions: [{ name: "Harbor: Ferries" }] }]);
+		expect(
+			readExport({ play: { expansionPlays: [{ gameRefId: 2 }] } })?.plays,
+		).toMatchObject([{ expansions: [{ name: "Harbor: Ferries" }] }]);
 	});
 
 	it.each([
@@ -91,24 +126,46 @@ describe("plays", () => {
 	});
 
 	it("keeps the board, rounds, tags and roles in the notes", () => {
-		const play = { board: "Coast", rounds: 3, tags: [{ tagRefId: 2 }], playerScores: [{ playerRefId: 2, role: "Pilot" }] };
-		expect(readPlay(play)?.notes).toBe("Board: Coast\nRounds: 3\nTags: Travel\nChris: Pilot");
+		const play = {
+			board: "Coast",
+			rounds: 3,
+			tags: [{ tagRefId: 2 }],
+			playerScores: [{ playerRefId: 2, role: "Pilot" }],
+		};
+		expect(readPlay(play)?.notes).toBe(
+			"Board: Coast\nRounds: 3\nTags: Travel\nChris: Pilot",
+		);
 	});
 
 	it("reads a double minus in a sum as a plus", () => {
-		expect(readPlay({ playerScores: [{ score: "5--3" }] })?.seats[0]?.score).toBe("5+3");
+		expect(
+			readPlay({ playerScores: [{ score: "5--3" }] })?.seats[0]?.score,
+		).toBe("5+3");
 	});
 });
 
 describe("score sheets", () => {
 	const scoresheet = JSON.stringify({
-		groups: [{ rows: [{ label: "Ships", scores: { S1: "10+2" } }, { label: "Debt", negative: true, scores: { S1: "5" } }] }],
+		groups: [
+			{
+				rows: [
+					{ label: "Ships", scores: { S1: "10+2" } },
+					{ label: "Debt", negative: true, scores: { S1: "5" } },
+				],
+			},
+		],
 	});
-	const readScores = (seat: object) => readPlay({ scoresheet, playerScores: [seat] })?.seats[0]?.categoryScores;
-	const EXPECTED_SCORES = new Map([["Ships", 12], ["Debt", -5]]);
+	const readScores = (seat: object) =>
+		readPlay({ scoresheet, playerScores: [seat] })?.seats[0]?.categoryScores;
+	const EXPECTED_SCORES = new Map([
+		["Ships", 12],
+		["Debt", -5],
+	]);
 
 	it("assigns a column by scoreUuid", () => {
-		expect(readScores({ metaData: '{"scoreUuid":"s1"}' })).toEqual(EXPECTED_SCORES);
+		expect(readScores({ metaData: '{"scoreUuid":"s1"}' })).toEqual(
+			EXPECTED_SCORES,
+		);
 	});
 
 	it("assigns a column by its total when the seat has no scoreUuid", () => {
@@ -116,6 +173,8 @@ describe("score sheets", () => {
 	});
 
 	it("ignores a column whose total differs from the seat's score", () => {
-		expect(readScores({ score: "9", metaData: '{"scoreUuid":"S1"}' })).toBeUndefined();
+		expect(
+			readScores({ score: "9", metaData: '{"scoreUuid":"S1"}' }),
+		).toBeUndefined();
 	});
 });

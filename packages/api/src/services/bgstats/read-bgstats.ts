@@ -62,7 +62,11 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		),
 		players: readPlayers(file),
 		places: new Map(file.locations.map(({ id, name }) => [id, name])),
-		tagNames: new Map(file.tags.filter((tag) => !tag.isInternal).map(({ id, name }) => [id, name])),
+		tagNames: new Map(
+			file.tags
+				.filter((tag) => !tag.isInternal)
+				.map(({ id, name }) => [id, name]),
+		),
 		remarks: new Set(describeOmissions(file)),
 	};
 	const plays: SourcePlay[] = [];
@@ -81,7 +85,10 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 			// BoardGameGeek's one record with a quantity is several plays with one id.
 			const count = nth(String(filePlay.bggId));
 			play.keys.push(
-				playKey("bgg", count > 1 ? `${filePlay.bggId}:${count}` : filePlay.bggId),
+				playKey(
+					"bgg",
+					count > 1 ? `${filePlay.bggId}:${count}` : filePlay.bggId,
+				),
 			);
 		}
 		plays.push(play);
@@ -95,7 +102,9 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 	const items = file.games
 		.filter(
 			(game) =>
-				game.copies.length > 0 || game.rating > 0 || !playedGameIds.has(game.id),
+				game.copies.length > 0 ||
+				game.rating > 0 ||
+				!playedGameIds.has(game.id),
 		)
 		.map((game) => readItem(game, references.tagNames));
 	return { items, plays, skipped, remarks: [...references.remarks] };

@@ -15,7 +15,10 @@ export function readGame(game: BgStatsGame): SourceGame {
 
 function getStatus(copies: BgStatsCopy[]): SourceItem["status"] {
 	if (copies.some((copy) => copy.statusOwned)) return "owned";
-	const isWishlisted = copies.some((copy) => copy.statusWishlist || copy.statusWantToBuy || copy.statusPreordered);
+	const isWishlisted = copies.some(
+		(copy) =>
+			copy.statusWishlist || copy.statusWantToBuy || copy.statusPreordered,
+	);
 	return isWishlisted ? "wishlist" : null;
 }
 
@@ -25,16 +28,22 @@ function buildCopyNote({ metaData }: BgStatsCopy): string {
 	const lines = [
 		metaData.PublicComment,
 		metaData.PrivateComment,
-		metaData.PricePaid && `Price paid: ${metaData.PricePaid} ${metaData.PricePaidCurrency}`.trim(),
+		metaData.PricePaid &&
+			`Price paid: ${metaData.PricePaid} ${metaData.PricePaidCurrency}`.trim(),
 		metaData.AcquiredFrom && `Acquired from: ${metaData.AcquiredFrom}`,
 		metaData.InventoryLocation && `Kept at: ${metaData.InventoryLocation}`,
 	];
 	return [...new Set(lines)].filter(Boolean).join("\n");
 }
 
-export function readItem(game: BgStatsGame, tagNames: Map<string, string>): SourceItem {
+export function readItem(
+	game: BgStatsGame,
+	tagNames: Map<string, string>,
+): SourceItem {
 	const copyDetails = game.copies.flatMap((copy) => copy.metaData ?? []);
-	const acquisitionDate = copyDetails.find((copy) => copy.AcquisitionDate)?.AcquisitionDate;
+	const acquisitionDate = copyDetails.find(
+		(copy) => copy.AcquisitionDate,
+	)?.AcquisitionDate;
 	const copyRating = copyDetails.find((copy) => copy.Rating > 0)?.Rating;
 	return {
 		game: readGame(game),
@@ -42,6 +51,8 @@ export function readItem(game: BgStatsGame, tagNames: Map<string, string>): Sour
 		tags: game.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []),
 		addedAt: acquisitionDate && `${acquisitionDate}T12:00:00Z`,
 		rating: game.rating > 0 ? game.rating / 10 : copyRating,
-		privateNote: [...new Set(game.copies.map(buildCopyNote))].filter(Boolean).join("\n\n"),
+		privateNote: [...new Set(game.copies.map(buildCopyNote))]
+			.filter(Boolean)
+			.join("\n\n"),
 	};
 }

@@ -52,10 +52,18 @@ function teamName(team: string): string {
 }
 
 /** Details with no field of their own are preserved as text. */
-function buildNotes(play: BgStatsPlay, seats: SourceSeat[], tagNames: References["tagNames"]): string {
-	const tags = play.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []);
+function buildNotes(
+	play: BgStatsPlay,
+	seats: SourceSeat[],
+	tagNames: References["tagNames"],
+): string {
+	const tags = play.tags.flatMap(
+		({ tagRefId }) => tagNames.get(tagRefId) ?? [],
+	);
 	const roles = play.playerScores.flatMap(({ role, teamRole }, index) =>
-		role || teamRole ? `${seats[index]?.name ?? "Anonymous"}: ${role || teamRole}` : [],
+		role || teamRole
+			? `${seats[index]?.name ?? "Anonymous"}: ${role || teamRole}`
+			: [],
 	);
 	const lines = [
 		play.comments,

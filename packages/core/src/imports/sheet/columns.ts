@@ -33,14 +33,16 @@ function createColumn(heading = ""): Column {
 }
 
 export function getColumns(table: CsvTable, headerRow: number): Column[] {
-	const headings = table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const headings =
+		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
 	const columns = headings.slice(0, MOST_COLUMNS).map(createColumn);
 	for (const { cells } of rowsBelow(table, headerRow)) {
 		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
 			const column = (columns[index] ??= createColumn());
 			const value = cells[index]?.trim() ?? "";
 			if (value) column.filledCount += 1;
-			if (column.values.length < MOST_VALUES && !saysNothing(value)) column.values.push(value);
+			if (column.values.length < MOST_VALUES && !saysNothing(value))
+				column.values.push(value);
 		}
 	}
 	return columns;

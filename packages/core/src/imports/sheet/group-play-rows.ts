@@ -23,8 +23,13 @@ function canJoin(play: PlayRows, { seats: [seat] }: PlayRow): boolean {
 
 /** A row-per-player log may still name a few teams ("Ana & Ben") in one cell. */
 function hasRowPerPlayer(reader: RowReader, rows: PlayRow[]): boolean {
-	const multiPlayerRowCount = rows.filter(({ seats }) => seats.length > 1).length;
-	return reader.headings("player").length === 1 && multiPlayerRowCount <= rows.length * MAX_MULTI_PLAYER_SHARE;
+	const multiPlayerRowCount = rows.filter(
+		({ seats }) => seats.length > 1,
+	).length;
+	return (
+		reader.headings("player").length === 1 &&
+		multiPlayerRowCount <= rows.length * MAX_MULTI_PLAYER_SHARE
+	);
 }
 
 /**
@@ -33,7 +38,8 @@ function hasRowPerPlayer(reader: RowReader, rows: PlayRow[]): boolean {
  */
 export function groupPlayRows(reader: RowReader, rows: CsvRow[]): PlayRows[] {
 	const playRows = rows.map((row) => ({ row, ...readRowSeats(reader, row) }));
-	if (!hasRowPerPlayer(reader, playRows)) return playRows.map((playRow) => [playRow]);
+	if (!hasRowPerPlayer(reader, playRows))
+		return playRows.map((playRow) => [playRow]);
 
 	const groups: PlayRows[] = [];
 	const latestGroupByKey = new Map<string, PlayRows>();
@@ -44,7 +50,11 @@ export function groupPlayRows(reader: RowReader, rows: CsvRow[]): PlayRows[] {
 		const key = JSON.stringify([name, date, playId]);
 		// With merged cells, only a play's first row has the game and date.
 		const group = name || date ? latestGroupByKey.get(key) : groups.at(-1);
-		if (group && (playId || group === groups.at(-1)) && canJoin(group, playRow)) {
+		if (
+			group &&
+			(playId || group === groups.at(-1)) &&
+			canJoin(group, playRow)
+		) {
 			group.push(playRow);
 		} else {
 			const newGroup: PlayRows = [playRow];

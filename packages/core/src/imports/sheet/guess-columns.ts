@@ -19,10 +19,13 @@ type Fields = Mapping["columns"];
 const isName = (value: string) =>
 	/^\p{L}/u.test(value) && !/^(up to|ab|bis|de|from|solo)\b/i.test(value);
 
-/** "Players", "Note" and "Place" each mean two things, which their cells tell apart. */
+const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;
+
+/** "Players", "Time", "Note" and "Place" each mean two things, which their cells tell apart. */
 const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	players: (value) => !isName(value),
 	player: isName,
+	minutes: (value) => !TIME_OF_DAY.test(value),
 	rating: (value) => parseRating(value, 10) !== null,
 	difficulty: (value) => parseDifficulty(value) !== null,
 	expansion: (value) => parseFlag(value) !== null || !value.includes(" "),
@@ -80,9 +83,14 @@ function countsHours(values: string[]): boolean {
 	);
 }
 
-function guessFieldsByHeading(columns: Column[], allowedFields: readonly Field[]): Fields {
+function guessFieldsByHeading(
+	columns: Column[],
+	allowedFields: readonly Field[],
+): Fields {
 	const fields: Fields = columns.map(() => null);
-	const maxFilledCount = Math.max(...columns.map((column) => column.filledCount));
+	const maxFilledCount = Math.max(
+		...columns.map((column) => column.filledCount),
+	);
 	const options = columns.flatMap((column, index) =>
 		meaningsFor(column).map(({ field, doubt }) => ({
 			index,

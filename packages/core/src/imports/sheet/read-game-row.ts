@@ -1,3 +1,4 @@
+import { parseDate } from "../../csv/date-cells";
 import { parseRange, parseWhole } from "../../csv/number-cells";
 import type { CsvRow } from "../../csv/read-table";
 import {
@@ -14,8 +15,20 @@ function parseYear(cell: string): number | null {
 	return parseWhole(cell) ?? parseWhole(/\b(1[89]|20)\d\d\b/.exec(cell)?.[0]);
 }
 
-function parseCounts(cell: string): ReturnType<typeof parseRange> | null {
-	return /\d/.test(cell) ? parseRange(cell) : null;
+type PlayerRange = ReturnType<typeof parseRange>;
+
+/** Spreadsheets convert a typed "2-4" into a date, such as "4-Feb" or "2/4/2024". Its month and day are the bounds. */
+function parseRangeFromDate(cell: string): PlayerRange | null {
+	const hasYear = /\d{4}/.test(cell);
+	const date = parseDate(hasYear ? cell : `${cell} 2000`);
+	if (!date) return null;
+	const bounds = date.dayFirst.split("-").slice(1).map(Number);
+	return { min: Math.min(...bounds), max: Math.max(...bounds) };
+}
+
+function parsePlayerRange(cell: string): PlayerRange | null {
+	if (!/\d/.test(cell)) return null;
+	return parseRangeFromDate(cell) ?? parseRange(cell);
 }
 
 function parseOwned(cell: string): ReturnType<typeof parseStatus> {
@@ -39,9 +52,9 @@ function readStatus(reader: RowReader, row: CsvRow): SourceItem["status"] {
 }
 
 function readGame(reader: RowReader, row: CsvRow): SourceGame {
-	const players = reader.value(row, "players", parseCounts);
-	const fewest = reader.value(row, "minPlayers", parseCounts);
-	const most = reader.value(row, "maxPlayers", parseCounts);
+	const players = reader.value(row, "players", parsePlayerRange);
+	const fewest = reader.value(row, "minPlayers", parsePlayerRange);
+	const most = reader.value(row, "maxPlayers", parsePlayerRange);
 	return {
 		name: reader.text(row, "name"),
 		externalId: reader.externalId(row),

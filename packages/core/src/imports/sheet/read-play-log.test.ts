@@ -4,17 +4,34 @@ import { rateHeader } from "./headings";
 import { readSheet } from "./read-sheet";
 
 const IMPORTER = { displayName: "Ana Silva", handle: "meeple" };
-const readCsv = (text: string, choices = {}) => readSheet(readTable(text, rateHeader), choices, IMPORTER);
-const readPlays = (text: string, choices = {}) => readCsv(text, choices).batch.plays;
+const readCsv = (text: string, choices = {}) =>
+	readSheet(readTable(text, rateHeader), choices, IMPORTER);
+const readPlays = (text: string, choices = {}) =>
+	readCsv(text, choices).batch.plays;
 
 describe("layouts", () => {
 	it.each([
-		["player and score lists", 'Date,Game,Players,Scores,Winner\n2024-03-25,Azul,"Ana, Ben","52, 40",Ana'],
-		["scores beside the names", "Date,Game,Players\n2024-03-25,Azul,Ana (52) & Ben (40)"],
-		["numbered columns", "Date,Game,Player 1,Score 1,Player 2,Score 2\n2024-03-25,Azul,Ana,52,Ben,40"],
+		[
+			"player and score lists",
+			'Date,Game,Players,Scores,Winner\n2024-03-25,Azul,"Ana, Ben","52, 40",Ana',
+		],
+		[
+			"scores beside the names",
+			"Date,Game,Players\n2024-03-25,Azul,Ana (52) & Ben (40)",
+		],
+		[
+			"numbered columns",
+			"Date,Game,Player 1,Score 1,Player 2,Score 2\n2024-03-25,Azul,Ana,52,Ben,40",
+		],
 		["a column per player", "Date,Game,Ana,Ben\n2024-03-25,Azul,52,40"],
-		["a row per player", "Date,Game,Player,Score,Won\n2024-03-25,Azul,Ana,52,yes\n2024-03-25,AZUL.,Ben,40,no"],
-		["merged cells", "Date,Game,Player,Score\n2024-03-25,Azul,Ana,52\n,,Ben,40"],
+		[
+			"a row per player",
+			"Date,Game,Player,Score,Won\n2024-03-25,Azul,Ana,52,yes\n2024-03-25,AZUL.,Ben,40,no",
+		],
+		[
+			"merged cells",
+			"Date,Game,Player,Score\n2024-03-25,Azul,Ana,52\n,,Ben,40",
+		],
 	])("reads a log with %s", (_, text) => {
 		expect(readPlays(text)).toMatchObject([
 			{
@@ -34,33 +51,74 @@ describe("layouts", () => {
 		expect(readPlays(text)?.map((play) => play.seats.length)).toEqual([5]);
 	});
 
+	it("adds the importer to the plays of a log that names only winners", () => {
+		const plays = readPlays(
+			"Date,Game,Winner\n2024-03-25,Azul,Ben\n2024-03-26,Azul,Ana",
+		);
+		expect(plays?.[0]?.seats).toMatchObject([
+			{ name: "Ben", isWinner: true },
+			{ who: "me" },
+		]);
+	});
+
+	it("does not read a time of day as a duration", () => {
+		expect(readPlays("Date,Time,Game\n2024-03-25,19:30,Azul")).toMatchObject([
+			{ durationMin: null },
+		]);
+	});
+
 	it("starts a new play when a player repeats", () => {
-		expect(readPlays("Date,Game,Player\n2024-03-25,Friday,Ana\n2024-03-25,Friday,Ana")).toHaveLength(2);
+		expect(
+			readPlays(
+				"Date,Game,Player\n2024-03-25,Friday,Ana\n2024-03-25,Friday,Ana",
+			),
+		).toHaveLength(2);
 	});
 
 	it("expands a quantity, with the scores on the first play", () => {
-		const plays = readPlays("Date,Game,Players,Quantity\n2024-03-25,Azul,Ana: 52; Ben: 40,3");
-		expect(plays?.map((play) => play.seats[0]?.score)).toEqual(["52", undefined, undefined]);
+		const plays = readPlays(
+			"Date,Game,Players,Quantity\n2024-03-25,Azul,Ana: 52; Ben: 40,3",
+		);
+		expect(plays?.map((play) => play.seats[0]?.score)).toEqual([
+			"52",
+			undefined,
+			undefined,
+		]);
 	});
 });
 
 describe("results", () => {
-	const getWinnerNames = (text: string) => readPlays(text)?.[0]?.seats.filter((seat) => seat.isWinner).map((seat) => seat.name);
+	const getWinnerNames = (text: string) =>
+		readPlays(text)?.[0]
+			?.seats.filter((seat) => seat.isWinner)
+			.map((seat) => seat.name);
 
 	it("prefers the named winner to the highest score", () => {
-		expect(getWinnerNames("Date,Game,Players,Winner\n2024-03-25,Skyjo,Ana: 52; Ben: 40,Ben")).toEqual(["Ben"]);
+		expect(
+			getWinnerNames(
+				"Date,Game,Players,Winner\n2024-03-25,Skyjo,Ana: 52; Ben: 40,Ben",
+			),
+		).toEqual(["Ben"]);
 	});
 
 	it("compares scores with thousands separators by value", () => {
-		expect(getWinnerNames('Date,Game,Ana,Ben\n2024-03-25,Acquire,"1,200",900')).toEqual(["Ana"]);
+		expect(
+			getWinnerNames('Date,Game,Ana,Ben\n2024-03-25,Acquire,"1,200",900'),
+		).toEqual(["Ana"]);
 	});
 
 	it("reads a win by the game as a cooperative loss", () => {
-		expect(readPlays("Date,Game,Players,Winner\n2024-03-25,Pandemic,Ana & Ben,The game")).toMatchObject([{ rule: "cooperative", nobodyWon: true }]);
+		expect(
+			readPlays(
+				"Date,Game,Players,Winner\n2024-03-25,Pandemic,Ana & Ben,The game",
+			),
+		).toMatchObject([{ rule: "cooperative", nobodyWon: true }]);
 	});
 
 	it("assigns the importer to the player chosen as me", () => {
-		expect(readPlays("Date,Game,Players\n2024-03-25,Azul,Ana & Ben", { me: "Ben" })).toMatchObject([{ seats: [{ who: "guest" }, { who: "me" }] }]);
+		expect(
+			readPlays("Date,Game,Players\n2024-03-25,Azul,Ana & Ben", { me: "Ben" }),
+		).toMatchObject([{ seats: [{ who: "guest" }, { who: "me" }] }]);
 	});
 });
 
@@ -72,14 +130,20 @@ describe("dates", () => {
 	});
 
 	it("infers the order from another date in the column", () => {
-		expect(readPlays(`${AMBIGUOUS_LOG}\n03/25/2024,Azul`)?.[0]?.playedOn).toBe("2024-03-04");
+		expect(readPlays(`${AMBIGUOUS_LOG}\n03/25/2024,Azul`)?.[0]?.playedOn).toBe(
+			"2024-03-04",
+		);
 	});
 
 	it("applies the chosen dateOrder", () => {
-		expect(readPlays(AMBIGUOUS_LOG, { dateOrder: "dayFirst" })).toMatchObject([{ playedOn: "2024-04-03" }]);
+		expect(readPlays(AMBIGUOUS_LOG, { dateOrder: "dayFirst" })).toMatchObject([
+			{ playedOn: "2024-04-03" },
+		]);
 	});
 
 	it("moves an unreadable date into the notes", () => {
-		expect(readPlays("Date,Game\nEaster 2020,Azul")).toMatchObject([{ playedOn: null, notes: "Date: Easter 2020" }]);
+		expect(readPlays("Date,Game\nEaster 2020,Azul")).toMatchObject([
+			{ playedOn: null, notes: "Date: Easter 2020" },
+		]);
 	});
 });

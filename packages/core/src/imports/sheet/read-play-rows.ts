@@ -22,14 +22,21 @@ function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 	const looseScores = rows.flatMap((playRow) => playRow.looseScores);
 	const verdict = readWinners(reader, rows, seats);
 
-	// A log that names only opponents, or nobody, is written from the importer's own seat.
+	// The importer is an implicit player in a log that names only opponents, only winners or nobody.
 	const myName = reader.mapping.me ?? "Me";
 	const hasNoPlayers = seats.length === 0;
 	const myScore =
 		reader.text(row, "myScore") ||
 		(hasNoPlayers && looseScores.length === 1 ? looseScores.pop() : "");
+	const namesOnlyWinners =
+		reader.mapping.me !== null &&
+		!reader.has("player") &&
+		!reader.has("playerScore");
 	const me =
-		myScore || reader.has("opponent") || (hasNoPlayers && verdict)
+		myScore ||
+		namesOnlyWinners ||
+		reader.has("opponent") ||
+		(hasNoPlayers && verdict)
 			? takeSeat(seats, { who: "me", name: myName, score: myScore })
 			: seatNamed(seats, myName);
 	if (me) me.who = "me";
@@ -39,13 +46,16 @@ function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 	const winners = seats.filter((seat) => seat.isWinner);
 	for (const winner of winners)
 		winner.score ||= normalizeScoreCell(reader.text(row, "winnerScore"));
-	if (winners.length === 0) looseScores.push(...getDistinctTexts("winnerScore"));
+	if (winners.length === 0)
+		looseScores.push(...getDistinctTexts("winnerScore"));
 
 	const playedOn = reader.day(row, "date");
 	const notes = [
 		...getDistinctTexts("note"),
 		...looseScores.map((scores) => `Score: ${scores}`),
-		...(playedOn ? [] : getDistinctTexts("date").map((date) => `Date: ${date}`)),
+		...(playedOn
+			? []
+			: getDistinctTexts("date").map((date) => `Date: ${date}`)),
 	];
 	return {
 		keys: [],

@@ -19,18 +19,27 @@ function markWinners(seats: NamedSeat[]): void {
 }
 
 /** Marks the winners that `rows` name, adding missing ones to `seats`. Returns the verdict that applies to the whole play, if any. */
-export function readWinners(reader: RowReader, rows: PlayRows, seats: NamedSeat[]): Verdict | null {
+export function readWinners(
+	reader: RowReader,
+	rows: PlayRows,
+	seats: NamedSeat[],
+): Verdict | null {
 	const verdicts = new Set<Verdict>();
 	for (const { row, seats: rowSeats } of rows) {
 		const isSingleSide = rowSeats.length === 1 || rows.length > 1;
-		if (isSingleSide && parseInt(reader.text(row, "rank")) === 1) markWinners(rowSeats);
+		if (isSingleSide && parseInt(reader.text(row, "rank")) === 1)
+			markWinners(rowSeats);
 		for (const cell of reader.all(row, "winner").filter(Boolean)) {
 			const team = seats.filter((seat) => seat.team === cell);
 			const verdict = seatNamed(seats, cell) ? null : parseVerdict(cell);
-			if (verdict === "won" && isSingleSide && !reader.has("opponent")) markWinners(rowSeats);
+			if (verdict === "won" && isSingleSide && !reader.has("opponent"))
+				markWinners(rowSeats);
 			else if (verdict) verdicts.add(verdict);
 			else if (team.length > 0) markWinners(team);
-			else if (/\p{L}/u.test(cell)) markWinners(parsePlayers(cell).map((winner) => takeSeat(seats, winner)));
+			else if (/\p{L}/u.test(cell))
+				markWinners(
+					parsePlayers(cell).map((winner) => takeSeat(seats, winner)),
+				);
 		}
 	}
 	return [...verdicts][0] ?? null;

@@ -14,13 +14,7 @@ export type NamedSeat = SourceSeat & { name: string };
 const BETWEEN_NAMES = /[;|/\n&]|,(?!\d)|\s(?:\+|and|und|et|y)\s/i;
 const NAME_AND_SCORE =
 	/^(.*?\p{L}.*?)(\s*[:=(]\s*|\s+-\s+|\s+)([-−]?\d[\d.,+-]*)\s*(?:pts|points)?\)?$/u;
-const BETWEEN_SCORES = [
-	/[;|/\n]/,
-	/,\s/,
-	/,/,
-	/\s+[-–]\s+|(?<=\d)[-–:]/,
-	/\s+/,
-];
+const BETWEEN_SCORES = [/[;|/\n]/, /,\s/, /,/, /\s[-–]\s|(?<=\d)[-–:]/, /\s+/];
 
 /** "Ana, Ben", "Ana (42) & Ben (37)", "Ana: 42; Ben: 37". */
 export function parsePlayers(cell: string): NamedSeat[] {

@@ -77,7 +77,9 @@ export function readSheet(
 	if (reader.has("name") && mapping.kind === "games") {
 		const items = rows.filter(isNamed).map((row) => readGameRow(reader, row));
 		if (reader.has("rating") && isPossiblyStarScale(items))
-			remarks.push('Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".');
+			remarks.push(
+				'Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".',
+			);
 		batch = { items };
 	} else if (reader.has("name")) {
 		const groups = groupPlayRows(reader, rows).filter(([{ row }]) =>

@@ -4,7 +4,8 @@ import type { Skip } from "../batch";
 import { excerpt } from "../excerpt";
 import { quoteRow } from "./outline-sheet";
 
-const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*)?$/i;
+const TOTAL_LABEL =
+	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*)?$/i;
 
 interface DataRows {
 	rows: CsvRow[];
@@ -20,11 +21,15 @@ function describeTitleRows(table: CsvTable, headerRow: number): string[] {
 	const titleRows = table.rows.filter((row) => row.number < headerRow);
 	if (titleRows.length === 0) return [];
 	const text = excerpt(titleRows.map(quoteRow).join(" / "), 80);
-	return [`${plural(titleRows.length, "row")} above the headings left out: "${text}".`];
+	return [
+		`${plural(titleRows.length, "row")} above the headings left out: "${text}".`,
+	];
 }
 
 function describeOverlongRows(rows: CsvRow[], columnCount: number): string[] {
-	const overlongRows = rows.filter(({ cells }) => cells.slice(columnCount).join("").trim());
+	const overlongRows = rows.filter(({ cells }) =>
+		cells.slice(columnCount).join("").trim(),
+	);
 	const [firstRow] = overlongRows;
 	if (columnCount === 0 || !firstRow) return [];
 	return [
@@ -34,15 +39,24 @@ function describeOverlongRows(rows: CsvRow[], columnCount: number): string[] {
 
 /** The rows below `headerRow`, without repeated headers (from concatenated sheets) and a trailing total. */
 export function selectDataRows(table: CsvTable, headerRow: number): DataRows {
-	const headings = table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const headings =
+		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
 	const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
-		headings.length > 1 && headings.every((heading, index) => heading === cells[index]);
-	const rows = rowsBelow(table, headerRow).filter((row) => !isRepeatedHeader(row));
+		headings.length > 1 &&
+		headings.every((heading, index) => heading === cells[index]);
+	const rows = rowsBelow(table, headerRow).filter(
+		(row) => !isRepeatedHeader(row),
+	);
 	const lastRowLabel = rows.at(-1)?.cells.find((cell) => cell.trim()) ?? "";
-	const totalRows = TOTAL_LABEL.test(lastRowLabel.trim()) ? rows.splice(-1) : [];
+	const totalRows = TOTAL_LABEL.test(lastRowLabel.trim())
+		? rows.splice(-1)
+		: [];
 	return {
 		rows,
 		skipped: totalRows.map((row) => createRowSkip(row, "A total, not a game")),
-		remarks: [...describeTitleRows(table, headerRow), ...describeOverlongRows(rows, headings.length)],
+		remarks: [
+			...describeTitleRows(table, headerRow),
+			...describeOverlongRows(rows, headings.length),
+		],
 	};
 }

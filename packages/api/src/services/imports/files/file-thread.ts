@@ -2,19 +2,38 @@ import { Refusal } from "@lidlift/core/refusal";
 import { threadPool } from "../../../threads/thread-pool";
 import type * as tasks from "./file-tasks";
 
-const run = threadPool<typeof tasks>(
+const runTask = threadPool<typeof tasks>(
 	new URL("./file-tasks.ts", import.meta.url),
 	{
 		resourceLimits: { maxOldGenerationSizeMb: 3072 },
 	},
 );
 
-export const inFileThread: typeof run = (...call) =>
-	run(...call).catch((error: NodeJS.ErrnoException) => {
-		if (error.code !== "ERR_WORKER_OUT_OF_MEMORY") throw error;
+/** Bounds the time for which one file can occupy a worker thread. */
+const TASK_TIMEOUT_MS = 5 * 60_000;
+
+export const runFileTask: typeof runTask = async (
+	context,
+	name,
+	input,
+	signal,
+) => {
+	const timeout = AbortSignal.timeout(TASK_TIMEOUT_MS);
+	try {
+		return await runTask(
+			context,
+			name,
+			input,
+			signal ? AbortSignal.any([signal, timeout]) : timeout,
+		);
+	} catch (error) {
+		const isOutOfMemory =
+			(error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY";
+		if (!isOutOfMemory && !timeout.aborted) throw error;
 		throw new Refusal(
 			413,
 			"too_large",
 			"This file holds too much to read at once. Split it in two.",
 		);
-	});
+	}
+};

@@ -9,7 +9,7 @@ import { claimKeyedPlays } from "../plays/play-keys";
 import { UNREADABLE_PHOTO } from "../skip-reasons";
 import type { Turn } from "../turn";
 import type { Packed, PackedFile } from "./file-tasks";
-import { inFileThread } from "./file-thread";
+import { runFileTask } from "./file-thread";
 import type { SourceFile } from "./read-source-file";
 
 async function saveChunks<T>(
@@ -56,7 +56,7 @@ export async function importFile(
 	file: SourceFile,
 ): Promise<void> {
 	await attempt.report("read");
-	const packed = await inFileThread(
+	const packed = await runFileTask(
 		attempt.context,
 		"packFile",
 		file,

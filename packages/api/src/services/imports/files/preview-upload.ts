@@ -4,7 +4,7 @@ import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Context } from "../../../context";
 import type { UploadedFile } from "../../../http/read-body";
 import { cleanName } from "../prepare/clean-text";
-import { inFileThread } from "./file-thread";
+import { runFileTask } from "./file-thread";
 import { requireUpload, storeUpload, withUpload } from "./uploads";
 
 /** Keeps a file that can be read, and tells what it holds. */
@@ -14,7 +14,7 @@ export async function receiveUpload(
 	{ path, originalname }: UploadedFile,
 	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
-	const preview = await inFileThread(context, "previewFile", {
+	const preview = await runFileTask(context, "previewFile", {
 		path,
 		choices,
 		importer,
@@ -35,7 +35,7 @@ export async function previewUpload(
 ): Promise<ImportPreview> {
 	const { name } = await requireUpload(context.db, importer.id, uploadId);
 	const preview = await withUpload(context.db, uploadId, (path) =>
-		inFileThread(context, "previewFile", { path, choices, importer }),
+		runFileTask(context, "previewFile", { path, choices, importer }),
 	);
 	return { ...preview, uploadId, name };
 }

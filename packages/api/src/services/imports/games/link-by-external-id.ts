@@ -14,7 +14,11 @@ interface PendingLink {
 }
 
 /** Queues BoardGameGeek lookups for the ids of the job's unmatched games. */
-export async function requestUnmatchedLookups({ context, jobId, summary }: Attempt): Promise<void> {
+export async function requestUnmatchedLookups({
+	context,
+	jobId,
+	summary,
+}: Attempt): Promise<void> {
 	if (!isConnectedToBgg(context)) return;
 	const hasQueuedLookups = await markWanted(
 		context.db,
@@ -24,7 +28,9 @@ export async function requestUnmatchedLookups({ context, jobId, summary }: Attem
 	);
 	if (!hasQueuedLookups) return;
 	await enqueue(context, detailsJob, {});
-	summary.remark("Unmatched games that have a BoardGameGeek number are looked up there, and linked by themselves once found.");
+	summary.remark(
+		"Unmatched games that have a BoardGameGeek number are looked up there, and linked by themselves once found.",
+	);
 }
 
 /** Links the unedited manual games of recent imports to catalog games that now have their BoardGameGeek id. */
@@ -39,7 +45,9 @@ export async function linkByExternalId(db: Database): Promise<void> {
 	);
 	for (const { profileId, manualGameId, catalogGameId } of links) {
 		try {
-			await applyOnce(db, profileId, {}, (edit) => linkGame(edit, manualGameId, catalogGameId));
+			await applyOnce(db, profileId, {}, (edit) =>
+				linkGame(edit, manualGameId, catalogGameId),
+			);
 		} catch (error) {
 			// The game was deleted concurrently, or its merged note exceeds the limit. It stays unlinked.
 			if (!(error instanceof Refusal)) throw error;
