@@ -51,7 +51,7 @@ export function useImportPreview(
 			api.call(
 				importRoutes.previewImport,
 				{ params: { id: uploadId }, body: { mapping: choices } },
-				{ signal },
+				{ signal, timeout: 0 },
 			),
 		// An upload is immutable, so its preview depends only on the key.
 		staleTime: Infinity,

@@ -18,7 +18,8 @@ export function useStartImport(): UseMutationResult<
 		async mutationFn(body: StartRequest) {
 			// Flush the edit queue first, so that the import can match the games and plays in it.
 			await pull();
-			return api.call(importRoutes.startImport, { body });
+			// The server parses the file before it responds, which can exceed the default timeout.
+			return api.call(importRoutes.startImport, { body }, { timeout: 0 });
 		},
 		onSuccess: cacheJob,
 	});

@@ -7,6 +7,7 @@ import {
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { BggCsvSteps } from "../bgg-csv-steps";
 import { FilePicker } from "../file-picker";
@@ -39,6 +40,13 @@ export function FailureNotice({ job }: { job: ImportJob }): ReactNode {
 					variant={isNotConnected ? "outline" : "primary"}
 					busy={retry.isPending}
 					onPress={() => retry.mutate()}
+				/>
+			)}
+			{job.code === "collection_not_found" && (
+				<Button
+					label="Change the username"
+					href="/import"
+					follow={router.dismissTo}
 				/>
 			)}
 		</>

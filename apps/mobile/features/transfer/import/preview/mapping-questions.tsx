@@ -1,13 +1,14 @@
 import { assignField } from "@lidlift/core/imports/assign-field";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
+import { Chip } from "@lidlift/ui/chip";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Notice } from "@lidlift/ui/notice";
 import { OptionSheet } from "@lidlift/ui/option-sheet";
-import { Segmented } from "@lidlift/ui/segmented";
 import { Text } from "@lidlift/ui/text";
 import dayjs from "dayjs";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import type { MappingProps } from "./mapping-props";
 
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
@@ -49,15 +50,22 @@ function DateOrderQuestion({ sheet, onChange }: MappingProps): ReactNode {
 			<Text variant="strong" level={2}>
 				{question}
 			</Text>
-			<Segmented
-				label={question}
-				options={DATE_ORDERS.map((order) => ({
-					value: order,
-					label: dayjs(ambiguousDate[order]).format("D MMMM YYYY"),
-				}))}
-				value={mapping.dateOrder}
-				onChange={(dateOrder) => onChange({ dateOrder })}
-			/>
+			<View
+				role="radiogroup"
+				aria-label={question}
+				className="flex-row flex-wrap gap-x-2"
+			>
+				{DATE_ORDERS.map((dateOrder) => (
+					<Chip
+						key={dateOrder}
+						role="radio"
+						label={dayjs(ambiguousDate[dateOrder]).format("D MMMM YYYY")}
+						selected={dateOrder === mapping.dateOrder}
+						onPress={() => onChange({ dateOrder })}
+						className="grow"
+					/>
+				))}
+			</View>
 			<Text variant="muted">The other dates are read the same way.</Text>
 		</Card>
 	);

@@ -1,5 +1,6 @@
 import { Unloaded } from "@/features/rules/unloaded";
 import { useOnline } from "@/lib/library/use-online";
+import { isUnderWay } from "@lidlift/core/shapes/import-job";
 import { Columns } from "@lidlift/ui/columns";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
@@ -7,8 +8,8 @@ import { Text } from "@lidlift/ui/text";
 import { useState, type ReactNode } from "react";
 import { useImportList } from "../import-queries";
 import { BggCard, BggNotConnectedCard } from "./bgg-card";
-import { EarlierImports } from "./earlier-imports";
 import { FileCard } from "./file-card";
+import { ImportList } from "./import-list";
 
 function ImportOptions(): ReactNode {
 	const isOnline = useOnline();
@@ -17,15 +18,17 @@ function ImportOptions(): ReactNode {
 	if (!isOnline) return <OfflineState />;
 	if (!list.data) return <Unloaded sources={[list]} />;
 
+	const { imports, bggConnected } = list.data;
 	return (
 		<>
 			<Text tone="muted">
 				Bring your games and plays with you. Nothing is added twice, and any
 				import can be undone.
 			</Text>
+			<ImportList title="In progress" imports={imports.filter(isUnderWay)} />
 			<Columns
 				left={
-					list.data.bggConnected ? (
+					bggConnected ? (
 						<BggCard username={username} onUsernameChange={setUsername} />
 					) : (
 						<BggNotConnectedCard />
@@ -33,7 +36,10 @@ function ImportOptions(): ReactNode {
 				}
 				right={<FileCard isPrimary={username.trim() === ""} />}
 			/>
-			<EarlierImports imports={list.data.imports} />
+			<ImportList
+				title="Earlier imports"
+				imports={imports.filter((job) => !isUnderWay(job))}
+			/>
 		</>
 	);
 }

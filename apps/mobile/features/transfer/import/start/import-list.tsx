@@ -17,15 +17,16 @@ function formatOutcome(job: ImportHeadline): string {
 	return formatCounts(job.counts) || "Nothing new";
 }
 
-export function EarlierImports({
-	imports,
-}: {
+interface ImportListProps {
+	title: string;
 	imports: ImportHeadline[];
-}): ReactNode {
+}
+
+export function ImportList({ title, imports }: ImportListProps): ReactNode {
 	if (imports.length === 0) return null;
 	return (
 		<View className="pt-2">
-			<SectionLabel>Your imports</SectionLabel>
+			<SectionLabel>{title}</SectionLabel>
 			{imports.map((job) => (
 				<ListRow
 					key={job.id}
