@@ -1,7 +1,11 @@
 import { importRoutes } from "@lidlift/core/routes/imports";
 import { playRoutes } from "@lidlift/core/routes/plays";
 import { beforeEach, describe, expect, it } from "vitest";
-import { AZUL_BGG_ID, createBgStatsExport, createBgStatsPlay } from "../support/bgstats-export";
+import {
+	AZUL_BGG_ID,
+	createBgStatsExport,
+	createBgStatsPlay,
+} from "../support/bgstats-export";
 import { befriend, catalogGame, logPlay, playsOf } from "../support/records";
 import { followImport, importFile, undoImport } from "../support/run-import";
 import { useTestServer } from "../support/use-test-server";
@@ -18,9 +22,22 @@ beforeEach(async () => {
 
 /** Imports the same play as AZUL_ROW and `createBgStatsPlay`. */
 async function importFromBgg() {
-	const players = [{ isUser: true, score: "42", win: true }, { name: "Ben", score: "30" }];
-	server.standIns.bgg.users.set("ana", { collection: [], plays: [{ id: BGG_PLAY_ID, thingId: AZUL_BGG_ID, date: "2025-03-14", players }] });
-	return followImport(ana, await ana.call(importRoutes.startImport, { body: { source: "bgg", username: "ana" } }));
+	const players = [
+		{ isUser: true, score: "42", win: true },
+		{ name: "Ben", score: "30" },
+	];
+	server.standIns.bgg.users.set("ana", {
+		collection: [],
+		plays: [
+			{ id: BGG_PLAY_ID, thingId: AZUL_BGG_ID, date: "2025-03-14", players },
+		],
+	});
+	return followImport(
+		ana,
+		await ana.call(importRoutes.startImport, {
+			body: { source: "bgg", username: "ana" },
+		}),
+	);
 }
 
 async function updateOnlyPlay(body) {
@@ -44,9 +61,13 @@ it("saves a BG Stats play with its place, players and evaluated sums", async () 
 });
 
 it("moves a non-numeric score into the notes", async () => {
-	const play = createBgStatsPlay({ playerScores: [{ playerRefId: 2, score: "gold medal" }] });
+	const play = createBgStatsPlay({
+		playerScores: [{ playerRefId: 2, score: "gold medal" }],
+	});
 	await importFile(ana, createBgStatsExport({ plays: [play] }));
-	expect(await playsOf(ana)).toMatchObject([{ notes: "Ben's score: gold medal", participants: [{ total: null }] }]);
+	expect(await playsOf(ana)).toMatchObject([
+		{ notes: "Ben's score: gold medal", participants: [{ total: null }] },
+	]);
 });
 
 it("does not tag a friend whose name is in the file", async () => {
@@ -57,14 +78,19 @@ it("does not tag a friend whose name is in the file", async () => {
 });
 
 it("imports two identical rows as two plays", async () => {
-	expect(await importFile(ana, HEADER + AZUL_ROW + AZUL_ROW)).toMatchObject({ added: 2 });
+	expect(await importFile(ana, HEADER + AZUL_ROW + AZUL_ROW)).toMatchObject({
+		added: 2,
+	});
 });
 
 describe("re-import", () => {
 	it("adds only the new rows of an extended log", async () => {
 		await importFile(ana, HEADER + AZUL_ROW);
 		const extendedLog = `${HEADER}2025-03-14,Azul,Ana & Ben\n${AZUL_ROW}`;
-		expect(await importFile(ana, extendedLog)).toMatchObject({ added: 1, skipped: 1 });
+		expect(await importFile(ana, extendedLog)).toMatchObject({
+			added: 1,
+			skipped: 1,
+		});
 	});
 
 	it("keeps an edited field", async () => {
@@ -95,24 +121,39 @@ describe("the same play from two sources", () => {
 
 		it("is skipped when BG Stats is imported first", async () => {
 			await importFile(ana, file);
-			expect(await importFromBgg()).toMatchObject({ state: "done", added: 0, skipped: 1 });
+			expect(await importFromBgg()).toMatchObject({
+				state: "done",
+				added: 0,
+				skipped: 1,
+			});
 		});
 	});
 
 	it("is skipped when it was logged by hand", async () => {
-		await logPlay(ana, await catalogGame(ana, "Azul"), { playedOn: "2025-03-14", participants: [{ profileId: ana.id }, { guestName: "Ben" }] });
-		expect(await importFile(ana, HEADER + AZUL_ROW)).toMatchObject({ added: 0, skipped: 1 });
+		await logPlay(ana, await catalogGame(ana, "Azul"), {
+			playedOn: "2025-03-14",
+			participants: [{ profileId: ana.id }, { guestName: "Ben" }],
+		});
+		expect(await importFile(ana, HEADER + AZUL_ROW)).toMatchObject({
+			added: 0,
+			skipped: 1,
+		});
 	});
 
 	it("is not assumed when the scores differ", async () => {
 		await importFromBgg();
-		expect(await importFile(ana, `${HEADER}2025-03-14,Azul,Ana: 61; Ben: 55`)).toMatchObject({ added: 1 });
+		expect(
+			await importFile(ana, `${HEADER}2025-03-14,Azul,Ana: 61; Ben: 55`),
+		).toMatchObject({ added: 1 });
 	});
 });
 
 describe("undo", () => {
 	it("removes plays that span several chunks", async () => {
-		await undoImport(ana, await importFile(ana, HEADER + AZUL_ROW.repeat(1_200)));
+		await undoImport(
+			ana,
+			await importFile(ana, HEADER + AZUL_ROW.repeat(1_200)),
+		);
 		expect(await playsOf(ana)).toEqual([]);
 	});
 
@@ -126,6 +167,8 @@ describe("undo", () => {
 	it("clears the fields that the import filled on an existing play", async () => {
 		await importFromBgg();
 		await undoImport(ana, await importFile(ana, createBgStatsExport()));
-		expect(await playsOf(ana)).toMatchObject([{ place: null, durationMin: null }]);
+		expect(await playsOf(ana)).toMatchObject([
+			{ place: null, durationMin: null },
+		]);
 	});
 });

@@ -6,19 +6,24 @@ import { importFile } from "../support/run-import";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+const getButton = (page, name) =>
+	page.getByRole("button", { name, exact: true });
 const getTotals = (page) => page.getByRole("group", { name: "Totals" });
 
 async function uploadFile(page, name, content) {
 	await page.goto("/import");
 	const fileChooser = page.waitForEvent("filechooser");
 	await getButton(page, "Choose a file").click();
-	await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
+	await (
+		await fileChooser
+	).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
 }
 
 async function startBggImport(page, username) {
 	await page.goto("/import");
-	await page.getByRole("textbox", { name: "BoardGameGeek username" }).fill(username);
+	await page
+		.getByRole("textbox", { name: "BoardGameGeek username" })
+		.fill(username);
 	await getButton(page, "Import collection and plays").click();
 }
 
@@ -26,7 +31,9 @@ test.afterEach(({ server }) => {
 	server.standIns.bgg.intercept = undefined;
 });
 
-test("acceptance 8: a CSV of 3 rows with one duplicate shows 2 added and 1 skipped", async ({ newPerson }) => {
+test("acceptance 8: a CSV of 3 rows with one duplicate shows 2 added and 1 skipped", async ({
+	newPerson,
+}) => {
 	const { page } = await newPerson();
 	await uploadFile(page, "games.csv", "Name\nAzul\nWingspan\nAzul\n");
 	await getButton(page, "Import 2 games").click();
@@ -36,7 +43,9 @@ test("acceptance 8: a CSV of 3 rows with one duplicate shows 2 added and 1 skipp
 	await expectAccessible(page);
 });
 
-test("shows the plays of a BG Stats import in the history without a reload", async ({ newPerson }) => {
+test("shows the plays of a BG Stats import in the history without a reload", async ({
+	newPerson,
+}) => {
 	const { page } = await newPerson();
 	await uploadFile(page, "BGStatsExport.json", createBgStatsExport());
 	await getButton(page, "Import 1 game and 1 play").click();
@@ -45,7 +54,9 @@ test("shows the plays of a BG Stats import in the history without a reload", asy
 	await expect(page.getByText("You 42 · Ben 30")).toBeVisible();
 });
 
-test("imports a headerless CSV once the header is turned off and the name column is chosen", async ({ newPerson }) => {
+test("imports a headerless CSV once the header is turned off and the name column is chosen", async ({
+	newPerson,
+}) => {
 	const { page } = await newPerson();
 	await uploadFile(page, "spiele.csv", "Keller,Azul\nFlur,Wingspan\n");
 	await expect(page.getByRole("alert")).toContainText("no name column");
@@ -56,13 +67,21 @@ test("imports a headerless CSV once the header is turned off and the name column
 	await getButton(page, "Column 2: Leave out").click();
 	await page.getByRole("radio", { name: "Game name" }).click();
 	await getButton(page, "Import 2 games").click();
-	await expect(getTotals(page)).toContainText(/2\s*Added\s*0\s*Skipped\s*0\s*Unmatched/);
+	await expect(getTotals(page)).toContainText(
+		/2\s*Added\s*0\s*Skipped\s*0\s*Unmatched/,
+	);
 });
 
-test("requires a date order for an ambiguous play log and keeps it across a reload", async ({ newPerson }) => {
+test("requires a date order for an ambiguous play log and keeps it across a reload", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
-	await uploadFile(page, "log.csv", "Date,Game,Players,Winner\n03/04/2024,Azul,Ana & Ben,Ben\n");
+	await uploadFile(
+		page,
+		"log.csv",
+		"Date,Game,Players,Winner\n03/04/2024,Azul,Ana & Ben,Ben\n",
+	);
 	await expect(getButton(page, "Import 1 play")).toBeDisabled();
 
 	await page.getByRole("radio", { name: "4 March 2024" }).click();
@@ -91,7 +110,9 @@ test("links an unmatched name from the summary", async ({ newPerson }) => {
 	await page.getByRole("dialog").getByText("Jaipur", { exact: true }).click();
 	await getButton(page, "Link").click();
 	await expect(getButton(page, "Link Jaipurr")).toBeHidden();
-	await expect.poll(() => shelfOf(ana)).toMatchObject([{ game: { name: "Jaipur", isManual: false } }]);
+	await expect
+		.poll(() => shelfOf(ana))
+		.toMatchObject([{ game: { name: "Jaipur", isManual: false } }]);
 });
 
 test("undoes an earlier import", async ({ newPerson }) => {
@@ -109,11 +130,16 @@ test("undoes an earlier import", async ({ newPerson }) => {
 	expect(await shelfOf(ana)).toEqual([]);
 });
 
-test("shows the progress of a BoardGameGeek import after leaving and returning", async ({ newPerson, server }) => {
+test("shows the progress of a BoardGameGeek import after leaving and returning", async ({
+	newPerson,
+	server,
+}) => {
 	const { page } = await newPerson();
 	const releasePlays = holdAnswers(server.standIns.bgg, "plays");
 	await startBggImport(page, "newcomer");
-	const gamesProgress = page.getByRole("progressbar", { name: "Games, wishlist and ratings" });
+	const gamesProgress = page.getByRole("progressbar", {
+		name: "Games, wishlist and ratings",
+	});
 	await expect(gamesProgress).toHaveAttribute("aria-valuenow", "100");
 
 	await page.goto("/import");
@@ -124,7 +150,10 @@ test("shows the progress of a BoardGameGeek import after leaving and returning",
 	await expect(getTotals(page)).toContainText("12 plays");
 });
 
-test("completes a failed BoardGameGeek import on Retry", async ({ newPerson, server }) => {
+test("completes a failed BoardGameGeek import on Retry", async ({
+	newPerson,
+	server,
+}) => {
 	const { page } = await newPerson();
 	server.standIns.bgg.intercept = () => "drop";
 	await startBggImport(page, "newcomer");
@@ -135,19 +164,28 @@ test("completes a failed BoardGameGeek import on Retry", async ({ newPerson, ser
 	await expect(getTotals(page)).toContainText("12 plays");
 });
 
-test("shows the not-found message for an unknown BoardGameGeek user", async ({ newPerson }) => {
+test("shows the not-found message for an unknown BoardGameGeek user", async ({
+	newPerson,
+}) => {
 	const { page } = await newPerson();
 	await startBggImport(page, "nobody");
 
-	await expect(page.getByRole("alert")).toContainText("Collection not found or private");
+	await expect(page.getByRole("alert")).toContainText(
+		"Collection not found or private",
+	);
 });
 
-test("offers the CSV route when BoardGameGeek rejects the token", async ({ newPerson, server }) => {
+test("offers the CSV route when BoardGameGeek rejects the token", async ({
+	newPerson,
+	server,
+}) => {
 	const { page } = await newPerson();
 	server.standIns.bgg.intercept = () => ({ status: 401, body: "Unauthorized" });
 	await startBggImport(page, "newcomer");
 
-	await expect(page.getByRole("alert")).toContainText("isn't connected to BoardGameGeek");
+	await expect(page.getByRole("alert")).toContainText(
+		"isn't connected to BoardGameGeek",
+	);
 	await expect(getButton(page, "Choose a file")).toBeVisible();
 });
 
@@ -157,5 +195,7 @@ test("shows the offline state without a connection", async ({ newPerson }) => {
 	await expect(getButton(ana.page, "Choose a file")).toBeVisible();
 
 	await ana.goOffline();
-	await expect(ana.page.getByRole("heading", { name: "You're offline" })).toBeVisible();
+	await expect(
+		ana.page.getByRole("heading", { name: "You're offline" }),
+	).toBeVisible();
 });

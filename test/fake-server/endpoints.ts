@@ -7,6 +7,7 @@ import { gameEndpoints } from "./nouns/games";
 import { householdEndpoints } from "./nouns/households";
 import { membershipEndpoints } from "./nouns/membership";
 import { offerEndpoints } from "./nouns/offers";
+import { importEndpoints } from "./nouns/imports";
 import { photoEndpoints } from "./nouns/photos";
 import { playEndpoints } from "./nouns/plays";
 import { profileEndpoints } from "./nouns/profile";
@@ -24,6 +25,7 @@ export const endpoints = [
 	...householdEndpoints,
 	...membershipEndpoints,
 	...offerEndpoints,
+	...importEndpoints,
 	...photoEndpoints,
 	...playEndpoints,
 	...profileEndpoints,

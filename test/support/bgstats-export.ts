@@ -25,7 +25,15 @@ export function createBgStatsExport(overrides: object = {}) {
 			{ id: 2, name: "Ben" },
 		],
 		locations: [{ id: 1, name: "Café Meeple" }],
-		games: [{ id: 1, name: "Azul", bggId: AZUL_BGG_ID, rating: 80, copies: [{ statusOwned: 1 }] }],
+		games: [
+			{
+				id: 1,
+				name: "Azul",
+				bggId: AZUL_BGG_ID,
+				rating: 80,
+				copies: [{ statusOwned: 1 }],
+			},
+		],
 		plays: [createBgStatsPlay()],
 		...overrides,
 	});

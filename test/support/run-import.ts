@@ -36,6 +36,9 @@ export async function importFile(
 	return followImport(person, await startFileImport(person, content, mapping));
 }
 
-export function undoImport(person: ApiClient, { id }: { id: string }): Promise<void> {
+export function undoImport(
+	person: ApiClient,
+	{ id }: { id: string },
+): Promise<void> {
 	return person.call(importRoutes.undoImport, { params: { id } });
 }

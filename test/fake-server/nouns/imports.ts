@@ -19,33 +19,56 @@ import { perWorld } from "../world";
 
 // Supports CSV lists of owned catalog games only. Jobs finish synchronously.
 
-const getUploads = perWorld(() => new Map<string, { name: string; text: string }>());
-const getImports = perWorld(() => new Map<string, { job: ImportJob; gameIds: string[] }>());
+const getUploads = perWorld(
+	() => new Map<string, { name: string; text: string }>(),
+);
+const getImports = perWorld(
+	() => new Map<string, { job: ImportJob; gameIds: string[] }>(),
+);
 
 async function storeUpload({ world }: Caller, file: Upload) {
 	const uploadId = randomUUID();
-	const text = "uri" in file ? await readFile(fileURLToPath(file.uri), "utf8") : await file.text();
+	const text =
+		"uri" in file
+			? await readFile(fileURLToPath(file.uri), "utf8")
+			: await file.text();
 	getUploads(world).set(uploadId, { name: (file as File).name, text });
 	return uploadId;
 }
 
 function findCatalogGame({ world }: Caller, { game }: SourceItem) {
-	const row = [...world.games.values()].find(({ value }) => nameKey(value.name) === nameKey(game.name));
-	if (!row) throw new Error(`The fake catalog has no game named "${game.name}"`);
+	const row = [...world.games.values()].find(
+		({ value }) => nameKey(value.name) === nameKey(game.name),
+	);
+	if (!row)
+		throw new Error(`The fake catalog has no game named "${game.name}"`);
 	return row.value;
 }
 
-function createPreview(caller: Caller, uploadId: string, choices: MappingChoices = {}) {
+function createPreview(
+	caller: Caller,
+	uploadId: string,
+	choices: MappingChoices = {},
+) {
 	const upload = getUploads(caller.world).get(uploadId);
 	if (!upload) throw notFound("File");
-	const { batch, sheet } = readSheet(readTable(upload.text, rateHeader), choices);
-	const games = [...new Set(batch.items?.map((item) => findCatalogGame(caller, item)))];
+	const { batch, sheet } = readSheet(
+		readTable(upload.text, rateHeader),
+		choices,
+	);
+	const games = [
+		...new Set(batch.items?.map((item) => findCatalogGame(caller, item))),
+	];
 	return {
 		uploadId,
 		name: upload.name,
 		source: "csv" as const,
 		counts: { owned: games.length, wishlist: 0, ratings: 0, plays: 0 },
-		games: games.map((game) => ({ ...game, status: "owned" as const, rating: null })),
+		games: games.map((game) => ({
+			...game,
+			status: "owned" as const,
+			rating: null,
+		})),
 		plays: [],
 		remarks: batch.remarks ?? [],
 		sheet,
@@ -55,8 +78,15 @@ function createPreview(caller: Caller, uploadId: string, choices: MappingChoices
 
 function addOwnedGame({ world, viewer }: Caller, gameId: string) {
 	const stamp = world.now();
-	const value = addShelfRecord(undefined, { gameId, status: "owned", tags: [] }, { profileId: viewer.id, stamp }, openLedger(undefined, stamp));
-	world.shelves.of(shelfIdOf(viewer)).set(gameId, { id: randomUUID(), value, stamps: {} });
+	const value = addShelfRecord(
+		undefined,
+		{ gameId, status: "owned", tags: [] },
+		{ profileId: viewer.id, stamp },
+		openLedger(undefined, stamp),
+	);
+	world.shelves
+		.of(shelfIdOf(viewer))
+		.set(gameId, { id: randomUUID(), value, stamps: {} });
 }
 
 function requireImport({ world, viewer }: Caller, id: string) {
@@ -66,13 +96,19 @@ function requireImport({ world, viewer }: Caller, id: string) {
 }
 
 export const importEndpoints = [
-	handle(importRoutes.uploadImportFile, async (call) => createPreview(call, await storeUpload(call, call.file!))),
-	handle(importRoutes.previewImport, (call) => createPreview(call, call.params.id, call.body.mapping)),
+	handle(importRoutes.uploadImportFile, async (call) =>
+		createPreview(call, await storeUpload(call, call.file!)),
+	),
+	handle(importRoutes.previewImport, (call) =>
+		createPreview(call, call.params.id, call.body.mapping),
+	),
 	handle(importRoutes.startImport, async (call) => {
 		const { world, viewer, body, file } = call;
 		const uploadId = body.uploadId ?? (await storeUpload(call, file!));
-		const { name, source, counts, games, remarks, sheet, rowCount } = createPreview(call, uploadId, body.mapping);
-		if (sheet.problem) throw new Refusal(400, sheet.problem.code, sheet.problem.message);
+		const { name, source, counts, games, remarks, sheet, rowCount } =
+			createPreview(call, uploadId, body.mapping);
+		if (sheet.problem)
+			throw new Refusal(400, sheet.problem.code, sheet.problem.message);
 
 		const shelf = world.shelves.of(shelfIdOf(viewer));
 		const gameIds = games.map(({ id }) => id).filter((id) => !shelf.has(id));
@@ -101,13 +137,20 @@ export const importEndpoints = [
 		return job;
 	}),
 	handle(importRoutes.listImports, ({ world, viewer }) => ({
-		imports: [...getImports(world).values()].map(({ job }) => job).filter((job) => job.profileId === viewer.id).reverse(),
+		imports: [...getImports(world).values()]
+			.map(({ job }) => job)
+			.filter((job) => job.profileId === viewer.id)
+			.reverse(),
 		bggConnected: false,
 	})),
-	handle(importRoutes.getImport, (call) => requireImport(call, call.params.id).job),
+	handle(
+		importRoutes.getImport,
+		(call) => requireImport(call, call.params.id).job,
+	),
 	handle(importRoutes.undoImport, (call) => {
 		const shelf = call.world.shelves.of(shelfIdOf(call.viewer));
-		for (const gameId of requireImport(call, call.params.id).gameIds) shelf.delete(gameId);
+		for (const gameId of requireImport(call, call.params.id).gameIds)
+			shelf.delete(gameId);
 		getImports(call.world).delete(call.params.id);
 	}),
 ];
