@@ -103,13 +103,14 @@ test("shows the reason when a file is rejected", async ({ newPerson }) => {
 test("links an unmatched name from the summary", async ({ newPerson }) => {
 	const ana = await newPerson();
 	const { page } = ana;
-	const job = await importFile(ana, "Name\nJaipurr\n");
+	const job = await importFile(ana, "Name\nThe camel one\n");
 	await page.goto(`/imports/${job.id}`);
 
-	await getButton(page, "Link Jaipurr").click();
+	await getButton(page, "Link The camel one").click();
+	await page.getByRole("dialog").locator("input").fill("Jaipur");
 	await page.getByRole("dialog").getByText("Jaipur", { exact: true }).click();
 	await getButton(page, "Link").click();
-	await expect(getButton(page, "Link Jaipurr")).toBeHidden();
+	await expect(getButton(page, "Link The camel one")).toBeHidden();
 	await expect
 		.poll(() => shelfOf(ana))
 		.toMatchObject([{ game: { name: "Jaipur", isManual: false } }]);
