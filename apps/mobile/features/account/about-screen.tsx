@@ -60,6 +60,11 @@ export function AboutScreen(): ReactNode {
 							subtitle="By Pictogrammers, under the Apache License 2.0"
 						/>
 						<ListRow
+							icon="book-alphabet"
+							title="WordNet"
+							subtitle="Synonyms for rules questions, by Princeton University"
+						/>
+						<ListRow
 							icon="source-branch"
 							title="Open source"
 							subtitle="Expo, React Native, Express, PostgreSQL, PDF.js, Tesseract, ZXing and many more"

@@ -8,7 +8,8 @@ import { showToast } from "@lidlift/ui/lib/toast";
 import { Notice } from "@lidlift/ui/notice";
 import { TextField } from "@lidlift/ui/text-field";
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
+import type { TextInput } from "react-native";
 import { useMembership } from "@/features/membership/use-membership";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
@@ -21,21 +22,24 @@ export function DeleteAccountDialog({
 	onClose: () => void;
 }): ReactNode {
 	const { profile, household } = useLibrary(({ account }) => account);
-	const pays = useMembership().details.data?.boughtByYou;
-	const wipe = useWipeDevice();
-	const [typed, setTyped] = useState("");
+	const isBuyer = useMembership().details.data?.boughtByYou;
+	const wipeDevice = useWipeDevice();
+	const [typedHandle, setTypedHandle] = useState("");
+	const handleField = useRef<TextInput>(null);
 	const deletion = useMutation({
 		async mutationFn() {
-			if (handle.safeParse(typed).data !== profile.handle)
+			if (handle.safeParse(typedHandle).data !== profile.handle)
 				throw new Error(`Type ${profile.handle} to confirm`);
 			await api.call(
 				profileRoutes.deleteAccount,
 				{},
 				{ headers: { [PROFILE_HEADER]: profile.id } },
 			);
-			await wipe().finally(signOut);
+			await wipeDevice().finally(signOut);
 			showToast("Your account is deleted");
 		},
+		// On a small screen the field and its error can be scrolled out of view.
+		onError: () => handleField.current?.focus(),
 	});
 
 	return (
@@ -55,7 +59,7 @@ export function DeleteAccountDialog({
 					message="Your household keeps the shared shelf."
 				/>
 			)}
-			{pays && (
+			{isBuyer && (
 				<Notice
 					tone="win"
 					icon="alert-outline"
@@ -69,10 +73,11 @@ export function DeleteAccountDialog({
 				onPress={onClose}
 			/>
 			<TextField
+				ref={handleField}
 				label="Your handle, to confirm"
-				placeholder={profile.handle}
-				value={typed}
-				onChangeText={setTyped}
+				hint={`Yours is ${profile.handle}.`}
+				value={typedHandle}
+				onChangeText={setTypedHandle}
 				error={deletion.error?.message}
 				autoCapitalize="none"
 				autoComplete="off"

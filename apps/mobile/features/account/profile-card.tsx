@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 
-function cell(count: number, noun: string, isKnown: boolean) {
+function createStatCell(count: number, noun: string, isKnown: boolean) {
 	return {
 		label: count === 1 ? noun : `${noun}s`,
 		value: isKnown ? formatCount(count) : "–",
@@ -31,14 +31,19 @@ export function ProfileCard(): ReactNode {
 					<Text variant="heading" level={2} numberOfLines={2}>
 						{displayName}
 					</Text>
-					<Text variant="mono">@{handle}</Text>
+					<Text variant="mono" numberOfLines={1}>
+						@{handle}
+					</Text>
 				</View>
 			</Card>
 			<StatCells
 				cells={[
-					{ ...cell(owned.length, "Game", hasShelf), tone: "accent" },
-					cell(plays.length, "Play", hasPlays),
-					{ ...cell(friends.length, "Friend", hasShelf), tone: "friend" },
+					{ ...createStatCell(owned.length, "Game", hasShelf), tone: "accent" },
+					createStatCell(plays.length, "Play", hasPlays),
+					{
+						...createStatCell(friends.length, "Friend", hasShelf),
+						tone: "friend",
+					},
 				]}
 			/>
 		</View>

@@ -25,21 +25,26 @@ export function ProfileForm({
 }: ProfileFormProps): ReactNode {
 	const [typedName, setTypedName] = useState<string>();
 	const [typedHandle, setTypedHandle] = useState<string>();
-	const [tried, setTried] = useState(false);
+	const [isSubmitted, setIsSubmitted] = useState(false);
 	const handleField = useRef<TextInput>(null);
 	const save = useMutation({ mutationFn: saveProfile, onSuccess: onSaved });
 
 	const displayName = typedName ?? current?.displayName ?? "";
 	const handle = typedHandle ?? current?.handle ?? suggestHandle(displayName);
-	const checked = profileInput.safeParse({ displayName, handle });
-	const problemWith = (field: string) =>
-		tried
-			? checked.error?.issues.find(({ path }) => path[0] === field)?.message
+	const parsed = profileInput.safeParse({ displayName, handle });
+	const getFieldError = (field: string) =>
+		isSubmitted
+			? parsed.error?.issues.find(({ path }) => path[0] === field)?.message
 			: undefined;
 
-	function submit() {
-		setTried(true);
-		if (checked.success) save.mutate(checked.data);
+	function changeHandle(text: string) {
+		setTypedHandle(text);
+		if (save.isError) save.reset();
+	}
+
+	function submitProfile() {
+		setIsSubmitted(true);
+		if (parsed.success && !save.isPending) save.mutate(parsed.data);
 	}
 
 	return (
@@ -49,7 +54,7 @@ export function ProfileForm({
 				value={displayName}
 				onChangeText={setTypedName}
 				onSubmitEditing={() => handleField.current?.focus()}
-				error={problemWith("displayName")}
+				error={getFieldError("displayName")}
 				autoComplete="name"
 				autoCapitalize="words"
 				enterKeyHint="next"
@@ -60,9 +65,9 @@ export function ProfileForm({
 				label="Handle"
 				hint="Letters, digits and underscores."
 				value={handle}
-				onChangeText={setTypedHandle}
-				onSubmitEditing={submit}
-				error={problemWith("handle") ?? save.error?.message}
+				onChangeText={changeHandle}
+				onSubmitEditing={submitProfile}
+				error={getFieldError("handle") ?? save.error?.message}
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="done"
@@ -72,7 +77,7 @@ export function ProfileForm({
 				label={submitLabel}
 				variant="primary"
 				busy={save.isPending}
-				onPress={submit}
+				onPress={submitProfile}
 			/>
 		</>
 	);

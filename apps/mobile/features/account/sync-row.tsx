@@ -2,16 +2,19 @@ import { plural } from "@lidlift/core/words";
 import { ListRow } from "@lidlift/ui/list-row";
 import type { ReactNode } from "react";
 import { useOnline } from "@/lib/library/use-online";
+import { useReplicaState } from "@/lib/library/use-replica";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 
 export function SyncRow(): ReactNode {
 	const { waiting, refused } = useSyncStatus();
-	const online = useOnline();
+	const isOnline = useOnline();
+	const hasError = useReplicaState((state) => state.trouble !== null);
 
-	function status() {
+	function getStatusText() {
 		if (refused) return `${plural(refused, "change")} to look at`;
 		if (waiting) return `${plural(waiting, "change")} to send`;
-		return online ? "Up to date" : "No connection, and nothing to send";
+		if (!isOnline) return "No connection, and nothing to send";
+		return hasError ? "Syncing is held up" : "Up to date";
 	}
 
 	return (
@@ -20,7 +23,7 @@ export function SyncRow(): ReactNode {
 			icon="cloud-sync-outline"
 			tone={refused ? "danger" : undefined}
 			title="Sync"
-			subtitle={status()}
+			subtitle={getStatusText()}
 		/>
 	);
 }

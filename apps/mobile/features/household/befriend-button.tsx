@@ -1,32 +1,27 @@
 import { friendRoutes } from "@lidlift/core/routes/friends";
 import { Badge } from "@lidlift/ui/badge";
 import { Button } from "@lidlift/ui/button";
-import { showToast } from "@lidlift/ui/lib/toast";
-import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { getFirstName } from "@/features/friends/first-name";
+import { useFriendList } from "@/features/friends/friend-queries";
+import { useFriendMutation } from "@/features/friends/use-friend-mutation";
 import { api } from "@/lib/api";
-import { usePull } from "@/lib/library/use-pull";
 import type { Member } from "./use-members";
 
 export function BefriendButton({ member }: { member: Member }): ReactNode {
-	const pull = usePull();
-	const friends = useQuery({
-		queryKey: ["friends"],
-		queryFn: () => api.call(friendRoutes.listFriends, {}),
-	});
-	// Crossed requests accept each other, so one call both asks and accepts.
-	const ask = useMutation({
-		mutationFn: () =>
-			api.call(friendRoutes.sendFriendRequest, {
-				body: { handle: member.handle },
-			}),
-		onSuccess: () => Promise.all([friends.refetch(), pull()]),
-		onError: ({ message }) => showToast(message, { tone: "danger" }),
-	});
-
-	const request = friends.data?.requests.find(
+	const request = useFriendList().data?.requests.find(
 		({ person }) => person.id === member.id,
 	);
+	// The server accepts a pending request from `member` instead of creating a second one.
+	const sendRequest = useFriendMutation(async () => {
+		const { state } = await api.call(friendRoutes.sendFriendRequest, {
+			body: { handle: member.handle },
+		});
+		return state === "accepted"
+			? `You and ${getFirstName(member)} are now friends`
+			: `You asked ${getFirstName(member)} to be your friend`;
+	});
+
 	if (request?.isMine) return <Badge label="Request sent" />;
 	const label = request ? "Accept friend" : "Add friend";
 	return (
@@ -34,8 +29,8 @@ export function BefriendButton({ member }: { member: Member }): ReactNode {
 			label={label}
 			aria-label={`${label}: ${member.displayName}`}
 			size="small"
-			busy={ask.isPending}
-			onPress={ask.mutate}
+			busy={sendRequest.isPending}
+			onPress={() => sendRequest.mutate()}
 		/>
 	);
 }

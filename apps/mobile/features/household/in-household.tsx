@@ -1,3 +1,4 @@
+import { freeSeats } from "@lidlift/core/households/invites";
 import type { Household } from "@lidlift/core/shapes/household";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
@@ -19,8 +20,8 @@ export function InHousehold({
 	household: Household;
 }): ReactNode {
 	const isOwner = useSession().profile.id === household.ownerId;
-	const keptAside = useLibrary((library) => library.keptAside.size);
-	const [leaving, setLeaving] = useState(false);
+	const keptAsideCount = useLibrary((library) => library.keptAside.size);
+	const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
 	return (
 		<>
 			<Columns
@@ -30,10 +31,16 @@ export function InHousehold({
 							<ShelfPreview place="the shared shelf" />
 						</Seats>
 						{isOwner && <InviteCard household={household} />}
-						{keptAside > 0 && (
+						{!isOwner && freeSeats(household) > 0 && (
+							<Notice
+								icon="ticket-confirmation-outline"
+								message="To invite someone, ask the owner for the code."
+							/>
+						)}
+						{keptAsideCount > 0 && (
 							<Notice
 								icon="archive-outline"
-								title={`${plural(keptAside, "game")} kept aside`}
+								title={`${plural(keptAsideCount, "game")} kept aside`}
 								message="What you didn't bring is in your export, and comes back when you leave."
 							/>
 						)}
@@ -47,12 +54,14 @@ export function InHousehold({
 							label="Leave household"
 							icon="exit-run"
 							variant="danger"
-							onPress={() => setLeaving(true)}
+							onPress={() => setIsLeaveDialogOpen(true)}
 						/>
 					</>
 				}
 			/>
-			{leaving && <LeaveDialog onClose={() => setLeaving(false)} />}
+			{isLeaveDialogOpen && (
+				<LeaveDialog onClose={() => setIsLeaveDialogOpen(false)} />
+			)}
 		</>
 	);
 }

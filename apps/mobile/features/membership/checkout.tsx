@@ -37,7 +37,7 @@ export function Checkout({
 					<PlanCard
 						key={plan.id}
 						plan={plan}
-						chosen={plan.id === planId}
+						isSelected={plan.id === planId}
 						onPress={() => setPlanId(plan.id)}
 					/>
 				))}

@@ -22,7 +22,7 @@ export function Paywall({ feature }: { feature?: PaidFeature }): ReactNode {
 			<View className="flex-row items-center gap-3">
 				<Icon name="home-heart" tone="friend" size={22} />
 				<Text className="flex-1">
-					One membership covers a household of up to {limits.householdSize}.
+					Covers your household, up to {limits.householdSize} people.
 				</Text>
 			</View>
 			<Offer />

@@ -8,20 +8,24 @@ import { View } from "react-native";
 
 interface PlanCardProps {
 	plan: Plan;
-	chosen: boolean;
+	isSelected: boolean;
 	onPress: () => void;
 }
 
-export function PlanCard({ plan, chosen, onPress }: PlanCardProps): ReactNode {
-	const tone = chosen ? "accent" : "muted";
+export function PlanCard({
+	plan,
+	isSelected,
+	onPress,
+}: PlanCardProps): ReactNode {
+	const tone = isSelected ? "accent" : "muted";
 	return (
 		<Touchable
 			role="radio"
-			aria-checked={chosen}
+			aria-checked={isSelected}
 			onPress={onPress}
 			className={cn(
 				"grow basis-32 gap-0.5 border p-3",
-				chosen ? "border-accent bg-tint" : "border-line bg-card",
+				isSelected ? "border-accent bg-tint" : "border-line bg-card",
 			)}
 		>
 			<View className="flex-row items-center justify-between gap-2">
@@ -29,7 +33,9 @@ export function PlanCard({ plan, chosen, onPress }: PlanCardProps): ReactNode {
 					{plan.name}
 				</Text>
 				<Icon
-					name={chosen ? "radiobox-marked" : "radiobox-blank"}
+					name={
+						isSelected ? "radiobox-marked" : "checkbox-blank-circle-outline"
+					}
 					tone={tone}
 					size={18}
 				/>
