@@ -8,6 +8,7 @@ import { createDice } from "./dice";
 import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
 import { samplePeople, type SamplePerson } from "./sample-people";
 import { samplePlays } from "./sample-plays";
+import { seedSampleRulebook } from "./sample-rulebook";
 import { sampleShelf } from "./sample-shelf";
 
 type Server = Parameters<typeof signUp>[0] & { db: Database };
@@ -59,4 +60,6 @@ export async function seedSampleAccounts(server: Server): Promise<void> {
 	await Promise.all(
 		everyone.map((person) => fillAccount(person, everyone, catalog)),
 	);
+	const [firstPerson] = everyone;
+	if (firstPerson) await seedSampleRulebook(firstPerson);
 }
