@@ -113,7 +113,7 @@ describeBothServers((server) => {
 			"cafe intl",
 		]);
 		expect((await getFriendList(ana)).friends).toMatchObject([
-			{ gamesInCommon: 2 },
+			{ gameCount: 3, gamesInCommon: 2 },
 		]);
 	});
 

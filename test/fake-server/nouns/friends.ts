@@ -80,6 +80,7 @@ export const friendEndpoints = [
 		friends: friendIdsOf(call)
 			.map((id) => ({
 				...publicProfileOf(call, id),
+				gameCount: listOwnedGames(call, id).length,
 				gamesInCommon: listCommonGames(call, id).length,
 			}))
 			.sort((a, b) => a.displayName.localeCompare(b.displayName)),

@@ -8,7 +8,7 @@ import { SearchField } from "@lidlift/ui/search-field";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { VirtualList } from "./virtual-list";
+import { ScreenList } from "./screen-list";
 
 interface PersonPickerSheetProps<Person> {
 	title: string;
@@ -59,7 +59,7 @@ export function PersonPickerSheet<Person extends PublicProfile | Guest>({
 				autoCapitalize="words"
 				onChangeText={setQuery}
 			/>
-			<VirtualList
+			<ScreenList
 				data={suggestByName(options, query)}
 				renderItem={({ item }) => (
 					<ListRow

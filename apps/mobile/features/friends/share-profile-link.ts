@@ -1,7 +1,7 @@
-import { serverUrl } from "@/lib/server-url";
+import { getPublicUrl } from "@/lib/public-url";
 import { shareText } from "@/lib/share-text";
 
 export function shareProfileLink(handle: string): Promise<void> {
-	const origin = serverUrl || globalThis.location?.origin;
-	return shareText(`Add me on Lidlift: ${origin}/u/${handle}`, "Link");
+	const url = getPublicUrl(`/u/${handle}`);
+	return shareText(`Add me on Lidlift: ${url}`, "Link");
 }

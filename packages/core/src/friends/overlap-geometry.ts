@@ -10,6 +10,10 @@ export interface Size {
 	height: number;
 }
 
+export interface Bounds extends Size {
+	left?: number;
+}
+
 export interface Circle extends Point {
 	radius: number;
 }
@@ -86,8 +90,8 @@ function solveDistance(
 	return (low + high) / 2;
 }
 
-/** Two circles, centred in `size`, whose areas and intersection are proportional to `counts`. */
-export function fitCircles(counts: OverlapCounts, size: Size): CirclePair {
+/** Two circles, centred in the bounds, whose areas and intersection are proportional to `counts`. */
+export function fitCircles(counts: OverlapCounts, bounds: Bounds): CirclePair {
 	const myTotal = counts.mine + counts.both;
 	const theirTotal = counts.theirs + counts.both;
 	const largerTotal = Math.max(myTotal, theirTotal);
@@ -105,11 +109,11 @@ export function fitCircles(counts: OverlapCounts, size: Size): CirclePair {
 	const left = Math.min(-myRadius, distance - theirRadius);
 	const right = Math.max(myRadius, distance + theirRadius);
 	const scale = Math.min(
-		(size.width - 2 * STROKE_MARGIN) / (right - left),
-		size.height / 2 - STROKE_MARGIN,
+		(bounds.width - 2 * STROKE_MARGIN) / (right - left),
+		bounds.height / 2 - STROKE_MARGIN,
 	);
-	const x = (size.width - (left + right) * scale) / 2;
-	const y = size.height / 2;
+	const x = (bounds.left ?? 0) + (bounds.width - (left + right) * scale) / 2;
+	const y = bounds.height / 2;
 	return {
 		mine: { x, y, radius: myRadius * scale },
 		theirs: { x: x + distance * scale, y, radius: theirRadius * scale },

@@ -2,11 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { overlapRegions } from "./overlap";
 import { findRegionAt, fitCircles, getLensPath } from "./overlap-geometry";
-import {
-	getOverlapLayout,
-	interpolateLayout,
-	LABEL_HEIGHT,
-} from "./overlap-layout";
+import { getOverlapLayout, interpolateLayout } from "./overlap-layout";
 
 const SIZE = { width: 358, height: 236 };
 const SMALLEST_SIZE = { width: 288, height: 208 };
@@ -108,10 +104,10 @@ describe("getOverlapLayout", () => {
 	test("keeps every corner of an inline label inside its region", () => {
 		assertForAllLayouts(({ circles, labels }) => {
 			for (const region of overlapRegions) {
-				const { x, y, width, isCallout } = labels[region];
+				const { x, y, width, height, isCallout } = labels[region];
 				if (isCallout) continue;
 				for (const offsetX of [1 - width / 2, width / 2 - 1]) {
-					const corner = { x: x + offsetX, y: y + LABEL_HEIGHT / 2 };
+					const corner = { x: x + offsetX, y: y + height / 2 };
 					expect(findRegionAt(circles, corner)).toBe(region);
 				}
 			}
@@ -125,23 +121,30 @@ describe("getOverlapLayout", () => {
 		});
 	});
 
-	test("places callouts side by side inside the bounds", () => {
+	test("keeps every label inside the bounds", () => {
 		assertForAllLayouts(({ labels }, size) => {
-			const calloutEdges = overlapRegions
-				.map((region) => labels[region])
-				.filter((label) => label.isCallout)
-				.flatMap(({ x, width }) => [x - width / 2, x + width / 2]);
-			const edges = [0, ...calloutEdges, size.width].map(Math.round);
-			expect(edges).toEqual([...edges].sort((a, b) => a - b));
+			for (const { x, y, width, height } of Object.values(labels)) {
+				expect(Math.min(x, size.width - x)).toBeGreaterThanOrEqual(width / 2);
+				expect(Math.min(y, size.height - y)).toBeGreaterThanOrEqual(height / 2);
+			}
 		});
 	});
 
-	test("anchors the label of a non-empty region inside that region", () => {
+	test("never overlaps two labels", () => {
+		const areOverlapping = (a, b) =>
+			Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+			Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+		assertForAllLayouts(({ labels: { mine, both, theirs } }) => {
+			expect(areOverlapping(mine, both)).toBe(false);
+			expect(areOverlapping(both, theirs)).toBe(false);
+			expect(areOverlapping(mine, theirs)).toBe(false);
+		});
+	});
+
+	test("starts the leader line of a non-empty lens inside the lens", () => {
 		assertForAllLayouts(({ circles, labels }, _, counts) => {
-			for (const region of overlapRegions.filter((name) => counts[name] > 0)) {
-				const anchor = { x: labels[region].anchorX, y: circles.mine.y };
-				expect(findRegionAt(circles, anchor)).toBe(region);
-			}
+			fc.pre(counts.both > 0);
+			expect(findRegionAt(circles, labels.both.leader.start)).toBe("both");
 		});
 	});
 

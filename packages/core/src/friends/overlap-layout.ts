@@ -6,6 +6,7 @@ import {
 import {
 	fitCircles,
 	getHalfChord,
+	type Bounds,
 	type Circle,
 	type CirclePair,
 	type Point,
@@ -13,12 +14,11 @@ import {
 } from "./overlap-geometry";
 
 /** `x` and `y` are the label's centre. */
-export interface RegionLabel extends Point {
-	width: number;
-	/** The region is too narrow for its label, which is placed below the circles instead. */
+export interface RegionLabel extends Point, Size {
+	/** The region is too narrow for its label, which is placed outside the circles instead. */
 	isCallout: boolean;
-	/** The region's midpoint on the axis through both centres, where a callout's leader line starts. */
-	anchorX: number;
+	/** The line from the region to a callout. It has zero length for an inline label. */
+	leader: { start: Point; end: Point };
 }
 
 export interface OverlapLayout {
@@ -28,30 +28,24 @@ export interface OverlapLayout {
 	covers: { count: number; size: number };
 }
 
-export const LABEL_HEIGHT = 52;
-export const CALLOUT_HEIGHT = 44;
-export const LEADER_HEIGHT = 12;
 export const COVER_GAP = 2;
 
-const CALLOUT_WIDTH = 92;
-const MIN_LABEL_WIDTHS: OverlapCounts = { mine: 64, both: 44, theirs: 64 };
-const LENS_LABEL_HEIGHT = 96;
-const LENS_PADDING = 2;
+const MIN_LABEL_WIDTH = 46;
+const LABEL_HEIGHT = 56;
+const LABEL_WITH_COVERS_HEIGHT = 96;
+const SIDE_CALLOUT: Size = { width: 52, height: LABEL_HEIGHT };
+const LENS_CALLOUT: Size = { width: 64, height: 44 };
+const LEADER_LENGTH = 8;
 const MIN_COVER_SIZE = 22;
-const MAX_COVER_SIZE = 36;
+const MAX_COVER_SIZE = 32;
 const MAX_COVER_COUNT = 4;
 
-interface Span {
-	center: number;
-	width: number;
-}
-
-/** The widest box of `height`, centred on the axis, that lies inside `region`. */
+/** The widest box of `height`, centred on the axis through both centres, that lies inside `region`. */
 function getRegionSpan(
 	{ mine, theirs }: CirclePair,
 	region: OverlapRegion,
 	height: number,
-): Span {
+): { x: number; width: number } {
 	const myHalfChord = getHalfChord(mine.radius, height / 2);
 	const theirHalfChord = getHalfChord(theirs.radius, height / 2);
 	const { left, right } = {
@@ -68,50 +62,93 @@ function getRegionSpan(
 			right: theirs.x + theirHalfChord,
 		},
 	}[region];
-	return { center: (left + right) / 2, width: Math.max(0, right - left) };
+	return { x: (left + right) / 2, width: Math.max(0, right - left) };
 }
 
-function placeLabel(
+function placeInlineLabel(
 	circles: CirclePair,
 	region: OverlapRegion,
-	size: Size,
 ): RegionLabel {
-	const anchorX = getRegionSpan(circles, region, 0).center;
-	const { center, width } = getRegionSpan(circles, region, LABEL_HEIGHT);
-	if (width >= MIN_LABEL_WIDTHS[region])
-		return { x: center, y: circles.mine.y, width, anchorX, isCallout: false };
-	const y = size.height - CALLOUT_HEIGHT / 2;
-	return { x: anchorX, y, width: CALLOUT_WIDTH, anchorX, isCallout: true };
+	const { x, width } = getRegionSpan(circles, region, LABEL_HEIGHT);
+	const center = { x, y: circles.mine.y };
+	const leader = { start: center, end: center };
+	return { ...center, width, height: LABEL_HEIGHT, isCallout: false, leader };
 }
 
-/** Shifts `callouts` in place, so that they neither overlap nor leave the range 0 to `width`. */
-function separateCallouts(callouts: RegionLabel[], width: number): void {
-	// A callout with a neighbour on its right starts further left, which centres a cluster on its anchors.
-	let minX = CALLOUT_WIDTH / 2;
-	for (const [index, callout] of callouts.entries()) {
-		const neighbourCount = callouts
-			.slice(index + 1)
-			.filter((next) => next.anchorX - callout.anchorX < CALLOUT_WIDTH).length;
-		const preferredX = callout.anchorX - (neighbourCount * CALLOUT_WIDTH) / 2;
-		callout.x = Math.max(preferredX, minX);
-		minX = callout.x + CALLOUT_WIDTH;
-	}
-	let maxX = width - CALLOUT_WIDTH / 2;
-	for (const callout of [...callouts].reverse()) {
-		callout.x = Math.min(callout.x, maxX);
-		maxX = callout.x - CALLOUT_WIDTH;
-	}
+/** Left of both circles for "mine", and right of them for "theirs". */
+function placeSideCallout(
+	{ mine, theirs }: CirclePair,
+	side: keyof CirclePair,
+): RegionLabel {
+	const direction = side === "mine" ? -1 : 1;
+	const edgeX =
+		side === "mine"
+			? Math.min(mine.x - mine.radius, theirs.x - theirs.radius)
+			: Math.max(mine.x + mine.radius, theirs.x + theirs.radius);
+	const start = { x: edgeX, y: mine.y };
+	const end = { x: edgeX + direction * LEADER_LENGTH, y: mine.y };
+	const x = end.x + (direction * SIDE_CALLOUT.width) / 2;
+	return {
+		...SIDE_CALLOUT,
+		x,
+		y: end.y,
+		isCallout: true,
+		leader: { start, end },
+	};
+}
+
+/** Below both circles. */
+function placeLensCallout(circles: CirclePair): RegionLabel {
+	const { mine, theirs } = circles;
+	const { x } = getRegionSpan(circles, "both", 0);
+	const start = { x, y: mine.y };
+	const end = { x, y: mine.y + Math.max(mine.radius, theirs.radius) };
+	const y = end.y + LENS_CALLOUT.height / 2;
+	return { ...LENS_CALLOUT, x, y, isCallout: true, leader: { start, end } };
+}
+
+/** The part of `size` that is left for the circles once `calloutRegions` have their space. */
+function getCircleBounds(
+	size: Size,
+	calloutRegions: readonly OverlapRegion[],
+): Bounds {
+	const sideWidth = SIDE_CALLOUT.width + LEADER_LENGTH;
+	const left = calloutRegions.includes("mine") ? sideWidth : 0;
+	const right = calloutRegions.includes("theirs") ? sideWidth : 0;
+	const bottom = calloutRegions.includes("both") ? LENS_CALLOUT.height : 0;
+	return {
+		left,
+		width: size.width - left - right,
+		height: size.height - bottom,
+	};
+}
+
+/** Making room for one callout shrinks the circles, which can force another, so this repeats until stable. */
+function fitCirclesAndCallouts(
+	counts: OverlapCounts,
+	size: Size,
+	calloutRegions: readonly OverlapRegion[] = [],
+): { circles: CirclePair; calloutRegions: readonly OverlapRegion[] } {
+	const circles = fitCircles(counts, getCircleBounds(size, calloutRegions));
+	const narrowRegion = overlapRegions.find(
+		(region) =>
+			!calloutRegions.includes(region) &&
+			getRegionSpan(circles, region, LABEL_HEIGHT).width < MIN_LABEL_WIDTH,
+	);
+	return narrowRegion
+		? fitCirclesAndCallouts(counts, size, [...calloutRegions, narrowRegion])
+		: { circles, calloutRegions };
 }
 
 function fitCovers(
 	circles: CirclePair,
 	gameCount: number,
 ): OverlapLayout["covers"] {
-	const { width } = getRegionSpan(circles, "both", LENS_LABEL_HEIGHT);
+	const { width } = getRegionSpan(circles, "both", LABEL_WITH_COVERS_HEIGHT);
 	const capacity = Math.floor(width / (MIN_COVER_SIZE + COVER_GAP));
 	const count = Math.min(capacity, gameCount, MAX_COVER_COUNT);
 	if (count === 0) return { count, size: 0 };
-	const size = Math.floor((width - LENS_PADDING) / count) - COVER_GAP;
+	const size = Math.floor(width / count) - COVER_GAP;
 	return { count, size: Math.min(size, MAX_COVER_SIZE) };
 }
 
@@ -125,26 +162,21 @@ function mapRegions<Value>(
 	};
 }
 
-/** The circles shrink to make room for callouts, so the diagram's size never depends on `counts`. */
+/** Everything fits inside `size` for any `counts`, so a filter change never moves the content below. */
 export function getOverlapLayout(
 	counts: OverlapCounts,
 	size: Size,
 ): OverlapLayout {
-	const fullSizeCircles = fitCircles(counts, size);
-	const hasCallouts = overlapRegions.some(
-		(region) => placeLabel(fullSizeCircles, region, size).isCallout,
-	);
-	const reducedHeight = size.height - CALLOUT_HEIGHT - LEADER_HEIGHT;
-	const circles = hasCallouts
-		? fitCircles(counts, { width: size.width, height: reducedHeight })
-		: fullSizeCircles;
-
-	const labels = mapRegions((region) => placeLabel(circles, region, size));
-	separateCallouts(
-		Object.values(labels).filter((label) => label.isCallout),
-		size.width,
-	);
-	return { circles, labels, covers: fitCovers(circles, counts.both) };
+	const { circles, calloutRegions } = fitCirclesAndCallouts(counts, size);
+	const labels = mapRegions((region) => {
+		if (!calloutRegions.includes(region))
+			return placeInlineLabel(circles, region);
+		return region === "both"
+			? placeLensCallout(circles)
+			: placeSideCallout(circles, region);
+	});
+	const coverCount = labels.both.isCallout ? 0 : counts.both;
+	return { circles, labels, covers: fitCovers(circles, coverCount) };
 }
 
 /** An animation frame: `from` at `progress` 0, and `to` at 1. */
@@ -166,7 +198,10 @@ export function interpolateLayout(
 	const interpolateLabel = (start: RegionLabel, end: RegionLabel) => ({
 		...end,
 		...interpolatePoint(start, end),
-		anchorX: interpolateNumber(start.anchorX, end.anchorX),
+		leader: {
+			start: interpolatePoint(start.leader.start, end.leader.start),
+			end: interpolatePoint(start.leader.end, end.leader.end),
+		},
 	});
 
 	return {

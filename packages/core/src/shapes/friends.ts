@@ -15,7 +15,11 @@ export type Friendship = z.infer<typeof friendship>;
 export const ownedGame = z.object({ game, tags: z.array(z.string()) });
 export type OwnedGame = z.infer<typeof ownedGame>;
 
-const friend = publicProfile.extend({ gamesInCommon: z.int() });
+const friend = publicProfile.extend({
+	/** The games that the friend owns. */
+	gameCount: z.int(),
+	gamesInCommon: z.int(),
+});
 export type Friend = z.infer<typeof friend>;
 
 /** `person` is the other one of the two. */

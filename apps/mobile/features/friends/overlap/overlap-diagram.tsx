@@ -11,10 +11,10 @@ import {
 } from "@lidlift/core/friends/overlap-layout";
 import type { Game } from "@lidlift/core/shapes/game";
 import { Cover } from "@lidlift/ui/cover";
+import { useColors } from "@lidlift/ui/lib/theme";
 import { useMemo, type ReactNode } from "react";
 import { View, type GestureResponderEvent } from "react-native";
-import Svg from "react-native-svg";
-import { LeaderLine } from "./leader-line";
+import Svg, { Line } from "react-native-svg";
 import { OverlapShapes } from "./overlap-shapes";
 import { RegionButton } from "./region-button";
 import { REGION_TONES } from "./region-tones";
@@ -33,7 +33,15 @@ interface OverlapDiagramProps {
 const ASPECT_RATIO = 1.52;
 const MIN_HEIGHT = 208;
 const COVER_MARGIN = 8;
-const MAX_CAPTION_NAME_LENGTH = 8;
+const CAPTION_CHARACTER_WIDTH = 7;
+const CAPTION_PADDING = 10;
+
+/** "Only Maya" on one line if `width` allows, otherwise on two, and "them" for a name that fits neither way. */
+function formatOwnerCaption(name: string, width: number): string {
+	const maxLength = (width - CAPTION_PADDING) / CAPTION_CHARACTER_WIDTH;
+	const words = ["Only", name.length > maxLength ? "them" : name];
+	return words.join(words.join(" ").length > maxLength ? "\n" : " ");
+}
 
 function getCoverRow(games: readonly Game[], covers: OverlapLayout["covers"]) {
 	if (covers.count === 0) return undefined;
@@ -60,6 +68,7 @@ export function OverlapDiagram({
 	selectedRegion,
 	onSelect,
 }: OverlapDiagramProps): ReactNode {
+	const colors = useColors();
 	const height = Math.max(MIN_HEIGHT, Math.round(width / ASPECT_RATIO));
 	const { mine, both, theirs } = counts;
 	const targetLayout = useMemo(
@@ -74,10 +83,11 @@ export function OverlapDiagram({
 		both: "Both",
 		theirs: `Only ${friendName}`,
 	};
-	const captions =
-		friendName.length > MAX_CAPTION_NAME_LENGTH
-			? { ...accessibleNames, theirs: "Only them" }
-			: accessibleNames;
+	const captions = {
+		mine: formatOwnerCaption("you", labels.mine.width),
+		both: "Both",
+		theirs: formatOwnerCaption(friendName, labels.theirs.width),
+	};
 
 	function getLabelTone(region: OverlapRegion) {
 		const isOnSolidFill =
@@ -106,20 +116,26 @@ export function OverlapDiagram({
 				onResponderRelease={handleRelease}
 			>
 				<Svg width={width} height={height}>
+					{overlapRegions
+						.filter((region) => labels[region].isCallout && counts[region] > 0)
+						.map((region) => {
+							const { start, end } = labels[region].leader;
+							return (
+								<Line
+									key={region}
+									x1={start.x}
+									y1={start.y}
+									x2={end.x}
+									y2={end.y}
+									stroke={colors[REGION_TONES[region]]}
+								/>
+							);
+						})}
 					<OverlapShapes
 						circles={circles}
 						counts={counts}
 						solidRegion={solidRegion}
 					/>
-					{overlapRegions
-						.filter((region) => labels[region].isCallout && counts[region] > 0)
-						.map((region) => (
-							<LeaderLine
-								key={region}
-								label={labels[region]}
-								axisY={circles.mine.y}
-							/>
-						))}
 				</Svg>
 			</View>
 			{overlapRegions.map((region) => (

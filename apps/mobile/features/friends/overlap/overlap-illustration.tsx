@@ -1,25 +1,30 @@
+import type { OverlapCounts } from "@lidlift/core/friends/overlap";
 import { fitCircles } from "@lidlift/core/friends/overlap-geometry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 import { OverlapShapes } from "./overlap-shapes";
 
-const COUNTS = { mine: 9, both: 3, theirs: 7 };
+interface OverlapIllustrationProps {
+	counts?: OverlapCounts;
+	width?: number;
+}
+
+const DECORATIVE_COUNTS = { mine: 9, both: 3, theirs: 7 };
 const ASPECT_RATIO = 1.55;
 
-/** A decorative overlap diagram with no data. */
+/** The overlap's shapes alone: static, unlabelled and hidden from screen readers. */
 export function OverlapIllustration({
+	counts = DECORATIVE_COUNTS,
 	width = 200,
-}: {
-	width?: number;
-}): ReactNode {
+}: OverlapIllustrationProps): ReactNode {
 	const size = { width, height: Math.round(width / ASPECT_RATIO) };
 	return (
 		<View aria-hidden className="items-center">
 			<Svg {...size}>
 				<OverlapShapes
-					circles={fitCircles(COUNTS, size)}
-					counts={COUNTS}
+					circles={fitCircles(counts, size)}
+					counts={counts}
 					solidRegion="both"
 				/>
 			</Svg>

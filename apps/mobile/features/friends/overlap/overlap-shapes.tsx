@@ -21,6 +21,7 @@ interface OverlapShapesProps {
 type Side = keyof CirclePair;
 
 const SIDES: Side[] = ["mine", "theirs"];
+const DASH_COUNT = 12;
 const TINT_TONES = { mine: "primary", theirs: "friend" } as const;
 /** Each keeps a contrast of 4.5:1 between the fill and its label. */
 const TINT_OPACITIES = {
@@ -57,8 +58,9 @@ export function OverlapShapes({
 		if (isShelfEmpty(side)) return { strokeWidth: 1, strokeDasharray: "4 5" };
 		if (!areShelvesEqual) return { strokeWidth: 1.25 };
 		// The outlines coincide, so the upper one is dashed to let the lower one show.
+		const dashLength = (Math.PI * circles[side].radius) / DASH_COUNT;
 		return side === "theirs"
-			? { strokeWidth: 4, strokeDasharray: "14 14" }
+			? { strokeWidth: 4, strokeDasharray: [dashLength, dashLength] }
 			: { strokeWidth: 4 };
 	}
 

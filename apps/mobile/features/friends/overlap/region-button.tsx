@@ -1,8 +1,4 @@
-import {
-	CALLOUT_HEIGHT,
-	LABEL_HEIGHT,
-	type RegionLabel,
-} from "@lidlift/core/friends/overlap-layout";
+import type { RegionLabel } from "@lidlift/core/friends/overlap-layout";
 import { formatCount, plural } from "@lidlift/core/words";
 import { cn } from "@lidlift/ui/lib/cn";
 import type { Tone } from "@lidlift/ui/lib/colors";
@@ -24,9 +20,9 @@ interface RegionButtonProps {
 	footer?: { content: ReactNode; height: number };
 }
 
-const CALLOUT_FONT_SIZE = 20;
+const CALLOUT_FONT_SIZE = 22;
 /** JetBrains Mono's advance width (0.6 em), plus a margin. */
-const DIGIT_WIDTH_EM = 0.7;
+const DIGIT_WIDTH_EM = 0.75;
 
 /** Its text ignores the system font scale, as it must fit the region. The list's heading repeats the count. */
 export function RegionButton({
@@ -46,8 +42,7 @@ export function RegionButton({
 		isCallout ? CALLOUT_FONT_SIZE : maxFontSize,
 		Math.floor(width / (countText.length * DIGIT_WIDTH_EM)),
 	);
-	const height =
-		(isCallout ? CALLOUT_HEIGHT : LABEL_HEIGHT) + (footer?.height ?? 0);
+	const height = label.height + (footer?.height ?? 0);
 	// ARIA has no "selected" state for a button, and phones have no "pressed" state.
 	const stateAttribute =
 		Platform.OS === "web" ? "aria-pressed" : "aria-selected";
@@ -73,7 +68,7 @@ export function RegionButton({
 				variant="label"
 				tone={tone}
 				allowFontScaling={false}
-				numberOfLines={isCallout ? 1 : 2}
+				numberOfLines={2}
 				className={cn(
 					"shrink-0 text-center font-mono-bold leading-[14px] tracking-[0.4px]",
 					isSelected && "underline",

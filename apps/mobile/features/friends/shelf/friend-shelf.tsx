@@ -13,7 +13,7 @@ import { OfferSuggestion } from "../offers/offer-suggestion";
 import { OverlapDiagram } from "../overlap/overlap-diagram";
 import { SIDEBAR_WIDTH, SplitLayout, useSplitLayout } from "../split-layout";
 import { useGameHistory } from "../use-game-history";
-import { VirtualList } from "../virtual-list";
+import { ScreenList } from "../screen-list";
 import { EmptyRegion } from "./empty-region";
 import { FriendShelfFilters } from "./friend-shelf-filters";
 import { HeadToHeadButton } from "./head-to-head-button";
@@ -106,7 +106,7 @@ export function FriendShelf({
 
 	return (
 		<SplitLayout sidebar={isSplit && sidebar}>
-			<VirtualList
+			<ScreenList
 				data={comparison.rows}
 				renderItem={({ item }) => (
 					<OverlapGameRow

@@ -76,7 +76,8 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 						/>
 					) : (
 						<IconButton
-							outlined
+							tone="accent"
+							className="-mr-2.5"
 							icon="dice-5-outline"
 							label={label}
 							href={href}

@@ -6,12 +6,13 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import { OverlapIllustration } from "../overlap/overlap-illustration";
 import { shareProfileLink } from "../share-profile-link";
 import { SplitLayout, useSplitLayout } from "../split-layout";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
-import { VirtualList } from "../virtual-list";
+import { ScreenList } from "../screen-list";
 import { FriendRow } from "./friend-row";
 import { PendingSection } from "./pending-section";
 import { TonightLink } from "./tonight-link";
@@ -45,6 +46,10 @@ export function FriendOverview({
 }: FriendOverviewProps): ReactNode {
 	const isSplit = useSplitLayout();
 	const sharedPlays = useSharedPlayTallies();
+	const shelf = useLibrary((library) => library.shelf);
+	const myGameCount = [...shelf.values()].filter(
+		({ status }) => status === "owned",
+	).length;
 	const refresh = useMutation({ mutationFn: () => onRefresh() });
 
 	const actionItems = (
@@ -66,11 +71,15 @@ export function FriendOverview({
 				)
 			}
 		>
-			<VirtualList
+			<ScreenList
 				data={list.friends}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => (
-					<FriendRow friend={item} sharedPlays={sharedPlays.get(item.id)} />
+					<FriendRow
+						friend={item}
+						myGameCount={myGameCount}
+						sharedPlays={sharedPlays.get(item.id)}
+					/>
 				)}
 				ListHeaderComponent={
 					<View className="gap-5">

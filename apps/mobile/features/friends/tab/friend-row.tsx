@@ -1,15 +1,17 @@
 import { describeTimeSince } from "@lidlift/core/days";
 import type { Friend } from "@lidlift/core/shapes/friends";
 import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { OverlapIllustration } from "../overlap/overlap-illustration";
 
 interface FriendRowProps {
 	friend: Friend;
+	myGameCount: number;
 	sharedPlays: PlayTally | undefined;
 }
 
@@ -20,17 +22,28 @@ function describeSharedPlays(tally: PlayTally | undefined): string {
 		: `${plural(tally.playCount, "play")} together`;
 }
 
-export function FriendRow({ friend, sharedPlays }: FriendRowProps): ReactNode {
+export function FriendRow({
+	friend,
+	myGameCount,
+	sharedPlays,
+}: FriendRowProps): ReactNode {
 	const { id, displayName, handle, gamesInCommon } = friend;
+	const counts = {
+		// One manual game can match two of the friend's, so the difference can be negative.
+		mine: Math.max(0, myGameCount - gamesInCommon),
+		both: gamesInCommon,
+		theirs: friend.gameCount - gamesInCommon,
+	};
+	const gameSummary = `${plural(gamesInCommon, "game")} in common`;
 	const playSummary = describeSharedPlays(sharedPlays);
 	return (
 		<Touchable
 			href={`/friends/${id}`}
-			aria-label={`${displayName}, @${handle}, ${plural(gamesInCommon, "game")} in common. ${playSummary}`}
+			aria-label={`${displayName}, @${handle}, ${gameSummary}. ${playSummary}`}
 			className="flex-row items-center gap-3 border-b border-line py-3 web:hover:opacity-80"
 		>
 			<Avatar name={displayName} size={44} />
-			<View className="flex-1 gap-0.5">
+			<View className="flex-1">
 				<View className="flex-row flex-wrap items-baseline gap-x-2">
 					<Text variant="strong" numberOfLines={1} className="shrink">
 						{displayName}
@@ -39,16 +52,12 @@ export function FriendRow({ friend, sharedPlays }: FriendRowProps): ReactNode {
 						@{handle}
 					</Text>
 				</View>
+				<Text variant="muted" tone="text">
+					{gameSummary}
+				</Text>
 				<Text variant="muted">{playSummary}</Text>
 			</View>
-			<View className="items-end">
-				<Text variant="figure" tone={gamesInCommon > 0 ? "text" : "muted"}>
-					{formatCount(gamesInCommon)}
-				</Text>
-				<Text variant="label" className="tracking-[0.3px]">
-					in common
-				</Text>
-			</View>
+			<OverlapIllustration counts={counts} width={68} />
 		</Touchable>
 	);
 }

@@ -13,7 +13,7 @@ interface PersonRowProps {
 export function PersonRow({ person, children }: PersonRowProps): ReactNode {
 	return (
 		<View className="flex-row flex-wrap items-center justify-end gap-2 border-b border-line py-2.5">
-			<View className="min-w-[136px] flex-1 flex-row items-center gap-3">
+			<View className="min-w-[128px] flex-1 flex-row items-center gap-3">
 				<Avatar name={person.displayName} size={44} />
 				<View className="flex-1">
 					<Text variant="strong" numberOfLines={2}>

@@ -15,7 +15,7 @@ export function TonightLink(): ReactNode {
 			</View>
 			<View className="flex-1">
 				<Text variant="strong">Tonight</Text>
-				<Text variant="muted">Pick who's coming, see what fits</Text>
+				<Text variant="muted">What can we all play?</Text>
 			</View>
 			<Icon name="chevron-right" tone="accent" />
 		</Touchable>

@@ -18,7 +18,7 @@ interface TonightGameRowProps {
 	plan: TonightPlan;
 }
 
-const DETAIL_CLASS = "text-[13px] leading-[18px]";
+const DETAIL_CLASS = "shrink text-[13px] leading-[18px]";
 
 /** Uses the handle where two of `friends` share a first name. An id that is not in `friends` is the viewer's. */
 function getOwnerName(
@@ -61,12 +61,16 @@ export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 			<View className="flex-1 gap-0.5">
 				<GameName name={game.name} favorite={item.isFavorite} />
 				<GameFacts game={game} />
-				<Text variant="muted" className={DETAIL_CLASS}>
+				<View className="flex-row flex-wrap gap-x-2">
 					<Text tone="friend" className={DETAIL_CLASS}>
 						{formatOwners(item.ownerIds, plan)} can bring it
 					</Text>
-					{lastPlayedOn && ` · played ${describeTimeSince(lastPlayedOn)}`}
-				</Text>
+					{lastPlayedOn && (
+						<Text variant="muted" className={DETAIL_CLASS}>
+							Played {describeTimeSince(lastPlayedOn)}
+						</Text>
+					)}
+				</View>
 				{expansion && (
 					<Text tone="accent" className={DETAIL_CLASS}>
 						{`Needs ${expansionName(expansion.game.name, game.name)} (${formatOwners(expansion.ownerIds, plan)})`}

@@ -10,7 +10,7 @@ import { View } from "react-native";
 import { UnknownNote } from "@/features/shelf/unknown-note";
 import { QueryFallback } from "../query-fallback";
 import { SplitLayout, useSplitLayout } from "../split-layout";
-import { VirtualList } from "../virtual-list";
+import { ScreenList } from "../screen-list";
 import { AttendeeChips } from "./attendee-chips";
 import { TimeChips } from "./time-chips";
 import { TonightGameRow } from "./tonight-game-row";
@@ -63,7 +63,7 @@ export function TonightPlanner({
 
 	return (
 		<SplitLayout sidebar={isSplit && controls}>
-			<VirtualList
+			<ScreenList
 				data={games}
 				renderItem={({ item, index }) => (
 					<>

@@ -7,9 +7,11 @@ import { IS_COMMON, ownedGames, WITH_MY_GAMES } from "./overlap-query";
 import { PUBLIC_COLUMNS, publicProfileJson } from "./public-profile";
 
 const FRIENDS = `
-	SELECT ${PUBLIC_COLUMNS},
-		(SELECT count(*) ${ownedGames("coalesce(friend.household_id, friend.id)")} AND ${IS_COMMON}) AS "gamesInCommon"
-	FROM profiles friend WHERE id IN (${FRIEND_IDS}) ORDER BY lower(display_name), handle`;
+	SELECT ${PUBLIC_COLUMNS}, counts.* FROM profiles friend, LATERAL (
+		SELECT count(*) AS "gameCount", count(*) FILTER (WHERE ${IS_COMMON}) AS "gamesInCommon"
+		${ownedGames("coalesce(friend.household_id, friend.id)")}
+	) counts
+	WHERE id IN (${FRIEND_IDS}) ORDER BY lower(display_name), handle`;
 
 function exchangeColumns(sender: string, receiver: string): string {
 	const other = `CASE WHEN ${sender} = $viewerId THEN ${receiver} ELSE ${sender} END`;
