@@ -335,6 +335,7 @@ describe("findLookAlikes", () => {
 	test.each([
 		["a tag", { profileId: "ben" }],
 		["a guest with the same first name", { guestName: "ben" }],
+		["an anonymous seat", { guestName: "Anonymous", isAnonymous: true }],
 	])("pairs a play that has the friend as %s", (_, opponent) => {
 		const own = createOwnPlay(opponent);
 		expect(findLookAlikes([tagged, own], "me", library).get(own.id)).toEqual({

@@ -39,15 +39,25 @@ function couldBeOnePerson(
 	return profile !== undefined && couldBeGuest(profile, guestName);
 }
 
+/** An anonymous seat matches anyone: it is what remains when the other logger resolves the duplicate by leaving. */
 function haveSamePeople(a: Play, b: Play, names: Names): boolean {
 	if (a.participants.length !== b.participants.length) return false;
-	const free = new Set(b.participants);
-	return a.participants.every((seat) => {
-		const match = [...free].find((other) =>
+	const namedSeats = a.participants.filter((seat) => !seat.isAnonymous);
+	const candidates = new Set(
+		b.participants.filter((seat) => !seat.isAnonymous),
+	);
+	const wildcardCount = b.participants.length - candidates.size;
+
+	let matchCount = 0;
+	for (const seat of namedSeats) {
+		const match = [...candidates].find((other) =>
 			couldBeOnePerson(seat, other, names),
 		);
-		return match !== undefined && free.delete(match);
-	});
+		if (!match) continue;
+		candidates.delete(match);
+		matchCount++;
+	}
+	return matchCount > 0 && matchCount + wildcardCount >= namedSeats.length;
 }
 
 function lookAlike(a: Play, b: Play, names: Names): boolean {
