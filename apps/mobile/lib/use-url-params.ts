@@ -1,36 +1,46 @@
 import type { UrlParams } from "@lidlift/core/shelf/filter-params";
-import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import {
+	useFocusEffect,
+	useLocalSearchParams,
+	useNavigation,
+} from "expo-router";
+import { useCallback, useMemo, useState } from "react";
 
-const SETTLE_MS = 120;
+const DEBOUNCE_MS = 120;
 
 /**
- * The screen's URL parameters as state. A change shows at once and reaches the address a moment
- * later, since that renders every navigator again and browsers ration changes to their history.
+ * The screen's URL parameters as state. A change renders at once, but the write to the URL is
+ * debounced, since it renders every navigator again and browsers rate-limit history updates.
  */
 export function useUrlParams(): [UrlParams, (changes: UrlParams) => void] {
 	const navigation = useNavigation<{
 		setParams: (params: UrlParams) => void;
 	}>();
-	const inAddress = useLocalSearchParams();
-	const [unwritten, setUnwritten] = useState<UrlParams | null>(null);
+	const urlParams = useLocalSearchParams();
+	const [pendingParams, setPendingParams] = useState<UrlParams | null>(null);
 
-	useEffect(() => {
-		if (!unwritten) return;
-		const timer = setTimeout(() => {
-			navigation.setParams(unwritten);
-			setUnwritten((latest) => (latest === unwritten ? null : latest));
-		}, SETTLE_MS);
-		return () => clearTimeout(timer);
-	}, [navigation, unwritten]);
+	// If the screen is left first, the write waits for its return: only the current history entry can be updated.
+	useFocusEffect(
+		useCallback(() => {
+			if (!pendingParams) return;
+			const timer = setTimeout(() => {
+				navigation.setParams(pendingParams);
+				setPendingParams((latest) =>
+					latest === pendingParams ? null : latest,
+				);
+			}, DEBOUNCE_MS);
+			return () => clearTimeout(timer);
+		}, [navigation, pendingParams]),
+	);
 
-	// Through text, so that equal parameters keep one identity and can key a memo.
-	const merged = { ...inAddress, ...unwritten };
-	const text = JSON.stringify(merged, Object.keys(merged).sort());
+	// Serialized, so that equal parameters keep one identity and can key a memo.
+	const merged = { ...urlParams, ...pendingParams };
+	const json = JSON.stringify(merged, Object.keys(merged).sort());
 	return [
-		useMemo(() => JSON.parse(text) as UrlParams, [text]),
+		useMemo(() => JSON.parse(json) as UrlParams, [json]),
 		useCallback(
-			(changes) => setUnwritten((earlier) => ({ ...earlier, ...changes })),
+			(changes) =>
+				setPendingParams((previous) => ({ ...previous, ...changes })),
 			[],
 		),
 	];

@@ -10,32 +10,32 @@ import { sessionState, type SessionState } from "@/lib/session/session-state";
 
 type Stage = SessionState["stage"];
 
-const doors = { signedOut: "/sign-in", needsProfile: "/welcome" };
+const stagePaths = { signedOut: "/sign-in", needsProfile: "/welcome" };
 
 /** A path of this app: "//host" and "/\host" would lead a browser elsewhere. */
 const OWN_PATH = /^\/\w/;
 
-/** Sends the person to their stage's screen, carrying along where they meant to go. */
-function Onward({
+/** Redirects to the screen of stage `to`, passing the user's destination along as `?next=`. */
+function StageRedirect({
 	from,
 	to,
-	keepPlace,
+	shouldReturn,
 }: {
 	from: Stage;
 	to: Stage;
-	keepPlace: boolean;
+	/** Whether the current URL becomes the destination when `from` is "signedIn". */
+	shouldReturn: boolean;
 }): ReactNode {
-	const [here] = useState(useUnstableGlobalHref());
+	const [currentHref] = useState(useUnstableGlobalHref());
 	const { next } = useLocalSearchParams();
-	const wanted = from === "signedIn" ? keepPlace && here : next;
-	const goal =
-		typeof wanted === "string" && OWN_PATH.test(wanted) ? wanted : undefined;
-	if (to === "signedIn") return <Redirect href={goal ?? "/"} />;
-	return (
-		<Redirect
-			href={goal ? `${doors[to]}?next=${encodeURIComponent(goal)}` : doors[to]}
-		/>
-	);
+	const requested = from === "signedIn" ? shouldReturn && currentHref : next;
+	const destination =
+		typeof requested === "string" && OWN_PATH.test(requested)
+			? requested
+			: undefined;
+	if (to === "signedIn") return <Redirect href={destination ?? "/"} />;
+	const query = destination ? `?next=${encodeURIComponent(destination)}` : "";
+	return <Redirect href={stagePaths[to] + query} />;
 }
 
 /** Shows its children only at one stage of signing in. */
@@ -47,18 +47,25 @@ export function SessionGuard({
 	children: ReactNode;
 }): ReactNode {
 	const state = useStore(sessionState);
-	const [stageOnArrival] = useState(state?.stage);
+	const [hasShownChildren, setHasShownChildren] = useState(false);
 	if (!state) return null;
 	if (state.stage === stage) {
+		if (!hasShownChildren) setHasShownChildren(true);
 		return (
 			<SessionContext value={state.stage === "signedIn" ? state : null}>
 				{children}
 			</SessionContext>
 		);
 	}
-	const justLeft =
-		stageOnArrival === stage &&
+	const hasSignedOutHere =
+		hasShownChildren &&
 		state.stage === "signedOut" &&
 		state.reason !== "expired";
-	return <Onward from={stage} to={state.stage} keepPlace={!justLeft} />;
+	return (
+		<StageRedirect
+			from={stage}
+			to={state.stage}
+			shouldReturn={!hasSignedOutHere}
+		/>
+	);
 }

@@ -9,8 +9,8 @@ import { GameTile } from "../game-tile";
 import { describeAddition, useAdder, type Adder } from "../use-adder";
 import { describePlays } from "./describe-plays";
 
-interface ShelfItemProps {
-	item: ShelfGame;
+/** The game's fields are separate props, so that `memo` skips a row whose values are unchanged. */
+interface ShelfItemProps extends ShelfGame {
 	order: ShelfOrder;
 	grid: boolean;
 	/** Undefined while not selecting. */
@@ -30,11 +30,11 @@ function describeSortValue(
 }
 
 export const ShelfItem = memo(function ShelfItem({
-	item,
 	order,
 	grid,
 	selected,
 	onToggle,
+	...item
 }: ShelfItemProps) {
 	const { game, favorite, rating, hasNamesake } = item;
 	const adder = useAdder(item.addedBy);

@@ -34,7 +34,7 @@ export function ShelfList({
 	const renderItem = useCallback(
 		({ item }: { item: ShelfGame }) => (
 			<ShelfItem
-				item={item}
+				{...item}
 				order={order}
 				grid={grid}
 				selected={ids?.has(item.game.id)}

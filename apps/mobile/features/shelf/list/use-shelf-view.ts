@@ -12,7 +12,7 @@ import {
 } from "@lidlift/core/shelf/shelf-view";
 import { sortShelf } from "@lidlift/core/shelf/sorting";
 import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useUrlParams } from "@/lib/use-url-params";
 
@@ -36,7 +36,9 @@ export function useShelfView(): ViewedShelf {
 	const changeView = (changes: Partial<ShelfView>) =>
 		setParams(viewToParams({ ...view, ...changes }));
 
-	const tallies = useMemo(() => tallyPlays(plays), [plays]);
+	// Deferred, so that saving a play does not wait for the shelf behind it.
+	const deferredPlays = useDeferredValue(plays);
+	const tallies = useMemo(() => tallyPlays(deferredPlays), [deferredPlays]);
 	const lists = useMemo(() => {
 		// In name order, so that a later sort meets its ties already ordered.
 		const all = sortShelf(
