@@ -87,6 +87,14 @@ test("an ended session asks for a code, and then goes on where it was", async ({
 	await expect(page).toHaveURL("/you");
 });
 
+test("signing out does not set a return URL", async ({ newPerson }) => {
+	const { page } = await newPerson();
+	await page.goto("/settings");
+	await page.getByRole("button", { name: "Sign out" }).click();
+
+	await expect(page).toHaveURL("/sign-in");
+});
+
 test("the app reopens signed in with no connection", async ({ newPerson }) => {
 	const { page, goOffline } = await newPerson();
 	await page.goto("/");
