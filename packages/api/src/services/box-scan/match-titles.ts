@@ -4,70 +4,88 @@ import type { Database } from "@lidlift/db/database";
 import { searchGames } from "../catalog/search/search-games";
 import type { TitleGuess } from "./guess-titles";
 
-const MOST_CANDIDATES = 5;
-const MOST_SEARCHES = 30;
-const LEAST_LIKENESS = 0.4;
+export interface TitleMatch {
+	game: Game;
+	/** From 0 to 1, where 1 is an exact match with the most prominent text. */
+	score: number;
+}
 
-function letterPairs(name: string): Set<string> {
+const MAX_MATCH_COUNT = 5;
+const MAX_QUERY_COUNT = 30;
+const MIN_SIMILARITY = 0.4;
+const ALTERNATE_NAME_WEIGHT = 0.95;
+/** For a name without its subtitle, which is often printed too small to read. */
+const MAIN_TITLE_WEIGHT = 0.85;
+
+function getBigrams(name: string): Set<string> {
 	const letters = [" ", ...nameKey(name), " "];
-	return new Set(letters.slice(1).map((letter, at) => letters[at] + letter));
+	return new Set(
+		letters.slice(1).map((letter, index) => letters[index] + letter),
+	);
 }
 
-/** Dice's coefficient, from 0 to 1. A misread letter costs two pairs and no more. */
-function likeness(a: Set<string>, b: Set<string>): number {
-	const shared = [...a].filter((pair) => b.has(pair)).length;
-	return (2 * shared) / (a.size + b.size);
+/** The Dice coefficient, from 0 to 1. One misread letter changes at most two bigrams. */
+function getSimilarity(a: Set<string>, b: Set<string>): number {
+	const sharedCount = [...a].filter((bigram) => b.has(bigram)).length;
+	return (2 * sharedCount) / (a.size + b.size);
 }
 
-/** A title with a misread word is still found by its other words, or by the start of one. */
-function searchesFor(guesses: TitleGuess[]): string[] {
-	const searches = guesses.flatMap(({ text }) => {
+/** Includes single words and their prefixes, so that a title with a misread word is still found. */
+function buildQueries(guesses: TitleGuess[]): string[] {
+	const queries = guesses.flatMap(({ text }) => {
 		const words = text.split(" ").filter((word) => word.length >= 4);
 		return [text, ...words, ...words.map((word) => word.slice(0, 4))];
 	});
-	return [...new Set(searches)].slice(0, MOST_SEARCHES);
+	return [...new Set(queries)].slice(0, MAX_QUERY_COUNT);
 }
 
-/** The games whose names, local titles included, are most like what was read. */
+function createNameScorer(guesses: TitleGuess[]): (name: string) => number {
+	const weightedGuesses = guesses.map(({ text, prominence }) => ({
+		bigrams: getBigrams(text),
+		weight: 0.5 + prominence / 2,
+	}));
+	return (name) => {
+		const nameBigrams = getBigrams(name);
+		const scores = weightedGuesses.map(({ bigrams, weight }) => {
+			const similarity = getSimilarity(nameBigrams, bigrams);
+			return similarity < MIN_SIMILARITY ? 0 : similarity * weight;
+		});
+		return Math.max(0, ...scores);
+	};
+}
+
+/** Returns the games whose primary or alternate names best match `guesses`, highest score first. */
 export async function matchTitles(
 	db: Database,
 	viewerId: string,
 	guesses: TitleGuess[],
-): Promise<Game[]> {
-	const found = new Map<string, Game>();
-	for (const text of searchesFor(guesses)) {
-		const { games } = await searchGames(db, viewerId, text);
-		for (const game of games) found.set(game.id, game);
+): Promise<TitleMatch[]> {
+	const gamesById = new Map<string, Game>();
+	for (const query of buildQueries(guesses)) {
+		const { games } = await searchGames(db, viewerId, query);
+		for (const game of games) gamesById.set(game.id, game);
 	}
-	const otherNames = await db.query<{ id: string; name: string }>(
+	const alternateNames = await db.query<{ id: string; name: string }>(
 		"SELECT game_id AS id, name_key AS name FROM game_names WHERE game_id = ANY($ids::uuid[])",
-		{ ids: [...found.keys()] },
+		{ ids: [...gamesById.keys()] },
 	);
 
-	const read = guesses.map(({ text, prominence }) => ({
-		pairs: letterPairs(text),
-		weight: 0.5 + prominence / 2,
+	const scoreName = createNameScorer(guesses);
+	const matches = [...gamesById.values()].map((game) => ({
+		game,
+		score: Math.max(
+			scoreName(game.name),
+			scoreName(game.name.replace(/:.*/, "")) * MAIN_TITLE_WEIGHT,
+			...alternateNames
+				.filter(({ id }) => id === game.id)
+				.map(({ name }) => scoreName(name) * ALTERNATE_NAME_WEIGHT),
+		),
 	}));
-	const fits = new Map<string, number>();
-	function weigh(id: string, name: string, share = 1): void {
-		const named = letterPairs(name);
-		for (const { pairs, weight } of read) {
-			const alike = likeness(named, pairs);
-			if (alike < LEAST_LIKENESS) continue;
-			fits.set(id, Math.max(fits.get(id) ?? 0, alike * weight * share));
-		}
-	}
-	for (const { id, name } of otherNames) weigh(id, name, 0.95);
-	for (const { id, name } of found.values()) {
-		weigh(id, name);
-		// A subtitle is often printed too small to read.
-		weigh(id, name.replace(/:.*/, ""), 0.85);
-	}
-
-	const fitOf = (game: Game): number => fits.get(game.id) ?? 0;
-	const best = Math.max(0, ...fits.values());
-	return [...found.values()]
-		.filter((game) => fitOf(game) > best / 2)
-		.sort((a, b) => fitOf(b) - fitOf(a) || b.name.length - a.name.length)
-		.slice(0, MOST_CANDIDATES);
+	const bestScore = Math.max(0, ...matches.map((match) => match.score));
+	return matches
+		.filter((match) => match.score > bestScore / 2)
+		.sort(
+			(a, b) => b.score - a.score || b.game.name.length - a.game.name.length,
+		)
+		.slice(0, MAX_MATCH_COUNT);
 }

@@ -13,16 +13,21 @@ export interface Reading extends Bounds {
 	confidence: number;
 }
 
-const WORKING_SIDE = 1000;
-const MOST_LINES = 16;
+export interface OcrPass {
+	/** In degrees clockwise, applied before recognition. */
+	rotation: number;
+	/** The longest side in pixels. */
+	maxImageSize: number;
+	maxLineCount: number;
+}
 
 // The package has no types.
 const english: { code: string; langPath: string; gzip: boolean } =
 	createRequire(import.meta.url)("@tesseract.js-data/eng");
 
-let reader: Promise<Worker> | undefined;
+let ocrWorker: Promise<Worker> | undefined;
 
-async function startReader(): Promise<Worker> {
+async function startOcrWorker(): Promise<Worker> {
 	const { code, langPath, gzip } = english;
 	const worker = await createWorker(code, OEM.LSTM_ONLY, {
 		langPath,
@@ -37,19 +42,24 @@ async function startReader(): Promise<Worker> {
 	return worker;
 }
 
-/** Runs in a thread, which keeps its reader until it has been idle for a while. */
-export async function readBox(path: string): Promise<Reading[]> {
-	const photo = await decodePhoto(path, WORKING_SIDE);
+/** Runs in a worker thread. The Tesseract worker is created once per thread. */
+export async function readBox({
+	path,
+	rotation,
+	maxImageSize,
+	maxLineCount,
+}: OcrPass & { path: string }): Promise<Reading[]> {
+	const photo = await decodePhoto(path, maxImageSize);
 	const [worker, lines] = await Promise.all([
-		(reader ??= startReader()),
-		findLines(photo, MOST_LINES),
+		(ocrWorker ??= startOcrWorker()),
+		findLines(photo.rotate(rotation), maxLineCount),
 	]);
 	const readings: Reading[] = [];
 	for (const line of lines) {
 		const { data } = await worker.recognize(await drawLine(line));
-		const { letters: _letters, slant: _slant, ...place } = line;
+		const { letters: _letters, slant: _slant, ...geometry } = line;
 		const text = data.text.trim();
-		if (text) readings.push({ ...place, text, confidence: data.confidence });
+		if (text) readings.push({ ...geometry, text, confidence: data.confidence });
 	}
 	return readings;
 }

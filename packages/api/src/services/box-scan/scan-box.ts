@@ -7,41 +7,76 @@ import { rateLimit } from "../limits/rate-limit";
 import { requireMember } from "../membership/is-member";
 import { guessTitles } from "./guess-titles";
 import { matchTitles } from "./match-titles";
-import type * as reading from "./read-box";
+import type * as ocrTasks from "./read-box";
 
-const PATIENCE_MS = 60_000;
+interface BoxScanResult {
+	candidates: Game[];
+	title: string;
+}
 
-const inThread = threadPool<typeof reading>(
+const OCR_TIMEOUT_MS = 60_000;
+
+/** Text that is read in the wrong orientation matches games by chance, with scores below this. */
+const CONFIDENT_SCORE = 0.6;
+
+const UPRIGHT_PASS = { rotation: 0, maxImageSize: 1000, maxLineCount: 16 };
+
+// A phone held flat over a table cannot sense its orientation, so the photo may be sideways or upside down.
+const ROTATED_PASSES = [90, 270, 180].map((rotation) => ({
+	rotation,
+	maxImageSize: 640,
+	maxLineCount: 5,
+}));
+
+const runInThread = threadPool<typeof ocrTasks>(
 	new URL("./read-box.ts", import.meta.url),
-	// Long enough to fetch the next box without paying for the reader's start again.
+	// The idle timeout keeps Tesseract loaded between consecutive scans.
 	{ maxThreads: 1, idleTimeout: 120_000 },
 );
 
-const scans = rateLimit({
+const scanRateLimit = rateLimit({
 	name: "box-scans",
 	times: 300,
 	perMinutes: 60,
 	excess: "Too many box scans",
 });
 
-/** The photo is read and then forgotten. */
+/** Matches the photo at `path` to catalog games. The photo is not stored. */
 export async function scanBox(
 	context: Context,
 	viewer: Profile,
 	path: string,
-): Promise<{ candidates: Game[]; title: string }> {
+): Promise<BoxScanResult> {
 	await requireMember(context.db, viewer, "Box scanning is");
-	await scans.spend(context, viewer.id);
-	const patience = AbortSignal.timeout(PATIENCE_MS);
-	const readings = await inThread(context, "readBox", path, patience).catch(
-		(error: unknown) => {
-			if (!patience.aborted) throw error;
+	await scanRateLimit.spend(context, viewer.id);
+	const timeoutSignal = AbortSignal.timeout(OCR_TIMEOUT_MS);
+
+	async function runPass(pass: ocrTasks.OcrPass) {
+		const readings = await runInThread(
+			context,
+			"readBox",
+			{ path, ...pass },
+			timeoutSignal,
+		).catch((error: unknown) => {
+			if (!timeoutSignal.aborted) throw error;
 			throw new Refusal(429, "busy", "The scanner is busy. Try again shortly.");
-		},
-	);
-	const guesses = guessTitles(readings);
-	return {
-		candidates: await matchTitles(context.db, viewer.id, guesses),
-		title: guesses[0]?.text ?? "",
-	};
+		});
+		const guesses = guessTitles(readings);
+		const matches = await matchTitles(context.db, viewer.id, guesses);
+		return {
+			isConfident: matches.some(({ score }) => score >= CONFIDENT_SCORE),
+			result: {
+				candidates: matches.map(({ game }) => game),
+				title: guesses[0]?.text ?? "",
+			},
+		};
+	}
+
+	const upright = await runPass(UPRIGHT_PASS);
+	if (upright.isConfident) return upright.result;
+	for (const pass of ROTATED_PASSES) {
+		const rotated = await runPass(pass);
+		if (rotated.isConfident) return rotated.result;
+	}
+	return upright.result;
 }
