@@ -4,7 +4,6 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLibrary } from "@/lib/library/use-library";
 import { getLogPlayHref } from "./log-play-href";
 import { useElapsedTime } from "./use-elapsed-time";
 import { usePlayDrafts } from "./use-play-drafts";
@@ -25,11 +24,8 @@ function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
 
 /** Links to the unsaved plays, most recently changed first. Renders nothing without one. */
 export function DraftList({ navigate, maxCount }: DraftListProps): ReactNode {
-	const plays = useLibrary((library) => library.plays);
-	const drafts = (usePlayDrafts().drafts ?? []).filter(
-		({ original }) => !original || plays.some(({ id }) => id === original.id),
-	);
-	if (drafts.length === 0) return null;
+	const { drafts } = usePlayDrafts();
+	if (!drafts?.length) return null;
 	return (
 		<View className="gap-2">
 			{drafts.slice(0, maxCount).map(({ values, original }) => (

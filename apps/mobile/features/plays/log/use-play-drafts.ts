@@ -1,7 +1,9 @@
+import type { Play } from "@lidlift/core/shapes/play";
 import { playValues } from "@lidlift/forms/play/play-values";
 import { useCallback, useEffect, useRef } from "react";
 import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
+import { useLibrary } from "@/lib/library/use-library";
 
 const playDraft = z.object({
 	values: playValues,
@@ -20,23 +22,34 @@ interface PlayDrafts {
 	storeDraft: StoreDraft;
 }
 
-/** There can be several, so that a filler is logged while the long game's timer runs on. */
+/** False for an edit of a deleted play, and for a new play that was saved before its draft could be removed. */
+function isResumable(
+	{ values, original }: PlayDraft,
+	plays: readonly Play[],
+): boolean {
+	const isSaved = plays.some((play) => play.id === values.id);
+	return original ? isSaved : !isSaved;
+}
+
+/** Several drafts can exist, so that a short game can be logged while another game's timer runs. */
 export function usePlayDrafts(): PlayDrafts {
 	const { value, loaded, save } = useDeviceValue("play-drafts", playDrafts);
-	const latest = useRef(value);
+	const plays = useLibrary((library) => library.plays);
+	const latestDrafts = useRef(value);
 	useEffect(() => {
-		latest.current = value;
+		latestDrafts.current = value;
 	}, [value]);
 
 	const storeDraft = useCallback<StoreDraft>(
 		(playId, draft) => {
-			const others = (latest.current ?? []).filter(
+			const others = (latestDrafts.current ?? []).filter(
 				({ values }) => values.id !== playId,
 			);
-			latest.current = draft ? [draft, ...others] : others;
-			void save(latest.current);
+			latestDrafts.current = draft ? [draft, ...others] : others;
+			void save(latestDrafts.current);
 		},
 		[save],
 	);
-	return { drafts: loaded ? (value ?? []) : null, storeDraft };
+	const drafts = (value ?? []).filter((draft) => isResumable(draft, plays));
+	return { drafts: loaded ? drafts : null, storeDraft };
 }

@@ -19,6 +19,7 @@ import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePlayerLook } from "../../use-player-look";
 import { AddPlayerSheet } from "./add-player-sheet";
+import { FirstPlayerButton } from "./first-player-button";
 import { LastLineUp } from "./last-line-up";
 import type { SeatingProps } from "./seating-props";
 
@@ -54,8 +55,15 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 	}
 
 	return (
-		<View className="gap-1">
-			<SectionLabel>Players</SectionLabel>
+		<View className="-mt-3">
+			{/* A constant height, so that the chips do not move when the button appears. */}
+			<View className="min-h-11 justify-center">
+				<SectionLabel
+					trailing={seats.length > 1 && <FirstPlayerButton players={seats} />}
+				>
+					Players
+				</SectionLabel>
+			</View>
 			<ChipRow>
 				{[...regulars, ...others].map(({ player, seat }) => {
 					const { name, tone } = getPlayerLook(player);
