@@ -1,5 +1,6 @@
 import { accountEndpoints } from "./nouns/account";
 import { authEndpoints } from "./nouns/auth";
+import { barcodeEndpoints } from "./nouns/barcodes";
 import { catalogEndpoints } from "./nouns/catalog";
 import { exportEndpoints } from "./nouns/export";
 import { friendEndpoints } from "./nouns/friends";
@@ -18,6 +19,7 @@ import { syncEndpoints } from "./nouns/sync";
 export const endpoints = [
 	...accountEndpoints,
 	...authEndpoints,
+	...barcodeEndpoints,
 	...catalogEndpoints,
 	...exportEndpoints,
 	...friendEndpoints,

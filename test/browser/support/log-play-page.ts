@@ -1,0 +1,40 @@
+import { expect, type Page } from "@playwright/test";
+import { catalogGame } from "../../support/records";
+import type { BrowserPerson } from "./fixtures";
+
+export function getButton(page: Page, name: string) {
+	return page.getByRole("button", { name, exact: true });
+}
+
+/** Opens a new play of Azul with the user and `guestNames` as players. */
+export async function openLogPlay(
+	person: BrowserPerson,
+	{ guestNames = ["Jon"] } = {},
+) {
+	const azul = await catalogGame(person, "Azul");
+	const params = new URLSearchParams({
+		gameId: azul.id,
+		guests: JSON.stringify(guestNames),
+	});
+	await person.page.goto(`/log-play?${params}`);
+	await expect(getButton(person.page, "Save play")).toBeVisible();
+}
+
+export async function fillScores(
+	page: Page,
+	scoresByName: Record<string, string>,
+) {
+	for (const [name, score] of Object.entries(scoresByName)) {
+		await page.getByLabel(`Score for ${name}`).fill(score);
+	}
+}
+
+export async function savePlay(page: Page) {
+	await getButton(page, "Save play").click();
+	await expect(page).toHaveURL(/\/plays/);
+}
+
+/** Opens Play detail from a history that lists exactly one play. */
+export function openOnlyPlay(page: Page) {
+	return page.getByRole("link", { name: /logged by you/ }).click();
+}

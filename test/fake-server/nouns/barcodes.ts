@@ -1,0 +1,37 @@
+import { notFound } from "@lidlift/core/refusal";
+import { scanRoutes } from "@lidlift/core/routes/scans";
+import { handle, type Caller } from "../handle";
+import { gameAsSeenBy, requireVisibleGame } from "../visibility";
+import { perWorld } from "../world";
+
+/** Game ids by barcode and then by voter id, oldest vote first. */
+const getVotesByCode = perWorld(() => new Map<string, Map<string, string>>());
+
+function findMajorityGameId(caller: Caller, votes: Map<string, string>) {
+	const gameIds = [...votes.values()].filter(
+		(id) => !gameAsSeenBy(caller, id).isManual,
+	);
+	const countVotes = (gameId: string) =>
+		gameIds.filter((id) => id === gameId).length;
+	return [...gameIds].sort((a, b) => countVotes(b) - countVotes(a))[0];
+}
+
+export const barcodeEndpoints = [
+	handle(scanRoutes.findBarcode, ({ params, ...caller }) => {
+		const votes = getVotesByCode(caller.world).get(params.code) ?? new Map();
+		const gameId =
+			votes.get(caller.viewer.id) ?? findMajorityGameId(caller, votes);
+		if (!gameId) throw notFound("Barcode");
+		return gameAsSeenBy(caller, gameId);
+	}),
+	handle(scanRoutes.linkBarcode, ({ params, body, ...caller }) => {
+		const game = requireVisibleGame(caller, body.gameId);
+		if (game.isManual && !game.isMine) throw notFound("Game");
+		const votesByCode = getVotesByCode(caller.world);
+		const votes = votesByCode.get(params.code) ?? new Map();
+		// A changed vote counts as the newest.
+		if (votes.get(caller.viewer.id) !== game.id) votes.delete(caller.viewer.id);
+		votesByCode.set(params.code, votes.set(caller.viewer.id, game.id));
+		return game;
+	}),
+];
