@@ -1,6 +1,7 @@
 import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { handle, type Endpoint } from "../http/endpoint";
 import { RawReply } from "../http/raw-reply";
+import { wantDetails } from "../services/bgg/growth/details-job";
 import {
 	addToShelf,
 	renameShelfTag,
@@ -13,7 +14,11 @@ export const shelfRouter: Endpoint[] = [
 		shelfRoutes.getShelf,
 		async ({ db, viewer }) => new RawReply(await readShelfJson(db, viewer)),
 	),
-	handle(shelfRoutes.addToShelf, ({ edit, body }) => addToShelf(edit, body)),
+	handle(shelfRoutes.addToShelf, async ({ context, edit, body }) => {
+		const item = await addToShelf(edit, body);
+		await wantDetails(context, edit.db, item.game.id);
+		return item;
+	}),
 	handle(shelfRoutes.updateShelf, ({ edit, body }) => updateShelf(edit, body)),
 	handle(shelfRoutes.renameTag, ({ edit, body }) => renameShelfTag(edit, body)),
 ];
