@@ -36,6 +36,11 @@ describe("the catalog", () => {
 		["two missing letters", "carcasone", "Carcassonne"],
 		["a typo that is a real word", "ticket to rise", "Ticket to Ride"],
 		["a typo in a short word", "king fo tokyo", "King of Tokyo"],
+		['"and" for "&"', "cities and knights", "CATAN: Cities & Knights"],
+		["a name with an extra article", "the wingspan", "Wingspan"],
+		['a name followed by "board game"', "catan board game", "CATAN"],
+		["a name followed by a year", "wingspan 2019", "Wingspan"],
+		["a typo and a stop word", "the wingpsan", "Wingspan"],
 	])("finds a game by %s", async (_way, q, name) => {
 		expect((await namesFor(q))[0]).toBe(name);
 	});
@@ -98,6 +103,13 @@ describe("the catalog", () => {
 			body: { gameId: azul.id },
 		});
 		expect(await namesFor("grandp", ben)).not.toContain(own.name);
+	});
+
+	it("corrects a typo that matches the name of a manual game", async () => {
+		const user = await server.newPerson();
+		await manualGame(user, "Patchwrk");
+		const names = await namesFor("Patchwrk", user);
+		expect(names.slice(0, 2)).toEqual(["Patchwrk", "Patchwork"]);
 	});
 
 	it("finds a game by its BoardGameGeek id", async () => {

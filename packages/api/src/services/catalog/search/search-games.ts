@@ -6,14 +6,14 @@ import {
 	findSimilarManualGames,
 	searchManualGames,
 } from "./search-manual-games";
-import { searchTerms } from "./search-terms";
+import { removeStopWords, searchTerms, type SearchTerms } from "./search-terms";
 
 const OWN_GAMES_ON_TOP = 5;
 const FEW_HITS = 10;
 
 export interface SearchResult {
 	games: Game[];
-	/** Nothing matched as typed, so these are guesses. */
+	/** No catalog game matched the query as typed, so the catalog results are approximate. */
 	corrected: boolean;
 }
 
@@ -21,7 +21,7 @@ function keyOf(game: Game): string {
 	return searchTerms(game.name).key;
 }
 
-function blend(own: Game[], catalog: Game[], key: string): Game[] {
+function mergeResults(own: Game[], catalog: Game[], key: string): Game[] {
 	const exactness = (game: Game): number => Number(keyOf(game) === key);
 	return own
 		.toSpliced(OWN_GAMES_ON_TOP, 0, ...catalog)
@@ -47,6 +47,41 @@ async function findNearMisses(
 	);
 }
 
+/** Tries `terms` as typed, then with typos corrected, then without stop words. */
+async function searchCatalogWithFallbacks(
+	db: Database,
+	viewerId: string,
+	terms: SearchTerms,
+): Promise<SearchResult> {
+	const { words, key } = terms;
+	const spellings = [...new Set(words)].map((word) => [word]);
+	const matches = await searchCatalog(db, viewerId, { spellings, keys: [key] });
+	if (matches.length > 0) {
+		const nearMisses =
+			words.length === 1
+				? await findNearMisses(db, viewerId, key, matches)
+				: [];
+		return { games: [...matches, ...nearMisses], corrected: false };
+	}
+
+	const fuzzyMatches = await searchCatalog(
+		db,
+		viewerId,
+		await correctTypos(db, terms),
+	);
+	const reducedTerms = removeStopWords(terms);
+	const isReduced = reducedTerms.key !== "" && reducedTerms.key !== key;
+	if (fuzzyMatches.length > 0 || !isReduced)
+		return { games: fuzzyMatches, corrected: true };
+
+	const { games } = await searchCatalogWithFallbacks(
+		db,
+		viewerId,
+		reducedTerms,
+	);
+	return { games, corrected: true };
+}
+
 /** Searches the catalog and the viewer's own manual games. */
 export async function searchGames(
 	db: Database,
@@ -54,25 +89,15 @@ export async function searchGames(
 	text: string,
 ): Promise<SearchResult> {
 	const terms = searchTerms(text);
-	const { words, key } = terms;
-	if (!key) return { games: [], corrected: false };
+	if (!terms.key) return { games: [], corrected: false };
 
-	const spellings = [...new Set(words)].map((word) => [word]);
-	const hits = await Promise.all([
+	const [manualMatches, { games, corrected }] = await Promise.all([
 		searchManualGames(db, viewerId, terms),
-		searchCatalog(db, viewerId, { spellings, keys: [key] }),
+		searchCatalogWithFallbacks(db, viewerId, terms),
 	]);
-	const games = blend(...hits, key);
-	if (games.length > 0) {
-		const near =
-			words.length === 1 ? await findNearMisses(db, viewerId, key, games) : [];
-		return { games: [...games, ...near], corrected: false };
-	}
-
-	const [own, meant] = await Promise.all([
-		findSimilarManualGames(db, viewerId, key),
-		correctTypos(db, terms),
-	]);
-	const guesses = await searchCatalog(db, viewerId, meant);
-	return { games: blend(own, guesses, key), corrected: true };
+	const manualGames =
+		corrected && manualMatches.length === 0
+			? await findSimilarManualGames(db, viewerId, terms.key)
+			: manualMatches;
+	return { games: mergeResults(manualGames, games, terms.key), corrected };
 }
