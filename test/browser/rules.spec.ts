@@ -150,3 +150,38 @@ test("the guide is for members, who read it out part by part", async ({
 		"Carry travellers across the river",
 	);
 });
+
+test("the page sheet continues to the next page", async ({ newPerson }) => {
+	const ana = await newPerson();
+	const { page } = ana;
+	const rulebook = await readyRulebook(ana);
+	await ask(ana, rulebook, "How do I cross downstream?");
+	await page.goto(`/games/${rulebook.gameId}/rules`);
+
+	await page.getByRole("button", { name: "Page 2" }).click();
+	await page.getByRole("button", { name: "Read the whole page" }).click();
+	await page.getByRole("button", { name: "Next page" }).click();
+
+	await expect(page.getByRole("dialog", { name: "Page 3" })).toContainText(
+		"The game ends when",
+	);
+	await expect(page.getByRole("button", { name: "Next page" })).toBeDisabled();
+});
+
+test("shows the passages and their pages when the server has no engine", async ({
+	newPerson,
+	server,
+}) => {
+	const { answerEngine } = server.context;
+	server.context.answerEngine = undefined;
+	try {
+		const ana = await newPerson();
+		await ana.page.goto(`/games/${(await readyRulebook(ana)).gameId}/rules`);
+		await askOnScreen(ana.page, "Who wins a tie?");
+		await expect(ana.page.getByRole("article")).toContainText(
+			/p\. 3 · Final scoring.*furthest upstream/,
+		);
+	} finally {
+		server.context.answerEngine = answerEngine;
+	}
+});

@@ -116,7 +116,8 @@ export const rulesEndpoints = [
 			id: randomUUID(),
 			gameId,
 			game: { name, coverUrl },
-			name: rulebookNameOf("name" in file ? file.name : ""),
+			// Under Jest, Node's FormData turns a phone's { uri, name, type } into a string.
+			name: rulebookNameOf((file as Partial<File>).name ?? ""),
 			uploadedBy: viewer.id,
 			householdId: viewer.householdId,
 			pages: pagesOf(PASSAGES).length,
@@ -141,9 +142,12 @@ export const rulesEndpoints = [
 			if (asked.rulebookId === params.id) asked.rulebookId = null;
 	}),
 	handle(rulesRoutes.readRulebookPage, ({ params, ...caller }) => {
-		if (params.page > findRulebook(caller, params.id).pages)
-			throw notFound("Page");
-		return { passages: PASSAGES.filter(({ page }) => page === params.page) };
+		const { pages: pageCount } = findRulebook(caller, params.id);
+		if (params.page > pageCount) throw notFound("Page");
+		return {
+			passages: PASSAGES.filter(({ page }) => page === params.page),
+			pageCount,
+		};
 	}),
 	handle(rulesRoutes.getGuide, ({ params, ...caller }) => {
 		findRulebook(caller, params.id);

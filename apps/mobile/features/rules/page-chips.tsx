@@ -39,8 +39,8 @@ export function PageChips({
 			{openPage !== null && (
 				<PageSheet
 					rulebookId={rulebookId}
-					page={openPage}
-					cited={passages.filter(({ page }) => page === openPage)}
+					initialPage={openPage}
+					citedPassages={passages.filter(({ page }) => page === openPage)}
 					onClose={() => setOpenPage(null)}
 				/>
 			)}

@@ -15,6 +15,7 @@ import { queryClient } from "@/lib/query-client";
 import { useMembership } from "../membership/use-membership";
 
 const PROCESSING_POLL_MS = 700;
+const QUOTA_POLL_MS = 60_000;
 
 export function refreshRules(): Promise<void> {
 	return queryClient.invalidateQueries({ queryKey: ["rules"] });
@@ -50,6 +51,9 @@ export function useQuota(): UseQueryResult<Quota> {
 		queryKey: ["rules", "quota", useMembership().active],
 		queryFn: () => api.call(rulesRoutes.getQuota, {}),
 		placeholderData: keepPreviousData,
+		// At zero the app sends no question, so only polling detects the monthly reset on an open screen.
+		refetchInterval: ({ state }) =>
+			state.data?.remaining === 0 ? QUOTA_POLL_MS : false,
 		subscribed: useIsFocused(),
 	});
 }

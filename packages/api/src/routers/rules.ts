@@ -29,9 +29,9 @@ export const rulesRouter: Endpoint[] = [
 		const { id, name } = await findRulebook(db, viewer, params);
 		return new RawReply(Readable.from(readRulebookFile(db, id)), `${name}.pdf`);
 	}),
-	handle(rulesRoutes.readRulebookPage, async ({ db, viewer, params }) => ({
-		passages: await readRulebookPage(db, viewer, params),
-	})),
+	handle(rulesRoutes.readRulebookPage, ({ db, viewer, params }) =>
+		readRulebookPage(db, viewer, params),
+	),
 	handle(rulesRoutes.getGuide, async ({ db, viewer, params }) => ({
 		parts: await readGuide(db, viewer, params.id),
 	})),

@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { limits, tiers } from "../limits";
 import { id, idParams, nothing } from "../shapes/fields";
-import { guidePart, passage, questionText, quota, rulebook, rulesQuestion } from "../shapes/rules";
+import {
+	guidePart,
+	passage,
+	questionText,
+	quota,
+	rulebook,
+	rulesQuestion,
+} from "../shapes/rules";
 import { defineRoute } from "./define-route";
 
 const ofOneGame = z.object({ gameId: id.optional() });
@@ -50,9 +57,13 @@ export const rulesRoutes = {
 		path: "/rules/rulebooks/:id/pages/:page",
 		summary: "Read one page of a rulebook",
 		params: idParams.extend({
-			page: z.coerce.number<number>().int().min(1).max(tiers.member.rulebookPages),
+			page: z.coerce
+				.number<number>()
+				.int()
+				.min(1)
+				.max(tiers.member.rulebookPages),
 		}),
-		response: z.object({ passages: z.array(passage) }),
+		response: z.object({ passages: z.array(passage), pageCount: z.int() }),
 	}),
 	getGuide: defineRoute({
 		method: "get",

@@ -2,5 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Rules", nav: "tab" },
-	async () => (await import("@/features/rules/tab/rules-screen")).RulesScreen,
+	async () => (await import("@/features/rules/screens")).RulesScreen,
 );

@@ -20,8 +20,7 @@ export function AssistantScreen(): ReactNode {
 	const name = (game ?? rulebooks.chosen?.game ?? questions.data?.[0]?.game)
 		?.name;
 	const header = {
-		title: name ?? "Rules",
-		subtitle: name && "rules",
+		title: name ? `Rules · ${name}` : "Rules",
 		backTo: "/rules",
 	};
 

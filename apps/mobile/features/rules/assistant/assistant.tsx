@@ -17,6 +17,7 @@ import {
 } from "react-native";
 import { OfflineNotice } from "../offline-notice";
 import { QuotaCard } from "../quota-card";
+import { ProcessingStatus } from "../rulebooks/processing-status";
 import { RulebookCard } from "../rulebooks/rulebook-card";
 import type { GameRulebooks } from "../rulebooks/use-game-rulebooks";
 import { SideBySide } from "../side-by-side";
@@ -40,52 +41,64 @@ export function Assistant({
 	quota,
 }: AssistantProps): ReactNode {
 	const asking = useAsk(rulebook, quota);
-	const scroller = useRef<ScrollView>(null);
-	const box = useRef<TextInput>(null);
+	const scrollRef = useRef<ScrollView>(null);
+	const inputRef = useRef<TextInput>(null);
 	const isReady = rulebook.status === "ready";
+	const isFirstQuestion = questions.length === 0 && !asking.awaited;
 
-	function send() {
+	function submitQuestion() {
 		if (!isReady) return;
-		if (!asking.draft.trim()) return box.current?.focus();
+		if (!asking.draft.trim()) return inputRef.current?.focus();
 		// On a phone the keyboard would cover the answer.
 		if (Platform.OS !== "web") Keyboard.dismiss();
-		scroller.current?.scrollTo({ y: 0, animated: false });
+		scrollRef.current?.scrollTo({ y: 0, animated: false });
 		asking.send();
 	}
 
-	function suggest(question: string) {
+	function applySuggestion(question: string) {
 		asking.setDraft(question);
-		box.current?.focus();
+		inputRef.current?.focus();
 	}
 
 	return (
 		<Screen
 			{...header}
 			scroll
-			scrollRef={scroller}
-			footer={
-				<>
-					<TextField
-						ref={box}
-						label="Your question"
-						hideLabel
-						placeholder="Ask in your own words"
-						value={asking.draft}
-						onChangeText={asking.setDraft}
-						onSubmitEditing={send}
-						enterKeyHint="send"
-						maxLength={QUESTION_LENGTH}
-						className="flex-1"
-					/>
+			scrollRef={scrollRef}
+			actions={
+				isReady && (
 					<Button
-						label="Ask"
-						variant="primary"
-						icon="arrow-up"
-						busy={asking.awaited !== undefined}
-						disabled={!isReady}
-						onPress={send}
+						label="Guide"
+						size="small"
+						href={`/games/${rulebook.gameId}/guide?rulebook=${rulebook.id}`}
 					/>
-				</>
+				)
+			}
+			footer={
+				rulebook.status !== "failed" && (
+					<>
+						<TextField
+							ref={inputRef}
+							label="Your question"
+							hideLabel
+							placeholder="Ask a question"
+							value={asking.draft}
+							onChangeText={asking.setDraft}
+							onSubmitEditing={submitQuestion}
+							enterKeyHint="send"
+							maxLength={QUESTION_LENGTH}
+							className="flex-1"
+						/>
+						<Button
+							label="Ask"
+							variant="primary"
+							icon="arrow-up"
+							busy={asking.awaited !== undefined}
+							disabled={!isReady}
+							onPress={submitQuestion}
+						/>
+					</>
+				)
 			}
 		>
 			<OfflineNotice />
@@ -93,14 +106,15 @@ export function Assistant({
 				side={
 					<>
 						<RulebookCard rulebook={rulebook} rulebooks={rulebooks} />
-						<QuotaCard quota={quota} />
+						{isReady && (quota.hasEngine || isFirstQuestion) && (
+							<QuotaCard quota={quota} />
+						)}
 					</>
 				}
 			>
+				<ProcessingStatus rulebook={rulebook} upload={rulebooks.upload} />
 				<Conversation asking={asking} questions={questions} />
-				{isReady && questions.length === 0 && !asking.awaited && (
-					<Suggestions onPick={suggest} />
-				)}
+				{isReady && isFirstQuestion && <Suggestions onPick={applySuggestion} />}
 			</SideBySide>
 		</Screen>
 	);

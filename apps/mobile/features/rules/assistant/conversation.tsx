@@ -11,7 +11,7 @@ import { AnswerCard } from "./answer-card";
 import { EarlierQuestions } from "./earlier-questions";
 import type { Asking } from "./use-ask";
 
-function unanswered({ awaited, error, last }: Asking): ReactNode {
+function renderStatus({ awaited, error, last }: Asking): ReactNode {
 	if (awaited) {
 		return (
 			<Card className="gap-3 border-accent p-4">
@@ -34,7 +34,7 @@ function unanswered({ awaited, error, last }: Asking): ReactNode {
 	);
 }
 
-/** What was asked last, or opened from the Rules tab, stands above the earlier questions. */
+/** The latest answer, or the question that the `question` URL parameter names, is shown above the others. */
 export function Conversation({
 	asking,
 	questions,
@@ -42,20 +42,27 @@ export function Conversation({
 	asking: Asking;
 	questions: RulesQuestion[];
 }): ReactNode {
-	const { question: openedId } = useLocalSearchParams();
-	const news = unanswered(asking);
-	const top = news
+	const { question: linkedId } = useLocalSearchParams();
+	const status = renderStatus(asking);
+	const featuredId = asking.last?.id ?? linkedId;
+	// `questions` lacks the latest answer if its refetch failed.
+	const featured = status
 		? undefined
-		: (questions.find(({ id }) => id === (asking.last?.id ?? openedId)) ??
+		: (questions.find(({ id }) => id === featuredId) ??
+			asking.last ??
 			questions[0]);
-	if (!news && !top) return null;
+	if (!status && !featured) return null;
 	return (
 		<>
 			<View aria-live="polite">
-				{top ? <AnswerCard key={top.id} asked={top} level={2} /> : news}
+				{featured ? (
+					<AnswerCard key={featured.id} asked={featured} level={2} />
+				) : (
+					status
+				)}
 			</View>
 			<EarlierQuestions
-				questions={questions.filter((question) => question !== top)}
+				questions={questions.filter((question) => question !== featured)}
 			/>
 		</>
 	);

@@ -17,8 +17,7 @@ export function GuideScreen(): ReactNode {
 	const rulebooks = useGameRulebooks(id);
 	const name = (game ?? rulebooks.chosen?.game)?.name;
 	const header = {
-		title: name ?? "Guide",
-		subtitle: name && "guide",
+		title: name ? `Guide · ${name}` : "Guide",
 		backTo: "/rules",
 	};
 

@@ -13,6 +13,7 @@ import { useRef, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import { api } from "@/lib/api";
 import { useUrlParams } from "@/lib/use-url-params";
+import { ProcessingStatus } from "../rulebooks/processing-status";
 import { RulebookCard } from "../rulebooks/rulebook-card";
 import type { GameRulebooks } from "../rulebooks/use-game-rulebooks";
 import { SideBySide } from "../side-by-side";
@@ -36,22 +37,22 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 		staleTime: Infinity,
 	});
 	const [params, setParams] = useUrlParams();
-	const scroller = useRef<ScrollView>(null);
-	const onward = useWide() ? "ml-auto min-w-56" : "flex-1";
+	const scrollRef = useRef<ScrollView>(null);
+	const primaryButtonClass = useWide() ? "ml-auto min-w-56" : "flex-1";
 	const topic = guideTopic.catch("goal").parse(params.part);
 	const next = guideTopic.options[guideTopic.options.indexOf(topic) + 1];
 	const part = guide.data?.parts.find((each) => each.topic === topic);
 
-	function turnTo(chosen: GuideTopic) {
-		setParams({ part: chosen });
-		scroller.current?.scrollTo({ y: 0, animated: false });
+	function selectTopic(selected: GuideTopic) {
+		setParams({ part: selected });
+		scrollRef.current?.scrollTo({ y: 0, animated: false });
 	}
 
 	return (
 		<Screen
 			{...header}
 			scroll
-			scrollRef={scroller}
+			scrollRef={scrollRef}
 			footer={
 				part && (
 					<>
@@ -63,8 +64,8 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 							<Button
 								label={`Next: ${TOPICS[next].label}`}
 								variant="primary"
-								onPress={() => turnTo(next)}
-								className={onward}
+								onPress={() => selectTopic(next)}
+								className={primaryButtonClass}
 							/>
 						) : (
 							<Button
@@ -72,7 +73,7 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 								icon="plus"
 								variant="primary"
 								href={`/log-play?gameId=${gameId}`}
-								className={onward}
+								className={primaryButtonClass}
 							/>
 						)}
 					</>
@@ -83,15 +84,13 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 				side={
 					<>
 						<RulebookCard rulebook={rulebook} rulebooks={rulebooks} />
-						{part && <TopicTabs value={topic} onChange={turnTo} />}
+						{part && <TopicTabs value={topic} onChange={selectTopic} />}
 					</>
 				}
 			>
-				{part ? (
-					<GuideSteps part={part} rulebook={rulebook} />
-				) : (
-					status !== "failed" && <Unloaded sources={[guide]} />
-				)}
+				<ProcessingStatus rulebook={rulebook} upload={rulebooks.upload} />
+				{part && <GuideSteps part={part} rulebook={rulebook} />}
+				{!part && status === "ready" && <Unloaded sources={[guide]} />}
 			</SideBySide>
 		</Screen>
 	);

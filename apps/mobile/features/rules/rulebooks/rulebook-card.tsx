@@ -1,8 +1,6 @@
 import type { Rulebook } from "@lidlift/core/shapes/rules";
-import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { Cover } from "@lidlift/ui/cover";
-import { Notice } from "@lidlift/ui/notice";
 import { Spinner } from "@lidlift/ui/spinner";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
@@ -13,7 +11,7 @@ import { RulebooksSheet } from "./rulebooks-sheet";
 import { UploadStatus } from "./upload-status";
 import type { GameRulebooks } from "./use-game-rulebooks";
 
-/** The rulebook in use, and the way to the game's others. */
+/** The selected rulebook, with a button that lists the game's other rulebooks. */
 export function RulebookCard({
 	rulebook,
 	rulebooks,
@@ -21,7 +19,7 @@ export function RulebookCard({
 	rulebook: Rulebook;
 	rulebooks: GameRulebooks;
 }): ReactNode {
-	const [changing, setChanging] = useState(false);
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const { upload } = rulebooks;
 	return (
 		<>
@@ -43,23 +41,14 @@ export function RulebookCard({
 				<TextButton
 					label="Change"
 					aria-label="Change rulebook"
-					onPress={() => setChanging(true)}
+					onPress={() => setIsSheetOpen(true)}
 				/>
 			</Card>
-			{rulebook.message && !upload.transfer ? (
-				<Notice tone="danger" message={rulebook.message}>
-					<Button
-						label="Upload another PDF"
-						size="small"
-						onPress={upload.start}
-					/>
-				</Notice>
-			) : null}
 			<UploadStatus upload={upload} />
-			{changing && (
+			{isSheetOpen && (
 				<RulebooksSheet
 					rulebooks={rulebooks}
-					onClose={() => setChanging(false)}
+					onClose={() => setIsSheetOpen(false)}
 				/>
 			)}
 		</>

@@ -2,6 +2,7 @@ import type { Rulebook } from "@lidlift/core/shapes/rules";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useUrlParams } from "@/lib/use-url-params";
 import { useRulebooks } from "../rules-queries";
+import { getDefaultRulebook } from "./default-rulebook";
 import { useRulebookUpload, type RulebookUpload } from "./use-rulebook-upload";
 
 export interface GameRulebooks {
@@ -11,12 +12,7 @@ export interface GameRulebooks {
 	upload: RulebookUpload;
 }
 
-/** The newest that can be used. */
-export function usualRulebook(rulebooks: Rulebook[]): Rulebook | undefined {
-	return rulebooks.find(({ status }) => status === "ready") ?? rulebooks[0];
-}
-
-/** The choice is kept in the address, so that it outlasts a reload. */
+/** The selection is stored in the `rulebook` URL parameter, so it persists across a reload. */
 export function useGameRulebooks(gameId: string): GameRulebooks {
 	const stored = useRulebooks(gameId);
 	const [params, setParams] = useUrlParams();
@@ -26,7 +22,7 @@ export function useGameRulebooks(gameId: string): GameRulebooks {
 		stored,
 		chosen:
 			rulebooks.find(({ id }) => id === params.rulebook) ??
-			usualRulebook(rulebooks),
+			getDefaultRulebook(rulebooks),
 		choose,
 		upload: useRulebookUpload(gameId, choose),
 	};

@@ -1,4 +1,3 @@
-import type { Game } from "@lidlift/core/shapes/game";
 import type { Rulebook } from "@lidlift/core/shapes/rules";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
@@ -7,53 +6,60 @@ import type { ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { GameRow } from "../../shelf/game-row";
 import { GameSearch } from "../../shelf/game-search";
+import { getDefaultRulebookPerGame } from "../rulebooks/default-rulebook";
+import { RulebookRow } from "./rulebook-row";
 
-const MOST_SUGGESTIONS = 12;
+const MAX_SUGGESTIONS = 12;
+
+interface ChooseGameSheetProps {
+	rulebooks: Rulebook[];
+	onClose: () => void;
+}
 
 export function ChooseGameSheet({
 	rulebooks,
 	onClose,
-}: {
-	rulebooks: Rulebook[];
-	onClose: () => void;
-}): ReactNode {
+}: ChooseGameSheetProps): ReactNode {
 	const { games, plays, shelf } = useLibrary();
-	const withRulebook = new Set(
-		rulebooks
-			.filter(({ status }) => status === "ready")
-			.map(({ gameId }) => gameId),
+	const suggestedRulebooks = getDefaultRulebookPerGame(rulebooks).slice(
+		0,
+		MAX_SUGGESTIONS,
 	);
-	const lastPlayed = plays
-		.slice(0, MOST_SUGGESTIONS)
+	const recentGameIds = plays
+		.slice(0, MAX_SUGGESTIONS)
 		.map(({ gameId }) => gameId);
-	const suggested = [
-		...new Set([...withRulebook, ...lastPlayed, ...shelf.keys()]),
-	]
-		.slice(0, MOST_SUGGESTIONS)
+	const suggestedGames = [...new Set([...recentGameIds, ...shelf.keys()])]
+		.filter((id) => !suggestedRulebooks.some(({ gameId }) => gameId === id))
+		.slice(0, MAX_SUGGESTIONS)
 		.flatMap((id) => games.get(id) ?? []);
 
-	function open(game: Game) {
+	function openAssistant(gameId: string) {
 		onClose();
-		router.push(`/games/${game.id}/rules`);
+		router.push(`/games/${gameId}/rules`);
 	}
 
 	return (
 		<Sheet open tall title="Which game?" onClose={onClose}>
 			<GameSearch
-				onPick={open}
+				onPick={({ id }) => openAssistant(id)}
 				idle={
 					<>
-						{suggested.map((game) => (
+						{suggestedRulebooks.map((rulebook) => (
+							<RulebookRow
+								key={rulebook.id}
+								rulebook={rulebook}
+								onPress={() => openAssistant(rulebook.gameId)}
+							/>
+						))}
+						{suggestedGames.map((game) => (
 							<GameRow
 								key={game.id}
 								game={game}
-								note={withRulebook.has(game.id) ? "Rulebook ready" : undefined}
-								noteTone="accent"
-								onPress={() => open(game)}
+								onPress={() => openAssistant(game.id)}
 							/>
 						))}
 						<Text variant="muted" className="pt-4 text-center">
-							Search for any game, whether you own it or not.
+							Search for any game, owned or not.
 						</Text>
 					</>
 				}

@@ -1,55 +1,41 @@
 import type { Rulebook } from "@lidlift/core/shapes/rules";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
-import { Cover } from "@lidlift/ui/cover";
-import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RulebookFacts } from "../rulebooks/rulebook-facts";
-import { usualRulebook } from "../rulebooks/use-game-rulebooks";
+import { getDefaultRulebookPerGame } from "../rulebooks/default-rulebook";
+import { RulebookRow } from "./rulebook-row";
 
 export function RulebookGames({
 	rulebooks,
 }: {
 	rulebooks: Rulebook[];
 }): ReactNode {
-	const oneForEachGame = [
-		...new Set(rulebooks.map(({ gameId }) => gameId)),
-	].flatMap(
-		(gameId) =>
-			usualRulebook(
-				rulebooks.filter((rulebook) => rulebook.gameId === gameId),
-			) ?? [],
-	);
+	const defaults = getDefaultRulebookPerGame(rulebooks);
+	if (defaults.length === 0) return null;
 	return (
 		<View>
 			<SectionLabel className="pb-1">
-				{plural(oneForEachGame.length, "game")} with a rulebook
+				{plural(defaults.length, "game")} with a rulebook
 			</SectionLabel>
-			{oneForEachGame.map((rulebook) => {
-				const { gameId, game, status } = rulebook;
-				return (
-					<ListRow
-						key={gameId}
-						title={game.name}
-						subtitle={<RulebookFacts rulebook={rulebook} />}
-						leading={<Cover name={game.name} url={game.coverUrl} size={56} />}
-						trailing={false}
-						href={`/games/${gameId}/rules`}
-						actions={
-							status === "ready" && (
-								<Button
-									label="Guide"
-									aria-label={`Guide to ${game.name}`}
-									size="small"
-									href={`/games/${gameId}/guide`}
-								/>
-							)
-						}
-					/>
-				);
-			})}
+			{defaults.map((rulebook) => (
+				<RulebookRow
+					key={rulebook.id}
+					rulebook={rulebook}
+					href={`/games/${rulebook.gameId}/rules`}
+					actions={
+						rulebook.status === "ready" && (
+							<Button
+								label="Guide"
+								aria-label={`Guide to ${rulebook.game.name}`}
+								size="small"
+								href={`/games/${rulebook.gameId}/guide`}
+							/>
+						)
+					}
+				/>
+			))}
 		</View>
 	);
 }

@@ -9,14 +9,15 @@ export async function readRulebookPage(
 	db: Database,
 	viewer: Profile,
 	{ id, page }: { id: string; page: number },
-): Promise<Passage[]> {
+): Promise<{ passages: Passage[]; pageCount: number }> {
 	const { pages } = await findUsableRulebook(db, viewer, { id });
 	if (page > pages) throw notFound("Page");
-	return db.query<Passage>(
+	const passages = await db.query<Passage>(
 		`SELECT position, page, heading, text, '[]'::json AS marks FROM rulebook_chunks
 		WHERE rulebook_id = $id AND page = $page ORDER BY position`,
 		{ id, page },
 	);
+	return { passages, pageCount: pages };
 }
 
 export async function readGuide(

@@ -2,5 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Guide" },
-	async () => (await import("@/features/rules/guide/guide-screen")).GuideScreen,
+	async () => (await import("@/features/rules/screens")).GuideScreen,
 );

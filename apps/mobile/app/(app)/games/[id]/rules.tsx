@@ -2,7 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Rules" },
-	async () =>
-		(await import("@/features/rules/assistant/assistant-screen"))
-			.AssistantScreen,
+	async () => (await import("@/features/rules/screens")).AssistantScreen,
 );

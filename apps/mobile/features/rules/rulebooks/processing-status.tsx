@@ -1,0 +1,46 @@
+import type { Rulebook } from "@lidlift/core/shapes/rules";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RulebookArt } from "../rulebook-art";
+import type { RulebookUpload } from "./use-rulebook-upload";
+
+interface ProcessingStatusProps {
+	rulebook: Rulebook;
+	upload: RulebookUpload;
+}
+
+/** Renders nothing for a ready rulebook, or while its replacement is being uploaded. */
+export function ProcessingStatus({
+	rulebook: { status, message },
+	upload,
+}: ProcessingStatusProps): ReactNode {
+	if (status === "ready" || upload.transfer) return null;
+	if (status === "processing") {
+		return (
+			<EmptyState
+				art={<RulebookArt />}
+				title="Reading the rulebook"
+				message="This takes a few seconds, and carries on if you leave."
+			/>
+		);
+	}
+	return (
+		<View role="alert">
+			<EmptyState
+				icon="file-alert-outline"
+				tone="danger"
+				title="This one can't be read"
+				message={message ?? undefined}
+			>
+				<Button
+					label="Upload another PDF"
+					icon="tray-arrow-up"
+					variant="primary"
+					onPress={upload.start}
+				/>
+			</EmptyState>
+		</View>
+	);
+}
