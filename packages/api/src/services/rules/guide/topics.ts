@@ -15,7 +15,8 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/\b(goal|object|objective|aim|idea) of the game|\b(and|overview) (goal|objective)$|^how to win/,
 			/^(game )?overview$|^introduction|^about the game|^the idea/,
 		],
-		sentence: /\b(your|the) (goal|aim|object|objective)( of the game)? is\b|\bwins the game\b|\b(you|players)( all)? win\b|\bmost\b.*\bwins\b/i,
+		sentence:
+			/\b(your|the) (goal|aim|object|objective)( of the game)? is\b|\bwins the game\b|\b(you|players)( all)? win\b|\bmost\b.*\bwins\b/i,
 		mostSteps: 4,
 	},
 	setup: {
@@ -24,7 +25,8 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/\bset ?up\b|\bsetting up\b|\bprepar(ation|ing)\b/,
 			/^getting (started|ready)|^before (you|the|your) /,
 		],
-		sentence: /\b(middle|cent(er|re)) of the table\b|\bshuffle\b.*\bdeal\b|\beach player (starts|begins)\b|\bto set up\b/i,
+		sentence:
+			/\b(middle|cent(er|re)) of the table\b|\bshuffle\b.*\bdeal\b|\beach player (starts|begins)\b|\bto set up\b/i,
 		mostSteps: 20,
 	},
 	turn: {
@@ -41,15 +43,21 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/\bend(ing)?( of)?( the)? game\b(?! scoring)|\bgame (ends?|over)\b(?! scoring)/,
 			/^winning|^victory( conditions| and defeat)?$|^the end$|^endgame$/,
 		],
-		sentence: /\bgame (immediately )?(ends|is over)\b|\b(triggers the end of|ends) the game\b/i,
+		sentence:
+			/\bgame (immediately )?(ends|is over)\b|\b(triggers the end of|ends) the game\b/i,
 		mostSteps: 6,
 	},
 	scoring: {
-		headings: [/\b(final|end ?game|game end) scor/, /\bscor(ing|es?)$|^scoring\b(?! (pad|track|marker))|^counting (up|points)/],
-		sentence: /\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? up\b.*\bpoints\b/i,
+		headings: [
+			/\b(final|end ?game|game end) scor/,
+			/\bscor(ing|es?)$|^scoring\b(?! (pad|track|marker))|^counting (up|points)/,
+		],
+		sentence:
+			/\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? up\b.*\bpoints\b/i,
 		mostSteps: 12,
 	},
 };
 
 /** Sections about another way to play, which a first game leaves out. */
-export const SIDELINE = /\b(solo|variants?|advanced|expansions?|examples?|optional|faq|tips?|credits|appendix|index)\b/;
+export const SIDELINE =
+	/\b(solo|variants?|advanced|expansions?|examples?|optional|faq|tips?|credits|appendix|index)\b/;

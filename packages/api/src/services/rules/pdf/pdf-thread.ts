@@ -7,21 +7,38 @@ const COUNT_TIMEOUT_MS = 60_000;
 const READ_TIMEOUT_MS = 180_000;
 
 // One rulebook is read at a time, which leaves the second thread free to count an upload's pages.
-const inThread = threadPool<typeof tasks>(new URL("./pdf-tasks.ts", import.meta.url), {
-	maxThreads: 2,
-	resourceLimits: { maxOldGenerationSizeMb: 384 },
-});
+const inThread = threadPool<typeof tasks>(
+	new URL("./pdf-tasks.ts", import.meta.url),
+	{
+		maxThreads: 2,
+		resourceLimits: { maxOldGenerationSizeMb: 384 },
+	},
+);
 
 /** No sound rulebook runs out of time or memory. */
 function blameFile(error: NodeJS.ErrnoException): never {
-	const isRunaway = error.name === "AbortError" || error.code === "ERR_WORKER_OUT_OF_MEMORY";
+	const isRunaway =
+		error.name === "AbortError" || error.code === "ERR_WORKER_OUT_OF_MEMORY";
 	throw isRunaway ? unreadable("damaged") : error;
 }
 
 export function countPdfPages(context: Context, path: string): Promise<number> {
-	return inThread(context, "countPages", path, AbortSignal.timeout(COUNT_TIMEOUT_MS)).catch(blameFile);
+	return inThread(
+		context,
+		"countPages",
+		path,
+		AbortSignal.timeout(COUNT_TIMEOUT_MS),
+	).catch(blameFile);
 }
 
-export function readPdfText(context: Context, path: string): Promise<tasks.RulebookText> {
-	return inThread(context, "readText", path, AbortSignal.timeout(READ_TIMEOUT_MS)).catch(blameFile);
+export function readPdfText(
+	context: Context,
+	path: string,
+): Promise<tasks.RulebookText> {
+	return inThread(
+		context,
+		"readText",
+		path,
+		AbortSignal.timeout(READ_TIMEOUT_MS),
+	).catch(blameFile);
 }

@@ -1,5 +1,11 @@
 import { getResolvedPDFJS, type getDocumentProxy } from "unpdf";
-import { gapBetween, joinLines, shareBaseline, type Line, type Page } from "./line";
+import {
+	gapBetween,
+	joinLines,
+	shareBaseline,
+	type Line,
+	type Page,
+} from "./line";
 
 export type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 
@@ -13,11 +19,21 @@ function joinNeighbours(runs: Line[]): Line[] {
 	runs.forEach((run, index) => {
 		const before = runs[index - 1];
 		// Outlined and shadowed type is drawn twice.
-		if (before?.text === run.text && shareBaseline(before, run) && Math.abs(before.left - run.left) < run.size / 5) return;
+		if (
+			before?.text === run.text &&
+			shareBaseline(before, run) &&
+			Math.abs(before.left - run.left) < run.size / 5
+		)
+			return;
 		const line = lines.at(-1);
-		const gap = line && shareBaseline(line, run) ? gapBetween(line, run) : Infinity;
+		const gap =
+			line && shareBaseline(line, run) ? gapBetween(line, run) : Infinity;
 		if (line && Math.abs(gap) < WIDEST_SPACE_EMS) {
-			lines[lines.length - 1] = joinLines(line, run, gap > SPACE_EMS ? " " : "");
+			lines[lines.length - 1] = joinLines(
+				line,
+				run,
+				gap > SPACE_EMS ? " " : "",
+			);
 		} else lines.push(run);
 	});
 	return lines;
@@ -34,10 +50,26 @@ export async function readPage(pdf: Pdf, number: number): Promise<Page> {
 	const runs = items.flatMap((item): Line[] => {
 		if (!("str" in item)) return [];
 		const text = item.str.replace(UNPRINTABLE, "").trim();
-		const [across = 0, slope = 0, , height = 0, left = 0, baseline = 0]: number[] = Util.transform(viewport.transform, item.transform);
+		const [
+			across = 0,
+			slope = 0,
+			,
+			height = 0,
+			left = 0,
+			baseline = 0,
+		]: number[] = Util.transform(viewport.transform, item.transform);
 		const size = Math.round(Math.abs(height) * 2) / 2;
 		if (!text || !size || Math.abs(slope) > Math.abs(across)) return [];
-		return [{ text, left, right: left + item.width, baseline, size, font: item.fontName }];
+		return [
+			{
+				text,
+				left,
+				right: left + item.width,
+				baseline,
+				size,
+				font: item.fontName,
+			},
+		];
 	});
 	return { height: viewport.height, lines: joinNeighbours(runs) };
 }

@@ -1,12 +1,19 @@
 import { groupAdjacent } from "./group-adjacent";
-import { CELL_DIVIDER, gapBetween, joinLines, shareBaseline, type Line } from "./line";
+import {
+	CELL_DIVIDER,
+	gapBetween,
+	joinLines,
+	shareBaseline,
+	type Line,
+} from "./line";
 import { LIST_MARKER } from "./prose";
 
 const PROSE_EMS = 10;
 const CELL_GAP_EMS = 2.5;
 
 function countProse(lines: Line[]): number {
-	return lines.filter((line) => line.right - line.left >= PROSE_EMS * line.size).length;
+	return lines.filter((line) => line.right - line.left >= PROSE_EMS * line.size)
+		.length;
 }
 
 /** Where a second column starts: the edge with the most prose on both sides. A table's short cells make none. */
@@ -46,9 +53,18 @@ export function inReadingOrder(lines: Line[]): Line[] {
 	const gutter = findGutter(lines);
 	if (gutter === undefined) return toRows(lines).map(joinRow);
 
-	const spans = (row: Line[]): boolean => row.some((line) => line.left < gutter && line.right >= gutter);
+	const spans = (row: Line[]): boolean =>
+		row.some((line) => line.left < gutter && line.right >= gutter);
 	const regions = spans(lines)
-		? groupAdjacent(toRows(lines), (row, [first]) => spans(row) === spans(first)).map((rows) => rows.flat())
-		: [lines.filter((line) => line.left < gutter), lines.filter((line) => line.left >= gutter)];
-	return regions.length > 1 ? regions.flatMap(inReadingOrder) : toRows(lines).map(joinRow);
+		? groupAdjacent(
+				toRows(lines),
+				(row, [first]) => spans(row) === spans(first),
+			).map((rows) => rows.flat())
+		: [
+				lines.filter((line) => line.left < gutter),
+				lines.filter((line) => line.left >= gutter),
+			];
+	return regions.length > 1
+		? regions.flatMap(inReadingOrder)
+		: toRows(lines).map(joinRow);
 }

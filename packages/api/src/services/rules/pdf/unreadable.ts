@@ -2,7 +2,8 @@ import { Refusal } from "@lidlift/core/refusal";
 
 const MESSAGES = {
 	locked: "This PDF is locked with a password. Upload a copy without one.",
-	damaged: "This file is damaged, or isn't a PDF. Download the rulebook again and upload that.",
+	damaged:
+		"This file is damaged, or isn't a PDF. Download the rulebook again and upload that.",
 	scanned:
 		"This PDF is scanned: its pages are pictures, with no text to read. The publisher's own PDF usually has text.",
 };

@@ -2,7 +2,6 @@ import { extractConcepts, type Concept } from "./concepts";
 import {
 	createSentenceIndex,
 	type IndexedChunk,
-	type Sentence,
 	type SentenceIndex,
 } from "./sentence-index";
 import { termsOf } from "./terms";

@@ -9,7 +9,8 @@ interface Word {
 }
 
 // Chinese and Japanese put no spaces between words, so there each character is one.
-const WORD = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]|[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’]\p{L}+)?/gu;
+const WORD =
+	/[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]|[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’]\p{L}+)?/gu;
 
 const fillers = new Set(FILLER_WORDS.trim().split(/\s+/));
 
@@ -25,7 +26,11 @@ export function wordsOf(text: string): Word[] {
 	return [...text.matchAll(WORD)].flatMap(({ 0: written, index: start }) => {
 		const word = foldName(written.replace(/['’]s$/i, ""));
 		if (fillers.has(word)) return [];
-		return { term: stemmer(plainForms.get(word) ?? word), start, end: start + written.length };
+		return {
+			term: stemmer(plainForms.get(word) ?? word),
+			start,
+			end: start + written.length,
+		};
 	});
 }
 
