@@ -9,7 +9,7 @@ interface SelectRowProps<Value> {
 	caption?: string;
 	/** The title of the option sheet. */
 	question: string;
-	options: { value: Value; label: string; hint?: string }[];
+	options: readonly { value: Value; label: string; hint?: string }[];
 	/** Null is rendered as unset. */
 	value: Value;
 	onChange: (value: Value) => void;
