@@ -1,6 +1,6 @@
 import type { SentenceIndex } from "./sentence-index";
 import { termsOf } from "./terms";
-import { SYNONYMS } from "./vocabulary";
+import { LIGHT_WORDS, SYNONYMS } from "./vocabulary";
 
 interface ThemePattern {
 	/** The first word of a line of SYNONYMS. */
@@ -33,7 +33,10 @@ const commonGroups = SYNONYMS.trim()
 	.split("\n")
 	.map((line) => line.split(",").map((phrase) => termsOf(phrase).join(" ")));
 
-const commonPhrases = new Set(commonGroups.flat());
+const commonPhrases = new Set([
+	...commonGroups.flat(),
+	...termsOf(LIGHT_WORDS),
+]);
 
 function findThemeTerms(
 	{ context, pattern }: ThemePattern,
