@@ -23,3 +23,10 @@ jest.mock("expo-crypto", () => ({
 jest.mock("expo-network", () => ({
 	addNetworkStateListener: () => ({ remove() {} }),
 }));
+
+// On Android the package throws on import when its TurboModules are not registered.
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: "DateTimePicker",
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
