@@ -1,3 +1,4 @@
+import { friendRoutes } from "@lidlift/core/routes/friends";
 import { householdRoutes } from "@lidlift/core/routes/households";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import { shelfRoutes } from "@lidlift/core/routes/shelf";
@@ -10,7 +11,13 @@ import {
 	leaveHousehold,
 	removeMember,
 } from "../support/households";
-import { catalogGame, manualGame, shelfOf, shelve } from "../support/records";
+import {
+	befriend,
+	catalogGame,
+	manualGame,
+	shelfOf,
+	shelve,
+} from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();
@@ -122,3 +129,20 @@ test(
 			);
 	},
 );
+
+test("computes a friend's overlap from the shared shelf, without games kept aside", async () => {
+	const [owner, member, friend] = await createPeople(server, 3);
+	const sharedGame = await catalogGame(owner, "Azul");
+	const keptAsideGame = await catalogGame(owner, "Pandemic");
+	await shelve(owner, sharedGame);
+	await shelve(member, keptAsideGame);
+	for (const game of [sharedGame, keptAsideGame]) await shelve(friend, game);
+	await befriend(member, friend);
+	await joinHousehold(member, (await createHousehold(owner)).inviteCode, false);
+
+	const { items } = await friend.call(friendRoutes.getFriendShelf, {
+		params: { id: member.id },
+		query: { overlap: "1" },
+	});
+	expect(items).toMatchObject([{ game: { id: sharedGame.id } }]);
+});
