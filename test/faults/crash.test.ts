@@ -1,9 +1,10 @@
 import { expect, test } from "vitest";
-import { catalogGame, logPlay, playsOf } from "../support/records";
+import { playsOf } from "../support/records";
 import { pdfOfLength, processed, uploadRulebook } from "../support/rulebooks";
 import { useServerProcess } from "../support/use-server-process";
 import { lockTable } from "./support/lock-table";
 import { PLAY_COUNT, writePlaysWithFaults } from "./support/play-writers";
+import { startBlockedWrite } from "./support/start-blocked-write";
 
 const server = useServerProcess();
 
@@ -18,13 +19,7 @@ test("stores every acknowledged play exactly once across a SIGKILL", async () =>
 });
 
 test("stores no part of a play when SIGKILL interrupts its transaction", async () => {
-	const person = await server.newPerson();
-	const game = await catalogGame(person, "Azul");
-	const lock = await lockTable(server, "play_participants");
-	const result = logPlay(person, game, {
-		participants: [{ guestName: "Jon" }],
-	}).catch((error) => error);
-	await lock.waitForBlockedWrite();
+	const { person, lock, result } = await startBlockedWrite(server);
 
 	await server.kill();
 	await lock.release();

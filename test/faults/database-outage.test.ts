@@ -1,12 +1,13 @@
 import { healthRoutes } from "@lidlift/core/routes/health";
 import { queryOnce, siblingUrl } from "@lidlift/dev-server/postgres";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
-import { catalogGame, logPlay, playsOf, shelfOf } from "../support/records";
+import { playsOf, shelfOf } from "../support/records";
 import { pdfOfLength, processed, uploadRulebook } from "../support/rulebooks";
 import type { TestPerson } from "../support/test-server";
 import { useServerProcess } from "../support/use-server-process";
 import { lockTable } from "./support/lock-table";
 import { PLAY_COUNT, writePlaysWithFaults } from "./support/play-writers";
+import { startBlockedWrite } from "./support/start-blocked-write";
 
 const TERMINATE_CONNECTIONS = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 	WHERE datname = $1 AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
@@ -34,13 +35,7 @@ test("stores every acknowledged play exactly once while connections are terminat
 });
 
 test("returns 503 and rolls back when a write's connection is terminated", async () => {
-	const person = await server.newPerson();
-	const game = await catalogGame(person, "Azul");
-	const lock = await lockTable(server, "play_participants");
-	const result = logPlay(person, game, {
-		participants: [{ guestName: "Jon" }],
-	}).catch((error) => error);
-	await lock.waitForBlockedWrite();
+	const { person, lock, result } = await startBlockedWrite(server);
 
 	await lock.client.query(TERMINATE_CONNECTIONS, [getDatabaseName()]);
 	await lock.release();

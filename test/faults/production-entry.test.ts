@@ -8,7 +8,7 @@ import { createHousehold, joinHousehold } from "../support/households";
 import { makeMember } from "../support/make-member";
 import { catalogGame, logPlay } from "../support/records";
 import { useServerProcess } from "../support/use-server-process";
-import { lockTable } from "./support/lock-table";
+import { startBlockedWrite } from "./support/start-blocked-write";
 
 const server = useServerProcess();
 
@@ -70,17 +70,15 @@ describe("shutdown", () => {
 	test("completes an in-flight write before it exits on SIGTERM", async () => {
 		const checkHealth = () =>
 			server.visitor.call(healthRoutes.checkHealth, {}).catch((error) => error);
-		const person = await server.newPerson();
-		const game = await catalogGame(person, "Azul");
-		const lock = await lockTable(server, "plays");
-		const response = logPlay(person, game);
-		await lock.waitForBlockedWrite();
+		const { lock, result } = await startBlockedWrite(server);
 
 		const exitCode = server.kill("SIGTERM");
 		await expect.poll(checkHealth).toMatchObject({ name: "NoConnection" });
 		await lock.release();
 
-		expect(await response).toMatchObject({ gameId: game.id });
+		expect(await result).toMatchObject({
+			participants: [{ guestName: "Jon" }],
+		});
 		expect(await exitCode).toBe(0);
 	});
 });
