@@ -1,26 +1,28 @@
 import { householdRoutes } from "@lidlift/core/routes/households";
 import { Dialog } from "@lidlift/ui/dialog";
 import type { ReactNode } from "react";
+import { getFirstName } from "@/features/friends/first-name";
 import { api } from "@/lib/api";
 import { useHouseholdChange } from "./use-household-change";
 import type { Member } from "./use-members";
 
 export function RemoveDialog({
-	member: { id, displayName },
+	member,
 	onClose,
 }: {
 	member: Member;
 	onClose: () => void;
 }): ReactNode {
+	const firstName = getFirstName(member);
 	const remove = useHouseholdChange(
-		() => api.call(householdRoutes.removeMember, { params: { id } }),
-		`${displayName} was removed`,
+		() => api.call(householdRoutes.removeMember, { params: { id: member.id } }),
+		`${firstName} was removed`,
 		onClose,
 	);
 	return (
 		<Dialog
 			open
-			title={`Remove ${displayName}?`}
+			title={`Remove ${firstName}?`}
 			message="They get back the games that they brought or added, and the shared shelf keeps its copies. A membership stays with the household. The invite code changes, so they can't rejoin with it."
 			confirmLabel="Remove"
 			danger
