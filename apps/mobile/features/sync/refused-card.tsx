@@ -14,24 +14,24 @@ import { useLibrary } from "@/lib/library/use-library";
 import { useReplica } from "@/lib/library/use-replica";
 import { EditRow } from "./edit-row";
 
-const buttons = {
+const buttonProps = {
 	saveAsGuest: { label: "Save as guest", icon: "account-outline" },
 	toMyShelf: { label: "Add to my shelf", icon: "bookshelf" },
 	withOwnGame: { label: "Save as my own game", icon: "pencil-outline" },
-	tryAgain: { label: "Try again", variant: "ghost" },
-	discard: { label: "Discard", variant: "ghost" },
+	tryAgain: { label: "Try again", className: "grow" },
+	discard: { label: "Discard", className: "grow" },
 } as const;
 
 export function RefusedCard({ refused }: { refused: RefusedEdit }): ReactNode {
 	const { edit, message, dependents } = refused;
 	const replica = useReplica();
-	const ways = waysOut(refused, useLibrary());
+	const resolutions = waysOut(refused, useLibrary());
 	const [discard, setDiscard] = useState<WayOut | null>(null);
 
-	function take(way: WayOut): void {
+	function applyResolution(resolution: WayOut): void {
 		setDiscard(null);
 		replica
-			.take(way)
+			.take(resolution)
 			.catch((error) => showToast(errorMessage(error), { tone: "danger" }));
 	}
 
@@ -44,16 +44,19 @@ export function RefusedCard({ refused }: { refused: RefusedEdit }): ReactNode {
 					Waiting with it: {plural(dependents.length, "later change")}
 				</Text>
 			)}
-			<View className="flex-row flex-wrap gap-1">
-				{ways.map((way) => (
+			<View className="flex-row flex-wrap gap-2 pt-1">
+				{resolutions.map((resolution) => (
 					<Button
-						key={way.kind}
+						key={resolution.kind}
 						size="small"
-						{...buttons[way.kind]}
-						{...(way.kind === "toMyShelf" &&
+						className="grow basis-[260px]"
+						{...buttonProps[resolution.kind]}
+						{...(resolution.kind === "toMyShelf" &&
 							edit.name !== "addToShelf" && { label: "Apply to my shelf" })}
 						onPress={() =>
-							way.kind === "discard" ? setDiscard(way) : take(way)
+							resolution.kind === "discard"
+								? setDiscard(resolution)
+								: applyResolution(resolution)
 						}
 					/>
 				))}
@@ -65,7 +68,7 @@ export function RefusedCard({ refused }: { refused: RefusedEdit }): ReactNode {
 					title="Discard this change?"
 					message={`${describeEdit(edit)}: this is only on this device, so it will be gone for good.`}
 					confirmLabel="Discard"
-					onConfirm={() => take(discard)}
+					onConfirm={() => applyResolution(discard)}
 					onClose={() => setDiscard(null)}
 				/>
 			)}
