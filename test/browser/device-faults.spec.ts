@@ -90,7 +90,8 @@ test.describe("full storage", () => {
 				notes: createLongNotes(),
 			});
 		await limitStorage(ana.page, server.url, 200_000);
-		await openSyncedShelf(ana);
+		await ana.page.goto("/sync");
+		await expect(ana.page.getByText("no room for a full copy")).toBeVisible();
 
 		await submitPlayForm(ana.page, azul.id, createLongNotes());
 		await expect.poll(() => playsOf(ana)).toHaveLength(21);

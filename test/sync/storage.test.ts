@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { logPlay as logPlayOnServer } from "../support/records";
 import { setUp } from "./support/set-up";
 
 const LONG_NOTES = "🎲".repeat(9999);
@@ -34,6 +35,29 @@ test("full storage gives up the cached plays, then the shelf, and never an edit"
 	expect(await reopened.sync()).toBe(true);
 	expect(playsOnServer()).toHaveLength(3);
 	expect(reopened.library().plays).toHaveLength(3);
+});
+
+test("isStorageFull is set until the pulled snapshot fits", async () => {
+	const { ana, azul, app, phone } = await setUp();
+	await logPlayOnServer(ana, azul, { notes: LONG_NOTES });
+	phone.storage.room = phone.storage.used() + 5000;
+	await app.sync();
+	expect(app.getState().isStorageFull).toBe(true);
+
+	phone.storage.room = Infinity;
+	await app.sync();
+	expect(app.getState().isStorageFull).toBe(false);
+});
+
+test("a snapshot is stored when it fits only without the previous one", async () => {
+	const { ana, azul, app, phone } = await setUp();
+	await logPlayOnServer(ana, azul, { notes: LONG_NOTES });
+	await app.sync();
+	phone.storage.room = phone.storage.used() + 5000;
+
+	await logPlayOnServer(ana, azul);
+	await app.sync();
+	expect((await phone.open(ana)).library().plays).toHaveLength(2);
 });
 
 test("a damaged cache is pulled again, and mended", async () => {

@@ -14,6 +14,8 @@ export interface ReplicaState {
 	trouble: Error | null;
 	/** By the server's clock. */
 	lastSyncedAt: number | null;
+	/** The last pull did not fit in storage, so it can't be reopened offline. */
+	isStorageFull: boolean;
 }
 
 interface Sources {
@@ -35,16 +37,17 @@ export function createStateStore(profile: Profile): StateStore {
 	let backlog = backlogOf([]);
 	const overlay = createOverlay(base);
 
-	function derive({ snapshot, edits, trouble }: Sources): ReplicaState {
+	function deriveState({ snapshot, edits, trouble }: Sources): ReplicaState {
 		return {
 			library: overlay(base, edits),
 			loaded: { shelf: Boolean(snapshot), plays: Boolean(snapshot?.months) },
 			backlog,
 			trouble,
 			lastSyncedAt: snapshot?.pulledAt ?? null,
+			isStorageFull: snapshot?.isStorageFull ?? false,
 		};
 	}
-	let state = derive(sources);
+	let state = deriveState(sources);
 
 	return {
 		getState: () => state,
@@ -54,13 +57,13 @@ export function createStateStore(profile: Profile): StateStore {
 		},
 		update(changes) {
 			const { snapshot, edits } = changes;
-			const isNews =
+			const hasNewData =
 				snapshot?.parts !== sources.snapshot?.parts ||
 				snapshot?.months !== sources.snapshot?.months;
-			if (snapshot && isNews) base = buildLibrary(snapshot);
+			if (snapshot && hasNewData) base = buildLibrary(snapshot);
 			if (edits) backlog = backlogOf(edits);
 			sources = { ...sources, ...changes };
-			state = derive(sources);
+			state = deriveState(sources);
 			for (const listener of listeners) listener();
 		},
 	};

@@ -13,19 +13,20 @@ import { useReplicaState } from "@/lib/library/use-replica";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { describeMoment } from "./describe-moment";
 
-interface Standing {
+interface SummaryContent {
 	icon: IconName;
 	tone: Tone;
 	title: string;
 	message: string;
 }
 
-function useStanding(): Standing {
+function useSummaryContent(): SummaryContent {
 	const { waiting, refused } = useSyncStatus();
-	const online = useOnline();
+	const isOnline = useOnline();
 	const trouble = useReplicaState((state) => state.trouble);
-	const hasEverything = useReplicaState(({ loaded }) => loaded.plays);
-	if (!online)
+	const hasLoadedPlays = useReplicaState(({ loaded }) => loaded.plays);
+	const isStorageFull = useReplicaState((state) => state.isStorageFull);
+	if (!isOnline)
 		return {
 			icon: "cloud-off-outline",
 			tone: "muted",
@@ -40,7 +41,7 @@ function useStanding(): Standing {
 			title: "Syncing is held up",
 			message: `Your changes are safe on this device. ${trouble.message}`,
 		};
-	if (waiting || !hasEverything)
+	if (waiting || !hasLoadedPlays)
 		return {
 			icon: "cloud-sync-outline",
 			tone: "accent",
@@ -54,6 +55,14 @@ function useStanding(): Standing {
 			title: `${plural(refused, "change needs", "changes need")} you`,
 			message: "Everything else is synced.",
 		};
+	if (isStorageFull)
+		return {
+			icon: "cloud-check-outline",
+			tone: "win",
+			title: "Everything is synced",
+			message:
+				"But this device has no room for a full copy. Free some space to use Lidlift with no connection.",
+		};
 	return {
 		icon: "cloud-check-outline",
 		tone: "friend",
@@ -64,7 +73,7 @@ function useStanding(): Standing {
 }
 
 export function SyncSummary(): ReactNode {
-	const { icon, tone, title, message } = useStanding();
+	const { icon, tone, title, message } = useSummaryContent();
 	const lastSyncedAt = useReplicaState((state) => state.lastSyncedAt);
 	const sync = useMutation({ mutationFn: usePull() });
 	return (

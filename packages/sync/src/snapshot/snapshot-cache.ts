@@ -47,17 +47,32 @@ function pagesOf(months: readonly MonthOfPlays[]): [string, unknown][] {
 	);
 }
 
-/** Stops at the first entry that doesn't fit. The app works on from memory, and the next pull tries again. */
-async function writeMissing(
+/** Returns false at the first entry that doesn't fit. The app then runs from memory, and the next pull retries. */
+async function writeMissingEntries(
 	storage: ProfileStorage,
 	entries: Iterable<[string, unknown]>,
-): Promise<void> {
-	const stored = new Set(await storage.keys(storageKeys.cache));
+): Promise<boolean> {
+	const storedKeys = new Set(await storage.keys(storageKeys.cache));
 	try {
 		for (const [key, value] of entries)
-			if (!stored.has(key)) await storage.write(key, JSON.stringify(value));
+			if (!storedKeys.has(key)) await storage.write(key, JSON.stringify(value));
+		return true;
 	} catch {
-		return;
+		return false;
+	}
+}
+
+async function writeIndex(
+	storage: ProfileStorage,
+	index: CacheIndex,
+): Promise<boolean> {
+	try {
+		await storage.write(INDEX_KEY, JSON.stringify(index));
+		return true;
+	} catch {
+		// The previous snapshot lacks the acknowledged edits that are about to leave the queue, so it must not load.
+		await storage.remove([INDEX_KEY]);
+		return false;
 	}
 }
 
@@ -112,10 +127,11 @@ export function writeMonths(
 	return writeMissing(storage, pagesOf(months));
 }
 
+/** Returns whether the whole snapshot fit. */
 export async function writeSnapshot(
 	storage: ProfileStorage,
 	{ parts, months, etag, pulledAt }: Snapshot,
-): Promise<void> {
+): Promise<boolean> {
 	const names = partName.options;
 	const entries = new Map([
 		...names.map((name): [string, unknown] => [
@@ -126,7 +142,7 @@ export async function writeSnapshot(
 	]);
 	const digests = Object.fromEntries(
 		names.map((name) => [name, parts[name].digest]),
-	);
+	) as Manifest["parts"];
 	const index = {
 		parts: digests,
 		months: months?.map(listed) ?? null,
@@ -134,15 +150,17 @@ export async function writeSnapshot(
 		pulledAt,
 	};
 
-	await writeMissing(storage, entries);
-	await storage
-		.write(INDEX_KEY, JSON.stringify(index))
-		// The old snapshot lacks edits that are about to leave the queue. None is better than that one.
-		.catch(() => storage.remove([INDEX_KEY]));
-	const unused = (await storage.keys(storageKeys.everyCache)).filter(
+	async function writeEntriesAndIndex(): Promise<boolean> {
+		const hasAllEntries = await writeMissingEntries(storage, entries);
+		return (await writeIndex(storage, index)) && hasAllEntries;
+	}
+
+	const isComplete = await writeEntriesAndIndex();
+	const unusedKeys = (await storage.keys(storageKeys.everyCache)).filter(
 		(key) => key !== INDEX_KEY && !entries.has(key),
 	);
-	await storage.remove(unused);
-	// What found no room beside the old snapshot may find it now.
-	if (unused.length) await writeMissing(storage, entries);
+	await storage.remove(unusedKeys);
+	if (isComplete || unusedKeys.length === 0) return isComplete;
+	// Removing the previous snapshot freed space.
+	return writeEntriesAndIndex();
 }

@@ -35,7 +35,7 @@ export function createSnapshotKeeper(
 ): SnapshotKeeper {
 	let held: Snapshot | undefined;
 
-	function hold(snapshot: Snapshot): Snapshot {
+	function publishSnapshot(snapshot: Snapshot): Snapshot {
 		held = snapshot;
 		onSnapshot(snapshot);
 		return snapshot;
@@ -63,35 +63,35 @@ export function createSnapshotKeeper(
 		if (!index || index.pulledAt < (held?.pulledAt ?? 0)) return false;
 		const { etag, pulledAt } = index;
 		if (held && etag && etag === held.etag) {
-			hold({ ...held, pulledAt });
+			publishSnapshot({ ...held, pulledAt });
 			return true;
 		}
 
 		const parts = await readParts(storage, index.parts, held?.parts);
 		if (!parts) return false;
-		if (!held?.months) hold({ parts, months: null, etag: null, pulledAt });
+		if (!held?.months) publishSnapshot({ parts, months: null, etag: null, pulledAt });
 		const months = await monthsAtHand(index.months ?? []);
 		if (months.size !== index.months?.length) return false;
-		hold({ parts, months: [...months.values()], etag, pulledAt });
+		publishSnapshot({ parts, months: [...months.values()], etag, pulledAt });
 		return true;
 	}
 
-	/** The clock goes first, so that no edit is ever stamped earlier than what was on screen. */
-	async function store(snapshot: Snapshot): Promise<void> {
+	/** Saves the clock first, so that no edit is stamped earlier than the snapshot that it was made on. */
+	async function storeSnapshot(snapshot: Snapshot): Promise<boolean> {
 		await clock.save();
-		await writeSnapshot(storage, snapshot);
+		return writeSnapshot(storage, snapshot);
 	}
 
 	/** On a new device the shelf takes one request. */
 	async function pullShelf(): Promise<Snapshot> {
 		const parts = await fetchAllParts(send);
-		const snapshot = hold({
+		const snapshot = publishSnapshot({
 			parts,
 			months: null,
 			etag: null,
 			pulledAt: clock.now(),
 		});
-		await store(snapshot);
+		await storeSnapshot(snapshot);
 		return snapshot;
 	}
 
@@ -125,8 +125,8 @@ export function createSnapshotKeeper(
 		load,
 		async pull() {
 			const snapshot = await fetchSnapshot(held ?? (await pullShelf()));
-			await store(snapshot);
-			hold(snapshot);
+			const isStored = await storeSnapshot(snapshot);
+			publishSnapshot({ ...snapshot, isStorageFull: !isStored });
 		},
 	};
 }

@@ -12,6 +12,8 @@ export interface Snapshot {
 	etag: string | null;
 	/** Server time, in milliseconds. */
 	pulledAt: number;
+	/** Part of the snapshot is in memory only. */
+	isStorageFull?: boolean;
 }
 
 /** A play that changed during a pull may appear in two months, or reference a game that only the next pull fetches. */
