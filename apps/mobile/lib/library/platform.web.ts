@@ -4,6 +4,8 @@ import type { Platform } from "./platform";
 
 // Not AsyncStorage: in a browser that is localStorage, which holds about 5 MB.
 const store = createStore("lidlift", "library");
+// Opens the database while the app starts. If that fails, the first real read reports the error.
+keys(store).catch(() => undefined);
 
 function openTabs(name: string): Tabs {
 	let channel: BroadcastChannel | undefined;

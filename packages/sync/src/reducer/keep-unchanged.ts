@@ -39,6 +39,7 @@ function keepPlays(
 	after: readonly Play[],
 ): readonly Play[] {
 	if (before === after) return before;
+	if (before.length === 0 && after.length > 0) return after;
 	const suffixLength = countCommonSuffix(before, after);
 	const oldHead = before.slice(0, before.length - suffixLength);
 	const oldPlaysById = new Map(oldHead.map((play) => [play.id, play]));

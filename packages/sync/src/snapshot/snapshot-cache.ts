@@ -77,7 +77,10 @@ async function writeIndex(
 }
 
 /** A damaged entry is removed, so that the next pull writes it anew. */
-async function readEntry<Value>(storage: ProfileStorage, key: string): Promise<Value | undefined> {
+async function readEntry<Value>(
+	storage: ProfileStorage,
+	key: string,
+): Promise<Value | undefined> {
 	const [text] = await storage.read([key]);
 	const value = parseStored<Value>(text);
 	if (text !== undefined && !value) await storage.remove([key]);
@@ -100,7 +103,10 @@ export async function readParts(
 		(name) => held?.[name].digest !== digests[name],
 	);
 	const read = await Promise.all(
-		names.map(async (name) => [name, await readEntry(storage, partKey(name, digests[name]))]),
+		names.map(async (name) => [
+			name,
+			await readEntry(storage, partKey(name, digests[name])),
+		]),
 	);
 	if (read.some(([, part]) => !part)) return undefined;
 	return { ...held, ...Object.fromEntries(read) } as Parts;

@@ -69,7 +69,8 @@ export function createSnapshotKeeper(
 
 		const parts = await readParts(storage, index.parts, held?.parts);
 		if (!parts) return false;
-		if (!held?.months) publishSnapshot({ parts, months: null, etag: null, pulledAt });
+		if (!held?.months)
+			publishSnapshot({ parts, months: null, etag: null, pulledAt });
 		const months = await monthsAtHand(index.months ?? []);
 		if (months.size !== index.months?.length) return false;
 		publishSnapshot({ parts, months: [...months.values()], etag, pulledAt });

@@ -17,7 +17,7 @@ export interface Snapshot {
 }
 
 /** A play that changed during a pull may appear in two months, or reference a game that only the next pull fetches. */
-function collectPlays(
+function collectValidPlays(
 	months: readonly MonthOfPlays[],
 	games: LocalLibrary["games"],
 ): Play[] {
@@ -32,11 +32,17 @@ function collectPlays(
 	return [...plays.values()];
 }
 
-export function buildLibrary({ parts, months }: Snapshot): LocalLibrary {
+export function buildLibrary(snapshot: Snapshot): LocalLibrary {
+	const { parts, etag } = snapshot;
+	const months = snapshot.months ?? [];
 	const library = libraryOfParts(parts);
+	// With an ETag, all parts and months match one manifest, so no play needs validating.
+	const plays = etag
+		? months.flatMap((month) => month.plays)
+		: collectValidPlays(months, library.games);
 	return {
 		...library,
 		removed: byGameId(parts.shelf.data.removed),
-		plays: collectPlays(months ?? [], library.games),
+		plays,
 	};
 }
