@@ -12,8 +12,8 @@ const BEAT_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 
 /** The session has ended. The queue waits until the same person signs in again. */
-export function isPaused({ trouble }: ReplicaState): boolean {
-	return trouble instanceof Refusal && trouble.status === 401;
+export function isPaused({ syncError }: ReplicaState): boolean {
+	return syncError instanceof Refusal && syncError.status === 401;
 }
 
 /** Syncs now, after each edit, on waking and at a slow beat, until the returned function is called. */

@@ -11,7 +11,7 @@ export interface ReplicaState {
 	loaded: { shelf: boolean; plays: boolean };
 	backlog: Backlog;
 	/** Why the last sync did not finish. */
-	trouble: Error | null;
+	syncError: Error | null;
 	/** By the server's clock. */
 	lastSyncedAt: number | null;
 	/** The last pull did not fit in storage, so it can't be reopened offline. */
@@ -21,7 +21,7 @@ export interface ReplicaState {
 interface Sources {
 	snapshot: Snapshot | undefined;
 	edits: readonly QueuedEdit[];
-	trouble: Error | null;
+	syncError: Error | null;
 }
 
 export interface StateStore {
@@ -32,17 +32,17 @@ export interface StateStore {
 
 export function createStateStore(profile: Profile): StateStore {
 	const listeners = new Set<() => void>();
-	let sources: Sources = { snapshot: undefined, edits: [], trouble: null };
+	let sources: Sources = { snapshot: undefined, edits: [], syncError: null };
 	let base = emptyLibrary(profile);
 	let backlog = backlogOf([]);
 	const overlay = createOverlay(base);
 
-	function deriveState({ snapshot, edits, trouble }: Sources): ReplicaState {
+	function deriveState({ snapshot, edits, syncError }: Sources): ReplicaState {
 		return {
 			library: overlay(base, edits),
 			loaded: { shelf: Boolean(snapshot), plays: Boolean(snapshot?.months) },
 			backlog,
-			trouble,
+			syncError,
 			lastSyncedAt: snapshot?.pulledAt ?? null,
 			isStorageFull: snapshot?.isStorageFull ?? false,
 		};

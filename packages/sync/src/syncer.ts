@@ -43,8 +43,8 @@ export function createSyncer(parts: SyncerParts): Syncer {
 	function attempt(work: () => Promise<void>): Promise<boolean> {
 		return inTurn(work).then(
 			() => true,
-			(trouble: Error) => {
-				if (!stopper.signal.aborted) store.update({ trouble });
+			(syncError: Error) => {
+				if (!stopper.signal.aborted) store.update({ syncError });
 				return false;
 			},
 		);
@@ -75,7 +75,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
 			throw error;
 		}
 		await pull();
-		store.update({ trouble: null });
+		store.update({ syncError: null });
 	}
 
 	return {

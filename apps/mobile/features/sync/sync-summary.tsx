@@ -23,7 +23,7 @@ interface SummaryContent {
 function useSummaryContent(): SummaryContent {
 	const { waiting, refused } = useSyncStatus();
 	const isOnline = useOnline();
-	const trouble = useReplicaState((state) => state.trouble);
+	const syncError = useReplicaState((state) => state.syncError);
 	const hasLoadedPlays = useReplicaState(({ loaded }) => loaded.plays);
 	const isStorageFull = useReplicaState((state) => state.isStorageFull);
 	if (!isOnline)
@@ -34,12 +34,12 @@ function useSummaryContent(): SummaryContent {
 			message:
 				"Carry on. Your changes are saved on this device, and sync once you're connected.",
 		};
-	if (trouble)
+	if (syncError)
 		return {
 			icon: "cloud-alert-outline",
 			tone: "win",
 			title: "Syncing is held up",
-			message: `Your changes are safe on this device. ${trouble.message}`,
+			message: `Your changes are safe on this device. ${syncError.message}`,
 		};
 	if (waiting || !hasLoadedPlays)
 		return {

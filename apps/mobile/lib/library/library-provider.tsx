@@ -1,8 +1,9 @@
 import type { Profile } from "@lidlift/core/shapes/profile";
 import { keepSynced } from "@lidlift/sync/keep-synced";
-import { createReplica } from "@lidlift/sync/replica";
+import { createReplica, type Replica } from "@lidlift/sync/replica";
 import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { api } from "../api";
+import { batchNotifications } from "./batch-notifications";
 import { newId } from "./new-id";
 import { openPlatform } from "./platform";
 import { reportConnection, surroundings } from "./surroundings";
@@ -13,15 +14,21 @@ interface LibraryProviderProps {
 	children: ReactNode;
 }
 
-function OpenLibrary({ profile, children }: LibraryProviderProps): ReactNode {
-	const [replica] = useState(() =>
-		createReplica(profile, {
-			...openPlatform(profile.id),
-			api,
-			newId,
-			now: () => Date.now(),
-		}),
-	);
+function openReplica(profile: Profile): Replica {
+	const replica = createReplica(profile, {
+		...openPlatform(profile.id),
+		api,
+		newId,
+		now: () => Date.now(),
+	});
+	return { ...replica, subscribe: batchNotifications(replica.subscribe) };
+}
+
+function ReplicaProvider({
+	profile,
+	children,
+}: LibraryProviderProps): ReactNode {
+	const [replica] = useState(() => openReplica(profile));
 	// Before the first paint, so that storage is read while the screen is being drawn.
 	useLayoutEffect(() => keepSynced(replica, surroundings), [replica]);
 	useEffect(() => reportConnection(replica), [replica]);
@@ -30,5 +37,5 @@ function OpenLibrary({ profile, children }: LibraryProviderProps): ReactNode {
 
 /** Holds one person's library and keeps it synced. Nothing below it outlives a change of person. */
 export function LibraryProvider(props: LibraryProviderProps): ReactNode {
-	return <OpenLibrary key={props.profile.id} {...props} />;
+	return <ReplicaProvider key={props.profile.id} {...props} />;
 }

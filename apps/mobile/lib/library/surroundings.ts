@@ -26,10 +26,10 @@ export const surroundings: Surroundings = {
 export function reportConnection(replica: Replica): () => void {
 	let reported: Error | null = null;
 	const stop = replica.subscribe(() => {
-		const { trouble } = replica.getState();
-		if (trouble === reported) return;
-		reported = trouble;
-		onlineManager.setOnline(!(trouble instanceof NoConnection));
+		const { syncError } = replica.getState();
+		if (syncError === reported) return;
+		reported = syncError;
+		onlineManager.setOnline(!(syncError instanceof NoConnection));
 	});
 	return () => {
 		stop();

@@ -10,8 +10,8 @@ interface LoadState {
 export function useLoadState(part: "shelf" | "plays"): LoadState {
 	return {
 		ready: useReplicaState(({ loaded }) => loaded[part]),
-		error: useReplicaState(({ loaded, trouble }) =>
-			loaded[part] ? null : trouble,
+		error: useReplicaState(({ loaded, syncError }) =>
+			loaded[part] ? null : syncError,
 		),
 		retry: useReplica().sync,
 	};

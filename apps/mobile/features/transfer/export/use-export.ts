@@ -22,7 +22,7 @@ export function useExport(kind: ExportKind): {
 			} else if (!(await replica.sync())) {
 				// The server makes the zip, so it would omit the queued edits.
 				throw (
-					replica.getState().trouble ??
+					replica.getState().syncError ??
 					new Error("Your latest edits have not synced yet. Try again.")
 				);
 			}
