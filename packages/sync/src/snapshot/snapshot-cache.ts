@@ -125,12 +125,12 @@ export async function readMonth(
 	return { month: wanted.month, digest: wanted.digest, plays };
 }
 
-/** Months are stored as they arrive, so that a pull that is cut short need not start again. */
-export function writeMonths(
+/** Months are stored as they arrive, so that an interrupted pull can resume. */
+export async function writeMonths(
 	storage: ProfileStorage,
 	months: readonly MonthOfPlays[],
 ): Promise<void> {
-	return writeMissing(storage, pagesOf(months));
+	await writeMissingEntries(storage, pagesOf(months));
 }
 
 /** Returns whether the whole snapshot fit. */
