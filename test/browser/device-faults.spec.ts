@@ -23,6 +23,19 @@ async function pressSignOut({ page, email }) {
 	await page.getByRole("button", { name: email }).click();
 }
 
+/** Closes the play form without saving, which leads to History. */
+async function leaveDraft(person, notes) {
+	const { page } = person;
+	const azul = await openSyncedShelf(person);
+	await page.goto(`/log-play?gameId=${azul.id}`);
+	await page.getByRole("textbox", { name: "Notes" }).fill(notes);
+	await page.getByRole("button", { name: "Close", exact: true }).click();
+	await expect
+		.poll(() => listStoredKeys(page))
+		.toContainEqual(expect.stringContaining("draft"));
+	return azul;
+}
+
 function listStoredKeys(page) {
 	return page.evaluate(async () => {
 		const getResult = (request) =>
@@ -54,6 +67,20 @@ test.describe("two tabs", () => {
 			await expect(getPlayRows(tab)).toHaveCount(2);
 		}
 		expect(await playsOf(ana)).toHaveLength(2);
+	});
+
+	test("do not resume a draft that the other tab has saved", async ({
+		newPerson,
+	}) => {
+		const ana = await newPerson("Ana");
+		const azul = await leaveDraft(ana, "First game");
+		const secondTab = await ana.page.context().newPage();
+		await submitPlayForm(secondTab, azul.id, "First game");
+		await expect(getPlayRows(ana.page)).toHaveCount(1);
+
+		await ana.page.getByRole("link", { name: "Log play" }).click();
+		await expect(ana.page.getByRole("searchbox")).toBeVisible();
+		await expect(ana.page.getByRole("textbox", { name: "Notes" })).toBeHidden();
 	});
 
 	test("both sign out when one does", async ({ newPerson }) => {
@@ -195,4 +222,14 @@ test.describe("sign-out with a queued play", () => {
 		await expect(page).toHaveTitle("Sign in · Lidlift");
 		expect(await listStoredKeys(page)).toEqual([]);
 	});
+});
+
+test("sign-out asks before it discards a play draft", async ({ newPerson }) => {
+	const ana = await newPerson("Ana");
+	await leaveDraft(ana, "Half scored");
+
+	await pressSignOut(ana);
+	await expect(
+		ana.page.getByText("This device holds 1 unsaved play"),
+	).toBeVisible();
 });

@@ -8,7 +8,7 @@ export interface KeyValueStorage {
 	removeMany(keys: string[]): Promise<void>;
 }
 
-export type TabNews = "changed" | "wiped";
+export type TabNews = "changed" | "valuesChanged" | "wiped";
 
 /** The other running copies of the app that share this storage and profile. */
 export interface Tabs {
@@ -27,4 +27,6 @@ export interface Device {
 	now(): number;
 	newId(): string;
 	toUpload(dataUri: string): Upload;
+	/** Called after another tab has written a draft or a preference. */
+	onValuesChange?(): void;
 }

@@ -1,5 +1,5 @@
 import type { Profile } from "@lidlift/core/shapes/profile";
-import type { Device } from "./device";
+import type { Device, TabNews } from "./device";
 import { oneAtATime } from "./one-at-a-time";
 import { draftEdit } from "./queue/draft-edit";
 import { createEditQueue } from "./queue/edit-queue";
@@ -50,16 +50,16 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		queue,
 		store,
 	});
-	const inTurn = oneAtATime();
+	const runExclusive = oneAtATime();
 	let hasReadQueue = false;
 
-	function nextStamp(): number {
+	function getNextStamp(): number {
 		return Math.max(clock.now(), (queue.edits().at(-1)?.stamp ?? 0) + 1);
 	}
 
 	/** One change at a time, so that each is checked against those before it. */
 	function changeQueue(change: () => Promise<void>): Promise<void> {
-		return inTurn(async () => {
+		return runExclusive(async () => {
 			if (!hasReadQueue) await Promise.all([clock.load(), queue.load()]);
 			hasReadQueue = true;
 			await change();
@@ -67,10 +67,16 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		});
 	}
 
-	async function forget(): Promise<void> {
+	async function wipeStorage(): Promise<void> {
 		storage.seal();
 		await syncer.stop();
-		await inTurn(storage.wipe);
+		await runExclusive(storage.wipe);
+	}
+
+	function handleTabMessage(message: TabNews): void {
+		if (message === "wiped") void wipeStorage();
+		else if (message === "valuesChanged") device.onValuesChange?.();
+		else void syncer.catchUp();
 	}
 
 	return {
@@ -78,21 +84,18 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		subscribe: store.subscribe,
 		load: syncer.catchUp,
 		sync: syncer.sync,
-		values: openDeviceValues(storage),
-		followTabs: () =>
-			tabs.listen(
-				(news) => void (news === "wiped" ? forget() : syncer.catchUp()),
-			),
+		values: openDeviceValues(storage, () => tabs.announce("valuesChanged")),
+		followTabs: () => tabs.listen(handleTabMessage),
 		edit: (name, input, known = {}) =>
 			changeQueue(() => {
-				const request = { name, input, known, stamp: nextStamp() };
+				const request = { name, input, known, stamp: getNextStamp() };
 				return queue.put([draftEdit(request, store.getState().library, newId)]);
 			}),
-		take: (wayOut) =>
+		take: (resolution) =>
 			changeQueue(async () => {
-				const { queued = [], dropped = [] } = wayOut.plan({
+				const { queued = [], dropped = [] } = resolution.plan({
 					newId,
-					stamp: nextStamp(),
+					stamp: getNextStamp(),
 				});
 				await queue.put(
 					queued.map((edit) => ({ ...edit, outcome: { state: "waiting" } })),
@@ -101,7 +104,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 			}),
 		wipe() {
 			tabs.announce("wiped");
-			return forget();
+			return wipeStorage();
 		},
 	};
 }

@@ -2,6 +2,7 @@ import { plural } from "@lidlift/core/words";
 import type { Backlog } from "@lidlift/sync/queue/backlog";
 import { Dialog } from "@lidlift/ui/dialog";
 import { useState, type ReactNode } from "react";
+import { usePlayDrafts } from "@/features/plays/log/use-play-drafts";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useWipeDevice } from "@/lib/library/use-wipe-device";
 import { signOut } from "@/lib/session";
@@ -13,29 +14,38 @@ function countUnsynced({ waiting, refused }: Backlog): number {
 	);
 }
 
-/** Signing out wipes the device, so it asks first where that would lose something. Render `dialog`. */
+function describeLoss(editCount: number, draftCount: number): string {
+	const totalCount = editCount + draftCount;
+	if (totalCount === 0)
+		return "Everything has synced now, so nothing will be lost.";
+	const items = [
+		editCount > 0 && plural(editCount, "change"),
+		draftCount > 0 && plural(draftCount, "unsaved play"),
+	].filter(Boolean);
+	return `This device holds ${items.join(" and ")} that your account doesn't have yet. Signing out discards ${totalCount === 1 ? "it" : "them"} for good.`;
+}
+
+/** Sign-out wipes the profile's storage, so unsent edits and play drafts require a confirmation. Render `dialog`. */
 export function useSignOut(): { signOut: () => void; dialog: ReactNode } {
-	const wipe = useWipeDevice();
-	const unsynced = useReplicaState(({ backlog }) => countUnsynced(backlog));
-	const [asking, setAsking] = useState(false);
-	const leave = (): void => void wipe().finally(signOut);
+	const wipeDevice = useWipeDevice();
+	const editCount = useReplicaState(({ backlog }) => countUnsynced(backlog));
+	const draftCount = usePlayDrafts().drafts?.length ?? 0;
+	const hasLocalData = editCount + draftCount > 0;
+	const [isConfirming, setIsConfirming] = useState(false);
+	const wipeAndSignOut = (): void => void wipeDevice().finally(signOut);
 
 	return {
-		signOut: unsynced ? () => setAsking(true) : leave,
+		signOut: hasLocalData ? () => setIsConfirming(true) : wipeAndSignOut,
 		dialog: (
 			<Dialog
-				open={asking}
+				open={isConfirming}
 				title="Sign out?"
-				message={
-					unsynced
-						? `This device holds ${plural(unsynced, "change")} that your account doesn't have yet. Signing out discards ${unsynced === 1 ? "it" : "them"} for good.`
-						: "Everything has synced now, so nothing will be lost."
-				}
-				confirmLabel={unsynced ? "Discard and sign out" : "Sign out"}
+				message={describeLoss(editCount, draftCount)}
+				confirmLabel={hasLocalData ? "Discard and sign out" : "Sign out"}
 				cancelLabel="Stay signed in"
-				danger={unsynced > 0}
-				onConfirm={leave}
-				onClose={() => setAsking(false)}
+				danger={hasLocalData}
+				onConfirm={wipeAndSignOut}
+				onClose={() => setIsConfirming(false)}
 			/>
 		),
 	};

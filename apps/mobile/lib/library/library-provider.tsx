@@ -7,6 +7,7 @@ import { batchNotifications } from "./batch-notifications";
 import { newId } from "./new-id";
 import { openPlatform } from "./platform";
 import { reportConnection, surroundings } from "./surroundings";
+import { refetchDeviceValues } from "./use-device-value";
 import { ReplicaContext } from "./use-replica";
 
 interface LibraryProviderProps {
@@ -20,6 +21,7 @@ function openReplica(profile: Profile): Replica {
 		api,
 		newId,
 		now: () => Date.now(),
+		onValuesChange: refetchDeviceValues,
 	});
 	return { ...replica, subscribe: batchNotifications(replica.subscribe) };
 }

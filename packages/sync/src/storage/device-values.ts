@@ -11,18 +11,23 @@ export interface DeviceValues {
 	write(name: string, value: unknown): Promise<void>;
 }
 
-export function openDeviceValues(storage: ProfileStorage): DeviceValues {
-	const inTurn = oneAtATime();
-	const keyOf = (name: string): string =>
+export function openDeviceValues(
+	storage: ProfileStorage,
+	onWrite: () => void,
+): DeviceValues {
+	const runExclusive = oneAtATime();
+	const getKey = (name: string): string =>
 		storageKeys.values + encodeURIComponent(name);
 	return {
 		read: (name) =>
-			inTurn(async () => parseStored((await storage.read([keyOf(name)]))[0])),
-		write: (name, value) =>
-			inTurn(() =>
-				value === null
-					? storage.remove([keyOf(name)])
-					: writeOverCache(storage, keyOf(name), value),
+			runExclusive(async () =>
+				parseStored((await storage.read([getKey(name)]))[0]),
 			),
+		write: (name, value) =>
+			runExclusive(() =>
+				value === null
+					? storage.remove([getKey(name)])
+					: writeOverCache(storage, getKey(name), value),
+			).then(onWrite),
 	};
 }
