@@ -172,3 +172,11 @@ test("a waiting photo shows through the play, and is stored whole", async () => 
 	);
 	expect(phone.storage.used()).toBeLessThan(photo.length * 1.1);
 });
+
+test("rejects a new play whose id is already in the library", async () => {
+	const { logPlay } = await setUp();
+	const { id } = await logPlay();
+	await expect(logPlay({ id, notes: "Second save" })).rejects.toThrow(
+		"already saved",
+	);
+});

@@ -1,6 +1,7 @@
 import { newlyTagged } from "@lidlift/core/records/play-records";
 import { cannotTag } from "@lidlift/core/records/refusals";
 import { refuseDuplicate } from "@lidlift/core/records/shelf-records";
+import { Refusal } from "@lidlift/core/refusal";
 import { checkInput } from "@lidlift/core/routes/check-input";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { applyEdit } from "../reducer/apply-edit";
@@ -28,7 +29,8 @@ function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	const playId = playIdOf(edit);
 	const shown = playId && library.plays.find(({ id }) => id === playId);
 	// A photo that waits is large, and only a restore, which is given its play, needs it.
-	const play = edit.known.play ?? (shown ? { ...shown, photoUrl: null } : undefined);
+	const play =
+		edit.known.play ?? (shown ? { ...shown, photoUrl: null } : undefined);
 	const given = new Map(edit.known.games?.map((game) => [game.id, game]));
 	// A change to many games needs none of them, and is named by their number.
 	const named = gameIdsOf(edit).slice(
@@ -50,11 +52,18 @@ function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	};
 }
 
-/** Rules that hold when an edit is made, and not each time that it is laid over a snapshot. */
-function refuseNow(edit: QueuedEdit, before: LocalLibrary): void {
+/** Checks the rules that apply only when an edit is created, not each time it is overlaid on a snapshot. */
+function validateNewEdit(edit: QueuedEdit, before: LocalLibrary): void {
 	const after = applyEdit(before, edit);
 	if (edit.name === "addToShelf")
 		refuseDuplicate(before.shelf.get(edit.input.body.gameId), edit.input.body);
+	// The server would treat it as a retry and ignore it, as when one draft is saved from two tabs.
+	if (edit.name === "createPlay" && edit.known.play)
+		throw new Refusal(
+			409,
+			"already_saved",
+			"This play is already saved. Open it from History to change it.",
+		);
 	if (!seatsOf(edit).length) return;
 	const playId = playIdOf(edit);
 	const play = after.plays.find(({ id }) => id === playId);
@@ -83,7 +92,7 @@ export function draftEdit(
 	} as QueuedEdit;
 	giveIds(edit, newId);
 	edit.known = remember(edit, library);
-	refuseNow(edit, library);
+	validateNewEdit(edit, library);
 	// The edit is applied as it will be read back, so a restart changes nothing on screen.
 	return JSON.parse(JSON.stringify(edit)) as QueuedEdit;
 }
