@@ -8,7 +8,7 @@ import { useSyncStatus } from "@/lib/library/use-sync-status";
 export function SyncRow(): ReactNode {
 	const { waiting, refused } = useSyncStatus();
 	const isOnline = useOnline();
-	const hasError = useReplicaState((state) => state.trouble !== null);
+	const hasError = useReplicaState((state) => state.syncError !== null);
 
 	function getStatusText() {
 		if (refused) return `${plural(refused, "change")} to look at`;
