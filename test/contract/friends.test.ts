@@ -1,6 +1,7 @@
 import { friendRoutes } from "@lidlift/core/routes/friends";
 import { syncRoutes } from "@lidlift/core/routes/sync";
 import { expect, test } from "vitest";
+import { createHousehold } from "../support/households";
 import {
 	befriend,
 	logPlay,
@@ -98,6 +99,14 @@ describeBothServers((server) => {
 		const { ana, ben, azul } = await createFriends();
 		await shelve(ben, azul);
 		await shelve(ben, await findGame(ben, "Wingspan"), { status: "wishlist" });
+		expect(await getShelfNames(ana, ben)).toEqual(["Azul"]);
+	});
+
+	test("returns the household's shelf for a friend in a household", async () => {
+		const { ana, ben, azul } = await createFriends();
+		const housemate = await server.newPerson("Cy");
+		await shelve(housemate, azul);
+		await createHousehold(housemate, ben);
 		expect(await getShelfNames(ana, ben)).toEqual(["Azul"]);
 	});
 

@@ -36,7 +36,7 @@ const LABEL_WITH_COVERS_HEIGHT = 96;
 const SIDE_CALLOUT: Size = { width: 52, height: LABEL_HEIGHT };
 const LENS_CALLOUT: Size = { width: 64, height: 44 };
 const LEADER_LENGTH = 8;
-const MIN_COVER_SIZE = 22;
+const MIN_COVER_SIZE = 20;
 const MAX_COVER_SIZE = 32;
 const MAX_COVER_COUNT = 4;
 

@@ -17,7 +17,7 @@ interface OverlapGameRowProps {
 }
 
 /** The window width from which a row fits the text of "Log play" beside its facts. */
-const MIN_WIDTH_FOR_TEXT_BUTTON = 360;
+const MIN_WIDTH_FOR_TEXT_BUTTON = 346;
 const WISHLIST_BUTTON_WIDTH = 44;
 
 function WishlistButton({ game }: { game: Game }): ReactNode {
@@ -26,6 +26,7 @@ function WishlistButton({ game }: { game: Game }): ReactNode {
 		<IconButton
 			icon="heart-plus-outline"
 			tone="muted"
+			className="-ml-2"
 			label={`Add to wishlist: ${game.name}`}
 			onPress={() => toastFailure(shelve(game, "wishlist"))}
 		/>
@@ -53,7 +54,11 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 	const availableWidth =
 		width - (hasWishlistColumn ? WISHLIST_BUTTON_WIDTH : 0);
 	const hasTextButton = availableWidth >= MIN_WIDTH_FOR_TEXT_BUTTON * fontScale;
-	const href = getLogPlayHref({ gameId: game.id, friendIds: [friendId] });
+	const href = getLogPlayHref({
+		gameId: game.expansionOfId ?? game.id,
+		expansionIds: game.expansionOfId ? [game.id] : [],
+		friendIds: [friendId],
+	});
 	const label = `Log play: ${game.name}`;
 
 	return (
@@ -72,6 +77,7 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 							label="Log play"
 							aria-label={label}
 							size="small"
+							className="px-2"
 							href={href}
 						/>
 					) : (

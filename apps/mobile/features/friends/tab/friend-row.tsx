@@ -57,7 +57,9 @@ export function FriendRow({
 				</Text>
 				<Text variant="muted">{playSummary}</Text>
 			</View>
-			<OverlapIllustration counts={counts} width={68} />
+			{friend.gameCount > 0 && (
+				<OverlapIllustration counts={counts} width={68} />
+			)}
 		</Touchable>
 	);
 }

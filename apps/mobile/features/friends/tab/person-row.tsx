@@ -16,10 +16,10 @@ export function PersonRow({ person, children }: PersonRowProps): ReactNode {
 			<View className="min-w-[128px] flex-1 flex-row items-center gap-3">
 				<Avatar name={person.displayName} size={44} />
 				<View className="flex-1">
-					<Text variant="strong" numberOfLines={2}>
+					<Text variant="strong" numberOfLines={1}>
 						{person.displayName}
 					</Text>
-					<Text variant="mono" numberOfLines={1}>
+					<Text variant="mono" numberOfLines={2}>
 						@{person.handle}
 					</Text>
 				</View>

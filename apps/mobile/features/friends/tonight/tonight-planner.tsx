@@ -40,7 +40,9 @@ function NoGames({ plan }: { plan: TonightPlan }): ReactNode {
 		<EmptyState
 			title="Nothing fits"
 			message={`Nobody here owns a game for ${players}. Change who's coming to see more.`}
-		/>
+		>
+			<Button label="Add game" icon="plus" href="/add-game" />
+		</EmptyState>
 	);
 }
 
