@@ -19,6 +19,13 @@ export interface Database {
 	lock(name: string): Promise<void>;
 }
 
+const SESSION_SETTINGS = [
+	// JIT-compiling a large account's JSON queries takes seconds, and running them milliseconds.
+	"SET jit = off",
+	// The default of 4 models spinning disks. With it, the planner scans all plays or games to read one account's.
+	"SET random_page_cost = 1.1",
+].join("; ");
+
 function scoped(
 	sequelize: Sequelize,
 	models: Models,
@@ -53,9 +60,8 @@ export function connectDatabase(url: string): Database {
 		pool: { max: 10 },
 		define: { underscored: true, timestamps: false, freezeTableName: true },
 		hooks: {
-			// Compiling the JSON queries of a large account takes seconds, and running them milliseconds.
 			async afterConnect(connection) {
-				await (connection as pg.Client).query("SET jit = off");
+				await (connection as pg.Client).query(SESSION_SETTINGS);
 			},
 		},
 	});

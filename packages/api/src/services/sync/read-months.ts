@@ -21,14 +21,19 @@ export const MONTH_DIGESTS = `
 	) days
 	GROUP BY first_day ORDER BY first_day DESC`;
 
-const IN_MONTH = `FROM (${visiblePlays(
-	"AND p.sort_day >= first_day AND p.sort_day < (first_day + interval '1 month')::date",
-)}) p`;
+const PLAYS_IN_RANGE = visiblePlays(
+	"AND p.sort_day >= $minFirstDay::date AND p.sort_day < ($maxFirstDay::date + interval '1 month')::date",
+);
 
+const PLAY_JSON = `(SELECT to_json(play) FROM (SELECT ${PLAY_COLUMNS}) play)`;
+
+/** One pass for all months: tagged plays have no index by date, so a subquery per month would reread every tag. */
 const MONTHS = `
-	SELECT month, (SELECT ${digestOf(PLAY_HASH)} ${IN_MONTH}) AS digest,
-		${jsonRows(`SELECT ${PLAY_COLUMNS} ${IN_MONTH} ${NEWEST_FIRST}`)} AS plays
-	FROM unnest($months::text[], $firstDays::date[]) AS asked (month, first_day)`;
+	SELECT month, ${digestOf(PLAY_HASH)} AS digest,
+		coalesce(json_agg(${PLAY_JSON} ${NEWEST_FIRST}) FILTER (WHERE p.id IS NOT NULL), '[]') AS plays
+	FROM unnest($months::text[], $firstDays::date[]) WITH ORDINALITY AS requested (month, first_day, month_index)
+	LEFT JOIN (${PLAYS_IN_RANGE}) p ON date_trunc('month', p.sort_day::timestamp)::date = first_day
+	GROUP BY month_index, month ORDER BY month_index`;
 
 export function readMonthsJson(
 	db: Database,
@@ -38,9 +43,12 @@ export function readMonthsJson(
 	const firstDays = months.map((month) =>
 		month === UNDATED ? NO_DAY : `${month}-01`,
 	);
+	const sortedFirstDays = firstDays.toSorted();
 	return selectJson(db, `json_build_object('months', ${jsonRows(MONTHS)})`, {
 		viewerId,
 		months,
 		firstDays,
+		minFirstDay: sortedFirstDays[0] ?? null,
+		maxFirstDay: sortedFirstDays.at(-1) ?? null,
 	});
 }
