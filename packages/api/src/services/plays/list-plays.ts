@@ -19,6 +19,8 @@ interface Page {
 }
 
 const PAGE_SIZE = 1000;
+/** For pages that the server parses: their size bounds its heap growth and event loop delay. */
+const PARSED_PAGE_SIZE = 400;
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
@@ -35,20 +37,21 @@ export function listPlaysJson(
 	db: Database,
 	viewerId: string,
 	cursor?: string,
+	pageSize = PAGE_SIZE,
 ): Promise<string> {
 	const after = cursor
 		? "AND (p.sort_day, p.logged_at, p.id) < ($sortDay, $loggedAt, $playId)"
 		: "";
 	// One play more than a page tells whether another page follows.
-	const reach = `${NEWEST_FIRST} LIMIT ${PAGE_SIZE + 1}`;
+	const reach = `${NEWEST_FIRST} LIMIT ${pageSize + 1}`;
 	return selectJson(
 		db,
 		`WITH page AS (SELECT * FROM (${visiblePlays(`${after} ${reach}`)}) p ${reach})
 		SELECT json_build_object(
-			'plays', ${jsonRows(`SELECT ${PLAY_COLUMNS}, ${TAGGED_BY} AS "taggedBy" FROM page p ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}`)},
+			'plays', ${jsonRows(`SELECT ${PLAY_COLUMNS}, ${TAGGED_BY} AS "taggedBy" FROM page p ${NEWEST_FIRST} LIMIT ${pageSize}`)},
 			'nextCursor', (
 				SELECT concat_ws('_', to_char(p.sort_day, 'YYYY-MM-DD'), ${isoTime("p.logged_at")}, p.id) FROM page p
-				WHERE (SELECT count(*) FROM page) > ${PAGE_SIZE} ${NEWEST_FIRST} OFFSET ${PAGE_SIZE - 1} LIMIT 1
+				WHERE (SELECT count(*) FROM page) > ${pageSize} ${NEWEST_FIRST} OFFSET ${pageSize - 1} LIMIT 1
 			)
 		)`,
 		{ viewerId, ...(cursor && readCursor(cursor)) },
@@ -62,7 +65,9 @@ export async function* readPlayPages(
 ): AsyncGenerator<Page["plays"]> {
 	let cursor: string | undefined;
 	do {
-		const page = JSON.parse(await listPlaysJson(db, viewerId, cursor)) as Page;
+		const page = JSON.parse(
+			await listPlaysJson(db, viewerId, cursor, PARSED_PAGE_SIZE),
+		) as Page;
 		yield page.plays;
 		cursor = page.nextCursor ?? undefined;
 	} while (cursor);
