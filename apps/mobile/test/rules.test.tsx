@@ -1,0 +1,163 @@
+import { Refusal } from "@lidlift/core/refusal";
+import { rulesRoutes } from "@lidlift/core/routes/rules";
+import { makeMember } from "@lidlift/test/support/make-member";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { renderApp, server } from "./support/render-app";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const { askQuestion, listQuestions, listRulebooks, uploadRulebook } =
+	rulesRoutes;
+const PDF = {
+	uri: "file:///cache/rules.pdf",
+	name: "Azul_rules.pdf",
+	type: "application/pdf",
+};
+const QUESTION = "Who wins a tie?";
+
+let ana;
+let gameId;
+
+beforeEach(() => {
+	ana = server.newPerson("Ana");
+	gameId = server.game("Azul").id;
+});
+
+function createRulebook() {
+	return ana.call(uploadRulebook, { body: { gameId }, file: PDF });
+}
+
+function openScreen(name) {
+	return renderApp(`/games/${gameId}/${name}`, { as: ana });
+}
+
+async function pressButton(name) {
+	fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function submitQuestion() {
+	fireEvent.changeText(await screen.findByLabelText("Your question"), QUESTION);
+	await pressButton("Ask");
+}
+
+function countRequests(route) {
+	return server.requests.filter((request) => request.route === route).length;
+}
+
+test("uploads the picked PDF and shows it as ready", async () => {
+	jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [PDF] });
+	await openScreen("rules");
+	await pressButton("Upload PDF");
+	expect(await screen.findByText("Ready · 3 pages")).toBeVisible();
+});
+
+test("passes the picked file to FormData by its URI", async () => {
+	const { uri, name, type } = PDF;
+	jest
+		.mocked(getDocumentAsync)
+		.mockResolvedValue({ assets: [{ uri, name, mimeType: type }] });
+	const appendSpy = jest.spyOn(FormData.prototype, "append");
+	await openScreen("rules");
+	await pressButton("Upload PDF");
+	await screen.findByText("Ready · 3 pages");
+	expect(appendSpy).toHaveBeenCalledWith("file", PDF);
+});
+
+test("refuses a PDF over 100 MB without uploading it", async () => {
+	jest
+		.mocked(getDocumentAsync)
+		.mockResolvedValue({ assets: [{ ...PDF, size: 105_000_000 }] });
+	await openScreen("rules");
+	await pressButton("Upload PDF");
+	expect(
+		await screen.findByText("A rulebook can be at most 100 MB"),
+	).toBeVisible();
+	expect(countRequests(uploadRulebook)).toBe(0);
+});
+
+test("shows a spinner until the answer arrives", async () => {
+	await createRulebook();
+	await openScreen("rules");
+	const resume = server.delay({ route: askQuestion });
+	await submitQuestion();
+	expect(await screen.findByLabelText("Answering")).toBeVisible();
+
+	resume();
+	expect(await screen.findByText(/furthest upstream/)).toBeVisible();
+});
+
+test("shows the answer when the list of questions fails to reload", async () => {
+	await createRulebook();
+	await openScreen("rules");
+	await screen.findByLabelText("Your question");
+	server.disconnect({ route: listQuestions });
+	await submitQuestion();
+	expect(await screen.findByText(/furthest upstream/)).toBeVisible();
+});
+
+test("keeps the question in its field when the answer fails", async () => {
+	await createRulebook();
+	await openScreen("rules");
+	server.refuse(new Refusal(502, "answer_failed", "Try again."), {
+		route: askQuestion,
+	});
+	await submitQuestion();
+	await screen.findByText("Try again.");
+	expect(screen.getByLabelText("Your question")).toHaveDisplayValue(QUESTION);
+});
+
+test("opens the paywall without a request when no question is left", async () => {
+	const { id: rulebookId } = await createRulebook();
+	for (let count = 0; count < 5; count++)
+		await ana.call(askQuestion, {
+			body: { gameId, rulebookId, question: QUESTION },
+		});
+	await openScreen("rules");
+	await submitQuestion();
+	expect(
+		await screen.findByText("Members get more rules questions"),
+	).toBeVisible();
+	expect(countRequests(askQuestion)).toBe(0);
+});
+
+test("shares a saved rulebook as a PDF", async () => {
+	jest
+		.spyOn(File, "downloadFileAsync")
+		.mockImplementation(async (_, file) => file);
+	await createRulebook();
+	await openScreen("rules");
+	await pressButton("Change rulebook");
+	await pressButton(/^Save /);
+	await waitFor(() =>
+		expect(shareAsync).toHaveBeenCalledWith(
+			expect.stringMatching(/\.pdf$/),
+			expect.objectContaining({ mimeType: "application/pdf" }),
+		),
+	);
+});
+
+test("the guide asks a member for a rulebook when the game has none", async () => {
+	await makeMember(ana);
+	await openScreen("guide");
+	expect(await screen.findByText("Add the rulebook")).toBeVisible();
+});
+
+test("the guide advances to its next part", async () => {
+	await makeMember(ana);
+	await createRulebook();
+	await openScreen("guide");
+	await pressButton("Next: Setup");
+	expect(
+		await screen.findByText("Give each player a ferry and 3 coins."),
+	).toBeVisible();
+});
+
+test("the Rules tab shows the offline state when its request cannot connect", async () => {
+	server.disconnect({ route: listRulebooks });
+	await renderApp("/rules", { as: ana });
+	expect(await screen.findByText("You're offline")).toBeVisible();
+});
