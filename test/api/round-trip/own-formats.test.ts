@@ -63,6 +63,22 @@ describe("plays.csv saved again by a spreadsheet", () => {
 		expect(await readPortableData(targetUser)).toEqual(expected);
 	});
 
+	test("is accepted with locale dates when one date shows the order", async () => {
+		const targetUser = await server.newPerson();
+		const row = await exportPlayRow(await server.newPerson());
+		const csv = Papa.unparse([
+			{ ...row, Date: "4/15/2026", "Lidlift play id": crypto.randomUUID() },
+			{ ...row, Date: "4/5/2026" },
+		]);
+
+		await importFile(targetUser, csv);
+
+		expect(await playsOf(targetUser)).toMatchObject([
+			{ playedOn: "2026-04-15" },
+			{ playedOn: "2026-04-05" },
+		]);
+	});
+
 	test("is rejected with the row number when a date is ambiguous", async () => {
 		const row = await exportPlayRow(await server.newPerson());
 		const csv = Papa.unparse([{ ...row, Date: "05/04/2026" }]);

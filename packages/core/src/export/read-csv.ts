@@ -21,29 +21,29 @@ function readNamedGame(
 	name: string | null,
 ): NamedGame {
 	return {
-		id: row.word("Lidlift game id")?.toLowerCase() ?? null,
+		id: row.readText("Lidlift game id")?.toLowerCase() ?? null,
 		name: name ?? "",
-		year: row.whole("Year"),
-		externalId: row.whole("BGG id"),
-		isManual: row.flag("Manual game"),
+		year: row.readInteger("Year"),
+		externalId: row.readInteger("BGG id"),
+		isManual: row.readBoolean("Manual game"),
 	};
 }
 
 function readGame(row: RowReader<GameHeading>): ExportedGame {
 	return {
-		...readNamedGame(row, row.word("Name")),
-		minPlayers: row.whole("Min players"),
-		maxPlayers: row.whole("Max players"),
-		playMinutes: row.whole("Minutes"),
-		difficulty: row.decimal("Difficulty"),
-		isExpansion: row.flag("Expansion"),
-		shelf: row.choice("Shelf", ["personal", "household", "kept aside"]),
-		status: row.choice("Status", shelfStatus.options),
-		tags: row.list("Tags"),
-		addedAt: row.time("Added at"),
-		rating: row.decimal("Rating"),
-		favorite: row.flag("Favorite"),
-		privateNote: row.text("Private note"),
+		...readNamedGame(row, row.readText("Name")),
+		minPlayers: row.readInteger("Min players"),
+		maxPlayers: row.readInteger("Max players"),
+		playMinutes: row.readInteger("Minutes"),
+		difficulty: row.readDecimal("Difficulty"),
+		isExpansion: row.readBoolean("Expansion"),
+		shelf: row.readEnum("Shelf", ["personal", "household", "kept aside"]),
+		status: row.readEnum("Status", shelfStatus.options),
+		tags: row.readList("Tags"),
+		addedAt: row.readTimestamp("Added at"),
+		rating: row.readDecimal("Rating"),
+		favorite: row.readBoolean("Favorite"),
+		privateNote: row.readRawText("Private note"),
 	};
 }
 
@@ -61,14 +61,14 @@ function parseScoreSheet(cell: string): ScoreSheet | null {
 }
 
 function readScoreSheet(row: PlayRow): ScoreSheet {
-	const sheet = row.read(
+	const sheet = row.readValue(
 		"Category scores",
 		'a list such as "Birds: 48 | Eggs: 22"',
 		parseScoreSheet,
 	);
 	if (sheet) return sheet;
 	// A row that was added by hand may have a total alone.
-	const total = row.decimal("Total");
+	const total = row.readDecimal("Total");
 	return new Map(total === null ? [] : [[PLAIN_SCORE, total]]);
 }
 
@@ -78,35 +78,35 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 	const categories = [
 		...new Set([...sheets.values()].flatMap((sheet) => [...sheet.keys()])),
 	];
-	const expansionIds = first.list("Lidlift expansion ids");
+	const expansionIds = first.readList("Lidlift expansion ids");
 	return {
-		id: first.word("Lidlift play id"),
-		game: readNamedGame(first, first.word("Game")),
+		id: first.readText("Lidlift play id"),
+		game: readNamedGame(first, first.readText("Game")),
 		expansions: first
-			.list("Expansions")
+			.readList("Expansions")
 			.map((name, index) => ({ name, id: expansionIds[index]?.toLowerCase() })),
-		playedOn: first.day("Date"),
-		loggedAt: first.time("Logged at"),
-		taggedBy: first.word("Tagged by"),
-		durationMin: first.whole("Minutes"),
-		place: first.word("Place"),
+		playedOn: first.readDay("Date"),
+		loggedAt: first.readTimestamp("Logged at"),
+		taggedBy: first.readText("Tagged by"),
+		durationMin: first.readInteger("Minutes"),
+		place: first.readText("Place"),
 		// Sorting the sheet may have moved the row that holds them.
-		notes: rows.map((row) => row.text("Notes")).find(Boolean) ?? null,
-		rule: first.choice("Rule", playRule.options) ?? "highest",
-		unfinished: first.flag("Unfinished"),
-		nobodyWon: first.flag("Nobody won"),
-		roundOf: first.word("Round of"),
+		notes: rows.map((row) => row.readRawText("Notes")).find(Boolean) ?? null,
+		rule: first.readEnum("Rule", playRule.options) ?? "highest",
+		unfinished: first.readBoolean("Unfinished"),
+		nobodyWon: first.readBoolean("Nobody won"),
+		roundOf: first.readText("Round of"),
 		photo: null,
 		categories,
 		players: [...sheets]
-			.filter(([row]) => row.word("Player") !== null)
+			.filter(([row]) => row.readText("Player") !== null)
 			.map(([row, sheet]) => ({
-				name: row.word("Player") ?? "",
+				name: row.readText("Player") ?? "",
 				kind:
-					row.choice("Player type", ["me", "friend", "guest", "anonymous"]) ??
+					row.readEnum("Player type", ["me", "friend", "guest", "anonymous"]) ??
 					"guest",
-				team: row.word("Team"),
-				isWinner: row.flag("Winner"),
+				team: row.readText("Team"),
+				isWinner: row.readBoolean("Winner"),
 				scores: categories.map((category) => sheet.get(category) ?? null),
 				// An import works these out anew.
 				total: null,
@@ -119,7 +119,7 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 function groupByPlay(rows: readonly PlayRow[]): [PlayRow, ...PlayRow[]][] {
 	const plays = new Map<string | PlayRow, [PlayRow, ...PlayRow[]]>();
 	for (const row of rows) {
-		const key = row.word("Lidlift play id") ?? row;
+		const key = row.readText("Lidlift play id") ?? row;
 		const earlier = plays.get(key);
 		if (earlier) earlier.push(row);
 		else plays.set(key, [row]);

@@ -1,108 +1,114 @@
+import { parseDate } from "../csv/date-cells";
 import { parseDecimal, parseWhole } from "../csv/number-cells";
-import { rowsBelow, type CsvTable } from "../csv/read-table";
+import { parseTimestamp } from "../csv/parse-timestamp";
+import { rowsBelow, type CsvRow, type CsvTable } from "../csv/read-table";
+import { parseFlag } from "../csv/word-cells";
+import type { Day } from "../days";
+import { surveyDates } from "../imports/sheet/survey-dates";
 import { nameKey } from "../names";
 import { invalid } from "../refusal";
-import { day, instant } from "../shapes/fields";
+import type { Mapping } from "../shapes/import-mapping";
 import { splitList, unescapeFormula } from "./cells";
 
-const FLAGS = new Map(
-	Object.entries({
-		1: true,
-		true: true,
-		yes: true,
-		0: false,
-		false: false,
-		no: false,
-	}),
-);
+type DateOrder = Mapping["dateOrder"];
 
-/** One row of our own CSV, which may have been through a spreadsheet. A cell that no longer reads stops the import by name. */
+/** Returns null when `cell` is not a date, or is ambiguous and `dateOrder` is null. */
+function parseDay(cell: string, dateOrder: DateOrder): Day | null {
+	const readings = parseDate(cell);
+	if (readings === null) return null;
+	if (dateOrder) return readings[dateOrder];
+	return readings.dayFirst === readings.monthFirst ? readings.dayFirst : null;
+}
+
+/** Reads one row of an exported CSV, which a spreadsheet may have reformatted. An invalid cell throws a Refusal with its row and heading. */
 export class RowReader<Heading extends string> {
 	constructor(
-		private readonly number: number,
-		private readonly cells: readonly string[],
-		private readonly columns: ReadonlyMap<Heading, number>,
+		private readonly row: CsvRow,
+		private readonly columnIndexes: ReadonlyMap<Heading, number>,
+		private readonly dateOrder: DateOrder,
 	) {}
 
-	/** As it was typed, spaces included. */
-	text(heading: Heading): string | null {
-		return (
-			unescapeFormula(this.cells[this.columns.get(heading) ?? -1] ?? "") || null
-		);
+	/** Preserves leading and trailing whitespace. */
+	readRawText(heading: Heading): string | null {
+		const cell = this.row.cells[this.columnIndexes.get(heading) ?? -1];
+		return unescapeFormula(cell ?? "") || null;
 	}
 
-	word(heading: Heading): string | null {
-		return this.text(heading)?.trim() || null;
+	readText(heading: Heading): string | null {
+		return this.readRawText(heading)?.trim() || null;
 	}
 
-	list(heading: Heading): string[] {
-		return splitList(this.text(heading) ?? "");
+	readList(heading: Heading): string[] {
+		return splitList(this.readRawText(heading) ?? "");
 	}
 
-	read<Value>(
+	readValue<Value>(
 		heading: Heading,
-		wanted: string,
-		parse: (cell: string) => Value | null | undefined,
+		expectedFormat: string,
+		parseCell: (cell: string) => Value | null | undefined,
 	): Value | null {
-		const cell = this.word(heading);
+		const cell = this.readText(heading);
 		if (cell === null) return null;
-		const value = parse(cell) ?? null;
+		const value = parseCell(cell) ?? null;
 		if (value !== null) return value;
 		throw invalid(
-			`Row ${this.number} has "${cell.slice(0, 60)}" under ${heading}, which takes ${wanted}.`,
+			`Row ${this.row.number} has "${cell.slice(0, 60)}" under ${heading}, which takes ${expectedFormat}.`,
 		);
 	}
 
-	whole(heading: Heading): number | null {
-		return this.read(heading, "a whole number", parseWhole);
+	readInteger(heading: Heading): number | null {
+		return this.readValue(heading, "a whole number", parseWhole);
 	}
 
-	decimal(heading: Heading): number | null {
-		return this.read(heading, "a number", parseDecimal);
+	readDecimal(heading: Heading): number | null {
+		return this.readValue(heading, "a number", parseDecimal);
 	}
 
-	flag(heading: Heading): boolean {
-		return (
-			this.read(heading, "1 or 0", (cell) => FLAGS.get(cell.toLowerCase())) ??
-			false
+	readBoolean(heading: Heading): boolean {
+		return this.readValue(heading, "1 or 0", parseFlag) ?? false;
+	}
+
+	readDay(heading: Heading): Day | null {
+		return this.readValue(heading, "a date written as 2027-04-16", (cell) =>
+			parseDay(cell, this.dateOrder),
 		);
 	}
 
-	day(heading: Heading): string | null {
-		return this.read(
+	readTimestamp(heading: Heading): string | null {
+		return this.readValue(
 			heading,
-			"a date written as 2027-04-16",
-			(cell) => day.safeParse(cell).data,
+			"a time written as 2027-04-16T19:30:00Z",
+			parseTimestamp,
 		);
 	}
 
-	/** A time only orders things, so one that a spreadsheet has rewritten is let go. */
-	time(heading: Heading): string | null {
-		return instant.safeParse(this.word(heading)?.toUpperCase()).data ?? null;
-	}
-
-	choice<Value extends string>(
+	readEnum<Value extends string>(
 		heading: Heading,
-		choices: readonly Value[],
+		values: readonly Value[],
 	): Value | null {
-		return this.read(heading, choices.join(", "), (cell) =>
-			choices.find((choice) => choice.toLowerCase() === cell.toLowerCase()),
+		return this.readValue(heading, values.join(", "), (cell) =>
+			values.find((value) => value.toLowerCase() === cell.toLowerCase()),
 		);
 	}
 }
 
-/** Undefined unless the table's header has the `telltale` heading. */
+/** Returns undefined when the table's header lacks `requiredHeading`. */
 export function readRows<Heading extends string>(
 	table: CsvTable,
 	headings: readonly Heading[],
-	telltale: Heading,
+	requiredHeading: Heading,
 ): RowReader<Heading>[] | undefined {
-	const found = table.header?.cells.map(nameKey) ?? [];
-	if (!table.header || !found.includes(nameKey(telltale))) return undefined;
-	const columns = new Map(
-		headings.map((heading) => [heading, found.indexOf(nameKey(heading))]),
+	const headerKeys = table.header?.cells.map(nameKey) ?? [];
+	if (!table.header || !headerKeys.includes(nameKey(requiredHeading)))
+		return undefined;
+
+	const columnIndexes = new Map(
+		headings.map((heading) => [heading, headerKeys.indexOf(nameKey(heading))]),
 	);
-	return rowsBelow(table, table.header.number).map(
-		({ number, cells }) => new RowReader(number, cells, columns),
+	const rows = rowsBelow(table, table.header.number);
+	const { order } = surveyDates(
+		rows,
+		headerKeys.map((key) => (key === "date" ? "date" : null)),
 	);
+	return rows.map((row) => new RowReader(row, columnIndexes, order));
 }

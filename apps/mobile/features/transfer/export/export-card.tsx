@@ -1,10 +1,10 @@
 import { exportFiles } from "@lidlift/core/export/format";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
-import { Icon, type IconName } from "@lidlift/ui/icon";
+import type { IconName } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { TransferHeading } from "../transfer-heading";
 import type { ExportKind } from "./save-export";
 import { useExport } from "./use-export";
 
@@ -13,7 +13,7 @@ interface ExportCardProps {
 	icon: IconName;
 	title: string;
 	amount: string;
-	holds: string;
+	description: string;
 	disabled?: boolean;
 	children?: ReactNode;
 }
@@ -23,27 +23,19 @@ export function ExportCard({
 	icon,
 	title,
 	amount,
-	holds,
+	description,
 	disabled,
 	children,
 }: ExportCardProps): ReactNode {
 	const { start, busy } = useExport(kind);
 	return (
 		<Card className="gap-3 p-4">
-			<View className="flex-row items-center gap-3">
-				<View className="h-11 w-11 items-center justify-center bg-tint">
-					<Icon name={icon} tone="accent" size={24} />
-				</View>
-				<View className="flex-1">
-					<Text variant="strong" level={2}>
-						{title}
-					</Text>
-					<Text variant="mono">
-						{exportFiles[kind]} · {amount}
-					</Text>
-				</View>
-			</View>
-			<Text variant="muted">{holds}</Text>
+			<TransferHeading
+				icon={icon}
+				title={title}
+				caption={`${exportFiles[kind]} · ${amount}`}
+			/>
+			<Text variant="muted">{description}</Text>
 			{children}
 			<Button
 				label={`Export ${title.toLowerCase()}`}

@@ -69,7 +69,7 @@ function Files(): ReactNode {
 				icon="folder-zip-outline"
 				title="Everything"
 				amount={`3 files, ${plural(library.plays.filter((play) => play.photoUrl).length, "photo")}`}
-				holds="Both spreadsheets, the same data as JSON, and your score photos. This is the one to keep as a backup."
+				description="Both spreadsheets, the same data as JSON, and your score photos. This is the one to keep as a backup."
 				disabled={!online}
 			/>
 			<Columns
@@ -79,7 +79,7 @@ function Files(): ReactNode {
 						icon="bookshelf"
 						title="Games"
 						amount={plural(games.length, "game")}
-						holds="Shelf and wishlist with tags, and your ratings, favorites and private notes, also for games off the shelf."
+						description="Shelf and wishlist with tags, and your ratings, favorites and private notes, also for games off the shelf."
 					>
 						<SheetPreview
 							rows={[
@@ -97,7 +97,7 @@ function Files(): ReactNode {
 						icon="dice-5"
 						title="Plays"
 						amount={plural(library.plays.length, "play")}
-						holds="Your own and tagged plays, a row for each player, with winners, scores by category, places, rounds and notes."
+						description="Your own and tagged plays, a row for each player, with winners, scores by category, places, rounds and notes."
 					>
 						<SheetPreview
 							rows={[

@@ -1,5 +1,5 @@
+import { parseTimestamp } from "@lidlift/core/csv/parse-timestamp";
 import { limits } from "@lidlift/core/limits";
-import { instant } from "@lidlift/core/shapes/fields";
 
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
@@ -16,7 +16,5 @@ export function cleanName(text: string | null | undefined): string | null {
 }
 
 export function cleanInstant(text: string | null | undefined): string | null {
-	return text && instant.safeParse(text).success
-		? new Date(text).toISOString()
-		: null;
+	return text ? parseTimestamp(text) : null;
 }

@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { instant } from "../shapes/fields";
+
+const timestampWithOffset = z.iso.datetime({ offset: true });
+
+/** Converts an ISO 8601 timestamp to UTC. A space can replace the "T", and a missing offset means UTC. */
+export function parseTimestamp(text: string): string | null {
+	const isoText = text.trim().toUpperCase().replace(" ", "T");
+	const timestamp = [isoText, `${isoText}Z`].find(
+		(candidate) => timestampWithOffset.safeParse(candidate).success,
+	);
+	if (timestamp === undefined) return null;
+	return instant.safeParse(new Date(timestamp).toISOString()).data ?? null;
+}
