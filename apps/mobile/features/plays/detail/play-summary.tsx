@@ -22,7 +22,7 @@ function Fact({
 	return (
 		<View className="max-w-full flex-row items-center gap-1.5">
 			<Icon name={icon} tone="muted" size={16} />
-			<Text variant="muted" tone="text" className="shrink">
+			<Text variant="muted" tone="text" className="min-w-0 shrink">
 				{text}
 			</Text>
 		</View>

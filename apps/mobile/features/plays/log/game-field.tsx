@@ -22,35 +22,35 @@ export const GameField = memo(function GameField({
 	change,
 }: GameFieldProps) {
 	const { account, plays } = useLibrary();
-	const [choosing, setChoosing] = useState(false);
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-	function choose(picked: Game) {
+	function pickGame(picked: Game) {
 		change(
 			chooseGame(picked, usualSheet(plays, account.profile.id, picked.id)),
 		);
 		// A reload finds the draft by its game.
 		router.setParams({ gameId: picked.id });
-		setChoosing(false);
+		setIsPickerOpen(false);
 	}
 
 	return (
 		<Card className="flex-row items-center gap-3">
 			<Cover name={game.name} url={game.coverUrl} size={44} />
-			<Text variant="strong" numberOfLines={2} className="flex-1">
+			<Text variant="strong" numberOfLines={2} className="min-w-0 flex-1">
 				{game.name}
 			</Text>
 			<TextButton
 				label="Change"
 				aria-label="Change game"
-				onPress={() => setChoosing(true)}
+				onPress={() => setIsPickerOpen(true)}
 			/>
 			<Sheet
 				tall
-				open={choosing}
+				open={isPickerOpen}
 				title="Choose a game"
-				onClose={() => setChoosing(false)}
+				onClose={() => setIsPickerOpen(false)}
 			>
-				<GamePicker onPick={choose} />
+				<GamePicker onPick={pickGame} />
 			</Sheet>
 		</Card>
 	);

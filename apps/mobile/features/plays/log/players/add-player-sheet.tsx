@@ -57,7 +57,7 @@ export function AddPlayerSheet({
 	onClose,
 }: SeatingProps & { onClose: () => void }): ReactNode {
 	const known = useKnownPlayers();
-	const lookOf = usePlayerLook();
+	const getPlayerLook = usePlayerLook();
 	const [typed, setTyped] = useState("");
 
 	const name = typed.trim();
@@ -103,9 +103,9 @@ export function AddPlayerSheet({
 						variant="muted"
 						aria-live="polite"
 						numberOfLines={2}
-						className="flex-1"
+						className="min-w-0 flex-1"
 					>
-						{seats.map((seat) => lookOf(seat).name).join(" · ")}
+						{seats.map((seat) => getPlayerLook(seat).name).join(" · ")}
 					</Text>
 					<Button
 						label="Done"
@@ -150,7 +150,7 @@ export function AddPlayerSheet({
 					<ListRow
 						title={item.name}
 						subtitle={item.hint}
-						leading={<Avatar {...lookOf(item.player)} />}
+						leading={<Avatar {...getPlayerLook(item.player)} />}
 						trailing={<Icon name="plus" tone="accent" />}
 						onPress={() => add(item)}
 					/>
