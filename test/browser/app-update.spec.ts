@@ -36,20 +36,20 @@ const test = base.extend<object, { webRoot: string }>({
 
 test.afterEach(({ webRoot }) => copyUncompressedBuild(webRoot));
 
-/** Gives every script a new content hash and removes the old files, as a deployment does. Returns the hash. */
+/** Gives every script a new content hash and removes the old files, as a deployment does. Returns the hashes' common prefix. */
 async function publishRelease(webRoot) {
-	const hash = randomBytes(16).toString("hex");
+	const hashPrefix = randomBytes(4).toString("hex");
 	const replaceHashes = (text) =>
 		text
-			.replaceAll(/-[0-9a-f]{32}\.js/g, `-${hash}.js`)
-			.replaceAll(/revision:"\w+"/g, `revision:"${hash}"`);
+			.replaceAll(/-[0-9a-f]{8}(?=[0-9a-f]{24}\.js)/g, `-${hashPrefix}`)
+			.replaceAll(/revision:"\w+"/g, `revision:"${hashPrefix}"`);
 	for (const name of await fs.readdir(webRoot, { recursive: true })) {
 		if (!/\.(html|js)$/.test(name)) continue;
 		const file = path.join(webRoot, name);
 		await fs.writeFile(file, replaceHashes(await fs.readFile(file, "utf8")));
 		await fs.rename(file, replaceHashes(file));
 	}
-	return hash;
+	return hashPrefix;
 }
 
 /** Resolves once the new service worker is active and has deleted the previous release's files. */
@@ -74,10 +74,12 @@ test("a new release opens the previous release's cache and sends its queue", asy
 	await page.context().route("**/api/**", (route) => route.abort());
 	await ana.goOnline();
 
-	const hash = await publishRelease(webRoot);
+	const hashPrefix = await publishRelease(webRoot);
 	await updateServiceWorker(page);
 	await page.reload();
-	await expect(page.locator(`script[src*="${hash}"]`).first()).toBeAttached();
+	await expect(
+		page.locator(`script[src*="${hashPrefix}"]`).first(),
+	).toBeAttached();
 	await expect(getPlayRows(page)).toHaveText([/Azul.*Waiting to sync/]);
 
 	await page.context().unroute("**/api/**");

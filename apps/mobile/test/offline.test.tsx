@@ -89,5 +89,5 @@ test("a cache of 20,000 plays fits Android's AsyncStorage limits as configured",
 
 	goOffline();
 	await renderApp("/export");
-	expect(await screen.findByText(/20,000 plays/)).toBeOnTheScreen();
+	expect(await screen.findByText(/csv · 20,000 plays/)).toBeOnTheScreen();
 });
