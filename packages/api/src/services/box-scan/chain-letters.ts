@@ -14,7 +14,7 @@ const heightOf = ({ top, bottom }: Bounds): number => bottom - top;
 const widthOf = ({ left, right }: Bounds): number => right - left;
 const middleOf = ({ left, right }: Bounds): number => (left + right) / 2;
 
-function median(values: number[]): number {
+export function getMedian(values: number[]): number {
 	return values.toSorted((a, b) => a - b)[values.length >> 1] ?? 0;
 }
 
@@ -45,29 +45,51 @@ function couldFollow(last: Blob, next: Blob): boolean {
 	);
 }
 
-/** The median slope between letters' feet, which a few descenders can't tip. */
-function slantOf(letters: Blob[]): number {
-	const slopes = letters.flatMap((first, at) =>
+/** The least-squares slope through all pixels. */
+function getPixelSlope(letters: Blob[]): number {
+	const runs = letters.flatMap((letter) => letter.runs);
+	let [count, sumX, sumY, sumXX, sumXY] = [0, 0, 0, 0, 0];
+	for (const { y, from, to } of runs) {
+		const length = to - from;
+		const runSumX = (length * (from + to)) / 2;
+		count += length;
+		sumX += runSumX;
+		sumY += length * y;
+		sumXX += (to * to * to - from * from * from) / 3;
+		sumXY += runSumX * y;
+	}
+	return (count * sumXY - sumX * sumY) / (count * sumXX - sumX * sumX);
+}
+
+/** The median slope between the letters' bottom edges, which is robust to descenders. */
+function getBaselineSlope(letters: Blob[]): number {
+	const slopes = letters.flatMap((first, index) =>
 		letters
-			.slice(at + 1)
+			.slice(index + 1)
 			.map(
 				(second) =>
 					(second.bottom - first.bottom) /
 					Math.max(middleOf(second) - middleOf(first), 1),
 			),
 	);
-	return letters.length < 3 ? 0 : Math.atan(median(slopes));
+	return getMedian(slopes);
 }
 
-function toLine(letters: Blob[]): Line {
+function getSlant(letters: Blob[]): number {
+	// Joined letters give too few bottom edges for a median.
+	const getSlope = letters.length < 4 ? getPixelSlope : getBaselineSlope;
+	return Math.atan(getSlope(letters));
+}
+
+function createLine(letters: Blob[]): Line {
 	return {
 		letters,
 		left: Math.min(...letters.map((letter) => letter.left)),
 		right: Math.max(...letters.map((letter) => letter.right)),
 		top: Math.min(...letters.map((letter) => letter.top)),
 		bottom: Math.max(...letters.map((letter) => letter.bottom)),
-		letterHeight: median(letters.map(heightOf)),
-		slant: slantOf(letters),
+		letterHeight: getMedian(letters.map(heightOf)),
+		slant: getSlant(letters),
 	};
 }
 
@@ -87,7 +109,7 @@ export function chainLetters(blobs: Blob[], plane: Plane): Line[] {
 			unused.delete(next);
 			last = next;
 		}
-		const line = toLine(letters);
+		const line = createLine(letters);
 		if (widthOf(line) > line.letterHeight * 1.4) lines.push(line);
 	}
 	return lines;

@@ -1,6 +1,6 @@
 /** One value a pixel, row by row. */
 export interface Plane {
-	values: Uint8Array;
+	values: Uint8ClampedArray;
 	width: number;
 	height: number;
 }

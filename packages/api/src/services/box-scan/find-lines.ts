@@ -1,22 +1,6 @@
-import type { Sharp } from "sharp";
 import { chainLetters, type Line } from "./chain-letters";
-import { findBlobs, type Bounds, type Plane } from "./find-blobs";
-
-const THRESHOLDS = [40, 65, 90, 115, 140, 165, 190, 215];
-
-/** Lettering as bright as its ground still stands out in one of the colours. */
-function planesOf(photo: Sharp): Promise<Plane[]> {
-	return Promise.all(
-		(["red", "green", "blue"] as const).map(async (colour) => {
-			const { data, info } = await photo
-				.clone()
-				.extractChannel(colour)
-				.raw()
-				.toBuffer({ resolveWithObject: true });
-			return { values: data, width: info.width, height: info.height };
-		}),
-	);
-}
+import { findBlobs, type Bounds } from "./find-blobs";
+import type { Mask } from "./masks";
 
 function isSameLine(line: Line, other: Line): boolean {
 	const edges: (keyof Bounds)[] = ["left", "right", "top", "bottom"];
@@ -25,46 +9,57 @@ function isSameLine(line: Line, other: Line): boolean {
 	);
 }
 
-/** Large type counts most. Print keeps its outline at many thresholds, where artwork melts from one to the next. */
-function promiseOf(line: Line, sightings: number): number {
-	const letters = Math.min(line.letters.length, 6);
-	return line.letterHeight * letters * Math.min(sightings, 6);
+/** Favors large lines that many masks detect, because text keeps its outline across thresholds and artwork does not. */
+function scoreLine(line: Line, detectionCount: number): number {
+	// Joined letters form one blob, so the width gives a second estimate of their count.
+	const aspectRatio = (line.right - line.left) / line.letterHeight;
+	const letterCount = Math.max(line.letters.length, aspectRatio * 0.7);
+	return (
+		line.letterHeight * Math.min(letterCount, 6) * Math.min(detectionCount, 6)
+	);
 }
 
-/** The sighting in which the letters stand apart the most often, at a middling weight of stroke. */
-function clearestOf(sightings: Line[]): Line | undefined {
-	const inkOf = (line: Line): number =>
-		line.letters.reduce((ink, letter) => ink + letter.area, 0);
-	const ordered = sightings.toSorted((a, b) => inkOf(a) - inkOf(b));
-	return ordered[Math.floor(ordered.length * 0.4)];
+function getPixelCount(line: Line): number {
+	return line.letters.reduce((sum, letter) => sum + letter.area, 0);
 }
 
-/**
- * The rows of shapes that look most like a title. Text recognition fails on a whole box, whose
- * artwork it takes for print, so the lettering is first lifted out at every threshold and colour.
- */
-export async function findLines(photo: Sharp, most: number): Promise<Line[]> {
-	const planes = await planesOf(photo);
-	const found = [true, false].flatMap((light) => {
-		const groups: [Line, ...Line[]][] = [];
-		for (const plane of planes) {
-			for (const threshold of THRESHOLDS) {
-				const blobs = findBlobs(plane, threshold, light);
-				for (const line of chainLetters(blobs, plane)) {
-					const group = groups.find(([first]) => isSameLine(first, line));
-					if (group) group.push(line);
-					else groups.push([line]);
-				}
-			}
+/** Picks a stroke weight just below the median, at which letters neither break up nor merge. */
+function pickClearestDetection(detections: Line[]): Line | undefined {
+	const sorted = detections.toSorted(
+		(a, b) => getPixelCount(a) - getPixelCount(b),
+	);
+	return sorted[Math.floor(sorted.length * 0.4)];
+}
+
+/** Returns one group of detections per distinct line. */
+function detectLines(masks: Mask[]): Line[][] {
+	const groups: [Line, ...Line[]][] = [];
+	for (const { plane, threshold, isLight } of masks) {
+		for (const line of chainLetters(
+			findBlobs(plane, threshold, isLight),
+			plane,
+		)) {
+			const group = groups.find(([first]) => isSameLine(first, line));
+			if (group) group.push(line);
+			else groups.push([line]);
 		}
-		return groups;
-	});
-	return found
-		.flatMap((sightings) => {
-			const line = clearestOf(sightings);
-			return line ? { line, promise: promiseOf(line, sightings.length) } : [];
+	}
+	return groups;
+}
+
+/** Returns the `maxCount` most title-like lines. Tesseract needs them isolated, because it reads artwork as text. */
+export function findLines(masks: Mask[], maxCount: number): Line[] {
+	// Light text and its dark outline have the same bounds, so each polarity is grouped separately.
+	const groups = [
+		...detectLines(masks.filter((mask) => mask.isLight)),
+		...detectLines(masks.filter((mask) => !mask.isLight)),
+	];
+	return groups
+		.flatMap((detections) => {
+			const line = pickClearestDetection(detections);
+			return line ? { line, score: scoreLine(line, detections.length) } : [];
 		})
-		.sort((a, b) => b.promise - a.promise)
-		.slice(0, most)
+		.sort((a, b) => b.score - a.score)
+		.slice(0, maxCount)
 		.map(({ line }) => line);
 }

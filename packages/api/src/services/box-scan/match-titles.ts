@@ -1,7 +1,7 @@
 import { nameKey } from "@lidlift/core/names";
 import type { Game } from "@lidlift/core/shapes/game";
 import type { Database } from "@lidlift/db/database";
-import { searchGames } from "../catalog/search/search-games";
+import { findSimilarGames } from "./find-similar-games";
 import type { TitleGuess } from "./guess-titles";
 
 export interface TitleMatch {
@@ -11,46 +11,65 @@ export interface TitleMatch {
 }
 
 const MAX_MATCH_COUNT = 5;
-const MAX_QUERY_COUNT = 30;
-const MIN_SIMILARITY = 0.4;
+const MIN_SIMILARITY = 0.3;
+/** For the share of a name that occurs anywhere on the box, which combines a title read in fragments. */
+const COVERAGE_WEIGHT = 0.25;
 const ALTERNATE_NAME_WEIGHT = 0.95;
 /** For a name without its subtitle, which is often printed too small to read. */
 const MAIN_TITLE_WEIGHT = 0.85;
 
-function getBigrams(name: string): Set<string> {
-	const letters = [" ", ...nameKey(name), " "];
+/** Maps letter sequences that OCR confuses to one spelling. Line detection drops the dot of an "i", so "in" is read as "m". */
+function foldConfusables(key: string): string {
+	return key
+		.replace(/in|ni|rn/g, "m")
+		.replace(/[l1]/g, "i")
+		.replaceAll("0", "o");
+}
+
+function getNgrams(name: string, size: number): Set<string> {
+	const text = ` ${foldConfusables(nameKey(name))} `;
 	return new Set(
-		letters.slice(1).map((letter, index) => letters[index] + letter),
+		Array.from({ length: text.length - size + 1 }, (_, index) =>
+			text.slice(index, index + size),
+		),
 	);
+}
+
+function countShared(a: Set<string>, b: Set<string>): number {
+	return [...a].filter((ngram) => b.has(ngram)).length;
 }
 
 /** The Dice coefficient, from 0 to 1. One misread letter changes at most two bigrams. */
 function getSimilarity(a: Set<string>, b: Set<string>): number {
-	const sharedCount = [...a].filter((bigram) => b.has(bigram)).length;
-	return (2 * sharedCount) / (a.size + b.size);
+	return (2 * countShared(a, b)) / (a.size + b.size);
 }
 
-/** Includes single words and their prefixes, so that a title with a misread word is still found. */
-function buildQueries(guesses: TitleGuess[]): string[] {
-	const queries = guesses.flatMap(({ text }) => {
-		const words = text.split(" ").filter((word) => word.length >= 4);
-		return [text, ...words, ...words.map((word) => word.slice(0, 4))];
-	});
-	return [...new Set(queries)].slice(0, MAX_QUERY_COUNT);
+/** Discounts names under five letters, such as "Ra", which misread artwork matches by chance. */
+function getLengthWeight(name: string): number {
+	return Math.min(1, 0.5 + nameKey(name).length / 10);
 }
 
 function createNameScorer(guesses: TitleGuess[]): (name: string) => number {
 	const weightedGuesses = guesses.map(({ text, prominence }) => ({
-		bigrams: getBigrams(text),
+		bigrams: getNgrams(text, 2),
 		weight: 0.5 + prominence / 2,
 	}));
+	const boxTrigrams = new Set(
+		guesses.flatMap(({ text }) => [...getNgrams(text, 3)]),
+	);
 	return (name) => {
-		const nameBigrams = getBigrams(name);
+		const nameBigrams = getNgrams(name, 2);
 		const scores = weightedGuesses.map(({ bigrams, weight }) => {
 			const similarity = getSimilarity(nameBigrams, bigrams);
 			return similarity < MIN_SIMILARITY ? 0 : similarity * weight;
 		});
-		return Math.max(0, ...scores);
+		const nameTrigrams = getNgrams(name, 3);
+		const coverage =
+			countShared(nameTrigrams, boxTrigrams) / Math.max(nameTrigrams.size, 1);
+		const score =
+			Math.max(0, ...scores) * (1 - COVERAGE_WEIGHT) +
+			coverage * COVERAGE_WEIGHT;
+		return score * getLengthWeight(name);
 	};
 }
 
@@ -60,22 +79,18 @@ export async function matchTitles(
 	viewerId: string,
 	guesses: TitleGuess[],
 ): Promise<TitleMatch[]> {
-	const gamesById = new Map<string, Game>();
-	for (const query of buildQueries(guesses)) {
-		const { games } = await searchGames(db, viewerId, query);
-		for (const game of games) gamesById.set(game.id, game);
-	}
+	const games = await findSimilarGames(db, viewerId, guesses);
 	const alternateNames = await db.query<{ id: string; name: string }>(
 		"SELECT game_id AS id, name_key AS name FROM game_names WHERE game_id = ANY($ids::uuid[])",
-		{ ids: [...gamesById.keys()] },
+		{ ids: games.map((game) => game.id) },
 	);
 
 	const scoreName = createNameScorer(guesses);
-	const matches = [...gamesById.values()].map((game) => ({
+	const matches = games.map((game) => ({
 		game,
 		score: Math.max(
 			scoreName(game.name),
-			scoreName(game.name.replace(/:.*/, "")) * MAIN_TITLE_WEIGHT,
+			scoreName(game.name.replace(/[:(].*/, "")) * MAIN_TITLE_WEIGHT,
 			...alternateNames
 				.filter(({ id }) => id === game.id)
 				.map(({ name }) => scoreName(name) * ALTERNATE_NAME_WEIGHT),

@@ -5,7 +5,7 @@ import type { Context } from "../../context";
 import { threadPool } from "../../threads/thread-pool";
 import { rateLimit } from "../limits/rate-limit";
 import { requireMember } from "../membership/is-member";
-import { guessTitles } from "./guess-titles";
+import { guessTitleColors, guessTitles } from "./guess-titles";
 import { matchTitles } from "./match-titles";
 import type * as ocrTasks from "./read-box";
 
@@ -17,14 +17,16 @@ interface BoxScanResult {
 const OCR_TIMEOUT_MS = 60_000;
 
 /** Text that is read in the wrong orientation matches games by chance, with scores below this. */
-const CONFIDENT_SCORE = 0.6;
+const MAX_CHANCE_SCORE = 0.6;
+const CONCLUSIVE_SCORE = 0.72;
 
 const UPRIGHT_PASS = { rotation: 0, maxImageSize: 1000, maxLineCount: 16 };
+const REFINING_PASS = { ...UPRIGHT_PASS, maxLineCount: 12 };
 
 // A phone held flat over a table cannot sense its orientation, so the photo may be sideways or upside down.
 const ROTATED_PASSES = [90, 270, 180].map((rotation) => ({
 	rotation,
-	maxImageSize: 640,
+	maxImageSize: 560,
 	maxLineCount: 5,
 }));
 
@@ -51,7 +53,10 @@ export async function scanBox(
 	await scanRateLimit.spend(context, viewer.id);
 	const timeoutSignal = AbortSignal.timeout(OCR_TIMEOUT_MS);
 
-	async function runPass(pass: ocrTasks.OcrPass) {
+	async function runPass(
+		pass: ocrTasks.OcrPass,
+		earlierReadings: ocrTasks.Reading[] = [],
+	) {
 		const readings = await runInThread(
 			context,
 			"readBox",
@@ -61,10 +66,11 @@ export async function scanBox(
 			if (!timeoutSignal.aborted) throw error;
 			throw new Refusal(429, "busy", "The scanner is busy. Try again shortly.");
 		});
-		const guesses = guessTitles(readings);
+		const guesses = guessTitles([...earlierReadings, ...readings]);
 		const matches = await matchTitles(context.db, viewer.id, guesses);
 		return {
-			isConfident: matches.some(({ score }) => score >= CONFIDENT_SCORE),
+			readings,
+			bestScore: matches[0]?.score ?? 0,
 			result: {
 				candidates: matches.map(({ game }) => game),
 				title: guesses[0]?.text ?? "",
@@ -72,11 +78,19 @@ export async function scanBox(
 		};
 	}
 
-	const upright = await runPass(UPRIGHT_PASS);
-	if (upright.isConfident) return upright.result;
+	const first = await runPass(UPRIGHT_PASS);
+	if (first.bestScore >= CONCLUSIVE_SCORE) return first.result;
+
+	const textColors = guessTitleColors(first.readings);
+	const refined = await runPass(
+		{ ...REFINING_PASS, textColors },
+		first.readings,
+	);
+	if (refined.bestScore >= MAX_CHANCE_SCORE) return refined.result;
+
 	for (const pass of ROTATED_PASSES) {
 		const rotated = await runPass(pass);
-		if (rotated.isConfident) return rotated.result;
+		if (rotated.bestScore >= CONCLUSIVE_SCORE) return rotated.result;
 	}
-	return upright.result;
+	return refined.result;
 }
