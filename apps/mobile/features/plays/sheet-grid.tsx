@@ -120,7 +120,9 @@ export function SheetGrid({
 
 	return (
 		<View className="flex-row border-x border-t border-line bg-card">
-			<View className={seats.length > 3 ? "w-[30%]" : "w-[40%]"}>
+			<View
+				className={cn("max-w-40", seats.length > 3 ? "w-[30%]" : "w-[40%]")}
+			>
 				{visibleRows.map((row) => (
 					<View
 						key={row.key}

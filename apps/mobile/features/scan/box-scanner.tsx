@@ -62,12 +62,12 @@ export function BoxScanner(): ReactNode {
 			{scan.error && (
 				<Notice tone="danger" message={errorMessage(scan.error)} />
 			)}
-			<View className="flex-row gap-2.5">
+			<View className="flex-row flex-wrap gap-2">
 				<Button
 					label="Choose photo"
 					icon="image-outline"
 					onPress={() => scan.mutate("library")}
-					className="flex-1 px-2"
+					className="grow px-2"
 				/>
 				{access.state === "allowed" && (
 					<Button
@@ -77,7 +77,7 @@ export function BoxScanner(): ReactNode {
 						disabled={!isCameraReady}
 						busy={scan.isPending && scan.variables === "camera"}
 						onPress={() => scan.mutate("camera")}
-						className="flex-1 px-2"
+						className="grow px-2"
 					/>
 				)}
 			</View>

@@ -22,7 +22,10 @@ interface CandidatesSheetProps {
 	onClose: () => void;
 }
 
-function wordsFor({ result, status }: CandidatesSheetProps): [string, string] {
+function getTitleAndHint({
+	result,
+	status,
+}: CandidatesSheetProps): [string, string] {
 	if (!result)
 		return ["Reading the box…", "This takes a moment. The photo isn't kept."];
 	return result.candidates.length > 0
@@ -39,9 +42,9 @@ function wordsFor({ result, status }: CandidatesSheetProps): [string, string] {
 export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 	const { photo, result, status, onClose } = props;
 	const addGame = useAddGame();
-	const [title, advice] = wordsFor(props);
+	const [title, hint] = getTitleAndHint(props);
 
-	async function confirm(game: Game) {
+	async function confirmGame(game: Game) {
 		if (await addGame(game, status)) onClose();
 	}
 
@@ -53,12 +56,12 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 			footer={
 				result && (
 					<>
-						<Button label="Try again" onPress={onClose} className="flex-1" />
+						<Button label="Try again" onPress={onClose} className="grow px-2" />
 						<Button
 							label="Search by name"
 							href={`/add-game?list=${status}&q=${encodeURIComponent(result.title)}`}
 							onPress={onClose}
-							className="flex-1 px-2"
+							className="shrink grow px-2"
 						/>
 					</>
 				)
@@ -71,7 +74,7 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 					style={{ width: 56, height: 56 }}
 				/>
 				<Text variant="muted" aria-live="polite" className="flex-1">
-					{advice}
+					{hint}
 				</Text>
 			</View>
 			{result ? (
@@ -82,7 +85,7 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 							game={game}
 							showYear
 							trailing={<Icon name="plus" tone="accent" />}
-							onPress={() => confirm(game)}
+							onPress={() => confirmGame(game)}
 						/>
 					))}
 				</View>

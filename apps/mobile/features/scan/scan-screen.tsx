@@ -16,7 +16,7 @@ import { useCameraAccess } from "./use-camera-access";
 import { useTargetList } from "./use-target-list";
 import { Viewfinder } from "./viewfinder";
 
-const LATEST_SHOWN = 20;
+const MAX_LISTED_GAMES = 20;
 const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
 
 /** The camera stays on, so a whole shelf is one tap a box. */
@@ -30,7 +30,7 @@ export function ScanScreen(): ReactNode {
 	const onBarcodeScanned = useBarcodeSightings(setCode);
 	const added = scanned.filter(({ id }) => shelf.has(id));
 
-	async function add(game: Game) {
+	async function addScannedGame(game: Game) {
 		if (!(await addGame(game, status))) return;
 		setScanned((earlier) => [
 			game,
@@ -57,20 +57,22 @@ export function ScanScreen(): ReactNode {
 							? "Ready for the next box"
 							: "Hold the barcode inside the frame"
 					}
-					className="h-60 sm:h-80"
+					className="h-52 sm:h-80"
 					frameClassName="h-28 w-56"
 					barcodeScannerSettings={RETAIL_CODES}
 					onBarcodeScanned={onBarcodeScanned}
 					onMountError={camera.onMountError}
 				/>
 			)}
-			{code && <ScannedGame code={code} status={status} onAdd={add} />}
+			{code && (
+				<ScannedGame code={code} status={status} onAdd={addScannedGame} />
+			)}
 			{added.length > 0 && (
 				<View>
 					<SectionLabel trailing={<Text variant="mono">{added.length}</Text>}>
 						Added
 					</SectionLabel>
-					{added.slice(0, LATEST_SHOWN).map((game) => (
+					{added.slice(0, MAX_LISTED_GAMES).map((game) => (
 						<GameRow key={game.id} game={game} />
 					))}
 				</View>

@@ -53,10 +53,12 @@ export function ScannedGame({
 	onAdd,
 }: ScannedGameProps): ReactNode {
 	const { game, error, retry } = useBarcodeGame(code);
-	const held = useLibrary(({ shelf }) => game && shelf.get(game.id)?.status);
-	// Kept apart from `code`, which changes if the camera meets another box meanwhile.
-	const [linking, setLinking] = useState<string>();
-	const isRepeat = held === "owned" || held === status;
+	const shelfStatus = useLibrary(
+		({ shelf }) => game && shelf.get(game.id)?.status,
+	);
+	// Separate from `code`, which changes if the camera reads another barcode while the sheet is open.
+	const [codeToLink, setCodeToLink] = useState<string>();
+	const isDuplicate = shelfStatus === "owned" || shelfStatus === status;
 
 	return (
 		<Card aria-live="polite">
@@ -79,7 +81,7 @@ export function ScannedGame({
 						label="Search for the game"
 						icon="magnify"
 						variant="primary"
-						onPress={() => setLinking(code)}
+						onPress={() => setCodeToLink(code)}
 					/>
 				</>
 			)}
@@ -88,24 +90,28 @@ export function ScannedGame({
 					<GameRow
 						game={game}
 						showYear
-						note={isRepeat ? "Already on your shelf" : undefined}
+						note={isDuplicate ? "Already on your shelf" : undefined}
 						noteTone="friend"
 					/>
-					<View className="flex-row gap-2.5 pt-1">
-						<Button label="Wrong game?" onPress={() => setLinking(code)} />
-						{!isRepeat && (
+					<View className="flex-row flex-wrap gap-2 pt-1">
+						<Button
+							label="Wrong game?"
+							onPress={() => setCodeToLink(code)}
+							className="px-2"
+						/>
+						{!isDuplicate && (
 							<Button
 								label={status === "owned" ? "Add to shelf" : "Add to wishlist"}
 								variant="primary"
 								onPress={() => onAdd(game)}
-								className="flex-1"
+								className="grow px-2"
 							/>
 						)}
 					</View>
 				</>
 			)}
-			{linking && (
-				<LinkSheet code={linking} onClose={() => setLinking(undefined)} />
+			{codeToLink && (
+				<LinkSheet code={codeToLink} onClose={() => setCodeToLink(undefined)} />
 			)}
 		</Card>
 	);

@@ -37,7 +37,7 @@ export function Viewfinder({
 	...camera
 }: ViewfinderProps): ReactNode {
 	// A screen underneath stays mounted, and must not keep the camera on.
-	const inFront = useIsFocused();
+	const isFocused = useIsFocused();
 	const [torch, setTorch] = useState(false);
 	return (
 		<View
@@ -46,7 +46,7 @@ export function Viewfinder({
 				className,
 			)}
 		>
-			{allowed && inFront && (
+			{allowed && isFocused && (
 				<CameraView
 					facing="back"
 					enableTorch={torch}
@@ -58,7 +58,7 @@ export function Viewfinder({
 				{CORNERS.map((corner) => (
 					<View
 						key={corner}
-						className={cn("absolute h-7 w-7 border-primary", corner)}
+						className={cn("absolute h-7 w-7 border-white", corner)}
 					/>
 				))}
 			</View>

@@ -21,7 +21,7 @@ interface RenameGuestSheetProps {
 	onClose: () => void;
 }
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 
 /** Giving a guest another guest's name merges the two. */
 export function RenameGuestSheet({
@@ -32,7 +32,7 @@ export function RenameGuestSheet({
 	const edit = useEdit();
 	const [name, setName] = useState(guest.name);
 	const others = guests.filter(({ key }) => key !== guest.key);
-	const twin = others.find(({ key }) => key === guestKey(name));
+	const mergeTarget = others.find(({ key }) => key === guestKey(name));
 	const suggestions =
 		name === guest.name
 			? [...new Set([...suggestByName(others, name.slice(0, 2)), ...others])]
@@ -40,14 +40,14 @@ export function RenameGuestSheet({
 
 	const rename = useMutation({
 		async mutationFn() {
-			const to = twin?.name ?? name.trim();
+			const to = mergeTarget?.name ?? name.trim();
 			await edit("renameGuest", { body: { from: guest.name, to } });
 			onClose();
-			showToast(twin ? `Merged into ${to}` : `Renamed to ${to}`);
+			showToast(mergeTarget ? `Merged into ${to}` : `Renamed to ${to}`);
 		},
 	});
 
-	function type(text: string) {
+	function changeName(text: string) {
 		setName(text);
 		rename.reset();
 	}
@@ -59,7 +59,7 @@ export function RenameGuestSheet({
 			onClose={onClose}
 			footer={
 				<Button
-					label={twin ? "Merge" : "Rename"}
+					label={mergeTarget ? "Merge" : "Rename"}
 					variant="primary"
 					busy={rename.isPending}
 					onPress={() => rename.mutate()}
@@ -76,29 +76,31 @@ export function RenameGuestSheet({
 				autoComplete="off"
 				value={name}
 				error={rename.error && errorMessage(rename.error)}
-				onChangeText={type}
-				onSubmitEditing={twin ? undefined : () => rename.mutate()}
+				onChangeText={changeName}
+				onSubmitEditing={mergeTarget ? undefined : () => rename.mutate()}
 			/>
 			{suggestions.length > 0 && (
 				<View className="gap-1">
 					<SectionLabel>Or merge into</SectionLabel>
 					<ChipRow>
-						{suggestions.slice(0, MOST_SUGGESTIONS).map((other) => (
+						{suggestions.slice(0, MAX_SUGGESTIONS).map((other) => (
 							<Chip
 								key={other.key}
 								label={other.name}
-								selected={other === twin}
-								onPress={() => type(other === twin ? guest.name : other.name)}
+								selected={other === mergeTarget}
+								onPress={() =>
+									changeName(other === mergeTarget ? guest.name : other.name)
+								}
 							/>
 						))}
 					</ChipRow>
 				</View>
 			)}
-			{twin && (
+			{mergeTarget && !rename.error && (
 				<Notice
 					icon="call-merge"
 					tone="accent"
-					message={`${guest.name} and ${twin.name} become one guest with ${plural(guest.playCount + twin.playCount, "play")}. This can't be undone.`}
+					message={`${guest.name} and ${mergeTarget.name} become one guest with ${plural(guest.playCount + mergeTarget.playCount, "play")}. This can't be undone.`}
 				/>
 			)}
 		</Sheet>
