@@ -15,7 +15,7 @@ import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { api } from "@/lib/api";
-import { serverUrl } from "@/lib/server-url";
+import { getPublicUrl } from "@/lib/public-url";
 import { copyText, shareText } from "@/lib/share-text";
 import { useHouseholdChange } from "./use-household-change";
 
@@ -33,8 +33,9 @@ export function InviteCard({ household }: { household: Household }): ReactNode {
 		);
 
 	const code = household.inviteCode.replace(/^.{4}/, "$&-");
-	const invitation = `Share my board game shelf on Lidlift. Join with the code ${code}, or open ${serverUrl || globalThis.location?.origin}/household?code=${code}`;
-	const renewal = {
+	const inviteUrl = getPublicUrl(`/household?code=${code}`);
+	const invitation = `Share my board game shelf on Lidlift. Join with the code ${code}, or open ${inviteUrl}`;
+	const renewButtonProps = {
 		icon: "refresh",
 		busy: renew.isPending,
 		onPress: renew.mutate,
@@ -47,7 +48,11 @@ export function InviteCard({ household }: { household: Household }): ReactNode {
 				<Text>
 					Your last code has expired. A new one works for {INVITE_DAYS} days.
 				</Text>
-				<Button label="Make a new code" variant="primary" {...renewal} />
+				<Button
+					label="Make a new code"
+					variant="primary"
+					{...renewButtonProps}
+				/>
 				<FieldError message={renew.error?.message} />
 			</Card>
 		);
@@ -87,7 +92,7 @@ export function InviteCard({ household }: { household: Household }): ReactNode {
 					className="grow px-2"
 					onPress={() => copyText(code, "Code")}
 				/>
-				<Button label="Renew" className="grow px-2" {...renewal} />
+				<Button label="Renew" className="grow px-2" {...renewButtonProps} />
 			</View>
 			<FieldError message={renew.error?.message} />
 		</Card>
