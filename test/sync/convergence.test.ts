@@ -193,13 +193,9 @@ function defineProperties(
 		));
 }
 
-describe("on the fake server", () =>
-	defineProperties(createFakeServer, 80));
+describe("on the fake server", () => defineProperties(createFakeServer, 80));
 
 describe("on the real server", () => {
 	const server = useTestServer();
-	defineProperties(
-		() => ({ ...server, adapter: axios.getAdapter("http") }),
-		3,
-	);
+	defineProperties(() => ({ ...server, adapter: axios.getAdapter("http") }), 3);
 });

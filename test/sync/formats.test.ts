@@ -9,13 +9,19 @@ async function openOver(rewrite: (stored: string) => string = (same) => same) {
 	const ana = server.newPerson("Ana");
 	const stored = rewrite(JSON.stringify(await storageInFormat1(ana)));
 	const phone = createDevice(server, memoryStorage(JSON.parse(stored)));
-	const keysWith = (part: string) => [...phone.storage.entries.keys()].filter((key) => key.includes(part));
+	const keysWith = (part: string) =>
+		[...phone.storage.entries.keys()].filter((key) => key.includes(part));
 	return { app: await phone.open(ana), keysWith };
 }
 
 function expectEveryEdit(app: TestApp) {
 	const { games, shelf, personal, plays } = app.library();
-	expect([...shelf.values()].map(({ gameId, tags }) => [games.get(gameId)?.name, tags])).toEqual([
+	expect(
+		[...shelf.values()].map(({ gameId, tags }) => [
+			games.get(gameId)?.name,
+			tags,
+		]),
+	).toEqual([
 		["Azul", ["tiles"]],
 		["Kitchen Chess", []],
 	]);
@@ -37,7 +43,9 @@ test("a cache and queue in format 1 are shown, and sent", async () => {
 });
 
 test("a cache in another format is dropped, and the queue is still sent", async () => {
-	const { app, keysWith } = await openOver((stored) => stored.replaceAll("/cache/1/", "/cache/0/"));
+	const { app, keysWith } = await openOver((stored) =>
+		stored.replaceAll("/cache/1/", "/cache/0/"),
+	);
 	expect(app.getState().loaded.shelf).toBe(false);
 	await app.sync();
 	expectEveryEdit(app);
@@ -45,7 +53,9 @@ test("a cache in another format is dropped, and the queue is still sent", async 
 });
 
 test("edits in a later format are left for the app that wrote them", async () => {
-	const { app, keysWith } = await openOver((stored) => stored.replaceAll('format\\":1', 'format\\":99'));
+	const { app, keysWith } = await openOver((stored) =>
+		stored.replaceAll('format\\":1', 'format\\":99'),
+	);
 	expect(await app.sync()).toBe(true);
 	expect(app.library().plays).toHaveLength(1);
 	expect(keysWith("/edit/")).toHaveLength(8);

@@ -38,10 +38,7 @@ export function gameIdsOf({ name, input }: QueuedEdit): string[] {
 }
 
 /** The seats that an edit fills or changes. */
-export function seatsOf({
-	name,
-	input,
-}: QueuedEdit): {
+export function seatsOf({ name, input }: QueuedEdit): {
 	id?: string;
 	profileId?: string | null;
 	guestName?: string | null;
