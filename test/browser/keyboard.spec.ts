@@ -93,6 +93,19 @@ test("a form opened from a menu takes the focus in its first field", async ({
 	await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
 });
 
+test("a form opened over a sheet takes the focus in its first field", async ({
+	newPerson,
+}) => {
+	const { page } = await newPerson();
+	await page.goto("/add-game");
+	await activateControl(page, "button", /^Enter it by hand/);
+
+	await expect(
+		page.getByRole("dialog", { name: "Enter a game" }),
+	).toBeVisible();
+	await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
+});
+
 test("Tab follows the visual order after the shelf has recycled its rows", async ({
 	newPerson,
 }) => {

@@ -90,7 +90,7 @@ test("an ended session asks for a code, and then goes on where it was", async ({
 test("signing out does not set a return URL", async ({ newPerson }) => {
 	const { page } = await newPerson();
 	await page.goto("/settings");
-	await page.getByRole("button", { name: "Sign out" }).click();
+	await page.getByRole("button", { name: "Sign out" }).first().click();
 
 	await expect(page).toHaveURL("/sign-in");
 });

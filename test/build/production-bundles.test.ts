@@ -77,6 +77,16 @@ test.each(PHONE_PLATFORMS)(
 	},
 );
 
+test.each(PHONE_PLATFORMS)(
+	"the %s styles use the app's fonts, not NativeWind's defaults",
+	(platform) => {
+		const { fileMetadata } = JSON.parse(readOutputFile("metadata.json"));
+		const bundle = readOutputFile(fileMetadata[platform].bundle);
+		expect(bundle.match(/"font-sans":.{150}/)?.[0]).toContain("Geist");
+		expect(bundle.match(/"font-mono":.{150}/)?.[0]).toContain("JetBrainsMono");
+	},
+);
+
 test("the scripts in index.html total at most 650 KB with gzip", () => {
 	const scriptSizes = Array.from(
 		readOutputFile("index.html").matchAll(/<script src="([^"]+)"/g),

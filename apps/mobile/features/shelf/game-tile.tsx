@@ -43,7 +43,7 @@ export function GameTile({
 						{describeFacts(game)}
 					</Text>
 					{note ? (
-						<Text variant="muted" className="text-[13px]">
+						<Text variant="muted" numberOfLines={2} className="text-[13px]">
 							{note}
 						</Text>
 					) : null}

@@ -25,6 +25,9 @@ export function Input({ className, ...props }: InputProps): ReactNode {
 				// The parent ScrollView keeps the caret above the keyboard only if the input does not scroll.
 				scrollEnabled: !props.multiline,
 			})}
+			// Lets an overlay find the field to focus.
+			{...(Platform.OS === "web" &&
+				props.autoFocus && { dataSet: { autofocus: true } })}
 			{...props}
 		/>
 	);

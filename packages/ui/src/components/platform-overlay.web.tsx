@@ -1,11 +1,4 @@
-import {
-	useEffect,
-	useId,
-	useLayoutEffect,
-	useRef,
-	useState,
-	type ReactNode,
-} from "react";
+import { useEffect, useId, useRef, useState, type ReactNode } from "react";
 import { Modal } from "react-native";
 import type { OverlayProps } from "../lib/overlay-props";
 import { createStore, useStore } from "../lib/store";
@@ -35,15 +28,18 @@ export function Overlay({
 		[opener],
 	);
 
-	// A menu that closes in the same commit restores its opener's focus between these two effects.
-	const autoFocusedElement = useRef<HTMLElement | null>(null);
-	useLayoutEffect(() => {
-		autoFocusedElement.current = document.querySelector("input:focus");
-	}, []);
-	useEffect(() => autoFocusedElement.current?.focus(), []);
+	// A closing menu or a covered sheet's focus trap takes the focus back until this modal is shown.
+	const modalRef = useRef<Modal & HTMLElement>(null);
+	const [isShown, setIsShown] = useState(false);
+	useEffect(() => {
+		if (!isShown) return;
+		modalRef.current?.querySelector<HTMLElement>("[data-autofocus]")?.focus();
+	}, [isShown]);
 
 	return (
 		<Modal
+			ref={modalRef}
+			onShow={() => setIsShown(true)}
 			transparent
 			aria-label={label}
 			aria-hidden={isCovered}

@@ -83,7 +83,7 @@ function SheetContent({
 									variant="heading"
 									level={2}
 									numberOfLines={3}
-									className="flex-1"
+									className="min-w-0 flex-1"
 								>
 									{title}
 								</Text>

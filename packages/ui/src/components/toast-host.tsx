@@ -69,7 +69,7 @@ export function ToastHost({
 							variant="muted"
 							tone="text"
 							numberOfLines={3}
-							className="flex-1 px-2.5 py-1.5"
+							className="min-w-0 flex-1 px-2.5 py-1.5"
 						>
 							{toast.message}
 						</Text>

@@ -60,7 +60,11 @@ export function ShelfList({
 				ListHeaderComponent={
 					<View className={grid ? "px-2 pb-2" : undefined}>{header}</View>
 				}
-				ListEmptyComponent={<NoMatches shelf={shelf} />}
+				ListEmptyComponent={
+					<View className={grid ? "px-2" : undefined}>
+						<NoMatches shelf={shelf} />
+					</View>
+				}
 				{...(Platform.OS !== "web" && {
 					keyboardDismissMode: "on-drag",
 					refreshing: refresh.isPending,
