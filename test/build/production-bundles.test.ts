@@ -82,8 +82,8 @@ test.each(PHONE_PLATFORMS)(
 	(platform) => {
 		const { fileMetadata } = JSON.parse(readOutputFile("metadata.json"));
 		const bundle = readOutputFile(fileMetadata[platform].bundle);
-		expect(bundle.match(/"font-sans":.{150}/)?.[0]).toContain("Geist");
-		expect(bundle.match(/"font-mono":.{150}/)?.[0]).toContain("JetBrainsMono");
+		expect(bundle.match(/"font-sans":\{.{80}/)?.[0]).toContain("Geist");
+		expect(bundle.match(/"font-mono":\{.{80}/)?.[0]).toContain("JetBrainsMono");
 	},
 );
 
