@@ -1,6 +1,7 @@
+import { compareText } from "../names";
 import { uniteTags } from "../records/tags";
 import type { OwnedGame } from "../shapes/friends";
-import { byName } from "../shelf/sorting";
+import { sortKeyOf } from "../shelf/name-keys";
 import { indexGames } from "./same-game";
 import { fillUnknownFacts } from "./shelf-copies";
 
@@ -23,6 +24,23 @@ interface Shelves {
 	myWishlist: readonly OwnedGame[];
 }
 
+type UnsortedGame = Omit<OverlapGame, "hasNamesake">;
+
+function sortAndMarkNamesakes(items: readonly UnsortedGame[]): OverlapGame[] {
+	// One key lookup per item instead of two per comparison.
+	const entries = items
+		.map((item) => ({ item, key: sortKeyOf(item.game) }))
+		.sort((a, b) => compareText(a.key, b.key));
+	return entries.map(
+		({ item: { game, tags, region, isWishlisted } }, index) => {
+			const hasNamesake =
+				entries[index - 1]?.item.game.name === game.name ||
+				entries[index + 1]?.item.game.name === game.name;
+			return { game, tags, region, isWishlisted, hasNamesake };
+		},
+	);
+}
+
 /**
  * Assigns every owned game of two shelves to a region, sorted by name. A common game is listed
  * as the viewer's copy, so that a play logged from the list joins the viewer's earlier plays.
@@ -35,13 +53,18 @@ export function compareShelves({
 	const myIndex = indexGames(mine);
 	const wishlistIndex = indexGames(myWishlist);
 	const matchedCopies = new Set<OwnedGame>();
-	const items: Omit<OverlapGame, "hasNamesake">[] = [];
+	const items: UnsortedGame[] = [];
 
 	for (const theirCopy of theirs) {
 		const myCopies = myIndex.matches(theirCopy.game);
 		if (myCopies.length === 0) {
 			const isWishlisted = wishlistIndex.matches(theirCopy.game).length > 0;
-			items.push({ ...theirCopy, region: "theirs", isWishlisted });
+			items.push({
+				game: theirCopy.game,
+				tags: theirCopy.tags,
+				region: "theirs",
+				isWishlisted,
+			});
 			continue;
 		}
 		// One manual game can match two catalog games of one name, and must not be listed twice.
@@ -56,16 +79,15 @@ export function compareShelves({
 	}
 	for (const myCopy of mine) {
 		if (!matchedCopies.has(myCopy))
-			items.push({ ...myCopy, region: "mine", isWishlisted: false });
+			items.push({
+				game: myCopy.game,
+				tags: myCopy.tags,
+				region: "mine",
+				isWishlisted: false,
+			});
 	}
 
-	items.sort((a, b) => byName(a.game, b.game));
-	return items.map((item, index) => ({
-		...item,
-		hasNamesake: [items[index - 1], items[index + 1]].some(
-			(neighbour) => neighbour?.game.name === item.game.name,
-		),
-	}));
+	return sortAndMarkNamesakes(items);
 }
 
 export function countRegions(items: readonly OverlapGame[]): OverlapCounts {

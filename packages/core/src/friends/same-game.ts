@@ -1,13 +1,5 @@
-import { nameKey } from "../names";
 import type { Game } from "../shapes/game";
-
-const nameKeys = new WeakMap<Game, string>();
-
-function nameKeyOf(game: Game): string {
-	const key = nameKeys.get(game) ?? nameKey(game.name);
-	nameKeys.set(game, key);
-	return key;
-}
+import { nameKeyOf } from "../shelf/name-keys";
 
 /** Ids decide where there are any. A name counts only for a manual game, as the catalog has true namesakes. */
 export function isSameGame(a: Game, b: Game): boolean {
@@ -23,29 +15,38 @@ export interface GameIndex<Item> {
 	matches(game: Game): Item[];
 }
 
-/** Finds a game among thousands without comparing it to each. */
+function appendItem<Key, Item>(
+	groups: Map<Key, Item[]>,
+	key: Key,
+	item: Item,
+): void {
+	const group = groups.get(key);
+	if (group) group.push(item);
+	else groups.set(key, [item]);
+}
+
+/** A hash index over the three keys that `isSameGame` compares. */
 export function indexGames<Item extends { game: Game }>(
 	items: Iterable<Item> = [],
 ): GameIndex<Item> {
-	const byKey = new Map<string | number, Item[]>();
-	const keysOf = (game: Game) => [
-		game.id,
-		game.externalId ?? game.id,
-		nameKeyOf(game),
-	];
+	const byId = new Map<string, Item[]>();
+	const byExternalId = new Map<number | null, Item[]>();
+	const byName = new Map<string, Item[]>();
 	const index: GameIndex<Item> = {
 		add(item) {
-			for (const key of new Set(keysOf(item.game))) {
-				const known = byKey.get(key);
-				if (known) known.push(item);
-				else byKey.set(key, [item]);
-			}
+			const { game } = item;
+			appendItem(byId, game.id, item);
+			if (game.externalId !== null)
+				appendItem(byExternalId, game.externalId, item);
+			appendItem(byName, nameKeyOf(game), item);
 		},
 		matches(game) {
-			const candidates = keysOf(game).flatMap((key) => byKey.get(key) ?? []);
-			return [...new Set(candidates)].filter((item) =>
-				isSameGame(item.game, game),
-			);
+			const candidates = new Set([
+				...(byId.get(game.id) ?? []),
+				...(byExternalId.get(game.externalId) ?? []),
+				...(byName.get(nameKeyOf(game)) ?? []),
+			]);
+			return [...candidates].filter((item) => isSameGame(item.game, game));
 		},
 	};
 	for (const item of items) index.add(item);
