@@ -1,5 +1,5 @@
 import type { Library } from "../library";
-import { foldName } from "../names";
+import { foldName, nameKey } from "../names";
 import { playerKey, seatName } from "../plays/seats";
 import type { Play } from "../shapes/play";
 import { usesGame } from "./game-stats";
@@ -17,34 +17,45 @@ export interface HistoryFilter {
 
 type Names = Pick<Library, "games" | "people">;
 
-/** Matches plays whose game, players, place or notes hold every typed word. Keep it between keystrokes: it remembers what it has folded. */
+type PlayPredicate = (play: Play) => boolean;
+
+/**
+ * Returns a function that builds a predicate for a query: each word must occur in the play's game, place, notes or a player's name.
+ * Reuse it between keystrokes, because it caches the normalized texts.
+ */
 export function createPlaySearch({
 	games,
 	people,
-}: Names): (query: string) => (play: Play) => boolean {
-	const folded = new Map<string, string>();
-	const playTexts = new WeakMap<Play, string>();
+}: Names): (query: string) => PlayPredicate {
+	const normalizedTexts = new Map<string, string>();
 
-	function fold(text: string): string {
-		if (!folded.has(text)) folded.set(text, foldName(text).replaceAll(" ", ""));
-		return folded.get(text) ?? "";
+	function containsWord(
+		text: string | null | undefined,
+		word: string,
+	): boolean {
+		if (!text) return false;
+		let normalizedText = normalizedTexts.get(text);
+		if (normalizedText === undefined) {
+			normalizedText = nameKey(text);
+			normalizedTexts.set(text, normalizedText);
+		}
+		return normalizedText.includes(word);
 	}
 
-	function textOf(play: Play): string {
-		let text = playTexts.get(play);
-		if (text === undefined) {
-			const players = play.participants.map((seat) => seatName(seat, people));
-			text = [games.get(play.gameId)?.name, play.place, play.notes, ...players]
-				.map((part) => fold(part ?? ""))
-				.join(" ");
-			playTexts.set(play, text);
-		}
-		return text;
+	function matchesWord(play: Play, word: string): boolean {
+		return (
+			containsWord(games.get(play.gameId)?.name, word) ||
+			containsWord(play.place, word) ||
+			containsWord(play.notes, word) ||
+			play.participants.some((participant) =>
+				containsWord(seatName(participant, people), word),
+			)
+		);
 	}
 
 	return (query) => {
 		const words = foldName(query).split(" ").filter(Boolean);
-		return (play) => words.every((word) => textOf(play).includes(word));
+		return (play) => words.every((word) => matchesWord(play, word));
 	};
 }
 

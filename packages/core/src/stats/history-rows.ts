@@ -9,20 +9,27 @@ export type HistoryRow =
 	| { kind: "sitting"; play: Play; rounds: number }
 	| { kind: "round"; play: Play; isLast: boolean; hasOtherLogger: boolean };
 
-/** One flat list, by day and with the rounds of a sitting together, from plays that are newest first. */
-export function historyRows(plays: readonly Play[]): HistoryRow[] {
+/**
+ * Flattens `plays`, which must be newest first, into rows grouped by day and sitting.
+ * Stops after the day in which the result reaches `minRowCount`.
+ */
+export function buildHistoryRows(
+	plays: readonly Play[],
+	minRowCount = Infinity,
+): HistoryRow[] {
 	const rows: HistoryRow[] = [];
 	const sittings = new Map<string, [Play, ...Play[]]>();
-	plays.forEach((play, index) => {
+	for (const [index, play] of plays.entries()) {
 		const sitting = sittings.get(sittingId(play));
 		if (sitting) sitting.push(play);
 		else sittings.set(sittingId(play), [play]);
-		if (plays[index + 1]?.playedOn === play.playedOn) return;
+		if (plays[index + 1]?.playedOn === play.playedOn) continue;
 
 		rows.push({ kind: "day", day: play.playedOn });
 		for (const rounds of sittings.values()) addSitting(rows, rounds);
 		sittings.clear();
-	});
+		if (rows.length >= minRowCount) break;
+	}
 	return rows;
 }
 

@@ -5,7 +5,7 @@ import { activityBetween, heatLevel } from "./activity";
 import { describeResult } from "./describe-result";
 import { gameStats } from "./game-stats";
 import { createPlaySearch, filterHistory } from "./history-filter";
-import { historyRows } from "./history-rows";
+import { buildHistoryRows } from "./history-rows";
 import { readPeriod, shiftPeriod } from "./period";
 import { periodStats, playsToNextHIndex } from "./period-stats";
 import {
@@ -203,7 +203,7 @@ describe("history", () => {
 		const between = play({ gameId: "heat" });
 		const second = play({ roundOf: first.id });
 		const undated = play({ playedOn: null });
-		const rows = historyRows(history(first, between, second, undated));
+		const rows = buildHistoryRows(history(first, between, second, undated));
 		expect(rows.map((row) => [row.kind, row.play?.id ?? row.day])).toEqual([
 			["day", "2026-04-16"],
 			["sitting", second.id],
@@ -245,4 +245,15 @@ describe("history", () => {
 			"Lost together · 2 players",
 		);
 	});
+});
+
+test("buildHistoryRows completes the day in which it reaches minRowCount", () => {
+	const plays = history(
+		times(3, { playedOn: "2026-04-16" }),
+		play({ playedOn: "2026-04-15" }),
+	);
+
+	const rowKinds = buildHistoryRows(plays, 2).map(({ kind }) => kind);
+
+	expect(rowKinds).toEqual(["day", "play", "play", "play"]);
 });

@@ -4,7 +4,7 @@ import { byName } from "@lidlift/core/shelf/sorting";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { SearchField } from "@lidlift/ui/search-field";
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { BestRow } from "./best-row";
@@ -45,12 +45,10 @@ export function BestsView(): ReactNode {
 				onChangeText={setQuery}
 				className={wide ? "w-[420px]" : undefined}
 			/>
-			<FlashList
+			<VirtualList
 				data={records.filter(({ game }) => matches(game))}
 				numColumns={wide ? 2 : 1}
 				keyExtractor={({ best }) => best.play.id}
-				keyboardShouldPersistTaps="handled"
-				maintainVisibleContentPosition={{ disabled: true }}
 				ListEmptyComponent={
 					<EmptyState
 						icon="magnify"

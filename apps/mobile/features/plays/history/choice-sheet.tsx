@@ -5,7 +5,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { SearchField } from "@lidlift/ui/search-field";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
-import { FlashList } from "@shopify/flash-list";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useState, type ReactNode } from "react";
 
 export interface Choice {
@@ -38,11 +38,9 @@ export function ChoiceSheet({
 				value={query}
 				onChangeText={setQuery}
 			/>
-			<FlashList
+			<VirtualList
 				data={choices.filter(nameMatcher(query))}
 				keyExtractor={(choice) => choice.value}
-				keyboardShouldPersistTaps="handled"
-				maintainVisibleContentPosition={{ disabled: true }}
 				ListEmptyComponent={
 					<Text variant="muted">
 						None of your plays has that {title.toLowerCase()}.

@@ -1,22 +1,56 @@
 import { addToDay, today } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
-import { historyRows, type HistoryRow } from "@lidlift/core/stats/history-rows";
+import {
+	buildHistoryRows,
+	type HistoryRow,
+} from "@lidlift/core/stats/history-rows";
 import { Button } from "@lidlift/ui/button";
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { VirtualList } from "@lidlift/ui/virtual-list";
+import {
+	useCallback,
+	useMemo,
+	useState,
+	type ReactElement,
+	type ReactNode,
+} from "react";
 import { useAnotherRound } from "../use-another-round";
 import { HistoryRowView } from "./history-row";
 import type { Highlights } from "./play-marks";
 
 interface HistoryListProps {
 	plays: readonly Play[];
+	/** Must be memoized: a new object renders every mounted row again. */
 	highlights: Highlights;
 	header: ReactElement | null;
 	empty: ReactElement;
 }
 
-function keyOf(row: HistoryRow): string {
+// The list computes a layout for every row that it is given, so rows are added as the user scrolls.
+const INITIAL_ROW_COUNT = 200;
+
+function getRowKey(row: HistoryRow): string {
 	return `${row.kind} ${row.kind === "day" ? row.day : row.play.id}`;
+}
+
+function getRowType(row: HistoryRow): string {
+	return row.kind;
+}
+
+/** Yesterday is included, because a session can continue past midnight. */
+function isRecentPlay({ playedOn }: Play): boolean {
+	return playedOn !== null && playedOn >= addToDay(today(), -1, "day");
+}
+
+function AnotherRoundButton({ play }: { play: Play }): ReactNode {
+	const startRound = useAnotherRound();
+	return (
+		<Button
+			label="Another round"
+			icon="repeat"
+			className="mt-2.5"
+			onPress={() => startRound(play)}
+		/>
+	);
 }
 
 export function HistoryList({
@@ -25,39 +59,39 @@ export function HistoryList({
 	header,
 	empty,
 }: HistoryListProps): ReactNode {
-	const rows = useMemo(() => historyRows(plays), [plays]);
-	const startRound = useAnotherRound();
-	const [latest] = plays;
-	// A game night may run past midnight.
-	const onTheTable =
-		(latest?.playedOn ?? "") >= addToDay(today(), -1, "day")
-			? latest
-			: undefined;
+	const [minRowCount, setMinRowCount] = useState(INITIAL_ROW_COUNT);
+	const rows = useMemo(
+		() => buildHistoryRows(plays, minRowCount),
+		[plays, minRowCount],
+	);
+	const [latestPlay] = plays;
+	const repeatablePlay =
+		latestPlay && isRecentPlay(latestPlay) ? latestPlay : undefined;
+
+	const renderItem = useCallback(
+		({ item: row }: { item: HistoryRow }) => (
+			<>
+				<HistoryRowView row={row} highlights={highlights} />
+				{(row.kind === "play" || row.kind === "round") &&
+					row.play === repeatablePlay && <AnotherRoundButton play={row.play} />}
+			</>
+		),
+		[highlights, repeatablePlay],
+	);
 
 	return (
-		<FlashList
+		<VirtualList
 			data={rows}
-			keyExtractor={keyOf}
-			getItemType={(row) => row.kind}
-			keyboardShouldPersistTaps="handled"
-			maintainVisibleContentPosition={{ disabled: true }}
+			keyExtractor={getRowKey}
+			getItemType={getRowType}
+			renderItem={renderItem}
+			onEndReached={() =>
+				setMinRowCount(Math.max(minRowCount, rows.length * 2))
+			}
+			onEndReachedThreshold={4}
 			contentContainerStyle={{ paddingBottom: 24 }}
 			ListHeaderComponent={header}
 			ListEmptyComponent={empty}
-			renderItem={({ item: row }) => (
-				<>
-					<HistoryRowView row={row} highlights={highlights} />
-					{(row.kind === "play" || row.kind === "round") &&
-						row.play === onTheTable && (
-							<Button
-								label="Another round"
-								icon="repeat"
-								className="mt-2.5"
-								onPress={() => startRound(row.play)}
-							/>
-						)}
-				</>
-			)}
 		/>
 	);
 }

@@ -25,6 +25,10 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
 	const { lookAlikes } = useLookAlikes();
+	const highlights = useMemo(
+		() => ({ records: recordPlayIds, waiting: waitingPlayIds, lookAlikes }),
+		[recordPlayIds, waitingPlayIds, lookAlikes],
+	);
 	const wide = useWide();
 
 	const {
@@ -82,11 +86,7 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 				<HistoryFilters params={params} change={change} />
 				<HistoryList
 					plays={visiblePlays}
-					highlights={{
-						records: recordPlayIds,
-						waiting: waitingPlayIds,
-						lookAlikes,
-					}}
+					highlights={highlights}
 					header={isFiltered ? count : wide ? null : overview}
 					empty={
 						<EmptyState
