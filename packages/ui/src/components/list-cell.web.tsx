@@ -13,6 +13,21 @@ function getTabStops(
 	return isBackward ? tabStops.reverse() : tabStops;
 }
 
+/** Skips cells that have no tab stop, such as section headers. */
+function findNextTabStop(
+	list: Element | null,
+	index: number,
+	isBackward: boolean,
+): HTMLElement | undefined {
+	const nextIndex = isBackward ? index - 1 : index + 1;
+	const nextCell = list?.querySelector(`[data-index="${nextIndex}"]`);
+	if (!nextCell) return undefined;
+	return (
+		getTabStops(nextCell, isBackward)[0] ??
+		findNextTabStop(list, nextIndex, isBackward)
+	);
+}
+
 /** FlashList recycles cells without reordering the DOM, so Tab is redirected to follow `index`. */
 export function ListCell({
 	index,
@@ -24,9 +39,7 @@ export function ListCell({
 			return;
 
 		const list = cell.parentElement;
-		const nextIndex = isBackward ? index - 1 : index + 1;
-		const nextCell = list?.querySelector(`[data-index="${nextIndex}"]`);
-		const [nextTabStop] = getTabStops(nextCell, isBackward);
+		const nextTabStop = findNextTabStop(list, index, isBackward);
 		if (nextTabStop) {
 			event.preventDefault();
 			nextTabStop.focus();

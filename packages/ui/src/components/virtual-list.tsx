@@ -12,7 +12,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 // A filter change renders every mounted row again, and FlashList's default on web is 500 px.
 const DRAW_DISTANCE = 150;
 
-/** FlashList with the app's defaults. For lists in which every row has a tab stop. */
+/** FlashList with the app's defaults. */
 export function VirtualList<Item>(
 	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
