@@ -107,8 +107,8 @@ test("links an unmatched name from the summary", async ({ newPerson }) => {
 	await page.goto(`/imports/${job.id}`);
 
 	await getButton(page, "Link The camel one").click();
-	await page.getByRole("dialog").locator("input").fill("Jaipur");
-	await page.getByRole("dialog").getByText("Jaipur", { exact: true }).click();
+	await page.getByRole("searchbox", { name: "Search games" }).fill("Jaipur");
+	await page.getByRole("button", { name: /^Jaipur 2009/ }).click();
 	await getButton(page, "Link").click();
 	await expect(getButton(page, "Link The camel one")).toBeHidden();
 	await expect

@@ -1,21 +1,25 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
-import path from "node:path";
+import { File } from "node:buffer";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
-async function pickFixture(name) {
-	const uri = `file://${path.join(__dirname, "fixtures", name)}`;
+async function pickCsv(content) {
+	// Jest's FormData is Node's, which accepts a File but not a native file URI.
+	const file = new File([content], "games.csv");
 	jest
 		.mocked(getDocumentAsync)
-		.mockResolvedValue({ canceled: false, assets: [{ name, uri }] });
+		.mockResolvedValue({
+			canceled: false,
+			assets: [{ name: file.name, file }],
+		});
 	await renderApp("/import", { as: server.newPerson() });
 	fireEvent.press(await screen.findByRole("button", { name: "Choose a file" }));
 }
 
 test("shows the games of a picked CSV on the shelf", async () => {
-	await pickFixture("collection.csv");
+	await pickCsv("Name\nAzul\nWingspan");
 	fireEvent.press(
 		await screen.findByRole("button", { name: "Import 2 games" }),
 	);
@@ -25,7 +29,7 @@ test("shows the games of a picked CSV on the shelf", async () => {
 });
 
 test("enables the import once the name column is chosen", async () => {
-	await pickFixture("unknown-headings.csv");
+	await pickCsv("Room,Box\nAttic,Azul");
 	fireEvent.press(
 		await screen.findByRole("button", { name: "Choose the name column" }),
 	);

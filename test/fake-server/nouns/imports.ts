@@ -10,11 +10,8 @@ import { importRoutes } from "@lidlift/core/routes/imports";
 import type { ImportJob } from "@lidlift/core/shapes/import-job";
 import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
-import type { Upload } from "@lidlift/sync/api-client";
 import { randomUUID } from "node:crypto";
-import { readFile } from "node:fs/promises";
-import { fileURLToPath } from "node:url";
-import { handle, type Caller } from "../handle";
+import { handle, type Call, type Caller } from "../handle";
 import { perWorld } from "../world";
 
 // Supports CSV lists of owned catalog games only. Jobs finish synchronously.
@@ -26,13 +23,13 @@ const getImports = perWorld(
 	() => new Map<string, { job: ImportJob; gameIds: string[] }>(),
 );
 
-async function storeUpload({ world }: Caller, file: Upload) {
+async function storeUpload({ world, file }: Call) {
 	const uploadId = randomUUID();
-	const text =
-		"uri" in file
-			? await readFile(fileURLToPath(file.uri), "utf8")
-			: await file.text();
-	getUploads(world).set(uploadId, { name: (file as File).name, text });
+	const upload = file as File;
+	getUploads(world).set(uploadId, {
+		name: upload.name,
+		text: await upload.text(),
+	});
 	return uploadId;
 }
 
@@ -97,14 +94,14 @@ function requireImport({ world, viewer }: Caller, id: string) {
 
 export const importEndpoints = [
 	handle(importRoutes.uploadImportFile, async (call) =>
-		createPreview(call, await storeUpload(call, call.file!)),
+		createPreview(call, await storeUpload(call)),
 	),
 	handle(importRoutes.previewImport, (call) =>
 		createPreview(call, call.params.id, call.body.mapping),
 	),
 	handle(importRoutes.startImport, async (call) => {
-		const { world, viewer, body, file } = call;
-		const uploadId = body.uploadId ?? (await storeUpload(call, file!));
+		const { world, viewer, body } = call;
+		const uploadId = body.uploadId ?? (await storeUpload(call));
 		const { name, source, counts, games, remarks, sheet, rowCount } =
 			createPreview(call, uploadId, body.mapping);
 		if (sheet.problem)
