@@ -8,12 +8,10 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 async function pickCsv(content) {
 	// Jest's FormData is Node's, which accepts a File but not a native file URI.
 	const file = new File([content], "games.csv");
-	jest
-		.mocked(getDocumentAsync)
-		.mockResolvedValue({
-			canceled: false,
-			assets: [{ name: file.name, file }],
-		});
+	jest.mocked(getDocumentAsync).mockResolvedValue({
+		canceled: false,
+		assets: [{ name: file.name, file }],
+	});
 	await renderApp("/import", { as: server.newPerson() });
 	fireEvent.press(await screen.findByRole("button", { name: "Choose a file" }));
 }

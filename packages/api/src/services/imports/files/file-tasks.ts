@@ -24,6 +24,14 @@ export interface PackedFile {
 	summary: SummaryParts;
 }
 
+export type FileInspection = Pick<ImportPreview, "source" | "sheet">;
+
+/** Validates `file` without preparing its rows, which is most of a preview's cost. */
+export async function inspectFile(file: SourceFile): Promise<FileInspection> {
+	const { source, sheet } = await readSourceFile(file);
+	return { source, sheet };
+}
+
 /** Keeps the first row of each game. `prepareBatch` sorts owned copies first. */
 function removeDuplicateCopies(items: CleanItem[]): CleanItem[] {
 	const itemsByGame = new Map<string, CleanItem>();

@@ -3,25 +3,22 @@ import type { ImportPreview } from "@lidlift/core/shapes/import-preview";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Context } from "../../../context";
 import type { UploadedFile } from "../../../http/read-body";
-import { cleanName } from "../prepare/clean-text";
 import { runFileTask } from "./file-thread";
 import { requireUpload, storeUpload, withUpload } from "./uploads";
 
-/** Keeps a file that can be read, and tells what it holds. */
+/** Stores `file` if it can be parsed, and returns its preview. */
 export async function receiveUpload(
 	context: Context,
 	importer: Profile,
-	{ path, originalname }: UploadedFile,
-	choices: MappingChoices = {},
+	file: UploadedFile,
 ): Promise<ImportPreview> {
 	const preview = await runFileTask(context, "previewFile", {
-		path,
-		choices,
+		path: file.path,
+		choices: {},
 		importer,
 	});
-	const { id, name } = await storeUpload(context.db, path, {
+	const { id, name } = await storeUpload(context.db, file, {
 		profileId: importer.id,
-		name: cleanName(originalname) ?? "File",
 		source: preview.source,
 	});
 	return { ...preview, uploadId: id, name };

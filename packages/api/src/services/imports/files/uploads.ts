@@ -5,6 +5,8 @@ import { createReadStream } from "node:fs";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { UploadedFile } from "../../../http/read-body";
+import { cleanName } from "../prepare/clean-text";
 
 const PIECE_BYTES = 1024 * 1024;
 const MOST_IDLE_UPLOADS = 5;
@@ -16,8 +18,8 @@ const IS_IDLE = `NOT EXISTS (
 /** The file lives in PostgreSQL, so that any server process can finish its import. */
 export async function storeUpload(
 	db: Database,
-	path: string,
-	upload: Pick<ImportUploadRow, "profileId" | "name" | "source">,
+	{ path, originalname }: UploadedFile,
+	upload: Pick<ImportUploadRow, "profileId" | "source">,
 ): Promise<ImportUploadRow> {
 	await db.query(
 		`DELETE FROM import_uploads WHERE id IN (
@@ -27,7 +29,11 @@ export async function storeUpload(
 		{ profileId: upload.profileId },
 	);
 	return db.inTransaction(async ({ models, transaction, query }) => {
-		const stored = await models.ImportUpload.create(upload, { transaction });
+		const name = cleanName(originalname) ?? "File";
+		const stored = await models.ImportUpload.create(
+			{ ...upload, name },
+			{ transaction },
+		);
 		let position = 0;
 		for await (const bytes of createReadStream(path, {
 			highWaterMark: PIECE_BYTES,
