@@ -43,6 +43,7 @@ describe("bearer tokens", () => {
 
 	test("returns 401 for an expired session", async () => {
 		const person = await server.newPerson();
+		await person.call(authRoutes.getSession, {});
 		await server.sql(
 			`UPDATE auth_sessions SET "expiresAt" = now() - interval '1 minute' WHERE "userId" = $1`,
 			[person.id],
@@ -50,6 +51,32 @@ describe("bearer tokens", () => {
 		await expect(person.call(authRoutes.getSession, {})).rejects.toMatchObject({
 			status: 401,
 		});
+	});
+
+	test("renews the session of a verified token after a day", async () => {
+		const person = await server.newPerson();
+		await person.call(authRoutes.getSession, {});
+		const [before] = await server.sql(
+			`UPDATE auth_sessions SET "expiresAt" = "expiresAt" - interval '25 hours' WHERE "userId" = $1 RETURNING "expiresAt"`,
+			[person.id],
+		);
+		await person.call(authRoutes.getSession, {});
+		const [after] = await server.sql(
+			`SELECT "expiresAt" FROM auth_sessions WHERE "userId" = $1`,
+			[person.id],
+		);
+		expect(after.expiresAt - before.expiresAt).toBeGreaterThan(24 * 3_600_000);
+	});
+
+	test("returns the current profile for a verified token", async () => {
+		const person = await server.newPerson();
+		await person.call(authRoutes.getSession, {});
+		const profile = await person.call(profileRoutes.saveProfile, {
+			body: { handle: "verified", displayName: "Verified" },
+		});
+		expect((await person.call(authRoutes.getSession, {})).profile).toEqual(
+			profile,
+		);
 	});
 });
 

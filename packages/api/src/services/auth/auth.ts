@@ -8,6 +8,12 @@ import { keyedHash } from "./keyed-hash";
 
 const DAY_SECONDS = 24 * 60 * 60;
 
+/** In seconds. A session that is used `updateAge` after its last renewal is extended to `expiresIn`. */
+export const SESSION_LIFETIME = {
+	expiresIn: 90 * DAY_SECONDS,
+	updateAge: DAY_SECONDS,
+};
+
 function openPool({ settings, log, onClose }: Context): pg.Pool {
 	const pool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 4 });
 	// Unheard, the error of a cut connection would end the process. The pool listens only while a client is idle.
@@ -27,11 +33,7 @@ export const authOptionsOf = oncePerServer((context) => {
 		secret: settings.AUTH_SECRET,
 		database: openPool(context),
 		user: { modelName: "auth_users" },
-		session: {
-			modelName: "auth_sessions",
-			expiresIn: 90 * DAY_SECONDS,
-			updateAge: DAY_SECONDS,
-		},
+		session: { modelName: "auth_sessions", ...SESSION_LIFETIME },
 		account: { modelName: "auth_provider_accounts", encryptOAuthTokens: true },
 		verification: {
 			modelName: "auth_verifications",

@@ -7,6 +7,10 @@ import type { Context } from "../../context";
 import { findProfile } from "../profile/find-profile";
 import { authOf } from "./auth";
 import { credentialsOf, forwardCookies } from "./credentials";
+import {
+	findVerifiedSession,
+	saveVerifiedCredentials,
+} from "./verified-credentials";
 
 export interface Session {
 	/** Also the id of the person's profile. */
@@ -20,11 +24,12 @@ export async function findSession(
 	request: Request,
 	response: Response,
 ): Promise<Session | null> {
+	const credentials = credentialsOf(context.settings, request);
+	const verifiedSession = await findVerifiedSession(context, credentials);
+	if (verifiedSession) return verifiedSession;
+
 	const found = await authOf(context)
-		.api.getSession({
-			headers: credentialsOf(context.settings, request),
-			returnHeaders: true,
-		})
+		.api.getSession({ headers: credentials, returnHeaders: true })
 		.catch((error: unknown) => {
 			if (isAPIError(error) && error.statusCode === 401) return null;
 			// Any other failure, such as a database outage, must not sign anyone out.
@@ -34,6 +39,7 @@ export async function findSession(
 
 	// A session in use is renewed once a day, and the cookie must last as long.
 	forwardCookies(found.headers, response);
+	saveVerifiedCredentials(context, credentials, found.response.session.id);
 	const { id, email } = found.response.user;
 	return { userId: id, email, profile: await findProfile(context.db, id) };
 }
