@@ -3,8 +3,10 @@ import { catalogRoutes } from "@lidlift/core/routes/catalog";
 import { gameRoutes } from "@lidlift/core/routes/games";
 import { healthRoutes } from "@lidlift/core/routes/health";
 import { membershipRoutes } from "@lidlift/core/routes/membership";
+import { scanRoutes } from "@lidlift/core/routes/scans";
 import { afterEach, describe, expect, test } from "vitest";
 import { createHousehold, joinHousehold } from "../support/households";
+import { renderBoxPhoto, toBlob } from "../support/images";
 import { makeMember } from "../support/make-member";
 import { catalogGame, logPlay } from "../support/records";
 import { useServerProcess } from "../support/use-server-process";
@@ -22,6 +24,19 @@ test("grants no membership for a receipt that the local verifier would accept", 
 		active: false,
 		onSale: false,
 	});
+});
+
+test("loads the OCR engine and its language data from the bundle", async () => {
+	const member = await server.newPerson();
+	await createHousehold(member);
+	await server.sql(
+		"UPDATE households SET membership_renews_at = now() + interval '1 day' WHERE owner_id = $1",
+		[member.id],
+	);
+	const { candidates } = await member.call(scanRoutes.scanBox, {
+		file: toBlob(await renderBoxPhoto("WINGSPAN")),
+	});
+	expect(candidates[0]?.name).toBe("Wingspan");
 });
 
 test("logs no address, code, token, note or search text, even for a failed request", async () => {

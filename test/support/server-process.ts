@@ -1,7 +1,10 @@
 import type { SettingsSource } from "@lidlift/env/settings";
+import { bundleServer } from "@lidlift/server/scripts/bundle-server";
 import { createApiClient } from "@lidlift/sync/api-client";
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { keepLogLine } from "./keep-log-line";
@@ -37,7 +40,7 @@ function createProcessController(entry: string, settings: SettingsSource) {
 	/** Kills the process if it is running, and starts it on the same database and port. */
 	async function restart() {
 		await kill();
-		const started = spawn(process.execPath, ["--import", "tsx", entry], {
+		const started = spawn(process.execPath, [entry], {
 			cwd: ROOT_DIRECTORY,
 			env: { ...process.env, ...settings },
 			stdio: ["ignore", "pipe", "pipe"],
@@ -78,18 +81,26 @@ function createProcessController(entry: string, settings: SettingsSource) {
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-/** Starts `entry` as a child process on a new database. */
+/** Bundles `entry` as `npm run build` does, and starts it as a child process on a new database. */
 export async function startServerProcess({
 	entry = PRODUCTION_ENTRY,
 	...options
 }: ServerProcessOptions = {}) {
+	// A sibling of apps/server/dist, so that the entry finds the web build at the same relative path.
+	const bundleDirectory = await mkdtemp(
+		join(ROOT_DIRECTORY, "apps/server/dist-"),
+	);
+	const bundlePath = await bundleServer(entry, bundleDirectory);
 	const environment = await createTestEnvironment(options);
-	const firstProcess = createProcessController(entry, environment.settings);
+	const firstProcess = createProcessController(
+		bundlePath,
+		environment.settings,
+	);
 	const processes = [firstProcess];
 
 	/** Starts another process on its own port, with the same settings except for `overrides`. */
 	async function startAdditionalProcess(overrides: SettingsSource = {}) {
-		const additionalProcess = createProcessController(entry, {
+		const additionalProcess = createProcessController(bundlePath, {
 			...environment.settings,
 			PORT: String(await findFreePort()),
 			...overrides,
@@ -102,6 +113,7 @@ export async function startServerProcess({
 	async function close() {
 		await Promise.all(processes.map(({ kill }) => kill()));
 		await environment.close();
+		await rm(bundleDirectory, { recursive: true, force: true });
 	}
 
 	await firstProcess.restart().catch(async (error) => {

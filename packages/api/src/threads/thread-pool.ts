@@ -1,24 +1,30 @@
 import { Refusal } from "@lidlift/core/refusal";
 import { Piscina } from "piscina";
 import { oncePerServer, type Context } from "../context";
+import type {
+	TaskModule,
+	TaskModuleName,
+	TaskRequest,
+	TaskResult,
+} from "./run-task";
 
 type Input<Task> = Task extends (input: infer I) => unknown ? I : never;
 type Output<Task> = Task extends (input: never) => infer O ? Awaited<O> : never;
 
 type RunInThread<Tasks> = <Name extends keyof Tasks>(
 	context: Context,
-	name: Name,
+	taskName: Name,
 	input: Input<Tasks[Name]>,
 	signal?: AbortSignal,
 ) => Promise<Output<Tasks[Name]>>;
 
-/** Runs a module's exported functions off the event loop. Aborting the signal ends the thread. */
-export function threadPool<Tasks>(
-	moduleUrl: URL,
+/** Runs a module's exported functions off the event loop. Aborting `signal` terminates the worker thread. */
+export function createThreadPool<ModuleName extends TaskModuleName>(
+	moduleName: ModuleName,
 	options: ConstructorParameters<typeof Piscina>[0] = {},
-): RunInThread<Tasks> {
-	const poolOf = oncePerServer((context) => {
-		const pool = new Piscina({
+): RunInThread<TaskModule<ModuleName>> {
+	const getPool = oncePerServer((context) => {
+		const pool = new Piscina<TaskRequest, TaskResult>({
 			filename: new URL("./thread-entry.js", import.meta.url).href,
 			minThreads: 0,
 			maxThreads: 2,
@@ -32,13 +38,12 @@ export function threadPool<Tasks>(
 		return pool;
 	});
 
-	return async (context, name, input, signal) => {
-		const { value, refusal } = await poolOf(context).run(
-			{ moduleUrl: moduleUrl.href, name, input },
+	return async (context, taskName, input, signal) => {
+		const { value, refusal } = await getPool(context).run(
+			{ moduleName, taskName, input },
 			{ signal },
 		);
-		if (refusal)
-			throw new Refusal(...(refusal as ConstructorParameters<typeof Refusal>));
-		return value;
+		if (refusal) throw new Refusal(...refusal);
+		return value as never;
 	};
 }

@@ -2,12 +2,12 @@ import { Refusal } from "@lidlift/core/refusal";
 import type { Game } from "@lidlift/core/shapes/game";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Context } from "../../context";
-import { threadPool } from "../../threads/thread-pool";
+import { createThreadPool } from "../../threads/thread-pool";
 import { rateLimit } from "../limits/rate-limit";
 import { requireMember } from "../membership/is-member";
 import { guessTitleColors, guessTitles } from "./guess-titles";
 import { matchTitles } from "./match-titles";
-import type * as ocrTasks from "./read-box";
+import type { OcrPass, Reading } from "./read-box";
 
 interface BoxScanResult {
 	candidates: Game[];
@@ -30,8 +30,8 @@ const ROTATED_PASSES = [90, 270, 180].map((rotation) => ({
 	maxLineCount: 5,
 }));
 
-const runInThread = threadPool<typeof ocrTasks>(
-	new URL("./read-box.ts", import.meta.url),
+const runInThread = createThreadPool(
+	"ocr",
 	// The idle timeout keeps Tesseract loaded between consecutive scans.
 	{ maxThreads: 1, idleTimeout: 120_000 },
 );
@@ -53,10 +53,7 @@ export async function scanBox(
 	await scanRateLimit.spend(context, viewer.id);
 	const timeoutSignal = AbortSignal.timeout(OCR_TIMEOUT_MS);
 
-	async function runPass(
-		pass: ocrTasks.OcrPass,
-		earlierReadings: ocrTasks.Reading[] = [],
-	) {
+	async function runPass(pass: OcrPass, earlierReadings: Reading[] = []) {
 		const readings = await runInThread(
 			context,
 			"readBox",

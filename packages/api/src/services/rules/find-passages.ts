@@ -1,17 +1,16 @@
 import type { Passage } from "@lidlift/core/shapes/rules";
 import type { Context } from "../../context";
-import { threadPool } from "../../threads/thread-pool";
+import { createThreadPool } from "../../threads/thread-pool";
 import { markWords } from "./search/mark-words";
-import type * as ranking from "./search/rank-chunks";
 import type { IndexedChunk } from "./search/sentence-index";
 
 const MAX_PASSAGES = 5;
 
 // Questions come in bursts during a game, so the thread outlives the pauses between them.
-const inThread = threadPool<typeof ranking>(
-	new URL("./search/rank-chunks.ts", import.meta.url),
-	{ maxThreads: 1, idleTimeout: 15 * 60_000 },
-);
+const inThread = createThreadPool("ranking", {
+	maxThreads: 1,
+	idleTimeout: 15 * 60_000,
+});
 
 /** The passages that match `question`, by descending score. */
 export async function findPassages(

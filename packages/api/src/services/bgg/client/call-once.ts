@@ -1,16 +1,12 @@
 import type { Context } from "../../../context";
-import { threadPool } from "../../../threads/thread-pool";
-import type * as replies from "../xml/read-reply";
+import { createThreadPool } from "../../../threads/thread-pool";
 import type { Reply, Resource } from "../xml/read-reply";
 
 const TIME_LIMIT_MS = 120_000;
 
-const inThread = threadPool<typeof replies>(
-	new URL("../xml/read-reply.ts", import.meta.url),
-	{
-		maxThreads: 1,
-	},
-);
+const inThread = createThreadPool("bggReplies", {
+	maxThreads: 1,
+});
 
 async function download(
 	{ settings }: Context,

@@ -1,13 +1,9 @@
 import { Refusal } from "@lidlift/core/refusal";
-import { threadPool } from "../../../threads/thread-pool";
-import type * as tasks from "./file-tasks";
+import { createThreadPool } from "../../../threads/thread-pool";
 
-const runTask = threadPool<typeof tasks>(
-	new URL("./file-tasks.ts", import.meta.url),
-	{
-		resourceLimits: { maxOldGenerationSizeMb: 3072 },
-	},
-);
+const runTask = createThreadPool("importFiles", {
+	resourceLimits: { maxOldGenerationSizeMb: 3072 },
+});
 
 /** Bounds the time for which one file can occupy a worker thread. */
 const TASK_TIMEOUT_MS = 5 * 60_000;

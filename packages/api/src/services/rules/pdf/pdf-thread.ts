@@ -1,19 +1,16 @@
 import type { Context } from "../../../context";
-import { threadPool } from "../../../threads/thread-pool";
-import type * as tasks from "./pdf-tasks";
+import { createThreadPool } from "../../../threads/thread-pool";
+import type { RulebookText } from "./pdf-tasks";
 import { unreadable } from "./unreadable";
 
 const COUNT_TIMEOUT_MS = 60_000;
 const READ_TIMEOUT_MS = 180_000;
 
 // One rulebook is read at a time, which leaves the second thread free to count an upload's pages.
-const inThread = threadPool<typeof tasks>(
-	new URL("./pdf-tasks.ts", import.meta.url),
-	{
-		maxThreads: 2,
-		resourceLimits: { maxOldGenerationSizeMb: 384 },
-	},
-);
+const inThread = createThreadPool("pdf", {
+	maxThreads: 2,
+	resourceLimits: { maxOldGenerationSizeMb: 384 },
+});
 
 /** No sound rulebook runs out of time or memory. */
 function blameFile(error: NodeJS.ErrnoException): never {
@@ -34,7 +31,7 @@ export function countPdfPages(context: Context, path: string): Promise<number> {
 export function readPdfText(
 	context: Context,
 	path: string,
-): Promise<tasks.RulebookText> {
+): Promise<RulebookText> {
 	return inThread(
 		context,
 		"readText",

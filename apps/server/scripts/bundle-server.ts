@@ -1,0 +1,70 @@
+import { build, type Plugin } from "esbuild";
+import { rm } from "node:fs/promises";
+import { isBuiltin } from "node:module";
+import { join, relative, sep } from "node:path";
+import { fileURLToPath } from "node:url";
+
+const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
+
+/** The files that the API locates relative to `import.meta.url`, by output name. */
+const RUNTIME_FILES = {
+	"thread-entry": "packages/api/src/threads/run-task.ts",
+	games: "packages/api/src/services/catalog/starter/games.csv",
+	expansions: "packages/api/src/services/catalog/starter/expansions.csv",
+};
+
+/** Imports libraries by relative path: a bare name would resolve to the hoisted version, not the workspace's own. */
+function externalizeLibraries(outputDirectory: string): Plugin {
+	return {
+		name: "externalize-libraries",
+		setup({ onResolve, resolve }) {
+			onResolve(
+				{ filter: /^[^.]/ },
+				async ({ path, kind, resolveDir, pluginData }) => {
+					if (
+						pluginData?.isNested ||
+						isBuiltin(path) ||
+						path.startsWith("@lidlift/")
+					)
+						return undefined;
+					const resolved = await resolve(path, {
+						kind,
+						resolveDir,
+						pluginData: { isNested: true },
+					});
+					return {
+						errors: resolved.errors,
+						path: relative(outputDirectory, resolved.path).replaceAll(sep, "/"),
+						external: true,
+					};
+				},
+			);
+		},
+	};
+}
+
+/**
+ * Compiles the workspaces' TypeScript ahead of time, which saves the memory of a loader in every thread.
+ * `entry` is relative to the repository root. Resolves to the path of the compiled entry.
+ */
+export async function bundleServer(
+	entry: string,
+	outputDirectory: string,
+): Promise<string> {
+	await rm(outputDirectory, { recursive: true, force: true });
+	await build({
+		absWorkingDir: ROOT_DIRECTORY,
+		entryPoints: { main: entry, ...RUNTIME_FILES },
+		outdir: outputDirectory,
+		bundle: true,
+		splitting: true,
+		platform: "node",
+		format: "esm",
+		target: "node20",
+		loader: { ".csv": "copy" },
+		plugins: [externalizeLibraries(outputDirectory)],
+		// Resolves packages as Node does. The default adds the "module" condition.
+		conditions: [],
+	});
+	return join(outputDirectory, "main.js");
+}
