@@ -1,7 +1,8 @@
-import { Refusal } from "@lidlift/core/refusal";
 import type { Device } from "./device";
 import { oneAtATime } from "./one-at-a-time";
+import { backlogOf } from "./queue/backlog";
 import type { EditQueue } from "./queue/edit-queue";
+import { mayBeCausedByEdit, recordFailure } from "./queue/failing-edit";
 import type { QueuedEdit } from "./queue/queued-edit";
 import { sendQueue } from "./queue/send-queue";
 import type { ServerClock } from "./queue/server-clock";
@@ -65,15 +66,23 @@ export function createSyncer(parts: SyncerParts): Syncer {
 		await queue.remove(acknowledged);
 	}
 
-	async function runRound(): Promise<void> {
-		await readStorage();
+	async function sendEdits(): Promise<void> {
 		try {
 			await sendQueue(queue, send, device.toUpload);
 		} catch (error) {
-			// An edit that the server fails on need not keep everyone else's changes away.
-			if (error instanceof Refusal && error.status >= 500) await pull();
-			throw error;
+			const [edit] = backlogOf(queue.edits()).waiting;
+			if (!edit || !mayBeCausedByEdit(error, edit)) throw error;
+			// In an outage the pull throws too, so the failure is not counted against the edit.
+			await pull();
+			const { isRefused } = await recordFailure(queue, edit, clock.now());
+			if (!isRefused) throw error;
+			await sendEdits();
 		}
+	}
+
+	async function runRound(): Promise<void> {
+		await readStorage();
+		await sendEdits();
 		await pull();
 		store.update({ syncError: null });
 	}

@@ -15,7 +15,11 @@ export interface Known {
 }
 
 export type Outcome =
-	| { state: "waiting" }
+	| {
+			state: "waiting";
+			/** Server time of the first attempt that failed while pulls succeeded. */
+			failingSince?: number;
+	  }
 	| { state: "acknowledged" }
 	| { state: "refused"; code: string; message: string };
 
