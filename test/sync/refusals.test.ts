@@ -4,7 +4,8 @@ import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { describeEdit } from "@lidlift/sync/queue/describe-edit";
 import { waysOut, type WayOut } from "@lidlift/sync/queue/ways-out";
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import { manualGame } from "../support/records";
 import { setUp } from "./support/set-up";
 import type { TestApp } from "./support/test-device";
 
@@ -155,4 +156,59 @@ test("a refused photo holds back nothing else of its play", async () => {
 		{ code: "members_only", dependents: [] },
 	]);
 	expect(playsOnServer()).toMatchObject([{ notes: "Close", photoUrl: null }]);
+});
+
+describe("Save as my own game, for another person's game that is no longer visible", () => {
+	async function setUpHiddenGame() {
+		const fixture = await setUp();
+		const hiddenGame = await manualGame(
+			fixture.server.newPerson("Ben"),
+			"Homemade Tiles",
+		);
+		const games = [fixture.azul, { ...hiddenGame, isMine: false }];
+		const queuePlay = (fields: { gameId: string; expansionIds?: string[] }) =>
+			fixture.app.edit(
+				"createPlay",
+				{ body: { playedOn: "2026-03-14", ...fields } },
+				{ games },
+			);
+		return { ...fixture, hiddenGame, queuePlay };
+	}
+
+	test("copies it when it is the play's expansion", async () => {
+		const { app, azul, hiddenGame, queuePlay } = await setUpHiddenGame();
+		await queuePlay({ gameId: azul.id, expansionIds: [hiddenGame.id] });
+		await app.sync();
+		await take(app, "withOwnGame");
+
+		const { plays, games } = app.library();
+		expect(plays[0]!.expansionIds.map((id) => games.get(id))).toMatchObject([
+			{ name: "Homemade Tiles", isMine: true },
+		]);
+	});
+
+	test("does not copy the user's own manual game in the same play", async () => {
+		const { app, hiddenGame, queuePlay, playsOnServer } =
+			await setUpHiddenGame();
+		const gameId = randomUUID();
+		await app.edit("createGame", { body: { id: gameId, name: "Tafl" } });
+		await queuePlay({ gameId, expansionIds: [hiddenGame.id] });
+		await app.sync();
+		await take(app, "withOwnGame");
+
+		expect(playsOnServer()).toMatchObject([{ gameId }]);
+	});
+
+	test("uses one copy for all of its plays", async () => {
+		const { app, hiddenGame, queuePlay, playsOnServer } =
+			await setUpHiddenGame();
+		await queuePlay({ gameId: hiddenGame.id });
+		await queuePlay({ gameId: hiddenGame.id });
+		await app.sync();
+		await take(app, "withOwnGame");
+		await take(app, "withOwnGame");
+
+		const [first, second] = playsOnServer();
+		expect(second!.gameId).toBe(first!.gameId);
+	});
 });

@@ -1,6 +1,7 @@
+import { isSameGame } from "@lidlift/core/friends/same-game";
 import type { Library } from "@lidlift/core/library";
 import { foldName } from "@lidlift/core/names";
-import { gameFacts } from "@lidlift/core/shapes/game";
+import { gameFacts, type Game } from "@lidlift/core/shapes/game";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import type { RefusedEdit } from "./backlog";
 import type { QueuedEdit } from "./queued-edit";
@@ -84,34 +85,50 @@ function toMyShelf(
 	};
 }
 
-/** For an edit whose manual game is gone, or was a housemate's and can no longer be seen. */
-function withOwnGame({
-	edit,
-	code,
-	dependents,
-}: RefusedEdit): WayOut | undefined {
-	const game = edit.known.games?.find(({ id }) => id === gameIdsOf(edit)[0]);
-	const standsAlone = ["createPlay", "addToShelf", "updatePersonal"].includes(
-		edit.name,
+function findOwnCopy(game: Game, library: Library): Game | undefined {
+	if (game.isMine) return game;
+	return [...library.games.values()].find(
+		(candidate) => candidate.isMine && isSameGame(candidate, game),
 	);
-	if (code !== "not_found" || !standsAlone || !game?.isManual) return undefined;
+}
+
+/** For an edit whose manual game or expansion is deleted or no longer visible. The 404 does not say which, so all are replaced. */
+function planOwnGames(
+	{ edit, code, dependents }: RefusedEdit,
+	library: Library,
+): WayOut | undefined {
+	const manualGames = (edit.known.games ?? []).filter(
+		({ id, isManual }) => isManual && gameIdsOf(edit).includes(id),
+	);
+	const canUseCopy = [
+		"createPlay",
+		"updatePlay",
+		"addToShelf",
+		"updatePersonal",
+	].includes(edit.name);
+	if (code !== "not_found" || !canUseCopy || manualGames.length === 0)
+		return undefined;
 	return {
 		kind: "withOwnGame",
 		plan({ newId }) {
-			const gameId = newId();
-			const creation: QueuedEdit = {
-				...edit,
-				id: newId(),
-				stamp: edit.stamp - 1,
-				name: "createGame",
-				input: { body: { ...gameFacts.parse(game), id: gameId } },
-				known: {},
+			const creations: QueuedEdit[] = [];
+			let editsJson = JSON.stringify([edit, ...dependents]);
+			for (const game of manualGames) {
+				// createGame is a no-op for an id that the user already owns.
+				const gameId = findOwnCopy(game, library)?.id ?? newId();
+				editsJson = editsJson.replaceAll(game.id, gameId);
+				creations.push({
+					...edit,
+					id: newId(),
+					stamp: edit.stamp - 1,
+					name: "createGame",
+					input: { body: { ...gameFacts.parse(game), id: gameId } },
+					known: {},
+				});
+			}
+			return {
+				queued: [...creations, ...(JSON.parse(editsJson) as QueuedEdit[])],
 			};
-			const renamed = JSON.stringify([edit, ...dependents]).replaceAll(
-				game.id,
-				gameId,
-			);
-			return { queued: [creation, ...(JSON.parse(renamed) as QueuedEdit[])] };
 		},
 	};
 }
@@ -129,7 +146,7 @@ export function waysOut(refused: RefusedEdit, library: Library): WayOut[] {
 	const remedy =
 		saveAsGuest(refused, library) ??
 		toMyShelf(refused, library) ??
-		withOwnGame(refused);
+		planOwnGames(refused, library);
 	const tryAgain: WayOut = {
 		kind: "tryAgain",
 		plan: () => ({ queued: [refused.edit] }),
