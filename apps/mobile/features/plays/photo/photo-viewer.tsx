@@ -56,6 +56,7 @@ export function PhotoViewer({ uri, onClose }: PhotoViewerProps): ReactNode {
 					>
 						<Image
 							source={uri}
+							cachePolicy="memory"
 							accessibilityLabel="Score photo"
 							contentFit="contain"
 							onLoad={({ source }) =>

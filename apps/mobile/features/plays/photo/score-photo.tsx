@@ -35,7 +35,13 @@ export function ScorePhoto({ playId, photoUrl }: ScorePhotoProps): ReactNode {
 				onPress={() => setViewing(true)}
 				className="h-52 border border-line bg-raised"
 			>
-				<Image source={dataUri} accessibilityLabel="" style={{ flex: 1 }} />
+				<Image
+					source={dataUri}
+					// A copy on disk would outlive sign-out.
+					cachePolicy="memory"
+					accessibilityLabel=""
+					style={{ flex: 1 }}
+				/>
 			</Touchable>
 			{viewing && (
 				<PhotoViewer uri={dataUri} onClose={() => setViewing(false)} />
