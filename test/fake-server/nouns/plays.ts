@@ -9,6 +9,7 @@ import {
 import {
 	cannotLeaveOwnPlay,
 	cannotTag,
+	createLastCopyRefusal,
 	idTaken,
 	leftThePlay,
 	notYourPlay,
@@ -69,6 +70,22 @@ function setDeleted(call: Call, playId: string, deleted: boolean) {
 		Object.assign(row, { deleted, stamps: ledger.stamps });
 }
 
+function removeSelfFromPlay({ world, viewer }: Caller, playId: string) {
+	const row = world.plays.get(playId);
+	if (row?.departedIds.includes(viewer.id)) return;
+	if (row?.value.createdBy === viewer.id) throw cannotLeaveOwnPlay();
+	const seat = seatOf({ world, viewer }, playId);
+	if (!row || !seat) throw notFound("Play");
+	const left = restamp(row, world.now(), (play, ledger) => {
+		ledger.claim(occupantField(seat.id));
+		return leavePlay(play, viewer.id);
+	});
+	world.plays.set(playId, {
+		...left,
+		departedIds: [...row.departedIds, viewer.id],
+	});
+}
+
 export const playEndpoints = [
 	handle(playRoutes.listPlays, (call) => ({
 		plays: visiblePlays(call).map((play) => ({
@@ -118,20 +135,17 @@ export const playEndpoints = [
 	handle(playRoutes.restorePlay, (call) =>
 		setDeleted(call, call.params.id, false),
 	),
-	handle(playRoutes.leavePlay, ({ world, viewer, params }) => {
-		const row = world.plays.get(params.id);
-		if (row?.departedIds.includes(viewer.id)) return;
-		if (row?.value.createdBy === viewer.id) throw cannotLeaveOwnPlay();
-		const seat = seatOf({ world, viewer }, params.id);
-		if (!row || !seat) throw notFound("Play");
-		const left = restamp(row, world.now(), (play, ledger) => {
-			ledger.claim(occupantField(seat.id));
-			return leavePlay(play, viewer.id);
-		});
-		world.plays.set(params.id, {
-			...left,
-			departedIds: [...row.departedIds, viewer.id],
-		});
+	handle(playRoutes.leavePlay, (call) =>
+		removeSelfFromPlay(call, call.params.id),
+	),
+	handle(playRoutes.removeDuplicatePlay, ({ params, body, ...call }) => {
+		const hasKeptPlay = visiblePlays(call).some(
+			({ id }) => id === body.keptPlayId && id !== params.id,
+		);
+		if (!hasKeptPlay) throw createLastCopyRefusal();
+		if (call.world.plays.get(params.id)?.value.createdBy === call.viewer.id)
+			setDeleted(call, params.id, true);
+		else removeSelfFromPlay(call, params.id);
 	}),
 	handle(playRoutes.renameGuest, ({ world, viewer, body }) => {
 		const renamed = [...world.plays.values()]

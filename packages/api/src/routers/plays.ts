@@ -3,6 +3,7 @@ import { handle, type Endpoint } from "../http/endpoint";
 import { RawReply } from "../http/raw-reply";
 import { removeSelfFromPlay } from "../services/plays/leave-play";
 import { listPlaysJson } from "../services/plays/list-plays";
+import { removeDuplicatePlay } from "../services/plays/remove-duplicate-play";
 import { renameGuestEverywhere } from "../services/plays/rename-guest";
 import {
 	createPlay,
@@ -28,6 +29,9 @@ export const playRouter: Endpoint[] = [
 	),
 	handle(playRoutes.leavePlay, ({ edit, params }) =>
 		removeSelfFromPlay(edit, params.id),
+	),
+	handle(playRoutes.removeDuplicatePlay, ({ edit, params, body }) =>
+		removeDuplicatePlay(edit, params.id, body.keptPlayId),
 	),
 	handle(playRoutes.renameGuest, ({ edit, body }) =>
 		renameGuestEverywhere(edit, body),

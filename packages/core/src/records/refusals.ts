@@ -85,3 +85,11 @@ export function cannotLeaveOwnPlay(): Refusal {
 		"You logged this play, so edit it to give up your seat",
 	);
 }
+
+export function createLastCopyRefusal(): Refusal {
+	return new Refusal(
+		409,
+		"last_copy",
+		"The copy that you chose to keep is gone, so this one stays",
+	);
+}

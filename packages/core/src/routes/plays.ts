@@ -93,6 +93,16 @@ export const playRoutes = {
 		params: idParams,
 		response: nothing,
 	}),
+	removeDuplicatePlay: defineRoute({
+		method: "post",
+		path: "/plays/:id/remove-duplicate",
+		summary:
+			"Delete or leave a play, if the copy that you keep is still in your history",
+		edit: true,
+		params: idParams,
+		body: z.object({ keptPlayId: id }),
+		response: nothing,
+	}),
 	renameGuest: defineRoute({
 		method: "post",
 		path: "/guests/rename",

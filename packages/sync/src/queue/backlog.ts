@@ -40,7 +40,11 @@ function makes(edit: QueuedEdit): string[] {
 
 function needs(edit: QueuedEdit): string[] {
 	const { name, input, shelfId } = edit;
-	const playIds = [playIdOf(edit), name === "createPlay" && input.body.roundOf];
+	const playIds = [
+		playIdOf(edit),
+		name === "createPlay" && input.body.roundOf,
+		name === "removeDuplicatePlay" && input.body.keptPlayId,
+	];
 	const seatIds = [
 		...seatsOf(edit).map(({ id }) => id),
 		...((name === "updatePlay" && input.body.removedParticipantIds) || []),

@@ -75,6 +75,8 @@ export function describeEdit(edit: QueuedEdit): string {
 			return `Bring back ${play}`;
 		case "leavePlay":
 			return `Remove yourself from ${play}`;
+		case "removeDuplicatePlay":
+			return `Remove the second copy of ${play}`;
 		case "renameGuest":
 			return `Rename the guest ${input.body.from} to ${input.body.to}`;
 		case "setPlayPhoto":

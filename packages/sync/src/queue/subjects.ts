@@ -9,6 +9,7 @@ export function playIdOf({ name, input }: QueuedEdit): string | undefined {
 		case "deletePlay":
 		case "restorePlay":
 		case "leavePlay":
+		case "removeDuplicatePlay":
 		case "setPlayPhoto":
 		case "removePlayPhoto":
 			return input.params.id;

@@ -1,6 +1,9 @@
 import { newestFirst } from "@lidlift/core/records/play-order";
 import { buildPlay, changePlay } from "@lidlift/core/records/play-records";
-import { notYourPlay } from "@lidlift/core/records/refusals";
+import {
+	createLastCopyRefusal,
+	notYourPlay,
+} from "@lidlift/core/records/refusals";
 import { renameGuest } from "@lidlift/core/records/rename-guest";
 import { notFound } from "@lidlift/core/refusal";
 import type { Play } from "@lidlift/core/shapes/play";
@@ -50,6 +53,7 @@ export const playEdits: Reducers<
 	| "deletePlay"
 	| "restorePlay"
 	| "leavePlay"
+	| "removeDuplicatePlay"
 	| "renameGuest"
 	| "setPlayPhoto"
 	| "removePlayPhoto"
@@ -72,6 +76,13 @@ export const playEdits: Reducers<
 
 	leavePlay: (library, { input: { params } }) =>
 		withoutPlay(library, params.id),
+
+	removeDuplicatePlay(library, { input: { params, body } }) {
+		const updated = withoutPlay(library, params.id);
+		if (!updated.plays.some(({ id }) => id === body.keptPlayId))
+			throw createLastCopyRefusal();
+		return updated;
+	},
 
 	renameGuest: (library, { input: { body } }) => ({
 		...library,

@@ -35,14 +35,17 @@ export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 
 	async function keepOwnPlay() {
 		closeDialog();
-		await edit("leavePlay", { params: { id: tagged.id } });
+		await edit("removeDuplicatePlay", {
+			params: { id: tagged.id },
+			body: { keptPlayId: own.id },
+		});
 		router.setParams({ id: own.id });
 		showToast("Kept your play");
 	}
 
 	async function keepTaggedPlay() {
 		closeDialog();
-		await deletePlay(own);
+		await deletePlay(own, tagged.id);
 		router.setParams({ id: tagged.id });
 	}
 
