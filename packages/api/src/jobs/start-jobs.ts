@@ -1,5 +1,6 @@
 import type { Context } from "../context";
 import { catalogJobs } from "../services/catalog/catalog-jobs";
+import { pruneAppliedEditsJob } from "../services/edits/prune-applied-edits";
 import { importJobs } from "../services/imports/import-jobs";
 import { followRenewals } from "../services/membership/follow-renewals";
 import { rulesJobs } from "../services/rules/rules-jobs";
@@ -13,6 +14,7 @@ export async function startJobs(context: Context): Promise<void> {
 		...importJobs,
 		...rulesJobs,
 		followRenewals,
+		pruneAppliedEditsJob,
 	]) {
 		// Without a heartbeat, the job of a killed process would wait 15 minutes.
 		await boss.createQueue(job.name, {

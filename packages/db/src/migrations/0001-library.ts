@@ -58,6 +58,7 @@ CREATE UNIQUE INDEX games_catalog_external_id ON games (external_id) WHERE NOT i
 -- A hash index, because a folded name can outgrow a B-tree entry.
 CREATE INDEX ON games USING hash (name_key);
 CREATE INDEX ON games (created_by) WHERE created_by IS NOT NULL;
+CREATE INDEX games_without_creator ON games (id) WHERE is_manual AND created_by IS NULL;
 CREATE INDEX ON games (linked_to_id) WHERE linked_to_id IS NOT NULL;
 
 CREATE TABLE game_expansions (
@@ -168,6 +169,11 @@ CREATE TABLE applied_edits (
 	profile_id uuid REFERENCES profiles ON DELETE CASCADE,
 	id uuid,
 	outcome json,
+	-- Every UUID in the outcome, so that account deletion can look up the outcomes that name a profile.
+	mentioned_ids uuid[] NOT NULL DEFAULT '{}',
+	applied_at timestamptz NOT NULL DEFAULT now(),
 	PRIMARY KEY (profile_id, id)
 );
+CREATE INDEX ON applied_edits USING gin (mentioned_ids);
+CREATE INDEX ON applied_edits (applied_at);
 `;

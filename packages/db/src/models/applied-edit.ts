@@ -5,6 +5,7 @@ export interface AppliedEditRow {
 	profileId: string;
 	id: string;
 	outcome: unknown;
+	mentionedIds: string[];
 }
 
 export function defineAppliedEdit(
@@ -14,5 +15,6 @@ export function defineAppliedEdit(
 		profileId: keyColumn(),
 		id: idColumn(),
 		outcome: DataTypes.JSON,
+		mentionedIds: DataTypes.ARRAY(DataTypes.UUID),
 	});
 }

@@ -20,6 +20,12 @@ export interface Edit {
 	intendedShelfId: string | undefined;
 }
 
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+function findMentionedIds(outcome: unknown): string[] {
+	return [...new Set(JSON.stringify(outcome ?? null).match(UUID_PATTERN))];
+}
+
 /** Records the edit's id in the same transaction as its work, and answers a repeat with the first outcome. */
 export function applyOnce(
 	database: Database,
@@ -48,7 +54,7 @@ export function applyOnce(
 		});
 		if (id)
 			await models.AppliedEdit.create(
-				{ profileId, id, outcome },
+				{ profileId, id, outcome, mentionedIds: findMentionedIds(outcome) },
 				{ transaction },
 			);
 		return outcome;
