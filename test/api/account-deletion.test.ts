@@ -1,3 +1,5 @@
+import { applyOnce } from "@lidlift/api/services/edits/apply-once";
+import { createPlay } from "@lidlift/api/services/plays/write-plays";
 import { authRoutes } from "@lidlift/core/routes/auth";
 import { friendRoutes } from "@lidlift/core/routes/friends";
 import { playRoutes } from "@lidlift/core/routes/plays";
@@ -19,6 +21,7 @@ import {
 	shelfOf,
 	shelve,
 } from "../support/records";
+import { importFile } from "../support/run-import";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer({ standIns: true });
@@ -137,4 +140,42 @@ test("deletes a manual game that nobody else uses", async () => {
 	await shelve(creator, await manualGame(creator, "Private Prototype"));
 	await deleteAccount(creator);
 	expect(await findTablesContaining("Private Prototype")).toEqual([]);
+});
+
+test("removes the id from the undo record of a friend's import", async () => {
+	const { logger, tagged } = await createTaggedPlay();
+	await importFile(logger, "Date,Game,Location\n2026-04-16,Azul,Home");
+	expect(await findTablesContaining(tagged.id)).toContain(
+		"public.filled_plays",
+	);
+	await deleteAccount(tagged);
+	expect(await findTablesContaining(tagged.id)).toEqual([]);
+});
+
+test("keeps a manual game that a concurrent play uses as an expansion", async () => {
+	const [creator, friend] = await createPeople(server, 2);
+	await befriend(creator, friend);
+	const expansion = await manualGame(creator, "Homemade Tiles");
+	await shelve(creator, expansion);
+	const { id: gameId } = await catalogGame(friend, "Azul");
+
+	let deletion;
+	await applyOnce(server.db, friend.id, {}, async (edit) => {
+		await createPlay(edit, {
+			gameId,
+			playedOn: "2026-04-16",
+			participants: [],
+			expansionIds: [expansion.id],
+		});
+		deletion = deleteAccount(creator);
+		const findBlockedLocks = () =>
+			edit.db.query(
+				"SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))",
+			);
+		await expect.poll(findBlockedLocks).not.toEqual([]);
+	});
+	await deletion;
+	expect(await findTablesContaining("Homemade Tiles")).toEqual([
+		"public.games",
+	]);
 });

@@ -1,6 +1,7 @@
 import { authRoutes } from "@lidlift/core/routes/auth";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import type { ApiClient } from "@lidlift/sync/api-client";
+import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { createPeople } from "../support/create-people";
 import { createHousehold, leaveHousehold } from "../support/households";
@@ -30,6 +31,23 @@ describeBothServers((server) => {
 		await deleteAccount(phone);
 		for (const device of [phone, laptop])
 			await expect(getSession(device)).rejects.toMatchObject({ status: 401 });
+	});
+
+	test("reports a deletion only for the id of a deleted account", async () => {
+		const [deleted, active] = await createPeople(server, 2);
+		await deleteAccount(deleted);
+		const statuses = await Promise.all(
+			[deleted.id, active.id, randomUUID()].map((id) =>
+				server.visitor.call(profileRoutes.getDeletionStatus, {
+					params: { id },
+				}),
+			),
+		);
+		expect(statuses.map(({ isDeleted }) => isDeleted)).toEqual([
+			true,
+			false,
+			false,
+		]);
 	});
 
 	test("gives the address and handle of a deleted account a new, empty account", async () => {

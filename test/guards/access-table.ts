@@ -73,6 +73,7 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	endSession: { statuses: allowSignedIn(204) },
 	endOtherSessions: { statuses: allowSignedIn(204) },
 	saveProfile: { statuses: [401, 409, 409, 409, 409, 200] },
+	getDeletionStatus: { statuses: allowAnyone(200) },
 	deleteAccount: {
 		statuses: allowSignedIn(204),
 		writers: ["housemate", "friend"],
@@ -109,6 +110,7 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	deletePlay: { statuses: LOGGER_ONLY },
 	restorePlay: { statuses: LOGGER_ONLY },
 	leavePlay: { statuses: [401, 404, 404, 404, 204, 400], writers: ["friend"] },
+	removeDuplicatePlay: { statuses: [401, 409, 409, 409, 409, 204] },
 	renameGuest: { statuses: allowSignedIn(204) },
 	getPlayPhoto: { statuses: [401, 404, 404, 404, 200, 200] },
 	setPlayPhoto: { statuses: LOGGER_ONLY },

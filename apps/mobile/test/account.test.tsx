@@ -5,7 +5,7 @@ import { shelve } from "@lidlift/test/support/records";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
-import { renderApp, server } from "./support/render-app";
+import { closeApp, renderApp, server } from "./support/render-app";
 
 async function readDeviceStorage() {
 	return JSON.stringify(
@@ -96,6 +96,25 @@ describe("Settings", () => {
 		expect(await getItemAsync("session-token")).toBeNull();
 		for (const text of [ana.id, ana.email, "Wingspan"])
 			expect(await readDeviceStorage()).not.toContain(text);
+	});
+
+	test("erases the device's copy when another device deletes the account", async () => {
+		await closeApp();
+		await ana.call(profileRoutes.deleteAccount, {});
+		await renderApp("/");
+		await screen.findByText("Your account is deleted");
+		for (const text of [ana.id, ana.email, "Wingspan"])
+			expect(await readDeviceStorage()).not.toContain(text);
+	});
+
+	test("erases the cached library when the session is revoked", async () => {
+		await closeApp();
+		server.world.sessions.clear();
+		await renderApp("/");
+		await screen.findByText(/Your session has ended/);
+		await waitFor(async () =>
+			expect(await readDeviceStorage()).not.toContain("Wingspan"),
+		);
 	});
 
 	test("keeps the device's copy when the deletion fails", async () => {

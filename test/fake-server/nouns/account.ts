@@ -2,7 +2,10 @@ import { FORMER_PLAYER } from "@lidlift/core/account/former-player";
 import { authRoutes } from "@lidlift/core/routes/auth";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import { handle, type Call, type Caller } from "../handle";
+import { perWorld } from "../world";
 import { leaveHousehold } from "./households";
+
+const getDeletedIds = perWorld(() => new Set<string>());
 
 function deleteOtherSessions({ world, email, token }: Call) {
 	for (const [sessionToken, sessionEmail] of world.sessions)
@@ -32,6 +35,7 @@ function deleteProfile(caller: Caller) {
 	world.shelves.all.delete(viewer.id);
 	world.personal.all.delete(viewer.id);
 	world.profiles.delete(viewer.id);
+	getDeletedIds(world).add(viewer.id);
 }
 
 export const accountEndpoints = [
@@ -42,4 +46,7 @@ export const accountEndpoints = [
 		call.world.sessions.delete(call.token);
 		call.world.accounts.delete(call.email);
 	}),
+	handle(profileRoutes.getDeletionStatus, ({ world, params }) => ({
+		isDeleted: getDeletedIds(world).has(params.id),
+	})),
 ];

@@ -86,6 +86,7 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 		await server.visitor.call(authRoutes.requestCode, { body: { email } });
 		return { body: { email, code: server.mailbox.codeFor(email) } };
 	},
+	getDeletionStatus: ({ owner }) => targetId(owner),
 	saveProfile: ({ owner }) => ({
 		body: { handle: owner.handle, displayName: "Ana" },
 	}),
@@ -142,6 +143,10 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	deletePlay: targetTaggedPlay,
 	restorePlay: targetTaggedPlay,
 	leavePlay: targetTaggedPlay,
+	removeDuplicatePlay: ({ taggedPlay, privatePlay }) => ({
+		...targetId(taggedPlay),
+		body: { keptPlayId: privatePlay.id },
+	}),
 	renameGuest: () => ({ body: { from: GUEST_NAME, to: "Jonathan" } }),
 	getPlayPhoto: async ({ owner, taggedPlay }) => {
 		const params = { id: taggedPlay.id };

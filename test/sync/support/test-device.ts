@@ -88,5 +88,5 @@ export function createDevice(server: Reachable, storage = memoryStorage()) {
 		return app;
 	}
 
-	return { network, clock, storage, launch, open };
+	return { network, clock, storage, launch, open, openTab: () => openTab() };
 }

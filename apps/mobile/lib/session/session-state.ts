@@ -12,6 +12,8 @@ export type SessionState =
 			/** "leftOffline": the server has yet to hear of the sign-out. */
 			reason?: "expired" | "left" | "leftOffline";
 			email?: string;
+			/** The profile of an expired session, whose queue is still on the device. */
+			profileId?: string;
 	  }
 	| { stage: "needsProfile"; email: string }
 	| { stage: "signedIn"; email: string; profile: Profile };
@@ -47,7 +49,7 @@ export async function setSession(state: SessionState): Promise<void> {
 	);
 }
 
-/** What the device holds for the person stays, and waits for them to sign in again. */
+/** Unsent edits and drafts stay on the device until the same profile signs in again. */
 export async function expireSession(): Promise<void> {
 	const state = sessionState.get();
 	if (!state || state.stage === "signedOut") return;
@@ -56,6 +58,7 @@ export async function expireSession(): Promise<void> {
 		stage: "signedOut",
 		reason: "expired",
 		email: state.email,
+		profileId: state.stage === "signedIn" ? state.profile.id : undefined,
 	});
 }
 

@@ -1,6 +1,7 @@
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import { handle, type Endpoint } from "../http/endpoint";
 import { deleteAccount } from "../services/account/delete-account";
+import { isAccountDeleted } from "../services/account/deleted-accounts";
 import { signOut } from "../services/auth/sign-out";
 import { saveProfile } from "../services/profile/save-profile";
 
@@ -12,4 +13,7 @@ export const profileRouter: Endpoint[] = [
 		await deleteAccount(call.db, call.session.userId);
 		await signOut(call);
 	}),
+	handle(profileRoutes.getDeletionStatus, async ({ db, params }) => ({
+		isDeleted: await isAccountDeleted(db, params.id),
+	})),
 ];

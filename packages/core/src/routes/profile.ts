@@ -1,4 +1,5 @@
-import { nothing } from "../shapes/fields";
+import { z } from "zod";
+import { idParams, nothing } from "../shapes/fields";
 import { profile, profileInput } from "../shapes/profile";
 import { defineRoute } from "./define-route";
 
@@ -17,5 +18,13 @@ export const profileRoutes = {
 		summary: "Delete your account and all that is yours",
 		access: "session",
 		response: nothing,
+	}),
+	getDeletionStatus: defineRoute({
+		method: "get",
+		path: "/profiles/:id/deletion",
+		summary: "Whether the account with this profile id has been deleted",
+		access: "public",
+		params: idParams,
+		response: z.object({ isDeleted: z.boolean() }),
 	}),
 };

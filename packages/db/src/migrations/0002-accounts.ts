@@ -50,6 +50,9 @@ CREATE TABLE auth_verifications (
 );
 CREATE INDEX ON auth_verifications (identifier);
 
+-- Lets a deleted account's other devices erase their copy. A hash, so that the id itself is stored nowhere.
+CREATE TABLE deleted_accounts (id_hash bytea PRIMARY KEY);
+
 CREATE TABLE rate_limits (
 	key varchar(255) PRIMARY KEY,
 	points integer NOT NULL DEFAULT 0,

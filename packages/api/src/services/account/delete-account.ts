@@ -5,6 +5,7 @@ import { lockAccount } from "../auth/lock-account";
 import { retryConflicts } from "../edits/retry-conflicts";
 import { leaveHousehold } from "../households/leave-household";
 import { deleteUnusedGames } from "./delete-unused-games";
+import { recordDeletion } from "./deleted-accounts";
 
 async function vacateSeats(db: Database, id: string): Promise<void> {
 	// The play before its seats, as an edit locks them.
@@ -21,15 +22,17 @@ async function vacateSeats(db: Database, id: string): Promise<void> {
 	);
 }
 
-/** The places that hold an id inside JSON, where no foreign key reaches. */
-async function forgetMentions(db: Database, id: string): Promise<void> {
+/** Removes the JSON values that contain `id`, which no foreign key covers. Must run before `vacateSeats`. */
+async function deleteJsonReferences(db: Database, id: string): Promise<void> {
 	await db.query(
-		"UPDATE applied_edits SET outcome = NULL WHERE strpos(outcome::text, $id) > 0",
+		"UPDATE applied_edits SET outcome = NULL, mentioned_ids = '{}' WHERE mentioned_ids @> ARRAY[$id::uuid] AND profile_id <> $id",
 		{ id },
 	);
-	await db.query("DELETE FROM pgboss.job WHERE strpos(data::text, $id) > 0", {
-		id,
-	});
+	// Undoing an import skips a play whose tagged participants have changed, so it needs none of these rows.
+	await db.query(
+		"DELETE FROM filled_plays WHERE play_id IN (SELECT play_id FROM play_participants WHERE profile_id = $id)",
+		{ id },
+	);
 }
 
 async function deleteProfile(db: Database, id: string): Promise<void> {
@@ -44,10 +47,11 @@ async function deleteProfile(db: Database, id: string): Promise<void> {
 	// The stronger lock keeps anyone from tagging them from here on.
 	await profile.reload({ transaction, lock: Transaction.LOCK.UPDATE });
 	await models.Play.destroy({ where: { createdBy: id }, transaction });
+	await deleteJsonReferences(db, id);
 	await vacateSeats(db, id);
 	await profile.destroy({ transaction });
 	await deleteUnusedGames(db);
-	await forgetMentions(db, id);
+	await recordDeletion(db, id);
 }
 
 /** All or nothing. Whatever else is the person's own goes by cascade. */

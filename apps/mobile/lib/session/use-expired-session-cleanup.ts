@@ -1,0 +1,28 @@
+import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
+import { useStore } from "@lidlift/ui/lib/store";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { useEffect } from "react";
+import { api } from "../api";
+import { deleteSavedFiles } from "../files/save-file";
+import { openPlatform } from "../library/platform";
+import { sessionState, setSession, type SessionState } from "./session-state";
+
+async function cleanUpIfExpired(state: SessionState | null): Promise<void> {
+	if (state?.stage !== "signedOut" || !state.profileId) return;
+	deleteSavedFiles();
+	const { isAccountDeleted } = await clearExpiredSession(state.profileId, {
+		...openPlatform(state.profileId),
+		api,
+	});
+	if (!isAccountDeleted || sessionState.get() !== state) return;
+	await setSession({ stage: "signedOut", reason: "left" });
+	showToast("Your account is deleted");
+}
+
+/** Clears the device's data after a session expires. The state is persisted, so a failed cleanup runs again at the next start. */
+export function useExpiredSessionCleanup(): void {
+	const state = useStore(sessionState);
+	useEffect(() => {
+		cleanUpIfExpired(state).catch(() => undefined);
+	}, [state]);
+}
