@@ -103,6 +103,7 @@ export function leaveHousehold(caller: Caller) {
 	const returnedItems = gamesTakenHome(readShelves(caller, household), {
 		broughtGames: !world.keepingAside.has(viewer.id),
 		isLast: !longestMemberId,
+		leftAt: world.now(),
 	});
 	writeItems(world, viewer.id, returnedItems);
 	world.keepingAside.delete(viewer.id);

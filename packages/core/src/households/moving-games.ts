@@ -1,6 +1,7 @@
-import type { Stamps } from "../records/ledger";
+import { mergeStamps, type Stamps } from "../records/ledger";
 import {
 	contributorsAfter,
+	mergeItemStamps,
 	mergeShelfRecords,
 	type ShelfRecord,
 } from "../records/shelf-records";
@@ -19,16 +20,15 @@ interface Move {
 	shared: readonly KeptItem[];
 }
 
-function byGame(items: readonly KeptItem[]): Map<string, KeptItem> {
-	return new Map(items.map((item) => [item.gameId, item]));
+interface Departure {
+	broughtGames: boolean;
+	isLast: boolean;
+	/** In Unix milliseconds. */
+	leftAt: number;
 }
 
-/** So that an edit still waiting on some device loses to what was written later on either shelf. */
-function latestStamps(a: Stamps = {}, b: Stamps): Stamps {
-	const latest = { ...a };
-	for (const [field, stamp] of Object.entries(b))
-		latest[field] = Math.max(stamp, a[field] ?? 0);
-	return latest;
+function byGame(items: readonly KeptItem[]): Map<string, KeptItem> {
+	return new Map(items.map((item) => [item.gameId, item]));
 }
 
 /** The items to write to the shared shelf when a person brings their games. */
@@ -51,7 +51,7 @@ export function gamesBrought({
 					"added",
 				),
 				withdrawnBy: null,
-				stamps: latestStamps(theirs?.stamps, own.stamps),
+				stamps: mergeStamps(theirs?.stamps, own.stamps),
 			};
 		});
 }
@@ -59,12 +59,12 @@ export function gamesBrought({
 /** The items to write to a person's own shelf when they leave. */
 export function gamesTakenHome(
 	{ profileId, personal, shared }: Move,
-	{ broughtGames, isLast }: { broughtGames: boolean; isLast: boolean },
+	{ broughtGames, isLast, leftAt }: Departure,
 ): KeptItem[] {
 	const hidden = byGame(personal);
 	return shared.flatMap((item) => {
 		const own = hidden.get(item.gameId);
-		const stamps = latestStamps(own?.stamps, item.stamps);
+		const stamps = mergeStamps(own?.stamps, item.stamps);
 		const isTheirs =
 			item.contributorIds.includes(profileId) || (isLast && !item.removed);
 		// Brought, yet no longer theirs: they removed it themselves.
@@ -72,12 +72,13 @@ export function gamesTakenHome(
 			return own && broughtGames ? { ...own, removed: true, stamps } : [];
 
 		const returned = { ...item, removed: false };
+		const keptAside = broughtGames ? undefined : own;
 		return {
-			...(own && !broughtGames ? mergeShelfRecords(own, returned) : returned),
+			...(keptAside ? mergeShelfRecords(keptAside, returned) : returned),
 			addedBy: profileId,
 			contributorIds: [profileId],
 			withdrawnBy: null,
-			stamps,
+			stamps: keptAside ? mergeItemStamps(keptAside, returned, leftAt) : stamps,
 		};
 	});
 }

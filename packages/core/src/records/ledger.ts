@@ -34,3 +34,11 @@ export function writeFields<T extends object>(
 	);
 	return { ...record, ...Object.fromEntries(won) };
 }
+
+/** The later stamp of each field, so that a queued edit loses to a later write on either record. */
+export function mergeStamps(a: Stamps = {}, b: Stamps = {}): Stamps {
+	const merged = { ...a };
+	for (const [field, stamp] of Object.entries(b))
+		merged[field] = Math.max(stamp, a[field] ?? 0);
+	return merged;
+}

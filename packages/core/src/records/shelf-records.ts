@@ -1,7 +1,13 @@
 import type { CheckedInput } from "../routes/define-route";
 import type { shelfRoutes } from "../routes/shelf";
 import type { ShelfEntry } from "../shapes/shelf";
-import { openLedger, writeFields, type Ledger } from "./ledger";
+import {
+	mergeStamps,
+	openLedger,
+	writeFields,
+	type Ledger,
+	type Stamps,
+} from "./ledger";
 import { alreadyOnShelf } from "./refusals";
 import { changeTags, uniteTags } from "./tags";
 
@@ -79,6 +85,25 @@ export function mergeShelfRecords(
 		addedAt,
 		addedBy,
 	};
+}
+
+interface StampedItem {
+	removed: boolean;
+	stamps: Stamps;
+}
+
+/**
+ * The stamps for the result of `mergeShelfRecords`. Merging two shelved items counts as adding the game at `mergedAt`,
+ * so that neither an earlier removal of one item nor undoing its import deletes both.
+ */
+export function mergeItemStamps(
+	a: StampedItem,
+	b: StampedItem,
+	mergedAt: number,
+): Stamps {
+	const stamps = mergeStamps(a.stamps, b.stamps);
+	if (a.removed || b.removed) return stamps;
+	return mergeStamps(stamps, { removed: mergedAt });
 }
 
 /** Who gets a game back on leaving the household, once this person has added or removed it. */

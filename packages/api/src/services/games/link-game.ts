@@ -2,8 +2,12 @@ import {
 	mergePersonal,
 	refuseOverlongNote,
 } from "@lidlift/core/records/game-records";
+import { mergeStamps } from "@lidlift/core/records/ledger";
 import { notACatalogGame } from "@lidlift/core/records/refusals";
-import { mergeShelfRecords } from "@lidlift/core/records/shelf-records";
+import {
+	mergeItemStamps,
+	mergeShelfRecords,
+} from "@lidlift/core/records/shelf-records";
 import type { Game } from "@lidlift/core/shapes/game";
 import type { Database } from "@lidlift/db/database";
 import type { Edit } from "../edits/apply-once";
@@ -14,7 +18,7 @@ import { requireVisibleGame } from "./visible-games";
 type Link = { fromId: string; toId: string };
 
 async function moveShelfItems(
-	db: Database,
+	{ db, stamp }: Edit,
 	{ fromId, toId }: Link,
 ): Promise<void> {
 	const moving = await lockItems(db, "game_id = $fromId", { fromId });
@@ -38,6 +42,7 @@ async function moveShelfItems(
 			...kept,
 			...mergeShelfRecords(kept, item),
 			contributorIds: [...contributors],
+			stamps: mergeItemStamps(kept, item, stamp),
 		};
 	});
 	await saveItems(db, moved);
@@ -60,7 +65,11 @@ async function movePersonalData(
 		const merged = kept ? mergePersonal(kept, row) : row.get();
 		// Another person's notes are no reason to refuse, and are kept whole.
 		if (row.profileId === viewer.id) refuseOverlongNote(merged);
-		await PersonalGameData.upsert({ ...merged, ...key }, { transaction });
+		const stamps = mergeStamps(kept?.stamps, row.stamps);
+		await PersonalGameData.upsert(
+			{ ...merged, ...key, stamps },
+			{ transaction },
+		);
 		await row.destroy({ transaction });
 	}
 }
@@ -91,7 +100,7 @@ export async function linkGame(
 	if (game.isManual) throw notACatalogGame();
 
 	const link = { fromId: id, toId: game.id };
-	await moveShelfItems(db, link);
+	await moveShelfItems(edit, link);
 	await movePersonalData(edit, link);
 	await movePlays(db, link);
 	await manual.update({ linkedToId: game.id }, { transaction: db.transaction });

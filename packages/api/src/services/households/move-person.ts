@@ -87,6 +87,7 @@ export async function moveOut(
 	const takenHome = gamesTakenHome(move, {
 		broughtGames: leaver.broughtGames,
 		isLast: !heirId,
+		leftAt: Date.now(),
 	});
 	await writeShelf(db, { id, householdId: null }, takenHome);
 	await leaver.update(
