@@ -3,11 +3,13 @@ import type { PublicProfile } from "@lidlift/core/shapes/profile";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Cover } from "@lidlift/ui/cover";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { getFirstName } from "../first-name";
 import { useHeadToHead } from "./use-head-to-head";
 import { describeWins, WinBar } from "./win-bar";
@@ -58,6 +60,8 @@ export function HeadToHeadDetails({
 }): ReactNode {
 	const record = useHeadToHead(friend.id);
 	const name = getFirstName(friend);
+	const { ready } = useLoadState("plays");
+	if (!ready) return <SkeletonRows count={3} />;
 	if (record.playCount === 0) {
 		return (
 			<Text variant="muted">

@@ -7,6 +7,7 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { OverlapIllustration } from "../overlap/overlap-illustration";
 
 interface FriendRowProps {
@@ -35,7 +36,9 @@ export function FriendRow({
 		theirs: friend.gameCount - gamesInCommon,
 	};
 	const gameSummary = `${plural(gamesInCommon, "game")} in common`;
-	const playSummary = describeSharedPlays(sharedPlays);
+	const playSummary = useLoadState("plays").ready
+		? describeSharedPlays(sharedPlays)
+		: "Loading your plays…";
 	return (
 		<Touchable
 			href={`/friends/${id}`}

@@ -12,6 +12,7 @@ import { QueryFallback } from "../query-fallback";
 import { SplitLayout, useSplitLayout } from "../split-layout";
 import { ScreenList } from "../screen-list";
 import { AttendeeChips } from "./attendee-chips";
+import { OwnerSummary } from "./owner-summary";
 import { TimeChips } from "./time-chips";
 import { TonightGameRow } from "./tonight-game-row";
 import { useTonightGames } from "./use-tonight-games";
@@ -63,8 +64,15 @@ export function TonightPlanner({
 		</>
 	);
 
+	const sidebar = (
+		<>
+			{controls}
+			<OwnerSummary games={games} friends={plan.friends} />
+		</>
+	);
+
 	return (
-		<SplitLayout sidebar={isSplit && controls}>
+		<SplitLayout sidebar={isSplit && sidebar}>
 			<ScreenList
 				data={games}
 				renderItem={({ item, index }) => (

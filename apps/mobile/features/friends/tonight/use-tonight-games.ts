@@ -36,13 +36,14 @@ export function useTonightGames({
 }: TonightPlan): TonightGames {
 	const { shelf, games, account } = useLibrary();
 	const viewerId = account.profile.id;
-	const myShelf = useLoadState("shelf");
+	// The sections depend on the play history, which loads after the shelf.
+	const loadState = useLoadState("plays");
 	const getHistory = useGameHistory();
 	const { friendShelves, error, refetch } = useQueries({
 		queries: friends.map(({ id }) => getFriendShelfQuery(id)),
 		combine: combineShelfQueries,
 	});
-	const isLoaded = myShelf.ready && !friendShelves.includes(undefined);
+	const isLoaded = loadState.ready && !friendShelves.includes(undefined);
 
 	const pool = useMemo(() => {
 		if (!isLoaded) return undefined;
@@ -66,5 +67,5 @@ export function useTonightGames({
 			}),
 		[pool, playerCount, maxMinutes, getHistory, viewerId],
 	);
-	return { result, error: error ?? myShelf.error, refetch };
+	return { result, error: error ?? loadState.error, refetch };
 }

@@ -60,7 +60,7 @@ export function GameStats({ gameId }: { gameId: string }): ReactNode {
 	);
 }
 
-/** Averages, the score trend, bests by category and the leaderboard. Renders nothing for a game with no plays. */
+/** Averages, the score trend and bests by category. Renders nothing for a game with no plays. */
 export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
 	const { ready } = useLoadState("plays");
 	const { plays, scoring, averageMinutes } = useGameStats(gameId);
@@ -99,11 +99,20 @@ export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
 					<CategoryBests scoring={scores} />
 				</Fragment>
 			))}
-			<Leaderboard
-				gameId={gameId}
-				plays={plays}
-				recordKind={getRecordKind(latest)}
-			/>
 		</View>
+	);
+}
+
+export function GameLeaderboard({ gameId }: { gameId: string }): ReactNode {
+	const { ready } = useLoadState("plays");
+	const { plays } = useGameStats(gameId);
+	const [latestPlay] = plays;
+	if (!ready || !latestPlay) return null;
+	return (
+		<Leaderboard
+			gameId={gameId}
+			plays={plays}
+			recordKind={getRecordKind(latestPlay)}
+		/>
 	);
 }

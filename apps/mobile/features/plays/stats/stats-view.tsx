@@ -72,13 +72,13 @@ export function StatsView({ params, change }: PlaysViewProps): ReactNode {
 								period={period}
 								onOpen={showPeriod}
 							/>
+							<GameRanking stats={stats} onOpenHistory={openHistory} />
 							<HIndexCard stats={stats} />
-							<MilestonesCard stats={stats} />
 						</>
 					}
 					right={
 						<>
-							<GameRanking stats={stats} onOpenHistory={openHistory} />
+							<MilestonesCard stats={stats} />
 							<PlayerRanking stats={stats} onOpenHistory={openHistory} />
 							<PlaceRanking stats={stats} onOpenHistory={openHistory} />
 						</>

@@ -10,7 +10,11 @@ import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { GameStats, GameStatsInDepth } from "@/features/plays/stats/game-stats";
+import {
+	GameLeaderboard,
+	GameStats,
+	GameStatsInDepth,
+} from "@/features/plays/stats/game-stats";
 import { useLibrary } from "@/lib/library/use-library";
 import { BggCredit } from "../bgg-credit";
 import { useGame, type GameLookup } from "../use-game";
@@ -88,6 +92,7 @@ export function GameScreen(): ReactNode {
 						<PrivateNote game={game} />
 						{!game.isManual && <Relatives game={game} lookup={lookup} />}
 						{!isWide && <GameStatsInDepth gameId={game.id} />}
+						<GameLeaderboard gameId={game.id} />
 					</>
 				}
 			/>
