@@ -5,8 +5,6 @@ const ANDROID_ENTRY_BYTES = 2 * 1024 * 1024;
 const sizeOf = (entries: Map<string, string>) =>
 	[...entries.values()].reduce((sum, text) => sum + text.length, 0);
 
-export type MemoryStorage = ReturnType<typeof memoryStorage>;
-
 /** Keeps text as UTF-8 and limits an entry's size, as Android does. Lower `room` to fill it up. */
 export function memoryStorage(stored: Record<string, string> = {}) {
 	const entries = new Map(Object.entries(stored));

@@ -55,7 +55,7 @@ function getSegmentArea(radius: number, chordOffset: number): number {
 	return radius ** 2 * halfAngle - chordOffset * halfChord;
 }
 
-export function getLensArea(
+function getLensArea(
 	radiusA: number,
 	radiusB: number,
 	distance: number,

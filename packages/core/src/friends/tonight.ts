@@ -22,7 +22,7 @@ export interface PooledGame {
 }
 
 /** In display order. */
-export const tonightSections = [
+const tonightSections = [
 	"favorite",
 	"longUnplayed",
 	"neverPlayed",

@@ -28,7 +28,6 @@ const friendRequest = z.object({
 	person: publicProfile,
 	isMine: z.boolean(),
 });
-export type FriendRequest = z.infer<typeof friendRequest>;
 
 /** A guest's past plays, held out to the friend who was that guest. */
 export const playOffer = friendRequest.extend({

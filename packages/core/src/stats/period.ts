@@ -4,7 +4,7 @@ import { addToDay, type Day } from "../days";
 /** A month ("2027-04"), a year ("2027") or all time (""): always the start of its days' text. */
 export type Period = string;
 
-export const ALL_TIME: Period = "";
+const ALL_TIME: Period = "";
 
 export type PeriodKind = "month" | "year" | "all";
 
