@@ -12,7 +12,7 @@ const inThread = createThreadPool("ranking", {
 	idleTimeout: 15 * 60_000,
 });
 
-/** The passages that match `question`, by descending score. */
+/** The passages that match `question`, best first. */
 export async function findPassages(
 	context: Context,
 	rulebookId: string,

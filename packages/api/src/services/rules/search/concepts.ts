@@ -1,7 +1,8 @@
+import { QUESTION_TYPES } from "./question-types";
 import type { SentenceIndex } from "./sentence-index";
 import { getSynonymGroups } from "./synonyms";
-import { termsOf, wordsOf } from "./terms";
-import { IDIOMS, LIGHT_WORDS } from "./vocabulary";
+import { parsePhrases, termsOf, wordsOf } from "./terms";
+import { IDIOMS, LIGHT_WORDS, QUALIFIER_WORDS } from "./vocabulary";
 import { lookUp } from "./wordnet";
 
 /** Phrases that match with the same weight. A phrase is one or more terms, separated by spaces. */
@@ -14,15 +15,17 @@ export interface Expansion {
 export type Concept = Expansion[];
 
 const WEIGHTS = {
-	synonym: 0.8,
-	sameSense: 0.6,
-	nearSense: 0.4,
+	synonym: 0.9,
+	sameSense: 0.4,
+	nearSense: 0.2,
 	pair: 0.4,
 	quantity: 0.5,
+	cue: 1,
 	lightWord: 0.4,
 };
 
 const lightTerms = new Set(termsOf(LIGHT_WORDS));
+const qualifierTerms = new Set(termsOf(QUALIFIER_WORDS));
 
 function getContentTerms(words: string[]): string[] {
 	return words.flatMap(termsOf).filter((term) => !lightTerms.has(term));
@@ -44,7 +47,9 @@ export function extractConcepts(
 	const isIndexed = (phrase: string): boolean =>
 		index.findSentences(phrase).length > 0;
 	const getSynonyms = (phrase: string): string[] =>
-		groups.filter((group) => group.includes(phrase)).flat();
+		groups
+			.filter(({ sources }) => sources.includes(phrase))
+			.flatMap(({ targets }) => targets);
 	const getEquivalents = (term: string): string[] =>
 		[term, ...getSynonyms(term)].filter(isIndexed);
 
@@ -89,7 +94,9 @@ export function extractConcepts(
 	const question = replaceIdioms(rawQuestion);
 	const words = wordsOf(question);
 	const wordsByTerm = new Map(
-		words.map(({ term, start, end }) => [term, question.slice(start, end)]),
+		words
+			.filter(({ term }) => !qualifierTerms.has(term))
+			.map(({ term, start, end }) => [term, question.slice(start, end)]),
 	);
 	const pairs = new Set(
 		words
@@ -109,4 +116,13 @@ export function extractConcepts(
 			weight,
 		})),
 	);
+}
+
+/** A concept for each type that `question` has, with the phrases that its answer is likely to contain. */
+export function extractCues(question: string): Concept[] {
+	// Phone keyboards type curly apostrophes.
+	const normalized = question.replaceAll("’", "'");
+	return Object.values(QUESTION_TYPES)
+		.filter(({ pattern }) => pattern.test(normalized))
+		.map(({ cues }) => [{ phrases: parsePhrases(cues), weight: WEIGHTS.cue }]);
 }

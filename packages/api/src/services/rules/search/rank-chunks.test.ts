@@ -74,3 +74,58 @@ test.each([
 		expect(results[0]?.heading).toBe(expectedHeading);
 	},
 );
+
+test("does not expand a phrase that is only a synonym target", () => {
+	expect(searchSections("Is it fine?", { End: "Subtract 2." })).toEqual([]);
+});
+
+test("keeps the standard name for players when the rulebook uses it most", () => {
+	const results = searchSections("Which player?", {
+		Turns: "Each player rolls. ".repeat(4),
+		Ferries: "Each ferry drifts. ".repeat(3),
+	});
+	expect(results.map(({ heading }) => heading)).toEqual(["Turns"]);
+});
+
+test("ranks words in one sentence above the same words in two", () => {
+	const results = searchSections("Does fog delay a ferry?", {
+		Separate: "Fog is grey. A ferry is blue.",
+		Joined: "A ferry waits in fog.",
+	});
+	expect(results[0]?.heading).toBe("Joined");
+});
+
+test.each([
+	["Can I turn a ferry?", "A ferry never turns."],
+	["How much is a ferry?", "A ferry costs 3."],
+	["We’re out of ferries", "Ferries are limited."],
+	["How long is a game of ferries?", "Ferries lasts 40 minutes."],
+])("ranks a passage with the cue of %j first", (question, expectedText) => {
+	const results = searchSections(question, {
+		Plain: "A ferry turns.",
+		Cued: expectedText,
+	});
+	expect(results[0]?.heading).toBe("Cued");
+});
+
+test("finds nothing when only a cue or a qualifier matches", () => {
+	expect(
+		searchSections("Can I not have any xylophone?", {
+			Locks: "You cannot enter any lock.",
+		}),
+	).toEqual([]);
+});
+
+test("returns three different pages before a second chunk of one page", () => {
+	const chunks = toChunks(
+		[1, 1, 2, 3, 4].map((page) => ({
+			heading: "",
+			parent: undefined,
+			paragraphs: [{ page, text: "A ferry waits." }],
+		})),
+	);
+	const { positions } = rankChunks({ question: "Ferry?", chunks });
+	expect(positions.map((position) => chunks[position]?.page)).toEqual([
+		1, 2, 3, 1, 4,
+	]);
+});

@@ -1,14 +1,15 @@
-import { extractConcepts, type Concept } from "./concepts";
+import { extractConcepts, extractCues, type Concept } from "./concepts";
 import {
 	createSentenceIndex,
 	type IndexedChunk,
+	type Sentence,
 	type SentenceIndex,
 } from "./sentence-index";
 import { termsOf } from "./terms";
 import { SECONDARY_HEADING_WORDS } from "./vocabulary";
 
 interface Ranking {
-	/** The positions of the matching chunks, by descending score. */
+	/** The positions of the matching chunks, best first. */
 	positions: number[];
 	concepts: Concept[];
 }
@@ -18,21 +19,25 @@ interface ScoredChunk {
 	score: number;
 }
 
-interface Match extends ScoredChunk {
-	isHeading: boolean;
-}
+/** One concept's score in each sentence that matches it. */
+type Matches = Map<Sentence, number>;
 
 const WEIGHTS = {
-	/** Of the logarithm of a concept's match count in one chunk. */
-	repetition: 0.2,
-	/** For variants, tips and examples, unless the question matches their heading. */
+	/** Of the logarithm of the number of sentences that match a concept. */
+	repetition: 0.35,
+	/** Of the chunk's best sentence, which rewards concepts that occur together. */
+	sentence: 0.6,
+	/** Of the chunk's page, since a rule can depend on the text around it. */
+	page: 0.5,
+	/** For variants, tips and introductions, unless the question matches their heading. */
 	secondarySection: 0.7,
-	/** For each further chunk of one page, as another page may hold the exception to its rule. */
-	repeatedPage: 0.75,
 };
 
 /** A chunk that scores less than this fraction of the best one is dropped as noise. */
 const MIN_RELATIVE_SCORE = 0.2;
+
+/** This many leading results come from different pages, since another page may hold the exception to a rule. */
+const DISTINCT_PAGE_COUNT = 3;
 
 const secondaryTerms = termsOf(SECONDARY_HEADING_WORDS);
 
@@ -40,44 +45,40 @@ function findMatches(
 	concept: Concept,
 	index: SentenceIndex,
 	chunkCount: number,
-): Match[] {
-	/** BM25's inverse document frequency. */
-	function getIdf(phrases: string[]): number {
-		const { size } = new Set(
-			phrases.flatMap(index.findSentences).map(({ chunk }) => chunk),
-		);
-		return Math.log(1 + (chunkCount - size + 0.5) / (size + 0.5));
+): Matches {
+	const weights = new Map<Sentence, number>();
+	for (const { phrases, weight } of concept) {
+		for (const sentence of phrases.flatMap(index.findSentences))
+			weights.set(sentence, Math.max(weights.get(sentence) ?? 0, weight));
 	}
-	// A rare word is weak evidence when its synonyms are on every page, so the two frequencies are averaged.
-	const conceptIdf = getIdf(concept.flatMap(({ phrases }) => phrases));
-	return concept.flatMap(({ phrases, weight }) => {
-		const score = (weight * (getIdf(phrases) + conceptIdf)) / 2;
-		return phrases
-			.flatMap(index.findSentences)
-			.map(({ chunk, isHeading }) => ({ chunk, isHeading, score }));
-	});
+	const { size } = new Set([...weights.keys()].map(({ chunk }) => chunk));
+	const idf = Math.log(1 + (chunkCount - size + 0.5) / (size + 0.5));
+	// In a text this short a word is often rare by chance, so BM25's inverse document frequency is damped.
+	const rarity = Math.sqrt(idf);
+	return new Map(
+		[...weights].map(([sentence, weight]) => [sentence, weight * rarity]),
+	);
 }
 
-/** For each chunk, the sum of every concept's best match, raised slightly by its further matches. */
-function sumConceptScores(
-	matchesByConcept: Match[][],
-): Map<IndexedChunk, number> {
-	const totals = new Map<IndexedChunk, number>();
+/** Groups sentences by `getGroup`, and sums every concept's best match in a group, raised by its further matches. */
+function sumConceptScores<Group>(
+	matchesByConcept: Matches[],
+	getGroup: (sentence: Sentence) => Group,
+): Map<Group, number> {
+	const totals = new Map<Group, number>();
 	for (const matches of matchesByConcept) {
-		const statsByChunk = new Map<
-			IndexedChunk,
-			{ maxScore: number; count: number }
-		>();
-		for (const { chunk, score } of matches) {
-			const { maxScore = 0, count = 0 } = statsByChunk.get(chunk) ?? {};
-			statsByChunk.set(chunk, {
+		const statsByGroup = new Map<Group, { maxScore: number; count: number }>();
+		for (const [sentence, score] of matches) {
+			const group = getGroup(sentence);
+			const { maxScore = 0, count = 0 } = statsByGroup.get(group) ?? {};
+			statsByGroup.set(group, {
 				maxScore: Math.max(maxScore, score),
 				count: count + 1,
 			});
 		}
-		for (const [chunk, { maxScore, count }] of statsByChunk) {
+		for (const [group, { maxScore, count }] of statsByGroup) {
 			const score = maxScore * (1 + WEIGHTS.repetition * Math.log(count));
-			totals.set(chunk, (totals.get(chunk) ?? 0) + score);
+			totals.set(group, (totals.get(group) ?? 0) + score);
 		}
 	}
 	return totals;
@@ -87,26 +88,53 @@ function isSecondarySection({ headingTerms }: IndexedChunk): boolean {
 	return headingTerms.split(" ").some((term) => secondaryTerms.includes(term));
 }
 
-/** A match in the heading counts twice. */
-function scoreChunks(matchesByConcept: Match[][]): ScoredChunk[] {
-	const headingScores = sumConceptScores(
-		matchesByConcept.map((matches) =>
-			matches.filter(({ isHeading }) => isHeading),
-		),
+/** Adds to each chunk's score those of its heading, its best sentence and its page. */
+function scoreChunks(matchesByConcept: Matches[]): ScoredChunk[] {
+	const sentenceScores = sumConceptScores(
+		matchesByConcept,
+		(sentence) => sentence,
 	);
-	return [...sumConceptScores(matchesByConcept)].map(([chunk, score]) => {
-		const headingScore = headingScores.get(chunk);
-		if (headingScore) return { chunk, score: score + headingScore };
-		const weight = isSecondarySection(chunk) ? WEIGHTS.secondarySection : 1;
-		return { chunk, score: score * weight };
+	const chunkScores = sumConceptScores(matchesByConcept, ({ chunk }) => chunk);
+	const pageScores = sumConceptScores(
+		matchesByConcept,
+		({ chunk }) => chunk.page,
+	);
+
+	const headingScores = new Map<IndexedChunk, number>();
+	const maxSentenceScores = new Map<IndexedChunk, number>();
+	for (const [{ chunk, isHeading }, score] of sentenceScores) {
+		if (isHeading) headingScores.set(chunk, score);
+		maxSentenceScores.set(
+			chunk,
+			Math.max(maxSentenceScores.get(chunk) ?? 0, score),
+		);
+	}
+
+	return [...chunkScores].map(([chunk, chunkScore]) => {
+		const score =
+			chunkScore +
+			(headingScores.get(chunk) ?? 0) +
+			WEIGHTS.sentence * (maxSentenceScores.get(chunk) ?? 0) +
+			WEIGHTS.page * (pageScores.get(chunk.page) ?? 0);
+		const isDemoted = !headingScores.has(chunk) && isSecondarySection(chunk);
+		return {
+			chunk,
+			score: isDemoted ? score * WEIGHTS.secondarySection : score,
+		};
 	});
 }
 
-function sortByScore(results: ScoredChunk[]): ScoredChunk[] {
-	return results.sort((left, right) => right.score - left.score);
+function prioritizeDistinctPages(chunks: IndexedChunk[]): IndexedChunk[] {
+	const firstChunkByPage = new Map<number, IndexedChunk>();
+	for (const chunk of chunks) {
+		if (firstChunkByPage.size === DISTINCT_PAGE_COUNT) break;
+		if (!firstChunkByPage.has(chunk.page))
+			firstChunkByPage.set(chunk.page, chunk);
+	}
+	return [...new Set([...firstChunkByPage.values(), ...chunks])];
 }
 
-/** A chunk matches if it has any one of the question's concepts. */
+/** A chunk matches if it has any one of the question's concepts. Cues only change the order. */
 export function rankChunks({
 	question,
 	chunks,
@@ -115,23 +143,27 @@ export function rankChunks({
 	chunks: IndexedChunk[];
 }): Ranking {
 	const index = createSentenceIndex(chunks);
+	const matchConcept = (concept: Concept): Matches =>
+		findMatches(concept, index, chunks.length);
 	const concepts = extractConcepts(question, index);
-	const results = sortByScore(
-		scoreChunks(
-			concepts.map((concept) => findMatches(concept, index, chunks.length)),
+	const conceptMatches = concepts.map(matchConcept);
+	const cueMatches = extractCues(question).map(matchConcept);
+	const matchingChunks = new Set(
+		conceptMatches.flatMap((matches) =>
+			[...matches.keys()].map(({ chunk }) => chunk),
 		),
 	);
 
-	const pageWeights = new Map<number, number>();
-	for (const result of results) {
-		const weight = pageWeights.get(result.chunk.page) ?? 1;
-		result.score *= weight;
-		pageWeights.set(result.chunk.page, weight * WEIGHTS.repeatedPage);
-	}
+	const results = scoreChunks([...conceptMatches, ...cueMatches])
+		.filter(({ chunk }) => matchingChunks.has(chunk))
+		.sort((left, right) => right.score - left.score);
 	const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+	const rankedChunks = results
+		.filter(({ score }) => score > minScore)
+		.map(({ chunk }) => chunk);
 	return {
-		positions: sortByScore(results.filter(({ score }) => score > minScore)).map(
-			({ chunk }) => chunk.position,
+		positions: prioritizeDistinctPages(rankedChunks).map(
+			({ position }) => position,
 		),
 		concepts,
 	};

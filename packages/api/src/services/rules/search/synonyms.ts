@@ -1,6 +1,14 @@
 import type { SentenceIndex } from "./sentence-index";
-import { termsOf } from "./terms";
-import { LIGHT_WORDS, SYNONYMS } from "./vocabulary";
+import { SYNONYMS } from "./synonym-list";
+import { parsePhrases, termsOf } from "./terms";
+import { LIGHT_WORDS } from "./vocabulary";
+
+export interface SynonymGroup {
+	/** The phrases of a question that the group expands. */
+	sources: string[];
+	/** The phrases to search for, including `sources`. */
+	targets: string[];
+}
 
 interface ThemePattern {
 	/** The first word of a line of SYNONYMS. */
@@ -12,7 +20,7 @@ interface ThemePattern {
 }
 
 const MIN_THEME_TERM_COUNT = 3;
-const COUNTED_TERM = / \d+ (\p{L}+)/gu;
+const COUNTED_TERM = / \d+ (?:victori )?(\p{L}+)/gu;
 
 // Games rename their money, points and players after their theme: "pay 2 florins", "each warden".
 const THEME_PATTERNS: ThemePattern[] = [
@@ -29,17 +37,22 @@ const THEME_PATTERNS: ThemePattern[] = [
 	},
 ];
 
-const commonGroups = SYNONYMS.trim()
-	.split("\n")
-	.map((line) => line.split(",").map((phrase) => termsOf(phrase).join(" ")));
+const commonGroups: SynonymGroup[] = SYNONYMS.trim()
+	.split(/\n+/)
+	.map((line) => {
+		const [sources = [], targetsOnly = []] = line.split(">").map(parsePhrases);
+		return { sources, targets: [...sources, ...targetsOnly] };
+	});
 
 const commonPhrases = new Set([
-	...commonGroups.flat(),
+	...commonGroups.flatMap(({ sources }) => sources),
 	...termsOf(LIGHT_WORDS),
 ]);
 
+/** The term that `pattern` captures most often. It is one of `standardTerms` in a rulebook that renames nothing. */
 function findThemeTerms(
 	{ context, pattern }: ThemePattern,
+	standardTerms: string[],
 	index: SentenceIndex,
 ): string[] {
 	const counts = new Map<string, number>();
@@ -50,9 +63,9 @@ function findThemeTerms(
 			counts.set(term, (counts.get(term) ?? 0) + 1);
 	}
 	return [...counts]
+		.filter(([, count]) => count >= MIN_THEME_TERM_COUNT)
 		.filter(
-			([term, count]) =>
-				count >= MIN_THEME_TERM_COUNT && !commonPhrases.has(term),
+			([term]) => standardTerms.includes(term) || !commonPhrases.has(term),
 		)
 		.sort((left, right) => right[1] - left[1])
 		.slice(0, 1)
@@ -60,11 +73,12 @@ function findThemeTerms(
 }
 
 /** The groups of SYNONYMS as terms, extended by the indexed rulebook's own names for money, points and players. */
-export function getSynonymGroups(index: SentenceIndex): string[][] {
-	return commonGroups.map((group) => {
+export function getSynonymGroups(index: SentenceIndex): SynonymGroup[] {
+	return commonGroups.map(({ sources, targets }) => {
 		const theme = THEME_PATTERNS.find(
-			({ meaning }) => group[0] === termsOf(meaning)[0],
+			({ meaning }) => sources[0] === termsOf(meaning)[0],
 		);
-		return theme ? [...group, ...findThemeTerms(theme, index)] : group;
+		const themeTerms = theme ? findThemeTerms(theme, targets, index) : [];
+		return { sources, targets: [...targets, ...themeTerms] };
 	});
 }

@@ -37,3 +37,8 @@ export function wordsOf(text: string): Word[] {
 export function termsOf(text: string): string[] {
 	return wordsOf(text).map((word) => word.term);
 }
+
+/** Each phrase of the comma-separated `list` as terms, separated by spaces. */
+export function parsePhrases(list: string): string[] {
+	return list.split(",").map((phrase) => termsOf(phrase).join(" "));
+}
