@@ -84,6 +84,20 @@ async function forgetOffers(
 	);
 }
 
+/** Joining a household copies items, so the hidden personal shelf holds the import's too, but only if the import preceded the join. */
+async function findAffectedShelfIds({
+	db,
+	viewer,
+	startedAt,
+}: Undoing): Promise<string[]> {
+	const { householdJoinedAt } = await db.models.Profile.findByPk(viewer.id, {
+		transaction: db.transaction,
+		rejectOnEmpty: true,
+	});
+	const hasJoinedSince = Number(householdJoinedAt) > startedAt;
+	return hasJoinedSince ? [shelfIdOf(viewer), viewer.id] : [shelfIdOf(viewer)];
+}
+
 /** A game that has been tagged, moved, rated or noted since the import stays as it is. */
 export async function takeBackItems(undoing: Undoing): Promise<number> {
 	const { db, viewer, startedAt } = undoing;
@@ -92,15 +106,10 @@ export async function takeBackItems(undoing: Undoing): Promise<number> {
 	await db.lock(`shelf:${shelfId}`);
 	const receipts = await takeReceipts(undoing);
 	const gameIds = receipts.map(({ gameId }) => gameId);
-	// Joining a household copies items, so the personal shelf may hold them too.
 	const stored = await lockItems(
 		db,
-		"shelf_id IN ($shelfId, $viewerId) AND game_id = ANY ($gameIds::uuid[])",
-		{
-			shelfId,
-			viewerId: viewer.id,
-			gameIds,
-		},
+		"shelf_id = ANY ($shelfIds::uuid[]) AND game_id = ANY ($gameIds::uuid[])",
+		{ shelfIds: await findAffectedShelfIds(undoing), gameIds },
 	);
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
