@@ -1,3 +1,4 @@
+import { newlyTagged } from "@lidlift/core/records/play-records";
 import type { Play } from "@lidlift/core/shapes/play";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
@@ -21,6 +22,20 @@ async function keepForUndo(
 		SELECT (play ->> 'id')::uuid, $jobId, play FROM jsonb_array_elements($plays) play ON CONFLICT DO NOTHING`,
 		{ jobId, plays: JSON.stringify(plays) },
 	);
+}
+
+/** Tagged friends can read a play's notes, and notes from another app were not written for them. */
+function omitNotesIfTagged(
+	{ summary }: Turn,
+	existing: Play,
+	imported: Play,
+): Play {
+	const wouldFillNotes = imported.notes !== null && existing.notes === null;
+	if (!wouldFillNotes || newlyTagged(existing).length === 0) return imported;
+	summary.remark(
+		"Notes were not added to plays in which you tagged friends, because they would see them.",
+	);
+	return { ...imported, notes: null };
 }
 
 /** Adds one chunk's new plays, and fills blanks in those that the person already has. */
@@ -56,7 +71,9 @@ export async function importPlays(
 			source.game.name,
 		);
 		const filled =
-			!held.deleted && !unfilled.has(held.id) && fillPlay(held, play);
+			!held.deleted &&
+			!unfilled.has(held.id) &&
+			fillPlay(held, omitNotesIfTagged(turn, held, play));
 		if (!filled) continue;
 		saved.push(filled);
 		unfilled.set(held.id, held);
