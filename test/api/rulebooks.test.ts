@@ -35,6 +35,20 @@ function countStoredRulebooks() {
 	return server.db.models.Rulebook.count({ where: { uploadedBy: ana.id } });
 }
 
+test.each([
+	["Caf%C3%A9%20rules.pdf", "Café rules"],
+	["Café 100%.pdf", "Café 100%"],
+])("names the upload %s as %s", async (fileName, expected) => {
+	const game = await ana.call(gameRoutes.createGame, {
+		body: { name: "Café" },
+	});
+	const rulebook = await ana.call(rulesRoutes.uploadRulebook, {
+		body: { gameId: game.id },
+		file: new File([new Uint8Array(await pdfOfLength(1))], fileName),
+	});
+	expect(rulebook.name).toBe(expected);
+});
+
 describe("page limits", () => {
 	test("accepts 60 pages from a free user", async () => {
 		expect(await processPdf(await pdfOfLength(60))).toMatchObject({

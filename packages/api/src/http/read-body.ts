@@ -92,7 +92,16 @@ export function readBody(
 		: readJsonBody(request, response);
 }
 
+/** React Native's FormData percent-encodes file names. Browsers do not, so a name may hold a bare "%". */
+function decodeFileName(fileName: string): string {
+	try {
+		return decodeURIComponent(fileName);
+	} catch {
+		return fileName;
+	}
+}
+
 export function requireFile(file: UploadedFile | undefined): UploadedFile {
 	if (!file) throw invalid("Choose a file");
-	return file;
+	return { ...file, originalname: decodeFileName(file.originalname) };
 }
