@@ -1,3 +1,4 @@
+import { CrashState } from "@lidlift/ui/crash-state";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
@@ -14,6 +15,11 @@ interface OnDemandScreen {
 }
 
 let nextScreenId = 0;
+
+/** Expo's web runtime throws this error when the request for a chunk fails. */
+function isChunkRequestError(error: Error | null): boolean {
+	return error?.name === "AsyncRequireError";
+}
 
 /**
  * A screen whose code the web app fetches when it is first opened. React.lazy would hold
@@ -43,11 +49,12 @@ export function onDemand(
 	});
 
 	function OnDemand() {
-		const { data: LoadedScreen, isError, refetch } = useQuery(query);
+		const { data: LoadedScreen, error, refetch } = useQuery(query);
 		if (LoadedScreen) return <LoadedScreen />;
+		const FailureState = isChunkRequestError(error) ? OfflineState : CrashState;
 		return (
 			<Screen {...header}>
-				{isError ? <OfflineState onRetry={refetch} /> : <SkeletonRows />}
+				{error ? <FailureState onRetry={refetch} /> : <SkeletonRows />}
 			</Screen>
 		);
 	}

@@ -9,6 +9,7 @@ import { Screen } from "@lidlift/ui/screen";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { openTab } from "@/features/navigation/open-tab";
 import { useOnline } from "@/lib/library/use-online";
 import { useSession } from "@/lib/session";
 import { getPeopleSearchQuery, useFriendList } from "./friend-queries";
@@ -54,7 +55,12 @@ export function ProfileLinkScreen(): ReactNode {
 					title="Nobody has this handle"
 					message="It may have changed since the link was shared."
 				>
-					<Button label="Find a friend" icon="magnify" href="/friends" />
+					<Button
+						label="Find a friend"
+						icon="magnify"
+						href="/friends"
+						follow={openTab}
+					/>
 				</EmptyState>
 			);
 		}

@@ -4,6 +4,7 @@ import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import type { ReactNode } from "react";
+import { openTab } from "@/features/navigation/open-tab";
 import { useLoadState } from "@/lib/library/use-load-state";
 
 /** In place of a play that this device doesn't have, or not yet. */
@@ -19,7 +20,7 @@ export function MissingPlay({ title }: { title: string }): ReactNode {
 					title="Play not found"
 					message="It may have been deleted, or you are no longer in it."
 				>
-					<Button label="See your plays" href="/plays" />
+					<Button label="See your plays" href="/plays" follow={openTab} />
 				</EmptyState>
 			)}
 		</Screen>

@@ -1,6 +1,7 @@
 import { signInCode } from "@lidlift/core/routes/auth";
 import { Button } from "@lidlift/ui/button";
 import { showToast } from "@lidlift/ui/lib/toast";
+import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { TextButton } from "@lidlift/ui/text-button";
 import { TextField } from "@lidlift/ui/text-field";
 import { useMutation } from "@tanstack/react-query";
@@ -17,6 +18,7 @@ export function CodeStep({
 	email: string;
 	onChangeEmail: () => void;
 }): ReactNode {
+	useHardwareBack(onChangeEmail);
 	const [code, setCode] = useState("");
 	const signIn = useMutation({
 		mutationFn: (digits: string) => signInWithCode(email, digits),

@@ -2,11 +2,13 @@ import { Refusal } from "@lidlift/core/refusal";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useOnline } from "@/lib/library/use-online";
@@ -31,7 +33,7 @@ function NotFriendsScreen(): ReactNode {
 				title="This shelf is for friends"
 				message="You're not friends with this person. Once you are, you'll see the games you both own."
 			>
-				<Button label="Go to Friends" href="/friends" />
+				<Button label="Go to Friends" href="/friends" follow={openTab} />
 			</EmptyState>
 		</Screen>
 	);
@@ -47,6 +49,12 @@ export function FriendShelfScreen(): ReactNode {
 	const cachedProfile = useLibrary(({ people }) => people.get(id));
 	const { view, updateView } = useFriendShelfView();
 	const [isSearchOpen, setSearchOpen] = useState(view.query !== "");
+
+	function toggleSearch() {
+		setSearchOpen(!isSearchOpen);
+		updateView({ query: "" });
+	}
+	useHardwareBack(isSearchOpen ? toggleSearch : undefined);
 
 	if (isNotFriendsError(theirShelf.error)) return <NotFriendsScreen />;
 
@@ -71,11 +79,6 @@ export function FriendShelfScreen(): ReactNode {
 				/>
 			</Screen>
 		);
-	}
-
-	function toggleSearch() {
-		setSearchOpen(!isSearchOpen);
-		updateView({ query: "" });
 	}
 
 	return (

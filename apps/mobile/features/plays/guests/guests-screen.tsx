@@ -18,6 +18,7 @@ import { Text } from "@lidlift/ui/text";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactNode } from "react";
 import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
+import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { RenameGuestSheet } from "./rename-guest-sheet";
@@ -55,6 +56,7 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 						subtitle={describeGuest(guest)}
 						leading={<Avatar name={guest.name} tone="muted" />}
 						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
+						follow={openTab}
 						trailing={false}
 						actions={
 							<>

@@ -2,6 +2,7 @@ import { nameKeyOf } from "@lidlift/core/shelf/name-keys";
 import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
@@ -34,6 +35,8 @@ export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 		setSearchOpened(text !== null);
 		shelf.changeView({ query: text ?? "" });
 	}
+
+	useHardwareBack(searching && !ids ? () => search(null) : undefined);
 
 	// Normalizing 2,000 names would otherwise delay the first keystroke's results.
 	function cacheNameKeys() {

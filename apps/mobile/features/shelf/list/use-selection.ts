@@ -1,7 +1,6 @@
 import { haptic } from "@lidlift/ui/lib/haptics";
-import { useFocusEffect } from "expo-router";
+import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 
 export interface Selection {
 	/** Null while not selecting. */
@@ -12,18 +11,7 @@ export interface Selection {
 
 export function useSelection(): Selection {
 	const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-	const selecting = ids !== null;
-
-	useFocusEffect(
-		useCallback(() => {
-			if (!selecting || Platform.OS !== "android") return;
-			const back = BackHandler.addEventListener("hardwareBackPress", () => {
-				setIds(null);
-				return true;
-			});
-			return () => back.remove();
-		}, [selecting]),
-	);
+	useHardwareBack(ids ? () => setIds(null) : undefined);
 
 	const toggle = useCallback((id: string) => {
 		haptic();

@@ -5,9 +5,10 @@ import {
 	typeScore,
 	type Cell,
 } from "@lidlift/forms/play/score-steps";
+import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
-import { useEffect, type ReactNode } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { usePlayerLook } from "../../use-player-look";
 import { Key } from "./key";
 import type { ScoringProps } from "./use-score-pad";
@@ -38,18 +39,7 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 	const seat = values.seats.find(({ id }) => id === cell.seatId);
 	const typed = seat?.scores[cell.row] ?? "";
 
-	const { close } = pad;
-	useEffect(() => {
-		if (Platform.OS !== "android") return;
-		const subscription = BackHandler.addEventListener(
-			"hardwareBackPress",
-			() => {
-				close();
-				return true;
-			},
-		);
-		return () => subscription.remove();
-	}, [close]);
+	useHardwareBack(pad.close);
 
 	function setCellText(text: string) {
 		change(typeScore(cell, text));
@@ -118,7 +108,12 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 				{renderSignKey("+", "Plus")}
 			</View>
 			<View className="flex-row gap-1.5">
-				<Key quiet icon="keyboard-close" label="Hide keypad" onPress={close} />
+				<Key
+					quiet
+					icon="keyboard-close"
+					label="Hide keypad"
+					onPress={pad.close}
+				/>
 				{renderDigitKeys("0")}
 				<Key
 					quiet
