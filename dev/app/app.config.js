@@ -7,6 +7,7 @@ module.exports = {
 	version: expo.version,
 	scheme: expo.scheme,
 	platforms: expo.platforms,
+	orientation: expo.orientation,
 	userInterfaceStyle: expo.userInterfaceStyle,
 	icon: "../../apps/mobile/assets/icon.png",
 	web: { ...expo.web, favicon: "../../apps/mobile/assets/favicon.png" },

@@ -1,5 +1,6 @@
 import { Card } from "@lidlift/ui/card";
 import { Icon, type IconName } from "@lidlift/ui/icon";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -42,7 +43,12 @@ export function SharingRules(): ReactNode {
 					{things.map(([icon, name]) => (
 						<View key={name} className="flex-row items-center gap-2">
 							<Icon name={icon} tone={tone} size={18} />
-							<Text variant="muted" tone="text" className="shrink">
+							<Text
+								variant="muted"
+								tone="text"
+								maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+								className="shrink"
+							>
 								{name}
 							</Text>
 						</View>

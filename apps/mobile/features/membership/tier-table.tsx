@@ -1,5 +1,6 @@
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -18,13 +19,21 @@ export function TierTable(): ReactNode {
 		>
 			<View role="row" className="flex-row">
 				<View role="columnheader" className={NAME_CELL}>
-					<Text variant="label">What you get</Text>
+					<Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+						What you get
+					</Text>
 				</View>
 				<View role="columnheader" className={FREE_CELL}>
-					<Text variant="label">Free</Text>
+					<Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+						Free
+					</Text>
 				</View>
 				<View role="columnheader" className={MEMBER_CELL}>
-					<Text variant="label" tone="accent">
+					<Text
+						variant="label"
+						tone="accent"
+						maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+					>
 						Member
 					</Text>
 				</View>

@@ -16,7 +16,12 @@ export function SectionLabel({
 }: SectionLabelProps): ReactNode {
 	return (
 		<View
-			className={cn("flex-row items-center justify-between gap-3", className)}
+			className={cn(
+				"flex-row items-center justify-between gap-x-3",
+				// Large system text moves `trailing` to a second line.
+				"native:flex-wrap native:content-center",
+				className,
+			)}
 		>
 			<Text variant="label" level={2} className="shrink">
 				{children}

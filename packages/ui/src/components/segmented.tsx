@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "../lib/cn";
+import { MAX_FONT_SCALE } from "../lib/font-scale";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -41,12 +42,18 @@ export function Segmented<Value>({
 					>
 						<Text
 							tone={chosen ? "text" : "muted"}
+							maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
 							className={cn("shrink text-center", chosen && "font-semibold")}
 						>
 							{option.label}
 						</Text>
 						{option.count !== undefined && (
-							<Text variant="mono">{option.count}</Text>
+							<Text
+								variant="mono"
+								maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+							>
+								{option.count}
+							</Text>
 						)}
 					</Touchable>
 				);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "../lib/colors";
+import { MAX_FONT_SCALE } from "../lib/font-scale";
 import { Text } from "./text";
 
 interface StatCellsProps {
@@ -21,7 +22,9 @@ export function StatCells({ cells, columns = 3 }: StatCellsProps): ReactNode {
 					<Text variant="figure" tone={tone}>
 						{value}
 					</Text>
-					<Text variant="label">{label}</Text>
+					<Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+						{label}
+					</Text>
 				</View>
 			))}
 		</View>

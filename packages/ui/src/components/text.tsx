@@ -6,6 +6,7 @@ import {
 } from "react-native";
 import { cn } from "../lib/cn";
 import type { Tone } from "../lib/colors";
+import { MAX_FONT_SCALE } from "../lib/font-scale";
 
 const text = cva("", {
 	variants: {
@@ -51,10 +52,11 @@ export function Text({
 	className,
 	...props
 }: TextProps): ReactNode {
+	const isLarge = variant === "title" || variant === "figure";
 	return (
 		<NativeText
 			className={cn(text({ variant, tone }), className)}
-			maxFontSizeMultiplier={2}
+			maxFontSizeMultiplier={MAX_FONT_SCALE[isLarge ? "compact" : "regular"]}
 			{...(level && { role: "heading", "aria-level": level })}
 			{...props}
 		/>

@@ -15,7 +15,8 @@ export function describeWins(
 export function WinBar({ record }: { record: HeadToHeadRecord }): ReactNode {
 	const { myWinCount, theirWinCount } = record;
 	return (
-		<View aria-hidden className="grow flex-row items-center gap-2">
+		// Yoga measures a row with a growing child at its parent's full width, so the row must shrink.
+		<View aria-hidden className="shrink grow flex-row items-center gap-2">
 			<Text variant="mono" tone="accent" className="font-mono-bold text-[14px]">
 				{formatCount(myWinCount)}
 			</Text>

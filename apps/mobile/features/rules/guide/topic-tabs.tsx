@@ -1,6 +1,7 @@
 import { guideTopic, type GuideTopic } from "@lidlift/core/shapes/rules";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
@@ -42,6 +43,7 @@ export function TopicTabs({
 						<Icon name={icon} tone={tone} />
 						<Text
 							tone={tone}
+							maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
 							className={cn(
 								"text-center font-medium",
 								!wide && "text-[12px] leading-[16px]",

@@ -1,5 +1,6 @@
 import type { Game } from "@lidlift/core/shapes/game";
 import { cn } from "@lidlift/ui/lib/cn";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
@@ -63,7 +64,7 @@ export function RatingBar({ game }: { game: Game }): ReactNode {
 							<Text
 								variant="mono"
 								tone={value === rating ? "white" : "text"}
-								maxFontSizeMultiplier={1.5}
+								maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
 								className={cn(
 									"text-[13px]",
 									value === rating && "font-mono-bold",

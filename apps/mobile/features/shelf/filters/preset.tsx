@@ -1,4 +1,5 @@
 import { cn } from "@lidlift/ui/lib/cn";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
@@ -32,7 +33,11 @@ export function Preset({
 			<Text variant="figure" tone={tone}>
 				{figure}
 			</Text>
-			<Text variant="mono" tone={tone}>
+			<Text
+				variant="mono"
+				tone={tone}
+				maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+			>
 				{caption}
 			</Text>
 		</Touchable>

@@ -2,6 +2,7 @@ import type { Game } from "@lidlift/core/shapes/game";
 import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
 import { Button } from "@lidlift/ui/button";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { moveFrom } from "../statuses";
 import { TagGamesSheet } from "../tags/tag-games-sheet";
 import { useShelfActions } from "../use-shelf-actions";
@@ -25,7 +26,7 @@ export function SelectionBar({
 		className: "shrink grow",
 	} as const;
 	return (
-		<>
+		<View className="flex-1 flex-row items-center gap-2.5 native:flex-wrap">
 			<Button
 				{...button}
 				label="Tag"
@@ -50,6 +51,6 @@ export function SelectionBar({
 					onClose={() => setTagging(false)}
 				/>
 			)}
-		</>
+		</View>
 	);
 }
