@@ -4,9 +4,10 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { router } from "expo-router";
-import { BackHandler, Platform } from "react-native";
+import { Platform } from "react-native";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { manipulatorContext } from "./support/mock-image-manipulator";
+import { pressBack } from "./support/press-back";
 import { pressButton } from "./support/press-button";
 import { closeApp, renderApp, server } from "./support/render-app";
 
@@ -154,15 +155,24 @@ test("resizes and uploads a member's score photo", async () => {
 	expect(manipulatorContext.resize).toHaveBeenCalledWith({ width: 1600 });
 });
 
+if (Platform.OS === "ios") {
+	test("keeps the calendar open until Done is pressed", async () => {
+		await openLogPlay();
+		await pressButton("Date: Today");
+		const { onValueChange } = screen.UNSAFE_getByType("DateTimePicker").props;
+		act(() => onValueChange({}, new Date(2026, 3, 16)));
+		await pressButton("Done");
+		expect(screen.UNSAFE_queryByType("DateTimePicker")).toBeNull();
+	});
+}
+
 if (Platform.OS === "android") {
 	test("closes the keypad and stays on the form when Back is pressed", async () => {
-		const addListener = jest.spyOn(BackHandler, "addEventListener");
 		await openLogPlay();
 		fireEvent(screen.getByLabelText("Score for You"), "focus");
 		await screen.findByLabelText("Hide keypad");
 
-		const [, newestBackHandler] = addListener.mock.lastCall;
-		act(() => void newestBackHandler());
+		pressBack();
 		expect(screen.queryByLabelText("Hide keypad")).toBeNull();
 		expect(screen.getByLabelText("Score for You")).toBeOnTheScreen();
 	});

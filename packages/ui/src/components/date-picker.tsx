@@ -19,17 +19,21 @@ export function DatePicker({
 	const [open, setOpen] = useState(false);
 	const colors = useColors();
 	// dayjs reads and writes the day in the device's zone, as the picker does, so it can't shift.
+	const selectDate = (date: Date) => onChange(dayjs(date).format("YYYY-MM-DD"));
 	const calendar = {
 		mode: "date",
 		value: dayjs(value ?? undefined)
 			.hour(12)
 			.toDate(),
 		maximumDate: max ? dayjs(max).endOf("day").toDate() : undefined,
-		onValueChange(_event: unknown, date: Date) {
-			setOpen(false);
-			onChange(dayjs(date).format("YYYY-MM-DD"));
-		},
+		onValueChange: (_event: unknown, date: Date) => selectDate(date),
 	} as const;
+
+	// The iOS calendar reports each turn of its month and year wheels, and no tap on the preselected day.
+	function confirmDate() {
+		selectDate(calendar.value);
+		setOpen(false);
+	}
 
 	return (
 		<>
@@ -43,7 +47,19 @@ export function DatePicker({
 						: setOpen(true)
 				}
 			/>
-			<Sheet open={open} title={label} onClose={() => setOpen(false)}>
+			<Sheet
+				open={open}
+				title={label}
+				onClose={() => setOpen(false)}
+				footer={
+					<Button
+						label="Done"
+						variant="primary"
+						onPress={confirmDate}
+						className="flex-1"
+					/>
+				}
+			>
 				<DateTimePicker
 					{...calendar}
 					display="inline"
