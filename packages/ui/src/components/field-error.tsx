@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useAnnouncement } from "../lib/use-announcement";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -10,10 +11,7 @@ export function FieldError({
 	message?: string | null;
 	id?: string;
 }): ReactNode {
-	// Only browsers announce `role="alert"`; this call is a no-op there.
-	useEffect(() => {
-		if (message) AccessibilityInfo.announceForAccessibility(message);
-	}, [message]);
+	useAnnouncement(message);
 
 	if (!message) return null;
 	return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "../lib/cn";
+import { useAnnouncement } from "../lib/use-announcement";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -24,6 +25,7 @@ export function Notice({
 	className,
 }: NoticeProps): ReactNode {
 	const urgent = tone === "danger";
+	useAnnouncement(urgent ? message : null);
 	return (
 		<Card
 			role={urgent ? "alert" : undefined}
