@@ -58,6 +58,7 @@ export function ProfileForm({
 				autoComplete="name"
 				autoCapitalize="words"
 				enterKeyHint="next"
+				blurOnSubmit={false}
 				autoFocus={!current}
 			/>
 			<TextField

@@ -1,7 +1,7 @@
 import { VirtualList } from "@lidlift/ui/virtual-list";
 import type { FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 
@@ -11,7 +11,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
 		<View className="-mx-4 flex-1">
 			<VirtualList
 				contentContainerStyle={CONTENT_PADDING}
-				keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+
 				{...props}
 			/>
 		</View>

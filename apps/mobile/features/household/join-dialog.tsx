@@ -44,7 +44,8 @@ export function JoinDialog({
 				autoCorrect={false}
 				autoFocus={!invitedWith}
 				enterKeyHint="go"
-				inputClassName="font-mono uppercase tracking-[2px]"
+				// On Android, `textTransform` makes a TextInput duplicate typed characters.
+				inputClassName="font-mono web:uppercase tracking-[2px]"
 			/>
 			<BringGames value={bringGames} onChange={setBringGames} />
 		</Dialog>

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { Modal, Platform } from "react-native";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { Keyboard, Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import type { OverlayProps } from "../lib/overlay-props";
@@ -28,6 +28,9 @@ export function Overlay({
 			mountedOverlayCount--;
 		};
 	}, [isMenu]);
+
+	// KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that one would cover `children`.
+	useLayoutEffect(() => Keyboard.dismiss(), []);
 
 	// Inside a tab, the inherited insets include the tab bar, which an overlay covers.
 	const content = <SafeAreaProvider>{children}</SafeAreaProvider>;

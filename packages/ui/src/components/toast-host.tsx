@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStore, useStore } from "../lib/store";
 import { currentToast, dismissToast } from "../lib/toast";
+import { useKeyboardVisible } from "../lib/use-keyboard-visible";
 import { Icon } from "./icon";
 import { Rise } from "./rise";
 import { Text } from "./text";
@@ -17,6 +18,8 @@ const icons = {
 
 /** Clears the tab bar, or a form's footer. */
 const ABOVE_BARS = 84;
+/** Clears a screen's header, for when the keyboard covers the bottom edge. */
+const BELOW_HEADER = 68;
 
 // A sheet covers the app and traps the focus, so each has a host, and the newest host shows the toast.
 const hosts = createStore<readonly string[]>([]);
@@ -40,23 +43,22 @@ export function ToastHost({
 	const id = useId();
 	const insets = useSafeAreaInsets();
 	const toast = useStore(currentToast);
+	const isKeyboardVisible = useKeyboardVisible();
 	const inFront = useStore(hosts).at(-1) === id;
 	useEffect(() => {
 		hosts.set(edge === "top" ? [...hosts.get(), id] : [id, ...hosts.get()]);
 		return () => hosts.set(hosts.get().filter((host) => host !== id));
 	}, [id, edge]);
 
+	function getPosition() {
+		if (edge === "top") return { top: insets.top + 10 };
+		if (isKeyboardVisible) return { top: insets.top + BELOW_HEADER };
+		return { bottom: insets.bottom + ABOVE_BARS };
+	}
+
 	if (!inFront) return null;
 	return (
-		<View
-			role="status"
-			style={[
-				styles.lane,
-				edge === "top"
-					? { top: insets.top + 10 }
-					: { bottom: insets.bottom + ABOVE_BARS },
-			]}
-		>
+		<View role="status" style={[styles.lane, getPosition()]}>
 			{toast && (
 				<Rise key={toast.message} distance={8} style={styles.toast}>
 					<View className="min-h-12 flex-row items-center border border-muted bg-raised pl-3">

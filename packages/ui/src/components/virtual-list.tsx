@@ -4,6 +4,7 @@ import {
 	type FlashListRef,
 } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
+import { Platform } from "react-native";
 import { ListCell } from "./list-cell";
 
 // New data is shown from the current offset, instead of following a row that was in view.
@@ -20,6 +21,8 @@ export function VirtualList<Item>(
 		<FlashList
 			CellRendererComponent={ListCell}
 			drawDistance={DRAW_DISTANCE}
+			// react-native-web would blur the field on any scroll, a programmatic one included.
+			keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 			{...props}

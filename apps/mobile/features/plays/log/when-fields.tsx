@@ -45,6 +45,8 @@ export function WhenFields({ form, onFocus }: WhenFieldsProps): ReactNode {
 								aria-invalid={Boolean(problems.duration)}
 								placeholder="Minutes"
 								inputMode="numeric"
+								// Adds a Done button to the iOS number pad, which has no return key.
+								enterKeyHint="done"
 								autoComplete="off"
 								value={values.duration}
 								onChangeText={(duration) => change({ duration })}

@@ -66,7 +66,6 @@ export function ShelfList({
 					</View>
 				}
 				{...(Platform.OS !== "web" && {
-					keyboardDismissMode: "on-drag",
 					refreshing: refresh.isPending,
 					onRefresh: () => refresh.mutate(),
 				})}

@@ -5,10 +5,11 @@ import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Input } from "@lidlift/ui/input";
 import { cn } from "@lidlift/ui/lib/cn";
 import { memo, type ReactNode } from "react";
+import { CellTouchTarget } from "./cell-touch-target";
 import type { ScorePad } from "./use-score-pad";
 
 interface CellInputProps
-	extends Cell, Pick<ScorePad, "hasKeypad" | "register" | "enter"> {
+	extends Cell, Pick<ScorePad, "hasKeypad" | "register" | "enter" | "focus"> {
 	label: string;
 	typed: string;
 	change: PlayForm["change"];
@@ -25,37 +26,40 @@ const CellInput = memo(function CellInput({
 	hasKeypad,
 	register,
 	enter,
+	focus,
 	pad,
 }: CellInputProps) {
 	const cell = { seatId, row };
 	const parsed = parseScore(typed);
 	const isWrong = !pad && parsed.kind === "unreadable";
 	return (
-		<Input
-			ref={(input) => register(cell, input)}
-			aria-label={label}
-			aria-invalid={isWrong}
-			placeholder={pad ? undefined : "–"}
-			// A sum shows its result until it is entered again.
-			value={
-				!pad && parsed.kind === "score" ? formatScore(parsed.value) : typed
-			}
-			onChangeText={(text) => change(typeScore(cell, text))}
-			onFocus={() => enter(cell)}
-			onBlur={hasKeypad ? undefined : () => pad?.leave(cell)}
-			onSubmitEditing={() => pad?.next(cell)}
-			blurOnSubmit={false}
-			inputMode={hasKeypad ? "none" : "text"}
-			enterKeyHint="next"
-			autoComplete="off"
-			autoCorrect={false}
-			maxLength={LONGEST_SUM}
-			className={cn(
-				"w-full border-2 text-center font-mono web:scroll-m-14",
-				pad ? "border-accent bg-tint" : "border-transparent",
-				isWrong && "border-danger text-danger",
-			)}
-		/>
+		<CellTouchTarget focusInput={() => focus(cell)}>
+			<Input
+				ref={(input) => register(cell, input)}
+				aria-label={label}
+				aria-invalid={isWrong}
+				placeholder={pad ? undefined : "–"}
+				// A sum shows its result until it is entered again.
+				value={
+					!pad && parsed.kind === "score" ? formatScore(parsed.value) : typed
+				}
+				onChangeText={(text) => change(typeScore(cell, text))}
+				onFocus={() => enter(cell)}
+				onBlur={hasKeypad ? undefined : () => pad?.leave(cell)}
+				onSubmitEditing={() => pad?.next(cell)}
+				blurOnSubmit={false}
+				inputMode={hasKeypad ? "none" : "text"}
+				enterKeyHint="next"
+				autoComplete="off"
+				autoCorrect={false}
+				maxLength={LONGEST_SUM}
+				className={cn(
+					"w-full border-2 text-center font-mono web:scroll-m-14",
+					pad ? "border-accent bg-tint" : "border-transparent",
+					isWrong && "border-danger text-danger",
+				)}
+			/>
+		</CellTouchTarget>
 	);
 });
 
@@ -77,6 +81,7 @@ export function ScoreCell({ form, pad, ...cell }: ScoreCellProps): ReactNode {
 			hasKeypad={pad.hasKeypad}
 			register={pad.register}
 			enter={pad.enter}
+			focus={pad.focus}
 			pad={isActive ? pad : undefined}
 		/>
 	);

@@ -63,7 +63,10 @@ export function useScorePad({ values }: PlayForm): ScorePad {
 		return () => cancelAnimationFrame(frame);
 	}, [entered, inputs, hasKeypad]);
 
-	const focus = (cell: Cell) => inputs.get(keyOf(cell))?.focus();
+	const focus = useCallback(
+		(cell: Cell) => inputs.get(keyOf(cell))?.focus(),
+		[inputs],
+	);
 	return {
 		active: entered,
 		hasKeypad,
