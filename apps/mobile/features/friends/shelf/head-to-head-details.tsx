@@ -8,6 +8,7 @@ import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { getFirstName } from "../first-name";
@@ -97,6 +98,7 @@ export function HeadToHeadDetails({
 			<Button
 				label={`See ${plural(record.playCount, "play")} together`}
 				href={`/plays?player=${friend.id}`}
+				follow={openTab}
 			/>
 		</View>
 	);
