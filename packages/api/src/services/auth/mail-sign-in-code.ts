@@ -21,6 +21,16 @@ const codesByAddress = rateLimit({
 	excess: `An address gets at most ${codesPerHour} codes an hour`,
 });
 
+/** Takes a lock on `email`: concurrent createVerificationOTP calls for one address fail with a unique violation. */
+function createSignInCode(context: Context, email: string): Promise<string> {
+	return context.db.inTransaction(async (db) => {
+		await db.lock(`sign-in-code:${email}`);
+		return authOf(context).api.createVerificationOTP({
+			body: { email, type: "sign-in" },
+		});
+	});
+}
+
 export async function mailSignInCode(
 	context: Context,
 	client: string,
@@ -28,9 +38,7 @@ export async function mailSignInCode(
 ): Promise<void> {
 	await codesByClient.spend(context, client);
 	await codesByAddress.spend(context, email);
-	const code = await authOf(context).api.createVerificationOTP({
-		body: { email, type: "sign-in" },
-	});
+	const code = await createSignInCode(context, email);
 	try {
 		await sendMail(context, email, codeLetter(code));
 	} catch (error) {
