@@ -1,5 +1,7 @@
+import { addToDay } from "@lidlift/core/days";
 import { expect } from "@playwright/test";
 import { catalogGame, logPlay } from "../support/records";
+import { importFile } from "../support/run-import";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
@@ -147,4 +149,56 @@ test("stats follow the period, and a game's own stats lead to its plays", async 
 	await expect(
 		page.getByRole("heading", { name: "2 of 3 plays" }),
 	).toBeVisible();
+});
+
+test("a game's leaderboard links to the plays of each player", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const azul = await catalogGame(ana, "Azul");
+	await logPlay(ana, azul, scored(ana, 40, { guestName: "Jon" }));
+	await logPlay(ana, azul, scored(ana, 55, { guestName: "Kim", won: true }));
+	await ana.page.goto(`/games/${azul.id}`);
+
+	await ana.page.getByRole("link", { name: "Jon: 1 play, 1 win" }).click();
+
+	await expect(ana.page.getByText("1 of 2 plays")).toBeVisible();
+});
+
+test("a place in Stats opens the history filtered by that place", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const azul = await catalogGame(ana, "Azul");
+	for (const place of ["Home", "cafe", "Café"])
+		await logPlay(ana, azul, { place });
+	await ana.page.goto("/plays?view=stats");
+
+	await ana.page.getByRole("button", { name: "Café: 2 plays" }).click();
+
+	await expect(ana.page.getByText("2 of 3 plays")).toBeVisible();
+});
+
+test("scrolling reaches the oldest play of a long history", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const rows = Array.from(
+		{ length: 300 },
+		(_, index) => `${addToDay("2025-01-01", index, "day")},Azul,Ana`,
+	);
+	await importFile(
+		ana,
+		["Date,Game,Players", "2024-01-01,Jaipur,Ana", ...rows].join("\n"),
+	);
+	await page.goto("/plays");
+	await page.getByRole("link", { name: /^Azul/ }).first().hover();
+
+	await expect(async () => {
+		await page.mouse.wheel(0, 50_000);
+		await expect(page.getByRole("link", { name: /^Jaipur/ })).toBeVisible({
+			timeout: 500,
+		});
+	}).toPass();
 });

@@ -11,6 +11,8 @@ import {
 } from "@lidlift/core/stats/player-stats";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
+import type { Tone } from "@lidlift/ui/lib/colors";
+import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
@@ -21,7 +23,6 @@ import { usePlayerLook } from "../use-player-look";
 import { ChartCard } from "./chart-card";
 
 const INITIAL_ROW_COUNT = 5;
-const NUMBER_COLUMN = "w-12 text-right";
 
 interface LeaderboardProps {
 	gameId: string;
@@ -32,6 +33,26 @@ interface LeaderboardProps {
 interface LeaderboardRowProps extends Omit<LeaderboardProps, "plays"> {
 	stats: PlayerStats;
 	bestTotal: number | undefined;
+}
+
+function NumberCell({
+	tone,
+	children,
+}: {
+	tone?: Tone;
+	children: string;
+}): ReactNode {
+	return (
+		<Text
+			variant="mono"
+			tone={tone}
+			numberOfLines={1}
+			maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+			className="min-w-12 text-right"
+		>
+			{children}
+		</Text>
+	);
 }
 
 function LeaderboardRow({
@@ -59,19 +80,11 @@ function LeaderboardRow({
 			<Text numberOfLines={1} className="flex-1">
 				{name}
 			</Text>
-			<Text variant="mono" className={NUMBER_COLUMN}>
-				{formatCount(stats.playCount)}
-			</Text>
-			<Text
-				variant="mono"
-				tone={stats.wins > 0 ? "win" : "muted"}
-				className={NUMBER_COLUMN}
-			>
+			<NumberCell>{formatCount(stats.playCount)}</NumberCell>
+			<NumberCell tone={stats.wins > 0 ? "win" : "muted"}>
 				{formatCount(stats.wins)}
-			</Text>
-			<Text variant="mono" tone="text" className={NUMBER_COLUMN}>
-				{bestText ?? "–"}
-			</Text>
+			</NumberCell>
+			<NumberCell tone="text">{bestText ?? "–"}</NumberCell>
 		</Touchable>
 	);
 }
@@ -104,9 +117,7 @@ export function Leaderboard({
 			<View className="-mb-2">
 				<View aria-hidden className="flex-row justify-end gap-2 pb-1">
 					{columnLabels.map((label) => (
-						<Text key={label} variant="mono" className={NUMBER_COLUMN}>
-							{label}
-						</Text>
+						<NumberCell key={label}>{label}</NumberCell>
 					))}
 				</View>
 				{visibleRows.map((stats) => (
