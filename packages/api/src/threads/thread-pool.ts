@@ -11,6 +11,8 @@ import type {
 type Input<Task> = Task extends (input: infer I) => unknown ? I : never;
 type Output<Task> = Task extends (input: never) => infer O ? Awaited<O> : never;
 
+type PoolOptions = ConstructorParameters<typeof Piscina>[0];
+
 type RunInThread<Tasks> = <Name extends keyof Tasks>(
 	context: Context,
 	taskName: Name,
@@ -18,10 +20,23 @@ type RunInThread<Tasks> = <Name extends keyof Tasks>(
 	signal?: AbortSignal,
 ) => Promise<Output<Tasks[Name]>>;
 
+/** For tasks that take seconds and allocate heavily, so that they leave CPU time and memory to requests. */
+export function getBulkTaskOptions(maxHeapMb: number): PoolOptions {
+	return {
+		// A worker's heap is released only when the worker exits.
+		idleTimeout: 3_000,
+		niceIncrement: 5,
+		resourceLimits: {
+			maxOldGenerationSizeMb: maxHeapMb,
+			maxYoungGenerationSizeMb: 12,
+		},
+	};
+}
+
 /** Runs a module's exported functions off the event loop. Aborting `signal` terminates the worker thread. */
 export function createThreadPool<ModuleName extends TaskModuleName>(
 	moduleName: ModuleName,
-	options: ConstructorParameters<typeof Piscina>[0] = {},
+	options: PoolOptions = {},
 ): RunInThread<TaskModule<ModuleName>> {
 	const getPool = oncePerServer((context) => {
 		const pool = new Piscina<TaskRequest, TaskResult>({

@@ -1,5 +1,6 @@
 import type { ImportPreview } from "@lidlift/core/shapes/import-preview";
 import { serialize } from "node:v8";
+import { constants, deflateSync } from "node:zlib";
 import type { CleanItem } from "../prepare/clean-item";
 import { prepareBatch, ROW_KEY } from "../prepare/prepare-batch";
 import type { SummaryParts } from "../summary";
@@ -10,7 +11,7 @@ const PREVIEW_ROWS = 5;
 
 export type FilePreview = Omit<ImportPreview, "uploadId" | "name">;
 
-/** Serialized chunk by chunk: taking over a whole file's objects at once would stall the event loop. */
+/** Serialized and compressed in chunks, so that the main thread deserializes and holds one chunk's objects at a time. */
 export interface Packed {
 	total: number;
 	chunks: Uint8Array[];
@@ -84,7 +85,9 @@ export async function previewFile(file: SourceFile): Promise<FilePreview> {
 function pack(things: unknown[]): Packed {
 	return {
 		total: things.length,
-		chunks: inChunks(things).map((chunk) => serialize(chunk)),
+		chunks: inChunks(things).map((chunk) =>
+			deflateSync(serialize(chunk), { level: constants.Z_BEST_SPEED }),
+		),
 	};
 }
 

@@ -1,9 +1,15 @@
 import { Refusal } from "@lidlift/core/refusal";
-import { createThreadPool } from "../../../threads/thread-pool";
+import {
+	createThreadPool,
+	getBulkTaskOptions,
+} from "../../../threads/thread-pool";
 
-const runTask = createThreadPool("importFiles", {
-	resourceLimits: { maxOldGenerationSizeMb: 3072 },
-});
+const MAX_HEAP_MB = 3072;
+
+const runTask = createThreadPool(
+	"importFiles",
+	getBulkTaskOptions(MAX_HEAP_MB),
+);
 
 /** Bounds the time for which one file can occupy a worker thread. */
 const TASK_TIMEOUT_MS = 5 * 60_000;

@@ -1,4 +1,5 @@
 import { deserialize } from "node:v8";
+import { inflateSync } from "node:zlib";
 import { requestUnmatchedLookups } from "../games/link-by-external-id";
 import { importItems } from "../items/import-items";
 import type { Attempt } from "../jobs/attempt";
@@ -20,7 +21,7 @@ async function saveChunks<T>(
 ): Promise<void> {
 	let done = 0;
 	for (const chunk of chunks) {
-		const things: T[] = deserialize(chunk);
+		const things: T[] = deserialize(inflateSync(chunk));
 		done += things.length;
 		await attempt.takeTurn(
 			(turn) => save(turn, things),

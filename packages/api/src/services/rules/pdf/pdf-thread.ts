@@ -1,15 +1,19 @@
 import type { Context } from "../../../context";
-import { createThreadPool } from "../../../threads/thread-pool";
+import {
+	createThreadPool,
+	getBulkTaskOptions,
+} from "../../../threads/thread-pool";
 import type { RulebookText } from "./pdf-tasks";
 import { unreadable } from "./unreadable";
 
 const COUNT_TIMEOUT_MS = 60_000;
 const READ_TIMEOUT_MS = 180_000;
+const MAX_HEAP_MB = 384;
 
 // One rulebook is read at a time, which leaves the second thread free to count an upload's pages.
 const inThread = createThreadPool("pdf", {
+	...getBulkTaskOptions(MAX_HEAP_MB),
 	maxThreads: 2,
-	resourceLimits: { maxOldGenerationSizeMb: 384 },
 });
 
 /** No sound rulebook runs out of time or memory. */
