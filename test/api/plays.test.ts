@@ -85,8 +85,8 @@ describe("logging", () => {
 		const { ana, azul } = await start();
 		await server.sql(
 			`INSERT INTO plays (id, created_by, game_id, played_on)
-			SELECT gen_random_uuid(), $1, $2, CASE WHEN n <= 1500 THEN date '2020-01-01' + n / 7 END
-			FROM generate_series(1, 3000) n`,
+			SELECT gen_random_uuid(), $1, $2, CASE WHEN n <= 7500 THEN date '2020-01-01' + n / 7 END
+			FROM generate_series(1, 15000) n`,
 			[ana.id, azul.id],
 		);
 		const pages = [await ana.call(listPlays, { query: {} })];
@@ -98,7 +98,7 @@ describe("logging", () => {
 		const plays = pages.flatMap((page) => page.plays);
 		const days = plays.map((play) => play.playedOn ?? "");
 		expect(pages).toHaveLength(3);
-		expect(new Set(plays.map((play) => play.id)).size).toBe(3000);
+		expect(new Set(plays.map((play) => play.id)).size).toBe(15_000);
 		expect(days).toEqual([...days].sort().reverse());
 		await expect(
 			ana.call(listPlays, { query: { cursor: "x" } }),

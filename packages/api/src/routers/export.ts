@@ -4,9 +4,9 @@ import { playsCsv } from "@lidlift/core/export/plays-csv";
 import { exportRoutes } from "@lidlift/core/routes/export";
 import { handle, type Endpoint } from "../http/endpoint";
 import { RawReply } from "../http/raw-reply";
+import { textStream } from "../http/text-stream";
 import { archiveStream } from "../services/export/archive-stream";
 import { openExport } from "../services/export/open-export";
-import { textStream } from "../services/export/text-stream";
 
 export const exportRouter: Endpoint[] = [
 	handle(exportRoutes.exportGames, async ({ db, viewer }) => {

@@ -1,8 +1,9 @@
 import { playRoutes } from "@lidlift/core/routes/plays";
 import { handle, type Endpoint } from "../http/endpoint";
 import { RawReply } from "../http/raw-reply";
+import { textStream } from "../http/text-stream";
 import { removeSelfFromPlay } from "../services/plays/leave-play";
-import { listPlaysJson } from "../services/plays/list-plays";
+import { findPlayPage, streamPlayPageJson } from "../services/plays/list-plays";
 import { removeDuplicatePlay } from "../services/plays/remove-duplicate-play";
 import { renameGuestEverywhere } from "../services/plays/rename-guest";
 import {
@@ -12,11 +13,10 @@ import {
 } from "../services/plays/write-plays";
 
 export const playRouter: Endpoint[] = [
-	handle(
-		playRoutes.listPlays,
-		async ({ db, viewer, query }) =>
-			new RawReply(await listPlaysJson(db, viewer.id, query.cursor)),
-	),
+	handle(playRoutes.listPlays, async ({ db, viewer, query }) => {
+		const page = await findPlayPage(db, viewer.id, query.cursor);
+		return new RawReply(textStream(streamPlayPageJson(db, viewer.id, page)));
+	}),
 	handle(playRoutes.createPlay, ({ edit, body }) => createPlay(edit, body)),
 	handle(playRoutes.updatePlay, ({ edit, params, body }) =>
 		updatePlay(edit, params.id, body),

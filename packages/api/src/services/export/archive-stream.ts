@@ -6,9 +6,9 @@ import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
 import { Readable } from "node:stream";
 import { ZipFile } from "yazl";
+import { textStream } from "../../http/text-stream";
 import { readPhoto } from "../photos/read-photo";
 import { openExport } from "./open-export";
-import { textStream } from "./text-stream";
 
 /** Reads each entry only when the zip reaches it, so one page or photo is in memory at a time. */
 export async function archiveStream(

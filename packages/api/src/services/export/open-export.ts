@@ -5,7 +5,7 @@ import { libraryOfParts } from "@lidlift/core/library-of-parts";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import { partName } from "@lidlift/core/shapes/sync";
 import type { Database } from "@lidlift/db/database";
-import { readPlayPages } from "../plays/list-plays";
+import { readPlayBatches } from "../plays/list-plays";
 import { readParts } from "../sync/read-parts";
 
 export interface OpenExport {
@@ -24,7 +24,7 @@ export async function openExport(
 	return {
 		games: () => exportedGames(library),
 		async *playPages() {
-			for await (const plays of readPlayPages(db, viewer.id)) {
+			for await (const plays of readPlayBatches(db, viewer.id)) {
 				if (!plays.every((play) => canName(play, library)))
 					library = await readLibrary();
 				yield plays.map((play) => exportedPlay(play, library));

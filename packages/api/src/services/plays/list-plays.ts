@@ -1,8 +1,8 @@
 import { invalid } from "@lidlift/core/refusal";
 import { day, id, instant } from "@lidlift/core/shapes/fields";
 import type { Play } from "@lidlift/core/shapes/play";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
+import { Readable } from "node:stream";
 import { z } from "zod";
 import { isoTime, jsonRows, selectJson } from "../../sql/json";
 import { publicProfileJson } from "../friends/public-profile";
@@ -13,62 +13,101 @@ import {
 	visiblePlays,
 } from "./visible-plays";
 
-interface Page {
-	plays: (Play & { taggedBy: PublicProfile | null })[];
+interface PlayPage {
+	/** Play ids, newest first, in batches of BATCH_SIZE. */
+	idBatches: string[][];
 	nextCursor: string | null;
 }
 
-const PAGE_SIZE = 1000;
-/** For pages that the server parses: their size bounds its heap growth and event loop delay. */
-const PARSED_PAGE_SIZE = 400;
+/** The plays that one query reads. It bounds heap growth and event loop delay. */
+const BATCH_SIZE = 250;
+const BATCHES_PER_PAGE = 20;
+const CONCURRENT_BATCH_COUNT = 3;
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
-const TAGGED_BY = publicProfileJson("nullif(p.created_by, $viewerId)");
+const CURSOR = `concat_ws('_', to_char(sort_day, 'YYYY-MM-DD'), ${isoTime("logged_at")}, id)`;
 
-function readCursor(cursor: string): Record<string, string> {
+const BATCH_JSON = jsonRows(`
+	SELECT ${PLAY_COLUMNS},
+		CASE WHEN p.created_by <> $viewerId THEN ${publicProfileJson("p.created_by")} END AS "taggedBy"
+	FROM (${visiblePlays("AND p.id = ANY ($ids::uuid[])")}) p ${NEWEST_FIRST}`);
+
+function parseCursor(cursor: string): Record<string, string> {
 	const parts = cursorParts.safeParse(cursor.split("_"));
 	if (!parts.success) throw invalid("That cursor is not valid");
 	const [sortDay, loggedAt, playId] = parts.data;
 	return { sortDay, loggedAt, playId };
 }
 
-export function listPlaysJson(
+export async function findPlayPage(
 	db: Database,
 	viewerId: string,
-	cursor?: string,
-	pageSize = PAGE_SIZE,
-): Promise<string> {
-	const after = cursor
+	cursor?: string | null,
+): Promise<PlayPage> {
+	const afterCursor = cursor
 		? "AND (p.sort_day, p.logged_at, p.id) < ($sortDay, $loggedAt, $playId)"
 		: "";
-	// One play more than a page tells whether another page follows.
-	const reach = `${NEWEST_FIRST} LIMIT ${pageSize + 1}`;
-	return selectJson(
-		db,
-		`WITH page AS (SELECT * FROM (${visiblePlays(`${after} ${reach}`)}) p ${reach})
-		SELECT json_build_object(
-			'plays', ${jsonRows(`SELECT ${PLAY_COLUMNS}, ${TAGGED_BY} AS "taggedBy" FROM page p ${NEWEST_FIRST} LIMIT ${pageSize}`)},
-			'nextCursor', (
-				SELECT concat_ws('_', to_char(p.sort_day, 'YYYY-MM-DD'), ${isoTime("p.logged_at")}, p.id) FROM page p
-				WHERE (SELECT count(*) FROM page) > ${pageSize} ${NEWEST_FIRST} OFFSET ${pageSize - 1} LIMIT 1
-			)
-		)`,
-		{ viewerId, ...(cursor && readCursor(cursor)) },
+	// One extra play forms an extra batch, which indicates that another page follows.
+	const pageLimit = `${NEWEST_FIRST} LIMIT ${BATCH_SIZE * BATCHES_PER_PAGE + 1}`;
+	const batches = await db.query<{ ids: string[]; cursor: string }>(
+		`SELECT to_json(ids) AS ids, (SELECT ${CURSOR} FROM plays WHERE id = ids[cardinality(ids)]) AS cursor
+		FROM (
+			SELECT row_index / ${BATCH_SIZE} AS batch_index, array_agg(id ORDER BY row_index) AS ids
+			FROM (
+				SELECT p.id, row_number() OVER (${NEWEST_FIRST}) - 1 AS row_index
+				FROM (${visiblePlays(`${afterCursor} ${pageLimit}`)}) p ${pageLimit}
+			) page GROUP BY batch_index
+		) batch ORDER BY batch_index`,
+		{ viewerId, ...(cursor && parseCursor(cursor)) },
+	);
+	const hasNextPage = batches.length > BATCHES_PER_PAGE;
+	return {
+		idBatches: batches.slice(0, BATCHES_PER_PAGE).map(({ ids }) => ids),
+		nextCursor: hasNextPage ? (batches.at(-2)?.cursor ?? null) : null,
+	};
+}
+
+/** One JSON array for each batch, in order. PostgreSQL builds the next batches while the caller consumes one. */
+function readJsonBatches(
+	db: Database,
+	viewerId: string,
+	{ idBatches }: PlayPage,
+): AsyncIterable<string> {
+	return Readable.from(idBatches).map(
+		(ids: string[]) => selectJson(db, BATCH_JSON, { viewerId, ids }),
+		{ concurrency: CONCURRENT_BATCH_COUNT },
 	);
 }
 
-/** A person's own and tagged plays, newest first, without holding them all at once. */
-export async function* readPlayPages(
+/** The chunks of the JSON document `{plays, nextCursor}`. */
+export async function* streamPlayPageJson(
 	db: Database,
 	viewerId: string,
-): AsyncGenerator<Page["plays"]> {
-	let cursor: string | undefined;
+	page: PlayPage,
+): AsyncGenerator<string> {
+	yield `{"nextCursor":${JSON.stringify(page.nextCursor)},"plays":[`;
+	let separator = "";
+	for await (const json of readJsonBatches(db, viewerId, page)) {
+		const elements = json.slice(1, -1);
+		// A batch is empty when its plays were deleted after `page` was read.
+		if (!elements) continue;
+		yield separator + elements;
+		separator = ",";
+	}
+	yield "]}";
+}
+
+/** All of the viewer's own and tagged plays, newest first, with only a few batches in memory. */
+export async function* readPlayBatches(
+	db: Database,
+	viewerId: string,
+): AsyncGenerator<Play[]> {
+	let cursor: string | null = null;
 	do {
-		const page = JSON.parse(
-			await listPlaysJson(db, viewerId, cursor, PARSED_PAGE_SIZE),
-		) as Page;
-		yield page.plays;
-		cursor = page.nextCursor ?? undefined;
+		const page = await findPlayPage(db, viewerId, cursor);
+		for await (const json of readJsonBatches(db, viewerId, page))
+			yield JSON.parse(json) as Play[];
+		cursor = page.nextCursor;
 	} while (cursor);
 }
