@@ -1,6 +1,7 @@
 import pg from "pg";
 import { QueryTypes, Sequelize, type Transaction } from "sequelize";
 import { defineModels, type Models } from "./models/define-models";
+import { runPreparedQuery } from "./run-prepared-query";
 
 /** The pool, or one transaction on it. Services take either. */
 export interface Database {
@@ -13,6 +14,11 @@ export interface Database {
 		sql: string,
 		bind?: Record<string, unknown>,
 	): Promise<Row[]>;
+	/**
+	 * For frequent reads: each connection parses and plans `sql` once, and keeps the statement,
+	 * so `sql` must not vary with the input. Inside a transaction this is a plain `query`.
+	 */
+	prepared: Pick<Database, "query">;
 	/** Starts a transaction, or carries on in the one that is open. */
 	inTransaction<T>(work: (db: Database) => Promise<T>): Promise<T>;
 	/** Holds a named lock, across all server processes, until the transaction ends. */
@@ -37,6 +43,12 @@ function scoped(
 		transaction,
 		query: (sql, bind) =>
 			sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+		prepared: {
+			query: (sql, bind) =>
+				transaction
+					? db.query(sql, bind)
+					: runPreparedQuery(sequelize, sql, bind),
+		},
 		inTransaction: (work) =>
 			transaction
 				? work(db)

@@ -12,7 +12,7 @@ export function jsonRows(query: string): string {
 
 /** JSON as PostgreSQL wrote it. Sending it on unparsed keeps large answers off the event loop. */
 export async function selectJson(
-	db: Database,
+	db: Pick<Database, "query">,
 	expression: string,
 	bind: Record<string, unknown>,
 ): Promise<string> {

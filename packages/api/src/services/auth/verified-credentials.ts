@@ -37,7 +37,7 @@ export async function findVerifiedSession(
 	const sessionId = getSessionIds(context).get(getCacheKey(credentials));
 	if (!sessionId) return undefined;
 	const { expiresIn, updateAge } = SESSION_LIFETIME;
-	const [row] = await context.db.query<ProfileRow & { email: string }>(
+	const [row] = await context.db.prepared.query<ProfileRow & { email: string }>(
 		`SELECT account.email, profile.id, profile.handle, profile.display_name AS "displayName",
 			profile.household_id AS "householdId", profile.created_at AS "createdAt"
 		FROM auth_sessions session

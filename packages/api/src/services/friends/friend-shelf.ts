@@ -13,7 +13,7 @@ export async function readFriendShelfJson(
 	friendId: string,
 	onlyCommon = false,
 ): Promise<string> {
-	const [friend] = await db.query<{ shelfId: string }>(
+	const [friend] = await db.prepared.query<{ shelfId: string }>(
 		`SELECT coalesce(household_id, id) AS "shelfId" FROM profiles WHERE id = $friendId AND id IN (${FRIEND_IDS})`,
 		{ viewerId: viewer.id, friendId },
 	);
@@ -23,7 +23,7 @@ export async function readFriendShelfJson(
 		${ownedGames("$theirShelfId")} ${onlyCommon ? `AND ${IS_COMMON}` : ""}
 		ORDER BY g.name_key COLLATE "C", g.id`;
 	return selectJson(
-		db,
+		db.prepared,
 		`${WITH_MY_GAMES} SELECT json_build_object('items', ${jsonRows(items)})`,
 		{
 			viewerId: viewer.id,

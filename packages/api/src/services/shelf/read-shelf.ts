@@ -16,7 +16,7 @@ const ITEMS = `
 
 export function readShelfJson(db: Database, viewer: Profile): Promise<string> {
 	return selectJson(
-		db,
+		db.prepared,
 		`json_build_object('items', ${jsonRows(`${ITEMS} AND NOT item.removed ORDER BY item.added_at, item.id`)})`,
 		{ viewerId: viewer.id, shelfId: shelfIdOf(viewer) },
 	);

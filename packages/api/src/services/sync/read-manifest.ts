@@ -14,7 +14,7 @@ export function readManifestJson(
 	viewer: Profile,
 ): Promise<string> {
 	return selectJson(
-		db,
+		db.prepared,
 		`json_build_object('parts', json_build_object(${PART_DIGESTS}), 'months', ${jsonRows(MONTH_DIGESTS)})`,
 		{ viewerId: viewer.id, shelfId: shelfIdOf(viewer) },
 	);

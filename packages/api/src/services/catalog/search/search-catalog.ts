@@ -54,7 +54,7 @@ export function searchCatalog(
 	viewerId: string,
 	{ spellings, keys }: SearchPattern,
 ): Promise<Game[]> {
-	return db.query<Game>(SEARCH, {
+	return db.prepared.query<Game>(SEARCH, {
 		viewerId,
 		keys,
 		words: toTsQuery(spellings),

@@ -11,7 +11,7 @@ export async function searchManualGames(
 	viewerId: string,
 	{ words, key }: SearchTerms,
 ): Promise<Game[]> {
-	const containing = await db.query<Game>(
+	const containing = await db.prepared.query<Game>(
 		`${OWN_GAMES} AND g.name_key LIKE ALL ($patterns::text[])
 		ORDER BY g.name_key ^@ $key DESC, length(g.name_key), g.name LIMIT 100`,
 		{

@@ -1,0 +1,26 @@
+import { expect, test } from "vitest";
+import { useTestServer } from "../support/use-test-server";
+
+const server = useTestServer();
+
+test("binds repeated parameters by name and ignores unused values", async () => {
+	const rows = await server.db.prepared.query(
+		"SELECT $id::int + $id::int AS sum, $ids::text[] AS ids",
+		{ unused: 0, ids: ["$id", "'"], id: 2 },
+	);
+	expect(rows).toEqual([{ sum: 4, ids: ["$id", "'"] }]);
+});
+
+test("releases the connection of a failed query", async () => {
+	const divideBy = (divisor: number) =>
+		server.db.prepared.query("SELECT 6 / $divisor AS quotient", { divisor });
+	await Promise.allSettled(Array(30).fill(0).map(divideBy));
+	expect(await divideBy(3)).toEqual([{ quotient: 2 }]);
+});
+
+test("runs in the open transaction", async () => {
+	const sql = "SELECT pg_current_xact_id() AS id";
+	await server.db.inTransaction(async (db) => {
+		expect(await db.prepared.query(sql)).toEqual(await db.query(sql));
+	});
+});
