@@ -27,6 +27,8 @@ export async function startExpo(
 				EXPO_OFFLINE: "1",
 				EXPO_UNSTABLE_HEADLESS: "1",
 				EXPO_NO_TELEMETRY: "1",
+				// One bundle, as in a store build, so that every screen opens offline in Expo Go.
+				EXPO_NO_METRO_LAZY: "1",
 				LIDLIFT_API_URL: apiUrl,
 			},
 		},
