@@ -24,11 +24,6 @@ body textarea:focus-visible {
 	outline-color: rgb(var(--accent));
 }
 
-/* Tailwind's preflight overrides placeholderTextColor with a grey that has a contrast of 2.5:1 on white. */
-body ::placeholder {
-	color: rgb(var(--muted));
-}
-
 /* Grows with its text, as on a phone. */
 body textarea {
 	field-sizing: content;

@@ -26,6 +26,8 @@ export const tailwindPreset = {
 		colors: {
 			transparent: "transparent",
 			black: "#000000",
+			// Preflight colours placeholders with gray.400, overriding placeholderTextColor. Its default is 2.5:1 on white.
+			gray: { 400: "rgb(var(--muted))" },
 			...Object.fromEntries(
 				Object.keys(colors.dark).map((tone) => [
 					tone,
