@@ -27,13 +27,15 @@ export function countPlaysBy(
 	return counts;
 }
 
-/** Every day from `from` up to, but without, `until`. */
-export function activityBetween(
+/** Returns every day from `from` (inclusive) to `until` (exclusive). `plays` must be newest first. */
+export function getDailyActivity(
 	plays: readonly Play[],
 	from: Day,
 	until: Day,
 ): ActiveDay[] {
-	const counts = countPlaysBy(plays, (day) => day);
+	const endIndex = plays.findIndex(({ playedOn }) => (playedOn ?? "") < from);
+	const playsSinceFrom = endIndex === -1 ? plays : plays.slice(0, endIndex);
+	const counts = countPlaysBy(playsSinceFrom, (day) => day);
 	const days: ActiveDay[] = [];
 	let cell = (dayjs(from).day() + 6) % 7;
 	for (let day = from; day < until; day = addToDay(day, 1, "day"), cell++) {

@@ -1,6 +1,6 @@
 import type { Library } from "../library";
 import { foldName, nameKey } from "../names";
-import { playerKey, seatName } from "../plays/seats";
+import { playerKey, seatName, type Player } from "../plays/seats";
 import type { Play } from "../shapes/play";
 import { usesGame } from "./game-stats";
 import { inPeriod, type Period } from "./period";
@@ -18,15 +18,13 @@ export interface HistoryFilter {
 type Names = Pick<Library, "games" | "people">;
 
 type PlayPredicate = (play: Play) => boolean;
+type PlaySearch = (plays: readonly Play[], query: string) => readonly Play[];
 
 /**
- * Returns a function that builds a predicate for a query: each word must occur in the play's game, place, notes or a player's name.
+ * Returns a function that filters plays by a query: each word must occur in the play's game, place, notes or a player's name.
  * Reuse it between keystrokes, because it caches the normalized texts.
  */
-export function createPlaySearch({
-	games,
-	people,
-}: Names): (query: string) => PlayPredicate {
+export function createPlaySearch({ games, people }: Names): PlaySearch {
 	const normalizedTexts = new Map<string, string>();
 
 	function containsWord(
@@ -42,40 +40,40 @@ export function createPlaySearch({
 		return normalizedText.includes(word);
 	}
 
-	function matchesWord(play: Play, word: string): boolean {
-		return (
+	function createWordPredicate(word: string): PlayPredicate {
+		const matchesPlayer = (player: Player): boolean =>
+			containsWord(seatName(player, people), word);
+		return (play) =>
 			containsWord(games.get(play.gameId)?.name, word) ||
 			containsWord(play.place, word) ||
 			containsWord(play.notes, word) ||
-			play.participants.some((participant) =>
-				containsWord(seatName(participant, people), word),
-			)
-		);
+			play.participants.some(matchesPlayer);
 	}
 
-	return (query) => {
-		const words = foldName(query).split(" ").filter(Boolean);
-		return (play) => words.every((word) => matchesWord(play, word));
+	return (plays, query) => {
+		let matches = plays;
+		for (const word of foldName(query).split(" ").filter(Boolean))
+			matches = matches.filter(createWordPredicate(word));
+		return matches;
 	};
 }
 
 export function filterHistory(
 	plays: readonly Play[],
 	filter: HistoryFilter,
-	search: ReturnType<typeof createPlaySearch>,
-): Play[] {
-	const matchesQuery = search(filter.query);
-	const candidates = filter.placeKey
-		? filterPlaysByPlace(plays, filter.placeKey)
-		: plays;
-	return candidates.filter(
-		(play) =>
-			inPeriod(play.playedOn, filter.period) &&
-			(!filter.gameId || usesGame(play, filter.gameId)) &&
-			(!filter.playerKey ||
-				play.participants.some(
-					(seat) => playerKey(seat) === filter.playerKey,
-				)) &&
-			matchesQuery(play),
-	);
+	search: PlaySearch,
+): readonly Play[] {
+	const isSelectedPlayer = (player: Player): boolean =>
+		playerKey(player) === filter.playerKey;
+	let matches = plays;
+	if (filter.period)
+		matches = matches.filter((play) => inPeriod(play.playedOn, filter.period));
+	if (filter.gameId)
+		matches = matches.filter((play) => usesGame(play, filter.gameId));
+	if (filter.playerKey)
+		matches = matches.filter((play) =>
+			play.participants.some(isSelectedPlayer),
+		);
+	if (filter.placeKey) matches = filterPlaysByPlace(matches, filter.placeKey);
+	return search(matches, filter.query);
 }

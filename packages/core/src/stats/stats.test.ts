@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { newestFirst } from "../records/play-order";
 import { buildPlay } from "../records/play-records";
-import { activityBetween, heatLevel } from "./activity";
+import { getDailyActivity, heatLevel } from "./activity";
 import { describeResult } from "./describe-result";
 import { gameStats } from "./game-stats";
 import { createPlaySearch, filterHistory } from "./history-filter";
@@ -183,7 +183,7 @@ describe("a period's stats", () => {
 	});
 
 	test("the calendar puts each day under its weekday", () => {
-		const days = activityBetween(plays, "2026-04-01", "2026-05-01");
+		const days = getDailyActivity(plays, "2026-04-01", "2026-05-01");
 		expect(days).toHaveLength(30);
 		expect(days[15]).toEqual({
 			day: "2026-04-16",

@@ -1,6 +1,6 @@
 import type { Play } from "@lidlift/core/shapes/play";
 import {
-	activityBetween,
+	getDailyActivity,
 	busiestCount,
 	countPlaysBy,
 } from "@lidlift/core/stats/activity";
@@ -27,7 +27,7 @@ interface ActivityProps {
 function Calendar({ plays, period, onOpen }: ActivityProps): ReactNode {
 	if (kindOf(period) === "all")
 		return <YearRows plays={plays} onOpen={onOpen} />;
-	const days = activityBetween(
+	const days = getDailyActivity(
 		plays,
 		firstDayOf(period),
 		firstDayOf(shiftPeriod(period, 1)),
@@ -37,7 +37,7 @@ function Calendar({ plays, period, onOpen }: ActivityProps): ReactNode {
 	return [`${period}-01`, `${period}-07`].map((month) => (
 		<WeekGrid
 			key={month}
-			days={activityBetween(
+			days={getDailyActivity(
 				plays,
 				firstDayOf(month),
 				firstDayOf(shiftPeriod(month, 6)),

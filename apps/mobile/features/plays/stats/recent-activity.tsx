@@ -1,6 +1,6 @@
 import { addToDay, today } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
-import { activityBetween, busiestCount } from "@lidlift/core/stats/activity";
+import { getDailyActivity, busiestCount } from "@lidlift/core/stats/activity";
 import { plural } from "@lidlift/core/words";
 import { memo } from "react";
 import { ChartCard } from "./chart-card";
@@ -12,7 +12,7 @@ export const RecentActivity = memo(function RecentActivity({
 	plays: readonly Play[];
 }) {
 	const tomorrow = addToDay(today(), 1, "day");
-	const days = activityBetween(
+	const days = getDailyActivity(
 		plays,
 		addToDay(tomorrow, -6, "month"),
 		tomorrow,
