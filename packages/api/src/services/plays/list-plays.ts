@@ -20,8 +20,8 @@ interface PlayPage {
 }
 
 /** The plays that one query reads. It bounds heap growth and event loop delay. */
-const BATCH_SIZE = 250;
-const BATCHES_PER_PAGE = 20;
+const BATCH_SIZE = 100;
+const BATCHES_PER_PAGE = 50;
 const CONCURRENT_BATCH_COUNT = 3;
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
@@ -75,7 +75,7 @@ function readJsonBatches(
 	{ idBatches }: PlayPage,
 ): AsyncIterable<string> {
 	return Readable.from(idBatches).map(
-		(ids: string[]) => selectJson(db, BATCH_JSON, { viewerId, ids }),
+		(ids: string[]) => selectJson(db.prepared, BATCH_JSON, { viewerId, ids }),
 		{ concurrency: CONCURRENT_BATCH_COUNT },
 	);
 }
