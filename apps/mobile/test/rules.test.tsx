@@ -1,9 +1,10 @@
 import { Refusal } from "@lidlift/core/refusal";
 import { rulesRoutes } from "@lidlift/core/routes/rules";
 import { makeMember } from "@lidlift/test/support/make-member";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
 import { renderApp, server } from "./support/render-app";
 
@@ -160,4 +161,16 @@ test("the Rules tab shows the offline state when its request cannot connect", as
 	server.disconnect({ route: listRulebooks });
 	await renderApp("/rules", { as: ana });
 	expect(await screen.findByText("You're offline")).toBeVisible();
+});
+
+test("restores a typed question when the screen is opened again", async () => {
+	await createRulebook();
+	await openScreen("rules");
+	fireEvent.changeText(await screen.findByLabelText("Your question"), QUESTION);
+
+	act(() => router.replace("/about"));
+	await screen.findByRole("heading", { name: "About" });
+	act(() => router.push(`/games/${gameId}/rules`));
+
+	expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
 });

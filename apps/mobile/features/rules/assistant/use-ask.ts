@@ -9,9 +9,9 @@ import type {
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState } from "react";
 import { api } from "@/lib/api";
 import { refreshRules } from "../rules-queries";
+import { useQuestionDraft } from "./use-question-draft";
 
 export interface Asking {
 	draft: string;
@@ -31,7 +31,7 @@ export function useAsk(
 	{ id: rulebookId, gameId }: Rulebook,
 	quota: Quota,
 ): Asking {
-	const [draft, setDraft] = useState("");
+	const [draft, setDraft] = useQuestionDraft(gameId);
 	const leadsToPaywall = (error: unknown) =>
 		error instanceof Refusal &&
 		error.code === "quota_reached" &&
