@@ -60,7 +60,7 @@ test("capture the README's screenshots", async ({ server, newPerson }) => {
 	await saveScreenshot(
 		phone.page,
 		"overlap.png",
-		`/friends/${mayaId}?overlap=1`,
+		`/friends/${mayaId}?region=both`,
 	);
 	await saveScreenshot(
 		phone.page,
