@@ -11,28 +11,53 @@ const { getManifest, getParts, getMonths } = syncRoutes;
 describeBothServers((server) => {
 	async function withLibrary() {
 		const ana = await server.newPerson();
-		const [azul, catan] = [await findGame(ana, "Azul"), await findGame(ana, "CATAN")];
+		const [azul, catan] = [
+			await findGame(ana, "Azul"),
+			await findGame(ana, "CATAN"),
+		];
 		await ana.call(shelfRoutes.addToShelf, { body: { gameId: azul.id } });
-		const log = (playedOn: string) => ana.call(playRoutes.createPlay, { body: { gameId: catan.id, playedOn } });
-		return { ana, plays: [await log("2026-03-20"), await log("2026-03-01"), await log("2025-12-31")] };
+		const log = (playedOn: string) =>
+			ana.call(playRoutes.createPlay, { body: { gameId: catan.id, playedOn } });
+		return {
+			ana,
+			plays: [
+				await log("2026-03-20"),
+				await log("2026-03-01"),
+				await log("2025-12-31"),
+			],
+		};
 	}
 
 	test("parts and months carry the digests that the manifest lists", async () => {
 		const { ana, plays } = await withLibrary();
 		const manifest = await ana.call(getManifest, {});
-		const parts = await ana.call(getParts, { query: { names: partName.options.join() } });
-		const { months } = await ana.call(getMonths, { query: { months: "2026-03,2025-12" } });
+		const parts = await ana.call(getParts, {
+			query: { names: partName.options.join() },
+		});
+		const { months } = await ana.call(getMonths, {
+			query: { months: "2026-03,2025-12" },
+		});
 
-		for (const name of partName.options) expect(parts[name]?.digest).toBe(manifest.parts[name]);
-		expect(parts.games?.data.map((game) => game.name).sort()).toEqual(["Azul", "CATAN"]);
-		expect(manifest.months).toEqual(months.map(({ plays, ...month }) => ({ ...month, count: plays.length })));
+		for (const name of partName.options)
+			expect(parts[name]?.digest).toBe(manifest.parts[name]);
+		expect(parts.games?.data.map((game) => game.name).sort()).toEqual([
+			"Azul",
+			"CATAN",
+		]);
+		expect(manifest.months).toEqual(
+			months.map(({ plays, ...month }) => ({ ...month, count: plays.length })),
+		);
 		expect(months.flatMap((month) => month.plays)).toEqual(plays);
 	});
 
 	test("an unchanged manifest is a 304 that still tells the time", async () => {
 		const { ana } = await withLibrary();
 		const { etag } = (await ana.send(getManifest, {})).headers;
-		const { status, data, headers } = await ana.send(getManifest, {}, { headers: { "If-None-Match": etag } });
+		const { status, data, headers } = await ana.send(
+			getManifest,
+			{},
+			{ headers: { "If-None-Match": etag } },
+		);
 		expect([status, data]).toEqual([304, ""]);
 		expect(headers[SERVER_TIME_HEADER.toLowerCase()]).toMatch(/^\d{13}$/);
 	});
@@ -41,10 +66,16 @@ describeBothServers((server) => {
 		const { ana, plays } = await withLibrary();
 		const before = await ana.call(getManifest, {});
 		const params = plays[2]!;
-		await ana.call(playRoutes.updatePlay, { params, body: { participants: [{ id: params.id, guestName: "Jon" }] } });
+		await ana.call(playRoutes.updatePlay, {
+			params,
+			body: { participants: [{ id: params.id, guestName: "Jon" }] },
+		});
 		const after = await ana.call(getManifest, {});
 
-		expect([after.parts, after.months[0]]).toEqual([before.parts, before.months[0]]);
+		expect([after.parts, after.months[0]]).toEqual([
+			before.parts,
+			before.months[0],
+		]);
 		expect(after.months[1]?.digest).not.toBe(before.months[1]?.digest);
 	});
 });
