@@ -25,7 +25,7 @@ export function getBulkTaskOptions(maxHeapMb: number): PoolOptions {
 	return {
 		// A worker's heap is released only when the worker exits.
 		idleTimeout: 3_000,
-		niceIncrement: 5,
+		niceIncrement: 15,
 		resourceLimits: {
 			maxOldGenerationSizeMb: maxHeapMb,
 			maxYoungGenerationSizeMb: 12,
