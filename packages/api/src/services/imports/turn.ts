@@ -5,7 +5,7 @@ import type { Claim } from "./games/choose-game";
 import { Summary } from "./summary";
 
 /** Small enough that the person's own edits, and the event loop, never wait long. */
-export const CHUNK_SIZE = 200;
+export const CHUNK_SIZE = 500;
 
 /** What one attempt at an import remembers from chunk to chunk. */
 export class AttemptMemory {
