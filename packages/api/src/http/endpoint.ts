@@ -7,7 +7,7 @@ import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
 import type { Request, Response } from "express";
 import type { Context } from "../context";
-import type { Session } from "../services/auth/identify";
+import type { Session } from "../services/auth/session";
 import type { Edit } from "../services/edits/apply-once";
 import type { UploadedFile } from "./read-body";
 import type { RawReply } from "./raw-reply";

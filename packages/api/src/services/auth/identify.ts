@@ -1,23 +1,16 @@
 import { Refusal } from "@lidlift/core/refusal";
 import { PROFILE_HEADER } from "@lidlift/core/routes/headers";
-import type { Profile } from "@lidlift/core/shapes/profile";
 import { isAPIError } from "better-auth/api";
 import type { Request, Response } from "express";
 import type { Context } from "../../context";
 import { findProfile } from "../profile/find-profile";
 import { authOf } from "./auth";
 import { credentialsOf, forwardCookies } from "./credentials";
+import type { Session } from "./session";
 import {
 	findVerifiedSession,
 	saveVerifiedCredentials,
 } from "./verified-credentials";
-
-export interface Session {
-	/** Also the id of the person's profile. */
-	userId: string;
-	email: string;
-	profile: Profile | null;
-}
 
 export async function findSession(
 	context: Context,

@@ -4,7 +4,7 @@ import { hash } from "node:crypto";
 import { oncePerServer, type Context } from "../../context";
 import { toProfile } from "../profile/lock-profile";
 import { SESSION_LIFETIME } from "./auth";
-import type { Session } from "./identify";
+import type { Session } from "./session";
 
 /**
  * Session ids by the credentials whose signature better-auth has verified. Only that verification is

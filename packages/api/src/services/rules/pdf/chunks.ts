@@ -15,7 +15,7 @@ export interface Chunk {
 
 const CHUNK_LENGTH = 600;
 
-export function getSentenceTerms(text: string): string {
+function getSentenceTerms(text: string): string {
 	return text
 		.split("\n")
 		.flatMap(splitSentences)
