@@ -1,7 +1,12 @@
 import { expect, test } from "vitest";
 import { buildPlay, type PlayInput } from "../records/play-records";
 import { guestsOf, suggestByName } from "./guests";
-import { lastLineUp, likelyPlayers, pastPlaces, usualSheet } from "./habits";
+import {
+	lastLineUp,
+	likelyPlayers,
+	listPastPlaces,
+	usualSheet,
+} from "./habits";
 import { anotherRound, roundsOf } from "./rounds";
 import { seatName, type Player } from "./seats";
 
@@ -68,7 +73,7 @@ test("remembers each game's sheet, and places whatever their spelling", () => {
 		categories: ["Birds", "Eggs"],
 	});
 	expect(usualSheet(plays, "me", "new").categories).toEqual(["Score"]);
-	expect(pastPlaces(plays, "me")).toEqual(["Café"]);
+	expect(listPastPlaces(plays, "me")).toEqual(["Café"]);
 });
 
 test("another round keeps the table, drops the result, and follows even on a slow clock", () => {

@@ -1,6 +1,6 @@
 import type { Library } from "../library";
-import { foldName } from "../names";
 import { PLAIN_SCORE, type Play } from "../shapes/play";
+import { groupPlaces } from "../stats/place-stats";
 import { type Player, playerKey, profilePlayer, reseat } from "./seats";
 
 // Each function takes plays newest first, as a Library holds them.
@@ -69,16 +69,11 @@ export function likelyPlayers(
 		.map((entry) => entry.player);
 }
 
-/** Every place in this person's own plays, the latest first. */
-export function pastPlaces(plays: readonly Play[], loggerId: string): string[] {
-	const spellings = new Set<string>();
-	for (const play of plays) {
-		if (play.place && play.createdBy === loggerId) spellings.add(play.place);
-	}
-	const places = new Map<string, string>();
-	for (const place of spellings) {
-		const key = foldName(place);
-		if (!places.has(key)) places.set(key, place);
-	}
-	return [...places.values()];
+/** Returns the place names in the plays that `loggerId` created, most recent first. */
+export function listPastPlaces(
+	plays: readonly Play[],
+	loggerId: string,
+): string[] {
+	const ownPlays = plays.filter((play) => play.createdBy === loggerId);
+	return groupPlaces(ownPlays).map(({ name }) => name);
 }

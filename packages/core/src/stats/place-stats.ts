@@ -10,8 +10,8 @@ export interface PlaceStats {
 	playCount: number;
 }
 
-/** Returns one entry for each `Play.place`, sorted by `playCount` descending. */
-export function getPlaceStats(plays: readonly Play[]): PlaceStats[] {
+/** Returns one entry for each `Play.place`, in order of first occurrence in `plays`. */
+export function groupPlaces(plays: readonly Play[]): PlaceStats[] {
 	// Counting by spelling first calls foldName once for each spelling, not once for each play.
 	const countsBySpelling = new Map<string, number>();
 	for (const { place } of plays) {
@@ -32,14 +32,19 @@ export function getPlaceStats(plays: readonly Play[]): PlaceStats[] {
 		stats.playCount += playCount;
 		statsByKey.set(key, stats);
 	}
-	return [...statsByKey.values()].sort((a, b) => b.playCount - a.playCount);
+	return [...statsByKey.values()];
+}
+
+/** Sorted by `playCount` descending. */
+export function getPlaceStats(plays: readonly Play[]): PlaceStats[] {
+	return groupPlaces(plays).sort((a, b) => b.playCount - a.playCount);
 }
 
 export function filterPlaysByPlace(
 	plays: readonly Play[],
 	placeKey: string,
 ): Play[] {
-	const spellings = getPlaceStats(plays).find(
+	const spellings = groupPlaces(plays).find(
 		({ key }) => key === placeKey,
 	)?.spellings;
 	return plays.filter(({ place }) => place !== null && spellings?.has(place));

@@ -1,5 +1,5 @@
 import { suggestByName } from "@lidlift/core/plays/guests";
-import { pastPlaces } from "@lidlift/core/plays/habits";
+import { listPastPlaces } from "@lidlift/core/plays/habits";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
@@ -25,7 +25,7 @@ export const PlaceField = memo(function PlaceField({
 }: PlaceFieldProps) {
 	const { account, plays } = useLibrary();
 	const known = useMemo(
-		() => pastPlaces(plays, account.profile.id).map((name) => ({ name })),
+		() => listPastPlaces(plays, account.profile.id).map((name) => ({ name })),
 		[plays, account],
 	);
 	const suggestions = suggestByName(known, place)
