@@ -215,6 +215,26 @@ describe("undo", () => {
 	});
 });
 
+describe("undoing the first of two imports", () => {
+	let secondJob;
+	beforeEach(async () => {
+		const firstJob = await importFile(ana, "Name,Status,Tags\nAzul,wishlist,");
+		secondJob = await importFile(ana, "Name,Status,Tags\nAzul,owned,tiles");
+		await undoImport(ana, firstJob);
+	});
+
+	it("keeps a game that the second moved and tagged", async () => {
+		expect(await shelfOf(ana)).toMatchObject([
+			{ status: "owned", tags: ["tiles"] },
+		]);
+	});
+
+	it("lets the second's undo remove that game", async () => {
+		await undoImport(ana, secondJob);
+		expect(await shelfOf(ana)).toEqual([]);
+	});
+});
+
 describe("in a household", () => {
 	let ben;
 	beforeEach(async () => {

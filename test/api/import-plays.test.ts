@@ -172,3 +172,45 @@ describe("undo", () => {
 		]);
 	});
 });
+
+describe("undoing the import that created a play which a second import also has", () => {
+	let secondJob;
+	beforeEach(async () => {
+		const firstJob = await importFromBgg();
+		secondJob = await importFile(ana, createBgStatsExport());
+		await undoImport(ana, firstJob);
+	});
+
+	it("keeps the play with the second's details", async () => {
+		expect(await playsOf(ana)).toMatchObject([{ place: "Café Meeple" }]);
+	});
+
+	it("lets the second's undo remove the play", async () => {
+		await undoImport(ana, secondJob);
+		expect(await playsOf(ana)).toEqual([]);
+	});
+});
+
+describe("undoing the first of two imports that filled one play", () => {
+	let secondJob;
+	beforeEach(async () => {
+		await importFromBgg();
+		const firstJob = await importFile(
+			ana,
+			"Date,Game,Players,Notes\n2025-03-14,Azul,Ana: 42; Ben: 30,Close game",
+		);
+		secondJob = await importFile(ana, createBgStatsExport());
+		await undoImport(ana, firstJob);
+	});
+
+	it("clears only the first's fields", async () => {
+		expect(await playsOf(ana)).toMatchObject([
+			{ notes: null, place: "Café Meeple" },
+		]);
+	});
+
+	it("keeps them cleared when the second is undone", async () => {
+		await undoImport(ana, secondJob);
+		expect(await playsOf(ana)).toMatchObject([{ notes: null, place: null }]);
+	});
+});

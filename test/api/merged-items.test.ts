@@ -94,3 +94,14 @@ test("undoing an import from before joining removes its game from both shelves",
 	await leaveHousehold(ana);
 	expect(await shelfOf(ana)).toEqual([]);
 });
+
+test("undoing an import from before joining ends the claim on a housemate's older copy", async () => {
+	const ben = await server.newPerson();
+	await shelve(ben, azul);
+	const job = await importFile(ana, "Name\nAzul");
+	await createHousehold(ben, ana);
+	await undoImport(ana, job);
+	await leaveHousehold(ana);
+	expect(await shelfOf(ana)).toEqual([]);
+	expect(await shelfOf(ben)).toMatchObject([{ gameId: azul.id }]);
+});

@@ -9,6 +9,12 @@ import { counterpart, hasWinner } from "./likeness";
 
 const DETAILS = ["durationMin", "place", "notes", "expansionIds"] as const;
 
+/** The fields that `fillPlay` writes, in groups whose values depend on each other. */
+export const FILLED_FIELD_GROUPS: (keyof Play)[][] = [
+	...DETAILS.map((field) => [field]),
+	["participants", "categories", "rule", "nobodyWon"],
+];
+
 function isBlank(value: Play[(typeof DETAILS)[number]]): boolean {
 	return Array.isArray(value) ? value.length === 0 : value === null;
 }

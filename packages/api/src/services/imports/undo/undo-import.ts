@@ -2,9 +2,10 @@ import type { Database } from "@lidlift/db/database";
 import { lockProfile } from "../../profile/lock-profile";
 import { HALF_UNDONE, requireImport } from "../jobs/read-imports";
 import { CHUNK_SIZE } from "../turn";
+import { restoreFilledPlays } from "./undo-fills";
 import { removeUnusedGames } from "./undo-games";
 import { takeBackItems } from "./undo-items";
-import { removeMadePlays, restoreFilledPlays } from "./undo-plays";
+import { removeMadePlays } from "./undo-plays";
 
 /** Each takes back one chunk, and says how large that was. */
 const STEPS = [

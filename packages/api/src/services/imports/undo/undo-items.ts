@@ -14,6 +14,7 @@ import {
 	type StoredPersonal,
 } from "../items/stored-personal";
 import { CHUNK_SIZE } from "../turn";
+import { transferAdditions, type UndoneReceipt } from "./transfer-additions";
 import type { Undoing } from "./undoing";
 
 /** The item without the import's part in it, or nothing when that was all of it. */
@@ -21,20 +22,20 @@ function withoutImport(
 	item: StoredItem,
 	{ status, addedAt, tags = [] }: Written,
 	viewerId: string,
+	isAddedByImport: boolean,
 ): StoredItem | undefined {
+	const contributorIds = isAddedByImport
+		? contributorsAfter(item.contributorIds, viewerId, "removed")
+		: item.contributorIds;
 	if (addedAt === item.addedAt) {
 		// A housemate who brought the same game keeps it.
-		const contributorIds = contributorsAfter(
-			item.contributorIds,
-			viewerId,
-			"removed",
-		);
 		return contributorIds.length > 0 && item.householdId
 			? { ...item, contributorIds }
 			: undefined;
 	}
 	return {
 		...item,
+		contributorIds,
 		status: status && !addedAt ? "wishlist" : item.status,
 		tags: item.tags.filter((tag) => !tags.includes(tag)),
 	};
@@ -54,10 +55,7 @@ function blankAgain(
 	};
 }
 
-async function takeReceipts({
-	db,
-	jobId,
-}: Undoing): Promise<{ gameId: string; written: Written }[]> {
+async function takeReceipts({ db, jobId }: Undoing): Promise<UndoneReceipt[]> {
 	return db.query(
 		`DELETE FROM imported_items
 		WHERE ctid = ANY (ARRAY(SELECT ctid FROM imported_items WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
@@ -85,17 +83,19 @@ async function forgetOffers(
 }
 
 /** Joining a household copies items, so the hidden personal shelf holds the import's too, but only if the import preceded the join. */
-async function findAffectedShelfIds({
+async function readJoinState({
 	db,
 	viewer,
 	startedAt,
-}: Undoing): Promise<string[]> {
-	const { householdJoinedAt } = await db.models.Profile.findByPk(viewer.id, {
-		transaction: db.transaction,
-		rejectOnEmpty: true,
-	});
-	const hasJoinedSince = Number(householdJoinedAt) > startedAt;
-	return hasJoinedSince ? [shelfIdOf(viewer), viewer.id] : [shelfIdOf(viewer)];
+}: Undoing): Promise<{ hasJoinedSince: boolean; broughtGames: boolean }> {
+	const { householdJoinedAt, broughtGames } = await db.models.Profile.findByPk(
+		viewer.id,
+		{ transaction: db.transaction, rejectOnEmpty: true },
+	);
+	return {
+		hasJoinedSince: Number(householdJoinedAt) > startedAt,
+		broughtGames,
+	};
 }
 
 /** A game that has been tagged, moved, rated or noted since the import stays as it is. */
@@ -104,12 +104,16 @@ export async function takeBackItems(undoing: Undoing): Promise<number> {
 	const { transaction, models } = db;
 	const shelfId = shelfIdOf(viewer);
 	await db.lock(`shelf:${shelfId}`);
-	const receipts = await takeReceipts(undoing);
+	const receipts = await transferAdditions(
+		undoing,
+		await takeReceipts(undoing),
+	);
 	const gameIds = receipts.map(({ gameId }) => gameId);
+	const { hasJoinedSince, broughtGames } = await readJoinState(undoing);
 	const stored = await lockItems(
 		db,
 		"shelf_id = ANY ($shelfIds::uuid[]) AND game_id = ANY ($gameIds::uuid[])",
-		{ shelfIds: await findAffectedShelfIds(undoing), gameIds },
+		{ shelfIds: hasJoinedSince ? [shelfId, viewer.id] : [shelfId], gameIds },
 	);
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
@@ -127,10 +131,19 @@ export async function takeBackItems(undoing: Undoing): Promise<number> {
 			keptGameIds.has(gameId) ? {} : written,
 		]),
 	);
-	const items = stored.flatMap(
-		(item) =>
-			withoutImport(item, writes.get(item.gameId) ?? {}, viewer.id) ?? [],
+	// A brought item that merged with a housemate's older copy has that copy's `addedAt`, so the original is compared.
+	const originals = new Map(
+		stored
+			.filter((item) => broughtGames && item.shelfId === viewer.id)
+			.map((item) => [item.gameId, item]),
 	);
+	const items = stored.flatMap((item) => {
+		const written = writes.get(item.gameId) ?? {};
+		const original = originals.get(item.gameId) ?? item;
+		const isAddedByImport =
+			written.addedAt === item.addedAt || written.addedAt === original.addedAt;
+		return withoutImport(item, written, viewer.id, isAddedByImport) ?? [];
+	});
 	const left = new Set(items.map(({ id }) => id));
 	await models.ShelfItem.destroy({
 		where: { id: stored.map(({ id }) => id).filter((id) => !left.has(id)) },

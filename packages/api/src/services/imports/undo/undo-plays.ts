@@ -1,6 +1,3 @@
-import type { Database } from "@lidlift/db/database";
-import { isDeepStrictEqual } from "node:util";
-import { lockPlays, savePlays, type HeldPlay } from "../plays/held-plays";
 import { CHUNK_SIZE } from "../turn";
 import type { Undoing } from "./undoing";
 
@@ -9,73 +6,27 @@ const IS_UNTOUCHED = `
 	p.stamps - 'deleted' = '{}' AND p.photo_id IS NOT DISTINCT FROM released.photo_id
 	AND NOT EXISTS (SELECT FROM play_participants WHERE play_id = p.id AND tagged_by IS NOT NULL)`;
 
+/** The earliest other job that matched the play of `receipt` under its own key, or filled its blanks. */
+const NEXT_JOB_ID = `
+	SELECT id FROM import_jobs WHERE id <> $jobId AND id IN (
+		SELECT job_id FROM imported_plays WHERE play_id = receipt.play_id
+		UNION ALL SELECT job_id FROM filled_plays WHERE play_id = receipt.play_id
+	) ORDER BY created_at LIMIT 1`;
+
+/** A play that another job also imported is transferred to that job instead of being deleted. */
 export async function removeMadePlays({ db, jobId }: Undoing): Promise<number> {
 	const released = await db.query(
-		`UPDATE imported_plays SET job_id = NULL
+		`UPDATE imported_plays receipt SET job_id = CASE WHEN made THEN (${NEXT_JOB_ID}) END
 		WHERE ctid = ANY (ARRAY(SELECT ctid FROM imported_plays WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
-		RETURNING play_id, made, photo_id`,
+		RETURNING play_id, job_id AS next_job_id, made, photo_id`,
 		{ jobId },
 	);
 	await db.query(
-		`DELETE FROM plays p USING json_to_recordset($released) AS released (play_id uuid, made boolean, photo_id uuid)
-		WHERE p.id = released.play_id AND released.made AND (p.deleted OR ${IS_UNTOUCHED})`,
+		`DELETE FROM plays p
+		USING json_to_recordset($released) AS released (play_id uuid, next_job_id uuid, made boolean, photo_id uuid)
+		WHERE p.id = released.play_id AND released.made AND released.next_job_id IS NULL
+			AND (p.deleted OR ${IS_UNTOUCHED})`,
 		{ released: JSON.stringify(released) },
 	);
 	return released.length;
-}
-
-async function removeAddedSeats(
-	db: Database,
-	restored: HeldPlay[],
-): Promise<void> {
-	await db.models.PlayParticipant.destroy({
-		where: {
-			playId: restored
-				.filter((play) => play.participants.length === 0)
-				.map((play) => play.id),
-		},
-		transaction: db.transaction,
-	});
-}
-
-function friendsIn({ participants, createdBy }: HeldPlay): string[] {
-	return participants.flatMap(({ profileId }) =>
-		profileId && profileId !== createdBy ? profileId : [],
-	);
-}
-
-export async function restoreFilledPlays({
-	db,
-	jobId,
-}: Undoing): Promise<number> {
-	const rows = await db.query<{ before: HeldPlay }>(
-		`DELETE FROM filled_plays
-		WHERE ctid = ANY (ARRAY(SELECT ctid FROM filled_plays WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
-		RETURNING before`,
-		{ jobId },
-	);
-	const plays = await lockPlays(
-		db,
-		rows.map(({ before }) => before.id),
-	);
-	const restored = rows.flatMap(({ before }) => {
-		const now = plays.get(before.id);
-		if (
-			!now ||
-			!isDeepStrictEqual(
-				[now.stamps, friendsIn(now)],
-				[before.stamps, friendsIn(before)],
-			)
-		)
-			return [];
-		// Its games may have been linked since.
-		return {
-			...before,
-			gameId: now.gameId,
-			expansionIds: before.expansionIds.length > 0 ? now.expansionIds : [],
-		};
-	});
-	await savePlays(db, restored);
-	await removeAddedSeats(db, restored);
-	return rows.length;
 }
