@@ -80,6 +80,37 @@ describeBothServers((server) => {
 		).toMatchObject([{ gameId: azul.id }, { gameId: azul.id }]);
 	});
 
+	test("removing a duplicate after it was linked keeps the catalog game", async () => {
+		const ana = await server.newPerson();
+		const azul = await findGame(ana, "Azul");
+		const { id } = await ana.call(createGame, { body: { name: "Asul" } });
+		for (const gameId of [azul.id, id])
+			await ana.call(shelfRoutes.addToShelf, { body: { gameId } });
+		await ana.call(linkGame, { params: { id }, body: { gameId: azul.id } });
+
+		await ana.call(shelfRoutes.updateShelf, {
+			body: { gameIds: [id], removed: true },
+		});
+
+		expect((await ana.call(shelfRoutes.getShelf, {})).items).toMatchObject([
+			{ game: azul },
+		]);
+	});
+
+	test("removing the only copy after it was linked removes the catalog game", async () => {
+		const ana = await server.newPerson();
+		const azul = await findGame(ana, "Azul");
+		const { id } = await ana.call(createGame, { body: { name: "Asul" } });
+		await ana.call(shelfRoutes.addToShelf, { body: { gameId: id } });
+		await ana.call(linkGame, { params: { id }, body: { gameId: azul.id } });
+
+		await ana.call(shelfRoutes.updateShelf, {
+			body: { gameIds: [id], removed: true },
+		});
+
+		expect((await ana.call(shelfRoutes.getShelf, {})).items).toEqual([]);
+	});
+
 	test("a repeated edit is answered as the first time, and changes nothing", async () => {
 		const ana = await server.newPerson();
 		const params = await findGame(ana, "Azul");

@@ -12,7 +12,10 @@ import {
 	notACatalogGame,
 	notYourGame,
 } from "@lidlift/core/records/refusals";
-import { mergeShelfRecords } from "@lidlift/core/records/shelf-records";
+import {
+	mergeLinkedItemStamps,
+	mergeShelfRecords,
+} from "@lidlift/core/records/shelf-records";
 import { gameRoutes } from "@lidlift/core/routes/games";
 import { randomUUID } from "node:crypto";
 import { handle, type Caller } from "../handle";
@@ -27,7 +30,12 @@ function requireOwnGame(caller: Caller, gameId: string) {
 	throw notYourGame();
 }
 
-function linkGame({ world, viewer }: Caller, fromId: string, toId: string) {
+function linkGame(
+	{ world, viewer }: Caller,
+	fromId: string,
+	toId: string,
+	stamp: number,
+) {
 	function move<Value>(
 		rows: Map<string, Stamped<Value>>,
 		merge: (kept: Value, moved: Value) => Value,
@@ -45,8 +53,16 @@ function linkGame({ world, viewer }: Caller, fromId: string, toId: string) {
 	if (manual && catalog)
 		refuseOverlongNote(mergePersonal(catalog.value, manual.value));
 
-	for (const shelf of world.shelves.all.values())
+	for (const shelf of world.shelves.all.values()) {
+		const [moved, kept] = [shelf.get(fromId), shelf.get(toId)];
+		if (moved && kept)
+			kept.stamps = mergeLinkedItemStamps(
+				{ ...kept.value, stamps: kept.stamps },
+				{ ...moved.value, stamps: moved.stamps },
+				stamp,
+			);
 		move(shelf, mergeShelfRecords);
+	}
 	for (const personal of world.personal.all.values())
 		move(personal, mergePersonal);
 	for (const play of world.plays.values())
@@ -76,12 +92,12 @@ export const gameEndpoints = [
 		);
 		return requireVisibleGame(caller, params.id);
 	}),
-	handle(gameRoutes.linkGame, ({ params, body, ...caller }) => {
+	handle(gameRoutes.linkGame, ({ params, body, stamp, ...caller }) => {
 		const row = requireOwnGame(caller, params.id);
 		if (row.linkedToId) return requireVisibleGame(caller, params.id);
 		const game = requireVisibleGame(caller, body.gameId);
 		if (game.isManual) throw notACatalogGame();
-		linkGame(caller, params.id, game.id);
+		linkGame(caller, params.id, game.id, stamp);
 		row.linkedToId = game.id;
 		return game;
 	}),

@@ -4,6 +4,7 @@ import { shelfChanged } from "@lidlift/core/records/refusals";
 import {
 	addShelfRecord,
 	changeShelfRecord,
+	isDuplicateRemoval,
 	refuseDuplicate,
 } from "@lidlift/core/records/shelf-records";
 import { renameTag } from "@lidlift/core/records/tags";
@@ -62,9 +63,10 @@ export const shelfEndpoints = [
 	handle(shelfRoutes.updateShelf, ({ body, ...call }) => {
 		const shelf = intendedShelf(call);
 		const changed = body.gameIds
-			.flatMap(
-				(id) => shelf.get(call.world.games.get(id)?.linkedToId ?? id) ?? [],
-			)
+			.flatMap((id) => {
+				const row = shelf.get(call.world.games.get(id)?.linkedToId ?? id);
+				return row && !isDuplicateRemoval(body, id, row.stamps) ? row : [];
+			})
 			.map((row) =>
 				restamp(row, call.stamp, (item, ledger) =>
 					changeShelfRecord(item, body, ledger),

@@ -106,6 +106,35 @@ export function mergeItemStamps(
 	return mergeStamps(stamps, { removed: mergedAt });
 }
 
+function getDuplicateField(manualGameId: string): string {
+	return `duplicate:${manualGameId}`;
+}
+
+/** `mergeItemStamps` for a manual game that is linked to a shelved catalog game. Records it for `isDuplicateRemoval`. */
+export function mergeLinkedItemStamps(
+	catalogItem: StampedItem,
+	manualItem: StampedItem & { gameId: string },
+	linkedAt: number,
+): Stamps {
+	const stamps = mergeItemStamps(catalogItem, manualItem, linkedAt);
+	if (catalogItem.removed) return stamps;
+	return { ...stamps, [getDuplicateField(manualItem.gameId)]: 0 };
+}
+
+/**
+ * Whether `change` removes a manual game that has since merged into the item with these `stamps`.
+ * A device that still lists both games means to remove only the duplicate, so the change is ignored.
+ */
+export function isDuplicateRemoval(
+	change: ShelfChange,
+	requestedGameId: string,
+	stamps: Stamps,
+): boolean {
+	return (
+		change.removed === true && getDuplicateField(requestedGameId) in stamps
+	);
+}
+
 /** Who gets a game back on leaving the household, once this person has added or removed it. */
 export function contributorsAfter(
 	contributorIds: readonly string[],

@@ -5,7 +5,7 @@ import {
 import { mergeStamps } from "@lidlift/core/records/ledger";
 import { notACatalogGame } from "@lidlift/core/records/refusals";
 import {
-	mergeItemStamps,
+	mergeLinkedItemStamps,
 	mergeShelfRecords,
 } from "@lidlift/core/records/shelf-records";
 import type { Game } from "@lidlift/core/shapes/game";
@@ -42,7 +42,7 @@ async function moveShelfItems(
 			...kept,
 			...mergeShelfRecords(kept, item),
 			contributorIds: [...contributors],
-			stamps: mergeItemStamps(kept, item, stamp),
+			stamps: mergeLinkedItemStamps(kept, item, stamp),
 		};
 	});
 	await saveItems(db, moved);

@@ -31,11 +31,11 @@ export function readGames(
 	);
 }
 
-/** The same ids, with each linked manual game replaced by its catalog game. */
-export async function followLinks(
+/** Maps each of `ids` to the id of its catalog game if it is a linked manual game, and otherwise to itself. */
+export async function resolveLinks(
 	db: Database,
 	ids: readonly string[],
-): Promise<string[]> {
+): Promise<Map<string, string>> {
 	// The lock waits for a link that is under way, and holds off a new one.
 	const manual = await db.query<{ id: string; linkedToId: string | null }>(
 		`SELECT id, linked_to_id AS "linkedToId" FROM games
@@ -43,7 +43,7 @@ export async function followLinks(
 		{ ids },
 	);
 	const links = new Map(manual.map((game) => [game.id, game.linkedToId]));
-	return [...new Set(ids.map((id) => links.get(id) ?? id))];
+	return new Map(ids.map((id) => [id, links.get(id) ?? id]));
 }
 
 /** The games that ids from a request stand for, in their order. Refuses unless the viewer may see them all. */
@@ -53,7 +53,8 @@ export async function requireVisibleGames(
 	givenIds: readonly string[],
 ): Promise<Game[]> {
 	if (givenIds.length === 0) return [];
-	const ids = await followLinks(db, givenIds);
+	const resolvedIds = await resolveLinks(db, givenIds);
+	const ids = [...new Set(resolvedIds.values())];
 	const games = await db.query<Game>(
 		`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($ids::uuid[]) AND (${IS_VISIBLE})
 		ORDER BY array_position($ids::uuid[], g.id)`,

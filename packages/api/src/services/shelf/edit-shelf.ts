@@ -4,6 +4,7 @@ import {
 	addShelfRecord,
 	changeShelfRecord,
 	contributorsAfter,
+	isDuplicateRemoval,
 	refuseDuplicate,
 	type ShelfAddition,
 	type ShelfChange,
@@ -13,7 +14,7 @@ import type { ShelfItem } from "@lidlift/core/shapes/shelf";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { randomUUID } from "node:crypto";
 import type { Edit } from "../edits/apply-once";
-import { followLinks, requireVisibleGame } from "../games/visible-games";
+import { requireVisibleGame, resolveLinks } from "../games/visible-games";
 import { readShelfItem } from "./read-shelf";
 import { lockItems, saveItems, type StoredItem } from "./stored-items";
 
@@ -100,10 +101,18 @@ export async function updateShelf(
 	edit: Edit,
 	{ gameIds, ...change }: ShelfChange & { gameIds: string[] },
 ): Promise<void> {
-	const items = await lockGames(edit, await followLinks(edit.db, gameIds));
+	const resolvedIds = await resolveLinks(edit.db, gameIds);
+	const items = await lockGames(edit, [...resolvedIds.values()]);
+	const itemsByGameId = new Map(items.map((item) => [item.gameId, item]));
+	const targets = new Set<StoredItem>();
+	for (const [requestedId, gameId] of resolvedIds) {
+		const item = itemsByGameId.get(gameId);
+		if (item && !isDuplicateRemoval(change, requestedId, item.stamps))
+			targets.add(item);
+	}
 	await saveItems(
 		edit.db,
-		items.map((item) => changeItem(item, change, edit)),
+		[...targets].map((item) => changeItem(item, change, edit)),
 	);
 }
 
