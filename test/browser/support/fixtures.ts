@@ -12,6 +12,7 @@ import {
 	type TestServer,
 	type TestServerOptions,
 } from "../../support/test-server";
+import { addSessionCookie } from "./add-session-cookie";
 import { WEB_ROOT } from "./build-web-app";
 import { watchForFaults } from "./watch-for-faults";
 
@@ -71,14 +72,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 			const context = await browser.newContext(device);
 			contexts.push(context);
 			await watchForFaults(context, faults);
-			await context.addCookies([
-				{
-					name: "lidlift.session_token",
-					value: encodeURIComponent(person.token),
-					url: server.url,
-					httpOnly: true,
-				},
-			]);
+			await addSessionCookie(context, server.url, person.token);
 			return {
 				...person,
 				page: await context.newPage(),
