@@ -2,6 +2,46 @@
 @tailwind components;
 @tailwind utilities;
 
+/* React Native's defaults, for the web versions of Box and Text. Utility classes override them. */
+@layer components {
+	.ui-box {
+		display: flex;
+		flex-direction: column;
+		flex-shrink: 0;
+		align-content: flex-start;
+		min-width: 0;
+		min-height: 0;
+	}
+
+	.ui-text {
+		position: relative;
+		font-size: 14px;
+		line-height: normal;
+		text-align: start;
+		white-space: pre-wrap;
+		overflow-wrap: break-word;
+	}
+
+	.ui-text .ui-text {
+		white-space: inherit;
+	}
+
+	.ui-text-single-line {
+		max-width: 100%;
+		overflow: hidden;
+		text-overflow: ellipsis;
+		white-space: nowrap;
+	}
+
+	.ui-text-clamped {
+		display: -webkit-box;
+		-webkit-box-orient: vertical;
+		max-width: 100%;
+		overflow: clip;
+		text-overflow: ellipsis;
+	}
+}
+
 html {
 	color-scheme: light dark;
 	background-color: rgb(var(--background));
@@ -29,9 +69,11 @@ body textarea {
 	field-sizing: content;
 }
 
-/* The mark, as a splash screen until the app has rendered. */
-#root:empty::before {
+/* The mark, as a splash screen until the first screen has rendered. */
+#root:not(:has(main))::before {
 	content: "";
+	position: absolute;
+	inset: 0;
 	margin: auto;
 	width: 90px;
 	height: 90px;

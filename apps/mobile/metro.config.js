@@ -7,6 +7,11 @@ const config = getDefaultConfig(process.cwd());
 
 config.resolver.assetExts.push("wasm");
 
+// Evaluates each module on first use, so that the first screen does not wait for the others.
+config.transformer.getTransformOptions = async () => ({
+	transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Both are written into modules as they are compiled, and Metro's cache key knows of neither.
 config.cacheVersion = JSON.stringify([
 	process.env.EXPO_PUBLIC_SERVER_URL,

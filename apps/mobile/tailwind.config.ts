@@ -8,5 +8,7 @@ export default {
 		path.join(__dirname, folder, "**/*.{ts,tsx}"),
 	),
 	presets: [nativewind],
+	// Otherwise every element declares 50 unused CSS variables, which slows each style recalculation.
+	experimental: { optimizeUniversalDefaults: true },
 	...tailwindPreset,
 } satisfies Config;

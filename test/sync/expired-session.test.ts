@@ -11,7 +11,7 @@ async function setUpDevice() {
 	await fixture.addAzul();
 	await app.sync();
 	await fixture.logPlay();
-	await app.values.write("draft", "Unsaved");
+	await app.values.update("draft", () => "Unsaved");
 
 	const clearSession = () =>
 		clearExpiredSession(ana.id, {

@@ -102,8 +102,8 @@ test("two tabs show each other's edits, and send each once", async () => {
 test("a wipe takes one person's all, also from under another tab's sync, and nobody else's", async () => {
 	const { server, ana, app, phone, logPlay } = await setUp();
 	const bens = await phone.open(server.newPerson("Ben"));
-	await bens.values.write("draft", "Ben's");
-	await app.values.write("draft", "Ana's");
+	await bens.values.update("draft", () => "Ben's");
+	await app.values.update("draft", () => "Ana's");
 	await logPlay();
 	const otherTab = await phone.open(ana);
 	otherTab.followTabs();
@@ -116,4 +116,41 @@ test("a wipe takes one person's all, also from under another tab's sync, and nob
 	await syncing;
 	expect([...phone.storage.entries.values()]).toEqual([`0:"Ben's"`]);
 	expect(await bens.values.read("draft")).toBe("Ben's");
+});
+
+test("concurrent updates of one value from two tabs are both kept", async () => {
+	const { ana, app, phone } = await setUp();
+	const otherTab = await phone.open(ana);
+
+	await Promise.all([
+		app.values.update("drafts", (stored) => [...(stored ?? []), "Azul"]),
+		otherTab.values.update("drafts", (stored) => [...(stored ?? []), "Heat"]),
+	]);
+
+	expect(await app.values.read("drafts")).toEqual(["Azul", "Heat"]);
+});
+
+test("restoring ends when the cached shelf has been read", async () => {
+	const { ana, phone } = await setUp();
+	const app = phone.launch(ana);
+	const states = [app.getState()];
+	app.subscribe(() => states.push(app.getState()));
+
+	await app.load();
+
+	expect(states.find(({ isRestoring }) => !isRestoring)?.loaded).toEqual({
+		shelf: true,
+		plays: false,
+	});
+});
+
+test("restoring ends when the device has no cache", async () => {
+	const { server, phone } = await setUp();
+
+	const app = await phone.open(server.newPerson("Ben"));
+
+	expect(app.getState()).toMatchObject({
+		isRestoring: false,
+		loaded: { shelf: false },
+	});
 });

@@ -53,12 +53,19 @@ async function askServer(timeout?: number): Promise<void> {
 	await (session ? enter(session) : expireSession());
 }
 
-/** Opens as the person last seen, without waiting for a connection, and then checks with the server. */
+/** Ends or updates a restored session if the server disagrees with it. Never rejects. */
+export function verifySession(): Promise<void> {
+	return askServer().catch(() => undefined);
+}
+
+/** Opens as the person last seen, without waiting for a connection. */
 export async function restoreSession(): Promise<void> {
 	const recalled = await recallSession();
 	if (recalled.stage !== "signedOut") {
 		sessionState.set(recalled);
-		return askServer().catch(() => undefined);
+		// The signed-in layout verifies the session itself, after its first paint.
+		if (recalled.stage === "needsProfile") await verifySession();
+		return;
 	}
 	if (recalled.reason === "leftOffline") {
 		await signOut();

@@ -12,15 +12,24 @@ const PLAIN_LETTERS = new Map(
 	}),
 );
 
+const NON_ASCII = /[^ -~]/;
+
+function toUnaccentedLowerCase(text: string): string {
+	if (!NON_ASCII.test(text)) return text.toLowerCase();
+	return (
+		text
+			.normalize("NFKD")
+			.toLowerCase()
+			// Only Latin and Greek marks are accents. Elsewhere a mark makes another letter (ハ, バ).
+			.replace(/([a-z\u00df-\u024f\u0370-\u03ff])\p{M}+/gu, "$1")
+			.normalize("NFC")
+			.replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS.get(letter) ?? letter)
+	);
+}
+
 /** A name as lower-case words without accents or punctuation: "Café Intl." is "cafe intl". */
 export function foldName(name: string): string {
-	const words = name
-		.normalize("NFKD")
-		.toLowerCase()
-		// Only Latin and Greek marks are accents. Elsewhere a mark makes another letter (ハ, バ).
-		.replace(/([a-z\u00df-\u024f\u0370-\u03ff])\p{M}+/gu, "$1")
-		.normalize("NFC")
-		.replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS.get(letter) ?? letter)
+	const words = toUnaccentedLowerCase(name)
 		.replace(/['’`]/g, "")
 		.replace(/[^\p{L}\p{N}\p{M}]+/gu, " ")
 		.trim();

@@ -1,7 +1,8 @@
-const wholeNumbers = new Intl.NumberFormat("en");
-
+/** "12,345.6". Not Intl.NumberFormat, whose first use loads locale data and delays the first screen. */
 export function formatCount(count: number): string {
-	return wholeNumbers.format(count);
+	return String(count).replace(/\d+/, (integerDigits) =>
+		integerDigits.replace(/\B(?=(\d{3})+$)/g, ","),
+	);
 }
 
 /** "1 play", "3,000 plays". */

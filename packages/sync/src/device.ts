@@ -14,6 +14,8 @@ export type TabNews = "changed" | "valuesChanged" | "wiped";
 export interface Tabs {
 	/** Runs the work while no other tab runs its own. */
 	takeTurn<Result>(work: () => Promise<Result>): Promise<Result>;
+	/** The same under a second lock, so that storing a draft never waits for a sync. */
+	lockValues<Result>(work: () => Promise<Result>): Promise<Result>;
 	announce(news: TabNews): void;
 	listen(listener: (news: TabNews) => void): () => void;
 }

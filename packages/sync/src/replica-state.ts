@@ -9,6 +9,8 @@ export interface ReplicaState {
 	/** The server's last snapshot with the queued edits applied on top. */
 	library: LocalLibrary;
 	loaded: { shelf: boolean; plays: boolean };
+	/** True until the cached shelf has been read from storage, or found missing. */
+	isRestoring: boolean;
 	backlog: Backlog;
 	/** Why the last sync did not finish. */
 	syncError: Error | null;
@@ -22,6 +24,7 @@ interface Sources {
 	snapshot: Snapshot | undefined;
 	edits: readonly QueuedEdit[];
 	syncError: Error | null;
+	hasReadStorage: boolean;
 }
 
 export interface StateStore {
@@ -32,15 +35,26 @@ export interface StateStore {
 
 export function createStateStore(profile: Profile): StateStore {
 	const listeners = new Set<() => void>();
-	let sources: Sources = { snapshot: undefined, edits: [], syncError: null };
+	let sources: Sources = {
+		snapshot: undefined,
+		edits: [],
+		syncError: null,
+		hasReadStorage: false,
+	};
 	let base = emptyLibrary(profile);
 	let backlog = backlogOf([]);
 	const overlay = createOverlay(base);
 
-	function deriveState({ snapshot, edits, syncError }: Sources): ReplicaState {
+	function deriveState({
+		snapshot,
+		edits,
+		syncError,
+		hasReadStorage,
+	}: Sources): ReplicaState {
 		return {
 			library: overlay(base, edits),
 			loaded: { shelf: Boolean(snapshot), plays: Boolean(snapshot?.months) },
+			isRestoring: !snapshot && !hasReadStorage,
 			backlog,
 			syncError,
 			lastSyncedAt: snapshot?.pulledAt ?? null,

@@ -51,7 +51,6 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		store,
 	});
 	const runExclusive = oneAtATime();
-	let hasReadQueue = false;
 
 	function getNextStamp(): number {
 		return Math.max(clock.now(), (queue.edits().at(-1)?.stamp ?? 0) + 1);
@@ -60,8 +59,9 @@ export function createReplica(profile: Profile, device: Device): Replica {
 	/** One change at a time, so that each is checked against those before it. */
 	function changeQueue(change: () => Promise<void>): Promise<void> {
 		return runExclusive(async () => {
-			if (!hasReadQueue) await Promise.all([clock.load(), queue.load()]);
-			hasReadQueue = true;
+			// The stamp depends on both. They are read before the shelf is.
+			if (!store.getState().loaded.shelf)
+				await Promise.all([clock.load(), queue.load()]);
 			await change();
 			tabs.announce("changed");
 		});
@@ -84,7 +84,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		subscribe: store.subscribe,
 		load: syncer.catchUp,
 		sync: syncer.sync,
-		values: openDeviceValues(storage, () => tabs.announce("valuesChanged")),
+		values: openDeviceValues(storage, tabs),
 		followTabs: () => tabs.listen(handleTabMessage),
 		edit: (name, input, known = {}) =>
 			changeQueue(() => {

@@ -90,6 +90,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
 	return {
 		async catchUp() {
 			await attempt(readStorage);
+			store.update({ hasReadStorage: true });
 		},
 		// Callers share a round only while it has yet to begin, so each gets a pull that starts after its call.
 		sync: () =>

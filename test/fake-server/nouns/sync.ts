@@ -1,6 +1,6 @@
-import { monthOf } from "@lidlift/core/records/play-order";
 import { syncRoutes } from "@lidlift/core/routes/sync";
-import type { Manifest, Parts } from "@lidlift/core/shapes/sync";
+import type { Play } from "@lidlift/core/shapes/play";
+import { UNDATED, type Manifest, type Parts } from "@lidlift/core/shapes/sync";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { createHash } from "node:crypto";
 import { handle, type Caller } from "../handle";
@@ -16,6 +16,8 @@ const digestOf = (data: unknown) =>
 	createHash("md5").update(JSON.stringify(data)).digest("hex").slice(0, 12);
 
 const digested = <Data>(data: Data) => ({ digest: digestOf(data), data });
+
+const getMonth = ({ playedOn }: Play) => playedOn?.slice(0, 7) ?? UNDATED;
 
 export function partsOf(caller: Caller): Parts {
 	const { world, viewer } = caller;
@@ -72,8 +74,8 @@ export function partsOf(caller: Caller): Parts {
 
 function monthsOf(caller: Caller, wanted?: string[]) {
 	const all = visiblePlays(caller);
-	return (wanted ?? [...new Set(all.map(monthOf))]).map((month) => {
-		const plays = all.filter((play) => monthOf(play) === month);
+	return (wanted ?? [...new Set(all.map(getMonth))]).map((month) => {
+		const plays = all.filter((play) => getMonth(play) === month);
 		return { month, digest: digestOf(plays), plays };
 	});
 }

@@ -15,10 +15,12 @@ export interface Reachable {
 
 function tabGroup() {
 	const takeTurn = oneAtATime();
+	const lockValues = oneAtATime();
 	const listeners = new Map<Tabs, (news: TabNews) => void>();
 	return function openTab() {
 		const tab: Tabs = {
 			takeTurn,
+			lockValues,
 			announce: (news) =>
 				listeners.forEach((hear, other) => other !== tab && hear(news)),
 			listen(listener) {

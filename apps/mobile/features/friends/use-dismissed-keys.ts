@@ -10,12 +10,15 @@ interface DismissedKeys {
 const keysShape = z.array(z.string());
 const NO_KEYS: string[] = [];
 
+function parseKeys(stored: unknown): string[] | undefined {
+	return keysShape.safeParse(stored).data;
+}
+
 /** The suggestions that the user has dismissed on this device, stored under `storageName`. */
 export function useDismissedKeys(storageName: string): DismissedKeys {
-	const { value, loaded, save } = useDeviceValue(storageName, keysShape);
-	const keys = value ?? NO_KEYS;
+	const { value, loaded, update } = useDeviceValue(storageName, parseKeys);
 	return {
-		keys: loaded ? keys : undefined,
-		dismissKey: (key) => void save([...keys, key]),
+		keys: loaded ? (value ?? NO_KEYS) : undefined,
+		dismissKey: (key) => update((keys) => [...(keys ?? []), key]),
 	};
 }

@@ -1,11 +1,6 @@
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
-import { useEffect } from "react";
-import { useLoadState } from "@/lib/library/use-load-state";
 import { onDemand } from "@/lib/on-demand";
 import type * as coreScreens from "./core-screens";
-
-/** Lets the first screen paint before the chunk is parsed. */
-const PRELOAD_DELAY_MS = 100;
 
 function createRoute(
 	screenName: keyof typeof coreScreens,
@@ -32,13 +27,6 @@ export const coreRoutes = {
 	you: createRoute("YouScreen", "You", "tab"),
 };
 
-export function useCoreRoutesPreload(): void {
-	const isShelfReady = useLoadState("shelf").ready;
-	useEffect(() => {
-		if (!isShelfReady) return;
-		const timer = setTimeout(() => {
-			for (const route of Object.values(coreRoutes)) void route.preload();
-		}, PRELOAD_DELAY_MS);
-		return () => clearTimeout(timer);
-	}, [isShelfReady]);
+export function preloadCoreRoutes(): void {
+	for (const route of Object.values(coreRoutes)) void route.preload();
 }

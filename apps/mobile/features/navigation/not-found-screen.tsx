@@ -4,8 +4,10 @@ import { Screen } from "@lidlift/ui/screen";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useHideSplash } from "@/lib/use-hide-splash";
 
 export function NotFoundScreen(): ReactNode {
+	useHideSplash();
 	return (
 		<View role="main" className="flex-1">
 			<Screen title="Page not found" width="narrow" scroll>

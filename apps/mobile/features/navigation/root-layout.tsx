@@ -1,14 +1,11 @@
-import { useStore } from "@lidlift/ui/lib/store";
 import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { ToastHost } from "@lidlift/ui/toast-host";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DefaultTheme, Slot, ThemeProvider, type Theme } from "expo-router";
-import { hideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { queryClient } from "@/lib/query-client";
 import { restoreSession } from "@/lib/session";
-import { sessionState } from "@/lib/session/session-state";
 import { restoreTheme } from "@/lib/theme";
 import { useAppFonts } from "@/lib/use-app-fonts";
 
@@ -33,16 +30,11 @@ function useNavigationTheme(): Theme {
 export function RootLayout(): ReactNode {
 	const theme = useNavigationTheme();
 	const fontsReady = useAppFonts();
-	const ready = useStore(sessionState) !== null;
 
 	// The guard draws nothing until the session is known, so no screen is drawn in the wrong type or theme.
 	useEffect(() => {
 		if (fontsReady) void restoreTheme().then(restoreSession);
 	}, [fontsReady]);
-
-	useEffect(() => {
-		if (ready) void hideAsync();
-	}, [ready]);
 
 	return (
 		<QueryClientProvider client={queryClient}>

@@ -1,14 +1,21 @@
 import { sheetScreenOptions } from "@lidlift/ui/sheet-screen";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
 import { LibraryProvider } from "@/lib/library/library-provider";
-import { useSession } from "@/lib/session";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { useReplicaState } from "@/lib/library/use-replica";
+import { useSession, verifySession } from "@/lib/session";
+import { useAfterPaint } from "@/lib/use-after-paint";
+import { useHideSplash } from "@/lib/use-hide-splash";
 import { AppFrame } from "./app-frame";
-import { useCoreRoutesPreload } from "./core-routes";
+import { preloadCoreRoutes } from "./core-routes";
 import { SessionGuard } from "./session-guard";
 
 function ScreenStack(): ReactNode {
-	useCoreRoutesPreload();
+	useHideSplash();
+	useAfterPaint(verifySession);
+	useAfterPaint(preloadCoreRoutes, useLoadState("shelf").ready);
 	return (
 		<Stack screenOptions={{ headerShown: false }}>
 			<Stack.Screen name="(tabs)" />
@@ -17,13 +24,22 @@ function ScreenStack(): ReactNode {
 	);
 }
 
+/** Reading the cached shelf takes less time than rendering a skeleton for it. */
+function CacheGuard({ children }: { children: ReactNode }): ReactNode {
+	const isRestoring = useReplicaState((state) => state.isRestoring);
+	const layout = useShelfLayout();
+	return isRestoring || !layout.loaded ? null : children;
+}
+
 function SignedInApp(): ReactNode {
 	const { profile } = useSession();
 	return (
 		<LibraryProvider profile={profile}>
-			<AppFrame>
-				<ScreenStack />
-			</AppFrame>
+			<CacheGuard>
+				<AppFrame>
+					<ScreenStack />
+				</AppFrame>
+			</CacheGuard>
 		</LibraryProvider>
 	);
 }

@@ -7,13 +7,13 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { BestsView } from "./bests/bests-view";
 import { HistoryView } from "./history/history-view";
 import { NoPlays } from "./history/no-plays";
 import { DraftList } from "./log/draft-list";
 import { StatsView } from "./stats/stats-view";
-import { usePlaysParams } from "./use-plays-params";
+import { usePlaysParams, type PlaysViewProps } from "./use-plays-params";
 
 const views = [
 	{ value: "history", label: "History", Content: HistoryView },
@@ -21,8 +21,11 @@ const views = [
 	{ value: "stats", label: "Stats", Content: StatsView },
 ] as const;
 
-function PlaysViews(): ReactNode {
-	const { params, change } = usePlaysParams();
+// Memoized, because reading the URL renders the parent again on every navigation.
+const SelectedView = memo(function SelectedView({
+	params,
+	change,
+}: PlaysViewProps) {
 	const { value, Content } =
 		views.find((view) => view.value === params.view) ?? views[0];
 	return (
@@ -37,6 +40,10 @@ function PlaysViews(): ReactNode {
 			<Content params={params} change={change} />
 		</>
 	);
+});
+
+function PlaysViews(): ReactNode {
+	return <SelectedView {...usePlaysParams()} />;
 }
 
 export function PlaysScreen(): ReactNode {

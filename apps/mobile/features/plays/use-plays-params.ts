@@ -1,5 +1,6 @@
 import { useUrlParams } from "@/lib/use-url-params";
 import { readPeriod } from "@lidlift/core/stats/period";
+import { useMemo } from "react";
 
 export type PlaysParams = Record<
 	"view" | "q" | "game" | "player" | "place" | "period" | "stats",
@@ -14,27 +15,30 @@ export interface PlaysViewProps {
 /** The Plays tab's state in the URL query. History (`period`) and Stats (`stats`) have separate periods. */
 export function usePlaysParams(): PlaysViewProps {
 	const [params, setParams] = useUrlParams();
-	const read = (name: keyof PlaysParams): string => String(params[name] ?? "");
-	return {
-		params: {
-			view: read("view"),
-			q: read("q"),
-			game: read("game"),
-			player: read("player"),
-			place: read("place"),
-			period: readPeriod(read("period")),
-			stats: readPeriod(read("stats")),
-		},
-		change: (changes) =>
-			setParams(
-				Object.fromEntries(
-					Object.entries(changes).map(([name, value]) => [
-						name,
-						value || undefined,
-					]),
+	return useMemo(() => {
+		const read = (name: keyof PlaysParams): string =>
+			String(params[name] ?? "");
+		return {
+			params: {
+				view: read("view"),
+				q: read("q"),
+				game: read("game"),
+				player: read("player"),
+				place: read("place"),
+				period: readPeriod(read("period")),
+				stats: readPeriod(read("stats")),
+			},
+			change: (changes) =>
+				setParams(
+					Object.fromEntries(
+						Object.entries(changes).map(([name, value]) => [
+							name,
+							value || undefined,
+						]),
+					),
 				),
-			),
-	};
+		};
+	}, [params, setParams]);
 }
 
 /** History with these filters and no others. */

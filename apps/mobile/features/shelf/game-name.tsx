@@ -1,8 +1,8 @@
 import { describeYear } from "@lidlift/core/shelf/describe-facts";
+import { Box } from "@lidlift/ui/box";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 interface GameNameProps {
 	name: string;
@@ -12,7 +12,7 @@ interface GameNameProps {
 
 export function GameName({ name, year, favorite }: GameNameProps): ReactNode {
 	return (
-		<View className="flex-row items-center gap-1">
+		<Box className="flex-row items-center gap-1">
 			<Text
 				variant="strong"
 				numberOfLines={2}
@@ -22,6 +22,6 @@ export function GameName({ name, year, favorite }: GameNameProps): ReactNode {
 				{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}
 			</Text>
 			{favorite && <Icon name="star" tone="win" size={15} label="Favorite" />}
-		</View>
+		</Box>
 	);
 }

@@ -1,10 +1,10 @@
 import type { Game } from "@lidlift/core/shapes/game";
+import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { GameFacts } from "./game-facts";
 import { GameName } from "./game-name";
 
@@ -34,14 +34,14 @@ export function GameRow({
 	...press
 }: GameRowProps): ReactNode {
 	return (
-		<View className="flex-row items-center gap-2 border-b border-line">
+		<Box className="flex-row items-center gap-2 border-b border-line">
 			<Touchable
 				href={press.onPress ? undefined : `/games/${game.id}`}
 				className="flex-1 flex-row items-center gap-3 py-[9px] web:hover:opacity-80"
 				{...press}
 			>
 				<Cover name={game.name} url={game.coverUrl} size={56} />
-				<View className="flex-1 gap-1">
+				<Box className="flex-1 gap-1">
 					<GameName
 						name={game.name}
 						year={showYear ? game.year : null}
@@ -58,10 +58,10 @@ export function GameRow({
 							{note}
 						</Text>
 					) : null}
-				</View>
+				</Box>
 				{trailing}
 			</Touchable>
 			{actions}
-		</View>
+		</Box>
 	);
 }

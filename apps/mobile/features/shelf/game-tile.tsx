@@ -1,10 +1,10 @@
 import type { Game } from "@lidlift/core/shapes/game";
 import { describeFacts } from "@lidlift/core/shelf/describe-facts";
+import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { GameName } from "./game-name";
 
 interface GameTileProps extends Omit<TouchableProps, "children" | "className"> {
@@ -25,20 +25,20 @@ export function GameTile({
 	...press
 }: GameTileProps): ReactNode {
 	return (
-		<View className="px-2 pb-5">
+		<Box className="px-2 pb-5">
 			<Touchable className="gap-2 web:hover:opacity-80" {...press}>
 				<Cover name={game.name} url={game.coverUrl} />
-				<View className="gap-0.5">
-					<View className="flex-row items-start gap-1.5">
-						<View className="flex-1">
+				<Box className="gap-0.5">
+					<Box className="flex-row items-start gap-1.5">
+						<Box className="flex-1">
 							<GameName
 								name={game.name}
 								year={showYear ? game.year : null}
 								favorite={favorite}
 							/>
-						</View>
+						</Box>
 						{trailing}
-					</View>
+					</Box>
 					<Text variant="mono" className="tracking-[-0.3px]">
 						{describeFacts(game)}
 					</Text>
@@ -47,8 +47,8 @@ export function GameTile({
 							{note}
 						</Text>
 					) : null}
-				</View>
+				</Box>
 			</Touchable>
-		</View>
+		</Box>
 	);
 }

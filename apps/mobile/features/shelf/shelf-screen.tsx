@@ -30,7 +30,7 @@ export function ShelfScreen(): ReactNode {
 		return <ErrorState cause={error} onRetry={retry} />;
 	}
 
-	if (hasGames && layout.loaded) return <FilledShelf layout={layout} />;
+	if (hasGames) return <FilledShelf layout={layout} />;
 	return (
 		<Screen
 			nav="tab"

@@ -5,6 +5,7 @@ import { Text } from "@lidlift/ui/text";
 import { useRef, type ReactNode } from "react";
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHideSplash } from "@/lib/use-hide-splash";
 import { CoverWall } from "./cover-wall";
 
 interface EntranceProps {
@@ -22,6 +23,7 @@ export function Entrance({
 	children,
 }: EntranceProps): ReactNode {
 	useDocumentTitle(pageTitle);
+	useHideSplash();
 	const wide = useWide();
 	const insets = useSafeAreaInsets();
 	const scroller = useRef<ScrollView>(null);

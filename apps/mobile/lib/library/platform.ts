@@ -20,6 +20,7 @@ export function openPlatform(_profileId: string): Platform {
 		},
 		tabs: {
 			takeTurn,
+			lockValues: (work) => work(),
 			announce: () => undefined,
 			listen: () => () => undefined,
 		},

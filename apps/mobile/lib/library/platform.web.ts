@@ -7,12 +7,19 @@ const store = createStore("lidlift", "library");
 // Opens the database while the app starts. If that fails, the first real read reports the error.
 keys(store).catch(() => undefined);
 
+/** A page on plain HTTP has no locks. Two tabs may then send one edit, which the server applies once. */
+async function runWithLock<Result>(
+	lockName: string,
+	work: () => Promise<Result>,
+): Promise<Result> {
+	return isSecureContext ? navigator.locks.request(lockName, work) : work();
+}
+
 function openTabs(name: string): Tabs {
 	let channel: BroadcastChannel | undefined;
 	return {
-		// A page on plain HTTP has no locks. Two tabs may then send one edit, which the server applies once.
-		takeTurn: async (work) =>
-			isSecureContext ? navigator.locks.request(name, work) : work(),
+		takeTurn: (work) => runWithLock(name, work),
+		lockValues: (work) => runWithLock(`${name}/values`, work),
 		announce: (news) => channel?.postMessage(news),
 		listen(listener) {
 			channel = new BroadcastChannel(name);

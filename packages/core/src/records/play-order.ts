@@ -1,6 +1,5 @@
 import { compareText } from "../names";
 import type { Play } from "../shapes/play";
-import { UNDATED } from "../shapes/sync";
 
 type Placed = Pick<Play, "id" | "playedOn" | "loggedAt">;
 
@@ -11,8 +10,4 @@ export function newestFirst(a: Placed, b: Placed): number {
 		compareText(b.loggedAt, a.loggedAt) ||
 		compareText(b.id, a.id)
 	);
-}
-
-export function monthOf({ playedOn }: Pick<Play, "playedOn">): string {
-	return playedOn?.slice(0, 7) ?? UNDATED;
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { PART_NAMES } from "../part-names";
 import { account } from "./account";
 import { game } from "./game";
 import { play } from "./play";
@@ -15,13 +16,7 @@ export const month = z
 		'A month looks like 2027-04, or is "undated"',
 	);
 
-export const partName = z.enum([
-	"account",
-	"shelf",
-	"personal",
-	"games",
-	"people",
-]);
+export const partName = z.enum(PART_NAMES);
 export type PartName = z.infer<typeof partName>;
 
 /** Opaque. It differs whenever the content does. */

@@ -1,4 +1,5 @@
 import type { Day } from "../days";
+import { memoizeByIdentity } from "../memoize-by-identity";
 import type { Play } from "../shapes/play";
 
 export interface PlayTally {
@@ -6,17 +7,23 @@ export interface PlayTally {
 	lastPlayedOn: Day | null;
 }
 
-/** By game id, from plays that are newest first. An expansion counts each play that it was used in. */
-export function tallyPlays(
+function computeTallies(
 	plays: readonly Pick<Play, "gameId" | "expansionIds" | "playedOn">[],
-): Map<string, PlayTally> {
+): ReadonlyMap<string, Readonly<PlayTally>> {
 	const tallies = new Map<string, PlayTally>();
+
+	function countPlay(gameId: string, playedOn: Day | null): void {
+		const tally = tallies.get(gameId);
+		if (tally) tally.playCount++;
+		else tallies.set(gameId, { playCount: 1, lastPlayedOn: playedOn });
+	}
+
 	for (const { gameId, expansionIds, playedOn } of plays) {
-		for (const id of [gameId, ...expansionIds]) {
-			const tally = tallies.get(id);
-			if (tally) tally.playCount++;
-			else tallies.set(id, { playCount: 1, lastPlayedOn: playedOn });
-		}
+		countPlay(gameId, playedOn);
+		for (const expansionId of expansionIds) countPlay(expansionId, playedOn);
 	}
 	return tallies;
 }
+
+/** By game id, from plays that are newest first. An expansion counts each play that it was used in. */
+export const tallyPlays = memoizeByIdentity(computeTallies);

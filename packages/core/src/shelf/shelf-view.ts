@@ -59,12 +59,11 @@ export function narrowShelf(
 	items: readonly ShelfGame[],
 	{ query, filters, only }: Pick<ShelfView, "query" | "filters" | "only">,
 ): { matches: ShelfGame[]; unknown: number } {
-	const isNamed = nameMatcher(query);
-	return applyFilters(
-		items.filter(
-			(item) =>
-				isNamed(item.game) && only.every((toggle) => passes[toggle](item)),
-		),
-		filters,
-	);
+	let matches = items;
+	if (query) {
+		const isNamed = nameMatcher(query);
+		matches = matches.filter(({ game }) => isNamed(game));
+	}
+	for (const toggle of only) matches = matches.filter(passes[toggle]);
+	return applyFilters(matches, filters);
 }

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { addToDay, type Day } from "../days";
+import type { Day } from "../days";
 import type { Play } from "../shapes/play";
 
 export interface ActiveDay {
@@ -12,6 +12,8 @@ export interface ActiveDay {
 }
 
 export type HeatLevel = 0 | 1 | 2 | 3;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Dated plays, counted by whatever `keyOf` makes of their day. */
 export function countPlaysBy(
@@ -37,13 +39,17 @@ export function getDailyActivity(
 	const playsSinceFrom = endIndex === -1 ? plays : plays.slice(0, endIndex);
 	const counts = countPlaysBy(playsSinceFrom, (day) => day);
 	const days: ActiveDay[] = [];
-	let cell = (dayjs(from).day() + 6) % 7;
-	for (let day = from; day < until; day = addToDay(day, 1, "day"), cell++) {
+	const firstWeekday = (dayjs(from).day() + 6) % 7;
+	// In UTC, where every day has the same length.
+	const startTime = Date.parse(from);
+	const dayCount = (Date.parse(until) - startTime) / DAY_MS;
+	for (let index = 0; index < dayCount; index++) {
+		const day = new Date(startTime + index * DAY_MS).toISOString().slice(0, 10);
 		days.push({
 			day,
 			count: counts.get(day) ?? 0,
-			week: Math.floor(cell / 7),
-			weekday: cell % 7,
+			week: Math.floor((firstWeekday + index) / 7),
+			weekday: (firstWeekday + index) % 7,
 		});
 	}
 	return days;

@@ -41,46 +41,71 @@ export function beats(
 }
 
 export interface PersonalBests {
-	/** For each game and kind, the play that first reached the record. */
-	standing: OwnScore[];
+	/** For each game and kind, the play that first reached the record. Newest first. */
+	standing: readonly OwnScore[];
 	/** Plays that beat an earlier record when they were played. */
-	recordPlayIds: Set<string>;
+	recordPlayIds: ReadonlySet<string>;
 }
 
-/** From plays that are newest first. */
+const NO_BESTS: PersonalBests = { standing: [], recordPlayIds: new Set() };
+
+/** `plays` must be newest first, and newer than the plays that `earlierBests` covers. */
 export function findPersonalBests(
 	plays: readonly Play[],
 	profileId: string,
+	earlierBests = NO_BESTS,
 ): PersonalBests {
 	const records = {
 		highest: new Map<string, OwnScore>(),
 		lowest: new Map<string, OwnScore>(),
 	};
-	const recordPlayIds = new Set<string>();
+	const standing = new Set([...earlierBests.standing].reverse());
+	const recordPlayIds = new Set(earlierBests.recordPlayIds);
+	for (const score of standing)
+		records[score.kind].set(score.play.gameId, score);
+
 	for (const play of [...plays].reverse()) {
 		const score = ownScore(play, profileId);
 		if (!score) continue;
 		const record = records[score.kind].get(play.gameId);
 		if (record && !beats(score.total, record.total, score.kind)) continue;
-		if (record) recordPlayIds.add(play.id);
+		if (record) {
+			standing.delete(record);
+			recordPlayIds.add(play.id);
+		}
+		standing.add(score);
 		records[score.kind].set(play.gameId, score);
 	}
-	return {
-		standing: [...records.highest.values(), ...records.lowest.values()],
-		recordPlayIds,
+	return { standing: [...standing].reverse(), recordPlayIds };
+}
+
+/** Returns a `findPersonalBests` that reads only the new plays, when they were added in front of its previous argument. */
+export function createPersonalBestsFinder(
+	profileId: string,
+): (plays: readonly Play[]) => PersonalBests {
+	let previousPlays: readonly Play[] = [];
+	let bests = NO_BESTS;
+	return (plays) => {
+		const addedCount = plays.length - previousPlays.length;
+		const hasOnlyAdditions = previousPlays.every(
+			(play, index) => play === plays[addedCount + index],
+		);
+		bests = hasOnlyAdditions
+			? findPersonalBests(plays.slice(0, addedCount), profileId, bests)
+			: findPersonalBests(plays, profileId);
+		previousPlays = plays;
+		return bests;
 	};
 }
 
-/** A first score beats nothing, so it is not celebrated. `plays` may hold `play` itself. */
+/** `bests` may cover an earlier version of the score's play. A game's first score beats nothing, even when it is corrected. */
 export function isPersonalBest(
-	play: Play,
-	plays: readonly Play[],
-	profileId: string,
+	{ play, kind, total }: OwnScore,
+	{ standing, recordPlayIds }: PersonalBests,
 ): boolean {
-	const rivals = plays.filter(
-		(other) => other.gameId === play.gameId && other.id !== play.id,
+	const record = standing.find(
+		(best) => best.play.gameId === play.gameId && best.kind === kind,
 	);
-	return findPersonalBests([play, ...rivals], profileId).recordPlayIds.has(
-		play.id,
-	);
+	if (!record || !beats(total, record.total, kind)) return false;
+	return record.play.id !== play.id || recordPlayIds.has(play.id);
 }

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "../memoize-by-identity";
 import { hasResult } from "../plays/results";
 import { playerKey, type Player } from "../plays/seats";
 import type { Participant, Play } from "../shapes/play";
@@ -8,10 +9,10 @@ export interface PlayerStats extends WinRecord {
 	key: string;
 	player: Player;
 	playCount: number;
+	plays: Play[];
 }
 
-/** Returns one entry for each named player, sorted by `playCount` descending. */
-export function getPlayerStats(plays: readonly Play[]): PlayerStats[] {
+function computePlayerStats(plays: readonly Play[]): readonly PlayerStats[] {
 	const statsByKey = new Map<string, PlayerStats>();
 	for (const play of plays) {
 		const isDecided = hasResult(play);
@@ -20,16 +21,21 @@ export function getPlayerStats(plays: readonly Play[]): PlayerStats[] {
 			if (key === null) continue;
 			let stats = statsByKey.get(key);
 			if (!stats) {
-				stats = { key, player, playCount: 0, wins: 0, losses: 0 };
+				stats = { key, player, playCount: 0, plays: [], wins: 0, losses: 0 };
 				statsByKey.set(key, stats);
 			}
 			stats.playCount++;
+			// Two guests in one play can have the same name.
+			if (stats.plays.at(-1) !== play) stats.plays.push(play);
 			if (isDecided && player.isWinner) stats.wins++;
 			if (isDecided && !player.isWinner) stats.losses++;
 		}
 	}
 	return [...statsByKey.values()].sort((a, b) => b.playCount - a.playCount);
 }
+
+/** Returns one entry for each named player, sorted by `playCount` descending. */
+export const getPlayerStats = memoizeByIdentity(computePlayerStats);
 
 export function getOtherPlayerStats(
 	plays: readonly Play[],

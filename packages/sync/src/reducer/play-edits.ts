@@ -24,19 +24,24 @@ function withoutPlay(library: LocalLibrary, playId: string): LocalLibrary {
 	return { ...library, plays: library.plays.filter(({ id }) => id !== playId) };
 }
 
-function withPlay(library: LocalLibrary, play: Play): LocalLibrary {
+/** `library` must not have a play with the id of `play`. */
+function insertPlay(library: LocalLibrary, play: Play): LocalLibrary {
 	for (const gameId of [play.gameId, ...play.expansionIds])
 		requireGame(library, gameId);
-	const plays = library.plays.filter(({ id }) => id !== play.id);
+	const plays = library.plays.slice();
 	const older = plays.findIndex((other) => newestFirst(play, other) < 0);
 	plays.splice(older < 0 ? plays.length : older, 0, play);
 	return { ...library, plays };
 }
 
+function withPlay(library: LocalLibrary, play: Play): LocalLibrary {
+	return insertPlay(withoutPlay(library, play.id), play);
+}
+
 /** After a lost reply the snapshot may hold the play already, and in a later state. */
 function withNewPlay(library: LocalLibrary, play: Play): LocalLibrary {
 	const isThere = library.plays.some(({ id }) => id === play.id);
-	return isThere ? library : withPlay(library, play);
+	return isThere ? library : insertPlay(library, play);
 }
 
 function withPhoto(

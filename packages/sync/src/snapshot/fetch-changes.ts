@@ -1,10 +1,10 @@
+import { PART_NAMES } from "@lidlift/core/part-names";
 import { MONTHS_PER_REQUEST, syncRoutes } from "@lidlift/core/routes/sync";
-import {
-	partName,
-	type Manifest,
-	type MonthOfPlays,
-	type PartName,
-	type Parts,
+import type {
+	Manifest,
+	MonthOfPlays,
+	PartName,
+	Parts,
 } from "@lidlift/core/shapes/sync";
 import type { Send } from "../send-as";
 import type { ListedMonth } from "./snapshot-cache";
@@ -27,14 +27,14 @@ export async function fetchManifest(
 
 async function fetchParts(
 	send: Send,
-	names: PartName[],
+	names: readonly PartName[],
 ): Promise<Partial<Parts>> {
 	const query = { names: names.join(",") };
 	return (await send(syncRoutes.getParts, { query })).data;
 }
 
 export function fetchAllParts(send: Send): Promise<Parts> {
-	return fetchParts(send, partName.options) as Promise<Parts>;
+	return fetchParts(send, PART_NAMES) as Promise<Parts>;
 }
 
 export async function fetchChangedParts(
@@ -42,7 +42,7 @@ export async function fetchChangedParts(
 	digests: Manifest["parts"],
 	held: Parts,
 ): Promise<Parts> {
-	const names = partName.options.filter(
+	const names = PART_NAMES.filter(
 		(name) => held[name].digest !== digests[name],
 	);
 	if (!names.length) return held;

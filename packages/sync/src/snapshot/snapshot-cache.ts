@@ -1,10 +1,6 @@
+import { PART_NAMES } from "@lidlift/core/part-names";
 import type { Play } from "@lidlift/core/shapes/play";
-import {
-	partName,
-	type Manifest,
-	type MonthOfPlays,
-	type Parts,
-} from "@lidlift/core/shapes/sync";
+import type { Manifest, MonthOfPlays, Parts } from "@lidlift/core/shapes/sync";
 import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parse-stored";
 import type { ProfileStorage } from "../storage/profile-storage";
@@ -99,7 +95,7 @@ export async function readParts(
 	digests: Manifest["parts"],
 	held: Parts | undefined,
 ): Promise<Parts | undefined> {
-	const names = partName.options.filter(
+	const names = PART_NAMES.filter(
 		(name) => held?.[name].digest !== digests[name],
 	);
 	const read = await Promise.all(
@@ -138,7 +134,7 @@ export async function writeSnapshot(
 	storage: ProfileStorage,
 	{ parts, months, etag, pulledAt }: Snapshot,
 ): Promise<boolean> {
-	const names = partName.options;
+	const names = PART_NAMES;
 	const entries = new Map([
 		...names.map((name): [string, unknown] => [
 			partKey(name, parts[name].digest),

@@ -1,4 +1,5 @@
-import { partName, type MonthOfPlays } from "@lidlift/core/shapes/sync";
+import { PART_NAMES } from "@lidlift/core/part-names";
+import type { MonthOfPlays } from "@lidlift/core/shapes/sync";
 import type { ServerClock } from "../queue/server-clock";
 import type { Send } from "../send-as";
 import type { ProfileStorage } from "../storage/profile-storage";
@@ -110,9 +111,7 @@ export function createSnapshotKeeper(
 			for (const month of fetched) found.set(month.month, month);
 		}
 		const matches =
-			partName.options.every(
-				(name) => parts[name].digest === manifest.parts[name],
-			) &&
+			PART_NAMES.every((name) => parts[name].digest === manifest.parts[name]) &&
 			manifest.months.every(
 				({ month, digest }) => found.get(month)?.digest === digest,
 			);

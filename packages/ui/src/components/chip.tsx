@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { cn } from "../lib/cn";
+import { Box } from "./box";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -34,7 +34,7 @@ export function Chip({
 			{...(toggles && { role: "checkbox", "aria-checked": selected })}
 			{...props}
 		>
-			<View
+			<Box
 				className={cn(
 					"flex-row items-center justify-center gap-1 border px-2.5",
 					slim ? "min-h-7" : "min-h-9",
@@ -57,7 +57,7 @@ export function Chip({
 					</Text>
 				)}
 				{dropdown && !selected && <Icon name="chevron-down" size={15} />}
-			</View>
+			</Box>
 		</Touchable>
 	);
 }

@@ -1,8 +1,9 @@
 import { Image } from "expo-image";
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { COVER_SIDE, drawCover } from "../lib/cover-art";
+import { Box } from "./box";
 
 interface CoverProps {
 	name: string;
@@ -16,12 +17,12 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 	const [brokenUrl, setBrokenUrl] = useState<string>();
 	const { ground, layers } = drawCover(name);
 	return (
-		<View
+		<Box
 			aria-hidden
+			className="relative aspect-square"
 			style={{
 				width: size ?? "100%",
 				height: size,
-				aspectRatio: 1,
 				backgroundColor: ground,
 			}}
 		>
@@ -44,6 +45,6 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}
-		</View>
+		</Box>
 	);
 });

@@ -1,12 +1,10 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
-import {
-	Text as NativeText,
-	type TextProps as NativeProps,
-} from "react-native";
 import { cn } from "../lib/cn";
 import type { Tone } from "../lib/colors";
 import { MAX_FONT_SCALE } from "../lib/font-scale";
+import type { TextElementProps } from "../lib/text-element-props";
+import { TextElement } from "./text-element";
 
 const text = cva("", {
 	variants: {
@@ -40,24 +38,19 @@ const text = cva("", {
 	defaultVariants: { variant: "body" },
 });
 
-interface TextProps extends NativeProps, VariantProps<typeof text> {
-	/** Makes it a heading of this level for screen readers. */
-	level?: 1 | 2 | 3;
-}
+type TextProps = TextElementProps & VariantProps<typeof text>;
 
 export function Text({
 	variant,
 	tone,
-	level,
 	className,
 	...props
 }: TextProps): ReactNode {
 	const isLarge = variant === "title" || variant === "figure";
 	return (
-		<NativeText
+		<TextElement
 			className={cn(text({ variant, tone }), className)}
 			maxFontSizeMultiplier={MAX_FONT_SCALE[isLarge ? "compact" : "regular"]}
-			{...(level && { role: "heading", "aria-level": level })}
 			{...props}
 		/>
 	);

@@ -13,6 +13,9 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 // A filter change renders every mounted row again, and FlashList's default on web is 500 px.
 const DRAW_DISTANCE = 150;
 
+// FlashList fills the first screen in batches, each with a layout pass. Its default batch is 2 rows.
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
+
 /** FlashList with the app's defaults. */
 export function VirtualList<Item>(
 	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
@@ -25,6 +28,7 @@ export function VirtualList<Item>(
 			keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+			overrideProps={FIRST_RENDER_PROPS}
 			{...props}
 		/>
 	);

@@ -2,7 +2,7 @@ import {
 	findLookAlikes,
 	type LookAlike,
 } from "@lidlift/core/friends/look-alikes";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useDismissedKeys } from "../use-dismissed-keys";
 
@@ -18,7 +18,8 @@ function getPairKey({ own, tagged }: LookAlike): string {
 
 /** Tagged plays that appear to duplicate the viewer's own, except the pairs that the viewer has dismissed. */
 export function useLookAlikes(): LookAlikes {
-	const { plays, games, people, account } = useLibrary();
+	// Deferred, so that a saved play is listed before this pass over all plays.
+	const { plays, games, people, account } = useDeferredValue(useLibrary());
 	const { keys, dismissKey } = useDismissedKeys("dismissed-look-alikes");
 	const viewerId = account.profile.id;
 

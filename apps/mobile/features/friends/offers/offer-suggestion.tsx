@@ -10,20 +10,16 @@ import { useDismissedKeys } from "../use-dismissed-keys";
 import { useGuests } from "../use-guests";
 import { OfferDialog } from "./offer-dialog";
 
-/** Suggests an offer when one of the viewer's guests has the friend's name. */
-export function OfferSuggestion({
+function MatchingGuestNotice({
 	friend,
+	onDismiss,
 }: {
 	friend: PublicProfile;
+	onDismiss: () => void;
 }): ReactNode {
 	const guest = useGuests().find(({ name }) => couldBeGuest(friend, name));
-	const offers = useFriendList().data?.offers;
-	const { keys, dismissKey } = useDismissedKeys("dismissed-offer-suggestions");
 	const [isDialogOpen, setDialogOpen] = useState(false);
-
-	if (!guest || !offers || !keys || keys.includes(friend.id)) return null;
-	if (offers.some(({ isMine, person }) => isMine && person.id === friend.id))
-		return null;
+	if (!guest) return null;
 
 	return (
 		<Notice
@@ -41,16 +37,37 @@ export function OfferSuggestion({
 				label="No thanks"
 				size="small"
 				variant="ghost"
-				onPress={() => dismissKey(friend.id)}
+				onPress={onDismiss}
 			/>
 			{isDialogOpen && (
 				<OfferDialog
 					guest={guest}
 					friend={friend}
-					onOffered={() => dismissKey(friend.id)}
+					onOffered={onDismiss}
 					onClose={() => setDialogOpen(false)}
 				/>
 			)}
 		</Notice>
+	);
+}
+
+/** Suggests an offer when one of the viewer's guests has the friend's name. */
+export function OfferSuggestion({
+	friend,
+}: {
+	friend: PublicProfile;
+}): ReactNode {
+	const offers = useFriendList().data?.offers;
+	const { keys, dismissKey } = useDismissedKeys("dismissed-offer-suggestions");
+
+	// Checked first, because finding the guests reads every play.
+	if (!offers || !keys || keys.includes(friend.id)) return null;
+	if (offers.some(({ isMine, person }) => isMine && person.id === friend.id))
+		return null;
+	return (
+		<MatchingGuestNotice
+			friend={friend}
+			onDismiss={() => dismissKey(friend.id)}
+		/>
 	);
 }

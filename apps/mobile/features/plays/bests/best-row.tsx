@@ -6,11 +6,11 @@ import {
 	recordLabels,
 	type OwnScore,
 } from "@lidlift/core/stats/personal-bests";
+import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 export function BestRow({
 	best: { play, kind, total },
@@ -25,16 +25,16 @@ export function BestRow({
 			className="flex-row items-center gap-3 border-b border-line py-2 web:hover:opacity-80"
 		>
 			<Cover name={game.name} url={game.coverUrl} size={48} />
-			<View className="flex-1">
+			<Box className="flex-1">
 				<GameName name={game.name} />
 				<Text variant="mono">{describeDay(play.playedOn)}</Text>
-			</View>
-			<View className="flex-col-reverse items-end">
+			</Box>
+			<Box className="flex-col-reverse items-end">
 				<Text variant="label">{recordLabels[kind]}</Text>
 				<Text variant="figure" tone="win">
 					{formatScore(total)}
 				</Text>
-			</View>
+			</Box>
 		</Touchable>
 	);
 }

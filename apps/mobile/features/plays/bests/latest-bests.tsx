@@ -1,12 +1,12 @@
-import { newestFirst } from "@lidlift/core/records/play-order";
 import type { OwnScore } from "@lidlift/core/stats/personal-bests";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BestRow } from "./best-row";
 
 interface LatestBestsProps {
+	/** Newest first. */
 	bests: readonly OwnScore[];
 	count: number;
 	onShowAll: () => void;
@@ -17,11 +17,7 @@ export function LatestBests({
 	count,
 	onShowAll,
 }: LatestBestsProps): ReactNode {
-	const latest = useMemo(
-		() =>
-			[...bests].sort((a, b) => newestFirst(a.play, b.play)).slice(0, count),
-		[bests, count],
-	);
+	const latest = bests.slice(0, count);
 	if (latest.length === 0) return null;
 	return (
 		<View>

@@ -1,13 +1,20 @@
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
+import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
+import type { Profile } from "@lidlift/core/shapes/profile";
 import {
-	findPersonalBests,
+	createPersonalBestsFinder,
 	type PersonalBests,
 } from "@lidlift/core/stats/personal-bests";
 import { useMemo } from "react";
 
+// All screens share one finder, so that a saved play does not cause another pass over the history.
+const getFinder = memoizeByIdentity(({ id }: Profile) =>
+	createPersonalBestsFinder(id),
+);
+
 export function usePersonalBests(): PersonalBests {
 	const plays = useLibrary((library) => library.plays);
-	const { id } = useSession().profile;
-	return useMemo(() => findPersonalBests(plays, id), [plays, id]);
+	const findBests = getFinder(useSession().profile);
+	return useMemo(() => findBests(plays), [findBests, plays]);
 }

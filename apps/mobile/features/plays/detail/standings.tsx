@@ -2,7 +2,11 @@ import { hasResult, isTie, placesOf } from "@lidlift/core/plays/results";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { sidesOf, type Side } from "@lidlift/core/plays/sides";
 import type { Participant, Play } from "@lidlift/core/shapes/play";
-import { isPersonalBest } from "@lidlift/core/stats/personal-bests";
+import {
+	findPersonalBests,
+	isPersonalBest,
+	ownScore,
+} from "@lidlift/core/stats/personal-bests";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
@@ -33,6 +37,21 @@ function describeTeam(
 	return `${seat.team} · ${formatScore(total)} in all`;
 }
 
+function beatsOtherPlays(
+	play: Play,
+	plays: readonly Play[],
+	profileId: string,
+): boolean {
+	const score = ownScore(play, profileId);
+	const otherPlays = plays.filter(
+		({ id, gameId }) => gameId === play.gameId && id !== play.id,
+	);
+	return (
+		score !== null &&
+		isPersonalBest(score, findPersonalBests(otherPlays, profileId))
+	);
+}
+
 export function Standings({ play }: { play: Play }): ReactNode {
 	const { account, plays } = useLibrary();
 	const getPlayerLook = usePlayerLook();
@@ -40,7 +59,7 @@ export function Standings({ play }: { play: Play }): ReactNode {
 	const places = placesOf(play);
 	const getRank = (seat: Participant) => places.get(seat.id) ?? places.size + 1;
 	const ranked = [...play.participants].sort((a, b) => getRank(a) - getRank(b));
-	const isBest = isPersonalBest(play, plays, account.profile.id);
+	const isBest = beatsOtherPlays(play, plays, account.profile.id);
 
 	return (
 		<View className="gap-2">

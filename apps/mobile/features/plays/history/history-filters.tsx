@@ -48,7 +48,15 @@ function FacetChip({
 	);
 }
 
-export function HistoryFilters({ params, change }: PlaysViewProps): ReactNode {
+interface HistoryFiltersProps extends PlaysViewProps {
+	onSearchFocusChange: (isFocused: boolean) => void;
+}
+
+export function HistoryFilters({
+	params,
+	change,
+	onSearchFocusChange,
+}: HistoryFiltersProps): ReactNode {
 	const [asked, setAsked] = useState(false);
 	const searching = useWide() || asked || params.q !== "";
 	return (
@@ -60,7 +68,11 @@ export function HistoryFilters({ params, change }: PlaysViewProps): ReactNode {
 					autoFocus={asked}
 					value={params.q}
 					onChangeText={(q) => change({ q })}
-					onFocus={() => setAsked(true)}
+					onFocus={() => {
+						setAsked(true);
+						onSearchFocusChange(true);
+					}}
+					onBlur={() => onSearchFocusChange(false)}
 				/>
 			)}
 			<ChipRow scroll>

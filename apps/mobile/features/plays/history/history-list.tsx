@@ -14,8 +14,7 @@ import {
 	type ReactNode,
 } from "react";
 import { useAnotherRound } from "../use-another-round";
-import { HistoryRowView } from "./history-row";
-import type { Highlights } from "./play-marks";
+import { HistoryRowView, type Highlights } from "./history-row";
 
 interface HistoryListProps {
 	plays: readonly Play[];

@@ -4,16 +4,23 @@ import { describeDay } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
 import type { HistoryRow } from "@lidlift/core/stats/history-rows";
 import { plural } from "@lidlift/core/words";
+import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Logger, OwnOutcome, PlayMarks, type Highlights } from "./play-marks";
+import { memo, type ReactNode } from "react";
+import { Logger, OwnOutcome, PlayMarks, type PlayFlags } from "./play-marks";
 import { ResultLine } from "./result-line";
+
+/** Plays to point out, by id. */
+export interface Highlights {
+	records: ReadonlySet<string>;
+	waiting: ReadonlySet<string>;
+	lookAlikes: ReadonlyMap<string, unknown>;
+}
 
 interface PlayLinkProps {
 	play: Play;
@@ -43,25 +50,53 @@ function PlayLink({
 			)}
 		>
 			{isRound ? (
-				<View className="w-12 items-end">
+				<Box className="w-12 items-end">
 					<Icon
 						name="subdirectory-arrow-right"
 						tone="muted"
 						size={16}
 						label={`Round of ${game.name}`}
 					/>
-				</View>
+				</Box>
 			) : (
 				<Cover name={game.name} url={game.coverUrl} size={48} />
 			)}
-			<View className="flex-1">
+			<Box className="flex-1">
 				{!isRound && <GameName name={game.name} />}
 				{children}
-			</View>
+			</Box>
 			{trailing}
 		</Touchable>
 	);
 }
+
+interface ResultRowProps extends PlayFlags {
+	play: Play;
+	isRound: boolean;
+	ruled: boolean;
+	showsLogger: boolean;
+}
+
+// Memoized, because saving a play rebuilds every row object and changes almost none.
+const ResultRow = memo(function ResultRow({
+	play,
+	isRound,
+	ruled,
+	showsLogger,
+	...flags
+}: ResultRowProps) {
+	return (
+		<PlayLink
+			play={play}
+			isRound={isRound}
+			ruled={ruled}
+			trailing={<OwnOutcome play={play} />}
+		>
+			<ResultLine play={play} />
+			<PlayMarks {...flags}>{showsLogger && <Logger play={play} />}</PlayMarks>
+		</PlayLink>
+	);
+});
 
 export function HistoryRowView({
 	row,
@@ -88,16 +123,14 @@ export function HistoryRowView({
 	}
 	const isRound = row.kind === "round";
 	return (
-		<PlayLink
+		<ResultRow
 			play={play}
 			isRound={isRound}
 			ruled={!isRound || row.isLast}
-			trailing={<OwnOutcome play={play} />}
-		>
-			<ResultLine play={play} />
-			<PlayMarks play={play} highlights={highlights}>
-				{(!isRound || row.hasOtherLogger) && <Logger play={play} />}
-			</PlayMarks>
-		</PlayLink>
+			showsLogger={!isRound || row.hasOtherLogger}
+			isRecord={highlights.records.has(play.id)}
+			isWaiting={highlights.waiting.has(play.id)}
+			hasLookAlike={highlights.lookAlikes.has(play.id)}
+		/>
 	);
 }

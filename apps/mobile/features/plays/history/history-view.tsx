@@ -1,10 +1,6 @@
 import { useLookAlikes } from "@/features/friends/look-alikes/use-look-alikes";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
-import {
-	createPlaySearch,
-	filterHistory,
-} from "@lidlift/core/stats/history-filter";
 import { formatCount, plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
@@ -19,9 +15,10 @@ import { RecentActivity } from "../stats/recent-activity";
 import { historyWith, type PlaysViewProps } from "../use-plays-params";
 import { HistoryFilters } from "./history-filters";
 import { HistoryList } from "./history-list";
+import { useVisiblePlays } from "./use-visible-plays";
 
 export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
-	const { plays, games, people } = useLibrary();
+	const plays = useLibrary((library) => library.plays);
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
 	const { lookAlikes } = useLookAlikes();
@@ -31,31 +28,9 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 	);
 	const wide = useWide();
 
-	const {
-		q: query,
-		game: gameId,
-		player: playerKey,
-		place: placeKey,
-		period,
-	} = params;
-	const isFiltered = Boolean(
-		query.trim() || gameId || playerKey || placeKey || period,
-	);
-	const search = useMemo(
-		() => createPlaySearch({ games, people }),
-		[games, people],
-	);
-	const visiblePlays = useMemo(
-		() =>
-			isFiltered
-				? filterHistory(
-						plays,
-						{ query, gameId, playerKey, placeKey, period },
-						search,
-					)
-				: plays,
-		[plays, search, isFiltered, query, gameId, playerKey, placeKey, period],
-	);
+	const { visiblePlays, setSearchFocused } = useVisiblePlays(params);
+	const { q, game, player, place, period } = params;
+	const isFiltered = Boolean(q.trim() || game || player || place || period);
 
 	const overview = (
 		<View className="gap-2">
@@ -83,7 +58,11 @@ export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
 	return (
 		<View className="flex-1 flex-row gap-8">
 			<View className="flex-1 gap-2">
-				<HistoryFilters params={params} change={change} />
+				<HistoryFilters
+					params={params}
+					change={change}
+					onSearchFocusChange={setSearchFocused}
+				/>
 				<HistoryList
 					plays={visiblePlays}
 					highlights={highlights}

@@ -3,16 +3,15 @@ import { useSession } from "@/lib/session";
 import { outcomeFor } from "@lidlift/core/plays/results";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
 import type { Play } from "@lidlift/core/shapes/play";
+import { Box } from "@lidlift/ui/box";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { SmallLine } from "./result-line";
 
-/** Plays to point out, by id. */
-export interface Highlights {
-	records: ReadonlySet<string>;
-	waiting: ReadonlySet<string>;
-	lookAlikes: ReadonlyMap<string, unknown>;
+export interface PlayFlags {
+	isRecord: boolean;
+	isWaiting: boolean;
+	hasLookAlike: boolean;
 }
 
 export function Logger({ play }: { play: Play }): ReactNode {
@@ -26,39 +25,32 @@ export function Logger({ play }: { play: Play }): ReactNode {
 	);
 }
 
-interface PlayMarksProps {
-	play: Play;
-	highlights: Highlights;
-	children?: ReactNode;
-}
-
 export function PlayMarks({
-	play,
-	highlights,
+	isRecord,
+	isWaiting,
+	hasLookAlike,
 	children,
-}: PlayMarksProps): ReactNode {
+}: PlayFlags & { children?: ReactNode }): ReactNode {
 	return (
-		<View className="flex-row flex-wrap gap-x-2.5">
-			{highlights.records.has(play.id) && (
-				<SmallLine tone="win">New personal best</SmallLine>
-			)}
-			{highlights.waiting.has(play.id) && (
+		<Box className="flex-row flex-wrap gap-x-2.5">
+			{isRecord && <SmallLine tone="win">New personal best</SmallLine>}
+			{isWaiting && (
 				<SmallLine icon="cloud-clock-outline">Waiting to sync</SmallLine>
 			)}
 			{children}
-			{highlights.lookAlikes.has(play.id) && (
+			{hasLookAlike && (
 				<SmallLine icon="content-copy" tone="accent">
 					Logged twice?
 				</SmallLine>
 			)}
-		</View>
+		</Box>
 	);
 }
 
 export function OwnOutcome({ play }: { play: Play }): ReactNode {
 	const won = outcomeFor(play, useSession().profile.id) === "win";
 	return (
-		<View className="items-end">
+		<Box className="items-end">
 			{won && (
 				<Text variant="mono" tone="win">
 					Won
@@ -68,6 +60,6 @@ export function OwnOutcome({ play }: { play: Play }): ReactNode {
 			{play.durationMin !== null && (
 				<Text variant="mono">{play.durationMin} min</Text>
 			)}
-		</View>
+		</Box>
 	);
 }

@@ -2,11 +2,11 @@ import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import type { Play } from "@lidlift/core/shapes/play";
 import { describeResult } from "@lidlift/core/stats/describe-result";
+import { Box } from "@lidlift/ui/box";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 interface SmallLineProps {
 	icon?: IconName;
@@ -22,7 +22,7 @@ export function SmallLine({
 	children,
 }: SmallLineProps): ReactNode {
 	return (
-		<View className="max-w-full flex-row items-center gap-1">
+		<Box className="max-w-full flex-row items-center gap-1">
 			{icon && <Icon name={icon} tone={iconTone} size={14} />}
 			<Text
 				tone={tone}
@@ -31,7 +31,7 @@ export function SmallLine({
 			>
 				{children}
 			</Text>
-		</View>
+		</Box>
 	);
 }
 

@@ -1,6 +1,6 @@
 import type { Play } from "@lidlift/core/shapes/play";
 import { playValues } from "@lidlift/forms/play/play-values";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback } from "react";
 import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
@@ -13,6 +13,10 @@ const playDraft = z.object({
 export type PlayDraft = z.infer<typeof playDraft>;
 
 const playDrafts = z.array(playDraft);
+
+function parseDrafts(stored: unknown): PlayDraft[] | undefined {
+	return playDrafts.safeParse(stored).data;
+}
 
 export type StoreDraft = (playId: string, draft: PlayDraft | null) => void;
 
@@ -33,22 +37,18 @@ function isResumable(
 
 /** Several drafts can exist, so that a short game can be logged while another game's timer runs. */
 export function usePlayDrafts(): PlayDrafts {
-	const { value, loaded, save } = useDeviceValue("play-drafts", playDrafts);
+	const { value, loaded, update } = useDeviceValue("play-drafts", parseDrafts);
 	const plays = useLibrary((library) => library.plays);
-	const latestDrafts = useRef(value);
-	useEffect(() => {
-		latestDrafts.current = value;
-	}, [value]);
 
 	const storeDraft = useCallback<StoreDraft>(
-		(playId, draft) => {
-			const others = (latestDrafts.current ?? []).filter(
-				({ values }) => values.id !== playId,
-			);
-			latestDrafts.current = draft ? [draft, ...others] : others;
-			void save(latestDrafts.current);
-		},
-		[save],
+		(playId, draft) =>
+			update((current) => {
+				const others = (current ?? []).filter(
+					({ values }) => values.id !== playId,
+				);
+				return draft ? [draft, ...others] : others;
+			}),
+		[update],
 	);
 	const drafts = (value ?? []).filter((draft) => isResumable(draft, plays));
 	return { drafts: loaded ? drafts : null, storeDraft };

@@ -24,6 +24,12 @@ interface PlayEditorState {
 
 const photoChange = z.object({ photo: z.string().nullable() });
 
+function parsePhotoChange(
+	stored: unknown,
+): z.infer<typeof photoChange> | undefined {
+	return photoChange.safeParse(stored).data;
+}
+
 /** The form, kept as a draft from its first change until it is saved or discarded. */
 export function usePlayEditor(
 	{ values: initialValues, original, isResumed }: InitialDraft,
@@ -35,7 +41,7 @@ export function usePlayEditor(
 	// A separate storage key, because the draft is rewritten on every keystroke.
 	const storedPhoto = useDeviceValue(
 		`play-photo:${initialValues.id}`,
-		photoChange,
+		parsePhotoChange,
 	);
 	const photo = storedPhoto.value?.photo;
 
@@ -49,7 +55,7 @@ export function usePlayEditor(
 
 	function discardDraft() {
 		storeDraft(initialValues.id, null);
-		if (photo !== undefined) void storedPhoto.save(null);
+		if (photo !== undefined) storedPhoto.update(() => null);
 	}
 
 	const form = usePlayForm({
@@ -92,7 +98,7 @@ export function usePlayEditor(
 		form,
 		photo,
 		setPhoto(next) {
-			void storedPhoto.save(next === undefined ? null : { photo: next });
+			storedPhoto.update(() => (next === undefined ? null : { photo: next }));
 			storeDraft(initialValues.id, { values: form.values, original });
 		},
 		discardDraft,

@@ -9,8 +9,8 @@ import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useEdit } from "@/lib/library/use-edit";
-import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
+import { usePersonalBests } from "../bests/use-personal-bests";
 import type { PlayDraft } from "./use-play-drafts";
 
 /** `photo` is a new picture, null to remove the old one, or undefined to leave it be. */
@@ -20,7 +20,7 @@ type SavePlay = (draft: PlayDraft, photo?: string | null) => Promise<void>;
 export function useSavePlay(): SavePlay {
 	const edit = useEdit();
 	const loggerId = useSession().profile.id;
-	const plays = useLibrary((library) => library.plays);
+	const bests = usePersonalBests();
 
 	async function write({ values, original }: PlayDraft) {
 		const play = readPlay(values);
@@ -44,7 +44,7 @@ export function useSavePlay(): SavePlay {
 		const score = ownScore(asPlay(values), loggerId);
 		const before = original && ownScore(asPlay(original), loggerId);
 		if (!score || score.total === before?.total) return null;
-		return isPersonalBest(score.play, plays, loggerId) ? score.total : null;
+		return isPersonalBest(score, bests) ? score.total : null;
 	}
 
 	return async (draft, photo) => {

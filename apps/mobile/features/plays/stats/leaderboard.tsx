@@ -97,7 +97,7 @@ export function Leaderboard({
 }: LeaderboardProps): ReactNode {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const rows = useMemo(
-		() => getPlayerStats(plays).sort((a, b) => b.wins - a.wins),
+		() => [...getPlayerStats(plays)].sort((a, b) => b.wins - a.wins),
 		[plays],
 	);
 	const bestTotals = useMemo(

@@ -12,9 +12,7 @@ import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { listNames } from "../statuses";
 import { SelectionActions } from "./selection-actions";
 import { SelectionBar } from "./selection-bar";
-import { ShelfControls } from "./shelf-controls";
 import { ShelfList } from "./shelf-list";
-import { ShelfSummary } from "./shelf-summary";
 import { useSelection } from "./use-selection";
 import type { ShelfLayout } from "./use-shelf-layout";
 import { useShelfView } from "./use-shelf-view";
@@ -101,23 +99,7 @@ export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 			}
 		>
 			{searching && !wide && searchField}
-			<ShelfList
-				shelf={shelf}
-				columns={layout.columns}
-				selection={selection}
-				header={
-					<>
-						<ShelfControls shelf={shelf} />
-						{shelf.listed.length > 0 && (
-							<ShelfSummary
-								shelf={shelf}
-								layout={layout}
-								onSelect={() => selection.select([])}
-							/>
-						)}
-					</>
-				}
-			/>
+			<ShelfList shelf={shelf} layout={layout} selection={selection} />
 		</Screen>
 	);
 }

@@ -2,30 +2,33 @@ import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { VirtualList } from "@lidlift/ui/virtual-list";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
-import { useCallback, useEffect, useRef, type ReactNode } from "react";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { Platform, View } from "react-native";
 import { usePull } from "@/lib/library/use-pull";
 import { NoMatches } from "./no-matches";
+import { ShelfControls } from "./shelf-controls";
 import { ShelfItem } from "./shelf-item";
+import { ShelfSummary } from "./shelf-summary";
 import type { Selection } from "./use-selection";
+import type { ShelfLayout } from "./use-shelf-layout";
 import type { ViewedShelf } from "./use-shelf-view";
 
 interface ShelfListProps {
 	shelf: ViewedShelf;
-	columns: number;
+	layout: ShelfLayout;
 	selection: Selection;
-	header: ReactNode;
 }
 
-export function ShelfList({
+// Memoized, because its parent renders again on every navigation.
+export const ShelfList = memo(function ShelfList({
 	shelf,
-	columns,
-	selection: { ids, toggle },
-	header,
-}: ShelfListProps): ReactNode {
+	layout,
+	selection: { ids, toggle, select },
+}: ShelfListProps) {
 	const list = useRef<FlashListRef<ShelfGame>>(null);
 	const refresh = useMutation({ mutationFn: usePull() });
 	const { order, query } = shelf.view;
+	const { columns } = layout;
 	const grid = columns > 1;
 
 	// The search box is the one control that stays in reach far down the list.
@@ -58,7 +61,16 @@ export function ShelfList({
 					paddingBottom: 24,
 				}}
 				ListHeaderComponent={
-					<View className={grid ? "px-2 pb-2" : undefined}>{header}</View>
+					<View className={grid ? "px-2 pb-2" : undefined}>
+						<ShelfControls shelf={shelf} />
+						{shelf.listed.length > 0 && (
+							<ShelfSummary
+								shelf={shelf}
+								layout={layout}
+								onSelect={() => select([])}
+							/>
+						)}
+					</View>
 				}
 				ListEmptyComponent={
 					<View className={grid ? "px-2" : undefined}>
@@ -72,4 +84,4 @@ export function ShelfList({
 			/>
 		</View>
 	);
-}
+});

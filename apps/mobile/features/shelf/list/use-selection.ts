@@ -1,6 +1,6 @@
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 export interface Selection {
 	/** Null while not selecting. */
@@ -22,5 +22,12 @@ export function useSelection(): Selection {
 		});
 	}, []);
 
-	return { ids, toggle, select: (chosen) => setIds(chosen && new Set(chosen)) };
+	return useMemo(
+		() => ({
+			ids,
+			toggle,
+			select: (chosen) => setIds(chosen && new Set(chosen)),
+		}),
+		[ids, toggle],
+	);
 }

@@ -1,6 +1,6 @@
 import { useWide } from "@lidlift/ui/lib/use-wide";
+import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
-import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 
 export interface ShelfLayout {
@@ -10,19 +10,26 @@ export interface ShelfLayout {
 	toggle: () => void;
 }
 
-const wantsGrid = z.boolean();
 const TILE_WIDTH = 165;
 const MOST_COLUMNS = 9;
+
+function parseIsGrid(stored: unknown): boolean | undefined {
+	return typeof stored === "boolean" ? stored : undefined;
+}
 
 /** A list on a phone and a grid on a wide screen, until the person chooses for this device. */
 export function useShelfLayout(): ShelfLayout {
 	const wide = useWide();
 	const room = useWindowDimensions().width - (wide ? 280 : 32);
-	const { value, loaded, save } = useDeviceValue("shelf-grid", wantsGrid);
+	const { value, loaded, update } = useDeviceValue("shelf-grid", parseIsGrid);
 	const grid = value ?? wide;
 	const tiles = Math.min(
 		MOST_COLUMNS,
 		Math.max(2, Math.floor(room / TILE_WIDTH)),
 	);
-	return { columns: grid ? tiles : 1, loaded, toggle: () => void save(!grid) };
+	const columns = grid ? tiles : 1;
+	return useMemo(
+		() => ({ columns, loaded, toggle: () => update(() => !grid) }),
+		[columns, loaded, update, grid],
+	);
 }

@@ -33,8 +33,6 @@ export function useShelfView(): ViewedShelf {
 	const { shelf, games, personal, plays } = useLibrary();
 	const [params, setParams] = useUrlParams();
 	const view = useMemo(() => viewFromParams(params), [params]);
-	const changeView = (changes: Partial<ShelfView>) =>
-		setParams(viewToParams({ ...view, ...changes }));
 
 	// Deferred, so that saving a play does not wait for the shelf behind it.
 	const deferredPlays = useDeferredValue(plays);
@@ -53,15 +51,18 @@ export function useShelfView(): ViewedShelf {
 	const list = lists[view.status];
 	const tags = useMemo(() => countTags(list), [list]);
 	const listed = useMemo(() => sortShelf(list, view.order), [list, view.order]);
-	const narrowed = useMemo(() => narrowShelf(listed, view), [listed, view]);
 
-	return {
-		view,
-		changeView,
-		showAll: () => changeView({ query: "", filters: {}, only: [] }),
-		counts: { owned: lists.owned.length, wishlist: lists.wishlist.length },
-		listed,
-		tags,
-		...narrowed,
-	};
+	return useMemo(() => {
+		const changeView = (changes: Partial<ShelfView>) =>
+			setParams(viewToParams({ ...view, ...changes }));
+		return {
+			view,
+			changeView,
+			showAll: () => changeView({ query: "", filters: {}, only: [] }),
+			counts: { owned: lists.owned.length, wishlist: lists.wishlist.length },
+			listed,
+			tags,
+			...narrowShelf(listed, view),
+		};
+	}, [view, setParams, lists, listed, tags]);
 }

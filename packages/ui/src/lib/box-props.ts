@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+
+export interface BoxProps {
+	className?: string;
+	style?: {
+		width?: number | `${number}%`;
+		height?: number;
+		backgroundColor?: string;
+	};
+	accessible?: boolean;
+	role?: "img";
+	"aria-label"?: string;
+	"aria-hidden"?: boolean;
+	children?: ReactNode;
+}
