@@ -1,9 +1,9 @@
 import { QUESTION_TYPES } from "./question-types";
 import type { SentenceIndex } from "./sentence-index";
 import { getSynonymGroups } from "./synonyms";
-import { parsePhrases, termsOf, wordsOf } from "./terms";
+import { parsePhrases, termsOf } from "./terms";
 import { IDIOMS, LIGHT_WORDS, QUALIFIER_WORDS } from "./vocabulary";
-import { lookUp } from "./wordnet";
+import { findSenses } from "./wordnet";
 
 /** Phrases that match with the same weight. A phrase is one or more terms, separated by spaces. */
 export interface Expansion {
@@ -14,21 +14,37 @@ export interface Expansion {
 /** One word or phrase of a question, as expansions from the literal to the loosest. */
 export type Concept = Expansion[];
 
+/** A term of a question that counts toward the semantic score. */
+export interface Keyword {
+	term: string;
+	weight: number;
+}
+
+interface ParsedQuestion {
+	/** One for each word and each adjacent pair, with only the phrases that occur in the index. */
+	concepts: Concept[];
+	keywords: Keyword[];
+}
+
 const WEIGHTS = {
 	synonym: 0.9,
-	sameSense: 0.4,
-	nearSense: 0.2,
+	substitute: 0.2,
 	pair: 0.4,
 	quantity: 0.5,
 	cue: 1,
 	lightWord: 0.4,
 };
 
+/** By a term's closest lexical match: the weaker it is, the more the semantic score has to contribute. */
+const KEYWORD_WEIGHTS = { literal: 1, synonym: 1.3, unmatched: 2 };
+
 const lightTerms = new Set(termsOf(LIGHT_WORDS));
 const qualifierTerms = new Set(termsOf(QUALIFIER_WORDS));
 
-function getContentTerms(words: string[]): string[] {
-	return words.flatMap(termsOf).filter((term) => !lightTerms.has(term));
+function findSubstitutes(term: string): string[] {
+	return findSenses(term)
+		.flatMap(({ synonyms, linkedTerms }) => [...synonyms, ...linkedTerms])
+		.filter((substitute) => !lightTerms.has(substitute));
 }
 
 function replaceIdioms(question: string): string {
@@ -38,11 +54,10 @@ function replaceIdioms(question: string): string {
 	);
 }
 
-/** A concept for each word of `rawQuestion` and each adjacent pair, with only the phrases that occur in `index`. */
-export function extractConcepts(
+export function parseQuestion(
 	rawQuestion: string,
 	index: SentenceIndex,
-): Concept[] {
+): ParsedQuestion {
 	const groups = getSynonymGroups(index);
 	const isIndexed = (phrase: string): boolean =>
 		index.findSentences(phrase).length > 0;
@@ -53,19 +68,25 @@ export function extractConcepts(
 	const getEquivalents = (term: string): string[] =>
 		[term, ...getSynonyms(term)].filter(isIndexed);
 
-	function expandWord(term: string, word: string): Concept {
+	function expandWord(term: string): Concept {
 		const weight = lightTerms.has(term) ? WEIGHTS.lightWord : 1;
-		// WordNet's many senses add noise, so it is used only for a word that matches nothing else.
-		const needsWordNet = weight === 1 && getEquivalents(term).length === 0;
-		const { same = [], near = [] } = needsWordNet
-			? lookUp(word.toLowerCase())
-			: {};
+		// WordNet's many senses add noise, so only a word that matches nothing else is substituted.
+		const needsSubstitutes = weight === 1 && getEquivalents(term).length === 0;
 		return [
 			{ phrases: [term], weight },
 			{ phrases: getSynonyms(term), weight: weight * WEIGHTS.synonym },
-			{ phrases: getContentTerms(same), weight: WEIGHTS.sameSense },
-			{ phrases: getContentTerms(near), weight: WEIGHTS.nearSense },
+			{
+				phrases: needsSubstitutes ? findSubstitutes(term) : [],
+				weight: WEIGHTS.substitute,
+			},
 		];
+	}
+
+	function getKeywordWeight(term: string): number {
+		if (isIndexed(term)) return KEYWORD_WEIGHTS.literal;
+		return getEquivalents(term).length > 0
+			? KEYWORD_WEIGHTS.synonym
+			: KEYWORD_WEIGHTS.unmatched;
 	}
 
 	// A pair can have a meaning of its own ("run out"). Otherwise it rewards the same word order.
@@ -92,22 +113,18 @@ export function extractConcepts(
 	}
 
 	const question = replaceIdioms(rawQuestion);
-	const words = wordsOf(question);
-	const wordsByTerm = new Map(
-		words
-			.filter(({ term }) => !qualifierTerms.has(term))
-			.map(({ term, start, end }) => [term, question.slice(start, end)]),
+	const terms = termsOf(question);
+	const searchTerms = [...new Set(terms)].filter(
+		(term) => !qualifierTerms.has(term),
 	);
 	const pairs = new Set(
-		words
-			.slice(1)
-			.map(({ term }, previous) => `${words[previous]?.term} ${term}`),
+		terms.slice(1).map((term, previous) => `${terms[previous]} ${term}`),
 	);
 	const quantifiedTerms = termsOf(
 		/\bhow (?:many|much) (\w+)/i.exec(question)?.[1] ?? "",
 	);
-	return [
-		...[...wordsByTerm].map(([term, word]) => expandWord(term, word)),
+	const concepts = [
+		...searchTerms.map(expandWord),
 		...[...pairs].map(expandPair),
 		...quantifiedTerms.map(expandQuantity),
 	].map((concept) =>
@@ -116,6 +133,10 @@ export function extractConcepts(
 			weight,
 		})),
 	);
+	const keywords = searchTerms
+		.filter((term) => !lightTerms.has(term))
+		.map((term) => ({ term, weight: getKeywordWeight(term) }));
+	return { concepts, keywords };
 }
 
 /** A concept for each type that `question` has, with the phrases that its answer is likely to contain. */

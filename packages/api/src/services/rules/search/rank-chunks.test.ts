@@ -116,6 +116,41 @@ test("finds nothing when only a cue or a qualifier matches", () => {
 	).toEqual([]);
 });
 
+const VOYAGE_RULEBOOK = {
+	Galley: "A ship carries meat.",
+	Refuge: "A ship rests in a harbor.",
+	Perils: "A ship meets a jellyfish.",
+};
+
+test.each([
+	["Is my ship docked?", "Refuge"],
+	["What stings my ship?", "Perils"],
+])(
+	"ranks the passage closest in meaning to %j first",
+	(question, expectedHeading) => {
+		expect(searchSections(question, VOYAGE_RULEBOOK)[0]?.heading).toBe(
+			expectedHeading,
+		);
+	},
+);
+
+test("adds a related passage that has none of the question's words", () => {
+	const results = searchSections("Does the galley sting?", VOYAGE_RULEBOOK);
+	expect(results).toContainEqual({ heading: "Perils", markedWords: [] });
+});
+
+test("finds nothing when a passage is only related in meaning", () => {
+	expect(searchSections("Does it sting?", VOYAGE_RULEBOOK)).toEqual([]);
+});
+
+test("ranks the question's word above a related one", () => {
+	const results = searchSections("Where is the dock?", {
+		Related: "The harbor is blue.",
+		Literal: "The dock is blue.",
+	});
+	expect(results[0]?.heading).toBe("Literal");
+});
+
 test("returns three different pages before a second chunk of one page", () => {
 	const chunks = toChunks(
 		[1, 1, 2, 3, 4].map((page) => ({

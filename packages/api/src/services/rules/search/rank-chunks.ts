@@ -1,4 +1,5 @@
-import { extractConcepts, extractCues, type Concept } from "./concepts";
+import { extractCues, parseQuestion, type Concept } from "./concepts";
+import { calculateSemanticScores } from "./semantic-scores";
 import {
 	createSentenceIndex,
 	type IndexedChunk,
@@ -29,6 +30,8 @@ const WEIGHTS = {
 	sentence: 0.6,
 	/** Of the chunk's page, since a rule can depend on the text around it. */
 	page: 0.5,
+	/** Of the chunk's semantic score. */
+	semantic: 2,
 	/** For variants, tips and introductions, unless the question matches their heading. */
 	secondarySection: 0.7,
 };
@@ -88,8 +91,11 @@ function isSecondarySection({ headingTerms }: IndexedChunk): boolean {
 	return headingTerms.split(" ").some((term) => secondaryTerms.includes(term));
 }
 
-/** Adds to each chunk's score those of its heading, its best sentence and its page. */
-function scoreChunks(matchesByConcept: Matches[]): ScoredChunk[] {
+/** Adds to each chunk's score those of its heading, its best sentence and its page, and its semantic score. */
+function scoreChunks(
+	matchesByConcept: Matches[],
+	semanticScores: Map<IndexedChunk, number>,
+): ScoredChunk[] {
 	const sentenceScores = sumConceptScores(
 		matchesByConcept,
 		(sentence) => sentence,
@@ -110,12 +116,13 @@ function scoreChunks(matchesByConcept: Matches[]): ScoredChunk[] {
 		);
 	}
 
-	return [...chunkScores].map(([chunk, chunkScore]) => {
+	return [...semanticScores].map(([chunk, semanticScore]) => {
 		const score =
-			chunkScore +
+			(chunkScores.get(chunk) ?? 0) +
 			(headingScores.get(chunk) ?? 0) +
 			WEIGHTS.sentence * (maxSentenceScores.get(chunk) ?? 0) +
-			WEIGHTS.page * (pageScores.get(chunk.page) ?? 0);
+			WEIGHTS.page * (pageScores.get(chunk.page) ?? 0) +
+			WEIGHTS.semantic * semanticScore;
 		const isDemoted = !headingScores.has(chunk) && isSecondarySection(chunk);
 		return {
 			chunk,
@@ -134,7 +141,7 @@ function prioritizeDistinctPages(chunks: IndexedChunk[]): IndexedChunk[] {
 	return [...new Set([...firstChunkByPage.values(), ...chunks])];
 }
 
-/** A chunk matches if it has any one of the question's concepts. Cues only change the order. */
+/** Finds nothing unless some chunk has one of the question's concepts: a cue or a semantic score is not enough. */
 export function rankChunks({
 	question,
 	chunks,
@@ -145,7 +152,7 @@ export function rankChunks({
 	const index = createSentenceIndex(chunks);
 	const matchConcept = (concept: Concept): Matches =>
 		findMatches(concept, index, chunks.length);
-	const concepts = extractConcepts(question, index);
+	const { concepts, keywords } = parseQuestion(question, index);
 	const conceptMatches = concepts.map(matchConcept);
 	const cueMatches = extractCues(question).map(matchConcept);
 	const matchingChunks = new Set(
@@ -153,9 +160,16 @@ export function rankChunks({
 			[...matches.keys()].map(({ chunk }) => chunk),
 		),
 	);
+	if (matchingChunks.size === 0) return { positions: [], concepts };
 
-	const results = scoreChunks([...conceptMatches, ...cueMatches])
-		.filter(({ chunk }) => matchingChunks.has(chunk))
+	const semanticScores = calculateSemanticScores(keywords, index);
+	const isRelevant = ({ chunk }: ScoredChunk): boolean =>
+		matchingChunks.has(chunk) || (semanticScores.get(chunk) ?? 0) > 0;
+	const results = scoreChunks(
+		[...conceptMatches, ...cueMatches],
+		semanticScores,
+	)
+		.filter(isRelevant)
 		.sort((left, right) => right.score - left.score);
 	const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
 	const rankedChunks = results

@@ -1,4 +1,8 @@
 import type { Chunk } from "../pdf/chunks";
+import {
+	createSimilaritySearch,
+	type FindSimilarTerms,
+} from "./term-similarity";
 
 export type IndexedChunk = Pick<
 	Chunk,
@@ -6,19 +10,28 @@ export type IndexedChunk = Pick<
 >;
 
 export interface Sentence {
+	/** The index in `SentenceIndex.sentences`. */
+	id: number;
 	chunk: IndexedChunk;
 	isHeading: boolean;
 	/** Padded with a space on each side, so that ` ${phrase} ` matches whole terms only. */
 	terms: string;
+	/** The number of distinct terms. */
+	termCount: number;
 }
 
 export interface SentenceIndex {
+	sentences: Sentence[];
+	/** The sum of the sentences' `termCount`. */
+	termCount: number;
 	/** `phrase` is one or more terms, separated by spaces. */
 	findSentences(phrase: string): Sentence[];
+	findSimilarTerms: FindSimilarTerms;
 }
 
 /** Builds an inverted index in which each chunk's heading counts as one of its sentences. */
 export function createSentenceIndex(chunks: IndexedChunk[]): SentenceIndex {
+	const sentences: Sentence[] = [];
 	const sentencesByTerm = new Map<string, Sentence[]>();
 
 	function addSentence(
@@ -26,8 +39,17 @@ export function createSentenceIndex(chunks: IndexedChunk[]): SentenceIndex {
 		terms: string,
 		isHeading: boolean,
 	): void {
-		const sentence = { chunk, isHeading, terms: ` ${terms} ` };
-		for (const term of new Set(terms.split(" "))) {
+		if (terms === "") return;
+		const distinctTerms = new Set(terms.split(" "));
+		const sentence = {
+			id: sentences.length,
+			chunk,
+			isHeading,
+			terms: ` ${terms} `,
+			termCount: distinctTerms.size,
+		};
+		sentences.push(sentence);
+		for (const term of distinctTerms) {
 			const postings = sentencesByTerm.get(term);
 			if (postings) postings.push(sentence);
 			else sentencesByTerm.set(term, [sentence]);
@@ -39,12 +61,19 @@ export function createSentenceIndex(chunks: IndexedChunk[]): SentenceIndex {
 		for (const terms of chunk.terms.split("\n"))
 			addSentence(chunk, terms, false);
 	}
-	sentencesByTerm.delete("");
+
+	const termsByFrequency = [...sentencesByTerm]
+		.sort(([, left], [, right]) => right.length - left.length)
+		.map(([term]) => term);
 
 	return {
+		sentences,
+		termCount: sentences.reduce((total, { termCount }) => total + termCount, 0),
+		findSimilarTerms: createSimilaritySearch(termsByFrequency),
 		findSentences(phrase) {
 			const [firstTerm = ""] = phrase.split(" ");
 			const postings = sentencesByTerm.get(firstTerm) ?? [];
+			if (phrase === firstTerm) return postings;
 			return postings.filter(({ terms }) => terms.includes(` ${phrase} `));
 		},
 	};
