@@ -10,6 +10,8 @@ const MAX_PASSAGES = 5;
 const inThread = createThreadPool("ranking", {
 	maxThreads: 1,
 	idleTimeout: 15 * 60_000,
+	// Each question builds a short-lived index. Without limits V8 grows the heap instead of collecting it.
+	resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 12 },
 });
 
 /** The passages that match `question`, best first. */
