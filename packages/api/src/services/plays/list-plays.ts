@@ -28,10 +28,13 @@ const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
 const CURSOR = `concat_ws('_', to_char(sort_day, 'YYYY-MM-DD'), ${isoTime("logged_at")}, id)`;
 
+// A lookup for each id. With `id = ANY`, the planner also scans the index of all the viewer's plays for every batch.
 const BATCH_JSON = jsonRows(`
 	SELECT ${PLAY_COLUMNS},
 		CASE WHEN p.created_by <> $viewerId THEN ${publicProfileJson("p.created_by")} END AS "taggedBy"
-	FROM (${visiblePlays("AND p.id = ANY ($ids::uuid[])")}) p ${NEWEST_FIRST}`);
+	FROM unnest($ids::uuid[]) WITH ORDINALITY AS batch (play_id, play_index),
+		LATERAL (${visiblePlays("AND p.id = batch.play_id")}) p
+	ORDER BY play_index`);
 
 function parseCursor(cursor: string): Record<string, string> {
 	const parts = cursorParts.safeParse(cursor.split("_"));
