@@ -4,7 +4,12 @@ import fc from "fast-check";
 import { beforeEach, describe, expect, it } from "vitest";
 import { createBgStatsExport } from "../support/bgstats-export";
 import { download, unzip } from "../support/exports";
-import { importFile, startFileImport, undoImport } from "../support/run-import";
+import {
+	followImport,
+	importFile,
+	startFileImport,
+	undoImport,
+} from "../support/run-import";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();
@@ -66,6 +71,30 @@ describe("authorization", () => {
 		await expect(
 			ben.call(importRoutes.startImport, { body: { uploadId } }),
 		).rejects.toMatchObject({ status: 404 });
+	});
+});
+
+describe("an upload that has been previewed", () => {
+	const uploadCsv = (csv) =>
+		ana.call(importRoutes.uploadImportFile, {
+			file: new File([csv], "games.csv"),
+		});
+	const importUpload = async (body) =>
+		followImport(ana, await ana.call(importRoutes.startImport, { body }));
+
+	it("is imported with the request's mapping, not the previewed one", async () => {
+		const { uploadId } = await uploadCsv("Name\nAzul");
+		const job = await importUpload({
+			uploadId,
+			mapping: { status: "wishlist" },
+		});
+		expect(job.counts).toMatchObject({ owned: 0, wishlist: 1 });
+	});
+
+	it("is not replaced by a later upload of the same name", async () => {
+		const { uploadId } = await uploadCsv("Name\nAzul");
+		await uploadCsv("Name\nJaipur\nWingspan");
+		expect(await importUpload({ uploadId })).toMatchObject({ added: 1 });
 	});
 });
 

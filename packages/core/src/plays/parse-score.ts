@@ -6,6 +6,7 @@ export type ParsedScore =
 
 export const LONGEST_SUM = 500;
 
+const DIGITS_ONLY = /^\d+$/;
 const MINUS_SIGNS = /[−–—]/g;
 const TERM = /^([+-]?)\s*(\d+\.?\d*|\.\d+)$/;
 
@@ -15,7 +16,16 @@ export function parseScore(text: string): ParsedScore {
 	if (typed === "") return { kind: "blank" };
 	if (typed.length > LONGEST_SUM) return { kind: "unreadable" };
 
-	const terms = typed
+	const terms = DIGITS_ONLY.test(typed) ? [Number(typed)] : readTerms(typed);
+	const value = sumScores(terms);
+	const inRange = [...terms, value].every(
+		(term) => Math.abs(term) <= limits.score,
+	);
+	return inRange ? { kind: "score", value } : { kind: "unreadable" };
+}
+
+function readTerms(sum: string): number[] {
+	return sum
 		.normalize("NFKC")
 		.replace(MINUS_SIGNS, "-")
 		.replaceAll(",", ".")
@@ -23,11 +33,6 @@ export function parseScore(text: string): ParsedScore {
 		.replace(/[+-]$/, "")
 		.split(/(?=[+-])/)
 		.map(readTerm);
-	const value = sumScores(terms);
-	const inRange = [...terms, value].every(
-		(term) => Math.abs(term) <= limits.score,
-	);
-	return inRange ? { kind: "score", value } : { kind: "unreadable" };
 }
 
 function readTerm(term: string): number {

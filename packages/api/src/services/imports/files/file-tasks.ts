@@ -2,14 +2,18 @@ import type { ImportPreview } from "@lidlift/core/shapes/import-preview";
 import { serialize } from "node:v8";
 import { constants, deflateSync } from "node:zlib";
 import type { CleanItem } from "../prepare/clean-item";
-import { prepareBatch, ROW_KEY } from "../prepare/prepare-batch";
+import {
+	prepareBatch,
+	ROW_KEY,
+	type CleanBatch,
+} from "../prepare/prepare-batch";
 import type { SummaryParts } from "../summary";
 import { inChunks } from "../turn";
 import { readSourceFile, type SourceFile } from "./read-source-file";
 
 const PREVIEW_ROWS = 5;
 
-export type FilePreview = Omit<ImportPreview, "uploadId" | "name">;
+type FilePreview = Omit<ImportPreview, "uploadId" | "name">;
 
 /** Serialized and compressed in chunks, so that the main thread deserializes and holds one chunk's objects at a time. */
 export interface Packed {
@@ -25,12 +29,9 @@ export interface PackedFile {
 	summary: SummaryParts;
 }
 
-export type FileInspection = Pick<ImportPreview, "source" | "sheet">;
-
-/** Validates `file` without preparing its rows, which is most of a preview's cost. */
-export async function inspectFile(file: SourceFile): Promise<FileInspection> {
-	const { source, sheet } = await readSourceFile(file);
-	return { source, sheet };
+export interface ParsedFile {
+	preview: FilePreview;
+	packed: PackedFile;
 }
 
 /** Keeps the first row of each game. `prepareBatch` sorts owned copies first. */
@@ -42,13 +43,13 @@ function removeDuplicateCopies(items: CleanItem[]): CleanItem[] {
 	return [...itemsByGame.values()];
 }
 
-export async function previewFile(file: SourceFile): Promise<FilePreview> {
-	const { source, batch, sheet } = await readSourceFile(file);
-	const { items: rows, plays, summary } = prepareBatch(batch);
+function previewBatch({
+	items: rows,
+	plays,
+	summary,
+}: CleanBatch): Omit<FilePreview, "source" | "sheet"> {
 	const items = removeDuplicateCopies(rows);
 	return {
-		source,
-		sheet,
 		counts: {
 			owned: items.filter((item) => item.status === "owned").length,
 			wishlist: items.filter((item) => item.status === "wishlist").length,
@@ -91,10 +92,7 @@ function pack(things: unknown[]): Packed {
 	};
 }
 
-export async function packFile(file: SourceFile): Promise<PackedFile> {
-	const { items, plays, summary } = prepareBatch(
-		(await readSourceFile(file)).batch,
-	);
+function packBatch({ items, plays, summary }: CleanBatch): PackedFile {
 	return {
 		items: pack(items),
 		rowKeys: pack(
@@ -107,5 +105,14 @@ export async function packFile(file: SourceFile): Promise<PackedFile> {
 			key && photo ? { key, name: photo, gameName: game.name } : [],
 		),
 		summary,
+	};
+}
+
+export async function parseFile(file: SourceFile): Promise<ParsedFile> {
+	const { source, batch, sheet } = await readSourceFile(file);
+	const cleanBatch = prepareBatch(batch);
+	return {
+		preview: { source, sheet, ...previewBatch(cleanBatch) },
+		packed: packBatch(cleanBatch),
 	};
 }

@@ -1,3 +1,4 @@
+import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
 import { deserialize } from "node:v8";
 import { inflateSync } from "node:zlib";
 import { requestUnmatchedLookups } from "../games/link-by-external-id";
@@ -10,8 +11,8 @@ import { claimKeyedPlays } from "../plays/play-keys";
 import { UNREADABLE_PHOTO } from "../skip-reasons";
 import type { Turn } from "../turn";
 import type { Packed, PackedFile } from "./file-tasks";
-import { runFileTask } from "./file-thread";
-import type { SourceFile } from "./read-source-file";
+import { parseUpload } from "./parse-upload";
+import { withUpload } from "./uploads";
 
 async function saveChunks<T>(
 	attempt: Attempt,
@@ -54,20 +55,19 @@ async function savePhotos(
 
 export async function importFile(
 	attempt: Attempt,
-	file: SourceFile,
+	uploadId: string,
+	choices: MappingChoices,
 ): Promise<void> {
+	const { context, signal } = attempt;
 	await attempt.report("read");
-	const packed = await runFileTask(
-		attempt.context,
-		"packFile",
-		file,
-		attempt.signal,
-	);
+	const { packed } = await parseUpload(context, uploadId, { choices }, signal);
 	attempt.summary.include(packed.summary);
 	await saveChunks(attempt, packed.items, importItems, "games");
 	await saveChunks(attempt, packed.rowKeys, claimKeyedPlays);
 	await saveChunks(attempt, packed.plays, importPlays, "plays");
 	if (packed.photos.length > 0)
-		await savePhotos(attempt, file.path, packed.photos);
+		await withUpload(context.db, uploadId, (path) =>
+			savePhotos(attempt, path, packed.photos),
+		);
 	await requestUnmatchedLookups(attempt);
 }

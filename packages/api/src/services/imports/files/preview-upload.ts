@@ -4,23 +4,27 @@ import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Context } from "../../../context";
 import type { UploadedFile } from "../../../http/read-body";
 import { runFileTask } from "./file-thread";
-import { requireUpload, storeUpload, withUpload } from "./uploads";
+import { cacheParsedFile, parseUpload } from "./parse-upload";
+import { requireUpload, storeUpload } from "./uploads";
 
 /** Stores `file` if it can be parsed, and returns its preview. */
 export async function receiveUpload(
 	context: Context,
 	importer: Profile,
 	file: UploadedFile,
+	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
-	const preview = await runFileTask(context, "previewFile", {
+	const parsedFile = await runFileTask(context, "parseFile", {
 		path: file.path,
-		choices: {},
+		choices,
 		importer,
 	});
+	const { preview } = parsedFile;
 	const { id, name } = await storeUpload(context.db, file, {
 		profileId: importer.id,
 		source: preview.source,
 	});
+	cacheParsedFile(context, id, { choices, parsedFile });
 	return { ...preview, uploadId: id, name };
 }
 
@@ -31,8 +35,9 @@ export async function previewUpload(
 	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
 	const { name } = await requireUpload(context.db, importer.id, uploadId);
-	const preview = await withUpload(context.db, uploadId, (path) =>
-		runFileTask(context, "previewFile", { path, choices, importer }),
-	);
+	const { preview } = await parseUpload(context, uploadId, {
+		choices,
+		importer,
+	});
 	return { ...preview, uploadId, name };
 }

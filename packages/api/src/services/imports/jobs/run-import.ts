@@ -5,7 +5,7 @@ import { literal } from "sequelize";
 import type { Context } from "../../../context";
 import { readBggUser } from "../../bgg/read-bgg-user";
 import { importFile } from "../files/import-file";
-import { uploadGone, withUpload } from "../files/uploads";
+import { uploadGone } from "../files/uploads";
 import { Attempt } from "./attempt";
 
 export const UNDER_WAY: ImportJobRow["state"][] = ["queued", "running"];
@@ -16,9 +16,7 @@ function readSource(
 ): Promise<void> {
 	if (source === "bgg") return readBggUser(attempt, name);
 	if (!uploadId) throw uploadGone();
-	return withUpload(attempt.context.db, uploadId, (path) =>
-		importFile(attempt, { path, choices: mapping ?? {} }),
-	);
+	return importFile(attempt, uploadId, mapping ?? {});
 }
 
 /** A Refusal fails the job. Any other error is left to the queue, which starts another attempt. */

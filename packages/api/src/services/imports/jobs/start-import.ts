@@ -10,14 +10,8 @@ import type { Context } from "../../../context";
 import { requireFile, type UploadedFile } from "../../../http/read-body";
 import { enqueue } from "../../../jobs/define-job";
 import { lockProfile } from "../../profile/lock-profile";
-import type { FileInspection } from "../files/file-tasks";
-import { runFileTask } from "../files/file-thread";
-import {
-	requireUpload,
-	storeUpload,
-	uploadGone,
-	withUpload,
-} from "../files/uploads";
+import { previewUpload, receiveUpload } from "../files/preview-upload";
+import { requireUpload, uploadGone } from "../files/uploads";
 import { bggImportJob, fileImportJob } from "../import-jobs";
 import { canRetry, readImport, requireImport } from "./read-imports";
 import { UNDER_WAY } from "./run-import";
@@ -83,26 +77,11 @@ async function resolveUpload(
 	{ uploadId, mapping = {} }: Request,
 	file: UploadedFile | undefined,
 ): Promise<Pick<ImportPreview, "uploadId" | "name" | "source" | "sheet">> {
-	const { db } = context;
-	const inspectPath = (path: string): Promise<FileInspection> =>
-		runFileTask(context, "inspectFile", {
-			path,
-			choices: mapping,
-			importer: viewer,
-		});
-
-	if (file || !uploadId) {
-		const newFile = requireFile(file);
-		const { source, sheet } = await inspectPath(newFile.path);
-		const { id, name } = await storeUpload(db, newFile, {
-			profileId: viewer.id,
-			source,
-		});
-		return { uploadId: id, name, source, sheet };
-	}
-	const { name, source } = await requireUpload(db, viewer.id, uploadId);
+	if (file || !uploadId)
+		return receiveUpload(context, viewer, requireFile(file), mapping);
+	const { name, source } = await requireUpload(context.db, viewer.id, uploadId);
 	if (source !== "csv") return { uploadId, name, source, sheet: null };
-	return { uploadId, name, ...(await withUpload(db, uploadId, inspectPath)) };
+	return previewUpload(context, viewer, uploadId, mapping);
 }
 
 export async function startImport(

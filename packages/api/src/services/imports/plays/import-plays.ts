@@ -5,9 +5,10 @@ import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
 import type { Turn } from "../turn";
 import { fillPlay } from "./fill-play";
 import { findTwins } from "./find-twins";
-import { savePlays, type HeldPlay } from "./held-plays";
+import type { HeldPlay } from "./held-plays";
 import { saveKeyedPlays, type KeyedPlay } from "./play-keys";
 import { receivePlays } from "./receive-plays";
+import { insertPlays, updatePlays } from "./save-plays";
 
 async function keepForUndo(
 	{ db, jobId, summary }: Turn,
@@ -50,7 +51,8 @@ export async function importPlays(
 		unknown.map(({ play, newKeys }) => ({ play, keys: newKeys })),
 	);
 
-	const saved: Play[] = [];
+	const newPlays: Play[] = [];
+	const filledPlays: Play[] = [];
 	const unfilled = new Map<string, HeldPlay>();
 	const keyed: KeyedPlay[] = [];
 	for (const { source, play, newKeys, held = twins.get(play) } of arrivals) {
@@ -62,7 +64,7 @@ export async function importPlays(
 			})),
 		);
 		if (!held) {
-			saved.push(play);
+			newPlays.push(play);
 			turn.counts.plays += 1;
 			continue;
 		}
@@ -75,10 +77,11 @@ export async function importPlays(
 			!unfilled.has(held.id) &&
 			fillPlay(held, omitNotesIfTagged(turn, held, play));
 		if (!filled) continue;
-		saved.push(filled);
+		filledPlays.push(filled);
 		unfilled.set(held.id, held);
 	}
-	await savePlays(turn.db, saved);
+	await insertPlays(turn.db, newPlays);
+	await updatePlays(turn.db, filledPlays);
 	await saveKeyedPlays(turn, keyed);
 	await keepForUndo(turn, [...unfilled.values()]);
 }

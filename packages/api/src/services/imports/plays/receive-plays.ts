@@ -61,13 +61,20 @@ export async function receivePlays(
 	const playIdOf = (key: string) =>
 		(originals.get(key) ?? keyed.get(key))?.playId ?? deriveId(turn.jobId, key);
 	return open.map(({ source, held }) => {
-		const { keys, game, expansions, seats, photo, ...details } = source;
+		const { keys, game, expansions, seats } = source;
 		const play: Play = {
-			...details,
 			id: playIdOf(keys[0] as string),
 			createdBy: viewer.id,
 			gameId: held?.gameId ?? gameIdOf(game),
+			playedOn: source.playedOn,
 			loggedAt: source.loggedAt as string,
+			durationMin: source.durationMin,
+			place: source.place,
+			notes: source.notes,
+			rule: source.rule,
+			unfinished: source.unfinished,
+			nobodyWon: source.nobodyWon,
+			categories: source.categories,
 			expansionIds: [...new Set(expansions.map(gameIdOf))],
 			roundOf:
 				source.roundOf && !keys.includes(source.roundOf)

@@ -1,7 +1,8 @@
 import type { Database } from "@lidlift/db/database";
 import { isDeepStrictEqual } from "node:util";
 import { FILLED_FIELD_GROUPS } from "../plays/fill-play";
-import { lockPlays, savePlays, type HeldPlay } from "../plays/held-plays";
+import { lockPlays, type HeldPlay } from "../plays/held-plays";
+import { updatePlays } from "../plays/save-plays";
 import { CHUNK_SIZE } from "../turn";
 import type { Undoing } from "./undoing";
 
@@ -111,7 +112,7 @@ export async function restoreFilledPlays(undoing: Undoing): Promise<number> {
 				before: revertFill(fill.before, before, after),
 			});
 	}
-	await savePlays(db, restoredPlays);
+	await updatePlays(db, restoredPlays);
 	await removeAddedSeats(db, restoredPlays);
 	await updateFills(db, rebasedFills);
 	return fills.length;
