@@ -13,7 +13,7 @@ import { HistoryView } from "./history/history-view";
 import { NoPlays } from "./history/no-plays";
 import { DraftList } from "./log/draft-list";
 import { StatsView } from "./stats/stats-view";
-import { usePlaysParams, type PlaysViewProps } from "./use-plays-params";
+import { usePlaysParams, type PlaysContentProps } from "./use-plays-params";
 
 const views = [
 	{ value: "history", label: "History", Content: HistoryView },
@@ -25,7 +25,8 @@ const views = [
 const SelectedView = memo(function SelectedView({
 	params,
 	change,
-}: PlaysViewProps) {
+	plays,
+}: PlaysContentProps) {
 	const { value, Content } =
 		views.find((view) => view.value === params.view) ?? views[0];
 	return (
@@ -37,13 +38,15 @@ const SelectedView = memo(function SelectedView({
 				onChange={(view) => change({ view })}
 				className={useWide() ? "w-[420px]" : undefined}
 			/>
-			<Content params={params} change={change} />
+			<Content params={params} change={change} plays={plays} />
 		</>
 	);
 });
 
 function PlaysViews(): ReactNode {
-	return <SelectedView {...usePlaysParams()} />;
+	// Read outside the memo, so that the navigation after a save renders the new play at once.
+	const plays = useLibrary((library) => library.plays);
+	return <SelectedView {...usePlaysParams()} plays={plays} />;
 }
 
 export function PlaysScreen(): ReactNode {

@@ -1,4 +1,5 @@
 import { useUrlParams } from "@/lib/use-url-params";
+import type { Play } from "@lidlift/core/shapes/play";
 import { readPeriod } from "@lidlift/core/stats/period";
 import { useMemo } from "react";
 
@@ -10,6 +11,10 @@ export type PlaysParams = Record<
 export interface PlaysViewProps {
 	params: PlaysParams;
 	change: (changes: Partial<PlaysParams>) => void;
+}
+
+export interface PlaysContentProps extends PlaysViewProps {
+	plays: readonly Play[];
 }
 
 /** The Plays tab's state in the URL query. History (`period`) and Stats (`stats`) have separate periods. */

@@ -1,5 +1,4 @@
 import { useLookAlikes } from "@/features/friends/look-alikes/use-look-alikes";
-import { useLibrary } from "@/lib/library/use-library";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { formatCount, plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
@@ -12,13 +11,16 @@ import { View } from "react-native";
 import { LatestBests } from "../bests/latest-bests";
 import { usePersonalBests } from "../bests/use-personal-bests";
 import { RecentActivity } from "../stats/recent-activity";
-import { historyWith, type PlaysViewProps } from "../use-plays-params";
+import { historyWith, type PlaysContentProps } from "../use-plays-params";
 import { HistoryFilters } from "./history-filters";
 import { HistoryList } from "./history-list";
 import { useVisiblePlays } from "./use-visible-plays";
 
-export function HistoryView({ params, change }: PlaysViewProps): ReactNode {
-	const plays = useLibrary((library) => library.plays);
+export function HistoryView({
+	params,
+	change,
+	plays,
+}: PlaysContentProps): ReactNode {
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
 	const { lookAlikes } = useLookAlikes();
