@@ -4,8 +4,6 @@ import type { Platform } from "./platform";
 
 // Not AsyncStorage: in a browser that is localStorage, which holds about 5 MB.
 const store = createStore("lidlift", "library");
-// Opens the database while the app starts. If that fails, the first real read reports the error.
-keys(store).catch(() => undefined);
 
 /** A page on plain HTTP has no locks. Two tabs may then send one edit, which the server applies once. */
 async function runWithLock<Result>(

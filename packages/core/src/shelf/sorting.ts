@@ -31,10 +31,14 @@ export function sortShelf(
 	order: ShelfOrder,
 ): ShelfGame[] {
 	const compare = comparers[order];
-	return [...items].sort(
-		(a, b) =>
-			compare(a, b) ||
-			byName(a.game, b.game) ||
-			(a.game.year ?? 0) - (b.game.year ?? 0),
-	);
+	// One key lookup per item instead of two per comparison.
+	return items
+		.map((item) => ({ item, key: sortKeyOf(item.game) }))
+		.sort(
+			(a, b) =>
+				compare(a.item, b.item) ||
+				compareText(a.key, b.key) ||
+				(a.item.game.year ?? 0) - (b.item.game.year ?? 0),
+		)
+		.map(({ item }) => item);
 }
