@@ -1,4 +1,8 @@
 // The entry point of one web chunk. Import it only through core-routes.ts.
+
+// Builds the edits' zod shapes during the preload, instead of at the first save.
+import "@lidlift/sync/queue/edit-routes";
+
 export { AboutScreen } from "@/features/account/about-screen";
 export { SettingsScreen } from "@/features/account/settings-screen";
 export { YouScreen } from "@/features/account/you-screen";

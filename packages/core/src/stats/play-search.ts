@@ -6,38 +6,55 @@ import type { Play } from "../shapes/play";
 /** Returns the plays in which each word of `query` occurs in the game, the place, the notes or a player's name. */
 export type PlaySearch = (query: string) => readonly Play[];
 
+type SearchSource = Pick<Library, "plays" | "games" | "people">;
+
+/** One distinct name, place or note. */
+interface IndexEntry {
+	normalizedText: string;
+	playIndexes: number[];
+}
+
+function buildIndex({ plays, games, people }: SearchSource): IndexEntry[] {
+	const entriesByText = new Map<string, IndexEntry>();
+
+	function addText(text: string | null | undefined, playIndex: number): void {
+		if (!text) return;
+		const entry = entriesByText.get(text);
+		if (entry) entry.playIndexes.push(playIndex);
+		else
+			entriesByText.set(text, {
+				normalizedText: nameKey(text),
+				playIndexes: [playIndex],
+			});
+	}
+
+	plays.forEach((play, playIndex) => {
+		addText(games.get(play.gameId)?.name, playIndex);
+		addText(play.place, playIndex);
+		addText(play.notes, playIndex);
+		for (const player of play.participants)
+			addText(seatName(player, people), playIndex);
+	});
+	return [...entriesByText.values()];
+}
+
 /** Builds the search index, which takes far longer than a search. Reuse the result between keystrokes. */
-export function createPlaySearch({
-	plays,
-	games,
-	people,
-}: Pick<Library, "plays" | "games" | "people">): PlaySearch {
-	const normalizedFields = new Map<string, string>();
+export function createPlaySearch(source: SearchSource): PlaySearch {
+	const { plays } = source;
+	const entries = buildIndex(source);
 
-	function normalizeField(field: string | null | undefined): string {
-		if (!field) return "";
-		const normalizedField = normalizedFields.get(field) ?? nameKey(field);
-		normalizedFields.set(field, normalizedField);
-		return normalizedField;
+	/** Has a 1 at the index of each play that contains `word`. */
+	function createMask(word: string): Uint8Array {
+		const mask = new Uint8Array(plays.length);
+		for (const { normalizedText, playIndexes } of entries) {
+			if (!normalizedText.includes(word)) continue;
+			for (const playIndex of playIndexes) mask[playIndex] = 1;
+		}
+		return mask;
 	}
 
-	// A query word has no spaces, so it cannot match across two fields.
-	function getSearchText(play: Play): string {
-		return [
-			games.get(play.gameId)?.name,
-			play.place,
-			play.notes,
-			...play.participants.map((player) => seatName(player, people)),
-		]
-			.map(normalizeField)
-			.join(" ");
-	}
-
-	const entries = plays.map((play) => ({ play, text: getSearchText(play) }));
 	return (query) => {
-		let matches = entries;
-		for (const word of foldName(query).split(" "))
-			matches = matches.filter(({ text }) => text.includes(word));
-		return matches.map(({ play }) => play);
+		const masks = foldName(query).split(" ").map(createMask);
+		return plays.filter((_play, index) => masks.every((mask) => mask[index]));
 	};
 }

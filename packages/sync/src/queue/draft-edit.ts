@@ -5,6 +5,7 @@ import { Refusal } from "@lidlift/core/refusal";
 import { checkInput } from "@lidlift/core/routes/check-input";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { applyEdit } from "../reducer/apply-edit";
+import { findPlay } from "../reducer/find-play";
 import type { LocalLibrary } from "../reducer/local-library";
 import { editRoutes, type EditName } from "./edit-routes";
 import { EDIT_FORMAT, type Known, type QueuedEdit } from "./queued-edit";
@@ -27,7 +28,7 @@ function giveIds({ name, input }: QueuedEdit, newId: () => string): void {
 /** A later snapshot may lack any of these, as when a housemate removes the game. */
 function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	const playId = playIdOf(edit);
-	const shown = playId && library.plays.find(({ id }) => id === playId);
+	const shown = playId && findPlay(library.plays, playId);
 	// A photo that waits is large, and only a restore, which is given its play, needs it.
 	const play =
 		edit.known.play ?? (shown ? { ...shown, photoUrl: null } : undefined);

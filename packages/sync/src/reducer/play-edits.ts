@@ -7,6 +7,7 @@ import {
 import { renameGuest } from "@lidlift/core/records/rename-guest";
 import { notFound } from "@lidlift/core/refusal";
 import type { Play } from "@lidlift/core/shapes/play";
+import { findPlay } from "./find-play";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
 
 function isOwn({ account }: LocalLibrary, play: Play): boolean {
@@ -14,7 +15,7 @@ function isOwn({ account }: LocalLibrary, play: Play): boolean {
 }
 
 function requireOwnPlay(library: LocalLibrary, playId: string): Play {
-	const play = library.plays.find(({ id }) => id === playId);
+	const play = findPlay(library.plays, playId);
 	if (!play) throw notFound("Play");
 	if (!isOwn(library, play)) throw notYourPlay();
 	return play;
@@ -40,8 +41,7 @@ function withPlay(library: LocalLibrary, play: Play): LocalLibrary {
 
 /** After a lost reply the snapshot may hold the play already, and in a later state. */
 function withNewPlay(library: LocalLibrary, play: Play): LocalLibrary {
-	const isThere = library.plays.some(({ id }) => id === play.id);
-	return isThere ? library : insertPlay(library, play);
+	return findPlay(library.plays, play.id) ? library : insertPlay(library, play);
 }
 
 function withPhoto(

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import type { CSSProperties, ReactNode } from "react";
 import type { TextElementProps } from "../lib/text-element-props";
 
 /** A plain element, because react-native-web's Text sets up gestures, layout events and styles for every instance. */
@@ -15,6 +15,10 @@ export function TextElement({
 }: TextElementProps): ReactNode {
 	const Element = level ? (`h${level}` as const) : "span";
 	const isClamped = numberOfLines > 1;
+	const cssStyle: CSSProperties = { ...style };
+	// Without a unit, CSS multiplies the line height by the font size.
+	if (style?.lineHeight) cssStyle.lineHeight = `${style.lineHeight}px`;
+	if (isClamped) cssStyle.WebkitLineClamp = numberOfLines;
 	return (
 		<Element
 			dir="auto"
@@ -25,11 +29,7 @@ export function TextElement({
 				selectable && "select-text",
 				className,
 			)}
-			style={{
-				...style,
-				lineHeight: style?.lineHeight && `${style.lineHeight}px`,
-				WebkitLineClamp: isClamped ? numberOfLines : undefined,
-			}}
+			style={cssStyle}
 			{...props}
 		/>
 	);

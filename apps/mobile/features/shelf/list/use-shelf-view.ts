@@ -14,6 +14,7 @@ import { sortShelf } from "@lidlift/core/shelf/sorting";
 import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
 import { useDeferredValue, useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
+import { useFocusedValue } from "@/lib/use-focused-value";
 import { useUrlParams } from "@/lib/use-url-params";
 
 export interface ViewedShelf {
@@ -34,8 +35,8 @@ export function useShelfView(): ViewedShelf {
 	const [params, setParams] = useUrlParams();
 	const view = useMemo(() => viewFromParams(params), [params]);
 
-	// Deferred, so that saving a play does not wait for the shelf behind it.
-	const deferredPlays = useDeferredValue(plays);
+	// Saving a play must not wait for the shelf behind it, nor returning to the shelf for the new counts.
+	const deferredPlays = useDeferredValue(useFocusedValue(plays));
 	const tallies = useMemo(() => tallyPlays(deferredPlays), [deferredPlays]);
 	const lists = useMemo(() => {
 		// In name order, so that a later sort meets its ties already ordered.
