@@ -19,10 +19,11 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 	return (
 		<Box
 			aria-hidden
-			className="relative aspect-square"
+			className="relative"
 			style={{
 				width: size ?? "100%",
 				height: size,
+				aspectRatio: 1,
 				backgroundColor: ground,
 			}}
 		>

@@ -5,6 +5,7 @@ export interface BoxProps {
 	style?: {
 		width?: number | `${number}%`;
 		height?: number;
+		aspectRatio?: number;
 		backgroundColor?: string;
 	};
 	accessible?: boolean;
