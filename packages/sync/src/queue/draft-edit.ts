@@ -67,7 +67,7 @@ function validateNewEdit(edit: QueuedEdit, before: LocalLibrary): void {
 		);
 	if (!seatsOf(edit).length) return;
 	const playId = playIdOf(edit);
-	const play = after.plays.find(({ id }) => id === playId);
+	const play = playId && findPlay(after.plays, playId);
 	const tagged = play ? newlyTagged(play, edit.known.play) : [];
 	if (tagged.some((id) => before.people.get(id)?.isFriend === false))
 		throw cannotTag();

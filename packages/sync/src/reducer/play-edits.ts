@@ -84,7 +84,7 @@ export const playEdits: Reducers<
 
 	removeDuplicatePlay(library, { input: { params, body } }) {
 		const updated = withoutPlay(library, params.id);
-		if (!updated.plays.some(({ id }) => id === body.keptPlayId))
+		if (!findPlay(updated.plays, body.keptPlayId))
 			throw createLastCopyRefusal();
 		return updated;
 	},

@@ -134,16 +134,15 @@ export async function writeSnapshot(
 	storage: ProfileStorage,
 	{ parts, months, etag, pulledAt }: Snapshot,
 ): Promise<boolean> {
-	const names = PART_NAMES;
 	const entries = new Map([
-		...names.map((name): [string, unknown] => [
+		...PART_NAMES.map((name): [string, unknown] => [
 			partKey(name, parts[name].digest),
 			parts[name],
 		]),
 		...pagesOf(months ?? []),
 	]);
 	const digests = Object.fromEntries(
-		names.map((name) => [name, parts[name].digest]),
+		PART_NAMES.map((name) => [name, parts[name].digest]),
 	) as Manifest["parts"];
 	const index = {
 		parts: digests,

@@ -1,5 +1,6 @@
 import type { Play } from "@lidlift/core/shapes/play";
 import { playValues } from "@lidlift/forms/play/play-values";
+import { findPlay } from "@lidlift/sync/reducer/find-play";
 import { useCallback } from "react";
 import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
@@ -31,7 +32,7 @@ function isResumable(
 	{ values, original }: PlayDraft,
 	plays: readonly Play[],
 ): boolean {
-	const isSaved = plays.some((play) => play.id === values.id);
+	const isSaved = findPlay(plays, values.id) !== undefined;
 	return original ? isSaved : !isSaved;
 }
 
