@@ -1,8 +1,10 @@
 import type { SettingsSource } from "@lidlift/env/settings";
 import express, { type Request, type RequestHandler } from "express";
 import {
+	JWKStore,
 	OAuth2Issuer,
 	OAuth2Service,
+	type JWK,
 	type MutableRedirectUri,
 	type MutableToken,
 } from "oauth2-mock-server";
@@ -10,6 +12,9 @@ import { listenLocally, type LocalSite } from "./listen-locally";
 import { escapeHtml, localPage } from "./local-page";
 
 const NAME = "Local ID";
+
+// RSA key generation is slow, and a test worker starts many providers.
+let signingKey: Promise<JWK> | undefined;
 
 /** The mock server approves at once, so this page stands before it and asks who is signing in. */
 const askWho: RequestHandler = ({ query }, response, next) => {
@@ -35,7 +40,8 @@ export async function startProvider(): Promise<
 	LocalSite & { settings: SettingsSource }
 > {
 	const issuer = new OAuth2Issuer();
-	await issuer.keys.generate("RS256");
+	signingKey ??= new JWKStore().generate("RS256");
+	await issuer.keys.add(await signingKey);
 	const claimsByCode = new Map<unknown, object>();
 	const service = new OAuth2Service(issuer)
 		.on(

@@ -25,6 +25,7 @@ export async function startMailbox(): Promise<Mailbox> {
 	const smtp = new SMTPServer({
 		disabledCommands: ["AUTH", "STARTTLS"],
 		disableReverseLookup: true,
+		greetingDelay: 0,
 		closeTimeout: 100,
 		onData(stream, { envelope }, done) {
 			simpleParser(stream).then(({ subject = "", text = "" }) => {
