@@ -8,6 +8,7 @@ import { photos } from "./migrations/0005-photos";
 import { imports } from "./migrations/0006-imports";
 import { rules } from "./migrations/0007-rules";
 import { barcodes } from "./migrations/0008-barcodes";
+import { alternateNames } from "./migrations/0009-alternate-names";
 
 const steps = {
 	"0001-library": library,
@@ -18,6 +19,7 @@ const steps = {
 	"0006-imports": imports,
 	"0007-rules": rules,
 	"0008-barcodes": barcodes,
+	"0009-alternate-names": alternateNames,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

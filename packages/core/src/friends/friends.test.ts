@@ -243,6 +243,13 @@ describe("listTonightGames", () => {
 		).toEqual([]);
 	});
 
+	test("does not let an expansion shorten its base game", () => {
+		const base = { ...catan, playMinutes: 120 };
+		const expansion = createExpansion("Catan: 5-6 Players", { playMinutes: 90 });
+		const { games } = listGames({ me: [base, expansion] }, { players: 5 });
+		expect(games).toMatchObject([{ game: { playMinutes: 120 } }]);
+	});
+
 	test("omits an expansion whose base game nobody owns", () => {
 		expect(
 			listGames({ me: [createExpansion("Catan: 5-6 Players")] }, { players: 5 })

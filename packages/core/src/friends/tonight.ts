@@ -77,6 +77,20 @@ function groupExpansionsByBaseId(
 	return groups;
 }
 
+/** An expansion can change the player range and lengthen `base`, but never shortens it. */
+function applyExpansion(base: Game, expansion: Game): Game {
+	const hasOwnRange =
+		expansion.minPlayers !== null || expansion.maxPlayers !== null;
+	return {
+		...base,
+		minPlayers: expansion.minPlayers ?? base.minPlayers,
+		maxPlayers: hasOwnRange ? expansion.maxPlayers : base.maxPlayers,
+		playMinutes:
+			base.playMinutes &&
+			Math.max(base.playMinutes, expansion.playMinutes ?? 0),
+	};
+}
+
 /** The ways to set up `base`, in order of preference: alone, then with an expansion that comes from the same shelf. */
 function listSetups(
 	base: PooledGame,
@@ -86,16 +100,10 @@ function listSetups(
 		ownerIds.some((id) => base.ownerIds.includes(id));
 	const expandedSetups = [...expansions]
 		.sort((a, b) => Number(hasSameOwner(b)) - Number(hasSameOwner(a)))
-		.map((expansion) => {
-			const { minPlayers, maxPlayers, playMinutes } = fillUnknownFacts(
-				expansion.game,
-				base.game,
-			);
-			return {
-				game: { ...base.game, minPlayers, maxPlayers, playMinutes },
-				requiredExpansion: expansion,
-			};
-		});
+		.map((expansion) => ({
+			game: applyExpansion(base.game, expansion.game),
+			requiredExpansion: expansion,
+		}));
 	return [{ game: base.game }, ...expandedSetups];
 }
 

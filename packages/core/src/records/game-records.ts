@@ -30,6 +30,7 @@ export function buildManualGame({
 		maxPlayers: null,
 		playMinutes: null,
 		difficulty: null,
+		alternateNameWords: [],
 		barcodes: [],
 		coverUrl: null,
 		isExpansion: false,

@@ -24,6 +24,8 @@ export type GameFacts = z.infer<typeof gameFacts>;
 export const game = gameFacts.extend({
 	id,
 	externalId: externalId.nullable(),
+	/** The normalized words of the game's other titles that `name` lacks. A snapshot cached by 1.0 has none. */
+	alternateNameWords: z.array(z.string()).optional(),
 	barcodes: z.array(z.string()),
 	/** The first of baseGameIds. */
 	expansionOfId: id.nullable(),

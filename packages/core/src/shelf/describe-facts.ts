@@ -9,12 +9,17 @@ function describePlayers({ minPlayers, maxPlayers }: GameFacts): string | null {
 		: `${minPlayers}–${maxPlayers}`;
 }
 
+/** Rounds to the one decimal place that the app displays. */
+export function roundDifficulty(difficulty: number): number {
+	return Math.round(difficulty * 10) / 10;
+}
+
 /** "2–4 · 45 min · 1.8/5", without whatever is not known. */
 export function describeFacts(game: GameFacts): string {
 	return [
 		describePlayers(game),
 		game.playMinutes && `${game.playMinutes} min`,
-		game.difficulty && `${game.difficulty.toFixed(1)}/5`,
+		game.difficulty && `${roundDifficulty(game.difficulty).toFixed(1)}/5`,
 	]
 		.filter(Boolean)
 		.join(" · ");

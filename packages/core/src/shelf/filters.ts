@@ -1,5 +1,6 @@
 import { tagKey } from "../records/tags";
 import type { GameFacts } from "../shapes/game";
+import { roundDifficulty } from "./describe-facts";
 
 export interface DifficultyRange {
 	min: number;
@@ -36,6 +37,19 @@ function atLeast(value: number | null, limit?: number): Answer {
 	return limit === undefined || (value === null ? null : value >= limit);
 }
 
+/** A range with one bound is open at the other end, as its label ("2+") says. */
+function fitsPlayerCount(
+	{ minPlayers, maxPlayers }: GameFacts,
+	playerCount?: number,
+): Answer {
+	if (playerCount === undefined) return true;
+	if (minPlayers === null && maxPlayers === null) return null;
+	return (
+		playerCount >= (minPlayers ?? 1) && playerCount <= (maxPlayers ?? Infinity)
+	);
+}
+
+/** Compares each value as it is displayed. */
 export function applyFilters<Item extends Filterable>(
 	items: readonly Item[],
 	{ players, maxMinutes, difficulty, tags = [] }: Filters,
@@ -47,12 +61,12 @@ export function applyFilters<Item extends Filterable>(
 
 	for (const item of items) {
 		const { game } = item;
+		const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
 		const answers: Answer[] = [
-			atMost(game.minPlayers, players) ?? unknownPlayers,
-			atLeast(game.maxPlayers, players) ?? unknownPlayers,
+			fitsPlayerCount(game, players) ?? unknownPlayers,
 			atMost(game.playMinutes, maxMinutes),
-			atLeast(game.difficulty, difficulty?.min),
-			atMost(game.difficulty, difficulty?.max),
+			atLeast(shownDifficulty, difficulty?.min),
+			atMost(shownDifficulty, difficulty?.max),
 			wantedTags.every((wanted) =>
 				item.tags?.some((tag) => tagKey(tag) === wanted),
 			),

@@ -49,10 +49,11 @@ describe("filters", () => {
 		[{}, ["Mid", "Long", "Short", "Party", "Blank"], 0],
 		[{ players: 4, maxMinutes: 60 }, ["Mid", "Short"], 1],
 		[{ players: 1 }, ["Short"], 1],
-		[{ players: 6 }, ["Long"], 2],
+		[{ players: 5 }, ["Long", "Party"], 1],
+[{ players: 6 }, ["Long", "Party"], 1],
 		[{ maxMinutes: 45 }, ["Mid", "Short"], 2],
 		[{ maxMinutes: 44 }, ["Short"], 2],
-		[{ difficulty: { min: 2, max: 3 } }, ["Mid"], 3],
+		[{ difficulty: { min: 2, max: 3 } }, ["Mid", "Long"], 3],
 		[{ difficulty: { min: 1, max: 5 } }, ["Mid", "Long"], 3],
 		[{ difficulty: { min: 1, max: 2 }, players: 6 }, [], 2],
 		[{ tags: ["COSY"] }, ["Mid", "Long"], 0],
@@ -60,6 +61,16 @@ describe("filters", () => {
 	])("%j shows %j and leaves out %i as unknown", (filters, shown, unknown) => {
 		const result = applyFilters(shelf, filters);
 		expect([names(result.matches), result.unknown]).toEqual([shown, unknown]);
+	});
+
+	test.each([
+		[2.04, "2.0/5", 1],
+		[2.05, "2.1/5", 0],
+	])("filters a difficulty of %f as its label %s", (difficulty, label, matchCount) => {
+		const rated = item("Rated", { difficulty });
+		const { matches } = applyFilters([rated], { difficulty: { min: 1, max: 2 } });
+		expect(describeFacts(rated.game)).toBe(label);
+		expect(matches).toHaveLength(matchCount);
 	});
 
 	test("unknown player counts can be let through, and known misfits still can't", () => {

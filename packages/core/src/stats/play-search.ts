@@ -1,9 +1,10 @@
 import type { Library } from "../library";
-import { foldName, nameKey } from "../names";
+import { nameKey } from "../names";
 import { seatName } from "../plays/seats";
 import type { Play } from "../shapes/play";
+import { listQueryWords, nameMatcher } from "../shelf/name-matcher";
 
-/** Returns the plays in which each word of `query` occurs in the game, the place, the notes or a player's name. */
+/** Returns the plays in which each word of `query` occurs in the game, the place, the notes or a player's name, or whose game has `query` as an alternate name. */
 export type PlaySearch = (query: string) => readonly Play[];
 
 type SearchSource = Pick<Library, "plays" | "games" | "people">;
@@ -42,6 +43,9 @@ function buildIndex({ plays, games, people }: SearchSource): IndexEntry[] {
 export function createPlaySearch(source: SearchSource): PlaySearch {
 	const { plays } = source;
 	const entries = buildIndex(source);
+	const gamesWithAlternates = [...source.games.values()].filter(
+		(game) => game.alternateNameWords?.length,
+	);
 
 	/** Has a 1 at the index of each play that contains `word`. */
 	function createMask(word: string): Uint8Array {
@@ -54,7 +58,13 @@ export function createPlaySearch(source: SearchSource): PlaySearch {
 	}
 
 	return (query) => {
-		const masks = foldName(query).split(" ").map(createMask);
-		return plays.filter((_play, index) => masks.every((mask) => mask[index]));
+		const masks = listQueryWords(query).map(createMask);
+		const namedGameIds = new Set(
+			gamesWithAlternates.filter(nameMatcher(query)).map(({ id }) => id),
+		);
+		return plays.filter(
+			(play, index) =>
+				namedGameIds.has(play.gameId) || masks.every((mask) => mask[index]),
+		);
 	};
 }

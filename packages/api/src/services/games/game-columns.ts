@@ -3,7 +3,7 @@ const BASE_GAMES =
 
 /** Selects a Game from `games g`. The query binds `$viewerId`. */
 export const GAME_COLUMNS = `
-	g.id, g.external_id AS "externalId", g.name, g.year,
+	g.id, g.external_id AS "externalId", g.name, g.alternate_name_words AS "alternateNameWords", g.year,
 	g.min_players AS "minPlayers", g.max_players AS "maxPlayers", g.play_minutes AS "playMinutes",
 	g.difficulty, g.barcodes, g.cover_url AS "coverUrl", g.is_expansion AS "isExpansion",
 	CASE WHEN g.is_expansion THEN (${BASE_GAMES} LIMIT 1) END AS "expansionOfId",

@@ -1,10 +1,10 @@
 import { foldName } from "@lidlift/core/names";
+import { isStopWord } from "@lidlift/core/shelf/name-matcher";
 
 /** Keeps a name in any script within one index entry. */
 const INDEXED_LENGTH = 400;
 
-/** Words that users add to a name. "and" is one because the index drops "&". */
-const STOP_WORD = /^(the|an?|and|of|board|game|boardgame|(19|20)\d\d)$/;
+const YEAR = /^(19|20)\d\d$/;
 
 export interface SearchTerms {
 	words: string[];
@@ -19,6 +19,6 @@ export function searchTerms(text: string): SearchTerms {
 }
 
 export function removeStopWords(terms: SearchTerms): SearchTerms {
-	const words = terms.words.filter((word) => !STOP_WORD.test(word));
+	const words = terms.words.filter((word) => !isStopWord(word) && !YEAR.test(word));
 	return { words, key: words.join("") };
 }
