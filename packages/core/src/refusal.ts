@@ -18,3 +18,16 @@ export function notFound(thing: string): Refusal {
 export function invalid(message: string): Refusal {
 	return new Refusal(400, "invalid", message);
 }
+
+export function isNotFound(error: unknown): boolean {
+	return error instanceof Refusal && error.status === 404;
+}
+
+/** True if retrying the request cannot succeed. A 401 concerns the session, and 408, 429 and 5xx are transient. */
+export function isFinalRefusal(error: unknown): error is Refusal {
+	return (
+		error instanceof Refusal &&
+		error.status < 500 &&
+		![401, 408, 429].includes(error.status)
+	);
+}

@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { isFinalRefusal } from "@lidlift/core/refusal";
 import type { Route } from "@lidlift/core/routes/define-route";
 import { editHeaders } from "@lidlift/core/routes/headers";
 import type { Device } from "../device";
@@ -10,15 +10,6 @@ import type { Outcome, QueuedEdit } from "./queued-edit";
 
 // An upload that stalls must not hold up the queue for ever.
 const PHOTO_TIMEOUT_MS = 120_000;
-
-/** A 401 is about the session, and 408, 429 and 5xx about the moment. Only the rest are about the edit. */
-function isFinal(error: unknown): error is Refusal {
-	return (
-		error instanceof Refusal &&
-		error.status < 500 &&
-		![401, 408, 429].includes(error.status)
-	);
-}
 
 async function sendEdit(
 	edit: QueuedEdit,
@@ -39,7 +30,7 @@ async function sendEdit(
 		});
 		return { state: "acknowledged" };
 	} catch (error) {
-		if (!isFinal(error)) throw error;
+		if (!isFinalRefusal(error)) throw error;
 		return { state: "refused", code: error.code, message: error.message };
 	}
 }
