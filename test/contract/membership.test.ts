@@ -8,6 +8,7 @@ import {
 	createHousehold,
 	joinHousehold,
 	leaveHousehold,
+	removeMember,
 } from "../support/households";
 import { makeMember, newReceipt } from "../support/make-member";
 import { catalogGame, shelfOf, shelve } from "../support/records";
@@ -110,6 +111,25 @@ describeBothServers((server) => {
 			code: "receipt_taken",
 		});
 		expect(await makeMember(buyer, receipt)).toMatchObject({ active: true });
+	});
+
+	test("lists the subscription of a buyer who was removed", async () => {
+		const { owner, buyer } = await createCoveredHousehold();
+		await removeMember(owner, buyer);
+		expect(await getMembership(buyer)).toMatchObject({
+			boughtByYou: false,
+			subscriptions: [{ covers: "formerHousehold" }],
+		});
+	});
+
+	test("tells the second of two buyers that the household pays twice", async () => {
+		const { owner } = await createCoveredHousehold();
+		expect(await makeMember(owner)).toMatchObject({ paidTwice: true });
+	});
+
+	test("counts a retried receipt once", async () => {
+		const { buyer, receipt } = await createCoveredHousehold();
+		expect(await makeMember(buyer, receipt)).toMatchObject({ paidTwice: false });
 	});
 
 	test("keeps the later renewal date of two purchases", async () => {

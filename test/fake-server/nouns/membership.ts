@@ -1,6 +1,7 @@
 import {
 	requireActivePurchase,
 	requireRedeemable,
+	summarizePurchases,
 } from "@lidlift/core/households/purchases";
 import { membershipRoutes } from "@lidlift/core/routes/membership";
 import type { Membership } from "@lidlift/core/shapes/membership";
@@ -26,14 +27,12 @@ function listHouseholdPurchases({ world, viewer }: Caller) {
 function getMembership(caller: Caller): Membership {
 	const household = findHousehold(caller);
 	const active = household?.membershipActive ?? false;
-	const isBuyer = listHouseholdPurchases(caller).some(
-		({ buyerId }) => buyerId === caller.viewer.id,
-	);
 	return {
 		active,
 		renewsAt: household?.membershipRenewsAt ?? null,
 		householdId: caller.viewer.householdId,
-		boughtByYou: active && isBuyer,
+		...summarizePurchases([...getPurchases(caller.world).values()], caller.viewer),
+		granted: false,
 		onSale: true,
 	};
 }

@@ -1,4 +1,5 @@
 import { Refusal } from "../refusal";
+import type { Membership, Subscription } from "../shapes/membership";
 import type { Profile } from "../shapes/profile";
 
 /** Either id is null once that account or household is deleted. */
@@ -39,4 +40,33 @@ export function requireRedeemable(
 		"receipt_taken",
 		`That purchase belongs to another ${binding.householdId ? "household" : "account"}`,
 	);
+}
+
+type Viewer = Pick<Profile, "id" | "householdId">;
+
+function getCoverage(
+	{ householdId }: PurchaseBinding,
+	viewer: Viewer,
+): Subscription["covers"] {
+	if (householdId === null) return "nobody";
+	return householdId === viewer.householdId ? "household" : "formerHousehold";
+}
+
+/** `purchases` must include every unexpired store purchase of `viewer` and of their household. */
+export function summarizePurchases(
+	purchases: readonly (PurchaseBinding & { renewsAt: Date })[],
+	viewer: Viewer,
+): Pick<Membership, "boughtByYou" | "subscriptions" | "paidTwice"> {
+	const covering = purchases.filter(
+		(purchase) => getCoverage(purchase, viewer) === "household",
+	);
+	const isOwn = ({ buyerId }: PurchaseBinding) => buyerId === viewer.id;
+	return {
+		boughtByYou: covering.some(isOwn),
+		subscriptions: purchases.filter(isOwn).map((purchase) => ({
+			renewsAt: purchase.renewsAt.toISOString(),
+			covers: getCoverage(purchase, viewer),
+		})),
+		paidTwice: covering.length > 1,
+	};
 }

@@ -4,6 +4,7 @@ import { Op } from "sequelize";
 import type { Context } from "../../context";
 import type { Job } from "../../jobs/define-job";
 import { lockHousehold } from "../households/stored-household";
+import { isGrant } from "./grant-membership";
 import { settleRenewal } from "./settle-renewal";
 
 // Stores charge up to a day early, and go on trying a card that failed for up to 60 days.
@@ -15,14 +16,14 @@ async function followRenewal(
 	{ id, receipt, householdId }: PurchaseRow,
 ): Promise<void> {
 	const verified = await context.purchaseVerifier?.verify(receipt);
-	if (!verified || !householdId) return;
+	if (!verified) return;
 	await context.db.inTransaction(async (db) => {
-		await lockHousehold(db, { id: householdId });
+		if (householdId) await lockHousehold(db, { id: householdId });
 		await db.models.Purchase.update(
 			{ renewsAt: verified.renewsAt },
 			{ where: { id, householdId }, transaction: db.transaction },
 		);
-		await settleRenewal(db, householdId);
+		if (householdId) await settleRenewal(db, householdId);
 	});
 }
 
@@ -33,7 +34,8 @@ export const followRenewals: Job<object> = {
 	async run(context) {
 		const due = await context.db.models.Purchase.findAll({
 			where: {
-				householdId: { [Op.ne]: null },
+				// A buyer whose household is deleted is still charged, and must still be warned.
+				[Op.or]: { householdId: { [Op.ne]: null }, buyerId: { [Op.ne]: null } },
 				renewsAt: {
 					[Op.gt]: dayjs().subtract(DAYS_LATE, "day").toDate(),
 					[Op.lt]: dayjs().add(DAYS_EARLY, "day").toDate(),
@@ -41,6 +43,7 @@ export const followRenewals: Job<object> = {
 			},
 		});
 		for (const purchase of due) {
+			if (isGrant(purchase)) continue;
 			await followRenewal(context, purchase).catch((error: unknown) =>
 				context.log.warn({ err: error }, "renewal not checked"),
 			);

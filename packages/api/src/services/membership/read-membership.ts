@@ -1,24 +1,39 @@
+import { summarizePurchases } from "@lidlift/core/households/purchases";
 import type { Membership } from "@lidlift/core/shapes/membership";
 import type { Profile } from "@lidlift/core/shapes/profile";
+import { Op } from "sequelize";
 import type { Context } from "../../context";
+import { isGrant } from "./grant-membership";
 
 export async function readMembership(
 	{ db, purchaseVerifier }: Context,
-	{ id, householdId }: Pick<Profile, "id" | "householdId">,
+	viewer: Pick<Profile, "id" | "householdId">,
 ): Promise<Membership> {
-	const [household] = await db.query<{ renewsAt: Date | null; pays: boolean }>(
-		`SELECT membership_renews_at AS "renewsAt", EXISTS (
-			SELECT FROM purchases WHERE household_id = h.id AND buyer_id = $id AND renews_at > now()
-		) AS pays
-		FROM households h WHERE id = $householdId`,
-		{ id, householdId },
+	const { id, householdId } = viewer;
+	const household = householdId
+		? await db.models.Household.findByPk(householdId, { raw: true })
+		: null;
+	const renewsAt = household?.membershipRenewsAt;
+	const purchases = await db.models.Purchase.findAll({
+		where: {
+			[Op.or]: household ? { buyerId: id, householdId } : { buyerId: id },
+			renewsAt: { [Op.gt]: new Date() },
+		},
+		order: [["renewsAt", "DESC"]],
+		raw: true,
+	});
+	const longestPurchase = purchases.find(
+		(purchase) => purchase.householdId === household?.id,
 	);
-	const active = Number(household?.renewsAt) > Date.now();
 	return {
-		active,
-		renewsAt: household?.renewsAt?.toISOString() ?? null,
+		active: Number(renewsAt) > Date.now(),
+		renewsAt: renewsAt?.toISOString() ?? null,
 		householdId,
-		boughtByYou: active && household?.pays === true,
+		...summarizePurchases(
+			purchases.filter((purchase) => !isGrant(purchase)),
+			viewer,
+		),
+		granted: longestPurchase !== undefined && isGrant(longestPurchase),
 		onSale: purchaseVerifier !== undefined,
 	};
 }

@@ -5,9 +5,8 @@ import {
 import { Refusal } from "@lidlift/core/refusal";
 import type { Membership } from "@lidlift/core/shapes/membership";
 import type { Context } from "../../context";
-import { createHousehold } from "../households/enter-household";
-import { lockHouseholdOf } from "../households/stored-household";
 import { lockProfile } from "../profile/lock-profile";
+import { lockOrCreateHousehold } from "./lock-or-create-household";
 import type { VerifiedPurchase } from "./purchase-verifier";
 import { readMembership } from "./read-membership";
 import { settleRenewal } from "./settle-renewal";
@@ -38,9 +37,7 @@ export async function redeemReceipt(
 	const coveredHousehold = await context.db.inTransaction(async (db) => {
 		const { transaction, models } = db;
 		const viewer = await lockProfile(db, id);
-		const household = viewer.householdId
-			? await lockHouseholdOf(db, viewer)
-			: await createHousehold(db, id, true);
+		const household = await lockOrCreateHousehold(db, viewer);
 
 		await db.lock(`purchase:${purchaseId}`);
 		const existing = await models.Purchase.findByPk(purchaseId, {

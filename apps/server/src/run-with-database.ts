@@ -1,0 +1,21 @@
+import { connectDatabase, type Database } from "@lidlift/db/database";
+import { migrate } from "@lidlift/db/migrate";
+
+/** Runs an operator's `command` on the migrated database at DATABASE_URL, and then closes the connection. */
+export async function runWithDatabase<Result>(
+	command: (db: Database) => Promise<Result>,
+): Promise<Result> {
+	const { DATABASE_URL } = process.env;
+	if (!DATABASE_URL?.match(/^postgres(ql)?:\/\//)) {
+		throw new Error(
+			"Set DATABASE_URL to an address such as postgres://user:password@host:5432/lidlift",
+		);
+	}
+	const db = connectDatabase(DATABASE_URL);
+	try {
+		await migrate(db);
+		return await command(db);
+	} finally {
+		await db.sequelize.close();
+	}
+}

@@ -1,0 +1,52 @@
+import type { Day } from "@lidlift/core/days";
+import type { Database } from "@lidlift/db/database";
+import type { PurchaseRow } from "@lidlift/db/models/purchase";
+import { lockProfile } from "../profile/lock-profile";
+import { lockOrCreateHousehold } from "./lock-or-create-household";
+import { settleRenewal } from "./settle-renewal";
+
+/** The API rejects an empty receipt, so no store purchase has this one. */
+const GRANT_RECEIPT = "";
+
+export function isGrant({ receipt }: PurchaseRow): boolean {
+	return receipt === GRANT_RECEIPT;
+}
+
+async function findProfileId(db: Database, email: string): Promise<string> {
+	const [profile] = await db.query<{ id: string }>(
+		"SELECT id FROM auth_users JOIN profiles USING (id) WHERE email = lower($email)",
+		{ email },
+	);
+	if (!profile)
+		throw new Error(
+			`No profile has the address ${email}. Its owner must sign in and choose a handle first.`,
+		);
+	return profile.id;
+}
+
+/**
+ * Covers the household of `email` through `lastDay` (UTC), replacing its earlier grant.
+ * A `lastDay` in the past only ends an earlier grant, and throws if there is none.
+ */
+export function grantMembership(
+	database: Database,
+	email: string,
+	lastDay: Day,
+): Promise<"granted" | "ended"> {
+	const renewsAt = new Date(`${lastDay}T23:59:59Z`);
+	const isPast = renewsAt <= new Date();
+	return database.inTransaction(async (db) => {
+		const { transaction, models } = db;
+		const profile = await lockProfile(db, await findProfileId(db, email));
+		const { id: householdId } = await lockOrCreateHousehold(db, profile);
+		const id = `grant:${householdId}`;
+		if (isPast && !(await models.Purchase.findByPk(id, { transaction })))
+			throw new Error(`${lastDay} is in the past, and ${email} has no grant to end.`);
+		await models.Purchase.upsert(
+			{ id, receipt: GRANT_RECEIPT, renewsAt, buyerId: null, householdId },
+			{ transaction },
+		);
+		await settleRenewal(db, householdId);
+		return isPast ? "ended" : "granted";
+	});
+}
