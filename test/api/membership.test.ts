@@ -90,7 +90,10 @@ describe("membership:grant", () => {
 		);
 
 	test("covers the household of EMAIL through DATE", async () => {
-		const [owner, housemate] = [await server.newPerson(), await server.newPerson()];
+		const [owner, housemate] = [
+			await server.newPerson(),
+			await server.newPerson(),
+		];
 		await createHousehold(owner, housemate);
 		await runCommand(owner.email.toUpperCase(), nextYear);
 		expect(await getMembership(housemate)).toMatchObject({
@@ -101,24 +104,33 @@ describe("membership:grant", () => {
 	});
 
 	test("exits with 1 for an invalid DATE", async () => {
-		await expect(runCommand("ana@example.com", "2030-02-30")).rejects.toMatchObject({
+		await expect(
+			runCommand("ana@example.com", "2030-02-30"),
+		).rejects.toMatchObject({
 			code: 1,
 			stderr: expect.stringContaining("EMAIL YYYY-MM-DD"),
 		});
 	});
 
 	test("rejects an unknown EMAIL", async () => {
-		await expect(grantThrough({ email: "nobody@example.com" }, nextYear)).rejects.toThrow("No profile has the address");
+		await expect(
+			grantThrough({ email: "nobody@example.com" }, nextYear),
+		).rejects.toThrow("No profile has the address");
 	});
 
 	test("rejects a past DATE when there is no grant", async () => {
-		await expect(grantThrough(await server.newPerson(), lastMonth)).rejects.toThrow("is in the past");
+		await expect(
+			grantThrough(await server.newPerson(), lastMonth),
+		).rejects.toThrow("is in the past");
 	});
 
 	test("lists no subscription for a grant", async () => {
 		const person = await server.newPerson();
 		await grantThrough(person, nextYear);
-		expect(await getMembership(person)).toMatchObject({ active: true, subscriptions: [] });
+		expect(await getMembership(person)).toMatchObject({
+			active: true,
+			subscriptions: [],
+		});
 	});
 
 	test("ends a grant with a past DATE, and the renewal job leaves it ended", async () => {
@@ -133,6 +145,9 @@ describe("membership:grant", () => {
 		const buyer = await server.newPerson();
 		const { renewsAt } = await makeMember(buyer, newReceipt(800));
 		await grantThrough(buyer, nextYear);
-		expect(await getMembership(buyer)).toMatchObject({ renewsAt, granted: false });
+		expect(await getMembership(buyer)).toMatchObject({
+			renewsAt,
+			granted: false,
+		});
 	});
 });

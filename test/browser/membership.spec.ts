@@ -58,7 +58,7 @@ for (const { storeOutcome, message } of [
 	});
 }
 
-test("restores a purchase whose receipt did not reach the server", async ({
+test("sends the receipt of an offline purchase on reconnect", async ({
 	newPerson,
 }) => {
 	const { page, goOffline, goOnline } = await newPerson();
@@ -66,12 +66,9 @@ test("restores a purchase whose receipt did not reach the server", async ({
 	await page.getByRole("button", { name: "Buy membership" }).click();
 	await goOffline();
 	await page.getByRole("button", { name: "Pay" }).click();
-	await expect(page.getByRole("alert")).toContainText(
-		"The store has your purchase",
-	);
+	await expect(page.getByText("The store has your purchase")).toBeVisible();
 
 	await goOnline();
-	await page.getByRole("button", { name: "Restore purchase" }).click();
 
 	await expect(getActiveHeading(page)).toBeVisible();
 });

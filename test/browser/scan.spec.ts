@@ -151,6 +151,55 @@ test("recognizes an owned game's barcode offline", async ({ newPerson }) => {
 	).toBeVisible();
 });
 
+test("reads a barcode offline on the scanner's first use", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana", WITH_CAMERA);
+	await shelve(ana, await linkAzul(ana, EAN_13));
+	await setCameraImage(await renderBarcode("ean13", EAN_13));
+	await ana.page.goto("/");
+	await expect(ana.page.getByRole("link", { name: /Azul/ })).toBeVisible();
+	await ana.goOffline();
+	await ana.page.goto("/scan");
+	await expect(ana.page.getByText("Already on your shelf")).toBeVisible();
+});
+
+test("loads the barcode reader again on reconnect", async ({
+	newPerson,
+	faults,
+}) => {
+	const ana = await newPerson("Ana", {
+		...WITH_CAMERA,
+		serviceWorkers: "block",
+	});
+	const { page } = ana;
+	await linkAzul(ana, EAN_13);
+	await setCameraImage(await renderBarcode("ean13", EAN_13));
+	await page.route("**/*.wasm", (route) => route.abort());
+	await page.goto("/scan");
+	await expect(
+		page.getByText("The barcode reader couldn't load"),
+	).toBeVisible();
+	// Emscripten logs the failed load.
+	faults.length = 0;
+
+	await page.context().setOffline(true);
+	await page.unroute("**/*.wasm");
+	await ana.goOnline();
+
+	await expect(getButton(page, "Add to shelf")).toBeVisible();
+});
+
+test("names the wishlist for a scanned game that is only on it", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	await shelve(ana, await linkAzul(ana, EAN_13), { status: "wishlist" });
+	await ana.page.goto("/scan?list=wishlist");
+	await typeBarcode(ana.page, EAN_13);
+	await expect(ana.page.getByText("Already on your wishlist")).toBeVisible();
+});
+
 test("offers search by name when the camera is denied", async ({
 	newPerson,
 }) => {

@@ -129,7 +129,9 @@ describeBothServers((server) => {
 
 	test("counts a retried receipt once", async () => {
 		const { buyer, receipt } = await createCoveredHousehold();
-		expect(await makeMember(buyer, receipt)).toMatchObject({ paidTwice: false });
+		expect(await makeMember(buyer, receipt)).toMatchObject({
+			paidTwice: false,
+		});
 	});
 
 	test("keeps the later renewal date of two purchases", async () => {

@@ -14,7 +14,11 @@ makeInstallable("dist");
 await trimIconFont("dist");
 await generateSW({
 	globDirectory: "dist",
-	globPatterns: ["**/*.{html,js,css,ttf,ico}", "manifest.json", "icon-*.png"],
+	globPatterns: [
+		"**/*.{html,js,css,ttf,ico,wasm}",
+		"manifest.json",
+		"icon-*.png",
+	],
 	globIgnores: [],
 	maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
 	swDest: "dist/service-worker.js",

@@ -1,7 +1,11 @@
-import { createHousehold } from "@lidlift/test/support/households";
+import { membershipRoutes } from "@lidlift/core/routes/membership";
+import {
+	createHousehold,
+	removeMember,
+} from "@lidlift/test/support/households";
 import { makeMember, newReceipt } from "@lidlift/test/support/make-member";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { renderApp, server } from "./support/render-app";
+import { closeApp, renderApp, server } from "./support/render-app";
 
 function createBillingMock() {
 	return {
@@ -90,4 +94,81 @@ test("unlocks an open paywall when a housemate buys", async () => {
 	await makeMember(ana);
 
 	expect(await screen.findByText("Membership is active")).toBeOnTheScreen();
+});
+
+describe("after a 500 for a charged purchase", () => {
+	async function buyWhileServerFails() {
+		const billing = await openPaywall();
+		billing.purchase.mockResolvedValue({ receipt: newReceipt() });
+		const restoreServer = server.fail({
+			route: membershipRoutes.redeemReceipt,
+		});
+		pressButton("Buy membership");
+		await screen.findByText("The store has your purchase");
+		return { billing, restoreServer };
+	}
+
+	test("does not offer Buy again", async () => {
+		await buyWhileServerFails();
+		expect(screen.queryByText("Buy membership")).toBeNull();
+	});
+
+	test("sends the same receipt on request", async () => {
+		const { billing, restoreServer } = await buyWhileServerFails();
+		restoreServer();
+		pressButton("Confirm now");
+		await screen.findByText("Membership is active");
+		expect(billing.purchase).toHaveBeenCalledTimes(1);
+	});
+
+	test("sends the stored receipt after a restart", async () => {
+		const { restoreServer } = await buyWhileServerFails();
+		await closeApp();
+		restoreServer();
+		await renderApp("/you");
+		expect(await screen.findByText(/^Active, renews on/)).toBeOnTheScreen();
+	});
+});
+
+describe("a payer who was removed from the household", () => {
+	async function createRemovedPayer() {
+		const [ana, ben] = [server.newPerson("Ana"), server.newPerson("Ben")];
+		await createHousehold(ana, ben);
+		await makeMember(ben);
+		await removeMember(ana, ben);
+		return ben;
+	}
+
+	test.each(["/you", "/household", "/membership"])(
+		"is warned on %s",
+		async (url) => {
+			await renderApp(url, { as: await createRemovedPayer() });
+			expect(
+				await screen.findByText("You still pay for a membership"),
+			).toBeOnTheScreen();
+		},
+	);
+
+	test("is warned before deleting the account", async () => {
+		await renderApp("/settings", { as: await createRemovedPayer() });
+		fireEvent.press(await screen.findByText("Delete account"));
+		expect(
+			await screen.findByText(/The store goes on charging/),
+		).toBeOnTheScreen();
+	});
+});
+
+test("warns a buyer whose housemate bought at the same time", async () => {
+	const [ana, ben] = [server.newPerson("Ana"), server.newPerson("Ben")];
+	await createHousehold(ana, ben);
+	const billing = createBillingMock();
+	billing.purchase.mockImplementation(async () => {
+		await makeMember(ana);
+		return { receipt: newReceipt() };
+	});
+	await renderApp("/membership", { as: ben, billing });
+	fireEvent.press(await screen.findByText("Buy membership"));
+	expect(
+		await screen.findByText("Your household pays twice"),
+	).toBeOnTheScreen();
 });

@@ -31,7 +31,10 @@ function getMembership(caller: Caller): Membership {
 		active,
 		renewsAt: household?.membershipRenewsAt ?? null,
 		householdId: caller.viewer.householdId,
-		...summarizePurchases([...getPurchases(caller.world).values()], caller.viewer),
+		...summarizePurchases(
+			[...getPurchases(caller.world).values()],
+			caller.viewer,
+		),
 		granted: false,
 		onSale: true,
 	};

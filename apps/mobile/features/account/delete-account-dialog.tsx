@@ -14,6 +14,7 @@ import { useMembership } from "@/features/membership/use-membership";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useWipeDevice } from "@/lib/library/use-wipe-device";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { signOut } from "@/lib/session";
 
 export function DeleteAccountDialog({
@@ -22,7 +23,7 @@ export function DeleteAccountDialog({
 	onClose: () => void;
 }): ReactNode {
 	const { profile, household } = useLibrary(({ account }) => account);
-	const isBuyer = useMembership().details.data?.boughtByYou;
+	const subscriptions = useMembership().details.data?.subscriptions ?? [];
 	const wipeDevice = useWipeDevice();
 	const [typedHandle, setTypedHandle] = useState("");
 	const handleField = useRef<TextInput>(null);
@@ -59,7 +60,7 @@ export function DeleteAccountDialog({
 					message="Your household keeps the shared shelf."
 				/>
 			)}
-			{isBuyer && (
+			{subscriptions.length > 0 && (
 				<Notice
 					tone="win"
 					icon="alert-outline"
@@ -77,7 +78,7 @@ export function DeleteAccountDialog({
 				label="Your handle, to confirm"
 				hint={`Yours is ${profile.handle}.`}
 				value={typedHandle}
-				onChangeText={setTypedHandle}
+				onChangeText={resetErrorOnChange(deletion, setTypedHandle)}
 				error={deletion.error?.message}
 				autoCapitalize="none"
 				autoComplete="off"

@@ -5,6 +5,7 @@ import { TextField } from "@lidlift/ui/text-field";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState, type ReactNode } from "react";
 import type { TextInput } from "react-native";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { saveProfile } from "@/lib/session";
 
 interface ProfileFormProps {
@@ -37,11 +38,6 @@ export function ProfileForm({
 			? parsed.error?.issues.find(({ path }) => path[0] === field)?.message
 			: undefined;
 
-	function changeHandle(text: string) {
-		setTypedHandle(text);
-		if (save.isError) save.reset();
-	}
-
 	function submitProfile() {
 		setIsSubmitted(true);
 		if (parsed.success && !save.isPending) save.mutate(parsed.data);
@@ -52,7 +48,7 @@ export function ProfileForm({
 			<TextField
 				label="Display name"
 				value={displayName}
-				onChangeText={setTypedName}
+				onChangeText={resetErrorOnChange(save, setTypedName)}
 				onSubmitEditing={() => handleField.current?.focus()}
 				error={getFieldError("displayName")}
 				autoComplete="name"
@@ -66,7 +62,7 @@ export function ProfileForm({
 				label="Handle"
 				hint="Letters, digits and underscores."
 				value={handle}
-				onChangeText={changeHandle}
+				onChangeText={resetErrorOnChange(save, setTypedHandle)}
 				onSubmitEditing={submitProfile}
 				error={getFieldError("handle") ?? save.error?.message}
 				autoCapitalize="none"

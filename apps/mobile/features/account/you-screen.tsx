@@ -4,6 +4,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import type { ReactNode } from "react";
 import { describeDate } from "@/features/membership/describe-date";
+import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useMembership } from "@/features/membership/use-membership";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { useLibrary } from "@/lib/library/use-library";
@@ -13,13 +14,15 @@ import { SyncRow } from "./sync-row";
 
 export function YouScreen(): ReactNode {
 	const household = useLibrary(({ account }) => account.household);
-	const renewsAt = useMembership().active && household?.membershipRenewsAt;
+	const { active, details } = useMembership();
+	const renewsAt = active && household?.membershipRenewsAt;
 	return (
 		<Screen nav="tab" title="You" actions={<SyncIndicator />} scroll>
 			<Columns
 				left={
 					<>
 						<ProfileCard />
+						<PaymentNotices />
 						<RowGroup label="Home">
 							<ListRow
 								href="/household"
@@ -37,7 +40,7 @@ export function YouScreen(): ReactNode {
 								title="Membership"
 								subtitle={
 									renewsAt
-										? `Active, renews on ${describeDate(renewsAt)}`
+										? `Active, ${details.data?.granted ? "ends" : "renews"} on ${describeDate(renewsAt)}`
 										: "Free account"
 								}
 							/>

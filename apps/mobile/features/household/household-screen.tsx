@@ -6,6 +6,7 @@ import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
+import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useOnline } from "@/lib/library/use-online";
@@ -61,6 +62,7 @@ export function HouseholdScreen(): ReactNode {
 					message="You're already in a household. To accept another invite, leave this one first."
 				/>
 			) : null}
+			<PaymentNotices />
 			{body()}
 		</Screen>
 	);

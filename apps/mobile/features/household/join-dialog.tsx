@@ -3,6 +3,7 @@ import { Dialog } from "@lidlift/ui/dialog";
 import { TextField } from "@lidlift/ui/text-field";
 import { useState, type ReactNode } from "react";
 import { api } from "@/lib/api";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { BringGames } from "./bring-games";
 import { useHouseholdChange } from "./use-household-change";
 
@@ -36,7 +37,7 @@ export function JoinDialog({
 				placeholder="XXXX-XXXX"
 				hint="The household's owner has it."
 				value={code}
-				onChangeText={setCode}
+				onChangeText={resetErrorOnChange(join, setCode)}
 				onSubmitEditing={() => join.isPending || join.mutate()}
 				error={join.error?.message}
 				autoCapitalize="characters"

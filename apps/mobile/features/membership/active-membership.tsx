@@ -6,6 +6,7 @@ import { Seats } from "@/features/household/seats";
 import { useLibrary } from "@/lib/library/use-library";
 import { describeDate } from "./describe-date";
 import { MembershipLayout } from "./membership-layout";
+import { PaymentNotices } from "./payment-notices";
 import { useMembership } from "./use-membership";
 
 export function ActiveMembership(): ReactNode {
@@ -22,8 +23,9 @@ export function ActiveMembership(): ReactNode {
 		<MembershipLayout
 			icon="check-decagram"
 			headline="Membership is active"
-			pitch={`It covers everyone in ${whose} household, and renews on ${describeDate(household.membershipRenewsAt)}.`}
+			pitch={`It covers everyone in ${whose} household, and ${details.data?.granted ? "ends" : "renews"} on ${describeDate(household.membershipRenewsAt)}.`}
 		>
+			<PaymentNotices />
 			<Seats label="Covered" />
 			<Button label="Open household" icon="home-outline" href="/household" />
 			{details.data?.boughtByYou && (

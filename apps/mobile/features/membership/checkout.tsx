@@ -8,6 +8,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { PlanCard } from "./plan-card";
+import { usePendingReceipt } from "./use-pending-receipt";
 import { useRedeem } from "./use-redeem";
 
 export function Checkout({
@@ -20,11 +21,36 @@ export function Checkout({
 	const hasHousehold = useLibrary(({ account }) => account.household !== null);
 	const [planId, setPlanId] = useState(plans[0]?.id ?? "");
 	const redeem = useRedeem();
+	const { receipt, loaded } = usePendingReceipt();
 	const underWay = redeem.isPending && redeem.variables.purpose;
 	const { data: unredeemed } = useQuery({
 		queryKey: ["entitlement"],
 		queryFn: () => billing.getEntitlement(),
 	});
+
+	if (!loaded) return null;
+	// The store has charged, so Buy must not be offered again.
+	if (receipt && underWay !== "buy")
+		return (
+			<Notice
+				tone="accent"
+				icon="clock-outline"
+				title="The store has your purchase"
+				message="We couldn't confirm it yet. Lidlift keeps trying, so you don't need to buy again."
+			>
+				<Button
+					label="Confirm now"
+					size="small"
+					busy={redeem.isPending}
+					onPress={() =>
+						redeem.mutate({
+							purpose: "restore",
+							askStore: async () => ({ receipt }),
+						})
+					}
+				/>
+			</Notice>
+		);
 
 	return (
 		<View className="gap-3">

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { MembershipLayout } from "./membership-layout";
 import { Offer } from "./offer";
 import { paidFeatures, type PaidFeature } from "./paid-features";
+import { PaymentNotices } from "./payment-notices";
 
 const GENERAL = {
 	icon: "star-four-points",
@@ -25,6 +26,7 @@ export function Paywall({ feature }: { feature?: PaidFeature }): ReactNode {
 					Covers your household, up to {limits.householdSize} people.
 				</Text>
 			</View>
+			<PaymentNotices />
 			<Offer />
 		</MembershipLayout>
 	);

@@ -1,15 +1,7 @@
 import type { Entitlement } from "@lidlift/core/billing";
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import { NoConnection } from "@lidlift/sync/api-client";
-import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
-import {
-	useMutation,
-	useQueryClient,
-	type UseMutationResult,
-} from "@tanstack/react-query";
-import { api } from "@/lib/api";
-import { usePull } from "@/lib/library/use-pull";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { REDEEM_MUTATION_KEY, usePendingReceipt } from "./use-pending-receipt";
 
 interface StoreVisit {
 	purpose: "buy" | "restore";
@@ -23,29 +15,13 @@ const EMPTY_HANDED = {
 
 /** Gets a receipt from the store, and has the server verify it. */
 export function useRedeem(): UseMutationResult<void, Error, StoreVisit> {
-	const pull = usePull();
-	const queryClient = useQueryClient();
+	const { sendReceipt } = usePendingReceipt();
 	return useMutation({
+		mutationKey: REDEEM_MUTATION_KEY,
 		async mutationFn({ purpose, askStore }) {
 			const entitlement = await askStore();
-			if (!entitlement) return showToast(EMPTY_HANDED[purpose]);
-
-			// A first purchase starts a household, so waiting edits must reach the personal shelf before it.
-			await pull();
-			await api
-				.call(membershipRoutes.redeemReceipt, { body: entitlement })
-				.catch((cause: unknown) => {
-					if (!(cause instanceof NoConnection)) throw cause;
-					throw new Error(
-						"You're offline. The store has your purchase: restore it once you're connected.",
-						{ cause },
-					);
-				});
-			await pull();
-			haptic("success");
-			showToast("You're a member now", { tone: "win" });
+			if (entitlement) await sendReceipt(entitlement.receipt);
+			else showToast(EMPTY_HANDED[purpose]);
 		},
-		// Quotas and page limits follow the tier.
-		onSettled: () => void queryClient.invalidateQueries({ type: "active" }),
 	});
 }

@@ -1,7 +1,9 @@
 import { sheetScreenOptions } from "@lidlift/ui/sheet-screen";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
+import { useRefusalToast } from "@/features/sync/use-refusal-toast";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useReplicaState } from "@/lib/library/use-replica";
@@ -24,6 +26,13 @@ function ScreenStack(): ReactNode {
 	);
 }
 
+/** A separate component, so that the state of these hooks does not re-render the stack. */
+function BackgroundTasks(): ReactNode {
+	useReceiptRetry();
+	useRefusalToast();
+	return null;
+}
+
 /** Reading the cached shelf takes less time than rendering a skeleton for it. */
 function CacheGuard({ children }: { children: ReactNode }): ReactNode {
 	const isRestoring = useReplicaState((state) => state.isRestoring);
@@ -39,6 +48,7 @@ function SignedInApp(): ReactNode {
 				<AppFrame>
 					<ScreenStack />
 				</AppFrame>
+				<BackgroundTasks />
 			</CacheGuard>
 		</LibraryProvider>
 	);

@@ -4,6 +4,7 @@ import type { Game } from "@lidlift/core/shapes/game";
 import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
 import { Button } from "@lidlift/ui/button";
 import { Icon } from "@lidlift/ui/icon";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { Sheet } from "@lidlift/ui/sheet";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
@@ -13,6 +14,8 @@ import { View } from "react-native";
 import { GameRow } from "@/features/shelf/game-row";
 import { listNames } from "@/features/shelf/statuses";
 import { useAddGame } from "@/features/shelf/use-add-game";
+import { useLibrary } from "@/lib/library/use-library";
+import { describeListing } from "./describe-listing";
 
 interface CandidatesSheetProps {
 	photo: string;
@@ -42,10 +45,15 @@ function getTitleAndHint({
 export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 	const { photo, result, status, onClose } = props;
 	const addGame = useAddGame();
+	const shelf = useLibrary((library) => library.shelf);
+	const getListing = ({ id }: Game) =>
+		describeListing(shelf.get(id)?.status, status);
 	const [title, hint] = getTitleAndHint(props);
 
 	async function confirmGame(game: Game) {
-		if (await addGame(game, status)) onClose();
+		const listing = getListing(game);
+		if (listing?.isDuplicate) showToast(listing.note);
+		else if (await addGame(game, status)) onClose();
 	}
 
 	return (
@@ -84,6 +92,8 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 							key={game.id}
 							game={game}
 							showYear
+							note={getListing(game)?.note}
+							noteTone="friend"
 							trailing={<Icon name="plus" tone="accent" />}
 							onPress={() => confirmGame(game)}
 						/>

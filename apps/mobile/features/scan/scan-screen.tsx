@@ -6,8 +6,10 @@ import type { BarcodeSettings } from "expo-camera";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { GameRow } from "@/features/shelf/game-row";
+import { NamesakeNotice } from "@/features/shelf/namesake-notice";
 import { useAddGame } from "@/features/shelf/use-add-game";
 import { useLibrary } from "@/lib/library/use-library";
+import { BarcodeReaderGate } from "./barcode-reader-gate";
 import { NoCamera } from "./no-camera";
 import { ScannedGame } from "./scanned-game";
 import { TypedBarcode } from "./typed-barcode";
@@ -17,6 +19,7 @@ import { useTargetList } from "./use-target-list";
 import { Viewfinder } from "./viewfinder";
 
 const MAX_LISTED_GAMES = 20;
+const VIEWFINDER_HEIGHT = "h-52 sm:h-80";
 const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
 
 /** The camera stays on, so a whole shelf is one tap a box. */
@@ -50,19 +53,21 @@ export function ScanScreen(): ReactNode {
 			{camera.state === "unavailable" ? (
 				<NoCamera status={status} onRetry={camera.retry} />
 			) : (
-				<Viewfinder
-					allowed={camera.state === "allowed"}
-					hint={
-						added.length > 0
-							? "Ready for the next box"
-							: "Hold the barcode inside the frame"
-					}
-					className="h-52 sm:h-80"
-					frameClassName="h-28 w-56"
-					barcodeScannerSettings={RETAIL_CODES}
-					onBarcodeScanned={onBarcodeScanned}
-					onMountError={camera.onMountError}
-				/>
+				<BarcodeReaderGate skeletonClassName={VIEWFINDER_HEIGHT}>
+					<Viewfinder
+						allowed={camera.state === "allowed"}
+						hint={
+							added.length > 0
+								? "Ready for the next box"
+								: "Hold the barcode inside the frame"
+						}
+						className={VIEWFINDER_HEIGHT}
+						frameClassName="h-28 w-56"
+						barcodeScannerSettings={RETAIL_CODES}
+						onBarcodeScanned={onBarcodeScanned}
+						onMountError={camera.onMountError}
+					/>
+				</BarcodeReaderGate>
 			)}
 			{code && (
 				<ScannedGame code={code} status={status} onAdd={addScannedGame} />
@@ -73,7 +78,10 @@ export function ScanScreen(): ReactNode {
 						Added
 					</SectionLabel>
 					{added.slice(0, MAX_LISTED_GAMES).map((game) => (
-						<GameRow key={game.id} game={game} />
+						<View key={game.id}>
+							<GameRow game={game} />
+							<NamesakeNotice game={game} className="my-2" />
+						</View>
 					))}
 				</View>
 			)}

@@ -1,4 +1,3 @@
 // Both routes import this module, because Metro moves code that two lazy chunks share into the first download.
 export { BoxScanScreen } from "./box-scan-screen";
-export { prepareBarcodeReader } from "./prepare-barcode-reader";
 export { ScanScreen } from "./scan-screen";

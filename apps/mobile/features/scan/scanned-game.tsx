@@ -14,6 +14,7 @@ import { GameRow } from "@/features/shelf/game-row";
 import { GameSearch } from "@/features/shelf/game-search";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";
+import { describeListing } from "./describe-listing";
 import { useBarcodeGame } from "./use-barcode-game";
 
 interface ScannedGameProps {
@@ -53,12 +54,12 @@ export function ScannedGame({
 	onAdd,
 }: ScannedGameProps): ReactNode {
 	const { game, error, retry } = useBarcodeGame(code);
-	const shelfStatus = useLibrary(
-		({ shelf }) => game && shelf.get(game.id)?.status,
+	const shelfStatus = useLibrary(({ shelf }) =>
+		game ? shelf.get(game.id)?.status : undefined,
 	);
 	// Separate from `code`, which changes if the camera reads another barcode while the sheet is open.
 	const [codeToLink, setCodeToLink] = useState<string>();
-	const isDuplicate = shelfStatus === "owned" || shelfStatus === status;
+	const listing = describeListing(shelfStatus, status);
 
 	return (
 		<Card aria-live="polite">
@@ -75,7 +76,8 @@ export function ScannedGame({
 				<>
 					<Text variant="strong">Nobody has scanned this one yet</Text>
 					<Text variant="muted">
-						Say which game it is, and it will be linked for everyone.
+						Say which game it is. A catalog game is linked for everyone, and one
+						entered by hand only for you.
 					</Text>
 					<Button
 						label="Search for the game"
@@ -90,7 +92,7 @@ export function ScannedGame({
 					<GameRow
 						game={game}
 						showYear
-						note={isDuplicate ? "Already on your shelf" : undefined}
+						note={listing?.note}
 						noteTone="friend"
 					/>
 					<View className="flex-row flex-wrap gap-2 pt-1">
@@ -99,7 +101,7 @@ export function ScannedGame({
 							onPress={() => setCodeToLink(code)}
 							className="px-2"
 						/>
-						{!isDuplicate && (
+						{!listing?.isDuplicate && (
 							<Button
 								label={status === "owned" ? "Add to shelf" : "Add to wishlist"}
 								variant="primary"

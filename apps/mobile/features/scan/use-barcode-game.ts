@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { isNotFound } from "@lidlift/core/refusal";
 import { scanRoutes } from "@lidlift/core/routes/scans";
 import type { Game } from "@lidlift/core/shapes/game";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
@@ -18,7 +18,7 @@ async function fetchGame(code: string): Promise<Game | null> {
 	try {
 		return await api.call(scanRoutes.findBarcode, { params: { code } });
 	} catch (error) {
-		if (error instanceof Refusal && error.status === 404) return null;
+		if (isNotFound(error)) return null;
 		throw error;
 	}
 }

@@ -3,7 +3,7 @@ import type { Game } from "@lidlift/core/shapes/game";
 import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSettled } from "@/lib/use-settled";
@@ -20,11 +20,17 @@ interface GameSearchResult {
 
 const TYPING_PAUSE_MS = 120;
 const ASK_AGAIN_MS = 2000;
+const BGG_TIMEOUT_MS = 20_000;
+const BGG_TIMEOUT_ERROR = new Error(
+	"BoardGameGeek isn't answering, so some games may be missing.",
+);
 
 /** Searches the catalog, and the games on this device when the catalog can't be reached. */
 export function useGameSearch(query: string): GameSearchResult {
 	const q = useSettled(query, TYPING_PAUSE_MS);
 	const known = useLibrary((library) => library.games);
+	const [timedOutQuery, setTimedOutQuery] = useState<string>();
+	const hasTimedOut = timedOutQuery === q;
 	const { data, error, isFetching, refetch } = useQuery({
 		queryKey: ["game-search", q],
 		queryFn: ({ signal }) =>
@@ -33,6 +39,7 @@ export function useGameSearch(query: string): GameSearchResult {
 				: { games: [], moreComing: false },
 		placeholderData: keepPreviousData,
 		refetchInterval: ({ state }) =>
+			!hasTimedOut &&
 			state.status === "success" &&
 			state.data?.moreComing === true &&
 			ASK_AGAIN_MS,
@@ -47,7 +54,22 @@ export function useGameSearch(query: string): GameSearchResult {
 		return [...found, ...onDevice.filter(({ id }) => !foundIds.has(id))];
 	}, [data, known, q]);
 
-	const moreComing = !error && data?.moreComing === true;
-	const searching = q !== query || isFetching || moreComing;
-	return { games, searching, moreComing, error, retry: () => void refetch() };
+	const isBggPending = !error && data?.moreComing === true;
+	const moreComing = isBggPending && !hasTimedOut;
+	useEffect(() => {
+		if (!moreComing) return;
+		const timer = setTimeout(() => setTimedOutQuery(q), BGG_TIMEOUT_MS);
+		return () => clearTimeout(timer);
+	}, [moreComing, q]);
+
+	return {
+		games,
+		searching: q !== query || isFetching || moreComing,
+		moreComing,
+		error: isBggPending && hasTimedOut ? BGG_TIMEOUT_ERROR : error,
+		retry() {
+			setTimedOutQuery(undefined);
+			void refetch();
+		},
+	};
 }

@@ -3,6 +3,7 @@ import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import type { ReactNode } from "react";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Entrance } from "./entrance";
 import { ProviderButton } from "./provider-button";
 import { useSendCode } from "./use-send-code";
@@ -35,7 +36,7 @@ export function EmailStep({
 				label="Email"
 				placeholder="you@example.com"
 				value={value}
-				onChangeText={onChange}
+				onChangeText={resetErrorOnChange(send, onChange)}
 				onSubmitEditing={submit}
 				error={send.error?.message}
 				inputMode="email"

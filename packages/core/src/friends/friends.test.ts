@@ -245,7 +245,9 @@ describe("listTonightGames", () => {
 
 	test("does not let an expansion shorten its base game", () => {
 		const base = { ...catan, playMinutes: 120 };
-		const expansion = createExpansion("Catan: 5-6 Players", { playMinutes: 90 });
+		const expansion = createExpansion("Catan: 5-6 Players", {
+			playMinutes: 90,
+		});
 		const { games } = listGames({ me: [base, expansion] }, { players: 5 });
 		expect(games).toMatchObject([{ game: { playMinutes: 120 } }]);
 	});

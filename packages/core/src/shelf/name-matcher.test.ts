@@ -15,5 +15,7 @@ test.each([
 	["die", []],
 	["the game", ["The Game"]],
 ])("matches %j to %j", (query, expected) => {
-	expect(games.filter(nameMatcher(query)).map(({ name }) => name)).toEqual(expected);
+	expect(games.filter(nameMatcher(query)).map(({ name }) => name)).toEqual(
+		expected,
+	);
 });

@@ -50,7 +50,7 @@ describe("filters", () => {
 		[{ players: 4, maxMinutes: 60 }, ["Mid", "Short"], 1],
 		[{ players: 1 }, ["Short"], 1],
 		[{ players: 5 }, ["Long", "Party"], 1],
-[{ players: 6 }, ["Long", "Party"], 1],
+		[{ players: 6 }, ["Long", "Party"], 1],
 		[{ maxMinutes: 45 }, ["Mid", "Short"], 2],
 		[{ maxMinutes: 44 }, ["Short"], 2],
 		[{ difficulty: { min: 2, max: 3 } }, ["Mid", "Long"], 3],
@@ -66,12 +66,17 @@ describe("filters", () => {
 	test.each([
 		[2.04, "2.0/5", 1],
 		[2.05, "2.1/5", 0],
-	])("filters a difficulty of %f as its label %s", (difficulty, label, matchCount) => {
-		const rated = item("Rated", { difficulty });
-		const { matches } = applyFilters([rated], { difficulty: { min: 1, max: 2 } });
-		expect(describeFacts(rated.game)).toBe(label);
-		expect(matches).toHaveLength(matchCount);
-	});
+	])(
+		"filters a difficulty of %f as its label %s",
+		(difficulty, label, matchCount) => {
+			const rated = item("Rated", { difficulty });
+			const { matches } = applyFilters([rated], {
+				difficulty: { min: 1, max: 2 },
+			});
+			expect(describeFacts(rated.game)).toBe(label);
+			expect(matches).toHaveLength(matchCount);
+		},
+	);
 
 	test("unknown player counts can be let through, and known misfits still can't", () => {
 		const { matches, unknown } = applyFilters(

@@ -3,23 +3,19 @@ import type { Play } from "@lidlift/core/shapes/play";
 import { describeResult } from "@lidlift/core/stats/describe-result";
 import { Button } from "@lidlift/ui/button";
 import { Dialog } from "@lidlift/ui/dialog";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { Notice } from "@lidlift/ui/notice";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useDeletePlay } from "@/features/plays/use-delete-play";
-import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";
 import { getFirstName } from "../first-name";
 import { useLookAlikes } from "./use-look-alikes";
+import { useRemoveDuplicate } from "./use-remove-duplicate";
 
 /** Offers to keep one of two plays that appear to be duplicates. Renders nothing when `play` has no duplicate. */
 export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 	const { people, account } = useLibrary();
 	const { lookAlikes, dismissPair } = useLookAlikes();
-	const edit = useEdit();
-	const deletePlay = useDeletePlay();
+	const removeDuplicate = useRemoveDuplicate();
 	const [openDialog, setOpenDialog] = useState<"keepOwn" | "keepTagged">();
 	const closeDialog = () => setOpenDialog(undefined);
 
@@ -33,20 +29,9 @@ export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 		describeResult(item, people, account.profile.id),
 	);
 
-	async function keepOwnPlay() {
+	function confirmRemoval(duplicate: Play, kept: Play) {
 		closeDialog();
-		await edit("removeDuplicatePlay", {
-			params: { id: tagged.id },
-			body: { keptPlayId: own.id },
-		});
-		router.setParams({ id: own.id });
-		showToast("Kept your play");
-	}
-
-	async function keepTaggedPlay() {
-		closeDialog();
-		await deletePlay(own, tagged.id);
-		router.setParams({ id: tagged.id });
+		return toastFailure(removeDuplicate(duplicate, kept));
 	}
 
 	return (
@@ -76,7 +61,7 @@ export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 				title="Keep only your play?"
 				message={`${name}'s play leaves your history, and an anonymous guest takes your seat in it. You can't be tagged in it again.`}
 				confirmLabel="Keep mine"
-				onConfirm={() => toastFailure(keepOwnPlay())}
+				onConfirm={() => confirmRemoval(tagged, own)}
 				onClose={closeDialog}
 			/>
 			<Dialog
@@ -85,7 +70,7 @@ export function LookAlikeNotice({ play }: { play: Play }): ReactNode {
 				message={`Yours is deleted with its notes and photo, also for anyone you tagged. Only ${name} can edit the one that stays.`}
 				confirmLabel="Delete mine"
 				danger
-				onConfirm={() => toastFailure(keepTaggedPlay())}
+				onConfirm={() => confirmRemoval(own, tagged)}
 				onClose={closeDialog}
 			/>
 		</Notice>

@@ -99,6 +99,7 @@ export function FriendShelf({
 				friend={friend}
 				region={view.region}
 				rows={comparison.rows}
+				hiddenCount={comparison.hiddenCount}
 			/>
 			<UnknownNote count={comparison.unknownCount} filters={view.filters} />
 		</View>

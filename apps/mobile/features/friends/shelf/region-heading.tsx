@@ -1,6 +1,6 @@
 import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
 import type { PublicProfile } from "@lidlift/core/shapes/profile";
-import { plural } from "@lidlift/core/words";
+import { formatCount, plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
 import { useState, type ReactNode } from "react";
@@ -12,12 +12,15 @@ interface RegionHeadingProps {
 	friend: PublicProfile;
 	region: OverlapRegion | null;
 	rows: readonly OverlapGame[];
+	/** How many games of `region` the filters exclude. */
+	hiddenCount: number;
 }
 
 export function RegionHeading({
 	friend,
 	region,
 	rows,
+	hiddenCount,
 }: RegionHeadingProps): ReactNode {
 	const [isPickerOpen, setPickerOpen] = useState(false);
 	const name = getFirstName(friend);
@@ -32,6 +35,9 @@ export function RegionHeading({
 		theirs: `${name} brings it`,
 	};
 	const baseGames = rows.filter(({ game }) => !game.isExpansion);
+	const total = plural(rows.length + hiddenCount, "game");
+	const count =
+		hiddenCount > 0 ? `${formatCount(rows.length)} of ${total}` : total;
 
 	return (
 		<View aria-live="polite">
@@ -47,7 +53,7 @@ export function RegionHeading({
 					)
 				}
 			>
-				{`${plural(rows.length, "game")} ${region ? suffixes[region] : `${name} owns`}`}
+				{`${count} ${region ? suffixes[region] : `${name} owns`}`}
 			</SectionLabel>
 			{isPickerOpen && (
 				<PickSheet

@@ -4,6 +4,7 @@ import { IconButton } from "@lidlift/ui/icon-button";
 import type { ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { GameRow } from "../game-row";
+import { NamesakeNotice } from "../namesake-notice";
 import { listNames, statusLabels, statusMarks } from "../statuses";
 import { useAddGame } from "../use-add-game";
 
@@ -18,27 +19,30 @@ export function AddRow({
 	const current = useLibrary(({ shelf }) => shelf.get(game.id)?.status);
 	const done = current === "owned" || current === status;
 	return (
-		<GameRow
-			game={game}
-			showYear
-			note={
-				current
-					? statusLabels[current]
-					: game.isExpansion
-						? "Expansion"
-						: undefined
-			}
-			noteTone={current && statusMarks[current].tone}
-			actions={
-				<IconButton
-					outlined
-					icon={done ? "check" : "plus"}
-					tone={done ? statusMarks[current].tone : "accent"}
-					label={`Add ${game.name} to ${listNames[status]}`}
-					onPress={() => addGame(game, status)}
-					className={done ? "border-transparent" : "border-accent bg-tint"}
-				/>
-			}
-		/>
+		<>
+			<GameRow
+				game={game}
+				showYear
+				note={
+					current
+						? statusLabels[current]
+						: game.isExpansion
+							? "Expansion"
+							: undefined
+				}
+				noteTone={current && statusMarks[current].tone}
+				actions={
+					<IconButton
+						outlined
+						icon={done ? "check" : "plus"}
+						tone={done ? statusMarks[current].tone : "accent"}
+						label={`Add ${game.name} to ${listNames[status]}`}
+						onPress={() => addGame(game, status)}
+						className={done ? "border-transparent" : "border-accent bg-tint"}
+					/>
+				}
+			/>
+			<NamesakeNotice key={game.id} game={game} className="my-2" />
+		</>
 	);
 }

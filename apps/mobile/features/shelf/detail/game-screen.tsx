@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { isNotFound } from "@lidlift/core/refusal";
 import { NoConnection } from "@lidlift/sync/api-client";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
@@ -17,6 +17,7 @@ import {
 } from "@/features/plays/stats/game-stats";
 import { useLibrary } from "@/lib/library/use-library";
 import { BggCredit } from "../bgg-credit";
+import { NamesakeNotice } from "../namesake-notice";
 import { useGame, type GameLookup } from "../use-game";
 import { AddedBy } from "./added-by";
 import { FavoriteButton } from "./favorite-button";
@@ -36,8 +37,7 @@ function NoGame({ error, retry }: GameLookup): ReactNode {
 				onRetry={retry}
 			/>
 		);
-	if (!(error instanceof Refusal) || error.status !== 404)
-		return <ErrorState cause={error} onRetry={retry} />;
+	if (!isNotFound(error)) return <ErrorState cause={error} onRetry={retry} />;
 	return (
 		<EmptyState
 			icon="puzzle-outline"
@@ -81,6 +81,7 @@ export function GameScreen(): ReactNode {
 					<>
 						<GameHeader game={game} entry={entry} />
 						{entry && <AddedBy entry={entry} />}
+						<NamesakeNotice game={game} />
 						<GameButtons game={game} entry={entry} />
 						<GameStats gameId={game.id} />
 						{isWide && <GameStatsInDepth gameId={game.id} />}

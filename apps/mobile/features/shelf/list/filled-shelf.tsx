@@ -26,8 +26,10 @@ export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
 	const [searchOpened, setSearchOpened] = useState(false);
 	const searching = searchOpened || query !== "";
 	const { ids } = selection;
+	// Bulk actions must not reach a game that a filter or the search hides.
 	const selected =
-		ids && shelf.listed.map(({ game }) => game).filter(({ id }) => ids.has(id));
+		ids &&
+		shelf.matches.map(({ game }) => game).filter(({ id }) => ids.has(id));
 
 	function search(text: string | null) {
 		setSearchOpened(text !== null);

@@ -19,7 +19,8 @@ export function SelectionBar({
 	onDone,
 }: SelectionBarProps): ReactNode {
 	const { move, remove } = useShelfActions();
-	const [tagging, setTagging] = useState(false);
+	// Fixed when the sheet opens, because removing the tag that the shelf is filtered by empties `games`.
+	const [gameIdsToTag, setGameIdsToTag] = useState<string[]>();
 	const button = {
 		size: "small",
 		disabled: games.length === 0,
@@ -32,7 +33,7 @@ export function SelectionBar({
 				label="Tag"
 				icon="tag-outline"
 				variant="primary"
-				onPress={() => setTagging(true)}
+				onPress={() => setGameIdsToTag(games.map(({ id }) => id))}
 			/>
 			<Button
 				{...button}
@@ -45,10 +46,10 @@ export function SelectionBar({
 				variant="danger"
 				onPress={() => remove(games, status).then(onDone)}
 			/>
-			{tagging && (
+			{gameIdsToTag && (
 				<TagGamesSheet
-					gameIds={games.map(({ id }) => id)}
-					onClose={() => setTagging(false)}
+					gameIds={gameIdsToTag}
+					onClose={() => setGameIdsToTag(undefined)}
 				/>
 			)}
 		</View>

@@ -6,6 +6,8 @@ import { TextField } from "@lidlift/ui/text-field";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
+import { splitTags } from "./split-tags";
 import { useShelfTags } from "./use-shelf-tags";
 
 export function RenameTagDialog({
@@ -20,8 +22,11 @@ export function RenameTagDialog({
 			tagKey(tag) !== tagKey(from) && tagKey(tag) === tagKey(typed.trim()),
 	);
 	const rename = useMutation({
-		mutationFn: () =>
-			edit("renameTag", { body: { from, to: other?.tag ?? typed } }),
+		async mutationFn() {
+			if (splitTags(typed).length > 1)
+				throw new Error("A comma separates tags. Enter one name.");
+			await edit("renameTag", { body: { from, to: other?.tag ?? typed } });
+		},
 		onSuccess: onClose,
 	});
 
@@ -37,7 +42,7 @@ export function RenameTagDialog({
 			<TextField
 				label="New name"
 				value={typed}
-				onChangeText={setTyped}
+				onChangeText={resetErrorOnChange(rename, setTyped)}
 				onSubmitEditing={() => rename.mutate()}
 				error={rename.error?.message}
 				hint={

@@ -10,6 +10,8 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
+import { splitTags } from "./split-tags";
 import { TagChips } from "./tag-chips";
 import { useShelfTags } from "./use-shelf-tags";
 
@@ -36,13 +38,14 @@ export function TagGamesSheet({
 		.map(({ tag }) => tag);
 
 	function addTyped(then?: () => void) {
-		const text = typed.trim();
-		if (text === "") return then?.();
-		const spelling =
-			offered.find(({ tag }) => tagKey(tag) === tagKey(text))?.tag ?? text;
+		const addTags = splitTags(typed).map(
+			(text) =>
+				offered.find(({ tag }) => tagKey(tag) === tagKey(text))?.tag ?? text,
+		);
+		if (addTags.length === 0) return then?.();
 		setTyped("");
 		change.mutate(
-			{ addTags: [spelling] },
+			{ addTags },
 			{ onSuccess: then, onError: () => setTyped(typed) },
 		);
 	}
@@ -68,7 +71,7 @@ export function TagGamesSheet({
 					label="New tag"
 					placeholder="family, party, lent out"
 					value={typed}
-					onChangeText={setTyped}
+					onChangeText={resetErrorOnChange(change, setTyped)}
 					onSubmitEditing={() => addTyped()}
 					blurOnSubmit={false}
 					autoCapitalize="none"
@@ -81,7 +84,7 @@ export function TagGamesSheet({
 			<TagChips
 				offered={offered}
 				chosen={shared}
-				typed={typed}
+				typed={splitTags(typed).at(-1) ?? ""}
 				onAdd={(tag) => change.mutate({ addTags: [tag] })}
 				onRemove={(tag) => change.mutate({ removeTags: [tag] })}
 			/>

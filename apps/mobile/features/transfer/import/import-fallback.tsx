@@ -1,6 +1,6 @@
 import { Unloaded } from "@/features/rules/unloaded";
 import { useOnline } from "@/lib/library/use-online";
-import { Refusal } from "@lidlift/core/refusal";
+import { isNotFound } from "@lidlift/core/refusal";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { OfflineState } from "@lidlift/ui/offline-state";
@@ -11,10 +11,6 @@ import type { ReactNode } from "react";
 interface ImportFallbackProps {
 	query: UseQueryResult;
 	notFoundTitle: string;
-}
-
-export function isNotFound(error: Error | null): boolean {
-	return error instanceof Refusal && error.status === 404;
 }
 
 /** The offline, not-found, error and loading states of an upload or a job. */

@@ -1,5 +1,6 @@
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
+import { isNotFound } from "@lidlift/core/refusal";
 import { importRoutes } from "@lidlift/core/routes/imports";
 import { isUnderWay, type ImportJob } from "@lidlift/core/shapes/import-job";
 import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
@@ -32,12 +33,18 @@ export function useImportList(): UseQueryResult<
 	});
 }
 
-export function useImportJob(id: string): UseQueryResult<ImportJob> {
+export function useImportJob(
+	id: string,
+	{ enabled }: { enabled: boolean },
+): UseQueryResult<ImportJob> {
 	return useQuery({
 		queryKey: getJobKey(id),
+		enabled,
 		queryFn: () => api.call(importRoutes.getImport, { params: { id } }),
 		refetchInterval: ({ state }) =>
-			state.data && isUnderWay(state.data) ? JOB_POLL_INTERVAL_MS : false,
+			state.data && isUnderWay(state.data) && !isNotFound(state.error)
+				? JOB_POLL_INTERVAL_MS
+				: false,
 	});
 }
 

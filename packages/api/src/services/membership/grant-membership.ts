@@ -41,7 +41,9 @@ export function grantMembership(
 		const { id: householdId } = await lockOrCreateHousehold(db, profile);
 		const id = `grant:${householdId}`;
 		if (isPast && !(await models.Purchase.findByPk(id, { transaction })))
-			throw new Error(`${lastDay} is in the past, and ${email} has no grant to end.`);
+			throw new Error(
+				`${lastDay} is in the past, and ${email} has no grant to end.`,
+			);
 		await models.Purchase.upsert(
 			{ id, receipt: GRANT_RECEIPT, renewsAt, buyerId: null, householdId },
 			{ transaction },

@@ -1,6 +1,7 @@
 import { describeMoment } from "@/features/sync/describe-moment";
 import { useOnline } from "@/lib/library/use-online";
 import { usePull } from "@/lib/library/use-pull";
+import { isNotFound } from "@lidlift/core/refusal";
 import { isUnderWay, type ImportJob } from "@lidlift/core/shapes/import-job";
 import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
@@ -8,7 +9,7 @@ import { Text } from "@lidlift/ui/text";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { TransferHeading } from "../../transfer-heading";
-import { ImportFallback, isNotFound } from "../import-fallback";
+import { ImportFallback } from "../import-fallback";
 import { invalidateImportList, useImportJob } from "../import-queries";
 import { Remarks } from "../remarks";
 import { SOURCES } from "../sources";
@@ -18,6 +19,7 @@ import { ProgressList } from "./progress-list";
 import { SkippedList } from "./skipped-list";
 import { UndoButton } from "./undo-button";
 import { UnmatchedList } from "./unmatched-list";
+import { useUndoImport, type UndoMutation } from "./use-undo-import";
 
 const TITLES: Record<ImportJob["state"], string> = {
 	queued: "Importing",
@@ -62,7 +64,13 @@ function ResultLinks({ job }: { job: ImportJob }): ReactNode {
 	);
 }
 
-function JobDetails({ job }: { job: ImportJob }): ReactNode {
+function JobDetails({
+	job,
+	undo,
+}: {
+	job: ImportJob;
+	undo: UndoMutation;
+}): ReactNode {
 	useSyncOnProgress(job);
 	const { icon, label } = SOURCES[job.source];
 	const isDone = job.state === "done";
@@ -73,7 +81,7 @@ function JobDetails({ job }: { job: ImportJob }): ReactNode {
 			backTo="/import"
 			width="narrow"
 			scroll
-			actions={<UndoButton job={job} />}
+			actions={<UndoButton job={job} undo={undo} />}
 			footer={isDone && <ResultLinks job={job} />}
 		>
 			<TransferHeading
@@ -100,9 +108,13 @@ function JobDetails({ job }: { job: ImportJob }): ReactNode {
 export function JobScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const isOnline = useOnline();
-	const query = useImportJob(id);
-	if (query.data && isOnline && !isNotFound(query.error))
-		return <JobDetails job={query.data} />;
+	const undo = useUndoImport(id);
+	// Undo deletes the job. The resulting 404 must not unmount the dialog, which then leaves this screen.
+	const isUndoing = undo.isPending || undo.isSuccess;
+	const query = useImportJob(id, { enabled: !isUndoing });
+	const isAvailable = isOnline && !isNotFound(query.error);
+	if (query.data && (isAvailable || isUndoing))
+		return <JobDetails job={query.data} undo={undo} />;
 	return (
 		<Screen title="Import" backTo="/import" width="narrow" scroll>
 			<ImportFallback

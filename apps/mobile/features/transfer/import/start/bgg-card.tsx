@@ -1,4 +1,5 @@
 import { BggCredit } from "@/features/shelf/bgg-credit";
+import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { Text } from "@lidlift/ui/text";
@@ -39,7 +40,7 @@ export function BggCard({
 			<TextField
 				label="BoardGameGeek username"
 				value={username}
-				onChangeText={onUsernameChange}
+				onChangeText={resetErrorOnChange(start, onUsernameChange)}
 				onSubmitEditing={handleSubmit}
 				error={start.error?.message}
 				autoCapitalize="none"

@@ -19,6 +19,8 @@ export function searchTerms(text: string): SearchTerms {
 }
 
 export function removeStopWords(terms: SearchTerms): SearchTerms {
-	const words = terms.words.filter((word) => !isStopWord(word) && !YEAR.test(word));
+	const words = terms.words.filter(
+		(word) => !isStopWord(word) && !YEAR.test(word),
+	);
 	return { words, key: words.join("") };
 }

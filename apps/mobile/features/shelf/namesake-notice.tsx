@@ -1,0 +1,40 @@
+import type { Game } from "@lidlift/core/shapes/game";
+import { findLinkableGame } from "@lidlift/core/shelf/find-linkable-game";
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
+import { useState, type ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { LinkGameSheet } from "./link-game-sheet";
+
+/** Offers a link while the shelf holds both the catalog `game` and a manual namesake. */
+export function NamesakeNotice({
+	game,
+	className,
+}: {
+	game: Game;
+	className?: string;
+}): ReactNode {
+	const [isLinking, setIsLinking] = useState(false);
+	const manualGame = useLibrary((library) =>
+		library.shelf.has(game.id) ? findLinkableGame(game, library) : undefined,
+	);
+	if (!manualGame) return null;
+	return (
+		<Notice
+			tone="accent"
+			icon="link-variant"
+			title={`You also entered “${manualGame.name}” by hand`}
+			message="If it is the same game, link the two to keep one entry with all your plays."
+			className={className}
+		>
+			<Button
+				label="Link them"
+				size="small"
+				onPress={() => setIsLinking(true)}
+			/>
+			{isLinking && (
+				<LinkGameSheet game={manualGame} onClose={() => setIsLinking(false)} />
+			)}
+		</Notice>
+	);
+}
