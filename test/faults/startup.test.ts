@@ -3,19 +3,21 @@ import type { SettingsSource } from "@lidlift/env/settings";
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { PRODUCTION_ENTRY, ROOT_DIRECTORY } from "../support/server-process";
+import { createServerBundle, PRODUCTION_ENTRY, ROOT_DIRECTORY } from "../support/server-process";
 import { createTestEnvironment } from "../support/test-environment";
 
 let environment: Awaited<ReturnType<typeof createTestEnvironment>>;
+let bundle: Awaited<ReturnType<typeof createServerBundle>>;
 beforeAll(async () => {
+	bundle = await createServerBundle(PRODUCTION_ENTRY);
 	environment = await createTestEnvironment({});
 });
-afterAll(() => environment.close());
+afterAll(() => Promise.all([environment.close(), bundle.removeBundle()]));
 
 function runServer(overrides: SettingsSource) {
 	return promisify(execFile)(
 		process.execPath,
-		["--import", "tsx", PRODUCTION_ENTRY],
+		[bundle.bundlePath],
 		{
 			cwd: ROOT_DIRECTORY,
 			env: { ...process.env, ...environment.settings, ...overrides },

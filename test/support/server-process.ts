@@ -79,18 +79,24 @@ function createProcessController(entry: string, settings: SettingsSource) {
 	};
 }
 
+/** Bundles `entry` into a temporary directory, as `npm run build` does. */
+export async function createServerBundle(entry: string) {
+	// A sibling of apps/server/dist, so that the entry finds the web build at the same relative path.
+	const directory = await mkdtemp(join(ROOT_DIRECTORY, "apps/server/dist-"));
+	return {
+		bundlePath: await bundleServer(entry, directory),
+		removeBundle: () => rm(directory, { recursive: true, force: true }),
+	};
+}
+
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
-/** Bundles `entry` as `npm run build` does, and starts it as a child process on a new database. */
+/** Bundles `entry` and starts it as a child process on a new database. */
 export async function startServerProcess({
 	entry = PRODUCTION_ENTRY,
 	...options
 }: ServerProcessOptions = {}) {
-	// A sibling of apps/server/dist, so that the entry finds the web build at the same relative path.
-	const bundleDirectory = await mkdtemp(
-		join(ROOT_DIRECTORY, "apps/server/dist-"),
-	);
-	const bundlePath = await bundleServer(entry, bundleDirectory);
+	const { bundlePath, removeBundle } = await createServerBundle(entry);
 	const environment = await createTestEnvironment(options);
 	const firstProcess = createProcessController(
 		bundlePath,
@@ -113,7 +119,7 @@ export async function startServerProcess({
 	async function close() {
 		await Promise.all(processes.map(({ kill }) => kill()));
 		await environment.close();
-		await rm(bundleDirectory, { recursive: true, force: true });
+		await removeBundle();
 	}
 
 	await firstProcess.restart().catch(async (error) => {
