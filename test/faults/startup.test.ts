@@ -3,7 +3,11 @@ import type { SettingsSource } from "@lidlift/env/settings";
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { createServerBundle, PRODUCTION_ENTRY, ROOT_DIRECTORY } from "../support/server-process";
+import {
+	createServerBundle,
+	PRODUCTION_ENTRY,
+	ROOT_DIRECTORY,
+} from "../support/server-process";
 import { createTestEnvironment } from "../support/test-environment";
 
 let environment: Awaited<ReturnType<typeof createTestEnvironment>>;
@@ -15,15 +19,11 @@ beforeAll(async () => {
 afterAll(() => Promise.all([environment.close(), bundle.removeBundle()]));
 
 function runServer(overrides: SettingsSource) {
-	return promisify(execFile)(
-		process.execPath,
-		[bundle.bundlePath],
-		{
-			cwd: ROOT_DIRECTORY,
-			env: { ...process.env, ...environment.settings, ...overrides },
-			timeout: 100_000,
-		},
-	);
+	return promisify(execFile)(process.execPath, [bundle.bundlePath], {
+		cwd: ROOT_DIRECTORY,
+		env: { ...process.env, ...environment.settings, ...overrides },
+		timeout: 100_000,
+	});
 }
 
 test("exits with code 1 and names a missing setting", async () => {

@@ -6,11 +6,10 @@ import {
 	type BrowserContextOptions,
 	type Page,
 } from "@playwright/test";
-import {
-	startTestServer,
-	type TestPerson,
-	type TestServer,
-	type TestServerOptions,
+import type {
+	TestPerson,
+	TestServer,
+	TestServerOptions,
 } from "../../support/test-server";
 import { addSessionCookie } from "./add-session-cookie";
 import { WEB_ROOT } from "./build-web-app";
@@ -42,6 +41,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 	serverOptions: [{ standIns: true }, { scope: "worker", option: true }],
 	server: [
 		async ({ serverOptions }, use) => {
+			// A static import would also load the server in the process that only lists the tests.
+			const { startTestServer } = await import("../../support/test-server");
 			const server = await startTestServer({
 				webRoot: WEB_ROOT,
 				...serverOptions,
