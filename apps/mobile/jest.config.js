@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 function project(platform) {
 	const { transformIgnorePatterns, moduleNameMapper } = require(
 		`jest-expo/${platform}/jest-preset`,
@@ -14,6 +16,7 @@ function project(platform) {
 
 module.exports = {
 	projects: ["ios", "android"].map(project),
-	maxWorkers: 2,
+	// Half the cores, because on a cold cache every worker transforms the same modules.
+	maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
 	testTimeout: 180_000,
 };
