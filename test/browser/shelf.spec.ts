@@ -213,6 +213,17 @@ test("renaming a tag updates every game that has it", async ({ owner }) => {
 		});
 });
 
+test("the tag filter follows a renamed tag", async ({ owner: { page } }) => {
+	await page.goto("/?tag=family");
+	await selectMenuItem(page, "Shelf options", "Manage tags");
+	await page.getByRole("button", { name: "Rename family" }).click();
+	await page.getByRole("textbox", { name: "New name" }).fill("kids");
+	await page.keyboard.press("Enter");
+
+	await expect(page).toHaveURL("/?tag=kids");
+	await expectListedGames(page, ["Azul", "Dune"]);
+});
+
 test("deleting a tag removes it from every game", async ({ owner }) => {
 	const { page } = owner;
 	await page.goto("/");

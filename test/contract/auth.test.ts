@@ -33,6 +33,15 @@ describeBothServers((server) => {
 		});
 	});
 
+	test("a profile update keeps an omitted field", async () => {
+		const ana = await server.newPerson();
+		const body = { displayName: "Anna" };
+		expect(await ana.call(profileRoutes.saveProfile, { body })).toMatchObject({
+			handle: ana.handle,
+			displayName: "Anna",
+		});
+	});
+
 	test("a handle belongs to one person", async () => {
 		const [ana, ben] = [await server.newPerson(), await server.newPerson()];
 		const body = { handle: ana.handle.toUpperCase(), displayName: "Ben" };

@@ -1,3 +1,4 @@
+import type { ProfileNames } from "@lidlift/core/account/change-profile";
 import { authRoutes } from "@lidlift/core/routes/auth";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import { Refusal } from "@lidlift/core/refusal";
@@ -96,9 +97,7 @@ export async function adoptSession(token?: string): Promise<void> {
 	await askServer();
 }
 
-export async function saveProfile(
-	body: Pick<Profile, "handle" | "displayName">,
-): Promise<void> {
+export async function saveProfile(body: Partial<ProfileNames>): Promise<void> {
 	const profile = await api.call(profileRoutes.saveProfile, { body });
 	const state = sessionState.get();
 	if (state && state.stage !== "signedOut")

@@ -4,7 +4,7 @@ import {
 	useLocalSearchParams,
 	useNavigation,
 } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 
 const DEBOUNCE_MS = 120;
 
@@ -15,6 +15,7 @@ const DEBOUNCE_MS = 120;
 export function useUrlParams(): [UrlParams, (changes: UrlParams) => void] {
 	const navigation = useNavigation<{
 		setParams: (params: UrlParams) => void;
+		addListener: (type: "tabPress", listener: () => void) => () => void;
 	}>();
 	const urlParams = useLocalSearchParams();
 	const [pendingParams, setPendingParams] = useState<UrlParams | null>(null);
@@ -36,8 +37,16 @@ export function useUrlParams(): [UrlParams, (changes: UrlParams) => void] {
 	// Serialized, so that equal parameters keep one identity and can key a memo.
 	const merged = { ...urlParams, ...pendingParams };
 	const json = JSON.stringify(merged, Object.keys(merged).sort());
+	const params = useMemo(() => JSON.parse(json) as UrlParams, [json]);
+
+	// A tap on the native tab bar clears that tab's parameters, so they are written again.
+	useEffect(
+		() => navigation.addListener("tabPress", () => setPendingParams(params)),
+		[navigation, params],
+	);
+
 	return [
-		useMemo(() => JSON.parse(json) as UrlParams, [json]),
+		params,
 		useCallback(
 			(changes) =>
 				setPendingParams((previous) => ({ ...previous, ...changes })),

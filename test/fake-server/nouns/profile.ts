@@ -1,3 +1,7 @@
+import {
+	changeProfileNames,
+	type ProfileNames,
+} from "@lidlift/core/account/change-profile";
 import { Refusal } from "@lidlift/core/refusal";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import type { Profile } from "@lidlift/core/shapes/profile";
@@ -8,9 +12,10 @@ import type { World } from "../world";
 export function saveProfile(
 	world: World,
 	email: string,
-	names: Pick<Profile, "handle" | "displayName">,
+	changes: Partial<ProfileNames>,
 ): Profile {
 	const id = world.accounts.get(email) ?? randomUUID();
+	const names = changeProfileNames(world.profiles.get(id), changes);
 	if (
 		[...world.profiles.values()].some(
 			(other) => other.handle === names.handle && other.id !== id,

@@ -1,6 +1,9 @@
+import type { ProfileNames } from "@lidlift/core/account/change-profile";
 import { nameKey } from "@lidlift/core/names";
 import { profileInput, type Profile } from "@lidlift/core/shapes/profile";
+import { pickChangedFields } from "@lidlift/forms/pick-changed-fields";
 import { Button } from "@lidlift/ui/button";
+import { useDiscardGuard } from "@lidlift/ui/discard-guard";
 import { TextField } from "@lidlift/ui/text-field";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState, type ReactNode } from "react";
@@ -28,11 +31,28 @@ export function ProfileForm({
 	const [typedHandle, setTypedHandle] = useState<string>();
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const handleField = useRef<TextInput>(null);
-	const save = useMutation({ mutationFn: saveProfile, onSuccess: onSaved });
+	// The names when the form opened or was last saved. `current` also follows other devices.
+	const [baseline, setBaseline] = useState<Partial<ProfileNames>>(
+		current ?? {},
+	);
+	const save = useMutation({
+		mutationFn: saveProfile,
+		onSuccess(_result, savedChanges) {
+			setBaseline({ ...baseline, ...savedChanges });
+			onSaved?.();
+		},
+	});
 
 	const displayName = typedName ?? current?.displayName ?? "";
 	const handle = typedHandle ?? current?.handle ?? suggestHandle(displayName);
 	const parsed = profileInput.safeParse({ displayName, handle });
+	const changes = pickChangedFields(baseline, {
+		displayName: typedName ?? baseline.displayName,
+		handle: typedHandle ?? baseline.handle ?? handle,
+	});
+	const discardGuard = useDiscardGuard(
+		current !== undefined && Object.keys(changes).length > 0,
+	);
 	const getFieldError = (field: string) =>
 		isSubmitted
 			? parsed.error?.issues.find(({ path }) => path[0] === field)?.message
@@ -40,7 +60,7 @@ export function ProfileForm({
 
 	function submitProfile() {
 		setIsSubmitted(true);
-		if (parsed.success && !save.isPending) save.mutate(parsed.data);
+		if (parsed.success && !save.isPending) save.mutate(changes);
 	}
 
 	return (
@@ -76,6 +96,7 @@ export function ProfileForm({
 				busy={save.isPending}
 				onPress={submitProfile}
 			/>
+			{discardGuard.dialog}
 		</>
 	);
 }

@@ -1,12 +1,9 @@
 import { useStore } from "@lidlift/ui/lib/store";
-import {
-	Redirect,
-	useLocalSearchParams,
-	useUnstableGlobalHref,
-} from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { SessionContext } from "@/lib/session";
 import { sessionState, type SessionState } from "@/lib/session/session-state";
+import { useCurrentHref } from "./use-current-href";
 
 type Stage = SessionState["stage"];
 
@@ -26,7 +23,7 @@ function StageRedirect({
 	/** Whether the current URL becomes the destination when `from` is "signedIn". */
 	shouldReturn: boolean;
 }): ReactNode {
-	const [currentHref] = useState(useUnstableGlobalHref());
+	const [currentHref] = useState(useCurrentHref());
 	const { next } = useLocalSearchParams();
 	const requested = from === "signedIn" ? shouldReturn && currentHref : next;
 	const destination =

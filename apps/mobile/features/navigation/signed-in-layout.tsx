@@ -1,5 +1,3 @@
-import { sheetScreenOptions } from "@lidlift/ui/sheet-screen";
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
@@ -13,17 +11,13 @@ import { useHideSplash } from "@/lib/use-hide-splash";
 import { AppFrame } from "./app-frame";
 import { preloadCoreRoutes } from "./core-routes";
 import { SessionGuard } from "./session-guard";
+import { StackNavigator } from "./stack-navigator";
 
 function ScreenStack(): ReactNode {
 	useHideSplash();
 	useAfterPaint(verifySession);
 	useAfterPaint(preloadCoreRoutes, useLoadState("shelf").ready);
-	return (
-		<Stack screenOptions={{ headerShown: false }}>
-			<Stack.Screen name="(tabs)" />
-			<Stack.Screen name="add-game" options={sheetScreenOptions} />
-		</Stack>
-	);
+	return <StackNavigator />;
 }
 
 /** A separate component, so that the state of these hooks does not re-render the stack. */

@@ -1,13 +1,32 @@
-import { TabList, Tabs, TabSlot, TabTrigger } from "expo-router/ui";
-import type { ReactNode } from "react";
+import {
+	TabList,
+	Tabs,
+	TabSlot,
+	TabTrigger,
+	type TabsDescriptor,
+	type TabsSlotRenderOptions,
+} from "expo-router/ui";
+import type { ReactElement, ReactNode } from "react";
 import { places } from "./places";
+import { ScreenLayer } from "./screen-layer";
+
+function renderTab(
+	descriptor: TabsDescriptor,
+	{ isFocused, loaded }: TabsSlotRenderOptions,
+): ReactElement | null {
+	if (!loaded && !isFocused) return null;
+	return <ScreenLayer isFocused={isFocused}>{descriptor.render()}</ScreenLayer>;
+}
 
 /** Only declares the tabs. AppFrame draws their links, since the rail outlasts this layout. */
 export function TabsLayout(): ReactNode {
 	return (
 		<Tabs options={{ backBehavior: "fullHistory" }}>
 			{/* Unless the slot can shrink, a list inside it mounts every row. */}
-			<TabSlot style={{ flex: 1, flexShrink: 1, minHeight: 0 }} />
+			<TabSlot
+				renderFn={renderTab}
+				style={{ flex: 1, flexShrink: 1, minHeight: 0 }}
+			/>
 			<TabList style={{ display: "none" }}>
 				{places.map(({ name, href }) => (
 					<TabTrigger key={name} name={name} href={href} />

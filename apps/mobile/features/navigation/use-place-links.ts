@@ -1,7 +1,8 @@
 import type { TouchableProps } from "@lidlift/ui/touchable";
-import { router, usePathname, useUnstableGlobalHref } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useState } from "react";
 import { places, type Place } from "./places";
+import { useCurrentHref } from "./use-current-href";
 import { useWaitingCount } from "./use-waiting-count";
 
 interface PlaceLink {
@@ -20,7 +21,7 @@ function switchTab(href: string): void {
 /** Links to the five tabs, each to where it was left, filters included. */
 export function usePlaceLinks(): { onTab: boolean; links: PlaceLink[] } {
 	const pathname = usePathname();
-	const href = useUnstableGlobalHref();
+	const href = useCurrentHref();
 	const waitingIn = useWaitingCount();
 	const [visits, setVisits] = useState<{ place: Place; href: string }[]>([]);
 

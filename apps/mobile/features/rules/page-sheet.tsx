@@ -45,6 +45,7 @@ function Pagination({ page, pageCount, onChange }: PaginationProps): ReactNode {
 		<>
 			<IconButton
 				outlined
+				repeatable
 				icon="chevron-left"
 				label="Previous page"
 				disabled={page === 1}
@@ -56,6 +57,7 @@ function Pagination({ page, pageCount, onChange }: PaginationProps): ReactNode {
 			>{`${page} of ${pageCount}`}</Text>
 			<IconButton
 				outlined
+				repeatable
 				icon="chevron-right"
 				label="Next page"
 				disabled={page === pageCount}

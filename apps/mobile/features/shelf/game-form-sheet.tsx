@@ -1,18 +1,18 @@
 import type { GameFacts } from "@lidlift/core/shapes/game";
 import type { GameField } from "@lidlift/forms/game/game-values";
-import { useGameForm } from "@lidlift/forms/game/use-game-form";
+import { useGameForm, type SaveGame } from "@lidlift/forms/game/use-game-form";
 import { Button } from "@lidlift/ui/button";
-import { Dialog } from "@lidlift/ui/dialog";
+import { useDiscardGuard } from "@lidlift/ui/discard-guard";
 import { Sheet } from "@lidlift/ui/sheet";
 import { TextField } from "@lidlift/ui/text-field";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 interface GameFormSheetProps {
 	title: string;
 	saveLabel: string;
 	initial: Partial<GameFacts>;
-	onSave: (facts: GameFacts) => Promise<void>;
+	onSave: SaveGame;
 	onClose: () => void;
 }
 
@@ -23,8 +23,10 @@ export function GameFormSheet({
 	onSave,
 	onClose,
 }: GameFormSheetProps): ReactNode {
-	const form = useGameForm(initial, (facts) => onSave(facts).then(onClose));
-	const [leaving, setLeaving] = useState(false);
+	const form = useGameForm(initial, (facts, changes) =>
+		onSave(facts, changes).then(onClose),
+	);
+	const discardGuard = useDiscardGuard(form.changed);
 	const name = form.field("name");
 
 	function numberField(field: GameField, label: string) {
@@ -44,7 +46,7 @@ export function GameFormSheet({
 		<Sheet
 			open
 			title={title}
-			onClose={form.changed ? () => setLeaving(true) : onClose}
+			onClose={() => discardGuard.requestExit(onClose)}
 			footer={
 				<Button
 					label={saveLabel}
@@ -76,16 +78,7 @@ export function GameFormSheet({
 				{numberField("year", "Year")}
 				<View className="flex-1" />
 			</View>
-			<Dialog
-				open={leaving}
-				danger
-				title="Discard what you typed?"
-				message="It hasn't been saved."
-				confirmLabel="Discard"
-				cancelLabel="Keep editing"
-				onConfirm={onClose}
-				onClose={() => setLeaving(false)}
-			/>
+			{discardGuard.dialog}
 		</Sheet>
 	);
 }

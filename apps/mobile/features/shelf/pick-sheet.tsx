@@ -51,6 +51,7 @@ export function PickSheet<Item extends { game: Game }>({
 			footer={
 				<>
 					<Button
+						repeatable
 						label="Pick again"
 						icon="dice-multiple"
 						disabled={pool.length < 2}

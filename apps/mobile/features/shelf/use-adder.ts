@@ -1,4 +1,4 @@
-import { describeTimeSince } from "@lidlift/core/days";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
 import dayjs from "dayjs";
 import { useLibrary } from "@/lib/library/use-library";
 
@@ -22,8 +22,15 @@ export function useAdder(addedBy: string | null): Adder | undefined {
 }
 
 /** "Added by Maya 3 days ago", or "Added 3 days ago" without `adder`. */
-export function describeAddition(addedAt: string, adder?: Adder): string {
-	const timeSince = describeTimeSince(dayjs(addedAt).format("YYYY-MM-DD"));
+export function describeAddition(
+	addedAt: string,
+	today: Day,
+	adder?: Adder,
+): string {
+	const timeSince = describeTimeSince(
+		dayjs(addedAt).format("YYYY-MM-DD"),
+		today,
+	);
 	if (!adder) return `Added ${timeSince}`;
 	const name = adder.isCurrentUser ? "you" : adder.displayName;
 	return `Added by ${name} ${timeSince}`;

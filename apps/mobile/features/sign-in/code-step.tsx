@@ -9,6 +9,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { signInWithCode } from "@/lib/session";
 import { Entrance } from "./entrance";
+import { clearPendingCode } from "./pending-code";
 import { useSendCode } from "./use-send-code";
 
 export function CodeStep({
@@ -22,6 +23,7 @@ export function CodeStep({
 	const [code, setCode] = useState("");
 	const signIn = useMutation({
 		mutationFn: (digits: string) => signInWithCode(email, digits),
+		onSuccess: clearPendingCode,
 	});
 	const resend = useSendCode(() => {
 		setCode("");

@@ -2,6 +2,7 @@ import { invalid } from "@lidlift/core/refusal";
 import { authRoutes, email } from "@lidlift/core/routes/auth";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { api } from "@/lib/api";
+import { storePendingCode } from "./pending-code";
 
 /** Mails a code, and resolves to the address in the form that the server knows it by. */
 export function useSendCode(
@@ -13,6 +14,7 @@ export function useSendCode(
 			if (!address.success)
 				throw invalid(address.error.issues[0]?.message ?? "");
 			await api.call(authRoutes.requestCode, { body: { email: address.data } });
+			storePendingCode(address.data);
 			return address.data;
 		},
 		onSuccess: (address) => onSent(address),

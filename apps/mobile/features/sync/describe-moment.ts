@@ -1,8 +1,8 @@
-import { describeDay } from "@lidlift/core/days";
+import { describeDay, type Day } from "@lidlift/core/days";
 import dayjs from "dayjs";
 
 /** "Today at 19:04". */
-export function describeMoment(time: number): string {
+export function describeMoment(time: number, today: Day): string {
 	const moment = dayjs(time);
-	return `${describeDay(moment.format("YYYY-MM-DD"))} at ${moment.format("HH:mm")}`;
+	return `${describeDay(moment.format("YYYY-MM-DD"), today)} at ${moment.format("HH:mm")}`;
 }

@@ -5,6 +5,7 @@ import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { describeMoment } from "./describe-moment";
 
 export function EditRow({
@@ -14,11 +15,12 @@ export function EditRow({
 	edit: QueuedEdit;
 	className?: string;
 }): ReactNode {
+	const today = useToday();
 	const game = gameOf(edit);
 	return (
 		<ListRow
 			title={describeEdit(edit)}
-			subtitle={describeMoment(edit.stamp)}
+			subtitle={describeMoment(edit.stamp, today)}
 			className={className}
 			leading={
 				game ? (

@@ -11,6 +11,7 @@ import { useOnline } from "@/lib/library/use-online";
 import { usePull } from "@/lib/library/use-pull";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
+import { useToday } from "@/lib/use-today";
 import { describeMoment } from "./describe-moment";
 
 interface SummaryContent {
@@ -73,6 +74,7 @@ function useSummaryContent(): SummaryContent {
 }
 
 export function SyncSummary(): ReactNode {
+	const today = useToday();
 	const { icon, tone, title, message } = useSummaryContent();
 	const lastSyncedAt = useReplicaState((state) => state.lastSyncedAt);
 	const sync = useMutation({ mutationFn: usePull() });
@@ -90,7 +92,9 @@ export function SyncSummary(): ReactNode {
 			<View className="flex-row items-center gap-3 border-t border-line pt-3">
 				<View className="flex-1">
 					<Text variant="label">Last synced</Text>
-					<Text>{lastSyncedAt ? describeMoment(lastSyncedAt) : "Not yet"}</Text>
+					<Text>
+						{lastSyncedAt ? describeMoment(lastSyncedAt, today) : "Not yet"}
+					</Text>
 				</View>
 				<Button
 					label="Sync now"

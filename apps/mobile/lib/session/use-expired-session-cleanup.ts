@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { api } from "../api";
 import { deleteSavedFiles } from "../files/save-file";
 import { openPlatform } from "../library/platform";
+import { deleteTextDrafts } from "../text-drafts";
 import { sessionState, setSession, type SessionState } from "./session-state";
 
 async function cleanUpIfExpired(state: SessionState | null): Promise<void> {
@@ -14,7 +15,9 @@ async function cleanUpIfExpired(state: SessionState | null): Promise<void> {
 		...openPlatform(state.profileId),
 		api,
 	});
-	if (!isAccountDeleted || sessionState.get() !== state) return;
+	if (!isAccountDeleted) return;
+	await deleteTextDrafts(state.profileId);
+	if (sessionState.get() !== state) return;
 	await setSession({ stage: "signedOut", reason: "left" });
 	showToast("Your account is deleted");
 }

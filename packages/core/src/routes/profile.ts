@@ -7,9 +7,10 @@ export const profileRoutes = {
 	saveProfile: defineRoute({
 		method: "put",
 		path: "/profile",
-		summary: "Create or change your profile",
+		summary:
+			"Create your profile with both fields, or change those that are given",
 		access: "session",
-		body: profileInput,
+		body: profileInput.partial(),
 		response: profile,
 	}),
 	deleteAccount: defineRoute({

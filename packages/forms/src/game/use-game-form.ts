@@ -1,6 +1,7 @@
 import type { GameFacts } from "@lidlift/core/shapes/game";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useState } from "react";
+import { pickChangedFields } from "../pick-changed-fields";
 import { readGameValues, toGameValues, type GameField } from "./game-values";
 
 export interface GameForm {
@@ -17,19 +18,30 @@ export interface GameForm {
 	submit: () => void;
 }
 
+/** `changes` holds the fields that the user changed since the form opened. */
+export type SaveGame = (
+	facts: GameFacts,
+	changes: Partial<GameFacts>,
+) => Promise<void>;
+
 export function useGameForm(
 	initial: Partial<GameFacts>,
-	save: (facts: GameFacts) => Promise<void>,
+	save: SaveGame,
 ): GameForm {
+	// A snapshot, because a sync can change `initial` while the form is open.
+	const [openingFacts] = useState(initial);
 	const [failure, setFailure] = useState<string>();
 	const form = useForm({
-		defaultValues: toGameValues(initial),
+		defaultValues: toGameValues(openingFacts),
 		validationLogic: revalidateLogic(),
 		validators: { onDynamic: ({ value }) => readGameValues(value).problems },
 		async onSubmit({ value }) {
 			const { facts } = readGameValues(value);
-			if (facts)
-				await save(facts).catch((error: Error) => setFailure(error.message));
+			if (!facts) return;
+			const changes = pickChangedFields(openingFacts, facts);
+			await save(facts, changes).catch((error: Error) =>
+				setFailure(error.message),
+			);
 		},
 	});
 	const { values, errorMap, isDefaultValue, isSubmitting } = useStore(

@@ -1,19 +1,7 @@
 import type { PlayChange } from "@lidlift/core/records/play-records";
 import type { Participant } from "@lidlift/core/shapes/play";
+import { pickChangedFields } from "../pick-changed-fields";
 import type { EnteredPlay } from "./read-play";
-
-function differences<Fields extends object>(
-	before: Fields,
-	after: Fields,
-): Partial<Fields> {
-	const changed: Partial<Fields> = {};
-	for (const field in after) {
-		if (JSON.stringify(before[field]) !== JSON.stringify(after[field])) {
-			changed[field] = after[field];
-		}
-	}
-	return changed;
-}
 
 function changedSeats(
 	before: Participant[],
@@ -21,7 +9,7 @@ function changedSeats(
 ): NonNullable<PlayChange["participants"]> {
 	return after.flatMap(({ total: _total, ...seat }) => {
 		const earlier = before.find(({ id }) => id === seat.id);
-		const changed = earlier ? differences<typeof seat>(earlier, seat) : seat;
+		const changed = earlier ? pickChangedFields(earlier, seat) : seat;
 		return Object.keys(changed).length > 0 ? { ...changed, id: seat.id } : [];
 	});
 }
@@ -35,7 +23,7 @@ export function changedFields(
 		participants: _seats,
 		playedOn,
 		...fields
-	} = differences(before, after);
+	} = pickChangedFields(before, after);
 	const participants = changedSeats(before.participants, after.participants);
 	const removedParticipantIds = before.participants
 		.map((seat) => seat.id)

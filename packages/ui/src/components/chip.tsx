@@ -30,6 +30,7 @@ export function Chip({
 		// The target is 44 px tall; the box drawn inside it is smaller.
 		<Touchable
 			aria-label={label}
+			repeatable={toggles}
 			className={cn("min-h-11 min-w-11 max-w-full justify-center", className)}
 			{...(toggles && { role: "checkbox", "aria-checked": selected })}
 			{...props}

@@ -37,6 +37,7 @@ export function OptionSheet<Value>({
 						<ListRow
 							key={index}
 							role="radio"
+							repeatable={false}
 							aria-checked={chosen}
 							title={option.label}
 							subtitle={option.hint}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "../lib/cn";
+import { acceptPress } from "../lib/double-tap";
 import { useWide } from "../lib/use-wide";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
@@ -56,7 +57,7 @@ function SheetContent({
 						onResponderRelease={(event) => {
 							// Otherwise a browser follows the touch with a click on what lay beneath.
 							event.preventDefault();
-							onClose();
+							if (acceptPress(event)) onClose();
 						}}
 					/>
 					<Rise

@@ -8,6 +8,7 @@ import {
 	type View,
 } from "react-native";
 import { cn } from "../lib/cn";
+import { acceptPress } from "../lib/double-tap";
 
 export interface TouchableProps extends Omit<
 	PressableProps,
@@ -18,37 +19,47 @@ export interface TouchableProps extends Omit<
 	/** How the link is followed. By default its screen opens over this one. */
 	follow?: (href: string) => void;
 	onPress?: () => void;
+	/** Accepts fast repeated presses, as a keypad key or a stepper must. The default is true for selection roles only. */
+	repeatable?: boolean;
 	children?: ReactNode;
 	ref?: Ref<View>;
 }
 
-const SPACE_ROLES = new Set<unknown>(["checkbox", "switch", "radio", "tab"]);
+const SELECTION_ROLES = new Set<unknown>([
+	"checkbox",
+	"switch",
+	"radio",
+	"tab",
+]);
 
 function opensNewTab(event: object): boolean {
 	const { metaKey, ctrlKey, shiftKey } = event as Partial<MouseEvent>;
 	return Boolean(metaKey || ctrlKey || shiftKey);
 }
 
-/** What every tappable thing is made of: a role, a pressed look, and the keys that its role promises. */
+/** What every tappable thing is made of: a role, a pressed look, the keys that its role promises, and double-tap protection. */
 export function Touchable({
 	href,
 	follow = router.push,
 	onPress,
 	role = href ? "link" : "button",
+	repeatable = SELECTION_ROLES.has(role),
 	className,
 	...props
 }: TouchableProps): ReactNode {
 	function press(event?: GestureResponderEvent) {
 		if (href && event && opensNewTab(event)) return;
+		// Also for a rejected press, or the browser would load `href` as a new page.
+		if (href) event?.preventDefault();
+		if (!acceptPress(event, { isRepeatable: repeatable })) return;
 		onPress?.();
-		if (!href) return;
-		event?.preventDefault();
-		follow(href);
+		if (href) follow(href);
 	}
 
 	// react-native-web presses on Space for buttons alone.
 	function onKeyDown(event: KeyboardEvent) {
-		if (event.key !== " " || props.disabled || !SPACE_ROLES.has(role)) return;
+		if (event.key !== " " || props.disabled || !SELECTION_ROLES.has(role))
+			return;
 		event.preventDefault();
 		onPress?.();
 	}

@@ -1,4 +1,4 @@
-import { describeTimeSince } from "@lidlift/core/days";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
 import type { Friend } from "@lidlift/core/shapes/friends";
 import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
 import { plural } from "@lidlift/core/words";
@@ -8,6 +8,7 @@ import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useToday } from "@/lib/use-today";
 import { OverlapIllustration } from "../overlap/overlap-illustration";
 
 interface FriendRowProps {
@@ -16,10 +17,10 @@ interface FriendRowProps {
 	sharedPlays: PlayTally | undefined;
 }
 
-function describeSharedPlays(tally: PlayTally | undefined): string {
+function describeSharedPlays(tally: PlayTally | undefined, today: Day): string {
 	if (!tally) return "No plays together yet";
 	return tally.lastPlayedOn
-		? `Last played ${describeTimeSince(tally.lastPlayedOn)}`
+		? `Last played ${describeTimeSince(tally.lastPlayedOn, today)}`
 		: `${plural(tally.playCount, "play")} together`;
 }
 
@@ -28,6 +29,7 @@ export function FriendRow({
 	myGameCount,
 	sharedPlays,
 }: FriendRowProps): ReactNode {
+	const today = useToday();
 	const { id, displayName, handle, gamesInCommon } = friend;
 	const counts = {
 		// One manual game can match two of the friend's, so the difference can be negative.
@@ -37,7 +39,7 @@ export function FriendRow({
 	};
 	const gameSummary = `${plural(gamesInCommon, "game")} in common`;
 	const playSummary = useLoadState("plays").ready
-		? describeSharedPlays(sharedPlays)
+		? describeSharedPlays(sharedPlays, today)
 		: "Loading your plays…";
 	return (
 		<Touchable

@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { GameFacts } from "@/features/shelf/game-facts";
 import { GameName } from "@/features/shelf/game-name";
+import { useToday } from "@/lib/use-today";
 import { getFirstName } from "../first-name";
 import type { TonightPlan } from "./use-tonight-plan";
 
@@ -44,6 +45,7 @@ function formatOwners(ownerIds: string[], { friends }: TonightPlan): string {
 
 /** A link that opens Log play with the game and the whole group. */
 export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
+	const today = useToday();
 	const { game, requiredExpansion: expansion, lastPlayedOn } = item;
 	const href = getLogPlayHref({
 		gameId: game.id,
@@ -67,7 +69,7 @@ export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 					</Text>
 					{lastPlayedOn && (
 						<Text variant="muted" className={DETAIL_CLASS}>
-							Played {describeTimeSince(lastPlayedOn)}
+							Played {describeTimeSince(lastPlayedOn, today)}
 						</Text>
 					)}
 				</View>

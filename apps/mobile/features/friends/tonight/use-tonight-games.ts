@@ -1,4 +1,3 @@
-import { today } from "@lidlift/core/days";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
 import {
 	listTonightGames,
@@ -10,6 +9,7 @@ import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useToday } from "@/lib/use-today";
 import { getFriendShelfQuery } from "../friend-queries";
 import { useGameHistory } from "../use-game-history";
 import type { TonightPlan } from "./use-tonight-plan";
@@ -34,6 +34,7 @@ export function useTonightGames({
 	playerCount,
 	maxMinutes,
 }: TonightPlan): TonightGames {
+	const today = useToday();
 	const { shelf, games, account } = useLibrary();
 	const viewerId = account.profile.id;
 	// The sections depend on the play history, which loads after the shelf.
@@ -63,9 +64,9 @@ export function useTonightGames({
 				filters: { players: playerCount, maxMinutes },
 				getHistory,
 				viewerId,
-				today: today(),
+				today,
 			}),
-		[pool, playerCount, maxMinutes, getHistory, viewerId],
+		[pool, playerCount, maxMinutes, getHistory, viewerId, today],
 	);
 	return { result, error: error ?? loadState.error, refetch };
 }

@@ -11,12 +11,14 @@ import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
+import { useToday } from "@/lib/use-today";
 
 export function BestRow({
 	best: { play, kind, total },
 }: {
 	best: OwnScore;
 }): ReactNode {
+	const today = useToday();
 	const game = useLibrary(({ games }) => games.get(play.gameId));
 	if (!game) return null;
 	return (
@@ -27,7 +29,7 @@ export function BestRow({
 			<Cover name={game.name} url={game.coverUrl} size={48} />
 			<Box className="flex-1">
 				<GameName name={game.name} />
-				<Text variant="mono">{describeDay(play.playedOn)}</Text>
+				<Text variant="mono">{describeDay(play.playedOn, today)}</Text>
 			</Box>
 			<Box className="flex-col-reverse items-end">
 				<Text variant="label">{recordLabels[kind]}</Text>

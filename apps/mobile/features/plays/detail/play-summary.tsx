@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
+import { useToday } from "@/lib/use-today";
 
 function Fact({
 	icon,
@@ -36,6 +37,7 @@ export function PlaySummary({
 	play: Play;
 	game: Game;
 }): ReactNode {
+	const today = useToday();
 	const { account, games, people } = useLibrary();
 	const isWaiting = useSyncStatus().waitingPlayIds.has(play.id);
 	const isOwn = play.createdBy === account.profile.id;
@@ -66,7 +68,7 @@ export function PlaySummary({
 				</View>
 			</Touchable>
 			<View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
-				<Fact icon="calendar" text={describeDay(play.playedOn)} />
+				<Fact icon="calendar" text={describeDay(play.playedOn, today)} />
 				{play.durationMin !== null && (
 					<Fact icon="timer-outline" text={`${play.durationMin} min`} />
 				)}

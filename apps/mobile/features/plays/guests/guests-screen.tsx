@@ -1,4 +1,4 @@
-import { describeTimeSince } from "@lidlift/core/days";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
 import {
 	guestsOf,
 	suggestByName,
@@ -21,16 +21,18 @@ import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
 import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useToday } from "@/lib/use-today";
 import { RenameGuestSheet } from "./rename-guest-sheet";
 
-function describeGuest({ playCount, lastPlayedOn }: Guest): string {
+function describeGuest({ playCount, lastPlayedOn }: Guest, today: Day): string {
 	const plays = plural(playCount, "play");
 	return lastPlayedOn
-		? `${plays} · last played ${describeTimeSince(lastPlayedOn)}`
+		? `${plays} · last played ${describeTimeSince(lastPlayedOn, today)}`
 		: plays;
 }
 
 function GuestList({ guests }: { guests: Guest[] }): ReactNode {
+	const today = useToday();
 	const [query, setQuery] = useState("");
 	const [renaming, setRenaming] = useState<Guest>();
 	return (
@@ -53,7 +55,7 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 				renderItem={({ item: guest }) => (
 					<ListRow
 						title={guest.name}
-						subtitle={describeGuest(guest)}
+						subtitle={describeGuest(guest, today)}
 						leading={<Avatar name={guest.name} tone="muted" />}
 						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
 						follow={openTab}

@@ -1,4 +1,4 @@
-import { addToDay, today } from "@lidlift/core/days";
+import { addToDay, type Day } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
 import {
 	buildHistoryRows,
@@ -13,6 +13,7 @@ import {
 	type ReactElement,
 	type ReactNode,
 } from "react";
+import { useToday } from "@/lib/use-today";
 import { useAnotherRound } from "../use-another-round";
 import { HistoryRowView, type Highlights } from "./history-row";
 
@@ -36,8 +37,8 @@ function getRowType(row: HistoryRow): string {
 }
 
 /** Yesterday is included, because a session can continue past midnight. */
-function isRecentPlay({ playedOn }: Play): boolean {
-	return playedOn !== null && playedOn >= addToDay(today(), -1, "day");
+function isRecentPlay({ playedOn }: Play, today: Day): boolean {
+	return playedOn !== null && playedOn >= addToDay(today, -1, "day");
 }
 
 function AnotherRoundButton({ play }: { play: Play }): ReactNode {
@@ -58,6 +59,7 @@ export function HistoryList({
 	header,
 	empty,
 }: HistoryListProps): ReactNode {
+	const today = useToday();
 	const [minRowCount, setMinRowCount] = useState(INITIAL_ROW_COUNT);
 	const rows = useMemo(
 		() => buildHistoryRows(plays, minRowCount),
@@ -65,7 +67,7 @@ export function HistoryList({
 	);
 	const [latestPlay] = plays;
 	const repeatablePlay =
-		latestPlay && isRecentPlay(latestPlay) ? latestPlay : undefined;
+		latestPlay && isRecentPlay(latestPlay, today) ? latestPlay : undefined;
 
 	const renderItem = useCallback(
 		({ item: row }: { item: HistoryRow }) => (

@@ -1,6 +1,6 @@
 import { GameName } from "@/features/shelf/game-name";
 import { useLibrary } from "@/lib/library/use-library";
-import { describeDay } from "@lidlift/core/days";
+import { describeDay, type Day } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
 import type { HistoryRow } from "@lidlift/core/stats/history-rows";
 import { plural } from "@lidlift/core/words";
@@ -12,6 +12,7 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { memo, type ReactNode } from "react";
+import { useToday } from "@/lib/use-today";
 import { Logger, OwnOutcome, PlayMarks, type PlayFlags } from "./play-marks";
 import { ResultLine } from "./result-line";
 
@@ -98,6 +99,13 @@ const ResultRow = memo(function ResultRow({
 	);
 });
 
+function DayHeading({ day }: { day: Day | null }): ReactNode {
+	const today = useToday();
+	return (
+		<SectionLabel className="pt-3.5">{describeDay(day, today)}</SectionLabel>
+	);
+}
+
 export function HistoryRowView({
 	row,
 	highlights,
@@ -105,10 +113,7 @@ export function HistoryRowView({
 	row: HistoryRow;
 	highlights: Highlights;
 }): ReactNode {
-	if (row.kind === "day")
-		return (
-			<SectionLabel className="pt-3.5">{describeDay(row.day)}</SectionLabel>
-		);
+	if (row.kind === "day") return <DayHeading day={row.day} />;
 	const { play } = row;
 	if (row.kind === "sitting") {
 		return (

@@ -4,6 +4,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { getLogPlayHref } from "./log-play-href";
 import { useElapsedTime } from "./use-elapsed-time";
 import { usePlayDrafts } from "./use-play-drafts";
@@ -24,6 +25,7 @@ function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
 
 /** Links to the unsaved plays, most recently changed first. Renders nothing without one. */
 export function DraftList({ navigate, maxCount }: DraftListProps): ReactNode {
+	const today = useToday();
 	const { drafts } = usePlayDrafts();
 	if (!drafts?.length) return null;
 	return (
@@ -32,7 +34,7 @@ export function DraftList({ navigate, maxCount }: DraftListProps): ReactNode {
 				<ListRow
 					key={values.id}
 					title={`Continue ${values.game.name}`}
-					subtitle={`Not saved yet · ${describeDay(values.playedOn)}`}
+					subtitle={`Not saved yet · ${describeDay(values.playedOn, today)}`}
 					href={
 						original
 							? `/log-play?playId=${values.id}`

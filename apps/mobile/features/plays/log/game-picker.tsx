@@ -1,4 +1,4 @@
-import { describeTimeSince } from "@lidlift/core/days";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
 import type { Library } from "@lidlift/core/library";
 import type { Game } from "@lidlift/core/shapes/game";
 import { byName } from "@lidlift/core/shelf/sorting";
@@ -7,22 +7,25 @@ import { useMemo, type ReactNode } from "react";
 import { GameRow } from "@/features/shelf/game-row";
 import { GameSearch } from "@/features/shelf/game-search";
 import { useLibrary } from "@/lib/library/use-library";
+import { useToday } from "@/lib/use-today";
 import { UnlistedGame } from "./unlisted-game";
 
 const MAX_SUGGESTIONS = 20;
 
 /** Returns recently played games first, then other owned games by name. */
-function getSuggestedGames({
-	games,
-	plays,
-	shelf,
-}: Library): { game: Game; note?: string }[] {
+function getSuggestedGames(
+	{ games, plays, shelf }: Library,
+	today: Day,
+): { game: Game; note?: string }[] {
 	const recent = new Map<string, { game: Game; note: string }>();
 	for (const { gameId, playedOn } of plays) {
 		if (recent.size === MAX_SUGGESTIONS || playedOn === null) break;
 		const game = games.get(gameId);
 		if (!game || recent.has(gameId)) continue;
-		recent.set(gameId, { game, note: `Played ${describeTimeSince(playedOn)}` });
+		recent.set(gameId, {
+			game,
+			note: `Played ${describeTimeSince(playedOn, today)}`,
+		});
 	}
 	const owned = [...shelf.values()]
 		.filter(({ status, gameId }) => status === "owned" && !recent.has(gameId))
@@ -42,8 +45,12 @@ interface GamePickerProps {
 }
 
 export function GamePicker({ header, onPick }: GamePickerProps): ReactNode {
+	const today = useToday();
 	const library = useLibrary();
-	const suggestions = useMemo(() => getSuggestedGames(library), [library]);
+	const suggestions = useMemo(
+		() => getSuggestedGames(library, today),
+		[library, today],
+	);
 	return (
 		<GameSearch
 			onPick={onPick}

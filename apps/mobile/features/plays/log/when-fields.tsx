@@ -1,4 +1,4 @@
-import { addToDay, describeDay, today } from "@lidlift/core/days";
+import { addToDay, describeDay } from "@lidlift/core/days";
 import { startTimer, stopTimer } from "@lidlift/forms/play/timer-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { DateField } from "@lidlift/ui/date-field";
@@ -9,6 +9,7 @@ import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { RunningTimer } from "./running-timer";
 
 interface WhenFieldsProps {
@@ -17,10 +18,10 @@ interface WhenFieldsProps {
 }
 
 export function WhenFields({ form, onFocus }: WhenFieldsProps): ReactNode {
+	const today = useToday();
 	const { values, problems, change } = form;
 	const isRecent =
-		values.playedOn === today() ||
-		values.playedOn === addToDay(today(), -1, "day");
+		values.playedOn === today || values.playedOn === addToDay(today, -1, "day");
 	return (
 		<View className="gap-1.5">
 			<View className="flex-row gap-2">
@@ -28,7 +29,7 @@ export function WhenFields({ form, onFocus }: WhenFieldsProps): ReactNode {
 					label="Date"
 					value={values.playedOn}
 					// The long form of any other date is truncated on a narrow phone.
-					text={isRecent ? describeDay(values.playedOn) : undefined}
+					text={isRecent ? describeDay(values.playedOn, today) : undefined}
 					onChange={(playedOn) => change({ playedOn })}
 					className="flex-1"
 				/>

@@ -16,6 +16,7 @@ import { StatCells } from "@lidlift/ui/stat-cells";
 import { router } from "expo-router";
 import { Fragment, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { CategoryBests } from "./category-bests";
 import { Leaderboard } from "./leaderboard";
 import { ScoreTrend } from "./score-trend";
@@ -62,6 +63,7 @@ export function GameStats({ gameId }: { gameId: string }): ReactNode {
 
 /** Averages, the score trend and bests by category. Renders nothing for a game with no plays. */
 export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
+	const today = useToday();
 	const { ready } = useLoadState("plays");
 	const { plays, scoring, averageMinutes } = useGameStats(gameId);
 	const [latest] = plays;
@@ -84,7 +86,7 @@ export function GameStatsInDepth({ gameId }: { gameId: string }): ReactNode {
 				icon="history"
 				title={
 					latest.playedOn
-						? `Last played ${describeTimeSince(latest.playedOn)}`
+						? `Last played ${describeTimeSince(latest.playedOn, today)}`
 						: "Played, with no date"
 				}
 				subtitle={`See ${plural(plays.length, "play")}`}

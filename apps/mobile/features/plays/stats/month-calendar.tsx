@@ -8,6 +8,7 @@ import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { useHeatColors } from "./use-heat-colors";
 
 const COLUMN = 14.28;
@@ -17,11 +18,15 @@ export function MonthCalendar({
 }: {
 	days: readonly ActiveDay[];
 }): ReactNode {
+	const today = useToday();
 	const heat = useHeatColors();
 	const busiest = busiestCount(days);
 	const spoken = days
 		.filter(({ count }) => count > 0)
-		.map(({ day, count }) => `${describeDay(day)}: ${plural(count, "play")}`);
+		.map(
+			({ day, count }) =>
+				`${describeDay(day, today)}: ${plural(count, "play")}`,
+		);
 	return (
 		<View
 			accessible

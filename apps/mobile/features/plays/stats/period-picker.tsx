@@ -1,4 +1,3 @@
-import { today } from "@lidlift/core/days";
 import {
 	describePeriod,
 	inPeriod,
@@ -14,6 +13,7 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 
 const kinds: { kind: PeriodKind; label: string }[] = [
 	{ kind: "month", label: "Month" },
@@ -28,10 +28,11 @@ export function PeriodPicker({
 	period: Period;
 	onChange: (period: Period) => void;
 }): ReactNode {
+	const today = useToday();
 	const wide = useWide();
 	const chosen = kindOf(period);
 	// Going from 2024 to its months lands in 2024, not in today's month.
-	const anchor = inPeriod(today(), period) ? today() : `${period}-12`;
+	const anchor = inPeriod(today, period) ? today : `${period}-12`;
 	return (
 		<View className={wide ? "flex-row justify-between" : undefined}>
 			<View role="radiogroup" aria-label="Period" className="flex-row gap-1.5">
@@ -48,6 +49,7 @@ export function PeriodPicker({
 			{chosen !== "all" && (
 				<View className="flex-row items-center justify-between">
 					<IconButton
+						repeatable
 						icon="chevron-left"
 						label={`Previous ${chosen}`}
 						onPress={() => onChange(shiftPeriod(period, -1))}
@@ -60,9 +62,10 @@ export function PeriodPicker({
 						{describePeriod(period)}
 					</Text>
 					<IconButton
+						repeatable
 						icon="chevron-right"
 						label={`Next ${chosen}`}
-						disabled={shiftPeriod(period, 1) > today()}
+						disabled={shiftPeriod(period, 1) > today}
 						onPress={() => onChange(shiftPeriod(period, 1))}
 					/>
 				</View>

@@ -1,8 +1,9 @@
-import { addToDay, today } from "@lidlift/core/days";
+import { addToDay } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/shapes/play";
 import { getDailyActivity, busiestCount } from "@lidlift/core/stats/activity";
 import { plural } from "@lidlift/core/words";
 import { memo } from "react";
+import { useToday } from "@/lib/use-today";
 import { ChartCard } from "./chart-card";
 import { WeekGrid } from "./week-grid";
 
@@ -11,7 +12,8 @@ export const RecentActivity = memo(function RecentActivity({
 }: {
 	plays: readonly Play[];
 }) {
-	const tomorrow = addToDay(today(), 1, "day");
+	const today = useToday();
+	const tomorrow = addToDay(today, 1, "day");
 	const days = getDailyActivity(
 		plays,
 		addToDay(tomorrow, -6, "month"),

@@ -6,6 +6,7 @@ import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { useToday } from "@/lib/use-today";
 import { ChartCard } from "./chart-card";
 import { box, Drawing } from "./drawing";
 
@@ -15,6 +16,7 @@ const MARGIN = 8;
 const LATEST_SCORES = 40;
 
 export function ScoreTrend({ scoring }: { scoring: ScoreStats }): ReactNode {
+	const today = useToday();
 	const colors = useColors();
 	const scores = scoring.scores.slice(-LATEST_SCORES);
 	if (scores.length < 2) return null;
@@ -72,10 +74,10 @@ export function ScoreTrend({ scoring }: { scoring: ScoreStats }): ReactNode {
 			</View>
 			<View className="flex-row flex-wrap justify-between gap-x-3">
 				<Text variant="mono">
-					{describeDay(scores[0]?.play.playedOn ?? null)}
+					{describeDay(scores[0]?.play.playedOn ?? null, today)}
 				</Text>
 				<Text variant="mono">
-					{describeDay(scores.at(-1)?.play.playedOn ?? null)}
+					{describeDay(scores.at(-1)?.play.playedOn ?? null, today)}
 				</Text>
 			</View>
 		</ChartCard>

@@ -1,4 +1,4 @@
-import { describeDay } from "@lidlift/core/days";
+import { describeDay, type Day } from "@lidlift/core/days";
 import { heatLevel, type ActiveDay } from "@lidlift/core/stats/activity";
 import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
@@ -6,6 +6,7 @@ import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { useToday } from "@/lib/use-today";
 import { box, Drawing } from "./drawing";
 import { useHeatColors } from "./use-heat-colors";
 
@@ -13,13 +14,13 @@ const CELL = 11;
 const STEP = 13;
 const LEVELS = [0, 1, 2, 3] as const;
 
-function describeActivity(days: readonly ActiveDay[]): string {
+function describeActivity(days: readonly ActiveDay[], today: Day): string {
 	const active = days.filter(({ count }) => count > 0);
 	if (active.length === 0) return "Activity calendar with no plays";
 	const busiest = active.reduce((most, day) =>
 		day.count > most.count ? day : most,
 	);
-	return `Played on ${plural(active.length, "day")}. Busiest: ${describeDay(busiest.day)}, with ${plural(busiest.count, "play")}`;
+	return `Played on ${plural(active.length, "day")}. Busiest: ${describeDay(busiest.day, today)}, with ${plural(busiest.count, "play")}`;
 }
 
 /** About half a year, a column for each week. */
@@ -30,12 +31,13 @@ export function WeekGrid({
 	days: readonly ActiveDay[];
 	busiest: number;
 }): ReactNode {
+	const today = useToday();
 	const heat = useHeatColors();
 	const weeks = (days.at(-1)?.week ?? 0) + 1;
 	return (
 		<View className="gap-1">
 			<Drawing
-				label={describeActivity(days)}
+				label={describeActivity(days, today)}
 				width={weeks * STEP - (STEP - CELL)}
 				height={6 * STEP + CELL}
 			>

@@ -4,6 +4,7 @@ import { Card } from "@lidlift/ui/card";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { describeMoment } from "../../sync/describe-moment";
 import { PageChips } from "../page-chips";
 import { PassageText } from "../passage-text";
@@ -51,6 +52,7 @@ export function AnswerCard({
 	asked: RulesQuestion;
 	level: 2 | 3;
 }): ReactNode {
+	const today = useToday();
 	const { question, answer, passages, createdAt } = asked;
 	const quoted = answer ? [] : passages.slice(0, level === 2 ? MOST_QUOTED : 1);
 	return (
@@ -60,7 +62,9 @@ export function AnswerCard({
 					<Text variant="strong" level={level}>
 						{question}
 					</Text>
-					<Text variant="mono">{describeMoment(Date.parse(createdAt))}</Text>
+					<Text variant="mono">
+						{describeMoment(Date.parse(createdAt), today)}
+					</Text>
 				</View>
 				{answer ? (
 					<Text

@@ -10,8 +10,8 @@ import { haptic } from "@lidlift/ui/lib/haptics";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { api } from "@/lib/api";
+import { useTextDraft } from "@/lib/text-drafts";
 import { refreshRules } from "../rules-queries";
-import { useQuestionDraft } from "./use-question-draft";
 
 export interface Asking {
 	draft: string;
@@ -31,7 +31,7 @@ export function useAsk(
 	{ id: rulebookId, gameId }: Rulebook,
 	quota: Quota,
 ): Asking {
-	const [draft, setDraft] = useQuestionDraft(gameId);
+	const [draft = "", setDraft] = useTextDraft(`question/${gameId}`);
 	const leadsToPaywall = (error: unknown) =>
 		error instanceof Refusal &&
 		error.code === "quota_reached" &&
@@ -50,7 +50,7 @@ export function useAsk(
 		},
 		onSuccess({ passages }, question) {
 			if (passages.length === 0) return;
-			setDraft((typed) => (typed.trim() === question ? "" : typed));
+			setDraft((typed) => (typed?.trim() === question ? undefined : typed));
 			haptic("success");
 		},
 	});

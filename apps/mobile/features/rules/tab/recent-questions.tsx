@@ -5,6 +5,7 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { describeMoment } from "../../sync/describe-moment";
 
 export function RecentQuestions({
@@ -12,6 +13,7 @@ export function RecentQuestions({
 }: {
 	questions: RulesQuestion[];
 }): ReactNode {
+	const today = useToday();
 	return (
 		<View>
 			<SectionLabel className="pb-1">Recent questions</SectionLabel>
@@ -27,7 +29,7 @@ export function RecentQuestions({
 						title={question}
 						subtitle={
 							<Text variant="muted" numberOfLines={1}>
-								{game.name} · {describeMoment(Date.parse(createdAt))}
+								{game.name} · {describeMoment(Date.parse(createdAt), today)}
 							</Text>
 						}
 						leading={<Cover name={game.name} url={game.coverUrl} size={40} />}

@@ -3,10 +3,12 @@ import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { describeAddition, useAdder } from "../use-adder";
 
 /** Renders nothing unless the shelf is shared. */
 export function AddedBy({ entry }: { entry: ShelfEntry }): ReactNode {
+	const today = useToday();
 	const adder = useAdder(entry.addedBy);
 	if (!adder) return null;
 	return (
@@ -17,7 +19,7 @@ export function AddedBy({ entry }: { entry: ShelfEntry }): ReactNode {
 				tone={adder.isCurrentUser ? "accent" : "friend"}
 			/>
 			<Text variant="muted" className="shrink">
-				{describeAddition(entry.addedAt, adder)}
+				{describeAddition(entry.addedAt, today, adder)}
 			</Text>
 		</View>
 	);

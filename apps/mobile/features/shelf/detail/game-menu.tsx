@@ -1,8 +1,4 @@
-import {
-	gameFacts,
-	type Game,
-	type GameFacts,
-} from "@lidlift/core/shapes/game";
+import type { Game, GameFacts } from "@lidlift/core/shapes/game";
 import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
@@ -28,15 +24,8 @@ export function GameMenu({
 	const close = () => setOpen(undefined);
 	if (!entry && !game.isMine) return null;
 
-	// Only what changed is sent, so that another device's edit of another field stands.
-	async function saveFacts(facts: GameFacts) {
-		const changed = gameFacts
-			.keyof()
-			.options.filter((field) => facts[field] !== game[field]);
-		const body = Object.fromEntries(
-			changed.map((field) => [field, facts[field]]),
-		);
-		if (changed.length > 0)
+	async function saveChanges(body: Partial<GameFacts>) {
+		if (Object.keys(body).length > 0)
 			await edit("updateGame", { params: { id: game.id }, body });
 	}
 
@@ -85,7 +74,7 @@ export function GameMenu({
 					title="Edit details"
 					saveLabel="Save"
 					initial={game}
-					onSave={saveFacts}
+					onSave={(_facts, changes) => saveChanges(changes)}
 					onClose={close}
 				/>
 			)}

@@ -7,6 +7,7 @@ import { Input } from "@lidlift/ui/input";
 import { Text } from "@lidlift/ui/text";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { AppState, View } from "react-native";
+import { useTextDraft } from "@/lib/text-drafts";
 import { usePersonal } from "./use-personal";
 
 const TYPING_PAUSE_MS = 700;
@@ -15,7 +16,10 @@ const COUNT_FROM = limits.privateNoteLength * 0.9;
 /** Saves by itself: at a pause in typing, and on leaving the field, the screen or the app. */
 export function PrivateNote({ game }: { game: Game }): ReactNode {
 	const [{ privateNote }, change] = usePersonal(game);
-	const [draft, setDraft] = useState<string>();
+	const [draft, setDraft] = useTextDraft(
+		`private-note/${game.id}`,
+		privateNote,
+	);
 	const [saved, setSaved] = useState(false);
 	const text = draft ?? privateNote;
 

@@ -22,6 +22,7 @@ export function Preset({
 	return (
 		<Touchable
 			role="radio"
+			repeatable={false}
 			aria-checked={chosen}
 			aria-label={`${figure} ${caption}`}
 			onPress={onPress}

@@ -25,6 +25,7 @@ export function Stepper({
 			<Text variant="label">{label}</Text>
 			<View className="flex-row items-center justify-between border border-line">
 				<IconButton
+					repeatable
 					icon="minus"
 					label={`${label}: lighter`}
 					tone={value > min ? "text" : "line"}
@@ -34,6 +35,7 @@ export function Stepper({
 					{value.toFixed(1)}
 				</Text>
 				<IconButton
+					repeatable
 					icon="plus"
 					label={`${label}: heavier`}
 					tone={value < max ? "text" : "line"}

@@ -1,9 +1,11 @@
+import type { Day } from "@lidlift/core/days";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { CheckMark } from "@lidlift/ui/check-mark";
 import { Text } from "@lidlift/ui/text";
 import { memo } from "react";
 import { Platform } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { GameRow } from "../game-row";
 import { GameTile } from "../game-tile";
 import { describeAddition, useAdder, type Adder } from "../use-adder";
@@ -22,11 +24,12 @@ interface ShelfItemProps extends ShelfGame {
 function describeSortValue(
 	item: ShelfGame,
 	order: ShelfOrder,
+	today: Day,
 	adder?: Adder,
 ): string | undefined {
-	if (order === "added") return describeAddition(item.addedAt, adder);
+	if (order === "added") return describeAddition(item.addedAt, today, adder);
 	if (order === "lastPlayed" || order === "mostPlayed")
-		return describePlays(item);
+		return describePlays(item, today);
 }
 
 export const ShelfItem = memo(function ShelfItem({
@@ -36,6 +39,7 @@ export const ShelfItem = memo(function ShelfItem({
 	onToggle,
 	...item
 }: ShelfItemProps) {
+	const today = useToday();
 	const { game, favorite, rating, hasNamesake } = item;
 	const adder = useAdder(item.addedBy);
 	const toggle = () => onToggle(game.id);
@@ -72,7 +76,7 @@ export const ShelfItem = memo(function ShelfItem({
 		game,
 		favorite,
 		showYear: hasNamesake,
-		note: describeSortValue(item, order, adder),
+		note: describeSortValue(item, order, today, adder),
 		trailing: mark,
 		...press,
 	};

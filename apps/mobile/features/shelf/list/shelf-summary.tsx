@@ -1,3 +1,4 @@
+import { renameTag } from "@lidlift/core/records/tags";
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { formatCount, plural } from "@lidlift/core/words";
 import { IconButton } from "@lidlift/ui/icon-button";
@@ -9,6 +10,7 @@ import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { PickSheet } from "../pick-sheet";
 import { ManageTagsSheet } from "../tags/manage-tags-sheet";
 import { UnknownNote } from "../unknown-note";
@@ -41,12 +43,21 @@ export function ShelfSummary({
 	layout,
 	onSelect,
 }: ShelfSummaryProps): ReactNode {
+	const today = useToday();
 	const { view, changeView, listed, matches, unknown } = shelf;
 	const isNarrow = useNarrow();
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
 	const baseGames = matches.filter(({ game }) => !game.isExpansion);
 	const isFiltered = matches.length < listed.length;
+
+	function updateTagFilter(change: { from: string; to: string | null }) {
+		const { tags } = renameTag(
+			{ tags: [...(view.filters.tags ?? [])] },
+			change,
+		);
+		changeView({ filters: { ...view.filters, tags } });
+	}
 
 	return (
 		<View>
@@ -85,11 +96,13 @@ export function ShelfSummary({
 				<PickSheet
 					title="Pick for me"
 					items={baseGames}
-					noteOf={describePlays}
+					noteOf={(item) => describePlays(item, today)}
 					onClose={close}
 				/>
 			)}
-			{open === "tags" && <ManageTagsSheet onClose={close} />}
+			{open === "tags" && (
+				<ManageTagsSheet onTagChange={updateTagFilter} onClose={close} />
+			)}
 			<OptionSheet
 				open={open === "sort"}
 				title="Sort by"

@@ -15,8 +15,11 @@ import { RenameTagDialog } from "./rename-tag-dialog";
 import { useShelfTags } from "./use-shelf-tags";
 
 export function ManageTagsSheet({
+	onTagChange,
 	onClose,
 }: {
+	/** `to` is null for a deleted tag. */
+	onTagChange: (change: { from: string; to: string | null }) => void;
 	onClose: () => void;
 }): ReactNode {
 	const edit = useEdit();
@@ -28,12 +31,9 @@ export function ManageTagsSheet({
 		const gameIds = [...shelf.values()]
 			.filter((entry) => entry.tags.map(tagKey).includes(tagKey(tag)))
 			.map(({ gameId }) => gameId);
-		if (
-			!(await toastFailure(
-				edit("renameTag", { body: { from: tag, to: null } }),
-			))
-		)
-			return;
+		const body = { from: tag, to: null };
+		if (!(await toastFailure(edit("renameTag", { body })))) return;
+		onTagChange(body);
 		showToast(`Took “${tag}” off ${plural(gameIds.length, "game")}`, {
 			onUndo: () =>
 				toastFailure(
@@ -78,7 +78,11 @@ export function ManageTagsSheet({
 				)}
 			/>
 			{renaming && (
-				<RenameTagDialog {...renaming} onClose={() => setRenaming(undefined)} />
+				<RenameTagDialog
+					{...renaming}
+					onRenamed={onTagChange}
+					onClose={() => setRenaming(undefined)}
+				/>
 			)}
 		</Sheet>
 	);

@@ -10,11 +10,17 @@ import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { splitTags } from "./split-tags";
 import { useShelfTags } from "./use-shelf-tags";
 
+interface RenameTagDialogProps extends TagCount {
+	onRenamed: (change: { from: string; to: string }) => void;
+	onClose: () => void;
+}
+
 export function RenameTagDialog({
 	tag: from,
 	count,
+	onRenamed,
 	onClose,
-}: TagCount & { onClose: () => void }): ReactNode {
+}: RenameTagDialogProps): ReactNode {
 	const edit = useEdit();
 	const [typed, setTyped] = useState(from);
 	const other = useShelfTags().find(
@@ -25,7 +31,9 @@ export function RenameTagDialog({
 		async mutationFn() {
 			if (splitTags(typed).length > 1)
 				throw new Error("A comma separates tags. Enter one name.");
-			await edit("renameTag", { body: { from, to: other?.tag ?? typed } });
+			const body = { from, to: other?.tag ?? typed.trim() };
+			await edit("renameTag", { body });
+			onRenamed(body);
 		},
 		onSuccess: onClose,
 	});

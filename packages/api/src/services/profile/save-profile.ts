@@ -1,3 +1,7 @@
+import {
+	changeProfileNames,
+	type ProfileNames,
+} from "@lidlift/core/account/change-profile";
 import { Refusal } from "@lidlift/core/refusal";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import type { Database } from "@lidlift/db/database";
@@ -8,13 +12,14 @@ import { toProfile } from "./lock-profile";
 export async function saveProfile(
 	database: Database,
 	id: string,
-	fields: Pick<Profile, "handle" | "displayName">,
+	changes: Partial<ProfileNames>,
 ): Promise<Profile> {
 	try {
 		return await database.inTransaction(async (db) => {
 			const { models, transaction } = db;
 			await lockAccount(db, id);
 			const known = await models.Profile.findByPk(id, { transaction });
+			const fields = changeProfileNames(known, changes);
 			return toProfile(
 				known
 					? await known.update(fields, { transaction })

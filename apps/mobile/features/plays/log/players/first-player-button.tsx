@@ -22,6 +22,7 @@ export function FirstPlayerButton({
 
 	return (
 		<TextButton
+			repeatable
 			label="Who starts?"
 			icon="dice-multiple-outline"
 			onPress={pickFirstPlayer}

@@ -28,6 +28,7 @@ export function Key({
 }: KeyProps): ReactNode {
 	return (
 		<Touchable
+			repeatable
 			aria-label={label}
 			onPress={() => {
 				haptic();

@@ -18,6 +18,7 @@ export function TeamButton({
 	const team = seat.team ?? "No team";
 	return (
 		<Touchable
+			repeatable
 			aria-label={`${name}: ${team}. Change team`}
 			onPress={() => change(moveToNextTeam(seat.id))}
 			className="min-h-11 flex-1 items-center justify-center web:hover:bg-raised"

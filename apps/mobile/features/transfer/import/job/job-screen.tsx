@@ -8,6 +8,7 @@ import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, type ReactNode } from "react";
+import { useToday } from "@/lib/use-today";
 import { TransferHeading } from "../../transfer-heading";
 import { ImportFallback } from "../import-fallback";
 import { invalidateImportList, useImportJob } from "../import-queries";
@@ -72,6 +73,7 @@ function JobDetails({
 	undo: UndoMutation;
 }): ReactNode {
 	useSyncOnProgress(job);
+	const today = useToday();
 	const { icon, label } = SOURCES[job.source];
 	const isDone = job.state === "done";
 	const isFailed = job.state === "failed";
@@ -87,7 +89,7 @@ function JobDetails({
 			<TransferHeading
 				icon={icon}
 				title={job.name}
-				caption={`${label} · ${describeMoment(Date.parse(job.createdAt))}`}
+				caption={`${label} · ${describeMoment(Date.parse(job.createdAt), today)}`}
 			/>
 			{isFailed && <FailureNotice job={job} />}
 			{!isDone && <ProgressList job={job} />}

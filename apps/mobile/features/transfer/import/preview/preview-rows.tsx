@@ -13,6 +13,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 
 const COVER_SIZE = 44;
 
@@ -45,6 +46,7 @@ function formatSeat({
 }
 
 export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
+	const today = useToday();
 	return (
 		<ListRow
 			leading={<Cover name={play.name} size={COVER_SIZE} />}
@@ -62,7 +64,7 @@ export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
 							</SmallLine>
 						))}
 					</View>
-					<Text variant="mono">{describeDay(play.playedOn)}</Text>
+					<Text variant="mono">{describeDay(play.playedOn, today)}</Text>
 				</>
 			}
 		/>

@@ -8,6 +8,7 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { Spinner } from "@lidlift/ui/spinner";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useToday } from "@/lib/use-today";
 import { formatCounts } from "../format-counts";
 import { SOURCES } from "../sources";
 
@@ -23,6 +24,7 @@ interface ImportListProps {
 }
 
 export function ImportList({ title, imports }: ImportListProps): ReactNode {
+	const today = useToday();
 	if (imports.length === 0) return null;
 	return (
 		<View className="pt-2">
@@ -37,7 +39,7 @@ export function ImportList({ title, imports }: ImportListProps): ReactNode {
 							: SOURCES[job.source].icon
 					}
 					title={job.name}
-					subtitle={`${formatOutcome(job)} · ${describeMoment(Date.parse(job.createdAt))}`}
+					subtitle={`${formatOutcome(job)} · ${describeMoment(Date.parse(job.createdAt), today)}`}
 					trailing={isUnderWay(job) ? <Spinner /> : undefined}
 				/>
 			))}

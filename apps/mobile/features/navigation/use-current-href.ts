@@ -1,0 +1,18 @@
+import type { UrlParams } from "@lidlift/core/shelf/filter-params";
+import { useGlobalSearchParams, usePathname, useSegments } from "expo-router";
+
+/** The focused screen's path and query. The router's own href serializes a cleared parameter as "undefined". */
+export function useCurrentHref(): string {
+	const pathname = usePathname();
+	const segments: string[] = useSegments();
+	const params: UrlParams = useGlobalSearchParams();
+
+	const entries = Object.entries(params)
+		.filter(([name]) => !segments.includes(`[${name}]`))
+		.flatMap(([name, values = []]) =>
+			[values].flat().map((value) => [name, value]),
+		);
+	return entries.length > 0
+		? `${pathname}?${new URLSearchParams(entries)}`
+		: pathname;
+}
