@@ -64,12 +64,12 @@ describe("manual games", () => {
 		];
 		await shelve(ana, owned);
 		await shelve(ana, wished, { status: "wishlist" });
-		expect((await shelve(ben, owned, { status: "wishlist" })).game.isMine).toBe(
-			false,
-		);
 		await expect(
 			ben.call(updateGame, { params: owned, body: { name: "No" } }),
 		).rejects.toMatchObject({ code: "not_your_game" });
+		expect((await shelve(ben, owned, { status: "wishlist" })).game.isMine).toBe(
+			false,
+		);
 		await expect(logPlay(ben, wished)).rejects.toMatchObject({ status: 404 });
 		await logPlay(ana, wished, { participants: [{ profileId: ben.id }] });
 		expect((await logPlay(ben, wished)).gameId).toBe(wished.id);

@@ -2,45 +2,64 @@ import { gameRoutes } from "@lidlift/core/routes/games";
 import { householdRoutes } from "@lidlift/core/routes/households";
 import { profileRoutes } from "@lidlift/core/routes/profile";
 import { shelfRoutes } from "@lidlift/core/routes/shelf";
+import { syncRoutes } from "@lidlift/core/routes/sync";
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import {
+	describeBothServers,
+	type ContractServer,
+} from "../contract/support/both-servers";
+import { createPeople } from "../support/create-people";
 import {
 	joinHousehold,
 	leaveHousehold,
 	removeMember,
 } from "../support/households";
-import { catalogGame, manualGame, queued, shelfOf } from "../support/records";
+import {
+	catalogGame,
+	logPlay,
+	manualGame,
+	playsOf,
+	queued,
+	shelfOf,
+} from "../support/records";
 import type { TestPerson } from "../support/test-server";
-import { useTestServer } from "../support/use-test-server";
 
-const server = useTestServer();
 const USER_COUNT = 4;
-const COMMAND_COUNT = 60;
+const COMMAND_COUNT = 80;
 const ACTION_WEIGHTS = {
 	create: 2,
 	join: 6,
 	addGame: 7,
 	removeGame: 3,
+	moveGame: 4,
+	renameGame: 3,
+	linkGame: 3,
 	rate: 3,
+	logPlay: 2,
 	leave: 2,
 	removeMember: 3,
 	deleteAccount: 1,
 };
 
-/** The reference model: a game belongs to a user until that user removes it. */
+/** By game name. Each manual game has a unique name, which also identifies it once an edit has copied it. */
+type Statuses = Map<string, string>;
+
+/** The reference model: a game has the status that the user last gave it, until that user removes it. */
 interface UserModel {
 	client: TestPerson;
-	gameIds: Set<string>;
-	keptAsideIds: Set<string>;
+	statuses: Statuses;
+	keptAside: Statuses;
 	ratings: Map<string, number>;
+	playedNames: string[];
 	household?: HouseholdModel;
 }
 
 interface HouseholdModel {
-	inviteCode: string;
 	/** In join order, so the first is the owner. */
 	members: UserModel[];
-	gameIds: Set<string>;
+	statuses: Statuses;
 }
 
 interface Command {
@@ -49,6 +68,7 @@ interface Command {
 	/** Selects the game, household or member, modulo the number of candidates. */
 	targetIndex: number;
 	bringGames: boolean;
+	status: "owned" | "wishlist";
 }
 
 const commandArbitrary = fc.record<Command>({
@@ -61,15 +81,26 @@ const commandArbitrary = fc.record<Command>({
 	userIndex: fc.nat(USER_COUNT - 1),
 	targetIndex: fc.nat(59),
 	bringGames: fc.boolean(),
+	status: fc.constantFrom("owned", "wishlist"),
 });
 
-async function createUser(): Promise<UserModel> {
+async function createUser(server: ContractServer): Promise<UserModel> {
+	const [client] = await createPeople(server, 1);
 	return {
-		client: await server.newPerson(),
-		gameIds: new Set(),
-		keptAsideIds: new Set(),
+		client,
+		statuses: new Map(),
+		keptAside: new Map(),
 		ratings: new Map(),
+		playedNames: [],
 	};
+}
+
+function mergeStatus(statuses: Statuses, name: string, status: string) {
+	if (statuses.get(name) !== "owned") statuses.set(name, status);
+}
+
+function listMemberStatuses(household: HouseholdModel, name: string) {
+	return household.members.flatMap(({ statuses }) => statuses.get(name) ?? []);
 }
 
 function applyJoin(
@@ -78,85 +109,170 @@ function applyJoin(
 	bringGames: boolean,
 ) {
 	if (!bringGames) {
-		user.keptAsideIds = user.gameIds;
-		user.gameIds = new Set();
+		user.keptAside = user.statuses;
+		user.statuses = new Map();
 	}
-	for (const gameId of user.gameIds) household.gameIds.add(gameId);
+	for (const [name, status] of user.statuses)
+		mergeStatus(household.statuses, name, status);
 	household.members.push(user);
 	user.household = household;
 }
 
 function applyLeave(user: UserModel) {
-	const { household, gameIds, keptAsideIds } = user;
+	const { household, statuses, keptAside } = user;
 	if (!household) return;
 	household.members = household.members.filter((member) => member !== user);
-	const inheritedIds = household.members.length === 0 ? household.gameIds : [];
-	user.gameIds = new Set([...gameIds, ...keptAsideIds, ...inheritedIds]);
-	user.keptAsideIds = new Set();
+	for (const name of statuses.keys()) {
+		const remaining = listMemberStatuses(household, name);
+		if (household.statuses.has(name) && remaining.length > 0)
+			household.statuses.set(
+				name,
+				remaining.includes("owned") ? "owned" : "wishlist",
+			);
+	}
+	const inherited = household.members.length === 0 ? household.statuses : [];
+	user.statuses = new Map([...inherited, ...statuses]);
+	for (const [name, status] of keptAside)
+		mergeStatus(user.statuses, name, status);
+	user.keptAside = new Map();
 	user.household = undefined;
+}
+
+function applyAdd(user: UserModel, name: string, status: string) {
+	const shelf = (user.household ?? user).statuses;
+	if (!shelf.has(name)) user.statuses.delete(name);
+	mergeStatus(user.statuses, name, status);
+	mergeStatus(shelf, name, status);
+}
+
+function applyMove(
+	{ statuses, household }: UserModel,
+	name: string,
+	status: string,
+) {
+	// Moving a housemate's copy back from the wishlist makes no second copy.
+	const isPurchase =
+		status === "owned" &&
+		household &&
+		!listMemberStatuses(household, name).includes("owned");
+	if (statuses.has(name) || isPurchase) statuses.set(name, status);
+	household?.statuses.set(name, status);
+}
+
+/** A rename or a link applies to the user's household, and to nobody else. */
+function applyReplacement(user: UserModel, oldName: string, newName: string) {
+	const members = user.household?.members ?? [user];
+	const shelves = members.flatMap(({ statuses, keptAside }) => [
+		statuses,
+		keptAside,
+	]);
+	for (const statuses of [...shelves, (user.household ?? user).statuses]) {
+		if (statuses.has(oldName))
+			mergeStatus(statuses, newName, statuses.get(oldName));
+		statuses.delete(oldName);
+	}
+	for (const member of members) {
+		if (member.ratings.has(oldName))
+			member.ratings.set(newName, member.ratings.get(oldName));
+		member.ratings.delete(oldName);
+		member.playedNames = member.playedNames.map((name) =>
+			name === oldName ? newName : name,
+		);
+	}
+}
+
+async function readInviteCode({ members: [owner] }: HouseholdModel) {
+	const { account } = await owner.client.call(syncRoutes.getParts, {
+		query: { names: "account" },
+	});
+	return account.data.household.inviteCode;
 }
 
 /** Applies the command to the server and the model. Resolves to false if its precondition does not hold. */
 async function runCommand(
-	users: UserModel[],
-	catalogIds: string[],
-	{ action, userIndex, targetIndex, bringGames }: Command,
+	{ server, users, catalogGames },
+	{ action, userIndex, targetIndex, bringGames, status }: Command,
 ) {
 	const selectTarget = <T>(candidates: T[]) =>
 		candidates[targetIndex % candidates.length];
-	const user = users[userIndex];
+	const user: UserModel = users[userIndex];
 	const { client, household } = user;
-	const targetGameId = selectTarget([...(household ?? user).gameIds]);
-	const targetHousehold = selectTarget(
+	const items = await shelfOf(client);
+	// The order of items with equal timestamps depends on random ids, which would defeat the seed.
+	const shelfItems = [...(household ?? user).statuses.keys()].map((name) =>
+		items.find(({ game }) => game.name === name),
+	);
+	const item = selectTarget(shelfItems);
+	const manualItem = selectTarget(
+		shelfItems.filter(({ game }) => game.isManual),
+	);
+	const targetHousehold = selectTarget<HouseholdModel>(
 		users.flatMap((other) => other.household ?? []),
 	);
 	const targetMember = selectTarget(household?.members.slice(1) ?? []);
 
 	if (action === "create" && !household) {
-		const { inviteCode } = await client.call(householdRoutes.createHousehold, {
+		await client.call(householdRoutes.createHousehold, {
 			body: { bringGames },
 		});
-		applyJoin(
-			user,
-			{ inviteCode, members: [], gameIds: new Set() },
+		applyJoin(user, { members: [], statuses: new Map() }, bringGames);
+	} else if (action === "join" && !household && targetHousehold) {
+		await joinHousehold(
+			client,
+			await readInviteCode(targetHousehold),
 			bringGames,
 		);
-	} else if (action === "join" && !household && targetHousehold) {
-		await joinHousehold(client, targetHousehold.inviteCode, bringGames);
 		applyJoin(user, targetHousehold, bringGames);
 	} else if (action === "addGame") {
-		const gameId =
-			selectTarget([...catalogIds, null]) ??
-			(await manualGame(client, "Prototype")).id;
-		await client.call(shelfRoutes.addToShelf, { body: { gameId } }, queued());
-		user.gameIds.add(gameId);
-		household?.gameIds.add(gameId);
-	} else if (action === "removeGame" && targetGameId) {
+		const game =
+			selectTarget([...catalogGames, null, null]) ??
+			(await manualGame(client, randomUUID()));
+		await client.call(
+			shelfRoutes.addToShelf,
+			{ body: { gameId: game.id, status } },
+			queued(),
+		);
+		applyAdd(user, game.name, status);
+	} else if (action === "removeGame" && item) {
 		await client.call(shelfRoutes.updateShelf, {
-			body: { gameIds: [targetGameId], removed: true },
+			body: { gameIds: [item.gameId], removed: true },
 		});
-		user.gameIds.delete(targetGameId);
-		household?.gameIds.delete(targetGameId);
-	} else if (action === "rate" && targetGameId) {
+		user.statuses.delete(item.game.name);
+		household?.statuses.delete(item.game.name);
+	} else if (action === "moveGame" && item) {
+		const otherStatus = item.status === "owned" ? "wishlist" : "owned";
+		await client.call(shelfRoutes.updateShelf, {
+			body: { gameIds: [item.gameId], status: otherStatus },
+		});
+		applyMove(user, item.game.name, otherStatus);
+	} else if (action === "renameGame" && manualItem) {
+		const body = { name: randomUUID() };
+		await client.call(gameRoutes.updateGame, { params: manualItem.game, body });
+		applyReplacement(user, manualItem.game.name, body.name);
+	} else if (action === "linkGame" && manualItem) {
+		const { id: gameId, name } = selectTarget(catalogGames);
+		await client.call(gameRoutes.linkGame, {
+			params: manualItem.game,
+			body: { gameId },
+		});
+		applyReplacement(user, manualItem.game.name, name);
+	} else if (action === "rate" && item) {
 		const body = { rating: userIndex + 1, privateNote: client.handle };
-		await client.call(gameRoutes.updatePersonal, {
-			params: { id: targetGameId },
-			body,
-		});
-		user.ratings.set(targetGameId, body.rating);
+		await client.call(gameRoutes.updatePersonal, { params: item.game, body });
+		user.ratings.set(item.game.name, body.rating);
+	} else if (action === "logPlay" && item) {
+		await logPlay(client, item.game);
+		user.playedNames.push(item.game.name);
 	} else if (action === "leave" && household) {
 		await leaveHousehold(client);
 		applyLeave(user);
 	} else if (action === "removeMember" && household && targetMember) {
-		const [owner] = household.members;
-		household.inviteCode = (
-			await removeMember(owner.client, targetMember.client)
-		).inviteCode;
+		await removeMember(household.members[0].client, targetMember.client);
 		applyLeave(targetMember);
 	} else if (action === "deleteAccount") {
 		await client.call(profileRoutes.deleteAccount, {});
 		applyLeave(user);
-		users[userIndex] = await createUser();
+		users[userIndex] = await createUser(server);
 	} else {
 		return false;
 	}
@@ -166,53 +282,66 @@ async function runCommand(
 async function expectShelfToMatchModel(user: UserModel) {
 	const { client, household, ratings } = user;
 	const items = await shelfOf(client);
-	expect(new Set(items.map(({ gameId }) => gameId))).toEqual(
-		(household ?? user).gameIds,
+	expect(items.map(({ game, status }) => [game.name, status]).sort()).toEqual(
+		[...(household ?? user).statuses].sort(),
 	);
 	for (const item of items)
 		expect(item).toMatchObject({
-			rating: ratings.get(item.gameId) ?? null,
-			privateNote: ratings.has(item.gameId) ? client.handle : "",
+			rating: ratings.get(item.game.name) ?? null,
+			privateNote: ratings.has(item.game.name) ? client.handle : "",
 		});
 }
 
-test(
-	"shelves, ratings and notes match the reference model after every command",
-	{ timeout: 300_000 },
-	async () => {
-		const searchClient = await server.newPerson();
-		const catalogGames = await Promise.all(
-			["Azul", "Pandemic", "Wingspan"].map((name) =>
-				catalogGame(searchClient, name),
-			),
-		);
-		const catalogIds = catalogGames.map(({ id }) => id);
-		const executedActions = new Set<string>();
+async function expectPlaysToMatchModel({ client, playedNames }: UserModel) {
+	const { games } = await client.call(syncRoutes.getParts, {
+		query: { names: "games" },
+	});
+	const names = (await playsOf(client)).map(
+		({ gameId }) => games.data.find(({ id }) => id === gameId).name,
+	);
+	expect(names.sort()).toEqual(playedNames.toSorted());
+}
 
-		await fc.assert(
-			fc.asyncProperty(
-				fc.array(commandArbitrary, {
-					minLength: COMMAND_COUNT,
-					maxLength: COMMAND_COUNT,
-				}),
-				async (commands) => {
-					const users = await Promise.all(
-						Array.from({ length: USER_COUNT }, createUser),
-					);
-					for (const command of commands) {
-						if (!(await runCommand(users, catalogIds, command))) continue;
-						executedActions.add(command.action);
-						await Promise.all(users.map(expectShelfToMatchModel));
-					}
-					for (const user of users) {
-						if (user.household) await leaveHousehold(user.client);
-						applyLeave(user);
-						await expectShelfToMatchModel(user);
-					}
-				},
-			),
-			{ seed: 6, numRuns: 6, unbiased: true, endOnFailure: true },
-		);
-		expect(executedActions).toEqual(new Set(Object.keys(ACTION_WEIGHTS)));
-	},
-);
+describeBothServers((server) => {
+	test(
+		"nobody gains or loses a game, rating, note or play through another user's command",
+		{ timeout: 300_000 },
+		async () => {
+			const searchClient = await server.newPerson();
+			const catalogGames = await Promise.all(
+				["Azul", "Pandemic", "Wingspan"].map((name) =>
+					catalogGame(searchClient, name),
+				),
+			);
+			const executedActions = new Set<string>();
+
+			await fc.assert(
+				fc.asyncProperty(
+					fc.array(commandArbitrary, {
+						minLength: COMMAND_COUNT,
+						maxLength: COMMAND_COUNT,
+					}),
+					async (commands) => {
+						const users = await Promise.all(
+							Array.from({ length: USER_COUNT }, () => createUser(server)),
+						);
+						for (const command of commands) {
+							if (!(await runCommand({ server, users, catalogGames }, command)))
+								continue;
+							executedActions.add(command.action);
+							await Promise.all(users.map(expectShelfToMatchModel));
+						}
+						for (const user of users) {
+							if (user.household) await leaveHousehold(user.client);
+							applyLeave(user);
+							await expectShelfToMatchModel(user);
+							await expectPlaysToMatchModel(user);
+						}
+					},
+				),
+				{ seed: 6, numRuns: 6, unbiased: true, endOnFailure: true },
+			);
+			expect(executedActions).toEqual(new Set(Object.keys(ACTION_WEIGHTS)));
+		},
+	);
+});

@@ -64,10 +64,11 @@ test("returns 429 for a valid code after 10 wrong codes", async () => {
 
 test("does not count valid codes against the rate limit", async () => {
 	const [owner, member] = await createPeople(server, 2);
-	const { inviteCode } = await createHousehold(owner);
+	let { inviteCode } = await createHousehold(owner);
 	for (let joinCount = 0; joinCount < 10; joinCount++) {
 		await joinHousehold(member, inviteCode);
 		await leaveHousehold(member);
+		({ inviteCode } = await owner.call(householdRoutes.renewInvite, {}));
 	}
 	expect((await joinHousehold(member, inviteCode)).memberIds).toContain(
 		member.id,

@@ -1,4 +1,5 @@
 import { limits } from "@lidlift/core/limits";
+import { friendRoutes } from "@lidlift/core/routes/friends";
 import { photoRoutes } from "@lidlift/core/routes/photos";
 import { playRoutes } from "@lidlift/core/routes/plays";
 import sharp from "sharp";
@@ -147,6 +148,15 @@ describe("access", () => {
 
 	test("returns 404 to a friend who left the play", async () => {
 		await taggedFriend.call(playRoutes.leavePlay, { params });
+		await expect(downloadPhoto(taggedFriend)).rejects.toMatchObject({
+			status: 404,
+		});
+	});
+
+	test("returns 404 to a tagged ex-friend", async () => {
+		await logger.call(friendRoutes.removeFriend, {
+			params: { id: taggedFriend.id },
+		});
 		await expect(downloadPhoto(taggedFriend)).rejects.toMatchObject({
 			status: 404,
 		});

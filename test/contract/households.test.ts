@@ -10,7 +10,7 @@ import {
 	leaveHousehold,
 	removeMember,
 } from "../support/households";
-import { catalogGame, shelfOf, shelve } from "../support/records";
+import { catalogGame, queued, shelfOf, shelve } from "../support/records";
 import { describeBothServers } from "./support/both-servers";
 
 const DAY_MS = 86_400_000;
@@ -166,7 +166,7 @@ describeBothServers((server) => {
 			expect(await listGameNames(owner)).toEqual(["Azul"]);
 		});
 
-		test("returns a game with its current status and tags", async () => {
+		test("returns a game with its current tags, and the status that the leaver gave it", async () => {
 			const [owner, member] = await createPeople(server, 2);
 			const item = await addGame(member, "Azul", { tags: ["old"] });
 			await createHousehold(owner, member);
@@ -177,8 +177,81 @@ describeBothServers((server) => {
 			});
 			await leaveHousehold(member);
 			expect(await shelfOf(member)).toMatchObject([
-				{ status: "wishlist", tags: ["new"] },
+				{ status: "owned", tags: ["new"] },
 			]);
+		});
+
+		test("returns a wish as a wish when a housemate owns the game", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			await addGame(owner, "Wingspan");
+			await addGame(member, "Wingspan", { status: "wishlist" });
+			await createHousehold(owner, member);
+			await leaveHousehold(member);
+			expect(await shelfOf(member)).toMatchObject([{ status: "wishlist" }]);
+		});
+
+		test("moves a shared game back to the wishlist when its owner leaves", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			await addGame(owner, "Wingspan", { status: "wishlist" });
+			await addGame(member, "Wingspan");
+			await createHousehold(owner, member);
+			await leaveHousehold(member);
+			expect(await shelfOf(owner)).toMatchObject([{ status: "wishlist" }]);
+		});
+
+		test("gives a housemate's wish to the member who moved it to owned", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			const item = await addGame(owner, "Azul", { status: "wishlist" });
+			await createHousehold(owner, member);
+			await updateItem(member, item, { status: "owned" });
+			await leaveHousehold(member);
+			expect(await shelfOf(member)).toMatchObject([{ status: "owned" }]);
+		});
+
+		test("does not give away a game that a member moved to the wishlist and back", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			const item = await addGame(owner, "Azul");
+			await createHousehold(owner, member);
+			await updateItem(member, item, { status: "wishlist" });
+			await updateItem(member, item, { status: "owned" });
+			await leaveHousehold(member);
+			expect(await shelfOf(member)).toEqual([]);
+		});
+
+		test("returns a game whose removal the leaver undid", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			const item = await addGame(member, "Azul");
+			await createHousehold(owner, member);
+			await updateItem(member, item, { removed: true });
+			await updateItem(member, item, { removed: false });
+			await leaveHousehold(member);
+			expect(await listGameNames(member)).toEqual(["Azul"]);
+		});
+
+		test("applies the leaver's queued move that lost to a housemate's later one", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			const item = await addGame(member, "Azul", { status: "wishlist" });
+			await createHousehold(owner, member);
+			await updateItem(owner, item, { status: "wishlist" });
+			await member.call(
+				shelfRoutes.updateShelf,
+				{ body: { gameIds: [item.gameId], status: "owned" } },
+				queued(5),
+			);
+			await leaveHousehold(member);
+			expect(await shelfOf(member)).toMatchObject([{ status: "owned" }]);
+		});
+
+		test("invalidates every invite code that the leaver has seen", async () => {
+			const [owner, member] = await createPeople(server, 2);
+			const responses = [
+				await createHousehold(owner, member),
+				await leaveHousehold(member),
+			];
+			for (const { inviteCode } of responses)
+				await expect(joinHousehold(member, inviteCode)).rejects.toMatchObject({
+					code: "wrong_invite",
+				});
 		});
 
 		test("returns a game that another member removed", async () => {

@@ -75,6 +75,14 @@ describeBothServers((server) => {
 		expect(await shelf()).toEqual([{ ...added, tags: ["tiles", "quick"] }]);
 	});
 
+	test("a removed game keeps its tags when it is added again", async () => {
+		const { ana, gameId, gameIds, shelf } = await setUp();
+		await ana.call(addToShelf, { body: { gameId, tags: ["tiles"] } });
+		await ana.call(updateShelf, { body: { gameIds, removed: true } });
+		await ana.call(addToShelf, { body: { gameId, tags: ["quick"] } });
+		expect(await shelf()).toMatchObject([{ tags: ["tiles", "quick"] }]);
+	});
+
 	test("an edit that was meant for another shelf is refused", async () => {
 		const { ana, gameId, shelf } = await setUp();
 		await expect(

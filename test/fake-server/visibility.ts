@@ -3,6 +3,7 @@ import { notFound } from "@lidlift/core/refusal";
 import type { Game } from "@lidlift/core/shapes/game";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import type { Caller } from "./handle";
+import type { World } from "./world";
 
 export function friendIdsOf({ world, viewer }: Caller) {
 	return [...world.friendships.values()].flatMap(
@@ -20,6 +21,8 @@ export function publicProfileOf({ world }: Caller, profileId: string) {
 }
 
 export function visiblePlays({ world, viewer }: Caller) {
+	// Whose notes and photos the viewer may see.
+	const authorIds = [viewer.id, ...friendIdsOf({ world, viewer })];
 	return [...world.plays.values()]
 		.flatMap(({ value, deleted }) => (deleted ? [] : value))
 		.filter(
@@ -28,6 +31,7 @@ export function visiblePlays({ world, viewer }: Caller) {
 				participants.some((seat) => seat.profileId === viewer.id),
 		)
 		.map((play) =>
+			!authorIds.includes(play.createdBy) ||
 			play.participants.some(
 				(seat) =>
 					seat.profileId === viewer.id && world.offeredSeatIds.has(seat.id),
@@ -45,6 +49,7 @@ export function namedGameIds(caller: Caller) {
 		...world.shelves.of(viewer.id).keys(),
 		...world.shelves.of(shelfIdOf(viewer)).keys(),
 		...world.personal.of(viewer.id).keys(),
+		...Object.values(world.gameRedirects.get(viewer.id) ?? {}),
 		...visiblePlays(caller).flatMap((play) => [
 			play.gameId,
 			...play.expansionIds,
@@ -58,10 +63,14 @@ export function gameAsSeenBy({ world, viewer }: Caller, gameId: string): Game {
 	return { ...value, isMine: makerId === viewer.id };
 }
 
-/** A linked manual game gives its catalog game. */
+export function resolveGameId(world: World, profileId: string, gameId: string) {
+	return world.gameRedirects.get(profileId)?.[gameId] ?? gameId;
+}
+
+/** A replaced manual game gives its replacement. */
 export function requireVisibleGame(caller: Caller, givenId: string): Game {
 	const { world, viewer } = caller;
-	const gameId = world.games.get(givenId)?.linkedToId ?? givenId;
+	const gameId = resolveGameId(world, viewer.id, givenId);
 	const row = world.games.get(gameId);
 	const isOwnedBy = (friendId: string) => {
 		const item = world.shelves

@@ -1,3 +1,5 @@
+import type { GameRedirects } from "@lidlift/core/games/redirects";
+import type { Contributions } from "@lidlift/core/households/contributions";
 import type { Stamps } from "@lidlift/core/records/ledger";
 import type { ShelfRecord } from "@lidlift/core/records/shelf-records";
 import type { Game } from "@lidlift/core/shapes/game";
@@ -58,11 +60,12 @@ export function createWorld(now: () => number) {
 		offers: new Map<string, OfferRow>(),
 		/** The seats taken through an offer, whose occupants see no notes or photo. */
 		offeredSeatIds: new Set<string>(),
-		games: new Map<
-			string,
-			Stamped<Game> & { makerId?: string; linkedToId?: string }
+		games: new Map<string, Stamped<Game> & { makerId?: string }>(),
+		/** By profile id. */
+		gameRedirects: new Map<string, GameRedirects>(),
+		shelves: byOwner<
+			Stamped<ShelfRecord> & { id: string; contributions: Contributions }
 		>(),
-		shelves: byOwner<Stamped<ShelfRecord> & { id: string }>(),
 		personal: byOwner<Stamped<PersonalGameData>>(),
 		plays: new Map<
 			string,

@@ -9,6 +9,7 @@ import { imports } from "./migrations/0006-imports";
 import { rules } from "./migrations/0007-rules";
 import { barcodes } from "./migrations/0008-barcodes";
 import { alternateNames } from "./migrations/0009-alternate-names";
+import { ownership } from "./migrations/0010-ownership";
 
 const steps = {
 	"0001-library": library,
@@ -20,6 +21,7 @@ const steps = {
 	"0007-rules": rules,
 	"0008-barcodes": barcodes,
 	"0009-alternate-names": alternateNames,
+	"0010-ownership": ownership,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -34,6 +34,9 @@ function deleteProfile(caller: Caller) {
 			world.friendships.delete(id);
 	world.shelves.all.delete(viewer.id);
 	world.personal.all.delete(viewer.id);
+	world.gameRedirects.delete(viewer.id);
+	for (const game of world.games.values())
+		if (game.makerId === viewer.id) game.makerId = undefined;
 	world.profiles.delete(viewer.id);
 	getDeletedIds(world).add(viewer.id);
 }

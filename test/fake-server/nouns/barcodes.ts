@@ -1,11 +1,20 @@
 import { notFound } from "@lidlift/core/refusal";
 import { scanRoutes } from "@lidlift/core/routes/scans";
 import { handle, type Caller } from "../handle";
-import { gameAsSeenBy, requireVisibleGame } from "../visibility";
+import { gameAsSeenBy, requireVisibleGame, resolveGameId } from "../visibility";
 import { perWorld } from "../world";
 
 /** Game ids by barcode and then by voter id, oldest vote first. */
 const getVotesByCode = perWorld(() => new Map<string, Map<string, string>>());
+
+function readVotes({ world }: Caller, code: string) {
+	return new Map(
+		[...(getVotesByCode(world).get(code) ?? [])].map(([voterId, gameId]) => [
+			voterId,
+			resolveGameId(world, voterId, gameId),
+		]),
+	);
+}
 
 function findMajorityGameId(caller: Caller, votes: Map<string, string>) {
 	const gameIds = [...votes.values()].filter(
@@ -18,7 +27,7 @@ function findMajorityGameId(caller: Caller, votes: Map<string, string>) {
 
 export const barcodeEndpoints = [
 	handle(scanRoutes.findBarcode, ({ params, ...caller }) => {
-		const votes = getVotesByCode(caller.world).get(params.code) ?? new Map();
+		const votes = readVotes(caller, params.code);
 		const gameId =
 			votes.get(caller.viewer.id) ?? findMajorityGameId(caller, votes);
 		if (!gameId) throw notFound("Barcode");

@@ -61,7 +61,6 @@ export function addStarterGames(world: World) {
 
 function searchable(caller: Caller) {
 	return [...caller.world.games]
-		.filter(([, { linkedToId }]) => !linkedToId)
 		.map(([id]) => gameAsSeenBy(caller, id))
 		.filter((game) => !game.isManual || game.isMine);
 }

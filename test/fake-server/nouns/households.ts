@@ -1,8 +1,8 @@
 import { newInvite, refuseJoining } from "@lidlift/core/households/invites";
 import {
-	gamesBrought,
-	gamesTakenHome,
-	type KeptItem,
+	listBroughtItems,
+	listReleasedItems,
+	listReturnedItems,
 } from "@lidlift/core/households/moving-games";
 import {
 	alreadyInHousehold,
@@ -15,52 +15,43 @@ import { householdRoutes } from "@lidlift/core/routes/households";
 import type { Household } from "@lidlift/core/shapes/household";
 import { randomInt, randomUUID } from "node:crypto";
 import { handle, type Caller } from "../handle";
-import type { World } from "../world";
+import {
+	deleteRedirectsFromShelf,
+	findShelfDuplicates,
+	mergeDuplicateGames,
+} from "../manual-games";
+import { readItems, writeItems } from "../shelf-items";
+import { gameAsSeenBy } from "../visibility";
 
-/**
- * The fake does not record who removed an item, so `contributorIds` is derived:
- * `viewer` contributed each item that they added or brought.
- */
-function readItems({ world, viewer }: Caller, shelfId: string): KeptItem[] {
-	const isBrought = (gameId: string) =>
-		!world.keepingAside.has(viewer.id) &&
-		world.shelves.of(viewer.id).get(gameId)?.value.removed === false;
-	return [...world.shelves.of(shelfId).values()].map(({ value, stamps }) => ({
-		...value,
-		stamps,
-		contributorIds:
-			value.addedBy === viewer.id || isBrought(value.gameId) ? [viewer.id] : [],
-		withdrawnBy: null,
-	}));
-}
-
-function readShelves(caller: Caller, household: Household) {
+function readShelves({ world, viewer }: Caller, household: Household) {
 	return {
-		profileId: caller.viewer.id,
-		personal: readItems(caller, caller.viewer.id),
-		shared: readItems(caller, household.id),
+		profileId: viewer.id,
+		personal: readItems(world, viewer.id),
+		shared: readItems(world, household.id),
 	};
 }
 
-function writeItems(world: World, shelfId: string, items: KeptItem[]) {
-	const shelf = world.shelves.of(shelfId);
-	for (const { stamps, contributorIds, withdrawnBy, ...value } of items) {
-		const id = shelf.get(value.gameId)?.id ?? randomUUID();
-		shelf.set(value.gameId, { id, value, stamps });
-	}
+function copyToSharedShelf(caller: Caller, household: Household) {
+	const { world, viewer } = caller;
+	const games = readItems(world, viewer.id)
+		.filter(({ removed }) => !removed)
+		.map(({ gameId }) => gameAsSeenBy(caller, gameId));
+	mergeDuplicateGames(caller, findShelfDuplicates(caller, games), world.now());
+	writeItems(
+		world,
+		household.id,
+		listBroughtItems(readShelves(caller, household)),
+	);
+	deleteRedirectsFromShelf(caller);
 }
 
 function addMember(caller: Caller, household: Household, bringGames: boolean) {
 	const { world, viewer } = caller;
-	if (bringGames)
-		writeItems(
-			world,
-			household.id,
-			gamesBrought(readShelves(caller, household)),
-		);
-	else world.keepingAside.add(viewer.id);
 	viewer.householdId = household.id;
 	household.memberIds.push(viewer.id);
+	deleteRedirectsFromShelf(caller);
+	if (bringGames) copyToSharedShelf(caller, household);
+	else world.keepingAside.add(viewer.id);
 	return household;
 }
 
@@ -100,18 +91,26 @@ export function leaveHousehold(caller: Caller) {
 	household.memberIds = household.memberIds.filter((id) => id !== viewer.id);
 	const [longestMemberId] = household.memberIds;
 
-	const returnedItems = gamesTakenHome(readShelves(caller, household), {
+	const move = readShelves(caller, household);
+	const returnedItems = listReturnedItems(move, {
 		broughtGames: !world.keepingAside.has(viewer.id),
 		isLast: !longestMemberId,
 		leftAt: world.now(),
 	});
 	writeItems(world, viewer.id, returnedItems);
+	writeItems(world, household.id, listReleasedItems(move));
 	world.keepingAside.delete(viewer.id);
 	viewer.householdId = null;
 
-	if (!longestMemberId) world.households.delete(household.id);
-	else if (household.ownerId === viewer.id) household.ownerId = longestMemberId;
-	return household;
+	if (!longestMemberId) {
+		world.households.delete(household.id);
+		world.shelves.all.delete(household.id);
+	} else if (household.ownerId === viewer.id) {
+		household.ownerId = longestMemberId;
+	}
+	const response = { ...household };
+	Object.assign(household, newInvite(randomInt));
+	return response;
 }
 
 export const householdEndpoints = [
@@ -138,6 +137,6 @@ export const householdEndpoints = [
 		if (member.id === viewer.id)
 			throw invalid("To remove yourself, leave the household");
 		leaveHousehold({ world, viewer: member });
-		return Object.assign(household, newInvite(randomInt));
+		return household;
 	}),
 ];

@@ -1,10 +1,9 @@
 import { readTable } from "@lidlift/core/csv/read-table";
+import { addTrackedItem } from "@lidlift/core/households/tracked-items";
 import type { SourceItem } from "@lidlift/core/imports/batch";
 import { rateHeader } from "@lidlift/core/imports/sheet/headings";
 import { readSheet } from "@lidlift/core/imports/sheet/read-sheet";
 import { nameKey } from "@lidlift/core/names";
-import { openLedger } from "@lidlift/core/records/ledger";
-import { addShelfRecord } from "@lidlift/core/records/shelf-records";
 import { notFound, Refusal } from "@lidlift/core/refusal";
 import { importRoutes } from "@lidlift/core/routes/imports";
 import type { ImportJob } from "@lidlift/core/shapes/import-job";
@@ -12,6 +11,7 @@ import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { randomUUID } from "node:crypto";
 import { handle, type Call, type Caller } from "../handle";
+import { writeItems } from "../shelf-items";
 import { perWorld } from "../world";
 
 // Supports CSV lists of owned catalog games only. Jobs finish synchronously.
@@ -74,16 +74,13 @@ function createPreview(
 }
 
 function addOwnedGame({ world, viewer }: Caller, gameId: string) {
-	const stamp = world.now();
-	const value = addShelfRecord(
+	const now = world.now();
+	const item = addTrackedItem(
 		undefined,
-		{ gameId, status: "owned", tags: [] },
-		{ profileId: viewer.id, stamp },
-		openLedger(undefined, stamp),
+		{ gameId, status: "owned" },
+		{ profileId: viewer.id, stamp: now, receivedAt: now },
 	);
-	world.shelves
-		.of(shelfIdOf(viewer))
-		.set(gameId, { id: randomUUID(), value, stamps: {} });
+	writeItems(world, shelfIdOf(viewer), [{ ...item, stamps: {} }]);
 }
 
 function requireImport({ world, viewer }: Caller, id: string) {
@@ -146,8 +143,10 @@ export const importEndpoints = [
 	),
 	handle(importRoutes.undoImport, (call) => {
 		const shelf = call.world.shelves.of(shelfIdOf(call.viewer));
-		for (const gameId of requireImport(call, call.params.id).gameIds)
-			shelf.delete(gameId);
+		for (const gameId of requireImport(call, call.params.id).gameIds) {
+			const isEdited = Object.keys(shelf.get(gameId)?.stamps ?? {}).length > 0;
+			if (!isEdited) shelf.delete(gameId);
+		}
 		getImports(call.world).delete(call.params.id);
 	}),
 ];

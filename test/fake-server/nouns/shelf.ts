@@ -1,9 +1,10 @@
+import {
+	addTrackedItem,
+	changeTrackedItem,
+} from "@lidlift/core/households/tracked-items";
 import { blankPersonal } from "@lidlift/core/records/game-records";
-import { openLedger } from "@lidlift/core/records/ledger";
 import { shelfChanged } from "@lidlift/core/records/refusals";
 import {
-	addShelfRecord,
-	changeShelfRecord,
 	isDuplicateRemoval,
 	refuseDuplicate,
 } from "@lidlift/core/records/shelf-records";
@@ -11,16 +12,25 @@ import { renameTag } from "@lidlift/core/records/tags";
 import { editHeaders } from "@lidlift/core/routes/headers";
 import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
-import { randomUUID } from "node:crypto";
 import { handle, type Call, type Caller } from "../handle";
+import {
+	deleteRedirectsFromShelf,
+	findShelfDuplicates,
+	mergeDuplicateGames,
+} from "../manual-games";
 import { restamp } from "../restamp";
-import { gameAsSeenBy, requireVisibleGame } from "../visibility";
+import { toTrackedItem, writeItems } from "../shelf-items";
+import { gameAsSeenBy, requireVisibleGame, resolveGameId } from "../visibility";
 
 function intendedShelf({ world, viewer, header }: Call) {
 	const shelfId = shelfIdOf(viewer);
 	if ((header(editHeaders.shelfId) ?? shelfId) !== shelfId)
 		throw shelfChanged();
 	return world.shelves.of(shelfId);
+}
+
+function toItemEdit({ world, viewer, stamp }: Call) {
+	return { profileId: viewer.id, stamp, receivedAt: world.now() };
 }
 
 function itemOf(caller: Caller, gameId: string) {
@@ -41,38 +51,41 @@ export function shelfItemsOf(caller: Caller) {
 export const shelfEndpoints = [
 	handle(shelfRoutes.getShelf, (call) => ({ items: shelfItemsOf(call) })),
 	handle(shelfRoutes.addToShelf, ({ body, ...call }) => {
-		const gameId = requireVisibleGame(call, body.gameId).id;
+		const { world, viewer } = call;
 		const shelf = intendedShelf(call);
+		const game = requireVisibleGame(call, body.gameId);
+		const duplicates = findShelfDuplicates(call, [game]);
+		if (!call.header(editHeaders.id))
+			refuseDuplicate(
+				shelf.get(duplicates[0]?.original.id ?? game.id)?.value,
+				body,
+			);
+		mergeDuplicateGames(call, duplicates, call.stamp);
+
+		const gameId = resolveGameId(world, viewer.id, game.id);
 		const existing = shelf.get(gameId);
-		if (!call.header(editHeaders.id)) refuseDuplicate(existing?.value, body);
-		const ledger = openLedger(existing?.stamps, call.stamp);
-		const adder = { profileId: call.viewer.id, stamp: call.stamp };
-		const value = addShelfRecord(
-			existing?.value,
-			{ ...body, gameId },
-			adder,
-			ledger,
-		);
-		shelf.set(gameId, {
-			id: existing?.id ?? randomUUID(),
-			value,
-			stamps: ledger.stamps,
-		});
+		writeItems(world, shelfIdOf(viewer), [
+			addTrackedItem(
+				existing && toTrackedItem(existing),
+				{ ...body, gameId },
+				toItemEdit(call),
+			),
+		]);
+		deleteRedirectsFromShelf(call);
 		return itemOf(call, gameId);
 	}),
 	handle(shelfRoutes.updateShelf, ({ body, ...call }) => {
+		const { world, viewer } = call;
 		const shelf = intendedShelf(call);
 		const changed = body.gameIds
 			.flatMap((id) => {
-				const row = shelf.get(call.world.games.get(id)?.linkedToId ?? id);
+				const row = shelf.get(resolveGameId(world, viewer.id, id));
 				return row && !isDuplicateRemoval(body, id, row.stamps) ? row : [];
 			})
 			.map((row) =>
-				restamp(row, call.stamp, (item, ledger) =>
-					changeShelfRecord(item, body, ledger),
-				),
+				changeTrackedItem(toTrackedItem(row), body, toItemEdit(call)),
 			);
-		for (const row of changed) shelf.set(row.value.gameId, row);
+		writeItems(world, shelfIdOf(viewer), changed);
 	}),
 	handle(shelfRoutes.renameTag, ({ body, ...call }) => {
 		const shelf = intendedShelf(call);

@@ -49,6 +49,7 @@ export function partsOf(caller: Caller): Parts {
 			profile: viewer,
 			household,
 			waitingRequests: requests.length + offers.length,
+			gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
 		}),
 		shelf: digested({
 			items: entries(shelfIdOf(viewer), false),

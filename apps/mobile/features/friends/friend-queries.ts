@@ -46,6 +46,18 @@ export function getFriendShelfQuery(
 	};
 }
 
+/** Refetches when a sync changes the friendship, so that an open page loses the shelf with it. */
+export function useFriendShelf(friendId: string): UseQueryResult<OwnedGame[]> {
+	const query = useQuery(getFriendShelfQuery(friendId));
+	const isFriend = useLibrary(({ people }) => people.get(friendId)?.isFriend);
+
+	const { refetch } = query;
+	useEffect(() => {
+		void refetch({ cancelRefetch: false });
+	}, [isFriend, refetch]);
+	return query;
+}
+
 export function getPeopleSearchQuery(
 	handle: string,
 ): UseQueryOptions<PublicProfile[]> {

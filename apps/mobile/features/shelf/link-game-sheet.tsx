@@ -1,12 +1,9 @@
 import type { Game } from "@lidlift/core/shapes/game";
-import { Dialog } from "@lidlift/ui/dialog";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { useEdit } from "@/lib/library/use-edit";
 import { GameSearch } from "./game-search";
+import { LinkGameDialog } from "./link-game-dialog";
 
 interface LinkGameSheetProps {
 	game: Pick<Game, "id" | "name">;
@@ -20,20 +17,7 @@ export function LinkGameSheet({
 	onLinked,
 	onClose,
 }: LinkGameSheetProps): ReactNode {
-	const edit = useEdit();
 	const [chosen, setChosen] = useState<Game>();
-	const link = useMutation({
-		async mutationFn(target: Game) {
-			await edit(
-				"linkGame",
-				{ params: { id: game.id }, body: { gameId: target.id } },
-				{ games: [target] },
-			);
-			showToast(`Linked to ${target.name}`);
-			onClose();
-			onLinked?.(target);
-		},
-	});
 
 	return (
 		<Sheet open tall title="Link to the catalog" onClose={onClose}>
@@ -46,14 +30,13 @@ export function LinkGameSheet({
 				onPick={setChosen}
 			/>
 			{chosen && (
-				<Dialog
-					open
-					title={`Link to ${chosen.name}?`}
-					message={`The catalog game takes the place of “${game.name}” and keeps its plays, rating, note and tags. This can't be undone.`}
-					confirmLabel="Link"
-					busy={link.isPending}
-					error={link.variables === chosen ? link.error?.message : null}
-					onConfirm={() => link.mutate(chosen)}
+				<LinkGameDialog
+					manualGame={game}
+					catalogGame={chosen}
+					onLinked={() => {
+						onClose();
+						onLinked?.(chosen);
+					}}
 					onClose={() => setChosen(undefined)}
 				/>
 			)}

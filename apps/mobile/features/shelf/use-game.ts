@@ -1,3 +1,4 @@
+import { findCurrentGame } from "@lidlift/core/games/redirects";
 import { notFound } from "@lidlift/core/refusal";
 import { catalogRoutes } from "@lidlift/core/routes/catalog";
 import { id as idShape } from "@lidlift/core/shapes/fields";
@@ -18,7 +19,7 @@ export interface GameLookup {
 
 /** A game from the device where it is known there, and otherwise from the server. */
 export function useGame(id: string): GameLookup {
-	const known = useLibrary(({ games }) => games.get(id));
+	const known = useLibrary((library) => findCurrentGame(library, id));
 	const shelf = useLoadState("shelf");
 	const { data, error, isLoading, refetch } = useQuery({
 		queryKey: ["game", id],

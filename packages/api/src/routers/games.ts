@@ -1,8 +1,8 @@
 import { gameRoutes } from "@lidlift/core/routes/games";
 import { handle, type Endpoint } from "../http/endpoint";
-import { linkGame } from "../services/games/link-game";
 import {
 	createManualGame,
+	linkGame,
 	updateManualGame,
 } from "../services/games/manual-games";
 import { updatePersonal } from "../services/games/update-personal";
@@ -15,7 +15,7 @@ export const gameRouter: Endpoint[] = [
 		updateManualGame(edit, params.id, body),
 	),
 	handle(gameRoutes.linkGame, ({ edit, params, body }) =>
-		linkGame(edit, params.id, body.gameId),
+		linkGame(edit, params.id, body),
 	),
 	handle(gameRoutes.updatePersonal, ({ edit, params, body }) =>
 		updatePersonal(edit, params.id, body),

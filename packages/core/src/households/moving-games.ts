@@ -1,23 +1,18 @@
-import { mergeStamps, type Stamps } from "../records/ledger";
+import { byGameId } from "../library-of-parts";
+import { mergeStamps } from "../records/ledger";
+import { mergeItemStamps, mergeShelfRecords } from "../records/shelf-records";
 import {
-	contributorsAfter,
-	mergeItemStamps,
-	mergeShelfRecords,
-	type ShelfRecord,
-} from "../records/shelf-records";
-
-/** A shelf item as a server keeps it. */
-export interface KeptItem extends ShelfRecord {
-	contributorIds: string[];
-	withdrawnBy: string | null;
-	stamps: Stamps;
-}
+	createContribution,
+	getContributedStatus,
+	setContribution,
+} from "./contributions";
+import { pruneContributions, type TrackedItem } from "./tracked-items";
 
 interface Move {
 	profileId: string;
 	/** Both shelves include their removed items. */
-	personal: readonly KeptItem[];
-	shared: readonly KeptItem[];
+	personal: readonly TrackedItem[];
+	shared: readonly TrackedItem[];
 }
 
 interface Departure {
@@ -27,76 +22,59 @@ interface Departure {
 	leftAt: number;
 }
 
-function byGame(items: readonly KeptItem[]): Map<string, KeptItem> {
-	return new Map(items.map((item) => [item.gameId, item]));
-}
-
 /** The items to write to the shared shelf when a person brings their games. */
-export function gamesBrought({
+export function listBroughtItems({
 	profileId,
 	personal,
 	shared,
-}: Move): KeptItem[] {
-	const present = byGame(shared);
+}: Move): TrackedItem[] {
+	const sharedItems = byGameId(shared);
 	return personal
-		.filter((own) => !own.removed)
-		.map((own) => {
-			const theirs = present.get(own.gameId);
-			const brought = { ...own, addedBy: profileId };
-			return {
-				...(theirs ? mergeShelfRecords(theirs, brought) : brought),
-				contributorIds: contributorsAfter(
-					theirs?.contributorIds ?? [],
-					profileId,
-					"added",
-				),
-				withdrawnBy: null,
-				stamps: mergeStamps(theirs?.stamps, own.stamps),
-			};
+		.filter((item) => !item.removed)
+		.map((item) => {
+			const existing = sharedItems.get(item.gameId);
+			const brought = { ...item, addedBy: profileId };
+			return pruneContributions({
+				...(existing ? mergeShelfRecords(existing, brought) : brought),
+				contributions: {
+					...existing?.contributions,
+					[profileId]: createContribution(item.status),
+				},
+				stamps: mergeStamps(existing?.stamps, item.stamps),
+			});
 		});
 }
 
-/** The items to write to a person's own shelf when they leave. */
-export function gamesTakenHome(
+/** The items to write to a person's own shelf when they leave, each with the status that they last gave it. */
+export function listReturnedItems(
 	{ profileId, personal, shared }: Move,
 	{ broughtGames, isLast, leftAt }: Departure,
-): KeptItem[] {
-	const hidden = byGame(personal);
+): TrackedItem[] {
+	const personalItems = byGameId(personal);
 	return shared.flatMap((item) => {
-		const own = hidden.get(item.gameId);
+		const own = personalItems.get(item.gameId);
 		const stamps = mergeStamps(own?.stamps, item.stamps);
-		const isTheirs =
-			item.contributorIds.includes(profileId) || (isLast && !item.removed);
-		// Brought, yet no longer theirs: they removed it themselves.
-		if (!isTheirs)
+		const inheritedStatus = isLast && !item.removed ? item.status : undefined;
+		const status =
+			getContributedStatus(item.contributions[profileId]) ?? inheritedStatus;
+		// A brought game with no contribution is one that they removed themselves.
+		if (!status)
 			return own && broughtGames ? { ...own, removed: true, stamps } : [];
 
-		const returned = { ...item, removed: false };
+		const returned = { ...item, status, removed: false };
 		const keptAside = broughtGames ? undefined : own;
 		return {
 			...(keptAside ? mergeShelfRecords(keptAside, returned) : returned),
 			addedBy: profileId,
-			contributorIds: [profileId],
-			withdrawnBy: null,
+			contributions: {},
 			stamps: keptAside ? mergeItemStamps(keptAside, returned, leftAt) : stamps,
 		};
 	});
 }
 
-/** The shared items to write when a person leaves: the copies stay, and their claim on them ends. */
-export function claimsEnded({ profileId, shared }: Move): KeptItem[] {
+/** The shared items to write when a person leaves. They stay, with the status that the remaining members gave them. */
+export function listReleasedItems({ profileId, shared }: Move): TrackedItem[] {
 	return shared
-		.filter(
-			({ contributorIds, withdrawnBy }) =>
-				withdrawnBy === profileId || contributorIds.includes(profileId),
-		)
-		.map((item) => ({
-			...item,
-			contributorIds: contributorsAfter(
-				item.contributorIds,
-				profileId,
-				"removed",
-			),
-			withdrawnBy: item.withdrawnBy === profileId ? null : item.withdrawnBy,
-		}));
+		.filter(({ contributions }) => profileId in contributions)
+		.map((item) => setContribution(item, profileId, null));
 }

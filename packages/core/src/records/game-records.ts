@@ -46,20 +46,6 @@ export function blankPersonal(gameId: string): PersonalGameData {
 	return { gameId, rating: null, favorite: false, privateNote: "" };
 }
 
-/** What a person thinks of a catalog game once a manual game is linked to it. Neither note is lost. */
-export function mergePersonal(
-	catalog: PersonalGameData,
-	manual: PersonalGameData,
-): PersonalGameData {
-	const notes = new Set([catalog.privateNote, manual.privateNote]);
-	return {
-		gameId: catalog.gameId,
-		rating: catalog.rating ?? manual.rating,
-		favorite: catalog.favorite || manual.favorite,
-		privateNote: [...notes].filter(Boolean).join("\n\n"),
-	};
-}
-
 export function refuseOverlongNote({ privateNote }: PersonalGameData): void {
 	if (privateNote.length > limits.privateNoteLength) throw notesTooLong();
 }

@@ -42,3 +42,11 @@ export function mergeStamps(a: Stamps = {}, b: Stamps = {}): Stamps {
 		merged[field] = Math.max(stamp, a[field] ?? 0);
 	return merged;
 }
+
+/**
+ * Records the server time at which an edit arrived. Undoing an import keeps the records that have a later timestamp,
+ * and an offline edit's own timestamp can be earlier than an import that it arrives after.
+ */
+export function recordArrival(stamps: Stamps, receivedAt: number): Stamps {
+	return { ...stamps, receivedAt };
+}

@@ -102,15 +102,3 @@ export function takeSeat(
 	);
 	return { ...play, participants };
 }
-
-/** Gives back the same play when it does not name the linked game. */
-export function relinkPlay(play: Play, fromId: string, toId: string): Play {
-	if (play.gameId !== fromId && !play.expansionIds.includes(fromId))
-		return play;
-	const follow = (id: string) => (id === fromId ? toId : id);
-	return {
-		...play,
-		gameId: follow(play.gameId),
-		expansionIds: [...new Set(play.expansionIds.map(follow))],
-	};
-}

@@ -38,7 +38,7 @@ export function notYourGame(): Refusal {
 	return new Refusal(
 		403,
 		"not_your_game",
-		"You can only change games that you entered yourself",
+		"You can only change games that were entered by hand, and that are on your shelf or in your own records",
 	);
 }
 

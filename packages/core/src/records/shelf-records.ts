@@ -32,7 +32,7 @@ export function refuseDuplicate(
 	throw alreadyOnShelf();
 }
 
-/** Adds a game, or merges with the item that is there: owned beats wishlist, and tags are united. */
+/** Adds a game, or merges with the item that is there: owned beats wishlist, and tags are united, a removed item's too. */
 export function addShelfRecord(
 	existing: ShelfRecord | undefined,
 	{ gameId, status, tags, addedAt }: ShelfAddition,
@@ -46,11 +46,10 @@ export function addShelfRecord(
 	}
 	// A first wish leaves the status unstamped, so that it can't outvote an earlier "owned" from another device.
 	if (existing || status === "owned") ledger.claim("status");
-	const oldTags = existing?.tags ?? [];
 	return {
 		gameId,
 		status,
-		tags: changeTags(oldTags, { removeTags: oldTags, addTags: tags }, ledger),
+		tags: changeTags(existing?.tags ?? [], { addTags: tags }, ledger),
 		addedAt: new Date(addedAt ?? adder.stamp).toISOString(),
 		addedBy: adder.profileId,
 		removed: false,
@@ -75,13 +74,14 @@ export function mergeShelfRecords(
 	kept: ShelfRecord,
 	other: ShelfRecord,
 ): ShelfRecord {
-	if (other.removed) return kept;
-	if (kept.removed) return { ...other, gameId: kept.gameId };
+	const tags = uniteTags(kept.tags, other.tags);
+	if (other.removed) return { ...kept, tags };
+	if (kept.removed) return { ...other, gameId: kept.gameId, tags };
 	const { addedAt, addedBy } = other.addedAt < kept.addedAt ? other : kept;
 	return {
 		...kept,
 		status: other.status === "owned" ? "owned" : kept.status,
-		tags: uniteTags(kept.tags, other.tags),
+		tags,
 		addedAt,
 		addedBy,
 	};
@@ -133,14 +133,4 @@ export function isDuplicateRemoval(
 	return (
 		change.removed === true && getDuplicateField(requestedGameId) in stamps
 	);
-}
-
-/** Who gets a game back on leaving the household, once this person has added or removed it. */
-export function contributorsAfter(
-	contributorIds: readonly string[],
-	profileId: string,
-	deed: "added" | "removed",
-): string[] {
-	const others = contributorIds.filter((id) => id !== profileId);
-	return deed === "added" ? [...others, profileId] : others;
 }

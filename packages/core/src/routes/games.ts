@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { RATING_CHOICES } from "../games/merge-personal-data";
 import { id, idParams } from "../shapes/fields";
 import { game, gameFacts } from "../shapes/game";
 import { personalFields, personalGameData } from "../shapes/shelf";
@@ -19,7 +20,8 @@ export const gameRoutes = {
 	updateGame: defineRoute({
 		method: "patch",
 		path: "/games/:id",
-		summary: "Change a manual game of yours",
+		summary:
+			"Change a manual game for your household. If others use it too, the result is a copy with a new id",
 		edit: true,
 		params: idParams,
 		body: gameFacts.partial(),
@@ -29,10 +31,14 @@ export const gameRoutes = {
 		method: "post",
 		path: "/games/:id/link",
 		summary:
-			"Replace a manual game of yours by a catalog game, keeping its plays, rating and note",
+			"Replace a manual game by a catalog game for your household, keeping its plays, rating and note",
 		edit: true,
 		params: idParams,
-		body: z.object({ gameId: id }),
+		body: z.object({
+			gameId: id,
+			/** Which rating stays if you rated both games. */
+			keepRating: z.enum(RATING_CHOICES).optional(),
+		}),
 		response: game,
 	}),
 	updatePersonal: defineRoute({

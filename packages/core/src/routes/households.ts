@@ -30,7 +30,8 @@ export const householdRoutes = {
 	leaveHousehold: defineRoute({
 		method: "post",
 		path: "/households/leave",
-		summary: "Leave your household, with your games",
+		summary:
+			"Leave your household with your games, and replace its invite code",
 		response: household,
 	}),
 	renewInvite: defineRoute({

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { id } from "./fields";
 import { household } from "./household";
 import { profile } from "./profile";
 
@@ -7,5 +8,7 @@ export const account = z.object({
 	household: household.nullable(),
 	/** Friend requests and offers of past plays that wait for this person's answer. */
 	waitingRequests: z.int(),
+	/** The id of each replaced manual game, mapped to its replacement's. Missing from a cache that 1.0 wrote. */
+	gameRedirects: z.record(z.string(), id).optional(),
 });
 export type Account = z.infer<typeof account>;

@@ -189,6 +189,7 @@ test("a manual entry doubles a shelved game of its name, unless the years differ
 	const library = {
 		games: new Map([[game.id, game]]),
 		shelf: new Map([[game.id, {}]]),
+		plays: [],
 	};
 	expect(findNamesake({ name: "DUNE ", year: null }, library)).toBe(game);
 	expect(findNamesake({ name: "Dune", year: 2019 }, library)).toBeUndefined();

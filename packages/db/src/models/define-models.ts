@@ -5,6 +5,7 @@ import { defineCatalogModels } from "./catalog-models";
 import { defineFriendModels } from "./friend-models";
 import { defineFriendship } from "./friendship";
 import { defineGame } from "./game";
+import { defineGameRedirect } from "./game-redirect";
 import { defineHousehold } from "./household";
 import { defineImportModels } from "./import-models";
 import { definePersonalGameData } from "./personal-game-data";
@@ -24,6 +25,7 @@ export function defineModels(sequelize: Sequelize) {
 		Household: defineHousehold(sequelize),
 		Friendship: defineFriendship(sequelize),
 		Game: defineGame(sequelize),
+		GameRedirect: defineGameRedirect(sequelize),
 		ShelfItem: defineShelfItem(sequelize),
 		PersonalGameData: definePersonalGameData(sequelize),
 		Play: definePlay(sequelize),

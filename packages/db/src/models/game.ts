@@ -17,7 +17,6 @@ export interface GameRow {
 	popularity: number;
 	isManual: boolean;
 	createdBy: string | null;
-	linkedToId: string | null;
 	stamps: Record<string, number>;
 }
 
@@ -40,7 +39,6 @@ export function defineGame(
 		popularity: DataTypes.INTEGER,
 		isManual: DataTypes.BOOLEAN,
 		createdBy: DataTypes.UUID,
-		linkedToId: DataTypes.UUID,
 		stamps: DataTypes.JSONB,
 	});
 }

@@ -1,3 +1,4 @@
+import type { Contributions } from "@lidlift/core/households/contributions";
 import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
 import { DataTypes, type Sequelize } from "sequelize";
 import { idColumn, type Table } from "./table";
@@ -12,8 +13,7 @@ export interface ShelfItemRow {
 	tags: string[];
 	addedAt: Date;
 	addedBy: string | null;
-	contributorIds: string[];
-	withdrawnBy: string | null;
+	contributions: Contributions;
 	removed: boolean;
 	stamps: Record<string, number>;
 }
@@ -31,8 +31,7 @@ export function defineShelfItem(
 		tags: DataTypes.ARRAY(DataTypes.TEXT),
 		addedAt: DataTypes.DATE,
 		addedBy: DataTypes.UUID,
-		contributorIds: DataTypes.ARRAY(DataTypes.UUID),
-		withdrawnBy: DataTypes.UUID,
+		contributions: DataTypes.JSONB,
 		removed: DataTypes.BOOLEAN,
 		stamps: DataTypes.JSONB,
 	});

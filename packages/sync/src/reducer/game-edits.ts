@@ -1,21 +1,25 @@
+import { canEditGame } from "@lidlift/core/games/edit-scope";
+import {
+	mergePersonalData,
+	type RatingChoice,
+} from "@lidlift/core/games/merge-personal-data";
+import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
 import {
 	blankPersonal,
 	buildManualGame,
 	changeGame,
-	mergePersonal,
 	refuseOverlongNote,
 } from "@lidlift/core/records/game-records";
 import { writeFields } from "@lidlift/core/records/ledger";
-import { relinkPlay } from "@lidlift/core/records/play-records";
 import { notACatalogGame, notYourGame } from "@lidlift/core/records/refusals";
 import { mergeShelfRecords } from "@lidlift/core/records/shelf-records";
 import type { Game } from "@lidlift/core/shapes/game";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
 import { shelfRecordOf, withShelfRecords } from "./shelf-records";
 
-function requireOwnGame(library: LocalLibrary, gameId: string): Game {
+function requireEditableGame(library: LocalLibrary, gameId: string): Game {
 	const game = requireGame(library, gameId);
-	if (!game.isMine) throw notYourGame();
+	if (!canEditGame(library, game)) throw notYourGame();
 	return game;
 }
 
@@ -50,12 +54,14 @@ function relinkPersonal(
 	{ personal }: LocalLibrary,
 	fromId: string,
 	toId: string,
+	keepRating: RatingChoice | undefined,
 ): LocalLibrary["personal"] {
 	const manual = personal.get(fromId);
 	if (!manual) return personal;
-	const merged = mergePersonal(
+	const merged = mergePersonalData(
 		personal.get(toId) ?? blankPersonal(toId),
 		manual,
+		keepRating,
 	);
 	refuseOverlongNote(merged);
 	return without(personal, fromId).set(toId, merged);
@@ -70,19 +76,28 @@ export const gameEdits: Reducers<
 	},
 
 	updateGame: (library, { input: { params, body } }) =>
-		withGame(library, changeGame(requireOwnGame(library, params.id), body)),
+		withGame(
+			library,
+			changeGame(requireEditableGame(library, params.id), body),
+		),
 
 	linkGame(library, { input: { params, body } }) {
-		const fromId = requireOwnGame(library, params.id).id;
+		const fromId = requireEditableGame(library, params.id).id;
 		const { id: toId, isManual } = requireGame(library, body.gameId);
 		if (isManual) throw notACatalogGame();
+		const { account } = library;
+		const redirects = { [fromId]: toId };
 		return {
 			...library,
 			...relinkShelf(library, fromId, toId),
+			account: {
+				...account,
+				gameRedirects: addRedirects(account.gameRedirects, redirects),
+			},
 			games: without(library.games, fromId),
 			keptAside: without(library.keptAside, fromId),
-			personal: relinkPersonal(library, fromId, toId),
-			plays: library.plays.map((play) => relinkPlay(play, fromId, toId)),
+			personal: relinkPersonal(library, fromId, toId, body.keepRating),
+			plays: library.plays.map((play) => redirectPlay(play, redirects)),
 		};
 	},
 

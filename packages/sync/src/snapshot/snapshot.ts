@@ -1,3 +1,4 @@
+import { redirectPlay } from "@lidlift/core/games/redirects";
 import { byGameId, libraryOfParts } from "@lidlift/core/library-of-parts";
 import type { Play } from "@lidlift/core/shapes/play";
 import type { MonthOfPlays, Parts } from "@lidlift/core/shapes/sync";
@@ -40,9 +41,14 @@ export function buildLibrary(snapshot: Snapshot): LocalLibrary {
 	const plays = etag
 		? months.flatMap((month) => month.plays)
 		: collectValidPlays(months, library.games);
+	// A friend's play keeps the game that its logger chose, and counts here towards that game's replacement.
+	const redirects = library.account.gameRedirects ?? {};
+	const hasRedirects = Object.keys(redirects).length > 0;
 	return {
 		...library,
 		removed: byGameId(parts.shelf.data.removed),
-		plays,
+		plays: hasRedirects
+			? plays.map((play) => redirectPlay(play, redirects))
+			: plays,
 	};
 }

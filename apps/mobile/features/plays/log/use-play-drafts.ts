@@ -1,5 +1,8 @@
+import { findCurrentGame } from "@lidlift/core/games/redirects";
+import type { Library } from "@lidlift/core/library";
+import type { Game } from "@lidlift/core/shapes/game";
 import type { Play } from "@lidlift/core/shapes/play";
-import { playValues } from "@lidlift/forms/play/play-values";
+import { playValues, type PlayValues } from "@lidlift/forms/play/play-values";
 import { findPlay } from "@lidlift/sync/reducer/find-play";
 import { useCallback } from "react";
 import { z } from "zod";
@@ -36,10 +39,29 @@ function isResumable(
 	return original ? isSaved : !isSaved;
 }
 
+/** A draft stores its games, which may have been renamed, linked or merged since. */
+function refreshGames(
+	{ values, original }: PlayDraft,
+	library: Pick<Library, "account" | "games">,
+): PlayDraft {
+	const refreshGame = (game: Game) => findCurrentGame(library, game.id) ?? game;
+	const refreshValues = (stored: PlayValues): PlayValues => ({
+		...stored,
+		game: refreshGame(stored.game),
+		expansions: [...new Set(stored.expansions.map(refreshGame))],
+	});
+	return {
+		values: refreshValues(values),
+		original: original && refreshValues(original),
+	};
+}
+
 /** Several drafts can exist, so that a short game can be logged while another game's timer runs. */
 export function usePlayDrafts(): PlayDrafts {
 	const { value, loaded, update } = useDeviceValue("play-drafts", parseDrafts);
 	const plays = useLibrary((library) => library.plays);
+	const account = useLibrary((library) => library.account);
+	const games = useLibrary((library) => library.games);
 
 	const storeDraft = useCallback<StoreDraft>(
 		(playId, draft) =>
@@ -51,6 +73,8 @@ export function usePlayDrafts(): PlayDrafts {
 			}),
 		[update],
 	);
-	const drafts = (value ?? []).filter((draft) => isResumable(draft, plays));
+	const drafts = (value ?? [])
+		.filter((draft) => isResumable(draft, plays))
+		.map((draft) => refreshGames(draft, { account, games }));
 	return { drafts: loaded ? drafts : null, storeDraft };
 }

@@ -4,7 +4,10 @@ import {
 } from "@lidlift/core/records/game-records";
 import type { GameFacts } from "@lidlift/core/shapes/game";
 import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
-import { findNamesake } from "@lidlift/core/shelf/find-namesake";
+import {
+	findNamesake,
+	getReenteredFacts,
+} from "@lidlift/core/shelf/find-namesake";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
@@ -26,11 +29,9 @@ export function useAddByHand(): (
 			return buildManualGame(body);
 		}
 		if (library.shelf.has(namesake.id)) return namesake;
-		const filledIn = Object.fromEntries(
-			Object.entries(facts).filter(([, value]) => value !== null),
-		);
-		await edit("updateGame", { params: { id: namesake.id }, body: filledIn });
-		return changeGame(namesake, filledIn);
+		const change = getReenteredFacts(facts);
+		await edit("updateGame", { params: { id: namesake.id }, body: change });
+		return changeGame(namesake, change);
 	}
 
 	return async (facts, status) => shelve(await gameFor(facts), status);

@@ -1,3 +1,4 @@
+import { canEditGame } from "@lidlift/core/games/edit-scope";
 import type { Game, GameFacts } from "@lidlift/core/shapes/game";
 import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
 import { IconButton } from "@lidlift/ui/icon-button";
@@ -6,6 +7,7 @@ import { MenuSheet } from "@lidlift/ui/menu-sheet";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
 import { GameFormSheet } from "../game-form-sheet";
 import { LinkGameSheet } from "../link-game-sheet";
 import { moveFrom } from "../statuses";
@@ -22,7 +24,8 @@ export function GameMenu({
 	const { move, remove } = useShelfActions();
 	const [open, setOpen] = useState<"menu" | "edit" | "link">();
 	const close = () => setOpen(undefined);
-	if (!entry && !game.isMine) return null;
+	const isEditable = useLibrary((library) => canEditGame(library, game));
+	if (!entry && !isEditable) return null;
 
 	async function saveChanges(body: Partial<GameFacts>) {
 		if (Object.keys(body).length > 0)
@@ -42,12 +45,12 @@ export function GameMenu({
 				title={game.name}
 				onClose={close}
 				items={[
-					game.isMine && {
+					isEditable && {
 						label: "Edit details",
 						icon: "pencil-outline",
 						onPress: () => setOpen("edit"),
 					},
-					game.isMine && {
+					isEditable && {
 						label: "Link to the catalog",
 						hint: "Get its details and expansions, and keep your plays.",
 						icon: "link-variant",

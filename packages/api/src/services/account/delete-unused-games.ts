@@ -1,6 +1,7 @@
 import type { Database } from "@lidlift/db/database";
+import { IS_REPLACED, IS_UNUSED } from "../games/game-references";
 
-const MAKERLESS = "SELECT id FROM games WHERE is_manual AND created_by IS NULL";
+const MAKERLESS = `SELECT id FROM games g WHERE is_manual AND created_by IS NULL AND NOT ${IS_REPLACED}`;
 
 /** A manual game outlives its maker only while someone else uses it. */
 export async function deleteUnusedGames(db: Database): Promise<void> {
@@ -8,15 +9,9 @@ export async function deleteUnusedGames(db: Database): Promise<void> {
 	await db.query(`${MAKERLESS} ORDER BY id FOR UPDATE`);
 	await db.query(
 		`DELETE FROM shelf_items
-		WHERE game_id IN (${MAKERLESS}) AND removed AND contributor_ids = '{}' AND withdrawn_by IS NULL`,
+		WHERE game_id IN (${MAKERLESS}) AND removed AND household_id IS NOT NULL AND contributions = '{}'`,
 	);
 	await db.query(
-		`DELETE FROM games g
-		WHERE g.id IN (${MAKERLESS} EXCEPT SELECT unnest(expansion_ids) FROM plays WHERE expansion_ids <> '{}')
-			AND NOT EXISTS (SELECT FROM shelf_items WHERE game_id = g.id)
-			AND NOT EXISTS (SELECT FROM plays WHERE game_id = g.id)
-			AND NOT EXISTS (SELECT FROM personal_game_data WHERE game_id = g.id)
-			AND NOT EXISTS (SELECT FROM rulebooks WHERE game_id = g.id)
-			AND NOT EXISTS (SELECT FROM rules_questions WHERE game_id = g.id)`,
+		`DELETE FROM games g WHERE g.id IN (${MAKERLESS}) AND ${IS_UNUSED}`,
 	);
 }

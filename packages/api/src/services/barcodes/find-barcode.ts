@@ -12,11 +12,7 @@ export async function findBarcode(
 	const [game] = await db.query<Game>(
 		`SELECT ${GAME_COLUMNS} FROM games g
 		WHERE g.id = coalesce(
-			(
-				SELECT coalesce(chosen.linked_to_id, chosen.id)
-				FROM barcode_votes v JOIN games chosen ON chosen.id = v.game_id
-				WHERE v.code = $code AND v.profile_id = $viewerId
-			),
+			(SELECT game_id FROM barcode_votes WHERE code = $code AND profile_id = $viewerId),
 			(SELECT id FROM games WHERE barcodes <> '{}' AND barcodes @> ARRAY[$code::text])
 		)`,
 		{ viewerId, code },

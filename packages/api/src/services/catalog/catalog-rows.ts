@@ -5,7 +5,7 @@ import { searchTerms } from "./search/search-terms";
 
 export interface CatalogRow extends Omit<
 	GameRow,
-	"barcodes" | "isManual" | "createdBy" | "linkedToId" | "stamps"
+	"barcodes" | "isManual" | "createdBy" | "stamps"
 > {
 	/** Of its name and its alternate names. */
 	nameKeys: string[];

@@ -10,8 +10,7 @@ export function findByExternalId(
 ): Promise<Game[]> {
 	return db.query<Game>(
 		`SELECT ${GAME_COLUMNS} FROM games g
-		WHERE g.external_id = $externalId
-			AND (NOT g.is_manual OR (g.created_by = $viewerId AND g.linked_to_id IS NULL))
+		WHERE g.external_id = $externalId AND (NOT g.is_manual OR g.created_by = $viewerId)
 		ORDER BY g.is_manual`,
 		{ viewerId, externalId },
 	);

@@ -1,15 +1,35 @@
+import {
+	planGameEdit,
+	type GameEditPlan,
+} from "@lidlift/core/games/edit-scope";
+import type { RatingChoice } from "@lidlift/core/games/merge-personal-data";
 import { nameKey } from "@lidlift/core/names";
 import {
 	buildManualGame,
 	changeGame,
 } from "@lidlift/core/records/game-records";
 import { openLedger } from "@lidlift/core/records/ledger";
-import { idTaken, notYourGame } from "@lidlift/core/records/refusals";
+import {
+	idTaken,
+	notACatalogGame,
+	notYourGame,
+} from "@lidlift/core/records/refusals";
 import type { Game, GameFacts } from "@lidlift/core/shapes/game";
+import { shelfIdOf } from "@lidlift/core/shelf-id";
 import type { Models } from "@lidlift/db/models/define-models";
 import { randomUUID } from "node:crypto";
 import type { Edit } from "../edits/apply-once";
+import { listMemberIds } from "../profile/list-member-ids";
+import { readRedirects } from "./game-redirects";
+import { listReferrerIds } from "./game-references";
+import { replaceGames } from "./replace-games";
 import { requireVisibleGame } from "./visible-games";
+
+export type GameEdit = Pick<Edit, "db" | "viewer" | "stamp">;
+
+interface EditableGame extends GameEditPlan {
+	row: InstanceType<Models["Game"]>;
+}
 
 export async function createManualGame(
 	{ db, viewer }: Edit,
@@ -23,7 +43,8 @@ export async function createManualGame(
 	await db.lock(`game:${id}`);
 	const existing = await models.Game.findByPk(id, { transaction });
 	if (existing) {
-		if (existing.createdBy !== viewer.id) throw idTaken();
+		const isReplaced = id in (await readRedirects(db, viewer.id, [id]));
+		if (existing.createdBy !== viewer.id && !isReplaced) throw idTaken();
 		return requireVisibleGame(db, viewer, id);
 	}
 	await models.Game.create(
@@ -39,32 +60,78 @@ export async function createManualGame(
 	return game;
 }
 
-export async function lockOwnGame(
-	{ db, viewer }: Edit,
-	id: string,
-): Promise<InstanceType<Models["Game"]>> {
+/** Resolves to undefined if the viewer's household has linked the game since, which leaves nothing to change. */
+async function lockEditableGame(
+	{ db, viewer }: GameEdit,
+	requestedId: string,
+): Promise<EditableGame | undefined> {
+	// Keeps the household's members and redirects as they are until the transaction ends.
+	await db.lock(`shelf:${shelfIdOf(viewer)}`);
+	const redirects = await readRedirects(db, viewer.id, [requestedId]);
+	const id = redirects[requestedId] ?? requestedId;
 	const row = await db.models.Game.findOne({
-		where: { id, createdBy: viewer.id, isManual: true },
+		where: { id, isManual: true },
 		transaction: db.transaction,
 		lock: true,
 	});
-	if (row) return row;
+	if (!row && id !== requestedId) return undefined;
 	await requireVisibleGame(db, viewer, id);
-	throw notYourGame();
+	if (!row) throw notYourGame();
+
+	const usage = {
+		makerId: row.createdBy,
+		referrerIds: await listReferrerIds(db, id),
+	};
+	const memberIds = await listMemberIds(db, viewer);
+	return { row, ...planGameEdit(usage, viewer, memberIds) };
 }
 
 export async function updateManualGame(
-	edit: Edit,
+	edit: GameEdit,
 	id: string,
 	change: Partial<GameFacts>,
 ): Promise<Game> {
-	const { db, viewer } = edit;
-	const row = await lockOwnGame(edit, id);
-	const ledger = openLedger(row.stamps, edit.stamp);
+	const { db, viewer, stamp } = edit;
+	const { transaction, models } = db;
+	const editable = await lockEditableGame(edit, id);
+	if (!editable) return requireVisibleGame(db, viewer, id);
+
+	const { row, scope, requiresCopy, copyMakerId } = editable;
+	const ledger = openLedger(row.stamps, stamp);
 	const changed = changeGame(row.get(), change, ledger);
-	await row.update(
-		{ ...changed, nameKey: nameKey(changed.name), stamps: ledger.stamps },
-		{ transaction: db.transaction },
-	);
+	const columns = {
+		...changed,
+		nameKey: nameKey(changed.name),
+		stamps: ledger.stamps,
+	};
+	if (requiresCopy) {
+		const copy = await models.Game.create(
+			{ ...columns, id: randomUUID(), createdBy: copyMakerId },
+			{ transaction },
+		);
+		await replaceGames(db, { redirects: { [row.id]: copy.id }, scope, stamp });
+	} else {
+		await row.update(columns, { transaction });
+	}
 	return requireVisibleGame(db, viewer, id);
+}
+
+export async function linkGame(
+	edit: GameEdit,
+	id: string,
+	{ gameId, keepRating }: { gameId: string; keepRating?: RatingChoice },
+): Promise<Game> {
+	const { db, viewer, stamp } = edit;
+	const editable = await lockEditableGame(edit, id);
+	if (!editable) return requireVisibleGame(db, viewer, id);
+	const catalogGame = await requireVisibleGame(db, viewer, gameId);
+	if (catalogGame.isManual) throw notACatalogGame();
+
+	await replaceGames(db, {
+		redirects: { [editable.row.id]: catalogGame.id },
+		scope: editable.scope,
+		stamp,
+		requester: { profileId: viewer.id, keepRating },
+	});
+	return catalogGame;
 }

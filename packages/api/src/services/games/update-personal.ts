@@ -1,5 +1,9 @@
 import { blankPersonal } from "@lidlift/core/records/game-records";
-import { openLedger, writeFields } from "@lidlift/core/records/ledger";
+import {
+	openLedger,
+	recordArrival,
+	writeFields,
+} from "@lidlift/core/records/ledger";
 import type { PersonalGameData } from "@lidlift/core/shapes/shelf";
 import type { Edit } from "../edits/apply-once";
 import { requireVisibleGame } from "./visible-games";
@@ -22,7 +26,7 @@ export async function updatePersonal(
 	const { rating, favorite, privateNote } = writeFields(before, change, ledger);
 	const personal = { gameId, rating, favorite, privateNote };
 	await models.PersonalGameData.upsert(
-		{ ...key, ...personal, stamps: ledger.stamps },
+		{ ...key, ...personal, stamps: recordArrival(ledger.stamps, Date.now()) },
 		{ transaction },
 	);
 	return personal;

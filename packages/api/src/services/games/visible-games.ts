@@ -6,12 +6,14 @@ import type { Database } from "@lidlift/db/database";
 import { FRIEND_IDS } from "../friends/friend-ids";
 import { visiblePlays } from "../plays/visible-plays";
 import { GAME_COLUMNS } from "./game-columns";
+import { resolveGameIds } from "./game-redirects";
 
 // Someone else's manual game shows only through a shelf or play that the viewer may see, or their own notes.
 const IS_VISIBLE = `
 	NOT g.is_manual OR g.created_by = $viewerId
 	OR EXISTS (SELECT FROM shelf_items WHERE game_id = g.id AND shelf_id IN ($viewerId, $shelfId))
 	OR EXISTS (SELECT FROM personal_game_data WHERE game_id = g.id AND profile_id = $viewerId)
+	OR EXISTS (SELECT FROM game_redirects WHERE to_id = g.id AND profile_id = $viewerId)
 	OR EXISTS (
 		SELECT FROM profiles friend
 		JOIN shelf_items item ON item.shelf_id = coalesce(friend.household_id, friend.id)
@@ -31,21 +33,6 @@ export function readGames(
 	);
 }
 
-/** Maps each of `ids` to the id of its catalog game if it is a linked manual game, and otherwise to itself. */
-export async function resolveLinks(
-	db: Database,
-	ids: readonly string[],
-): Promise<Map<string, string>> {
-	// The lock waits for a link that is under way, and holds off a new one.
-	const manual = await db.query<{ id: string; linkedToId: string | null }>(
-		`SELECT id, linked_to_id AS "linkedToId" FROM games
-		WHERE id = ANY ($ids::uuid[]) AND is_manual FOR KEY SHARE`,
-		{ ids },
-	);
-	const links = new Map(manual.map((game) => [game.id, game.linkedToId]));
-	return new Map(ids.map((id) => [id, links.get(id) ?? id]));
-}
-
 /** The games that ids from a request stand for, in their order. Refuses unless the viewer may see them all. */
 export async function requireVisibleGames(
 	db: Database,
@@ -53,7 +40,7 @@ export async function requireVisibleGames(
 	givenIds: readonly string[],
 ): Promise<Game[]> {
 	if (givenIds.length === 0) return [];
-	const resolvedIds = await resolveLinks(db, givenIds);
+	const resolvedIds = await resolveGameIds(db, viewer.id, givenIds);
 	const ids = [...new Set(resolvedIds.values())];
 	const games = await db.query<Game>(
 		`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($ids::uuid[]) AND (${IS_VISIBLE})
@@ -64,7 +51,7 @@ export async function requireVisibleGames(
 	return games;
 }
 
-/** Go on with the id of the game that comes back: a linked manual game gives its catalog game. */
+/** Go on with the id of the game that comes back: a replaced manual game gives its replacement. */
 export async function requireVisibleGame(
 	db: Database,
 	viewer: Profile,

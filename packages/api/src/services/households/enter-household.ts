@@ -7,6 +7,7 @@ import {
 import type { Household } from "@lidlift/core/shapes/household";
 import type { Database } from "@lidlift/db/database";
 import type { Context } from "../../context";
+import { retryConflicts } from "../edits/retry-conflicts";
 import { rateLimit } from "../limits/rate-limit";
 import { lockProfile } from "../profile/lock-profile";
 import { moveIn } from "./move-person";
@@ -62,11 +63,13 @@ export async function joinHousehold(
 		await guessesByClient.refund(context, client);
 	}
 
-	return context.db.inTransaction(async (db) => {
-		await lockNewcomer(db, profileId);
-		const household = await lockHousehold(db, where);
-		if (!household) throw wrongInvite();
-		refuseJoining(await describeHousehold(db, household));
-		return moveIn(db, profileId, household, bringGames);
-	});
+	return retryConflicts(() =>
+		context.db.inTransaction(async (db) => {
+			await lockNewcomer(db, profileId);
+			const household = await lockHousehold(db, where);
+			if (!household) throw wrongInvite();
+			refuseJoining(await describeHousehold(db, household));
+			return moveIn(db, profileId, household, bringGames);
+		}),
+	);
 }

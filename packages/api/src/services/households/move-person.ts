@@ -1,16 +1,26 @@
 import {
-	claimsEnded,
-	gamesBrought,
-	gamesTakenHome,
-	type KeptItem,
+	listBroughtItems,
+	listReleasedItems,
+	listReturnedItems,
 } from "@lidlift/core/households/moving-games";
+import type { TrackedItem } from "@lidlift/core/households/tracked-items";
 import type { Household } from "@lidlift/core/shapes/household";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { randomUUID } from "node:crypto";
 import { fn } from "sequelize";
+import { deleteRedirectsFromShelf } from "../games/game-redirects";
+import {
+	listManualGames,
+	mergeDuplicateGames,
+} from "../games/merge-duplicates";
+import { lockProfile } from "../profile/lock-profile";
 import { lockItems, saveItems } from "../shelf/stored-items";
-import { describeHousehold, type StoredHousehold } from "./stored-household";
+import {
+	describeHousehold,
+	inviteColumns,
+	type StoredHousehold,
+} from "./stored-household";
 
 async function lockShelves(
 	db: Database,
@@ -30,7 +40,7 @@ async function lockShelves(
 function writeShelf(
 	db: Database,
 	shelf: { id: string; householdId: string | null },
-	items: KeptItem[],
+	items: TrackedItem[],
 ): Promise<void> {
 	const { householdId } = shelf;
 	const place = {
@@ -45,6 +55,24 @@ function writeShelf(
 	);
 }
 
+async function copyToSharedShelf(
+	db: Database,
+	id: string,
+	householdId: string,
+): Promise<void> {
+	await mergeDuplicateGames(
+		{ db, viewer: await lockProfile(db, id), stamp: Date.now() },
+		await listManualGames(db, {
+			viewerId: id,
+			shelfId: id,
+			addedByOthers: false,
+		}),
+	);
+	const move = await lockShelves(db, id, householdId);
+	await writeShelf(db, { id, householdId }, listBroughtItems(move));
+	await deleteRedirectsFromShelf(db, householdId);
+}
+
 /** The caller holds the locks of the profile and the household. */
 export async function moveIn(
 	db: Database,
@@ -53,10 +81,7 @@ export async function moveIn(
 	bringGames: boolean,
 ): Promise<Household> {
 	const householdId = household.id;
-	if (bringGames) {
-		const move = await lockShelves(db, id, householdId);
-		await writeShelf(db, { id, householdId }, gamesBrought(move));
-	}
+	await db.lock(`shelf:${householdId}`);
 	await db.models.Profile.update(
 		{
 			householdId,
@@ -66,17 +91,22 @@ export async function moveIn(
 		},
 		{ where: { id }, transaction: db.transaction },
 	);
+	await deleteRedirectsFromShelf(db, householdId);
+	if (bringGames) await copyToSharedShelf(db, id, householdId);
 	return describeHousehold(db, household);
 }
 
-/** The caller holds the same locks. Resolves to the household as the person leaves it. */
+/** The caller holds the same locks. Resolves to the household as the person leaves it, with the invite code that no longer works. */
 export async function moveOut(
 	db: Database,
 	id: string,
 	household: StoredHousehold,
 ): Promise<Household> {
 	const { transaction, models } = db;
-	const { memberIds } = await describeHousehold(db, household);
+	const { memberIds, inviteCode, inviteExpiresAt } = await describeHousehold(
+		db,
+		household,
+	);
 	const heirId = memberIds.find((memberId) => memberId !== id);
 	const leaver = await models.Profile.findByPk(id, {
 		transaction,
@@ -84,23 +114,31 @@ export async function moveOut(
 	});
 
 	const move = await lockShelves(db, id, household.id);
-	const takenHome = gamesTakenHome(move, {
+	const returnedItems = listReturnedItems(move, {
 		broughtGames: leaver.broughtGames,
 		isLast: !heirId,
 		leftAt: Date.now(),
 	});
-	await writeShelf(db, { id, householdId: null }, takenHome);
+	await writeShelf(db, { id, householdId: null }, returnedItems);
 	await leaver.update(
 		{ householdId: null, householdJoinedAt: null, broughtGames: true },
 		{ transaction },
 	);
 
 	if (heirId) {
-		await writeShelf(db, { id, householdId: household.id }, claimsEnded(move));
-		if (household.ownerId === id)
-			await household.update({ ownerId: heirId }, { transaction });
+		await writeShelf(
+			db,
+			{ id, householdId: household.id },
+			listReleasedItems(move),
+		);
+		const ownerId = household.ownerId === id ? heirId : household.ownerId;
+		await household.update({ ownerId, ...inviteColumns() }, { transaction });
 	} else {
 		await household.destroy({ transaction });
 	}
-	return describeHousehold(db, household);
+	return {
+		...(await describeHousehold(db, household)),
+		inviteCode,
+		inviteExpiresAt,
+	};
 }

@@ -51,7 +51,6 @@ export function removeMember(
 			throw invalid("To remove yourself, leave the household");
 
 		await moveOut(db, member.id, household);
-		// They know the old code.
-		return renewInvite(db, viewer);
+		return describeHousehold(db, household);
 	});
 }

@@ -1,4 +1,5 @@
 import type { Database } from "@lidlift/db/database";
+import { visiblePlays } from "../plays/visible-plays";
 
 /** A play's JPEG, or null when it has none that this person may see. */
 export async function readPhoto(
@@ -8,13 +9,8 @@ export async function readPhoto(
 ): Promise<Buffer | null> {
 	const [photo] = await db.query<{ jpeg: Buffer }>(
 		`SELECT photo.jpeg
-		FROM plays p JOIN play_photos photo ON photo.play_id = p.id
-		WHERE p.id = $playId AND NOT p.deleted AND (
-			p.created_by = $viewerId OR EXISTS (
-				SELECT FROM play_participants seat
-				WHERE seat.play_id = p.id AND seat.profile_id = $viewerId AND NOT seat.hides_notes
-			)
-		)`,
+		FROM (${visiblePlays("AND p.id = $playId")}) p JOIN play_photos photo ON photo.play_id = p.id
+		WHERE NOT p.hides_notes`,
 		{ playId, viewerId },
 	);
 	return photo?.jpeg ?? null;

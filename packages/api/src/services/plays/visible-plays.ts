@@ -1,4 +1,5 @@
 import { isoTime, jsonRows } from "../../sql/json";
+import { FRIEND_IDS } from "../friends/friend-ids";
 
 /** The `sort_day` of an undated play. */
 export const NO_DAY = "0001-01-01";
@@ -7,7 +8,7 @@ export const NEWEST_FIRST =
 	"ORDER BY p.sort_day DESC, p.logged_at DESC, p.id DESC";
 
 /**
- * The rows of the plays that `$viewerId` logged or is tagged in.
+ * The rows of the plays that `$viewerId` logged or is tagged in. Notes and photos are for the logger's current friends.
  * `narrowing` goes on from the WHERE clause of each half, where an index can serve it.
  */
 export function visiblePlays(narrowing = ""): string {
@@ -15,7 +16,8 @@ export function visiblePlays(narrowing = ""): string {
 		(SELECT p.*, false AS hides_notes FROM plays p
 		WHERE p.created_by = $viewerId AND NOT p.deleted ${narrowing})
 		UNION ALL
-		(SELECT p.*, tag.hides_notes FROM play_participants tag JOIN plays p ON p.id = tag.play_id
+		(SELECT p.*, tag.hides_notes OR p.created_by NOT IN (${FRIEND_IDS})
+		FROM play_participants tag JOIN plays p ON p.id = tag.play_id
 		WHERE tag.profile_id = $viewerId AND tag.tagged_by IS NOT NULL AND NOT p.deleted ${narrowing})`;
 }
 

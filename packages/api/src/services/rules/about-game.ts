@@ -1,10 +1,9 @@
-/** Joins the game of a row `r` as `g`. Rulebooks and questions follow a manual game to the catalog game that it is linked to. */
-export const JOIN_GAME = `
-	JOIN games given ON given.id = r.game_id
-	JOIN games g ON g.id = coalesce(given.linked_to_id, given.id)`;
+import { selectCurrentGameId } from "../games/game-redirects";
+
+/** Joins the game of a row `r` as `g`. */
+export const JOIN_GAME = "JOIN games g ON g.id = r.game_id";
 
 export const ABOUT_GAME = `g.id AS "gameId", json_build_object('name', g.name, 'coverUrl', g.cover_url) AS game`;
 
-/** The query binds `$gameId`, which is null for all games. */
-export const IS_OF_GAME =
-	"($gameId::uuid IS NULL OR $gameId IN (given.id, g.id))";
+/** The query binds `$viewerId` and `$gameId`, which is null for all games. */
+export const IS_OF_GAME = `($gameId::uuid IS NULL OR g.id IN ($gameId, ${selectCurrentGameId("$gameId")}))`;

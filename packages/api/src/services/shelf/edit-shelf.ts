@@ -1,9 +1,11 @@
+import {
+	addTrackedItem,
+	changeTrackedItem,
+	type ItemEdit,
+} from "@lidlift/core/households/tracked-items";
 import { openLedger } from "@lidlift/core/records/ledger";
 import { shelfChanged } from "@lidlift/core/records/refusals";
 import {
-	addShelfRecord,
-	changeShelfRecord,
-	contributorsAfter,
 	isDuplicateRemoval,
 	refuseDuplicate,
 	type ShelfAddition,
@@ -14,7 +16,12 @@ import type { ShelfItem } from "@lidlift/core/shapes/shelf";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { randomUUID } from "node:crypto";
 import type { Edit } from "../edits/apply-once";
-import { requireVisibleGame, resolveLinks } from "../games/visible-games";
+import {
+	deleteRedirectsFromShelf,
+	resolveGameIds,
+} from "../games/game-redirects";
+import { mergeDuplicateGames } from "../games/merge-duplicates";
+import { requireVisibleGame } from "../games/visible-games";
 import { readShelfItem } from "./read-shelf";
 import { lockItems, saveItems, type StoredItem } from "./stored-items";
 
@@ -30,78 +37,62 @@ async function lockShelf({
 	return shelfId;
 }
 
-async function lockGames(edit: Edit, gameIds: string[]): Promise<StoredItem[]> {
-	const shelfId = await lockShelf(edit);
+function lockGames(
+	{ db, viewer }: Edit,
+	gameIds: string[],
+): Promise<StoredItem[]> {
 	return lockItems(
-		edit.db,
+		db,
 		"shelf_id = $shelfId AND game_id = ANY ($gameIds::uuid[])",
-		{ shelfId, gameIds },
+		{ shelfId: shelfIdOf(viewer), gameIds },
 	);
+}
+
+function toItemEdit({ viewer, stamp }: Edit): ItemEdit {
+	return { profileId: viewer.id, stamp, receivedAt: Date.now() };
+}
+
+/** The id under which the requested game goes onto the shelf: a housemate may have entered the same game. */
+async function resolveAddedGameId(
+	edit: Edit,
+	requestedId: string,
+): Promise<string> {
+	const { db, viewer } = edit;
+	const game = await requireVisibleGame(db, viewer, requestedId);
+	if (!game.isManual || !viewer.householdId) return game.id;
+	await mergeDuplicateGames(edit, [game]);
+	return (await requireVisibleGame(db, viewer, game.id)).id;
 }
 
 export async function addToShelf(
 	edit: Edit,
 	addition: ShelfAddition,
 ): Promise<ShelfItem> {
-	const { db, viewer, stamp } = edit;
-	const { id: gameId } = await requireVisibleGame(db, viewer, addition.gameId);
+	const { db, viewer } = edit;
+	const shelfId = await lockShelf(edit);
+	const gameId = await resolveAddedGameId(edit, addition.gameId);
 	const [existing] = await lockGames(edit, [gameId]);
 	if (!edit.wasQueued) refuseDuplicate(existing, addition);
 
-	const ledger = openLedger(existing?.stamps, stamp);
-	const adder = { profileId: viewer.id, stamp };
 	await saveItems(db, [
 		{
-			...addShelfRecord(existing, { ...addition, gameId }, adder, ledger),
+			...addTrackedItem(existing, { ...addition, gameId }, toItemEdit(edit)),
 			id: existing?.id ?? randomUUID(),
-			shelfId: shelfIdOf(viewer),
+			shelfId,
 			householdId: viewer.householdId,
 			ownerProfileId: viewer.householdId ? null : viewer.id,
-			contributorIds: contributorsAfter(
-				existing?.contributorIds ?? [],
-				viewer.id,
-				"added",
-			),
-			withdrawnBy: null,
-			stamps: ledger.stamps,
 		},
 	]);
+	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	return readShelfItem(db, viewer, gameId);
-}
-
-function changeItem(
-	item: StoredItem,
-	change: ShelfChange,
-	{ viewer, stamp }: Edit,
-): StoredItem {
-	const ledger = openLedger(item.stamps, stamp);
-	const changed = {
-		...changeShelfRecord(item, change, ledger),
-		stamps: ledger.stamps,
-	};
-	if (changed.removed === item.removed) return changed;
-	if (changed.removed) {
-		return {
-			...changed,
-			contributorIds: contributorsAfter(
-				item.contributorIds,
-				viewer.id,
-				"removed",
-			),
-			withdrawnBy: item.contributorIds.includes(viewer.id) ? viewer.id : null,
-		};
-	}
-	const contributorIds = item.withdrawnBy
-		? contributorsAfter(item.contributorIds, item.withdrawnBy, "added")
-		: item.contributorIds;
-	return { ...changed, contributorIds, withdrawnBy: null };
 }
 
 export async function updateShelf(
 	edit: Edit,
 	{ gameIds, ...change }: ShelfChange & { gameIds: string[] },
 ): Promise<void> {
-	const resolvedIds = await resolveLinks(edit.db, gameIds);
+	await lockShelf(edit);
+	const resolvedIds = await resolveGameIds(edit.db, edit.viewer.id, gameIds);
 	const items = await lockGames(edit, [...resolvedIds.values()]);
 	const itemsByGameId = new Map(items.map((item) => [item.gameId, item]));
 	const targets = new Set<StoredItem>();
@@ -112,7 +103,9 @@ export async function updateShelf(
 	}
 	await saveItems(
 		edit.db,
-		[...targets].map((item) => changeItem(item, change, edit)),
+		[...targets].map((item) =>
+			changeTrackedItem(item, change, toItemEdit(edit)),
+		),
 	);
 }
 

@@ -17,7 +17,7 @@ export function lockItems(
 	bind: Record<string, unknown>,
 ): Promise<StoredItem[]> {
 	return db.query<StoredItem>(
-		`SELECT id, ${ENTRY_COLUMNS}, removed, stamps, contributor_ids AS "contributorIds", withdrawn_by AS "withdrawnBy",
+		`SELECT id, ${ENTRY_COLUMNS}, removed, stamps, contributions,
 			shelf_id AS "shelfId", owner_profile_id AS "ownerProfileId", household_id AS "householdId"
 		FROM shelf_items item WHERE ${condition} ORDER BY id FOR UPDATE`,
 		bind,
@@ -31,16 +31,14 @@ export async function saveItems(
 ): Promise<void> {
 	await db.query(
 		`INSERT INTO shelf_items
-			(id, owner_profile_id, household_id, game_id, status, tags, added_at, added_by,
-			contributor_ids, withdrawn_by, removed, stamps)
+			(id, owner_profile_id, household_id, game_id, status, tags, added_at, added_by, contributions, removed, stamps)
 		SELECT * FROM jsonb_to_recordset($items) AS given (
 			id uuid, "ownerProfileId" uuid, "householdId" uuid, "gameId" uuid, status text, tags text[],
-			"addedAt" timestamptz, "addedBy" uuid, "contributorIds" uuid[], "withdrawnBy" uuid, removed boolean, stamps jsonb
+			"addedAt" timestamptz, "addedBy" uuid, contributions jsonb, removed boolean, stamps jsonb
 		)
 		ON CONFLICT (shelf_id, game_id) DO UPDATE SET
 			status = excluded.status, tags = excluded.tags, added_at = excluded.added_at, added_by = excluded.added_by,
-			contributor_ids = excluded.contributor_ids, withdrawn_by = excluded.withdrawn_by,
-			removed = excluded.removed, stamps = excluded.stamps`,
+			contributions = excluded.contributions, removed = excluded.removed, stamps = excluded.stamps`,
 		{ items: JSON.stringify(items) },
 	);
 }

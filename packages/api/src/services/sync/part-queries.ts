@@ -34,7 +34,10 @@ const account = digestedWhole(`
 			) FROM households h WHERE h.id = me.household_id
 		),
 		'waitingRequests', (SELECT count(*) FROM friendships WHERE addressee_id = me.id AND state = 'pending')
-			+ (SELECT count(*) FROM play_offers WHERE friend_id = me.id)
+			+ (SELECT count(*) FROM play_offers WHERE friend_id = me.id),
+		'gameRedirects', (
+			SELECT coalesce(json_object_agg(from_id, to_id ORDER BY from_id), '{}') FROM game_redirects WHERE profile_id = me.id
+		)
 	) FROM profiles me WHERE me.id = $viewerId`);
 
 function entries(condition: string): string {
@@ -68,6 +71,7 @@ const personal: PartQuery = {
 const NAMED_GAMES = `FROM games g WHERE g.id = ANY (ARRAY(
 	SELECT game_id FROM shelf_items WHERE shelf_id IN ($viewerId, $shelfId)
 	UNION SELECT game_id ${PERSONAL}
+	UNION SELECT to_id FROM game_redirects WHERE profile_id = $viewerId
 	UNION SELECT game_id FROM (${visiblePlays()}) p
 	UNION SELECT unnest(expansion_ids) FROM (${visiblePlays("AND p.expansion_ids <> '{}'")}) p
 ))`;

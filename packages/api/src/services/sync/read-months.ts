@@ -9,7 +9,9 @@ import {
 } from "../plays/visible-plays";
 import { digestOf } from "./digest";
 
-const PLAY_HASH = "uuid_hash_extended(p.id, p.revision)";
+// Unfriending hides notes without a write to the play, and devices must drop their copy.
+const PLAY_HASH =
+	"uuid_hash_extended(p.id, CASE WHEN p.hides_notes THEN -p.revision ELSE p.revision END)";
 
 /** Summed by day first, because naming a month costs more than hashing a play. */
 export const MONTH_DIGESTS = `

@@ -4,7 +4,7 @@ import { GAME_COLUMNS } from "../../games/game-columns";
 import { searchTerms, type SearchTerms } from "./search-terms";
 
 const OWN_GAMES = `SELECT ${GAME_COLUMNS} FROM games g
-	WHERE g.created_by = $viewerId AND g.is_manual AND g.linked_to_id IS NULL`;
+	WHERE g.created_by = $viewerId AND g.is_manual`;
 
 export async function searchManualGames(
 	db: Database,

@@ -4,7 +4,7 @@ import { enqueue } from "../../../jobs/define-job";
 import { isConnectedToBgg } from "../../bgg/client/ask-bgg";
 import { detailsJob, markWanted } from "../../bgg/growth/details-job";
 import { applyOnce } from "../../edits/apply-once";
-import { linkGame } from "../../games/link-game";
+import { linkGame } from "../../games/manual-games";
 import type { Attempt } from "../jobs/attempt";
 
 interface PendingLink {
@@ -39,14 +39,18 @@ export async function linkByExternalId(db: Database): Promise<void> {
 		`SELECT job.profile_id AS "profileId", manual.id AS "manualGameId", catalog.id AS "catalogGameId"
 		FROM import_jobs job
 		JOIN imported_games imported ON imported.job_id = job.id AND imported.reason IS NOT NULL
-		JOIN games manual ON manual.id = imported.game_id AND manual.linked_to_id IS NULL AND manual.stamps = '{}'
+		JOIN games manual ON manual.id = imported.game_id AND manual.created_by = job.profile_id AND manual.stamps = '{}'
 		JOIN games catalog ON catalog.external_id = manual.external_id AND NOT catalog.is_manual
 		WHERE job.state = 'done' AND job.created_at > now() - interval '7 days'`,
 	);
 	for (const { profileId, manualGameId, catalogGameId } of links) {
 		try {
 			await applyOnce(db, profileId, {}, (edit) =>
-				linkGame(edit, manualGameId, catalogGameId),
+				linkGame(edit, manualGameId, {
+					gameId: catalogGameId,
+					// An import never overwrites a rating.
+					keepRating: "catalog",
+				}),
 			);
 		} catch (error) {
 			// The game was deleted concurrently, or its merged note exceeds the limit. It stays unlinked.

@@ -14,7 +14,7 @@ const IS_USABLE = `
 	OR g.id IN (SELECT game_id FROM shelf_items WHERE shelf_id IN ($viewerId, $shelfId))
 	OR g.id IN (SELECT game_id FROM personal_game_data WHERE profile_id = $viewerId)
 	OR g.id IN (SELECT DISTINCT game_id FROM plays WHERE created_by = $viewerId)
-	OR g.linked_to_id IS NOT NULL AND EXISTS (SELECT FROM imported_items WHERE game_id = g.id AND profile_id = $viewerId)`;
+	OR redirect.to_id IS NOT NULL`;
 
 /** The games that each clue leads to, under the keys "id …", "bgg …" and "name …". */
 export async function readCandidates(
@@ -22,9 +22,9 @@ export async function readCandidates(
 	clues: Clues,
 ): Promise<Map<string, Candidate[]>> {
 	const rows = await db.query<Candidate & { clue: string }>(
-		`SELECT clue, g.id, coalesce(g.linked_to_id, g.id) AS "gameId", g.name, g.name_key AS "nameKey",
+		`SELECT clue, g.id, coalesce(redirect.to_id, g.id) AS "gameId", g.name, g.name_key AS "nameKey",
 			g.external_id AS "externalId", g.year, g.is_manual AS "isManual",
-			coalesce(g.linked_to_id, g.id) IN (
+			coalesce(redirect.to_id, g.id) IN (
 				SELECT game_id FROM shelf_items WHERE shelf_id = $shelfId AND NOT removed
 			) AS "isOnShelf"
 		FROM (
@@ -36,6 +36,7 @@ export async function readCandidates(
 				FROM game_names alternate JOIN games ON games.id = alternate.game_id
 				WHERE alternate.name_key = ANY ($nameKeys::text[]) AND alternate.name_key <> games.name_key
 		) g
+		LEFT JOIN game_redirects redirect ON redirect.profile_id = $viewerId AND redirect.from_id = g.id
 		WHERE ${IS_USABLE}
 		ORDER BY g.id`,
 		{ ...clues, viewerId: viewer.id, shelfId: shelfIdOf(viewer) },

@@ -1,9 +1,11 @@
+import { createContribution } from "@lidlift/core/households/contributions";
+import { pruneContributions } from "@lidlift/core/households/tracked-items";
 import { blankPersonal } from "@lidlift/core/records/game-records";
-import { contributorsAfter } from "@lidlift/core/records/shelf-records";
 import { uniteTags } from "@lidlift/core/records/tags";
 import type { Profile } from "@lidlift/core/shapes/profile";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { randomUUID } from "node:crypto";
+import { deleteRedirectsFromShelf } from "../../games/game-redirects";
 import {
 	lockItems,
 	saveItems,
@@ -32,33 +34,32 @@ function changeItem(
 	gameId: string,
 	viewer: Profile,
 ): StoredItem | undefined {
-	const contributorIds = contributorsAfter(
-		item?.contributorIds ?? [],
-		viewer.id,
-		"added",
-	);
+	const contributions = {
+		...item?.contributions,
+		...(status && { [viewer.id]: createContribution(status) }),
+	};
+	const unitedTags = uniteTags(item?.tags ?? [], tags ?? []);
 	if (status && addedAt) {
-		return {
+		return pruneContributions({
 			id: item?.id ?? randomUUID(),
 			shelfId: shelfIdOf(viewer),
 			householdId: viewer.householdId,
 			ownerProfileId: viewer.householdId ? null : viewer.id,
 			gameId,
 			status,
-			tags: tags ?? [],
+			tags: unitedTags,
 			addedAt,
 			addedBy: viewer.id,
-			contributorIds,
-			withdrawnBy: null,
+			contributions,
 			removed: false,
 			stamps: item?.stamps ?? {},
-		};
+		});
 	}
 	if (!item || (!status && !tags)) return undefined;
 	return {
 		...item,
-		...(status && { status, contributorIds }),
-		tags: uniteTags(item.tags, tags ?? []),
+		...(status && { status, contributions }),
+		tags: unitedTags,
 	};
 }
 
@@ -158,6 +159,7 @@ export async function importItems(
 		listedGameIds.add(gameId);
 	}
 	await saveItems(db, [...changedItems.values()]);
+	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
 	await saveReceipts(turn, [...receipts.values()]);
 }

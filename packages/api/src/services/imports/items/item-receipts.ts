@@ -7,7 +7,7 @@ export interface ItemReceipt {
 	written: Written;
 }
 
-/** What each of the person's imports did with these games, or with manual games that were linked to them. */
+/** What each of the person's imports did with these games, or with manual games that they replaced. */
 export function readReceipts(
 	{ db, viewer }: Turn,
 	gameIds: string[],
@@ -16,9 +16,9 @@ export function readReceipts(
 		`SELECT game_id AS "gameId", job_id AS "jobId", offered, written
 		FROM imported_items WHERE game_id = ANY ($gameIds::uuid[]) AND profile_id = $viewerId
 		UNION ALL
-		SELECT linked_to_id, job_id, offered, written
-		FROM games JOIN imported_items ON game_id = games.id AND profile_id = $viewerId
-		WHERE linked_to_id = ANY ($gameIds::uuid[])`,
+		SELECT to_id, job_id, offered, written
+		FROM game_redirects JOIN imported_items USING (profile_id)
+		WHERE profile_id = $viewerId AND game_id = from_id AND to_id = ANY ($gameIds::uuid[])`,
 		{ gameIds, viewerId: viewer.id },
 	);
 }

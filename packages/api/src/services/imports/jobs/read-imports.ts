@@ -10,6 +10,7 @@ import type {
 	ImportJobRow,
 	ImportModels,
 } from "@lidlift/db/models/import-models";
+import { selectCurrentGameId } from "../../games/game-redirects";
 import { MOST_NAMES } from "../summary";
 
 export const HALF_UNDONE = "half_undone";
@@ -62,17 +63,20 @@ export async function requireImport(
 
 function readUnmatched(
 	db: Database,
+	viewerId: string,
 	id: string,
 ): Promise<(UnmatchedGame & { count: number })[]> {
 	return db.query(
-		`SELECT g.id AS "gameId", g.name, made.reason, made.count::int,
-			(SELECT name FROM games WHERE id = g.linked_to_id) AS "linkedTo"
+		`SELECT CASE WHEN latest.is_manual THEN latest.id ELSE g.id END AS "gameId",
+			CASE WHEN latest.is_manual THEN latest.name ELSE g.name END AS name,
+			CASE WHEN NOT latest.is_manual THEN latest.name END AS "linkedTo", made.reason, made.count::int
 		FROM (
 			SELECT *, count(*) OVER () FROM imported_games WHERE job_id = $id AND reason IS NOT NULL
 			ORDER BY position LIMIT ${MOST_NAMES}
 		) made JOIN games g ON g.id = made.game_id
+		JOIN games latest ON latest.id = ${selectCurrentGameId("g.id")}
 		ORDER BY made.position`,
-		{ id },
+		{ viewerId, id },
 	);
 }
 
@@ -83,7 +87,9 @@ export async function readImport(
 	id: string,
 ): Promise<ImportJob> {
 	const job = await requireImport(db, profileId, id);
-	const unmatched = isUnderWay(job) ? [] : await readUnmatched(db, id);
+	const unmatched = isUnderWay(job)
+		? []
+		: await readUnmatched(db, profileId, id);
 	return {
 		...toHeadline(job),
 		steps: job.steps,

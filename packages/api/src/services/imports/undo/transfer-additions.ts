@@ -1,3 +1,4 @@
+import { selectGameAliases } from "../../games/game-redirects";
 import type { Written } from "../items/fill-item";
 import type { Undoing } from "./undoing";
 
@@ -23,8 +24,8 @@ export async function transferAdditions(
 		FROM (
 			SELECT DISTINCT ON (given."gameId") given.*, later.game_id, later.job_id
 			FROM jsonb_to_recordset($additions) AS given ("gameId" uuid, addition jsonb)
-			JOIN games ON games.id = given."gameId" OR games.linked_to_id = given."gameId"
-			JOIN imported_items later ON later.game_id = games.id AND later.profile_id = $viewerId
+			CROSS JOIN LATERAL ${selectGameAliases('given."gameId"')} game
+			JOIN imported_items later ON later.game_id = game.id AND later.profile_id = $viewerId
 			JOIN import_jobs job ON job.id = later.job_id
 			WHERE job.created_at > (SELECT created_at FROM import_jobs WHERE id = $jobId)
 				AND (later.written -> 'status' IS NOT NULL OR later.written -> 'tags' <> '[]')

@@ -1,16 +1,7 @@
+import { IS_UNUSED } from "../../games/game-references";
 import { CHUNK_SIZE } from "../turn";
 import type { Undoing } from "./undoing";
 
-const USERS_OF_A_GAME = [
-	"shelf_items",
-	"personal_game_data",
-	"plays",
-	"rulebooks",
-	"rules_questions",
-	"barcode_votes",
-];
-
-/** A linked game stays as a signpost, so that running the import again keeps the link. */
 export async function removeUnusedGames({
 	db,
 	jobId,
@@ -28,9 +19,7 @@ export async function removeUnusedGames({
 		{ ids },
 	);
 	await db.query(
-		`DELETE FROM games g WHERE id = ANY ($ids::uuid[]) AND linked_to_id IS NULL
-			AND id NOT IN (SELECT unnest(expansion_ids) FROM plays WHERE expansion_ids <> '{}' AND expansion_ids && $ids::uuid[])
-			${USERS_OF_A_GAME.map((table) => `AND NOT EXISTS (SELECT FROM ${table} WHERE game_id = g.id)`).join(" ")}`,
+		`DELETE FROM games g WHERE id = ANY ($ids::uuid[]) AND ${IS_UNUSED}`,
 		{ ids },
 	);
 	return ids.length;

@@ -1,7 +1,11 @@
+import { setContribution } from "@lidlift/core/households/contributions";
 import { blankPersonal } from "@lidlift/core/records/game-records";
 import type { Stamps } from "@lidlift/core/records/ledger";
-import { contributorsAfter } from "@lidlift/core/records/shelf-records";
 import { shelfIdOf } from "@lidlift/core/shelf-id";
+import {
+	selectCurrentGameId,
+	selectGameAliases,
+} from "../../games/game-redirects";
 import {
 	lockItems,
 	saveItems,
@@ -24,21 +28,25 @@ function withoutImport(
 	viewerId: string,
 	isAddedByImport: boolean,
 ): StoredItem | undefined {
-	const contributorIds = isAddedByImport
-		? contributorsAfter(item.contributorIds, viewerId, "removed")
-		: item.contributorIds;
-	if (addedAt === item.addedAt) {
-		// A housemate who brought the same game keeps it.
-		return contributorIds.length > 0 && item.householdId
-			? { ...item, contributorIds }
-			: undefined;
+	const otherTags = item.tags.filter((tag) => !tags.includes(tag));
+	if (!isAddedByImport) {
+		const wasMovedToOwned = status && !addedAt;
+		const isWithdrawn = item.contributions[viewerId]?.removed;
+		const reverted =
+			wasMovedToOwned && !isWithdrawn
+				? setContribution(item, viewerId, "wishlist")
+				: item;
+		return { ...reverted, tags: otherTags };
 	}
-	return {
-		...item,
-		contributorIds,
-		status: status && !addedAt ? "wishlist" : item.status,
-		tags: item.tags.filter((tag) => !tags.includes(tag)),
-	};
+
+	const released = setContribution(item, viewerId, null);
+	if (addedAt !== item.addedAt) return { ...released, tags: otherTags };
+	// A housemate who brought the same game keeps it.
+	if (Object.keys(released.contributions).length > 0) return released;
+	// The import re-added a removed game, which keeps its earlier tags.
+	if (otherTags.length > 0 && !item.removed)
+		return { ...released, tags: otherTags, removed: true };
+	return undefined;
 }
 
 function blankAgain(
@@ -55,12 +63,16 @@ function blankAgain(
 	};
 }
 
-async function takeReceipts({ db, jobId }: Undoing): Promise<UndoneReceipt[]> {
+async function takeReceipts({
+	db,
+	viewer,
+	jobId,
+}: Undoing): Promise<UndoneReceipt[]> {
 	return db.query(
 		`DELETE FROM imported_items
 		WHERE ctid = ANY (ARRAY(SELECT ctid FROM imported_items WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
-		RETURNING (SELECT coalesce(linked_to_id, id) FROM games WHERE id = game_id) AS "gameId", written`,
-		{ jobId },
+		RETURNING ${selectCurrentGameId("game_id")} AS "gameId", written`,
+		{ jobId, viewerId: viewer.id },
 	);
 }
 
@@ -76,7 +88,7 @@ async function forgetOffers(
 	await db.query(
 		`UPDATE imported_items item SET offered = ARRAY(SELECT unnest(offered) EXCEPT SELECT unnest(undone.offers))
 		FROM json_to_recordset($undone) AS undone ("gameId" uuid, offers text[]),
-			LATERAL (SELECT undone."gameId" AS id UNION ALL SELECT id FROM games WHERE linked_to_id = undone."gameId") game
+			LATERAL ${selectGameAliases('undone."gameId"')} game
 		WHERE item.game_id = game.id AND item.profile_id = $viewerId`,
 		{ undone: JSON.stringify(undone), viewerId: viewer.id },
 	);
