@@ -131,6 +131,26 @@ test("undoes an earlier import", async ({ newPerson }) => {
 	expect(await shelfOf(ana)).toEqual([]);
 });
 
+test('"Stop and undo" returns to the import list', async ({ newPerson, server }) => {
+	const { page } = await newPerson();
+	await page.clock.install();
+	const releasePlays = holdAnswers(server.standIns.bgg, "plays");
+	await startBggImport(page, "newcomer");
+	// Several poll intervals pass between the job's deletion and the response.
+	await page.route("**/api/imports/**", async (route) => {
+		if (route.request().method() === "GET") return route.continue();
+		const response = await route.fetch();
+		await page.clock.runFor(2000);
+		await route.fulfill({ response });
+	});
+
+	await getButton(page, "Stop and undo").click();
+	await getButton(page, "Undo import").click();
+
+	await expect(getButton(page, "Choose a file")).toBeVisible();
+	releasePlays();
+});
+
 test("shows the progress of a BoardGameGeek import after leaving and returning", async ({
 	newPerson,
 	server,
