@@ -4,14 +4,20 @@ import { catalogGame, shelve } from "../support/records";
 import { test } from "./support/fixtures";
 import { expectListedGames } from "./support/shelf";
 
-test("shelf search finds a game by an alternate name", async ({ newPerson }) => {
+test("shelf search finds a game by an alternate name", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson();
-	for (const name of ["CATAN", "Azul"]) await shelve(ana, await catalogGame(ana, name));
+	for (const name of ["CATAN", "Azul"])
+		await shelve(ana, await catalogGame(ana, name));
 	await ana.page.goto("/?q=settlers");
 	await expectListedGames(ana.page, ["CATAN"]);
 });
 
-test("catalog search times out when BoardGameGeek hangs", async ({ newPerson, server }) => {
+test("catalog search times out when BoardGameGeek hangs", async ({
+	newPerson,
+	server,
+}) => {
 	const { page } = await newPerson();
 	await page.clock.install();
 	const releaseSearch = holdAnswers(server.standIns.bgg, "search");

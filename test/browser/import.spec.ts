@@ -131,7 +131,10 @@ test("undoes an earlier import", async ({ newPerson }) => {
 	expect(await shelfOf(ana)).toEqual([]);
 });
 
-test('"Stop and undo" returns to the import list', async ({ newPerson, server }) => {
+test('"Stop and undo" returns to the import list', async ({
+	newPerson,
+	server,
+}) => {
 	const { page } = await newPerson();
 	await page.clock.install();
 	const releasePlays = holdAnswers(server.standIns.bgg, "plays");
