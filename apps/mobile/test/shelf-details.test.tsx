@@ -39,12 +39,12 @@ test("a comma separates typed tags", async () => {
 	await waitForShelf(ana, [{ tags: ["family", "party"] }]);
 });
 
-test("adding a catalog game beside a manual namesake offers a link", async () => {
+test("a catalog game that is added beside a manual namesake can be linked to it", async () => {
 	const ana = server.newPerson("Ana");
 	await shelve(ana, await manualGame(ana, "AZUL"));
 	await renderApp("/add-game?q=azul", { as: ana });
 	await pressButton("Add Azul to your shelf");
-	expect(
-		await screen.findByRole("button", { name: "Link them" }),
-	).toBeOnTheScreen();
+	await pressButton("Link them");
+	await pressButton("Link");
+	await waitForShelf(ana, [{ game: { name: "Azul", isManual: false } }]);
 });

@@ -4,7 +4,7 @@ import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { useState, type ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
-import { LinkGameSheet } from "./link-game-sheet";
+import { LinkGameDialog } from "./link-game-dialog";
 
 /** Offers a link while the shelf holds both the catalog `game` and a manual namesake. */
 export function NamesakeNotice({
@@ -15,6 +15,7 @@ export function NamesakeNotice({
 	className?: string;
 }): ReactNode {
 	const [isLinking, setIsLinking] = useState(false);
+	const closeDialog = () => setIsLinking(false);
 	const manualGame = useLibrary((library) =>
 		library.shelf.has(game.id) ? findLinkableGame(game, library) : undefined,
 	);
@@ -23,7 +24,7 @@ export function NamesakeNotice({
 		<Notice
 			tone="accent"
 			icon="link-variant"
-			title={`You also entered “${manualGame.name}” by hand`}
+			title={`You also have “${manualGame.name}”, entered by hand`}
 			message="If it is the same game, link the two to keep one entry with all your plays."
 			className={className}
 		>
@@ -33,7 +34,12 @@ export function NamesakeNotice({
 				onPress={() => setIsLinking(true)}
 			/>
 			{isLinking && (
-				<LinkGameSheet game={manualGame} onClose={() => setIsLinking(false)} />
+				<LinkGameDialog
+					manualGame={manualGame}
+					catalogGame={game}
+					onLinked={closeDialog}
+					onClose={closeDialog}
+				/>
 			)}
 		</Notice>
 	);
