@@ -13,9 +13,10 @@ interface PlaceLink {
 	link: TouchableProps;
 }
 
+/** Dispatches a single action, so that a discard guard can block and resume all of it. */
 function switchTab(href: string): void {
-	if (router.canDismiss()) router.dismissAll();
-	router.navigate(href);
+	if (router.canDismiss()) router.dismissTo(href);
+	else router.navigate(href);
 }
 
 /** Links to the five tabs, each to where it was left, filters included. */
