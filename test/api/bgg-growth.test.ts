@@ -93,7 +93,11 @@ it("gives a shelved game its cover, other names and every expansion, doubling no
 
 	await expect
 		.poll(async () => (await shelfOf(ana))[0]?.game)
-		.toEqual({ ...cascadia, coverUrl: thumbnail });
+		.toEqual({
+			...cascadia,
+			coverUrl: thumbnail,
+			alternateNameWords: ["каскадия"],
+		});
 	expect((await catalogGame(ana, "каскад")).id).toBe(cascadia.id);
 	expect(
 		(await ana.call(catalogRoutes.getGame, { params: cascadia })).expansions,

@@ -124,13 +124,13 @@ describe("changing", () => {
 		expect(await shelfOf(ana)).toEqual([item]);
 	});
 
-	test("a removed game can be added afresh", async () => {
+	test("a removed game can be added with another status", async () => {
 		const { ana, azul, update } = await start();
 		await shelve(ana, azul, { tags: ["sold"] });
 		await update({ removed: true });
 		await shelve(ana, azul, { status: "wishlist" });
 		expect(await shelfOf(ana)).toMatchObject([
-			{ status: "wishlist", tags: [] },
+			{ status: "wishlist", tags: ["sold"] },
 		]);
 	});
 

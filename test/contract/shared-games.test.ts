@@ -166,6 +166,16 @@ describeBothServers((server) => {
 		},
 	);
 
+	test.each(CHANGES)(
+		"a friend who only sees a manual game can't %s it",
+		async (_name, change) => {
+			await befriend(ana, maker);
+			await expect(change(ana, game)).rejects.toMatchObject({
+				code: "not_your_game",
+			});
+		},
+	);
+
 	describe("two members' manual games with one normalized name", () => {
 		test("become one item on joining, with the joiner's facts, rating and plays", async () => {
 			const duplicate = await manualGame(ana, "kitchen-chess", {

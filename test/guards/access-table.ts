@@ -51,7 +51,6 @@ const allowOwner = (status: number): Statuses => [
 
 const HOUSEHOLD_ONLY: Statuses = [401, 404, 404, 200, 404, 200];
 const LOGGER_ONLY: Statuses = [401, 404, 404, 404, 403, 204];
-const MAKER_ONLY: Statuses = [401, 404, 404, 403, 403, 200];
 
 const SHELF: MarkerName[] = ["ownedGame", "wishlistGame"];
 const RULEBOOK: MarkerName[] = ["ownedGame", "rulebook"];
@@ -89,8 +88,13 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	},
 	getGame: { statuses: HOUSEHOLD_ONLY, reads: { housemate: ["wishlistGame"] } },
 	createGame: { statuses: allowSignedIn(201) },
-	updateGame: { statuses: MAKER_ONLY },
-	linkGame: { statuses: MAKER_ONLY },
+	updateGame: {
+		statuses: [401, 404, 404, 200, 403, 200],
+		reads: { housemate: ["ownedGame"] },
+		writers: ["housemate"],
+	},
+	// After the housemate's link, no shelf or play shows the manual game to the friend.
+	linkGame: { statuses: HOUSEHOLD_ONLY, writers: ["housemate"] },
 	updatePersonal: { statuses: [401, 404, 404, 200, 200, 200] },
 
 	getShelf: {

@@ -67,7 +67,7 @@ export function LinkGameDialog({
 			{hasConflict && (
 				<View className="gap-2">
 					<Text>
-						You gave “{manualGame.name}” {manualData?.rating} and the catalog
+						You rated “{manualGame.name}” {manualData?.rating} and the catalog
 						game {catalogData?.rating}. Which rating stays?
 					</Text>
 					<Segmented<RatingChoice>
