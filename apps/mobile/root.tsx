@@ -1,8 +1,8 @@
 import "./global.css";
-import type { Billing } from "@lidlift/core/billing";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
+import type { Billing } from "@lidlift/core/membership/billing";
 import { BillingContext } from "./lib/billing";
 
 void preventAutoHideAsync();

@@ -1,7 +1,7 @@
 import path from "node:path";
-import { tailwindPreset } from "@lidlift/ui/lib/tailwind-preset";
 import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
+import { tailwindPreset } from "@lidlift/ui/lib/tailwind-preset";
 
 export default {
 	content: ["app", "features", "lib", "../../packages/ui/src"].map((folder) =>

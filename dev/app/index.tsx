@@ -1,6 +1,6 @@
 import "@expo/metro-runtime";
-import { Root } from "@lidlift/mobile/root";
 import { registerRootComponent } from "expo";
+import { Root } from "@lidlift/mobile/root";
 import { localBilling } from "./local-billing";
 import { Till } from "./till";
 

@@ -1,5 +1,9 @@
-import type { Billing, Entitlement, Plan } from "@lidlift/core/billing";
 import { addToDay, today } from "@lidlift/core/days";
+import type {
+	Billing,
+	Entitlement,
+	Plan,
+} from "@lidlift/core/membership/billing";
 import { issueReceipt } from "@lidlift/dev-server/store/local-receipt";
 import { askAtTill } from "./till";
 

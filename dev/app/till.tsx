@@ -1,7 +1,7 @@
-import type { Plan } from "@lidlift/core/billing";
-import { createStore, useStore } from "@lidlift/ui/lib/store";
 import type { ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
+import type { Plan } from "@lidlift/core/membership/billing";
+import { createStore, useStore } from "@lidlift/ui/lib/store";
 
 const OUTCOMES = ["Pay", "Decline the card", "Cancel"] as const;
 type Outcome = (typeof OUTCOMES)[number];

@@ -1,5 +1,5 @@
-import { migrate } from "@lidlift/db/migrate";
 import { expect, test } from "vitest";
+import { migrate } from "@lidlift/db/migrate";
 import { catalogGame } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

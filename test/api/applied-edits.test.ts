@@ -1,6 +1,6 @@
-import { pruneAppliedEdits } from "@lidlift/api/services/edits/prune-applied-edits";
-import { gameRoutes } from "@lidlift/core/routes/games";
 import { expect, test } from "vitest";
+import { pruneAppliedEdits } from "@lidlift/api/features/edits/prune-applied-edits";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import { catalogGame, queued } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

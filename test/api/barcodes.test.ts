@@ -1,5 +1,5 @@
-import { loadBarcodes } from "@lidlift/api/services/barcodes/load-barcodes";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { loadBarcodes } from "@lidlift/api/features/catalog/barcodes/load-barcodes";
 import { EAN_13, findBarcode, linkBarcode, UPC_A } from "../support/barcodes";
 import { catalogGame, manualGame } from "../support/records";
 import { useTestServer } from "../support/use-test-server";

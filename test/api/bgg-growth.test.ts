@@ -1,9 +1,9 @@
+import { beforeEach, expect, it } from "vitest";
+import { sweepJob } from "@lidlift/api/features/bgg/growth/sweep-job";
 import { enqueue } from "@lidlift/api/jobs/define-job";
-import { sweepJob } from "@lidlift/api/services/bgg/growth/sweep-job";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
 import type { BggThing } from "@lidlift/dev-server/bgg/bgg-data";
 import type { BggStandIn } from "@lidlift/dev-server/bgg/start-bgg";
-import { beforeEach, expect, it } from "vitest";
 import { holdAnswers } from "../support/bgg";
 import { catalogGame, shelfOf, shelve } from "../support/records";
 import type { TestPerson } from "../support/test-server";

@@ -1,9 +1,12 @@
-import { importRoutes } from "@lidlift/core/routes/imports";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { BGG_NOT_CONNECTED, isUnderWay } from "@lidlift/core/shapes/import-job";
+import { beforeEach, describe, expect, it } from "vitest";
+import {
+	BGG_NOT_CONNECTED,
+	isUnderWay,
+} from "@lidlift/core/imports/job-schemas";
+import { importRoutes } from "@lidlift/core/imports/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { BUILDING, THROTTLED } from "@lidlift/dev-server/bgg/answer-call";
 import type { BggStandIn } from "@lidlift/dev-server/bgg/start-bgg";
-import { beforeEach, describe, expect, it } from "vitest";
 import { holdAnswers } from "../support/bgg";
 import { shelfOf } from "../support/records";
 import type { TestPerson } from "../support/test-server";

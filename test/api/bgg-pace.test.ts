@@ -1,8 +1,3 @@
-import { askBgg } from "@lidlift/api/services/bgg/client/ask-bgg";
-import { importRoutes } from "@lidlift/core/routes/imports";
-import { connectDatabase } from "@lidlift/db/database";
-import { readSettings } from "@lidlift/env/settings";
-import type { Context } from "@lidlift/api/context";
 import {
 	afterAll,
 	beforeAll,
@@ -11,6 +6,11 @@ import {
 	it,
 	onTestFinished,
 } from "vitest";
+import type { Context } from "@lidlift/api/context";
+import { askBgg } from "@lidlift/api/features/bgg/client/ask-bgg";
+import { importRoutes } from "@lidlift/core/imports/routes";
+import { connectDatabase } from "@lidlift/db/database";
+import { readSettings } from "@lidlift/env/settings";
 import {
 	startServerProcess,
 	type ServerProcess,

@@ -1,6 +1,6 @@
-import { scanRoutes } from "@lidlift/core/routes/scans";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import { createBlankImage, renderBoxPhoto, toBlob } from "../support/images";
 import { makeMember } from "../support/make-member";
 import { manualGame } from "../support/records";

@@ -1,12 +1,12 @@
-import { describeLoad } from "@lidlift/api/services/catalog/load/describe-load";
-import { loadCatalogFile } from "@lidlift/api/services/catalog/load/load-catalog-file";
-import iconv from "iconv-lite";
 import { execFile } from "node:child_process";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import iconv from "iconv-lite";
 import { beforeAll, expect, it, onTestFinished } from "vitest";
+import { describeLoad } from "@lidlift/api/features/catalog/load/describe-load";
+import { loadCatalogFile } from "@lidlift/api/features/catalog/load/load-catalog-file";
 import { catalogGame } from "../support/records";
 import type { TestPerson } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";

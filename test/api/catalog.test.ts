@@ -1,10 +1,10 @@
-import { loadStarterCatalog } from "@lidlift/api/services/catalog/load-starter-catalog";
-import { saveCatalogGames } from "@lidlift/api/services/catalog/save-catalog-games";
-import { readStarterCatalog } from "@lidlift/api/services/catalog/starter/read-starter-catalog";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { gameFacts } from "@lidlift/core/shapes/game";
 import { beforeAll, describe, expect, it } from "vitest";
+import { loadStarterCatalog } from "@lidlift/api/features/catalog/load-starter-catalog";
+import { saveCatalogGames } from "@lidlift/api/features/catalog/save-catalog-games";
+import { readStarterCatalog } from "@lidlift/api/features/catalog/starter/read-starter-catalog";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { gameFacts } from "@lidlift/core/games/schemas";
 import { catalogGame, manualGame } from "../support/records";
 import type { TestPerson } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";

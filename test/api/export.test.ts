@@ -1,6 +1,6 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { householdRoutes } from "@lidlift/core/routes/households";
 import { expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
 import { csvRows, download, unzip } from "../support/exports";
 import {
 	befriend,

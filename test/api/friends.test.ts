@@ -1,9 +1,9 @@
-import { isSameGame } from "@lidlift/core/friends/same-game";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { syncRoutes } from "@lidlift/core/routes/sync";
-import { partName } from "@lidlift/core/shapes/sync";
 import { describe, expect, test } from "vitest";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { isSameGame } from "@lidlift/core/friends/same-game";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import { partName } from "@lidlift/core/sync/schemas";
 import {
 	befriend,
 	catalogGame,

@@ -1,5 +1,5 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
 import { describe, expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import {
 	befriend,
 	catalogGame,

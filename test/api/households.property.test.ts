@@ -1,11 +1,11 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { syncRoutes } from "@lidlift/core/routes/sync";
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
 import {
 	describeBothServers,
 	type ContractServer,

@@ -1,8 +1,8 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { expect, test } from "vitest";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
 import {

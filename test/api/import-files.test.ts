@@ -1,7 +1,7 @@
-import { limits } from "@lidlift/core/limits";
-import { importRoutes } from "@lidlift/core/routes/imports";
 import fc from "fast-check";
 import { beforeEach, describe, expect, it } from "vitest";
+import { importRoutes } from "@lidlift/core/imports/routes";
+import { limits } from "@lidlift/core/limits";
 import { createBgStatsExport } from "../support/bgstats-export";
 import { download, unzip } from "../support/exports";
 import {

@@ -1,8 +1,8 @@
-import { linkByExternalId } from "@lidlift/api/services/imports/games/link-by-external-id";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { beforeEach, describe, expect, it } from "vitest";
+import { linkByExternalId } from "@lidlift/api/features/imports/games/link-by-external-id";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { AZUL_BGG_ID } from "../support/bgstats-export";
 import { createHousehold } from "../support/households";
 import { catalogGame, shelfOf, shelve } from "../support/records";

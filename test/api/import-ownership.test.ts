@@ -1,6 +1,6 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { beforeEach, describe, expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { createPeople } from "../support/create-people";
 import { createHousehold, leaveHousehold } from "../support/households";
 import { catalogGame, queued, shelfOf, shelve } from "../support/records";

@@ -1,6 +1,6 @@
-import { importRoutes } from "@lidlift/core/routes/imports";
-import { playRoutes } from "@lidlift/core/routes/plays";
 import { beforeEach, describe, expect, it } from "vitest";
+import { importRoutes } from "@lidlift/core/imports/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import {
 	AZUL_BGG_ID,
 	createBgStatsExport,

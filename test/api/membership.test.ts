@@ -1,12 +1,12 @@
-import { followRenewals } from "@lidlift/api/services/membership/follow-renewals";
-import { grantMembership } from "@lidlift/api/services/membership/grant-membership";
-import { addToDay, today } from "@lidlift/core/days";
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import { localVerifier } from "@lidlift/dev-server/store/local-verifier";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { followRenewals } from "@lidlift/api/features/membership/follow-renewals";
+import { grantMembership } from "@lidlift/api/features/membership/grant-membership";
+import { addToDay, today } from "@lidlift/core/days";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import { localVerifier } from "@lidlift/dev-server/store/local-verifier";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { createHousehold, leaveHousehold } from "../support/households";
 import { makeMember, newReceipt } from "../support/make-member";
 import { catalogGame, shelfOf, shelve } from "../support/records";

@@ -1,7 +1,7 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { beforeEach, describe, expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { download } from "../support/exports";
 import { createHousehold, leaveHousehold } from "../support/households";
 import {

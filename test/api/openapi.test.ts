@@ -1,6 +1,6 @@
-import { routeTable } from "@lidlift/core/routes/route-table";
 import { Validator } from "@seriousme/openapi-schema-validator";
 import { expect, test } from "vitest";
+import { routeTable } from "@lidlift/core/route-table";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();

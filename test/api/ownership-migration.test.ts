@@ -1,3 +1,13 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import pg from "pg";
+import {
+	afterAll,
+	afterEach,
+	beforeAll,
+	beforeEach,
+	expect,
+	test,
+} from "vitest";
 import { library } from "@lidlift/db/migrations/0001-library";
 import { imports } from "@lidlift/db/migrations/0006-imports";
 import { rules } from "@lidlift/db/migrations/0007-rules";
@@ -9,16 +19,6 @@ import {
 	dropDatabase,
 	siblingUrl,
 } from "@lidlift/dev-server/postgres";
-import { randomBytes, randomUUID } from "node:crypto";
-import pg from "pg";
-import {
-	afterAll,
-	afterEach,
-	beforeAll,
-	beforeEach,
-	expect,
-	test,
-} from "vitest";
 import { EAN_13 } from "../support/barcodes";
 
 const JOINED_AT = Date.UTC(2026, 0, 1);

@@ -1,9 +1,9 @@
-import { limits } from "@lidlift/core/limits";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { photoRoutes } from "@lidlift/core/routes/photos";
-import { playRoutes } from "@lidlift/core/routes/plays";
 import sharp from "sharp";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { limits } from "@lidlift/core/limits";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { download, unzip } from "../support/exports";
 import { createBlankImage, toBlob } from "../support/images";
 import { makeMember } from "../support/make-member";

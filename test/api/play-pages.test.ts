@@ -1,7 +1,7 @@
-import { streamPlayPageJson } from "@lidlift/api/services/plays/list-plays";
 import { randomUUID } from "node:crypto";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
+import { streamPlayPageJson } from "@lidlift/api/features/plays/list-plays";
 import { catalogGame, logPlay } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

@@ -1,6 +1,6 @@
-import { playRoutes } from "@lidlift/core/routes/plays";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { catalogGame, logPlay, playsOf, queued } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

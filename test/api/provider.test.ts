@@ -1,7 +1,7 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { listenLocally } from "@lidlift/dev-server/listen-locally";
 import type { ServerResponse } from "node:http";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { listenLocally } from "@lidlift/dev-server/listen-locally";
 import { startTestServer } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
 

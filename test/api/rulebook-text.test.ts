@@ -1,5 +1,5 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
 import { expect, test } from "vitest";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { drawPdf, rulebookPdf } from "../support/rulebook-pdf";
 import { ferryman, processed, uploadRulebook } from "../support/rulebooks";
 import { useTestServer } from "../support/use-test-server";

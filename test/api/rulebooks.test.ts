@@ -1,8 +1,8 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import { seedSampleRulebook } from "@lidlift/dev-server/sample-accounts/sample-rulebook";
 import { randomBytes } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import { seedSampleRulebook } from "@lidlift/dev-server/sample-accounts/sample-rulebook";
 import { createHousehold, leaveHousehold } from "../support/households";
 import { makeMember } from "../support/make-member";
 import { catalogGame } from "../support/records";

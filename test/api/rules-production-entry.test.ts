@@ -1,6 +1,6 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { rulebookPdf } from "../support/rulebook-pdf";
 import {
 	ask,

@@ -1,6 +1,6 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import { cannedAnswerEngine } from "@lidlift/dev-server/canned-answer-engine";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import { cannedAnswerEngine } from "@lidlift/dev-server/canned-answer-engine";
 import { countOutcomes } from "../support/count-outcomes";
 import { createHousehold } from "../support/households";
 import { makeMember } from "../support/make-member";

@@ -1,9 +1,9 @@
-import { today } from "@lidlift/core/days";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { seedSampleAccounts } from "@lidlift/dev-server/sample-accounts/seed-sample-accounts";
 import { expect, test } from "vitest";
+import { today } from "@lidlift/core/days";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { seedSampleAccounts } from "@lidlift/dev-server/sample-accounts/seed-sample-accounts";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();

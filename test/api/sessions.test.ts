@@ -1,7 +1,7 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { profileRoutes } from "@lidlift/core/routes/profile";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
 import { useTestServer } from "../support/use-test-server";

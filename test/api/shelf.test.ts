@@ -1,5 +1,5 @@
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { describe, expect, test } from "vitest";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { catalogGame, queued, shelfOf, shelve } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

@@ -1,6 +1,6 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
 import { createHash, randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, test } from "vitest";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { countOutcomes } from "../support/count-outcomes";
 import type { TestServer } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";

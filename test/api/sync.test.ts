@@ -1,9 +1,9 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { syncRoutes } from "@lidlift/core/routes/sync";
-import { partName, parts as partsShape } from "@lidlift/core/shapes/sync";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import { partName, parts as partsShape } from "@lidlift/core/sync/schemas";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import {
 	befriend,
 	catalogGame,

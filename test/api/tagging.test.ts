@@ -1,7 +1,7 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { playRoutes } from "@lidlift/core/routes/plays";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import {
 	befriend,
 	catalogGame,

@@ -1,8 +1,8 @@
-import { expect } from "@playwright/test";
 import { randomBytes } from "node:crypto";
 import * as fs from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { expect } from "@playwright/test";
 import { playsOf } from "../support/records";
 import { WEB_ROOT } from "./support/build-web-app";
 import { test as base } from "./support/fixtures";

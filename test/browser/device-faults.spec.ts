@@ -1,5 +1,5 @@
-import { expect } from "@playwright/test";
 import { randomBytes } from "node:crypto";
+import { expect } from "@playwright/test";
 import { catalogGame, logPlay, playsOf } from "../support/records";
 import { test } from "./support/fixtures";
 import {

@@ -1,5 +1,5 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
 import { expect, type Locator } from "@playwright/test";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import { befriend, catalogGame, logPlay, shelve } from "../support/records";
 import { readyRulebook } from "../support/rulebooks";
 import { test } from "./support/fixtures";

@@ -1,5 +1,5 @@
-import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
+import { expect } from "@playwright/test";
 import { csvRows, download, unzip } from "../support/exports";
 import { catalogGame, logPlay, shelve } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";

@@ -1,5 +1,5 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
 import { expect } from "@playwright/test";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import { playsOf } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";

@@ -1,5 +1,5 @@
-import { addToDay } from "@lidlift/core/days";
 import { expect } from "@playwright/test";
+import { addToDay } from "@lidlift/core/days";
 import { catalogGame, logPlay } from "../support/records";
 import { importFile } from "../support/run-import";
 import { expectAccessible } from "./support/expect-accessible";

@@ -1,5 +1,5 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
 import { expect } from "@playwright/test";
+import { householdRoutes } from "@lidlift/core/household/routes";
 import { catalogGame, logPlay, playsOf, shelfOf } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";

@@ -1,5 +1,5 @@
-import { defineConfig } from "@playwright/test";
 import { availableParallelism } from "node:os";
+import { defineConfig } from "@playwright/test";
 import { findHeadlessChromium } from "./support/find-chromium";
 
 // Each worker's server holds up to 20 connections, and PostgreSQL allows 100 by default.

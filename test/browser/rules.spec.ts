@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { gameRoutes } from "@lidlift/core/routes/games";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import { makeMember } from "../support/make-member";
 import { rulebookPdf } from "../support/rulebook-pdf";
 import {

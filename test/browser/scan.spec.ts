@@ -1,9 +1,9 @@
-import { expect } from "@playwright/test";
-import bwipjs from "bwip-js";
 import { randomUUID } from "node:crypto";
 import { rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { expect } from "@playwright/test";
+import bwipjs from "bwip-js";
 import sharp from "sharp";
 import { EAN_13, findBarcode, linkBarcode, UPC_A } from "../support/barcodes";
 import { createHousehold } from "../support/households";

@@ -1,5 +1,5 @@
-import { addToDay } from "@lidlift/core/days";
 import { expect, type Page } from "@playwright/test";
+import { addToDay } from "@lidlift/core/days";
 import { catalogGame, logPlay, manualGame, shelve } from "../support/records";
 import { test } from "./support/fixtures";
 import { getButton } from "./support/log-play-page";

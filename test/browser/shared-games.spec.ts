@@ -1,6 +1,6 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { gameRoutes } from "@lidlift/core/routes/games";
 import { expect, type Page } from "@playwright/test";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import { createHousehold, leaveHousehold } from "../support/households";
 import {
 	befriend,

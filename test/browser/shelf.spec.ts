@@ -1,5 +1,5 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
 import { expect } from "@playwright/test";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import {
 	catalogGame,
 	logPlay,

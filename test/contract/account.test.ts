@@ -1,8 +1,8 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { createPeople } from "../support/create-people";
 import { createHousehold, leaveHousehold } from "../support/households";
 import { catalogGame, shelfOf, shelve } from "../support/records";

@@ -1,8 +1,8 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { PROFILE_HEADER } from "@lidlift/core/routes/headers";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { expect, test } from "vitest";
+import { PROFILE_HEADER } from "@lidlift/core/http/headers";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { describeBothServers } from "./support/both-servers";
 
 describeBothServers((server) => {

@@ -1,5 +1,5 @@
-import { playRoutes } from "@lidlift/core/routes/plays";
 import { expect, test } from "vitest";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { createPeople } from "../support/create-people";
 import { befriend, catalogGame, logPlay, playsOf } from "../support/records";
 import { describeBothServers } from "./support/both-servers";

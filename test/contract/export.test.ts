@@ -1,5 +1,5 @@
-import { exportRoutes } from "@lidlift/core/routes/export";
 import { expect, test } from "vitest";
+import { exportRoutes } from "@lidlift/core/export/routes";
 import { csvRows } from "../support/exports";
 import { catalogGame, logPlay, shelve } from "../support/records";
 import { describeBothServers } from "./support/both-servers";

@@ -1,6 +1,6 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { syncRoutes } from "@lidlift/core/routes/sync";
 import { expect, test } from "vitest";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
 import { createHousehold } from "../support/households";
 import {
 	befriend,

@@ -1,8 +1,8 @@
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { expect, test } from "vitest";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { describeBothServers, findGame } from "./support/both-servers";
 import { queued } from "./support/queued";
 

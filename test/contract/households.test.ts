@@ -1,8 +1,8 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { describe, expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { createPeople } from "../support/create-people";
 import {
 	createHousehold,

@@ -1,5 +1,5 @@
-import { importRoutes } from "@lidlift/core/routes/imports";
 import { expect, test } from "vitest";
+import { importRoutes } from "@lidlift/core/imports/routes";
 import { shelfOf } from "../support/records";
 import { importFile, undoImport } from "../support/run-import";
 import { describeBothServers } from "./support/both-servers";

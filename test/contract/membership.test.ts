@@ -1,7 +1,7 @@
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { expect, test } from "vitest";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
 import {

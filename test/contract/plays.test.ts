@@ -1,8 +1,8 @@
-import { photoRoutes } from "@lidlift/core/routes/photos";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { befriend } from "../support/records";
 import { describeBothServers, findGame } from "./support/both-servers";
 import { queued } from "./support/queued";

@@ -1,6 +1,6 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Rulebook } from "@lidlift/core/shapes/rules";
 import { beforeEach, expect, test } from "vitest";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { createHousehold } from "../support/households";
 import { makeMember } from "../support/make-member";
 import { ask, readyRulebook } from "../support/rulebooks";

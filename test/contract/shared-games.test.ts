@@ -1,11 +1,11 @@
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { syncRoutes } from "@lidlift/core/routes/sync";
 import { beforeEach, describe, expect, test } from "vitest";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
 import { EAN_13, findBarcode, linkBarcode } from "../support/barcodes";
 import { createPeople } from "../support/create-people";
 import {

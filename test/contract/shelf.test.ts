@@ -1,6 +1,6 @@
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { describeBothServers, findGame } from "./support/both-servers";
 import { queued } from "./support/queued";
 

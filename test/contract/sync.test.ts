@@ -1,9 +1,9 @@
-import { SERVER_TIME_HEADER } from "@lidlift/core/routes/headers";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { syncRoutes } from "@lidlift/core/routes/sync";
-import { partName } from "@lidlift/core/shapes/sync";
 import { expect, test } from "vitest";
+import { SERVER_TIME_HEADER } from "@lidlift/core/http/headers";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import { partName } from "@lidlift/core/sync/schemas";
 import { describeBothServers, findGame } from "./support/both-servers";
 
 const { getManifest, getParts, getMonths } = syncRoutes;

@@ -1,7 +1,7 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { randomUUID } from "node:crypto";
+import type { Game } from "@lidlift/core/games/schemas";
 import type { Identity, SignedInPerson } from "@lidlift/dev-server/sign-up";
 import { createApiClient } from "@lidlift/sync/api-client";
-import { randomUUID } from "node:crypto";
 import { endpoints } from "./endpoints";
 import { handle } from "./handle";
 import { createNetwork } from "./network";

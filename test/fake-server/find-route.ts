@@ -1,5 +1,5 @@
-import type { Route } from "@lidlift/core/routes/define-route";
-import { routeTable } from "@lidlift/core/routes/route-table";
+import type { Route } from "@lidlift/core/http/define-route";
+import { routeTable } from "@lidlift/core/route-table";
 
 const patterns = Object.values<Route>(routeTable)
 	.map((route) => ({

@@ -2,8 +2,8 @@ import type {
 	CheckedInput,
 	Route,
 	RouteResponse,
-} from "@lidlift/core/routes/define-route";
-import type { Profile } from "@lidlift/core/shapes/profile";
+} from "@lidlift/core/http/define-route";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Upload } from "@lidlift/sync/api-client";
 import type { World } from "./world";
 

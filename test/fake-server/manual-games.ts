@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { notACatalogGame, notYourGame } from "@lidlift/core/edits/errors";
 import {
 	findDuplicateGames,
 	findMissingFacts,
@@ -5,6 +7,7 @@ import {
 	type DuplicateGame,
 } from "@lidlift/core/games/duplicates";
 import { planGameEdit } from "@lidlift/core/games/edit-scope";
+import { changeGame } from "@lidlift/core/games/game-records";
 import type { RatingChoice } from "@lidlift/core/games/merge-personal-data";
 import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
 import {
@@ -12,11 +15,8 @@ import {
 	redirectShelfItems,
 	type GameReplacement,
 } from "@lidlift/core/games/replacement";
-import { changeGame } from "@lidlift/core/records/game-records";
-import { notACatalogGame, notYourGame } from "@lidlift/core/records/refusals";
-import type { Game, GameFacts } from "@lidlift/core/shapes/game";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
-import { randomUUID } from "node:crypto";
+import type { Game, GameFacts } from "@lidlift/core/games/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Caller } from "./handle";
 import { restamp } from "./restamp";
 import { readItems, writeItems } from "./shelf-items";
@@ -151,7 +151,7 @@ export function mergeDuplicateGames(
 	replaceGames(caller.world, {
 		redirects: toRedirects(duplicates),
 		scope: {
-			shelfId: shelfIdOf(caller.viewer),
+			shelfId: getShelfId(caller.viewer),
 			profileIds: listMemberIds(caller),
 		},
 		stamp,
@@ -165,6 +165,6 @@ export function mergeDuplicateGames(
 export function deleteRedirectsFromShelf(caller: Caller) {
 	const { world, viewer } = caller;
 	for (const memberId of listMemberIds(caller))
-		for (const gameId of world.shelves.of(shelfIdOf(viewer)).keys())
+		for (const gameId of world.shelves.of(getShelfId(viewer)).keys())
 			delete world.gameRedirects.get(memberId)?.[gameId];
 }

@@ -1,10 +1,10 @@
-import { Refusal } from "@lidlift/core/refusal";
-import type { Route } from "@lidlift/core/routes/define-route";
 import type {
 	AxiosAdapter,
 	AxiosResponse,
 	InternalAxiosRequestConfig,
 } from "axios";
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { Route } from "@lidlift/core/http/define-route";
 import { findRoute } from "./find-route";
 
 /** Which requests a fault meets: by default all of them, until it is mended. */
@@ -42,7 +42,7 @@ export function createNetwork(server: AxiosAdapter) {
 		return met.fault(() => server(config), config);
 	};
 
-	const refuse = ({ status, code, message }: Refusal, reach?: Reach) =>
+	const refuse = ({ status, code, message }: ApiError, reach?: Reach) =>
 		add(
 			async (_, config) => ({
 				config,
@@ -61,7 +61,7 @@ export function createNetwork(server: AxiosAdapter) {
 		refuse,
 		fail: (reach?: Reach) =>
 			refuse(
-				new Refusal(
+				new ApiError(
 					500,
 					"unavailable",
 					"Something went wrong on our side. Try again.",

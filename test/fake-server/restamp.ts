@@ -1,4 +1,4 @@
-import { openLedger, type Ledger } from "@lidlift/core/records/ledger";
+import { openLedger, type Ledger } from "@lidlift/core/edits/field-timestamps";
 import type { Stamped } from "./world";
 
 /** The row as an edit leaves it. The row itself is not touched. */

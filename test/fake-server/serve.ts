@@ -1,12 +1,12 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { checkInput } from "@lidlift/core/routes/check-input";
-import type { Route } from "@lidlift/core/routes/define-route";
+import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { checkInput } from "@lidlift/core/http/check-input";
+import type { Route } from "@lidlift/core/http/define-route";
 import {
 	editHeaders,
 	PROFILE_HEADER,
 	SERVER_TIME_HEADER,
-} from "@lidlift/core/routes/headers";
-import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
+} from "@lidlift/core/http/headers";
 import { findRoute } from "./find-route";
 import type { Call, FakeEndpoint } from "./handle";
 import { perWorld, type World } from "./world";
@@ -22,9 +22,9 @@ function identify(world: World, route: Route, header: Call["header"]) {
 	const viewer = world.profiles.get(world.accounts.get(email ?? "") ?? "");
 	const isSomeoneElse = (header(PROFILE_HEADER) ?? viewer?.id) !== viewer?.id;
 	if (route.access !== "public" && (!email || isSomeoneElse))
-		throw new Refusal(401, "signed_out", "Sign in to continue");
+		throw new ApiError(401, "signed_out", "Sign in to continue");
 	if (!route.access && !viewer)
-		throw new Refusal(403, "no_profile", "Choose your name and handle first");
+		throw new ApiError(403, "no_profile", "Choose your name and handle first");
 	return { token, email, viewer };
 }
 
@@ -52,7 +52,7 @@ async function answer(
 	const { route, params } = findRoute(request);
 	const endpoint = endpoints.findLast((one) => one.route === route);
 	if (!endpoint)
-		throw new Refusal(
+		throw new ApiError(
 			501,
 			"unavailable",
 			`The fake server lacks ${route.method} ${route.path}`,
@@ -82,7 +82,7 @@ export function serve(world: World, endpoints: FakeEndpoint[]): AxiosAdapter {
 		const reply: Call["reply"] = { headers: {} };
 		const data = await answer(world, endpoints, config, reply).catch(
 			(error) => {
-				if (!(error instanceof Refusal)) console.error(error);
+				if (!(error instanceof ApiError)) console.error(error);
 				reply.status = error.status ?? 500;
 				return { code: error.code ?? "unavailable", message: error.message };
 			},

@@ -1,6 +1,6 @@
-import type { TrackedItem } from "@lidlift/core/households/tracked-items";
-import type { ShelfRecord } from "@lidlift/core/records/shelf-records";
 import { randomUUID } from "node:crypto";
+import type { TrackedItem } from "@lidlift/core/household/tracked-items";
+import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 import type { Stamped, World } from "./world";
 
 export function toTrackedItem({

@@ -1,7 +1,7 @@
-import { newestFirst } from "@lidlift/core/records/play-order";
-import { notFound } from "@lidlift/core/refusal";
-import type { Game } from "@lidlift/core/shapes/game";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
+import type { Game } from "@lidlift/core/games/schemas";
+import { notFound } from "@lidlift/core/http/api-error";
+import { newestFirst } from "@lidlift/core/plays/play-order";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Caller } from "./handle";
 import type { World } from "./world";
 
@@ -47,7 +47,7 @@ export function namedGameIds(caller: Caller) {
 	const { world, viewer } = caller;
 	return new Set([
 		...world.shelves.of(viewer.id).keys(),
-		...world.shelves.of(shelfIdOf(viewer)).keys(),
+		...world.shelves.of(getShelfId(viewer)).keys(),
 		...world.personal.of(viewer.id).keys(),
 		...Object.values(world.gameRedirects.get(viewer.id) ?? {}),
 		...visiblePlays(caller).flatMap((play) => [
@@ -74,7 +74,7 @@ export function requireVisibleGame(caller: Caller, givenId: string): Game {
 	const row = world.games.get(gameId);
 	const isOwnedBy = (friendId: string) => {
 		const item = world.shelves
-			.of(shelfIdOf(world.profiles.get(friendId)!))
+			.of(getShelfId(world.profiles.get(friendId)!))
 			.get(gameId)?.value;
 		return item?.status === "owned" && !item.removed;
 	};

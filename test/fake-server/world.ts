@@ -1,12 +1,12 @@
+import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import type { GameRedirects } from "@lidlift/core/games/redirects";
-import type { Contributions } from "@lidlift/core/households/contributions";
-import type { Stamps } from "@lidlift/core/records/ledger";
-import type { ShelfRecord } from "@lidlift/core/records/shelf-records";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { Household } from "@lidlift/core/shapes/household";
-import type { Play } from "@lidlift/core/shapes/play";
-import type { Profile } from "@lidlift/core/shapes/profile";
-import type { PersonalGameData } from "@lidlift/core/shapes/shelf";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Contributions } from "@lidlift/core/household/contributions";
+import type { Household } from "@lidlift/core/household/schemas";
+import type { Play } from "@lidlift/core/plays/schemas";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
+import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 
 export interface Stamped<Value> {
 	value: Value;

@@ -1,8 +1,8 @@
+import { execFileSync } from "node:child_process";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { exportFiles } from "@lidlift/core/export/format";
 import { createDatabase, dropDatabase } from "@lidlift/dev-server/postgres";
 import type { ApiClient } from "@lidlift/sync/api-client";
-import { execFileSync } from "node:child_process";
-import { afterAll, beforeAll, expect, test } from "vitest";
 import { download, unzip } from "../support/exports";
 import { populateAccount } from "../support/populate-account";
 import { catalogGame } from "../support/records";

@@ -1,6 +1,6 @@
-import { healthRoutes } from "@lidlift/core/routes/health";
-import { queryOnce, siblingUrl } from "@lidlift/dev-server/postgres";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { healthRoutes } from "@lidlift/core/http/health-routes";
+import { queryOnce, siblingUrl } from "@lidlift/dev-server/postgres";
 import { playsOf, shelfOf } from "../support/records";
 import { pdfOfLength, processed, uploadRulebook } from "../support/rulebooks";
 import type { TestPerson } from "../support/test-server";

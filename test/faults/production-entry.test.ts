@@ -1,10 +1,10 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { healthRoutes } from "@lidlift/core/routes/health";
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import { scanRoutes } from "@lidlift/core/routes/scans";
 import { afterEach, describe, expect, test } from "vitest";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { healthRoutes } from "@lidlift/core/http/health-routes";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import { scanRoutes } from "@lidlift/core/scan/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { createHousehold, joinHousehold } from "../support/households";
 import { renderBoxPhoto, toBlob } from "../support/images";
 import { makeMember } from "../support/make-member";

@@ -1,9 +1,9 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
 import { createHash } from "node:crypto";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { useTestServer } from "../support/use-test-server";
 
 const INLINE_SCRIPT = "document.title = 'Lidlift'";

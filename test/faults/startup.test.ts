@@ -1,8 +1,8 @@
-import { listenLocally } from "@lidlift/dev-server/listen-locally";
-import type { SettingsSource } from "@lidlift/env/settings";
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { listenLocally } from "@lidlift/dev-server/listen-locally";
+import type { SettingsSource } from "@lidlift/env/settings";
 import {
 	createServerBundle,
 	PRODUCTION_ENTRY,

@@ -1,5 +1,5 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
 import { beforeAll, expect, test } from "vitest";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
 import { createHousehold, joinHousehold } from "../support/households";

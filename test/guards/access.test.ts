@@ -1,10 +1,10 @@
-import { endpoints } from "@lidlift/api/endpoints";
-import { authRoutes } from "@lidlift/core/routes/auth";
-import type { Route } from "@lidlift/core/routes/define-route";
-import { routeTable } from "@lidlift/core/routes/route-table";
-import { syncRoutes } from "@lidlift/core/routes/sync";
 import { isDeepStrictEqual } from "node:util";
 import { expect, test } from "vitest";
+import { endpoints } from "@lidlift/api/endpoints";
+import type { Route } from "@lidlift/core/http/define-route";
+import { routeTable } from "@lidlift/core/route-table";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
 import { useTestServer } from "../support/use-test-server";
 import { accessTable, ROLES, type Role } from "./access-table";
 import { createScenario, type Scenario } from "./support/scenario";

@@ -1,10 +1,10 @@
-import { MEGABYTE } from "@lidlift/core/limits";
-import { routeTable } from "@lidlift/core/routes/route-table";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { beforeAll, describe, expect, test } from "vitest";
+import { MEGABYTE } from "@lidlift/core/limits";
+import { routeTable } from "@lidlift/core/route-table";
 import { useTestServer } from "../support/use-test-server";
 import { createPhotoFile, createRulebookFile } from "./support/sample-files";
 import { createScenario, type Scenario } from "./support/scenario";

@@ -1,8 +1,8 @@
-import { today } from "@lidlift/core/days";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { seedSampleAccounts } from "@lidlift/dev-server/sample-accounts/seed-sample-accounts";
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
+import { today } from "@lidlift/core/days";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { seedSampleAccounts } from "@lidlift/dev-server/sample-accounts/seed-sample-accounts";
 import { test } from "../browser/support/fixtures";
 import { openScreen } from "../browser/support/open-screen";
 import { catalogGame, logPlay } from "../support/records";

@@ -1,4 +1,4 @@
-import { scanRoutes } from "@lidlift/core/routes/scans";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
 
 // Tests use only the GS1 prefixes 2 and 04. They are reserved for in-store use, so no retail game has such a code.

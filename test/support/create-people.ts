@@ -1,5 +1,5 @@
-import type { Identity } from "@lidlift/dev-server/sign-up";
 import { randomBytes } from "node:crypto";
+import type { Identity } from "@lidlift/dev-server/sign-up";
 import type { TestPerson } from "./test-server";
 
 interface Server {

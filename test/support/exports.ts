@@ -1,8 +1,8 @@
-import { exportRoutes } from "@lidlift/core/routes/export";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { buffer } from "node:stream/consumers";
 import Papa from "papaparse";
 import { fromBufferPromise } from "yauzl";
+import { exportRoutes } from "@lidlift/core/export/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 
 export async function download(
 	person: ApiClient,

@@ -1,4 +1,4 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
+import { householdRoutes } from "@lidlift/core/household/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
 
 export function joinHousehold(

@@ -1,7 +1,7 @@
-import { membershipRoutes } from "@lidlift/core/routes/membership";
+import { randomUUID } from "node:crypto";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
 import { issueReceipt } from "@lidlift/dev-server/store/local-receipt";
 import type { ApiClient } from "@lidlift/sync/api-client";
-import { randomUUID } from "node:crypto";
 
 export function newReceipt(days = 30, purchaseId: string = randomUUID()) {
 	const renewsAt = new Date(Date.now() + days * 24 * 3_600_000);

@@ -1,7 +1,7 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { photoRoutes } from "@lidlift/core/routes/photos";
-import { scanRoutes } from "@lidlift/core/routes/scans";
 import sharp from "sharp";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import { makeMember } from "./make-member";
 import { catalogGame, logPlay, manualGame, queued, shelve } from "./records";
 import { ask, ferryman, readyRulebook } from "./rulebooks";

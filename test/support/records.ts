@@ -1,13 +1,13 @@
-import type { RouteInput } from "@lidlift/core/routes/define-route";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { editHeaders } from "@lidlift/core/routes/headers";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import type { GameFacts } from "@lidlift/core/shapes/game";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { randomUUID } from "node:crypto";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import type { GameFacts } from "@lidlift/core/games/schemas";
+import type { RouteInput } from "@lidlift/core/http/define-route";
+import { editHeaders } from "@lidlift/core/http/headers";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 
 type Addition = RouteInput<typeof shelfRoutes.addToShelf>["body"];
 type NewPlay = RouteInput<typeof playRoutes.createPlay>["body"];

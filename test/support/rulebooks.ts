@@ -1,8 +1,8 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Rulebook } from "@lidlift/core/shapes/rules";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { setTimeout as pause } from "node:timers/promises";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { drawPdf, rulebookPdf, type Manuscript } from "./rulebook-pdf";
 
 const POLL_MS = 50;

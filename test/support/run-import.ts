@@ -1,8 +1,8 @@
-import { importRoutes } from "@lidlift/core/routes/imports";
-import { isUnderWay, type ImportJob } from "@lidlift/core/shapes/import-job";
-import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { setTimeout } from "node:timers/promises";
+import { isUnderWay, type ImportJob } from "@lidlift/core/imports/job-schemas";
+import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
+import { importRoutes } from "@lidlift/core/imports/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 
 const POLL_MS = 25;
 

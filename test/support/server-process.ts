@@ -1,12 +1,12 @@
-import type { SettingsSource } from "@lidlift/env/settings";
-import { bundleServer } from "@lidlift/server/scripts/bundle-server";
-import { createApiClient } from "@lidlift/sync/api-client";
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import type { SettingsSource } from "@lidlift/env/settings";
+import { bundleServer } from "@lidlift/server/scripts/bundle-server";
+import { createApiClient } from "@lidlift/sync/api-client";
 import { keepLogLine } from "./keep-log-line";
 import {
 	createTestEnvironment,

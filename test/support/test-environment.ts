@@ -1,3 +1,4 @@
+import { randomBytes, randomInt } from "node:crypto";
 import { freePortFrom } from "@lidlift/dev-server/free-port";
 import {
 	createDatabase,
@@ -10,7 +11,6 @@ import { signUp, type Identity } from "@lidlift/dev-server/sign-up";
 import { startStandIns } from "@lidlift/dev-server/stand-ins";
 import type { SettingsSource } from "@lidlift/env/settings";
 import { createApiClient } from "@lidlift/sync/api-client";
-import { randomBytes, randomInt } from "node:crypto";
 
 export interface TestEnvironmentOptions {
 	/** Adds every stand-in that `npm run dev` has. Without it the server has mail alone, like a bare production one. */

@@ -1,4 +1,4 @@
-import type { OutsideParts } from "@lidlift/api/context";
+import type { ServerDependencies } from "@lidlift/api/context";
 import { readSettings } from "@lidlift/env/settings";
 import { createLog } from "@lidlift/server/create-log";
 import { startServer } from "@lidlift/server/start-server";
@@ -11,7 +11,7 @@ import {
 export type { SignedInPerson as TestPerson } from "@lidlift/dev-server/sign-up";
 
 export interface TestServerOptions
-	extends TestEnvironmentOptions, OutsideParts {
+	extends TestEnvironmentOptions, ServerDependencies {
 	webRoot?: string;
 }
 
@@ -27,7 +27,7 @@ export async function startTestServer({
 	const logLines: string[] = [];
 	try {
 		const server = await startServer({
-			...(standIns && environment.standIns.outsideParts),
+			...(standIns && environment.standIns.serverDependencies),
 			...parts,
 			settings: readSettings(environment.settings),
 			log: createLog({ write: (line) => keepLogLine(logLines, line) }),

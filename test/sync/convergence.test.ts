@@ -1,7 +1,7 @@
-import type { Library } from "@lidlift/core/library";
 import axios from "axios";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import type { Library } from "@lidlift/core/library";
 import {
 	findGame,
 	type ContractServer,

@@ -1,7 +1,7 @@
-import { profileRoutes } from "@lidlift/core/routes/profile";
+import { expect, test } from "vitest";
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import { createApiClient } from "@lidlift/sync/api-client";
 import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
-import { expect, test } from "vitest";
 import { setUp } from "./support/set-up";
 
 /** A device with a cached shelf, a queued play and a draft. */

@@ -1,8 +1,8 @@
-import { photoRoutes } from "@lidlift/core/routes/photos";
-import { playRoutes } from "@lidlift/core/routes/plays";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { MAX_FAILING_MS } from "@lidlift/sync/queue/failing-edit";
 import { waysOut } from "@lidlift/sync/queue/ways-out";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { shelfOf } from "../support/records";
 import { setUp } from "./support/set-up";
 

@@ -1,5 +1,5 @@
-import { findCurrentGame } from "@lidlift/core/games/redirects";
 import { expect, test } from "vitest";
+import { findCurrentGame } from "@lidlift/core/games/redirects";
 import { befriend, logPlay, manualGame, shelve } from "../support/records";
 import { setUp } from "./support/set-up";
 

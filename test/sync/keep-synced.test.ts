@@ -1,5 +1,5 @@
-import { keepSynced } from "@lidlift/sync/keep-synced";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { keepSynced } from "@lidlift/sync/keep-synced";
 import { setUp } from "./support/set-up";
 
 async function keepRunning() {

@@ -1,8 +1,8 @@
-import { buildPlay } from "@lidlift/core/records/play-records";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { syncRoutes } from "@lidlift/core/routes/sync";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { buildPlay } from "@lidlift/core/plays/play-records";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
 import { setUp } from "./support/set-up";
 import { createDevice, type TestApp } from "./support/test-device";
 

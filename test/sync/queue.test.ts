@@ -1,9 +1,9 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { syncRoutes } from "@lidlift/core/routes/sync";
-import { isPaused } from "@lidlift/sync/keep-synced";
 import { expect, test } from "vitest";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import { isPaused } from "@lidlift/sync/keep-synced";
 import { setUp } from "./support/set-up";
 import { createDevice } from "./support/test-device";
 
@@ -46,7 +46,7 @@ test.each([408, 429, 500, 503])(
 	async (status) => {
 		const { server, app, logPlay, playsOnServer } = await setUp();
 		const plays = [await logPlay(), await logPlay()];
-		server.refuse(new Refusal(status, "busy", "Later"), { times: 1 });
+		server.refuse(new ApiError(status, "busy", "Later"), { times: 1 });
 
 		expect(await app.sync()).toBe(false);
 		expect(playsOnServer()).toEqual([]);

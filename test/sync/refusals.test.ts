@@ -1,10 +1,10 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { describeEdit } from "@lidlift/sync/queue/describe-edit";
-import { waysOut, type WayOut } from "@lidlift/sync/queue/ways-out";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { describeEdit } from "@lidlift/sync/queue/describe-edit";
+import { waysOut, type WayOut } from "@lidlift/sync/queue/ways-out";
 import { manualGame } from "../support/records";
 import { setUp } from "./support/set-up";
 import type { TestApp } from "./support/test-device";
@@ -123,7 +123,7 @@ test("a play whose manual game is gone can be saved with a game of one's own", a
 		body: { id: gameId, name: "Kitchen Chess", maxPlayers: 2 },
 	});
 	const play = await logPlay({ gameId });
-	server.refuse(new Refusal(409, "id_taken", "That id is already in use"), {
+	server.refuse(new ApiError(409, "id_taken", "That id is already in use"), {
 		times: 1,
 	});
 	await app.sync();

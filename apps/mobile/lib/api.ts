@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { createApiClient, type ApiClient } from "@lidlift/sync/api-client";
 import { serverUrl } from "./server-url";
 import { expireSession, sessionState } from "./session/session-state";
@@ -12,7 +12,7 @@ const send: ApiClient["send"] = async (route, input, options) => {
 		return await client.send(route, input, options);
 	} catch (error) {
 		const expired =
-			error instanceof Refusal &&
+			error instanceof ApiError &&
 			error.status === 401 &&
 			route.access !== "public";
 		// A late refusal of an earlier session must not end the one that followed it.

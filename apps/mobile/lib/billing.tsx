@@ -1,5 +1,5 @@
-import type { Billing } from "@lidlift/core/billing";
 import { createContext, use } from "react";
+import type { Billing } from "@lidlift/core/membership/billing";
 
 export const BillingContext = createContext<Billing | undefined>(undefined);
 

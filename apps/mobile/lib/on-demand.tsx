@@ -1,10 +1,10 @@
+import { queryOptions, useQuery } from "@tanstack/react-query";
+import type { ComponentType, ReactNode } from "react";
 import { CrashState } from "@lidlift/ui/crash-state";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { queryOptions, useQuery } from "@tanstack/react-query";
-import type { ComponentType, ReactNode } from "react";
 import { queryClient } from "./query-client";
 import { reloadIfOutdated } from "./reload-if-outdated";
 

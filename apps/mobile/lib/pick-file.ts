@@ -1,6 +1,6 @@
-import { tooLarge } from "@lidlift/core/too-large";
-import type { Upload } from "@lidlift/sync/api-client";
 import { getDocumentAsync } from "expo-document-picker";
+import { tooLarge } from "@lidlift/core/http/too-large";
+import type { Upload } from "@lidlift/sync/api-client";
 
 /** Resolves to null when the person cancels. A file over the limit is refused before any of it is sent. */
 export async function pickFile(

@@ -1,4 +1,3 @@
-import { Refusal } from "@lidlift/core/refusal";
 import {
 	focusManager,
 	onlineManager,
@@ -6,6 +5,7 @@ import {
 } from "@tanstack/react-query";
 import { addNetworkStateListener } from "expo-network";
 import { AppState, Platform } from "react-native";
+import { ApiError } from "@lidlift/core/http/api-error";
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
 			networkMode: "always",
 			refetchOnReconnect: true,
 			retry: (failures, error) =>
-				failures < 1 && error instanceof Refusal && error.status >= 500,
+				failures < 1 && error instanceof ApiError && error.status >= 500,
 		},
 		mutations: { networkMode: "always" },
 	},

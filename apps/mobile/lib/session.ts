@@ -1,9 +1,9 @@
-import type { ProfileNames } from "@lidlift/core/account/change-profile";
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { Refusal } from "@lidlift/core/refusal";
-import type { Profile } from "@lidlift/core/shapes/profile";
 import { createContext, use } from "react";
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { ProfileNames } from "@lidlift/core/profile/change-profile";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { api } from "./api";
 import {
 	expireSession,
@@ -112,7 +112,7 @@ export async function signOut(): Promise<void> {
 		.call(authRoutes.endSession, {}, { timeout: FIRST_LOOK_MS })
 		.then(
 			() => true,
-			(error) => error instanceof Refusal && error.status === 401,
+			(error) => error instanceof ApiError && error.status === 401,
 		);
 	if (!ended || sessionState.get() !== left) return;
 	await tokenStore?.clear();

@@ -1,6 +1,6 @@
-import { showToast } from "@lidlift/ui/lib/toast";
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
+import { showToast } from "@lidlift/ui/lib/toast";
 
 /** `what` begins the toast, as in "Link". */
 export async function copyText(text: string, what: string): Promise<void> {

@@ -1,7 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Scheme } from "@lidlift/ui/lib/colors";
 import { createStore, useStore } from "@lidlift/ui/lib/store";
 import { overrideScheme } from "@lidlift/ui/lib/theme";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 
 export type ThemeChoice = Scheme | "system";
 

@@ -1,6 +1,6 @@
-import { today, type Day } from "@lidlift/core/days";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import { today, type Day } from "@lidlift/core/days";
 
 // Polled, because a timeout set for midnight misses system sleep and time zone changes.
 const POLL_INTERVAL_MS = 30_000;

@@ -1,10 +1,10 @@
-import type { UrlParams } from "@lidlift/core/shelf/filter-params";
 import {
 	useFocusEffect,
 	useLocalSearchParams,
 	useNavigation,
 } from "expo-router";
 import { useCallback, useEffect, useMemo, useState } from "react";
+import type { UrlParams } from "@lidlift/core/shelf/filter-params";
 
 const DEBOUNCE_MS = 120;
 

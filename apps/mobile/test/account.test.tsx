@@ -1,10 +1,10 @@
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import { createHousehold } from "@lidlift/test/support/households";
-import { makeMember } from "@lidlift/test/support/make-member";
-import { shelve } from "@lidlift/test/support/records";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { createHousehold } from "@lidlift/test/support/households";
+import { makeMember } from "@lidlift/test/support/make-member";
+import { shelve } from "@lidlift/test/support/records";
 import { closeApp, renderApp, server } from "./support/render-app";
 
 async function readDeviceStorage() {

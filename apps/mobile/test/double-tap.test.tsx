@@ -1,6 +1,6 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";
-import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Key } from "@/features/plays/log/scores/key";
 
 const onPress = jest.fn();

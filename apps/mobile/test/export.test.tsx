@@ -1,7 +1,7 @@
-import { logPlay } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { logPlay } from "@lidlift/test/support/records";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

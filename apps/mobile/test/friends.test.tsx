@@ -1,7 +1,7 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { logPlay, playsOf, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { logPlay, playsOf, shelve } from "@lidlift/test/support/records";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 async function createFriends({ anaOwns = [], benOwns = [] } = {}) {

@@ -1,5 +1,5 @@
-import { logPlay } from "@lidlift/test/support/records";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { logPlay } from "@lidlift/test/support/records";
 import { renderApp, server } from "./support/render-app";
 
 test("with no plays, the tab offers to log or import one", async () => {

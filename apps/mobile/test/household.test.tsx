@@ -1,8 +1,8 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Share } from "react-native";
 import { createHousehold } from "@lidlift/test/support/households";
 import { makeMember } from "@lidlift/test/support/make-member";
 import { shelve } from "@lidlift/test/support/records";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Share } from "react-native";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 async function pressButton(name) {

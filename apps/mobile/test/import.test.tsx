@@ -1,6 +1,6 @@
+import { File } from "node:buffer";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "node:buffer";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

@@ -1,5 +1,3 @@
-import { Input } from "@lidlift/ui/input";
-import { shelve } from "@lidlift/test/support/records";
 import {
 	act,
 	fireEvent,
@@ -13,6 +11,8 @@ import {
 	Platform,
 	TextInput,
 } from "react-native";
+import { shelve } from "@lidlift/test/support/records";
+import { Input } from "@lidlift/ui/input";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
 

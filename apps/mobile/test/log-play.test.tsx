@@ -1,10 +1,10 @@
-import { makeMember } from "@lidlift/test/support/make-member";
-import { logPlay, playsOf } from "@lidlift/test/support/records";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { router } from "expo-router";
 import { Platform } from "react-native";
+import { makeMember } from "@lidlift/test/support/make-member";
+import { logPlay, playsOf } from "@lidlift/test/support/records";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { manipulatorContext } from "./support/mock-image-manipulator";
 import { pressBack } from "./support/press-back";

@@ -1,10 +1,10 @@
-import { membershipRoutes } from "@lidlift/core/routes/membership";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
 import {
 	createHousehold,
 	removeMember,
 } from "@lidlift/test/support/households";
 import { makeMember, newReceipt } from "@lidlift/test/support/make-member";
-import { fireEvent, screen } from "@testing-library/react-native";
 import { closeApp, renderApp, server } from "./support/render-app";
 
 function createBillingMock() {

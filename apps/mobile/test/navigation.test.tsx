@@ -1,7 +1,7 @@
-import { logPlay, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
+import { logPlay, shelve } from "@lidlift/test/support/records";
 import { pressBack } from "./support/press-back";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";

@@ -1,8 +1,8 @@
-import { buildPlay } from "@lidlift/core/records/play-records";
-import { playsOf, shelve } from "@lidlift/test/support/records";
+import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
+import { buildPlay } from "@lidlift/core/plays/play-records";
+import { playsOf, shelve } from "@lidlift/test/support/records";
 import appConfig from "../app.json";
 import { closeApp, goOffline, renderApp, server } from "./support/render-app";
 

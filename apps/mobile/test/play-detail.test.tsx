@@ -1,6 +1,6 @@
-import { logPlay, playsOf } from "@lidlift/test/support/records";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { logPlay, playsOf } from "@lidlift/test/support/records";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
 

@@ -1,7 +1,7 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { renderApp, server } from "./support/render-app";
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));

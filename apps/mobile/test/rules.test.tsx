@@ -1,11 +1,11 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import { makeMember } from "@lidlift/test/support/make-member";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import { makeMember } from "@lidlift/test/support/make-member";
 import { renderApp, server } from "./support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -103,7 +103,7 @@ test("shows the answer when the list of questions fails to reload", async () => 
 test("keeps the question in its field when the answer fails", async () => {
 	await createRulebook();
 	await openScreen("rules");
-	server.refuse(new Refusal(502, "answer_failed", "Try again."), {
+	server.refuse(new ApiError(502, "answer_failed", "Try again."), {
 		route: askQuestion,
 	});
 	await submitQuestion();

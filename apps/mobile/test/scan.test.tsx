@@ -1,11 +1,11 @@
-import { scanRoutes } from "@lidlift/core/routes/scans";
-import { EAN_13, linkBarcode, UPC_A } from "@lidlift/test/support/barcodes";
-import { makeMember } from "@lidlift/test/support/make-member";
-import { shelfOf } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
 import { Linking } from "react-native";
+import { scanRoutes } from "@lidlift/core/scan/routes";
+import { EAN_13, linkBarcode, UPC_A } from "@lidlift/test/support/barcodes";
+import { makeMember } from "@lidlift/test/support/make-member";
+import { shelfOf } from "@lidlift/test/support/records";
 import { pressButton } from "./support/press-button";
 import { goOffline, renderApp, server } from "./support/render-app";
 

@@ -1,15 +1,15 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { profileRoutes } from "@lidlift/core/routes/profile";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { ScrollView } from "react-native";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import {
 	logPlay,
 	manualGame,
 	shelfOf,
 	shelve,
 } from "@lidlift/test/support/records";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { router } from "expo-router";
-import { ScrollView } from "react-native";
 import { pressButton } from "./support/press-button";
 import { closeApp, goOffline, renderApp, server } from "./support/render-app";
 

@@ -1,5 +1,5 @@
-import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
 

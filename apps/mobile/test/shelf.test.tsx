@@ -1,6 +1,6 @@
-import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
+import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 async function press(role, name) {

@@ -1,8 +1,8 @@
-import { invalid } from "@lidlift/core/refusal";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { logPlay, shelve } from "@lidlift/test/support/records";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { invalid } from "@lidlift/core/http/api-error";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { logPlay, shelve } from "@lidlift/test/support/records";
 import { pressButton } from "./support/press-button";
 import { goOffline, renderApp, server } from "./support/render-app";
 

@@ -1,16 +1,16 @@
-import { build, type Plugin } from "esbuild";
 import { rm } from "node:fs/promises";
 import { isBuiltin } from "node:module";
 import { join, relative, sep } from "node:path";
 import { fileURLToPath } from "node:url";
+import { build, type Plugin } from "esbuild";
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
 
 /** The files that the API locates relative to `import.meta.url`, by output name. */
 const RUNTIME_FILES = {
 	"thread-entry": "packages/api/src/threads/run-task.ts",
-	games: "packages/api/src/services/catalog/starter/games.csv",
-	expansions: "packages/api/src/services/catalog/starter/expansions.csv",
+	games: "packages/api/src/features/catalog/starter/games.csv",
+	expansions: "packages/api/src/features/catalog/starter/expansions.csv",
 };
 
 /** Imports libraries by relative path: a bare name would resolve to the hoisted version, not the workspace's own. */

@@ -1,9 +1,9 @@
-import type { Api } from "@lidlift/api/create-api";
-import compression from "compression";
-import express, { type Express, type RequestHandler } from "express";
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { constants } from "node:zlib";
+import compression from "compression";
+import express, { type Express, type RequestHandler } from "express";
+import type { Api } from "@lidlift/api/create-api";
 import { logRequests } from "./log-requests";
 import { securityHeaders } from "./security-headers";
 import { serveWebApp } from "./serve-web-app";

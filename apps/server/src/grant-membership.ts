@@ -1,5 +1,5 @@
-import { grantMembership } from "@lidlift/api/services/membership/grant-membership";
-import { day } from "@lidlift/core/shapes/fields";
+import { grantMembership } from "@lidlift/api/features/membership/grant-membership";
+import { day } from "@lidlift/core/field-schemas";
 import { runWithDatabase } from "./run-with-database";
 
 async function runGrant([email, date, ...extra]: string[]): Promise<string> {

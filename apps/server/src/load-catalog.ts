@@ -1,8 +1,8 @@
-import { loadStarterCatalog } from "@lidlift/api/services/catalog/load-starter-catalog";
-import { describeLoad } from "@lidlift/api/services/catalog/load/describe-load";
-import { loadCatalogFile } from "@lidlift/api/services/catalog/load/load-catalog-file";
 import { readFile } from "node:fs/promises";
 import { resolve } from "node:path";
+import { loadStarterCatalog } from "@lidlift/api/features/catalog/load-starter-catalog";
+import { describeLoad } from "@lidlift/api/features/catalog/load/describe-load";
+import { loadCatalogFile } from "@lidlift/api/features/catalog/load/load-catalog-file";
 import { runWithDatabase } from "./run-with-database";
 
 async function loadCatalog([file, ...extra]: string[]): Promise<string> {

@@ -1,5 +1,5 @@
-import { readSettings } from "@lidlift/env/settings";
 import { fileURLToPath } from "node:url";
+import { readSettings } from "@lidlift/env/settings";
 import { runUntilStopped } from "./run-until-stopped";
 import { startServer } from "./start-server";
 

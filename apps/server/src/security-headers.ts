@@ -1,6 +1,6 @@
+import { createHash } from "node:crypto";
 import type { RequestHandler } from "express";
 import helmet from "helmet";
-import { createHash } from "node:crypto";
 
 function inlineScriptHashes(page: string): string[] {
 	return [...page.matchAll(/<script[^>]*>(.*?)<\/script>/gs)].flatMap(

@@ -1,14 +1,14 @@
-import type { Context, OutsideParts } from "@lidlift/api/context";
-import { createApi } from "@lidlift/api/create-api";
-import type { Settings } from "@lidlift/env/settings";
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Logger } from "pino";
+import type { Context, ServerDependencies } from "@lidlift/api/context";
+import { createApi } from "@lidlift/api/create-api";
+import type { Settings } from "@lidlift/env/settings";
 import { createApp } from "./create-app";
 import { createLog } from "./create-log";
 
-interface ServerOptions extends OutsideParts {
+interface ServerOptions extends ServerDependencies {
 	settings: Settings;
 	/** The folder of the web build. Without it, only the API is served. */
 	webRoot?: string;
@@ -37,9 +37,9 @@ export async function startServer({
 	settings,
 	webRoot,
 	log = createLog(),
-	...outsideParts
+	...serverDependencies
 }: ServerOptions): Promise<RunningServer> {
-	const api = await createApi(settings, log, outsideParts);
+	const api = await createApi(settings, log, serverDependencies);
 	const server = createServer(
 		{
 			// Longer than a proxy's usual minute, so that it never reuses a connection that we are closing.

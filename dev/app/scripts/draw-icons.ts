@@ -1,7 +1,7 @@
 import path from "node:path";
+import sharp from "sharp";
 import { colors, type Scheme } from "@lidlift/ui/lib/colors";
 import { MARK_SIDE, markSquares } from "@lidlift/ui/lib/mark-shapes";
-import sharp from "sharp";
 
 interface Picture {
 	file: string;

@@ -1,6 +1,6 @@
-import type { AnswerEngine } from "@lidlift/api/services/rules/answer-engine";
-import { splitSentences } from "@lidlift/api/services/rules/pdf/prose";
-import { termsOf } from "@lidlift/api/services/rules/search/terms";
+import type { AnswerEngine } from "@lidlift/api/features/rules/answer-engine";
+import { splitSentences } from "@lidlift/api/features/rules/pdf/prose";
+import { termsOf } from "@lidlift/api/features/rules/search/terms";
 
 /** Understands nothing: it quotes the best passage, from the sentence that has most of the question's words. */
 export const cannedAnswerEngine: AnswerEngine = {

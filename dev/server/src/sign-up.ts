@@ -1,6 +1,6 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import type { Profile } from "@lidlift/core/shapes/profile";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { createApiClient, type ApiClient } from "@lidlift/sync/api-client";
 import type { Mailbox } from "./mailbox/start-mailbox";
 

@@ -1,4 +1,4 @@
-import type { OutsideParts } from "@lidlift/api/context";
+import type { ServerDependencies } from "@lidlift/api/context";
 import type { SettingsSource } from "@lidlift/env/settings";
 import { startBgg } from "./bgg/start-bgg";
 import { cannedAnswerEngine } from "./canned-answer-engine";
@@ -6,7 +6,7 @@ import { startMailbox, type Mailbox } from "./mailbox/start-mailbox";
 import { startProvider } from "./start-provider";
 import { localVerifier } from "./store/local-verifier";
 
-export const localParts: OutsideParts = {
+export const localParts: ServerDependencies = {
 	answerEngine: cannedAnswerEngine,
 	purchaseVerifier: localVerifier,
 };
@@ -18,7 +18,7 @@ export interface StandIns {
 	basicSettings: SettingsSource;
 	/** The addresses of the services that a server can do without. */
 	optionalSettings: SettingsSource;
-	outsideParts: OutsideParts;
+	serverDependencies: ServerDependencies;
 	close(): Promise<void>;
 }
 
@@ -39,7 +39,7 @@ export async function startStandIns(): Promise<StandIns> {
 			LISTEN_ADDRESS: "127.0.0.1",
 		},
 		optionalSettings: { ...bgg.settings, ...provider.settings },
-		outsideParts: localParts,
+		serverDependencies: localParts,
 		async close() {
 			await Promise.all([mailbox.close(), bgg.close(), provider.close()]);
 		},

@@ -1,4 +1,3 @@
-import type { SettingsSource } from "@lidlift/env/settings";
 import express, { type Request, type RequestHandler } from "express";
 import {
 	JWKStore,
@@ -8,6 +7,7 @@ import {
 	type MutableRedirectUri,
 	type MutableToken,
 } from "oauth2-mock-server";
+import type { SettingsSource } from "@lidlift/env/settings";
 import { listenLocally, type LocalSite } from "./listen-locally";
 import { escapeHtml, localPage } from "./local-page";
 

@@ -1,18 +1,18 @@
-import type { Database } from "@lidlift/db/database";
-import type { Settings } from "@lidlift/env/settings";
 import type { PgBoss } from "pg-boss";
 import type { Logger } from "pino";
-import type { PurchaseVerifier } from "./services/membership/purchase-verifier";
-import type { AnswerEngine } from "./services/rules/answer-engine";
+import type { Database } from "@lidlift/db/database";
+import type { Settings } from "@lidlift/env/settings";
+import type { PurchaseVerifier } from "./features/membership/purchase-verifier";
+import type { AnswerEngine } from "./features/rules/answer-engine";
 
 /** What an entry point may hand in. A feature whose part is missing says so. */
-export interface OutsideParts {
+export interface ServerDependencies {
 	answerEngine?: AnswerEngine;
 	purchaseVerifier?: PurchaseVerifier;
 }
 
 /** One running server. */
-export interface Context extends OutsideParts {
+export interface Context extends ServerDependencies {
 	settings: Settings;
 	db: Database;
 	boss: PgBoss;

@@ -1,17 +1,17 @@
-import { notFound } from "@lidlift/core/refusal";
-import { SERVER_TIME_HEADER } from "@lidlift/core/routes/headers";
-import { connectDatabase } from "@lidlift/db/database";
-import { migrate } from "@lidlift/db/migrate";
-import type { Settings } from "@lidlift/env/settings";
 import { Router } from "express";
 import { PgBoss } from "pg-boss";
 import type { Logger } from "pino";
-import type { Context, OutsideParts } from "./context";
+import { notFound } from "@lidlift/core/http/api-error";
+import { SERVER_TIME_HEADER } from "@lidlift/core/http/headers";
+import { connectDatabase } from "@lidlift/db/database";
+import { migrate } from "@lidlift/db/migrate";
+import type { Settings } from "@lidlift/env/settings";
+import type { Context, ServerDependencies } from "./context";
 import { endpoints } from "./endpoints";
+import { loadStarterCatalog } from "./features/catalog/load-starter-catalog";
 import { answerErrors } from "./http/answer-errors";
 import { serveEndpoint } from "./http/serve-endpoint";
 import { startJobs } from "./jobs/start-jobs";
-import { loadStarterCatalog } from "./services/catalog/load-starter-catalog";
 
 export interface Api {
 	/** Belongs under /api. */
@@ -23,7 +23,7 @@ export interface Api {
 export async function createApi(
 	settings: Settings,
 	log: Logger,
-	outsideParts: OutsideParts,
+	serverDependencies: ServerDependencies,
 ): Promise<Api> {
 	const db = connectDatabase(settings.DATABASE_URL);
 	await db.sequelize.authenticate().catch((cause: Error) => {
@@ -43,7 +43,7 @@ export async function createApi(
 	});
 	const releases: (() => unknown)[] = [];
 	const context: Context = {
-		...outsideParts,
+		...serverDependencies,
 		settings,
 		db,
 		boss,

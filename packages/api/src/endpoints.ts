@@ -1,21 +1,21 @@
+import { profileRouter } from "./features/account/router";
+import { catalogRouter } from "./features/catalog/router";
+import { exportRouter } from "./features/export/router";
+import { friendRouter } from "./features/friends/router";
+import { gameRouter } from "./features/games/router";
+import { householdRouter } from "./features/household/router";
+import { importRouter } from "./features/imports/router";
+import { membershipRouter } from "./features/membership/router";
+import { photoRouter } from "./features/photos/router";
+import { playRouter } from "./features/plays/router";
+import { rulesRouter } from "./features/rules/router";
+import { scanRouter } from "./features/scan/router";
+import { shelfRouter } from "./features/shelf/router";
+import { authRouter } from "./features/sign-in/router";
+import { syncRouter } from "./features/sync/router";
 import type { Endpoint } from "./http/endpoint";
-import { authRouter } from "./routers/auth";
-import { catalogRouter } from "./routers/catalog";
-import { exportRouter } from "./routers/export";
-import { friendRouter } from "./routers/friends";
-import { gameRouter } from "./routers/games";
-import { healthRouter } from "./routers/health";
-import { householdRouter } from "./routers/households";
-import { importRouter } from "./routers/imports";
-import { membershipRouter } from "./routers/membership";
-import { openApiRouter } from "./routers/openapi";
-import { photoRouter } from "./routers/photos";
-import { playRouter } from "./routers/plays";
-import { profileRouter } from "./routers/profile";
-import { rulesRouter } from "./routers/rules";
-import { scanRouter } from "./routers/scans";
-import { shelfRouter } from "./routers/shelf";
-import { syncRouter } from "./routers/sync";
+import { healthRouter } from "./http/health-router";
+import { openApiRouter } from "./http/openapi-router";
 
 // In matching order: /games/barcode/:code stands before the routes under /games/:id.
 export const endpoints: Endpoint[] = [

@@ -1,8 +1,8 @@
-import type { Account } from "./shapes/account";
-import type { Game } from "./shapes/game";
-import type { Play } from "./shapes/play";
-import type { Person } from "./shapes/profile";
-import type { PersonalGameData, ShelfEntry } from "./shapes/shelf";
+import type { Account } from "./account/schemas";
+import type { Game } from "./games/schemas";
+import type { Play } from "./plays/schemas";
+import type { Person } from "./profile/schemas";
+import type { PersonalGameData, ShelfEntry } from "./shelf/schemas";
 
 /**
  * Everything that one person has without a connection. It never changes in place:

@@ -1,10 +1,10 @@
-import { Refusal } from "@lidlift/core/refusal";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { ApiError } from "@lidlift/core/http/api-error";
 import type {
 	Route,
 	RouteInput,
 	RouteResponse,
-} from "@lidlift/core/routes/define-route";
-import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+} from "@lidlift/core/http/define-route";
 
 /** A Blob, or on a phone the address of a local file. */
 export type Upload = Blob | { uri: string; name: string; type: string };
@@ -17,7 +17,7 @@ type CallOptions = Pick<
 >;
 
 export interface ApiClient {
-	/** Resolves to the route's answer. Rejects with a Refusal, or with NoConnection. */
+	/** Resolves to the route's answer. Rejects with an ApiError, or with NoConnection. */
 	call<R extends Route>(
 		route: R,
 		input: CallInput<R>,
@@ -74,8 +74,8 @@ function toMultipart(fields: object, file: Upload): FormData {
 function toRefusal({
 	status,
 	data,
-}: AxiosResponse<Partial<Refusal> | undefined>): Refusal {
-	return new Refusal(
+}: AxiosResponse<Partial<ApiError> | undefined>): ApiError {
+	return new ApiError(
 		status,
 		data?.code ?? "unavailable",
 		data?.message ?? "Lidlift can't answer right now. Try again in a moment.",

@@ -1,4 +1,4 @@
-import { profileRoutes } from "@lidlift/core/routes/profile";
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import type { Device } from "./device";
 import { storageKeys } from "./storage/keys";
 import { openProfileStorage } from "./storage/profile-storage";

@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 import type { Replica } from "./replica";
 import type { ReplicaState } from "./replica-state";
 
@@ -13,7 +13,7 @@ const FIRST_RETRY_MS = 1000;
 
 /** The session has ended. The queue waits until the same person signs in again. */
 export function isPaused({ syncError }: ReplicaState): boolean {
-	return syncError instanceof Refusal && syncError.status === 401;
+	return syncError instanceof ApiError && syncError.status === 401;
 }
 
 /** Syncs now, after each edit, on waking and at a slow beat, until the returned function is called. */

@@ -1,4 +1,4 @@
-import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import { backlogOf, type Backlog } from "./queue/backlog";
 import type { QueuedEdit } from "./queue/queued-edit";
 import { emptyLibrary, type LocalLibrary } from "./reducer/local-library";

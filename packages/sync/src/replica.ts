@@ -1,4 +1,4 @@
-import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Device, TabNews } from "./device";
 import { oneAtATime } from "./one-at-a-time";
 import { draftEdit } from "./queue/draft-edit";
@@ -12,7 +12,7 @@ import { openDeviceValues, type DeviceValues } from "./storage/device-values";
 import { openProfileStorage } from "./storage/profile-storage";
 import { createSyncer } from "./syncer";
 
-/** Resolves once the edit is stored and shows in the library. Rejects with a Refusal. */
+/** Resolves once the edit is stored and shows in the library. Rejects with an ApiError. */
 export type Edit = <Name extends EditName>(
 	name: Name,
 	input: EditInput<Name>,

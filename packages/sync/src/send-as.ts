@@ -1,7 +1,4 @@
-import {
-	PROFILE_HEADER,
-	SERVER_TIME_HEADER,
-} from "@lidlift/core/routes/headers";
+import { PROFILE_HEADER, SERVER_TIME_HEADER } from "@lidlift/core/http/headers";
 import { NoConnection, type ApiClient } from "./api-client";
 import type { ServerClock } from "./queue/server-clock";
 

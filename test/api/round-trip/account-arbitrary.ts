@@ -1,5 +1,5 @@
-import { playRule } from "@lidlift/core/shapes/play";
 import fc from "fast-check";
+import { playRule } from "@lidlift/core/plays/schemas";
 
 export const CATALOG_NAMES = ["Azul", "Wingspan", "Carcassonne"];
 

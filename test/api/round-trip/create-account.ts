@@ -1,4 +1,4 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import {
 	befriend,
 	catalogGame,

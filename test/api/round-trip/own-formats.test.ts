@@ -1,7 +1,7 @@
-import { photoRoutes } from "@lidlift/core/routes/photos";
 import Papa from "papaparse";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
+import { photoRoutes } from "@lidlift/core/photos/routes";
 import { csvRows, download } from "../../support/exports";
 import { makeMember } from "../../support/make-member";
 import { catalogGame, logPlay, playsOf, shelfOf } from "../../support/records";

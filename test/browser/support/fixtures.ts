@@ -1,4 +1,3 @@
-import type { Identity } from "@lidlift/dev-server/sign-up";
 import {
 	test as base,
 	expect,
@@ -6,6 +5,7 @@ import {
 	type BrowserContextOptions,
 	type Page,
 } from "@playwright/test";
+import type { Identity } from "@lidlift/dev-server/sign-up";
 import type {
 	TestPerson,
 	TestServer,

@@ -1,9 +1,9 @@
-import type { Route } from "@lidlift/core/routes/define-route";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
+import { describe } from "vitest";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import type { Route } from "@lidlift/core/http/define-route";
 import type { Identity } from "@lidlift/dev-server/sign-up";
 import { localParts } from "@lidlift/dev-server/stand-ins";
 import type { ApiClient } from "@lidlift/sync/api-client";
-import { describe } from "vitest";
 import { createFakeServer } from "../../fake-server/fake-server";
 import type { TestPerson } from "../../support/test-server";
 import { useTestServer } from "../../support/use-test-server";

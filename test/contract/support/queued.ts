@@ -1,5 +1,5 @@
-import { editHeaders } from "@lidlift/core/routes/headers";
 import { randomUUID } from "node:crypto";
+import { editHeaders } from "@lidlift/core/http/headers";
 
 /** Call options for an edit that comes from a device's queue. */
 export function queued(stamp: number, shelfId?: string) {

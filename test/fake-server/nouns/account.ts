@@ -1,6 +1,6 @@
 import { FORMER_PLAYER } from "@lidlift/core/account/former-player";
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { profileRoutes } from "@lidlift/core/routes/profile";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { handle, type Call, type Caller } from "../handle";
 import { perWorld } from "../world";
 import { leaveHousehold } from "./households";

@@ -1,6 +1,6 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { authRoutes } from "@lidlift/core/routes/auth";
 import { randomInt, randomUUID } from "node:crypto";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { handle } from "../handle";
 import type { World } from "../world";
 
@@ -17,7 +17,7 @@ export const authEndpoints = [
 	}),
 	handle(authRoutes.createSession, ({ world, body: { email, code } }) => {
 		if (world.codes.get(email) !== code)
-			throw new Refusal(400, "wrong_code", "That code isn't right");
+			throw new ApiError(400, "wrong_code", "That code isn't right");
 		world.codes.delete(email);
 		const profile = world.profiles.get(world.accounts.get(email) ?? "") ?? null;
 		return { token: openSession(world, email), profile };

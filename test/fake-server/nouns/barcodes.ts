@@ -1,5 +1,5 @@
-import { notFound } from "@lidlift/core/refusal";
-import { scanRoutes } from "@lidlift/core/routes/scans";
+import { notFound } from "@lidlift/core/http/api-error";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import { handle, type Caller } from "../handle";
 import { gameAsSeenBy, requireVisibleGame, resolveGameId } from "../visibility";
 import { perWorld } from "../world";

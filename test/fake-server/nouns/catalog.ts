@@ -1,8 +1,8 @@
-import { nameKey } from "@lidlift/core/names";
-import { buildManualGame } from "@lidlift/core/records/game-records";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import type { Game } from "@lidlift/core/shapes/game";
 import { randomUUID } from "node:crypto";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { buildManualGame } from "@lidlift/core/games/game-records";
+import type { Game } from "@lidlift/core/games/schemas";
+import { nameKey } from "@lidlift/core/names";
 import { handle, type Caller } from "../handle";
 import { gameAsSeenBy, requireVisibleGame } from "../visibility";
 import type { World } from "../world";

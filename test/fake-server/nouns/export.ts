@@ -1,10 +1,10 @@
+import { Readable } from "node:stream";
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { exportedPlay } from "@lidlift/core/export/exported-play";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
-import { libraryOfParts } from "@lidlift/core/library-of-parts";
-import { exportRoutes } from "@lidlift/core/routes/export";
-import { Readable } from "node:stream";
+import { exportRoutes } from "@lidlift/core/export/routes";
+import { libraryOfParts } from "@lidlift/core/sync/library-of-parts";
 import { handle } from "../handle";
 import { visiblePlays } from "../visibility";
 import { partsOf } from "./sync";

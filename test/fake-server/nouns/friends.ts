@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import {
 	afterAnswer,
 	afterRequest,
@@ -6,12 +7,11 @@ import {
 	PEOPLE_PER_SEARCH,
 	unknownHandle,
 } from "@lidlift/core/friends/friendships";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import { indexGames } from "@lidlift/core/friends/same-game";
+import { notFound } from "@lidlift/core/http/api-error";
 import { compareText, nameKey } from "@lidlift/core/names";
-import { notFound } from "@lidlift/core/refusal";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
-import { randomUUID } from "node:crypto";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { handle, type Caller } from "../handle";
 import { friendIdsOf, gameAsSeenBy, publicProfileOf } from "../visibility";
 
@@ -30,7 +30,7 @@ export function requireFriendship(caller: Caller, friendId: string) {
 
 function listOwnedGames(caller: Caller, profileId: string) {
 	const { shelves, profiles } = caller.world;
-	return [...shelves.of(shelfIdOf(profiles.get(profileId)!)).values()]
+	return [...shelves.of(getShelfId(profiles.get(profileId)!)).values()]
 		.filter(({ value }) => value.status === "owned" && !value.removed)
 		.map(({ value }) => ({
 			game: gameAsSeenBy(caller, value.gameId),

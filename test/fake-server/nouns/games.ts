@@ -1,11 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { idTaken } from "@lidlift/core/edits/errors";
+import { writeFields } from "@lidlift/core/edits/field-timestamps";
 import {
 	blankPersonal,
 	buildManualGame,
-} from "@lidlift/core/records/game-records";
-import { writeFields } from "@lidlift/core/records/ledger";
-import { idTaken } from "@lidlift/core/records/refusals";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { randomUUID } from "node:crypto";
+} from "@lidlift/core/games/game-records";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import { handle } from "../handle";
 import { linkGame, updateManualGame } from "../manual-games";
 import { restamp } from "../restamp";

@@ -1,19 +1,19 @@
-import { newInvite, refuseJoining } from "@lidlift/core/households/invites";
-import {
-	listBroughtItems,
-	listReleasedItems,
-	listReturnedItems,
-} from "@lidlift/core/households/moving-games";
+import { randomInt, randomUUID } from "node:crypto";
 import {
 	alreadyInHousehold,
 	notInHousehold,
 	notTheOwner,
 	wrongInvite,
-} from "@lidlift/core/households/refusals";
-import { invalid, notFound } from "@lidlift/core/refusal";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import type { Household } from "@lidlift/core/shapes/household";
-import { randomInt, randomUUID } from "node:crypto";
+} from "@lidlift/core/household/errors";
+import { newInvite, refuseJoining } from "@lidlift/core/household/invites";
+import {
+	listBroughtItems,
+	listReleasedItems,
+	listReturnedItems,
+} from "@lidlift/core/household/moving-games";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import type { Household } from "@lidlift/core/household/schemas";
+import { invalid, notFound } from "@lidlift/core/http/api-error";
 import { handle, type Caller } from "../handle";
 import {
 	deleteRedirectsFromShelf,

@@ -1,15 +1,15 @@
+import { randomUUID } from "node:crypto";
 import { readTable } from "@lidlift/core/csv/read-table";
-import { addTrackedItem } from "@lidlift/core/households/tracked-items";
+import { addTrackedItem } from "@lidlift/core/household/tracked-items";
+import { ApiError, notFound } from "@lidlift/core/http/api-error";
 import type { SourceItem } from "@lidlift/core/imports/batch";
+import type { ImportJob } from "@lidlift/core/imports/job-schemas";
+import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
+import { importRoutes } from "@lidlift/core/imports/routes";
 import { rateHeader } from "@lidlift/core/imports/sheet/headings";
 import { readSheet } from "@lidlift/core/imports/sheet/read-sheet";
 import { nameKey } from "@lidlift/core/names";
-import { notFound, Refusal } from "@lidlift/core/refusal";
-import { importRoutes } from "@lidlift/core/routes/imports";
-import type { ImportJob } from "@lidlift/core/shapes/import-job";
-import type { MappingChoices } from "@lidlift/core/shapes/import-mapping";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
-import { randomUUID } from "node:crypto";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { handle, type Call, type Caller } from "../handle";
 import { writeItems } from "../shelf-items";
 import { perWorld } from "../world";
@@ -80,7 +80,7 @@ function addOwnedGame({ world, viewer }: Caller, gameId: string) {
 		{ gameId, status: "owned" },
 		{ profileId: viewer.id, stamp: now, receivedAt: now },
 	);
-	writeItems(world, shelfIdOf(viewer), [{ ...item, stamps: {} }]);
+	writeItems(world, getShelfId(viewer), [{ ...item, stamps: {} }]);
 }
 
 function requireImport({ world, viewer }: Caller, id: string) {
@@ -102,9 +102,9 @@ export const importEndpoints = [
 		const { name, source, counts, games, remarks, sheet, rowCount } =
 			createPreview(call, uploadId, body.mapping);
 		if (sheet.problem)
-			throw new Refusal(400, sheet.problem.code, sheet.problem.message);
+			throw new ApiError(400, sheet.problem.code, sheet.problem.message);
 
-		const shelf = world.shelves.of(shelfIdOf(viewer));
+		const shelf = world.shelves.of(getShelfId(viewer));
 		const gameIds = games.map(({ id }) => id).filter((id) => !shelf.has(id));
 		for (const gameId of gameIds) addOwnedGame(call, gameId);
 		const job: ImportJob = {
@@ -142,7 +142,7 @@ export const importEndpoints = [
 		(call) => requireImport(call, call.params.id).job,
 	),
 	handle(importRoutes.undoImport, (call) => {
-		const shelf = call.world.shelves.of(shelfIdOf(call.viewer));
+		const shelf = call.world.shelves.of(getShelfId(call.viewer));
 		for (const gameId of requireImport(call, call.params.id).gameIds) {
 			const isEdited = Object.keys(shelf.get(gameId)?.stamps ?? {}).length > 0;
 			if (!isEdited) shelf.delete(gameId);

@@ -2,9 +2,9 @@ import {
 	requireActivePurchase,
 	requireRedeemable,
 	summarizePurchases,
-} from "@lidlift/core/households/purchases";
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import type { Membership } from "@lidlift/core/shapes/membership";
+} from "@lidlift/core/membership/purchases";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import type { Membership } from "@lidlift/core/membership/schemas";
 import { readReceipt } from "@lidlift/dev-server/store/local-receipt";
 import { handle, type Caller } from "../handle";
 import { perWorld } from "../world";

@@ -1,11 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { nothingToOffer } from "@lidlift/core/friends/friendships";
 import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { notFound } from "@lidlift/core/http/api-error";
+import { occupantField } from "@lidlift/core/plays/participant-records";
+import { takeSeat } from "@lidlift/core/plays/play-records";
 import { guestKey, playerKey } from "@lidlift/core/plays/seats";
-import { takeSeat } from "@lidlift/core/records/play-records";
-import { occupantField } from "@lidlift/core/records/seats";
-import { notFound } from "@lidlift/core/refusal";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { randomUUID } from "node:crypto";
 import { handle } from "../handle";
 import { restamp } from "../restamp";
 import { visiblePlays } from "../visibility";

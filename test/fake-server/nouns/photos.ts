@@ -1,6 +1,6 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { photoRoutes } from "@lidlift/core/routes/photos";
 import { randomUUID } from "node:crypto";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { photoRoutes } from "@lidlift/core/photos/routes";
 import { handle, type Call } from "../handle";
 import { restamp } from "../restamp";
 import { requireOwnPlay } from "./plays";
@@ -21,7 +21,7 @@ export const photoEndpoints = [
 			!call.world.households.get(call.viewer.householdId ?? "")
 				?.membershipActive
 		)
-			throw new Refusal(402, "members_only", "Score photos are for members");
+			throw new ApiError(402, "members_only", "Score photos are for members");
 		setPhotoUrl(
 			call,
 			params.id,

@@ -1,24 +1,24 @@
-import { openLedger } from "@lidlift/core/records/ledger";
+import { randomUUID } from "node:crypto";
+import {
+	cannotLeaveOwnPlay,
+	cannotTag,
+	createLastCopyError,
+	idTaken,
+	leftThePlay,
+	notYourPlay,
+} from "@lidlift/core/edits/errors";
+import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { notFound } from "@lidlift/core/http/api-error";
+import { occupantField } from "@lidlift/core/plays/participant-records";
 import {
 	buildPlay,
 	changePlay,
 	leavePlay,
 	newlyTagged,
 	type PlayChange,
-} from "@lidlift/core/records/play-records";
-import {
-	cannotLeaveOwnPlay,
-	cannotTag,
-	createLastCopyRefusal,
-	idTaken,
-	leftThePlay,
-	notYourPlay,
-} from "@lidlift/core/records/refusals";
-import { renameGuest } from "@lidlift/core/records/rename-guest";
-import { occupantField } from "@lidlift/core/records/seats";
-import { notFound } from "@lidlift/core/refusal";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { randomUUID } from "node:crypto";
+} from "@lidlift/core/plays/play-records";
+import { renameGuest } from "@lidlift/core/plays/rename-guest";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { handle, type Call, type Caller } from "../handle";
 import { restamp } from "../restamp";
 import {
@@ -142,7 +142,7 @@ export const playEndpoints = [
 		const hasKeptPlay = visiblePlays(call).some(
 			({ id }) => id === body.keptPlayId && id !== params.id,
 		);
-		if (!hasKeptPlay) throw createLastCopyRefusal();
+		if (!hasKeptPlay) throw createLastCopyError();
 		if (call.world.plays.get(params.id)?.value.createdBy === call.viewer.id)
 			setDeleted(call, params.id, true);
 		else removeSelfFromPlay(call, params.id);

@@ -1,11 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { ApiError } from "@lidlift/core/http/api-error";
 import {
 	changeProfileNames,
 	type ProfileNames,
-} from "@lidlift/core/account/change-profile";
-import { Refusal } from "@lidlift/core/refusal";
-import { profileRoutes } from "@lidlift/core/routes/profile";
-import type { Profile } from "@lidlift/core/shapes/profile";
-import { randomUUID } from "node:crypto";
+} from "@lidlift/core/profile/change-profile";
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import { handle } from "../handle";
 import type { World } from "../world";
 
@@ -21,7 +21,7 @@ export function saveProfile(
 			(other) => other.handle === names.handle && other.id !== id,
 		)
 	)
-		throw new Refusal(409, "handle_taken", "That handle is taken");
+		throw new ApiError(409, "handle_taken", "That handle is taken");
 	const fresh = {
 		id,
 		householdId: null,

@@ -1,19 +1,19 @@
-import { invalid, notFound, Refusal } from "@lidlift/core/refusal";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
+import { randomUUID } from "node:crypto";
+import { ApiError, invalid, notFound } from "@lidlift/core/http/api-error";
 import { pagesOf } from "@lidlift/core/rules/pages-of";
 import {
 	quotaAfter,
 	requireQuestionLeft,
 	startOfQuotaMonth,
 } from "@lidlift/core/rules/quota";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { requireUploader } from "@lidlift/core/rules/rulebook-checks";
 import { rulebookNameOf } from "@lidlift/core/rules/rulebook-name";
 import {
 	guideTopic,
 	type Rulebook,
 	type RulesQuestion,
-} from "@lidlift/core/shapes/rules";
-import { randomUUID } from "node:crypto";
+} from "@lidlift/core/rules/schemas";
 import { handle, type Caller } from "../handle";
 import { requireVisibleGame } from "../visibility";
 import { perWorld } from "../world";
@@ -152,7 +152,7 @@ export const rulesEndpoints = [
 	handle(rulesRoutes.getGuide, ({ params, ...caller }) => {
 		findRulebook(caller, params.id);
 		if (quotaOf(caller).tier === "free")
-			throw new Refusal(402, "members_only", "Guides are for members");
+			throw new ApiError(402, "members_only", "Guides are for members");
 		return {
 			parts: PASSAGES.map(({ page, text, position }) => ({
 				topic: guideTopic.options[position]!,

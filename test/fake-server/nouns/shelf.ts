@@ -1,17 +1,17 @@
+import { shelfChanged } from "@lidlift/core/edits/errors";
+import { blankPersonal } from "@lidlift/core/games/game-records";
 import {
 	addTrackedItem,
 	changeTrackedItem,
-} from "@lidlift/core/households/tracked-items";
-import { blankPersonal } from "@lidlift/core/records/game-records";
-import { shelfChanged } from "@lidlift/core/records/refusals";
+} from "@lidlift/core/household/tracked-items";
+import { editHeaders } from "@lidlift/core/http/headers";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import {
 	isDuplicateRemoval,
 	refuseDuplicate,
-} from "@lidlift/core/records/shelf-records";
-import { renameTag } from "@lidlift/core/records/tags";
-import { editHeaders } from "@lidlift/core/routes/headers";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
+} from "@lidlift/core/shelf/shelf-records";
+import { renameTag } from "@lidlift/core/shelf/tags";
 import { handle, type Call, type Caller } from "../handle";
 import {
 	deleteRedirectsFromShelf,
@@ -23,7 +23,7 @@ import { toTrackedItem, writeItems } from "../shelf-items";
 import { gameAsSeenBy, requireVisibleGame, resolveGameId } from "../visibility";
 
 function intendedShelf({ world, viewer, header }: Call) {
-	const shelfId = shelfIdOf(viewer);
+	const shelfId = getShelfId(viewer);
 	if ((header(editHeaders.shelfId) ?? shelfId) !== shelfId)
 		throw shelfChanged();
 	return world.shelves.of(shelfId);
@@ -35,7 +35,7 @@ function toItemEdit({ world, viewer, stamp }: Call) {
 
 function itemOf(caller: Caller, gameId: string) {
 	const { world, viewer } = caller;
-	const { id, value } = world.shelves.of(shelfIdOf(viewer)).get(gameId)!;
+	const { id, value } = world.shelves.of(getShelfId(viewer)).get(gameId)!;
 	const { removed, ...entry } = value;
 	const personal =
 		world.personal.of(viewer.id).get(gameId)?.value ?? blankPersonal(gameId);
@@ -43,7 +43,7 @@ function itemOf(caller: Caller, gameId: string) {
 }
 
 export function shelfItemsOf(caller: Caller) {
-	return [...caller.world.shelves.of(shelfIdOf(caller.viewer))]
+	return [...caller.world.shelves.of(getShelfId(caller.viewer))]
 		.filter(([, { value }]) => !value.removed)
 		.map(([gameId]) => itemOf(caller, gameId));
 }
@@ -64,7 +64,7 @@ export const shelfEndpoints = [
 
 		const gameId = resolveGameId(world, viewer.id, game.id);
 		const existing = shelf.get(gameId);
-		writeItems(world, shelfIdOf(viewer), [
+		writeItems(world, getShelfId(viewer), [
 			addTrackedItem(
 				existing && toTrackedItem(existing),
 				{ ...body, gameId },
@@ -85,7 +85,7 @@ export const shelfEndpoints = [
 			.map((row) =>
 				changeTrackedItem(toTrackedItem(row), body, toItemEdit(call)),
 			);
-		writeItems(world, shelfIdOf(viewer), changed);
+		writeItems(world, getShelfId(viewer), changed);
 	}),
 	handle(shelfRoutes.renameTag, ({ body, ...call }) => {
 		const shelf = intendedShelf(call);

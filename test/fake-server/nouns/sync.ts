@@ -1,8 +1,8 @@
-import { syncRoutes } from "@lidlift/core/routes/sync";
-import type { Play } from "@lidlift/core/shapes/play";
-import { UNDATED, type Manifest, type Parts } from "@lidlift/core/shapes/sync";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
 import { createHash } from "node:crypto";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import { UNDATED, type Manifest, type Parts } from "@lidlift/core/sync/schemas";
 import { handle, type Caller } from "../handle";
 import {
 	friendIdsOf,
@@ -52,8 +52,8 @@ export function partsOf(caller: Caller): Parts {
 			gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
 		}),
 		shelf: digested({
-			items: entries(shelfIdOf(viewer), false),
-			removed: entries(shelfIdOf(viewer), true),
+			items: entries(getShelfId(viewer), false),
+			removed: entries(getShelfId(viewer), true),
 			keptAside: world.keepingAside.has(viewer.id)
 				? entries(viewer.id, false)
 				: [],

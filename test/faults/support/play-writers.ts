@@ -1,5 +1,5 @@
-import { playRoutes } from "@lidlift/core/routes/plays";
 import { vi } from "vitest";
+import { playRoutes } from "@lidlift/core/plays/routes";
 import { createPeople } from "../../support/create-people";
 import { catalogGame, playsOf, queued } from "../../support/records";
 import type { ServerProcess } from "../../support/server-process";

@@ -1,6 +1,6 @@
-import type { Route } from "@lidlift/core/routes/define-route";
-import { editHeaders, PROFILE_HEADER } from "@lidlift/core/routes/headers";
 import { z } from "zod";
+import type { Route } from "@lidlift/core/http/define-route";
+import { editHeaders, PROFILE_HEADER } from "@lidlift/core/http/headers";
 import { createCsvFile } from "./sample-files";
 import type { RequestInput } from "./send-request";
 

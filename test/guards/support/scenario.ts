@@ -1,4 +1,4 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
+import { gameRoutes } from "@lidlift/core/games/routes";
 import { createHousehold, removeMember } from "../../support/households";
 import { makeMember, newReceipt } from "../../support/make-member";
 import { befriend, logPlay, manualGame, shelve } from "../../support/records";

@@ -1,4 +1,4 @@
-import type { Route } from "@lidlift/core/routes/define-route";
+import type { Route } from "@lidlift/core/http/define-route";
 import { unzip } from "../../support/exports";
 
 export interface RequestInput {

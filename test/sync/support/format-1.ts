@@ -1,6 +1,6 @@
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
 import { readFile } from "node:fs/promises";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { catalogGame } from "../../support/records";
 import type { TestPerson } from "../../support/test-server";
 

@@ -1,7 +1,7 @@
-import type { Library } from "@lidlift/core/library";
-import type { Game } from "@lidlift/core/shapes/game";
-import fc from "fast-check";
 import { randomUUID } from "node:crypto";
+import fc from "fast-check";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Library } from "@lidlift/core/library";
 import type { TestApp } from "./test-device";
 
 /** What the person did and saw, kept apart from the code under test. */

@@ -1,5 +1,5 @@
-import type { EditInput } from "@lidlift/sync/queue/edit-routes";
 import { randomUUID } from "node:crypto";
+import type { EditInput } from "@lidlift/sync/queue/edit-routes";
 import { createFakeServer } from "../../fake-server/fake-server";
 import { createDevice, type TestApp } from "./test-device";
 

@@ -1,9 +1,9 @@
+import { randomUUID } from "node:crypto";
+import type { AxiosAdapter } from "axios";
 import { createApiClient } from "@lidlift/sync/api-client";
 import type { TabNews, Tabs } from "@lidlift/sync/device";
 import { oneAtATime } from "@lidlift/sync/one-at-a-time";
 import { createReplica } from "@lidlift/sync/replica";
-import type { AxiosAdapter } from "axios";
-import { randomUUID } from "node:crypto";
 import { createNetwork } from "../../fake-server/network";
 import type { TestPerson } from "../../support/test-server";
 import { memoryStorage } from "./memory-storage";

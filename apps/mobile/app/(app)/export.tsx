@@ -2,6 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Export" },
-	async () =>
-		(await import("@/features/transfer/export/export-screen")).ExportScreen,
+	async () => (await import("@/features/export/export-screen")).ExportScreen,
 );

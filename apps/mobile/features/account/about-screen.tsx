@@ -1,11 +1,11 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
 import { Card } from "@lidlift/ui/card";
 import { Columns } from "@lidlift/ui/columns";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Mark } from "@lidlift/ui/mark";
 import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
-import Constants from "expo-constants";
-import type { ReactNode } from "react";
 import { BggCredit } from "@/features/shelf/bgg-credit";
 import { RowGroup } from "./row-group";
 

@@ -1,8 +1,8 @@
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { Dialog } from "@lidlift/ui/dialog";
-import { ListRow } from "@lidlift/ui/list-row";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { Dialog } from "@lidlift/ui/dialog";
+import { ListRow } from "@lidlift/ui/list-row";
 import { useSignOut } from "@/features/sync/use-sign-out";
 import { api } from "@/lib/api";
 import { useSession } from "@/lib/session";

@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { formatCount } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Card } from "@lidlift/ui/card";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 

@@ -1,13 +1,13 @@
-import type { ProfileNames } from "@lidlift/core/account/change-profile";
+import { useMutation } from "@tanstack/react-query";
+import { useRef, useState, type ReactNode } from "react";
+import type { TextInput } from "react-native";
 import { nameKey } from "@lidlift/core/names";
-import { profileInput, type Profile } from "@lidlift/core/shapes/profile";
+import type { ProfileNames } from "@lidlift/core/profile/change-profile";
+import { profileInput, type Profile } from "@lidlift/core/profile/schemas";
 import { pickChangedFields } from "@lidlift/forms/pick-changed-fields";
 import { Button } from "@lidlift/ui/button";
 import { useDiscardGuard } from "@lidlift/ui/discard-guard";
 import { TextField } from "@lidlift/ui/text-field";
-import { useMutation } from "@tanstack/react-query";
-import { useRef, useState, type ReactNode } from "react";
-import type { TextInput } from "react-native";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { saveProfile } from "@/lib/session";
 

@@ -1,6 +1,6 @@
-import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { SectionLabel } from "@lidlift/ui/section-label";
 
 export function RowGroup({
 	label,

@@ -1,11 +1,11 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Columns } from "@lidlift/ui/columns";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Segmented } from "@lidlift/ui/segmented";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePull } from "@/lib/library/use-pull";
 import { useThemeChoice } from "@/lib/theme";

@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { plural } from "@lidlift/core/words";
 import { ListRow } from "@lidlift/ui/list-row";
-import type { ReactNode } from "react";
 import { useOnline } from "@/lib/library/use-online";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useSyncStatus } from "@/lib/library/use-sync-status";

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { limits } from "@lidlift/core/limits";
 import { Columns } from "@lidlift/ui/columns";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
-import type { ReactNode } from "react";
 import { describeDate } from "@/features/membership/describe-date";
 import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useMembership } from "@/features/membership/use-membership";

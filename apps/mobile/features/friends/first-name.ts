@@ -1,4 +1,4 @@
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 
 const MAX_CHARACTER_COUNT = 16;
 

@@ -1,6 +1,3 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import type { FriendList, OwnedGame } from "@lidlift/core/shapes/friends";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
 import {
 	useQuery,
 	type UseQueryOptions,
@@ -8,6 +5,9 @@ import {
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import type { FriendList, OwnedGame } from "@lidlift/core/friends/schemas";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 

@@ -1,8 +1,8 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import type { FriendList } from "@lidlift/core/shapes/friends";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
-import { Button } from "@lidlift/ui/button";
 import type { ReactNode } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import type { FriendList } from "@lidlift/core/friends/schemas";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
+import { Button } from "@lidlift/ui/button";
 import { api } from "@/lib/api";
 import { useSession } from "@/lib/session";
 import { getFirstName } from "./first-name";

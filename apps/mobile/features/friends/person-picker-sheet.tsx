@@ -1,13 +1,13 @@
+import { useState, type ReactElement, type ReactNode } from "react";
 import { limits } from "@lidlift/core/limits";
 import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SearchField } from "@lidlift/ui/search-field";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactElement, type ReactNode } from "react";
 import { ScreenList } from "./screen-list";
 
 interface PersonPickerSheetProps<Person> {

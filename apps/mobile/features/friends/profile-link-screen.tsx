@@ -1,14 +1,14 @@
-import type { FriendList } from "@lidlift/core/shapes/friends";
-import {
-	handle as handleShape,
-	type PublicProfile,
-} from "@lidlift/core/shapes/profile";
-import { Button } from "@lidlift/ui/button";
-import { EmptyState } from "@lidlift/ui/empty-state";
-import { Screen } from "@lidlift/ui/screen";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import type { FriendList } from "@lidlift/core/friends/schemas";
+import {
+	handle as handleShape,
+	type PublicProfile,
+} from "@lidlift/core/profile/schemas";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { Screen } from "@lidlift/ui/screen";
 import { openTab } from "@/features/navigation/open-tab";
 import { useOnline } from "@/lib/library/use-online";
 import { useSession } from "@/lib/session";

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { NoConnection } from "@lidlift/sync/api-client";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import type { ReactNode } from "react";
 import { useOnline } from "@/lib/library/use-online";
 import { usePull } from "@/lib/library/use-pull";
 

@@ -1,7 +1,7 @@
-import { VirtualList } from "@lidlift/ui/virtual-list";
 import type { FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 
 const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 

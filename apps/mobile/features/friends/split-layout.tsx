@@ -1,6 +1,6 @@
-import { ScrollArea } from "@lidlift/ui/scroll-area";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
 
 export const SIDEBAR_WIDTH = 420;
 /** Fits the side rail, the sidebar and a list of game rows. */

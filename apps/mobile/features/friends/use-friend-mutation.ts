@@ -1,10 +1,10 @@
-import { haptic } from "@lidlift/ui/lib/haptics";
-import { showToast } from "@lidlift/ui/lib/toast";
 import {
 	useMutation,
 	useQueryClient,
 	type UseMutationResult,
 } from "@tanstack/react-query";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { usePull } from "@/lib/library/use-pull";
 import { FRIEND_LIST_KEY } from "./friend-queries";
 

@@ -1,8 +1,8 @@
+import { useMemo } from "react";
 import {
 	createGameHistoryLookup,
 	type GameHistoryLookup,
 } from "@lidlift/core/friends/game-history";
-import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 
 export function useGameHistory(): GameHistoryLookup {

@@ -1,5 +1,5 @@
-import { guestsOf, type Guest } from "@lidlift/core/plays/guests";
 import { useMemo } from "react";
+import { guestsOf, type Guest } from "@lidlift/core/plays/guests";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 

@@ -1,6 +1,6 @@
+import { useMemo } from "react";
 import { tallySharedPlays } from "@lidlift/core/friends/head-to-head";
 import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
-import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 

@@ -1,7 +1,7 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
+import type { ReactNode } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import { Badge } from "@lidlift/ui/badge";
 import { Button } from "@lidlift/ui/button";
-import type { ReactNode } from "react";
 import { getFirstName } from "@/features/friends/first-name";
 import { useFriendList } from "@/features/friends/friend-queries";
 import { useFriendMutation } from "@/features/friends/use-friend-mutation";

@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { plural } from "@lidlift/core/words";
 import { Checkbox } from "@lidlift/ui/checkbox";
-import type { ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 
 export function BringGames({

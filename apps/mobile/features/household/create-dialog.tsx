@@ -1,6 +1,6 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { Dialog } from "@lidlift/ui/dialog";
 import { useState, type ReactNode } from "react";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { Dialog } from "@lidlift/ui/dialog";
 import { api } from "@/lib/api";
 import { BringGames } from "./bring-games";
 import { useHouseholdChange } from "./use-household-change";

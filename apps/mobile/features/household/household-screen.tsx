@@ -1,11 +1,11 @@
-import { inviteCode } from "@lidlift/core/routes/households";
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { inviteCode } from "@lidlift/core/household/routes";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { Notice } from "@lidlift/ui/notice";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
 import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

@@ -1,10 +1,10 @@
-import { freeSeats } from "@lidlift/core/households/invites";
-import type { Household } from "@lidlift/core/shapes/household";
+import { useState, type ReactNode } from "react";
+import { freeSeats } from "@lidlift/core/household/invites";
+import type { Household } from "@lidlift/core/household/schemas";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { Notice } from "@lidlift/ui/notice";
-import { useState, type ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import { InviteCard } from "./invite-card";

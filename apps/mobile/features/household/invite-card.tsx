@@ -1,19 +1,19 @@
+import dayjs from "dayjs";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import {
 	freeSeats,
 	hasExpired,
 	INVITE_DAYS,
-} from "@lidlift/core/households/invites";
-import { householdRoutes } from "@lidlift/core/routes/households";
-import type { Household } from "@lidlift/core/shapes/household";
+} from "@lidlift/core/household/invites";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import type { Household } from "@lidlift/core/household/schemas";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { FieldError } from "@lidlift/ui/field-error";
 import { Notice } from "@lidlift/ui/notice";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import dayjs from "dayjs";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { api } from "@/lib/api";
 import { getPublicUrl } from "@/lib/public-url";
 import { copyText, shareText } from "@/lib/share-text";

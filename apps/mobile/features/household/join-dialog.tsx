@@ -1,7 +1,7 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
+import { useState, type ReactNode } from "react";
+import { householdRoutes } from "@lidlift/core/household/routes";
 import { Dialog } from "@lidlift/ui/dialog";
 import { TextField } from "@lidlift/ui/text-field";
-import { useState, type ReactNode } from "react";
 import { api } from "@/lib/api";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { BringGames } from "./bring-games";

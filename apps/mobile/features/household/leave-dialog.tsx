@@ -1,7 +1,7 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
+import type { ReactNode } from "react";
+import { householdRoutes } from "@lidlift/core/household/routes";
 import { Dialog } from "@lidlift/ui/dialog";
 import { Notice } from "@lidlift/ui/notice";
-import type { ReactNode } from "react";
 import { useMembership } from "@/features/membership/use-membership";
 import { api } from "@/lib/api";
 import { useHouseholdChange } from "./use-household-change";

@@ -1,6 +1,6 @@
-import { SectionLabel } from "@lidlift/ui/section-label";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { SectionLabel } from "@lidlift/ui/section-label";
 import { MemberRow } from "./member-row";
 import { RemoveDialog } from "./remove-dialog";
 import { useMembers, type Member } from "./use-members";

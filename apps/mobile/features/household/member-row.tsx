@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Badge } from "@lidlift/ui/badge";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { BefriendButton } from "./befriend-button";
 import type { Member } from "./use-members";

@@ -1,9 +1,9 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { CreateDialog } from "./create-dialog";
 import { JoinDialog } from "./join-dialog";
 import { Seats } from "./seats";

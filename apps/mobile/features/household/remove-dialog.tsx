@@ -1,6 +1,6 @@
-import { householdRoutes } from "@lidlift/core/routes/households";
-import { Dialog } from "@lidlift/ui/dialog";
 import type { ReactNode } from "react";
+import { householdRoutes } from "@lidlift/core/household/routes";
+import { Dialog } from "@lidlift/ui/dialog";
 import { getFirstName } from "@/features/friends/first-name";
 import { api } from "@/lib/api";
 import { useHouseholdChange } from "./use-household-change";

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Card } from "@lidlift/ui/card";
@@ -5,8 +7,6 @@ import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useMembers, type Member } from "./use-members";
 
 const RING = "h-12 w-12 items-center justify-center rounded-full";

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Card } from "@lidlift/ui/card";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 const SIDES: {
 	label: string;

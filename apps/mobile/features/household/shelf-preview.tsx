@@ -1,8 +1,8 @@
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
 import { plural } from "@lidlift/core/words";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
-import { useMemo, type ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 
 const BOX_SIZES = [40, 48, 56, 48, 40];

@@ -1,6 +1,6 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { usePull } from "@/lib/library/use-pull";
 
 /** Asks the server for a change, and says `done` once the device's copy shows it. */

@@ -1,5 +1,5 @@
-import type { Person } from "@lidlift/core/shapes/profile";
 import { useMemo } from "react";
+import type { Person } from "@lidlift/core/profile/schemas";
 import { useLibrary } from "@/lib/library/use-library";
 
 export interface Member extends Person {

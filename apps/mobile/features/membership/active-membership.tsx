@@ -1,7 +1,7 @@
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 import { Seats } from "@/features/household/seats";
 import { useLibrary } from "@/lib/library/use-library";
 import { describeDate } from "./describe-date";

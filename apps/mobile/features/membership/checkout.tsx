@@ -1,11 +1,11 @@
-import type { Billing, Plan } from "@lidlift/core/billing";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Billing, Plan } from "@lidlift/core/membership/billing";
 import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
-import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { PlanCard } from "./plan-card";
 import { usePendingReceipt } from "./use-pending-receipt";

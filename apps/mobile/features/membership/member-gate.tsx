@@ -1,5 +1,5 @@
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import type { ReactNode } from "react";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
 import type { PaidFeature } from "./paid-features";
 import { Paywall } from "./paywall";
 import { useMembership } from "./use-membership";

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import { Notice } from "@lidlift/ui/notice";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { TierTable } from "./tier-table";
 
 interface MembershipLayoutProps {

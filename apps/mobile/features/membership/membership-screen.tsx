@@ -1,8 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { Screen } from "@lidlift/ui/screen";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ActiveMembership } from "./active-membership";
 import { MemberGate } from "./member-gate";
 import { paidFeatures } from "./paid-features";

@@ -1,9 +1,9 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
-import { skipToken, useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
 import { useBilling } from "@/lib/billing";
 import { Checkout } from "./checkout";
 import { describeDate } from "./describe-date";

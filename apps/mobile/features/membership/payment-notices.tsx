@@ -1,6 +1,9 @@
-import type { Membership, Subscription } from "@lidlift/core/shapes/membership";
-import { Notice } from "@lidlift/ui/notice";
 import type { ReactNode } from "react";
+import type {
+	Membership,
+	Subscription,
+} from "@lidlift/core/membership/schemas";
+import { Notice } from "@lidlift/ui/notice";
 import { describeDate } from "./describe-date";
 import { useMembership } from "./use-membership";
 

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { MembershipLayout } from "./membership-layout";
 import { Offer } from "./offer";
 import { paidFeatures, type PaidFeature } from "./paid-features";

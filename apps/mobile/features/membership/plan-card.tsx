@@ -1,10 +1,10 @@
-import type { Plan } from "@lidlift/core/billing";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Plan } from "@lidlift/core/membership/billing";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 interface PlanCardProps {
 	plan: Plan;

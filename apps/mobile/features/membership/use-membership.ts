@@ -1,8 +1,8 @@
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import type { Membership } from "@lidlift/core/shapes/membership";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import type { Membership } from "@lidlift/core/membership/schemas";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

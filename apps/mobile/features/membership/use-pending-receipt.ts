@@ -1,9 +1,9 @@
-import { isFinalRefusal } from "@lidlift/core/refusal";
-import { membershipRoutes } from "@lidlift/core/routes/membership";
-import type { Membership } from "@lidlift/core/shapes/membership";
+import { skipToken, useIsMutating, useQuery } from "@tanstack/react-query";
+import { isFinalApiError } from "@lidlift/core/http/api-error";
+import { membershipRoutes } from "@lidlift/core/membership/routes";
+import type { Membership } from "@lidlift/core/membership/schemas";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { skipToken, useIsMutating, useQuery } from "@tanstack/react-query";
 import { api } from "@/lib/api";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { usePull } from "@/lib/library/use-pull";
@@ -60,7 +60,7 @@ export function usePendingReceipt(): PendingReceipt {
 				predicate: ({ queryKey }) => queryKey[0] !== RETRY_QUERY_NAME,
 			});
 		} catch (error) {
-			if (!isFinalRefusal(error)) return;
+			if (!isFinalApiError(error)) return;
 			update(() => null);
 			throw error;
 		}

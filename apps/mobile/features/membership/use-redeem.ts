@@ -1,6 +1,6 @@
-import type { Entitlement } from "@lidlift/core/billing";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { Entitlement } from "@lidlift/core/membership/billing";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { REDEEM_MUTATION_KEY, usePendingReceipt } from "./use-pending-receipt";
 
 interface StoreVisit {

@@ -1,6 +1,6 @@
-import { useWide } from "@lidlift/ui/lib/use-wide";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useWide } from "@lidlift/ui/lib/use-wide";
 import { BottomBar } from "./bottom-bar";
 import { SideRail } from "./side-rail";
 

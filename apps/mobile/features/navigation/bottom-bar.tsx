@@ -1,11 +1,11 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Badge } from "@lidlift/ui/badge";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePlaceLinks } from "./use-place-links";
 
 export function BottomBar(): ReactNode {

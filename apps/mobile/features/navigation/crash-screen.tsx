@@ -1,7 +1,7 @@
-import { CrashState } from "@lidlift/ui/crash-state";
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { CrashState } from "@lidlift/ui/crash-state";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
 	return (

@@ -1,9 +1,9 @@
-import { Button } from "@lidlift/ui/button";
-import { EmptyState } from "@lidlift/ui/empty-state";
-import { Screen } from "@lidlift/ui/screen";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { Screen } from "@lidlift/ui/screen";
 import { useHideSplash } from "@/lib/use-hide-splash";
 
 export function NotFoundScreen(): ReactNode {

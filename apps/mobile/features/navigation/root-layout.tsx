@@ -1,9 +1,9 @@
-import { useColors, useScheme } from "@lidlift/ui/lib/theme";
-import { ToastHost } from "@lidlift/ui/toast-host";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DefaultTheme, Slot, ThemeProvider, type Theme } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
+import { useColors, useScheme } from "@lidlift/ui/lib/theme";
+import { ToastHost } from "@lidlift/ui/toast-host";
 import { queryClient } from "@/lib/query-client";
 import { restoreSession } from "@/lib/session";
 import { restoreTheme } from "@/lib/theme";

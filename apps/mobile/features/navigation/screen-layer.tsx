@@ -1,6 +1,6 @@
-import { cn } from "@lidlift/ui/lib/cn";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { cn } from "@lidlift/ui/lib/cn";
 
 interface ScreenLayerProps {
 	isFocused: boolean;

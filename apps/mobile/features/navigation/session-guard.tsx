@@ -1,6 +1,6 @@
-import { useStore } from "@lidlift/ui/lib/store";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { useStore } from "@lidlift/ui/lib/store";
 import { SessionContext } from "@/lib/session";
 import { sessionState, type SessionState } from "@/lib/session/session-state";
 import { useCurrentHref } from "./use-current-href";

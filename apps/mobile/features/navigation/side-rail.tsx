@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { Badge } from "@lidlift/ui/badge";
 import { Button } from "@lidlift/ui/button";
 import { Icon } from "@lidlift/ui/icon";
@@ -5,8 +7,6 @@ import { cn } from "@lidlift/ui/lib/cn";
 import { Mark } from "@lidlift/ui/mark";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
 import { usePlaceLinks } from "./use-place-links";
 
 export function SideRail(): ReactNode {

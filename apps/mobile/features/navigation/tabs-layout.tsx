@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { useColors } from "@lidlift/ui/lib/theme";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactNode } from "react";
+import { useColors } from "@lidlift/ui/lib/theme";
 import { places } from "./places";
 import { useWaitingCount } from "./use-waiting-count";
 

@@ -1,5 +1,5 @@
-import type { UrlParams } from "@lidlift/core/shelf/filter-params";
 import { useGlobalSearchParams, usePathname, useSegments } from "expo-router";
+import type { UrlParams } from "@lidlift/core/shelf/filter-params";
 
 /** The focused screen's path and query. The router's own href serializes a cleared parameter as "undefined". */
 export function useCurrentHref(): string {

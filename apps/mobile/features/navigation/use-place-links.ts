@@ -1,6 +1,6 @@
-import type { TouchableProps } from "@lidlift/ui/touchable";
 import { router, usePathname } from "expo-router";
 import { useState } from "react";
+import type { TouchableProps } from "@lidlift/ui/touchable";
 import { places, type Place } from "./places";
 import { useCurrentHref } from "./use-current-href";
 import { useWaitingCount } from "./use-waiting-count";

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import type { ReactNode } from "react";
 import { openTab } from "@/features/navigation/open-tab";
 import { useLoadState } from "@/lib/library/use-load-state";
 

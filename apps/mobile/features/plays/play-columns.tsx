@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { isPlainSheet } from "@lidlift/forms/play/score-steps";
 import { cn } from "@lidlift/ui/lib/cn";
 import { useWide } from "@lidlift/ui/lib/use-wide";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 interface PlayColumnsProps {
 	playerCount: number;

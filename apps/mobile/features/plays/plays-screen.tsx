@@ -1,13 +1,13 @@
-import { SyncIndicator } from "@/features/sync/sync-indicator";
-import { useLibrary } from "@/lib/library/use-library";
-import { useLoadState } from "@/lib/library/use-load-state";
+import { memo, type ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { memo, type ReactNode } from "react";
+import { SyncIndicator } from "@/features/sync/sync-indicator";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { BestsView } from "./bests/bests-view";
 import { HistoryView } from "./history/history-view";
 import { NoPlays } from "./history/no-plays";

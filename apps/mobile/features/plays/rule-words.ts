@@ -1,4 +1,4 @@
-import type { PlayRule } from "@lidlift/core/shapes/play";
+import type { PlayRule } from "@lidlift/core/plays/schemas";
 
 export const ruleWords: Record<PlayRule, { label: string; hint: string }> = {
 	highest: { label: "Highest wins", hint: "The most points take it" },

@@ -1,11 +1,11 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
+import type { Participant } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
-import type { Participant } from "@lidlift/core/shapes/play";
 import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode, type Ref } from "react";
-import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
 import { usePlayerLook } from "./use-player-look";
 
 export interface SheetRow {

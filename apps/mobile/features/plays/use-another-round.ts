@@ -1,10 +1,10 @@
-import { today } from "@lidlift/core/days";
-import { anotherRound } from "@lidlift/core/plays/rounds";
-import type { Play } from "@lidlift/core/shapes/play";
-import { haptic } from "@lidlift/ui/lib/haptics";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { router } from "expo-router";
 import { useCallback, useRef } from "react";
+import { today } from "@lidlift/core/days";
+import { anotherRound } from "@lidlift/core/plays/rounds";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { haptic } from "@lidlift/ui/lib/haptics";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";

@@ -1,4 +1,4 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useEdit } from "@/lib/library/use-edit";
 import { useRestorePlay } from "./use-restore-play";

@@ -1,5 +1,5 @@
-import type { Play } from "@lidlift/core/shapes/play";
 import { useMemo } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { useLibrary } from "@/lib/library/use-library";
 
 export function usePlay(id: string): Play | undefined {

@@ -1,5 +1,5 @@
-import { seatName, type Player } from "@lidlift/core/plays/seats";
 import { useCallback } from "react";
+import { seatName, type Player } from "@lidlift/core/plays/seats";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 

@@ -1,7 +1,7 @@
-import { useUrlParams } from "@/lib/use-url-params";
-import type { Play } from "@lidlift/core/shapes/play";
-import { readPeriod } from "@lidlift/core/stats/period";
 import { useMemo } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { readPeriod } from "@lidlift/core/stats/period";
+import { useUrlParams } from "@/lib/use-url-params";
 
 export type PlaysParams = Record<
 	"view" | "q" | "game" | "player" | "place" | "period" | "stats",

@@ -1,4 +1,4 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";

@@ -1,12 +1,12 @@
-import { Refusal } from "@lidlift/core/refusal";
+import type { ReactNode } from "react";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import type { ReactNode } from "react";
 
 /** Offers the membership where that would lift the page limit. */
 export function FailureNotice({ error }: { error: Error }): ReactNode {
 	const needsMembership =
-		error instanceof Refusal &&
+		error instanceof ApiError &&
 		error.code === "too_many_pages" &&
 		error.status === 402;
 	return (

@@ -1,5 +1,5 @@
-import { Notice } from "@lidlift/ui/notice";
 import type { ReactNode } from "react";
+import { Notice } from "@lidlift/ui/notice";
 import { useOnline } from "@/lib/library/use-online";
 
 /** Goes above what was loaded before the connection went. */

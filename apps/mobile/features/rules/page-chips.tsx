@@ -1,8 +1,8 @@
-import type { Passage } from "@lidlift/core/shapes/rules";
-import { Chip } from "@lidlift/ui/chip";
-import { Text } from "@lidlift/ui/text";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Passage } from "@lidlift/core/rules/schemas";
+import { Chip } from "@lidlift/ui/chip";
+import { Text } from "@lidlift/ui/text";
 import { PageSheet } from "./page-sheet";
 
 interface PageChipsProps {

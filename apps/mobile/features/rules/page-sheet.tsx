@@ -1,12 +1,12 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Passage } from "@lidlift/core/shapes/rules";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Passage } from "@lidlift/core/rules/schemas";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
 import { api } from "@/lib/api";
 import { PassageText } from "./passage-text";
 import { Unloaded } from "./unloaded";

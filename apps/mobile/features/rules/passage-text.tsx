@@ -1,8 +1,8 @@
-import type { Passage } from "@lidlift/core/shapes/rules";
-import { cn } from "@lidlift/ui/lib/cn";
-import { Text } from "@lidlift/ui/text";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Passage } from "@lidlift/core/rules/schemas";
+import { cn } from "@lidlift/ui/lib/cn";
+import { Text } from "@lidlift/ui/text";
 
 interface PassageTextProps {
 	passage: Passage;

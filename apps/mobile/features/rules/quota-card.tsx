@@ -1,13 +1,13 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { tiers } from "@lidlift/core/limits";
 import { describeReset, isSpent } from "@lidlift/core/rules/quota";
-import type { Quota } from "@lidlift/core/shapes/rules";
+import type { Quota } from "@lidlift/core/rules/schemas";
 import { Card } from "@lidlift/ui/card";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 const MOST_CELLS = 20;
 

@@ -1,7 +1,7 @@
-import { useColors } from "@lidlift/ui/lib/theme";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { useColors } from "@lidlift/ui/lib/theme";
 
 /** An open rulebook with one passage marked. */
 export function RulebookArt(): ReactNode {

@@ -1,15 +1,15 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type {
-	Quota,
-	Rulebook,
-	RulesQuestion,
-} from "@lidlift/core/shapes/rules";
 import {
 	keepPreviousData,
 	useQuery,
 	type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type {
+	Quota,
+	Rulebook,
+	RulesQuestion,
+} from "@lidlift/core/rules/schemas";
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
 import { useMembership } from "../membership/use-membership";

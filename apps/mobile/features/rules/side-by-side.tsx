@@ -1,6 +1,6 @@
-import { useWide } from "@lidlift/ui/lib/use-wide";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useWide } from "@lidlift/ui/lib/use-wide";
 
 /** A narrow column beside the reading on a wide screen, and above it on a phone. */
 export function SideBySide({

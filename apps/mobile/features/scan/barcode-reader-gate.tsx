@@ -1,8 +1,8 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
-import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
 import { prepareBarcodeReader } from "./prepare-barcode-reader";
 
 /** Renders `children` once the barcode reader has loaded. A failed load is retried on reconnect. */

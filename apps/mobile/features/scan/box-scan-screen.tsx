@@ -1,5 +1,5 @@
-import { Screen } from "@lidlift/ui/screen";
 import type { ReactNode } from "react";
+import { Screen } from "@lidlift/ui/screen";
 import { MemberGate } from "@/features/membership/member-gate";
 import { BoxScanner } from "./box-scanner";
 

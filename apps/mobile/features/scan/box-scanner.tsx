@@ -1,12 +1,12 @@
-import { invalid } from "@lidlift/core/refusal";
-import { scanRoutes } from "@lidlift/core/routes/scans";
-import { Button } from "@lidlift/ui/button";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { Notice } from "@lidlift/ui/notice";
 import { useMutation } from "@tanstack/react-query";
 import type { CameraView } from "expo-camera";
 import { useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { invalid } from "@lidlift/core/http/api-error";
+import { scanRoutes } from "@lidlift/core/scan/routes";
+import { Button } from "@lidlift/ui/button";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { Notice } from "@lidlift/ui/notice";
 import { pickPhoto, shrinkPhoto } from "@/features/plays/photo/pick-photo";
 import { api } from "@/lib/api";
 import { openPlatform } from "@/lib/library/platform";

@@ -1,4 +1,4 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { listNames } from "@/features/shelf/statuses";
 
 /** What a scanner says of a game whose status is `current`, and whether adding it to `target` would be a duplicate. */

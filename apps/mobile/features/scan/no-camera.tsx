@@ -1,8 +1,8 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
-import { Button } from "@lidlift/ui/button";
-import { Notice } from "@lidlift/ui/notice";
 import type { ReactNode } from "react";
 import { Linking, Platform } from "react-native";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
+import { Button } from "@lidlift/ui/button";
+import { Notice } from "@lidlift/ui/notice";
 
 interface NoCameraProps {
 	status: ShelfStatus;

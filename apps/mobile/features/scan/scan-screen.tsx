@@ -1,10 +1,10 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import { Screen } from "@lidlift/ui/screen";
-import { SectionLabel } from "@lidlift/ui/section-label";
-import { Text } from "@lidlift/ui/text";
 import type { BarcodeSettings } from "expo-camera";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import { Screen } from "@lidlift/ui/screen";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
 import { GameRow } from "@/features/shelf/game-row";
 import { NamesakeNotice } from "@/features/shelf/namesake-notice";
 import { useAddGame } from "@/features/shelf/use-add-game";

@@ -1,5 +1,7 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
@@ -7,8 +9,6 @@ import { Notice } from "@lidlift/ui/notice";
 import { Sheet } from "@lidlift/ui/sheet";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { UnlistedGame } from "@/features/plays/log/unlisted-game";
 import { GameRow } from "@/features/shelf/game-row";
 import { GameSearch } from "@/features/shelf/game-search";

@@ -1,8 +1,8 @@
-import { barcode } from "@lidlift/core/shapes/barcode";
-import { Button } from "@lidlift/ui/button";
-import { TextField } from "@lidlift/ui/text-field";
 import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
+import { barcode } from "@lidlift/core/scan/schemas";
+import { Button } from "@lidlift/ui/button";
+import { TextField } from "@lidlift/ui/text-field";
 
 export function TypedBarcode({
 	onCode,

@@ -1,7 +1,7 @@
-import { isNotFound } from "@lidlift/core/refusal";
-import { scanRoutes } from "@lidlift/core/routes/scans";
-import type { Game } from "@lidlift/core/shapes/game";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import type { Game } from "@lidlift/core/games/schemas";
+import { isNotFound } from "@lidlift/core/http/api-error";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePull } from "@/lib/library/use-pull";

@@ -1,6 +1,6 @@
-import { barcode } from "@lidlift/core/shapes/barcode";
-import { haptic } from "@lidlift/ui/lib/haptics";
 import { useCallback, useRef } from "react";
+import { barcode } from "@lidlift/core/scan/schemas";
+import { haptic } from "@lidlift/ui/lib/haptics";
 
 const OUT_OF_SIGHT_MS = 5000;
 

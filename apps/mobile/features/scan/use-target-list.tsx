@@ -1,7 +1,7 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { ReactNode } from "react";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { viewFromParams } from "@lidlift/core/shelf/shelf-view";
 import { Segmented } from "@lidlift/ui/segmented";
-import type { ReactNode } from "react";
 import { statusOptions } from "@/features/shelf/statuses";
 import { useUrlParams } from "@/lib/use-url-params";
 

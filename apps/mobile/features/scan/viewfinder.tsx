@@ -1,10 +1,10 @@
-import { IconButton } from "@lidlift/ui/icon-button";
-import { cn } from "@lidlift/ui/lib/cn";
-import { Text } from "@lidlift/ui/text";
 import { CameraView, type CameraViewProps } from "expo-camera";
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode, type Ref } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { cn } from "@lidlift/ui/lib/cn";
+import { Text } from "@lidlift/ui/text";
 
 interface ViewfinderProps extends Pick<
 	CameraViewProps,

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { Linking } from "react-native";
 
 /** The credit that BoardGameGeek's terms ask for. An operator adds their logo here: see docs/catalog.md. */
 export function BggCredit(): ReactNode {

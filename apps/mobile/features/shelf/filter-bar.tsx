@@ -1,11 +1,11 @@
-import { gameFacts } from "@lidlift/core/shapes/game";
+import { useState, type ReactNode } from "react";
+import { gameFacts } from "@lidlift/core/games/schemas";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
 import { plural } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { useWide } from "@lidlift/ui/lib/use-wide";
-import { useState, type ReactNode } from "react";
 import { DifficultySheet } from "./filters/difficulty-sheet";
 import { NumberSheet } from "./filters/number-sheet";
 import { TagFilterSheet } from "./filters/tag-filter-sheet";

@@ -1,9 +1,9 @@
-import type { GameFacts as Facts } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import type { GameFacts as Facts } from "@lidlift/core/games/schemas";
 import { describeFacts } from "@lidlift/core/shelf/describe-facts";
 import { Box } from "@lidlift/ui/box";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 
 export function GameFacts({ game }: { game: Facts }): ReactNode {
 	const hasPlayers = game.minPlayers !== null || game.maxPlayers !== null;

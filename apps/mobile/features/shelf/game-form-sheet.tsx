@@ -1,12 +1,12 @@
-import type { GameFacts } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { GameFacts } from "@lidlift/core/games/schemas";
 import type { GameField } from "@lidlift/forms/game/game-values";
 import { useGameForm, type SaveGame } from "@lidlift/forms/game/use-game-form";
 import { Button } from "@lidlift/ui/button";
 import { useDiscardGuard } from "@lidlift/ui/discard-guard";
 import { Sheet } from "@lidlift/ui/sheet";
 import { TextField } from "@lidlift/ui/text-field";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 interface GameFormSheetProps {
 	title: string;

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { describeYear } from "@lidlift/core/shelf/describe-facts";
 import { Box } from "@lidlift/ui/box";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 
 interface GameNameProps {
 	name: string;

@@ -1,10 +1,10 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 import { GameFacts } from "./game-facts";
 import { GameName } from "./game-name";
 

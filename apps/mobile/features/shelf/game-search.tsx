@@ -1,13 +1,13 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
-import type { Game } from "@lidlift/core/shapes/game";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SearchField } from "@lidlift/ui/search-field";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { VirtualList } from "@lidlift/ui/virtual-list";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { BggCredit } from "./bgg-credit";
 import { GameRow } from "./game-row";
 import { LoadNotice } from "./load-notice";

@@ -1,10 +1,10 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { describeFacts } from "@lidlift/core/shelf/describe-facts";
 import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 import { GameName } from "./game-name";
 
 interface GameTileProps extends Omit<TouchableProps, "children" | "className"> {

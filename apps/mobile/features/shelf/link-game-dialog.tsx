@@ -1,15 +1,15 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import {
 	hasRatingConflict,
 	type RatingChoice,
 } from "@lidlift/core/games/merge-personal-data";
-import type { Game } from "@lidlift/core/shapes/game";
+import type { Game } from "@lidlift/core/games/schemas";
 import { Dialog } from "@lidlift/ui/dialog";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { Segmented } from "@lidlift/ui/segmented";
 import { Text } from "@lidlift/ui/text";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 

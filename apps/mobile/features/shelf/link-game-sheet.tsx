@@ -1,7 +1,7 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { useState, type ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
 import { GameSearch } from "./game-search";
 import { LinkGameDialog } from "./link-game-dialog";
 

@@ -1,7 +1,7 @@
+import type { ReactNode } from "react";
 import { NoConnection } from "@lidlift/sync/api-client";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import type { ReactNode } from "react";
 
 /** For a list that falls back on the device's own games when the catalog doesn't answer. */
 export function LoadNotice({

@@ -1,8 +1,8 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { useState, type ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { findLinkableGame } from "@lidlift/core/shelf/find-linkable-game";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import { useState, type ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { LinkGameDialog } from "./link-game-dialog";
 

@@ -1,4 +1,6 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { drawNext } from "@lidlift/core/shelf/draw-next";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
@@ -8,8 +10,6 @@ import { Rise } from "@lidlift/ui/rise";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { GameFacts } from "./game-facts";
 
 interface PickSheetProps<Item> {

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
 import { NoConnection } from "@lidlift/sync/api-client";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import type { ReactNode } from "react";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

@@ -1,4 +1,4 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 
 export const listNames = {
 	owned: "your shelf",

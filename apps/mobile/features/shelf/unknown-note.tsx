@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 /** Says how many games a filter left out for want of a value. */
 export function UnknownNote({

@@ -1,5 +1,5 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { toastFailure } from "@/lib/toast-failure";
 import { useShelve } from "./use-shelve";
 

@@ -1,5 +1,5 @@
-import { describeTimeSince, type Day } from "@lidlift/core/days";
 import dayjs from "dayjs";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
 import { useLibrary } from "@/lib/library/use-library";
 
 export interface Adder {

@@ -1,9 +1,9 @@
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import type { Game } from "@lidlift/core/shapes/game";
-import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
-import { byName } from "@lidlift/core/shelf/sorting";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import type { Game } from "@lidlift/core/games/schemas";
+import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
+import { byName } from "@lidlift/core/shelf/sorting";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSettled } from "@/lib/use-settled";

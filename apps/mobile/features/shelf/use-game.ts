@@ -1,9 +1,9 @@
-import { findCurrentGame } from "@lidlift/core/games/redirects";
-import { notFound } from "@lidlift/core/refusal";
-import { catalogRoutes } from "@lidlift/core/routes/catalog";
-import { id as idShape } from "@lidlift/core/shapes/fields";
-import type { Game } from "@lidlift/core/shapes/game";
 import { useQuery } from "@tanstack/react-query";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { id as idShape } from "@lidlift/core/field-schemas";
+import { findCurrentGame } from "@lidlift/core/games/redirects";
+import type { Game } from "@lidlift/core/games/schemas";
+import { notFound } from "@lidlift/core/http/api-error";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

@@ -1,7 +1,7 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { plural } from "@lidlift/core/words";
 import { showToast } from "@lidlift/ui/lib/toast";
-import type { Game } from "@lidlift/core/shapes/game";
 import { useEdit } from "@/lib/library/use-edit";
 import { toastFailure } from "@/lib/toast-failure";
 import { listNames, moveFrom } from "./statuses";

@@ -1,6 +1,6 @@
-import { refuseDuplicate } from "@lidlift/core/records/shelf-records";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
+import { refuseDuplicate } from "@lidlift/core/shelf/shelf-records";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useEdit } from "@/lib/library/use-edit";

@@ -1,12 +1,12 @@
-import { signInCode } from "@lidlift/core/routes/auth";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { signInCode } from "@lidlift/core/sign-in/routes";
 import { Button } from "@lidlift/ui/button";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { TextButton } from "@lidlift/ui/text-button";
 import { TextField } from "@lidlift/ui/text-field";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { signInWithCode } from "@/lib/session";
 import { Entrance } from "./entrance";
 import { clearPendingCode } from "./pending-code";

@@ -1,6 +1,6 @@
-import { Cover } from "@lidlift/ui/cover";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Cover } from "@lidlift/ui/cover";
 
 /** A wall of drawn boxes, as wide as its parent. */
 export function CoverWall({

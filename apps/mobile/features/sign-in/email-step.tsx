@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
-import type { ReactNode } from "react";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Entrance } from "./entrance";
 import { ProviderButton } from "./provider-button";

@@ -1,10 +1,10 @@
+import { useRef, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDocumentTitle } from "@lidlift/ui/lib/use-document-title";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Mark } from "@lidlift/ui/mark";
 import { Text } from "@lidlift/ui/text";
-import { useRef, type ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHideSplash } from "@/lib/use-hide-splash";
 import { CoverWall } from "./cover-wall";
 

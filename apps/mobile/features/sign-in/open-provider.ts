@@ -1,5 +1,5 @@
-import { APP_RETURN_URL } from "@lidlift/core/account/provider-return";
 import { openAuthSessionAsync } from "expo-web-browser";
+import { APP_RETURN_URL } from "@lidlift/core/sign-in/provider-return";
 import { adoptSession } from "@/lib/session";
 
 /** Signs in through the system's browser. Resolves to the error that the person came back with, if any. */

@@ -1,5 +1,5 @@
-import { signInLimits } from "@lidlift/core/account/sign-in-limits";
 import { z } from "zod";
+import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
 import { readStoredJson, writeStoredJson } from "@/lib/stored-json";
 
 const STORAGE_KEY = "pending-code";

@@ -1,11 +1,11 @@
-import { UNVERIFIED_ADDRESS } from "@lidlift/core/account/provider-return";
-import { authRoutes } from "@lidlift/core/routes/auth";
-import { pathOf } from "@lidlift/sync/api-client";
-import { Button } from "@lidlift/ui/button";
-import { FieldError } from "@lidlift/ui/field-error";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { UNVERIFIED_ADDRESS } from "@lidlift/core/sign-in/provider-return";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { pathOf } from "@lidlift/sync/api-client";
+import { Button } from "@lidlift/ui/button";
+import { FieldError } from "@lidlift/ui/field-error";
 import { api } from "@/lib/api";
 import { serverUrl } from "@/lib/server-url";
 import { openProvider } from "./open-provider";

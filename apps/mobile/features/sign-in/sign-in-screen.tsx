@@ -1,5 +1,5 @@
-import { useStore } from "@lidlift/ui/lib/store";
 import { useEffect, useState, type ReactNode } from "react";
+import { useStore } from "@lidlift/ui/lib/store";
 import { sessionState } from "@/lib/session/session-state";
 import { useExpiredSessionCleanup } from "@/lib/session/use-expired-session-cleanup";
 import { CodeStep } from "./code-step";

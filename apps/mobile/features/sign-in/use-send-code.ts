@@ -1,6 +1,6 @@
-import { invalid } from "@lidlift/core/refusal";
-import { authRoutes, email } from "@lidlift/core/routes/auth";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { invalid } from "@lidlift/core/http/api-error";
+import { authRoutes, email } from "@lidlift/core/sign-in/routes";
 import { api } from "@/lib/api";
 import { storePendingCode } from "./pending-code";
 

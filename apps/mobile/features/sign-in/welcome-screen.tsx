@@ -1,5 +1,5 @@
-import { TextButton } from "@lidlift/ui/text-button";
 import type { ReactNode } from "react";
+import { TextButton } from "@lidlift/ui/text-button";
 import { ProfileForm } from "@/features/account/profile-form";
 import { signOut } from "@/lib/session";
 import { Entrance } from "./entrance";

@@ -1,5 +1,5 @@
-import { describeDay, type Day } from "@lidlift/core/days";
 import dayjs from "dayjs";
+import { describeDay, type Day } from "@lidlift/core/days";
 
 /** "Today at 19:04". */
 export function describeMoment(time: number, today: Day): string {

@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeEdit, gameOf } from "@lidlift/sync/queue/describe-edit";
 import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { describeMoment } from "./describe-moment";
 

@@ -1,3 +1,5 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { plural } from "@lidlift/core/words";
 import type { RefusedEdit } from "@lidlift/sync/queue/backlog";
 import { describeEdit } from "@lidlift/sync/queue/describe-edit";
@@ -8,8 +10,6 @@ import { Dialog } from "@lidlift/ui/dialog";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { useReplica } from "@/lib/library/use-replica";
 import { EditRow } from "./edit-row";

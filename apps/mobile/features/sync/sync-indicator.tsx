@@ -1,10 +1,10 @@
+import { useEffect, useState, type ReactNode } from "react";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useEffect, useState, type ReactNode } from "react";
 import { useOnline } from "@/lib/library/use-online";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 

@@ -1,9 +1,9 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import type { Backlog, RefusedEdit } from "@lidlift/sync/queue/backlog";
 import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { EditRow } from "./edit-row";
 import { RefusedCard } from "./refused-card";

@@ -1,12 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
-import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useOnline } from "@/lib/library/use-online";
 import { usePull } from "@/lib/library/use-pull";
 import { useReplicaState } from "@/lib/library/use-replica";

@@ -1,6 +1,6 @@
-import { showToast } from "@lidlift/ui/lib/toast";
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { useReplica } from "@/lib/library/use-replica";
 
 /** Screens confirm an edit once it is queued. This retracts the confirmation when the server refuses the edit. */

@@ -1,7 +1,7 @@
+import { useState, type ReactNode } from "react";
 import { plural } from "@lidlift/core/words";
 import type { Backlog } from "@lidlift/sync/queue/backlog";
 import { Dialog } from "@lidlift/ui/dialog";
-import { useState, type ReactNode } from "react";
 import { usePlayDrafts } from "@/features/plays/log/use-play-drafts";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useWipeDevice } from "@/lib/library/use-wipe-device";

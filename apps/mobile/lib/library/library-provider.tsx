@@ -1,7 +1,7 @@
-import type { Profile } from "@lidlift/core/shapes/profile";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import { keepSynced } from "@lidlift/sync/keep-synced";
 import { createReplica, type Replica } from "@lidlift/sync/replica";
-import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { api } from "../api";
 import { batchNotifications } from "./batch-notifications";
 import { newId } from "./new-id";

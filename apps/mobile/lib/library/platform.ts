@@ -1,6 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Device } from "@lidlift/sync/device";
 import { oneAtATime } from "@lidlift/sync/one-at-a-time";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 
 export type Platform = Pick<Device, "storage" | "tabs" | "toUpload">;
 

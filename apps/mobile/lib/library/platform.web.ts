@@ -1,5 +1,5 @@
-import type { TabNews, Tabs } from "@lidlift/sync/device";
 import { createStore, delMany, getMany, keys, setMany } from "idb-keyval";
+import type { TabNews, Tabs } from "@lidlift/sync/device";
 import type { Platform } from "./platform";
 
 // Not AsyncStorage: in a browser that is localStorage, which holds about 5 MB.

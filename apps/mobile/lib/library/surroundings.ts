@@ -1,8 +1,8 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { Platform } from "react-native";
 import { NoConnection } from "@lidlift/sync/api-client";
 import type { Surroundings } from "@lidlift/sync/keep-synced";
 import type { Replica } from "@lidlift/sync/replica";
-import { focusManager, onlineManager } from "@tanstack/react-query";
-import { Platform } from "react-native";
 
 export const surroundings: Surroundings = {
 	isInFront: () => focusManager.isFocused(),

@@ -1,6 +1,6 @@
+import { createContext, use, useSyncExternalStore } from "react";
 import type { Replica } from "@lidlift/sync/replica";
 import type { ReplicaState } from "@lidlift/sync/replica-state";
-import { createContext, use, useSyncExternalStore } from "react";
 
 export const ReplicaContext = createContext<Replica | null>(null);
 

@@ -1,6 +1,6 @@
+import { useMemo } from "react";
 import { isPaused } from "@lidlift/sync/keep-synced";
 import { playIdOf } from "@lidlift/sync/queue/subjects";
-import { useMemo } from "react";
 import { useReplicaState } from "./use-replica";
 
 interface SyncStatus {

@@ -1,8 +1,8 @@
-import type { Profile } from "@lidlift/core/shapes/profile";
-import { createStore } from "@lidlift/ui/lib/store";
-import { dismissToast } from "@lidlift/ui/lib/toast";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { createStore } from "@lidlift/ui/lib/store";
+import { dismissToast } from "@lidlift/ui/lib/toast";
 import { queryClient } from "../query-client";
 import { tokenStore } from "./token-store";
 

@@ -1,7 +1,7 @@
+import { useEffect } from "react";
 import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
 import { useStore } from "@lidlift/ui/lib/store";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { useEffect } from "react";
 import { api } from "../api";
 import { deleteSavedFiles } from "../files/save-file";
 import { openPlatform } from "../library/platform";

@@ -1,9 +1,4 @@
-import type { Billing } from "@lidlift/core/billing";
-import {
-	createFakeServer,
-	type FakeServer,
-} from "@lidlift/test/fake-server/fake-server";
-import { dismissToast } from "@lidlift/ui/lib/toast";
+import path from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import {
@@ -16,7 +11,12 @@ import {
 import axios from "axios";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import path from "node:path";
+import type { Billing } from "@lidlift/core/membership/billing";
+import {
+	createFakeServer,
+	type FakeServer,
+} from "@lidlift/test/fake-server/fake-server";
+import { dismissToast } from "@lidlift/ui/lib/toast";
 import { BillingContext } from "@/lib/billing";
 import { queryClient } from "@/lib/query-client";
 import { sessionState, setSession } from "@/lib/session/session-state";

@@ -1,4 +1,4 @@
-import { readStarterCatalog } from "@lidlift/api/services/catalog/starter/read-starter-catalog";
+import { readStarterCatalog } from "@lidlift/api/features/catalog/starter/read-starter-catalog";
 import { addToDay } from "@lidlift/core/days";
 import type {
 	BggCopy,

@@ -1,5 +1,5 @@
-import type { SettingsSource } from "@lidlift/env/settings";
 import express from "express";
+import type { SettingsSource } from "@lidlift/env/settings";
 import { listenLocally } from "../listen-locally";
 import {
 	answerCall,

@@ -1,6 +1,6 @@
-import { simpleParser } from "mailparser";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
+import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 export interface Mail {

@@ -1,4 +1,4 @@
-import type { GameFacts } from "@lidlift/core/shapes/game";
+import type { GameFacts } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
 
 export type CatalogGame = GameFacts & { id: string };

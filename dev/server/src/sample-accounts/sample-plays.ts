@@ -1,7 +1,7 @@
+import { randomUUID } from "node:crypto";
+import dayjs from "dayjs";
 import { addToDay, today, type Day } from "@lidlift/core/days";
 import type { NewPlay } from "@lidlift/core/plays/rounds";
-import dayjs from "dayjs";
-import { randomUUID } from "node:crypto";
 import type { Dice } from "./dice";
 import type { SampleCatalog } from "./sample-catalog";
 import type { SamplePerson } from "./sample-people";

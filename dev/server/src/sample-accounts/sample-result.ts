@@ -1,7 +1,7 @@
-import { proposeWinners } from "@lidlift/core/plays/results";
-import { buildSeat } from "@lidlift/core/records/seats";
-import type { Play } from "@lidlift/core/shapes/play";
 import { randomUUID } from "node:crypto";
+import { buildSeat } from "@lidlift/core/plays/participant-records";
+import { proposeWinners } from "@lidlift/core/plays/results";
+import type { Play } from "@lidlift/core/plays/schemas";
 import type { Dice } from "./dice";
 import type { ScoreSheet } from "./score-sheets";
 

@@ -1,8 +1,8 @@
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { ApiClient } from "@lidlift/sync/api-client";
 import { arrayBuffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { ApiClient } from "@lidlift/sync/api-client";
 import { saltmarshGuild } from "./saltmarsh-guild";
 
 function getFontSize(paragraph: string): number {

@@ -1,6 +1,6 @@
-import type { ShelfAddition } from "@lidlift/core/records/shelf-records";
-import type { PersonalGameData } from "@lidlift/core/shapes/shelf";
 import dayjs from "dayjs";
+import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
+import type { ShelfAddition } from "@lidlift/core/shelf/shelf-records";
 import type { Dice } from "./dice";
 import type { CatalogGame, SampleCatalog } from "./sample-catalog";
 import type { SamplePerson } from "./sample-people";

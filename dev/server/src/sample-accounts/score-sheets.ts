@@ -1,4 +1,4 @@
-import { PLAIN_SCORE, type PlayRule } from "@lidlift/core/shapes/play";
+import { PLAIN_SCORE, type PlayRule } from "@lidlift/core/plays/schemas";
 
 export interface ScoreSheet {
 	/** As the starter catalog spells it. */

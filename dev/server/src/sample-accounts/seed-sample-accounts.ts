@@ -1,7 +1,7 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import type { Database } from "@lidlift/db/database";
 import { signUp, type SignedInPerson } from "../sign-up";
 import { createDice } from "./dice";

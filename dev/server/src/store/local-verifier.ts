@@ -1,4 +1,4 @@
-import type { PurchaseVerifier } from "@lidlift/api/services/membership/purchase-verifier";
+import type { PurchaseVerifier } from "@lidlift/api/features/membership/purchase-verifier";
 import { readReceipt } from "./local-receipt";
 
 /** Accepts the receipts of the dev app's local store. */

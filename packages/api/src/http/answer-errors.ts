@@ -1,22 +1,22 @@
-import { invalid, Refusal } from "@lidlift/core/refusal";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
-import { isConflict } from "../services/edits/retry-conflicts";
+import { ApiError, invalid } from "@lidlift/core/http/api-error";
+import { isConflict } from "../features/edits/retry-conflicts";
 import { isDatabaseOutage } from "./is-database-outage";
 
-function toRefusal(error: unknown, log: Logger): Refusal {
-	if (error instanceof Refusal) return error;
+function toRefusal(error: unknown, log: Logger): ApiError {
+	if (error instanceof ApiError) return error;
 	if (error instanceof URIError) return invalid("That address is not valid");
 	if (isConflict(error) || isDatabaseOutage(error)) {
 		log.warn({ err: error }, "request interrupted");
-		return new Refusal(
+		return new ApiError(
 			503,
 			"unavailable",
 			"Lidlift can't answer right now. Try again in a moment.",
 		);
 	}
 	log.error({ err: error }, "request failed");
-	return new Refusal(
+	return new ApiError(
 		500,
 		"unavailable",
 		"Something went wrong on our side. Try again.",

@@ -1,9 +1,9 @@
-import { invalid } from "@lidlift/core/refusal";
-import { editHeaders } from "@lidlift/core/routes/headers";
-import { id } from "@lidlift/core/shapes/fields";
 import type { Request } from "express";
 import { z } from "zod";
-import type { EditMarks } from "../services/edits/apply-once";
+import { id } from "@lidlift/core/field-schemas";
+import { invalid } from "@lidlift/core/http/api-error";
+import { editHeaders } from "@lidlift/core/http/headers";
+import type { EditMarks } from "../features/edits/apply-once";
 
 export const editHeaderSchema = z
 	.object({

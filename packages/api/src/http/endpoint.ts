@@ -1,16 +1,16 @@
+import type { Request, Response } from "express";
 import type {
 	CheckedInput,
 	Route,
 	RouteResponse,
-} from "@lidlift/core/routes/define-route";
-import type { Profile } from "@lidlift/core/shapes/profile";
+} from "@lidlift/core/http/define-route";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { Request, Response } from "express";
 import type { Context } from "../context";
-import type { Session } from "../services/auth/session";
-import type { Edit } from "../services/edits/apply-once";
-import type { UploadedFile } from "./read-body";
+import type { Edit } from "../features/edits/apply-once";
+import type { Session } from "../features/sign-in/session";
 import type { RawReply } from "./raw-reply";
+import type { UploadedFile } from "./read-body";
 
 type Caller<R extends Route> = R extends { access: "public" }
 	? unknown

@@ -1,17 +1,3 @@
-import type { Route } from "@lidlift/core/routes/define-route";
-import { routeTable } from "@lidlift/core/routes/route-table";
-import { nothing } from "@lidlift/core/shapes/fields";
-import { friendship } from "@lidlift/core/shapes/friends";
-import { game } from "@lidlift/core/shapes/game";
-import { household } from "@lidlift/core/shapes/household";
-import { importJob } from "@lidlift/core/shapes/import-job";
-import { importPreview } from "@lidlift/core/shapes/import-preview";
-import { membership } from "@lidlift/core/shapes/membership";
-import { participant, play } from "@lidlift/core/shapes/play";
-import { profile, publicProfile } from "@lidlift/core/shapes/profile";
-import { refusalBody } from "@lidlift/core/shapes/refusal-body";
-import { passage, rulebook } from "@lidlift/core/shapes/rules";
-import { shelfItem } from "@lidlift/core/shapes/shelf";
 import { z } from "zod";
 import {
 	createDocument,
@@ -21,6 +7,20 @@ import {
 	type ZodOpenApiRequestBodyObject,
 	type ZodOpenApiResponsesObject,
 } from "zod-openapi";
+import { nothing } from "@lidlift/core/field-schemas";
+import { friendship } from "@lidlift/core/friends/schemas";
+import { game } from "@lidlift/core/games/schemas";
+import { household } from "@lidlift/core/household/schemas";
+import type { Route } from "@lidlift/core/http/define-route";
+import { errorBody } from "@lidlift/core/http/error-body";
+import { importJob } from "@lidlift/core/imports/job-schemas";
+import { importPreview } from "@lidlift/core/imports/preview-schemas";
+import { membership } from "@lidlift/core/membership/schemas";
+import { participant, play } from "@lidlift/core/plays/schemas";
+import { profile, publicProfile } from "@lidlift/core/profile/schemas";
+import { routeTable } from "@lidlift/core/route-table";
+import { passage, rulebook } from "@lidlift/core/rules/schemas";
+import { shelfItem } from "@lidlift/core/shelf/schemas";
 import { editHeaderSchema } from "./edit-headers";
 
 const NAMED_SCHEMAS = {
@@ -35,7 +35,7 @@ const NAMED_SCHEMAS = {
 	PlayParticipant: participant,
 	Profile: profile,
 	PublicProfile: publicProfile,
-	Refusal: refusalBody,
+	ApiError: errorBody,
 	Rulebook: rulebook,
 	ShelfItem: shelfItem,
 };
@@ -91,7 +91,7 @@ function describeOperation(
 			...describeSuccess(route),
 			default: {
 				description: "A refusal (4xx) or a server error (5xx)",
-				content: { "application/json": { schema: refusalBody } },
+				content: { "application/json": { schema: errorBody } },
 			},
 		},
 	};

@@ -1,6 +1,6 @@
-import type { Response } from "express";
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import type { Response } from "express";
 
 /** A body that is ready to send: a file, or JSON that PostgreSQL has already written. */
 export class RawReply {

@@ -1,14 +1,14 @@
-import { limits } from "@lidlift/core/limits";
-import { invalid, Refusal } from "@lidlift/core/refusal";
-import type { Route } from "@lidlift/core/routes/define-route";
-import { tooLarge } from "@lidlift/core/too-large";
+import { tmpdir } from "node:os";
 import express, {
 	type Request,
 	type RequestHandler,
 	type Response,
 } from "express";
 import multer from "multer";
-import { tmpdir } from "node:os";
+import { ApiError, invalid } from "@lidlift/core/http/api-error";
+import type { Route } from "@lidlift/core/http/define-route";
+import { tooLarge } from "@lidlift/core/http/too-large";
+import { limits } from "@lidlift/core/limits";
 
 /** A temporary file, which is deleted once the request is answered. */
 export type UploadedFile = Pick<
@@ -44,7 +44,7 @@ async function readJsonBody(
 	// The parser skips other media types, so a PATCH would succeed without applying its fields.
 	const isEmpty = request.get("Content-Length") === "0";
 	if (!isEmpty && request.is("json") === false) {
-		throw new Refusal(
+		throw new ApiError(
 			415,
 			"unsupported_type",
 			"Send the request as JSON, with Content-Type: application/json",

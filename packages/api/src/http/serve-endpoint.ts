@@ -1,11 +1,11 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { checkInput } from "@lidlift/core/routes/check-input";
-import type { Request, RequestHandler, Response } from "express";
 import { rm } from "node:fs/promises";
+import type { Request, RequestHandler, Response } from "express";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { checkInput } from "@lidlift/core/http/check-input";
 import type { Context } from "../context";
-import { identify } from "../services/auth/identify";
-import { applyOnce } from "../services/edits/apply-once";
-import { retryConflicts } from "../services/edits/retry-conflicts";
+import { applyOnce } from "../features/edits/apply-once";
+import { retryConflicts } from "../features/edits/retry-conflicts";
+import { identify } from "../features/sign-in/identify";
 import { readEditHeaders } from "./edit-headers";
 import type { Endpoint } from "./endpoint";
 import { RawReply } from "./raw-reply";
@@ -24,7 +24,7 @@ async function handleRequest(
 			: await identify(context, request, response);
 	const viewer = session?.profile;
 	if (!route.access && !viewer)
-		throw new Refusal(403, "no_profile", "Choose your name and handle first");
+		throw new ApiError(403, "no_profile", "Choose your name and handle first");
 
 	await readBody(route, request, response);
 	const call = {

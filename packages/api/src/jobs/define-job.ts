@@ -1,6 +1,6 @@
-import type { Database } from "@lidlift/db/database";
 import type { Queue, SendOptions } from "pg-boss";
 import { QueryTypes } from "sequelize";
+import type { Database } from "@lidlift/db/database";
 import type { Context } from "../context";
 
 /** Background work. It is started again after a crash, so `run` must be safe to repeat. */

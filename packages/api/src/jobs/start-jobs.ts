@@ -1,9 +1,9 @@
 import type { Context } from "../context";
-import { catalogJobs } from "../services/catalog/catalog-jobs";
-import { pruneAppliedEditsJob } from "../services/edits/prune-applied-edits";
-import { importJobs } from "../services/imports/import-jobs";
-import { followRenewals } from "../services/membership/follow-renewals";
-import { rulesJobs } from "../services/rules/rules-jobs";
+import { catalogJobs } from "../features/bgg/catalog-jobs";
+import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
+import { importJobs } from "../features/imports/import-jobs";
+import { followRenewals } from "../features/membership/follow-renewals";
+import { rulesJobs } from "../features/rules/rules-jobs";
 
 export async function startJobs(context: Context): Promise<void> {
 	const { boss, log } = context;

@@ -1,12 +1,12 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 
 /** Dynamic imports, so that a worker thread loads only the module of its own pool. */
 const taskModules = {
-	bggReplies: () => import("../services/bgg/xml/read-reply"),
-	importFiles: () => import("../services/imports/files/file-tasks"),
-	ocr: () => import("../services/box-scan/read-box"),
-	pdf: () => import("../services/rules/pdf/pdf-tasks"),
-	ranking: () => import("../services/rules/search/rank-chunks"),
+	bggReplies: () => import("../features/bgg/xml/read-reply"),
+	importFiles: () => import("../features/imports/files/file-tasks"),
+	ocr: () => import("../features/scan/box/read-box"),
+	pdf: () => import("../features/rules/pdf/pdf-tasks"),
+	ranking: () => import("../features/rules/search/rank-chunks"),
 };
 
 export type TaskModuleName = keyof typeof taskModules;
@@ -22,8 +22,8 @@ export interface TaskRequest {
 
 export interface TaskResult {
 	value?: unknown;
-	/** Structured cloning drops the class and fields of a thrown error, so a Refusal is returned as its arguments. */
-	refusal?: ConstructorParameters<typeof Refusal>;
+	/** Structured cloning drops the class and fields of a thrown error, so an ApiError is returned as its arguments. */
+	refusal?: ConstructorParameters<typeof ApiError>;
 }
 
 export default async function runTask({
@@ -35,7 +35,7 @@ export default async function runTask({
 	try {
 		return { value: await task(input) };
 	} catch (error) {
-		if (!(error instanceof Refusal)) throw error;
+		if (!(error instanceof ApiError)) throw error;
 		return { refusal: [error.status, error.code, error.message] };
 	}
 }

@@ -1,5 +1,5 @@
-import { Refusal } from "@lidlift/core/refusal";
 import { Piscina } from "piscina";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { oncePerServer, type Context } from "../context";
 import type {
 	TaskModule,
@@ -58,7 +58,7 @@ export function createThreadPool<ModuleName extends TaskModuleName>(
 			{ moduleName, taskName, input },
 			{ signal },
 		);
-		if (refusal) throw new Refusal(...refusal);
+		if (refusal) throw new ApiError(...refusal);
 		return value as never;
 	};
 }

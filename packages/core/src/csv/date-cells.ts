@@ -1,6 +1,6 @@
 import { addToDay, type Day } from "../days";
+import { day } from "../field-schemas";
 import { foldName } from "../names";
-import { day } from "../shapes/fields";
 
 /** The two differ only where the text does not say which number is the month. */
 export interface DateReadings {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instant } from "../shapes/fields";
+import { instant } from "../field-schemas";
 
 const timestampWithOffset = z.iso.datetime({ offset: true });
 

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
+import { invalid } from "../http/api-error";
 import { limits } from "../limits";
-import { invalid } from "../refusal";
 import { formatCount } from "../words";
 import { tidyCsv, tooManyRows } from "./tidy-csv";
 

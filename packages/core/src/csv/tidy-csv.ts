@@ -1,12 +1,12 @@
+import { ApiError } from "../http/api-error";
 import { limits } from "../limits";
-import { Refusal } from "../refusal";
 import { formatCount } from "../words";
 
 // A spreadsheet may write all of its million rows, though most are empty.
 const MOST_LINES = 2 * limits.importRows;
 
-export function tooManyRows(): Refusal {
-	return new Refusal(
+export function tooManyRows(): ApiError {
+	return new ApiError(
 		413,
 		"too_large",
 		`A file can have at most ${formatCount(limits.importRows)} rows`,

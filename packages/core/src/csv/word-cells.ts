@@ -1,5 +1,5 @@
 import { nameKey } from "../names";
-import type { ShelfStatus } from "../shapes/shelf";
+import type { ShelfStatus } from "../shelf/schemas";
 import { parseDecimal } from "./number-cells";
 
 const NOTHING = /^([-–—?]*|#?n\/a|null|nan|tbd|unknown|unrated|not rated)$/i;

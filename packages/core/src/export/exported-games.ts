@@ -1,6 +1,6 @@
+import type { Game } from "../games/schemas";
 import type { Library } from "../library";
-import type { Game } from "../shapes/game";
-import type { ShelfEntry } from "../shapes/shelf";
+import type { ShelfEntry } from "../shelf/schemas";
 import { byName } from "../shelf/sorting";
 import type { ExportedGame, NamedGame } from "./format";
 

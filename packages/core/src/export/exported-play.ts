@@ -1,8 +1,8 @@
 import type { Library } from "../library";
 import { hasResult, placesOf } from "../plays/results";
+import type { Participant, Play } from "../plays/schemas";
 import { scoreIn } from "../plays/scores";
 import { profilePlayer, seatName } from "../plays/seats";
-import type { Participant, Play } from "../shapes/play";
 import { toNamedGame } from "./exported-games";
 import type { ExportedPlay, ExportedPlayer, NamedGame } from "./format";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { gameFacts } from "../shapes/game";
-import { playRule } from "../shapes/play";
-import { shelfStatus } from "../shapes/shelf";
+import { gameFacts } from "../games/schemas";
+import { playRule } from "../plays/schemas";
+import { shelfStatus } from "../shelf/schemas";
 
 export const FORMAT_NAME = "lidlift";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { invalid } from "../refusal";
-import type { PublicProfile } from "../shapes/profile";
+import { invalid } from "../http/api-error";
+import type { PublicProfile } from "../profile/schemas";
 import {
 	exportedData,
 	FORMAT_NAME,

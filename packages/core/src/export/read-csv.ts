@@ -1,7 +1,7 @@
 import { parseDecimal } from "../csv/number-cells";
 import type { CsvTable } from "../csv/read-table";
-import { PLAIN_SCORE, playRule } from "../shapes/play";
-import { shelfStatus } from "../shapes/shelf";
+import { PLAIN_SCORE, playRule } from "../plays/schemas";
+import { shelfStatus } from "../shelf/schemas";
 import { splitList } from "./cells";
 import type {
 	ExportedData,

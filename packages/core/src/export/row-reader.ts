@@ -4,10 +4,10 @@ import { parseTimestamp } from "../csv/parse-timestamp";
 import { rowsBelow, type CsvRow, type CsvTable } from "../csv/read-table";
 import { parseFlag } from "../csv/word-cells";
 import type { Day } from "../days";
+import { invalid } from "../http/api-error";
+import type { Mapping } from "../imports/mapping-schemas";
 import { surveyDates } from "../imports/sheet/survey-dates";
 import { nameKey } from "../names";
-import { invalid } from "../refusal";
-import type { Mapping } from "../shapes/import-mapping";
 import { splitList, unescapeFormula } from "./cells";
 
 type DateOrder = Mapping["dateOrder"];
@@ -20,7 +20,7 @@ function parseDay(cell: string, dateOrder: DateOrder): Day | null {
 	return readings.dayFirst === readings.monthFirst ? readings.dayFirst : null;
 }
 
-/** Reads one row of an exported CSV, which a spreadsheet may have reformatted. An invalid cell throws a Refusal with its row and heading. */
+/** Reads one row of an exported CSV, which a spreadsheet may have reformatted. An invalid cell throws an ApiError with its row and heading. */
 export class RowReader<Heading extends string> {
 	constructor(
 		private readonly row: CsvRow,

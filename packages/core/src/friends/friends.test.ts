@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { buildManualGame } from "../records/game-records";
-import { buildPlay } from "../records/play-records";
+import { buildManualGame } from "../games/game-records";
+import { buildPlay } from "../plays/play-records";
 import {
 	filterOverlapGames,
 	parseFriendShelfView,

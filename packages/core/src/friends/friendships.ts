@@ -1,5 +1,5 @@
-import { notFound, Refusal } from "../refusal";
-import type { Friendship } from "../shapes/friends";
+import { ApiError, notFound } from "../http/api-error";
+import type { Friendship } from "./schemas";
 
 export const PEOPLE_PER_SEARCH = 8;
 
@@ -9,16 +9,20 @@ export function handlePrefix(typed: string): string | null {
 	return prefix.length < 2 ? null : prefix;
 }
 
-export function unknownHandle(handle: string): Refusal {
-	return new Refusal(404, "not_found", `Nobody has the handle @${handle}`);
+export function unknownHandle(handle: string): ApiError {
+	return new ApiError(404, "not_found", `Nobody has the handle @${handle}`);
 }
 
-export function notFriends(): Refusal {
-	return new Refusal(403, "not_friends", "You're not friends with this person");
+export function notFriends(): ApiError {
+	return new ApiError(
+		403,
+		"not_friends",
+		"You're not friends with this person",
+	);
 }
 
-export function nothingToOffer(guestName: string): Refusal {
-	return new Refusal(
+export function nothingToOffer(guestName: string): ApiError {
+	return new ApiError(
 		409,
 		"nothing_to_offer",
 		`${guestName} has no plays left to offer`,
@@ -32,12 +36,12 @@ export function afterRequest(
 	addresseeId: string,
 ): Omit<Friendship, "id"> {
 	if (requesterId === addresseeId)
-		throw new Refusal(400, "own_handle", "That's your own handle");
+		throw new ApiError(400, "own_handle", "That's your own handle");
 	if (existing?.state === "accepted")
-		throw new Refusal(409, "already_friends", "You're already friends");
+		throw new ApiError(409, "already_friends", "You're already friends");
 	const askedBefore = existing?.requesterId === requesterId;
 	if (existing?.state === "declined" && askedBefore) {
-		throw new Refusal(
+		throw new ApiError(
 			403,
 			"declined",
 			"You can't ask this person again. They can send you a request.",

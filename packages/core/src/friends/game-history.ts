@@ -1,6 +1,6 @@
+import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import { tallyPlays, type PlayTally } from "../shelf/play-tallies";
-import type { Game } from "../shapes/game";
 import { indexGames } from "./same-game";
 
 /** The viewer's own data about a game. */

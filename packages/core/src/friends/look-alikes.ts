@@ -1,8 +1,8 @@
 import type { Library } from "../library";
 import { foldName } from "../names";
 import { sittingId } from "../plays/rounds";
-import type { Participant, Play } from "../shapes/play";
-import type { PublicProfile } from "../shapes/profile";
+import type { Participant, Play } from "../plays/schemas";
+import type { PublicProfile } from "../profile/schemas";
 import { isSameGame } from "./same-game";
 
 interface Names {

@@ -1,8 +1,8 @@
 import { compareText } from "../names";
-import { uniteTags } from "../records/tags";
-import type { OwnedGame } from "../shapes/friends";
 import { sortKeyOf } from "../shelf/name-keys";
+import { uniteTags } from "../shelf/tags";
 import { indexGames } from "./same-game";
+import type { OwnedGame } from "./schemas";
 import { fillUnknownFacts } from "./shelf-copies";
 
 /** In drawing order, left to right. */

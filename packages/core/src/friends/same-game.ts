@@ -1,4 +1,4 @@
-import type { Game } from "../shapes/game";
+import type { Game } from "../games/schemas";
 import { nameKeyOf } from "../shelf/name-keys";
 
 /** Ids decide where there are any. A name counts only for a manual game, as the catalog has true namesakes. */

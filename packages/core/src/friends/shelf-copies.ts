@@ -1,7 +1,7 @@
+import type { Game } from "../games/schemas";
 import type { Library } from "../library";
-import type { OwnedGame } from "../shapes/friends";
-import type { Game } from "../shapes/game";
-import type { ShelfStatus } from "../shapes/shelf";
+import type { ShelfStatus } from "../shelf/schemas";
+import type { OwnedGame } from "./schemas";
 
 /** The viewer's games with this `status`, in the shape that the server gives for a friend's shelf. */
 export function listShelfCopies(

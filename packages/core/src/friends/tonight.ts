@@ -1,11 +1,11 @@
 import { addToDay, type Day } from "../days";
+import type { Game } from "../games/schemas";
 import { compareText } from "../names";
-import type { OwnedGame } from "../shapes/friends";
-import type { Game } from "../shapes/game";
 import { applyFilters, type Filters } from "../shelf/filters";
 import { byName } from "../shelf/sorting";
 import type { GameHistory, GameHistoryLookup } from "./game-history";
 import { indexGames } from "./same-game";
+import type { OwnedGame } from "./schemas";
 import { fillUnknownFacts } from "./shelf-copies";
 
 export interface OwnerShelf {

@@ -1,6 +1,6 @@
 import { indexGames } from "../friends/same-game";
-import type { Game, GameFacts } from "../shapes/game";
 import type { GameRedirects } from "./redirects";
+import type { Game, GameFacts } from "./schemas";
 
 export interface DuplicateGame {
 	duplicate: Game;

@@ -1,8 +1,8 @@
+import { notYourGame } from "../edits/errors";
 import type { Library } from "../library";
-import { notYourGame } from "../records/refusals";
-import type { Game } from "../shapes/game";
-import type { Profile } from "../shapes/profile";
-import { shelfIdOf } from "../shelf-id";
+import type { Profile } from "../profile/schemas";
+import { getShelfId } from "../profile/shelf-id";
+import type { Game } from "./schemas";
 
 /** Whose records an edit or link of a manual game may change. It never extends past the editor's household. */
 export interface GameEditScope {
@@ -30,7 +30,7 @@ export function planGameEdit(
 	editor: Profile,
 	memberIds: readonly string[],
 ): GameEditPlan {
-	const shelfId = shelfIdOf(editor);
+	const shelfId = getShelfId(editor);
 	const userIds = makerId ? [makerId, ...referrerIds] : referrerIds;
 	const profileIds = memberIds.filter(
 		(id) => userIds.includes(shelfId) || userIds.includes(id),

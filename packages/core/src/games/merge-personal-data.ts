@@ -1,4 +1,4 @@
-import type { PersonalGameData } from "../shapes/shelf";
+import type { PersonalGameData } from "../shelf/schemas";
 
 export const RATING_CHOICES = ["manual", "catalog"] as const;
 export type RatingChoice = (typeof RATING_CHOICES)[number];

@@ -1,6 +1,6 @@
 import type { Library } from "../library";
-import type { Game } from "../shapes/game";
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
+import type { Game } from "./schemas";
 
 /** Maps the id of a manual game that was linked, merged or copied to the id of its replacement. Never chained. */
 export type GameRedirects = Record<string, string>;

@@ -1,12 +1,12 @@
+import { mergeStamps, type Stamps } from "../edits/field-timestamps";
 import {
 	mergeTrackedItems,
 	type TrackedItem,
-} from "../households/tracked-items";
-import { byGameId } from "../library-of-parts";
-import { refuseOverlongNote } from "../records/game-records";
-import { mergeStamps, type Stamps } from "../records/ledger";
-import type { PersonalGameData } from "../shapes/shelf";
+} from "../household/tracked-items";
+import type { PersonalGameData } from "../shelf/schemas";
+import { byGameId } from "../sync/library-of-parts";
 import type { GameEditScope } from "./edit-scope";
+import { refuseOverlongNote } from "./game-records";
 import { mergePersonalData, type RatingChoice } from "./merge-personal-data";
 import type { GameRedirects } from "./redirects";
 

@@ -1,8 +1,4 @@
-import {
-	REPEATABLE_FIELDS,
-	type Field,
-	type Mapping,
-} from "../shapes/import-mapping";
+import { REPEATABLE_FIELDS, type Field, type Mapping } from "./mapping-schemas";
 
 /** Maps the column at `columnIndex` to `field`. A non-repeatable field is removed from its previous column. */
 export function assignField(

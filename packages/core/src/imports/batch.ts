@@ -1,6 +1,6 @@
-import type { GameFacts } from "../shapes/game";
-import type { Play } from "../shapes/play";
-import type { ShelfStatus } from "../shapes/shelf";
+import type { GameFacts } from "../games/schemas";
+import type { Play } from "../plays/schemas";
+import type { ShelfStatus } from "../shelf/schemas";
 
 /** A game as a source names it. Rows and plays of one game may share the object or repeat it. */
 export interface SourceGame extends Partial<GameFacts> {

@@ -1,5 +1,5 @@
+import { tooLarge } from "../http/too-large";
 import { limits } from "../limits";
-import { tooLarge } from "../too-large";
 
 export const FILE_LIMITS = {
 	text: { label: "An import file", maxBytes: limits.importBytes },

@@ -1,6 +1,6 @@
 import type { Day } from "../days";
 import { foldName } from "../names";
-import type { Play } from "../shapes/play";
+import type { Play } from "./schemas";
 import { playerKey } from "./seats";
 
 export interface Guest {

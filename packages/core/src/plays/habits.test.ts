@@ -1,5 +1,4 @@
 import { expect, test } from "vitest";
-import { buildPlay, type PlayInput } from "../records/play-records";
 import { guestsOf, suggestByName } from "./guests";
 import {
 	lastLineUp,
@@ -7,6 +6,7 @@ import {
 	listPastPlaces,
 	usualSheet,
 } from "./habits";
+import { buildPlay, type PlayInput } from "./play-records";
 import { anotherRound, roundsOf } from "./rounds";
 import { seatName, type Player } from "./seats";
 

@@ -1,7 +1,7 @@
 import type { Library } from "../library";
-import { PLAIN_SCORE, type Play } from "../shapes/play";
-import { groupPlaces } from "../stats/place-stats";
-import { type Player, playerKey, profilePlayer, reseat } from "./seats";
+import { groupPlaces } from "./place-stats";
+import { PLAIN_SCORE, type Play } from "./schemas";
+import { playerKey, profilePlayer, reseat, type Player } from "./seats";
 
 // Each function takes plays newest first, as a Library holds them.
 

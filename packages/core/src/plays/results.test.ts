@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
-import { buildSeat } from "../records/seats";
-import type { PlayRule } from "../shapes/play";
+import { buildSeat } from "./participant-records";
 import {
 	hasResult,
 	isTie,
@@ -8,6 +7,7 @@ import {
 	placesOf,
 	proposeWinners,
 } from "./results";
+import type { PlayRule } from "./schemas";
 
 /** Seats "a", "b", … with the winners that the rule proposes, unless they are given. */
 function scored(

@@ -1,5 +1,5 @@
-import type { Participant, Play, PlayRule } from "../shapes/play";
-import { type ScoredSeat, type Side, sidesOf } from "./sides";
+import type { Participant, Play, PlayRule } from "./schemas";
+import { sidesOf, type ScoredSeat, type Side } from "./sides";
 
 export type Outcome = "win" | "loss";
 

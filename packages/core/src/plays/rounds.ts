@@ -1,9 +1,9 @@
 import type { Day } from "../days";
+import type { RouteInput } from "../http/define-route";
 import type { Library } from "../library";
 import { compareText } from "../names";
-import type { RouteInput } from "../routes/define-route";
-import type { playRoutes } from "../routes/plays";
-import type { Play } from "../shapes/play";
+import type { playRoutes } from "./routes";
+import type { Play } from "./schemas";
 import { reseat } from "./seats";
 
 export type NewPlay = RouteInput<typeof playRoutes.createPlay>["body"] & {

@@ -1,4 +1,4 @@
-import type { Participant } from "../shapes/play";
+import type { Participant } from "./schemas";
 
 export type CategoryScores = Participant["categoryScores"];
 

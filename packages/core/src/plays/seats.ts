@@ -1,6 +1,6 @@
 import type { Library } from "../library";
 import { foldName } from "../names";
-import type { Participant } from "../shapes/play";
+import type { Participant } from "./schemas";
 
 /** Who sits in a seat. */
 export type Player = Pick<

@@ -1,5 +1,5 @@
 import { foldName } from "../names";
-import type { Participant } from "../shapes/play";
+import type { Participant } from "./schemas";
 import { sumScores } from "./scores";
 
 export type ScoredSeat = Pick<Participant, "id" | "team" | "total">;

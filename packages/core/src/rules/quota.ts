@@ -1,8 +1,8 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
+import { ApiError } from "../http/api-error";
 import { tiers } from "../limits";
-import { Refusal } from "../refusal";
-import type { Quota } from "../shapes/rules";
+import type { Quota } from "./schemas";
 
 dayjs.extend(utc);
 
@@ -35,7 +35,7 @@ export function describeReset({ resetsAt }: Quota): string {
 
 export function requireQuestionLeft(quota: Quota): void {
 	if (!isSpent(quota)) return;
-	throw new Refusal(
+	throw new ApiError(
 		402,
 		"quota_reached",
 		`You've used this month's ${tiers[quota.tier].questionsPerMonth} questions. More come on ${describeReset(quota)}.`,

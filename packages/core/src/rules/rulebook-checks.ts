@@ -1,7 +1,7 @@
+import { ApiError } from "../http/api-error";
 import { tiers } from "../limits";
-import { Refusal } from "../refusal";
-import type { Quota, Rulebook } from "../shapes/rules";
 import { plural } from "../words";
+import type { Quota, Rulebook } from "./schemas";
 
 /** Refuses with 402 where a membership would lift the limit. */
 export function requirePagesAllowed(pages: number, tier: Quota["tier"]): void {
@@ -11,7 +11,7 @@ export function requirePagesAllowed(pages: number, tier: Quota["tier"]): void {
 		tier === "free"
 			? `${free.rulebookPages} pages, or ${member.rulebookPages} for members`
 			: `${member.rulebookPages} pages`;
-	throw new Refusal(
+	throw new ApiError(
 		pages <= member.rulebookPages ? 402 : 413,
 		"too_many_pages",
 		`This rulebook is too long: it has ${plural(pages, "page")}. The limit is ${limit}.`,
@@ -24,7 +24,7 @@ export function requireUsable(
 	tier: Quota["tier"],
 ): void {
 	if (status !== "ready") {
-		throw new Refusal(
+		throw new ApiError(
 			409,
 			"rulebook_not_ready",
 			message ?? "This rulebook is still being read. Try again in a moment.",
@@ -38,7 +38,7 @@ export function requireUploader(
 	profileId: string,
 ): void {
 	if (uploadedBy === profileId) return;
-	throw new Refusal(
+	throw new ApiError(
 		403,
 		"not_your_rulebook",
 		"Only the person who uploaded a rulebook can delete it",

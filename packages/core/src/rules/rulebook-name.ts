@@ -1,4 +1,4 @@
-import { shortText } from "../shapes/fields";
+import { shortText } from "../field-schemas";
 
 const rulebookName = shortText("The name").catch("Rulebook");
 

@@ -1,4 +1,4 @@
-import type { GameFacts } from "../shapes/game";
+import type { GameFacts } from "../games/schemas";
 
 function describePlayers({ minPlayers, maxPlayers }: GameFacts): string | null {
 	if (minPlayers === null)

@@ -1,4 +1,4 @@
-import { gameFacts } from "../shapes/game";
+import { gameFacts } from "../games/schemas";
 import type { DifficultyRange, Filters } from "./filters";
 
 export type UrlParams = Record<string, string | string[] | undefined>;

@@ -1,6 +1,6 @@
-import { tagKey } from "../records/tags";
-import type { GameFacts } from "../shapes/game";
+import type { GameFacts } from "../games/schemas";
 import { roundDifficulty } from "./describe-facts";
+import { tagKey } from "./tags";
 
 export interface DifficultyRange {
 	min: number;

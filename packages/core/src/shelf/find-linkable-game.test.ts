@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buildManualGame } from "../records/game-records";
+import { buildManualGame } from "../games/game-records";
 import { findLinkableGame } from "./find-linkable-game";
 
 const catalogGame = {

@@ -1,8 +1,8 @@
 import { indexGames } from "../friends/same-game";
 import { areYearsCompatible } from "../games/duplicates";
+import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import { memoizeByIdentity } from "../memoize-by-identity";
-import type { Game } from "../shapes/game";
 
 const indexManualGames = memoizeByIdentity((games: Library["games"]) =>
 	indexGames(

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { buildManualGame, changeGame } from "../records/game-records";
-import { gameFacts } from "../shapes/game";
+import { buildManualGame, changeGame } from "../games/game-records";
+import { gameFacts } from "../games/schemas";
 import { getReenteredFacts } from "./find-namesake";
 
 function reenterGame(typedFacts) {

@@ -1,8 +1,8 @@
 import { areYearsCompatible } from "../games/duplicates";
 import { canEditGame } from "../games/edit-scope";
+import type { Game, GameFacts } from "../games/schemas";
 import type { Library } from "../library";
 import { nameKey } from "../names";
-import type { Game, GameFacts } from "../shapes/game";
 import { nameKeyOf } from "./name-keys";
 
 /**

@@ -1,5 +1,5 @@
+import type { Game } from "../games/schemas";
 import { foldName } from "../names";
-import type { Game } from "../shapes/game";
 import { nameKeyOf } from "./name-keys";
 
 type Searchable = Pick<Game, "name" | "alternateNameWords">;

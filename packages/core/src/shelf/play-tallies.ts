@@ -1,6 +1,6 @@
 import type { Day } from "../days";
 import { memoizeByIdentity } from "../memoize-by-identity";
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
 
 export interface PlayTally {
 	playCount: number;

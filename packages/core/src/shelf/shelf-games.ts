@@ -1,7 +1,7 @@
+import type { Game } from "../games/schemas";
 import type { Library } from "../library";
-import type { Game } from "../shapes/game";
-import type { ShelfEntry } from "../shapes/shelf";
 import type { PlayTally } from "./play-tallies";
+import type { ShelfEntry } from "./schemas";
 
 /** A shelf entry with all that the shelf shows, filters or sorts by. */
 export interface ShelfGame

@@ -1,4 +1,3 @@
-import type { ShelfStatus } from "../shapes/shelf";
 import {
 	filtersFromParams,
 	filtersToParams,
@@ -6,6 +5,7 @@ import {
 } from "./filter-params";
 import { applyFilters, type Filters } from "./filters";
 import { nameMatcher } from "./name-matcher";
+import type { ShelfStatus } from "./schemas";
 import type { ShelfGame } from "./shelf-games";
 import { shelfOrders, type ShelfOrder } from "./sorting";
 

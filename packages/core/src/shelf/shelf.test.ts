@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { buildManualGame } from "../records/game-records";
+import { buildManualGame } from "../games/game-records";
 import { describeFacts } from "./describe-facts";
 import { drawNext } from "./draw-next";
 import { expansionName } from "./expansion-name";

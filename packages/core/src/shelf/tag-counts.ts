@@ -1,5 +1,5 @@
 import { compareText } from "../names";
-import { tagKey } from "../records/tags";
+import { tagKey } from "./tags";
 
 export interface TagCount {
 	tag: string;

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import type { Day } from "../days";
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
 
 export interface ActiveDay {
 	day: Day;

@@ -1,8 +1,8 @@
 import type { Library } from "../library";
 import { hasResult, placesOf } from "../plays/results";
+import type { Play } from "../plays/schemas";
 import { formatScore } from "../plays/scores";
 import { seatName } from "../plays/seats";
-import type { Play } from "../shapes/play";
 import { plural } from "../words";
 
 /** One line for a list, winners first: "Maya 71 · You 64", "Won together · 4 players". */

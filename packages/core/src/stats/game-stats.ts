@@ -1,5 +1,5 @@
+import { PLAIN_SCORE, type Play } from "../plays/schemas";
 import { scoreIn } from "../plays/scores";
-import { PLAIN_SCORE, type Play } from "../shapes/play";
 import {
 	beats,
 	ownScore,

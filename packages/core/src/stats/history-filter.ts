@@ -1,7 +1,7 @@
-import type { Play } from "../shapes/play";
+import { filterPlaysByPlace } from "../plays/place-stats";
+import type { Play } from "../plays/schemas";
 import { usesGame } from "./game-stats";
 import { inPeriod, type Period } from "./period";
-import { filterPlaysByPlace } from "./place-stats";
 import { getPlayerStats } from "./player-stats";
 
 /** An empty value leaves that filter off. */

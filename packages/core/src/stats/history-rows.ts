@@ -1,6 +1,6 @@
 import type { Day } from "../days";
 import { sittingId } from "../plays/rounds";
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
 
 export type HistoryRow =
 	| { kind: "day"; day: Day | null }

@@ -1,4 +1,4 @@
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
 import { inPeriod, type Period } from "./period";
 import { winRecord, type WinRecord } from "./win-record";
 

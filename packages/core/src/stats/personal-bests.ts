@@ -1,4 +1,4 @@
-import type { Participant, Play } from "../shapes/play";
+import type { Participant, Play } from "../plays/schemas";
 
 /** Plays marked lowest-wins keep a record of their own. */
 export type RecordKind = "highest" | "lowest";

@@ -1,7 +1,7 @@
 import type { Library } from "../library";
 import { nameKey } from "../names";
+import type { Play } from "../plays/schemas";
 import { seatName } from "../plays/seats";
-import type { Play } from "../shapes/play";
 import { listQueryWords, nameMatcher } from "../shelf/name-matcher";
 
 /** Returns the plays in which each word of `query` occurs in the game, the place, the notes or a player's name, or whose game has `query` as an alternate name. */

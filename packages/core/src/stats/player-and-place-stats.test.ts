@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { buildPlay } from "../records/play-records";
-import { filterPlaysByPlace, getPlaceStats } from "./place-stats";
+import { filterPlaysByPlace, getPlaceStats } from "../plays/place-stats";
+import { buildPlay } from "../plays/play-records";
 import { getBestTotals, getPlayerStats } from "./player-stats";
 
 function createPlay(fields) {

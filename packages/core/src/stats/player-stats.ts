@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from "../memoize-by-identity";
 import { hasResult } from "../plays/results";
+import type { Participant, Play } from "../plays/schemas";
 import { playerKey, type Player } from "../plays/seats";
-import type { Participant, Play } from "../shapes/play";
 import { beats, getRecordKind, type RecordKind } from "./personal-bests";
 import type { WinRecord } from "./win-record";
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { newestFirst } from "../records/play-order";
-import { buildPlay } from "../records/play-records";
+import { newestFirst } from "../plays/play-order";
+import { buildPlay } from "../plays/play-records";
 import { getDailyActivity, heatLevel } from "./activity";
 import { describeResult } from "./describe-result";
 import { gameStats } from "./game-stats";

@@ -1,5 +1,5 @@
 import { outcomeFor } from "../plays/results";
-import type { Play } from "../shapes/play";
+import type { Play } from "../plays/schemas";
 
 export interface WinRecord {
 	wins: number;

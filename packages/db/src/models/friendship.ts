@@ -1,5 +1,5 @@
-import type { Friendship } from "@lidlift/core/shapes/friends";
 import { DataTypes, type Sequelize } from "sequelize";
+import type { Friendship } from "@lidlift/core/friends/schemas";
 import { idColumn, type Table } from "./table";
 
 export function defineFriendship(

@@ -1,6 +1,9 @@
-import type { ImportJob, ImportSource } from "@lidlift/core/shapes/import-job";
-import type { Mapping } from "@lidlift/core/shapes/import-mapping";
 import { DataTypes, type Sequelize } from "sequelize";
+import type {
+	ImportJob,
+	ImportSource,
+} from "@lidlift/core/imports/job-schemas";
+import type { Mapping } from "@lidlift/core/imports/mapping-schemas";
 import { idColumn, type Table } from "./table";
 
 type Derived =

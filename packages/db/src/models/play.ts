@@ -1,5 +1,5 @@
-import type { PlayRule } from "@lidlift/core/shapes/play";
 import { DataTypes, type Sequelize } from "sequelize";
+import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { idColumn, type Table } from "./table";
 
 export interface PlayRow {

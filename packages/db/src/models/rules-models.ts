@@ -1,5 +1,5 @@
-import type { GuidePart, Passage, Rulebook } from "@lidlift/core/shapes/rules";
 import { DataTypes, type Sequelize } from "sequelize";
+import type { GuidePart, Passage, Rulebook } from "@lidlift/core/rules/schemas";
 import { idColumn, keyColumn, type Table } from "./table";
 
 interface RulebookRow extends Pick<

@@ -1,6 +1,6 @@
-import type { Contributions } from "@lidlift/core/households/contributions";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
 import { DataTypes, type Sequelize } from "sequelize";
+import type { Contributions } from "@lidlift/core/household/contributions";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { idColumn, type Table } from "./table";
 
 export interface ShelfItemRow {

@@ -1,6 +1,6 @@
-import { changeGame } from "@lidlift/core/records/game-records";
-import type { Refusal } from "@lidlift/core/refusal";
-import { gameFacts, type GameFacts } from "@lidlift/core/shapes/game";
+import { changeGame } from "@lidlift/core/games/game-records";
+import { gameFacts, type GameFacts } from "@lidlift/core/games/schemas";
+import type { ApiError } from "@lidlift/core/http/api-error";
 
 export type GameField = keyof GameFacts;
 
@@ -41,6 +41,6 @@ export function readGameValues(values: GameValues): Reading {
 	try {
 		return { facts: changeGame(data, {}) };
 	} catch (playersReversed) {
-		return { problems: { maxPlayers: (playersReversed as Refusal).message } };
+		return { problems: { maxPlayers: (playersReversed as ApiError).message } };
 	}
 }

@@ -1,6 +1,6 @@
-import type { GameFacts } from "@lidlift/core/shapes/game";
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useState } from "react";
+import type { GameFacts } from "@lidlift/core/games/schemas";
 import { pickChangedFields } from "../pick-changed-fields";
 import { readGameValues, toGameValues, type GameField } from "./game-values";
 

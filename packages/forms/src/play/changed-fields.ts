@@ -1,5 +1,5 @@
-import type { PlayChange } from "@lidlift/core/records/play-records";
-import type { Participant } from "@lidlift/core/shapes/play";
+import type { PlayChange } from "@lidlift/core/plays/play-records";
+import type { Participant } from "@lidlift/core/plays/schemas";
 import { pickChangedFields } from "../pick-changed-fields";
 import type { EnteredPlay } from "./read-play";
 

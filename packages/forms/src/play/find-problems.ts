@@ -1,6 +1,6 @@
-import { parseScore } from "@lidlift/core/plays/parse-score";
-import { playFields } from "@lidlift/core/shapes/play";
 import type { z } from "zod";
+import { parseScore } from "@lidlift/core/plays/parse-score";
+import { playFields } from "@lidlift/core/plays/schemas";
 import type { PlayValues } from "./play-values";
 import { readPlay } from "./read-play";
 

@@ -1,6 +1,6 @@
-import { guestPlayer } from "@lidlift/core/plays/seats";
-import { buildManualGame } from "@lidlift/core/records/game-records";
 import { expect, test } from "vitest";
+import { buildManualGame } from "@lidlift/core/games/game-records";
+import { guestPlayer } from "@lidlift/core/plays/seats";
 import { changedFields } from "./changed-fields";
 import { findProblems } from "./find-problems";
 import {

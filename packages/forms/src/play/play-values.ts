@@ -1,10 +1,10 @@
+import { z } from "zod";
 import type { Day } from "@lidlift/core/days";
+import { game, type Game } from "@lidlift/core/games/schemas";
 import type { ScoreSheet } from "@lidlift/core/plays/habits";
 import { proposeWinners } from "@lidlift/core/plays/results";
+import { PLAIN_SCORE, playRule, type Play } from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
-import { game, type Game } from "@lidlift/core/shapes/game";
-import { PLAIN_SCORE, playRule, type Play } from "@lidlift/core/shapes/play";
-import { z } from "zod";
 
 const seatValues = z.object({
 	id: z.string(),

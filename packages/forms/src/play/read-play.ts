@@ -1,7 +1,7 @@
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { proposeWinners } from "@lidlift/core/plays/results";
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
 import { totalOf } from "@lidlift/core/plays/scores";
-import type { Participant, Play } from "@lidlift/core/shapes/play";
 import type { PlayValues, SeatValues } from "./play-values";
 
 /** The parts of a play that its form decides. */

@@ -1,5 +1,5 @@
+import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { sidesOf } from "@lidlift/core/plays/sides";
-import type { PlayRule } from "@lidlift/core/shapes/play";
 import type { PlayStep } from "./play-values";
 import { readSeats } from "./read-play";
 

@@ -1,6 +1,6 @@
+import type { Game } from "@lidlift/core/games/schemas";
 import type { ScoreSheet } from "@lidlift/core/plays/habits";
-import type { Game } from "@lidlift/core/shapes/game";
-import { PLAIN_SCORE } from "@lidlift/core/shapes/play";
+import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
 import type { PlayStep, PlayValues } from "./play-values";
 import { hasScores } from "./player-steps";
 import { chooseRule } from "./result-steps";

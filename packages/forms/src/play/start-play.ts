@@ -1,9 +1,9 @@
 import { today } from "@lidlift/core/days";
+import type { Game } from "@lidlift/core/games/schemas";
 import type { Library } from "@lidlift/core/library";
 import { limits } from "@lidlift/core/limits";
 import { usualSheet } from "@lidlift/core/plays/habits";
 import { guestPlayer, profilePlayer } from "@lidlift/core/plays/seats";
-import type { Game } from "@lidlift/core/shapes/game";
 import { blankValues, type PlayValues } from "./play-values";
 import { seatLineUp } from "./player-steps";
 

@@ -1,9 +1,9 @@
-import { newlyTagged } from "@lidlift/core/records/play-records";
-import { cannotTag } from "@lidlift/core/records/refusals";
-import { refuseDuplicate } from "@lidlift/core/records/shelf-records";
-import { Refusal } from "@lidlift/core/refusal";
-import { checkInput } from "@lidlift/core/routes/check-input";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
+import { cannotTag } from "@lidlift/core/edits/errors";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { checkInput } from "@lidlift/core/http/check-input";
+import { newlyTagged } from "@lidlift/core/plays/play-records";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { refuseDuplicate } from "@lidlift/core/shelf/shelf-records";
 import { applyEdit } from "../reducer/apply-edit";
 import { findPlay } from "../reducer/find-play";
 import type { LocalLibrary } from "../reducer/local-library";
@@ -60,7 +60,7 @@ function validateNewEdit(edit: QueuedEdit, before: LocalLibrary): void {
 		refuseDuplicate(before.shelf.get(edit.input.body.gameId), edit.input.body);
 	// The server would treat it as a retry and ignore it, as when one draft is saved from two tabs.
 	if (edit.name === "createPlay" && edit.known.play)
-		throw new Refusal(
+		throw new ApiError(
 			409,
 			"already_saved",
 			"This play is already saved. Open it from History to change it.",
@@ -73,7 +73,7 @@ function validateNewEdit(edit: QueuedEdit, before: LocalLibrary): void {
 		throw cannotTag();
 }
 
-/** Makes a request into an edit for the queue, or throws the Refusal that the server would give. */
+/** Makes a request into an edit for the queue, or throws the ApiError that the server would give. */
 export function draftEdit(
 	{ name, input, known, stamp }: Request,
 	library: LocalLibrary,
@@ -84,7 +84,7 @@ export function draftEdit(
 		format: EDIT_FORMAT,
 		id: newId(),
 		profileId: profile.id,
-		shelfId: shelfIdOf(profile),
+		shelfId: getShelfId(profile),
 		stamp,
 		name,
 		input: { ...input, ...checkInput(editRoutes[name], input) },

@@ -1,11 +1,8 @@
-import type {
-	CheckedInput,
-	RouteInput,
-} from "@lidlift/core/routes/define-route";
-import { gameRoutes } from "@lidlift/core/routes/games";
-import { photoRoutes } from "@lidlift/core/routes/photos";
-import { playRoutes } from "@lidlift/core/routes/plays";
-import { shelfRoutes } from "@lidlift/core/routes/shelf";
+import { gameRoutes } from "@lidlift/core/games/routes";
+import type { CheckedInput, RouteInput } from "@lidlift/core/http/define-route";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 
 const routes = { ...shelfRoutes, ...gameRoutes, ...playRoutes, ...photoRoutes };
 type Routes = typeof routes;

@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { NoConnection } from "../api-client";
 import type { EditQueue } from "./edit-queue";
 import type { QueuedEdit } from "./queued-edit";
@@ -8,7 +8,7 @@ export const MAX_FAILING_MS = 5 * 60_000;
 
 /** True for a 5xx, and for a photo upload without a response, which a slow link or a proxy's size limit causes every time. */
 export function mayBeCausedByEdit(error: unknown, edit: QueuedEdit): boolean {
-	if (error instanceof Refusal) return error.status >= 500;
+	if (error instanceof ApiError) return error.status >= 500;
 	return error instanceof NoConnection && edit.name === "setPlayPhoto";
 }
 

@@ -1,6 +1,6 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { Play } from "@lidlift/core/shapes/play";
-import type { Person } from "@lidlift/core/shapes/profile";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Play } from "@lidlift/core/plays/schemas";
+import type { Person } from "@lidlift/core/profile/schemas";
 import type { CheckedEditInput, EditName } from "./edit-routes";
 
 /** An edit may wait across any number of app updates, so every later format must still read this one. */

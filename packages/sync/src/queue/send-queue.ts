@@ -1,6 +1,6 @@
-import { isFinalRefusal } from "@lidlift/core/refusal";
-import type { Route } from "@lidlift/core/routes/define-route";
-import { editHeaders } from "@lidlift/core/routes/headers";
+import { isFinalApiError } from "@lidlift/core/http/api-error";
+import type { Route } from "@lidlift/core/http/define-route";
+import { editHeaders } from "@lidlift/core/http/headers";
 import type { Device } from "../device";
 import type { Send } from "../send-as";
 import { backlogOf } from "./backlog";
@@ -30,7 +30,7 @@ async function sendEdit(
 		});
 		return { state: "acknowledged" };
 	} catch (error) {
-		if (!isFinalRefusal(error)) throw error;
+		if (!isFinalApiError(error)) throw error;
 		return { state: "refused", code: error.code, message: error.message };
 	}
 }

@@ -1,8 +1,8 @@
 import { isSameGame } from "@lidlift/core/friends/same-game";
+import { gameFacts, type Game } from "@lidlift/core/games/schemas";
 import type { Library } from "@lidlift/core/library";
 import { foldName } from "@lidlift/core/names";
-import { gameFacts, type Game } from "@lidlift/core/shapes/game";
-import { shelfIdOf } from "@lidlift/core/shelf-id";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { RefusedEdit } from "./backlog";
 import type { QueuedEdit } from "./queued-edit";
 import { gameIdsOf, playIdOf, seatsOf } from "./subjects";
@@ -71,7 +71,7 @@ function toMyShelf(
 	library: Library,
 ): WayOut | undefined {
 	if (code !== "shelf_changed") return undefined;
-	const shelfId = shelfIdOf(library.account.profile);
+	const shelfId = getShelfId(library.account.profile);
 	return {
 		kind: "toMyShelf",
 		// For this shelf the choice is made now, so it must outvote what was done there meanwhile.

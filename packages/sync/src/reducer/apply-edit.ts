@@ -32,7 +32,7 @@ function withKnown(library: LocalLibrary, known: Known): LocalLibrary {
 	};
 }
 
-/** The library as it will be once the server has the edit. Throws the Refusal of a rule that it breaks. */
+/** The library as it will be once the server has the edit. Throws the ApiError of a rule that it breaks. */
 export function applyEdit<Name extends EditName>(
 	library: LocalLibrary,
 	edit: EditOf<Name>,

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
-import type { Play } from "@lidlift/core/shapes/play";
+import type { Play } from "@lidlift/core/plays/schemas";
 
 const getResults = memoizeByIdentity(
 	(_plays: readonly Play[]) => new Map<string, Play | undefined>(),

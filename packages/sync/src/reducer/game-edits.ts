@@ -1,19 +1,19 @@
+import { notACatalogGame, notYourGame } from "@lidlift/core/edits/errors";
+import { writeFields } from "@lidlift/core/edits/field-timestamps";
 import { canEditGame } from "@lidlift/core/games/edit-scope";
-import {
-	mergePersonalData,
-	type RatingChoice,
-} from "@lidlift/core/games/merge-personal-data";
-import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
 import {
 	blankPersonal,
 	buildManualGame,
 	changeGame,
 	refuseOverlongNote,
-} from "@lidlift/core/records/game-records";
-import { writeFields } from "@lidlift/core/records/ledger";
-import { notACatalogGame, notYourGame } from "@lidlift/core/records/refusals";
-import { mergeShelfRecords } from "@lidlift/core/records/shelf-records";
-import type { Game } from "@lidlift/core/shapes/game";
+} from "@lidlift/core/games/game-records";
+import {
+	mergePersonalData,
+	type RatingChoice,
+} from "@lidlift/core/games/merge-personal-data";
+import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
+import type { Game } from "@lidlift/core/games/schemas";
+import { mergeShelfRecords } from "@lidlift/core/shelf/shelf-records";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
 import { shelfRecordOf, withShelfRecords } from "./shelf-records";
 

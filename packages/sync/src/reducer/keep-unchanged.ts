@@ -1,4 +1,4 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { sameData } from "../same-data";
 import type { LocalLibrary } from "./local-library";
 

@@ -1,8 +1,8 @@
+import type { Game } from "@lidlift/core/games/schemas";
+import { notFound } from "@lidlift/core/http/api-error";
 import type { Library } from "@lidlift/core/library";
-import { notFound } from "@lidlift/core/refusal";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { Profile } from "@lidlift/core/shapes/profile";
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import type { EditName } from "../queue/edit-routes";
 import type { EditOf } from "../queue/queued-edit";
 

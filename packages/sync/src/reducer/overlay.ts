@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 import type { QueuedEdit } from "../queue/queued-edit";
 import { applyEdit } from "./apply-edit";
 import { keepUnchanged } from "./keep-unchanged";
@@ -14,7 +14,7 @@ function applyIfItFits(library: LocalLibrary, edit: QueuedEdit): LocalLibrary {
 	try {
 		return applyEdit(library, edit);
 	} catch (error) {
-		if (error instanceof Refusal) return library;
+		if (error instanceof ApiError) return library;
 		throw error;
 	}
 }

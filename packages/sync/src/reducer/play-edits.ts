@@ -1,12 +1,9 @@
-import { newestFirst } from "@lidlift/core/records/play-order";
-import { buildPlay, changePlay } from "@lidlift/core/records/play-records";
-import {
-	createLastCopyRefusal,
-	notYourPlay,
-} from "@lidlift/core/records/refusals";
-import { renameGuest } from "@lidlift/core/records/rename-guest";
-import { notFound } from "@lidlift/core/refusal";
-import type { Play } from "@lidlift/core/shapes/play";
+import { createLastCopyError, notYourPlay } from "@lidlift/core/edits/errors";
+import { notFound } from "@lidlift/core/http/api-error";
+import { newestFirst } from "@lidlift/core/plays/play-order";
+import { buildPlay, changePlay } from "@lidlift/core/plays/play-records";
+import { renameGuest } from "@lidlift/core/plays/rename-guest";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { findPlay } from "./find-play";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
 
@@ -84,8 +81,7 @@ export const playEdits: Reducers<
 
 	removeDuplicatePlay(library, { input: { params, body } }) {
 		const updated = withoutPlay(library, params.id);
-		if (!findPlay(updated.plays, body.keptPlayId))
-			throw createLastCopyRefusal();
+		if (!findPlay(updated.plays, body.keptPlayId)) throw createLastCopyError();
 		return updated;
 	},
 

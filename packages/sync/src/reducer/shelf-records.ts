@@ -1,4 +1,4 @@
-import type { ShelfRecord } from "@lidlift/core/records/shelf-records";
+import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 import type { LocalLibrary } from "./local-library";
 
 export function shelfRecordOf(

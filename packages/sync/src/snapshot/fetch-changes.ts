@@ -1,11 +1,11 @@
-import { PART_NAMES } from "@lidlift/core/part-names";
-import { MONTHS_PER_REQUEST, syncRoutes } from "@lidlift/core/routes/sync";
+import { PART_NAMES } from "@lidlift/core/sync/part-names";
+import { MONTHS_PER_REQUEST, syncRoutes } from "@lidlift/core/sync/routes";
 import type {
 	Manifest,
 	MonthOfPlays,
 	PartName,
 	Parts,
-} from "@lidlift/core/shapes/sync";
+} from "@lidlift/core/sync/schemas";
 import type { Send } from "../send-as";
 import type { ListedMonth } from "./snapshot-cache";
 

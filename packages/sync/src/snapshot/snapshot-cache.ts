@@ -1,6 +1,6 @@
-import { PART_NAMES } from "@lidlift/core/part-names";
-import type { Play } from "@lidlift/core/shapes/play";
-import type { Manifest, MonthOfPlays, Parts } from "@lidlift/core/shapes/sync";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { PART_NAMES } from "@lidlift/core/sync/part-names";
+import type { Manifest, MonthOfPlays, Parts } from "@lidlift/core/sync/schemas";
 import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parse-stored";
 import type { ProfileStorage } from "../storage/profile-storage";

@@ -1,5 +1,5 @@
-import { PART_NAMES } from "@lidlift/core/part-names";
-import type { MonthOfPlays } from "@lidlift/core/shapes/sync";
+import { PART_NAMES } from "@lidlift/core/sync/part-names";
+import type { MonthOfPlays } from "@lidlift/core/sync/schemas";
 import type { ServerClock } from "../queue/server-clock";
 import type { Send } from "../send-as";
 import type { ProfileStorage } from "../storage/profile-storage";

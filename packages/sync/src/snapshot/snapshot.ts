@@ -1,7 +1,7 @@
 import { redirectPlay } from "@lidlift/core/games/redirects";
-import { byGameId, libraryOfParts } from "@lidlift/core/library-of-parts";
-import type { Play } from "@lidlift/core/shapes/play";
-import type { MonthOfPlays, Parts } from "@lidlift/core/shapes/sync";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { byGameId, libraryOfParts } from "@lidlift/core/sync/library-of-parts";
+import type { MonthOfPlays, Parts } from "@lidlift/core/sync/schemas";
 import type { LocalLibrary } from "../reducer/local-library";
 
 /** The server's state as of the last pull. */

@@ -1,4 +1,4 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { storageKeys } from "./keys";
 import type { ProfileStorage } from "./profile-storage";
 
@@ -18,7 +18,7 @@ export async function writeOverCache(
 		.catch(() => writeInPlaceOf(storageKeys.cachedPlays))
 		.catch(() => writeInPlaceOf(storageKeys.everyCache))
 		.catch(() => {
-			throw new Refusal(
+			throw new ApiError(
 				507,
 				"storage_full",
 				"This device has no room left, so that wasn't saved. Free some space and try again.",

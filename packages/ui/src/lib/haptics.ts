@@ -1,6 +1,6 @@
 import {
-	NotificationFeedbackType,
 	notificationAsync,
+	NotificationFeedbackType,
 	selectionAsync,
 } from "expo-haptics";
 import { Platform } from "react-native";

@@ -2,6 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Check your file" },
-	async () =>
-		(await import("@/features/transfer/import/screens")).PreviewScreen,
+	async () => (await import("@/features/imports/screens")).PreviewScreen,
 );

@@ -2,5 +2,5 @@ import { onDemand } from "@/lib/on-demand";
 
 export default onDemand(
 	{ title: "Import" },
-	async () => (await import("@/features/transfer/import/screens")).ImportScreen,
+	async () => (await import("@/features/imports/screens")).ImportScreen,
 );

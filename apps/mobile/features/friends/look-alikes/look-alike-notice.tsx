@@ -1,10 +1,10 @@
+import { useState, type ReactNode } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
-import type { Play } from "@lidlift/core/shapes/play";
 import { describeResult } from "@lidlift/core/stats/describe-result";
 import { Button } from "@lidlift/ui/button";
 import { Dialog } from "@lidlift/ui/dialog";
 import { Notice } from "@lidlift/ui/notice";
-import { useState, type ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";
 import { getFirstName } from "../first-name";

@@ -1,8 +1,8 @@
+import { useDeferredValue, useMemo } from "react";
 import {
 	findLookAlikes,
 	type LookAlike,
 } from "@lidlift/core/friends/look-alikes";
-import { useDeferredValue, useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useDismissedKeys } from "../use-dismissed-keys";
 

@@ -1,7 +1,7 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import { router } from "expo-router";
+import type { Play } from "@lidlift/core/plays/schemas";
 import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { router } from "expo-router";
 import { useRestorePlay } from "@/features/plays/use-restore-play";
 import { useReplica } from "@/lib/library/use-replica";
 

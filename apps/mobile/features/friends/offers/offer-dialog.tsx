@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import type { Guest } from "@lidlift/core/plays/guests";
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Dialog } from "@lidlift/ui/dialog";
-import type { ReactNode } from "react";
 import { api } from "@/lib/api";
 import { usePull } from "@/lib/library/use-pull";
 import { getFirstName } from "../first-name";

@@ -1,8 +1,8 @@
+import { useState, type ReactNode } from "react";
 import { compareText, foldName } from "@lidlift/core/names";
 import type { Guest } from "@lidlift/core/plays/guests";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
-import { useState, type ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { PersonPickerSheet } from "../person-picker-sheet";
 import { OfferDialog } from "./offer-dialog";

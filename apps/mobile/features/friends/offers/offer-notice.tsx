@@ -1,9 +1,9 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import type { PlayOffer } from "@lidlift/core/shapes/friends";
+import type { ReactNode } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import type { PlayOffer } from "@lidlift/core/friends/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import type { ReactNode } from "react";
 import { api } from "@/lib/api";
 import { getFirstName } from "../first-name";
 import { useFriendMutation } from "../use-friend-mutation";

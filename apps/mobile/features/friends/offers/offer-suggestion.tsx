@@ -1,9 +1,9 @@
+import { useState, type ReactNode } from "react";
 import { couldBeGuest } from "@lidlift/core/friends/look-alikes";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import { useState, type ReactNode } from "react";
 import { getFirstName } from "../first-name";
 import { useFriendList } from "../friend-queries";
 import { useDismissedKeys } from "../use-dismissed-keys";

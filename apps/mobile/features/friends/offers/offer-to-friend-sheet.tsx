@@ -1,6 +1,6 @@
-import type { Guest } from "@lidlift/core/plays/guests";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
 import { useState, type ReactNode } from "react";
+import type { Guest } from "@lidlift/core/plays/guests";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { getFirstName } from "../first-name";
 import { PersonPickerSheet } from "../person-picker-sheet";
 import { useGuests } from "../use-guests";

@@ -1,3 +1,6 @@
+import { useMemo, type ReactNode } from "react";
+import { View, type GestureResponderEvent } from "react-native";
+import Svg, { Line } from "react-native-svg";
 import {
 	overlapRegions,
 	type OverlapCounts,
@@ -9,12 +12,9 @@ import {
 	getOverlapLayout,
 	type OverlapLayout,
 } from "@lidlift/core/friends/overlap-layout";
-import type { Game } from "@lidlift/core/shapes/game";
+import type { Game } from "@lidlift/core/games/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { useColors } from "@lidlift/ui/lib/theme";
-import { useMemo, type ReactNode } from "react";
-import { View, type GestureResponderEvent } from "react-native";
-import Svg, { Line } from "react-native-svg";
 import { OverlapShapes } from "./overlap-shapes";
 import { RegionButton } from "./region-button";
 import { REGION_TONES } from "./region-tones";

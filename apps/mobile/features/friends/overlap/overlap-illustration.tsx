@@ -1,8 +1,8 @@
-import type { OverlapCounts } from "@lidlift/core/friends/overlap";
-import { fitCircles } from "@lidlift/core/friends/overlap-geometry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
+import type { OverlapCounts } from "@lidlift/core/friends/overlap";
+import { fitCircles } from "@lidlift/core/friends/overlap-geometry";
 import { OverlapShapes } from "./overlap-shapes";
 
 interface OverlapIllustrationProps {

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { Circle, Path } from "react-native-svg";
 import type {
 	OverlapCounts,
 	OverlapRegion,
@@ -7,8 +9,6 @@ import {
 	type CirclePair,
 } from "@lidlift/core/friends/overlap-geometry";
 import { useColors, useScheme } from "@lidlift/ui/lib/theme";
-import type { ReactNode } from "react";
-import { Circle, Path } from "react-native-svg";
 import { REGION_TONES } from "./region-tones";
 
 interface OverlapShapesProps {

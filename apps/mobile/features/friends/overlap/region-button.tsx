@@ -1,11 +1,11 @@
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import type { RegionLabel } from "@lidlift/core/friends/overlap-layout";
 import { formatCount, plural } from "@lidlift/core/words";
 import { cn } from "@lidlift/ui/lib/cn";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { Platform } from "react-native";
 
 interface RegionButtonProps {
 	label: RegionLabel;

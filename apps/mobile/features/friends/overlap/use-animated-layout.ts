@@ -1,10 +1,10 @@
+import { useEffect, useRef, useState } from "react";
+import { Animated, Easing } from "react-native";
 import {
 	interpolateLayout,
 	type OverlapLayout,
 } from "@lidlift/core/friends/overlap-layout";
 import { useReducedMotion } from "@lidlift/ui/lib/use-reduced-motion";
-import { useEffect, useRef, useState } from "react";
-import { Animated, Easing } from "react-native";
 
 const DURATION_MS = 420;
 

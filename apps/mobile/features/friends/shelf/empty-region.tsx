@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import type { OverlapRegion } from "@lidlift/core/friends/overlap";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import type { ReactNode } from "react";
 import type { FriendShelfViewState } from "./use-friend-shelf-view";
 
 interface EmptyRegionProps extends FriendShelfViewState {

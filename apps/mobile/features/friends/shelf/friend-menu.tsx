@@ -1,11 +1,11 @@
-import { friendRoutes } from "@lidlift/core/routes/friends";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { friendRoutes } from "@lidlift/core/friends/routes";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Dialog } from "@lidlift/ui/dialog";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { api } from "@/lib/api";
 import { getFirstName } from "../first-name";

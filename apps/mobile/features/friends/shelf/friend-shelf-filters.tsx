@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
 import { formatCount } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
-import type { ReactNode } from "react";
 import { FilterBar } from "@/features/shelf/filter-bar";
 import type { FriendShelfViewState } from "./use-friend-shelf-view";
 

@@ -1,12 +1,12 @@
-import { Refusal } from "@lidlift/core/refusal";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
-import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
 import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
@@ -21,7 +21,7 @@ import { useFriendShelfView } from "./use-friend-shelf-view";
 
 /** 403 for a profile that is not a friend, and 400 for a malformed id in the URL. */
 function isNotFriendsError(error: Error | null): boolean {
-	return error instanceof Refusal && [400, 403].includes(error.status);
+	return error instanceof ApiError && [400, 403].includes(error.status);
 }
 
 function NotFriendsScreen(): ReactNode {

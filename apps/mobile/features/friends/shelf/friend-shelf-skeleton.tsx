@@ -1,6 +1,6 @@
-import { Skeleton, SkeletonRows } from "@lidlift/ui/skeleton";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { Skeleton, SkeletonRows } from "@lidlift/ui/skeleton";
 
 export function FriendShelfSkeleton(): ReactNode {
 	return (

@@ -1,9 +1,9 @@
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import { useState, type ReactNode } from "react";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Icon } from "@lidlift/ui/icon";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useState, type ReactNode } from "react";
 import { getFirstName } from "../first-name";
 import { HeadToHeadDetails } from "./head-to-head-details";
 import { useHeadToHead } from "./use-head-to-head";

@@ -1,13 +1,13 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { HeadToHead } from "@lidlift/core/friends/head-to-head";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Cover } from "@lidlift/ui/cover";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

@@ -1,9 +1,9 @@
-import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
-import type { Game } from "@lidlift/core/shapes/game";
-import { Button } from "@lidlift/ui/button";
-import { IconButton } from "@lidlift/ui/icon-button";
 import { memo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
+import type { Game } from "@lidlift/core/games/schemas";
+import { Button } from "@lidlift/ui/button";
+import { IconButton } from "@lidlift/ui/icon-button";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { GameRow } from "@/features/shelf/game-row";
 import { useShelve } from "@/features/shelf/use-shelve";

@@ -1,10 +1,10 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { PickSheet } from "@/features/shelf/pick-sheet";
 import { getFirstName } from "../first-name";
 

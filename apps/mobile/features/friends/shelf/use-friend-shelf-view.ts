@@ -1,9 +1,9 @@
+import { useMemo } from "react";
 import {
 	parseFriendShelfView,
 	serializeFriendShelfView,
 	type FriendShelfView,
 } from "@lidlift/core/friends/friend-shelf-view";
-import { useMemo } from "react";
 import { useUrlParams } from "@/lib/use-url-params";
 
 export interface FriendShelfViewState {

@@ -1,8 +1,8 @@
+import { useMemo } from "react";
 import {
 	getHeadToHead,
 	type HeadToHead,
 } from "@lidlift/core/friends/head-to-head";
-import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 

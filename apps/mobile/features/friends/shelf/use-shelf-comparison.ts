@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import {
 	filterOverlapGames,
 	selectRegion,
@@ -9,11 +10,10 @@ import {
 	type OverlapCounts,
 	type OverlapGame,
 } from "@lidlift/core/friends/overlap";
+import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
-import type { OwnedGame } from "@lidlift/core/shapes/friends";
-import type { Game } from "@lidlift/core/shapes/game";
+import type { Game } from "@lidlift/core/games/schemas";
 import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
-import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 
 interface ShelfComparison {

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { HeadToHeadRecord } from "@lidlift/core/friends/head-to-head";
 import { formatCount } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 /** The text equivalent of a WinBar. */
 export function describeWins(

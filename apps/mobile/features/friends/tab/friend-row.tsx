@@ -1,12 +1,12 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
-import type { Friend } from "@lidlift/core/shapes/friends";
+import type { Friend } from "@lidlift/core/friends/schemas";
 import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
 import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
 import { OverlapIllustration } from "../overlap/overlap-illustration";

@@ -1,10 +1,10 @@
+import { useState, type ReactNode } from "react";
 import { handlePrefix } from "@lidlift/core/friends/friendships";
 import { limits } from "@lidlift/core/limits";
 import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SearchField } from "@lidlift/ui/search-field";
-import { useState, type ReactNode } from "react";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { useOnline } from "@/lib/library/use-online";
 import { useSession } from "@/lib/session";

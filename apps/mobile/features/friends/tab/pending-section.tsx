@@ -1,7 +1,7 @@
-import type { FriendList } from "@lidlift/core/shapes/friends";
-import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { FriendList } from "@lidlift/core/friends/schemas";
+import { SectionLabel } from "@lidlift/ui/section-label";
 import { FriendshipButtons } from "../friendship-buttons";
 import { OfferNotice } from "../offers/offer-notice";
 import { PersonRow } from "./person-row";

@@ -1,10 +1,10 @@
-import type { FriendList } from "@lidlift/core/shapes/friends";
-import { EmptyState } from "@lidlift/ui/empty-state";
-import { ScrollArea } from "@lidlift/ui/scroll-area";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { FriendList } from "@lidlift/core/friends/schemas";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useSettled } from "@/lib/use-settled";
 import { getPeopleSearchQuery } from "../friend-queries";
 import { FriendshipButtons } from "../friendship-buttons";

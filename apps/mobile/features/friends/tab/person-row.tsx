@@ -1,8 +1,8 @@
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
-import { Avatar } from "@lidlift/ui/avatar";
-import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Text } from "@lidlift/ui/text";
 
 interface PersonRowProps {
 	person: PublicProfile;

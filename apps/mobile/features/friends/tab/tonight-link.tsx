@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 export function TonightLink(): ReactNode {
 	return (

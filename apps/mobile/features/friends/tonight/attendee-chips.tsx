@@ -1,13 +1,13 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { guestKey } from "@lidlift/core/plays/seats";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useGuests } from "../use-guests";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
 import { AttendeePickerSheet } from "./attendee-picker-sheet";

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import type { Guest } from "@lidlift/core/plays/guests";
 import { guestKey } from "@lidlift/core/plays/seats";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { ListRow } from "@lidlift/ui/list-row";
-import type { ReactNode } from "react";
 import { PersonPickerSheet } from "../person-picker-sheet";
 import type { TonightPlan } from "./use-tonight-plan";
 

@@ -1,12 +1,12 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { TonightGame } from "@lidlift/core/friends/tonight";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
 import { Cover } from "@lidlift/ui/cover";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useSession } from "@/lib/session";
 
 const MAX_COVER_COUNT = 8;

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeTimeSince } from "@lidlift/core/days";
 import type { TonightGame } from "@lidlift/core/friends/tonight";
 import { expansionName } from "@lidlift/core/shelf/expansion-name";
@@ -5,8 +7,6 @@ import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { GameFacts } from "@/features/shelf/game-facts";
 import { GameName } from "@/features/shelf/game-name";

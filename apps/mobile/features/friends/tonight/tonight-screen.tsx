@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { Screen } from "@lidlift/ui/screen";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
-import type { ReactNode } from "react";
 import { useOnline } from "@/lib/library/use-online";
 import { useFriendList } from "../friend-queries";
 import { QueryFallback } from "../query-fallback";

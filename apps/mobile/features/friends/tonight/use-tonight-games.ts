@@ -1,12 +1,12 @@
+import { useQueries, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
+import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
 import {
 	listTonightGames,
 	poolShelves,
 	type TonightGame,
 } from "@lidlift/core/friends/tonight";
-import type { OwnedGame } from "@lidlift/core/shapes/friends";
-import { useQueries, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";

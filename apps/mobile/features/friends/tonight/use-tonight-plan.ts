@@ -1,11 +1,11 @@
+import { useMemo } from "react";
+import { participantFields } from "@lidlift/core/plays/schemas";
 import { guestKey } from "@lidlift/core/plays/seats";
-import { participantFields } from "@lidlift/core/shapes/play";
-import type { PublicProfile } from "@lidlift/core/shapes/profile";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import {
 	filtersFromParams,
 	type UrlParams,
 } from "@lidlift/core/shelf/filter-params";
-import { useMemo } from "react";
 import { useUrlParams } from "@/lib/use-url-params";
 
 export interface TonightPlan {

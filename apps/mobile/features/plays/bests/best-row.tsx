@@ -1,5 +1,4 @@
-import { GameName } from "@/features/shelf/game-name";
-import { useLibrary } from "@/lib/library/use-library";
+import type { ReactNode } from "react";
 import { describeDay } from "@lidlift/core/days";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
@@ -10,7 +9,8 @@ import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
+import { GameName } from "@/features/shelf/game-name";
+import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
 
 export function BestRow({

@@ -1,12 +1,12 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { SearchField } from "@lidlift/ui/search-field";
 import { VirtualList } from "@lidlift/ui/virtual-list";
-import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
 import { BestRow } from "./best-row";
 import { usePersonalBests } from "./use-personal-bests";
 

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { OwnScore } from "@lidlift/core/stats/personal-bests";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { BestRow } from "./best-row";
 
 interface LatestBestsProps {

@@ -1,12 +1,12 @@
-import { useLibrary } from "@/lib/library/use-library";
-import { useSession } from "@/lib/session";
+import { useMemo } from "react";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
-import type { Profile } from "@lidlift/core/shapes/profile";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import {
 	createPersonalBestsFinder,
 	type PersonalBests,
 } from "@lidlift/core/stats/personal-bests";
-import { useMemo } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
 
 // All screens share one finder, so that a saved play does not cause another pass over the history.
 const getFinder = memoizeByIdentity(({ id }: Profile) =>

@@ -1,7 +1,7 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
-import type { ReactNode } from "react";
 import { toastFailure } from "@/lib/toast-failure";
 import { useDeletePlay } from "../use-delete-play";
 

@@ -1,11 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { LookAlikeNotice } from "@/features/friends/look-alikes/look-alike-notice";
 import { useLibrary } from "@/lib/library/use-library";
 import { MissingPlay } from "../missing-play";

@@ -1,13 +1,13 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeDay } from "@lidlift/core/days";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { Play } from "@lidlift/core/shapes/play";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { useToday } from "@/lib/use-today";

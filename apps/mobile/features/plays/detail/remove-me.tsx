@@ -1,9 +1,9 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import { useState, type ReactNode } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { Button } from "@lidlift/ui/button";
 import { Dialog } from "@lidlift/ui/dialog";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
 import { toastFailure } from "@/lib/toast-failure";
 

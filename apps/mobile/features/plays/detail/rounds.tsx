@@ -1,14 +1,14 @@
+import { router } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
 import { roundsOf } from "@lidlift/core/plays/rounds";
-import type { Play } from "@lidlift/core/shapes/play";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { describeResult } from "@lidlift/core/stats/describe-result";
 import { plural } from "@lidlift/core/words";
 import { Badge } from "@lidlift/ui/badge";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { router } from "expo-router";
-import { useMemo, type ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 
 /** An import can make a sitting of hundreds. */

@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
-import type { Play } from "@lidlift/core/shapes/play";
 import { isPlainSheet } from "@lidlift/forms/play/score-steps";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { RowLabel, SheetGrid, totalRow, type SheetRow } from "../sheet-grid";
 
 function createCategoryRow(category: string, index: number): SheetRow {

@@ -1,7 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { hasResult, isTie, placesOf } from "@lidlift/core/plays/results";
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { sidesOf, type Side } from "@lidlift/core/plays/sides";
-import type { Participant, Play } from "@lidlift/core/shapes/play";
 import {
 	findPersonalBests,
 	isPersonalBest,
@@ -12,8 +14,6 @@ import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { ruleWords } from "../rule-words";
 import { usePlayerLook } from "../use-player-look";

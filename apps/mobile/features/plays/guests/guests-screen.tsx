@@ -1,3 +1,5 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
 import {
 	guestsOf,
@@ -15,8 +17,6 @@ import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
 import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
 import { openTab } from "@/features/navigation/open-tab";
 import { useLibrary } from "@/lib/library/use-library";

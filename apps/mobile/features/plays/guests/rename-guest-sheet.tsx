@@ -1,3 +1,6 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { plural } from "@lidlift/core/words";
@@ -10,9 +13,6 @@ import { Notice } from "@lidlift/ui/notice";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Sheet } from "@lidlift/ui/sheet";
 import { TextField } from "@lidlift/ui/text-field";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useEdit } from "@/lib/library/use-edit";
 
 interface RenameGuestSheetProps {

@@ -1,3 +1,4 @@
+import { useState, type ReactNode } from "react";
 import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
 import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
@@ -6,7 +7,6 @@ import { SearchField } from "@lidlift/ui/search-field";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { VirtualList } from "@lidlift/ui/virtual-list";
-import { useState, type ReactNode } from "react";
 
 export interface Choice {
 	value: string;

@@ -1,4 +1,5 @@
 import type { Library } from "@lidlift/core/library";
+import { getPlaceStats } from "@lidlift/core/plays/place-stats";
 import { seatName } from "@lidlift/core/plays/seats";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import { countPlaysBy } from "@lidlift/core/stats/activity";
@@ -7,7 +8,6 @@ import {
 	inPeriod,
 	periodAround,
 } from "@lidlift/core/stats/period";
-import { getPlaceStats } from "@lidlift/core/stats/place-stats";
 import { getOtherPlayerStats } from "@lidlift/core/stats/player-stats";
 import type { Choice } from "./choice-sheet";
 

@@ -1,10 +1,10 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { SearchField } from "@lidlift/ui/search-field";
-import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
 import type { PlaysViewProps } from "../use-plays-params";
 import { ChoiceSheet } from "./choice-sheet";
 import { facets, type Facet } from "./facets";

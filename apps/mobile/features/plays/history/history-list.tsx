@@ -1,11 +1,3 @@
-import { addToDay, type Day } from "@lidlift/core/days";
-import type { Play } from "@lidlift/core/shapes/play";
-import {
-	buildHistoryRows,
-	type HistoryRow,
-} from "@lidlift/core/stats/history-rows";
-import { Button } from "@lidlift/ui/button";
-import { VirtualList } from "@lidlift/ui/virtual-list";
 import {
 	useCallback,
 	useMemo,
@@ -13,6 +5,14 @@ import {
 	type ReactElement,
 	type ReactNode,
 } from "react";
+import { addToDay, type Day } from "@lidlift/core/days";
+import type { Play } from "@lidlift/core/plays/schemas";
+import {
+	buildHistoryRows,
+	type HistoryRow,
+} from "@lidlift/core/stats/history-rows";
+import { Button } from "@lidlift/ui/button";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useToday } from "@/lib/use-today";
 import { useAnotherRound } from "../use-another-round";
 import { HistoryRowView, type Highlights } from "./history-row";

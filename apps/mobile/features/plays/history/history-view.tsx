@@ -1,13 +1,13 @@
-import { useLookAlikes } from "@/features/friends/look-alikes/use-look-alikes";
-import { useSyncStatus } from "@/lib/library/use-sync-status";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
 import { formatCount, plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useMemo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLookAlikes } from "@/features/friends/look-alikes/use-look-alikes";
+import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { LatestBests } from "../bests/latest-bests";
 import { usePersonalBests } from "../bests/use-personal-bests";
 import { RecentActivity } from "../stats/recent-activity";

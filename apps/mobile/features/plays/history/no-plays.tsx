@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Icon } from "@lidlift/ui/icon";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 function Podium(): ReactNode {
 	return (

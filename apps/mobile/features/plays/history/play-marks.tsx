@@ -1,11 +1,11 @@
-import { useLibrary } from "@/lib/library/use-library";
-import { useSession } from "@/lib/session";
+import type { ReactNode } from "react";
 import { outcomeFor } from "@lidlift/core/plays/results";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
-import type { Play } from "@lidlift/core/shapes/play";
 import { Box } from "@lidlift/ui/box";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
 import { SmallLine } from "./result-line";
 
 export interface PlayFlags {

@@ -1,12 +1,12 @@
-import { useLibrary } from "@/lib/library/use-library";
-import { useSession } from "@/lib/session";
-import type { Play } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { describeResult } from "@lidlift/core/stats/describe-result";
 import { Box } from "@lidlift/ui/box";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
 
 interface SmallLineProps {
 	icon?: IconName;

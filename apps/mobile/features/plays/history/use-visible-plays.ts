@@ -1,7 +1,7 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import { startTransition, useMemo, useState } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { filterHistory } from "@lidlift/core/stats/history-filter";
 import { createPlaySearch } from "@lidlift/core/stats/play-search";
-import { startTransition, useMemo, useState } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import type { PlaysParams } from "../use-plays-params";
 

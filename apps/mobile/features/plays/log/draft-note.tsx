@@ -1,9 +1,9 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { Dialog } from "@lidlift/ui/dialog";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 export function DraftNote({ onDiscard }: { onDiscard: () => void }): ReactNode {
 	const [asking, setAsking] = useState(false);

@@ -1,6 +1,3 @@
-import { roundsOf } from "@lidlift/core/plays/rounds";
-import { valuesOfPlay } from "@lidlift/forms/play/play-values";
-import { goBack } from "@lidlift/ui/lib/go-back";
 import { Redirect, useIsFocused } from "expo-router";
 import {
 	useCallback,
@@ -9,6 +6,9 @@ import {
 	useState,
 	type ReactNode,
 } from "react";
+import { roundsOf } from "@lidlift/core/plays/rounds";
+import { valuesOfPlay } from "@lidlift/forms/play/play-values";
+import { goBack } from "@lidlift/ui/lib/go-back";
 import { useLibrary } from "@/lib/library/use-library";
 import { MissingPlay } from "../missing-play";
 import { usePlay } from "../use-play";

@@ -1,11 +1,11 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { byName } from "@lidlift/core/shelf/sorting";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { memo, useMemo, useState } from "react";
-import { View } from "react-native";
 import { useGame } from "@/features/shelf/use-game";
 import { useLibrary } from "@/lib/library/use-library";
 

@@ -1,5 +1,7 @@
+import { router } from "expo-router";
+import { memo, useState } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { usualSheet } from "@lidlift/core/plays/habits";
-import type { Game } from "@lidlift/core/shapes/game";
 import { chooseGame } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Card } from "@lidlift/ui/card";
@@ -7,8 +9,6 @@ import { Cover } from "@lidlift/ui/cover";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { router } from "expo-router";
-import { memo, useState } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { GamePicker } from "./game-picker";
 

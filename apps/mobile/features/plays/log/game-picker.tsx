@@ -1,9 +1,9 @@
+import { useMemo, type ReactNode } from "react";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
+import type { Game } from "@lidlift/core/games/schemas";
 import type { Library } from "@lidlift/core/library";
-import type { Game } from "@lidlift/core/shapes/game";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { useMemo, type ReactNode } from "react";
 import { GameRow } from "@/features/shelf/game-row";
 import { GameSearch } from "@/features/shelf/game-search";
 import { useLibrary } from "@/lib/library/use-library";

@@ -1,4 +1,4 @@
-import { participantFields } from "@lidlift/core/shapes/play";
+import { participantFields } from "@lidlift/core/plays/schemas";
 
 export interface LogPlayPreset {
 	gameId: string | undefined;

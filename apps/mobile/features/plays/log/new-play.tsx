@@ -1,9 +1,9 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { router } from "expo-router";
+import { useCallback, useState, type ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { startPlay } from "@lidlift/forms/play/start-play";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { router } from "expo-router";
-import { useCallback, useState, type ReactNode } from "react";
 import { useGame } from "@/features/shelf/use-game";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";

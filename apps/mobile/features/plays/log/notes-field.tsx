@@ -1,10 +1,10 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { TextField } from "@lidlift/ui/text-field";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useSession } from "@/lib/session";
 import { ScorePhoto } from "../photo/score-photo";
 

@@ -1,11 +1,11 @@
+import { memo, useMemo } from "react";
+import { View } from "react-native";
 import { suggestByName } from "@lidlift/core/plays/guests";
 import { listPastPlaces } from "@lidlift/core/plays/habits";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { TextField } from "@lidlift/ui/text-field";
-import { memo, useMemo } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 
 interface PlaceFieldProps {

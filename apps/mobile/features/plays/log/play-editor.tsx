@@ -1,11 +1,11 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { router } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { Button } from "@lidlift/ui/button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
-import { router } from "expo-router";
-import { memo } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { PhotoButton } from "../photo/photo-button";
 import { PlayColumns } from "../play-columns";

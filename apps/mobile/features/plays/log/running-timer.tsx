@@ -1,7 +1,7 @@
+import type { ReactNode } from "react";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 import { useElapsedTime } from "./use-elapsed-time";
 
 interface RunningTimerProps {

@@ -1,11 +1,11 @@
-import { buildManualGame } from "@lidlift/core/records/game-records";
-import type { Game } from "@lidlift/core/shapes/game";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { buildManualGame } from "@lidlift/core/games/game-records";
+import type { Game } from "@lidlift/core/games/schemas";
 import { findNamesake } from "@lidlift/core/shelf/find-namesake";
 import { FieldError } from "@lidlift/ui/field-error";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { ListRow } from "@lidlift/ui/list-row";
-import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";

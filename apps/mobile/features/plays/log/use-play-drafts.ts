@@ -1,11 +1,11 @@
-import { findCurrentGame } from "@lidlift/core/games/redirects";
-import type { Library } from "@lidlift/core/library";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { Play } from "@lidlift/core/shapes/play";
-import { playValues, type PlayValues } from "@lidlift/forms/play/play-values";
-import { findPlay } from "@lidlift/sync/reducer/find-play";
 import { useCallback } from "react";
 import { z } from "zod";
+import { findCurrentGame } from "@lidlift/core/games/redirects";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Library } from "@lidlift/core/library";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { playValues, type PlayValues } from "@lidlift/forms/play/play-values";
+import { findPlay } from "@lidlift/sync/reducer/find-play";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
 

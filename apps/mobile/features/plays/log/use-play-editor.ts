@@ -1,12 +1,12 @@
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useRef } from "react";
+import { z } from "zod";
 import type { PlayValues } from "@lidlift/forms/play/play-values";
 import { usePlayForm, type PlayForm } from "@lidlift/forms/play/use-play-form";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { showToast } from "@lidlift/ui/lib/toast";
-import { useNavigation } from "expo-router";
-import { useCallback, useEffect, useRef } from "react";
-import { z } from "zod";
 import { useDeviceValue } from "@/lib/library/use-device-value";
-import type { StoreDraft, PlayDraft } from "./use-play-drafts";
+import type { PlayDraft, StoreDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
 
 export interface InitialDraft extends PlayDraft {

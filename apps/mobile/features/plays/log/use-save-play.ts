@@ -1,6 +1,6 @@
 import { today } from "@lidlift/core/days";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
-import type { Play } from "@lidlift/core/shapes/play";
 import { isPersonalBest, ownScore } from "@lidlift/core/stats/personal-bests";
 import { changedFields } from "@lidlift/forms/play/changed-fields";
 import type { PlayValues } from "@lidlift/forms/play/play-values";

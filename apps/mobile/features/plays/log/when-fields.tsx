@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { addToDay, describeDay } from "@lidlift/core/days";
 import { startTimer, stopTimer } from "@lidlift/forms/play/timer-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
@@ -7,8 +9,6 @@ import { IconButton } from "@lidlift/ui/icon-button";
 import { Input } from "@lidlift/ui/input";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { RunningTimer } from "./running-timer";
 

@@ -1,10 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { FieldError } from "@lidlift/ui/field-error";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Sheet } from "@lidlift/ui/sheet";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
 import { pickPhoto } from "./pick-photo";
 
 interface PhotoButtonProps {

@@ -1,10 +1,10 @@
-import { IconButton } from "@lidlift/ui/icon-button";
-import { Overlay } from "@lidlift/ui/overlay";
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { Overlay } from "@lidlift/ui/overlay";
 
 interface PhotoViewerProps {
 	uri: string;

@@ -1,11 +1,11 @@
-import { PHOTO_SIDE } from "@lidlift/core/routes/photos";
-import { invalid } from "@lidlift/core/refusal";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
 	launchCameraAsync,
 	launchImageLibraryAsync,
 	requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { invalid } from "@lidlift/core/http/api-error";
+import { PHOTO_SIDE } from "@lidlift/core/photos/routes";
 
 /**
  * A JPEG of the size that the server keeps, as a data URI, which can wait in the offline queue.

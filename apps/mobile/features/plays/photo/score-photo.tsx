@@ -1,10 +1,10 @@
+import { Image } from "expo-image";
+import { useState, type ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
 import { Touchable } from "@lidlift/ui/touchable";
-import { Image } from "expo-image";
-import { useState, type ReactNode } from "react";
 import { PhotoViewer } from "./photo-viewer";
 import { usePhotoData } from "./use-photo-data";
 

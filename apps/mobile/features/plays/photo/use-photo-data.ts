@@ -1,5 +1,5 @@
-import { photoRoutes } from "@lidlift/core/routes/photos";
 import { useQuery } from "@tanstack/react-query";
+import { photoRoutes } from "@lidlift/core/photos/routes";
 import { api } from "@/lib/api";
 
 interface PhotoData {

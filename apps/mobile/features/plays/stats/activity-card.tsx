@@ -1,8 +1,9 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import type { Play } from "@lidlift/core/plays/schemas";
 import {
-	getDailyActivity,
 	busiestCount,
 	countPlaysBy,
+	getDailyActivity,
 } from "@lidlift/core/stats/activity";
 import {
 	firstDayOf,
@@ -11,7 +12,6 @@ import {
 	type Period,
 } from "@lidlift/core/stats/period";
 import { plural } from "@lidlift/core/words";
-import type { ReactNode } from "react";
 import { ChartCard } from "./chart-card";
 import { MonthCalendar } from "./month-calendar";
 import { WeekGrid } from "./week-grid";

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { formatScore } from "@lidlift/core/plays/scores";
 import type { ScoreStats } from "@lidlift/core/stats/game-stats";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { ChartCard } from "./chart-card";
 
 export function CategoryBests({

@@ -1,7 +1,7 @@
+import type { ReactNode } from "react";
 import { Card } from "@lidlift/ui/card";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 
 interface ChartCardProps {
 	title: string;

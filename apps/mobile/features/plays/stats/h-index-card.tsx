@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
 import {
 	playsToNextHIndex,
 	type PeriodStats,
@@ -5,8 +7,6 @@ import {
 import { plural } from "@lidlift/core/words";
 import { useColors } from "@lidlift/ui/lib/theme";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { Path } from "react-native-svg";
 import { ChartCard } from "./chart-card";
 import { box, Drawing } from "./drawing";
 

@@ -1,5 +1,8 @@
+import { router } from "expo-router";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
-import type { Play } from "@lidlift/core/shapes/play";
 import {
 	recordLabels,
 	type RecordKind,
@@ -16,9 +19,6 @@ import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
-import { router } from "expo-router";
-import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { usePlayerLook } from "../use-player-look";
 import { ChartCard } from "./chart-card";
 

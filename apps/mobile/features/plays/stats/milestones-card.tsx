@@ -1,12 +1,12 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import type { GameCount, PeriodStats } from "@lidlift/core/stats/period-stats";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Cover } from "@lidlift/ui/cover";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
 import { ChartCard } from "./chart-card";
 
 interface MilestoneProps {

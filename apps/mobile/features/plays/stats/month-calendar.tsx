@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeDay } from "@lidlift/core/days";
 import {
 	busiestCount,
@@ -6,8 +8,6 @@ import {
 } from "@lidlift/core/stats/activity";
 import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { useHeatColors } from "./use-heat-colors";
 

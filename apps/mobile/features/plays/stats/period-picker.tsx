@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import {
 	describePeriod,
 	inPeriod,
@@ -11,8 +13,6 @@ import { Chip } from "@lidlift/ui/chip";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 
 const kinds: { kind: PeriodKind; label: string }[] = [

@@ -1,10 +1,10 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { formatCount, plural } from "@lidlift/core/words";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { ChartCard } from "./chart-card";
 
 interface RankingCardProps<Entry> {

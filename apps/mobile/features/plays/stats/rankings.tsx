@@ -1,13 +1,13 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
+import { getPlaceStats } from "@lidlift/core/plays/place-stats";
 import type { PeriodStats } from "@lidlift/core/stats/period-stats";
-import { getPlaceStats } from "@lidlift/core/stats/place-stats";
 import { getOtherPlayerStats } from "@lidlift/core/stats/player-stats";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
-import { useMemo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useLibrary } from "@/lib/library/use-library";
 import { usePlayerLook } from "../use-player-look";
 import type { PlaysParams } from "../use-plays-params";
 import { RankingCard } from "./ranking-card";

@@ -1,8 +1,8 @@
-import { addToDay } from "@lidlift/core/days";
-import type { Play } from "@lidlift/core/shapes/play";
-import { getDailyActivity, busiestCount } from "@lidlift/core/stats/activity";
-import { plural } from "@lidlift/core/words";
 import { memo } from "react";
+import { addToDay } from "@lidlift/core/days";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { busiestCount, getDailyActivity } from "@lidlift/core/stats/activity";
+import { plural } from "@lidlift/core/words";
 import { useToday } from "@/lib/use-today";
 import { ChartCard } from "./chart-card";
 import { WeekGrid } from "./week-grid";

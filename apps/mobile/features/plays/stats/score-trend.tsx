@@ -1,11 +1,11 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Path } from "react-native-svg";
 import { describeDay } from "@lidlift/core/days";
 import { formatScore } from "@lidlift/core/plays/scores";
 import type { ScoreStats } from "@lidlift/core/stats/game-stats";
 import { useColors } from "@lidlift/ui/lib/theme";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Path } from "react-native-svg";
 import { useToday } from "@/lib/use-today";
 import { ChartCard } from "./chart-card";
 import { box, Drawing } from "./drawing";

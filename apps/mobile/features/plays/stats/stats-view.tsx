@@ -1,4 +1,4 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useMemo, type ReactNode } from "react";
 import { describePeriod } from "@lidlift/core/stats/period";
 import {
 	periodStats,
@@ -10,7 +10,7 @@ import { Columns } from "@lidlift/ui/columns";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { StatCells } from "@lidlift/ui/stat-cells";
-import { useMemo, type ReactNode } from "react";
+import { useLibrary } from "@/lib/library/use-library";
 import {
 	historyWith,
 	type PlaysParams,

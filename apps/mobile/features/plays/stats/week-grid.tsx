@@ -1,11 +1,11 @@
-import { describeDay, type Day } from "@lidlift/core/days";
-import { heatLevel, type ActiveDay } from "@lidlift/core/stats/activity";
-import { plural } from "@lidlift/core/words";
-import { Text } from "@lidlift/ui/text";
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { describeDay, type Day } from "@lidlift/core/days";
+import { heatLevel, type ActiveDay } from "@lidlift/core/stats/activity";
+import { plural } from "@lidlift/core/words";
+import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
 import { box, Drawing } from "./drawing";
 import { useHeatColors } from "./use-heat-colors";

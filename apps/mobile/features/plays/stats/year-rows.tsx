@@ -1,11 +1,11 @@
-import type { Play } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { countPlaysBy } from "@lidlift/core/stats/activity";
 import { periodAround, type Period } from "@lidlift/core/stats/period";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 const MONTH_LETTERS = [..."JFMAMJJASOND"];
 

@@ -1,9 +1,9 @@
-import { pagesOf } from "@lidlift/core/rules/pages-of";
-import type { RulesQuestion } from "@lidlift/core/shapes/rules";
-import { Card } from "@lidlift/ui/card";
-import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { pagesOf } from "@lidlift/core/rules/pages-of";
+import type { RulesQuestion } from "@lidlift/core/rules/schemas";
+import { Card } from "@lidlift/ui/card";
+import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
 import { describeMoment } from "../../sync/describe-moment";
 import { PageChips } from "../page-chips";

@@ -1,6 +1,6 @@
-import { Screen } from "@lidlift/ui/screen";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { Screen } from "@lidlift/ui/screen";
 import { useGame } from "../../shelf/use-game";
 import { OfflineNotice } from "../offline-notice";
 import { AddRulebook } from "../rulebooks/add-rulebook";

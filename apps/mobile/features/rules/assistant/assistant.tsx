@@ -1,13 +1,3 @@
-import {
-	QUESTION_LENGTH,
-	type Quota,
-	type Rulebook,
-	type RulesQuestion,
-} from "@lidlift/core/shapes/rules";
-import { Button } from "@lidlift/ui/button";
-import { Screen } from "@lidlift/ui/screen";
-import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
-import { TextField } from "@lidlift/ui/text-field";
 import { useRef, type ReactNode } from "react";
 import {
 	Keyboard,
@@ -15,6 +5,16 @@ import {
 	type ScrollView,
 	type TextInput,
 } from "react-native";
+import {
+	QUESTION_LENGTH,
+	type Quota,
+	type Rulebook,
+	type RulesQuestion,
+} from "@lidlift/core/rules/schemas";
+import { Button } from "@lidlift/ui/button";
+import { Screen } from "@lidlift/ui/screen";
+import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
+import { TextField } from "@lidlift/ui/text-field";
 import { OfflineNotice } from "../offline-notice";
 import { QuotaCard } from "../quota-card";
 import { ProcessingStatus } from "../rulebooks/processing-status";

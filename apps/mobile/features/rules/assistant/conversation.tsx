@@ -1,11 +1,11 @@
-import type { RulesQuestion } from "@lidlift/core/shapes/rules";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import { Card } from "@lidlift/ui/card";
 import { Notice } from "@lidlift/ui/notice";
 import { Spinner } from "@lidlift/ui/spinner";
 import { Text } from "@lidlift/ui/text";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { FailureNotice } from "../failure-notice";
 import { AnswerCard } from "./answer-card";
 import { EarlierQuestions } from "./earlier-questions";

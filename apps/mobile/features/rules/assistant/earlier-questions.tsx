@@ -1,6 +1,6 @@
-import type { RulesQuestion } from "@lidlift/core/shapes/rules";
-import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
+import type { RulesQuestion } from "@lidlift/core/rules/schemas";
+import { SectionLabel } from "@lidlift/ui/section-label";
 import { AnswerCard } from "./answer-card";
 
 export function EarlierQuestions({

@@ -1,7 +1,7 @@
-import { ListRow } from "@lidlift/ui/list-row";
-import { SectionLabel } from "@lidlift/ui/section-label";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { ListRow } from "@lidlift/ui/list-row";
+import { SectionLabel } from "@lidlift/ui/section-label";
 
 const USUAL_QUESTIONS = [
 	"Who goes first?",

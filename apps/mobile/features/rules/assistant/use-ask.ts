@@ -1,14 +1,14 @@
-import { Refusal } from "@lidlift/core/refusal";
-import { rulesRoutes } from "@lidlift/core/routes/rules";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { ApiError } from "@lidlift/core/http/api-error";
 import { requireQuestionLeft } from "@lidlift/core/rules/quota";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
 import type {
 	Quota,
 	Rulebook,
 	RulesQuestion,
-} from "@lidlift/core/shapes/rules";
+} from "@lidlift/core/rules/schemas";
 import { haptic } from "@lidlift/ui/lib/haptics";
-import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { api } from "@/lib/api";
 import { useTextDraft } from "@/lib/text-drafts";
 import { refreshRules } from "../rules-queries";
@@ -33,7 +33,7 @@ export function useAsk(
 ): Asking {
 	const [draft = "", setDraft] = useTextDraft(`question/${gameId}`);
 	const leadsToPaywall = (error: unknown) =>
-		error instanceof Refusal &&
+		error instanceof ApiError &&
 		error.code === "quota_reached" &&
 		quota.tier === "free";
 

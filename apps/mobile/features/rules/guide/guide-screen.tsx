@@ -1,6 +1,6 @@
-import { Screen } from "@lidlift/ui/screen";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { Screen } from "@lidlift/ui/screen";
 import { MemberGate } from "../../membership/member-gate";
 import { useMembership } from "../../membership/use-membership";
 import { useGame } from "../../shelf/use-game";

@@ -1,14 +1,14 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type {
 	GuidePart,
 	GuideStep,
 	Rulebook,
-} from "@lidlift/core/shapes/rules";
+} from "@lidlift/core/rules/schemas";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { PageChips } from "../page-chips";
 import { TOPICS } from "./topics";
 

@@ -1,16 +1,16 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
+import { useQuery } from "@tanstack/react-query";
+import { useRef, type ReactNode } from "react";
+import type { ScrollView } from "react-native";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
 import {
 	guideTopic,
 	type GuideTopic,
 	type Rulebook,
-} from "@lidlift/core/shapes/rules";
+} from "@lidlift/core/rules/schemas";
 import { Button } from "@lidlift/ui/button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
-import { useQuery } from "@tanstack/react-query";
-import { useRef, type ReactNode } from "react";
-import type { ScrollView } from "react-native";
 import { api } from "@/lib/api";
 import { useUrlParams } from "@/lib/use-url-params";
 import { ProcessingStatus } from "../rulebooks/processing-status";

@@ -1,12 +1,12 @@
-import { guideTopic, type GuideTopic } from "@lidlift/core/shapes/rules";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { guideTopic, type GuideTopic } from "@lidlift/core/rules/schemas";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { TOPICS } from "./topics";
 
 export function TopicTabs({

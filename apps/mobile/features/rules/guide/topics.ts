@@ -1,4 +1,4 @@
-import type { GuideTopic } from "@lidlift/core/shapes/rules";
+import type { GuideTopic } from "@lidlift/core/rules/schemas";
 import type { IconName } from "@lidlift/ui/icon";
 
 export const TOPICS: Record<

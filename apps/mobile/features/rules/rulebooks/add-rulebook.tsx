@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { limits, MEGABYTE, tiers } from "@lidlift/core/limits";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 import { useMembership } from "../../membership/use-membership";
 import { RulebookArt } from "../rulebook-art";
 import { UploadStatus } from "./upload-status";

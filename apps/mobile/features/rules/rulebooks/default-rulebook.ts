@@ -1,4 +1,4 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 
 /** The newest ready rulebook, or else the newest. `rulebooks` is sorted newest first. */
 export function getDefaultRulebook(

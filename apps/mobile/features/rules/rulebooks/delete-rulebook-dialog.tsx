@@ -1,9 +1,9 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Rulebook } from "@lidlift/core/shapes/rules";
-import { Dialog } from "@lidlift/ui/dialog";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import { Dialog } from "@lidlift/ui/dialog";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { api } from "@/lib/api";
 import { refreshRules } from "../rules-queries";
 

@@ -1,8 +1,8 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
-import { Button } from "@lidlift/ui/button";
-import { EmptyState } from "@lidlift/ui/empty-state";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
 import { RulebookArt } from "../rulebook-art";
 import type { RulebookUpload } from "./use-rulebook-upload";
 

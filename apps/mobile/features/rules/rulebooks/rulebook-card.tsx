@@ -1,11 +1,11 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { Card } from "@lidlift/ui/card";
 import { Cover } from "@lidlift/ui/cover";
 import { Spinner } from "@lidlift/ui/spinner";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { RulebookFacts } from "./rulebook-facts";
 import { RulebooksSheet } from "./rulebooks-sheet";
 import { UploadStatus } from "./upload-status";

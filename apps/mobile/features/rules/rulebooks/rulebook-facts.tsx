@@ -1,7 +1,7 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
+import type { ReactNode } from "react";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 
 const STATUSES = {

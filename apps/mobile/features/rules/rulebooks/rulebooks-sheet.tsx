@@ -1,17 +1,17 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Rulebook } from "@lidlift/core/shapes/rules";
+import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { pathOf } from "@lidlift/sync/api-client";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
-import { useEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { saveRemoteFile } from "@/lib/files/save-file";
 import { useSession } from "@/lib/session";
 import { toastFailure } from "@/lib/toast-failure";
-import { saveRemoteFile } from "@/lib/files/save-file";
-import { DeleteRulebookDialog } from "./delete-rulebook-dialog";
 import { FailureNotice } from "../failure-notice";
+import { DeleteRulebookDialog } from "./delete-rulebook-dialog";
 import { RulebookFacts } from "./rulebook-facts";
 import type { GameRulebooks } from "./use-game-rulebooks";
 

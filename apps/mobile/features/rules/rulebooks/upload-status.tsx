@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Card } from "@lidlift/ui/card";
 import { ProgressBar } from "@lidlift/ui/progress-bar";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { FailureNotice } from "../failure-notice";
 import type { RulebookUpload } from "./use-rulebook-upload";
 

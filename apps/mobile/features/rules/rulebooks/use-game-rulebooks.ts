@@ -1,5 +1,5 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
 import type { UseQueryResult } from "@tanstack/react-query";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { useUrlParams } from "@/lib/use-url-params";
 import { useRulebooks } from "../rules-queries";
 import { getDefaultRulebook } from "./default-rulebook";

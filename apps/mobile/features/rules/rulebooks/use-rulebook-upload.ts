@@ -1,8 +1,8 @@
-import { rulesRoutes } from "@lidlift/core/routes/rules";
-import type { Rulebook } from "@lidlift/core/shapes/rules";
 import { useMutation } from "@tanstack/react-query";
 import { isCancel } from "axios";
 import { useState } from "react";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { api } from "@/lib/api";
 import { usePull } from "@/lib/library/use-pull";
 import { pickFile } from "@/lib/pick-file";

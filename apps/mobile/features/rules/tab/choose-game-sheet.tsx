@@ -1,8 +1,8 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
-import { Sheet } from "@lidlift/ui/sheet";
-import { Text } from "@lidlift/ui/text";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import { Sheet } from "@lidlift/ui/sheet";
+import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
 import { GameRow } from "../../shelf/game-row";
 import { GameSearch } from "../../shelf/game-search";

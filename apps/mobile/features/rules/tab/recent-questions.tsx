@@ -1,10 +1,10 @@
-import type { RulesQuestion } from "@lidlift/core/shapes/rules";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { describeMoment } from "../../sync/describe-moment";
 

@@ -1,9 +1,9 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { getDefaultRulebookPerGame } from "../rulebooks/default-rulebook";
 import { RulebookRow } from "./rulebook-row";
 

@@ -1,8 +1,8 @@
-import type { Rulebook } from "@lidlift/core/shapes/rules";
-import { Cover } from "@lidlift/ui/cover";
-import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import { Cover } from "@lidlift/ui/cover";
+import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
 import { GameName } from "../../shelf/game-name";
 import { RulebookFacts } from "../rulebooks/rulebook-facts";
 

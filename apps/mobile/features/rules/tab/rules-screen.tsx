@@ -1,8 +1,8 @@
+import { useState, type ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Screen } from "@lidlift/ui/screen";
-import { useState, type ReactNode } from "react";
 import { SyncIndicator } from "../../sync/sync-indicator";
 import { OfflineNotice } from "../offline-notice";
 import { QuotaCard } from "../quota-card";

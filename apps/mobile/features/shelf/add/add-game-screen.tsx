@@ -1,9 +1,9 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { useState, type ReactNode } from "react";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { viewFromParams } from "@lidlift/core/shelf/shelf-view";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SheetScreen } from "@lidlift/ui/sheet-screen";
-import { useState, type ReactNode } from "react";
 import { useUrlParams } from "@/lib/use-url-params";
 import { GameFormSheet } from "../game-form-sheet";
 import { GameSearch } from "../game-search";

@@ -1,7 +1,7 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
-import { IconButton } from "@lidlift/ui/icon-button";
 import type { ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
+import { IconButton } from "@lidlift/ui/icon-button";
 import { useLibrary } from "@/lib/library/use-library";
 import { GameRow } from "../game-row";
 import { NamesakeNotice } from "../namesake-notice";

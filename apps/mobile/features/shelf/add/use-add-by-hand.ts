@@ -1,13 +1,10 @@
-import {
-	buildManualGame,
-	changeGame,
-} from "@lidlift/core/records/game-records";
-import type { GameFacts } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { buildManualGame, changeGame } from "@lidlift/core/games/game-records";
+import type { GameFacts } from "@lidlift/core/games/schemas";
 import {
 	findNamesake,
 	getReenteredFacts,
 } from "@lidlift/core/shelf/find-namesake";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";

@@ -1,8 +1,8 @@
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
-import { Avatar } from "@lidlift/ui/avatar";
-import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
 import { describeAddition, useAdder } from "../use-adder";
 

@@ -1,7 +1,7 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import type { Game } from "@lidlift/core/games/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { haptic } from "@lidlift/ui/lib/haptics";
-import type { ReactNode } from "react";
 import { usePersonal } from "./use-personal";
 
 export function FavoriteButton({ game }: { game: Game }): ReactNode {

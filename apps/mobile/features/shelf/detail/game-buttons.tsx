@@ -1,8 +1,8 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
-import { Button } from "@lidlift/ui/button";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
+import { Button } from "@lidlift/ui/button";
 import { moveFrom } from "../statuses";
 import { useAddGame } from "../use-add-game";
 

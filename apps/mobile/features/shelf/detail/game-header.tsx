@@ -1,11 +1,11 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { describeYear } from "@lidlift/core/shelf/describe-facts";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
 import { GameFacts } from "../game-facts";
 import { statusLabels } from "../statuses";
 import { GameTags } from "./game-tags";

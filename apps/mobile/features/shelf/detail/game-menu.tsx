@@ -1,11 +1,11 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
 import { canEditGame } from "@lidlift/core/games/edit-scope";
-import type { Game, GameFacts } from "@lidlift/core/shapes/game";
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import type { Game, GameFacts } from "@lidlift/core/games/schemas";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { GameFormSheet } from "../game-form-sheet";

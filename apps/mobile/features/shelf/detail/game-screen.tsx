@@ -1,4 +1,6 @@
-import { isNotFound } from "@lidlift/core/refusal";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { isNotFound } from "@lidlift/core/http/api-error";
 import { NoConnection } from "@lidlift/sync/api-client";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
@@ -8,8 +10,6 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import {
 	GameLeaderboard,
 	GameStats,

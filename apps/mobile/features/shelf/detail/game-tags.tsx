@@ -1,7 +1,7 @@
-import type { ShelfEntry } from "@lidlift/core/shapes/shelf";
+import { useState, type ReactNode } from "react";
+import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
-import { useState, type ReactNode } from "react";
 import { TagGamesSheet } from "../tags/tag-games-sheet";
 
 export function GameTags({

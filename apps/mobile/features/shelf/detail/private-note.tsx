@@ -1,12 +1,12 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { AppState, View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
-import type { Game } from "@lidlift/core/shapes/game";
 import { formatCount } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
 import { Icon } from "@lidlift/ui/icon";
 import { Input } from "@lidlift/ui/input";
 import { Text } from "@lidlift/ui/text";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { AppState, View } from "react-native";
 import { useTextDraft } from "@/lib/text-drafts";
 import { usePersonal } from "./use-personal";
 

@@ -1,4 +1,6 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { cn } from "@lidlift/ui/lib/cn";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { haptic } from "@lidlift/ui/lib/haptics";
@@ -6,8 +8,6 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { usePersonal } from "./use-personal";
 
 const RATINGS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];

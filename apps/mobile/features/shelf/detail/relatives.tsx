@@ -1,4 +1,6 @@
-import type { Game } from "@lidlift/core/shapes/game";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
 import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { formatCount } from "@lidlift/core/words";
@@ -6,8 +8,6 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useLibrary } from "@/lib/library/use-library";
 import { LoadNotice } from "../load-notice";
 import type { GameLookup } from "../use-game";

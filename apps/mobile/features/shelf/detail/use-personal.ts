@@ -1,6 +1,6 @@
-import { blankPersonal } from "@lidlift/core/records/game-records";
-import type { Game } from "@lidlift/core/shapes/game";
-import type { PersonalGameData } from "@lidlift/core/shapes/shelf";
+import { blankPersonal } from "@lidlift/core/games/game-records";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";

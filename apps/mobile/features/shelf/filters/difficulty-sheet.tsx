@@ -1,6 +1,6 @@
-import type { DifficultyRange } from "@lidlift/core/shelf/filters";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { DifficultyRange } from "@lidlift/core/shelf/filters";
 import { FilterSheet } from "./filter-sheet";
 import { Preset } from "./preset";
 import { Stepper } from "./stepper";

@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { Sheet } from "@lidlift/ui/sheet";
-import type { ReactNode } from "react";
 
 interface FilterSheetProps {
 	title: string;

@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import { cn } from "@lidlift/ui/lib/cn";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 
 interface PresetProps {
 	figure: string | number;

@@ -1,7 +1,7 @@
-import { IconButton } from "@lidlift/ui/icon-button";
-import { Text } from "@lidlift/ui/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { Text } from "@lidlift/ui/text";
 
 interface StepperProps {
 	label: string;

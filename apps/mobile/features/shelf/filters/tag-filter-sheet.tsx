@@ -1,8 +1,8 @@
-import { tagKey, uniteTags } from "@lidlift/core/records/tags";
+import { useState, type ReactNode } from "react";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { tagKey, uniteTags } from "@lidlift/core/shelf/tags";
 import { SearchField } from "@lidlift/ui/search-field";
 import { Text } from "@lidlift/ui/text";
-import { useState, type ReactNode } from "react";
 import { TagChips } from "../tags/tag-chips";
 import { FilterSheet } from "./filter-sheet";
 

@@ -1,3 +1,4 @@
+import { useState, type ReactNode } from "react";
 import { nameKeyOf } from "@lidlift/core/shelf/name-keys";
 import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
@@ -7,7 +8,6 @@ import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
-import { useState, type ReactNode } from "react";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { listNames } from "../statuses";
 import { SelectionActions } from "./selection-actions";

@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
 import { Cover } from "@lidlift/ui/cover";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Icon } from "@lidlift/ui/icon";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 
 function ShelfWithAGap(): ReactNode {
 	return (

@@ -1,6 +1,6 @@
+import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import type { ReactNode } from "react";
 import { listNames } from "../statuses";
 import { FirstGame } from "./first-game";
 import type { ViewedShelf } from "./use-shelf-view";

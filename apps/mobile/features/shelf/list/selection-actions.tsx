@@ -1,5 +1,5 @@
-import { TextButton } from "@lidlift/ui/text-button";
 import type { ReactNode } from "react";
+import { TextButton } from "@lidlift/ui/text-button";
 import type { Selection } from "./use-selection";
 import type { ViewedShelf } from "./use-shelf-view";
 

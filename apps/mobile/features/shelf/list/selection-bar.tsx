@@ -1,8 +1,8 @@
-import type { Game } from "@lidlift/core/shapes/game";
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
-import { Button } from "@lidlift/ui/button";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
+import { Button } from "@lidlift/ui/button";
 import { moveFrom } from "../statuses";
 import { TagGamesSheet } from "../tags/tag-games-sheet";
 import { useShelfActions } from "../use-shelf-actions";
@@ -27,7 +27,7 @@ export function SelectionBar({
 		className: "shrink grow",
 	} as const;
 	return (
-		<View className="flex-1 flex-row items-center gap-2.5 native:flex-wrap">
+		<View className="native:flex-wrap flex-1 flex-row items-center gap-2.5">
 			<Button
 				{...button}
 				label="Tag"

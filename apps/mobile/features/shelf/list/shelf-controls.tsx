@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { shelfToggles, type ShelfToggle } from "@lidlift/core/shelf/shelf-view";
 import { Chip } from "@lidlift/ui/chip";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Segmented } from "@lidlift/ui/segmented";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { FilterBar } from "../filter-bar";
 import { statusOptions } from "../statuses";
 import type { ViewedShelf } from "./use-shelf-view";

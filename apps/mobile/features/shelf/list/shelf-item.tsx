@@ -1,10 +1,10 @@
+import { memo } from "react";
+import { Platform } from "react-native";
 import type { Day } from "@lidlift/core/days";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { CheckMark } from "@lidlift/ui/check-mark";
 import { Text } from "@lidlift/ui/text";
-import { memo } from "react";
-import { Platform } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { GameRow } from "../game-row";
 import { GameTile } from "../game-tile";

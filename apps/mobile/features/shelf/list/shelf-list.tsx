@@ -1,9 +1,9 @@
-import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
-import { VirtualList } from "@lidlift/ui/virtual-list";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { memo, useCallback, useEffect, useRef } from "react";
 import { Platform, View } from "react-native";
+import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { usePull } from "@/lib/library/use-pull";
 import { NoMatches } from "./no-matches";
 import { ShelfControls } from "./shelf-controls";

@@ -1,5 +1,7 @@
-import { renameTag } from "@lidlift/core/records/tags";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
+import { renameTag } from "@lidlift/core/shelf/tags";
 import { formatCount, plural } from "@lidlift/core/words";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { cn } from "@lidlift/ui/lib/cn";
@@ -8,8 +10,6 @@ import { MenuSheet } from "@lidlift/ui/menu-sheet";
 import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useToday } from "@/lib/use-today";
 import { PickSheet } from "../pick-sheet";
 import { ManageTagsSheet } from "../tags/manage-tags-sheet";

@@ -1,6 +1,6 @@
+import { useCallback, useMemo, useState } from "react";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
-import { useCallback, useMemo, useState } from "react";
 
 export interface Selection {
 	/** Null while not selecting. */

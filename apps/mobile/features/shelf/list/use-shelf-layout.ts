@@ -1,6 +1,6 @@
-import { useWide } from "@lidlift/ui/lib/use-wide";
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
+import { useWide } from "@lidlift/ui/lib/use-wide";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 
 export interface ShelfLayout {

@@ -1,5 +1,6 @@
-import type { ShelfStatus } from "@lidlift/core/shapes/shelf";
+import { useDeferredValue, useMemo } from "react";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
+import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import {
 	listShelfGames,
 	type ShelfGame,
@@ -12,7 +13,6 @@ import {
 } from "@lidlift/core/shelf/shelf-view";
 import { sortShelf } from "@lidlift/core/shelf/sorting";
 import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
-import { useDeferredValue, useMemo } from "react";
 import { useLibrary } from "@/lib/library/use-library";
 import { useFocusedValue } from "@/lib/use-focused-value";
 import { useUrlParams } from "@/lib/use-url-params";

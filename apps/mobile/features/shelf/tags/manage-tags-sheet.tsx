@@ -1,5 +1,6 @@
-import { tagKey } from "@lidlift/core/records/tags";
+import { useState, type ReactNode } from "react";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { tagKey } from "@lidlift/core/shelf/tags";
 import { plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { IconButton } from "@lidlift/ui/icon-button";
@@ -7,7 +8,6 @@ import { showToast } from "@lidlift/ui/lib/toast";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
 import { VirtualList } from "@lidlift/ui/virtual-list";
-import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";

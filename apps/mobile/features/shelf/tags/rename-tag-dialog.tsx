@@ -1,10 +1,10 @@
-import { tagKey } from "@lidlift/core/records/tags";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { tagKey } from "@lidlift/core/shelf/tags";
 import { plural } from "@lidlift/core/words";
 import { Dialog } from "@lidlift/ui/dialog";
 import { TextField } from "@lidlift/ui/text-field";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
 import { useEdit } from "@/lib/library/use-edit";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { splitTags } from "./split-tags";

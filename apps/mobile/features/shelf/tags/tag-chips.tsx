@@ -1,8 +1,8 @@
-import { tagKey } from "@lidlift/core/records/tags";
+import type { ReactNode } from "react";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
+import { tagKey } from "@lidlift/core/shelf/tags";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
-import type { ReactNode } from "react";
 
 interface TagChipsProps {
 	offered: readonly TagCount[];

@@ -1,13 +1,13 @@
-import { tagKey } from "@lidlift/core/records/tags";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { countTags } from "@lidlift/core/shelf/tag-counts";
+import { tagKey } from "@lidlift/core/shelf/tags";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { FieldError } from "@lidlift/ui/field-error";
 import { Sheet } from "@lidlift/ui/sheet";
 import { TextField } from "@lidlift/ui/text-field";
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";

@@ -1,5 +1,5 @@
-import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
 import { useMemo } from "react";
+import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
 import { useLibrary } from "@/lib/library/use-library";
 
 export function useShelfTags(): TagCount[] {

@@ -9,7 +9,7 @@ import {
 	REPEATABLE_FIELDS,
 	type Field,
 	type Mapping,
-} from "../../shapes/import-mapping";
+} from "../mapping-schemas";
 import type { Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
 import { parseVerdict } from "./verdicts";

@@ -1,5 +1,5 @@
 import { nameKey } from "../../names";
-import type { Field } from "../../shapes/import-mapping";
+import type { Field } from "../mapping-schemas";
 
 const GAME =
 	"(board)?games?|(brett)?spiele?|jeux?|juegos?|gioco|giochi|jogos?|spel|spil|gra|hra|peli|игра|ゲーム|游戏|遊戲|게임";

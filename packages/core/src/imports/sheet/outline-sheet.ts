@@ -1,6 +1,6 @@
 import type { CsvRow, CsvTable } from "../../csv/read-table";
-import type { SheetOutline } from "../../shapes/import-preview";
 import { excerpt } from "../excerpt";
+import type { SheetOutline } from "../preview-schemas";
 import { labelOf, type Column } from "./columns";
 
 type Findings = Pick<SheetOutline, "mapping" | "ambiguousDate" | "playerNames">;

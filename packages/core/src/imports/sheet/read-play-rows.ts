@@ -1,10 +1,10 @@
 import { parseWhole } from "../../csv/number-cells";
 import { normalizeScoreCell } from "../../csv/score-cells";
+import { tooManyRows } from "../../csv/tidy-csv";
 import { parseFlag } from "../../csv/word-cells";
 import { limits } from "../../limits";
-import { tooManyRows } from "../../csv/tidy-csv";
-import type { Field } from "../../shapes/import-mapping";
 import type { Skip, SourcePlay } from "../batch";
+import type { Field } from "../mapping-schemas";
 import type { PlayRows } from "./group-play-rows";
 import { readWinners, settleResult } from "./read-result";
 import { seatNamed, takeSeat } from "./read-row-seats";

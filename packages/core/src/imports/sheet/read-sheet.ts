@@ -1,13 +1,13 @@
 import { type CsvRow, type CsvTable } from "../../csv/read-table";
+import type { ImportBatch, SourceItem } from "../batch";
 import {
 	GAME_FIELDS,
 	PLAY_FIELDS,
 	type Field,
 	type Mapping,
 	type MappingChoices,
-} from "../../shapes/import-mapping";
-import type { SheetOutline } from "../../shapes/import-preview";
-import type { ImportBatch, SourceItem } from "../batch";
+} from "../mapping-schemas";
+import type { SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
 import { groupPlayRows } from "./group-play-rows";
 import { guessColumns, guessKind } from "./guess-columns";

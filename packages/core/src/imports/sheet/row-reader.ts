@@ -7,9 +7,9 @@ import {
 import type { CsvRow } from "../../csv/read-table";
 import { saysNothing } from "../../csv/word-cells";
 import type { Day } from "../../days";
-import type { Field, Mapping } from "../../shapes/import-mapping";
 import { plural } from "../../words";
 import { excerpt } from "../excerpt";
+import type { Field, Mapping } from "../mapping-schemas";
 import { labelOf, type Column } from "./columns";
 
 /** Reads rows by field, and remembers the cells that made no sense. */

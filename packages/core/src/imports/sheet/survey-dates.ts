@@ -1,7 +1,7 @@
 import { parseDate } from "../../csv/date-cells";
 import type { CsvRow } from "../../csv/read-table";
-import type { Mapping } from "../../shapes/import-mapping";
-import type { SheetOutline } from "../../shapes/import-preview";
+import type { Mapping } from "../mapping-schemas";
+import type { SheetOutline } from "../preview-schemas";
 
 const NUMERIC_DATE = /^\D*(\d\d?)\s*[-./ ]\s*\d\d?\s*[-./ ]\s*\d\d/;
 

@@ -1,6 +1,6 @@
 import { foldName } from "../../names";
 import { guestKey } from "../../plays/seats";
-import type { Profile } from "../../shapes/profile";
+import type { Profile } from "../../profile/schemas";
 import type { PlayRows } from "./group-play-rows";
 import { readWinners } from "./read-result";
 import type { RowReader } from "./row-reader";

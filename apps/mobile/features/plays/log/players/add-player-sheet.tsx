@@ -1,3 +1,5 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
 import { limits } from "@lidlift/core/limits";
 import { guestsOf, suggestByName } from "@lidlift/core/plays/guests";
 import {
@@ -16,8 +18,6 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePlayerLook } from "../../use-player-look";

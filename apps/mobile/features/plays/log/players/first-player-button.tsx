@@ -1,8 +1,8 @@
+import type { ReactNode } from "react";
 import type { Player } from "@lidlift/core/plays/seats";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { TextButton } from "@lidlift/ui/text-button";
-import type { ReactNode } from "react";
 import { usePlayerLook } from "../../use-player-look";
 
 /** Picks a random first player. The result is not stored in the play. */

@@ -1,9 +1,9 @@
+import { useMemo, type ReactNode } from "react";
 import { lastLineUp } from "@lidlift/core/plays/habits";
 import { seatLineUp } from "@lidlift/forms/play/player-steps";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
-import { useMemo, type ReactNode } from "react";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePlayerLook } from "../../use-player-look";

@@ -1,3 +1,5 @@
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { likelyPlayers } from "@lidlift/core/plays/habits";
 import { playerKey, type Player } from "@lidlift/core/plays/seats";
@@ -13,8 +15,6 @@ import { ChipRow } from "@lidlift/ui/chip-row";
 import { Dialog } from "@lidlift/ui/dialog";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePlayerLook } from "../../use-player-look";

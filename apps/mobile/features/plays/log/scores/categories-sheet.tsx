@@ -1,3 +1,5 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { findCategoryProblem } from "@lidlift/forms/play/find-problems";
 import { hasScores } from "@lidlift/forms/play/player-steps";
@@ -15,8 +17,6 @@ import { IconButton } from "@lidlift/ui/icon-button";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 interface CategoriesSheetProps {
 	form: PlayForm;

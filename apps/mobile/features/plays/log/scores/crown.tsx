@@ -1,10 +1,10 @@
-import type { Participant } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import type { Participant } from "@lidlift/core/plays/schemas";
 import { toggleWinner } from "@lidlift/forms/play/result-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Icon } from "@lidlift/ui/icon";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 
 export interface SeatControlProps {
 	seat: Participant;

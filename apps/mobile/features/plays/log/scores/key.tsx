@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 
 /** A key shows a character, an icon or a word. */
 interface KeyProps {

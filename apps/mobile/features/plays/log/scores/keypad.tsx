@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
@@ -7,8 +9,6 @@ import {
 } from "@lidlift/forms/play/score-steps";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { usePlayerLook } from "../../use-player-look";
 import { Key } from "./key";
 import type { ScoringProps } from "./use-score-pad";

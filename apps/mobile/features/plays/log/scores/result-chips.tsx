@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { hasScores } from "@lidlift/forms/play/player-steps";
 import {
 	toggleTableResult,
@@ -7,7 +8,6 @@ import { hasTeams, toggleTeams } from "@lidlift/forms/play/team-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
-import type { ReactNode } from "react";
 
 export function ResultChips({ form }: { form: PlayForm }): ReactNode {
 	const { change } = form;

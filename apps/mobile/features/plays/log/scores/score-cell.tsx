@@ -1,10 +1,10 @@
+import { memo, type ReactNode } from "react";
 import { LONGEST_SUM, parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { typeScore, type Cell } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Input } from "@lidlift/ui/input";
 import { cn } from "@lidlift/ui/lib/cn";
-import { memo, type ReactNode } from "react";
 import { CellTouchTarget } from "./cell-touch-target";
 import type { ScorePad } from "./use-score-pad";
 

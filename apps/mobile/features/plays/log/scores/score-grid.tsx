@@ -1,7 +1,7 @@
-import type { Participant } from "@lidlift/core/shapes/play";
+import type { ReactNode } from "react";
+import type { Participant } from "@lidlift/core/plays/schemas";
 import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
-import type { ReactNode } from "react";
 import {
 	PlayerName,
 	RowLabel,

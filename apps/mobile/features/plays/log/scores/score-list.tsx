@@ -1,9 +1,9 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
-import type { ReactNode } from "react";
-import { View } from "react-native";
 import { usePlayerLook } from "../../use-player-look";
 import { Crown, type SeatControlProps } from "./crown";
 import { ScoreCell } from "./score-cell";

@@ -1,4 +1,6 @@
-import { playRule } from "@lidlift/core/shapes/play";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { playRule } from "@lidlift/core/plays/schemas";
 import { chooseRule } from "@lidlift/forms/play/result-steps";
 import { isPlainSheet } from "@lidlift/forms/play/score-steps";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
@@ -7,8 +9,6 @@ import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { ruleWords } from "../../rule-words";
 import { CategoriesSheet } from "./categories-sheet";
 import { ResultChips } from "./result-chips";

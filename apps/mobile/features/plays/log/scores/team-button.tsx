@@ -1,7 +1,7 @@
+import type { ReactNode } from "react";
 import { moveToNextTeam } from "@lidlift/forms/play/team-steps";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import type { ReactNode } from "react";
 import type { SeatControlProps } from "./crown";
 
 const tones = new Map<string | null, "accent" | "friend" | "muted">([

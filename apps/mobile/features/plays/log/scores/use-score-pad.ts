@@ -1,7 +1,3 @@
-import { cellAfter, type Cell } from "@lidlift/forms/play/score-steps";
-import type { PlayForm } from "@lidlift/forms/play/use-play-form";
-import { dismissToast } from "@lidlift/ui/lib/toast";
-import { useWide } from "@lidlift/ui/lib/use-wide";
 import {
 	useCallback,
 	useEffect,
@@ -10,6 +6,10 @@ import {
 	type RefObject,
 } from "react";
 import { Platform, type ScrollView, type TextInput } from "react-native";
+import { cellAfter, type Cell } from "@lidlift/forms/play/score-steps";
+import type { PlayForm } from "@lidlift/forms/play/use-play-form";
+import { dismissToast } from "@lidlift/ui/lib/toast";
+import { useWide } from "@lidlift/ui/lib/use-wide";
 import { revealCell } from "./reveal-cell";
 
 export interface ScorePad {

@@ -1,0 +1,34 @@
+import { useMutation } from "@tanstack/react-query";
+import { errorMessage } from "@lidlift/ui/lib/error-message";
+import { showToast } from "@lidlift/ui/lib/toast";
+import { useReplica } from "@/lib/library/use-replica";
+import { saveExport, type ExportKind } from "./save-export";
+
+/** How long a CSV export waits for a sync before it uses the local library as it is. */
+const SYNC_TIMEOUT_MS = 3_000;
+
+export function useExport(kind: ExportKind): {
+	start: () => void;
+	busy: boolean;
+} {
+	const replica = useReplica();
+	const { mutate, isPending } = useMutation({
+		async mutationFn() {
+			if (kind !== "archive") {
+				await Promise.race([
+					replica.sync(),
+					new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS)),
+				]);
+			} else if (!(await replica.sync())) {
+				// The server makes the zip, so it would omit the queued edits.
+				throw (
+					replica.getState().syncError ??
+					new Error("Your latest edits have not synced yet. Try again.")
+				);
+			}
+			await saveExport(kind, replica.getState().library);
+		},
+		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+	});
+	return { start: mutate, busy: isPending };
+}

@@ -1,0 +1,87 @@
+import dayjs from "dayjs";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { assignField } from "@lidlift/core/imports/assign-field";
+import { Button } from "@lidlift/ui/button";
+import { Card } from "@lidlift/ui/card";
+import { Chip } from "@lidlift/ui/chip";
+import { cn } from "@lidlift/ui/lib/cn";
+import { Notice } from "@lidlift/ui/notice";
+import { OptionSheet } from "@lidlift/ui/option-sheet";
+import { Text } from "@lidlift/ui/text";
+import type { MappingProps } from "./mapping-props";
+
+const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
+
+function NameColumnButton({ sheet, onChange }: MappingProps): ReactNode {
+	const [isOpen, setIsOpen] = useState(false);
+	const { kind, columns: fields } = sheet.mapping;
+	return (
+		<>
+			<Button
+				label="Choose the name column"
+				size="small"
+				onPress={() => setIsOpen(true)}
+			/>
+			<OptionSheet
+				open={isOpen}
+				title="Which column names the games?"
+				options={sheet.columns.map(({ heading, examples }, index) => ({
+					value: index,
+					label: heading,
+					hint: examples.join(" · "),
+				}))}
+				value={fields.indexOf("name")}
+				onChange={(index) =>
+					onChange({ kind, columns: assignField(fields, index, "name") })
+				}
+				onClose={() => setIsOpen(false)}
+			/>
+		</>
+	);
+}
+
+function DateOrderQuestion({ sheet, onChange }: MappingProps): ReactNode {
+	const { ambiguousDate, mapping } = sheet;
+	if (!ambiguousDate) return null;
+	const question = `Which day is ${ambiguousDate.text}?`;
+	return (
+		<Card className={cn(mapping.dateOrder === null && "border-accent")}>
+			<Text variant="strong" level={2}>
+				{question}
+			</Text>
+			<View
+				role="radiogroup"
+				aria-label={question}
+				className="flex-row flex-wrap gap-x-2"
+			>
+				{DATE_ORDERS.map((dateOrder) => (
+					<Chip
+						key={dateOrder}
+						role="radio"
+						label={dayjs(ambiguousDate[dateOrder]).format("D MMMM YYYY")}
+						selected={dateOrder === mapping.dateOrder}
+						onPress={() => onChange({ dateOrder })}
+						className="grow"
+					/>
+				))}
+			</View>
+			<Text variant="muted">The other dates are read the same way.</Text>
+		</Card>
+	);
+}
+
+/** The decisions that can block an import. */
+export function MappingQuestions(props: MappingProps): ReactNode {
+	const { problem } = props.sheet;
+	return (
+		<>
+			{problem && problem.code !== "ambiguous_dates" && (
+				<Notice tone="danger" message={problem.message}>
+					<NameColumnButton {...props} />
+				</Notice>
+			)}
+			<DateOrderQuestion {...props} />
+		</>
+	);
+}

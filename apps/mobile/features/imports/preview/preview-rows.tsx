@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { describeDay } from "@lidlift/core/days";
+import type {
+	PreviewGame,
+	PreviewPlay,
+} from "@lidlift/core/imports/preview-schemas";
+import { formatScore } from "@lidlift/core/plays/scores";
+import { describeFacts } from "@lidlift/core/shelf/describe-facts";
+import { Badge } from "@lidlift/ui/badge";
+import { Cover } from "@lidlift/ui/cover";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Text } from "@lidlift/ui/text";
+import { SmallLine } from "@/features/plays/history/result-line";
+import { GameFacts } from "@/features/shelf/game-facts";
+import { useToday } from "@/lib/use-today";
+
+const COVER_SIZE = 44;
+
+export function PreviewGameRow({ game }: { game: PreviewGame }): ReactNode {
+	return (
+		<ListRow
+			leading={<Cover name={game.name} size={COVER_SIZE} />}
+			title={game.name}
+			subtitle={describeFacts(game) ? <GameFacts game={game} /> : null}
+			trailing={
+				<>
+					{game.status !== "owned" && (
+						<Badge label={game.status ?? "Not owned"} />
+					)}
+					{game.rating !== null && (
+						<Badge label={`${game.rating}/10`} tone="accent" />
+					)}
+				</>
+			}
+		/>
+	);
+}
+
+function formatSeat({
+	guestName,
+	total,
+}: PreviewPlay["seats"][number]): string {
+	const name = guestName ?? "You";
+	return total === null ? name : `${name} ${formatScore(total)}`;
+}
+
+export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
+	const today = useToday();
+	return (
+		<ListRow
+			leading={<Cover name={play.name} size={COVER_SIZE} />}
+			title={play.name}
+			subtitle={
+				<>
+					<View className="flex-row flex-wrap gap-x-3">
+						{play.seats.map((seat, index) => (
+							<SmallLine
+								key={index}
+								icon={seat.isWinner ? "crown" : undefined}
+								iconTone="win"
+							>
+								{formatSeat(seat)}
+							</SmallLine>
+						))}
+					</View>
+					<Text variant="mono">{describeDay(play.playedOn, today)}</Text>
+				</>
+			}
+		/>
+	);
+}

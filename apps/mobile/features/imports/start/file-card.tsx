@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { ImportSource } from "@lidlift/core/imports/job-schemas";
+import { Card } from "@lidlift/ui/card";
+import { ListRow } from "@lidlift/ui/list-row";
+import { TransferHeading } from "../../export/transfer-heading";
+import { FilePicker } from "../file-picker";
+import { SOURCES } from "../sources";
+
+const FORMATS: { source: ImportSource; hint: string }[] = [
+	{
+		source: "bgstats",
+		hint: "Export a backup in its settings. Plays arrive with players, places, teams and score sheets.",
+	},
+	{
+		source: "csv",
+		hint: "Any CSV with a column of game names, as a collection or a play log.",
+	},
+	{ source: "lidlift", hint: "The zip, or any file from it." },
+];
+
+export function FileCard({ isPrimary }: { isPrimary: boolean }): ReactNode {
+	return (
+		<Card className="gap-3 p-4 pb-1">
+			<TransferHeading
+				icon="file-document-outline"
+				title="From a file"
+				caption="You see a preview first"
+			/>
+			<FilePicker isPrimary={isPrimary} />
+			<View className="pt-1">
+				{FORMATS.map(({ source, hint }) => (
+					<ListRow
+						key={source}
+						icon={SOURCES[source].icon}
+						title={SOURCES[source].label}
+						subtitle={hint}
+						className="border-b-0 border-t"
+					/>
+				))}
+			</View>
+		</Card>
+	);
+}

@@ -1,0 +1,19 @@
+import { profileRoutes } from "@lidlift/core/profile/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { saveProfile } from "../profile/save-profile";
+import { signOut } from "../sign-in/sign-out";
+import { deleteAccount } from "./delete-account";
+import { isAccountDeleted } from "./deleted-accounts";
+
+export const profileRouter: Endpoint[] = [
+	handle(profileRoutes.saveProfile, ({ db, session, body }) =>
+		saveProfile(db, session.userId, body),
+	),
+	handle(profileRoutes.deleteAccount, async (call) => {
+		await deleteAccount(call.db, call.session.userId);
+		await signOut(call);
+	}),
+	handle(profileRoutes.getDeletionStatus, async ({ db, params }) => ({
+		isDeleted: await isAccountDeleted(db, params.id),
+	})),
+];

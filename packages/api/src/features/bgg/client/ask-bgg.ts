@@ -1,0 +1,62 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Context } from "../../../context";
+import type { Content, Resource, Setback } from "../xml/read-reply";
+import { callOnce } from "./call-once";
+import { holdCalls, waitForTurn } from "./pace";
+import { collectionNotFound, notConnected, unreachable } from "./refusals";
+import { planRetry } from "./retry-plan";
+
+/** The job on whose behalf BoardGameGeek is asked. */
+export interface Asker {
+	context: Context;
+	signal: AbortSignal;
+	/** Nobody is watching, so imports and searches go first. */
+	inBackground?: boolean;
+	onSetback?(setback: Setback): Promise<void>;
+}
+
+export function isConnectedToBgg({ settings }: Context): boolean {
+	return Boolean(settings.BGG_API_TOKEN);
+}
+
+/** One question to the XML API2, in its turn and with retries. Throws an ApiError that a person can act on. */
+export async function askBgg<R extends Resource>(
+	{ context, signal, inBackground, onSetback }: Asker,
+	resource: R,
+	query: Record<string, string>,
+): Promise<Content<R>> {
+	if (!isConnectedToBgg(context)) throw notConnected();
+	const gapMs = context.settings.BGG_REQUEST_GAP_MS;
+	const setbacks = new Map<Setback, number>();
+
+	for (;;) {
+		await waitForTurn(context, signal, inBackground);
+		const reply = await callOnce(context, resource, query, signal);
+		// Counted from the answer too, as a call can leave well after its turn began.
+		await holdCalls(context, gapMs);
+		if (reply.kind === "content") return reply.content;
+		if (reply.kind === "unknownUser") throw collectionNotFound();
+		if (reply.kind === "refusedToken") {
+			context.log.warn("BoardGameGeek refused BGG_API_TOKEN");
+			throw notConnected();
+		}
+
+		const count = (setbacks.get(reply.kind) ?? 0) + 1;
+		setbacks.set(reply.kind, count);
+		const wait = planRetry(reply.kind, count, {
+			gapMs,
+			askedMs: reply.retryAfterMs,
+		});
+		if (wait === null) {
+			context.log.warn(
+				{ resource, setback: reply.kind },
+				"gave up on BoardGameGeek",
+			);
+			throw unreachable();
+		}
+		// Its limit is on this server as a whole, so every other job waits as well.
+		if (reply.kind === "throttled") await holdCalls(context, wait);
+		await onSetback?.(reply.kind);
+		await sleep(wait, undefined, { signal });
+	}
+}

@@ -1,0 +1,54 @@
+import { Readable } from "node:stream";
+import { ZipFile } from "yazl";
+import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
+import { gamesCsv } from "@lidlift/core/export/games-csv";
+import { exportJson } from "@lidlift/core/export/json";
+import { playsCsv } from "@lidlift/core/export/plays-csv";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import type { Database } from "@lidlift/db/database";
+import { textStream } from "../../http/text-stream";
+import { readPhoto } from "../photos/read-photo";
+import { openExport } from "./open-export";
+
+/** Reads each entry only when the zip reaches it, so one page or photo is in memory at a time. */
+export async function archiveStream(
+	db: Database,
+	viewer: Profile,
+): Promise<Readable> {
+	const source = await openExport(db, viewer);
+	const games = source.games();
+	const zip = new ZipFile();
+	const output = zip.outputStream as Readable;
+	const fail = (error: Error): unknown => output.destroy(error);
+	zip.on("error", fail);
+
+	function addText(name: string, pieces: AsyncIterable<string>): void {
+		zip.addReadStreamLazy(name, { compressionLevel: 3 }, (open) =>
+			open(null, textStream(pieces).on("error", fail)),
+		);
+	}
+
+	function addPhoto({ id, photo }: ExportedPlay): void {
+		if (!id || !photo) return;
+		zip.addReadStreamLazy(photo, { compress: false }, (open) => {
+			readPhoto(db, viewer.id, id).then(
+				(jpeg) => open(null, Readable.from(jpeg ?? [])),
+				fail,
+			);
+		});
+	}
+
+	// Which photos there are is known only once the plays have gone by.
+	async function* playsThenPhotos(): AsyncGenerator<ExportedPlay[]> {
+		for await (const plays of source.playPages()) {
+			plays.forEach(addPhoto);
+			yield plays;
+		}
+		zip.end();
+	}
+
+	zip.addBuffer(Buffer.from(gamesCsv(games)), exportFiles.games);
+	addText(exportFiles.plays, playsCsv(source.playPages()));
+	addText(exportFiles.json, exportJson(viewer, games, playsThenPhotos()));
+	return output;
+}

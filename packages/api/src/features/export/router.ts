@@ -1,0 +1,25 @@
+import { exportFiles } from "@lidlift/core/export/format";
+import { gamesCsv } from "@lidlift/core/export/games-csv";
+import { playsCsv } from "@lidlift/core/export/plays-csv";
+import { exportRoutes } from "@lidlift/core/export/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { RawReply } from "../../http/raw-reply";
+import { textStream } from "../../http/text-stream";
+import { archiveStream } from "./archive-stream";
+import { openExport } from "./open-export";
+
+export const exportRouter: Endpoint[] = [
+	handle(exportRoutes.exportGames, async ({ db, viewer }) => {
+		const { games } = await openExport(db, viewer);
+		return new RawReply(gamesCsv(games()), exportFiles.games);
+	}),
+	handle(exportRoutes.exportPlays, async ({ db, viewer }) => {
+		const { playPages } = await openExport(db, viewer);
+		return new RawReply(textStream(playsCsv(playPages())), exportFiles.plays);
+	}),
+	handle(
+		exportRoutes.exportEverything,
+		async ({ db, viewer }) =>
+			new RawReply(await archiveStream(db, viewer), exportFiles.archive),
+	),
+];

@@ -1,0 +1,95 @@
+import {
+	afterAnswer,
+	afterRequest,
+	notFriends,
+	unknownHandle,
+} from "@lidlift/core/friends/friendships";
+import type { Friendship } from "@lidlift/core/friends/schemas";
+import { notFound } from "@lidlift/core/http/api-error";
+import type { Database } from "@lidlift/db/database";
+import type { Models } from "@lidlift/db/models/define-models";
+
+type Row = InstanceType<Models["Friendship"]>;
+
+function lockFriendship(db: Database, pair: string[]): Promise<Row | null> {
+	return db.models.Friendship.findOne({
+		where: { requesterId: pair, addresseeId: pair },
+		transaction: db.transaction,
+		lock: true,
+	});
+}
+
+/** Keeps the two friends until the transaction ends. */
+export async function requireFriendship(
+	db: Database,
+	viewerId: string,
+	friendId: string,
+): Promise<Row> {
+	const friendship = await lockFriendship(db, [viewerId, friendId]);
+	if (friendship?.state !== "accepted") throw notFriends();
+	return friendship;
+}
+
+export function sendRequest(
+	database: Database,
+	viewerId: string,
+	handle: string,
+): Promise<Friendship> {
+	return database.inTransaction(async (db) => {
+		const { transaction, models } = db;
+		const addressee = await models.Profile.findOne({
+			where: { handle },
+			transaction,
+		});
+		if (!addressee) throw unknownHandle(handle);
+		const pair = [viewerId, addressee.id].sort();
+		// Two first requests that cross have no row to wait on.
+		await db.lock(`friendship:${pair.join()}`);
+		const existing = await lockFriendship(db, pair);
+		const next = afterRequest(existing?.get(), viewerId, addressee.id);
+		const saved = existing
+			? await existing.update(next, { transaction })
+			: await models.Friendship.create(next, { transaction });
+		return saved.get();
+	});
+}
+
+export function answerRequest(
+	database: Database,
+	viewerId: string,
+	id: string,
+	answer: "accepted" | "declined",
+): Promise<Friendship> {
+	return database.inTransaction(async ({ transaction, models }) => {
+		const request = await models.Friendship.findByPk(id, {
+			transaction,
+			lock: true,
+		});
+		const answered = afterAnswer(request?.get(), viewerId, answer);
+		await request?.update(answered, { transaction });
+		return answered;
+	});
+}
+
+export async function cancelRequest(
+	db: Database,
+	viewerId: string,
+	id: string,
+): Promise<void> {
+	const cancelled = await db.models.Friendship.destroy({
+		where: { id, requesterId: viewerId, state: "pending" },
+		transaction: db.transaction,
+	});
+	if (cancelled === 0) throw notFound("Request");
+}
+
+export function removeFriend(
+	database: Database,
+	viewerId: string,
+	friendId: string,
+): Promise<void> {
+	return database.inTransaction(async (db) => {
+		const friendship = await requireFriendship(db, viewerId, friendId);
+		await friendship.destroy({ transaction: db.transaction });
+	});
+}

@@ -1,0 +1,19 @@
+import { gameRoutes } from "@lidlift/core/games/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { createManualGame, linkGame, updateManualGame } from "./manual-games";
+import { updatePersonal } from "./update-personal";
+
+export const gameRouter: Endpoint[] = [
+	handle(gameRoutes.createGame, ({ edit, body }) =>
+		createManualGame(edit, body),
+	),
+	handle(gameRoutes.updateGame, ({ edit, params, body }) =>
+		updateManualGame(edit, params.id, body),
+	),
+	handle(gameRoutes.linkGame, ({ edit, params, body }) =>
+		linkGame(edit, params.id, body),
+	),
+	handle(gameRoutes.updatePersonal, ({ edit, params, body }) =>
+		updatePersonal(edit, params.id, body),
+	),
+];

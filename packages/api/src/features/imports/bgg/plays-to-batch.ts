@@ -1,0 +1,69 @@
+import {
+	playKey,
+	type Skip,
+	type SourcePlay,
+} from "@lidlift/core/imports/batch";
+import { formatCount } from "@lidlift/core/words";
+import type { PlayRecord } from "../../bgg/xml/read-plays";
+
+const MOST_PLAYS_PER_RECORD = 1_000;
+
+/** Only a play with no result stays out of win rates here, so its winners move into the notes. */
+function uncountedResult({ countsForWins, seats }: PlayRecord): string {
+	const winners = seats
+		.filter((seat) => seat.isWinner)
+		.map((seat) => seat.name ?? (seat.who === "me" ? "me" : "a guest"));
+	if (countsForWins || winners.length === 0) return "";
+	return `Won by ${winners.join(", ")}, and left out of win statistics.`;
+}
+
+/** A record tells one result, so the rest of its quantity gets the date, place and players alone. */
+function playsOf(record: PlayRecord): SourcePlay[] {
+	const { id, game, date, place, unfinished, seats } = record;
+	const sitting = { game, playedOn: date, place, unfinished };
+	const first: SourcePlay = {
+		...sitting,
+		keys: [playKey("bgg", id)],
+		durationMin: record.minutes,
+		notes: [record.comments, uncountedResult(record)]
+			.filter(Boolean)
+			.join("\n\n"),
+		seats: seats.map((seat) => ({
+			...seat,
+			isWinner: seat.isWinner && record.countsForWins,
+		})),
+	};
+	const length = Math.min(record.quantity, MOST_PLAYS_PER_RECORD) - 1;
+	const rest = Array.from({ length }, (_, index) => ({
+		...sitting,
+		keys: [playKey("bgg", `${id}:${index + 2}`)],
+		roundOf: playKey("bgg", id),
+		seats: seats.map(({ who, name, team }) => ({ who, name, team })),
+	}));
+	return [first, ...rest];
+}
+
+export function playsToBatch(records: PlayRecord[]): {
+	plays: SourcePlay[];
+	skipped: Skip[];
+} {
+	const plays: SourcePlay[] = [];
+	const skipped: Skip[] = [];
+	for (const record of records) {
+		const { name } = record.game;
+		if (!record.isBoardGame) {
+			skipped.push({ name, reason: "Not a board game" });
+		} else if (record.quantity < 1) {
+			skipped.push({ name, reason: "Logged with a quantity of 0" });
+		} else {
+			plays.push(...playsOf(record));
+			if (record.quantity > MOST_PLAYS_PER_RECORD) {
+				skipped.push({
+					name,
+					reason: `Plays beyond ${formatCount(MOST_PLAYS_PER_RECORD)} in one entry`,
+				});
+			}
+		}
+	}
+	return { plays, skipped };
+}

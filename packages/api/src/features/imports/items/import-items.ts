@@ -1,0 +1,165 @@
+import { randomUUID } from "node:crypto";
+import { blankPersonal } from "@lidlift/core/games/game-records";
+import { createContribution } from "@lidlift/core/household/contributions";
+import { pruneContributions } from "@lidlift/core/household/tracked-items";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { uniteTags } from "@lidlift/core/shelf/tags";
+import { deleteRedirectsFromShelf } from "../../games/game-redirects";
+import {
+	lockItems,
+	saveItems,
+	type StoredItem,
+} from "../../shelf/stored-items";
+import { matchGames } from "../games/match-games";
+import type { CleanItem } from "../prepare/clean-item";
+import {
+	ALREADY_ON_SHELF,
+	LISTED_TWICE,
+	ONLY_RATED,
+	REMOVED_FROM_SHELF,
+} from "../skip-reasons";
+import type { Turn } from "../turn";
+import { fillItem, offersOf, PERSONAL_FIELDS, type Written } from "./fill-item";
+import { readReceipts, saveReceipts, type ItemReceipt } from "./item-receipts";
+import {
+	lockPersonal,
+	savePersonal,
+	type StoredPersonal,
+} from "./stored-personal";
+
+function changeItem(
+	item: StoredItem | undefined,
+	{ status, tags, addedAt }: Written,
+	gameId: string,
+	viewer: Profile,
+): StoredItem | undefined {
+	const contributions = {
+		...item?.contributions,
+		...(status && { [viewer.id]: createContribution(status) }),
+	};
+	const unitedTags = uniteTags(item?.tags ?? [], tags ?? []);
+	if (status && addedAt) {
+		return pruneContributions({
+			id: item?.id ?? randomUUID(),
+			shelfId: getShelfId(viewer),
+			householdId: viewer.householdId,
+			ownerProfileId: viewer.householdId ? null : viewer.id,
+			gameId,
+			status,
+			tags: unitedTags,
+			addedAt,
+			addedBy: viewer.id,
+			contributions,
+			removed: false,
+			stamps: item?.stamps ?? {},
+		});
+	}
+	if (!item || (!status && !tags)) return undefined;
+	return {
+		...item,
+		...(status && { status, contributions }),
+		tags: unitedTags,
+	};
+}
+
+/** One receipt a game: all that any import has offered, and what this one has written. */
+async function openReceipts(
+	turn: Turn,
+	gameIds: string[],
+): Promise<Map<string, ItemReceipt>> {
+	const receipts = new Map<string, ItemReceipt>();
+	for (const { gameId, jobId, offered, written } of await readReceipts(
+		turn,
+		gameIds,
+	)) {
+		const earlier = receipts.get(gameId);
+		receipts.set(gameId, {
+			gameId,
+			offered: offered.concat(earlier?.offered ?? []),
+			written: { ...earlier?.written, ...(jobId === turn.jobId && written) },
+		});
+	}
+	return receipts;
+}
+
+function reasonToSkip(
+	row: CleanItem,
+	written: Written,
+	item: StoredItem | undefined,
+): string | undefined {
+	if (written.status) return undefined;
+	if (!row.status) return ONLY_RATED;
+	return item?.removed ? REMOVED_FROM_SHELF : ALREADY_ON_SHELF;
+}
+
+/** Puts one chunk of rows on the shelf in use, and into the person's own ratings and notes. */
+export async function importItems(
+	turn: Turn,
+	rows: CleanItem[],
+): Promise<void> {
+	const { db, viewer, counts, summary, listedGameIds } = turn;
+	const shelfId = getShelfId(viewer);
+	await db.lock(`shelf:${shelfId}`);
+	const idOf = await matchGames(
+		turn,
+		rows.map((row) => row.game),
+	);
+	const gameIds = rows.map((row) => idOf(row.game));
+	const stored = await lockItems(
+		db,
+		"shelf_id = $shelfId AND game_id = ANY ($gameIds::uuid[])",
+		{ shelfId, gameIds },
+	);
+	const items = new Map(stored.map((item) => [item.gameId, item]));
+	const personals = await lockPersonal(db, viewer.id, gameIds);
+	const receipts = await openReceipts(turn, gameIds);
+
+	const now = new Date().toISOString();
+	const changedItems = new Map<string, StoredItem>();
+	const changedPersonals = new Map<string, StoredPersonal>();
+	for (const row of rows) {
+		const gameId = idOf(row.game);
+		const item = changedItems.get(gameId) ?? items.get(gameId);
+		const personal = changedPersonals.get(gameId) ?? personals.get(gameId);
+		const earlier = receipts.get(gameId);
+		const offered = new Set(earlier?.offered);
+		const fill = fillItem(row, { item, personal, offered }, now);
+
+		const changed = changeItem(item, fill, gameId, viewer);
+		if (changed) changedItems.set(gameId, changed);
+		if (PERSONAL_FIELDS.some((field) => fill[field]))
+			changedPersonals.set(gameId, {
+				...blankPersonal(gameId),
+				stamps: {},
+				...personal,
+				...fill,
+			});
+		if (fill.status) counts[fill.status] += 1;
+		if (fill.rating) counts.ratings += 1;
+
+		const written = {
+			...earlier?.written,
+			...fill,
+			tags: uniteTags(earlier?.written.tags ?? [], fill.tags ?? []),
+		};
+		receipts.set(gameId, {
+			gameId,
+			offered: [...new Set([...offered, ...offersOf(row)])],
+			written,
+		});
+		const reason = listedGameIds.has(gameId)
+			? LISTED_TWICE
+			: reasonToSkip(row, written, item);
+		if (reason) summary.skip(reason, row.game.name);
+		if (reason === ALREADY_ON_SHELF && Object.keys(fill).length > 0)
+			summary.remark(
+				"Missing ratings, notes and tags were filled in on games that you already had.",
+			);
+		listedGameIds.add(gameId);
+	}
+	await saveItems(db, [...changedItems.values()]);
+	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
+	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
+	await saveReceipts(turn, [...receipts.values()]);
+}

@@ -1,0 +1,112 @@
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { ImportBatch } from "@lidlift/core/imports/batch";
+import type { ImportStep } from "@lidlift/core/imports/job-schemas";
+import type { Database } from "@lidlift/db/database";
+import type { ImportJobRow } from "@lidlift/db/models/import-models";
+import type { Context } from "../../../context";
+import { lockProfile } from "../../profile/lock-profile";
+import type { ImportRun } from "../import-run";
+import { importItems } from "../items/import-items";
+import { importPlays } from "../plays/import-plays";
+import { prepareBatch } from "../prepare/prepare-batch";
+import type { Summary } from "../summary";
+import { AttemptMemory, inChunks, type Turn } from "../turn";
+
+/** One run of a job. Each of its writes checks that the job is still its own, and has not been undone or taken over. */
+export class Attempt implements ImportRun {
+	readonly jobId: string;
+	readonly profileId: string;
+	private readonly memory = new AttemptMemory();
+	private readonly steps = new Map<ImportStep["name"], ImportStep>();
+
+	constructor(
+		readonly context: Context,
+		private readonly job: ImportJobRow,
+		readonly signal: AbortSignal,
+	) {
+		this.jobId = job.id;
+		this.profileId = job.profileId;
+	}
+
+	get summary(): Summary {
+		return this.memory.summary;
+	}
+
+	private async write(
+		db: Database,
+		values: Partial<ImportJobRow>,
+	): Promise<boolean> {
+		const [count] = await db.models.ImportJob.update(values, {
+			where: { id: this.jobId, attempt: this.job.attempt, state: "running" },
+			transaction: db.transaction,
+		});
+		return count > 0;
+	}
+
+	private async carryOn(db: Database, step?: ImportStep): Promise<void> {
+		this.signal.throwIfAborted();
+		if (step) this.steps.set(step.name, step);
+		if (!(await this.write(db, { steps: [...this.steps.values()] })))
+			throw new ApiError(409, "stopped", "This import was stopped");
+	}
+
+	report(
+		name: ImportStep["name"],
+		progress: Partial<ImportStep> = {},
+	): Promise<void> {
+		return this.carryOn(this.context.db, {
+			name,
+			done: 0,
+			total: null,
+			note: null,
+			...progress,
+		});
+	}
+
+	/** Saves one chunk, and shows the step that it completes, in one transaction. */
+	takeTurn(
+		work: (turn: Turn) => Promise<void>,
+		step?: ImportStep,
+	): Promise<void> {
+		const { counts } = this.job;
+		return this.context.db.inTransaction(async (db) => {
+			const viewer = await lockProfile(db, this.profileId);
+			await this.carryOn(db, step);
+			await work({ ...this.memory, db, viewer, jobId: this.jobId, counts });
+			await this.write(db, { counts });
+		});
+	}
+
+	async save(batch: ImportBatch): Promise<void> {
+		const { items, plays, summary } = prepareBatch(batch);
+		this.summary.include(summary);
+		for (const chunk of inChunks(items))
+			await this.takeTurn((turn) => importItems(turn, chunk));
+		for (const chunk of inChunks(plays))
+			await this.takeTurn((turn) => importPlays(turn, chunk));
+	}
+
+	async finish(): Promise<void> {
+		const { db } = this.context;
+		const isDone = await this.write(db, {
+			state: "done",
+			...this.summary.parts(),
+		});
+		if (isDone && this.job.uploadId)
+			await db.models.ImportUpload.destroy({
+				where: { id: this.job.uploadId },
+			});
+	}
+
+	async fail({
+		code,
+		message,
+	}: Pick<ApiError, "code" | "message">): Promise<void> {
+		await this.write(this.context.db, {
+			state: "failed",
+			code,
+			message,
+			...this.summary.parts(),
+		});
+	}
+}

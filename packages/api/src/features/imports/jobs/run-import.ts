@@ -1,0 +1,55 @@
+import { literal } from "sequelize";
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { Database } from "@lidlift/db/database";
+import type { ImportJobRow } from "@lidlift/db/models/import-models";
+import type { Context } from "../../../context";
+import { readBggUser } from "../bgg/read-bgg-user";
+import { importFile } from "../files/import-file";
+import { uploadGone } from "../files/uploads";
+import { Attempt } from "./attempt";
+
+export const UNDER_WAY: ImportJobRow["state"][] = ["queued", "running"];
+
+function readSource(
+	attempt: Attempt,
+	{ source, name, uploadId, mapping }: ImportJobRow,
+): Promise<void> {
+	if (source === "bgg") return readBggUser(attempt, name);
+	if (!uploadId) throw uploadGone();
+	return importFile(attempt, uploadId, mapping ?? {});
+}
+
+/** A ApiError fails the job. Any other error is left to the queue, which starts another attempt. */
+export async function runImport(
+	context: Context,
+	{ id }: { id: string },
+	{ signal }: { signal: AbortSignal },
+): Promise<void> {
+	const [, [job]] = await context.db.models.ImportJob.update(
+		{ state: "running", attempt: literal("attempt + 1") },
+		{ where: { id, state: UNDER_WAY }, returning: true },
+	);
+	if (!job) return;
+	const attempt = new Attempt(context, job, signal);
+	try {
+		await readSource(attempt, job);
+		await attempt.finish();
+	} catch (error) {
+		if (error instanceof ApiError) return attempt.fail(error);
+		if (!signal.aborted)
+			context.log.error({ err: error }, "import attempt failed");
+		throw error;
+	}
+}
+
+/** For a job whose every attempt crashed. */
+export async function giveUpImport(db: Database, id: string): Promise<void> {
+	await db.models.ImportJob.update(
+		{
+			state: "failed",
+			code: "unavailable",
+			message: "Something went wrong on our side. Nothing is lost: try again.",
+		},
+		{ where: { id, state: UNDER_WAY } },
+	);
+}

@@ -1,0 +1,144 @@
+import { ApiError, invalid } from "@lidlift/core/http/api-error";
+import type { CheckedInput } from "@lidlift/core/http/define-route";
+import type { ImportJob } from "@lidlift/core/imports/job-schemas";
+import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
+import type { importRoutes } from "@lidlift/core/imports/routes";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import type { Database } from "@lidlift/db/database";
+import type { ImportJobRow } from "@lidlift/db/models/import-models";
+import type { Context } from "../../../context";
+import { requireFile, type UploadedFile } from "../../../http/read-body";
+import { enqueue } from "../../../jobs/define-job";
+import { lockProfile } from "../../profile/lock-profile";
+import { previewUpload, receiveUpload } from "../files/preview-upload";
+import { requireUpload, uploadGone } from "../files/uploads";
+import { bggImportJob, fileImportJob } from "../import-jobs";
+import { canRetry, readImport, requireImport } from "./read-imports";
+import { UNDER_WAY } from "./run-import";
+
+type Request = CheckedInput<typeof importRoutes.startImport>["body"];
+
+const MOST_UNDER_WAY = 5;
+
+async function queueJob(
+	{ boss }: Context,
+	db: Database,
+	{ id, profileId, source }: ImportJobRow,
+): Promise<void> {
+	const underWay = await db.models.ImportJob.count({
+		where: { profileId, state: UNDER_WAY },
+		transaction: db.transaction,
+	});
+	if (underWay > MOST_UNDER_WAY)
+		throw new ApiError(
+			429,
+			"rate_limited",
+			`At most ${MOST_UNDER_WAY} imports can run at once. Wait for one to finish.`,
+		);
+	await enqueue({ boss, db }, source === "bgg" ? bggImportJob : fileImportJob, {
+		id,
+	});
+}
+
+/** Asking again for an import that is under way answers with that one. */
+function createJob(
+	context: Context,
+	profileId: string,
+	{
+		mapping,
+		...work
+	}: Pick<ImportJobRow, "source" | "name" | "uploadId" | "mapping">,
+): Promise<ImportJob> {
+	return context.db.inTransaction(async (db) => {
+		const { models, transaction } = db;
+		await lockProfile(db, profileId);
+		if (work.uploadId) await requireUpload(db, profileId, work.uploadId);
+		const where = {
+			profileId,
+			...work,
+			...(!work.uploadId && { state: UNDER_WAY }),
+		};
+		let job = await models.ImportJob.findOne({ where, transaction });
+		if (!job) {
+			job = await models.ImportJob.create(
+				{ profileId, mapping, ...work },
+				{ transaction },
+			);
+			await queueJob(context, db, job);
+		}
+		return readImport(db, profileId, job.id);
+	});
+}
+
+/** Validates the request's file, storing it unless the request refers to an earlier upload. */
+async function resolveUpload(
+	context: Context,
+	viewer: Profile,
+	{ uploadId, mapping = {} }: Request,
+	file: UploadedFile | undefined,
+): Promise<Pick<ImportPreview, "uploadId" | "name" | "source" | "sheet">> {
+	if (file || !uploadId)
+		return receiveUpload(context, viewer, requireFile(file), mapping);
+	const { name, source } = await requireUpload(context.db, viewer.id, uploadId);
+	if (source !== "csv") return { uploadId, name, source, sheet: null };
+	return previewUpload(context, viewer, uploadId, mapping);
+}
+
+export async function startImport(
+	context: Context,
+	viewer: Profile,
+	request: Request,
+	file: UploadedFile | undefined,
+): Promise<ImportJob> {
+	if (!file && (request.source === "bgg" || request.username)) {
+		if (!request.username) throw invalid("Enter your BoardGameGeek username");
+		return createJob(context, viewer.id, {
+			source: "bgg",
+			name: request.username,
+			uploadId: null,
+			mapping: null,
+		});
+	}
+	const { uploadId, name, source, sheet } = await resolveUpload(
+		context,
+		viewer,
+		request,
+		file,
+	);
+	if (sheet?.problem)
+		throw new ApiError(400, sheet.problem.code, sheet.problem.message);
+	return createJob(context, viewer.id, {
+		source,
+		name,
+		uploadId,
+		mapping: sheet?.mapping ?? null,
+	});
+}
+
+export function retryImport(
+	context: Context,
+	profileId: string,
+	id: string,
+): Promise<ImportJob> {
+	return context.db.inTransaction(async (db) => {
+		await lockProfile(db, profileId);
+		const job = await requireImport(db, profileId, id);
+		if (job.state === "failed") {
+			if (!canRetry(job)) throw uploadGone();
+			await job.update(
+				{
+					state: "queued",
+					code: null,
+					message: null,
+					steps: [],
+					skipped: 0,
+					skips: [],
+					remarks: [],
+				},
+				{ transaction: db.transaction },
+			);
+			await queueJob(context, db, job);
+		}
+		return readImport(db, profileId, id);
+	});
+}

@@ -1,0 +1,65 @@
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import { playerKey } from "@lidlift/core/plays/seats";
+
+/** How sure it is that two records of one game on one day tell of the same play, the surest first. */
+export const LIKENESSES = [
+	"sameScores",
+	"samePlayers",
+	"nothingAgainst",
+] as const;
+
+export function counterpart(
+	seat: Participant,
+	play: Play,
+): Participant | undefined {
+	const key = playerKey(seat);
+	return key === null
+		? undefined
+		: play.participants.find((other) => playerKey(other) === key);
+}
+
+export function hasWinner(play: Play): boolean {
+	return play.participants.some((seat) => seat.isWinner);
+}
+
+function contradict(a: Play, b: Play): boolean {
+	const bothDecided = [a, b].every((play) => play.nobodyWon || hasWinner(play));
+	return a.participants.some((seat) => {
+		const other = counterpart(seat, b);
+		if (!other || counterpart(seat, a) !== seat) return false;
+		if (seat.total !== null && other.total !== null)
+			return seat.total !== other.total;
+		return bothDecided && seat.isWinner !== other.isWinner;
+	});
+}
+
+function scoresOf(play: Play): string {
+	return play.participants
+		.flatMap((seat) => seat.total ?? [])
+		.sort()
+		.join();
+}
+
+/** A source that does not know which player is the importer has one guest more than one that does. */
+function guestsAreAmong(a: Play, b: Play): boolean {
+	return a.participants.every(
+		(seat) => seat.profileId || seat.isAnonymous || counterpart(seat, b),
+	);
+}
+
+export function likeness(a: Play, b: Play): (typeof LIKENESSES)[number] | null {
+	if (contradict(a, b)) return null;
+	const [scoresA, scoresB] = [scoresOf(a), scoresOf(b)];
+	const haveSamePlayers =
+		a.participants.length === b.participants.length &&
+		(guestsAreAmong(a, b) || guestsAreAmong(b, a));
+	const shareAPlayer =
+		haveSamePlayers || a.participants.some((seat) => counterpart(seat, b));
+	if (scoresA && scoresA === scoresB && shareAPlayer) return "sameScores";
+
+	if (a.durationMin && b.durationMin && a.durationMin !== b.durationMin)
+		return null;
+	if (a.participants.length === 0 || b.participants.length === 0)
+		return a.playedOn ? "nothingAgainst" : null;
+	return haveSamePlayers ? "samePlayers" : null;
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from "node:crypto";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { deriveId } from "../derive-id";
+import { matchGames } from "../games/match-games";
+import type { CleanPlay } from "../prepare/clean-play";
+import {
+	ALREADY_IN_HISTORY,
+	DELETED_PLAY,
+	PLAY_LISTED_TWICE,
+} from "../skip-reasons";
+import type { Turn } from "../turn";
+import { lockPlays, type HeldPlay } from "./held-plays";
+import { readKeyedPlays, readOriginals } from "./play-keys";
+
+interface Arrival {
+	source: CleanPlay;
+	/** As it would be stored if it were new. */
+	play: Play;
+	/** The play that an earlier import filed under one of its keys. */
+	held: HeldPlay | undefined;
+	newKeys: string[];
+}
+
+/** Looks each play up by its keys, and passes on those that may still add something. */
+export async function receivePlays(
+	turn: Turn,
+	plays: CleanPlay[],
+): Promise<Arrival[]> {
+	const { viewer, summary, playKeys } = turn;
+	const allKeys = plays.flatMap(({ keys, roundOf }) =>
+		roundOf ? [...keys, roundOf] : keys,
+	);
+	const keyed = await readKeyedPlays(turn, allKeys);
+	const originals = await readOriginals(turn, allKeys);
+	const stored = await lockPlays(
+		turn.db,
+		[...keyed.values()].flatMap((one) => (one.made ? [] : one.playId)),
+	);
+
+	const open = plays.flatMap((source) => {
+		const isRepeat = source.keys.some((key) => playKeys.has(key));
+		for (const key of source.keys) playKeys.add(key);
+		const [original] = source.keys.flatMap((key) => originals.get(key) ?? []);
+		const [filed] = source.keys.flatMap((key) => keyed.get(key) ?? []);
+		const held = filed && stored.get(filed.playId);
+		if (isRepeat) summary.skip(PLAY_LISTED_TWICE, source.game.name);
+		else if (original?.isGone || held?.deleted)
+			summary.skip(DELETED_PLAY, source.game.name);
+		else if (original) summary.skip(ALREADY_IN_HISTORY, source.game.name);
+		else if (!filed?.made) return { source, held };
+		return [];
+	});
+
+	const gameIdOf = await matchGames(
+		turn,
+		open.flatMap(({ source, held }) =>
+			held ? source.expansions : [source.game, ...source.expansions],
+		),
+	);
+	// A new play's id follows from its key, so a round can name a first play that has yet to come.
+	const playIdOf = (key: string) =>
+		(originals.get(key) ?? keyed.get(key))?.playId ?? deriveId(turn.jobId, key);
+	return open.map(({ source, held }) => {
+		const { keys, game, expansions, seats } = source;
+		const play: Play = {
+			id: playIdOf(keys[0] as string),
+			createdBy: viewer.id,
+			gameId: held?.gameId ?? gameIdOf(game),
+			playedOn: source.playedOn,
+			loggedAt: source.loggedAt as string,
+			durationMin: source.durationMin,
+			place: source.place,
+			notes: source.notes,
+			rule: source.rule,
+			unfinished: source.unfinished,
+			nobodyWon: source.nobodyWon,
+			categories: source.categories,
+			expansionIds: [...new Set(expansions.map(gameIdOf))],
+			roundOf:
+				source.roundOf && !keys.includes(source.roundOf)
+					? playIdOf(source.roundOf)
+					: null,
+			photoUrl: null,
+			participants: seats.map((seat) => ({
+				id: randomUUID(),
+				profileId: seat.guestName === null ? viewer.id : null,
+				...seat,
+			})),
+		};
+		return {
+			source,
+			play,
+			held,
+			newKeys: keys.filter((key) => !keyed.has(key)),
+		};
+	});
+}

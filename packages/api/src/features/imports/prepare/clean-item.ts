@@ -1,0 +1,63 @@
+import type { SourceItem } from "@lidlift/core/imports/batch";
+import { limits } from "@lidlift/core/limits";
+import { uniteTags } from "@lidlift/core/shelf/tags";
+import { formatCount } from "@lidlift/core/words";
+import type { Summary } from "../summary";
+import type { CleanGame } from "./clean-game";
+import { cleanInstant, cleanName, cleanText } from "./clean-text";
+
+export interface CleanItem extends Required<Omit<SourceItem, "game">> {
+	game: CleanGame;
+	privateNote: string;
+}
+
+function cleanRating(
+	rating: SourceItem["rating"],
+	summary: Summary,
+): number | null {
+	if (!rating) return null;
+	if (rating < 0 || rating > 10) {
+		summary.remark("Ratings outside 1 to 10 were left out.");
+		return null;
+	}
+	if (!Number.isInteger(rating))
+		summary.remark("Decimal ratings were rounded to whole numbers.");
+	return Math.max(1, Math.round(rating));
+}
+
+function cleanTags(rough: string[], summary: Summary): string[] {
+	const tags = uniteTags(rough.flatMap((tag) => cleanName(tag) ?? []));
+	const kept = tags
+		.filter((tag) => tag.length <= limits.tagLength)
+		.slice(0, limits.tagsPerGame);
+	if (kept.length < tags.length)
+		summary.remark(
+			`Tags of more than ${limits.tagLength} characters, and any past a game's first ${limits.tagsPerGame}, were left out.`,
+		);
+	return kept;
+}
+
+export function cleanItem(
+	item: SourceItem,
+	game: CleanGame,
+	summary: Summary,
+): CleanItem {
+	if ((item.privateNote?.length ?? 0) > limits.privateNoteLength)
+		summary.remark(
+			`Private notes were cut to ${formatCount(limits.privateNoteLength)} characters.`,
+		);
+	const tags = cleanTags(item.tags ?? [], summary);
+	if (!item.status && tags.length > 0)
+		summary.remark(
+			"Tags were kept only for games that are owned or wished for.",
+		);
+	return {
+		game,
+		status: item.status,
+		tags: item.status ? tags : [],
+		addedAt: cleanInstant(item.addedAt),
+		rating: cleanRating(item.rating, summary),
+		favorite: item.favorite ?? false,
+		privateNote: cleanText(item.privateNote, limits.privateNoteLength),
+	};
+}

@@ -1,0 +1,137 @@
+import { day } from "@lidlift/core/field-schemas";
+import type {
+	SourceGame,
+	SourcePlay,
+	SourceSeat,
+} from "@lidlift/core/imports/batch";
+import { limits } from "@lidlift/core/limits";
+import { parseScore } from "@lidlift/core/plays/parse-score";
+import {
+	PLAIN_SCORE,
+	playFields,
+	type Participant,
+} from "@lidlift/core/plays/schemas";
+import { totalOf } from "@lidlift/core/plays/scores";
+import { formatCount } from "@lidlift/core/words";
+import type { Summary } from "../summary";
+import { orUnknown, type CleanGame } from "./clean-game";
+import { cleanInstant, cleanName, cleanText } from "./clean-text";
+
+/** With no guest name, the seat is the importer's own. */
+export type CleanSeat = Omit<Participant, "id" | "profileId">;
+
+export interface CleanPlay extends Required<
+	Omit<SourcePlay, "game" | "expansions" | "seats">
+> {
+	game: CleanGame;
+	expansions: CleanGame[];
+	seats: CleanSeat[];
+}
+
+function cleanSeats(
+	seats: SourceSeat[],
+	notes: string[],
+	summary: Summary,
+): CleanSeat[] {
+	// Someone who played two hands has one seat of their own.
+	const mine = seats.find((seat) => seat.who === "me");
+	return seats.map((seat) => {
+		const name = cleanName(seat.name);
+		const scores = new Map<string, number>();
+		const typed =
+			seat.categoryScores ?? new Map([[PLAIN_SCORE, seat.score ?? ""]]);
+		for (const [category, score] of typed) {
+			const parsed =
+				typeof score === "number" && Math.abs(score) <= limits.score
+					? ({ kind: "score", value: score } as const)
+					: parseScore(String(score));
+			if (parsed.kind === "score")
+				scores.set(cleanName(category) ?? PLAIN_SCORE, parsed.value);
+			if (parsed.kind === "unreadable") {
+				notes.push(
+					`${seat === mine ? "My" : `${name ?? "A guest"}'s`} score: ${score}`,
+				);
+				summary.remark(
+					"Scores that are no number or sum went into their plays' notes.",
+				);
+			}
+		}
+		const categoryScores = Object.fromEntries(scores);
+		return {
+			guestName: seat === mine ? null : (name ?? "Anonymous"),
+			isAnonymous: seat !== mine && (seat.who !== "guest" || !name),
+			team: cleanName(seat.team),
+			isWinner: seat.isWinner ?? false,
+			categoryScores,
+			total: totalOf(categoryScores),
+		};
+	});
+}
+
+function findExcess({
+	seats,
+	categories,
+	expansions,
+}: CleanPlay): string | undefined {
+	if (seats.length > limits.playersPerPlay)
+		return `${limits.playersPerPlay} players`;
+	if (categories.length > limits.categoriesPerPlay)
+		return `${limits.categoriesPerPlay} score categories`;
+	if (expansions.length > limits.expansionsPerPlay)
+		return `${limits.expansionsPerPlay} expansions`;
+	return undefined;
+}
+
+/** Gives nothing, and says why, for a play that can't be kept. */
+export function cleanPlay(
+	play: SourcePlay,
+	gameOf: (game: SourceGame) => CleanGame | undefined,
+	summary: Summary,
+): CleanPlay | undefined {
+	const game = gameOf(play.game);
+	if (!game) return undefined;
+	const lines = play.notes ? [play.notes] : [];
+	const seats = cleanSeats(play.seats, lines, summary);
+	const notes = lines.join("\n");
+	if (notes.length > limits.playNotesLength)
+		summary.remark(
+			`Play notes were cut to ${formatCount(limits.playNotesLength)} characters.`,
+		);
+	const playedOn = orUnknown(day, play.playedOn);
+	if (!playedOn)
+		summary.remark("Plays with no date are kept, at the end of your history.");
+
+	const listed =
+		play.categories?.flatMap((category) => cleanName(category) ?? []) ?? [];
+	const clean: CleanPlay = {
+		keys: play.keys,
+		game,
+		playedOn,
+		loggedAt: cleanInstant(play.loggedAt),
+		durationMin: orUnknown(
+			playFields.shape.durationMin,
+			Math.round(play.durationMin ?? 0),
+		),
+		place: cleanName(play.place),
+		notes: cleanText(notes, limits.playNotesLength) || null,
+		rule: play.rule ?? "highest",
+		unfinished: play.unfinished ?? false,
+		nobodyWon: play.nobodyWon ?? false,
+		categories: [
+			...new Set(
+				listed.concat(
+					seats.flatMap((seat) => Object.keys(seat.categoryScores)),
+				),
+			),
+		],
+		expansions:
+			play.expansions?.flatMap((expansion) => gameOf(expansion) ?? []) ?? [],
+		roundOf: play.roundOf ?? null,
+		photo: play.photo ?? null,
+		seats,
+	};
+	const excess = findExcess(clean);
+	if (!excess) return clean;
+	summary.skip(`A play with more than ${excess}`, game.name);
+	return undefined;
+}

@@ -1,0 +1,36 @@
+import type { ImportCounts } from "@lidlift/core/imports/job-schemas";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import type { Database } from "@lidlift/db/database";
+import type { Claim } from "./games/choose-game";
+import { Summary } from "./summary";
+
+/** Small enough that the person's own edits, and the event loop, never wait long. */
+export const CHUNK_SIZE = 500;
+
+/** What one attempt at an import remembers from chunk to chunk. */
+export class AttemptMemory {
+	readonly summary = new Summary();
+	/** For each game, the first row that was matched to it. */
+	readonly gameClaims = new Map<string, Claim>();
+	readonly listedGameIds = new Set<string>();
+	readonly playKeys = new Set<string>();
+	/** Plays of the account that a play of the source already stands for. */
+	readonly claimedPlayIds = new Set<string>();
+}
+
+/** The transaction in which one chunk is saved. */
+export interface Turn extends AttemptMemory {
+	db: Database;
+	jobId: string;
+	/** Locked until the transaction ends. */
+	viewer: Profile;
+	/** Stored with the chunk, so that they stay true through a crash. */
+	counts: ImportCounts;
+}
+
+export function inChunks<T>(things: T[]): T[][] {
+	return Array.from(
+		{ length: Math.ceil(things.length / CHUNK_SIZE) },
+		(_, index) => things.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+	);
+}

@@ -1,0 +1,32 @@
+import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import type { Edit } from "../edits/apply-once";
+import { requireMember } from "../membership/is-member";
+import { lockOwnPlay, revisePlay } from "../plays/stored-play";
+import { storePhoto } from "./store-photo";
+
+/** Locks the logger's play, and says whether this edit is the last word on its photo. */
+async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
+	const { stamps } = await lockOwnPlay(edit, playId);
+	const ledger = openLedger(stamps, edit.stamp);
+	if (!ledger.claim("photo")) return false;
+	await revisePlay(edit.db, playId, { stamps: ledger.stamps });
+	return true;
+}
+
+export async function setPhoto(
+	edit: Edit,
+	playId: string,
+	path: string,
+): Promise<void> {
+	if (!(await claimPhoto(edit, playId))) return;
+	await requireMember(edit.db, edit.viewer, "Score photos are");
+	await storePhoto(edit.db, playId, path);
+}
+
+/** Needs no membership, so that a lapse leaves nobody stuck with a photo. */
+export async function removePhoto(edit: Edit, playId: string): Promise<void> {
+	if (!(await claimPhoto(edit, playId))) return;
+	const { models, transaction } = edit.db;
+	await models.PlayPhoto.destroy({ where: { playId }, transaction });
+	await revisePlay(edit.db, playId, { photoId: null });
+}

@@ -1,0 +1,35 @@
+import { playRoutes } from "@lidlift/core/plays/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { RawReply } from "../../http/raw-reply";
+import { textStream } from "../../http/text-stream";
+import { removeSelfFromPlay } from "./leave-play";
+import { findPlayPage, streamPlayPageJson } from "./list-plays";
+import { removeDuplicatePlay } from "./remove-duplicate-play";
+import { renameGuestEverywhere } from "./rename-guest";
+import { createPlay, setPlayDeleted, updatePlay } from "./write-plays";
+
+export const playRouter: Endpoint[] = [
+	handle(playRoutes.listPlays, async ({ db, viewer, query }) => {
+		const page = await findPlayPage(db, viewer.id, query.cursor);
+		return new RawReply(textStream(streamPlayPageJson(db, viewer.id, page)));
+	}),
+	handle(playRoutes.createPlay, ({ edit, body }) => createPlay(edit, body)),
+	handle(playRoutes.updatePlay, ({ edit, params, body }) =>
+		updatePlay(edit, params.id, body),
+	),
+	handle(playRoutes.deletePlay, ({ edit, params }) =>
+		setPlayDeleted(edit, params.id, true),
+	),
+	handle(playRoutes.restorePlay, ({ edit, params }) =>
+		setPlayDeleted(edit, params.id, false),
+	),
+	handle(playRoutes.leavePlay, ({ edit, params }) =>
+		removeSelfFromPlay(edit, params.id),
+	),
+	handle(playRoutes.removeDuplicatePlay, ({ edit, params, body }) =>
+		removeDuplicatePlay(edit, params.id, body.keptPlayId),
+	),
+	handle(playRoutes.renameGuest, ({ edit, body }) =>
+		renameGuestEverywhere(edit, body),
+	),
+];

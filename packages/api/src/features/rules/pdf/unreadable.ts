@@ -1,0 +1,13 @@
+import { ApiError } from "@lidlift/core/http/api-error";
+
+const MESSAGES = {
+	locked: "This PDF is locked with a password. Upload a copy without one.",
+	damaged:
+		"This file is damaged, or isn't a PDF. Download the rulebook again and upload that.",
+	scanned:
+		"This PDF is scanned: its pages are pictures, with no text to read. The publisher's own PDF usually has text.",
+};
+
+export function unreadable(reason: keyof typeof MESSAGES): ApiError {
+	return new ApiError(422, `pdf_${reason}`, MESSAGES[reason]);
+}

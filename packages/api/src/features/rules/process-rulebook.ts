@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import { rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { Database } from "@lidlift/db/database";
+import type { Context } from "../../context";
+import type { Job } from "../../jobs/define-job";
+import type { RulebookText } from "./pdf/pdf-tasks";
+import { readPdfText } from "./pdf/pdf-thread";
+import { readRulebookFile } from "./rulebook-file";
+
+async function readStoredPdf(
+	context: Context,
+	id: string,
+): Promise<RulebookText> {
+	const path = join(tmpdir(), `lidlift-rulebook-${randomUUID()}`);
+	try {
+		await writeFile(path, readRulebookFile(context.db, id), { mode: 0o600 });
+		return await readPdfText(context, path);
+	} finally {
+		await rm(path, { force: true });
+	}
+}
+
+async function markReady(
+	db: Database,
+	id: string,
+	{ guide, chunksJson }: RulebookText,
+): Promise<void> {
+	const [changed] = await db.models.Rulebook.update(
+		{ status: "ready", guide },
+		{ where: { id, status: "processing" }, transaction: db.transaction },
+	);
+	// It was deleted meanwhile, or an earlier run of this job got here first.
+	if (!changed) return;
+	await db.query(
+		`INSERT INTO rulebook_chunks (rulebook_id, position, page, heading, text, heading_terms, terms)
+		SELECT $id, * FROM json_to_recordset($chunksJson)
+			AS chunk(position integer, page integer, heading text, text text, "headingTerms" text, terms text)`,
+		{ id, chunksJson },
+	);
+}
+
+async function markFailed(
+	db: Database,
+	id: string,
+	message: string,
+): Promise<void> {
+	await db.models.Rulebook.update(
+		{ status: "failed", message },
+		{ where: { id, status: "processing" } },
+	);
+}
+
+/** Takes over when every attempt has failed or been killed, so that no rulebook is processing for ever. */
+export const abandonRulebook: Job<{ id: string }> = {
+	name: "abandon-rulebook",
+	run: ({ db }, { id }) =>
+		markFailed(
+			db,
+			id,
+			"Something went wrong while this rulebook was read. Upload it again.",
+		),
+};
+
+export const processRulebook: Job<{ id: string }> = {
+	name: "process-rulebook",
+	queue: { retryLimit: 3, retryDelay: 1, deadLetter: abandonRulebook.name },
+	async run(context, { id }) {
+		try {
+			const text = await readStoredPdf(context, id);
+			await context.db.inTransaction((db) => markReady(db, id, text));
+		} catch (error) {
+			if (!(error instanceof ApiError)) throw error;
+			await markFailed(context.db, id, error.message);
+		}
+	},
+};

@@ -1,0 +1,53 @@
+import { Readable } from "node:stream";
+import { rulesRoutes } from "@lidlift/core/rules/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { RawReply } from "../../http/raw-reply";
+import { requireFile } from "../../http/read-body";
+import { askQuestion } from "./ask-question";
+import { deleteRulebook } from "./delete-rulebook";
+import { findRulebook, listRulebooks } from "./find-rulebooks";
+import { listQuestions } from "./list-questions";
+import { readQuota } from "./quota";
+import { readGuide, readRulebookPage } from "./read-rulebook";
+import { readRulebookFile } from "./rulebook-file";
+import { uploadRulebook } from "./upload-rulebook";
+
+export const rulesRouter: Endpoint[] = [
+	handle(rulesRoutes.uploadRulebook, ({ context, viewer, body, file }) =>
+		uploadRulebook(context, viewer, body.gameId, requireFile(file)),
+	),
+	handle(rulesRoutes.listRulebooks, async ({ db, viewer, query }) => ({
+		rulebooks: await listRulebooks(db, viewer, query),
+	})),
+	handle(rulesRoutes.getRulebook, ({ db, viewer, params }) =>
+		findRulebook(db, viewer, params),
+	),
+	handle(rulesRoutes.deleteRulebook, ({ db, viewer, params }) =>
+		deleteRulebook(db, viewer, params.id),
+	),
+	handle(rulesRoutes.downloadRulebook, async ({ db, viewer, params }) => {
+		const { id, name } = await findRulebook(db, viewer, params);
+		return new RawReply(Readable.from(readRulebookFile(db, id)), `${name}.pdf`);
+	}),
+	handle(rulesRoutes.readRulebookPage, ({ db, viewer, params }) =>
+		readRulebookPage(db, viewer, params),
+	),
+	handle(rulesRoutes.getGuide, async ({ db, viewer, params }) => ({
+		parts: await readGuide(db, viewer, params.id),
+	})),
+	handle(rulesRoutes.askQuestion, async ({ context, db, viewer, body }) => {
+		const asked = await askQuestion(context, viewer, body);
+		const { remaining } = await readQuota(
+			db,
+			viewer,
+			Boolean(context.answerEngine),
+		);
+		return { ...asked, remaining };
+	}),
+	handle(rulesRoutes.listQuestions, async ({ db, viewer, query }) => ({
+		questions: await listQuestions(db, viewer, query.gameId),
+	})),
+	handle(rulesRoutes.getQuota, ({ context, db, viewer }) =>
+		readQuota(db, viewer, Boolean(context.answerEngine)),
+	),
+];

@@ -1,0 +1,50 @@
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { requirePagesAllowed } from "@lidlift/core/rules/rulebook-checks";
+import { rulebookNameOf } from "@lidlift/core/rules/rulebook-name";
+import type { Rulebook } from "@lidlift/core/rules/schemas";
+import type { Context } from "../../context";
+import type { UploadedFile } from "../../http/read-body";
+import { enqueue } from "../../jobs/define-job";
+import { rateLimit } from "../../rate-limits/rate-limit";
+import { requireVisibleGame } from "../games/visible-games";
+import { lockProfile } from "../profile/lock-profile";
+import { findRulebook } from "./find-rulebooks";
+import { countPdfPages } from "./pdf/pdf-thread";
+import { processRulebook } from "./process-rulebook";
+import { tierOf } from "./quota";
+import { storeRulebookFile } from "./rulebook-file";
+
+const uploads = rateLimit({
+	name: "rulebook-uploads",
+	times: 100,
+	perMinutes: 60,
+	excess: "Too many rulebook uploads",
+});
+
+/** Refuses a file that is locked, damaged or too long before anything is stored, and before any text is read. */
+export async function uploadRulebook(
+	context: Context,
+	viewer: Profile,
+	gameId: string,
+	file: UploadedFile,
+): Promise<Rulebook> {
+	await uploads.spend(context, viewer.id);
+	const pages = await countPdfPages(context, file.path);
+	return context.db.inTransaction(async (db) => {
+		const uploader = await lockProfile(db, viewer.id);
+		const game = await requireVisibleGame(db, uploader, gameId);
+		requirePagesAllowed(pages, await tierOf(db, uploader));
+		const { id } = await db.models.Rulebook.create(
+			{
+				gameId: game.id,
+				uploadedBy: uploader.id,
+				name: rulebookNameOf(file.originalname),
+				pages,
+			},
+			{ transaction: db.transaction },
+		);
+		await storeRulebookFile(db, id, file.path);
+		await enqueue({ boss: context.boss, db }, processRulebook, { id });
+		return findRulebook(db, uploader, { id });
+	});
+}

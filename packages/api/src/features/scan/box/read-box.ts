@@ -1,0 +1,115 @@
+import { createRequire } from "node:module";
+import type { Sharp } from "sharp";
+import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import { decodePhoto } from "../../photos/decode-photo";
+import { drawLine } from "./draw-line";
+import type { Bounds, Plane } from "./find-blobs";
+import { findLines } from "./find-lines";
+import {
+	createChannelMasks,
+	createColorMasks,
+	createContrastMasks,
+	getLineColor,
+	type Channels,
+	type Color,
+	type Mask,
+} from "./masks";
+
+/** A line of print on the box. */
+export interface Reading extends Bounds {
+	text: string;
+	color: Color;
+	letterHeight: number;
+	/** From 0 to 100. */
+	confidence: number;
+}
+
+export interface OcrPass {
+	/** In degrees clockwise, applied before recognition. */
+	rotation: number;
+	/** The longest side in pixels. */
+	maxImageSize: number;
+	maxLineCount: number;
+	/** If set, lines are found by these colors and by local contrast instead of global thresholds. */
+	textColors?: Color[];
+}
+
+// The package has no types.
+const english: { code: string; langPath: string; gzip: boolean } =
+	createRequire(import.meta.url)("@tesseract.js-data/eng");
+
+let ocrWorker: Promise<Worker> | undefined;
+
+async function startOcrWorker(): Promise<Worker> {
+	const { code, langPath, gzip } = english;
+	const worker = await createWorker(code, OEM.LSTM_ONLY, {
+		langPath,
+		gzip,
+		cacheMethod: "none",
+	});
+	await worker.setParameters({
+		tessedit_pageseg_mode: PSM.SINGLE_LINE,
+		user_defined_dpi: "300",
+		debug_file: "/dev/null",
+	});
+	return worker;
+}
+
+async function extractChannel(
+	photo: Sharp,
+	channel: 0 | 1 | 2,
+): Promise<Plane> {
+	const { data, info } = await photo
+		.clone()
+		.extractChannel(channel)
+		.raw()
+		.toBuffer({ resolveWithObject: true });
+	return {
+		values: new Uint8ClampedArray(data),
+		width: info.width,
+		height: info.height,
+	};
+}
+
+async function createMasks(
+	channels: Channels,
+	textColors: Color[] | undefined,
+): Promise<Mask[]> {
+	if (!textColors) return createChannelMasks(channels);
+	return [
+		...textColors.flatMap((color) => createColorMasks(channels, color)),
+		...(await createContrastMasks(channels)),
+	];
+}
+
+/** Runs in a worker thread. The Tesseract worker is created once per thread. */
+export async function readBox({
+	path,
+	rotation,
+	maxImageSize,
+	maxLineCount,
+	textColors,
+}: OcrPass & { path: string }): Promise<Reading[]> {
+	const photo = (await decodePhoto(path, maxImageSize)).rotate(rotation);
+	const channels = await Promise.all([
+		extractChannel(photo, 0),
+		extractChannel(photo, 1),
+		extractChannel(photo, 2),
+	]);
+	const lines = findLines(
+		await createMasks(channels, textColors),
+		maxLineCount,
+	);
+
+	const worker = await (ocrWorker ??= startOcrWorker());
+	const readings: Reading[] = [];
+	for (const line of lines) {
+		const { data } = await worker.recognize(await drawLine(line));
+		const text = data.text.trim();
+		if (text === "") continue;
+		const { letters: _letters, slant: _slant, ...geometry } = line;
+		const color = getLineColor(channels, line);
+		readings.push({ ...geometry, text, color, confidence: data.confidence });
+	}
+	return readings;
+}

@@ -1,0 +1,20 @@
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { handle, type Endpoint } from "../../http/endpoint";
+import { RawReply } from "../../http/raw-reply";
+import { wantDetails } from "../bgg/growth/details-job";
+import { addToShelf, renameShelfTag, updateShelf } from "./edit-shelf";
+import { readShelfJson } from "./read-shelf";
+
+export const shelfRouter: Endpoint[] = [
+	handle(
+		shelfRoutes.getShelf,
+		async ({ db, viewer }) => new RawReply(await readShelfJson(db, viewer)),
+	),
+	handle(shelfRoutes.addToShelf, async ({ context, edit, body }) => {
+		const item = await addToShelf(edit, body);
+		await wantDetails(context, edit.db, item.game.id);
+		return item;
+	}),
+	handle(shelfRoutes.updateShelf, ({ edit, body }) => updateShelf(edit, body)),
+	handle(shelfRoutes.renameTag, ({ edit, body }) => renameShelfTag(edit, body)),
+];

@@ -1,0 +1,49 @@
+import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
+import type { Context } from "../../context";
+import { sendMail } from "../../mail/send-mail";
+import { rateLimit } from "../../rate-limits/rate-limit";
+import { authOf } from "./auth";
+import { codeLetter } from "./code-letter";
+
+const { codesPerHour, peoplePerClient } = signInLimits;
+
+const codesByClient = rateLimit({
+	name: "codes-by-client",
+	times: codesPerHour * peoplePerClient,
+	perMinutes: 60,
+	excess: "Too many codes were asked for from this network",
+});
+
+const codesByAddress = rateLimit({
+	name: "codes-by-address",
+	times: codesPerHour,
+	perMinutes: 60,
+	excess: `An address gets at most ${codesPerHour} codes an hour`,
+});
+
+/** Takes a lock on `email`: concurrent createVerificationOTP calls for one address fail with a unique violation. */
+function createSignInCode(context: Context, email: string): Promise<string> {
+	return context.db.inTransaction(async (db) => {
+		await db.lock(`sign-in-code:${email}`);
+		return authOf(context).api.createVerificationOTP({
+			body: { email, type: "sign-in" },
+		});
+	});
+}
+
+export async function mailSignInCode(
+	context: Context,
+	client: string,
+	email: string,
+): Promise<void> {
+	await codesByClient.spend(context, client);
+	await codesByAddress.spend(context, email);
+	const code = await createSignInCode(context, email);
+	try {
+		await sendMail(context, email, codeLetter(code));
+	} catch (error) {
+		// A mail outage should not lock the person out for the hour after it.
+		await codesByAddress.refund(context, email);
+		throw error;
+	}
+}

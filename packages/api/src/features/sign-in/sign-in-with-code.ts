@@ -1,0 +1,72 @@
+import { isAPIError } from "better-auth/api";
+import type { Response } from "express";
+import { ApiError } from "@lidlift/core/http/api-error";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
+import type { Context } from "../../context";
+import { rateLimit } from "../../rate-limits/rate-limit";
+import { findProfile } from "../profile/find-profile";
+import { authOf } from "./auth";
+import { forwardCookies } from "./credentials";
+
+const { codeMinutes, codesPerHour, peoplePerClient, triesPerCode } =
+	signInLimits;
+// Twice what an hour's codes allow, as people also try codes that are already spent.
+const TRIES_PER_HOUR = 2 * codesPerHour * triesPerCode;
+
+const triesByClient = rateLimit({
+	name: "tries-by-client",
+	times: TRIES_PER_HOUR * peoplePerClient,
+	perMinutes: 60,
+	excess: "Too many codes were tried from this network",
+});
+
+const triesByAddress = rateLimit({
+	name: "tries-by-address",
+	times: TRIES_PER_HOUR,
+	perMinutes: 60,
+	excess: "Too many codes were tried for this address",
+});
+
+function refusalFor(reason: string | undefined): ApiError {
+	if (reason === "OTP_EXPIRED")
+		return new ApiError(
+			400,
+			"code_expired",
+			`That code is over ${codeMinutes} minutes old. Ask for a new one.`,
+		);
+	if (reason === "TOO_MANY_ATTEMPTS")
+		return new ApiError(
+			400,
+			"code_spent",
+			`A code allows ${triesPerCode} tries. Ask for a new one.`,
+		);
+	return new ApiError(
+		400,
+		"wrong_code",
+		"That code isn't right. Check the latest email, or ask for a new one.",
+	);
+}
+
+export async function signInWithCode(
+	context: Context,
+	client: string,
+	{ email, code }: { email: string; code: string },
+	response: Response,
+): Promise<{ token: string; profile: Profile | null }> {
+	await triesByClient.spend(context, client);
+	await triesByAddress.spend(context, email);
+	const { headers, response: signedIn } = await authOf(context)
+		.api.signInEmailOTP({ body: { email, otp: code }, returnHeaders: true })
+		.catch((error: unknown) => {
+			throw isAPIError(error) && error.statusCode < 500
+				? refusalFor(error.body?.code)
+				: error;
+		});
+
+	// The token in the body lacks the signature that we require.
+	const token = headers.get("set-auth-token");
+	if (!token) throw new Error("better-auth gave no signed token");
+	forwardCookies(headers, response);
+	return { token, profile: await findProfile(context.db, signedIn.user.id) };
+}

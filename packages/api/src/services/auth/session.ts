@@ -1,8 +1,0 @@
-import type { Profile } from "@lidlift/core/shapes/profile";
-
-export interface Session {
-	/** Equals `profile.id` once the profile exists. */
-	userId: string;
-	email: string;
-	profile: Profile | null;
-}

@@ -1,0 +1,14 @@
+import { z } from "zod";
+import { id } from "../field-schemas";
+import { household } from "../household/schemas";
+import { profile } from "../profile/schemas";
+
+export const account = z.object({
+	profile,
+	household: household.nullable(),
+	/** Friend requests and offers of past plays that wait for this person's answer. */
+	waitingRequests: z.int(),
+	/** The id of each replaced manual game, mapped to its replacement's. Missing from a cache that 1.0 wrote. */
+	gameRedirects: z.record(z.string(), id).optional(),
+});
+export type Account = z.infer<typeof account>;

@@ -1,0 +1,51 @@
+import { notesTooLong } from "../edits/errors";
+import { writeFields, type Ledger } from "../edits/field-timestamps";
+import { invalid } from "../http/api-error";
+import { limits } from "../limits";
+import type { PersonalGameData } from "../shelf/schemas";
+import type { Game, GameFacts } from "./schemas";
+
+export function changeGame<Facts extends GameFacts>(
+	game: Facts,
+	change: Partial<GameFacts>,
+	ledger?: Ledger,
+): Facts {
+	const changed = { ...game, ...writeFields<GameFacts>(game, change, ledger) };
+	if ((changed.minPlayers ?? 0) > (changed.maxPlayers ?? Infinity))
+		throw invalid("Fewest players can't be more than most players");
+	return changed;
+}
+
+/** A manual game as its maker sees it. */
+export function buildManualGame({
+	id,
+	...facts
+}: Partial<GameFacts> & Pick<Game, "id" | "name">): Game {
+	const blank: Game = {
+		id,
+		externalId: null,
+		name: facts.name,
+		year: null,
+		minPlayers: null,
+		maxPlayers: null,
+		playMinutes: null,
+		difficulty: null,
+		alternateNameWords: [],
+		barcodes: [],
+		coverUrl: null,
+		isExpansion: false,
+		expansionOfId: null,
+		baseGameIds: [],
+		isManual: true,
+		isMine: true,
+	};
+	return changeGame(blank, facts);
+}
+
+export function blankPersonal(gameId: string): PersonalGameData {
+	return { gameId, rating: null, favorite: false, privateNote: "" };
+}
+
+export function refuseOverlongNote({ privateNote }: PersonalGameData): void {
+	if (privateNote.length > limits.privateNoteLength) throw notesTooLong();
+}

@@ -1,0 +1,92 @@
+import { seatedTwice } from "../edits/errors";
+import { writeFields, type Ledger } from "../edits/field-timestamps";
+import { invalid } from "../http/api-error";
+import { limits } from "../limits";
+import type { Participant } from "./schemas";
+import { totalOf } from "./scores";
+import { playerKey, type Player } from "./seats";
+
+type SeatInput = Partial<Omit<Participant, "total">> & { id: string };
+
+/** The stamp that covers who sits in a seat. */
+export function occupantField(seatId: string): string {
+	return `${seatId}:occupant`;
+}
+
+function occupantOf(input: SeatInput): Player | undefined {
+	const { profileId, guestName, isAnonymous = false } = input;
+	if (profileId && guestName)
+		throw invalid("A player is a friend or a guest, not both");
+	if (profileId) return { profileId, guestName: null, isAnonymous: false };
+	return guestName ? { profileId: null, guestName, isAnonymous } : undefined;
+}
+
+export function buildSeat(input: SeatInput): Participant {
+	const occupant = occupantOf(input);
+	if (!occupant) throw invalid("Each player needs a name");
+	const { id, team = null, isWinner = false, categoryScores = {} } = input;
+	const total = totalOf(categoryScores);
+	return { id, ...occupant, team, isWinner, categoryScores, total };
+}
+
+function changeSeat(
+	seat: Participant,
+	input: SeatInput,
+	ledger: Ledger,
+): Participant {
+	const { team, isWinner, categoryScores } = input;
+	const fields = { team, isWinner, categoryScores };
+	const changed = writeFields(seat, fields, ledger, `${seat.id}:`);
+	const occupant = occupantOf(input);
+	// A device that has not heard of someone's leaving still names them in their old seat.
+	const isStale = seat.isAnonymous && occupant?.profileId;
+	const takesSeat =
+		occupant && !isStale && ledger.claim(occupantField(seat.id));
+	return {
+		...changed,
+		...(takesSeat && occupant),
+		total: totalOf(changed.categoryScores),
+	};
+}
+
+export function changeSeats(
+	seats: readonly Participant[],
+	inputs: readonly SeatInput[],
+	removedIds: readonly string[],
+	ledger: Ledger,
+): Participant[] {
+	const byId = new Map(seats.map((seat) => [seat.id, seat]));
+	for (const input of inputs) {
+		const seat = byId.get(input.id);
+		if (seat) byId.set(seat.id, changeSeat(seat, input, ledger));
+		// With nobody named, it is a change to a seat that has since been removed.
+		else if (occupantOf(input) && ledger.claim(input.id))
+			byId.set(input.id, buildSeat(input));
+	}
+	for (const id of removedIds) if (ledger.claim(id)) byId.delete(id);
+	return [...byId.values()];
+}
+
+function repeatedSeats(seats: readonly Participant[]): Participant[] {
+	const seen = new Set<string>();
+	return seats.filter((seat) => {
+		const key = playerKey(seat);
+		if (key === null) return false;
+		const isRepeat = seen.has(key);
+		seen.add(key);
+		return isRepeat;
+	});
+}
+
+/** An imported play may already seat two namesakes, and stays editable. */
+export function checkSeats(
+	seats: readonly Participant[],
+	before: readonly Participant[] = [],
+): void {
+	if (seats.length > limits.playersPerPlay)
+		throw invalid(`A play can have at most ${limits.playersPerPlay} players`);
+	if (new Set(seats.map((seat) => seat.id)).size < seats.length)
+		throw invalid("Each player needs an id of their own");
+	const repeat = repeatedSeats(seats)[repeatedSeats(before).length];
+	if (repeat) throw seatedTwice(repeat.guestName ?? "Someone");
+}

@@ -1,0 +1,108 @@
+import {
+	openLedger,
+	writeFields,
+	type Ledger,
+} from "../edits/field-timestamps";
+import { invalid } from "../http/api-error";
+import type { CheckedInput } from "../http/define-route";
+import { limits } from "../limits";
+import { buildSeat, changeSeats, checkSeats } from "./participant-records";
+import type { playRoutes } from "./routes";
+import { TOO_MANY_CATEGORIES, type Play } from "./schemas";
+import { profilePlayer } from "./seats";
+
+export type PlayInput = CheckedInput<typeof playRoutes.createPlay>["body"];
+export type PlayChange = CheckedInput<typeof playRoutes.updatePlay>["body"];
+
+const DEPARTED = { profileId: null, guestName: "Anonymous", isAnonymous: true };
+
+/** Adds each key of a participant's `categoryScores` to `categories`, as all of them count towards the total. */
+function addScoredCategories(play: Play): Play {
+	const scored = play.participants.flatMap((seat) =>
+		Object.keys(seat.categoryScores),
+	);
+	const categories = [...new Set([...play.categories, ...scored])];
+	// The request schema limits each participant's categories, not their union.
+	if (categories.length > limits.categoriesPerPlay)
+		throw invalid(TOO_MANY_CATEGORIES);
+	return { ...play, categories };
+}
+
+/** `newId` makes the ids that the input leaves out. */
+export function buildPlay(
+	input: PlayInput,
+	logger: { profileId: string; stamp: number },
+	newId: () => string,
+): Play {
+	const participants = input.participants.map((seat) =>
+		buildSeat({ ...seat, id: seat.id ?? newId() }),
+	);
+	checkSeats(participants);
+	return addScoredCategories({
+		id: input.id ?? newId(),
+		createdBy: logger.profileId,
+		gameId: input.gameId,
+		playedOn: input.playedOn,
+		loggedAt: new Date(input.loggedAt ?? logger.stamp).toISOString(),
+		durationMin: input.durationMin ?? null,
+		place: input.place ?? null,
+		notes: input.notes ?? null,
+		rule: input.rule ?? "highest",
+		unfinished: input.unfinished ?? false,
+		nobodyWon: input.nobodyWon ?? false,
+		categories: input.categories ?? [],
+		expansionIds: input.expansionIds ?? [],
+		roundOf: input.roundOf ?? null,
+		photoUrl: null,
+		participants,
+	});
+}
+
+/** One ledger covers the play and its seats. */
+export function changePlay(
+	play: Play,
+	{ participants = [], removedParticipantIds = [], ...fields }: PlayChange,
+	ledger: Ledger = openLedger(),
+): Play {
+	const seats = changeSeats(
+		play.participants,
+		participants,
+		removedParticipantIds,
+		ledger,
+	);
+	checkSeats(seats, play.participants);
+	return addScoredCategories({
+		...writeFields(play, fields, ledger),
+		participants: seats,
+	});
+}
+
+/** The people whom a write tags, and who must therefore be the logger's friends now. */
+export function newlyTagged(play: Play, before?: Play): string[] {
+	const seated = new Set(before?.participants.map((seat) => seat.profileId));
+	return play.participants.flatMap(({ profileId }) =>
+		profileId && profileId !== play.createdBy && !seated.has(profileId)
+			? profileId
+			: [],
+	);
+}
+
+/** The play as the others see it once a tagged person has removed themselves. */
+export function leavePlay(play: Play, profileId: string): Play {
+	const participants = play.participants.map((seat) =>
+		seat.profileId === profileId ? { ...seat, ...DEPARTED } : seat,
+	);
+	return { ...play, participants };
+}
+
+/** The play once a friend has accepted a guest's seat in it. */
+export function takeSeat(
+	play: Play,
+	seatId: string | undefined,
+	profileId: string,
+): Play {
+	const participants = play.participants.map((seat) =>
+		seat.id === seatId ? { ...seat, ...profilePlayer(profileId) } : seat,
+	);
+	return { ...play, participants };
+}

@@ -1,0 +1,104 @@
+import { z } from "zod";
+import {
+	day,
+	freeText,
+	id,
+	instant,
+	shortText,
+	wholeNumber,
+} from "../field-schemas";
+import { limits } from "../limits";
+
+/** The one category of a play that is not scored by category. */
+export const PLAIN_SCORE = "Score";
+
+const SCORE_RANGE = "A score is a number between minus and plus one billion";
+export const TOO_MANY_CATEGORIES = `A play can have at most ${limits.categoriesPerPlay} categories`;
+
+export const playRule = z.enum([
+	"highest",
+	"lowest",
+	"cooperative",
+	"noPoints",
+]);
+export type PlayRule = z.infer<typeof playRule>;
+
+const category = shortText("A category");
+
+const score = z
+	.number(SCORE_RANGE)
+	.min(-limits.score, SCORE_RANGE)
+	.max(limits.score, SCORE_RANGE);
+
+// Checked as pairs, because z.record would drop a category named "__proto__".
+const categoryScores = z
+	.custom<Record<string, number>>(
+		(scores) =>
+			typeof scores === "object" && scores !== null && !Array.isArray(scores),
+		"Scores are given by category",
+	)
+	.meta({ type: "object", additionalProperties: { type: "number" } })
+	.transform((scores) => Object.entries(scores))
+	.pipe(
+		z
+			.array(z.tuple([category, score]))
+			.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+	)
+	.transform((pairs) => Object.fromEntries(pairs));
+
+export const participantFields = z.object({
+	profileId: id.nullable(),
+	/** A logger's guests are told apart by their folded names. */
+	guestName: shortText("A guest's name").nullable(),
+	team: shortText("A team's name").nullable(),
+	isWinner: z.boolean(),
+	/** A category with no score is left out. */
+	categoryScores,
+});
+
+export const participant = participantFields.extend({
+	id,
+	categoryScores: z.record(category, score),
+	/** Nobody in particular, such as "Former player": never suggested, and may fill several seats. */
+	isAnonymous: z.boolean(),
+	/** Null with no score at all. */
+	total: z.number().nullable(),
+});
+export type Participant = z.infer<typeof participant>;
+
+export const playFields = z.object({
+	gameId: id,
+	playedOn: day,
+	durationMin: wholeNumber("The duration", 1, limits.minutes).nullable(),
+	place: shortText("The place").nullable(),
+	notes: freeText("Notes", limits.playNotesLength).nullable(),
+	rule: playRule,
+	unfinished: z.boolean(),
+	/** The table lost. Without it, a play with no winner has no result. */
+	nobodyWon: z.boolean(),
+	/** The rows of the score sheet, in order. */
+	categories: z
+		.array(category)
+		.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+	expansionIds: z
+		.array(id)
+		.max(
+			limits.expansionsPerPlay,
+			`A play can have at most ${limits.expansionsPerPlay} expansions`,
+		),
+});
+
+export const play = playFields.extend({
+	id,
+	createdBy: id,
+	/** Only an imported play can lack a date. */
+	playedOn: day.nullable(),
+	/** Orders the plays of one day. */
+	loggedAt: instant,
+	/** The first play of the sitting that this is a later round of. */
+	roundOf: id.nullable(),
+	photoUrl: z.string().nullable(),
+	/** In seat order. */
+	participants: z.array(participant),
+});
+export type Play = z.infer<typeof play>;

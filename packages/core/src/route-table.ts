@@ -1,0 +1,38 @@
+import { catalogRoutes } from "./catalog/routes";
+import { exportRoutes } from "./export/routes";
+import { friendRoutes } from "./friends/routes";
+import { gameRoutes } from "./games/routes";
+import { householdRoutes } from "./household/routes";
+import { healthRoutes } from "./http/health-routes";
+import { openApiRoutes } from "./http/openapi-routes";
+import { importRoutes } from "./imports/routes";
+import { membershipRoutes } from "./membership/routes";
+import { photoRoutes } from "./photos/routes";
+import { playRoutes } from "./plays/routes";
+import { profileRoutes } from "./profile/routes";
+import { rulesRoutes } from "./rules/routes";
+import { scanRoutes } from "./scan/routes";
+import { shelfRoutes } from "./shelf/routes";
+import { authRoutes } from "./sign-in/routes";
+import { syncRoutes } from "./sync/routes";
+
+/** Every route of the API. The app imports one noun's routes at a time, to keep its first download small. */
+export const routeTable = {
+	...healthRoutes,
+	...openApiRoutes,
+	...authRoutes,
+	...profileRoutes,
+	...scanRoutes,
+	...catalogRoutes,
+	...gameRoutes,
+	...shelfRoutes,
+	...playRoutes,
+	...photoRoutes,
+	...syncRoutes,
+	...friendRoutes,
+	...householdRoutes,
+	...membershipRoutes,
+	...rulesRoutes,
+	...importRoutes,
+	...exportRoutes,
+};

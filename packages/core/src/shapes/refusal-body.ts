@@ -1,6 +1,0 @@
-import { z } from "zod";
-
-export const refusalBody = z.object({
-	code: z.string().describe("Identifies the cause, for scripts"),
-	message: z.string().describe("Explains the cause, for display"),
-});

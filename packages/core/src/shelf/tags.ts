@@ -1,0 +1,54 @@
+import { tooManyTags } from "../edits/errors";
+import { openLedger, type Ledger } from "../edits/field-timestamps";
+import { limits } from "../limits";
+
+/** "Party" and "party" are one tag; "2" and "2+" are not. */
+export function tagKey(tag: string): string {
+	return tag.normalize("NFC").toLowerCase();
+}
+
+/** Each tag once, in its first spelling. */
+export function uniteTags(...lists: (readonly string[])[]): string[] {
+	const byKey = new Map<string, string>();
+	for (const tag of lists.flat())
+		if (!byKey.has(tagKey(tag))) byKey.set(tagKey(tag), tag);
+	return [...byKey.values()];
+}
+
+function claimTag(ledger: Ledger, tag: string): boolean {
+	return ledger.claim(`tag:${tagKey(tag)}`);
+}
+
+/** Each tag has a stamp of its own, so two devices that tag one game both keep their tag. */
+export function changeTags(
+	tags: readonly string[],
+	change: { addTags?: readonly string[]; removeTags?: readonly string[] },
+	ledger: Ledger,
+): string[] {
+	const claimed = (list: readonly string[] = []) =>
+		list.filter((tag) => claimTag(ledger, tag));
+	const gone = new Set(claimed(change.removeTags).map(tagKey));
+	const changed = uniteTags(
+		tags.filter((tag) => !gone.has(tagKey(tag))),
+		claimed(change.addTags),
+	);
+	// A merge of two shelves may have left more than the limit, and those can still be taken off.
+	if (changed.length > Math.max(limits.tagsPerGame, tags.length))
+		throw tooManyTags();
+	return changed;
+}
+
+/** Renames a tag in its place, or deletes it. Gives back the same entry when it has no such tag. */
+export function renameTag<Entry extends { tags: string[] }>(
+	entry: Entry,
+	{ from, to }: { from: string; to: string | null },
+	ledger: Ledger = openLedger(),
+): Entry {
+	const isRenamed = (tag: string) => tagKey(tag) === tagKey(from);
+	if (!entry.tags.some(isRenamed) || !claimTag(ledger, from)) return entry;
+	const replacement = to !== null && claimTag(ledger, to) ? [to] : [];
+	const tags = entry.tags.flatMap((tag) =>
+		isRenamed(tag) ? replacement : tag,
+	);
+	return { ...entry, tags: uniteTags(tags) };
+}
