@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { applyOnce } from "@lidlift/api/features/edits/apply-once";
-import { createPlay } from "@lidlift/api/features/plays/write-plays";
+import { createPlay } from "@lidlift/api/features/plays/service";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { profileRoutes } from "@lidlift/core/profile/routes";

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { isSameGame } from "@lidlift/core/friends/same-game";
 import { gameRoutes } from "@lidlift/core/games/routes";
+import { isSameGame } from "@lidlift/core/games/same-game";
 import { syncRoutes } from "@lidlift/core/sync/routes";
 import { partName } from "@lidlift/core/sync/schemas";
 import {

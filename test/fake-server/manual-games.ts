@@ -10,12 +10,12 @@ import { planGameEdit } from "@lidlift/core/games/edit-scope";
 import { changeGame } from "@lidlift/core/games/game-records";
 import type { RatingChoice } from "@lidlift/core/games/merge-personal-data";
 import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
+import type { Game, GameFacts } from "@lidlift/core/games/schemas";
 import {
 	redirectPersonalData,
 	redirectShelfItems,
 	type GameReplacement,
-} from "@lidlift/core/games/replacement";
-import type { Game, GameFacts } from "@lidlift/core/games/schemas";
+} from "@lidlift/core/household/game-replacement";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Caller } from "./handle";
 import { restamp } from "./restamp";

@@ -1,14 +1,15 @@
 import type { Account } from "./account/schemas";
+import type { CollectionMaps } from "./collection-registry";
 import type { Game } from "./games/schemas";
 import type { Play } from "./plays/schemas";
 import type { Person } from "./profile/schemas";
-import type { PersonalGameData, ShelfEntry } from "./shelf/schemas";
+import type { ShelfEntry } from "./shelf/schemas";
 
 /**
  * Everything that one person has without a connection. It never changes in place:
  * a part, or a record in it, keeps its identity until it changes, so both can key a memo.
  */
-export interface Library {
+export interface Library extends CollectionMaps {
 	account: Account;
 	/** Every game that the other parts name, by id. */
 	games: ReadonlyMap<string, Game>;
@@ -16,8 +17,7 @@ export interface Library {
 	shelf: ReadonlyMap<string, ShelfEntry>;
 	/** Personal games that were not brought into the household, by game id. */
 	keptAside: ReadonlyMap<string, ShelfEntry>;
-	/** By game id, for games on or off the shelf. */
-	personal: ReadonlyMap<string, PersonalGameData>;
+
 	/** Own and tagged plays, newest first by playedOn, loggedAt and id. Undated ones come last. */
 	plays: readonly Play[];
 	/** Oneself, friends, housemates and whoever sits in a play, by profile id. */

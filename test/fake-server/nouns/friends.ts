@@ -8,7 +8,7 @@ import {
 	unknownHandle,
 } from "@lidlift/core/friends/friendships";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { indexGames } from "@lidlift/core/friends/same-game";
+import { indexGames } from "@lidlift/core/games/same-game";
 import { notFound } from "@lidlift/core/http/api-error";
 import { compareText, nameKey } from "@lidlift/core/names";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";

@@ -1,7 +1,7 @@
+import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import { tallyPlays, type PlayTally } from "../shelf/play-tallies";
-import { indexGames } from "./same-game";
 
 /** The viewer's own data about a game. */
 export interface GameHistory extends PlayTally {

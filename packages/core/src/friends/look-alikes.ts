@@ -1,9 +1,9 @@
+import { isSameGame } from "../games/same-game";
 import type { Library } from "../library";
 import { foldName } from "../names";
 import { sittingId } from "../plays/rounds";
 import type { Participant, Play } from "../plays/schemas";
 import type { PublicProfile } from "../profile/schemas";
-import { isSameGame } from "./same-game";
 
 interface Names {
 	games: Library["games"];

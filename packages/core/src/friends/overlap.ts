@@ -1,7 +1,7 @@
+import { sortKeyOf } from "../games/name-keys";
+import { indexGames } from "../games/same-game";
 import { compareText } from "../names";
-import { sortKeyOf } from "../shelf/name-keys";
 import { uniteTags } from "../shelf/tags";
-import { indexGames } from "./same-game";
 import type { OwnedGame } from "./schemas";
 import { fillUnknownFacts } from "./shelf-copies";
 

@@ -1,10 +1,10 @@
 import { addToDay, type Day } from "../days";
+import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
 import { compareText } from "../names";
 import { applyFilters, type Filters } from "../shelf/filters";
 import { byName } from "../shelf/sorting";
 import type { GameHistory, GameHistoryLookup } from "./game-history";
-import { indexGames } from "./same-game";
 import type { OwnedGame } from "./schemas";
 import { fillUnknownFacts } from "./shelf-copies";
 

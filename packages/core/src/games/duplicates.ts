@@ -1,5 +1,5 @@
-import { indexGames } from "../friends/same-game";
 import type { GameRedirects } from "./redirects";
+import { indexGames } from "./same-game";
 import type { Game, GameFacts } from "./schemas";
 
 export interface DuplicateGame {

@@ -1,6 +1,6 @@
 import { mergeStamps } from "../edits/field-timestamps";
+import { byGameId } from "../index-rows";
 import { mergeItemStamps, mergeShelfRecords } from "../shelf/shelf-records";
-import { byGameId } from "../sync/library-of-parts";
 import {
 	createContribution,
 	getContributedStatus,

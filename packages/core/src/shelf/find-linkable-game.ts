@@ -1,5 +1,5 @@
-import { indexGames } from "../friends/same-game";
 import { areYearsCompatible } from "../games/duplicates";
+import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import { memoizeByIdentity } from "../memoize-by-identity";

@@ -1,9 +1,9 @@
 import { areYearsCompatible } from "../games/duplicates";
 import { canEditGame } from "../games/edit-scope";
+import { nameKeyOf } from "../games/name-keys";
 import type { Game, GameFacts } from "../games/schemas";
 import type { Library } from "../library";
 import { nameKey } from "../names";
-import { nameKeyOf } from "./name-keys";
 
 /**
  * The game that a manual entry would double: one on the shelf, or else a manual one that the person

@@ -1,6 +1,6 @@
+import { nameKeyOf } from "../games/name-keys";
 import type { Game } from "../games/schemas";
 import { foldName } from "../names";
-import { nameKeyOf } from "./name-keys";
 
 type Searchable = Pick<Game, "name" | "alternateNameWords">;
 

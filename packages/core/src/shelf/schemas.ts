@@ -1,11 +1,6 @@
 import { z } from "zod";
-import {
-	freeText,
-	id,
-	instant,
-	shortText,
-	wholeNumber,
-} from "../field-schemas";
+import { id, instant, shortText } from "../field-schemas";
+import { personal } from "../games/personal-data";
 import { game } from "../games/schemas";
 import { limits } from "../limits";
 
@@ -33,14 +28,10 @@ export const shelfEntry = z.object({
 });
 export type ShelfEntry = z.infer<typeof shelfEntry>;
 
-export const personalFields = z.object({
-	rating: wholeNumber("The rating", 1, 10).nullable(),
-	favorite: z.boolean(),
-	privateNote: freeText("A private note", limits.privateNoteLength),
-});
+export const personalFields = personal.createSchema();
 
 export const personalGameData = personalFields.extend({ gameId: id });
-export type PersonalGameData = z.infer<typeof personalGameData>;
+export type { PersonalGameData } from "../games/personal-data";
 
 export const shelfItem = shelfEntry.extend({
 	id,

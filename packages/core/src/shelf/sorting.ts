@@ -1,5 +1,5 @@
+import { sortKeyOf, type Named } from "../games/name-keys";
 import { compareText } from "../names";
-import { sortKeyOf, type Named } from "./name-keys";
 import type { ShelfGame } from "./shelf-games";
 
 export function byName(a: Named, b: Named): number {

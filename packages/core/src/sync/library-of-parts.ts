@@ -1,17 +1,6 @@
+import { byGameId, byId } from "../index-rows";
 import type { Library } from "../library";
 import type { Parts } from "./schemas";
-
-function byId<Row extends { id: string }>(
-	rows: readonly Row[],
-): Map<string, Row> {
-	return new Map(rows.map((row) => [row.id, row]));
-}
-
-export function byGameId<Row extends { gameId: string }>(
-	rows: readonly Row[],
-): Map<string, Row> {
-	return new Map(rows.map((row) => [row.gameId, row]));
-}
 
 export function libraryOfParts({
 	account,

@@ -1,4 +1,6 @@
 import { DataTypes, type Sequelize } from "sequelize";
+import type { personal } from "@lidlift/core/games/personal-data";
+import type { CollectionTable } from "./collection-table";
 import { keyColumn, type Table } from "./table";
 
 export interface PersonalGameDataRow {
@@ -22,3 +24,12 @@ export function definePersonalGameData(
 		stamps: DataTypes.JSONB,
 	});
 }
+
+export const personalTable: CollectionTable<typeof personal> = {
+	tableName: "personal_game_data",
+	columns: {
+		rating: DataTypes.INTEGER,
+		favorite: DataTypes.BOOLEAN,
+		privateNote: DataTypes.TEXT,
+	},
+};

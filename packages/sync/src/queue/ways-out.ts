@@ -1,4 +1,4 @@
-import { isSameGame } from "@lidlift/core/friends/same-game";
+import { isSameGame } from "@lidlift/core/games/same-game";
 import { gameFacts, type Game } from "@lidlift/core/games/schemas";
 import type { Library } from "@lidlift/core/library";
 import { foldName } from "@lidlift/core/names";

@@ -1,3 +1,7 @@
+import {
+	mapCollections,
+	type CollectionMaps,
+} from "@lidlift/core/collection-registry";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { sameData } from "../same-data";
 import type { LocalLibrary } from "./local-library";
@@ -67,7 +71,9 @@ export function keepUnchanged(
 		shelf: keepInMap(before.shelf, after.shelf),
 		keptAside: keepInMap(before.keptAside, after.keptAside),
 		removed: keepInMap(before.removed, after.removed),
-		personal: keepInMap(before.personal, after.personal),
+		...(mapCollections(({ name }) =>
+			keepInMap<object>(before[name], after[name]),
+		) as CollectionMaps),
 		people: keepInMap(before.people, after.people),
 		plays: keepPlays(before.plays, after.plays),
 	};

@@ -1,3 +1,4 @@
+import { mapCollections } from "@lidlift/core/collection-registry";
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Library } from "@lidlift/core/library";
@@ -23,7 +24,7 @@ export function emptyLibrary(profile: Profile): LocalLibrary {
 		shelf: new Map(),
 		keptAside: new Map(),
 		removed: new Map(),
-		personal: new Map(),
+		...mapCollections(() => new Map()),
 		plays: [],
 		people: new Map([[id, { id, handle, displayName, isFriend: false }]]),
 	};

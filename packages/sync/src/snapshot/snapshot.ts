@@ -1,6 +1,7 @@
 import { redirectPlay } from "@lidlift/core/games/redirects";
+import { byGameId } from "@lidlift/core/index-rows";
 import type { Play } from "@lidlift/core/plays/schemas";
-import { byGameId, libraryOfParts } from "@lidlift/core/sync/library-of-parts";
+import { libraryOfParts } from "@lidlift/core/sync/library-of-parts";
 import type { MonthOfPlays, Parts } from "@lidlift/core/sync/schemas";
 import type { LocalLibrary } from "../reducer/local-library";
 

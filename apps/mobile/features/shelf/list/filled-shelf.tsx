@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { nameKeyOf } from "@lidlift/core/shelf/name-keys";
+import { nameKeyOf } from "@lidlift/core/games/name-keys";
 import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";

@@ -1,5 +1,5 @@
 import type { Database } from "@lidlift/db/database";
-import { IS_REPLACED, IS_UNUSED } from "../games/game-references";
+import { IS_REPLACED, IS_UNUSED } from "../games/reference-repository";
 
 const MAKERLESS = `SELECT id FROM games g WHERE is_manual AND created_by IS NULL AND NOT ${IS_REPLACED}`;
 

@@ -5,8 +5,9 @@ import { takeSeat } from "@lidlift/core/plays/play-records";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { PlayOfferRow } from "@lidlift/db/models/friend-models";
-import { readGames } from "../games/visible-games";
-import { PLAY_COLUMNS, visiblePlays } from "../plays/visible-plays";
+import { readGames } from "../games/repository";
+import { PLAY_COLUMNS } from "../plays/repository";
+import { visiblePlays } from "../visibility/repository";
 import { findOpenSeats, type OpenSeat } from "./offers";
 
 function readPlays(

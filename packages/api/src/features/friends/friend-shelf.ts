@@ -3,8 +3,8 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { jsonRows, selectJson } from "../../sql/json";
-import { GAME_COLUMNS } from "../games/game-columns";
-import { FRIEND_IDS } from "./friend-ids";
+import { GAME_COLUMNS } from "../games/repository";
+import { FRIEND_IDS } from "../visibility/repository";
 import { IS_COMMON, ownedGames, WITH_MY_GAMES } from "./overlap-query";
 
 export async function readFriendShelfJson(

@@ -2,9 +2,12 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { jsonRows, selectJson } from "../../sql/json";
-import { FRIEND_IDS } from "./friend-ids";
+import {
+	FRIEND_IDS,
+	PUBLIC_COLUMNS,
+	publicProfileJson,
+} from "../visibility/repository";
 import { IS_COMMON, ownedGames, WITH_MY_GAMES } from "./overlap-query";
-import { PUBLIC_COLUMNS, publicProfileJson } from "./public-profile";
 
 const FRIENDS = `
 	SELECT ${PUBLIC_COLUMNS}, counts.* FROM profiles friend, LATERAL (

@@ -4,7 +4,7 @@ import {
 } from "@lidlift/core/friends/friendships";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
-import { PUBLIC_COLUMNS } from "./public-profile";
+import { PUBLIC_COLUMNS } from "../visibility/repository";
 
 export async function searchPeople(
 	db: Database,

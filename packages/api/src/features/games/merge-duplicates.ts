@@ -7,9 +7,9 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { listMemberIds } from "../profile/list-member-ids";
-import { GAME_COLUMNS } from "./game-columns";
-import { updateManualGame, type GameEdit } from "./manual-games";
 import { replaceGames } from "./replace-games";
+import { GAME_COLUMNS } from "./repository";
+import { updateManualGame, type GameEdit } from "./service";
 
 /** The manual games on a shelf. With `addedByOthers`, only those that the viewer did not bring or add. */
 export function listManualGames(

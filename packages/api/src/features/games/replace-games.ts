@@ -3,13 +3,13 @@ import {
 	redirectPersonalData,
 	redirectShelfItems,
 	type GameReplacement,
-} from "@lidlift/core/games/replacement";
+} from "@lidlift/core/household/game-replacement";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import { countVotes } from "../catalog/barcodes/count-votes";
-import { lockItems, saveItems } from "../shelf/stored-items";
-import { REPLACEMENTS, saveRedirects } from "./game-redirects";
-import { OWNER_COLUMNS } from "./game-references";
+import { lockItems, saveItems } from "../shelf/repository";
+import { REPLACEMENTS, saveRedirects } from "./redirect-repository";
+import { OWNER_COLUMNS } from "./reference-repository";
 
 async function moveShelfItems(
 	db: Database,

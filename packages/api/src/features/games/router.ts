@@ -1,6 +1,6 @@
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
-import { createManualGame, linkGame, updateManualGame } from "./manual-games";
+import { createManualGame, linkGame, updateManualGame } from "./service";
 import { updatePersonal } from "./update-personal";
 
 export const gameRouter: Endpoint[] = [

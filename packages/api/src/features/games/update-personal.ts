@@ -6,7 +6,7 @@ import {
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
 import type { Edit } from "../edits/apply-once";
-import { requireVisibleGame } from "./visible-games";
+import { requireVisibleGame } from "./repository";
 
 export async function updatePersonal(
 	{ db, viewer, stamp }: Edit,

@@ -9,13 +9,13 @@ import type { Household } from "@lidlift/core/household/schemas";
 import type { TrackedItem } from "@lidlift/core/household/tracked-items";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
-import { deleteRedirectsFromShelf } from "../games/game-redirects";
 import {
 	listManualGames,
 	mergeDuplicateGames,
 } from "../games/merge-duplicates";
+import { deleteRedirectsFromShelf } from "../games/redirect-repository";
 import { lockProfile } from "../profile/lock-profile";
-import { lockItems, saveItems } from "../shelf/stored-items";
+import { lockItems, saveItems } from "../shelf/repository";
 import {
 	describeHousehold,
 	inviteColumns,

@@ -1,7 +1,8 @@
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import type { Edit } from "../edits/apply-once";
 import { requireMember } from "../membership/is-member";
-import { lockOwnPlay, revisePlay } from "../plays/stored-play";
+import { revisePlay } from "../plays/repository";
+import { lockOwnPlay } from "../plays/service";
 import { storePhoto } from "./store-photo";
 
 /** Locks the logger's play, and says whether this edit is the last word on its photo. */

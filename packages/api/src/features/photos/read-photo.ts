@@ -1,5 +1,5 @@
 import type { Database } from "@lidlift/db/database";
-import { visiblePlays } from "../plays/visible-plays";
+import { visiblePlays } from "../visibility/repository";
 
 /** A play's JPEG, or null when it has none that this person may see. */
 export async function readPhoto(

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { PHOTO_SIDE } from "@lidlift/core/photos/routes";
 import type { Database } from "@lidlift/db/database";
-import { revisePlay } from "../plays/stored-play";
+import { revisePlay } from "../plays/repository";
 import { decodePhoto } from "./decode-photo";
 
 /** Gives a play this picture, upright, reduced and without its location. The caller has checked the right to. */

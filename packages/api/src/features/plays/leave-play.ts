@@ -4,7 +4,7 @@ import { notFound } from "@lidlift/core/http/api-error";
 import { occupantField } from "@lidlift/core/plays/participant-records";
 import { leavePlay } from "@lidlift/core/plays/play-records";
 import type { Edit } from "../edits/apply-once";
-import { lockPlay, revisePlay, saveSeats } from "./stored-play";
+import { lockPlay, revisePlay, saveSeats } from "./repository";
 
 export async function removeSelfFromPlay(
 	{ db, viewer }: Edit,

@@ -5,13 +5,8 @@ import { invalid } from "@lidlift/core/http/api-error";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import { isoTime, jsonRows, selectJson } from "../../sql/json";
-import { publicProfileJson } from "../friends/public-profile";
-import {
-	NEWEST_FIRST,
-	NO_DAY,
-	PLAY_COLUMNS,
-	visiblePlays,
-} from "./visible-plays";
+import { publicProfileJson, visiblePlays } from "../visibility/repository";
+import { NEWEST_FIRST, NO_DAY, PLAY_COLUMNS } from "./repository";
 
 interface PlayPage {
 	/** Play ids, newest first, in batches of BATCH_SIZE. */

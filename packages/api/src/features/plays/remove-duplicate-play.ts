@@ -1,8 +1,8 @@
 import { createLastCopyError } from "@lidlift/core/edits/errors";
 import type { Edit } from "../edits/apply-once";
+import { visiblePlays } from "../visibility/repository";
 import { removeSelfFromPlay } from "./leave-play";
-import { visiblePlays } from "./visible-plays";
-import { setPlayDeleted } from "./write-plays";
+import { setPlayDeleted } from "./service";
 
 /** Removes `playId` from the viewer's history. Throws 409 unless `keptPlayId` remains in it. */
 export async function removeDuplicatePlay(

@@ -6,7 +6,7 @@ import { removeSelfFromPlay } from "./leave-play";
 import { findPlayPage, streamPlayPageJson } from "./list-plays";
 import { removeDuplicatePlay } from "./remove-duplicate-play";
 import { renameGuestEverywhere } from "./rename-guest";
-import { createPlay, setPlayDeleted, updatePlay } from "./write-plays";
+import { createPlay, setPlayDeleted, updatePlay } from "./service";
 
 export const playRouter: Endpoint[] = [
 	handle(playRoutes.listPlays, async ({ db, viewer, query }) => {

@@ -1,4 +1,4 @@
-import { selectCurrentGameId } from "../games/game-redirects";
+import { selectCurrentGameId } from "../games/redirect-repository";
 
 /** Joins the game of a row `r` as `g`. */
 export const JOIN_GAME = "JOIN games g ON g.id = r.game_id";

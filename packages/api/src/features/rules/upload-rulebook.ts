@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import type { UploadedFile } from "../../http/read-body";
 import { enqueue } from "../../jobs/define-job";
 import { rateLimit } from "../../rate-limits/rate-limit";
-import { requireVisibleGame } from "../games/visible-games";
+import { requireVisibleGame } from "../games/repository";
 import { lockProfile } from "../profile/lock-profile";
 import { findRulebook } from "./find-rulebooks";
 import { countPdfPages } from "./pdf/pdf-thread";

@@ -2,8 +2,8 @@ import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { wantDetails } from "../bgg/growth/details-job";
-import { addToShelf, renameShelfTag, updateShelf } from "./edit-shelf";
-import { readShelfJson } from "./read-shelf";
+import { readShelfJson } from "./repository";
+import { addToShelf, renameShelfTag, updateShelf } from "./service";
 
 export const shelfRouter: Endpoint[] = [
 	handle(

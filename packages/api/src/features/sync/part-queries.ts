@@ -1,10 +1,12 @@
 import type { PartName } from "@lidlift/core/sync/schemas";
 import { isoTime, jsonRows } from "../../sql/json";
-import { FRIEND_IDS } from "../friends/friend-ids";
-import { PUBLIC_COLUMNS } from "../friends/public-profile";
-import { GAME_COLUMNS } from "../games/game-columns";
-import { visiblePlays } from "../plays/visible-plays";
-import { ENTRY_COLUMNS } from "../shelf/stored-items";
+import { GAME_COLUMNS } from "../games/repository";
+import { ENTRY_COLUMNS } from "../shelf/repository";
+import {
+	FRIEND_IDS,
+	PUBLIC_COLUMNS,
+	visiblePlays,
+} from "../visibility/repository";
 import { digestOf, rowVersion } from "./digest";
 
 /** Two SQL expressions that bind `$viewerId` and `$shelfId`. */

@@ -1,12 +1,8 @@
 import { UNDATED } from "@lidlift/core/sync/schemas";
 import type { Database } from "@lidlift/db/database";
 import { jsonRows, selectJson } from "../../sql/json";
-import {
-	NEWEST_FIRST,
-	NO_DAY,
-	PLAY_COLUMNS,
-	visiblePlays,
-} from "../plays/visible-plays";
+import { NEWEST_FIRST, NO_DAY, PLAY_COLUMNS } from "../plays/repository";
+import { visiblePlays } from "../visibility/repository";
 import { digestOf } from "./digest";
 
 // Unfriending hides notes without a write to the play, and devices must drop their copy.

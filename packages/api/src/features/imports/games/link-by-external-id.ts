@@ -4,7 +4,7 @@ import { enqueue } from "../../../jobs/define-job";
 import { isConnectedToBgg } from "../../bgg/client/ask-bgg";
 import { detailsJob, markWanted } from "../../bgg/growth/details-job";
 import { applyOnce } from "../../edits/apply-once";
-import { linkGame } from "../../games/manual-games";
+import { linkGame } from "../../games/service";
 import type { Attempt } from "../jobs/attempt";
 
 interface PendingLink {

@@ -1,7 +1,7 @@
 import { limits } from "@lidlift/core/limits";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { tagKey, uniteTags } from "@lidlift/core/shelf/tags";
-import type { StoredItem } from "../../shelf/stored-items";
+import type { StoredItem } from "../../shelf/repository";
 import type { CleanItem } from "../prepare/clean-item";
 import type { StoredPersonal } from "./stored-personal";
 

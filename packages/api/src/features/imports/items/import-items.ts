@@ -5,12 +5,8 @@ import { pruneContributions } from "@lidlift/core/household/tracked-items";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { uniteTags } from "@lidlift/core/shelf/tags";
-import { deleteRedirectsFromShelf } from "../../games/game-redirects";
-import {
-	lockItems,
-	saveItems,
-	type StoredItem,
-} from "../../shelf/stored-items";
+import { deleteRedirectsFromShelf } from "../../games/redirect-repository";
+import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
 import { matchGames } from "../games/match-games";
 import type { CleanItem } from "../prepare/clean-item";
 import {

@@ -10,7 +10,7 @@ import type {
 	ImportJobRow,
 	ImportModels,
 } from "@lidlift/db/models/import-models";
-import { selectCurrentGameId } from "../../games/game-redirects";
+import { selectCurrentGameId } from "../../games/redirect-repository";
 import { MOST_NAMES } from "../summary";
 
 export const HALF_UNDONE = "half_undone";

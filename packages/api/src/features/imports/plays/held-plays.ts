@@ -1,7 +1,7 @@
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
-import { PLAY_COLUMNS } from "../../plays/visible-plays";
+import { PLAY_COLUMNS } from "../../plays/repository";
 
 export type HeldPlay = Play & { deleted: boolean; stamps: Stamps };
 

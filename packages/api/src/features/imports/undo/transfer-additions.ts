@@ -1,4 +1,4 @@
-import { selectGameAliases } from "../../games/game-redirects";
+import { selectGameAliases } from "../../games/redirect-repository";
 import type { Written } from "../items/fill-item";
 import type { Undoing } from "./undoing";
 

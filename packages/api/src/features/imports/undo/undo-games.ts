@@ -1,4 +1,4 @@
-import { IS_UNUSED } from "../../games/game-references";
+import { IS_UNUSED } from "../../games/reference-repository";
 import { CHUNK_SIZE } from "../turn";
 import type { Undoing } from "./undoing";
 

@@ -5,12 +5,8 @@ import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import {
 	selectCurrentGameId,
 	selectGameAliases,
-} from "../../games/game-redirects";
-import {
-	lockItems,
-	saveItems,
-	type StoredItem,
-} from "../../shelf/stored-items";
+} from "../../games/redirect-repository";
+import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
 import { offersOf, PERSONAL_FIELDS, type Written } from "../items/fill-item";
 import {
 	lockPersonal,

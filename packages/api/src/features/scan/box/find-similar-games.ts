@@ -2,7 +2,7 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { nameKey } from "@lidlift/core/names";
 import type { Database } from "@lidlift/db/database";
 import { searchGames } from "../../catalog/search/search-games";
-import { GAME_COLUMNS } from "../../games/game-columns";
+import { GAME_COLUMNS } from "../../games/repository";
 import type { TitleGuess } from "./guess-titles";
 
 const MAX_QUERY_COUNT = 10;

@@ -17,10 +17,10 @@ import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Models } from "@lidlift/db/models/define-models";
 import type { Edit } from "../edits/apply-once";
 import { listMemberIds } from "../profile/list-member-ids";
-import { readRedirects } from "./game-redirects";
-import { listReferrerIds } from "./game-references";
+import { readRedirects } from "./redirect-repository";
+import { listReferrerIds } from "./reference-repository";
 import { replaceGames } from "./replace-games";
-import { requireVisibleGame } from "./visible-games";
+import { requireVisibleGame } from "./repository";
 
 export type GameEdit = Pick<Edit, "db" | "viewer" | "stamp">;
 

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { cannotTag, idTaken, leftThePlay } from "@lidlift/core/edits/errors";
+import {
+	cannotTag,
+	idTaken,
+	leftThePlay,
+	notYourPlay,
+} from "@lidlift/core/edits/errors";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { notFound } from "@lidlift/core/http/api-error";
 import {
 	buildPlay,
 	changePlay,
@@ -12,12 +18,9 @@ import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { PlayRow } from "@lidlift/db/models/play";
 import type { Edit } from "../edits/apply-once";
-import { areAllFriends } from "../friends/friend-ids";
-import {
-	requireVisibleGame,
-	requireVisibleGames,
-} from "../games/visible-games";
-import { lockOwnPlay, lockPlay, revisePlay, saveSeats } from "./stored-play";
+import { requireVisibleGame, requireVisibleGames } from "../games/repository";
+import { areAllFriends } from "../visibility/repository";
+import { lockPlay, revisePlay, saveSeats, type StoredPlay } from "./repository";
 
 async function withVisibleGames<
 	Input extends Pick<PlayChange, "gameId" | "expansionIds">,
@@ -102,4 +105,16 @@ export async function setPlayDeleted(
 	const ledger = openLedger(stamps, edit.stamp);
 	if (ledger.claim("deleted"))
 		await revisePlay(edit.db, id, { deleted, stamps: ledger.stamps });
+}
+
+export async function lockOwnPlay(
+	{ db, viewer }: Edit,
+	id: string,
+): Promise<StoredPlay> {
+	const stored = await lockPlay(db, id);
+	if (stored?.play.createdBy === viewer.id) return stored;
+	const isTagged = stored?.play.participants.some(
+		(seat) => seat.profileId === viewer.id,
+	);
+	throw isTagged ? notYourPlay() : notFound("Play");
 }

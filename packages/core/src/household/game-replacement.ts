@@ -1,14 +1,14 @@
 import { mergeStamps, type Stamps } from "../edits/field-timestamps";
+import type { GameEditScope } from "../games/edit-scope";
+import { refuseOverlongNote } from "../games/game-records";
 import {
-	mergeTrackedItems,
-	type TrackedItem,
-} from "../household/tracked-items";
+	mergePersonalData,
+	type RatingChoice,
+} from "../games/merge-personal-data";
+import type { GameRedirects } from "../games/redirects";
+import { byGameId } from "../index-rows";
 import type { PersonalGameData } from "../shelf/schemas";
-import { byGameId } from "../sync/library-of-parts";
-import type { GameEditScope } from "./edit-scope";
-import { refuseOverlongNote } from "./game-records";
-import { mergePersonalData, type RatingChoice } from "./merge-personal-data";
-import type { GameRedirects } from "./redirects";
+import { mergeTrackedItems, type TrackedItem } from "./tracked-items";
 
 /** Replaces manual games by other games in one household's records: a link, a merge of duplicates or a copy for an edit. */
 export interface GameReplacement {

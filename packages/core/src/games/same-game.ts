@@ -1,5 +1,5 @@
-import type { Game } from "../games/schemas";
-import { nameKeyOf } from "../shelf/name-keys";
+import { nameKeyOf } from "./name-keys";
+import type { Game } from "./schemas";
 
 /** Ids decide where there are any. A name counts only for a manual game, as the catalog has true namesakes. */
 export function isSameGame(a: Game, b: Game): boolean {

@@ -1,12 +1,31 @@
 import { literal } from "sequelize";
-import { notYourPlay } from "@lidlift/core/edits/errors";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
-import { notFound } from "@lidlift/core/http/api-error";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { PlayRow } from "@lidlift/db/models/play";
-import type { Edit } from "../edits/apply-once";
-import { PLAY_COLUMNS } from "./visible-plays";
+import { isoTime, jsonRows } from "../../sql/json";
+
+/** The `sort_day` of an undated play. */
+export const NO_DAY = "0001-01-01";
+
+export const NEWEST_FIRST =
+	"ORDER BY p.sort_day DESC, p.logged_at DESC, p.id DESC";
+
+const SEATS = `
+	SELECT id, profile_id AS "profileId", guest_name AS "guestName", is_anonymous AS "isAnonymous",
+		team, is_winner AS "isWinner", category_scores AS "categoryScores", total
+	FROM play_participants WHERE play_id = p.id ORDER BY position`;
+
+/** Selects a Play from `p`, a row of `visiblePlays`. */
+export const PLAY_COLUMNS = `
+	p.id, p.created_by AS "createdBy", p.game_id AS "gameId", p.played_on AS "playedOn",
+	${isoTime("p.logged_at")} AS "loggedAt", p.duration_min AS "durationMin", p.place,
+	p.rule, p.unfinished, p.nobody_won AS "nobodyWon", p.categories,
+	p.expansion_ids AS "expansionIds", p.round_of AS "roundOf",
+	CASE WHEN NOT p.hides_notes THEN p.notes END AS notes,
+	CASE WHEN NOT p.hides_notes AND p.photo_id IS NOT NULL
+		THEN '/api/plays/' || p.id || '/photo?v=' || p.photo_id END AS "photoUrl",
+	${jsonRows(SEATS)} AS participants`;
 
 export interface StoredPlay {
 	/** As its logger sees it. */
@@ -31,18 +50,6 @@ export async function lockPlay(
 		{ id },
 	);
 	return play && { play, stamps: row.stamps };
-}
-
-export async function lockOwnPlay(
-	{ db, viewer }: Edit,
-	id: string,
-): Promise<StoredPlay> {
-	const stored = await lockPlay(db, id);
-	if (stored?.play.createdBy === viewer.id) return stored;
-	const isTagged = stored?.play.participants.some(
-		(seat) => seat.profileId === viewer.id,
-	);
-	throw isTagged ? notYourPlay() : notFound("Play");
 }
 
 /** Every change to a play or its seats ends here, so that devices notice it. */

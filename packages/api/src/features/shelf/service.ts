@@ -16,14 +16,18 @@ import {
 } from "@lidlift/core/shelf/shelf-records";
 import { renameTag } from "@lidlift/core/shelf/tags";
 import type { Edit } from "../edits/apply-once";
+import { mergeDuplicateGames } from "../games/merge-duplicates";
 import {
 	deleteRedirectsFromShelf,
 	resolveGameIds,
-} from "../games/game-redirects";
-import { mergeDuplicateGames } from "../games/merge-duplicates";
-import { requireVisibleGame } from "../games/visible-games";
-import { readShelfItem } from "./read-shelf";
-import { lockItems, saveItems, type StoredItem } from "./stored-items";
+} from "../games/redirect-repository";
+import { requireVisibleGame } from "../games/repository";
+import {
+	lockItems,
+	readShelfItem,
+	saveItems,
+	type StoredItem,
+} from "./repository";
 
 /** Makes housemates take turns, and refuses an edit that was made before its maker joined or left. */
 async function lockShelf({
