@@ -2,17 +2,8 @@
 @tailwind components;
 @tailwind utilities;
 
-/* React Native's defaults, for the web versions of Box and Text. Utility classes override them. */
+/* React Native's defaults, for the web version of Text. Utility classes override them. */
 @layer components {
-	.ui-box {
-		display: flex;
-		flex-direction: column;
-		flex-shrink: 0;
-		align-content: flex-start;
-		min-width: 0;
-		min-height: 0;
-	}
-
 	.ui-text {
 		position: relative;
 		font-size: 14px;

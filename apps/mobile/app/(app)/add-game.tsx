@@ -1,3 +1,6 @@
-import { coreRoutes } from "@/features/navigation/core-routes";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default coreRoutes.addGame;
+export default createRoute("core", "AddGameScreen", {
+	title: "Add game",
+	nav: "close",
+});

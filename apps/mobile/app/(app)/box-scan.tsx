@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Scan a box" },
-	async () => (await import("@/features/scan/scan-screens")).BoxScanScreen,
-);
+export default createRoute("scan", "BoxScanScreen", { title: "Scan a box" });

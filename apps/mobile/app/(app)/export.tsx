@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Export" },
-	async () => (await import("@/features/export/export-screen")).ExportScreen,
-);
+export default createRoute("export", "ExportScreen", { title: "Export" });

@@ -1,7 +1,5 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Household" },
-	async () =>
-		(await import("@/features/household/household-screen")).HouseholdScreen,
-);
+export default createRoute("household", "HouseholdScreen", {
+	title: "Household",
+});

@@ -1,3 +1,6 @@
-import { coreRoutes } from "@/features/navigation/core-routes";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default coreRoutes.logPlay;
+export default createRoute("core", "LogPlayScreen", {
+	title: "Log play",
+	nav: "close",
+});

@@ -1,7 +1,5 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Membership" },
-	async () =>
-		(await import("@/features/membership/membership-screen")).MembershipScreen,
-);
+export default createRoute("membership", "MembershipScreen", {
+	title: "Membership",
+});

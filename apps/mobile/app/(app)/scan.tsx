@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand({ title: "Scan a barcode" }, async () => {
-	const screens = await import("@/features/scan/scan-screens");
-	return screens.ScanScreen;
-});
+export default createRoute("scan", "ScanScreen", { title: "Scan a barcode" });

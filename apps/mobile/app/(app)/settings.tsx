@@ -1,3 +1,3 @@
-import { coreRoutes } from "@/features/navigation/core-routes";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default coreRoutes.settings;
+export default createRoute("core", "SettingsScreen", { title: "Settings" });

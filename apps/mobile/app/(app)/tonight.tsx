@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Tonight" },
-	async () => (await import("@/features/friends/screens")).TonightScreen,
-);
+export default createRoute("friends", "TonightScreen", { title: "Tonight" });

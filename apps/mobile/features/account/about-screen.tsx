@@ -6,7 +6,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Mark } from "@lidlift/ui/mark";
 import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
-import { BggCredit } from "@/features/shelf/bgg-credit";
+import { BggCredit } from "@/features/games/bgg-credit";
 import { RowGroup } from "./row-group";
 
 export function AboutScreen(): ReactNode {

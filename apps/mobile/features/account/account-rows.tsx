@@ -3,11 +3,11 @@ import { useState, type ReactNode } from "react";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { Dialog } from "@lidlift/ui/dialog";
 import { ListRow } from "@lidlift/ui/list-row";
-import { useSignOut } from "@/features/sync/use-sign-out";
 import { api } from "@/lib/api";
 import { useSession } from "@/lib/session";
 import { DeleteAccountDialog } from "./delete-account-dialog";
 import { RowGroup } from "./row-group";
+import { useSignOut } from "./use-sign-out";
 
 export function AccountRows(): ReactNode {
 	const { email } = useSession();

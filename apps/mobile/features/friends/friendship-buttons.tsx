@@ -3,11 +3,11 @@ import { friendRoutes } from "@lidlift/core/friends/routes";
 import type { FriendList } from "@lidlift/core/friends/schemas";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Button } from "@lidlift/ui/button";
+import { getFirstName } from "@/features/people/first-name";
+import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { api } from "@/lib/api";
 import { useSession } from "@/lib/session";
-import { getFirstName } from "./first-name";
 import { shareProfileLink } from "./share-profile-link";
-import { useFriendMutation } from "./use-friend-mutation";
 
 interface FriendshipButtonsProps {
 	person: PublicProfile;

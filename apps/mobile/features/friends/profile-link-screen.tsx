@@ -9,10 +9,13 @@ import {
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Screen } from "@lidlift/ui/screen";
-import { openTab } from "@/features/navigation/open-tab";
+import {
+	getPeopleSearchQuery,
+	useFriendList,
+} from "@/features/people/friend-queries";
 import { useOnline } from "@/lib/library/use-online";
+import { openTab } from "@/lib/open-tab";
 import { useSession } from "@/lib/session";
-import { getPeopleSearchQuery, useFriendList } from "./friend-queries";
 import { FriendshipButtons } from "./friendship-buttons";
 import { OverlapIllustration } from "./overlap/overlap-illustration";
 import { QueryFallback } from "./query-fallback";

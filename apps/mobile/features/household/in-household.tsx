@@ -5,12 +5,12 @@ import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { Notice } from "@lidlift/ui/notice";
+import { Seats } from "@/features/people/seats";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import { InviteCard } from "./invite-card";
 import { LeaveDialog } from "./leave-dialog";
 import { MemberList } from "./member-list";
-import { Seats } from "./seats";
 import { SharingRules } from "./sharing-rules";
 import { ShelfPreview } from "./shelf-preview";
 

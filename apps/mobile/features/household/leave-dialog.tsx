@@ -3,9 +3,9 @@ import { householdRoutes } from "@lidlift/core/household/routes";
 import { Dialog } from "@lidlift/ui/dialog";
 import { Notice } from "@lidlift/ui/notice";
 import { useMembership } from "@/features/membership/use-membership";
+import { useMembers } from "@/features/people/use-members";
 import { api } from "@/lib/api";
 import { useHouseholdChange } from "./use-household-change";
-import { useMembers } from "./use-members";
 
 function membershipWarning(pays: boolean, isLast: boolean): string {
 	if (!pays) return "You lose the membership's benefits.";

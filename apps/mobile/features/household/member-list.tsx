@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { useMembers, type Member } from "@/features/people/use-members";
 import { MemberRow } from "./member-row";
 import { RemoveDialog } from "./remove-dialog";
-import { useMembers, type Member } from "./use-members";
 
 export function MemberList({ canRemove }: { canRemove: boolean }): ReactNode {
 	const members = useMembers();

@@ -5,9 +5,9 @@ import { Avatar } from "@lidlift/ui/avatar";
 import { Badge } from "@lidlift/ui/badge";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Text } from "@lidlift/ui/text";
+import { BefriendButton } from "@/features/people/befriend-button";
+import type { Member } from "@/features/people/use-members";
 import { useLibrary } from "@/lib/library/use-library";
-import { BefriendButton } from "./befriend-button";
-import type { Member } from "./use-members";
 
 interface MemberRowProps {
 	member: Member;

@@ -4,9 +4,9 @@ import { limits } from "@lidlift/core/limits";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { Text } from "@lidlift/ui/text";
+import { Seats } from "@/features/people/seats";
 import { CreateDialog } from "./create-dialog";
 import { JoinDialog } from "./join-dialog";
-import { Seats } from "./seats";
 import { SharingRules } from "./sharing-rules";
 import { ShelfPreview } from "./shelf-preview";
 

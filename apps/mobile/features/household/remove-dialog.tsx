@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { Dialog } from "@lidlift/ui/dialog";
-import { getFirstName } from "@/features/friends/first-name";
+import { getFirstName } from "@/features/people/first-name";
+import type { Member } from "@/features/people/use-members";
 import { api } from "@/lib/api";
 import { useHouseholdChange } from "./use-household-change";
-import type { Member } from "./use-members";
 
 export function RemoveDialog({
 	member,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { Seats } from "@/features/household/seats";
+import { Seats } from "@/features/people/seats";
 import { useLibrary } from "@/lib/library/use-library";
 import { describeDate } from "./describe-date";
 import { MembershipLayout } from "./membership-layout";

@@ -6,17 +6,23 @@ import { LibraryProvider } from "@/lib/library/library-provider";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useSession, verifySession } from "@/lib/session";
-import { useAfterPaint } from "@/lib/use-after-paint";
 import { useHideSplash } from "@/lib/use-hide-splash";
+import { useIdleTask } from "@/lib/use-idle-task";
 import { AppFrame } from "./app-frame";
-import { preloadCoreRoutes } from "./core-routes";
+import { preloadCoreScreens } from "./create-route";
 import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
 
+function preloadModules(): void {
+	preloadCoreScreens();
+	// Builds the edits' zod schemas now, instead of at the first save.
+	void import("@lidlift/sync/queue/edit-routes");
+}
+
 function ScreenStack(): ReactNode {
 	useHideSplash();
-	useAfterPaint(verifySession);
-	useAfterPaint(preloadCoreRoutes, useLoadState("shelf").ready);
+	useIdleTask(verifySession);
+	useIdleTask(preloadModules, useLoadState("shelf").ready);
 	return <StackNavigator />;
 }
 

@@ -1,7 +1,7 @@
 import { Navigator, type NativeStackNavigationOptions } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ScreenLayer } from "./screen-layer";
+import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { stackScreens } from "./stack-screens";
 
 function StackLayers(): ReactNode {

@@ -7,8 +7,8 @@ import {
 	type TabsSlotRenderOptions,
 } from "expo-router/ui";
 import type { ReactElement, ReactNode } from "react";
+import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { places } from "./places";
-import { ScreenLayer } from "./screen-layer";
 
 function renderTab(
 	descriptor: TabsDescriptor,

@@ -4,8 +4,8 @@ import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { openTab } from "@/features/navigation/open-tab";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { openTab } from "@/lib/open-tab";
 
 /** In place of a play that this device doesn't have, or not yet. */
 export function MissingPlay({ title }: { title: string }): ReactNode {

@@ -6,7 +6,7 @@ import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
-import { usePlayerLook } from "./use-player-look";
+import { usePlayerLook } from "@/features/people/use-player-look";
 
 export interface SheetRow {
 	key: string;

@@ -10,9 +10,9 @@ import type {
 	Rulebook,
 	RulesQuestion,
 } from "@lidlift/core/rules/schemas";
+import { useMembership } from "@/features/membership/use-membership";
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
-import { useMembership } from "../membership/use-membership";
 
 const PROCESSING_POLL_MS = 700;
 const QUOTA_POLL_MS = 60_000;

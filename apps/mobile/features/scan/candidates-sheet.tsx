@@ -11,7 +11,7 @@ import { showToast } from "@lidlift/ui/lib/toast";
 import { Sheet } from "@lidlift/ui/sheet";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { GameRow } from "@/features/shelf/game-row";
+import { GameRow } from "@/features/games/game-row";
 import { listNames } from "@/features/shelf/statuses";
 import { useAddGame } from "@/features/shelf/use-add-game";
 import { useLibrary } from "@/lib/library/use-library";

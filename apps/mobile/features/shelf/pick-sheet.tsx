@@ -10,7 +10,7 @@ import { Rise } from "@lidlift/ui/rise";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { GameFacts } from "./game-facts";
+import { GameFacts } from "@/features/games/game-facts";
 
 interface PickSheetProps<Item> {
 	title: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { cn } from "../lib/cn";
-import { Box } from "./box";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -35,7 +35,7 @@ export function Chip({
 			{...(toggles && { role: "checkbox", "aria-checked": selected })}
 			{...props}
 		>
-			<Box
+			<View
 				className={cn(
 					"flex-row items-center justify-center gap-1 border px-2.5",
 					slim ? "min-h-7" : "min-h-9",
@@ -58,7 +58,7 @@ export function Chip({
 					</Text>
 				)}
 				{dropdown && !selected && <Icon name="chevron-down" size={15} />}
-			</Box>
+			</View>
 		</Touchable>
 	);
 }

@@ -1,9 +1,8 @@
 import { Image } from "expo-image";
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { COVER_SIDE, drawCover } from "../lib/cover-art";
-import { Box } from "./box";
 
 interface CoverProps {
 	name: string;
@@ -17,9 +16,8 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 	const [brokenUrl, setBrokenUrl] = useState<string>();
 	const { ground, layers } = drawCover(name);
 	return (
-		<Box
+		<View
 			aria-hidden
-			className="relative"
 			style={{
 				width: size ?? "100%",
 				height: size,
@@ -46,6 +44,6 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}
-		</Box>
+		</View>
 	);
 });

@@ -1,8 +1,8 @@
 import { memo } from "react";
+import { View } from "react-native";
 import type { Tone } from "../lib/colors";
 import type { GlyphProps } from "../lib/glyph-props";
 import { useColors } from "../lib/theme";
-import { Box } from "./box";
 import { Glyph } from "./glyph";
 
 export type IconName = GlyphProps["name"];
@@ -24,13 +24,13 @@ export const Icon = memo(function Icon({
 	const color = useColors()[tone];
 	return (
 		// The fixed size prevents a layout shift while the font loads.
-		<Box
+		<View
 			style={{ width: size, height: size }}
 			{...(label
 				? { accessible: true, role: "img", "aria-label": label }
 				: { "aria-hidden": true })}
 		>
 			<Glyph name={name} size={size} color={color} />
-		</Box>
+		</View>
 	);
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { cn } from "../lib/cn";
-import { Box } from "./box";
 import { Text } from "./text";
 
 interface SectionLabelProps {
@@ -15,7 +15,7 @@ export function SectionLabel({
 	className,
 }: SectionLabelProps): ReactNode {
 	return (
-		<Box
+		<View
 			className={cn(
 				"flex-row items-center justify-between gap-x-3",
 				// Large system text moves `trailing` to a second line.
@@ -27,6 +27,6 @@ export function SectionLabel({
 				{children}
 			</Text>
 			{trailing}
-		</Box>
+		</View>
 	);
 }

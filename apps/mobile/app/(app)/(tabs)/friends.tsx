@@ -1,6 +1,6 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Friends", nav: "tab" },
-	async () => (await import("@/features/friends/screens")).FriendsScreen,
-);
+export default createRoute("friends", "FriendsScreen", {
+	title: "Friends",
+	nav: "tab",
+});

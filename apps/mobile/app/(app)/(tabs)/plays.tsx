@@ -1,3 +1,6 @@
-import { coreRoutes } from "@/features/navigation/core-routes";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default coreRoutes.plays;
+export default createRoute("core", "PlaysScreen", {
+	title: "Plays",
+	nav: "tab",
+});

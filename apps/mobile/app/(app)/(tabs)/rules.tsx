@@ -1,6 +1,6 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Rules", nav: "tab" },
-	async () => (await import("@/features/rules/screens")).RulesScreen,
-);
+export default createRoute("rules", "RulesScreen", {
+	title: "Rules",
+	nav: "tab",
+});

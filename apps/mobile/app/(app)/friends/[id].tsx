@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Friend" },
-	async () => (await import("@/features/friends/screens")).FriendShelfScreen,
-);
+export default createRoute("friends", "FriendShelfScreen", { title: "Friend" });

@@ -1,6 +1,5 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Check your file" },
-	async () => (await import("@/features/imports/screens")).PreviewScreen,
-);
+export default createRoute("imports", "PreviewScreen", {
+	title: "Check your file",
+});

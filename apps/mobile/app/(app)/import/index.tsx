@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Import" },
-	async () => (await import("@/features/imports/screens")).ImportScreen,
-);
+export default createRoute("imports", "ImportScreen", { title: "Import" });

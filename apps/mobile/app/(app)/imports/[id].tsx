@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Import" },
-	async () => (await import("@/features/imports/screens")).JobScreen,
-);
+export default createRoute("imports", "JobScreen", { title: "Import" });

@@ -1,3 +1,3 @@
-import { coreRoutes } from "@/features/navigation/core-routes";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default coreRoutes.play;
+export default createRoute("core", "PlayDetailScreen", { title: "Play" });

@@ -1,6 +1,5 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Add friend" },
-	async () => (await import("@/features/friends/screens")).ProfileLinkScreen,
-);
+export default createRoute("friends", "ProfileLinkScreen", {
+	title: "Add friend",
+});

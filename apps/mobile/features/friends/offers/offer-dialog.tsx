@@ -4,10 +4,10 @@ import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Dialog } from "@lidlift/ui/dialog";
+import { getFirstName } from "@/features/people/first-name";
+import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { api } from "@/lib/api";
 import { usePull } from "@/lib/library/use-pull";
-import { getFirstName } from "../first-name";
-import { useFriendMutation } from "../use-friend-mutation";
 
 interface OfferDialogProps {
 	guest: Guest;

@@ -3,8 +3,8 @@ import { compareText, foldName } from "@lidlift/core/names";
 import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { PersonPickerSheet } from "@/features/people/person-picker-sheet";
 import { useLibrary } from "@/lib/library/use-library";
-import { PersonPickerSheet } from "../person-picker-sheet";
 import { OfferDialog } from "./offer-dialog";
 
 function compareDisplayNames(a: PublicProfile, b: PublicProfile): number {

@@ -4,9 +4,9 @@ import type { PlayOffer } from "@lidlift/core/friends/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
+import { getFirstName } from "@/features/people/first-name";
+import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { api } from "@/lib/api";
-import { getFirstName } from "../first-name";
-import { useFriendMutation } from "../use-friend-mutation";
 
 function describeAcceptance(
 	addedCount: number,

@@ -4,10 +4,10 @@ import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
-import { getFirstName } from "../first-name";
-import { useFriendList } from "../friend-queries";
-import { useDismissedKeys } from "../use-dismissed-keys";
-import { useGuests } from "../use-guests";
+import { getFirstName } from "@/features/people/first-name";
+import { useFriendList } from "@/features/people/friend-queries";
+import { useGuests } from "@/features/people/use-guests";
+import { useDismissedKeys } from "@/lib/library/use-dismissed-keys";
 import { OfferDialog } from "./offer-dialog";
 
 function MatchingGuestNotice({

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
-import { getFirstName } from "../first-name";
-import { PersonPickerSheet } from "../person-picker-sheet";
-import { useGuests } from "../use-guests";
+import { getFirstName } from "@/features/people/first-name";
+import { PersonPickerSheet } from "@/features/people/person-picker-sheet";
+import { useGuests } from "@/features/people/use-guests";
 import { OfferDialog } from "./offer-dialog";
 
 interface OfferToFriendSheetProps {

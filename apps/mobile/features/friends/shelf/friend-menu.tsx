@@ -6,11 +6,11 @@ import { Dialog } from "@lidlift/ui/dialog";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { getFirstName } from "@/features/people/first-name";
+import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { api } from "@/lib/api";
-import { getFirstName } from "../first-name";
 import { OfferToFriendSheet } from "../offers/offer-to-friend-sheet";
-import { useFriendMutation } from "../use-friend-mutation";
 
 export function FriendMenu({ friend }: { friend: PublicProfile }): ReactNode {
 	const [openSheet, setOpenSheet] = useState<"menu" | "offer" | "remove">();

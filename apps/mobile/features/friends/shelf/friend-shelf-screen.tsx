@@ -7,11 +7,14 @@ import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Screen } from "@lidlift/ui/screen";
 import { SearchField } from "@lidlift/ui/search-field";
-import { openTab } from "@/features/navigation/open-tab";
+import {
+	useFriendList,
+	useFriendShelf,
+} from "@/features/people/friend-queries";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useOnline } from "@/lib/library/use-online";
-import { useFriendList, useFriendShelf } from "../friend-queries";
+import { openTab } from "@/lib/open-tab";
 import { QueryFallback } from "../query-fallback";
 import { useSplitLayout } from "../split-layout";
 import { FriendMenu } from "./friend-menu";

@@ -4,7 +4,7 @@ import { Icon } from "@lidlift/ui/icon";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { getFirstName } from "../first-name";
+import { getFirstName } from "@/features/people/first-name";
 import { HeadToHeadDetails } from "./head-to-head-details";
 import { useHeadToHead } from "./use-head-to-head";
 import { describeWins, WinBar } from "./win-bar";

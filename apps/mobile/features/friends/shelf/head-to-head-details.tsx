@@ -8,10 +8,10 @@ import { Cover } from "@lidlift/ui/cover";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
-import { openTab } from "@/features/navigation/open-tab";
+import { getFirstName } from "@/features/people/first-name";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
-import { getFirstName } from "../first-name";
+import { openTab } from "@/lib/open-tab";
 import { useHeadToHead } from "./use-head-to-head";
 import { describeWins, WinBar } from "./win-bar";
 

@@ -4,8 +4,8 @@ import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
 import type { Game } from "@lidlift/core/games/schemas";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { GameRow } from "@/features/games/game-row";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
-import { GameRow } from "@/features/shelf/game-row";
 import { useShelve } from "@/features/shelf/use-shelve";
 import { toastFailure } from "@/lib/toast-failure";
 

@@ -5,8 +5,8 @@ import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
+import { getFirstName } from "@/features/people/first-name";
 import { PickSheet } from "@/features/shelf/pick-sheet";
-import { getFirstName } from "../first-name";
 
 interface RegionHeadingProps {
 	friend: PublicProfile;

@@ -8,7 +8,7 @@ import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { useGuests } from "../use-guests";
+import { useGuests } from "@/features/people/use-guests";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
 import { AttendeePickerSheet } from "./attendee-picker-sheet";
 import type { TonightPlan } from "./use-tonight-plan";

@@ -3,7 +3,7 @@ import type { Guest } from "@lidlift/core/plays/guests";
 import { guestKey } from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { ListRow } from "@lidlift/ui/list-row";
-import { PersonPickerSheet } from "../person-picker-sheet";
+import { PersonPickerSheet } from "@/features/people/person-picker-sheet";
 import type { TonightPlan } from "./use-tonight-plan";
 
 interface AttendeePickerSheetProps {

@@ -7,11 +7,11 @@ import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
+import { GameFacts } from "@/features/games/game-facts";
+import { GameName } from "@/features/games/game-name";
+import { getFirstName } from "@/features/people/first-name";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
-import { GameFacts } from "@/features/shelf/game-facts";
-import { GameName } from "@/features/shelf/game-name";
 import { useToday } from "@/lib/use-today";
-import { getFirstName } from "../first-name";
 import type { TonightPlan } from "./use-tonight-plan";
 
 interface TonightGameRowProps {

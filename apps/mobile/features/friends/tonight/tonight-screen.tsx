@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Screen } from "@lidlift/ui/screen";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { useFriendList } from "@/features/people/friend-queries";
 import { useOnline } from "@/lib/library/use-online";
-import { useFriendList } from "../friend-queries";
 import { QueryFallback } from "../query-fallback";
 import { useSplitLayout } from "../split-layout";
 import { TonightPlanner } from "./tonight-planner";

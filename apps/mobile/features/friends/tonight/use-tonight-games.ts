@@ -7,10 +7,10 @@ import {
 	poolShelves,
 	type TonightGame,
 } from "@lidlift/core/friends/tonight";
+import { getFriendShelfQuery } from "@/features/people/friend-queries";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
-import { getFriendShelfQuery } from "../friend-queries";
 import { useGameHistory } from "../use-game-history";
 import type { TonightPlan } from "./use-tonight-plan";
 

@@ -10,7 +10,7 @@ import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { LinkGameSheet } from "@/features/shelf/link-game-sheet";
+import { LinkGameSheet } from "@/features/games/link-game-sheet";
 import { PagedList } from "./paged-list";
 
 function UnmatchedRow({ game }: { game: UnmatchedGame }): ReactNode {

@@ -11,8 +11,8 @@ import { Badge } from "@lidlift/ui/badge";
 import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
+import { GameFacts } from "@/features/games/game-facts";
 import { SmallLine } from "@/features/plays/history/result-line";
-import { GameFacts } from "@/features/shelf/game-facts";
 import { useToday } from "@/lib/use-today";
 
 const COVER_SIZE = 44;

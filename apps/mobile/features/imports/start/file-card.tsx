@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { ImportSource } from "@lidlift/core/imports/job-schemas";
 import { Card } from "@lidlift/ui/card";
 import { ListRow } from "@lidlift/ui/list-row";
-import { TransferHeading } from "../../export/transfer-heading";
+import { TransferHeading } from "@/features/export/transfer-heading";
 import { FilePicker } from "../file-picker";
 import { SOURCES } from "../sources";
 

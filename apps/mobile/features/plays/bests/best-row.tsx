@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { describeDay } from "@lidlift/core/days";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
 	recordLabels,
 	type OwnScore,
 } from "@lidlift/core/stats/personal-bests";
-import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { GameName } from "@/features/shelf/game-name";
+import { GameName } from "@/features/games/game-name";
 import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
 
@@ -27,16 +27,16 @@ export function BestRow({
 			className="flex-row items-center gap-3 border-b border-line py-2 web:hover:opacity-80"
 		>
 			<Cover name={game.name} url={game.coverUrl} size={48} />
-			<Box className="flex-1">
+			<View className="flex-1">
 				<GameName name={game.name} />
 				<Text variant="mono">{describeDay(play.playedOn, today)}</Text>
-			</Box>
-			<Box className="flex-col-reverse items-end">
+			</View>
+			<View className="flex-col-reverse items-end">
 				<Text variant="label">{recordLabels[kind]}</Text>
 				<Text variant="figure" tone="win">
 					{formatScore(total)}
 				</Text>
-			</Box>
+			</View>
 		</Touchable>
 	);
 }

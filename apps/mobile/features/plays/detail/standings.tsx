@@ -14,9 +14,9 @@ import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import { useLibrary } from "@/lib/library/use-library";
 import { ruleWords } from "../rule-words";
-import { usePlayerLook } from "../use-player-look";
 
 function describeOutcome(play: Play): string {
 	if (play.unfinished) return "Unfinished";

@@ -1,16 +1,16 @@
 import { memo, type ReactNode } from "react";
+import { View } from "react-native";
 import { describeDay, type Day } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { HistoryRow } from "@lidlift/core/stats/history-rows";
 import { plural } from "@lidlift/core/words";
-import { Box } from "@lidlift/ui/box";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
-import { GameName } from "@/features/shelf/game-name";
+import { GameName } from "@/features/games/game-name";
 import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
 import { Logger, OwnOutcome, PlayMarks, type PlayFlags } from "./play-marks";
@@ -51,21 +51,21 @@ function PlayLink({
 			)}
 		>
 			{isRound ? (
-				<Box className="w-12 items-end">
+				<View className="w-12 items-end">
 					<Icon
 						name="subdirectory-arrow-right"
 						tone="muted"
 						size={16}
 						label={`Round of ${game.name}`}
 					/>
-				</Box>
+				</View>
 			) : (
 				<Cover name={game.name} url={game.coverUrl} size={48} />
 			)}
-			<Box className="flex-1">
+			<View className="flex-1">
 				{!isRound && <GameName name={game.name} />}
 				{children}
-			</Box>
+			</View>
 			{trailing}
 		</Touchable>
 	);

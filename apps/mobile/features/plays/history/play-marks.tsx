@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { outcomeFor } from "@lidlift/core/plays/results";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
-import { Box } from "@lidlift/ui/box";
 import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
@@ -32,7 +32,7 @@ export function PlayMarks({
 	children,
 }: PlayFlags & { children?: ReactNode }): ReactNode {
 	return (
-		<Box className="flex-row flex-wrap gap-x-2.5">
+		<View className="flex-row flex-wrap gap-x-2.5">
 			{isRecord && <SmallLine tone="win">New personal best</SmallLine>}
 			{isWaiting && (
 				<SmallLine icon="cloud-clock-outline">Waiting to sync</SmallLine>
@@ -43,14 +43,14 @@ export function PlayMarks({
 					Logged twice?
 				</SmallLine>
 			)}
-		</Box>
+		</View>
 	);
 }
 
 export function OwnOutcome({ play }: { play: Play }): ReactNode {
 	const won = outcomeFor(play, useSession().profile.id) === "win";
 	return (
-		<Box className="items-end">
+		<View className="items-end">
 			{won && (
 				<Text variant="mono" tone="win">
 					Won
@@ -60,6 +60,6 @@ export function OwnOutcome({ play }: { play: Play }): ReactNode {
 			{play.durationMin !== null && (
 				<Text variant="mono">{play.durationMin} min</Text>
 			)}
-		</Box>
+		</View>
 	);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { describeResult } from "@lidlift/core/stats/describe-result";
-import { Box } from "@lidlift/ui/box";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
@@ -22,7 +22,7 @@ export function SmallLine({
 	children,
 }: SmallLineProps): ReactNode {
 	return (
-		<Box className="max-w-full flex-row items-center gap-1">
+		<View className="max-w-full flex-row items-center gap-1">
 			{icon && <Icon name={icon} tone={iconTone} size={14} />}
 			<Text
 				tone={tone}
@@ -31,7 +31,7 @@ export function SmallLine({
 			>
 				{children}
 			</Text>
-		</Box>
+		</View>
 	);
 }
 

@@ -6,7 +6,7 @@ import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { useGame } from "@/features/shelf/use-game";
+import { useGame } from "@/features/games/use-game";
 import { useLibrary } from "@/lib/library/use-library";
 
 interface ExpansionsFieldProps {

@@ -4,7 +4,7 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { startPlay } from "@lidlift/forms/play/start-play";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { useGame } from "@/features/shelf/use-game";
+import { useGame } from "@/features/games/use-game";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";

@@ -5,7 +5,7 @@ import { FieldError } from "@lidlift/ui/field-error";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Sheet } from "@lidlift/ui/sheet";
-import { pickPhoto } from "./pick-photo";
+import { pickPhoto } from "@/lib/pick-photo";
 
 interface PhotoButtonProps {
 	hasPhoto: boolean;

@@ -4,8 +4,8 @@ import { pagesOf } from "@lidlift/core/rules/pages-of";
 import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import { Card } from "@lidlift/ui/card";
 import { Text } from "@lidlift/ui/text";
+import { describeMoment } from "@/features/sync/describe-moment";
 import { useToday } from "@/lib/use-today";
-import { describeMoment } from "../../sync/describe-moment";
 import { PageChips } from "../page-chips";
 import { PassageText } from "../passage-text";
 

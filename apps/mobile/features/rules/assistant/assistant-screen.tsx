@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "@lidlift/ui/screen";
-import { useGame } from "../../shelf/use-game";
+import { useGame } from "@/features/games/use-game";
 import { OfflineNotice } from "../offline-notice";
 import { AddRulebook } from "../rulebooks/add-rulebook";
 import { useGameRulebooks } from "../rulebooks/use-game-rulebooks";

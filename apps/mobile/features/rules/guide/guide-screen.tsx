@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "@lidlift/ui/screen";
-import { MemberGate } from "../../membership/member-gate";
-import { useMembership } from "../../membership/use-membership";
-import { useGame } from "../../shelf/use-game";
+import { useGame } from "@/features/games/use-game";
+import { MemberGate } from "@/features/membership/member-gate";
+import { useMembership } from "@/features/membership/use-membership";
 import { OfflineNotice } from "../offline-notice";
 import { AddRulebook } from "../rulebooks/add-rulebook";
 import { useGameRulebooks } from "../rulebooks/use-game-rulebooks";

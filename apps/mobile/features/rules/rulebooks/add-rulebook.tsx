@@ -3,7 +3,7 @@ import { limits, MEGABYTE, tiers } from "@lidlift/core/limits";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Text } from "@lidlift/ui/text";
-import { useMembership } from "../../membership/use-membership";
+import { useMembership } from "@/features/membership/use-membership";
 import { RulebookArt } from "../rulebook-art";
 import { UploadStatus } from "./upload-status";
 import type { RulebookUpload } from "./use-rulebook-upload";

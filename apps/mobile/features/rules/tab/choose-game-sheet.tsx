@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
+import { GameRow } from "@/features/games/game-row";
+import { GameSearch } from "@/features/games/game-search";
 import { useLibrary } from "@/lib/library/use-library";
-import { GameRow } from "../../shelf/game-row";
-import { GameSearch } from "../../shelf/game-search";
 import { getDefaultRulebookPerGame } from "../rulebooks/default-rulebook";
 import { RulebookRow } from "./rulebook-row";
 

@@ -5,8 +5,8 @@ import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { describeMoment } from "@/features/sync/describe-moment";
 import { useToday } from "@/lib/use-today";
-import { describeMoment } from "../../sync/describe-moment";
 
 export function RecentQuestions({
 	questions,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
-import { GameName } from "../../shelf/game-name";
+import { GameName } from "@/features/games/game-name";
 import { RulebookFacts } from "../rulebooks/rulebook-facts";
 
 interface RulebookRowProps extends Pick<TouchableProps, "href" | "onPress"> {

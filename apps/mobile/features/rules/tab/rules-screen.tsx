@@ -3,7 +3,7 @@ import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Screen } from "@lidlift/ui/screen";
-import { SyncIndicator } from "../../sync/sync-indicator";
+import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { OfflineNotice } from "../offline-notice";
 import { QuotaCard } from "../quota-card";
 import { RulebookArt } from "../rulebook-art";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
+import { GameRow } from "@/features/games/game-row";
+import { NamesakeNotice } from "@/features/games/namesake-notice";
 import { useLibrary } from "@/lib/library/use-library";
-import { GameRow } from "../game-row";
-import { NamesakeNotice } from "../namesake-notice";
 import { listNames, statusLabels, statusMarks } from "../statuses";
 import { useAddGame } from "../use-add-game";
 

@@ -5,9 +5,9 @@ import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { CheckMark } from "@lidlift/ui/check-mark";
 import { Text } from "@lidlift/ui/text";
+import { GameRow } from "@/features/games/game-row";
+import { GameTile } from "@/features/games/game-tile";
 import { useToday } from "@/lib/use-today";
-import { GameRow } from "../game-row";
-import { GameTile } from "../game-tile";
 import { describeAddition, useAdder, type Adder } from "../use-adder";
 import { describePlays } from "./describe-plays";
 

@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Guide" },
-	async () => (await import("@/features/rules/screens")).GuideScreen,
-);
+export default createRoute("rules", "GuideScreen", { title: "Guide" });

@@ -1,6 +1,3 @@
-import { onDemand } from "@/lib/on-demand";
+import { createRoute } from "@/features/navigation/create-route";
 
-export default onDemand(
-	{ title: "Rules" },
-	async () => (await import("@/features/rules/screens")).AssistantScreen,
-);
+export default createRoute("rules", "AssistantScreen", { title: "Rules" });

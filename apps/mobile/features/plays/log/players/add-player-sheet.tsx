@@ -18,9 +18,9 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
-import { usePlayerLook } from "../../use-player-look";
 import type { SeatingProps } from "./seating-props";
 
 interface Choice {

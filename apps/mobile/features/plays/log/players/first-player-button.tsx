@@ -3,7 +3,7 @@ import type { Player } from "@lidlift/core/plays/seats";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { TextButton } from "@lidlift/ui/text-button";
-import { usePlayerLook } from "../../use-player-look";
+import { usePlayerLook } from "@/features/people/use-player-look";
 
 /** Picks a random first player. The result is not stored in the play. */
 export function FirstPlayerButton({

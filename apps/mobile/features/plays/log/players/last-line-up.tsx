@@ -4,9 +4,9 @@ import { seatLineUp } from "@lidlift/forms/play/player-steps";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
-import { usePlayerLook } from "../../use-player-look";
 import type { SeatingProps } from "./seating-props";
 
 /** On offer until the logger has company. */

@@ -9,7 +9,7 @@ import {
 } from "@lidlift/forms/play/score-steps";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
-import { usePlayerLook } from "../../use-player-look";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import { Key } from "./key";
 import type { ScoringProps } from "./use-score-pad";
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { Participant } from "@lidlift/core/plays/schemas";
 import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import {
 	PlayerName,
 	RowLabel,
@@ -9,7 +10,6 @@ import {
 	totalRow,
 	type SheetRow,
 } from "../../sheet-grid";
-import { usePlayerLook } from "../../use-player-look";
 import { Crown } from "./crown";
 import { ScoreCell } from "./score-cell";
 import { TeamButton } from "./team-button";

@@ -4,7 +4,7 @@ import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
-import { usePlayerLook } from "../../use-player-look";
+import { usePlayerLook } from "@/features/people/use-player-look";
 import { Crown, type SeatControlProps } from "./crown";
 import { ScoreCell } from "./score-cell";
 import { TeamButton } from "./team-button";

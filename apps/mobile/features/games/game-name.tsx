@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { describeYear } from "@lidlift/core/shelf/describe-facts";
+import { Icon } from "@lidlift/ui/icon";
+import { Text } from "@lidlift/ui/text";
+
+interface GameNameProps {
+	name: string;
+	year?: number | null;
+	favorite?: boolean;
+}
+
+export function GameName({ name, year, favorite }: GameNameProps): ReactNode {
+	return (
+		<View className="flex-row items-center gap-1">
+			<Text
+				variant="strong"
+				numberOfLines={2}
+				className="shrink text-[15px] leading-[20px]"
+			>
+				{name}
+				{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}
+			</Text>
+			{favorite && <Icon name="star" tone="win" size={15} label="Favorite" />}
+		</View>
+	);
+}

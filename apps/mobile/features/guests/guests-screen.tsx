@@ -1,0 +1,116 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactNode } from "react";
+import { describeTimeSince, type Day } from "@lidlift/core/days";
+import {
+	guestsOf,
+	suggestByName,
+	type Guest,
+} from "@lidlift/core/plays/guests";
+import { plural } from "@lidlift/core/words";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { IconButton } from "@lidlift/ui/icon-button";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Screen } from "@lidlift/ui/screen";
+import { SearchField } from "@lidlift/ui/search-field";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { Text } from "@lidlift/ui/text";
+import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { openTab } from "@/lib/open-tab";
+import { useToday } from "@/lib/use-today";
+import { RenameGuestSheet } from "./rename-guest-sheet";
+
+function describeGuest({ playCount, lastPlayedOn }: Guest, today: Day): string {
+	const plays = plural(playCount, "play");
+	return lastPlayedOn
+		? `${plays} · last played ${describeTimeSince(lastPlayedOn, today)}`
+		: plays;
+}
+
+function GuestList({ guests }: { guests: Guest[] }): ReactNode {
+	const today = useToday();
+	const [query, setQuery] = useState("");
+	const [renaming, setRenaming] = useState<Guest>();
+	return (
+		<>
+			<SearchField
+				label="Search guests"
+				value={query}
+				onChangeText={setQuery}
+			/>
+			<FlashList
+				data={suggestByName(guests, query)}
+				keyExtractor={(guest) => guest.key}
+				keyboardShouldPersistTaps="handled"
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListEmptyComponent={
+					<Text tone="muted" className="py-8 text-center">
+						No guest has that name.
+					</Text>
+				}
+				renderItem={({ item: guest }) => (
+					<ListRow
+						title={guest.name}
+						subtitle={describeGuest(guest, today)}
+						leading={<Avatar name={guest.name} tone="muted" />}
+						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
+						follow={openTab}
+						trailing={false}
+						actions={
+							<>
+								<OfferGuestButton key={guest.key} guest={guest} />
+								<IconButton
+									icon="pencil-outline"
+									tone="muted"
+									label={`Rename or merge ${guest.name}`}
+									onPress={() => setRenaming(guest)}
+								/>
+							</>
+						}
+					/>
+				)}
+			/>
+			{renaming && (
+				<RenameGuestSheet
+					guest={renaming}
+					guests={guests}
+					onClose={() => setRenaming(undefined)}
+				/>
+			)}
+		</>
+	);
+}
+
+export function GuestsScreen(): ReactNode {
+	const { account, plays } = useLibrary();
+	const { ready, error, retry } = useLoadState("plays");
+	const guests = useMemo(
+		() => guestsOf(plays, account.profile.id),
+		[plays, account],
+	);
+	return (
+		<Screen title="Guests" backTo="/you" width="narrow">
+			{error && <ErrorState cause={error} onRetry={retry} />}
+			{!error && !ready && <SkeletonRows />}
+			{ready && guests.length > 0 && <GuestList guests={guests} />}
+			{ready && guests.length === 0 && (
+				<EmptyState
+					icon="account-multiple-outline"
+					title="No guests yet"
+					message="Anyone you add to a play by name is remembered here. They need no account."
+				>
+					<Button
+						label="Log play"
+						icon="plus"
+						variant="primary"
+						href="/log-play"
+					/>
+				</EmptyState>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { limits } from "@lidlift/core/limits";
+import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
+import type { PublicProfile } from "@lidlift/core/profile/schemas";
+import { plural } from "@lidlift/core/words";
+import { Avatar } from "@lidlift/ui/avatar";
+import { ListRow } from "@lidlift/ui/list-row";
+import { ScreenList } from "@lidlift/ui/screen-list";
+import { SearchField } from "@lidlift/ui/search-field";
+import { Sheet } from "@lidlift/ui/sheet";
+import { Text } from "@lidlift/ui/text";
+
+interface PersonPickerSheetProps<Person> {
+	title: string;
+	searchLabel: string;
+	people: readonly Person[];
+	/** Shown when `people` is empty. */
+	emptyMessage?: string;
+	/** Renders a row below the results for the trimmed search text. */
+	renderFooter?: (query: string) => ReactElement | null;
+	onPick: (person: Person) => void;
+	onClose: () => void;
+}
+
+function getRowText(person: PublicProfile | Guest) {
+	return "handle" in person
+		? ({
+				name: person.displayName,
+				detail: `@${person.handle}`,
+				tone: "friend",
+			} as const)
+		: ({
+				name: person.name,
+				detail: `Guest · ${plural(person.playCount, "play")}`,
+				tone: "muted",
+			} as const);
+}
+
+/** A searchable list of friends, guests or both. Mount it to open it. */
+export function PersonPickerSheet<Person extends PublicProfile | Guest>({
+	title,
+	searchLabel,
+	people,
+	emptyMessage,
+	renderFooter,
+	onPick,
+	onClose,
+}: PersonPickerSheetProps<Person>): ReactNode {
+	const [query, setQuery] = useState("");
+	const options = people.map((person) => ({ person, ...getRowText(person) }));
+	const footer = renderFooter?.(query.trim());
+
+	return (
+		<Sheet open tall title={title} onClose={onClose}>
+			<SearchField
+				label={searchLabel}
+				value={query}
+				maxLength={limits.nameLength}
+				autoCapitalize="words"
+				onChangeText={setQuery}
+			/>
+			<ScreenList
+				data={suggestByName(options, query)}
+				renderItem={({ item }) => (
+					<ListRow
+						title={item.name}
+						subtitle={item.detail}
+						leading={<Avatar name={item.name} tone={item.tone} />}
+						onPress={() => onPick(item.person)}
+					/>
+				)}
+				ListEmptyComponent={
+					footer ? null : (
+						<Text tone="muted" className="py-8 text-center">
+							{people.length === 0 ? emptyMessage : "Nobody has that name."}
+						</Text>
+					)
+				}
+				ListFooterComponent={footer}
+			/>
+		</Sheet>
+	);
+}

@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from "react";
+import { Button } from "@lidlift/ui/button";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { Screen } from "@lidlift/ui/screen";
+import { Segmented } from "@lidlift/ui/segmented";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { BestsView } from "@/features/plays/bests/bests-view";
+import { DraftList } from "@/features/plays/log/draft-list";
+import {
+	usePlaysParams,
+	type PlaysContentProps,
+} from "@/features/plays/use-plays-params";
+import { StatsView } from "@/features/stats/stats-view";
+import { SyncIndicator } from "@/features/sync/sync-indicator";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { HistoryView } from "./history-view";
+import { NoPlays } from "./no-plays";
+
+const views = [
+	{ value: "history", label: "History", Content: HistoryView },
+	{ value: "bests", label: "Best scores", Content: BestsView },
+	{ value: "stats", label: "Stats", Content: StatsView },
+] as const;
+
+// Memoized, because reading the URL renders the parent again on every navigation.
+const SelectedView = memo(function SelectedView({
+	params,
+	change,
+	plays,
+}: PlaysContentProps) {
+	const { value, Content } =
+		views.find((view) => view.value === params.view) ?? views[0];
+	return (
+		<>
+			<Segmented
+				label="View"
+				options={views}
+				value={value}
+				onChange={(view) => change({ view })}
+				className={useWide() ? "w-[420px]" : undefined}
+			/>
+			<Content params={params} change={change} plays={plays} />
+		</>
+	);
+});
+
+function PlaysViews(): ReactNode {
+	// Read outside the memo, so that the navigation after a save renders the new play at once.
+	const plays = useLibrary((library) => library.plays);
+	return <SelectedView {...usePlaysParams()} plays={plays} />;
+}
+
+export function PlaysScreen(): ReactNode {
+	const { ready, error, retry } = useLoadState("plays");
+	const hasPlays = useLibrary((library) => library.plays.length > 0);
+	const wide = useWide();
+
+	function renderContent(): ReactNode {
+		if (!ready)
+			return error ? (
+				<ErrorState cause={error} onRetry={retry} />
+			) : (
+				<SkeletonRows />
+			);
+		return hasPlays ? <PlaysViews /> : <NoPlays />;
+	}
+
+	return (
+		<Screen
+			nav="tab"
+			title="Plays"
+			actions={
+				<>
+					<SyncIndicator />
+					{(hasPlays || !ready) && (
+						<Button
+							label="Log play"
+							icon="plus"
+							variant={wide ? "outline" : "primary"}
+							href="/log-play"
+						/>
+					)}
+				</>
+			}
+		>
+			<DraftList maxCount={2} />
+			{renderContent()}
+		</Screen>
+	);
+}
