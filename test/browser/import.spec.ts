@@ -84,7 +84,7 @@ test("requires a date order for an ambiguous play log and keeps it across a relo
 	);
 	await expect(getButton(page, "Import 1 play")).toBeDisabled();
 
-	await page.getByRole("radio", { name: "4 March 2024" }).click();
+	await page.getByRole("radio", { name: "March 4, 2024" }).click();
 	await expect(page).toHaveURL(/monthFirst/);
 	await page.reload();
 	await getButton(page, "Import 1 play").click();

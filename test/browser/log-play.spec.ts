@@ -330,7 +330,7 @@ test("shows 16 April, picked in Lisbon, as 16 April in Los Angeles and Auckland"
 		const { page } = await newPerson(ana, { timezoneId });
 		await page.goto(`/plays/${play.id}`);
 		await expect(
-			page.getByText("Thu 16 April").filter({ visible: true }),
+			page.getByText("Thu, April 16").filter({ visible: true }),
 		).toBeVisible();
 	}
 });

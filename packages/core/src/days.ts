@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { formatDate } from "./formats";
 import { plural } from "./words";
 
 /** A calendar date, "2027-04-16". It is text so that no time zone can move it. */
@@ -24,7 +25,12 @@ export function describeDay(day: Day | null, now: Day = today()): string {
 	if (day === now) return "Today";
 	if (day === addToDay(now, -1, "day")) return "Yesterday";
 	const sameYear = day.slice(0, 4) === now.slice(0, 4);
-	return dayjs(day).format(sameYear ? "ddd D MMMM" : "ddd D MMMM YYYY");
+	return formatDate(day, sameYear ? "weekday" : "weekdayWithYear");
+}
+
+/** "Today at 19:04". */
+export function describeMoment(time: number, now: Day): string {
+	return `${describeDay(dayjs(time).format(DAY_FORMAT), now)} at ${formatDate(time, "time")}`;
 }
 
 /** "today", "5 days ago", "2 years ago". */

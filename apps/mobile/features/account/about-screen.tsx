@@ -11,7 +11,7 @@ import { RowGroup } from "./row-group";
 
 export function AboutScreen(): ReactNode {
 	return (
-		<Screen title="About" backTo="/you" scroll>
+		<Screen title="About" backTo="/you" scroll refreshable={false}>
 			<Columns
 				left={
 					<>

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
 	}
 
 	return (
-		<Screen title="Settings" backTo="/you" scroll>
+		<Screen title="Settings" backTo="/you" scroll refreshable={false}>
 			<Columns
 				left={
 					<>

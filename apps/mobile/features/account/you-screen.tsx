@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
+import { formatDate } from "@lidlift/core/formats";
 import { limits } from "@lidlift/core/limits";
 import { Columns } from "@lidlift/ui/columns";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
-import { describeDate } from "@/features/membership/describe-date";
 import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useMembership } from "@/features/membership/use-membership";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
@@ -40,7 +40,7 @@ export function YouScreen(): ReactNode {
 								title="Membership"
 								subtitle={
 									renewsAt
-										? `Active, ${details.data?.granted ? "ends" : "renews"} on ${describeDate(renewsAt)}`
+										? `Active, ${details.data?.granted ? "ends" : "renews"} on ${formatDate(renewsAt, "long")}`
 										: "Free account"
 								}
 							/>

@@ -120,7 +120,7 @@ export function ExportScreen(): ReactNode {
 		<SkeletonRows />
 	);
 	return (
-		<Screen title="Export" backTo="/you" scroll>
+		<Screen title="Export" backTo="/you" scroll refreshable={false}>
 			<Text tone="muted">
 				Your data is yours, free and at any time. Each of these files imports
 				back into Lidlift.

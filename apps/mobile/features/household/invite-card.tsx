@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatDate } from "@lidlift/core/formats";
 import {
 	freeSeats,
 	hasExpired,
@@ -62,7 +62,7 @@ export function InviteCard({ household }: { household: Household }): ReactNode {
 			<SectionLabel
 				trailing={
 					<Text variant="mono">
-						Until {dayjs(household.inviteExpiresAt).format("ddd D MMMM")}
+						Until {formatDate(household.inviteExpiresAt, "weekday")}
 					</Text>
 				}
 			>

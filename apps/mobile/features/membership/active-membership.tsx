@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { formatDate } from "@lidlift/core/formats";
 import { Button } from "@lidlift/ui/button";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { Seats } from "@/features/people/seats";
 import { useLibrary } from "@/lib/library/use-library";
-import { describeDate } from "./describe-date";
 import { MembershipLayout } from "./membership-layout";
 import { PaymentNotices } from "./payment-notices";
 import { useMembership } from "./use-membership";
@@ -23,7 +23,7 @@ export function ActiveMembership(): ReactNode {
 		<MembershipLayout
 			icon="check-decagram"
 			headline="Membership is active"
-			pitch={`It covers everyone in ${whose} household, and ${details.data?.granted ? "ends" : "renews"} on ${describeDate(household.membershipRenewsAt)}.`}
+			pitch={`It covers everyone in ${whose} household, and ${details.data?.granted ? "ends" : "renews"} on ${formatDate(household.membershipRenewsAt, "long")}.`}
 		>
 			<PaymentNotices />
 			<Seats label="Covered" />

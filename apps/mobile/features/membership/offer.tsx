@@ -1,12 +1,12 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { formatDate } from "@lidlift/core/formats";
 import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
 import { useBilling } from "@/lib/billing";
 import { Checkout } from "./checkout";
-import { describeDate } from "./describe-date";
 import { useMembership } from "./use-membership";
 
 /** The plans, or the reason why there are none. */
@@ -35,7 +35,7 @@ export function Offer(): ReactNode {
 					<Notice
 						tone="win"
 						icon="calendar-alert"
-						message={`Your membership ended on ${describeDate(renewsAt)}. Nothing was deleted.`}
+						message={`Your membership ended on ${formatDate(renewsAt, "long")}. Nothing was deleted.`}
 					/>
 				)}
 				<Checkout billing={billing} plans={plans.data} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { formatDate } from "@lidlift/core/formats";
 import type {
 	Membership,
 	Subscription,
 } from "@lidlift/core/membership/schemas";
 import { Notice } from "@lidlift/ui/notice";
-import { describeDate } from "./describe-date";
 import { useMembership } from "./use-membership";
 
 const WARNINGS = {
@@ -44,7 +44,7 @@ export function PaymentNotices(): ReactNode {
 				tone="win"
 				icon="alert-outline"
 				title={WARNINGS[covers].title}
-				message={`${WARNINGS[covers].explanation} Unless you cancel in the store, you are charged again on ${describeDate(renewsAt)}.`}
+				message={`${WARNINGS[covers].explanation} Unless you cancel in the store, you are charged again on ${formatDate(renewsAt, "long")}.`}
 			/>
 		),
 	);

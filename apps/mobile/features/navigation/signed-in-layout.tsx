@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
+import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
 import { useRefusalToast } from "@/features/sync/use-refusal-toast";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useRefresh } from "@/lib/library/use-refresh";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useSession, verifySession } from "@/lib/session";
 import { useHideSplash } from "@/lib/use-hide-splash";
@@ -23,7 +25,12 @@ function ScreenStack(): ReactNode {
 	useHideSplash();
 	useIdleTask(verifySession);
 	useIdleTask(preloadModules, useLoadState("shelf").ready);
-	return <StackNavigator />;
+	const refreshData = useRefresh();
+	return (
+		<RefreshContext value={refreshData}>
+			<StackNavigator />
+		</RefreshContext>
+	);
 }
 
 /** A separate component, so that the state of these hooks does not re-render the stack. */

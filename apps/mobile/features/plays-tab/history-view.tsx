@@ -35,7 +35,8 @@ export function HistoryView({
 
 	const { visiblePlays, setSearchFocused } = useVisiblePlays(params);
 	const { q, game, player, place, period } = params;
-	const isFiltered = Boolean(q.trim() || game || player || place || period);
+	const filters = [q.trim(), game, player, place, period];
+	const isFiltered = filters.some(Boolean);
 
 	const overview = (
 		<View className="gap-2">
@@ -70,6 +71,7 @@ export function HistoryView({
 				/>
 				<HistoryList
 					plays={visiblePlays}
+					filterKey={filters.join()}
 					highlights={highlights}
 					header={isFiltered ? count : wide ? null : overview}
 					empty={

@@ -1,8 +1,16 @@
-import { memo, type ReactNode } from "react";
+import {
+	memo,
+	useMemo,
+	useState,
+	type ComponentType,
+	type ReactNode,
+} from "react";
+import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
+import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { BestsView } from "@/features/plays/bests/bests-view";
@@ -24,13 +32,35 @@ const views = [
 	{ value: "stats", label: "Stats", Content: StatsView },
 ] as const;
 
+interface ViewLayerProps extends PlaysContentProps {
+	Content: ComponentType<PlaysContentProps>;
+	isSelected: boolean;
+}
+
+/** Mounts when first selected, and then stays mounted to keep its scroll offset. Ignores new props while hidden. */
+function ViewLayer({
+	Content,
+	isSelected,
+	params,
+	change,
+	plays,
+}: ViewLayerProps): ReactNode {
+	const content = useMemo(
+		() => <Content params={params} change={change} plays={plays} />,
+		[Content, params, change, plays],
+	);
+	const [shownContent, setShownContent] = useState<ReactNode>(null);
+	if (isSelected && shownContent !== content) setShownContent(content);
+	return <ScreenLayer isFocused={isSelected}>{shownContent}</ScreenLayer>;
+}
+
 // Memoized, because reading the URL renders the parent again on every navigation.
 const SelectedView = memo(function SelectedView({
 	params,
 	change,
 	plays,
 }: PlaysContentProps) {
-	const { value, Content } =
+	const { value } =
 		views.find((view) => view.value === params.view) ?? views[0];
 	return (
 		<>
@@ -41,7 +71,18 @@ const SelectedView = memo(function SelectedView({
 				onChange={(view) => change({ view })}
 				className={useWide() ? "w-[420px]" : undefined}
 			/>
-			<Content params={params} change={change} plays={plays} />
+			<View className="flex-1">
+				{views.map((view) => (
+					<ViewLayer
+						key={view.value}
+						Content={view.Content}
+						isSelected={view.value === value}
+						params={params}
+						change={change}
+						plays={plays}
+					/>
+				))}
+			</View>
 		</>
 	);
 });

@@ -5,7 +5,7 @@ import { BoxScanner } from "./box-scanner";
 
 export function BoxScanScreen(): ReactNode {
 	return (
-		<Screen title="Scan a box" scroll>
+		<Screen title="Scan a box" scroll refreshable={false}>
 			<MemberGate feature="box-scan">
 				<BoxScanner />
 			</MemberGate>

@@ -47,6 +47,7 @@ export function ScanScreen(): ReactNode {
 			title="Scan a barcode"
 			width="narrow"
 			scroll
+			refreshable={false}
 			footer={<TypedBarcode onCode={setCode} />}
 		>
 			{chooser}

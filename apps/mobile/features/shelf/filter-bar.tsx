@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { formatDecimal } from "@lidlift/core/formats";
 import { gameFacts } from "@lidlift/core/games/schemas";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
@@ -55,7 +56,8 @@ export function FilterBar({
 				{renderChip("Time", maxMinutes ? `≤ ${maxMinutes} min` : undefined)}
 				{renderChip(
 					"Difficulty",
-					difficulty && `${difficulty.min}–${difficulty.max} of 5`,
+					difficulty &&
+						`${formatDecimal(difficulty.min)}–${formatDecimal(difficulty.max)} of 5`,
 				)}
 				{tags &&
 					renderChip(

@@ -12,8 +12,8 @@ import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import {
 	historyWith,
+	type PlaysContentProps,
 	type PlaysParams,
-	type PlaysViewProps,
 } from "@/features/plays/use-plays-params";
 import { useLibrary } from "@/lib/library/use-library";
 import { ActivityCard } from "./activity-card";
@@ -41,8 +41,11 @@ function Totals({ stats }: { stats: PeriodStats }): ReactNode {
 	);
 }
 
-export function StatsView({ params, change }: PlaysViewProps): ReactNode {
-	const plays = useLibrary((library) => library.plays);
+export function StatsView({
+	params,
+	change,
+	plays,
+}: PlaysContentProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
 	const period = params.stats;
 	const stats = useMemo(

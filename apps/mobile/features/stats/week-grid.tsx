@@ -1,8 +1,8 @@
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { describeDay, type Day } from "@lidlift/core/days";
+import { formatDate } from "@lidlift/core/formats";
 import { heatLevel, type ActiveDay } from "@lidlift/core/stats/activity";
 import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
@@ -69,7 +69,7 @@ export function WeekGrid({
 									: { right: 0 }
 							}
 						>
-							{dayjs(day).format("MMM")}
+							{formatDate(day, "month")}
 						</Text>
 					))}
 			</View>

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeMoment } from "@lidlift/core/days";
 import { describeEdit, gameOf } from "@lidlift/sync/queue/describe-edit";
 import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
 import { useToday } from "@/lib/use-today";
-import { describeMoment } from "./describe-moment";
 
 export function EditRow({
 	edit,

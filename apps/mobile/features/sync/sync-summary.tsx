@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeMoment } from "@lidlift/core/days";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
@@ -12,7 +13,6 @@ import { usePull } from "@/lib/library/use-pull";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { useToday } from "@/lib/use-today";
-import { describeMoment } from "./describe-moment";
 
 interface SummaryContent {
 	icon: IconName;

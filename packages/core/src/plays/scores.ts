@@ -1,3 +1,4 @@
+import { formatDecimal } from "../formats";
 import type { Participant } from "./schemas";
 
 export type CategoryScores = Participant["categoryScores"];
@@ -30,5 +31,5 @@ export function scoreIn(
 
 /** With a real minus sign. `parseScore` reads it back. */
 export function formatScore(score: number): string {
-	return String(sumScores([score])).replace("-", "−");
+	return formatDecimal(sumScores([score])).replace("-", "−");
 }

@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
+import { formatDate } from "../formats";
 import { ApiError } from "../http/api-error";
 import { tiers } from "../limits";
 import type { Quota } from "./schemas";
@@ -30,7 +31,7 @@ export function isSpent({ hasEngine, remaining }: Quota): boolean {
 
 /** "1 February". */
 export function describeReset({ resetsAt }: Quota): string {
-	return dayjs.utc(resetsAt).format("D MMMM");
+	return formatDate(dayjs.utc(resetsAt).format("YYYY-MM-DD"), "dayAndMonth");
 }
 
 export function requireQuestionLeft(quota: Quota): void {

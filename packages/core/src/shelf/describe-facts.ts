@@ -1,3 +1,4 @@
+import { formatDecimal } from "../formats";
 import type { GameFacts } from "../games/schemas";
 
 function describePlayers({ minPlayers, maxPlayers }: GameFacts): string | null {
@@ -19,7 +20,8 @@ export function describeFacts(game: GameFacts): string {
 	return [
 		describePlayers(game),
 		game.playMinutes && `${game.playMinutes} min`,
-		game.difficulty && `${roundDifficulty(game.difficulty).toFixed(1)}/5`,
+		game.difficulty &&
+			`${formatDecimal(roundDifficulty(game.difficulty), 1)}/5`,
 	]
 		.filter(Boolean)
 		.join(" · ");

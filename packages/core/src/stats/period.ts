@@ -1,5 +1,5 @@
-import dayjs from "dayjs";
 import { addToDay, type Day } from "../days";
+import { formatDate } from "../formats";
 
 /** A month ("2027-04"), a year ("2027") or all time (""): always the start of its days' text. */
 export type Period = string;
@@ -41,6 +41,6 @@ export function shiftPeriod(period: Period, steps: number): Period {
 
 export function describePeriod(period: Period): string {
 	if (kindOf(period) === "month")
-		return dayjs(firstDayOf(period)).format("MMMM YYYY");
+		return formatDate(firstDayOf(period), "monthAndYear");
 	return period || "All time";
 }

@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatDate } from "@lidlift/core/formats";
 import { cn } from "../lib/cn";
 import type { DatePickerProps } from "../lib/date-picker-props";
 import { DatePicker } from "./date-picker";
@@ -19,9 +19,7 @@ export function DateField({
 	className,
 	...picker
 }: DateFieldProps): ReactNode {
-	const plain = picker.value
-		? dayjs(picker.value).format("D MMM YYYY")
-		: "No date";
+	const plain = picker.value ? formatDate(picker.value, "medium") : "No date";
 	return (
 		<View className={cn("gap-1.5", className)}>
 			<DatePicker {...picker} text={text ?? plain} />

@@ -6,9 +6,15 @@ import {
 	type ReactNode,
 	type Ref,
 } from "react";
-import { Platform, TextInput, type TextInputProps } from "react-native";
+import {
+	Platform,
+	TextInput,
+	type TextInputProps,
+	type TextInputSubmitEditingEvent,
+} from "react-native";
 import { cn } from "../lib/cn";
 import { MAX_FONT_SCALE } from "../lib/font-scale";
+import { REPEAT_INTERVAL_MS } from "../lib/repeat-interval";
 import { useColors } from "../lib/theme";
 
 export interface InputProps extends TextInputProps {
@@ -23,6 +29,8 @@ export function Input({
 	ref,
 	autoFocus,
 	className,
+	onChangeText,
+	onSubmitEditing,
 	...props
 }: InputProps): ReactNode {
 	const colors = useColors();
@@ -40,10 +48,24 @@ export function Input({
 		return () => clearTimeout(timeoutId);
 	}, [isFocusDelayed]);
 
+	const lastSubmitTimeRef = useRef(-Infinity);
+	function handleChangeText(text: string) {
+		lastSubmitTimeRef.current = -Infinity;
+		onChangeText?.(text);
+	}
+	function handleSubmit(event: TextInputSubmitEditingEvent) {
+		const isRepeat =
+			event.timeStamp - lastSubmitTimeRef.current < REPEAT_INTERVAL_MS;
+		lastSubmitTimeRef.current = event.timeStamp;
+		if (!isRepeat) onSubmitEditing?.(event);
+	}
+
 	return (
 		<TextInput
 			ref={inputRef}
 			autoFocus={autoFocus && !isFocusDelayed}
+			onChangeText={handleChangeText}
+			onSubmitEditing={onSubmitEditing && handleSubmit}
 			placeholderTextColor={colors.muted}
 			cursorColor={colors.accent}
 			maxFontSizeMultiplier={MAX_FONT_SCALE.regular}

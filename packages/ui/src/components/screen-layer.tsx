@@ -10,7 +10,7 @@ interface ScreenLayerProps {
 }
 
 /**
- * One screen of a web navigator. A hidden screen keeps its layout, and so its scroll offsets. The
+ * One of several overlaid screens or views. A hidden layer keeps its layout, and so its scroll offsets. The
  * router's default, `display: none`, makes a virtual list measure zero and scroll to the top.
  */
 export function ScreenLayer({
@@ -20,10 +20,11 @@ export function ScreenLayer({
 }: ScreenLayerProps): ReactNode {
 	return (
 		<View
+			collapsable={false}
 			aria-hidden={!isFocused}
 			className={cn(
 				"absolute inset-0",
-				!isFocused && !isBackdrop && "invisible",
+				!isFocused && !isBackdrop && "native:pointer-events-none invisible",
 			)}
 		>
 			{children}

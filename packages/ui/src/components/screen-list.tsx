@@ -9,11 +9,7 @@ const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactNode {
 	return (
 		<View className="-mx-4 flex-1">
-			<VirtualList
-				contentContainerStyle={CONTENT_PADDING}
-
-				{...props}
-			/>
+			<VirtualList contentContainerStyle={CONTENT_PADDING} {...props} />
 		</View>
 	);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { use, type ReactNode, type Ref } from "react";
 import {
 	KeyboardAvoidingView,
 	Platform,
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "../lib/cn";
 import { useDocumentTitle } from "../lib/use-document-title";
 import { useWide } from "../lib/use-wide";
+import { RefreshContext } from "./pull-to-refresh";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 import { ScrollArea } from "./scroll-area";
 
@@ -22,6 +23,8 @@ interface ScreenProps extends ScreenHeaderProps {
 	/** Leave it off where the child is a list that scrolls by itself. */
 	scroll?: boolean;
 	scrollRef?: Ref<ScrollView>;
+	/** False for a form or a static page, where a pull has nothing to reload. */
+	refreshable?: boolean;
 	width?: keyof typeof widths;
 	/** A row that stays at the bottom, above the keyboard. */
 	footer?: ReactNode;
@@ -31,6 +34,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
 	scroll,
 	scrollRef,
+	refreshable = true,
 	width = "regular",
 	footer,
 	children,
@@ -38,6 +42,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
 	useDocumentTitle(header.title);
 	const insets = useSafeAreaInsets();
+	const refreshData = use(RefreshContext);
 	const wide = useWide();
 	const column = cn(
 		"w-full self-center",
@@ -61,13 +66,15 @@ export function Screen({
 				<View className={cn(column, wide ? "pb-4 pt-6" : "py-3")}>
 					<ScreenHeader {...header} />
 				</View>
-				{scroll ? (
-					<ScrollArea ref={scrollRef} className={cn(column, "pb-8")}>
-						{children}
-					</ScrollArea>
-				) : (
-					<View className={cn(column, "flex-1 gap-3")}>{children}</View>
-				)}
+				<RefreshContext value={refreshable ? refreshData : null}>
+					{scroll ? (
+						<ScrollArea ref={scrollRef} className={cn(column, "pb-8")}>
+							{children}
+						</ScrollArea>
+					) : (
+						<View className={cn(column, "flex-1 gap-3")}>{children}</View>
+					)}
+				</RefreshContext>
 				{footer ? (
 					<View className="border-t border-line bg-card">
 						<View className={cn(column, "flex-row items-center gap-2.5 py-3")}>

@@ -38,7 +38,7 @@ export function SheetScreen({ title, children }: SheetScreenProps): ReactNode {
 		);
 	}
 	return (
-		<Screen nav="close" width="narrow" title={title}>
+		<Screen nav="close" width="narrow" title={title} refreshable={false}>
 			{children}
 		</Screen>
 	);

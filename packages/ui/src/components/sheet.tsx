@@ -1,12 +1,14 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { Animated, KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "../lib/cn";
 import { acceptPress } from "../lib/double-tap";
+import { useDragToDismiss } from "../lib/use-drag-to-dismiss";
 import { useWide } from "../lib/use-wide";
 import { IconButton } from "./icon-button";
 import { Overlay } from "./overlay";
+import { RefreshContext } from "./pull-to-refresh";
 import { Rise } from "./rise";
 import { ScrollArea } from "./scroll-area";
 import { Text } from "./text";
@@ -37,6 +39,7 @@ function SheetContent({
 }: SheetProps): ReactNode {
 	const wide = useWide();
 	const insets = useSafeAreaInsets();
+	const { translateY, dragHandlers } = useDragToDismiss(onClose);
 
 	return (
 		<>
@@ -70,42 +73,58 @@ function SheetContent({
 							flexGrow: tall ? 1 : 0,
 						}}
 					>
-						<View
-							onAccessibilityEscape={onClose}
-							className={cn(
-								"border-line bg-card",
-								tall ? "flex-1" : "shrink",
-								wide ? "border" : "border-t",
-							)}
-							style={{ paddingBottom: wide ? 0 : insets.bottom }}
+						<Animated.View
+							style={{
+								flexGrow: 1,
+								flexShrink: 1,
+								transform: [{ translateY }],
+							}}
 						>
-							<View className="flex-row items-center gap-2 py-2 pl-4 pr-1.5">
-								<Text
-									variant="heading"
-									level={2}
-									numberOfLines={3}
-									className="min-w-0 flex-1"
+							<View
+								onAccessibilityEscape={onClose}
+								className={cn(
+									"border-line bg-card",
+									tall ? "flex-1" : "shrink",
+									wide ? "border" : "border-t",
+								)}
+								style={{ paddingBottom: wide ? 0 : insets.bottom }}
+							>
+								<View
+									{...(!wide && dragHandlers)}
+									className="flex-row items-center gap-2 py-2 pl-4 pr-1.5 web:touch-none web:select-none"
 								>
-									{title}
-								</Text>
-								<IconButton
-									icon="close"
-									label="Close"
-									tone="muted"
-									onPress={onClose}
-								/>
-							</View>
-							{tall ? (
-								<View className="flex-1 gap-3 px-4">{children}</View>
-							) : (
-								<ScrollArea className="px-4 pb-4">{children}</ScrollArea>
-							)}
-							{footer ? (
-								<View className="flex-row items-center gap-2.5 border-t border-line px-4 py-3">
-									{footer}
+									{!wide && (
+										<View className="absolute inset-x-0 top-1.5 items-center">
+											<View className="h-1 w-9 bg-muted opacity-50" />
+										</View>
+									)}
+									<Text
+										variant="heading"
+										level={2}
+										numberOfLines={3}
+										className="min-w-0 flex-1"
+									>
+										{title}
+									</Text>
+									<IconButton
+										icon="close"
+										label="Close"
+										tone="muted"
+										onPress={onClose}
+									/>
 								</View>
-							) : null}
-						</View>
+								{tall ? (
+									<View className="flex-1 gap-3 px-4">{children}</View>
+								) : (
+									<ScrollArea className="px-4 pb-4">{children}</ScrollArea>
+								)}
+								{footer ? (
+									<View className="flex-row items-center gap-2.5 border-t border-line px-4 py-3">
+										{footer}
+									</View>
+								) : null}
+							</View>
+						</Animated.View>
 					</Rise>
 				</View>
 			</KeyboardAvoidingView>
@@ -114,7 +133,7 @@ function SheetContent({
 	);
 }
 
-/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
+/** Rises from the bottom on a phone, where dragging its header down closes it. A centred dialog on a wide screen. */
 export function Sheet(props: SheetProps): ReactNode {
 	const { open, title, isMenu, onClose } = props;
 	// The overlay would otherwise cover a screen that was pushed from inside the sheet.
@@ -122,7 +141,9 @@ export function Sheet(props: SheetProps): ReactNode {
 	if (!open || !isFocused) return null;
 	return (
 		<Overlay label={title} isMenu={isMenu} onRequestClose={onClose}>
-			<SheetContent {...props} />
+			<RefreshContext value={null}>
+				<SheetContent {...props} />
+			</RefreshContext>
 		</Overlay>
 	);
 }

@@ -1,36 +1,33 @@
 import { clsx } from "clsx";
-import type { CSSProperties, ReactNode } from "react";
-import type { TextElementProps } from "../lib/text-element-props";
+import type { ComponentPropsWithRef, ReactNode } from "react";
+import { Text } from "react-native";
 
-/** A plain element, because react-native-web's Text sets up gestures, layout events and styles for every instance. */
-export function TextElement({
-	level,
-	numberOfLines = 0,
-	selectable,
-	allowFontScaling,
-	maxFontSizeMultiplier,
-	className,
-	style,
-	...props
-}: TextElementProps): ReactNode {
-	const Element = level ? (`h${level}` as const) : "span";
+/** Static text is a plain element, because react-native-web's Text sets up gestures, layout events and styles for every instance. */
+export function TextElement(
+	props: ComponentPropsWithRef<typeof Text>,
+): ReactNode {
+	const {
+		className,
+		numberOfLines = 0,
+		maxFontSizeMultiplier,
+		children,
+		...otherProps
+	} = props;
+	if (Object.keys(otherProps).length > 0) return <Text {...props} />;
+
 	const isClamped = numberOfLines > 1;
-	const cssStyle: CSSProperties = { ...style };
-	// Without a unit, CSS multiplies the line height by the font size.
-	if (style?.lineHeight) cssStyle.lineHeight = `${style.lineHeight}px`;
-	if (isClamped) cssStyle.WebkitLineClamp = numberOfLines;
 	return (
-		<Element
+		<span
 			dir="auto"
 			className={clsx(
 				"ui-text",
 				numberOfLines === 1 && "ui-text-single-line",
 				isClamped && "ui-text-clamped",
-				selectable && "select-text",
 				className,
 			)}
-			style={cssStyle}
-			{...props}
-		/>
+			style={isClamped ? { WebkitLineClamp: numberOfLines } : undefined}
+		>
+			{children}
+		</span>
 	);
 }

@@ -1,9 +1,8 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ReactNode } from "react";
+import type { ComponentPropsWithRef, ReactNode } from "react";
 import { cn } from "../lib/cn";
 import type { Tone } from "../lib/colors";
 import { MAX_FONT_SCALE } from "../lib/font-scale";
-import type { TextElementProps } from "../lib/text-element-props";
 import { TextElement } from "./text-element";
 
 const text = cva("", {
@@ -38,11 +37,16 @@ const text = cva("", {
 	defaultVariants: { variant: "body" },
 });
 
-type TextProps = TextElementProps & VariantProps<typeof text>;
+interface TextProps
+	extends ComponentPropsWithRef<typeof TextElement>, VariantProps<typeof text> {
+	/** Makes it a heading of this level for screen readers. */
+	level?: 1 | 2 | 3;
+}
 
 export function Text({
 	variant,
 	tone,
+	level,
 	className,
 	...props
 }: TextProps): ReactNode {
@@ -51,6 +55,7 @@ export function Text({
 		<TextElement
 			className={cn(text({ variant, tone }), className)}
 			maxFontSizeMultiplier={MAX_FONT_SCALE[isLarge ? "compact" : "regular"]}
+			{...(level && { role: "heading", "aria-level": level })}
 			{...props}
 		/>
 	);

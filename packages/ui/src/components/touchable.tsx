@@ -7,6 +7,8 @@ import {
 	type PressableProps,
 	type View,
 } from "react-native";
+// On the web, its listeners must be installed before the first press.
+import "../lib/click-count";
 import { cn } from "../lib/cn";
 import { acceptPress } from "../lib/double-tap";
 

@@ -6,12 +6,14 @@ import {
 import type { ReactNode, Ref } from "react";
 import { Platform } from "react-native";
 import { ListCell } from "./list-cell";
+import { useRefreshControl } from "./pull-to-refresh";
 
 // New data is shown from the current offset, instead of following a row that was in view.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 // A filter change renders every mounted row again, and FlashList's default on web is 500 px.
-const DRAW_DISTANCE = 150;
+// Phones keep their default, which a fast fling needs to avoid blank rows.
+const DRAW_DISTANCE = Platform.select({ web: 150 });
 
 // FlashList fills the first screen in batches, each with a layout pass. Its default batch is 2 rows.
 const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
@@ -20,6 +22,7 @@ const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
 export function VirtualList<Item>(
 	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+	const refreshControl = useRefreshControl();
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
@@ -29,6 +32,7 @@ export function VirtualList<Item>(
 			keyboardShouldPersistTaps="handled"
 			maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 			overrideProps={FIRST_RENDER_PROPS}
+			refreshControl={refreshControl}
 			{...props}
 		/>
 	);

@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from "react-native";
 import { getClickCount } from "./click-count";
+import { REPEAT_INTERVAL_MS } from "./repeat-interval";
 
-const MAX_INTERVAL_MS = 500;
 const MAX_DISTANCE_PX = 24;
 
 interface Press {
@@ -18,7 +18,7 @@ let lastPress: Press | undefined;
 function isDoubleTap(first: Press, second: Press): boolean {
 	if (second.clickCount !== undefined) return second.clickCount > 1;
 	return (
-		second.timestamp - first.timestamp < MAX_INTERVAL_MS &&
+		second.timestamp - first.timestamp < REPEAT_INTERVAL_MS &&
 		Math.hypot(second.x - first.x, second.y - first.y) < MAX_DISTANCE_PX
 	);
 }
@@ -31,10 +31,10 @@ export function acceptPress(
 	event: GestureResponderEvent | undefined,
 	{ isRepeatable = false } = {},
 ): boolean {
-	// Read on the first press too: on the web, this call evaluates the module that tracks the input device.
 	const clickCount = getClickCount();
 	// A keyboard or screen reader activation has no coordinates.
-	if (event?.nativeEvent?.pageX === undefined) return true;
+	if (event?.nativeEvent?.pageX === undefined)
+		return isRepeatable || (clickCount ?? 1) <= 1;
 
 	// The event's own time, since the first tap's render can delay the second tap's handler.
 	const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, type ReactNode } from "react";
+import { describeMoment } from "@lidlift/core/days";
 import { isNotFound } from "@lidlift/core/http/api-error";
 import { isUnderWay, type ImportJob } from "@lidlift/core/imports/job-schemas";
 import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
 import { TransferHeading } from "@/features/export/transfer-heading";
-import { describeMoment } from "@/features/sync/describe-moment";
 import { useOnline } from "@/lib/library/use-online";
 import { usePull } from "@/lib/library/use-pull";
 import { useToday } from "@/lib/use-today";

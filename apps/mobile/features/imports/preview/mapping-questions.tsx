@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatDate } from "@lidlift/core/formats";
 import { assignField } from "@lidlift/core/imports/assign-field";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
@@ -59,7 +59,7 @@ function DateOrderQuestion({ sheet, onChange }: MappingProps): ReactNode {
 					<Chip
 						key={dateOrder}
 						role="radio"
-						label={dayjs(ambiguousDate[dateOrder]).format("D MMMM YYYY")}
+						label={formatDate(ambiguousDate[dateOrder], "long")}
 						selected={dateOrder === mapping.dateOrder}
 						onPress={() => onChange({ dateOrder })}
 						className="grow"

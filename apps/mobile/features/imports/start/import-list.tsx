@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeMoment } from "@lidlift/core/days";
 import {
 	isUnderWay,
 	type ImportHeadline,
@@ -7,7 +8,6 @@ import {
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Spinner } from "@lidlift/ui/spinner";
-import { describeMoment } from "@/features/sync/describe-moment";
 import { useToday } from "@/lib/use-today";
 import { formatCounts } from "../format-counts";
 import { SOURCES } from "../sources";

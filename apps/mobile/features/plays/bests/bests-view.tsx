@@ -38,7 +38,7 @@ export function BestsView(): ReactNode {
 	}
 	const matches = nameMatcher(query);
 	return (
-		<>
+		<View className="flex-1 gap-3">
 			<SearchField
 				label="Find a game"
 				value={query}
@@ -62,6 +62,6 @@ export function BestsView(): ReactNode {
 					</View>
 				)}
 			/>
-		</>
+		</View>
 	);
 }

@@ -1,6 +1,9 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import {
 	useCallback,
+	useEffect,
 	useMemo,
+	useRef,
 	useState,
 	type ReactElement,
 	type ReactNode,
@@ -19,6 +22,8 @@ import { HistoryRowView, type Highlights } from "./history-row";
 
 interface HistoryListProps {
 	plays: readonly Play[];
+	/** The list returns to the top when this changes. */
+	filterKey: string;
 	/** Must be memoized: a new object renders every mounted row again. */
 	highlights: Highlights;
 	header: ReactElement | null;
@@ -55,6 +60,7 @@ function AnotherRoundButton({ play }: { play: Play }): ReactNode {
 
 export function HistoryList({
 	plays,
+	filterKey,
 	highlights,
 	header,
 	empty,
@@ -69,6 +75,11 @@ export function HistoryList({
 	const repeatablePlay =
 		latestPlay && isRecentPlay(latestPlay, today) ? latestPlay : undefined;
 
+	const listRef = useRef<FlashListRef<HistoryRow>>(null);
+	useEffect(() => {
+		listRef.current?.scrollToTop({ animated: false });
+	}, [filterKey]);
+
 	const renderItem = useCallback(
 		({ item: row }: { item: HistoryRow }) => (
 			<>
@@ -82,6 +93,7 @@ export function HistoryList({
 
 	return (
 		<VirtualList
+			ref={listRef}
 			data={rows}
 			keyExtractor={getRowKey}
 			getItemType={getRowType}

@@ -88,6 +88,7 @@ export const PlayEditor = memo(function PlayEditor({
 			nav="close"
 			backTo="/plays"
 			scroll
+			refreshable={false}
 			scrollRef={pad.pageRef}
 			footer={
 				pad.hasKeypad && pad.active ? (

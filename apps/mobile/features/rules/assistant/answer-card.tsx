@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeMoment } from "@lidlift/core/days";
 import { pagesOf } from "@lidlift/core/rules/pages-of";
 import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import { Card } from "@lidlift/ui/card";
 import { Text } from "@lidlift/ui/text";
-import { describeMoment } from "@/features/sync/describe-moment";
 import { useToday } from "@/lib/use-today";
 import { PageChips } from "../page-chips";
 import { PassageText } from "../passage-text";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeMoment } from "@lidlift/core/days";
 import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { describeMoment } from "@/features/sync/describe-moment";
 import { useToday } from "@/lib/use-today";
 
 export function RecentQuestions({

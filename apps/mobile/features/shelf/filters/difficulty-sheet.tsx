@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatDecimal } from "@lidlift/core/formats";
 import type { DifficultyRange } from "@lidlift/core/shelf/filters";
 import { FilterSheet } from "./filter-sheet";
 import { Preset } from "./preset";
@@ -39,7 +40,7 @@ export function DifficultySheet({
 				{presets.map(({ caption, ...range }) => (
 					<Preset
 						key={caption}
-						figure={`${range.min}–${range.max}`}
+						figure={`${formatDecimal(range.min)}–${formatDecimal(range.max)}`}
 						caption={caption}
 						chosen={range.min === min && range.max === max}
 						onPress={() => {

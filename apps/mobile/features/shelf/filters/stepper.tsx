@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatDecimal } from "@lidlift/core/formats";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Text } from "@lidlift/ui/text";
 
@@ -32,7 +33,7 @@ export function Stepper({
 					onPress={() => onChange(Math.max(min, value - STEP))}
 				/>
 				<Text variant="figure" aria-live="polite" className="text-[18px]">
-					{value.toFixed(1)}
+					{formatDecimal(value, 1)}
 				</Text>
 				<IconButton
 					repeatable

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { getDecimalSeparator } from "@lidlift/core/formats";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
@@ -19,7 +20,6 @@ interface KeypadProps extends ScoringProps {
 	children: ReactNode;
 }
 
-const DECIMAL_MARK = (0.5).toLocaleString().includes(",") ? "," : ".";
 const MAX_READOUT_LENGTH = 12;
 
 /** Returns the last characters of `typed`, followed by the result if it is a sum. */
@@ -117,9 +117,9 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 				{renderDigitKeys("0")}
 				<Key
 					quiet
-					face={DECIMAL_MARK}
+					face={getDecimalSeparator()}
 					label="Decimal mark"
-					onPress={() => setCellText(typed + DECIMAL_MARK)}
+					onPress={() => setCellText(typed + getDecimalSeparator())}
 				/>
 				<Key
 					word={cellAfter(values, cell) ? "Next" : "Done"}
