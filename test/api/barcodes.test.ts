@@ -1,6 +1,9 @@
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { loadBarcodes } from "@lidlift/api/features/catalog/barcodes/load-barcodes";
+import { MAX_LISTED_BARCODES } from "@lidlift/api/features/games/barcode-repository";
+import { barcode } from "@lidlift/core/scan/schemas";
 import { EAN_13, findBarcode, linkBarcode, UPC_A } from "../support/barcodes";
+import { countOutcomes } from "../support/count-outcomes";
 import { catalogGame, manualGame } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 
@@ -100,6 +103,54 @@ describe("manual games", () => {
 		const prototype = await manualGame(ana, "Salt Roads");
 		await expect(linkBarcode(ben, prototype)).rejects.toMatchObject({
 			status: 404,
+		});
+	});
+});
+
+describe("limits", () => {
+	const createCodes = (count: number) =>
+		Array.from({ length: 10 * count }, (_, index) =>
+			String(2e12 + index),
+		).filter((code) => barcode.safeParse(code).success);
+
+	test("accepts 5 codes for one game from one account", async () => {
+		const links = createCodes(8).map((code) => linkBarcode(ana, azul, code));
+		expect(await countOutcomes(links)).toEqual({ ok: 5, too_many_barcodes: 3 });
+	});
+
+	test("accepts 1,000 links an hour from one account", async () => {
+		const person = await server.newPerson();
+		await server.sql("DELETE FROM rate_limits");
+		await linkBarcode(person, azul);
+		await server.sql("UPDATE rate_limits SET points = 999");
+		const links = [linkBarcode(person, azul), linkBarcode(person, azul)];
+		expect(await countOutcomes(links)).toEqual({ ok: 1, rate_limited: 1 });
+	});
+
+	describe("with more codes than a game lists", () => {
+		const codes = createCodes(MAX_LISTED_BARCODES + 1);
+		let listedCodes: string[];
+		let unlistedCode: string | undefined;
+		beforeEach(async () => {
+			await loadBarcodes(
+				server.db,
+				codes.map((code) => ({ barcode: code, externalId: azul.externalId })),
+			);
+			listedCodes = (await catalogGame(nonVoter, "Azul")).barcodes;
+			unlistedCode = codes.find((code) => !listedCodes.includes(code));
+		});
+
+		test("truncates the list", () => {
+			expect(listedCodes).toHaveLength(MAX_LISTED_BARCODES);
+		});
+
+		test("finds the game by an unlisted code", async () => {
+			expect((await findBarcode(nonVoter, unlistedCode)).id).toBe(azul.id);
+		});
+
+		test("lists the code with the most votes first", async () => {
+			const { barcodes } = await linkBarcode(ana, azul, unlistedCode);
+			expect(barcodes[0]).toBe(unlistedCode);
 		});
 	});
 });

@@ -24,3 +24,16 @@ test("runs in the open transaction", async () => {
 		expect(await db.prepared.query(sql)).toEqual(await db.query(sql));
 	});
 });
+
+test("prepares a repeated statement once, and no plain query", async () => {
+	await server.db.inTransaction(async (db) => {
+		await db.prepared.query("SELECT $value::int AS marker", { value: 1 });
+		await db.prepared.query("SELECT $value::int AS marker", { value: 2 });
+		await db.query("SELECT $value::text AS marker", { value: "plain" });
+		expect(
+			await db.query(
+				"SELECT (generic_plans + custom_plans)::int AS runs FROM pg_prepared_statements WHERE statement LIKE '%AS marker'",
+			),
+		).toEqual([{ runs: 2 }]);
+	});
+});

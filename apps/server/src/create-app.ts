@@ -29,7 +29,7 @@ export function createApp(api: Api, webRoot: string | undefined): Express {
 	const { settings, log } = api.context;
 	const page = readPage(webRoot);
 	const app = express()
-		.set("trust proxy", settings.TRUST_PROXY ?? false)
+		.set("trust proxy", settings.TRUST_PROXY)
 		.use(securityHeaders(settings.PUBLIC_URL, page))
 		.use("/api", logRequests(log), forbidCaching, compressQuickly, api.router);
 

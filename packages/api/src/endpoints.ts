@@ -1,5 +1,5 @@
 import { profileRouter } from "./features/account/router";
-import { catalogRouter } from "./features/catalog/router";
+import { catalogRouter } from "./features/bgg/catalog-router";
 import { exportRouter } from "./features/export/router";
 import { friendRouter } from "./features/friends/router";
 import { gameRouter } from "./features/games/router";

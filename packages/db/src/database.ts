@@ -1,7 +1,7 @@
 import pg from "pg";
 import { QueryTypes, Sequelize, type Transaction } from "sequelize";
 import { defineModels, type Models } from "./models/define-models";
-import { runPreparedQuery } from "./run-prepared-query";
+import { PREPARE_PREFIX, PreparingClient } from "./preparing-client";
 
 /** The pool, or one transaction on it. Services take either. */
 export interface Database {
@@ -16,7 +16,7 @@ export interface Database {
 	): Promise<Row[]>;
 	/**
 	 * For frequent reads: each connection parses and plans `sql` once, and keeps the statement,
-	 * so `sql` must not vary with the input. Inside a transaction this is a plain `query`.
+	 * so `sql` must not vary with the input.
 	 */
 	prepared: Pick<Database, "query">;
 	/** Starts a transaction, or carries on in the one that is open. */
@@ -43,12 +43,7 @@ function scoped(
 		transaction,
 		query: (sql, bind) =>
 			sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
-		prepared: {
-			query: (sql, bind) =>
-				transaction
-					? db.query(sql, bind)
-					: runPreparedQuery(sequelize, sql, bind),
-		},
+		prepared: { query: (sql, bind) => db.query(PREPARE_PREFIX + sql, bind) },
 		inTransaction: (work) =>
 			transaction
 				? work(db)
@@ -67,7 +62,7 @@ function scoped(
 
 export function connectDatabase(url: string): Database {
 	const sequelize = new Sequelize(url, {
-		dialectModule: pg,
+		dialectModule: { ...pg, Client: PreparingClient },
 		logging: false,
 		pool: { max: 10 },
 		define: { underscored: true, timestamps: false, freezeTableName: true },

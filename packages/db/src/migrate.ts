@@ -10,6 +10,7 @@ import { rules } from "./migrations/0007-rules";
 import { barcodes } from "./migrations/0008-barcodes";
 import { alternateNames } from "./migrations/0009-alternate-names";
 import { ownership } from "./migrations/0010-ownership";
+import { catalogLimits } from "./migrations/0011-catalog-limits";
 
 const steps = {
 	"0001-library": library,
@@ -22,6 +23,7 @@ const steps = {
 	"0008-barcodes": barcodes,
 	"0009-alternate-names": alternateNames,
 	"0010-ownership": ownership,
+	"0011-catalog-limits": catalogLimits,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -54,7 +54,8 @@ const shape = {
 	MAIL_FROM: z
 		.string()
 		.regex(/^.*\S@\S.*$/, "must be a sender such as Lidlift <hi@example.com>"),
-	TRUST_PROXY: proxies.optional(),
+	// Covers a proxy on this host or its private network. A client on the internet has none of these addresses.
+	TRUST_PROXY: proxies.prefault("loopback,linklocal,uniquelocal"),
 	OIDC_ISSUER: address(/^https?$/, "https://id.example.com").optional(),
 	OIDC_CLIENT_ID: z.string().optional(),
 	OIDC_CLIENT_SECRET: z.string().optional(),

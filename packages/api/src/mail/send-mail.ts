@@ -1,3 +1,4 @@
+import ipaddr from "ipaddr.js";
 import { createTransport } from "nodemailer";
 import { ApiError, invalid } from "@lidlift/core/http/api-error";
 import { oncePerServer, type Context } from "../context";
@@ -11,9 +12,19 @@ export interface Letter {
 // A person waits for the answer, and nodemailer's own limits run to minutes.
 const TIMEOUT_MS = 10_000;
 
-const transportOf = oncePerServer(({ settings }) =>
+/** Without it, an smtp:// connection falls back to plain text when STARTTLS is missing or stripped. */
+function isTlsRequired({ hostname, searchParams }: URL): boolean {
+	if (searchParams.has("requireTLS"))
+		return searchParams.get("requireTLS") !== "false";
+	return ipaddr.IPv4.isValid(hostname)
+		? ipaddr.parse(hostname).range() !== "loopback"
+		: !["localhost", "[::1]"].includes(hostname);
+}
+
+const getTransport = oncePerServer(({ settings }) =>
 	createTransport({
 		url: settings.SMTP_URL,
+		requireTLS: isTlsRequired(new URL(settings.SMTP_URL)),
 		connectionTimeout: TIMEOUT_MS,
 		greetingTimeout: TIMEOUT_MS,
 		socketTimeout: 2 * TIMEOUT_MS,
@@ -26,7 +37,7 @@ export async function sendMail(
 	letter: Letter,
 ): Promise<void> {
 	try {
-		await transportOf(context).sendMail({
+		await getTransport(context).sendMail({
 			...letter,
 			from: context.settings.MAIL_FROM,
 			to: { name: "", address },

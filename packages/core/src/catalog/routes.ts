@@ -18,6 +18,8 @@ export const catalogRoutes = {
 			games: z.array(game),
 			/** BoardGameGeek is being asked too: the same search may soon find more. */
 			moreComing: z.boolean(),
+			/** The BoardGameGeek search failed, so games may be missing. Repeating the request retries it. */
+			bggFailed: z.literal(true).optional(),
 		}),
 	}),
 	getGame: defineRoute({

@@ -20,11 +20,19 @@ export async function lookUpGames(
 		// A link says little of the game at its other end, so it changes nothing that is known.
 		await saveCatalogGames(db, [...entries, ...relatives], "fill");
 		await saveCatalogGames(db, entries, "replace");
-		await db.query(
-			`INSERT INTO bgg_lookups (external_id, looked_up_at)
-			SELECT DISTINCT unnest($externalIds::integer[]), now() ORDER BY 1
-			ON CONFLICT (external_id) DO UPDATE SET looked_up_at = now(), wanted_at = NULL`,
-			{ externalIds },
+		await db.models.BggLookup.bulkCreate(
+			// Every writer locks these rows in ascending order, which prevents deadlocks.
+			[...new Set(externalIds)]
+				.sort((left, right) => left - right)
+				.map((externalId) => ({
+					externalId,
+					requestedAt: null,
+					lookedUpAt: new Date(),
+				})),
+			{
+				updateOnDuplicate: ["requestedAt", "lookedUpAt"],
+				transaction: db.transaction,
+			},
 		);
 	});
 }

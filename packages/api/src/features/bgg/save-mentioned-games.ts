@@ -1,6 +1,6 @@
 import type { Database } from "@lidlift/db/database";
 import type { CatalogEntry } from "../catalog/catalog-entry";
-import { readCandidates } from "../catalog/catalog-rows";
+import { readCandidates } from "../catalog/catalog-repository";
 import { cleanEntry } from "../catalog/clean-entry";
 import { saveCatalogGames } from "../catalog/save-catalog-games";
 import { searchTerms } from "../catalog/search/search-terms";

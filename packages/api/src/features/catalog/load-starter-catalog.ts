@@ -10,11 +10,10 @@ export async function loadStarterCatalog(database: Database): Promise<void> {
 		.update(JSON.stringify(entries))
 		.digest("hex");
 	await database.inTransaction(async (db) => {
-		// A second process waits on this row until the first has committed its load.
-		const [isNew] = await db.query(
-			"INSERT INTO starter_loads VALUES ($digest) ON CONFLICT DO NOTHING RETURNING digest",
-			{ digest },
-		);
-		if (isNew) await saveCatalogGames(db, entries, "fill");
+		const { transaction, models } = db;
+		await db.lock("starter-catalog");
+		if (await models.StarterLoad.findByPk(digest, { transaction })) return;
+		await models.StarterLoad.create({ digest }, { transaction });
+		await saveCatalogGames(db, entries, "fill");
 	});
 }

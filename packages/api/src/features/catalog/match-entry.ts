@@ -1,6 +1,6 @@
 import { nameKey } from "@lidlift/core/names";
 import type { CatalogEntry } from "./catalog-entry";
-import type { CatalogRow } from "./catalog-rows";
+import type { CatalogRow } from "./catalog-repository";
 import { searchTerms } from "./search/search-terms";
 
 export interface EntryMatcher {

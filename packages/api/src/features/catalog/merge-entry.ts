@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { nameKey } from "@lidlift/core/names";
 import type { Authority, CatalogEntry } from "./catalog-entry";
-import type { CatalogRow } from "./catalog-rows";
+import type { CatalogRow } from "./catalog-repository";
 import { searchTerms } from "./search/search-terms";
 
 export function rowFor(entry: CatalogEntry): CatalogRow {

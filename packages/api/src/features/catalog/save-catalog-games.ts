@@ -6,10 +6,10 @@ import {
 	readCandidates,
 	writeRows,
 	type CatalogRow,
-} from "./catalog-rows";
+} from "./catalog-repository";
 import { createEntryMatcher } from "./match-entry";
 import { mergeEntry, rowFor } from "./merge-entry";
-import { indexNames } from "./search/index-names";
+import { indexNames } from "./search/name-index-repository";
 
 export interface SaveOutcome {
 	added: number;

@@ -13,15 +13,16 @@ export function isGrant({ receipt }: PurchaseRow): boolean {
 }
 
 async function findProfileId(db: Database, email: string): Promise<string> {
-	const [profile] = await db.query<{ id: string }>(
-		"SELECT id FROM auth_users JOIN profiles USING (id) WHERE email = lower($email)",
-		{ email },
-	);
-	if (!profile)
+	const user = await db.models.AuthUser.findOne({
+		where: { email: email.toLowerCase() },
+		include: { association: "profile", attributes: [], required: true },
+		transaction: db.transaction,
+	});
+	if (!user)
 		throw new Error(
 			`No profile has the address ${email}. Its owner must sign in and choose a handle first.`,
 		);
-	return profile.id;
+	return user.id;
 }
 
 /**

@@ -2,13 +2,15 @@ import type { Database } from "@lidlift/db/database";
 
 /** A household is covered for as long as its longest purchase. The caller holds its lock. */
 export async function settleRenewal(
-	db: Database,
+	{ models, transaction }: Database,
 	householdId: string,
 ): Promise<void> {
-	await db.query(
-		`UPDATE households
-		SET membership_renews_at = (SELECT max(renews_at) FROM purchases WHERE household_id = $householdId)
-		WHERE id = $householdId`,
-		{ householdId },
+	const membershipRenewsAt: Date | null = await models.Purchase.max(
+		"renewsAt",
+		{ where: { householdId }, transaction },
+	);
+	await models.Household.update(
+		{ membershipRenewsAt },
+		{ where: { id: householdId }, transaction },
 	);
 }

@@ -9,8 +9,8 @@ export const scanRouter: Endpoint[] = [
 	handle(scanRoutes.findBarcode, ({ db, viewer, params }) =>
 		findBarcode(db, viewer.id, params.code),
 	),
-	handle(scanRoutes.linkBarcode, ({ db, viewer, params, body }) =>
-		linkBarcode(db, viewer.id, params.code, body.gameId),
+	handle(scanRoutes.linkBarcode, ({ context, viewer, params, body }) =>
+		linkBarcode(context, viewer.id, params.code, body.gameId),
 	),
 	handle(scanRoutes.scanBox, ({ context, viewer, file }) =>
 		scanBox(context, viewer, requireFile(file).path),

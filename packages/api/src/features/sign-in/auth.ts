@@ -5,6 +5,7 @@ import pg from "pg";
 import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
 import { oncePerServer, type Context } from "../../context";
 import { keyedHash } from "../../keyed-hash";
+import { MAX_ATTEMPTS_PER_HOUR } from "./code-attempts";
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -54,7 +55,8 @@ export const authOptionsOf = oncePerServer((context) => {
 		plugins: [
 			emailOTP({
 				expiresIn: signInLimits.codeMinutes * 60,
-				allowedAttempts: signInLimits.triesPerCode,
+				// better-auth counts all clients together, so consumeAttempt enforces the lower limit for each.
+				allowedAttempts: MAX_ATTEMPTS_PER_HOUR,
 				storeOTP: { hash },
 				// It would report success for mail that failed, so mailSignInCode sends the code.
 				sendVerificationOTP: () =>

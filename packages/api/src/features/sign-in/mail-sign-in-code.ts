@@ -3,6 +3,7 @@ import type { Context } from "../../context";
 import { sendMail } from "../../mail/send-mail";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { authOf } from "./auth";
+import { grantAttempts } from "./code-attempts";
 import { codeLetter } from "./code-letter";
 
 const { codesPerHour, peoplePerClient } = signInLimits;
@@ -46,4 +47,5 @@ export async function mailSignInCode(
 		await codesByAddress.refund(context, email);
 		throw error;
 	}
+	await grantAttempts(context, client, email);
 }

@@ -7,28 +7,19 @@ import type { Context } from "../../context";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { findProfile } from "../profile/find-profile";
 import { authOf } from "./auth";
+import { consumeAttempt, MAX_ATTEMPTS_PER_HOUR } from "./code-attempts";
 import { forwardCookies } from "./credentials";
 
-const { codeMinutes, codesPerHour, peoplePerClient, triesPerCode } =
-	signInLimits;
-// Twice what an hour's codes allow, as people also try codes that are already spent.
-const TRIES_PER_HOUR = 2 * codesPerHour * triesPerCode;
+const { codeMinutes, peoplePerClient, triesPerCode } = signInLimits;
 
 const triesByClient = rateLimit({
 	name: "tries-by-client",
-	times: TRIES_PER_HOUR * peoplePerClient,
+	times: MAX_ATTEMPTS_PER_HOUR * peoplePerClient,
 	perMinutes: 60,
 	excess: "Too many codes were tried from this network",
 });
 
-const triesByAddress = rateLimit({
-	name: "tries-by-address",
-	times: TRIES_PER_HOUR,
-	perMinutes: 60,
-	excess: "Too many codes were tried for this address",
-});
-
-function refusalFor(reason: string | undefined): ApiError {
+function toApiError(reason: string | undefined): ApiError {
 	if (reason === "OTP_EXPIRED")
 		return new ApiError(
 			400,
@@ -55,12 +46,13 @@ export async function signInWithCode(
 	response: Response,
 ): Promise<{ token: string; profile: Profile | null }> {
 	await triesByClient.spend(context, client);
-	await triesByAddress.spend(context, email);
+	if (!(await consumeAttempt(context, client, email)))
+		throw toApiError("TOO_MANY_ATTEMPTS");
 	const { headers, response: signedIn } = await authOf(context)
 		.api.signInEmailOTP({ body: { email, otp: code }, returnHeaders: true })
 		.catch((error: unknown) => {
 			throw isAPIError(error) && error.statusCode < 500
-				? refusalFor(error.body?.code)
+				? toApiError(error.body?.code)
 				: error;
 		});
 

@@ -1,10 +1,9 @@
 import { hash } from "node:crypto";
 import { LRUCache } from "lru-cache";
-import type { ProfileRow } from "@lidlift/db/models/profile";
 import { oncePerServer, type Context } from "../../context";
-import { toProfile } from "../profile/lock-profile";
 import { SESSION_LIFETIME } from "./auth";
 import type { Session } from "./session";
+import { findSessionWithProfile } from "./session-repository";
 
 /**
  * Session ids by the credentials whose signature better-auth has verified. Only that verification is
@@ -37,17 +36,6 @@ export async function findVerifiedSession(
 	const sessionId = getSessionIds(context).get(getCacheKey(credentials));
 	if (!sessionId) return undefined;
 	const { expiresIn, updateAge } = SESSION_LIFETIME;
-	const [row] = await context.db.prepared.query<ProfileRow & { email: string }>(
-		`SELECT account.email, profile.id, profile.handle, profile.display_name AS "displayName",
-			profile.household_id AS "householdId", profile.created_at AS "createdAt"
-		FROM auth_sessions session
-		JOIN auth_users account ON account.id = session."userId"
-		JOIN profiles profile ON profile.id = session."userId"
-		WHERE session.id = $sessionId AND session."expiresAt" > $minExpiresAt`,
-		{
-			sessionId,
-			minExpiresAt: new Date(Date.now() + (expiresIn - updateAge) * 1000),
-		},
-	);
-	return row && { userId: row.id, email: row.email, profile: toProfile(row) };
+	const minExpiresAt = new Date(Date.now() + (expiresIn - updateAge) * 1000);
+	return findSessionWithProfile(context.db, sessionId, minExpiresAt);
 }

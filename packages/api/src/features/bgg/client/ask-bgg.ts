@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Context } from "../../../context";
 import type { Content, Resource, Setback } from "../xml/read-reply";
 import { callOnce } from "./call-once";
-import { holdCalls, waitForTurn } from "./pace";
+import { holdCalls, waitForTurn } from "./pace-repository";
 import { collectionNotFound, notConnected, unreachable } from "./refusals";
 import { planRetry } from "./retry-plan";
 
@@ -12,6 +12,8 @@ export interface Asker {
 	signal: AbortSignal;
 	/** Nobody is watching, so imports and searches go first. */
 	inBackground?: boolean;
+	/** For each kind of setback, in place of the retry plan's limits. */
+	maxAttempts?: number;
 	onSetback?(setback: Setback): Promise<void>;
 }
 
@@ -21,7 +23,7 @@ export function isConnectedToBgg({ settings }: Context): boolean {
 
 /** One question to the XML API2, in its turn and with retries. Throws an ApiError that a person can act on. */
 export async function askBgg<R extends Resource>(
-	{ context, signal, inBackground, onSetback }: Asker,
+	{ context, signal, inBackground, maxAttempts, onSetback }: Asker,
 	resource: R,
 	query: Record<string, string>,
 ): Promise<Content<R>> {
@@ -45,6 +47,7 @@ export async function askBgg<R extends Resource>(
 		setbacks.set(reply.kind, count);
 		const wait = planRetry(reply.kind, count, {
 			gapMs,
+			maxAttempts,
 			askedMs: reply.retryAfterMs,
 		});
 		if (wait === null) {

@@ -1,3 +1,4 @@
+import { stringify } from "node:querystring";
 import type { Context } from "../../../context";
 import { createThreadPool } from "../../../threads/thread-pool";
 import type { Reply, Resource } from "../xml/read-reply";
@@ -40,7 +41,8 @@ export async function callOnce<R extends Resource>(
 ): Promise<Reply<R> & { retryAfterMs?: number }> {
 	const answer = await download(
 		context,
-		`${resource}?${new URLSearchParams(query)}`,
+		// Encodes a space as %20. URLSearchParams writes "+", which BoardGameGeek can read as part of a username.
+		`${resource}?${stringify(query)}`,
 		signal,
 	);
 	if (typeof answer === "string") return { kind: answer };
@@ -56,9 +58,16 @@ export async function callOnce<R extends Resource>(
 		case 202:
 			return { kind: "building", retryAfterMs };
 		case 401:
-		case 403:
 			return { kind: "refusedToken" };
+		case 403:
+			context.log.warn(
+				"a proxy or firewall refused the call to BoardGameGeek with status 403",
+			);
+			return { kind: "unreachable" };
+		// BoardGameGeek's wiki documents throttling as status 500 or 503.
 		case 429:
+		case 500:
+		case 503:
 			return { kind: "throttled", retryAfterMs };
 		default:
 			return { kind: "faulty", retryAfterMs };

@@ -1,7 +1,7 @@
 import type { Setback } from "../xml/read-reply";
 
 // A large collection can take BoardGameGeek a quarter of an hour to build. A dead line won't mend by waiting.
-const MOST_TRIES: Record<Setback, number> = {
+const MAX_ATTEMPTS: Record<Setback, number> = {
 	building: 40,
 	throttled: 20,
 	faulty: 6,
@@ -16,9 +16,13 @@ const LONGEST_ASKED_WAIT_MS = 600_000;
 export function planRetry(
 	setback: Setback,
 	count: number,
-	{ gapMs, askedMs = 0 }: { gapMs: number; askedMs?: number },
+	{
+		gapMs,
+		askedMs = 0,
+		maxAttempts = MAX_ATTEMPTS[setback],
+	}: { gapMs: number; askedMs?: number; maxAttempts?: number },
 ): number | null {
-	if (count >= MOST_TRIES[setback]) return null;
+	if (count >= maxAttempts) return null;
 	const doubled =
 		Math.max(gapMs, SHORTEST_WAIT_MS) * 2 ** Math.min(count - 1, 4);
 	return Math.max(

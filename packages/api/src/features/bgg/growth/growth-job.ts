@@ -9,3 +9,6 @@ export const GROWTH_QUEUE: GrowthJob["queue"] = {
 	retryLimit: 0,
 	deleteAfterSeconds: 3_600,
 };
+
+/** Lower than an import's limit: a failed lookup is queued again, and a user is waiting for a search. */
+export const GROWTH_MAX_ATTEMPTS = 2;

@@ -1,3 +1,4 @@
+import { Op } from "sequelize";
 import type { CatalogEntry } from "../../catalog/catalog-entry";
 import { searchTerms } from "../../catalog/search/search-terms";
 import { askBgg, type Asker } from "../client/ask-bgg";
@@ -5,7 +6,7 @@ import { IDS_PER_CALL, lookUpGames } from "../look-up-games";
 import { saveMentionedGames } from "../save-mentioned-games";
 import { BOARD_GAME_TYPES } from "../xml/read-things";
 
-const MOST_HITS = 100;
+const MAX_HITS = 100;
 
 /** BoardGameGeek lists hits by the alphabet, and there can be thousands. */
 function likeliestHits(hits: CatalogEntry[], text: string): CatalogEntry[] {
@@ -18,7 +19,7 @@ function likeliestHits(hits: CatalogEntry[], text: string): CatalogEntry[] {
 				Number(a.hit.isExpansion) - Number(b.hit.isExpansion) ||
 				a.key.length - b.key.length,
 		)
-		.slice(0, MOST_HITS)
+		.slice(0, MAX_HITS)
 		.map(({ hit }) => hit);
 }
 
@@ -30,14 +31,12 @@ export async function searchBgg(asker: Asker, text: string): Promise<void> {
 	});
 	const hits = likeliestHits(found, text);
 	await saveMentionedGames(asker, hits);
-	const unseen = await asker.context.db.query<{ id: number }>(
-		`SELECT id FROM unnest($ids::integer[]) WITH ORDINALITY AS hit (id, position)
-		WHERE NOT EXISTS (SELECT FROM bgg_lookups WHERE external_id = id AND looked_up_at IS NOT NULL)
-		ORDER BY position LIMIT ${IDS_PER_CALL}`,
-		{ ids: hits.map((hit) => hit.externalId) },
+	const hitIds = hits.flatMap((hit) => hit.externalId ?? []);
+	const lookups = await asker.context.db.models.BggLookup.findAll({
+		where: { externalId: hitIds, lookedUpAt: { [Op.ne]: null } },
+	});
+	const newIds = hitIds.filter(
+		(id) => !lookups.some((lookup) => lookup.externalId === id),
 	);
-	await lookUpGames(
-		asker,
-		unseen.map((hit) => hit.id),
-	);
+	await lookUpGames(asker, newIds.slice(0, IDS_PER_CALL));
 }

@@ -4,54 +4,84 @@ import { enqueue } from "../../../jobs/define-job";
 import type { SearchResult } from "../../catalog/search/search-games";
 import { searchTerms } from "../../catalog/search/search-terms";
 import { isConnectedToBgg } from "../client/ask-bgg";
-import { GROWTH_QUEUE, type GrowthJob } from "./growth-job";
-import { searchBgg } from "./search-bgg";
 import {
-	addWaitingSearch,
-	nextWaitingSearch,
-	rememberSearch,
-} from "./waiting-searches";
+	GROWTH_MAX_ATTEMPTS,
+	GROWTH_QUEUE,
+	type GrowthJob,
+} from "./growth-job";
+import { searchBgg } from "./search-bgg";
 
 const ENOUGH_HITS = 5;
-const TYPING_PAUSE_MS = 700;
+const DEBOUNCE_MS = 700;
+/** After this long, the user has stopped waiting for a search's outcome. */
+const MAX_WAIT_MS = 120_000;
+const RESULT_TTL_MS = 7 * 24 * 3_600_000;
 
+/** Runs the oldest waiting search. `sweepJob` deletes its outcome once that expires. */
 export const searchJob: GrowthJob = {
 	name: "bgg-search",
 	queue: GROWTH_QUEUE,
 	async run(context, _data, { signal }) {
-		const search = await nextWaitingSearch(context.db);
+		const { BggSearch, BggWaitingSearch } = context.db.models;
+		const search = await BggWaitingSearch.findOne({ order: ["askedAt"] });
 		if (!search) return;
 		await enqueue(context, searchJob, {});
-		if (search.waitedMs < TYPING_PAUSE_MS) {
-			// The next run sees whether the person has typed on.
-			return sleep(TYPING_PAUSE_MS - search.waitedMs, undefined, { signal });
-		}
+		const { profileId, text, words, askedAt } = search;
+		const waitedMs = Date.now() - askedAt.getTime();
+		// The next run sees whether the user has continued typing.
+		if (waitedMs < DEBOUNCE_MS)
+			return sleep(DEBOUNCE_MS - waitedMs, undefined, { signal });
+
 		try {
-			await searchBgg({ context, signal }, search.text);
-			await rememberSearch(context.db, search, "7 days");
+			if (waitedMs > MAX_WAIT_MS || (await BggSearch.findByPk(words))) return;
+			await searchBgg(
+				{ context, signal, maxAttempts: GROWTH_MAX_ATTEMPTS },
+				text,
+			);
+			const expiresAt = new Date(Date.now() + RESULT_TTL_MS);
+			await BggSearch.upsert({ words, failed: false, expiresAt });
 		} catch (error) {
 			signal.throwIfAborted();
-			await rememberSearch(context.db, search, "2 minutes");
+			const expiresAt = new Date(Date.now() + MAX_WAIT_MS);
+			await BggSearch.upsert({ words, failed: true, expiresAt });
 			throw error;
+		} finally {
+			await BggWaitingSearch.destroy({ where: { profileId, words } });
 		}
 	},
 };
 
-/** Passes a search with few hits on to BoardGameGeek, in the background. Resolves to whether more may come. */
-export async function widenSearch(
+/** Forwards a search with few hits to BoardGameGeek, in the background. It replaces the profile's earlier waiting search. */
+export async function requestBggSearch(
 	context: Context,
 	profileId: string,
 	text: string,
 	{ games, corrected }: SearchResult,
-): Promise<boolean> {
-	const { words, key } = searchTerms(text);
+): Promise<{ moreComing: boolean; bggFailed?: true }> {
+	const terms = searchTerms(text);
 	// In bytes, because two Chinese characters are a whole name and two Latin letters are not.
-	const isSpecific = Buffer.byteLength(key) >= 3;
+	const isSpecific = Buffer.byteLength(terms.key) >= 3;
 	const hasEnough = games.length >= ENOUGH_HITS && !corrected;
-	if (!isConnectedToBgg(context) || !isSpecific || hasEnough) return false;
+	if (!isConnectedToBgg(context) || !isSpecific || hasEnough)
+		return { moreComing: false };
 
-	const search = { text: text.trim(), words: words.join(" ") };
-	const isWaiting = await addWaitingSearch(context.db, profileId, search);
-	if (isWaiting) await enqueue(context, searchJob, {});
-	return isWaiting;
+	const { BggSearch, BggWaitingSearch } = context.db.models;
+	const words = terms.words.join(" ");
+	const outcome = await BggSearch.findByPk(words);
+	if (outcome?.failed) {
+		// A failure is reported once, so that repeating the search retries it.
+		await outcome.destroy();
+		return { moreComing: false, bggFailed: true };
+	}
+	if (outcome) return { moreComing: false };
+
+	if (!(await BggWaitingSearch.count({ where: { profileId, words } })))
+		await BggWaitingSearch.upsert({
+			profileId,
+			text: text.trim(),
+			words,
+			askedAt: new Date(),
+		});
+	await enqueue(context, searchJob, {});
+	return { moreComing: true };
 }

@@ -1,7 +1,8 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
-import { GAME_COLUMNS } from "../../games/game-columns";
+import { findWinningGameId } from "../../games/barcode-repository";
+import { readGames } from "../../games/repository";
 
 /** A voter gets their own choice, and others the majority's. */
 export async function findBarcode(
@@ -9,14 +10,12 @@ export async function findBarcode(
 	viewerId: string,
 	code: string,
 ): Promise<Game> {
-	const [game] = await db.query<Game>(
-		`SELECT ${GAME_COLUMNS} FROM games g
-		WHERE g.id = coalesce(
-			(SELECT game_id FROM barcode_votes WHERE code = $code AND profile_id = $viewerId),
-			(SELECT id FROM games WHERE barcodes <> '{}' AND barcodes @> ARRAY[$code::text])
-		)`,
-		{ viewerId, code },
-	);
+	const ownVote = await db.models.BarcodeVote.findOne({
+		where: { code, profileId: viewerId },
+		transaction: db.transaction,
+	});
+	const gameId = ownVote?.gameId ?? (await findWinningGameId(db, code));
+	const [game] = gameId ? await readGames(db, viewerId, [gameId]) : [];
 	if (!game) throw notFound("Barcode");
 	return game;
 }

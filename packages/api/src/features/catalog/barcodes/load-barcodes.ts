@@ -1,6 +1,9 @@
 import { barcode } from "@lidlift/core/scan/schemas";
 import type { Database } from "@lidlift/db/database";
-import { countVotes } from "./count-votes";
+import {
+	recountVotes,
+	saveOperatorVotes,
+} from "../../games/barcode-repository";
 
 interface BarcodeRow {
 	barcode: string;
@@ -21,19 +24,8 @@ export function loadBarcodes(
 		if (code && !links.has(code)) links.set(code, row.externalId);
 	}
 	return database.inTransaction(async (db) => {
-		const votes = await db.query<{ code: string }>(
-			`INSERT INTO barcode_votes (code, game_id)
-			SELECT link.code, g.id
-			FROM unnest($codes::text[], $externalIds::int[]) link (code, external_id)
-			JOIN games g ON g.external_id = link.external_id AND NOT g.is_manual
-			ON CONFLICT (code) WHERE profile_id IS NULL DO UPDATE SET game_id = excluded.game_id
-			RETURNING code`,
-			{ codes: [...links.keys()], externalIds: [...links.values()] },
-		);
-		await countVotes(
-			db,
-			votes.map((vote) => vote.code),
-		);
-		return votes.length;
+		const codes = await saveOperatorVotes(db, links);
+		await recountVotes(db, codes);
+		return codes.length;
 	});
 }

@@ -8,6 +8,7 @@ import { invalid } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import { decodeText } from "../../../decode-text";
 import { loadBarcodes } from "../barcodes/load-barcodes";
+import { analyzeCatalog } from "../catalog-repository";
 import {
 	cellReader,
 	findColumns,
@@ -66,7 +67,6 @@ export async function loadCatalogFile(
 		if (!hasBarcodes || games?.ignoredIds) return { games };
 		return { games, barcodes: await loadBarcodeRows(db, rows, columns) };
 	});
-	// Until autovacuum comes by, searches would be planned for the catalog's old size.
-	await database.query("VACUUM ANALYZE games, game_names, game_words");
+	await analyzeCatalog(database);
 	return report;
 }

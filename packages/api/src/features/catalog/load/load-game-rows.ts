@@ -2,9 +2,9 @@ import type { CsvRow } from "@lidlift/core/csv/read-table";
 import { nameKey } from "@lidlift/core/names";
 import type { Database } from "@lidlift/db/database";
 import type { CatalogEntry } from "../catalog-entry";
+import { holdsOtherIds } from "../catalog-repository";
 import { saveCatalogGames } from "../save-catalog-games";
 import { cellReader, type CatalogColumns } from "./catalog-columns";
-import { holdsOtherIds } from "./holds-other-ids";
 import { readCatalogRow } from "./read-catalog-row";
 
 export interface GameReport {

@@ -1,12 +1,13 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
-import { correctTypos, findNearNames } from "./correct-typos";
-import { SEARCH_LIMIT, searchCatalog } from "./search-catalog";
 import {
 	findSimilarManualGames,
+	SEARCH_LIMIT,
+	searchCatalog,
 	searchManualGames,
-} from "./search-manual-games";
+} from "./search-repository";
 import { removeStopWords, searchTerms, type SearchTerms } from "./search-terms";
+import { correctTypos, findNearNames } from "./spelling-repository";
 
 const OWN_GAMES_ON_TOP = 5;
 const FEW_HITS = 10;

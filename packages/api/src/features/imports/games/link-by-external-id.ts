@@ -1,8 +1,7 @@
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
-import { enqueue } from "../../../jobs/define-job";
 import { isConnectedToBgg } from "../../bgg/client/ask-bgg";
-import { detailsJob, markWanted } from "../../bgg/growth/details-job";
+import { requestLookups } from "../../bgg/growth/details-job";
 import { applyOnce } from "../../edits/apply-once";
 import { linkGame } from "../../games/service";
 import type { Attempt } from "../jobs/attempt";
@@ -20,14 +19,13 @@ export async function requestUnmatchedLookups({
 	summary,
 }: Attempt): Promise<void> {
 	if (!isConnectedToBgg(context)) return;
-	const hasQueuedLookups = await markWanted(
-		context.db,
-		`SELECT DISTINCT external_id FROM imported_games JOIN games ON games.id = game_id
+	const games = await context.db.query<{ externalId: number }>(
+		`SELECT external_id AS "externalId" FROM imported_games JOIN games ON games.id = game_id
 		WHERE job_id = $jobId AND reason IS NOT NULL AND external_id IS NOT NULL`,
 		{ jobId },
 	);
-	if (!hasQueuedLookups) return;
-	await enqueue(context, detailsJob, {});
+	const externalIds = games.map((game) => game.externalId);
+	if (!(await requestLookups(context, externalIds))) return;
 	summary.remark(
 		"Unmatched games that have a BoardGameGeek number are looked up there, and linked by themselves once found.",
 	);

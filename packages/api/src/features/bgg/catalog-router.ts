@@ -1,12 +1,13 @@
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
-import { wantDetails } from "../bgg/growth/details-job";
-import { widenSearch } from "../bgg/growth/search-job";
+import { readRelatedGames } from "../catalog/catalog-repository";
+import { searchGames } from "../catalog/search/search-games";
+import { findByExternalId } from "../catalog/search/search-repository";
 import { requireVisibleGame } from "../games/visible-games";
-import { findByExternalId } from "./find-by-external-id";
-import { readRelatedGames } from "./read-related-games";
-import { searchGames } from "./search/search-games";
+import { wantDetails } from "./growth/details-job";
+import { requestBggSearch } from "./growth/search-job";
 
+/** Each route reads the catalog, and then requests what it lacks from BoardGameGeek. */
 export const catalogRouter: Endpoint[] = [
 	handle(
 		catalogRoutes.searchGames,
@@ -15,9 +16,9 @@ export const catalogRouter: Endpoint[] = [
 				const games = await findByExternalId(db, viewer.id, externalId);
 				return { games, moreComing: false };
 			}
-			const found = await searchGames(db, viewer.id, q);
-			const moreComing = await widenSearch(context, viewer.id, q, found);
-			return { games: found.games, moreComing };
+			const result = await searchGames(db, viewer.id, q);
+			const bggStatus = await requestBggSearch(context, viewer.id, q, result);
+			return { games: result.games, ...bggStatus };
 		},
 	),
 	handle(catalogRoutes.getGame, async ({ context, db, viewer, params }) => {

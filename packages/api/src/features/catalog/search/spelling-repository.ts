@@ -1,12 +1,12 @@
 import type { Database } from "@lidlift/db/database";
-import type { SearchPattern } from "./search-catalog";
+import type { SearchPattern } from "./search-repository";
 import type { SearchTerms } from "./search-terms";
 import { oneSlipAway } from "./slips";
 
-const MOST_WORDS = 12;
-const MOST_CORRECTED = 3;
-const MOST_SPELLINGS = 20;
-const MOST_KEYS = 24;
+const MAX_WORDS = 12;
+const MAX_CORRECTED = 3;
+const MAX_SPELLINGS = 20;
+const MAX_KEYS = 24;
 
 /** Some word in the catalog begins with `guess`. */
 const IS_KNOWN =
@@ -17,14 +17,14 @@ function canCorrect(text: string): boolean {
 }
 
 /** Trigrams find what is two or more slips away, but cost more, so they come second. */
-async function spellingsOf(db: Database, word: string): Promise<string[]> {
+async function findSpellings(db: Database, word: string): Promise<string[]> {
 	// Too many words begin with what is left when a short one loses a letter.
 	const guesses = oneSlipAway(word).filter(
 		(guess) => guess.length >= Math.min(word.length, 4),
 	);
 	const rows = await db.query<{ guess: string }>(
 		`WITH near AS (
-			SELECT guess FROM unnest($guesses::text[]) AS guess WHERE ${IS_KNOWN} LIMIT ${MOST_SPELLINGS}
+			SELECT guess FROM unnest($guesses::text[]) AS guess WHERE ${IS_KNOWN} LIMIT ${MAX_SPELLINGS}
 		)
 		SELECT guess FROM near
 		UNION ALL (
@@ -50,7 +50,7 @@ async function findSuspects(
 	);
 	const suspects =
 		unknown.length === 0 && orAny ? words : unknown.map((row) => row.guess);
-	return suspects.filter(canCorrect).slice(0, MOST_CORRECTED);
+	return suspects.filter(canCorrect).slice(0, MAX_CORRECTED);
 }
 
 /** The keys of whole names that are one slip away. This also catches a slip in "of", or on the space bar. */
@@ -72,11 +72,11 @@ export async function correctTypos(
 	db: Database,
 	typed: SearchTerms,
 ): Promise<SearchPattern> {
-	const words = typed.words.slice(0, MOST_WORDS);
+	const words = typed.words.slice(0, MAX_WORDS);
 	const nearNames = await findNearNames(db, typed.key);
 	const corrections = new Map<string, string[]>();
 	for (const suspect of await findSuspects(db, words, nearNames.length === 0)) {
-		corrections.set(suspect, await spellingsOf(db, suspect));
+		corrections.set(suspect, await findSpellings(db, suspect));
 	}
 	const spellings = words.map((word) => corrections.get(word) ?? [word]);
 	if (nearNames.length > 0) return { spellings, keys: nearNames };
@@ -84,7 +84,7 @@ export async function correctTypos(
 		(starts, ways) =>
 			starts
 				.flatMap((start) => ways.map((way) => start + way))
-				.slice(0, MOST_KEYS),
+				.slice(0, MAX_KEYS),
 		[""],
 	);
 	return { spellings, keys };

@@ -1,5 +1,7 @@
+import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { GameRow } from "@lidlift/db/models/game";
+import { GAME_COLUMNS } from "../games/game-columns";
 import type { CatalogEntry } from "./catalog-entry";
 import { searchTerms } from "./search/search-terms";
 
@@ -77,4 +79,53 @@ export async function linkBaseGames(
 			baseIds: links.map((link) => link.baseExternalId),
 		},
 	);
+}
+
+/** A hit has hundreds of promo cards, so its best-known expansions come first. */
+export async function readRelatedGames(
+	db: Database,
+	viewerId: string,
+	gameId: string,
+): Promise<{ baseGames: Game[]; expansions: Game[] }> {
+	const [baseGames, expansions] = await Promise.all([
+		db.query<Game>(
+			`SELECT ${GAME_COLUMNS} FROM game_expansions link JOIN games g ON g.id = link.base_id
+			WHERE link.expansion_id = $gameId AND NOT g.is_manual ORDER BY link.position`,
+			{ viewerId, gameId },
+		),
+		db.query<Game>(
+			`SELECT ${GAME_COLUMNS} FROM game_expansions link JOIN games g ON g.id = link.expansion_id
+			WHERE link.base_id = $gameId AND NOT g.is_manual ORDER BY g.popularity DESC, g.year, g.name`,
+			{ viewerId, gameId },
+		),
+	]);
+	return { baseGames, expansions };
+}
+
+/** A column headed just "ID" is often a file's own numbering. Believing it would rename our games. */
+export async function holdsOtherIds(
+	db: Database,
+	entries: CatalogEntry[],
+): Promise<boolean> {
+	const known = await db.query<{ agrees: boolean }>(
+		`SELECT EXISTS (SELECT FROM game_names WHERE game_id = g.id AND name_key = given.key) AS agrees
+		FROM unnest($ids::integer[], $keys::text[]) AS given (id, key)
+		JOIN games g ON g.external_id = given.id AND NOT g.is_manual`,
+		{
+			ids: entries.map((entry) => entry.externalId),
+			keys: entries.map((entry) => searchTerms(entry.name).key),
+		},
+	);
+	const agreeing = known.filter((game) => game.agrees).length;
+	const countsRows = entries.every(
+		(entry, index) => entry.externalId === index + 1,
+	);
+	return (
+		(countsRows && agreeing === 0) || known.length - agreeing > agreeing + 1
+	);
+}
+
+/** Until autovacuum runs, searches would be planned for the catalog's size before a load. */
+export async function analyzeCatalog(db: Database): Promise<void> {
+	await db.query("VACUUM ANALYZE games, game_names, game_words");
 }
