@@ -8,6 +8,7 @@ const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
 
 /** The files that the API locates relative to `import.meta.url`, by output name. */
 const RUNTIME_FILES = {
+	"process-entry": "packages/api/src/threads/process-entry.js",
 	"thread-entry": "packages/api/src/threads/run-task.ts",
 	games: "packages/api/src/features/catalog/starter/games.csv",
 	expansions: "packages/api/src/features/catalog/starter/expansions.csv",

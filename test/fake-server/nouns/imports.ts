@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { readTable } from "@lidlift/core/csv/read-table";
 import { addTrackedItem } from "@lidlift/core/household/tracked-items";
 import { ApiError, notFound } from "@lidlift/core/http/api-error";
 import type { SourceItem } from "@lidlift/core/imports/batch";
 import type { ImportJob } from "@lidlift/core/imports/job-schemas";
 import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
 import { importRoutes } from "@lidlift/core/imports/routes";
-import { rateHeader } from "@lidlift/core/imports/sheet/headings";
-import { readSheet } from "@lidlift/core/imports/sheet/read-sheet";
+import { readWholeSheet } from "@lidlift/core/imports/sheet/read-sheet.test-helper";
 import { nameKey } from "@lidlift/core/names";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { handle, type Call, type Caller } from "../handle";
@@ -49,10 +47,7 @@ function createPreview(
 ) {
 	const upload = getUploads(caller.world).get(uploadId);
 	if (!upload) throw notFound("File");
-	const { batch, sheet } = readSheet(
-		readTable(upload.text, rateHeader),
-		choices,
-	);
+	const { batch, sheet } = readWholeSheet(upload.text, choices);
 	const games = [
 		...new Set(batch.items?.map((item) => findCatalogGame(caller, item))),
 	];

@@ -1,4 +1,4 @@
-import { tmpdir } from "node:os";
+import { basename } from "node:path";
 import express, {
 	type Request,
 	type RequestHandler,
@@ -9,6 +9,7 @@ import { ApiError, invalid } from "@lidlift/core/http/api-error";
 import type { Route } from "@lidlift/core/http/define-route";
 import { tooLarge } from "@lidlift/core/http/too-large";
 import { limits } from "@lidlift/core/limits";
+import { createTempFile } from "../temp-files";
 
 /** A temporary file, which is deleted once the request is answered. */
 export type UploadedFile = Pick<
@@ -25,6 +26,17 @@ interface ParserError {
 const MAX_TEXT_FIELDS = 20;
 
 const jsonParser = express.json({ limit: limits.jsonBytes });
+
+// multer's own files are world-readable, and it keeps the mode of one that exists.
+const tempFileStorage = multer.diskStorage({
+	filename(_request, _file, callback) {
+		try {
+			callback(null, basename(createTempFile()));
+		} catch (error) {
+			callback(error as Error, "");
+		}
+	},
+});
 
 /** Resolves to the error that `parser` passes to `next`, if any. */
 function runParser(
@@ -64,7 +76,7 @@ async function readMultipartBody(
 	if (Number(request.get("Content-Length")) > maxBytes + limits.jsonBytes)
 		throw tooLarge(label, maxBytes);
 	const multipartParser = multer({
-		dest: tmpdir(),
+		storage: tempFileStorage,
 		defParamCharset: "utf8",
 		limits: {
 			fileSize: maxBytes,

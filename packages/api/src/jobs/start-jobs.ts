@@ -4,9 +4,11 @@ import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
 import { rulesJobs } from "../features/rules/rules-jobs";
+import { startTempFileSweeps } from "../temp-files";
 
 export async function startJobs(context: Context): Promise<void> {
 	const { boss, log } = context;
+	await startTempFileSweeps(context);
 	boss.on("error", (error) => log.warn({ err: error }, "job queue fault"));
 	await boss.start();
 	for (const job of [

@@ -1,4 +1,5 @@
 import { ApiError } from "@lidlift/core/http/api-error";
+import type { Context } from "../context";
 
 /** Dynamic imports, so that a worker thread loads only the module of its own pool. */
 const taskModules = {
@@ -10,9 +11,21 @@ const taskModules = {
 };
 
 export type TaskModuleName = keyof typeof taskModules;
-export type TaskModule<Name extends TaskModuleName> = Awaited<
+type TaskModule<Name extends TaskModuleName> = Awaited<
 	ReturnType<(typeof taskModules)[Name]>
 >;
+
+type Input<Task> = Task extends (input: infer I) => unknown ? I : never;
+type Output<Task> = Task extends (input: never) => infer O ? Awaited<O> : never;
+
+export type TaskRunner<ModuleName extends TaskModuleName> = <
+	Name extends keyof TaskModule<ModuleName>,
+>(
+	context: Context,
+	taskName: Name,
+	input: Input<TaskModule<ModuleName>[Name]>,
+	signal?: AbortSignal,
+) => Promise<Output<TaskModule<ModuleName>[Name]>>;
 
 export interface TaskRequest {
 	moduleName: TaskModuleName;
@@ -23,7 +36,15 @@ export interface TaskRequest {
 export interface TaskResult {
 	value?: unknown;
 	/** Structured cloning drops the class and fields of a thrown error, so an ApiError is returned as its arguments. */
-	refusal?: ConstructorParameters<typeof ApiError>;
+	apiError?: ConstructorParameters<typeof ApiError>;
+	/** Any other error of a task in an isolated process. */
+	error?: Error;
+}
+
+export function unwrapResult({ value, apiError, error }: TaskResult): unknown {
+	if (apiError) throw new ApiError(...apiError);
+	if (error) throw error;
+	return value;
 }
 
 export default async function runTask({
@@ -36,6 +57,6 @@ export default async function runTask({
 		return { value: await task(input) };
 	} catch (error) {
 		if (!(error instanceof ApiError)) throw error;
-		return { refusal: [error.status, error.code, error.message] };
+		return { apiError: [error.status, error.code, error.message] };
 	}
 }

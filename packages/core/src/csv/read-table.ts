@@ -1,19 +1,18 @@
 import Papa from "papaparse";
 import { invalid } from "../http/api-error";
+import { filterLazily } from "../iterables";
 import { limits } from "../limits";
 import { formatCount } from "../words";
+import { PackedRows, type CsvRow } from "./packed-rows";
 import { tidyCsv, tooManyRows } from "./tidy-csv";
 
-export interface CsvRow {
-	/** As a spreadsheet numbers it, from 1. */
-	number: number;
-	/** Untrimmed. A short row has fewer than the header. */
-	cells: string[];
-}
+export type { CsvRow };
 
 export interface CsvTable {
-	/** Every row that holds something, titles and header included. */
-	rows: CsvRow[];
+	/** Every row that holds something, titles and header included. Each iteration creates new objects. */
+	rows: Iterable<CsvRow>;
+	/** The first of `rows`, among which the header is sought. */
+	openingRows: CsvRow[];
 	header: CsvRow | undefined;
 }
 
@@ -35,7 +34,8 @@ function countFilled(cells: string[]): number {
 function guessSeparator(text: string, rateHeader: RateHeader): string {
 	const opening = text.trimStart().slice(0, OPENING_CHARACTERS);
 	const trials = SEPARATORS.map((separator) => {
-		const rows = Papa.parse<string[]>(tidyCsv(opening, separator), {
+		const [segment = ""] = tidyCsv(opening, separator);
+		const rows = Papa.parse<string[]>(segment, {
 			delimiter: separator,
 			newline: "\n",
 			skipEmptyLines: "greedy",
@@ -56,14 +56,12 @@ function guessSeparator(text: string, rateHeader: RateHeader): string {
 		: Papa.UNIT_SEP;
 }
 
-function readRows(text: string, separator: string): CsvRow[] {
-	const rows: CsvRow[] = [];
+function readRows(text: string, separator: string): PackedRows {
+	const rows = new PackedRows();
 	let number = 0;
-	Papa.parse<string[]>(tidyCsv(text, separator), {
+	const config: Papa.ParseConfig<string[]> = {
 		delimiter: separator,
 		newline: "\n",
-		// Fast mode splits the whole text before the first row can be counted.
-		fastMode: false,
 		step: ({ data: cells, errors }) => {
 			number += 1;
 			if (errors.length > 0)
@@ -78,17 +76,25 @@ function readRows(text: string, separator: string): CsvRow[] {
 			if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
 			if (rows.length > limits.importRows + 1) throw tooManyRows();
 		},
-	});
+	};
+	for (const segment of tidyCsv(text, separator)) Papa.parse(segment, config);
 	return rows;
+}
+
+function getOpeningRows(rows: Iterable<CsvRow>): CsvRow[] {
+	const openingRows: CsvRow[] = [];
+	for (const row of rows) {
+		if (openingRows.length === OPENING_ROWS) break;
+		openingRows.push(row);
+	}
+	return openingRows;
 }
 
 function findHeader(
 	rows: CsvRow[],
 	rateHeader: RateHeader,
 ): CsvRow | undefined {
-	const rated = rows
-		.slice(0, OPENING_ROWS)
-		.map((row) => ({ row, rating: rateHeader(row.cells) }));
+	const rated = rows.map((row) => ({ row, rating: rateHeader(row.cells) }));
 	const top = Math.max(...rated.map(({ rating }) => rating));
 	const best = rated.filter(({ rating }) => rating > 0 && rating === top);
 	// A title such as "Games" reads like a heading too, but stands alone in its row.
@@ -100,10 +106,24 @@ export function readTable(text: string, rateHeader: RateHeader): CsvTable {
 	const [line = "", named] = SEPARATOR_LINE.exec(text) ?? [];
 	const body = text.slice(line.length);
 	const rows = readRows(body, named ?? guessSeparator(body, rateHeader));
-	return { rows, header: findHeader(rows, rateHeader) };
+	const openingRows = getOpeningRows(rows);
+	return { rows, openingRows, header: findHeader(openingRows, rateHeader) };
 }
 
 /** The rows under the header, which is named by its row number; with 0, all of them. */
-export function rowsBelow({ rows }: CsvTable, headerRow: number): CsvRow[] {
-	return rows.filter((row) => row.number > headerRow);
+export function iterateRowsBelow(
+	{ rows }: CsvTable,
+	headerRow: number,
+): Iterable<CsvRow> {
+	return filterLazily(rows, (row) => row.number > headerRow);
+}
+
+export function rowsBelow(table: CsvTable, headerRow: number): CsvRow[] {
+	return [...iterateRowsBelow(table, headerRow)];
+}
+
+/** The cells of the row numbered `headerRow`, or none. */
+export function getHeadings({ rows }: CsvTable, headerRow: number): string[] {
+	const [row] = filterLazily(rows, ({ number }) => number >= headerRow);
+	return row?.number === headerRow ? row.cells : [];
 }

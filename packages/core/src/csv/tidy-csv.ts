@@ -3,7 +3,8 @@ import { limits } from "../limits";
 import { formatCount } from "../words";
 
 // A spreadsheet may write all of its million rows, though most are empty.
-const MOST_LINES = 2 * limits.importRows;
+const MAX_LINE_COUNT = 2 * limits.importRows;
+const MIN_SEGMENT_LENGTH = 64 * 1024;
 
 export function tooManyRows(): ApiError {
 	return new ApiError(
@@ -16,24 +17,29 @@ export function tooManyRows(): ApiError {
 /**
  * Rewrites what spreadsheets read and papaparse does not: mixed line ends, a space
  * before a quoted cell, and a cell that only starts with a quoted word.
+ * Yields segments of whole rows, so that a large `text` is never copied at once.
  */
-export function tidyCsv(text: string, separator: string): string {
+export function* tidyCsv(text: string, separator: string): Generator<string> {
 	const quotedCellOrLineEnd = new RegExp(
-		`(?<=^|[${separator}\\r\\n]) *("[^"]*(?:""[^"]*)*")([^${separator}\\r\\n]*)|\\r\\n?`,
+		`(?<=^|[${separator}\\r\\n]) *("[^"]*(?:""[^"]*)*")([^${separator}\\r\\n]*)|\\r\\n?|\\n`,
 		"g",
 	);
-	let tidy = "";
-	let copied = 0;
-	let lines = 0;
+	let segment = "";
+	let copiedLength = 0;
+	let lineCount = 0;
 	for (const match of text.matchAll(quotedCellOrLineEnd)) {
 		const [found, quoted, rest = ""] = match;
-		if (!quoted && ++lines > MOST_LINES) throw tooManyRows();
-		const mended = quoted ? mendCell(quoted, rest, separator) : "\n";
-		if (mended === found) continue;
-		tidy += text.slice(copied, match.index) + mended;
-		copied = match.index + found.length;
+		segment += text.slice(copiedLength, match.index);
+		copiedLength = match.index + found.length;
+		if (quoted) segment += mendCell(quoted, rest, separator);
+		else if (++lineCount > MAX_LINE_COUNT) throw tooManyRows();
+		else if (segment.length < MIN_SEGMENT_LENGTH) segment += "\n";
+		else {
+			yield segment;
+			segment = "";
+		}
 	}
-	return tidy + text.slice(copied);
+	yield segment + text.slice(copiedLength);
 }
 
 function mendCell(quoted: string, rest: string, separator: string): string {

@@ -39,18 +39,38 @@ export async function* exportJson(
 	yield "\n]}\n";
 }
 
-/** Undefined unless the JSON is our own export. */
-export function readExportedJson(json: unknown): ExportedData | undefined {
-	const version = envelope.safeParse(json).data?.version;
-	if (version === undefined) return undefined;
+function refuseLaterVersion(json: unknown): void {
+	const version = envelope.safeParse(json).data?.version ?? FORMAT_VERSION;
 	if (version > FORMAT_VERSION)
 		throw invalid(
 			"This export was made by a newer Lidlift than this server runs",
 		);
-	const { data, error } = exportedData.safeParse(json);
-	if (error)
-		throw invalid(
-			`This Lidlift export is damaged at ${error.issues[0]?.path.join(".")}`,
-		);
-	return data;
+}
+
+function parseAtPath<T>(
+	schema: z.ZodType<T>,
+	json: unknown,
+	path: PropertyKey[],
+): T {
+	const { data, error } = schema.safeParse(json);
+	if (!error) return data;
+	const issuePath = [...path, ...(error.issues[0]?.path ?? [])];
+	throw invalid(`This Lidlift export is damaged at ${issuePath.join(".")}`);
+}
+
+/** Undefined unless the JSON is our own export. */
+export function readExportedJson(json: unknown): ExportedData | undefined {
+	if (!envelope.safeParse(json).success) return undefined;
+	refuseLaterVersion(json);
+	return parseAtPath(exportedData, json, []);
+}
+
+/** For a streaming reader: validates `plays[index]` of a `document` that is still incomplete. */
+export function readExportedPlay(
+	document: unknown,
+	play: unknown,
+	index: number,
+): ExportedPlay {
+	if (index === 0) refuseLaterVersion(document);
+	return parseAtPath(exportedData.shape.plays.element, play, ["plays", index]);
 }

@@ -1,17 +1,14 @@
 import { parseDecimal } from "../csv/number-cells";
 import type { CsvTable } from "../csv/read-table";
+import type { ImportBatch } from "../imports/batch";
 import { PLAIN_SCORE, playRule } from "../plays/schemas";
 import { shelfStatus } from "../shelf/schemas";
 import { splitList } from "./cells";
-import type {
-	ExportedData,
-	ExportedGame,
-	ExportedPlay,
-	NamedGame,
-} from "./format";
+import type { ExportedGame, ExportedPlay, NamedGame } from "./format";
 import { gameHeadings, type GameHeading } from "./games-csv";
 import { playHeadings, type PlayHeading } from "./plays-csv";
 import { readRows, type RowReader } from "./row-reader";
+import { toSourceItem, toSourcePlay } from "./to-import-batch";
 
 type PlayRow = RowReader<PlayHeading>;
 type ScoreSheet = Map<string, number | null>;
@@ -116,22 +113,35 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 	};
 }
 
-function groupByPlay(rows: readonly PlayRow[]): [PlayRow, ...PlayRow[]][] {
-	const plays = new Map<string | PlayRow, [PlayRow, ...PlayRow[]]>();
+/** Sorting the sheet may have separated a play's rows, so a first pass counts them. */
+function* readPlays(rows: Iterable<PlayRow>): Generator<ImportBatch> {
+	const rowCounts = new Map<string | null, number>();
 	for (const row of rows) {
-		const key = row.readText("Lidlift play id") ?? row;
-		const earlier = plays.get(key);
-		if (earlier) earlier.push(row);
-		else plays.set(key, [row]);
+		const id = row.readText("Lidlift play id");
+		rowCounts.set(id, (rowCounts.get(id) ?? 0) + 1);
 	}
-	return [...plays.values()];
+	const pendingGroups = new Map<string, [PlayRow, ...PlayRow[]]>();
+	for (const row of rows) {
+		const id = row.readText("Lidlift play id");
+		if (id === null) {
+			yield { plays: [toSourcePlay(readPlay([row]))] };
+			continue;
+		}
+		pendingGroups.get(id)?.push(row);
+		const group = pendingGroups.get(id) ?? [row];
+		pendingGroups.set(id, group);
+		if (group.length !== rowCounts.get(id)) continue;
+		pendingGroups.delete(id);
+		yield { plays: [toSourcePlay(readPlay(group))] };
+	}
 }
 
 /** Undefined unless the table is our games.csv or plays.csv. */
-export function readExportedCsv(table: CsvTable): ExportedData | undefined {
+export function readExportedCsv(
+	table: CsvTable,
+): Iterable<ImportBatch> | undefined {
 	const playRows = readRows(table, playHeadings, "Lidlift play id");
-	if (playRows)
-		return { games: [], plays: groupByPlay(playRows).map(readPlay) };
+	if (playRows) return readPlays(playRows);
 	const gameRows = readRows(table, gameHeadings, "Lidlift game id");
-	return gameRows && { games: gameRows.map(readGame), plays: [] };
+	return gameRows && [{ items: [...gameRows].map(readGame).map(toSourceItem) }];
 }

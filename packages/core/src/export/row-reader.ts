@@ -1,7 +1,11 @@
 import { parseDate } from "../csv/date-cells";
 import { parseDecimal, parseWhole } from "../csv/number-cells";
 import { parseTimestamp } from "../csv/parse-timestamp";
-import { rowsBelow, type CsvRow, type CsvTable } from "../csv/read-table";
+import {
+	iterateRowsBelow,
+	type CsvRow,
+	type CsvTable,
+} from "../csv/read-table";
 import { parseFlag } from "../csv/word-cells";
 import type { Day } from "../days";
 import { invalid } from "../http/api-error";
@@ -97,7 +101,7 @@ export function readRows<Heading extends string>(
 	table: CsvTable,
 	headings: readonly Heading[],
 	requiredHeading: Heading,
-): RowReader<Heading>[] | undefined {
+): Iterable<RowReader<Heading>> | undefined {
 	const headerKeys = table.header?.cells.map(nameKey) ?? [];
 	if (!table.header || !headerKeys.includes(nameKey(requiredHeading)))
 		return undefined;
@@ -105,10 +109,14 @@ export function readRows<Heading extends string>(
 	const columnIndexes = new Map(
 		headings.map((heading) => [heading, headerKeys.indexOf(nameKey(heading))]),
 	);
-	const rows = rowsBelow(table, table.header.number);
+	const rows = iterateRowsBelow(table, table.header.number);
 	const { order } = surveyDates(
 		rows,
 		headerKeys.map((key) => (key === "date" ? "date" : null)),
 	);
-	return rows.map((row) => new RowReader(row, columnIndexes, order));
+	return {
+		*[Symbol.iterator]() {
+			for (const row of rows) yield new RowReader(row, columnIndexes, order);
+		},
+	};
 }

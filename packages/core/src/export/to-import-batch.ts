@@ -12,7 +12,7 @@ import type {
 	ExportedPlayer,
 } from "./format";
 
-function toItem({
+export function toSourceItem({
 	shelf,
 	status,
 	tags,
@@ -44,7 +44,7 @@ function toSeat(
 	};
 }
 
-function toPlay({
+export function toSourcePlay({
 	id,
 	roundOf,
 	players,
@@ -60,5 +60,5 @@ function toPlay({
 }
 
 export function toImportBatch({ games, plays }: ExportedData): ImportBatch {
-	return { items: games.map(toItem), plays: plays.map(toPlay) };
+	return { items: games.map(toSourceItem), plays: plays.map(toSourcePlay) };
 }

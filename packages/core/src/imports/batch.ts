@@ -69,7 +69,10 @@ export interface Skip {
 	reason: string;
 }
 
-/** What every reader produces. Values may be as rough as the source's: `prepareBatch` brings them within our limits. */
+/**
+ * Every reader produces a sequence of these, with all its items in one batch and its plays in any number.
+ * Values may be as rough as the source's: the server brings them within our limits.
+ */
 export interface ImportBatch {
 	items?: SourceItem[];
 	plays?: SourcePlay[];

@@ -2,7 +2,10 @@ import { tooLarge } from "../http/too-large";
 import { limits } from "../limits";
 
 export const FILE_LIMITS = {
-	text: { label: "An import file", maxBytes: limits.importBytes },
+	text: {
+		label: "An import file other than lidlift.zip",
+		maxBytes: limits.importBytes,
+	},
 	archive: { label: "A Lidlift archive", maxBytes: limits.archiveBytes },
 };
 

@@ -13,7 +13,6 @@ export class AttemptMemory {
 	/** For each game, the first row that was matched to it. */
 	readonly gameClaims = new Map<string, Claim>();
 	readonly listedGameIds = new Set<string>();
-	readonly playKeys = new Set<string>();
 	/** Plays of the account that a play of the source already stands for. */
 	readonly claimedPlayIds = new Set<string>();
 }

@@ -1,27 +1,10 @@
-import { randomUUID } from "node:crypto";
-import { rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
-import type { Context } from "../../context";
 import type { Job } from "../../jobs/define-job";
+import { withTempFile } from "../../temp-files";
 import type { RulebookText } from "./pdf/pdf-tasks";
-import { readPdfText } from "./pdf/pdf-thread";
+import { runPdfTask } from "./pdf/pdf-thread";
 import { readRulebookFile } from "./rulebook-file";
-
-async function readStoredPdf(
-	context: Context,
-	id: string,
-): Promise<RulebookText> {
-	const path = join(tmpdir(), `lidlift-rulebook-${randomUUID()}`);
-	try {
-		await writeFile(path, readRulebookFile(context.db, id), { mode: 0o600 });
-		return await readPdfText(context, path);
-	} finally {
-		await rm(path, { force: true });
-	}
-}
 
 async function markReady(
 	db: Database,
@@ -69,7 +52,10 @@ export const processRulebook: Job<{ id: string }> = {
 	queue: { retryLimit: 3, retryDelay: 1, deadLetter: abandonRulebook.name },
 	async run(context, { id }) {
 		try {
-			const text = await readStoredPdf(context, id);
+			const text = await withTempFile(
+				readRulebookFile(context.db, id),
+				(path) => runPdfTask(context, "readText", path),
+			);
 			await context.db.inTransaction((db) => markReady(db, id, text));
 		} catch (error) {
 			if (!(error instanceof ApiError)) throw error;

@@ -1,4 +1,8 @@
-import { rowsBelow, type CsvTable } from "../../csv/read-table";
+import {
+	getHeadings,
+	iterateRowsBelow,
+	type CsvTable,
+} from "../../csv/read-table";
 import { saysNothing } from "../../csv/word-cells";
 import { holdsValues } from "./headings";
 
@@ -16,10 +20,10 @@ const MOST_VALUES = 200;
 const MOST_TITLE_ROWS = 10;
 
 /** Where no heading is known, the first full row is the header unless it holds numbers or links. */
-export function guessHeaderRow({ rows, header }: CsvTable): number {
+export function guessHeaderRow({ openingRows, header }: CsvTable): number {
 	const isFull = (cells: string[]) =>
 		cells.filter((cell) => cell.trim()).length > 1;
-	const opening = rows.slice(0, MOST_TITLE_ROWS);
+	const opening = openingRows.slice(0, MOST_TITLE_ROWS);
 	const full = opening.filter(({ cells }) => isFull(cells));
 	// A lone "Games" above a wide table is its title.
 	if (header && (isFull(header.cells) || full.length <= opening.length / 2))
@@ -33,10 +37,9 @@ function createColumn(heading = ""): Column {
 }
 
 export function getColumns(table: CsvTable, headerRow: number): Column[] {
-	const headings =
-		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const headings = getHeadings(table, headerRow);
 	const columns = headings.slice(0, MOST_COLUMNS).map(createColumn);
-	for (const { cells } of rowsBelow(table, headerRow)) {
+	for (const { cells } of iterateRowsBelow(table, headerRow)) {
 		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
 			const column = (columns[index] ??= createColumn());
 			const value = cells[index]?.trim() ?? "";

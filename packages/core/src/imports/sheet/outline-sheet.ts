@@ -47,7 +47,7 @@ export function outlineSheet(
 				.slice(0, EXAMPLES)
 				.map((value) => excerpt(value)),
 		})),
-		openingRows: table.rows
+		openingRows: table.openingRows
 			.slice(0, OPENING_ROWS)
 			.map((row) => ({ number: row.number, text: excerpt(quoteRow(row), 60) })),
 		problem: findProblem(findings, isEmpty),

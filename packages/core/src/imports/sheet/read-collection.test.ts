@@ -1,10 +1,7 @@
 import { describe, expect, it } from "vitest";
-import { readTable } from "../../csv/read-table";
-import { rateHeader } from "./headings";
-import { readSheet } from "./read-sheet";
+import { readWholeSheet } from "./read-sheet.test-helper";
 
-const readCsv = (text: string, choices = {}) =>
-	readSheet(readTable(text, rateHeader), choices);
+const readCsv = (text: string, choices = {}) => readWholeSheet(text, choices);
 const readItems = (text: string, choices = {}) =>
 	readCsv(text, choices).batch.items;
 

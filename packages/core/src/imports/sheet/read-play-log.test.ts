@@ -1,11 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { readTable } from "../../csv/read-table";
-import { rateHeader } from "./headings";
-import { readSheet } from "./read-sheet";
+import { readWholeSheet } from "./read-sheet.test-helper";
 
 const IMPORTER = { displayName: "Ana Silva", handle: "meeple" };
 const readCsv = (text: string, choices = {}) =>
-	readSheet(readTable(text, rateHeader), choices, IMPORTER);
+	readWholeSheet(text, choices, IMPORTER);
 const readPlays = (text: string, choices = {}) =>
 	readCsv(text, choices).batch.plays;
 

@@ -1,16 +1,14 @@
 import { parseWhole } from "../../csv/number-cells";
 import { normalizeScoreCell } from "../../csv/score-cells";
-import { tooManyRows } from "../../csv/tidy-csv";
 import { parseFlag } from "../../csv/word-cells";
-import { limits } from "../../limits";
-import type { Skip, SourcePlay } from "../batch";
+import type { ImportBatch, SourcePlay } from "../batch";
 import type { Field } from "../mapping-schemas";
 import type { PlayRows } from "./group-play-rows";
 import { readWinners, settleResult } from "./read-result";
 import { seatNamed, takeSeat } from "./read-row-seats";
 import type { RowReader } from "./row-reader";
 
-const MOST_REPEATS = 1_000;
+const MAX_QUANTITY = 1_000;
 
 function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 	const [{ row }] = rows;
@@ -73,37 +71,23 @@ function readPlay(reader: RowReader, rows: PlayRows): SourcePlay {
 	};
 }
 
-export function readPlayRows(
-	reader: RowReader,
-	groups: PlayRows[],
-): { plays: SourcePlay[]; skipped: Skip[] } {
-	const plays: SourcePlay[] = [];
-	const skipped: Skip[] = [];
-	for (const rows of groups) {
-		const play = readPlay(reader, rows);
-		const quantity = reader.value(rows[0].row, "quantity", parseWhole) ?? 1;
-		if (quantity < 1 || quantity > MOST_REPEATS) {
-			const reason =
-				quantity < 1 ? "Its quantity is 0" : "Its quantity is over 1,000";
-			skipped.push({ name: play.game.name, reason });
-			continue;
-		}
-		plays.push(play);
-		for (let repeat = 1; repeat < quantity; repeat++) {
-			const seats = play.seats.map(({ who, name, team }) => ({
-				who,
-				name,
-				team,
-			}));
-			plays.push({
-				...play,
-				seats,
-				notes: null,
-				durationMin: null,
-				nobodyWon: false,
-			});
-		}
-		if (plays.length > limits.importRows) throw tooManyRows();
+/** The play of one group of rows, with a copy without results for each further unit of its quantity. */
+export function readPlayRows(reader: RowReader, rows: PlayRows): ImportBatch {
+	const play = readPlay(reader, rows);
+	const quantity = reader.value(rows[0].row, "quantity", parseWhole) ?? 1;
+	if (quantity < 1 || quantity > MAX_QUANTITY) {
+		const reason =
+			quantity < 1 ? "Its quantity is 0" : "Its quantity is over 1,000";
+		return { skipped: [{ name: play.game.name, reason }] };
 	}
-	return { plays, skipped };
+	const plays = [play];
+	while (plays.length < quantity)
+		plays.push({
+			...play,
+			seats: play.seats.map(({ who, name, team }) => ({ who, name, team })),
+			notes: null,
+			durationMin: null,
+			nobodyWon: false,
+		});
+	return { plays };
 }

@@ -1,5 +1,6 @@
 import { type CsvRow, type CsvTable } from "../../csv/read-table";
-import type { ImportBatch, SourceItem } from "../batch";
+import { filterLazily } from "../../iterables";
+import type { ImportBatch, Skip, SourceItem } from "../batch";
 import {
 	GAME_FIELDS,
 	PLAY_FIELDS,
@@ -9,7 +10,7 @@ import {
 } from "../mapping-schemas";
 import type { SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
-import { groupPlayRows } from "./group-play-rows";
+import { groupPlayRows, type PlayRows } from "./group-play-rows";
 import { guessColumns, guessKind } from "./guess-columns";
 import { outlineSheet } from "./outline-sheet";
 import { readGameRow } from "./read-game-row";
@@ -20,6 +21,9 @@ import { surveyDates } from "./survey-dates";
 import { guessMe, listPlayers, type Importer } from "./survey-players";
 
 const MAX_STARS = 5;
+const NO_NAME = "No game name";
+const STAR_SCALE_REMARK =
+	'Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".';
 
 function isPossiblyStarScale(items: SourceItem[]): boolean {
 	const ratings = items.flatMap((item) => item.rating || []);
@@ -46,15 +50,45 @@ function chooseFields(
 	};
 }
 
+function hasName(reader: RowReader, row: CsvRow): boolean {
+	return reader.text(row, "name") !== "";
+}
+
+function readCollection(
+	reader: RowReader,
+	rows: Iterable<CsvRow>,
+): ImportBatch {
+	const items: SourceItem[] = [];
+	const skipped: Skip[] = [];
+	for (const row of rows) {
+		if (hasName(reader, row)) items.push(readGameRow(reader, row));
+		else skipped.push(createRowSkip(row, NO_NAME));
+	}
+	const isStarScale = reader.has("rating") && isPossiblyStarScale(items);
+	return { items, skipped, remarks: isStarScale ? [STAR_SCALE_REMARK] : [] };
+}
+
+function* readPlayLog(
+	reader: RowReader,
+	groups: Iterable<PlayRows>,
+): Generator<ImportBatch> {
+	for (const group of groups) {
+		const [{ row }] = group;
+		yield hasName(reader, row)
+			? readPlayRows(reader, group)
+			: { skipped: [createRowSkip(row, NO_NAME)] };
+	}
+}
+
 /** Reads `table` as a collection or a play log. Mapping options that `choices` omits are guessed. */
 export function readSheet(
 	table: CsvTable,
 	choices: MappingChoices,
 	importer?: Importer,
-): { batch: ImportBatch; sheet: SheetOutline } {
+): { batches: Iterable<ImportBatch>; sheet: SheetOutline } {
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
 	const columns = getColumns(table, headerRow);
-	const { rows, skipped, remarks } = selectDataRows(table, headerRow);
+	const { rows, rowCount, skipped, remarks } = selectDataRows(table, headerRow);
 	const fields = chooseFields(columns, choices);
 	const { ambiguousDate, order } = surveyDates(rows, fields.columns);
 	const mapping: Mapping = {
@@ -66,26 +100,17 @@ export function readSheet(
 	};
 
 	const reader = new RowReader(mapping, columns);
-	function isNamed(row: CsvRow): boolean {
-		if (reader.text(row, "name")) return true;
-		skipped.push(createRowSkip(row, "No game name"));
-		return false;
-	}
+	const [firstNamedRow] = filterLazily(rows, (row) => hasName(reader, row));
+	const isEmpty = !firstNamedRow;
 
-	let batch: ImportBatch = {};
+	let groups: Iterable<PlayRows> = [];
 	let playerNames: string[] = [];
-	if (reader.has("name") && mapping.kind === "games") {
-		const items = rows.filter(isNamed).map((row) => readGameRow(reader, row));
-		if (reader.has("rating") && isPossiblyStarScale(items))
-			remarks.push(
-				'Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".',
-			);
-		batch = { items };
-	} else if (reader.has("name")) {
-		const groups = groupPlayRows(reader, rows).filter(([{ row }]) =>
-			isNamed(row),
+	if (!isEmpty && mapping.kind === "plays") {
+		groups = groupPlayRows(reader, rows, rowCount);
+		playerNames = listPlayers(
+			reader,
+			filterLazily(groups, ([{ row }]) => hasName(reader, row)),
 		);
-		playerNames = listPlayers(reader, groups);
 		if (importer && choices.me === undefined)
 			mapping.me = guessMe(playerNames, importer);
 		if (
@@ -96,17 +121,17 @@ export function readSheet(
 			remarks.push(
 				"None of the players is marked as you, so these plays don't count towards your wins and best scores.",
 			);
-		batch = readPlayRows(reader, groups);
 	}
 
-	const isEmpty =
-		!batch.items?.length && !batch.plays?.length && !batch.skipped?.length;
+	function* readBatches(): Generator<ImportBatch> {
+		if (mapping.kind === "games") yield readCollection(reader, rows);
+		else yield* readPlayLog(reader, groups);
+		// The reader knows its unreadable cells only after the last row.
+		yield { skipped, remarks: [...remarks, ...reader.remarks()] };
+	}
+
 	return {
-		batch: {
-			...batch,
-			skipped: skipped.concat(batch.skipped ?? []),
-			remarks: isEmpty ? [] : [...remarks, ...reader.remarks()],
-		},
+		batches: isEmpty ? [] : readBatches(),
 		sheet: outlineSheet(
 			table,
 			columns,

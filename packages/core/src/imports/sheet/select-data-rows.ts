@@ -1,4 +1,10 @@
-import { rowsBelow, type CsvRow, type CsvTable } from "../../csv/read-table";
+import {
+	getHeadings,
+	iterateRowsBelow,
+	type CsvRow,
+	type CsvTable,
+} from "../../csv/read-table";
+import { filterLazily } from "../../iterables";
 import { plural } from "../../words";
 import type { Skip } from "../batch";
 import { excerpt } from "../excerpt";
@@ -8,7 +14,8 @@ const TOTAL_LABEL =
 	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*)?$/i;
 
 interface DataRows {
-	rows: CsvRow[];
+	rows: Iterable<CsvRow>;
+	rowCount: number;
 	skipped: Skip[];
 	remarks: string[];
 }
@@ -18,7 +25,11 @@ export function createRowSkip(row: CsvRow, reason: string): Skip {
 }
 
 function describeTitleRows(table: CsvTable, headerRow: number): string[] {
-	const titleRows = table.rows.filter((row) => row.number < headerRow);
+	const titleRows: CsvRow[] = [];
+	for (const row of table.rows) {
+		if (row.number >= headerRow) break;
+		titleRows.push(row);
+	}
 	if (titleRows.length === 0) return [];
 	const text = excerpt(titleRows.map(quoteRow).join(" / "), 80);
 	return [
@@ -26,37 +37,46 @@ function describeTitleRows(table: CsvTable, headerRow: number): string[] {
 	];
 }
 
-function describeOverlongRows(rows: CsvRow[], columnCount: number): string[] {
-	const overlongRows = rows.filter(({ cells }) =>
-		cells.slice(columnCount).join("").trim(),
-	);
-	const [firstRow] = overlongRows;
-	if (columnCount === 0 || !firstRow) return [];
+function describeOverlongRows(rowNumbers: number[]): string[] {
+	if (rowNumbers.length === 0) return [];
 	return [
-		`${plural(overlongRows.length, "row has", "rows have")} more cells than the header, starting with row ${firstRow.number}. A name with a comma in it needs quotation marks.`,
+		`${plural(rowNumbers.length, "row has", "rows have")} more cells than the header, starting with row ${rowNumbers[0]}. A name with a comma in it needs quotation marks.`,
 	];
+}
+
+function isTotal({ cells }: CsvRow): boolean {
+	return TOTAL_LABEL.test(cells.find((cell) => cell.trim())?.trim() ?? "");
 }
 
 /** The rows below `headerRow`, without repeated headers (from concatenated sheets) and a trailing total. */
 export function selectDataRows(table: CsvTable, headerRow: number): DataRows {
-	const headings =
-		table.rows.find(({ number }) => number === headerRow)?.cells ?? [];
+	const headings = getHeadings(table, headerRow);
 	const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
 		headings.length > 1 &&
 		headings.every((heading, index) => heading === cells[index]);
-	const rows = rowsBelow(table, headerRow).filter(
+	const isOverlong = ({ cells }: CsvRow): boolean =>
+		headings.length > 0 && cells.slice(headings.length).join("").trim() !== "";
+	const rows = filterLazily(
+		iterateRowsBelow(table, headerRow),
 		(row) => !isRepeatedHeader(row),
 	);
-	const lastRowLabel = rows.at(-1)?.cells.find((cell) => cell.trim()) ?? "";
-	const totalRows = TOTAL_LABEL.test(lastRowLabel.trim())
-		? rows.splice(-1)
-		: [];
+
+	let rowCount = 0;
+	let lastRow: CsvRow | undefined;
+	const overlongRowNumbers: number[] = [];
+	for (const row of rows) {
+		rowCount += 1;
+		lastRow = row;
+		if (isOverlong(row) && !isTotal(row)) overlongRowNumbers.push(row.number);
+	}
+	const totalRow = lastRow && isTotal(lastRow) ? lastRow : undefined;
 	return {
-		rows,
-		skipped: totalRows.map((row) => createRowSkip(row, "A total, not a game")),
+		rows: filterLazily(rows, (row) => row.number !== totalRow?.number),
+		rowCount: totalRow ? rowCount - 1 : rowCount,
+		skipped: totalRow ? [createRowSkip(totalRow, "A total, not a game")] : [],
 		remarks: [
 			...describeTitleRows(table, headerRow),
-			...describeOverlongRows(rows, headings.length),
+			...describeOverlongRows(overlongRowNumbers),
 		],
 	};
 }

@@ -12,7 +12,7 @@ interface DateSurvey {
 }
 
 export function surveyDates(
-	rows: CsvRow[],
+	rows: Iterable<CsvRow>,
 	fields: Mapping["columns"],
 ): DateSurvey {
 	const index = fields.findIndex(
@@ -20,9 +20,9 @@ export function surveyDates(
 	);
 	const observedOrders = new Set<Mapping["dateOrder"]>();
 	let ambiguousDate: DateSurvey["ambiguousDate"] = null;
-	for (const text of new Set(
-		rows.map(({ cells }) => cells[index]?.trim() ?? ""),
-	)) {
+	const texts = new Set<string>();
+	for (const { cells } of rows) texts.add(cells[index]?.trim() ?? "");
+	for (const text of texts) {
 		const readings = parseDate(text);
 		if (!readings) continue;
 		const firstNumber = NUMERIC_DATE.exec(text)?.[1];

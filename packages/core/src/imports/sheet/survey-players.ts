@@ -11,7 +11,10 @@ const MOST_NAMES = 200;
 const WORDS_FOR_ME = ["me", "myself", "i", "ich", "moi", "yo", "io", "ik"];
 
 /** Everyone whom the log names, the most frequent first. */
-export function listPlayers(reader: RowReader, groups: PlayRows[]): string[] {
+export function listPlayers(
+	reader: RowReader,
+	groups: Iterable<PlayRows>,
+): string[] {
 	const players = new Map<string, { name: string; count: number }>();
 	for (const rows of groups) {
 		const seats = rows.flatMap((row) => row.seats);

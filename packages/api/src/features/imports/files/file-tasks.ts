@@ -1,118 +1,112 @@
-import { serialize } from "node:v8";
-import { constants, deflateSync } from "node:zlib";
-import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
+import { open, type FileHandle } from "node:fs/promises";
+import { pick, uniqBy } from "es-toolkit";
+import { tooManyRows } from "@lidlift/core/csv/tidy-csv";
+import { gameFacts } from "@lidlift/core/games/schemas";
+import type {
+	ImportPreview,
+	PreviewGame,
+	PreviewPlay,
+} from "@lidlift/core/imports/preview-schemas";
+import { limits } from "@lidlift/core/limits";
 import type { CleanItem } from "../prepare/clean-item";
-import {
-	prepareBatch,
-	ROW_KEY,
-	type CleanBatch,
-} from "../prepare/prepare-batch";
-import type { SummaryParts } from "../summary";
-import { inChunks } from "../turn";
+import type { CleanPlay } from "../prepare/clean-play";
+import { BatchPreparer, ROW_KEY } from "../prepare/prepare-batch";
+import { Summary, type SummaryParts } from "../summary";
 import { readSourceFile, type SourceFile } from "./read-source-file";
+import { SectionWriter, type SpoolSection } from "./spool";
 
 const PREVIEW_ROWS = 5;
 
-type FilePreview = Omit<ImportPreview, "uploadId" | "name">;
-
-/** Serialized and compressed in chunks, so that the main thread deserializes and holds one chunk's objects at a time. */
-export interface Packed {
-	total: number;
-	chunks: Uint8Array[];
-}
-
-export interface PackedFile {
-	items: Packed;
-	rowKeys: Packed;
-	plays: Packed;
-	photos: { key: string; name: string; gameName: string }[];
-	summary: SummaryParts;
+export interface PhotoReference {
+	/** The source key of the photo's play. */
+	key: string;
+	/** The photo's path in the archive. */
+	name: string;
+	gameName: string;
 }
 
 export interface ParsedFile {
-	preview: FilePreview;
-	packed: PackedFile;
+	preview: Omit<ImportPreview, "uploadId" | "name">;
+	sections: Record<"items" | "rowKeys" | "plays" | "photos", SpoolSection>;
+	summary: SummaryParts;
 }
 
-/** Keeps the first row of each game. `prepareBatch` sorts owned copies first. */
-function removeDuplicateCopies(items: CleanItem[]): CleanItem[] {
-	const itemsByGame = new Map<string, CleanItem>();
-	for (const item of items)
-		if (!itemsByGame.has(item.game.identity))
-			itemsByGame.set(item.game.identity, item);
-	return [...itemsByGame.values()];
+function toPreviewGame({ game, status, rating }: CleanItem): PreviewGame {
+	return { ...pick(game, gameFacts.keyof().options), status, rating };
 }
 
-function previewBatch({
-	items: rows,
-	plays,
-	summary,
-}: CleanBatch): Omit<FilePreview, "source" | "sheet"> {
-	const items = removeDuplicateCopies(rows);
+function toPreviewPlay({ game, playedOn, seats }: CleanPlay): PreviewPlay {
 	return {
-		counts: {
-			owned: items.filter((item) => item.status === "owned").length,
-			wishlist: items.filter((item) => item.status === "wishlist").length,
-			ratings: items.filter((item) => item.rating).length,
-			plays: plays.length,
+		name: game.name,
+		playedOn,
+		seats: seats.map((seat) => pick(seat, ["guestName", "total", "isWinner"])),
+	};
+}
+
+async function parseIntoSpool(
+	file: SourceFile,
+	spool: FileHandle,
+): Promise<ParsedFile> {
+	const { source, sheet, batches } = await readSourceFile(file);
+	const summary = new Summary();
+	const preparer = new BatchPreparer(summary);
+	const items = new SectionWriter<CleanItem>(spool);
+	const rowKeys = new SectionWriter<string>(spool);
+	const plays = new SectionWriter<CleanPlay>(spool);
+	const photos = new SectionWriter<PhotoReference>(spool);
+	const allItems: CleanItem[] = [];
+	const firstPlays: CleanPlay[] = [];
+
+	for await (const sourceBatch of batches) {
+		const batch = preparer.prepareBatch(sourceBatch);
+		for (const item of batch.items) {
+			items.append(item);
+			allItems.push(item);
+		}
+		for (const play of batch.plays) {
+			const [key = ""] = play.keys;
+			plays.append(play);
+			if (key.startsWith(ROW_KEY)) rowKeys.append(key);
+			if (play.photo)
+				photos.append({ key, name: play.photo, gameName: play.game.name });
+			if (firstPlays.length < PREVIEW_ROWS) firstPlays.push(play);
+		}
+		if (allItems.length + plays.section.recordCount > limits.importRows)
+			throw tooManyRows();
+	}
+
+	// Owned copies come first, so a game counts as owned if any copy is.
+	const games = uniqBy(allItems, (item) => item.game.identity);
+	const summaryParts = summary.parts();
+	return {
+		preview: {
+			source,
+			sheet,
+			counts: {
+				owned: games.filter((item) => item.status === "owned").length,
+				wishlist: games.filter((item) => item.status === "wishlist").length,
+				ratings: games.filter((item) => item.rating).length,
+				plays: plays.section.recordCount,
+			},
+			games: games.slice(0, PREVIEW_ROWS).map(toPreviewGame),
+			plays: firstPlays.map(toPreviewPlay),
+			remarks: summaryParts.remarks,
 		},
-		games: items.slice(0, PREVIEW_ROWS).map(({ game, status, rating }) => {
-			const { name, year, minPlayers, maxPlayers, playMinutes, difficulty } =
-				game;
-			return {
-				name,
-				year,
-				minPlayers,
-				maxPlayers,
-				playMinutes,
-				difficulty,
-				status,
-				rating,
-			};
-		}),
-		plays: plays.slice(0, PREVIEW_ROWS).map(({ game, playedOn, seats }) => ({
-			name: game.name,
-			playedOn,
-			seats: seats.map(({ guestName, total, isWinner }) => ({
-				guestName,
-				total,
-				isWinner,
-			})),
-		})),
-		remarks: summary.remarks,
+		sections: {
+			items: items.finish(),
+			rowKeys: rowKeys.finish(),
+			plays: plays.finish(),
+			photos: photos.finish(),
+		},
+		summary: summaryParts,
 	};
 }
 
-function pack(things: unknown[]): Packed {
-	return {
-		total: things.length,
-		chunks: inChunks(things).map((chunk) =>
-			deflateSync(serialize(chunk), { level: constants.Z_BEST_SPEED }),
-		),
-	};
-}
-
-function packBatch({ items, plays, summary }: CleanBatch): PackedFile {
-	return {
-		items: pack(items),
-		rowKeys: pack(
-			plays.flatMap(({ keys }) =>
-				keys.filter((key) => key.startsWith(ROW_KEY)),
-			),
-		),
-		plays: pack(plays),
-		photos: plays.flatMap(({ keys: [key], photo, game }) =>
-			key && photo ? { key, name: photo, gameName: game.name } : [],
-		),
-		summary,
-	};
-}
-
-export async function parseFile(file: SourceFile): Promise<ParsedFile> {
-	const { source, batch, sheet } = await readSourceFile(file);
-	const cleanBatch = prepareBatch(batch);
-	return {
-		preview: { source, sheet, ...previewBatch(cleanBatch) },
-		packed: packBatch(cleanBatch),
-	};
+/** Writes the file's records to `spoolPath`, so that neither this process nor the server holds all of them. */
+export async function parseFile({
+	spoolPath,
+	...file
+}: SourceFile & { spoolPath: string }): Promise<ParsedFile> {
+	const spool = await open(spoolPath, "w");
+	return parseIntoSpool(file, spool).finally(() => spool.close());
 }

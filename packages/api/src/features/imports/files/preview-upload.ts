@@ -3,8 +3,11 @@ import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Context } from "../../../context";
 import type { UploadedFile } from "../../../http/read-body";
-import { runFileTask } from "./file-thread";
-import { cacheParsedFile, parseUpload } from "./parse-upload";
+import {
+	cacheParsedUpload,
+	parseLocalFile,
+	takeParsedUpload,
+} from "./parse-upload";
 import { requireUpload, storeUpload } from "./uploads";
 
 /** Stores `file` if it can be parsed, and returns its preview. */
@@ -14,18 +17,22 @@ export async function receiveUpload(
 	file: UploadedFile,
 	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
-	const parsedFile = await runFileTask(context, "parseFile", {
+	const parsed = await parseLocalFile(context, {
 		path: file.path,
 		choices,
 		importer,
 	});
-	const { preview } = parsedFile;
-	const { id, name } = await storeUpload(context.db, file, {
-		profileId: importer.id,
-		source: preview.source,
-	});
-	cacheParsedFile(context, id, { choices, parsedFile });
-	return { ...preview, uploadId: id, name };
+	try {
+		const { id, name } = await storeUpload(context.db, file, {
+			profileId: importer.id,
+			source: parsed.preview.source,
+		});
+		cacheParsedUpload(context, id, parsed);
+		return { ...parsed.preview, uploadId: id, name };
+	} catch (error) {
+		await parsed.spool.close();
+		throw error;
+	}
 }
 
 export async function previewUpload(
@@ -35,9 +42,10 @@ export async function previewUpload(
 	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
 	const { name } = await requireUpload(context.db, importer.id, uploadId);
-	const { preview } = await parseUpload(context, uploadId, {
+	const parsed = await takeParsedUpload(context, uploadId, {
 		choices,
 		importer,
 	});
-	return { ...preview, uploadId, name };
+	cacheParsedUpload(context, uploadId, parsed);
+	return { ...parsed.preview, uploadId, name };
 }

@@ -2,7 +2,7 @@ import { createReadStream } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { readTable } from "@lidlift/core/csv/read-table";
-import { tooManyRows } from "@lidlift/core/csv/tidy-csv";
+import { readExportedCsv } from "@lidlift/core/export/read-csv";
 import { invalid } from "@lidlift/core/http/api-error";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { refuseOversize } from "@lidlift/core/imports/file-size";
@@ -12,11 +12,9 @@ import type { SheetOutline } from "@lidlift/core/imports/preview-schemas";
 import { rateHeader } from "@lidlift/core/imports/sheet/headings";
 import { readSheet } from "@lidlift/core/imports/sheet/read-sheet";
 import type { Importer } from "@lidlift/core/imports/sheet/survey-players";
-import { limits } from "@lidlift/core/limits";
 import { decodeText } from "../../../decode-text";
 import { readBgStats } from "../bgstats/read-bgstats";
 import { readOwnArchive } from "../own/read-own-archive";
-import { readOwnCsv } from "../own/read-own-csv";
 import { readOwnJson } from "../own/read-own-json";
 
 export interface SourceFile {
@@ -28,24 +26,11 @@ export interface SourceFile {
 
 interface Reading {
 	source: ImportSource;
-	batch: ImportBatch;
+	batches: Iterable<ImportBatch> | AsyncIterable<ImportBatch>;
 	sheet: SheetOutline | null;
 }
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
-const SAVE_AS_CSV = "If it is a spreadsheet, save it as CSV first.";
-
-function recognised(
-	source: ImportSource,
-	batch: ImportBatch | undefined,
-): Reading | undefined {
-	if (
-		(batch?.items?.length ?? 0) + (batch?.plays?.length ?? 0) >
-		limits.importRows
-	)
-		throw tooManyRows();
-	return batch && { source, batch, sheet: null };
-}
 
 function parseJson(text: string): unknown {
 	try {
@@ -57,12 +42,11 @@ function parseJson(text: string): unknown {
 
 function readJson(text: string): Reading {
 	const json = parseJson(text);
-	const reading =
-		recognised("lidlift", readOwnJson(json)) ??
-		recognised("bgstats", readBgStats(json));
-	if (!reading)
-		throw invalid("This JSON file is not an export from BG Stats or Lidlift.");
-	return reading;
+	const ownBatch = readOwnJson(json);
+	if (ownBatch) return { source: "lidlift", batches: [ownBatch], sheet: null };
+	const batch = readBgStats(json);
+	if (batch) return { source: "bgstats", batches: [batch], sheet: null };
+	throw invalid("This JSON file is not an export from BG Stats or Lidlift.");
 }
 
 /** Tells a file's kind by what it holds, whatever its name. */
@@ -71,24 +55,19 @@ export async function readSourceFile({
 	choices,
 	importer,
 }: SourceFile): Promise<Reading> {
-	if (ZIP_SIGNATURE.equals(await buffer(createReadStream(path, { end: 3 })))) {
-		const reading = recognised("lidlift", await readOwnArchive(path));
-		if (!reading)
-			throw invalid(`This file is not a Lidlift archive. ${SAVE_AS_CSV}`);
-		return reading;
-	}
+	if (ZIP_SIGNATURE.equals(await buffer(createReadStream(path, { end: 3 }))))
+		return { source: "lidlift", batches: readOwnArchive(path), sheet: null };
 	refuseOversize((await stat(path)).size, "text");
 
 	const text = decodeText(await readFile(path));
 	if (!/\S/.test(text)) throw invalid("This file is empty.");
 	if (/^\s*(\{\s*["}]|\[\s*[{[\]"])/.test(text)) return readJson(text);
 	if (/^\s*(%PDF|<\?xml|<!doctype|<html)|\0\0/i.test(text.slice(0, 1_000)))
-		throw invalid(`This file is neither CSV nor JSON. ${SAVE_AS_CSV}`);
+		throw invalid(
+			"This file is neither CSV nor JSON. If it is a spreadsheet, save it as CSV first.",
+		);
 	const table = readTable(text, rateHeader);
-	return (
-		recognised("lidlift", readOwnCsv(table)) ?? {
-			source: "csv",
-			...readSheet(table, choices, importer),
-		}
-	);
+	const batches = readExportedCsv(table);
+	if (batches) return { source: "lidlift", batches, sheet: null };
+	return { source: "csv", ...readSheet(table, choices, importer) };
 }

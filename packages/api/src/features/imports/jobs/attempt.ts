@@ -8,7 +8,7 @@ import { lockProfile } from "../../profile/lock-profile";
 import type { ImportRun } from "../import-run";
 import { importItems } from "../items/import-items";
 import { importPlays } from "../plays/import-plays";
-import { prepareBatch } from "../prepare/prepare-batch";
+import { BatchPreparer } from "../prepare/prepare-batch";
 import type { Summary } from "../summary";
 import { AttemptMemory, inChunks, type Turn } from "../turn";
 
@@ -17,6 +17,7 @@ export class Attempt implements ImportRun {
 	readonly jobId: string;
 	readonly profileId: string;
 	private readonly memory = new AttemptMemory();
+	private readonly preparer = new BatchPreparer(this.memory.summary);
 	private readonly steps = new Map<ImportStep["name"], ImportStep>();
 
 	constructor(
@@ -78,8 +79,7 @@ export class Attempt implements ImportRun {
 	}
 
 	async save(batch: ImportBatch): Promise<void> {
-		const { items, plays, summary } = prepareBatch(batch);
-		this.summary.include(summary);
+		const { items, plays } = this.preparer.prepareBatch(batch);
 		for (const chunk of inChunks(items))
 			await this.takeTurn((turn) => importItems(turn, chunk));
 		for (const chunk of inChunks(plays))

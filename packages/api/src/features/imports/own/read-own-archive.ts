@@ -1,81 +1,81 @@
 import { posix } from "node:path";
-import { buffer, json } from "node:stream/consumers";
-import { openPromise, type Entry, type ZipFile } from "yauzl";
+import type { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { openPromise, type Entry } from "yauzl";
 import { exportFiles } from "@lidlift/core/export/format";
 import { ApiError, invalid } from "@lidlift/core/http/api-error";
+import { tooLarge } from "@lidlift/core/http/too-large";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { limits, MEGABYTE } from "@lidlift/core/limits";
-import { readOwnJson } from "./read-own-json";
+import { createNotArchiveError, streamOwnJson } from "./read-own-json";
 
-export interface ArchivePhotos {
-	/** Undefined for a photo that is missing, damaged or too large. */
-	load(name: string): Promise<Buffer | undefined>;
+export interface Archive {
+	/** Undefined for a missing entry. Throws for one that unpacks to more than `maxBytes`. */
+	openEntry(name: string, maxBytes: number): Promise<Readable | undefined>;
 	close(): void;
 }
 
-const MOST_ENTRIES = 200_000;
+// The zip's directory is held in memory. A member's whole storage holds about 20,000 photos.
+const MAX_ENTRY_COUNT = 100_000;
+const MAX_DIRECTORY_BYTES = 16 * MEGABYTE;
 
-/** Entries go by their last name, because unpacking and zipping again puts them all in a folder. */
-async function openArchive(
-	path: string,
-): Promise<{ zip: ZipFile; entries: Map<string, Entry> }> {
+/** Entries go by their base name, because unpacking and zipping again puts them all in a directory. */
+export async function openArchive(path: string): Promise<Archive> {
 	const zip = await openPromise(path, { autoClose: false });
+	const entries = new Map<string, Entry>();
+	let directoryBytes = 0;
 	try {
-		if (zip.entryCount > MOST_ENTRIES)
-			throw invalid("This zip holds too many files to be a Lidlift export");
-		const entries = new Map<string, Entry>();
-		for await (const entry of zip.eachEntry())
+		for await (const entry of zip.eachEntry()) {
+			directoryBytes +=
+				entry.fileNameLength + entry.extraFieldLength + entry.fileCommentLength;
+			if (
+				zip.entryCount > MAX_ENTRY_COUNT ||
+				directoryBytes > MAX_DIRECTORY_BYTES
+			)
+				throw invalid("This zip holds too many files to be a Lidlift export");
 			entries.set(posix.basename(entry.fileName), entry);
-		return { zip, entries };
+		}
 	} catch (error) {
 		zip.close();
 		throw error;
 	}
-}
-
-async function readData(path: string): Promise<unknown> {
-	const { zip, entries } = await openArchive(path);
-	try {
-		const entry = entries.get(exportFiles.json);
-		if (!entry) return undefined;
-		// yauzl holds an entry to its declared size, so this bounds what is unpacked.
-		if (entry.uncompressedSize > limits.importBytes) {
-			throw new ApiError(
-				413,
-				"too_large",
-				`${exportFiles.json} can be at most ${limits.importBytes / MEGABYTE} MB`,
-			);
-		}
-		return await json(await zip.openReadStreamPromise(entry));
-	} finally {
-		zip.close();
-	}
-}
-
-/** Undefined unless the zip is our own archive. */
-export async function readOwnArchive(
-	path: string,
-): Promise<ImportBatch | undefined> {
-	const data = await readData(path).catch((error: unknown) => {
-		throw error instanceof ApiError
-			? error
-			: invalid("This zip is damaged or cut short. Export it again.");
-	});
-	return readOwnJson(data);
-}
-
-export async function openArchivePhotos(path: string): Promise<ArchivePhotos> {
-	const { zip, entries } = await openArchive(path);
 	return {
-		async load(name) {
+		async openEntry(name, maxBytes) {
 			const entry = entries.get(posix.basename(name));
-			if (!entry || entry.uncompressedSize > limits.photoBytes)
-				return undefined;
-			return zip
-				.openReadStreamPromise(entry)
-				.then(buffer)
-				.catch(() => undefined);
+			if (!entry) return undefined;
+			// yauzl holds an entry to its declared size, so this bounds what is unpacked.
+			if (entry.uncompressedSize > maxBytes) throw tooLarge(name, maxBytes);
+			return zip.openReadStreamPromise(entry);
 		},
 		close: () => zip.close(),
 	};
+}
+
+export async function* readOwnArchive(
+	path: string,
+): AsyncGenerator<ImportBatch> {
+	let archive: Archive | undefined;
+	try {
+		archive = await openArchive(path);
+		const json = await archive.openEntry(exportFiles.json, limits.archiveBytes);
+		if (!json) throw createNotArchiveError();
+		yield* streamOwnJson(json);
+	} catch (error) {
+		throw error instanceof ApiError
+			? error
+			: invalid("This zip is damaged or cut short. Export it again.");
+	} finally {
+		archive?.close();
+	}
+}
+
+/** Undefined for a photo that is missing, damaged or too large. */
+export function readArchivePhoto(
+	archive: Archive,
+	name: string,
+): Promise<Buffer | undefined> {
+	return archive
+		.openEntry(name, limits.photoBytes)
+		.then((stream) => stream && buffer(stream))
+		.catch(() => undefined);
 }

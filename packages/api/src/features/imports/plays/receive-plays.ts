@@ -3,11 +3,7 @@ import type { Play } from "@lidlift/core/plays/schemas";
 import { deriveId } from "../derive-id";
 import { matchGames } from "../games/match-games";
 import type { CleanPlay } from "../prepare/clean-play";
-import {
-	ALREADY_IN_HISTORY,
-	DELETED_PLAY,
-	PLAY_LISTED_TWICE,
-} from "../skip-reasons";
+import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
 import type { Turn } from "../turn";
 import { lockPlays, type HeldPlay } from "./held-plays";
 import { readKeyedPlays, readOriginals } from "./play-keys";
@@ -26,7 +22,7 @@ export async function receivePlays(
 	turn: Turn,
 	plays: CleanPlay[],
 ): Promise<Arrival[]> {
-	const { viewer, summary, playKeys } = turn;
+	const { viewer, summary } = turn;
 	const allKeys = plays.flatMap(({ keys, roundOf }) =>
 		roundOf ? [...keys, roundOf] : keys,
 	);
@@ -38,13 +34,10 @@ export async function receivePlays(
 	);
 
 	const open = plays.flatMap((source) => {
-		const isRepeat = source.keys.some((key) => playKeys.has(key));
-		for (const key of source.keys) playKeys.add(key);
 		const [original] = source.keys.flatMap((key) => originals.get(key) ?? []);
 		const [filed] = source.keys.flatMap((key) => keyed.get(key) ?? []);
 		const held = filed && stored.get(filed.playId);
-		if (isRepeat) summary.skip(PLAY_LISTED_TWICE, source.game.name);
-		else if (original?.isGone || held?.deleted)
+		if (original?.isGone || held?.deleted)
 			summary.skip(DELETED_PLAY, source.game.name);
 		else if (original) summary.skip(ALREADY_IN_HISTORY, source.game.name);
 		else if (!filed?.made) return { source, held };

@@ -4,10 +4,15 @@ import type {
 	SourceItem,
 	SourcePlay,
 } from "@lidlift/core/imports/batch";
+import { limits } from "@lidlift/core/limits";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
-import { LISTED_TWICE, OFF_THE_SHELF } from "../skip-reasons";
-import { Summary, type SummaryParts } from "../summary";
+import {
+	LISTED_TWICE,
+	OFF_THE_SHELF,
+	PLAY_LISTED_TWICE,
+} from "../skip-reasons";
+import type { Summary } from "../summary";
 import { cleanGame, type CleanGame } from "./clean-game";
 import { cleanItem, type CleanItem } from "./clean-item";
 import { cleanPlay, type CleanPlay } from "./clean-play";
@@ -15,10 +20,9 @@ import { cleanPlay, type CleanPlay } from "./clean-play";
 /** Stands before the key of a play that has no id in its source. */
 export const ROW_KEY = "row:";
 
-export interface CleanBatch {
+interface CleanBatch {
 	items: CleanItem[];
 	plays: CleanPlay[];
-	summary: SummaryParts;
 }
 
 /** Owned copies come first, so that a game is owned if any copy is. */
@@ -57,49 +61,64 @@ function contentKey(
 		({ total }, index) =>
 			`${guestKey(rough.seats[index]?.name ?? "")} ${total}`,
 	);
-	return ROW_KEY + deriveId(game.nameKey, playedOn, players.sort());
+	// `join` creates a flat string. With `+`, each of a million keys would retain its parts.
+	return [ROW_KEY, deriveId(game.nameKey, playedOn, players.sort())].join("");
 }
 
-function preparePlays(plays: SourcePlay[], summary: Summary): CleanPlay[] {
-	const games = new Map<string, CleanGame | undefined>();
-	function gameOf(rough: SourceGame): CleanGame | undefined {
-		const text = JSON.stringify(rough);
-		const game = games.get(text) ?? cleanGame(rough, summary);
-		games.set(text, game);
-		return game;
+/** Brings the batches of one source within our limits, and notes in `summary` what that cost. */
+export class BatchPreparer {
+	private readonly games = new Map<string, CleanGame | undefined>();
+	private readonly keyCounts = new Map<string, number>();
+	/** Plays without a timestamp get consecutive milliseconds, which keep their order and all lie in the past. */
+	private nextLoggedAt = Date.now() - limits.importRows;
+
+	constructor(private readonly summary: Summary) {}
+
+	prepareBatch({
+		items,
+		plays = [],
+		skipped = [],
+		remarks = [],
+	}: ImportBatch): CleanBatch {
+		for (const { reason, name } of skipped) this.summary.skip(reason, name);
+		for (const sentence of remarks) this.summary.remark(sentence);
+		return {
+			items: items ? prepareItems(items, this.summary) : [],
+			plays: plays.flatMap((play) => this.preparePlay(play) ?? []),
+		};
 	}
 
-	const repeats = new Map<string, number>();
-	const start = Date.now() - plays.length;
-	return plays.flatMap((rough, index) => {
-		const play = cleanPlay(rough, gameOf, summary);
-		if (!play) return [];
-		play.loggedAt ??= new Date(start + index).toISOString();
+	private readonly prepareGame = (
+		source: SourceGame,
+	): CleanGame | undefined => {
+		const json = JSON.stringify(source);
+		const game = this.games.get(json) ?? cleanGame(source, this.summary);
+		this.games.set(json, game);
+		return game;
+	};
+
+	/** Returns how often `key` has occurred, this time included. */
+	private countKey(key: string): number {
+		const count = (this.keyCounts.get(key) ?? 0) + 1;
+		this.keyCounts.set(key, count);
+		return count;
+	}
+
+	private preparePlay(source: SourcePlay): CleanPlay | undefined {
+		const play = cleanPlay(source, this.prepareGame, this.summary);
+		if (!play) return undefined;
+		play.loggedAt ??= new Date(this.nextLoggedAt++).toISOString();
 		play.roundOf &&= storableKey(play.roundOf);
 		play.keys = [...new Set(play.keys.map(storableKey))];
 		if (play.keys.length === 0) {
 			// Two equal rows are two plays.
-			const key = contentKey(rough, play);
-			repeats.set(key, (repeats.get(key) ?? 0) + 1);
-			play.keys = [`${key}:${repeats.get(key)}`];
+			const key = contentKey(source, play);
+			play.keys = [`${key}:${this.countKey(key)}`];
+			return play;
 		}
-		return play;
-	});
-}
-
-/** Brings a reader's rough values within our limits, and notes what that cost. */
-export function prepareBatch({
-	items = [],
-	plays = [],
-	skipped = [],
-	remarks = [],
-}: ImportBatch): CleanBatch {
-	const summary = new Summary();
-	for (const { reason, name } of skipped) summary.skip(reason, name);
-	for (const sentence of remarks) summary.remark(sentence);
-	return {
-		items: prepareItems(items, summary),
-		plays: preparePlays(plays, summary),
-		summary: summary.parts(),
-	};
+		const counts = play.keys.map((key) => this.countKey(key));
+		if (counts.every((count) => count === 1)) return play;
+		this.summary.skip(PLAY_LISTED_TWICE, play.game.name);
+		return undefined;
+	}
 }

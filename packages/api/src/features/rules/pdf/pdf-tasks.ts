@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { getDocumentProxy } from "unpdf";
+import { MEGABYTE } from "@lidlift/core/limits";
 import { pagesOf } from "@lidlift/core/rules/pages-of";
 import type { GuidePart } from "@lidlift/core/rules/schemas";
 import { drawGuide } from "../guide/draw-guide";
@@ -18,6 +19,8 @@ export interface RulebookText {
 }
 
 const LEAST_SHARE_WITH_TEXT = 0.1;
+/** The server holds the result in memory. 600 dense pages give about half of this. */
+const MAX_TEXT_LENGTH = 16 * MEGABYTE;
 const CONTENTS_ENTRY = /(\. ?){5}[\s|]*\d+$/;
 
 // On a damaged file PDF.js also rejects promises that nobody awaits. That would end this thread under the next person's file.
@@ -63,5 +66,7 @@ export async function readText(path: string): Promise<RulebookText> {
 	const chunks = toChunks(sections);
 	if (pagesOf(chunks).length < pages.length * LEAST_SHARE_WITH_TEXT)
 		throw unreadable("scanned");
-	return { chunksJson: JSON.stringify(chunks), guide: drawGuide(sections) };
+	const chunksJson = JSON.stringify(chunks);
+	if (chunksJson.length > MAX_TEXT_LENGTH) throw unreadable("too_complex");
+	return { chunksJson, guide: drawGuide(sections) };
 }

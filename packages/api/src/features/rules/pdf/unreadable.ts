@@ -6,6 +6,8 @@ const MESSAGES = {
 		"This file is damaged, or isn't a PDF. Download the rulebook again and upload that.",
 	scanned:
 		"This PDF is scanned: its pages are pictures, with no text to read. The publisher's own PDF usually has text.",
+	too_complex:
+		"This PDF holds too much to read. Look for a smaller or print-friendly version.",
 };
 
 export function unreadable(reason: keyof typeof MESSAGES): ApiError {

@@ -1,0 +1,11 @@
+/** A view of `values` that is evaluated again by each iteration, and so holds no memory. */
+export function filterLazily<T>(
+	values: Iterable<T>,
+	predicate: (value: T) => boolean,
+): Iterable<T> {
+	return {
+		*[Symbol.iterator]() {
+			for (const value of values) if (predicate(value)) yield value;
+		},
+	};
+}
