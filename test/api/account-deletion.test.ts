@@ -111,12 +111,12 @@ test('keeps the participant and scores in a friend\'s play as "Former player"', 
 	]);
 });
 
-test("changes the month digest of a friend's play", async () => {
+test("changes the plays digest for a friend's play", async () => {
 	const { logger, tagged } = await createTaggedPlay();
 	const before = await logger.call(syncRoutes.getManifest, {});
 	await deleteAccount(tagged);
 	const after = await logger.call(syncRoutes.getManifest, {});
-	expect(after.months[0].digest).not.toBe(before.months[0].digest);
+	expect(after.sets.plays.digest).not.toBe(before.sets.plays.digest);
 });
 
 test("removes the account's own plays from a tagged friend's history", async () => {

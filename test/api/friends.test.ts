@@ -2,8 +2,7 @@ import { describe, expect, test } from "vitest";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { isSameGame } from "@lidlift/core/games/same-game";
-import { syncRoutes } from "@lidlift/core/sync/routes";
-import { partName } from "@lidlift/core/sync/schemas";
+import { SET_NAMES } from "@lidlift/core/sync/record-sets";
 import {
 	befriend,
 	catalogGame,
@@ -13,6 +12,7 @@ import {
 	shelfOf,
 	shelve,
 } from "../support/records";
+import { readSet } from "../support/sync";
 import type { TestPerson } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
 
@@ -57,10 +57,8 @@ describe("requests", () => {
 		expect((await ben.call(listFriends, {})).requests).toMatchObject([
 			{ isMine: false, person: { id: ana.id } },
 		]);
-		const { account } = await ben.call(syncRoutes.getParts, {
-			query: { names: "account" },
-		});
-		expect(account?.data.waitingRequests).toBe(1);
+		const [account] = await readSet(ben, "account");
+		expect(account.waitingRequests).toBe(1);
 
 		await expect(
 			ana.call(acceptFriendRequest, { params }),
@@ -238,10 +236,7 @@ describe("privacy", () => {
 		const replies = JSON.stringify([
 			await ben.call(listFriends, {}),
 			await ben.call(searchPeople, { query: { handle: ana.handle } }),
-			await ben.call(syncRoutes.getParts, {
-				query: { names: partName.options.join() },
-			}),
-			await ben.call(syncRoutes.getMonths, { query: { months: "2026-04" } }),
+			await Promise.all(SET_NAMES.map((name) => readSet(ben, name))),
 			await playsOf(ben),
 		]);
 		for (const secret of [root.id, "rating", "Ben cheats", ana.email])

@@ -5,7 +5,6 @@ import { gameRoutes } from "@lidlift/core/games/routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { profileRoutes } from "@lidlift/core/profile/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
-import { syncRoutes } from "@lidlift/core/sync/routes";
 import {
 	describeBothServers,
 	type ContractServer,
@@ -24,6 +23,7 @@ import {
 	queued,
 	shelfOf,
 } from "../support/records";
+import { readSet } from "../support/sync";
 import type { TestPerson } from "../support/test-server";
 
 const USER_COUNT = 4;
@@ -182,10 +182,8 @@ function applyReplacement(user: UserModel, oldName: string, newName: string) {
 }
 
 async function readInviteCode({ members: [owner] }: HouseholdModel) {
-	const { account } = await owner.client.call(syncRoutes.getParts, {
-		query: { names: "account" },
-	});
-	return account.data.household.inviteCode;
+	const [account] = await readSet(owner.client, "account");
+	return account.household.inviteCode;
 }
 
 /** Applies the command to the server and the model. Resolves to false if its precondition does not hold. */
@@ -293,11 +291,9 @@ async function expectShelfToMatchModel(user: UserModel) {
 }
 
 async function expectPlaysToMatchModel({ client, playedNames }: UserModel) {
-	const { games } = await client.call(syncRoutes.getParts, {
-		query: { names: "games" },
-	});
+	const games = await readSet(client, "games");
 	const names = (await playsOf(client)).map(
-		({ gameId }) => games.data.find(({ id }) => id === gameId).name,
+		({ gameId }) => games.find(({ id }) => id === gameId).name,
 	);
 	expect(names.sort()).toEqual(playedNames.toSorted());
 }

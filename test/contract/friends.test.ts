@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { syncRoutes } from "@lidlift/core/sync/routes";
 import { createHousehold } from "../support/households";
 import {
 	befriend,
@@ -9,6 +8,7 @@ import {
 	playsOf,
 	shelve,
 } from "../support/records";
+import { readSet } from "../support/sync";
 import { describeBothServers, findGame } from "./support/both-servers";
 
 const getFriendList = (person) => person.call(friendRoutes.listFriends, {});
@@ -137,10 +137,8 @@ describeBothServers((server) => {
 
 	test("counts a received offer in waitingRequests", async () => {
 		const { ben } = await createOffer();
-		const { account } = await ben.call(syncRoutes.getParts, {
-			query: { names: "account" },
-		});
-		expect(account?.data.waitingRequests).toBe(1);
+		const [account] = await readSet(ben, "account");
+		expect(account.waitingRequests).toBe(1);
 	});
 
 	test("adds the plays of an accepted offer without their notes", async () => {

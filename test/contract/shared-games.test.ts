@@ -267,11 +267,11 @@ describeBothServers((server) => {
 			expect(await playsOf(ana)).toMatchObject([{ notes: null }]);
 		});
 
-		test("changes the digest of the tagged play's month", async () => {
+		test("changes the digest of the tagged person's plays", async () => {
 			const before = await ana.call(syncRoutes.getManifest, {});
 			await removeFriend(maker, ana);
 			const after = await ana.call(syncRoutes.getManifest, {});
-			expect(after.months[0].digest).not.toBe(before.months[0].digest);
+			expect(after.sets.plays.digest).not.toBe(before.sets.plays.digest);
 		});
 	});
 });

@@ -1,12 +1,18 @@
 import { expect, test } from "vitest";
+import { account } from "@lidlift/core/account/schemas";
+import { game } from "@lidlift/core/games/schemas";
 import { SERVER_TIME_HEADER } from "@lidlift/core/http/headers";
 import { playRoutes } from "@lidlift/core/plays/routes";
+import { person } from "@lidlift/core/profile/schemas";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
+import { shelfEntry } from "@lidlift/core/shelf/schemas";
+import { getBucketDigests, getDigest } from "@lidlift/core/sync/digests";
+import { SET_NAMES } from "@lidlift/core/sync/record-sets";
 import { syncRoutes } from "@lidlift/core/sync/routes";
-import { partName } from "@lidlift/core/sync/schemas";
+import { readSet } from "../support/sync";
 import { describeBothServers, findGame } from "./support/both-servers";
 
-const { getManifest, getParts, getMonths } = syncRoutes;
+const { getManifest, getChanges } = syncRoutes;
 
 describeBothServers((server) => {
 	async function withLibrary() {
@@ -28,26 +34,50 @@ describeBothServers((server) => {
 		};
 	}
 
-	test("parts and months carry the digests that the manifest lists", async () => {
-		const { ana, plays } = await withLibrary();
-		const manifest = await ana.call(getManifest, {});
-		const parts = await ana.call(getParts, {
-			query: { names: partName.options.join() },
-		});
-		const { months } = await ana.call(getMonths, {
-			query: { months: "2026-03,2025-12" },
-		});
+	test("the versions of each set add up to its digest in the manifest", async () => {
+		const { ana } = await withLibrary();
+		const { sets } = await ana.call(getManifest, {});
+		for (const name of SET_NAMES) {
+			const { records } = await ana.call(getChanges, {
+				params: { name },
+				body: {},
+			});
+			expect(sets[name]).toEqual({
+				digest: getDigest(records),
+				count: records.length,
+			});
+		}
+	});
 
-		for (const name of partName.options)
-			expect(parts[name]?.digest).toBe(manifest.parts[name]);
-		expect(parts.games?.data.map((game) => game.name).sort()).toEqual([
-			"Azul",
-			"CATAN",
-		]);
-		expect(manifest.months).toEqual(
-			months.map(({ plays, ...month }) => ({ ...month, count: plays.length })),
+	test("the sets contain the plays and their games", async () => {
+		const { ana, plays } = await withLibrary();
+		const games = await readSet(ana, "games");
+		expect(games.map(({ name }) => name).sort()).toEqual(["Azul", "CATAN"]);
+		expect(new Set(await readSet(ana, "plays"))).toEqual(new Set(plays));
+	});
+
+	test.each([
+		["account", account],
+		["games", game],
+		["people", person],
+		["shelf", shelfEntry],
+	] as const)("the records of %s match their schema", async (name, schema) => {
+		const { ana } = await withLibrary();
+		expect(await readSet(ana, name)).toEqual(
+			expect.schemaMatching(schema.array().min(1)),
 		);
-		expect(months.flatMap((month) => month.plays)).toEqual(plays);
+	});
+
+	test("bucket digests equal those that a device computes", async () => {
+		const { ana } = await withLibrary();
+		const params = { name: "plays" } as const;
+		const { records } = await ana.call(getChanges, { params, body: {} });
+		expect(
+			await ana.call(syncRoutes.getBucketDigests, {
+				params,
+				query: { bucketCount: 5 },
+			}),
+		).toEqual({ digests: getBucketDigests(records, 5) });
 	});
 
 	test("an unchanged manifest is a 304 that still tells the time", async () => {
@@ -62,20 +92,22 @@ describeBothServers((server) => {
 		expect(headers[SERVER_TIME_HEADER.toLowerCase()]).toMatch(/^\d{13}$/);
 	});
 
-	test("a change to one seat changes the digest of its month, and no other", async () => {
+	test("a change to one participant replaces its play, and no other", async () => {
 		const { ana, plays } = await withLibrary();
-		const before = await ana.call(getManifest, {});
-		const params = plays[2]!;
+		const params = { name: "plays" } as const;
+		const { records } = await ana.call(getChanges, { params, body: {} });
+		const { id } = plays[2]!;
 		await ana.call(playRoutes.updatePlay, {
-			params,
-			body: { participants: [{ id: params.id, guestName: "Jon" }] },
+			params: { id },
+			body: { participants: [{ id, guestName: "Jon" }] },
 		});
-		const after = await ana.call(getManifest, {});
 
-		expect([after.parts, after.months[0]]).toEqual([
-			before.parts,
-			before.months[0],
-		]);
-		expect(after.months[1]?.digest).not.toBe(before.months[1]?.digest);
+		const versions = records.map(([version]) => version);
+		expect(
+			await ana.call(getChanges, { params, body: { versions } }),
+		).toMatchObject({
+			records: [[expect.any(Number), { id }]],
+			staleVersions: [records.find(([, play]) => play.id === id)![0]],
+		});
 	});
 });

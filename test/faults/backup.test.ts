@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { exportFiles } from "@lidlift/core/export/format";
 import { createDatabase, dropDatabase } from "@lidlift/dev-server/postgres";
+import { signUp } from "@lidlift/dev-server/sign-up";
 import type { ApiClient } from "@lidlift/sync/api-client";
 import { download, unzip } from "../support/exports";
 import { populateAccount } from "../support/populate-account";
@@ -50,7 +51,10 @@ beforeAll(async () => {
 	const restoredServer = await server.startAdditionalProcess({
 		DATABASE_URL: restoredDatabaseUrl,
 	});
-	restoredClient = restoredServer.createClient(person);
+	restoredClient = await signUp(
+		{ url: restoredServer.url, mailbox: server.mailbox },
+		person,
+	);
 });
 
 test("exports the same files, photo included, from a restored pg_dump", async () => {

@@ -121,14 +121,12 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	removePlayPhoto: { statuses: LOGGER_ONLY },
 
 	getManifest: { statuses: allowSignedIn(200) },
-	getParts: {
-		statuses: allowSignedIn(200),
-		reads: { housemate: [...SHELF, "inviteCode"], friend: ["ownedGame"] },
-	},
-	getMonths: {
+	getBucketDigests: { statuses: allowSignedIn(200) },
+	getChanges: {
 		statuses: allowSignedIn(200),
 		reads: { friend: ["taggedPlay"] },
 	},
+	listRestores: { statuses: allowAnyone(200) },
 
 	searchPeople: { statuses: allowSignedIn(200) },
 	listFriends: { statuses: allowSignedIn(200) },

@@ -25,11 +25,17 @@ async function setUpDevice() {
 	return { ...fixture, clearSession, getCacheKeys };
 }
 
-test("deletes the cached library even when the server is unreachable", async () => {
+test("deletes the cached library", async () => {
+	const { clearSession, getCacheKeys } = await setUpDevice();
+	await clearSession();
+	expect(getCacheKeys()).toEqual([]);
+});
+
+test("keeps the cached library until the server can rule out a restore", async () => {
 	const { phone, clearSession, getCacheKeys } = await setUpDevice();
 	phone.network.disconnect();
 	await expect(clearSession()).rejects.toThrow("You're offline");
-	expect(getCacheKeys()).toEqual([]);
+	expect(getCacheKeys()).not.toEqual([]);
 });
 
 test("keeps the queue and drafts while the account exists", async () => {

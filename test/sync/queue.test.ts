@@ -91,7 +91,7 @@ test("a Wi-Fi sign-in page's 200 is no acknowledgement", async () => {
 test("an acknowledged edit stays on screen until a later pull is stored", async () => {
 	const { server, ana, app, phone, logPlay } = await setUp();
 	const play = await logPlay();
-	const mend = server.disconnect({ route: syncRoutes.getMonths });
+	const mend = server.disconnect({ route: syncRoutes.getChanges });
 	await app.sync();
 
 	const reopened = await phone.open(ana);
@@ -108,11 +108,12 @@ test("an acknowledged edit stays on screen until a later pull is stored", async 
 test("an edit made during a slow pull is not hidden by it", async () => {
 	const { server, app, logPlay } = await setUp();
 	await logPlay();
-	const release = server.delay({ route: syncRoutes.getMonths });
+	server.requests.length = 0;
+	const release = server.delay({ route: syncRoutes.getChanges });
 	const syncing = app.sync();
 	await expect
 		.poll(() => server.requests.at(-1)?.route)
-		.toBe(syncRoutes.getMonths);
+		.toBe(syncRoutes.getChanges);
 	await logPlay();
 	release();
 	await syncing;

@@ -4,7 +4,7 @@ import { setUp } from "./support/set-up";
 
 const LONG_NOTES = "🎲".repeat(9999);
 
-test("a month larger than a storage entry is read back exactly", async () => {
+test("a page larger than a storage entry is read back exactly", async () => {
 	const { ana, app, phone, logPlay } = await setUp();
 	for (let count = 0; count < 120; count++)
 		await logPlay({ notes: LONG_NOTES });

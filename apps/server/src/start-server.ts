@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import type { Logger } from "pino";
 import type { Context, ServerDependencies } from "@lidlift/api/context";
 import { createApi } from "@lidlift/api/create-api";
+import { recordRestore } from "@lidlift/api/features/sync/restore-repository";
 import type { Settings } from "@lidlift/env/settings";
 import { createApp } from "./create-app";
 import { createLog } from "./create-log";
@@ -40,6 +41,8 @@ export async function startServer({
 	...serverDependencies
 }: ServerOptions): Promise<RunningServer> {
 	const api = await createApi(settings, log, serverDependencies);
+	if (await recordRestore(api.context.db))
+		log.info("database was restored; ended all sessions");
 	const server = createServer(
 		{
 			// Longer than a proxy's usual minute, so that it never reuses a connection that we are closing.

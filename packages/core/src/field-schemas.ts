@@ -48,15 +48,3 @@ export function wholeNumber(label: string, min: number, max: number): z.ZodInt {
 }
 
 export const nothing = z.void();
-
-/** A list in a query string, "a,b,c", read without its repeats. */
-export function commaList<Item extends string>(
-	label: string,
-	item: z.ZodType<Item, string>,
-	maxLength: number,
-): z.ZodType<Item[], string> {
-	return z
-		.string()
-		.transform((text) => [...new Set(text.split(",").filter(Boolean))])
-		.pipe(z.array(item).max(maxLength, `Name at most ${maxLength} ${label}`));
-}

@@ -11,6 +11,7 @@ import { barcodes } from "./migrations/0008-barcodes";
 import { alternateNames } from "./migrations/0009-alternate-names";
 import { ownership } from "./migrations/0010-ownership";
 import { catalogLimits } from "./migrations/0011-catalog-limits";
+import { restores } from "./migrations/0012-restores";
 
 const steps = {
 	"0001-library": library,
@@ -24,6 +25,7 @@ const steps = {
 	"0009-alternate-names": alternateNames,
 	"0010-ownership": ownership,
 	"0011-catalog-limits": catalogLimits,
+	"0012-restores": restores,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

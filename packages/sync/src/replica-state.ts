@@ -53,7 +53,10 @@ export function createStateStore(profile: Profile): StateStore {
 	}: Sources): ReplicaState {
 		return {
 			library: overlay(base, edits),
-			loaded: { shelf: Boolean(snapshot), plays: Boolean(snapshot?.months) },
+			loaded: {
+				shelf: Boolean(snapshot),
+				plays: Boolean(snapshot?.sets.plays),
+			},
 			isRestoring: !snapshot && !hasReadStorage,
 			backlog,
 			syncError,
@@ -71,9 +74,7 @@ export function createStateStore(profile: Profile): StateStore {
 		},
 		update(changes) {
 			const { snapshot, edits } = changes;
-			const hasNewData =
-				snapshot?.parts !== sources.snapshot?.parts ||
-				snapshot?.months !== sources.snapshot?.months;
+			const hasNewData = snapshot?.sets !== sources.snapshot?.sets;
 			if (snapshot && hasNewData) base = buildLibrary(snapshot);
 			if (edits) backlog = backlogOf(edits);
 			sources = { ...sources, ...changes };

@@ -26,7 +26,7 @@ export interface Replica extends Pick<StateStore, "getState" | "subscribe"> {
 	/** Takes up what other tabs store, until the returned function is called. */
 	followTabs(): () => void;
 	edit: Edit;
-	take(wayOut: WayOut): Promise<void>;
+	take(action: Pick<WayOut, "plan">): Promise<void>;
 	/** Sends the queue and then pulls. Never rejects: false says that it did not finish. */
 	sync(): Promise<boolean>;
 	/** Forgets everything stored for this person, in every tab. The replica is of no use afterwards. */
@@ -42,6 +42,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 	const queue = createEditQueue(storage, () =>
 		store.update({ edits: queue.edits() }),
 	);
+	const values = openDeviceValues(storage, tabs);
 	const syncer = createSyncer({
 		profileId: profile.id,
 		device,
@@ -49,6 +50,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		clock,
 		queue,
 		store,
+		values,
 	});
 	const runExclusive = oneAtATime();
 
@@ -84,7 +86,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		subscribe: store.subscribe,
 		load: syncer.catchUp,
 		sync: syncer.sync,
-		values: openDeviceValues(storage, tabs),
+		values,
 		followTabs: () => tabs.listen(handleTabMessage),
 		edit: (name, input, known = {}) =>
 			changeQueue(() => {

@@ -6,9 +6,15 @@ import { mayBeCausedByEdit, recordFailure } from "./queue/failing-edit";
 import type { QueuedEdit } from "./queue/queued-edit";
 import { sendQueue } from "./queue/send-queue";
 import type { ServerClock } from "./queue/server-clock";
+import { findLostRecords, type LostRecord } from "./recovery/lost-records";
 import type { StateStore } from "./replica-state";
 import { sendAs } from "./send-as";
-import { createSnapshotKeeper } from "./snapshot/snapshot-keeper";
+import {
+	createSnapshotKeeper,
+	type Rollback,
+} from "./snapshot/snapshot-keeper";
+import type { DeviceValues } from "./storage/device-values";
+import { LOST_RECORDS_VALUE } from "./storage/keys";
 import type { ProfileStorage } from "./storage/profile-storage";
 
 interface SyncerParts {
@@ -18,6 +24,7 @@ interface SyncerParts {
 	clock: ServerClock;
 	queue: EditQueue;
 	store: StateStore;
+	values: DeviceValues;
 }
 
 /** Brings the queue and the snapshot up to date, from storage or from the server. Nothing here rejects. */
@@ -32,12 +39,16 @@ const isAcknowledged = ({ outcome }: QueuedEdit): boolean =>
 	outcome.state === "acknowledged";
 
 export function createSyncer(parts: SyncerParts): Syncer {
-	const { profileId, device, storage, clock, queue, store } = parts;
+	const { profileId, device, storage, clock, queue, store, values } = parts;
 	const stopper = new AbortController();
 	const send = sendAs(profileId, device.api, clock, stopper.signal);
-	const snapshots = createSnapshotKeeper(storage, send, clock, (snapshot) =>
-		store.update({ snapshot }),
-	);
+	const snapshots = createSnapshotKeeper({
+		storage,
+		send,
+		clock,
+		onSnapshot: (snapshot) => store.update({ snapshot }),
+		onRollback: handleRollback,
+	});
 	const inTurn = oneAtATime();
 	let nextRound: Promise<boolean> | undefined;
 
@@ -60,10 +71,26 @@ export function createSyncer(parts: SyncerParts): Syncer {
 		);
 	}
 
-	async function pull(): Promise<void> {
+	async function handleRollback(rollback: Rollback): Promise<void> {
 		const acknowledged = queue.edits().filter(isAcknowledged);
+		const lostRecords = findLostRecords(rollback, acknowledged);
+		if (lostRecords.length > 0) {
+			await values.update(LOST_RECORDS_VALUE, (stored) => [
+				...lostRecords,
+				...((stored ?? []) as LostRecord[]),
+			]);
+			device.onValuesChange?.();
+		}
+		// The backup may lack these edits. The server ignores a repeat of those that it has.
+		await queue.put(
+			acknowledged.map((edit) => ({ ...edit, outcome: { state: "waiting" } })),
+		);
+	}
+
+	async function pull(): Promise<void> {
+		const acknowledged = new Set(queue.edits().filter(isAcknowledged));
 		await snapshots.pull();
-		await queue.remove(acknowledged);
+		await queue.remove(queue.edits().filter((edit) => acknowledged.has(edit)));
 	}
 
 	async function sendEdits(): Promise<void> {

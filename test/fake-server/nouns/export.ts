@@ -4,17 +4,17 @@ import { exportedPlay } from "@lidlift/core/export/exported-play";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
 import { exportRoutes } from "@lidlift/core/export/routes";
-import { libraryOfParts } from "@lidlift/core/sync/library-of-parts";
+import { indexSets } from "@lidlift/core/sync/record-sets";
 import { handle } from "../handle";
 import { visiblePlays } from "../visibility";
-import { partsOf } from "./sync";
+import { listSets } from "./sync";
 
 export const exportEndpoints = [
 	handle(exportRoutes.exportGames, (call) =>
-		gamesCsv(exportedGames(libraryOfParts(partsOf(call)))),
+		gamesCsv(exportedGames(indexSets(listSets(call)))),
 	),
 	handle(exportRoutes.exportPlays, async (call) => {
-		const library = libraryOfParts(partsOf(call));
+		const library = indexSets(listSets(call));
 		const plays = visiblePlays(call).map((play) => exportedPlay(play, library));
 		let csv = "";
 		for await (const piece of playsCsv(Readable.from([plays]))) csv += piece;

@@ -1,9 +1,11 @@
-import { createHash } from "node:crypto";
-import type { Play } from "@lidlift/core/plays/schemas";
+import { hash } from "node:crypto";
+import { mapCollections } from "@lidlift/core/collection-registry";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { getBucketDigests, getDigest } from "@lidlift/core/sync/digests";
+import type { RecordSets } from "@lidlift/core/sync/record-sets";
 import { syncRoutes } from "@lidlift/core/sync/routes";
-import { UNDATED, type Manifest, type Parts } from "@lidlift/core/sync/schemas";
 import { handle, type Caller } from "../handle";
+import { listRecords } from "../records";
 import {
 	friendIdsOf,
 	gameAsSeenBy,
@@ -12,14 +14,14 @@ import {
 	visiblePlays,
 } from "../visibility";
 
-const digestOf = (data: unknown) =>
-	createHash("md5").update(JSON.stringify(data)).digest("hex").slice(0, 12);
+/** 52 bits, as the real server's versions have. */
+const hashContent = (data: unknown) =>
+	parseInt(hash("md5", JSON.stringify(data)).slice(0, 13), 16);
 
-const digested = <Data>(data: Data) => ({ digest: digestOf(data), data });
+const addVersions = (records: readonly unknown[]) =>
+	records.map((record): [number, unknown] => [hashContent(record), record]);
 
-const getMonth = ({ playedOn }: Play) => playedOn?.slice(0, 7) ?? UNDATED;
-
-export function partsOf(caller: Caller): Parts {
+export function listSets(caller: Caller): RecordSets {
 	const { world, viewer } = caller;
 	const household = world.households.get(viewer.householdId ?? "") ?? null;
 	const friendIds = friendIdsOf(caller);
@@ -45,67 +47,61 @@ export function partsOf(caller: Caller): Parts {
 		({ friendId }) => friendId === viewer.id,
 	);
 	return {
-		account: digested({
-			profile: viewer,
-			household,
-			waitingRequests: requests.length + offers.length,
-			gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
-		}),
-		shelf: digested({
-			items: entries(getShelfId(viewer), false),
-			removed: entries(getShelfId(viewer), true),
-			keptAside: world.keepingAside.has(viewer.id)
-				? entries(viewer.id, false)
-				: [],
-		}),
-		personal: digested(
-			[...world.personal.of(viewer.id).values()].map(({ value }) => value),
-		),
-		games: digested(
-			[...namedGameIds(caller)].sort().map((id) => gameAsSeenBy(caller, id)),
-		),
-		people: digested(
-			[...peopleIds].sort().map((id) => ({
-				...publicProfileOf(caller, id),
-				isFriend: friendIds.includes(id),
-			})),
-		),
-	};
-}
-
-function monthsOf(caller: Caller, wanted?: string[]) {
-	const all = visiblePlays(caller);
-	return (wanted ?? [...new Set(all.map(getMonth))]).map((month) => {
-		const plays = all.filter((play) => getMonth(play) === month);
-		return { month, digest: digestOf(plays), plays };
-	});
+		account: [
+			{
+				profile: viewer,
+				household,
+				waitingRequests: requests.length + offers.length,
+				gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
+			},
+		],
+		shelf: entries(getShelfId(viewer), false),
+		removed: entries(getShelfId(viewer), true),
+		keptAside: world.keepingAside.has(viewer.id)
+			? entries(viewer.id, false)
+			: [],
+		games: [...namedGameIds(caller)].map((id) => gameAsSeenBy(caller, id)),
+		people: [...peopleIds].map((id) => ({
+			...publicProfileOf(caller, id),
+			isFriend: friendIds.includes(id),
+		})),
+		plays: visiblePlays(caller),
+		...mapCollections((collection) => listRecords(caller, collection)),
+	} as RecordSets;
 }
 
 export const syncEndpoints = [
 	handle(syncRoutes.getManifest, (call) => {
-		const digests = Object.entries(partsOf(call)).map(([name, { digest }]) => [
+		const summaries = Object.entries(listSets(call)).map(([name, records]) => [
 			name,
-			digest,
+			{ digest: getDigest(addVersions(records)), count: records.length },
 		]);
-		const manifest: Manifest = {
-			parts: Object.fromEntries(digests),
-			months: monthsOf(call).map(({ plays, ...month }) => ({
-				...month,
-				count: plays.length,
-			})),
-		};
-		call.reply.headers.etag = `"${digestOf(manifest)}"`;
+		const manifest = { sets: Object.fromEntries(summaries), restores: [] };
+		call.reply.headers.etag = `"${hashContent(manifest)}"`;
 		if (call.header("If-None-Match") === call.reply.headers.etag)
 			call.reply.status = 304;
 		return manifest;
 	}),
-	handle(syncRoutes.getParts, (call) => {
-		const parts = partsOf(call);
-		return Object.fromEntries(
-			call.query.names.map((name) => [name, parts[name]]),
-		);
-	}),
-	handle(syncRoutes.getMonths, (call) => ({
-		months: monthsOf(call, call.query.months),
+	handle(syncRoutes.getBucketDigests, (call) => ({
+		digests: getBucketDigests(
+			addVersions(listSets(call)[call.params.name]),
+			call.query.bucketCount,
+		),
 	})),
+	handle(syncRoutes.getChanges, (call) => {
+		const { bucketCount, buckets, versions } = call.body;
+		const requested = new Map(
+			addVersions(listSets(call)[call.params.name]).filter(([version]) =>
+				buckets.includes(version % bucketCount),
+			),
+		);
+		return {
+			records: [...requested].filter(
+				([version]) => !versions.includes(version),
+			),
+			staleVersions: versions.filter((version) => !requested.has(version)),
+			hasMore: false,
+		};
+	}),
+	handle(syncRoutes.listRestores, () => ({ restores: [] })),
 ];

@@ -5,7 +5,6 @@ import type { routeTable } from "@lidlift/core/route-table";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { scanRoutes } from "@lidlift/core/scan/routes";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
-import { partName } from "@lidlift/core/sync/schemas";
 import { createHousehold } from "../../support/households";
 import { catalogGame } from "../../support/records";
 import { ask, processed } from "../../support/rulebooks";
@@ -162,8 +161,14 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	}),
 	removePlayPhoto: targetTaggedPlay,
 
-	getParts: () => ({ query: { names: partName.options.join() } }),
-	getMonths: () => ({ query: { months: "2026-04" } }),
+	getBucketDigests: () => ({
+		params: { name: "plays" },
+		query: { bucketCount: 4 },
+	}),
+	getChanges: () => ({
+		params: { name: "plays" },
+		body: { bucketCount: 1, buckets: [0], versions: [1] },
+	}),
 
 	searchPeople: ({ owner }) => ({ query: { handle: owner.handle } }),
 	sendFriendRequest: ({ owner }) => ({ body: { handle: owner.handle } }),

@@ -1,32 +1,47 @@
 import { z } from "zod";
-import { commaList } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
-import { manifest, month, monthOfPlays, partName, parts } from "./schemas";
-
-export const MONTHS_PER_REQUEST = 240;
+import {
+	changesPage,
+	changesRequest,
+	manifest,
+	MAX_BUCKET_COUNT,
+	restore,
+	setParams,
+	version,
+} from "./schemas";
 
 export const syncRoutes = {
 	getManifest: defineRoute({
 		method: "get",
-		path: "/sync/manifest",
+		path: "/sync/sets",
 		summary:
-			"A digest of each part of your library and each month of plays. 304 when If-None-Match still holds",
+			"The digest and size of each record set in your library. 304 when If-None-Match still holds",
 		response: manifest,
 	}),
-	getParts: defineRoute({
+	getBucketDigests: defineRoute({
 		method: "get",
-		path: "/sync/parts",
-		summary: "The named parts of your library, as of one moment",
+		path: "/sync/sets/:name/digests",
+		summary: "The digest of each bucket of a record set",
+		params: setParams,
 		query: z.object({
-			names: commaList("parts", partName, partName.options.length),
+			bucketCount: z.coerce.number().int().min(1).max(MAX_BUCKET_COUNT),
 		}),
-		response: parts.partial(),
+		response: z.object({ digests: z.array(version) }),
 	}),
-	getMonths: defineRoute({
+	getChanges: defineRoute({
+		method: "post",
+		path: "/sync/sets/:name/changes",
+		summary:
+			"One page of the differences between a record set and the versions that you have",
+		params: setParams,
+		body: changesRequest,
+		response: changesPage,
+	}),
+	listRestores: defineRoute({
 		method: "get",
-		path: "/sync/plays",
-		summary: "The plays of the named months, in the order asked for",
-		query: z.object({ months: commaList("months", month, MONTHS_PER_REQUEST) }),
-		response: z.object({ months: z.array(monthOfPlays) }),
+		path: "/sync/restores",
+		summary: "When the database was restored from a backup",
+		access: "public",
+		response: z.object({ restores: z.array(restore) }),
 	}),
 };

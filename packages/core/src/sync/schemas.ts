@@ -1,55 +1,50 @@
 import { z } from "zod";
-import { account } from "../account/schemas";
-import { game } from "../games/schemas";
-import { play } from "../plays/schemas";
-import { person } from "../profile/schemas";
-import { personalGameData, shelfEntry } from "../shelf/schemas";
-import { PART_NAMES } from "./part-names";
+import { VERSION_MODULUS } from "./digests";
+import { SET_NAMES } from "./record-sets";
 
-/** The "month" of the plays that have no date. */
-export const UNDATED = "undated";
+export const MAX_BUCKET_COUNT = 4096;
 
-export const month = z
-	.string()
-	.regex(
-		/^(undated|[1-9]\d{3}-(0[1-9]|1[0-2]))$/,
-		'A month looks like 2027-04, or is "undated"',
-	);
+export const setParams = z.object({ name: z.enum(SET_NAMES) });
 
-export const partName = z.enum(PART_NAMES);
-export type PartName = z.infer<typeof partName>;
+export const version = z
+	.int()
+	.min(0)
+	.max(VERSION_MODULUS - 1);
 
-/** Opaque. It differs whenever the content does. */
-const digest = z.string();
+/** A restore of the database from a backup. Both times are in Unix milliseconds. */
+export const restore = z.object({
+	restoredAt: z.int(),
+	/** The time of the last queued edit that the backup contains. */
+	backupAt: z.int(),
+});
+export type Restore = z.infer<typeof restore>;
 
 export const manifest = z.object({
-	parts: z.record(partName, digest),
-	/** The months that have plays, newest first and undated last. */
-	months: z.array(z.object({ month, digest, count: z.int() })),
+	/** By set name. An app ignores the sets that it does not know. */
+	sets: z.record(z.string(), z.object({ digest: version, count: z.int() })),
+	/** Oldest first. */
+	restores: z.array(restore),
 });
 export type Manifest = z.infer<typeof manifest>;
+export type SetSummary = Manifest["sets"][string];
 
-export const parts = z.object({
-	account: z.object({ digest, data: account }),
-	shelf: z.object({
-		digest,
-		data: z.object({
-			items: z.array(shelfEntry),
-			keptAside: z.array(shelfEntry),
-			/** As they were when removed, so that Undo shows at once. */
-			removed: z.array(shelfEntry),
-		}),
-	}),
-	personal: z.object({ digest, data: z.array(personalGameData) }),
-	games: z.object({ digest, data: z.array(game) }),
-	people: z.object({ digest, data: z.array(person) }),
+export const changesRequest = z.object({
+	bucketCount: z.int().min(1).max(MAX_BUCKET_COUNT).default(1),
+	buckets: z
+		.array(z.int().min(0).max(MAX_BUCKET_COUNT))
+		.max(MAX_BUCKET_COUNT)
+		.default([0]),
+	/** The versions that the caller has cached in `buckets`. */
+	versions: z.array(version).default([]),
 });
-export type Parts = z.infer<typeof parts>;
+export type ChangesRequest = z.infer<typeof changesRequest>;
 
-export const monthOfPlays = z.object({
-	month,
-	digest,
-	/** Newest first. */
-	plays: z.array(play),
+export const changesPage = z.object({
+	/** The records in the requested buckets whose versions the caller lacks. */
+	records: z.array(z.tuple([version, z.unknown()])),
+	/** The caller's versions that are no longer in the set. */
+	staleVersions: z.array(version),
+	/** The page is full. Repeat the request with its versions added. */
+	hasMore: z.boolean(),
 });
-export type MonthOfPlays = z.infer<typeof monthOfPlays>;
+export type ChangesPage = z.infer<typeof changesPage>;

@@ -1,57 +1,56 @@
-import type { Play } from "@lidlift/core/plays/schemas";
-import { PART_NAMES } from "@lidlift/core/sync/part-names";
-import type { Manifest, MonthOfPlays, Parts } from "@lidlift/core/sync/schemas";
+import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
+import { getDigest } from "@lidlift/core/sync/digests";
+import type { SetName } from "@lidlift/core/sync/record-sets";
 import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parse-stored";
 import type { ProfileStorage } from "../storage/profile-storage";
-import type { Snapshot } from "./snapshot";
+import type { CachedRecord, CachedSets, Snapshot } from "./snapshot";
 
-export type ListedMonth = Manifest["months"][number];
+type Page = readonly CachedRecord[];
 
-/** Names the entries that make up the stored snapshot. Writing it is what replaces one snapshot by the next. */
-export interface CacheIndex extends Pick<Snapshot, "etag" | "pulledAt"> {
-	parts: Manifest["parts"];
-	months: ListedMonth[] | null;
+/** Lists the pages of the stored snapshot. Writing it replaces one snapshot with the next atomically. */
+export interface CacheIndex extends Omit<Snapshot, "sets" | "isStorageFull"> {
+	pageDigests: Partial<Record<string, number[]>>;
 }
 
-// About 1 MB, which parses within a frame. Each page is read by itself, so the screen stays alive in between.
-const PLAYS_PER_PAGE = 1000;
+// About 1 MB of plays, which parses within a frame.
+const MAX_PAGE_LENGTH = 1000;
+const MEAN_PAGE_LENGTH = 509;
 const INDEX_KEY = `${storageKeys.cache}index`;
 
-// A key holds its content's digest, so an entry is never overwritten and a crash can't mix two snapshots.
-const partKey = (name: string, digest: string): string =>
-	`${storageKeys.cache}${name}/${encodeURIComponent(digest)}`;
+const getSetPrefix = (name: string): string => `${storageKeys.cache}${name}/`;
 
-function pageKeys({ month, digest, count }: ListedMonth): string[] {
-	return Array.from(
-		{ length: Math.ceil(count / PLAYS_PER_PAGE) },
-		(_, page) =>
-			`${storageKeys.cachedPlays}${month}/${encodeURIComponent(digest)}/${page}`,
-	);
-}
+// A key contains its page's digest, so an entry is never overwritten and a crash can't mix two snapshots.
+const getPageKey = (name: string, digest: number): string =>
+	getSetPrefix(name) + digest;
 
-function listed({ month, digest, plays }: MonthOfPlays): ListedMonth {
-	return { month, digest, count: plays.length };
-}
+/** By digest, in order. Versions decide where a page ends, so inserting a record does not shift the later pages. */
+const splitIntoPages = memoizeByIdentity((records: Page) => {
+	const pages = new Map<number, Page>();
+	let startIndex = 0;
+	records.forEach(([version], index) => {
+		const endIndex = index + 1;
+		const isPageEnd =
+			version % MEAN_PAGE_LENGTH === 0 ||
+			endIndex - startIndex === MAX_PAGE_LENGTH ||
+			endIndex === records.length;
+		if (!isPageEnd) return;
+		const page = records.slice(startIndex, endIndex);
+		pages.set(getDigest(page), page);
+		startIndex = endIndex;
+	});
+	return pages;
+});
 
-function pagesOf(months: readonly MonthOfPlays[]): [string, unknown][] {
-	return months.flatMap((month) =>
-		pageKeys(listed(month)).map((key, page): [string, unknown] => [
-			key,
-			month.plays.slice(page * PLAYS_PER_PAGE, (page + 1) * PLAYS_PER_PAGE),
-		]),
-	);
-}
-
-/** Returns false at the first entry that doesn't fit. The app then runs from memory, and the next pull retries. */
-async function writeMissingEntries(
+/** Returns false at the first page that doesn't fit. The app then runs from memory, and the next pull retries. */
+async function writeMissingPages(
 	storage: ProfileStorage,
-	entries: Iterable<[string, unknown]>,
+	pagesByKey: Iterable<[string, Page]>,
 ): Promise<boolean> {
 	const storedKeys = new Set(await storage.keys(storageKeys.cache));
 	try {
-		for (const [key, value] of entries)
-			if (!storedKeys.has(key)) await storage.write(key, JSON.stringify(value));
+		for (const [key, page] of pagesByKey)
+			if (!storedKeys.has(key)) await storage.write(key, JSON.stringify(page));
 		return true;
 	} catch {
 		return false;
@@ -72,8 +71,8 @@ async function writeIndex(
 	}
 }
 
-/** A damaged entry is removed, so that the next pull writes it anew. */
-async function readEntry<Value>(
+/** A corrupt entry is removed, so that the next pull writes it again. */
+export async function readCacheEntry<Value>(
 	storage: ProfileStorage,
 	key: string,
 ): Promise<Value | undefined> {
@@ -86,82 +85,87 @@ async function readEntry<Value>(
 export function readIndex(
 	storage: ProfileStorage,
 ): Promise<CacheIndex | undefined> {
-	return readEntry(storage, INDEX_KEY);
+	return readCacheEntry(storage, INDEX_KEY);
 }
 
-/** The parts with these digests, reading only those that are not held already. */
-export async function readParts(
+/** Reads the sets in `names`, reusing the pages that `loaded` has. Undefined if a page is evicted or corrupt. */
+export async function readSets(
 	storage: ProfileStorage,
-	digests: Manifest["parts"],
-	held: Parts | undefined,
-): Promise<Parts | undefined> {
-	const names = PART_NAMES.filter(
-		(name) => held?.[name].digest !== digests[name],
-	);
-	const read = await Promise.all(
-		names.map(async (name) => [
-			name,
-			await readEntry(storage, partKey(name, digests[name])),
-		]),
-	);
-	if (read.some(([, part]) => !part)) return undefined;
-	return { ...held, ...Object.fromEntries(read) } as Parts;
-}
+	{ pageDigests }: CacheIndex,
+	names: readonly SetName[],
+	loaded: CachedSets = {},
+): Promise<CachedSets | undefined> {
+	const sets: CachedSets = {};
 
-export async function readMonth(
-	storage: ProfileStorage,
-	wanted: ListedMonth,
-): Promise<MonthOfPlays | undefined> {
-	const plays: Play[] = [];
-	for (const key of pageKeys(wanted)) {
-		const page = await readEntry<Play[]>(storage, key);
-		if (!page) return undefined;
-		plays.push(...page);
+	async function readSet(name: SetName): Promise<void> {
+		const loadedPages = splitIntoPages(loaded[name] ?? []);
+		const records: CachedRecord[] = [];
+		// One page at a time, so that the UI thread runs in between.
+		for (const digest of pageDigests[name] ?? []) {
+			const page =
+				loadedPages.get(digest) ??
+				(await readCacheEntry<Page>(storage, getPageKey(name, digest)));
+			if (!page) return;
+			records.push(...page);
+		}
+		sets[name] = records;
 	}
-	return { month: wanted.month, digest: wanted.digest, plays };
+
+	await Promise.all(names.map(readSet));
+	return names.every((name) => sets[name]) ? sets : undefined;
 }
 
-/** Months are stored as they arrive, so that an interrupted pull can resume. */
-export async function writeMonths(
+/** Stores the `records` of an unfinished pull as a page that no index lists. The next snapshot removes it. */
+export function writeProgress(
 	storage: ProfileStorage,
-	months: readonly MonthOfPlays[],
-): Promise<void> {
-	await writeMissingEntries(storage, pagesOf(months));
+	name: SetName,
+	records: Page,
+): Promise<boolean> {
+	return writeMissingPages(storage, [
+		[getPageKey(name, getDigest(records)), records],
+	]);
+}
+
+/** The `loaded` records of a set, followed by those of its other stored pages, for a pull to resume from. */
+export async function readProgress(
+	storage: ProfileStorage,
+	name: SetName,
+	loaded: Page = [],
+): Promise<CachedRecord[]> {
+	const keys = new Set(await storage.keys(getSetPrefix(name)));
+	for (const digest of splitIntoPages(loaded).keys())
+		keys.delete(getPageKey(name, digest));
+	const records = [...loaded];
+	for (const key of keys)
+		records.push(...((await readCacheEntry<Page>(storage, key)) ?? []));
+	return records;
 }
 
 /** Returns whether the whole snapshot fit. */
 export async function writeSnapshot(
 	storage: ProfileStorage,
-	{ parts, months, etag, pulledAt }: Snapshot,
+	{ sets, etag, pulledAt, restoredAt }: Snapshot,
 ): Promise<boolean> {
-	const entries = new Map([
-		...PART_NAMES.map((name): [string, unknown] => [
-			partKey(name, parts[name].digest),
-			parts[name],
-		]),
-		...pagesOf(months ?? []),
-	]);
-	const digests = Object.fromEntries(
-		PART_NAMES.map((name) => [name, parts[name].digest]),
-	) as Manifest["parts"];
-	const index = {
-		parts: digests,
-		months: months?.map(listed) ?? null,
-		etag,
-		pulledAt,
-	};
-
-	async function writeEntriesAndIndex(): Promise<boolean> {
-		const hasAllEntries = await writeMissingEntries(storage, entries);
-		return (await writeIndex(storage, index)) && hasAllEntries;
+	const index: CacheIndex = { pageDigests: {}, etag, pulledAt, restoredAt };
+	const pagesByKey = new Map<string, Page>();
+	for (const [name, records] of Object.entries(sets)) {
+		const pages = splitIntoPages(records);
+		index.pageDigests[name] = [...pages.keys()];
+		for (const [digest, page] of pages)
+			pagesByKey.set(getPageKey(name, digest), page);
 	}
 
-	const isComplete = await writeEntriesAndIndex();
+	async function writePagesAndIndex(): Promise<boolean> {
+		const hasAllPages = await writeMissingPages(storage, pagesByKey);
+		return (await writeIndex(storage, index)) && hasAllPages;
+	}
+
+	const isComplete = await writePagesAndIndex();
 	const unusedKeys = (await storage.keys(storageKeys.everyCache)).filter(
-		(key) => key !== INDEX_KEY && !entries.has(key),
+		(key) => key !== INDEX_KEY && !pagesByKey.has(key),
 	);
 	await storage.remove(unusedKeys);
 	if (isComplete || unusedKeys.length === 0) return isComplete;
 	// Removing the previous snapshot freed space.
-	return writeEntriesAndIndex();
+	return writePagesAndIndex();
 }

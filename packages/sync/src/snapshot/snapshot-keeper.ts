@@ -1,80 +1,103 @@
-import { PART_NAMES } from "@lidlift/core/sync/part-names";
-import type { MonthOfPlays } from "@lidlift/core/sync/schemas";
+import { getDigest } from "@lidlift/core/sync/digests";
+import {
+	NON_PLAY_SET_NAMES,
+	SET_NAMES,
+	type SetName,
+} from "@lidlift/core/sync/record-sets";
+import { syncRoutes } from "@lidlift/core/sync/routes";
+import type { Manifest, Restore } from "@lidlift/core/sync/schemas";
 import type { ServerClock } from "../queue/server-clock";
 import type { Send } from "../send-as";
 import type { ProfileStorage } from "../storage/profile-storage";
-import {
-	fetchAllParts,
-	fetchChangedParts,
-	fetchManifest,
-	fetchMonths,
-	inBatches,
-} from "./fetch-changes";
-import type { Snapshot } from "./snapshot";
+import { pullSet } from "./pull-set";
+import { readFormat1Cache } from "./read-format-1-cache";
+import { findRollbackTime, type CachedSets, type Snapshot } from "./snapshot";
 import {
 	readIndex,
-	readMonth,
-	readParts,
-	writeMonths,
+	readProgress,
+	readSets,
+	writeProgress,
 	writeSnapshot,
-	type ListedMonth,
 } from "./snapshot-cache";
+
+/** The server was restored, between two pulls, to its state at `backupAt`. */
+export interface Rollback {
+	before: Snapshot;
+	after: Snapshot;
+	backupAt: number;
+}
+
+interface SnapshotKeeperOptions {
+	storage: ProfileStorage;
+	send: Send;
+	clock: ServerClock;
+	onSnapshot(snapshot: Snapshot): void;
+	/** Must resolve before the earlier snapshot is replaced. */
+	onRollback(rollback: Rollback): Promise<void>;
+}
 
 /** Calls must not overlap. */
 interface SnapshotKeeper {
-	/** Takes up the stored snapshot, unless a later one is held. Says whether all of it is now held. */
+	/** Loads the stored snapshot, unless a later one is in memory. Resolves to whether all of it is loaded. */
 	load(): Promise<boolean>;
 	/** Fetches what differs from the server, and stores it. */
 	pull(): Promise<void>;
 }
 
-export function createSnapshotKeeper(
-	storage: ProfileStorage,
-	send: Send,
-	clock: ServerClock,
-	onSnapshot: (snapshot: Snapshot) => void,
-): SnapshotKeeper {
-	let held: Snapshot | undefined;
+const MAX_PULL_ATTEMPTS = 3;
+/** For a set that an older server lacks. */
+const EMPTY_SET = { digest: 0, count: 0 };
 
-	function publishSnapshot(snapshot: Snapshot): Snapshot {
-		held = snapshot;
+function isCurrent(
+	sets: CachedSets,
+	name: SetName,
+	manifest: Manifest,
+): boolean {
+	const { digest } = manifest.sets[name] ?? EMPTY_SET;
+	return getDigest(sets[name] ?? []) === digest;
+}
+
+export function createSnapshotKeeper({
+	storage,
+	send,
+	clock,
+	onSnapshot,
+	onRollback,
+}: SnapshotKeeperOptions): SnapshotKeeper {
+	let current: Snapshot | undefined;
+
+	function publishSnapshot(snapshot: Snapshot): void {
+		current = snapshot;
 		onSnapshot(snapshot);
-		return snapshot;
-	}
-
-	/** Those of the wanted months that are in memory or in storage. */
-	async function monthsAtHand(
-		wanted: readonly ListedMonth[],
-	): Promise<Map<string, MonthOfPlays>> {
-		const inMemory = new Map(held?.months?.map((one) => [one.month, one]));
-		const found = new Map<string, MonthOfPlays>();
-		for (const listed of wanted) {
-			const known = inMemory.get(listed.month);
-			const month =
-				known?.digest === listed.digest
-					? known
-					: await readMonth(storage, listed);
-			if (month) found.set(month.month, month);
-		}
-		return found;
 	}
 
 	async function load(): Promise<boolean> {
 		const index = await readIndex(storage);
-		if (!index || index.pulledAt < (held?.pulledAt ?? 0)) return false;
-		const { etag, pulledAt } = index;
-		if (held && etag && etag === held.etag) {
-			publishSnapshot({ ...held, pulledAt });
+		if (!index && !current) await readFormat1Cache(storage, publishSnapshot);
+		if (!index || index.pulledAt < (current?.pulledAt ?? 0)) return false;
+		const { pulledAt, restoredAt, pageDigests } = index;
+		// An older app's ETag also covers the sets that it did not pull.
+		const etag = SET_NAMES.every((name) => pageDigests[name])
+			? index.etag
+			: null;
+		if (current?.sets.plays && etag && etag === current.etag) {
+			publishSnapshot({ ...current, pulledAt });
 			return true;
 		}
 
-		const parts = await readParts(storage, index.parts, held?.parts);
-		if (!parts) return false;
-		if (!held?.months)
-			publishSnapshot({ parts, months: null, etag: null, pulledAt });
-		const months = await monthsAtHand(index.months ?? []);
-		if (months.size !== index.months?.length) return false;
-		publishSnapshot({ parts, months: [...months.values()], etag, pulledAt });
+		const loaded = current?.sets;
+		const sets = await readSets(storage, index, NON_PLAY_SET_NAMES, loaded);
+		if (!sets) return false;
+		if (!loaded?.plays) publishSnapshot({ sets, etag, pulledAt, restoredAt });
+		const plays =
+			pageDigests.plays && (await readSets(storage, index, ["plays"], loaded));
+		if (!plays) return false;
+		publishSnapshot({
+			sets: { ...sets, ...plays },
+			etag,
+			pulledAt,
+			restoredAt,
+		});
 		return true;
 	}
 
@@ -84,49 +107,78 @@ export function createSnapshotKeeper(
 		return writeSnapshot(storage, snapshot);
 	}
 
-	/** On a new device the shelf takes one request. */
-	async function pullShelf(): Promise<Snapshot> {
-		const parts = await fetchAllParts(send);
-		const snapshot = publishSnapshot({
-			parts,
-			months: null,
-			etag: null,
-			pulledAt: clock.now(),
-		});
+	async function fetchSets(
+		names: readonly SetName[],
+		manifest: Manifest,
+		cachedSets: CachedSets = {},
+	): Promise<Snapshot> {
+		const pulledAt = clock.now();
+		const sets = { ...cachedSets };
+
+		async function fetchSet(name: SetName): Promise<void> {
+			const summary = manifest.sets[name] ?? EMPTY_SET;
+			const cached = cachedSets[name];
+			if (isCurrent(cachedSets, name, manifest)) sets[name] ??= [];
+			else
+				sets[name] = await pullSet({
+					send,
+					name,
+					summary,
+					pulledAt,
+					cached: await readProgress(storage, name, cached),
+					saveProgress: (records) => writeProgress(storage, name, records),
+				});
+		}
+
+		await Promise.all(names.map(fetchSet));
+		const restoredAt = manifest.restores.at(-1)?.restoredAt ?? 0;
+		return { sets, etag: null, pulledAt, restoredAt };
+	}
+
+	/** The result has no ETag if the library kept changing during every attempt. */
+	async function fetchSnapshot(
+		cached: Snapshot | undefined,
+		attempt = 1,
+	): Promise<{ snapshot: Snapshot; restores: Restore[] }> {
+		const etag = cached?.sets.plays && cached.etag;
+		const {
+			status,
+			data: manifest,
+			headers,
+		} = await send(
+			syncRoutes.getManifest,
+			{},
+			{ headers: etag ? { "If-None-Match": etag } : {} },
+		);
+		if (cached && status === 304)
+			return { snapshot: { ...cached, pulledAt: clock.now() }, restores: [] };
+
+		const base = cached ?? (await pullShelf(manifest));
+		const snapshot = await fetchSets(SET_NAMES, manifest, base.sets);
+		if (SET_NAMES.every((name) => isCurrent(snapshot.sets, name, manifest)))
+			snapshot.etag = headers.etag ?? null;
+		else if (attempt < MAX_PULL_ATTEMPTS)
+			return fetchSnapshot(snapshot, attempt + 1);
+		return { snapshot, restores: manifest.restores };
+	}
+
+	/** A new device shows its shelf before it fetches any play. */
+	async function pullShelf(manifest: Manifest): Promise<Snapshot> {
+		const snapshot = await fetchSets(NON_PLAY_SET_NAMES, manifest);
+		publishSnapshot(snapshot);
 		await storeSnapshot(snapshot);
 		return snapshot;
 	}
 
-	async function fetchSnapshot(before: Snapshot): Promise<Snapshot> {
-		const manifest = await fetchManifest(send, before.etag);
-		const pulledAt = clock.now();
-		if (!manifest) return { ...before, pulledAt };
-
-		const parts = await fetchChangedParts(send, manifest.parts, before.parts);
-		const found = await monthsAtHand(manifest.months);
-		const lacking = manifest.months.filter(({ month }) => !found.has(month));
-		for (const batch of inBatches(lacking)) {
-			const fetched = await fetchMonths(send, batch);
-			await writeMonths(storage, fetched);
-			for (const month of fetched) found.set(month.month, month);
-		}
-		const matches =
-			PART_NAMES.every((name) => parts[name].digest === manifest.parts[name]) &&
-			manifest.months.every(
-				({ month, digest }) => found.get(month)?.digest === digest,
-			);
-		const months = manifest.months.flatMap(
-			({ month }) => found.get(month) ?? [],
-		);
-		return { parts, months, etag: matches ? manifest.etag : null, pulledAt };
+	async function pull(): Promise<void> {
+		const before = current;
+		const { snapshot: after, restores } = await fetchSnapshot(before);
+		const backupAt = before && findRollbackTime(restores, before.restoredAt);
+		if (before && backupAt !== undefined)
+			await onRollback({ before, after, backupAt });
+		const isStored = await storeSnapshot(after);
+		publishSnapshot({ ...after, isStorageFull: !isStored });
 	}
 
-	return {
-		load,
-		async pull() {
-			const snapshot = await fetchSnapshot(held ?? (await pullShelf()));
-			const isStored = await storeSnapshot(snapshot);
-			publishSnapshot({ ...snapshot, isStorageFull: !isStored });
-		},
-	};
+	return { load, pull };
 }

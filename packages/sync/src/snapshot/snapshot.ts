@@ -1,55 +1,86 @@
+import { collections } from "@lidlift/core/collection-registry";
+import { listReferencedIds } from "@lidlift/core/collections/references";
 import { redirectPlay } from "@lidlift/core/games/redirects";
 import { byGameId } from "@lidlift/core/index-rows";
-import type { Play } from "@lidlift/core/plays/schemas";
-import { libraryOfParts } from "@lidlift/core/sync/library-of-parts";
-import type { MonthOfPlays, Parts } from "@lidlift/core/sync/schemas";
+import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
+import {
+	indexSets,
+	SET_NAMES,
+	type RecordSets,
+	type SetName,
+} from "@lidlift/core/sync/record-sets";
+import type { Restore } from "@lidlift/core/sync/schemas";
 import type { LocalLibrary } from "../reducer/local-library";
+
+/** `pulledAt` is the server time at which this version was fetched. */
+export type CachedRecord = [version: number, data: unknown, pulledAt: number];
+
+export type CachedSets = Partial<Record<SetName, readonly CachedRecord[]>>;
 
 /** The server's state as of the last pull. */
 export interface Snapshot {
-	parts: Parts;
-	/** Null until the plays are loaded: the shelf renders without them. */
-	months: readonly MonthOfPlays[] | null;
-	/** The ETag of the manifest that `parts` and `months` match. */
+	/** `plays` is missing until it is loaded: the shelf renders without it. */
+	sets: CachedSets;
+	/** The ETag of the manifest that every set matches. */
 	etag: string | null;
 	/** Server time, in milliseconds. */
 	pulledAt: number;
+	/** The time of the server's latest restore as of this pull, or 0. */
+	restoredAt: number;
 	/** Part of the snapshot is in memory only. */
 	isStorageFull?: boolean;
 }
 
-/** A play that changed during a pull may appear in two months, or reference a game that only the next pull fetches. */
-function collectValidPlays(
-	months: readonly MonthOfPlays[],
-	games: LocalLibrary["games"],
-): Play[] {
-	const plays = new Map<string, Play>();
-	for (const month of months)
-		for (const play of month.plays) {
-			const hasGames =
-				games.has(play.gameId) &&
-				play.expansionIds.every((id) => games.has(id));
-			if (hasGames && !plays.has(play.id)) plays.set(play.id, play);
-		}
-	return [...plays.values()];
+/** The earliest time that the server was rolled back to by the restores after `restoredAt`, if any. */
+export function findRollbackTime(
+	restores: readonly Restore[],
+	restoredAt: number,
+): number | undefined {
+	const backupTimes = restores
+		.filter((restore) => restore.restoredAt > restoredAt)
+		.map(({ backupAt }) => backupAt);
+	return backupTimes.length > 0 ? Math.min(...backupTimes) : undefined;
+}
+
+const listData = memoizeByIdentity((records: readonly CachedRecord[]) =>
+	records.map((record) => record[1]),
+);
+
+/** A record that changed during a pull may reference a game that only the next pull fetches. */
+function omitDanglingRecords(sets: RecordSets): RecordSets {
+	const gameIds = new Set(sets.games.map(({ id }) => id));
+	const isCached = (id: string): boolean => gameIds.has(id);
+	const collectionSets = collections.map(({ name, references }) => [
+		name,
+		sets[name].filter((record: object) =>
+			listReferencedIds(record, references, "games").every(isCached),
+		),
+	]);
+	return {
+		...sets,
+		...(Object.fromEntries(collectionSets) as Partial<RecordSets>),
+		shelf: sets.shelf.filter(({ gameId }) => isCached(gameId)),
+		keptAside: sets.keptAside.filter(({ gameId }) => isCached(gameId)),
+		plays: sets.plays.filter(
+			(play) => isCached(play.gameId) && play.expansionIds.every(isCached),
+		),
+	};
 }
 
 export function buildLibrary(snapshot: Snapshot): LocalLibrary {
-	const { parts, etag } = snapshot;
-	const months = snapshot.months ?? [];
-	const library = libraryOfParts(parts);
-	// With an ETag, all parts and months match one manifest, so no play needs validating.
-	const plays = etag
-		? months.flatMap((month) => month.plays)
-		: collectValidPlays(months, library.games);
+	const pulledSets = Object.fromEntries(
+		SET_NAMES.map((name) => [name, listData(snapshot.sets[name] ?? [])]),
+	) as RecordSets;
+	const sets = snapshot.etag ? pulledSets : omitDanglingRecords(pulledSets);
+	const library = indexSets(sets);
 	// A friend's play keeps the game that its logger chose, and counts here towards that game's replacement.
 	const redirects = library.account.gameRedirects ?? {};
 	const hasRedirects = Object.keys(redirects).length > 0;
 	return {
 		...library,
-		removed: byGameId(parts.shelf.data.removed),
+		removed: byGameId(sets.removed),
 		plays: hasRedirects
-			? plays.map((play) => redirectPlay(play, redirects))
-			: plays,
+			? sets.plays.map((play) => redirectPlay(play, redirects))
+			: sets.plays,
 	};
 }

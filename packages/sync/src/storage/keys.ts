@@ -1,5 +1,8 @@
-/** Raise it when a cached shape changes. Devices then drop their cache and pull afresh. */
-const CACHE_FORMAT = 1;
+/** The layout of the cache. The reader of the previous layout stays, so that a device can upgrade offline. */
+const CACHE_FORMAT = 2;
+
+/** The name of the device value that holds the LostRecords, until the user sends or discards them. */
+export const LOST_RECORDS_VALUE = "lost-records";
 
 /** Keys, and beginnings of keys, in a profile's storage. */
 export const storageKeys = {

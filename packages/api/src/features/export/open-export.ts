@@ -2,11 +2,10 @@ import { exportedGames } from "@lidlift/core/export/exported-games";
 import { canName, exportedPlay } from "@lidlift/core/export/exported-play";
 import type { ExportedGame, ExportedPlay } from "@lidlift/core/export/format";
 import type { Profile } from "@lidlift/core/profile/schemas";
-import { libraryOfParts } from "@lidlift/core/sync/library-of-parts";
-import { partName } from "@lidlift/core/sync/schemas";
+import { indexSets, NON_PLAY_SET_NAMES } from "@lidlift/core/sync/record-sets";
 import type { Database } from "@lidlift/db/database";
 import { readPlayBatches } from "../plays/list-plays";
-import { readParts } from "../sync/read-parts";
+import { readSets } from "../sync/pull-repository";
 
 export interface OpenExport {
 	games(): ExportedGame[];
@@ -19,7 +18,7 @@ export async function openExport(
 	viewer: Profile,
 ): Promise<OpenExport> {
 	const readLibrary = () =>
-		readParts(db, viewer, partName.options).then(libraryOfParts);
+		readSets(db, viewer, NON_PLAY_SET_NAMES).then(indexSets);
 	let library = await readLibrary();
 	return {
 		games: () => exportedGames(library),

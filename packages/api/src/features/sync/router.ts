@@ -2,9 +2,12 @@ import { hash } from "node:crypto";
 import { syncRoutes } from "@lidlift/core/sync/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
-import { readManifestJson } from "./read-manifest";
-import { readMonthsJson } from "./read-months";
-import { readPartsJson } from "./read-parts";
+import {
+	readBucketDigests,
+	readChangesJson,
+	readManifestJson,
+} from "./pull-repository";
+import { listRestores } from "./restore-repository";
 
 export const syncRouter: Endpoint[] = [
 	handle(syncRoutes.getManifest, async ({ db, viewer, request, response }) => {
@@ -17,13 +20,22 @@ export const syncRouter: Endpoint[] = [
 		return new RawReply(manifest);
 	}),
 	handle(
-		syncRoutes.getParts,
-		async ({ db, viewer, query }) =>
-			new RawReply(await readPartsJson(db, viewer, query.names)),
+		syncRoutes.getBucketDigests,
+		async ({ db, viewer, params, query }) => ({
+			digests: await readBucketDigests(
+				db,
+				viewer,
+				params.name,
+				query.bucketCount,
+			),
+		}),
 	),
 	handle(
-		syncRoutes.getMonths,
-		async ({ db, viewer, query }) =>
-			new RawReply(await readMonthsJson(db, viewer.id, query.months)),
+		syncRoutes.getChanges,
+		async ({ db, viewer, params, body }) =>
+			new RawReply(await readChangesJson(db, viewer, params.name, body)),
 	),
+	handle(syncRoutes.listRestores, async ({ db }) => ({
+		restores: await listRestores(db),
+	})),
 ];
