@@ -31,3 +31,22 @@ test("catalog search times out when BoardGameGeek hangs", async ({
 	await expect(progressText).toBeHidden();
 	releaseSearch();
 });
+
+test("catalog search reports a BoardGameGeek failure until Retry succeeds", async ({
+	newPerson,
+	server,
+}) => {
+	const { page } = await newPerson();
+	const { bgg } = server.standIns;
+	bgg.things.set(8_100_002, { id: 8_100_002, name: "Zeppelin Quay" });
+	bgg.intercept = () => ({ status: 502, body: "Bad Gateway" });
+	await page.goto("/add-game?q=zeppelin");
+	const errorText = page.getByText("BoardGameGeek isn't answering");
+	await expect(errorText).toBeVisible();
+
+	bgg.intercept = undefined;
+	await page.getByRole("button", { name: "Retry" }).click();
+
+	await expect(page.getByText("Zeppelin Quay").first()).toBeVisible();
+	await expect(errorText).toBeHidden();
+});

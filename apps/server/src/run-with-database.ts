@@ -1,5 +1,5 @@
-import { connectDatabase, type Database } from "@lidlift/db/database";
-import { migrate } from "@lidlift/db/migrate";
+import type { Database } from "@lidlift/db/database";
+import { withMigratedDatabase } from "@lidlift/db/with-migrated-database";
 
 /** Runs an operator's `command` on the migrated database at DATABASE_URL, and then closes the connection. */
 export async function runWithDatabase<Result>(
@@ -11,11 +11,5 @@ export async function runWithDatabase<Result>(
 			"Set DATABASE_URL to an address such as postgres://user:password@host:5432/lidlift",
 		);
 	}
-	const db = connectDatabase(DATABASE_URL);
-	try {
-		await migrate(db);
-		return await command(db);
-	} finally {
-		await db.sequelize.close();
-	}
+	return withMigratedDatabase(DATABASE_URL, command);
 }

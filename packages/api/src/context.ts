@@ -1,3 +1,4 @@
+import type { ClientConfig } from "pg";
 import type { PgBoss } from "pg-boss";
 import type { Logger } from "pino";
 import type { Database } from "@lidlift/db/database";
@@ -15,6 +16,8 @@ export interface ServerDependencies {
 export interface Context extends ServerDependencies {
 	settings: Settings;
 	db: Database;
+	/** For a library that opens its own pool. */
+	dbClientOptions: ClientConfig;
 	boss: PgBoss;
 	log: Logger;
 	onClose(release: () => unknown): void;

@@ -4,7 +4,8 @@ import type { Logger } from "pino";
 import { notFound } from "@lidlift/core/http/api-error";
 import { SERVER_TIME_HEADER } from "@lidlift/core/http/headers";
 import { connectDatabase } from "@lidlift/db/database";
-import { migrate } from "@lidlift/db/migrate";
+import { monitorConnections } from "@lidlift/db/monitor-connections";
+import { withMigratedDatabase } from "@lidlift/db/with-migrated-database";
 import type { Settings } from "@lidlift/env/settings";
 import type { Context, ServerDependencies } from "./context";
 import { endpoints } from "./endpoints";
@@ -25,17 +26,14 @@ export async function createApi(
 	log: Logger,
 	serverDependencies: ServerDependencies,
 ): Promise<Api> {
-	const db = connectDatabase(settings.DATABASE_URL);
-	await db.sequelize.authenticate().catch((cause: Error) => {
-		// Node gives no message when every address of a host refuses.
-		const reason = cause.message || "connection refused";
-		throw new Error(`DATABASE_URL can't be used (${reason})`, { cause });
-	});
-	await migrate(db);
-	await loadStarterCatalog(db);
+	await withMigratedDatabase(settings.DATABASE_URL, loadStarterCatalog);
 
+	const monitor = monitorConnections(settings.DATABASE_URL, () =>
+		log.warn("database heartbeat timed out, reconnecting"),
+	);
+	const db = connectDatabase(settings.DATABASE_URL, monitor.clientOptions);
 	const boss = new PgBoss({
-		connectionString: settings.DATABASE_URL,
+		...monitor.clientOptions,
 		max: 3,
 		useListenNotify: true,
 		superviseIntervalSeconds: 5,
@@ -46,6 +44,7 @@ export async function createApi(
 		...serverDependencies,
 		settings,
 		db,
+		dbClientOptions: monitor.clientOptions,
 		boss,
 		log,
 		onClose: (release) => releases.push(release),
@@ -72,6 +71,7 @@ export async function createApi(
 		await boss.stop({ timeout: 5_000 });
 		await Promise.all(releases.map((release) => release()));
 		await db.sequelize.close();
+		await monitor.close();
 	}
 	return { router, context, close };
 }

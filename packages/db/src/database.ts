@@ -1,6 +1,8 @@
 import pg from "pg";
 import { QueryTypes, Sequelize, type Transaction } from "sequelize";
+import { createLimiter, type Limiter } from "./create-limiter";
 import { defineModels, type Models } from "./models/define-models";
+import { CONNECT_TIMEOUT_MS } from "./monitor-connections";
 import { PREPARE_PREFIX, PreparingClient } from "./preparing-client";
 
 /** The pool, or one transaction on it. Services take either. */
@@ -23,20 +25,31 @@ export interface Database {
 	inTransaction<T>(work: (db: Database) => Promise<T>): Promise<T>;
 	/** Holds a named lock, across all server processes, until the transaction ends. */
 	lock(name: string): Promise<void>;
+	/** A transaction that starts with `lock(name)`. Use it for a lock that all accounts share: its waiters hold no connection. */
+	runExclusive<T>(name: string, work: (db: Database) => Promise<T>): Promise<T>;
 }
+
+interface Pool extends Pick<Database, "sequelize" | "models"> {
+	limitTransactions: Limiter;
+	limitLockHolders: Limiter;
+}
+
+const POOL_SIZE = 11;
+/** A transaction holds its connection while it waits for a lock, so the rest of the pool is reserved for single queries. */
+const MAX_TRANSACTIONS = 7;
+const ACQUIRE_TIMEOUT_MS = 20_000;
 
 const SESSION_SETTINGS = [
 	// JIT-compiling a large account's JSON queries takes seconds, and running them milliseconds.
 	"SET jit = off",
 	// The default of 4 models spinning disks. With it, the planner scans all plays or games to read one account's.
 	"SET random_page_cost = 1.1",
+	// Releases the locks of a transaction whose client disconnected while packets were being dropped.
+	"SET idle_in_transaction_session_timeout = '25s'",
 ].join("; ");
 
-function scoped(
-	sequelize: Sequelize,
-	models: Models,
-	transaction?: Transaction,
-): Database {
+function createScope(pool: Pool, transaction?: Transaction): Database {
+	const { sequelize, models, limitTransactions, limitLockHolders } = pool;
 	const db: Database = {
 		sequelize,
 		models,
@@ -44,27 +57,43 @@ function scoped(
 		query: (sql, bind) =>
 			sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
 		prepared: { query: (sql, bind) => db.query(PREPARE_PREFIX + sql, bind) },
-		inTransaction: (work) =>
-			transaction
-				? work(db)
-				: sequelize.transaction((started) =>
-						work(scoped(sequelize, models, started)),
-					),
-		lock: async (name) => {
+		inTransaction(work) {
+			if (transaction) return work(db);
+			return limitTransactions("pool", () =>
+				sequelize.transaction((started) => work(createScope(pool, started))),
+			);
+		},
+		async lock(name) {
 			await db.query(
 				"SELECT pg_advisory_xact_lock(hashtextextended($name, 0))",
 				{ name },
 			);
 		},
+		runExclusive(name, work) {
+			const runLocked = () =>
+				db.inTransaction(async (lockedDb) => {
+					await lockedDb.lock(name);
+					return work(lockedDb);
+				});
+			// An open transaction must wait in PostgreSQL, which can detect a deadlock.
+			return transaction ? runLocked() : limitLockHolders(name, runLocked);
+		},
 	};
 	return db;
 }
 
-export function connectDatabase(url: string): Database {
+export function connectDatabase(
+	url: string,
+	clientOptions: pg.ClientConfig = {},
+): Database {
 	const sequelize = new Sequelize(url, {
 		dialectModule: { ...pg, Client: PreparingClient },
+		dialectOptions: {
+			connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+			...clientOptions,
+		},
 		logging: false,
-		pool: { max: 10 },
+		pool: { max: POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS },
 		define: { underscored: true, timestamps: false, freezeTableName: true },
 		hooks: {
 			async afterConnect(connection) {
@@ -72,5 +101,10 @@ export function connectDatabase(url: string): Database {
 			},
 		},
 	});
-	return scoped(sequelize, defineModels(sequelize));
+	return createScope({
+		sequelize,
+		models: defineModels(sequelize),
+		limitTransactions: createLimiter(MAX_TRANSACTIONS),
+		limitLockHolders: createLimiter(1),
+	});
 }

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
 import type { Game } from "@lidlift/core/games/schemas";
+import type { RouteResponse } from "@lidlift/core/http/define-route";
 import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { api } from "@/lib/api";
@@ -21,7 +22,7 @@ interface GameSearchResult {
 const TYPING_PAUSE_MS = 120;
 const ASK_AGAIN_MS = 2000;
 const BGG_TIMEOUT_MS = 20_000;
-const BGG_TIMEOUT_ERROR = new Error(
+const BGG_ERROR = new Error(
 	"BoardGameGeek isn't answering, so some games may be missing.",
 );
 
@@ -31,7 +32,9 @@ export function useGameSearch(query: string): GameSearchResult {
 	const known = useLibrary((library) => library.games);
 	const [timedOutQuery, setTimedOutQuery] = useState<string>();
 	const hasTimedOut = timedOutQuery === q;
-	const { data, error, isFetching, refetch } = useQuery({
+	const { data, error, isFetching, refetch } = useQuery<
+		RouteResponse<typeof catalogRoutes.searchGames>
+	>({
 		queryKey: ["game-search", q],
 		queryFn: ({ signal }) =>
 			q
@@ -55,6 +58,7 @@ export function useGameSearch(query: string): GameSearchResult {
 	}, [data, known, q]);
 
 	const isBggPending = !error && data?.moreComing === true;
+	const hasBggFailed = !error && !isFetching && data?.bggFailed === true;
 	const moreComing = isBggPending && !hasTimedOut;
 	useEffect(() => {
 		if (!moreComing) return;
@@ -66,7 +70,7 @@ export function useGameSearch(query: string): GameSearchResult {
 		games,
 		searching: q !== query || isFetching || moreComing,
 		moreComing,
-		error: isBggPending && hasTimedOut ? BGG_TIMEOUT_ERROR : error,
+		error: hasBggFailed || (isBggPending && hasTimedOut) ? BGG_ERROR : error,
 		retry() {
 			setTimedOutQuery(undefined);
 			void refetch();

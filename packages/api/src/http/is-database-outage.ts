@@ -9,10 +9,11 @@ interface DatabaseError extends Error {
 }
 
 // SQLSTATE codes for connection failures, too many connections and shutdown, and socket error codes.
-const OUTAGE_CODE = /^(08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE)$/;
-// The pg driver sets no code on a query whose connection has closed.
+const OUTAGE_CODE =
+	/^(08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH)$/;
+// The pg driver sets no code on a query whose connection has closed or timed out.
 const CLOSED_CONNECTION_MESSAGE =
-	/^(Connection terminated|Client has encountered a connection error)/;
+	/^(Connection terminated|Client has encountered a connection error|Query read timeout|timeout exceeded when trying to connect)/;
 
 /** True if `error` or one of its causes is a lost or refused connection, so a retry can succeed. */
 export function isDatabaseOutage(error: unknown): boolean {

@@ -8,6 +8,7 @@ import { retryConflicts } from "../features/edits/retry-conflicts";
 import { identify } from "../features/sign-in/identify";
 import { readEditHeaders } from "./edit-headers";
 import type { Endpoint } from "./endpoint";
+import { limitAccountRequests } from "./limit-account-requests";
 import { RawReply } from "./raw-reply";
 import { readBody } from "./read-body";
 
@@ -37,12 +38,17 @@ async function handleRequest(
 		request,
 		response,
 	};
-	if (!route.edit || !viewer) return run(call as never);
-	return retryConflicts(() =>
-		applyOnce(context.db, viewer.id, readEditHeaders(request), (edit) =>
-			run({ ...call, edit, db: edit.db, viewer: edit.viewer } as never),
-		),
-	);
+	function runHandler(): Promise<unknown> {
+		if (!route.edit || !viewer) return run(call as never);
+		return retryConflicts(() =>
+			applyOnce(context.db, viewer.id, readEditHeaders(request), (edit) =>
+				run({ ...call, edit, db: edit.db, viewer: edit.viewer } as never),
+			),
+		);
+	}
+	return session
+		? limitAccountRequests(context, session.userId, route, runHandler)
+		: runHandler();
 }
 
 export function serveEndpoint(

@@ -129,3 +129,8 @@ export async function holdsOtherIds(
 export async function analyzeCatalog(db: Database): Promise<void> {
 	await db.query("VACUUM ANALYZE games, game_names, game_words");
 }
+
+/** For the open transaction. Validating a large file between two statements can outlast the session's idle timeout. */
+export async function disableIdleTimeout(db: Database): Promise<void> {
+	await db.query("SET LOCAL idle_in_transaction_session_timeout = 0");
+}

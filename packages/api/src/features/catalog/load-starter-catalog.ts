@@ -9,9 +9,8 @@ export async function loadStarterCatalog(database: Database): Promise<void> {
 	const digest = createHash("sha256")
 		.update(JSON.stringify(entries))
 		.digest("hex");
-	await database.inTransaction(async (db) => {
+	await database.runExclusive("starter-catalog", async (db) => {
 		const { transaction, models } = db;
-		await db.lock("starter-catalog");
 		if (await models.StarterLoad.findByPk(digest, { transaction })) return;
 		await models.StarterLoad.create({ digest }, { transaction });
 		await saveCatalogGames(db, entries, "fill");

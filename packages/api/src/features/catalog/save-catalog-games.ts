@@ -80,8 +80,7 @@ export function saveCatalogGames(
 		(entry.year ? 0 : 1);
 	const ordered = entries.toSorted((a, b) => turnOf(a) - turnOf(b));
 
-	return database.inTransaction(async (db) => {
-		await db.lock("catalog");
+	return database.runExclusive("catalog", async (db) => {
 		const total: SaveOutcome = { added: 0, updated: 0, ambiguous: [] };
 		for (let start = 0; start < ordered.length; start += BATCH_SIZE) {
 			const batch = ordered.slice(start, start + BATCH_SIZE);

@@ -15,8 +15,8 @@ export const SESSION_LIFETIME = {
 	updateAge: DAY_SECONDS,
 };
 
-function openPool({ settings, log, onClose }: Context): pg.Pool {
-	const pool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 4 });
+function openPool({ dbClientOptions, log, onClose }: Context): pg.Pool {
+	const pool = new pg.Pool({ ...dbClientOptions, max: 4 });
 	// Unheard, the error of a cut connection would end the process. The pool listens only while a client is idle.
 	pool.on("connect", (client) => client.on("error", () => {}));
 	pool.on("error", (error) => log.warn({ err: error }, "connection lost"));

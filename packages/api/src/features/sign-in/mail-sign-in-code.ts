@@ -24,12 +24,11 @@ const codesByAddress = rateLimit({
 
 /** Takes a lock on `email`: concurrent createVerificationOTP calls for one address fail with a unique violation. */
 function createSignInCode(context: Context, email: string): Promise<string> {
-	return context.db.inTransaction(async (db) => {
-		await db.lock(`sign-in-code:${email}`);
-		return authOf(context).api.createVerificationOTP({
+	return context.db.runExclusive(`sign-in-code:${email}`, () =>
+		authOf(context).api.createVerificationOTP({
 			body: { email, type: "sign-in" },
-		});
-	});
+		}),
+	);
 }
 
 export async function mailSignInCode(

@@ -8,7 +8,7 @@ import { invalid } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import { decodeText } from "../../../decode-text";
 import { loadBarcodes } from "../barcodes/load-barcodes";
-import { analyzeCatalog } from "../catalog-repository";
+import { analyzeCatalog, disableIdleTimeout } from "../catalog-repository";
 import {
 	cellReader,
 	findColumns,
@@ -61,6 +61,7 @@ export async function loadCatalogFile(
 	const rows = rowsBelow(table, table.header?.number ?? 0);
 
 	const report = await database.inTransaction(async (db) => {
+		await disableIdleTimeout(db);
 		const games = columns.has("name")
 			? await loadGameRows(db, rows, columns)
 			: undefined;
