@@ -3,7 +3,7 @@ import { catalogJobs } from "../features/bgg/catalog-jobs";
 import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
-import { rulesJobs } from "../features/rules/rules-jobs";
+import { rulesJobs } from "../features/rules/process-rulebook";
 import { startTempFileSweeps } from "../temp-files";
 
 export async function startJobs(context: Context): Promise<void> {

@@ -13,7 +13,6 @@ const pool = new Piscina({
 	filename: new URL("./thread-entry.js", import.meta.url).href,
 	minThreads: 1,
 	maxThreads: 1,
-	niceIncrement: 15,
 	resourceLimits: {
 		maxOldGenerationSizeMb: maxMemoryMb * HEAP_SHARE,
 		maxYoungGenerationSizeMb: 12,

@@ -7,6 +7,7 @@ const taskModules = {
 	importFiles: () => import("../features/imports/files/file-tasks"),
 	ocr: () => import("../features/scan/box/read-box"),
 	pdf: () => import("../features/rules/pdf/pdf-tasks"),
+	photos: () => import("../features/photos/photo-tasks"),
 	ranking: () => import("../features/rules/search/rank-chunks"),
 };
 

@@ -1,10 +1,13 @@
-import { DataTypes, type Sequelize } from "sequelize";
+import { DataTypes, type ModelStatic, type Sequelize } from "sequelize";
 import type {
 	ImportJob,
 	ImportSource,
 } from "@lidlift/core/imports/job-schemas";
 import type { Mapping } from "@lidlift/core/imports/mapping-schemas";
-import { idColumn, type Table } from "./table";
+import { definePieceTable, type PieceTable } from "./file-pieces";
+import type { GameRow } from "./game";
+import type { PlayRow } from "./play";
+import { idColumn, keyColumn, type Instance, type Table } from "./table";
 
 type Derived =
 	"added" | "unmatched" | "unmatchedGames" | "unmatchedCount" | "canRetry";
@@ -24,13 +27,47 @@ export interface ImportUploadRow {
 	createdAt: Date;
 }
 
+interface ImportedGameRow {
+	gameId: string;
+	jobId: string;
+	reason: string | null;
+}
+
+interface ImportedItemRow {
+	profileId: string;
+	gameId: string;
+	jobId: string;
+	offered: string[];
+	written: object;
+}
+
+interface ImportedPlayRow {
+	profileId: string;
+	sourceKey: string;
+	playId: string;
+	jobId: string | null;
+	made: boolean;
+	photoId: string | null;
+}
+
 export interface ImportModels {
 	ImportJob: Table<ImportJobRow, "profileId" | "source" | "name">;
 	ImportUpload: Table<ImportUploadRow, "profileId" | "source" | "name">;
+	ImportUploadPiece: PieceTable;
+	ImportedGame: ModelStatic<
+		Instance<ImportedGameRow, "gameId" | "jobId"> & { game: GameRow }
+	>;
+	ImportedItem: Table<ImportedItemRow>;
+	ImportedPlay: ModelStatic<
+		Instance<ImportedPlayRow, "profileId" | "sourceKey" | "playId" | "made"> & {
+			play: PlayRow;
+		}
+	>;
+	FilledPlay: Table<{ playId: string; jobId: string; before: object }>;
 }
 
 export function defineImportModels(sequelize: Sequelize): ImportModels {
-	return {
+	const models: ImportModels = {
 		ImportJob: sequelize.define("import_jobs", {
 			id: idColumn(),
 			profileId: DataTypes.UUID,
@@ -56,5 +93,59 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			source: DataTypes.TEXT,
 			createdAt: DataTypes.DATE,
 		}),
+		ImportUploadPiece: definePieceTable(
+			sequelize,
+			"import_upload_pieces",
+			"upload_id",
+		),
+		ImportedGame: sequelize.define("imported_games", {
+			gameId: keyColumn(),
+			jobId: DataTypes.UUID,
+			reason: DataTypes.TEXT,
+		}),
+		ImportedItem: sequelize.define("imported_items", {
+			gameId: keyColumn(),
+			profileId: keyColumn(),
+			jobId: keyColumn(),
+			offered: DataTypes.ARRAY(DataTypes.TEXT),
+			written: DataTypes.JSONB,
+		}),
+		ImportedPlay: sequelize.define("imported_plays", {
+			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
+			profileId: keyColumn(),
+			playId: DataTypes.UUID,
+			jobId: DataTypes.UUID,
+			made: DataTypes.BOOLEAN,
+			photoId: DataTypes.UUID,
+		}),
+		FilledPlay: sequelize.define("filled_plays", {
+			playId: keyColumn(),
+			jobId: keyColumn(),
+			before: DataTypes.JSONB,
+		}),
 	};
+	const {
+		ImportJob,
+		ImportUpload,
+		ImportedGame,
+		ImportedItem,
+		ImportedPlay,
+		FilledPlay,
+	} = models;
+	const Game = sequelize.model("games");
+	const Play = sequelize.model("plays");
+	ImportUpload.hasOne(ImportJob, { as: "job", foreignKey: "uploadId" });
+	ImportUpload.hasMany(models.ImportUploadPiece, {
+		as: "pieces",
+		foreignKey: "fileId",
+	});
+	ImportedGame.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
+	ImportedGame.belongsTo(Game, { as: "game", foreignKey: "gameId" });
+	ImportedItem.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
+	ImportedItem.belongsTo(Game, { as: "game", foreignKey: "gameId" });
+	ImportedPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
+	ImportedPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
+	FilledPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
+	FilledPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
+	return models;
 }

@@ -6,10 +6,15 @@ export interface PhotoModels {
 }
 
 export function definePhotoModels(sequelize: Sequelize): PhotoModels {
-	return {
+	const models: PhotoModels = {
 		PlayPhoto: sequelize.define("play_photos", {
 			playId: keyColumn(),
 			jpeg: DataTypes.BLOB,
 		}),
 	};
+	models.PlayPhoto.belongsTo(sequelize.model("plays"), {
+		as: "play",
+		foreignKey: "playId",
+	});
+	return models;
 }

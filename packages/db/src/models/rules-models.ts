@@ -1,18 +1,21 @@
-import { DataTypes, type Sequelize } from "sequelize";
+import { DataTypes, type ModelStatic, type Sequelize } from "sequelize";
 import type { GuidePart, Passage, Rulebook } from "@lidlift/core/rules/schemas";
-import { idColumn, keyColumn, type Table } from "./table";
+import { definePieceTable, type PieceTable } from "./file-pieces";
+import type { GameRow } from "./game";
+import { idColumn, keyColumn, type Instance, type Table } from "./table";
 
 interface RulebookRow extends Pick<
 	Rulebook,
 	"id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"
 > {
 	guide: GuidePart[];
+	createdAt: Date;
 }
 
-interface RulebookPieceRow {
+interface RulebookChunkRow extends Omit<Passage, "marks"> {
 	rulebookId: string;
-	position: number;
-	bytes: Buffer;
+	headingTerms: string;
+	terms: string;
 }
 
 interface RulesQuestionRow {
@@ -35,14 +38,21 @@ interface QuestionChargeRow {
 }
 
 export interface RulesModels {
-	Rulebook: Table<RulebookRow, "gameId" | "uploadedBy" | "name" | "pages">;
-	RulebookPiece: Table<RulebookPieceRow>;
-	RulesQuestion: Table<RulesQuestionRow>;
+	Rulebook: ModelStatic<
+		Instance<RulebookRow, "gameId" | "uploadedBy" | "name" | "pages"> & {
+			game: GameRow;
+		}
+	>;
+	RulebookPiece: PieceTable;
+	RulebookChunk: Table<RulebookChunkRow>;
+	RulesQuestion: ModelStatic<
+		Instance<RulesQuestionRow, keyof RulesQuestionRow> & { game: GameRow }
+	>;
 	QuestionCharge: Table<QuestionChargeRow, "profileId" | "askedAt">;
 }
 
 export function defineRulesModels(sequelize: Sequelize): RulesModels {
-	return {
+	const models: RulesModels = {
 		Rulebook: sequelize.define("rulebooks", {
 			id: idColumn(),
 			gameId: DataTypes.UUID,
@@ -52,11 +62,21 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			status: DataTypes.TEXT,
 			message: DataTypes.TEXT,
 			guide: DataTypes.JSONB,
+			createdAt: DataTypes.DATE,
 		}),
-		RulebookPiece: sequelize.define("rulebook_pieces", {
+		RulebookPiece: definePieceTable(
+			sequelize,
+			"rulebook_pieces",
+			"rulebook_id",
+		),
+		RulebookChunk: sequelize.define("rulebook_chunks", {
 			rulebookId: keyColumn(),
 			position: { type: DataTypes.INTEGER, primaryKey: true },
-			bytes: DataTypes.BLOB,
+			page: DataTypes.INTEGER,
+			heading: DataTypes.TEXT,
+			text: DataTypes.TEXT,
+			headingTerms: DataTypes.TEXT,
+			terms: DataTypes.TEXT,
 		}),
 		RulesQuestion: sequelize.define("rules_questions", {
 			id: idColumn(),
@@ -76,4 +96,27 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			reservedUntil: DataTypes.DATE,
 		}),
 	};
+	const { Rulebook, RulesQuestion } = models;
+	const Game = sequelize.model("games");
+	const Profile = sequelize.model("profiles");
+	Rulebook.belongsTo(Game, { as: "game", foreignKey: "gameId" });
+	Rulebook.belongsTo(Profile, { as: "uploader", foreignKey: "uploadedBy" });
+	Rulebook.hasMany(models.RulebookPiece, {
+		as: "pieces",
+		foreignKey: "fileId",
+	});
+	Rulebook.hasMany(models.RulebookChunk, {
+		as: "chunks",
+		foreignKey: "rulebookId",
+	});
+	RulesQuestion.belongsTo(Game, { as: "game", foreignKey: "gameId" });
+	RulesQuestion.belongsTo(Rulebook, {
+		as: "rulebook",
+		foreignKey: "rulebookId",
+	});
+	models.QuestionCharge.belongsTo(Profile, {
+		as: "profile",
+		foreignKey: "profileId",
+	});
+	return models;
 }

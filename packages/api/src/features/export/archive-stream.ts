@@ -7,7 +7,7 @@ import { playsCsv } from "@lidlift/core/export/plays-csv";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { textStream } from "../../http/text-stream";
-import { readPhoto } from "../photos/read-photo";
+import { readPhoto } from "../photos/repository";
 import { openExport } from "./open-export";
 
 /** Reads each entry only when the zip reaches it, so one page or photo is in memory at a time. */

@@ -1,5 +1,5 @@
 import type { Job } from "../../jobs/define-job";
-import { dropStaleUploads } from "./files/uploads";
+import { deleteStaleUploads } from "./files/uploads";
 import { linkByExternalId } from "./games/link-by-external-id";
 import { giveUpImport, runImport } from "./jobs/run-import";
 
@@ -35,7 +35,7 @@ export const bggImportJob: ImportWork = {
 const tidyJob: Job<object> = {
 	name: "import-tidy",
 	schedule: "17 * * * *",
-	run: ({ db }) => dropStaleUploads(db),
+	run: ({ db }) => deleteStaleUploads(db),
 };
 
 const linkJob: Job<object> = {

@@ -2,7 +2,7 @@ import { excerpt } from "@lidlift/core/imports/excerpt";
 import type { ImportJob } from "@lidlift/core/imports/job-schemas";
 
 /** Past this many names in one list, a summary only counts. */
-export const MOST_NAMES = 10_000;
+export const MAX_NAME_COUNT = 10_000;
 const LONGEST_NAME = 120;
 
 export type SummaryParts = Pick<ImportJob, "skipped" | "skips" | "remarks">;
@@ -24,7 +24,7 @@ export class Summary {
 		group.count += count;
 		if (name === null) return;
 		const shown = excerpt(name, LONGEST_NAME);
-		if (group.names.has(shown) || group.names.size < MOST_NAMES)
+		if (group.names.has(shown) || group.names.size < MAX_NAME_COUNT)
 			group.names.set(shown, (group.names.get(shown) ?? 0) + count);
 	}
 

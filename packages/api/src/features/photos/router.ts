@@ -1,10 +1,12 @@
 import { notFound } from "@lidlift/core/http/api-error";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
+import { handlePreparedEdit } from "../../http/prepared-edit";
 import { RawReply } from "../../http/raw-reply";
 import { requireFile } from "../../http/read-body";
-import { removePhoto, setPhoto } from "./change-photo";
-import { readPhoto } from "./read-photo";
+import { readPhoto } from "./repository";
+import { runPhotoTask } from "./run-photo-task";
+import { removePhoto, setPhoto } from "./service";
 
 export const photoRouter: Endpoint[] = [
 	handle(photoRoutes.getPlayPhoto, async ({ db, viewer, params }) => {
@@ -12,8 +14,11 @@ export const photoRouter: Endpoint[] = [
 		if (!jpeg) throw notFound("Photo");
 		return new RawReply(jpeg);
 	}),
-	handle(photoRoutes.setPlayPhoto, ({ edit, params, file }) =>
-		setPhoto(edit, params.id, requireFile(file).path),
+	handlePreparedEdit(
+		photoRoutes.setPlayPhoto,
+		({ context, file }) =>
+			runPhotoTask(context, "encodePhoto", requireFile(file).path),
+		({ edit, params }, jpeg) => setPhoto(edit, params.id, jpeg),
 	),
 	handle(photoRoutes.removePlayPhoto, ({ edit, params }) =>
 		removePhoto(edit, params.id),

@@ -12,8 +12,8 @@ import type { Database } from "@lidlift/db/database";
 import type { Context } from "../../context";
 import { lockProfile } from "../profile/lock-profile";
 import { findPassages } from "./find-passages";
-import { findUsableRulebook } from "./find-rulebooks";
 import { withReservedQuestion } from "./quota";
+import { findUsableRulebook } from "./rulebooks";
 import { wordAnswer } from "./word-answer";
 
 type NewQuestion = RulesQuestion & { rulebookId: string };

@@ -1,8 +1,8 @@
 import type { Passage } from "@lidlift/core/rules/schemas";
 import type { Context } from "../../context";
 import { createThreadPool } from "../../threads/thread-pool";
+import { readPassageTexts } from "./repository";
 import { markWords } from "./search/mark-words";
-import type { IndexedChunk } from "./search/sentence-index";
 
 const MAX_PASSAGES = 5;
 
@@ -20,19 +20,22 @@ export async function findPassages(
 	rulebookId: string,
 	question: string,
 ): Promise<Passage[]> {
-	const chunks = await context.db.query<IndexedChunk>(
-		`SELECT position, page, heading_terms AS "headingTerms", terms FROM rulebook_chunks
-		WHERE rulebook_id = $rulebookId ORDER BY position`,
-		{ rulebookId },
-	);
+	const chunks = await context.db.models.RulebookChunk.findAll({
+		attributes: ["position", "page", "headingTerms", "terms"],
+		where: { rulebookId },
+		order: ["position"],
+		raw: true,
+	});
 	const { positions, concepts } = await inThread(context, "rankChunks", {
 		question,
 		chunks,
 	});
-	const passages = await context.db.query<Omit<Passage, "marks">>(
-		`SELECT position, page, heading, text FROM rulebook_chunks
-		WHERE rulebook_id = $rulebookId AND position = ANY($positions) ORDER BY array_position($positions, position)`,
-		{ rulebookId, positions: positions.slice(0, MAX_PASSAGES) },
+	const passages = await readPassageTexts(context.db, {
+		rulebookId,
+		position: positions.slice(0, MAX_PASSAGES),
+	});
+	passages.sort(
+		(a, b) => positions.indexOf(a.position) - positions.indexOf(b.position),
 	);
 	return passages.map((passage) => ({
 		...passage,

@@ -1,8 +1,8 @@
 import type { Profile } from "@lidlift/core/profile/schemas";
-import type { RulesQuestion } from "@lidlift/core/rules/schemas";
+import type { Passage, RulesQuestion } from "@lidlift/core/rules/schemas";
 import type { Database } from "@lidlift/db/database";
-import { ABOUT_GAME, IS_OF_GAME, JOIN_GAME } from "./about-game";
-import { listRulebooks } from "./find-rulebooks";
+import { buildGameFilter, INCLUDE_GAME, readPassageTexts } from "./repository";
+import { listRulebooks } from "./rulebooks";
 
 const LATEST_OF_ONE_GAME = 50;
 const LATEST_OF_ALL_GAMES = 10;
@@ -12,24 +12,40 @@ export async function listQuestions(
 	viewer: Profile,
 	gameId: string | undefined,
 ): Promise<RulesQuestion[]> {
-	const readable = await listRulebooks(db, viewer, { gameId });
-	return db.query<RulesQuestion>(
-		`SELECT r.id, r.profile_id AS "profileId", r.rulebook_id AS "rulebookId", r.question, r.answer,
-			r.cited_pages AS "citedPages", r.created_at AS "createdAt", ${ABOUT_GAME},
-			ARRAY(
-				SELECT found || jsonb_build_object('page', c.page, 'heading', c.heading, 'text', c.text)
-				FROM jsonb_array_elements(r.passages) WITH ORDINALITY AS each (found, rank)
-				JOIN rulebook_chunks c ON c.rulebook_id = r.rulebook_id AND c.position = (found->'position')::integer
-				WHERE c.rulebook_id = ANY($readable) ORDER BY rank
-			) AS passages
-		FROM rules_questions r ${JOIN_GAME}
-		WHERE r.profile_id = $viewerId AND ${IS_OF_GAME}
-		ORDER BY r.created_at DESC LIMIT $limit`,
-		{
-			viewerId: viewer.id,
-			gameId: gameId ?? null,
-			readable: readable.map(({ id }) => id),
-			limit: gameId ? LATEST_OF_ONE_GAME : LATEST_OF_ALL_GAMES,
+	const questions = await db.models.RulesQuestion.findAll({
+		where: {
+			profileId: viewer.id,
+			...(await buildGameFilter(db, viewer.id, gameId)),
 		},
-	);
+		include: INCLUDE_GAME,
+		order: [["createdAt", "DESC"]],
+		limit: gameId ? LATEST_OF_ONE_GAME : LATEST_OF_ALL_GAMES,
+		raw: true,
+		nest: true,
+	});
+
+	// A question stores no passage text, which is returned only while the viewer can read the rulebook.
+	const textsByRulebookId = new Map<string | null, Omit<Passage, "marks">[]>();
+	for (const { id: rulebookId } of await listRulebooks(db, viewer, {
+		gameId,
+	})) {
+		const position = questions
+			.filter((question) => question.rulebookId === rulebookId)
+			.flatMap(({ passages }) => passages.map((passage) => passage.position));
+		if (position.length > 0)
+			textsByRulebookId.set(
+				rulebookId,
+				await readPassageTexts(db, { rulebookId, position }),
+			);
+	}
+	return questions.map((question) => ({
+		...question,
+		createdAt: question.createdAt.toISOString(),
+		passages: question.passages.flatMap(({ position, marks }) => {
+			const text = textsByRulebookId
+				.get(question.rulebookId)
+				?.find((passage) => passage.position === position);
+			return text ? { ...text, marks } : [];
+		}),
+	}));
 }

@@ -2,9 +2,10 @@ import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { Job } from "../../jobs/define-job";
 import { withTempFile } from "../../temp-files";
+import { readPieces } from "../storage/file-pieces";
 import type { RulebookText } from "./pdf/pdf-tasks";
-import { runPdfTask } from "./pdf/pdf-thread";
-import { readRulebookFile } from "./rulebook-file";
+import { runPdfTask } from "./pdf/run-pdf-task";
+import { insertChunks } from "./repository";
 
 async function markReady(
 	db: Database,
@@ -17,12 +18,7 @@ async function markReady(
 	);
 	// It was deleted meanwhile, or an earlier run of this job got here first.
 	if (!changed) return;
-	await db.query(
-		`INSERT INTO rulebook_chunks (rulebook_id, position, page, heading, text, heading_terms, terms)
-		SELECT $id, * FROM json_to_recordset($chunksJson)
-			AS chunk(position integer, page integer, heading text, text text, "headingTerms" text, terms text)`,
-		{ id, chunksJson },
-	);
+	await insertChunks(db, id, chunksJson);
 }
 
 async function markFailed(
@@ -37,7 +33,7 @@ async function markFailed(
 }
 
 /** Takes over when every attempt has failed or been killed, so that no rulebook is processing for ever. */
-export const abandonRulebook: Job<{ id: string }> = {
+const abandonRulebook: Job<{ id: string }> = {
 	name: "abandon-rulebook",
 	run: ({ db }, { id }) =>
 		markFailed(
@@ -53,7 +49,7 @@ export const processRulebook: Job<{ id: string }> = {
 	async run(context, { id }) {
 		try {
 			const text = await withTempFile(
-				readRulebookFile(context.db, id),
+				readPieces(context.db.models.RulebookPiece, id),
 				(path) => runPdfTask(context, "readText", path),
 			);
 			await context.db.inTransaction((db) => markReady(db, id, text));
@@ -63,3 +59,6 @@ export const processRulebook: Job<{ id: string }> = {
 		}
 	},
 };
+
+// A dead-letter queue must exist before the queue that names it.
+export const rulesJobs: Job<never>[] = [abandonRulebook, processRulebook];

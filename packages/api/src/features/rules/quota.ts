@@ -7,19 +7,12 @@ import {
 } from "@lidlift/core/rules/quota";
 import type { Quota } from "@lidlift/core/rules/schemas";
 import type { Database } from "@lidlift/db/database";
-import { isMember } from "../membership/is-member";
+import { getTier } from "../membership/get-tier";
 import { lockProfile } from "../profile/lock-profile";
 import { ANSWER_TIMEOUT_MS } from "./word-answer";
 
 // Long enough for any answer to be stored. Only a killed process leaves a reservation to run out.
 const RESERVATION_MS = 3 * ANSWER_TIMEOUT_MS;
-
-export async function tierOf(
-	db: Database,
-	viewer: Profile,
-): Promise<Quota["tier"]> {
-	return (await isMember(db, viewer)) ? "member" : "free";
-}
 
 export async function readQuota(
 	db: Database,
@@ -35,7 +28,7 @@ export async function readQuota(
 		},
 		transaction: db.transaction,
 	});
-	return quotaAfter(used, { tier: await tierOf(db, viewer), hasEngine }, now);
+	return quotaAfter(used, { tier: await getTier(db, viewer), hasEngine }, now);
 }
 
 /**

@@ -3,13 +3,17 @@ import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { requireFile } from "../../http/read-body";
+import { readPieces } from "../storage/file-pieces";
 import { askQuestion } from "./ask-question";
-import { deleteRulebook } from "./delete-rulebook";
-import { findRulebook, listRulebooks } from "./find-rulebooks";
 import { listQuestions } from "./list-questions";
 import { readQuota } from "./quota";
-import { readGuide, readRulebookPage } from "./read-rulebook";
-import { readRulebookFile } from "./rulebook-file";
+import {
+	deleteRulebook,
+	findRulebook,
+	listRulebooks,
+	readGuide,
+	readRulebookPage,
+} from "./rulebooks";
 import { uploadRulebook } from "./upload-rulebook";
 
 export const rulesRouter: Endpoint[] = [
@@ -27,7 +31,12 @@ export const rulesRouter: Endpoint[] = [
 	),
 	handle(rulesRoutes.downloadRulebook, async ({ db, viewer, params }) => {
 		const { id, name } = await findRulebook(db, viewer, params);
-		return new RawReply(Readable.from(readRulebookFile(db, id)), `${name}.pdf`);
+		const pieces = readPieces(db.models.RulebookPiece, id);
+		// In object mode the stream would read sixteen pieces ahead of a slow client.
+		return new RawReply(
+			Readable.from(pieces, { objectMode: false }),
+			`${name}.pdf`,
+		);
 	}),
 	handle(rulesRoutes.readRulebookPage, ({ db, viewer, params }) =>
 		readRulebookPage(db, viewer, params),

@@ -7,12 +7,12 @@ import type { UploadedFile } from "../../http/read-body";
 import { enqueue } from "../../jobs/define-job";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { requireVisibleGame } from "../games/repository";
+import { getTier } from "../membership/get-tier";
 import { lockProfile } from "../profile/lock-profile";
-import { findRulebook } from "./find-rulebooks";
-import { countPdfPages } from "./pdf/pdf-thread";
+import { writePieces } from "../storage/file-pieces";
+import { runPdfTask } from "./pdf/run-pdf-task";
 import { processRulebook } from "./process-rulebook";
-import { tierOf } from "./quota";
-import { storeRulebookFile } from "./rulebook-file";
+import { findRulebook } from "./rulebooks";
 
 const uploads = rateLimit({
 	name: "rulebook-uploads",
@@ -29,11 +29,11 @@ export async function uploadRulebook(
 	file: UploadedFile,
 ): Promise<Rulebook> {
 	await uploads.spend(context, viewer.id);
-	const pages = await countPdfPages(context, file.path);
+	const pages = await runPdfTask(context, "countPages", file.path);
 	return context.db.inTransaction(async (db) => {
 		const uploader = await lockProfile(db, viewer.id);
 		const game = await requireVisibleGame(db, uploader, gameId);
-		requirePagesAllowed(pages, await tierOf(db, uploader));
+		requirePagesAllowed(pages, await getTier(db, uploader));
 		const { id } = await db.models.Rulebook.create(
 			{
 				gameId: game.id,
@@ -43,7 +43,7 @@ export async function uploadRulebook(
 			},
 			{ transaction: db.transaction },
 		);
-		await storeRulebookFile(db, id, file.path);
+		await writePieces(db.models.RulebookPiece, id, file.path, db.transaction);
 		await enqueue({ boss: context.boss, db }, processRulebook, { id });
 		return findRulebook(db, uploader, { id });
 	});

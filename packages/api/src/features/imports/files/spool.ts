@@ -2,7 +2,7 @@ import { appendFileSync, fstatSync } from "node:fs";
 import type { FileHandle } from "node:fs/promises";
 import { constants, deflateSync, inflateSync } from "node:zlib";
 import { MEGABYTE } from "@lidlift/core/limits";
-import { CHUNK_SIZE } from "../turn";
+import { CHUNK_SIZE } from "../chunk-scope";
 
 /** One list of records in a spool: a temporary file of compressed chunks, of which a reader holds one at a time. */
 export interface SpoolSection {

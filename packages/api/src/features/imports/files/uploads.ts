@@ -1,56 +1,61 @@
-import { createReadStream } from "node:fs";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { Op, type WhereOptions } from "sequelize";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { ImportUploadRow } from "@lidlift/db/models/import-models";
 import type { UploadedFile } from "../../../http/read-body";
+import { withTempFile } from "../../../temp-files";
+import { readPieces, writePieces } from "../../storage/file-pieces";
 import { cleanName } from "../prepare/clean-text";
 
-const PIECE_BYTES = 1024 * 1024;
-const MOST_IDLE_UPLOADS = 5;
+const MAX_IDLE_UPLOAD_COUNT = 5;
+const RETENTION_MS = 24 * 60 * 60_000;
 
-const IS_IDLE = `NOT EXISTS (
-	SELECT FROM import_jobs WHERE upload_id = import_uploads.id AND state IN ('queued', 'running')
-)`;
+/** The uploads that no queued or running job reads, newest first. */
+function findIdleUploads(
+	db: Database,
+	where: WhereOptions<ImportUploadRow>,
+): Promise<ImportUploadRow[]> {
+	const isIdle = { "$job.state$": { [Op.or]: [null, "done", "failed"] } };
+	return db.models.ImportUpload.findAll({
+		where: { [Op.and]: [where, isIdle] },
+		include: { association: "job", attributes: [] },
+		order: [["createdAt", "DESC"]],
+	});
+}
+
+async function deleteUploads(
+	db: Database,
+	uploads: ImportUploadRow[],
+): Promise<void> {
+	await db.models.ImportUpload.destroy({
+		where: { id: uploads.map(({ id }) => id) },
+	});
+}
 
 /** The file lives in PostgreSQL, so that any server process can finish its import. */
 export async function storeUpload(
 	db: Database,
-	{ path, originalname }: UploadedFile,
-	upload: Pick<ImportUploadRow, "profileId" | "source">,
+	file: UploadedFile,
+	{ profileId, source }: Pick<ImportUploadRow, "profileId" | "source">,
 ): Promise<ImportUploadRow> {
-	await db.query(
-		`DELETE FROM import_uploads WHERE id IN (
-			SELECT id FROM import_uploads WHERE profile_id = $profileId AND ${IS_IDLE}
-			ORDER BY created_at DESC OFFSET ${MOST_IDLE_UPLOADS}
-		)`,
-		{ profileId: upload.profileId },
-	);
-	return db.inTransaction(async ({ models, transaction, query }) => {
-		const name = cleanName(originalname) ?? "File";
-		const stored = await models.ImportUpload.create(
-			{ ...upload, name },
-			{ transaction },
-		);
-		let position = 0;
-		for await (const bytes of createReadStream(path, {
-			highWaterMark: PIECE_BYTES,
-		}))
-			await query(
-				"INSERT INTO import_upload_pieces VALUES ($id, $position, $bytes)",
-				{
-					id: stored.id,
-					position: position++,
-					bytes,
-				},
-			);
-		return stored;
+	const idleUploads = await findIdleUploads(db, { profileId });
+	await deleteUploads(db, idleUploads.slice(MAX_IDLE_UPLOAD_COUNT));
+	// No transaction, which would hold a connection for the whole file. Nobody knows the id until the last piece is stored.
+	const upload = await db.models.ImportUpload.create({
+		profileId,
+		source,
+		name: cleanName(file.originalname) ?? "File",
 	});
+	try {
+		await writePieces(db.models.ImportUploadPiece, upload.id, file.path);
+		return upload;
+	} catch (error) {
+		await upload.destroy();
+		throw error;
+	}
 }
 
-export function uploadGone(): ApiError {
+export function createUploadGoneError(): ApiError {
 	return new ApiError(
 		404,
 		"not_found",
@@ -69,40 +74,21 @@ export async function requireUpload(
 		transaction,
 		lock: !!transaction,
 	});
-	if (!upload) throw uploadGone();
+	if (!upload) throw createUploadGoneError();
 	return upload;
 }
 
-async function* piecesOf(db: Database, id: string): AsyncGenerator<Buffer> {
-	for (let position = 0; ; position++) {
-		const [piece] = await db.query<{ bytes: Buffer }>(
-			"SELECT bytes FROM import_upload_pieces WHERE upload_id = $id AND position = $position",
-			{ id, position },
-		);
-		if (!piece) return;
-		yield piece.bytes;
-	}
-}
-
-/** Lends an upload out as a temporary file. */
-export async function withUpload<T>(
+/** Copies an upload to a temporary file for the duration of `useFile`. */
+export function withUpload<T>(
 	db: Database,
 	id: string,
-	work: (path: string) => Promise<T>,
+	useFile: (path: string) => Promise<T>,
 ): Promise<T> {
-	const folder = await mkdtemp(join(tmpdir(), "lidlift-import-"));
-	try {
-		const path = join(folder, "upload");
-		await writeFile(path, piecesOf(db, id));
-		return await work(path);
-	} finally {
-		await rm(folder, { recursive: true, force: true });
-	}
+	return withTempFile(readPieces(db.models.ImportUploadPiece, id), useFile);
 }
 
-/** Files that were never imported, and those of imports that failed and were not retried. */
-export async function dropStaleUploads(db: Database): Promise<void> {
-	await db.query(
-		`DELETE FROM import_uploads WHERE created_at < now() - interval '1 day' AND ${IS_IDLE}`,
-	);
+/** Deletes the files that were never imported, and those of imports that failed and were not retried. */
+export async function deleteStaleUploads(db: Database): Promise<void> {
+	const createdAt = { [Op.lt]: new Date(Date.now() - RETENTION_MS) };
+	await deleteUploads(db, await findIdleUploads(db, { createdAt }));
 }

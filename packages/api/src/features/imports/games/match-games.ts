@@ -1,51 +1,25 @@
+import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import type { CleanGame } from "../prepare/clean-game";
-import type { Turn } from "../turn";
 import { chooseGame } from "./choose-game";
-import { readCandidates } from "./read-candidates";
+import { insertManualGames, readCandidates, type NewGame } from "./repository";
 
 const REASONS = {
 	unknown: "Not in the catalog",
 	ambiguous: "Several games have this name",
 };
 
-type NewGame = CleanGame & { reason: string | null };
-
-async function makeManualGames(
-	{ db, viewer, jobId }: Turn,
-	games: NewGame[],
-): Promise<void> {
-	if (games.length === 0) return;
-	await db.query(
-		`WITH given AS (
-			SELECT * FROM json_to_recordset($games) AS given (
-				id uuid, "externalId" integer, name text, "nameKey" text, year integer, "minPlayers" integer,
-				"maxPlayers" integer, "playMinutes" integer, difficulty double precision, "isExpansion" boolean, reason text
-			)
-		), made AS (
-			INSERT INTO games
-				(id, external_id, name, name_key, year, min_players, max_players, play_minutes, difficulty,
-				is_expansion, is_manual, created_by)
-			SELECT id, "externalId", name, "nameKey", year, "minPlayers", "maxPlayers", "playMinutes", difficulty,
-				"isExpansion", true, $viewerId
-			FROM given
-		)
-		INSERT INTO imported_games (game_id, job_id, reason) SELECT id, $jobId, reason FROM given`,
-		{ games: JSON.stringify(games), viewerId: viewer.id, jobId },
-	);
-}
-
 /** Finds the game that each source game stands for, and makes a manual game where there is none. */
 export async function matchGames(
-	turn: Turn,
+	scope: ChunkScope,
 	games: CleanGame[],
 ): Promise<(game: CleanGame) => string> {
 	// A manual game's id follows from its row, so a later import finds it even after it is renamed or linked.
 	const sources = [...new Set(games)].map((source) => ({
 		source,
-		manualId: deriveId(turn.viewer.id, source.identity),
+		manualId: deriveId(scope.viewer.id, source.identity),
 	}));
-	const candidates = await readCandidates(turn, {
+	const candidates = await readCandidates(scope, {
 		ids: sources.flatMap(({ source, manualId }) =>
 			source.id ? [source.id, manualId] : manualId,
 		),
@@ -64,9 +38,9 @@ export async function matchGames(
 			isManual: true,
 			isOnShelf: false,
 		};
-		const clues = [`id ${id}`, `name ${source.nameKey}`];
-		if (source.externalId) clues.push(`bgg ${source.externalId}`);
-		for (const clue of clues) candidates.set(clue, [...under(clue), game]);
+		const lookupKeys = [`id ${id}`, `name ${source.nameKey}`];
+		if (source.externalId) lookupKeys.push(`bgg ${source.externalId}`);
+		for (const clue of lookupKeys) candidates.set(clue, [...under(clue), game]);
 		return id;
 	}
 
@@ -82,16 +56,16 @@ export async function matchGames(
 					sameExternalId: under(`bgg ${externalId}`),
 					sameName: under(`name ${source.nameKey}`),
 				},
-				turn.gameClaims,
+				scope.gameClaims,
 			);
 		const gameId =
 			typeof choice === "string"
 				? make(source, manualId, REASONS[choice])
 				: choice.gameId;
-		if (!turn.gameClaims.has(gameId) && (id || externalId || year))
-			turn.gameClaims.set(gameId, { id, externalId, year });
+		if (!scope.gameClaims.has(gameId) && (id || externalId || year))
+			scope.gameClaims.set(gameId, { id, externalId, year });
 		gameIds.set(source, gameId);
 	}
-	await makeManualGames(turn, made);
+	await insertManualGames(scope, made);
 	return (game) => gameIds.get(game) as string;
 }

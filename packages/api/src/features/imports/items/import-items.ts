@@ -7,6 +7,7 @@ import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { deleteRedirectsFromShelf } from "../../games/redirect-repository";
 import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
+import type { ChunkScope } from "../chunk-scope";
 import { matchGames } from "../games/match-games";
 import type { CleanItem } from "../prepare/clean-item";
 import {
@@ -15,9 +16,8 @@ import {
 	ONLY_RATED,
 	REMOVED_FROM_SHELF,
 } from "../skip-reasons";
-import type { Turn } from "../turn";
 import { fillItem, offersOf, PERSONAL_FIELDS, type Written } from "./fill-item";
-import { readReceipts, saveReceipts, type ItemReceipt } from "./item-receipts";
+import { readReceipts, saveReceipts, type ItemReceipt } from "./repository";
 import {
 	lockPersonal,
 	savePersonal,
@@ -61,19 +61,19 @@ function changeItem(
 
 /** One receipt a game: all that any import has offered, and what this one has written. */
 async function openReceipts(
-	turn: Turn,
+	scope: ChunkScope,
 	gameIds: string[],
 ): Promise<Map<string, ItemReceipt>> {
 	const receipts = new Map<string, ItemReceipt>();
 	for (const { gameId, jobId, offered, written } of await readReceipts(
-		turn,
+		scope,
 		gameIds,
 	)) {
 		const earlier = receipts.get(gameId);
 		receipts.set(gameId, {
 			gameId,
 			offered: offered.concat(earlier?.offered ?? []),
-			written: { ...earlier?.written, ...(jobId === turn.jobId && written) },
+			written: { ...earlier?.written, ...(jobId === scope.jobId && written) },
 		});
 	}
 	return receipts;
@@ -91,14 +91,14 @@ function reasonToSkip(
 
 /** Puts one chunk of rows on the shelf in use, and into the person's own ratings and notes. */
 export async function importItems(
-	turn: Turn,
+	scope: ChunkScope,
 	rows: CleanItem[],
 ): Promise<void> {
-	const { db, viewer, counts, summary, listedGameIds } = turn;
+	const { db, viewer, counts, summary, listedGameIds } = scope;
 	const shelfId = getShelfId(viewer);
 	await db.lock(`shelf:${shelfId}`);
 	const idOf = await matchGames(
-		turn,
+		scope,
 		rows.map((row) => row.game),
 	);
 	const gameIds = rows.map((row) => idOf(row.game));
@@ -109,7 +109,7 @@ export async function importItems(
 	);
 	const items = new Map(stored.map((item) => [item.gameId, item]));
 	const personals = await lockPersonal(db, viewer.id, gameIds);
-	const receipts = await openReceipts(turn, gameIds);
+	const receipts = await openReceipts(scope, gameIds);
 
 	const now = new Date().toISOString();
 	const changedItems = new Map<string, StoredItem>();
@@ -157,5 +157,5 @@ export async function importItems(
 	await saveItems(db, [...changedItems.values()]);
 	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
-	await saveReceipts(turn, [...receipts.values()]);
+	await saveReceipts(scope, [...receipts.values()]);
 }

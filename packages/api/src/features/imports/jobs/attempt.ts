@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import type { ImportStep } from "@lidlift/core/imports/job-schemas";
@@ -5,12 +6,12 @@ import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
 import { lockProfile } from "../../profile/lock-profile";
+import { AttemptMemory, CHUNK_SIZE, type ChunkScope } from "../chunk-scope";
 import type { ImportRun } from "../import-run";
 import { importItems } from "../items/import-items";
 import { importPlays } from "../plays/import-plays";
 import { BatchPreparer } from "../prepare/prepare-batch";
 import type { Summary } from "../summary";
-import { AttemptMemory, inChunks, type Turn } from "../turn";
 
 /** One run of a job. Each of its writes checks that the job is still its own, and has not been undone or taken over. */
 export class Attempt implements ImportRun {
@@ -65,8 +66,8 @@ export class Attempt implements ImportRun {
 	}
 
 	/** Saves one chunk, and shows the step that it completes, in one transaction. */
-	takeTurn(
-		work: (turn: Turn) => Promise<void>,
+	saveChunk(
+		work: (scope: ChunkScope) => Promise<void>,
 		step?: ImportStep,
 	): Promise<void> {
 		const { counts } = this.job;
@@ -80,10 +81,10 @@ export class Attempt implements ImportRun {
 
 	async save(batch: ImportBatch): Promise<void> {
 		const { items, plays } = this.preparer.prepareBatch(batch);
-		for (const chunk of inChunks(items))
-			await this.takeTurn((turn) => importItems(turn, chunk));
-		for (const chunk of inChunks(plays))
-			await this.takeTurn((turn) => importPlays(turn, chunk));
+		for (const records of chunk(items, CHUNK_SIZE))
+			await this.saveChunk((scope) => importItems(scope, records));
+		for (const records of chunk(plays, CHUNK_SIZE))
+			await this.saveChunk((scope) => importPlays(scope, records));
 	}
 
 	async finish(): Promise<void> {

@@ -3,18 +3,16 @@ import {
 	isUnderWay,
 	type ImportHeadline,
 	type ImportJob,
-	type UnmatchedGame,
 } from "@lidlift/core/imports/job-schemas";
 import type { Database } from "@lidlift/db/database";
 import type {
 	ImportJobRow,
 	ImportModels,
 } from "@lidlift/db/models/import-models";
-import { selectCurrentGameId } from "../../games/redirect-repository";
-import { MOST_NAMES } from "../summary";
+import { readUnmatched } from "../games/repository";
 
 export const HALF_UNDONE = "half_undone";
-const MOST_LISTED = 100;
+const MAX_LISTED_COUNT = 100;
 
 function toHeadline(job: ImportJobRow): ImportHeadline {
 	const { id, profileId, source, name, state, skipped, counts, code, message } =
@@ -61,25 +59,6 @@ export async function requireImport(
 	return job;
 }
 
-function readUnmatched(
-	db: Database,
-	viewerId: string,
-	id: string,
-): Promise<(UnmatchedGame & { count: number })[]> {
-	return db.query(
-		`SELECT CASE WHEN latest.is_manual THEN latest.id ELSE g.id END AS "gameId",
-			CASE WHEN latest.is_manual THEN latest.name ELSE g.name END AS name,
-			CASE WHEN NOT latest.is_manual THEN latest.name END AS "linkedTo", made.reason, made.count::int
-		FROM (
-			SELECT *, count(*) OVER () FROM imported_games WHERE job_id = $id AND reason IS NOT NULL
-			ORDER BY position LIMIT ${MOST_NAMES}
-		) made JOIN games g ON g.id = made.game_id
-		JOIN games latest ON latest.id = ${selectCurrentGameId("g.id")}
-		ORDER BY made.position`,
-		{ viewerId, id },
-	);
-}
-
 /** The lists come once the job has ended, which keeps polling light. */
 export async function readImport(
 	db: Database,
@@ -110,7 +89,7 @@ export async function listImports(
 		attributes: { exclude: ["skips", "remarks", "mapping"] },
 		where: { profileId },
 		order: [["createdAt", "DESC"]],
-		limit: MOST_LISTED,
+		limit: MAX_LISTED_COUNT,
 	});
 	return jobs.map(toHeadline);
 }

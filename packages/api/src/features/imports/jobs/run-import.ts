@@ -5,7 +5,7 @@ import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
 import { readBggUser } from "../bgg/read-bgg-user";
 import { importFile } from "../files/import-file";
-import { uploadGone } from "../files/uploads";
+import { createUploadGoneError } from "../files/uploads";
 import { Attempt } from "./attempt";
 
 export const UNDER_WAY: ImportJobRow["state"][] = ["queued", "running"];
@@ -15,7 +15,7 @@ function readSource(
 	{ source, name, uploadId, mapping }: ImportJobRow,
 ): Promise<void> {
 	if (source === "bgg") return readBggUser(attempt, name);
-	if (!uploadId) throw uploadGone();
+	if (!uploadId) throw createUploadGoneError();
 	return importFile(attempt, uploadId, mapping ?? {});
 }
 

@@ -11,14 +11,14 @@ import { requireFile, type UploadedFile } from "../../../http/read-body";
 import { enqueue } from "../../../jobs/define-job";
 import { lockProfile } from "../../profile/lock-profile";
 import { previewUpload, receiveUpload } from "../files/preview-upload";
-import { requireUpload, uploadGone } from "../files/uploads";
+import { createUploadGoneError, requireUpload } from "../files/uploads";
 import { bggImportJob, fileImportJob } from "../import-jobs";
 import { canRetry, readImport, requireImport } from "./read-imports";
 import { UNDER_WAY } from "./run-import";
 
 type Request = CheckedInput<typeof importRoutes.startImport>["body"];
 
-const MOST_UNDER_WAY = 5;
+const MAX_ACTIVE_COUNT = 5;
 
 async function queueJob(
 	{ boss }: Context,
@@ -29,11 +29,11 @@ async function queueJob(
 		where: { profileId, state: UNDER_WAY },
 		transaction: db.transaction,
 	});
-	if (underWay > MOST_UNDER_WAY)
+	if (underWay > MAX_ACTIVE_COUNT)
 		throw new ApiError(
 			429,
 			"rate_limited",
-			`At most ${MOST_UNDER_WAY} imports can run at once. Wait for one to finish.`,
+			`At most ${MAX_ACTIVE_COUNT} imports can run at once. Wait for one to finish.`,
 		);
 	await enqueue({ boss, db }, source === "bgg" ? bggImportJob : fileImportJob, {
 		id,
@@ -124,7 +124,7 @@ export function retryImport(
 		await lockProfile(db, profileId);
 		const job = await requireImport(db, profileId, id);
 		if (job.state === "failed") {
-			if (!canRetry(job)) throw uploadGone();
+			if (!canRetry(job)) throw createUploadGoneError();
 			await job.update(
 				{
 					state: "queued",

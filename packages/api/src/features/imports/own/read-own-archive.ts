@@ -3,7 +3,7 @@ import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { openPromise, type Entry } from "yauzl";
 import { exportFiles } from "@lidlift/core/export/format";
-import { ApiError, invalid } from "@lidlift/core/http/api-error";
+import { ApiError, invalid, notFound } from "@lidlift/core/http/api-error";
 import { tooLarge } from "@lidlift/core/http/too-large";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { limits, MEGABYTE } from "@lidlift/core/limits";
@@ -69,13 +69,15 @@ export async function* readOwnArchive(
 	}
 }
 
-/** Undefined for a photo that is missing, damaged or too large. */
-export function readArchivePhoto(
+/** Throws an ApiError for a photo that is missing, damaged or too large. */
+export async function readArchivePhoto(
 	archive: Archive,
 	name: string,
-): Promise<Buffer | undefined> {
-	return archive
+): Promise<Buffer> {
+	const bytes = await archive
 		.openEntry(name, limits.photoBytes)
 		.then((stream) => stream && buffer(stream))
 		.catch(() => undefined);
+	if (!bytes) throw notFound("Photo");
+	return bytes;
 }

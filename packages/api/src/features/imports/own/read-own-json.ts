@@ -11,6 +11,8 @@ import { MEGABYTE } from "@lidlift/core/limits";
 // Both are several times what a record within the limits can reach.
 const MAX_DEPTH = 32;
 const MAX_RECORD_BYTES = 8 * MEGABYTE;
+/** Everything but the plays is held in memory. This is enough for 50,000 games. */
+const MAX_RETAINED_VALUE_COUNT = 2_000_000;
 
 /** A record is an element of a top-level list, such as a game or a play. */
 const RECORD_DEPTH = 2;
@@ -43,6 +45,7 @@ export async function* streamOwnJson(
 	let document: unknown;
 	let depth = 0;
 	let playCount = 0;
+	let retainedValueCount = 0;
 	let bytesSinceRecord = 0;
 
 	parser.onToken = ({ token }) => {
@@ -50,10 +53,15 @@ export async function* streamOwnJson(
 		if (depth > MAX_DEPTH) throw createNotArchiveError();
 	};
 	parser.onValue = ({ value, parent, stack }) => {
+		const root = stack[1];
+		if (
+			root?.key !== "plays" &&
+			++retainedValueCount > MAX_RETAINED_VALUE_COUNT
+		)
+			throw createNotArchiveError();
 		if (stack.length === 0) document = value;
 		if (stack.length !== RECORD_DEPTH) return;
 		bytesSinceRecord = 0;
-		const [, root] = stack;
 		if (root?.key !== "plays" || !Array.isArray(parent)) return;
 		// Keeps the document from accumulating its plays.
 		parent.pop();

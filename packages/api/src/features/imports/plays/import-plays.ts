@@ -1,33 +1,32 @@
 import { newlyTagged } from "@lidlift/core/plays/play-records";
 import type { Play } from "@lidlift/core/plays/schemas";
+import type { ChunkScope } from "../chunk-scope";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
-import type { Turn } from "../turn";
 import { fillPlay } from "./fill-play";
 import { findTwins } from "./find-twins";
 import type { HeldPlay } from "./held-plays";
-import { saveKeyedPlays, type KeyedPlay } from "./play-keys";
 import { receivePlays } from "./receive-plays";
+import { readKeyedPlays, saveKeyedPlays, type KeyedPlay } from "./repository";
 import { insertPlays, updatePlays } from "./save-plays";
 
-async function keepForUndo(
-	{ db, jobId, summary }: Turn,
+async function saveUndoSnapshots(
+	{ db, jobId, summary }: ChunkScope,
 	plays: HeldPlay[],
 ): Promise<void> {
 	if (plays.length === 0) return;
 	summary.remark(
 		"Missing details were filled in on plays that you already had.",
 	);
-	await db.query(
-		`INSERT INTO filled_plays (play_id, job_id, before)
-		SELECT (play ->> 'id')::uuid, $jobId, play FROM jsonb_array_elements($plays) play ON CONFLICT DO NOTHING`,
-		{ jobId, plays: JSON.stringify(plays) },
+	await db.models.FilledPlay.bulkCreate(
+		plays.map((before) => ({ playId: before.id, jobId, before })),
+		{ ignoreDuplicates: true, returning: false, transaction: db.transaction },
 	);
 }
 
 /** Tagged friends can read a play's notes, and notes from another app were not written for them. */
 function omitNotesIfTagged(
-	{ summary }: Turn,
+	{ summary }: ChunkScope,
 	existing: Play,
 	imported: Play,
 ): Play {
@@ -39,15 +38,24 @@ function omitNotesIfTagged(
 	return { ...imported, notes: null };
 }
 
+/** Sets aside the plays that rows further down already stand for, so that no new row above is taken for one of them. */
+export async function claimKeyedPlays(
+	scope: ChunkScope,
+	keys: string[],
+): Promise<void> {
+	for (const { playId } of (await readKeyedPlays(scope, keys)).values())
+		scope.claimedPlayIds.add(playId);
+}
+
 /** Adds one chunk's new plays, and fills blanks in those that the person already has. */
 export async function importPlays(
-	turn: Turn,
+	scope: ChunkScope,
 	plays: CleanPlay[],
 ): Promise<void> {
-	const arrivals = await receivePlays(turn, plays);
+	const arrivals = await receivePlays(scope, plays);
 	const unknown = arrivals.filter(({ held }) => !held);
 	const twins = await findTwins(
-		turn,
+		scope,
 		unknown.map(({ play, newKeys }) => ({ play, keys: newKeys })),
 	);
 
@@ -65,23 +73,23 @@ export async function importPlays(
 		);
 		if (!held) {
 			newPlays.push(play);
-			turn.counts.plays += 1;
+			scope.counts.plays += 1;
 			continue;
 		}
-		turn.summary.skip(
+		scope.summary.skip(
 			held.deleted ? DELETED_PLAY : ALREADY_IN_HISTORY,
 			source.game.name,
 		);
 		const filled =
 			!held.deleted &&
 			!unfilled.has(held.id) &&
-			fillPlay(held, omitNotesIfTagged(turn, held, play));
+			fillPlay(held, omitNotesIfTagged(scope, held, play));
 		if (!filled) continue;
 		filledPlays.push(filled);
 		unfilled.set(held.id, held);
 	}
-	await insertPlays(turn.db, newPlays);
-	await updatePlays(turn.db, filledPlays);
-	await saveKeyedPlays(turn, keyed);
-	await keepForUndo(turn, [...unfilled.values()]);
+	await insertPlays(scope.db, newPlays);
+	await updatePlays(scope.db, filledPlays);
+	await saveKeyedPlays(scope, keyed);
+	await saveUndoSnapshots(scope, [...unfilled.values()]);
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { Play } from "@lidlift/core/plays/schemas";
+import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import { matchGames } from "../games/match-games";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
-import type { Turn } from "../turn";
 import { lockPlays, type HeldPlay } from "./held-plays";
-import { readKeyedPlays, readOriginals } from "./play-keys";
+import { readKeyedPlays, readOriginals } from "./repository";
 
 interface Arrival {
 	source: CleanPlay;
@@ -19,17 +19,17 @@ interface Arrival {
 
 /** Looks each play up by its keys, and passes on those that may still add something. */
 export async function receivePlays(
-	turn: Turn,
+	scope: ChunkScope,
 	plays: CleanPlay[],
 ): Promise<Arrival[]> {
-	const { viewer, summary } = turn;
+	const { viewer, summary } = scope;
 	const allKeys = plays.flatMap(({ keys, roundOf }) =>
 		roundOf ? [...keys, roundOf] : keys,
 	);
-	const keyed = await readKeyedPlays(turn, allKeys);
-	const originals = await readOriginals(turn, allKeys);
+	const keyed = await readKeyedPlays(scope, allKeys);
+	const originals = await readOriginals(scope, allKeys);
 	const stored = await lockPlays(
-		turn.db,
+		scope.db,
 		[...keyed.values()].flatMap((one) => (one.made ? [] : one.playId)),
 	);
 
@@ -45,14 +45,15 @@ export async function receivePlays(
 	});
 
 	const gameIdOf = await matchGames(
-		turn,
+		scope,
 		open.flatMap(({ source, held }) =>
 			held ? source.expansions : [source.game, ...source.expansions],
 		),
 	);
 	// A new play's id follows from its key, so a round can name a first play that has yet to come.
 	const playIdOf = (key: string) =>
-		(originals.get(key) ?? keyed.get(key))?.playId ?? deriveId(turn.jobId, key);
+		(originals.get(key) ?? keyed.get(key))?.playId ??
+		deriveId(scope.jobId, key);
 	return open.map(({ source, held }) => {
 		const { keys, game, expansions, seats } = source;
 		const play: Play = {

@@ -1,46 +1,48 @@
 import { isDeepStrictEqual } from "node:util";
+import { Op } from "sequelize";
 import type { Database } from "@lidlift/db/database";
+import { CHUNK_SIZE, type UndoScope } from "../chunk-scope";
 import { FILLED_FIELD_GROUPS } from "../plays/fill-play";
 import { lockPlays, type HeldPlay } from "../plays/held-plays";
 import { updatePlays } from "../plays/save-plays";
-import { CHUNK_SIZE } from "../turn";
-import type { Undoing } from "./undoing";
 
 /** A row of `filled_plays`: a play as it was before a job filled its blanks. */
 interface Fill {
+	playId: string;
 	jobId: string;
 	before: HeldPlay;
 }
 
-function takeFills({ db, jobId }: Undoing): Promise<Fill[]> {
-	return db.query<Fill>(
-		`DELETE FROM filled_plays
-		WHERE ctid = ANY (ARRAY(SELECT ctid FROM filled_plays WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
-		RETURNING job_id AS "jobId", before`,
-		{ jobId },
-	);
+async function takeFills({
+	db: { models, transaction },
+	jobId,
+}: UndoScope): Promise<Fill[]> {
+	const fills = await models.FilledPlay.findAll({
+		where: { jobId },
+		limit: CHUNK_SIZE,
+		transaction,
+	});
+	const playId = fills.map((fill) => fill.playId);
+	await models.FilledPlay.destroy({ where: { jobId, playId }, transaction });
+	return fills.map((fill) => fill.get() as Fill);
 }
 
 /** Oldest first. */
-function readLaterFills(
-	{ db, jobId }: Undoing,
+async function readLaterFills(
+	{ db, startedAt }: UndoScope,
 	playIds: string[],
 ): Promise<Fill[]> {
-	return db.query<Fill>(
-		`SELECT job_id AS "jobId", before FROM filled_plays JOIN import_jobs job ON job.id = job_id
-		WHERE play_id = ANY ($playIds::uuid[]) AND job.created_at > (SELECT created_at FROM import_jobs WHERE id = $jobId)
-		ORDER BY job.created_at`,
-		{ jobId, playIds },
-	);
-}
-
-async function updateFills(db: Database, fills: Fill[]): Promise<void> {
-	await db.query(
-		`UPDATE filled_plays SET before = given.before
-		FROM jsonb_to_recordset($fills) AS given ("jobId" uuid, before jsonb)
-		WHERE job_id = given."jobId" AND play_id = (given.before ->> 'id')::uuid`,
-		{ fills: JSON.stringify(fills) },
-	);
+	const fills = await db.models.FilledPlay.findAll({
+		where: { playId: playIds },
+		include: {
+			association: "job",
+			attributes: [],
+			where: { createdAt: { [Op.gt]: new Date(startedAt) } },
+		},
+		order: [["job", "createdAt", "ASC"]],
+		transaction: db.transaction,
+	});
+	return fills.map((fill) => fill.get() as Fill);
 }
 
 async function removeAddedSeats(
@@ -88,12 +90,12 @@ function revertFill(
 	return reverted;
 }
 
-export async function restoreFilledPlays(undoing: Undoing): Promise<number> {
-	const { db } = undoing;
-	const fills = await takeFills(undoing);
+export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
+	const { db } = scope;
+	const fills = await takeFills(scope);
 	const playIds = fills.map(({ before }) => before.id);
 	const plays = await lockPlays(db, playIds);
-	const allLaterFills = await readLaterFills(undoing, playIds);
+	const allLaterFills = await readLaterFills(scope, playIds);
 
 	const restoredPlays: HeldPlay[] = [];
 	const rebasedFills: Fill[] = [];
@@ -114,6 +116,9 @@ export async function restoreFilledPlays(undoing: Undoing): Promise<number> {
 	}
 	await updatePlays(db, restoredPlays);
 	await removeAddedSeats(db, restoredPlays);
-	await updateFills(db, rebasedFills);
+	await db.models.FilledPlay.bulkCreate(rebasedFills, {
+		updateOnDuplicate: ["before"],
+		transaction: db.transaction,
+	});
 	return fills.length;
 }

@@ -1,18 +1,17 @@
 import type { Database } from "@lidlift/db/database";
 import { lockProfile } from "../../profile/lock-profile";
+import { CHUNK_SIZE } from "../chunk-scope";
 import { HALF_UNDONE, requireImport } from "../jobs/read-imports";
-import { CHUNK_SIZE } from "../turn";
+import { deleteCreatedPlays, deleteUnusedGames } from "./repository";
 import { restoreFilledPlays } from "./undo-fills";
-import { removeUnusedGames } from "./undo-games";
-import { takeBackItems } from "./undo-items";
-import { removeMadePlays } from "./undo-plays";
+import { revertItems } from "./undo-items";
 
 /** Each takes back one chunk, and says how large that was. */
 const STEPS = [
-	removeMadePlays,
+	deleteCreatedPlays,
 	restoreFilledPlays,
-	takeBackItems,
-	removeUnusedGames,
+	revertItems,
+	deleteUnusedGames,
 ];
 
 /** Stops the job, takes back what it did and forgets it. If this is cut short, another Undo does the rest. */

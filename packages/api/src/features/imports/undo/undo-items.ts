@@ -2,20 +2,20 @@ import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import { setContribution } from "@lidlift/core/household/contributions";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
-import {
-	selectCurrentGameId,
-	selectGameAliases,
-} from "../../games/redirect-repository";
 import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
-import { offersOf, PERSONAL_FIELDS, type Written } from "../items/fill-item";
+import type { UndoScope } from "../chunk-scope";
+import { PERSONAL_FIELDS, type Written } from "../items/fill-item";
 import {
 	lockPersonal,
 	savePersonal,
 	type StoredPersonal,
 } from "../items/stored-personal";
-import { CHUNK_SIZE } from "../turn";
-import { transferAdditions, type UndoneReceipt } from "./transfer-additions";
-import type { Undoing } from "./undoing";
+import {
+	deleteBlankPersonalData,
+	removeOffers,
+	takeReceipts,
+	transferAdditions,
+} from "./repository";
 
 /** The item without the import's part in it, or nothing when that was all of it. */
 function withoutImport(
@@ -59,43 +59,12 @@ function blankAgain(
 	};
 }
 
-async function takeReceipts({
-	db,
-	viewer,
-	jobId,
-}: Undoing): Promise<UndoneReceipt[]> {
-	return db.query(
-		`DELETE FROM imported_items
-		WHERE ctid = ANY (ARRAY(SELECT ctid FROM imported_items WHERE job_id = $jobId LIMIT ${CHUNK_SIZE}))
-		RETURNING ${selectCurrentGameId("game_id")} AS "gameId", written`,
-		{ jobId, viewerId: viewer.id },
-	);
-}
-
-/** A blank that Undo makes is no edit, so it must not stop the same value from being imported again. */
-async function forgetOffers(
-	{ db, viewer }: Undoing,
-	writes: Map<string, Written>,
-): Promise<void> {
-	const undone = [...writes].map(([gameId, written]) => ({
-		gameId,
-		offers: offersOf(written),
-	}));
-	await db.query(
-		`UPDATE imported_items item SET offered = ARRAY(SELECT unnest(offered) EXCEPT SELECT unnest(undone.offers))
-		FROM json_to_recordset($undone) AS undone ("gameId" uuid, offers text[]),
-			LATERAL ${selectGameAliases('undone."gameId"')} game
-		WHERE item.game_id = game.id AND item.profile_id = $viewerId`,
-		{ undone: JSON.stringify(undone), viewerId: viewer.id },
-	);
-}
-
 /** Joining a household copies items, so the hidden personal shelf holds the import's too, but only if the import preceded the join. */
 async function readJoinState({
 	db,
 	viewer,
 	startedAt,
-}: Undoing): Promise<{ hasJoinedSince: boolean; broughtGames: boolean }> {
+}: UndoScope): Promise<{ hasJoinedSince: boolean; broughtGames: boolean }> {
 	const { householdJoinedAt, broughtGames } = await db.models.Profile.findByPk(
 		viewer.id,
 		{ transaction: db.transaction, rejectOnEmpty: true },
@@ -107,17 +76,14 @@ async function readJoinState({
 }
 
 /** A game that has been tagged, moved, rated or noted since the import stays as it is. */
-export async function takeBackItems(undoing: Undoing): Promise<number> {
-	const { db, viewer, startedAt } = undoing;
+export async function revertItems(scope: UndoScope): Promise<number> {
+	const { db, viewer, startedAt } = scope;
 	const { transaction, models } = db;
 	const shelfId = getShelfId(viewer);
 	await db.lock(`shelf:${shelfId}`);
-	const receipts = await transferAdditions(
-		undoing,
-		await takeReceipts(undoing),
-	);
+	const receipts = await transferAdditions(scope, await takeReceipts(scope));
 	const gameIds = receipts.map(({ gameId }) => gameId);
-	const { hasJoinedSince, broughtGames } = await readJoinState(undoing);
+	const { hasJoinedSince, broughtGames } = await readJoinState(scope);
 	const stored = await lockItems(
 		db,
 		"shelf_id = ANY ($shelfIds::uuid[]) AND game_id = ANY ($gameIds::uuid[])",
@@ -165,11 +131,7 @@ export async function takeBackItems(undoing: Undoing): Promise<number> {
 			blankAgain(personal, writes.get(personal.gameId) ?? {}),
 		),
 	);
-	await db.query(
-		`DELETE FROM personal_game_data WHERE profile_id = $viewerId AND game_id = ANY ($gameIds::uuid[])
-			AND rating IS NULL AND NOT favorite AND private_note = '' AND stamps = '{}'`,
-		{ viewerId: viewer.id, gameIds },
-	);
-	await forgetOffers(undoing, writes);
+	await deleteBlankPersonalData(scope, gameIds);
+	await removeOffers(scope, writes);
 	return receipts.length;
 }

@@ -80,10 +80,11 @@ export async function matchTitles(
 	guesses: TitleGuess[],
 ): Promise<TitleMatch[]> {
 	const games = await findSimilarGames(db, viewerId, guesses);
-	const alternateNames = await db.query<{ id: string; name: string }>(
-		"SELECT game_id AS id, name_key AS name FROM game_names WHERE game_id = ANY($ids::uuid[])",
-		{ ids: games.map((game) => game.id) },
-	);
+	const alternateNames = await db.models.GameName.findAll({
+		attributes: ["gameId", "nameKey"],
+		where: { gameId: games.map((game) => game.id) },
+		raw: true,
+	});
 
 	const scoreName = createNameScorer(guesses);
 	const matches = games.map((game) => ({
@@ -92,8 +93,8 @@ export async function matchTitles(
 			scoreName(game.name),
 			scoreName(game.name.replace(/[:(].*/, "")) * MAIN_TITLE_WEIGHT,
 			...alternateNames
-				.filter(({ id }) => id === game.id)
-				.map(({ name }) => scoreName(name) * ALTERNATE_NAME_WEIGHT),
+				.filter(({ gameId }) => gameId === game.id)
+				.map((name) => scoreName(name.nameKey) * ALTERNATE_NAME_WEIGHT),
 		),
 	}));
 	const bestScore = Math.max(0, ...matches.map((match) => match.score));

@@ -1,7 +1,7 @@
 import { createRequire } from "node:module";
-import type { Sharp } from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
-import { decodePhoto } from "../../photos/decode-photo";
+import type { Pixels } from "../../photos/photo-tasks";
 import { drawLine } from "./draw-line";
 import type { Bounds, Plane } from "./find-blobs";
 import { findLines } from "./find-lines";
@@ -84,13 +84,12 @@ async function createMasks(
 
 /** Runs in a worker thread. The Tesseract worker is created once per thread. */
 export async function readBox({
-	path,
+	pixels,
 	rotation,
-	maxImageSize,
 	maxLineCount,
 	textColors,
-}: OcrPass & { path: string }): Promise<Reading[]> {
-	const photo = (await decodePhoto(path, maxImageSize)).rotate(rotation);
+}: OcrPass & { pixels: Pixels }): Promise<Reading[]> {
+	const photo = sharp(pixels.data, { raw: pixels.info }).rotate(rotation);
 	const channels = await Promise.all([
 		extractChannel(photo, 0),
 		extractChannel(photo, 1),

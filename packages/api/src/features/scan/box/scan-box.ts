@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import type { Game } from "@lidlift/core/games/schemas";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
@@ -5,6 +6,7 @@ import type { Context } from "../../../context";
 import { rateLimit } from "../../../rate-limits/rate-limit";
 import { createThreadPool } from "../../../threads/thread-pool";
 import { requireMember } from "../../membership/is-member";
+import { runPhotoTask } from "../../photos/run-photo-task";
 import { guessTitleColors, guessTitles } from "./guess-titles";
 import { matchTitles } from "./match-titles";
 import type { OcrPass, Reading } from "./read-box";
@@ -53,11 +55,15 @@ export async function scanBox(
 	await scanRateLimit.spend(context, viewer.id);
 	const timeoutSignal = AbortSignal.timeout(OCR_TIMEOUT_MS);
 
+	const decodePhoto = memoize((longestSide: number) =>
+		runPhotoTask(context, "decodePhoto", { source: path, longestSide }),
+	);
+
 	async function runPass(pass: OcrPass, earlierReadings: Reading[] = []) {
 		const readings = await runInThread(
 			context,
 			"readBox",
-			{ path, ...pass },
+			{ ...pass, pixels: await decodePhoto(pass.maxImageSize) },
 			timeoutSignal,
 		).catch((error: unknown) => {
 			if (!timeoutSignal.aborted) throw error;

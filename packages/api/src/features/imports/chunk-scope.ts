@@ -18,7 +18,7 @@ export class AttemptMemory {
 }
 
 /** The transaction in which one chunk is saved. */
-export interface Turn extends AttemptMemory {
+export interface ChunkScope extends AttemptMemory {
 	db: Database;
 	jobId: string;
 	/** Locked until the transaction ends. */
@@ -27,9 +27,8 @@ export interface Turn extends AttemptMemory {
 	counts: ImportCounts;
 }
 
-export function inChunks<T>(things: T[]): T[][] {
-	return Array.from(
-		{ length: Math.ceil(things.length / CHUNK_SIZE) },
-		(_, index) => things.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-	);
+/** The transaction in which one chunk of an import is undone. */
+export interface UndoScope extends Pick<ChunkScope, "db" | "viewer" | "jobId"> {
+	/** An edit with a later timestamp was made after the import. */
+	startedAt: number;
 }

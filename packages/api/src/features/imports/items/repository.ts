@@ -1,4 +1,4 @@
-import type { Turn } from "../turn";
+import type { ChunkScope } from "../chunk-scope";
 import type { Offer, Written } from "./fill-item";
 
 export interface ItemReceipt {
@@ -9,7 +9,7 @@ export interface ItemReceipt {
 
 /** What each of the person's imports did with these games, or with manual games that they replaced. */
 export function readReceipts(
-	{ db, viewer }: Turn,
+	{ db, viewer }: ChunkScope,
 	gameIds: string[],
 ): Promise<(ItemReceipt & { jobId: string })[]> {
 	return db.query(
@@ -24,7 +24,7 @@ export function readReceipts(
 }
 
 export async function saveReceipts(
-	{ db, viewer, jobId }: Turn,
+	{ db, viewer, jobId }: ChunkScope,
 	receipts: ItemReceipt[],
 ): Promise<void> {
 	await db.query(

@@ -1,6 +1,18 @@
-import sharp, { type Metadata, type Sharp } from "sharp";
+import sharp, { type Metadata, type OutputInfo } from "sharp";
 import { ApiError, invalid } from "@lidlift/core/http/api-error";
 import { limits } from "@lidlift/core/limits";
+import { PHOTO_SIDE } from "@lidlift/core/photos/routes";
+
+/** The bytes of a picture, or its path. */
+export type PhotoSource = Uint8Array | string;
+
+export interface Pixels {
+	data: Uint8Array;
+	info: OutputInfo;
+}
+
+// The cache would keep deleted uploads open.
+sharp.cache(false);
 
 const FORMATS = new Set(["jpeg", "png", "webp", "heif"]);
 
@@ -10,15 +22,18 @@ function refuseUnreadable(): never {
 	);
 }
 
-async function readHeader(source: Buffer | string): Promise<Metadata> {
+async function readHeader(source: PhotoSource): Promise<Metadata> {
 	return sharp(source, { limitInputPixels: false }).metadata();
 }
 
 /** An uploaded picture's pixels, upright and at most `longestSide` across, with nothing else that the file held. */
-export async function decodePhoto(
-	source: Buffer | string,
-	longestSide: number,
-): Promise<Sharp> {
+export async function decodePhoto({
+	source,
+	longestSide,
+}: {
+	source: PhotoSource;
+	longestSide: number;
+}): Promise<Pixels> {
 	const { format, width, height } =
 		await readHeader(source).catch(refuseUnreadable);
 	if (!FORMATS.has(format)) refuseUnreadable();
@@ -29,7 +44,7 @@ export async function decodePhoto(
 			`A photo can have at most ${limits.photoPixels / 1e6} megapixels`,
 		);
 	}
-	const { data, info } = await sharp(source, { failOn: "error" })
+	return sharp(source, { failOn: "error" })
 		.autoOrient()
 		.resize(longestSide, longestSide, {
 			fit: "inside",
@@ -39,5 +54,10 @@ export async function decodePhoto(
 		.raw()
 		.toBuffer({ resolveWithObject: true })
 		.catch(refuseUnreadable);
-	return sharp(data, { raw: info });
+}
+
+/** The JPEG that is stored for a score photo. */
+export async function encodePhoto(source: PhotoSource): Promise<Uint8Array> {
+	const { data, info } = await decodePhoto({ source, longestSide: PHOTO_SIDE });
+	return sharp(data, { raw: info }).jpeg({ quality: 82 }).toBuffer();
 }

@@ -1,6 +1,7 @@
 import { id } from "@lidlift/core/field-schemas";
 import { playKey } from "@lidlift/core/imports/batch";
-import type { Turn } from "../turn";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { CHUNK_SIZE, type ChunkScope } from "../chunk-scope";
 
 const OWN_KEY = playKey("lidlift", "");
 
@@ -13,19 +14,24 @@ export interface KeyedPlay {
 
 /** The plays that the person's imports have filed under these keys. */
 export async function readKeyedPlays(
-	{ db, viewer, jobId }: Turn,
+	{ db, viewer, jobId }: ChunkScope,
 	keys: string[],
 ): Promise<Map<string, KeyedPlay>> {
-	const rows = await db.query<KeyedPlay>(
-		`SELECT source_key AS key, play_id AS "playId", made AND job_id IS NOT DISTINCT FROM $jobId AS made
-		FROM imported_plays WHERE source_key = ANY ($keys::text[]) AND profile_id = $viewerId`,
-		{ keys, viewerId: viewer.id, jobId },
+	const rows = await db.models.ImportedPlay.findAll({
+		where: { sourceKey: keys, profileId: viewer.id },
+		transaction: db.transaction,
+		raw: true,
+	});
+	return new Map(
+		rows.map(({ sourceKey: key, playId, ...row }) => [
+			key,
+			{ key, playId, made: row.made && row.jobId === jobId },
+		]),
 	);
-	return new Map(rows.map((row) => [row.key, row]));
 }
 
 export async function saveKeyedPlays(
-	{ db, viewer, jobId }: Turn,
+	{ db, viewer, jobId }: ChunkScope,
 	keyed: KeyedPlay[],
 ): Promise<void> {
 	await db.query(
@@ -37,7 +43,7 @@ export async function saveKeyedPlays(
 
 /** For keys from our own exports: the very plays, where this account has, had or was tagged in them. */
 export async function readOriginals(
-	{ db, viewer }: Turn,
+	{ db, viewer }: ChunkScope,
 	keys: string[],
 ): Promise<Map<string, { playId: string; isGone: boolean }>> {
 	const ids = keys
@@ -56,11 +62,35 @@ export async function readOriginals(
 	return new Map(rows.map((row) => [OWN_KEY + row.playId, row]));
 }
 
-/** Sets aside the plays that rows further down already stand for, so that no new row above is taken for one of them. */
-export async function claimKeyedPlays(
-	turn: Turn,
-	keys: string[],
-): Promise<void> {
-	for (const { playId } of (await readKeyedPlays(turn, keys)).values())
-		turn.claimedPlayIds.add(playId);
+interface SameDayPlay {
+	id: string;
+	/** The systems, such as "bgg", in which it already has an id. */
+	systems: string[];
+}
+
+/** The person's plays of the same games on the same days, which this job has not accounted for. */
+export function readSameDayPlays(
+	{ db, viewer, jobId }: ChunkScope,
+	occasions: Pick<Play, "gameId" | "playedOn">[],
+): Promise<SameDayPlay[]> {
+	return db.query<SameDayPlay>(
+		`SELECT same_day.*
+		FROM unnest($gameIds::uuid[], $days::date[]) AS occasion (game_id, day), LATERAL (
+			SELECT p.id, coalesce(filed.systems, '{}') AS systems
+			FROM plays p, LATERAL (
+				SELECT array_agg(split_part(source_key, ':', 1)) AS systems, bool_or(job_id = $jobId) AS by_this_job
+				FROM imported_plays WHERE play_id = p.id
+			) filed
+			WHERE p.created_by = $viewerId AND p.game_id = occasion.game_id
+				AND p.sort_day = coalesce(occasion.day, '0001-01-01')
+				AND filed.by_this_job IS NOT TRUE AND (filed.systems IS NOT NULL OR NOT p.deleted)
+			ORDER BY p.logged_at LIMIT ${CHUNK_SIZE}
+		) same_day`,
+		{
+			gameIds: occasions.map((play) => play.gameId),
+			days: occasions.map((play) => play.playedOn),
+			viewerId: viewer.id,
+			jobId,
+		},
+	);
 }

@@ -1,9 +1,24 @@
+import { randomUUID } from "node:crypto";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import type { Edit } from "../edits/apply-once";
 import { requireMember } from "../membership/is-member";
 import { revisePlay } from "../plays/repository";
 import { lockOwnPlay } from "../plays/service";
-import { storePhoto } from "./store-photo";
+
+/** Gives one of the viewer's plays a JPEG from `encodePhoto`, and returns its new `photoId`. */
+export async function storePhoto(
+	{ db }: Pick<Edit, "db" | "viewer">,
+	playId: string,
+	jpeg: Uint8Array,
+): Promise<string> {
+	await db.models.PlayPhoto.upsert(
+		{ playId, jpeg: Buffer.from(jpeg) },
+		{ transaction: db.transaction, returning: false },
+	);
+	const photoId = randomUUID();
+	await revisePlay(db, playId, { photoId });
+	return photoId;
+}
 
 /** Locks the logger's play, and says whether this edit is the last word on its photo. */
 async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
@@ -17,11 +32,11 @@ async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
 export async function setPhoto(
 	edit: Edit,
 	playId: string,
-	path: string,
+	jpeg: Uint8Array,
 ): Promise<void> {
 	if (!(await claimPhoto(edit, playId))) return;
 	await requireMember(edit.db, edit.viewer, "Score photos are");
-	await storePhoto(edit.db, playId, path);
+	await storePhoto(edit, playId, jpeg);
 }
 
 /** Needs no membership, so that a lapse leaves nobody stuck with a photo. */

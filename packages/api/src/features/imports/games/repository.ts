@@ -1,0 +1,117 @@
+import type { UnmatchedGame } from "@lidlift/core/imports/job-schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import type { Database } from "@lidlift/db/database";
+import { selectCurrentGameId } from "../../games/redirect-repository";
+import type { ChunkScope } from "../chunk-scope";
+import type { CleanGame } from "../prepare/clean-game";
+import { MAX_NAME_COUNT } from "../summary";
+import type { Candidate } from "./choose-game";
+
+interface LookupKeys {
+	ids: string[];
+	externalIds: number[];
+	nameKeys: string[];
+}
+
+// Someone else's manual game counts once it is part of this person's own records.
+const IS_USABLE = `
+	NOT g.is_manual OR g.created_by = $viewerId
+	OR g.id IN (SELECT game_id FROM shelf_items WHERE shelf_id IN ($viewerId, $shelfId))
+	OR g.id IN (SELECT game_id FROM personal_game_data WHERE profile_id = $viewerId)
+	OR g.id IN (SELECT DISTINCT game_id FROM plays WHERE created_by = $viewerId)
+	OR redirect.to_id IS NOT NULL`;
+
+/** The games that each clue leads to, under the keys "id …", "bgg …" and "name …". */
+export async function readCandidates(
+	{ db, viewer }: ChunkScope,
+	lookupKeys: LookupKeys,
+): Promise<Map<string, Candidate[]>> {
+	const rows = await db.query<Candidate & { clue: string }>(
+		`SELECT clue, g.id, coalesce(redirect.to_id, g.id) AS "gameId", g.name, g.name_key AS "nameKey",
+			g.external_id AS "externalId", g.year, g.is_manual AS "isManual",
+			coalesce(redirect.to_id, g.id) IN (
+				SELECT game_id FROM shelf_items WHERE shelf_id = $shelfId AND NOT removed
+			) AS "isOnShelf"
+		FROM (
+			SELECT 'id ' || id AS clue, * FROM games WHERE id = ANY ($ids::uuid[])
+			UNION ALL SELECT 'bgg ' || external_id, * FROM games WHERE NOT is_manual AND external_id = ANY ($externalIds::int[])
+			UNION ALL SELECT 'bgg ' || external_id, * FROM games WHERE is_manual AND external_id = ANY ($externalIds::int[])
+			UNION ALL SELECT 'name ' || name_key, * FROM games WHERE name_key = ANY ($nameKeys::text[])
+			UNION ALL SELECT 'name ' || alternate.name_key COLLATE "default", games.*
+				FROM game_names alternate JOIN games ON games.id = alternate.game_id
+				WHERE alternate.name_key = ANY ($nameKeys::text[]) AND alternate.name_key <> games.name_key
+		) g
+		LEFT JOIN game_redirects redirect ON redirect.profile_id = $viewerId AND redirect.from_id = g.id
+		WHERE ${IS_USABLE}
+		ORDER BY g.id`,
+		{ ...lookupKeys, viewerId: viewer.id, shelfId: getShelfId(viewer) },
+	);
+	const candidatesByKey = new Map<string, Candidate[]>();
+	for (const row of rows) {
+		if (!candidatesByKey.has(row.clue)) candidatesByKey.set(row.clue, []);
+		candidatesByKey.get(row.clue)?.push(row);
+	}
+	return candidatesByKey;
+}
+
+export type NewGame = CleanGame & { reason: string | null };
+
+export async function insertManualGames(
+	{ db, viewer, jobId }: ChunkScope,
+	games: NewGame[],
+): Promise<void> {
+	if (games.length === 0) return;
+	await db.query(
+		`WITH given AS (
+			SELECT * FROM json_to_recordset($games) AS given (
+				id uuid, "externalId" integer, name text, "nameKey" text, year integer, "minPlayers" integer,
+				"maxPlayers" integer, "playMinutes" integer, difficulty double precision, "isExpansion" boolean, reason text
+			)
+		), made AS (
+			INSERT INTO games
+				(id, external_id, name, name_key, year, min_players, max_players, play_minutes, difficulty,
+				is_expansion, is_manual, created_by)
+			SELECT id, "externalId", name, "nameKey", year, "minPlayers", "maxPlayers", "playMinutes", difficulty,
+				"isExpansion", true, $viewerId
+			FROM given
+		)
+		INSERT INTO imported_games (game_id, job_id, reason) SELECT id, $jobId, reason FROM given`,
+		{ games: JSON.stringify(games), viewerId: viewer.id, jobId },
+	);
+}
+
+export function readUnmatched(
+	db: Database,
+	viewerId: string,
+	id: string,
+): Promise<(UnmatchedGame & { count: number })[]> {
+	return db.query(
+		`SELECT CASE WHEN latest.is_manual THEN latest.id ELSE g.id END AS "gameId",
+			CASE WHEN latest.is_manual THEN latest.name ELSE g.name END AS name,
+			CASE WHEN NOT latest.is_manual THEN latest.name END AS "linkedTo", made.reason, made.count::int
+		FROM (
+			SELECT *, count(*) OVER () FROM imported_games WHERE job_id = $id AND reason IS NOT NULL
+			ORDER BY position LIMIT ${MAX_NAME_COUNT}
+		) made JOIN games g ON g.id = made.game_id
+		JOIN games latest ON latest.id = ${selectCurrentGameId("g.id")}
+		ORDER BY made.position`,
+		{ viewerId, id },
+	);
+}
+
+interface PendingLink {
+	profileId: string;
+	manualGameId: string;
+	catalogGameId: string;
+}
+
+export function listPendingLinks(db: Database): Promise<PendingLink[]> {
+	return db.query<PendingLink>(
+		`SELECT job.profile_id AS "profileId", manual.id AS "manualGameId", catalog.id AS "catalogGameId"
+		FROM import_jobs job
+		JOIN imported_games imported ON imported.job_id = job.id AND imported.reason IS NOT NULL
+		JOIN games manual ON manual.id = imported.game_id AND manual.created_by = job.profile_id AND manual.stamps = '{}'
+		JOIN games catalog ON catalog.external_id = manual.external_id AND NOT catalog.is_manual
+		WHERE job.state = 'done' AND job.created_at > now() - interval '7 days'`,
+	);
+}

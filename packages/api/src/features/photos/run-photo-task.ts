@@ -1,0 +1,12 @@
+import { ApiError } from "@lidlift/core/http/api-error";
+import { createIsolatedRunner } from "../../threads/isolated-process";
+
+export const runPhotoTask = createIsolatedRunner(
+	"photos",
+	() =>
+		new ApiError(
+			413,
+			"too_large",
+			"This photo holds too much to read. Choose a smaller one.",
+		),
+);
