@@ -13,7 +13,7 @@
 		overflow-wrap: break-word;
 	}
 
-	.ui-text .ui-text {
+	[dir="auto"] > .ui-text {
 		white-space: inherit;
 	}
 

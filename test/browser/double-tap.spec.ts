@@ -1,5 +1,7 @@
 import { expect, type Locator } from "@playwright/test";
 import { friendRoutes } from "@lidlift/core/friends/routes";
+import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { pathOf } from "@lidlift/sync/api-client";
 import { befriend, catalogGame, logPlay, shelve } from "../support/records";
 import { readyRulebook } from "../support/rulebooks";
 import { test } from "./support/fixtures";
@@ -120,4 +122,28 @@ test("a stepper counts both clicks", async ({ newPerson }) => {
 	await getButton(ana.page, "Previous year").dblclick();
 
 	await expect(ana.page).toHaveURL(/stats=2024/);
+});
+
+test("Enter pressed twice on Send code sends one request", async ({ page }) => {
+	let requestCount = 0;
+	await page.route(`**${pathOf(authRoutes.requestCode)}`, (route) => {
+		requestCount++;
+		return route.fulfill({ status: 400, json: { message: "Address refused" } });
+	});
+	await page.goto("/sign-in");
+	await page.getByLabel("Email").fill("ana@example.com");
+	// Makes the interval between key presses independent of the machine's load.
+	await page.evaluate(
+		() =>
+			void Object.defineProperty(KeyboardEvent.prototype, "timeStamp", {
+				value: 0,
+			}),
+	);
+	for (let pressCount = 0; pressCount < 2; pressCount++) {
+		await getButton(page, "Send code").press("Enter");
+		await expect(page.getByText("Address refused")).toBeVisible();
+	}
+
+	await page.reload();
+	expect(requestCount).toBe(1);
 });

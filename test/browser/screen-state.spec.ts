@@ -178,6 +178,31 @@ test.describe("a filtered and scrolled list", () => {
 		await expectScrollOffset(page, 300);
 	});
 
+	test("History, Best scores and Stats each keep their offset", async () => {
+		const offsets = Object.entries({
+			History: 1200,
+			"Best scores": 900,
+			Stats: 300,
+		});
+		await page.goto("/plays");
+		for (const [name, offset] of offsets) {
+			await page.getByRole("radio", { name }).click();
+			await scrollList(page, offset);
+		}
+
+		for (const [name, offset] of offsets) {
+			await page.getByRole("radio", { name }).click();
+			await expectScrollOffset(page, offset);
+		}
+	});
+
+	test("History returns to the top when its filter changes", async () => {
+		await prepareHistory();
+		await page.getByRole("searchbox").fill("Guest");
+
+		await expectScrollOffset(page, 0);
+	});
+
 	test("Guests is unchanged after Back from a guest's plays", async () => {
 		await page.goto("/guests");
 		await page.getByRole("searchbox").fill("Guest");

@@ -77,6 +77,15 @@ export function createNetwork(server: AxiosAdapter) {
 					deliver().then(() => Promise.reject(new Error("Network Error"))),
 				reach,
 			),
+		/** No response arrives, so a request rejects at its `timeout`, or never if it has none. */
+		hang: (reach?: Reach) =>
+			add(
+				(_, { timeout }) =>
+					new Promise((_resolve, reject) => {
+						if (timeout) setTimeout(reject, timeout, new Error("Timeout"));
+					}),
+				reach,
+			),
 		/** Requests wait, for as long as the test likes, and go through once it is mended. */
 		delay(reach?: Reach) {
 			let release = () => {};

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";
+import { Input } from "@lidlift/ui/input";
 import { Key } from "@/features/plays/log/scores/key";
 
 const onPress = jest.fn();
@@ -56,4 +57,33 @@ test("accepts a tap after the double-tap interval", () => {
 	tapControl("Save");
 	tapControl("Save", { delayMs: 500 });
 	expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+describe("Enter in a field", () => {
+	beforeEach(() => {
+		render(<Input aria-label="Name" onSubmitEditing={onPress} />);
+	});
+
+	function pressEnter(timeStamp) {
+		fireEvent(screen.getByLabelText("Name"), "submitEditing", { timeStamp });
+	}
+
+	test("is ignored when it is repeated", () => {
+		pressEnter(0);
+		pressEnter(150);
+		expect(onPress).toHaveBeenCalledTimes(1);
+	});
+
+	test("is accepted again after the text changes", () => {
+		pressEnter(0);
+		fireEvent.changeText(screen.getByLabelText("Name"), "Jon");
+		pressEnter(150);
+		expect(onPress).toHaveBeenCalledTimes(2);
+	});
+
+	test("is accepted again after the interval", () => {
+		pressEnter(0);
+		pressEnter(500);
+		expect(onPress).toHaveBeenCalledTimes(2);
+	});
 });

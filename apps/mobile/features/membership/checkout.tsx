@@ -6,6 +6,7 @@ import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
+import { withStoreTimeout } from "@/lib/billing";
 import { useLibrary } from "@/lib/library/use-library";
 import { PlanCard } from "./plan-card";
 import { usePendingReceipt } from "./use-pending-receipt";
@@ -95,7 +96,7 @@ export function Checkout({
 				onPress={() =>
 					redeem.mutate({
 						purpose: "restore",
-						askStore: () => billing.restore(),
+						askStore: () => withStoreTimeout(billing.restore()),
 					})
 				}
 			/>

@@ -5,7 +5,7 @@ import { Button } from "@lidlift/ui/button";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
-import { useBilling } from "@/lib/billing";
+import { useBilling, withStoreTimeout } from "@/lib/billing";
 import { Checkout } from "./checkout";
 import { useMembership } from "./use-membership";
 
@@ -15,7 +15,7 @@ export function Offer(): ReactNode {
 	const { details } = useMembership();
 	const plans = useQuery({
 		queryKey: ["plans"],
-		queryFn: billing ? () => billing.getPlans() : skipToken,
+		queryFn: billing ? () => withStoreTimeout(billing.getPlans()) : skipToken,
 	});
 
 	if (!billing || details.data?.onSale === false || plans.data?.length === 0)

@@ -6,6 +6,7 @@ import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { ToastHost } from "@lidlift/ui/toast-host";
 import { queryClient } from "@/lib/query-client";
 import { restoreSession } from "@/lib/session";
+import { applySystemFormats } from "@/lib/system-formats";
 import { restoreTheme } from "@/lib/theme";
 import { useAppFonts } from "@/lib/use-app-fonts";
 
@@ -31,7 +32,8 @@ export function RootLayout(): ReactNode {
 	const theme = useNavigationTheme();
 	const fontsReady = useAppFonts();
 
-	// The guard draws nothing until the session is known, so no screen is drawn in the wrong type or theme.
+	// The guard draws nothing until the session is known, so no screen is drawn in the wrong font, theme or formats.
+	useEffect(() => applySystemFormats(), []);
 	useEffect(() => {
 		if (fontsReady) void restoreTheme().then(restoreSession);
 	}, [fontsReady]);

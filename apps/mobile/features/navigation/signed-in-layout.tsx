@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
@@ -17,6 +18,8 @@ import { StackNavigator } from "./stack-navigator";
 
 function preloadModules(): void {
 	preloadCoreScreens();
+	// Loads the locale data now, instead of when History opens.
+	formatDate(Date.now(), "weekday");
 	// Builds the edits' zod schemas now, instead of at the first save.
 	void import("@lidlift/sync/queue/edit-routes");
 }

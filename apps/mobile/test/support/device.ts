@@ -30,3 +30,14 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 	default: "DateTimePicker",
 	DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock("expo-localization", () => ({
+	getLocales: jest.fn(() => [
+		{
+			languageTag: "en-US",
+			decimalSeparator: ".",
+			digitGroupingSeparator: ",",
+		},
+	]),
+	getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+}));

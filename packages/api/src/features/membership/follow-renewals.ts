@@ -5,6 +5,7 @@ import type { Context } from "../../context";
 import type { Job } from "../../jobs/define-job";
 import { lockHousehold } from "../household/stored-household";
 import { isGrant } from "./grant-membership";
+import { verifyWithTimeout } from "./purchase-verifier";
 import { settleRenewal } from "./settle-renewal";
 
 // Stores charge up to a day early, and go on trying a card that failed for up to 60 days.
@@ -15,7 +16,8 @@ async function followRenewal(
 	context: Context,
 	{ id, receipt, householdId }: PurchaseRow,
 ): Promise<void> {
-	const verified = await context.purchaseVerifier?.verify(receipt);
+	if (!context.purchaseVerifier) return;
+	const verified = await verifyWithTimeout(context.purchaseVerifier, receipt);
 	if (!verified) return;
 	await context.db.inTransaction(async (db) => {
 		if (householdId) await lockHousehold(db, { id: householdId });

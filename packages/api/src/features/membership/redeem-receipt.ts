@@ -7,7 +7,7 @@ import type { Membership } from "@lidlift/core/membership/schemas";
 import type { Context } from "../../context";
 import { lockProfile } from "../profile/lock-profile";
 import { lockOrCreateHousehold } from "./lock-or-create-household";
-import type { VerifiedPurchase } from "./purchase-verifier";
+import { verifyWithTimeout, type VerifiedPurchase } from "./purchase-verifier";
 import { readMembership } from "./read-membership";
 import { settleRenewal } from "./settle-renewal";
 
@@ -17,14 +17,16 @@ async function verifyReceipt(
 ): Promise<VerifiedPurchase> {
 	if (!purchaseVerifier)
 		throw new ApiError(403, "not_on_sale", "Memberships are not on sale here");
-	const purchase = await purchaseVerifier.verify(receipt).catch((error) => {
-		log.warn({ err: error }, "receipt not verified");
-		throw new ApiError(
-			503,
-			"store_unreachable",
-			"We couldn't check your purchase with the store. Restore it in a moment.",
-		);
-	});
+	const purchase = await verifyWithTimeout(purchaseVerifier, receipt).catch(
+		(error) => {
+			log.warn({ err: error }, "receipt not verified");
+			throw new ApiError(
+				503,
+				"store_unreachable",
+				"We couldn't check your purchase with the store. Restore it in a moment.",
+			);
+		},
+	);
 	return requireActivePurchase(purchase);
 }
 
