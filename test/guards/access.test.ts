@@ -83,7 +83,7 @@ test("returns 403 to a session without a profile on every route that needs one",
 	const session = await server.visitor.call(authRoutes.createSession, {
 		body: { email, code: server.mailbox.codeFor(email) },
 	});
-	const params = { id: "1", code: "1", page: "1" };
+	const params = { id: "1", code: "1", page: "1", name: "plays" };
 
 	for (const route of Object.values<Route>(routeTable)) {
 		if (route.access) continue;

@@ -7,6 +7,7 @@ import type { QueuedEdit } from "./queue/queued-edit";
 import { sendQueue } from "./queue/send-queue";
 import type { ServerClock } from "./queue/server-clock";
 import { findLostRecords, type LostRecord } from "./recovery/lost-records";
+import { planEdits } from "./recovery/plan-edits";
 import type { StateStore } from "./replica-state";
 import { sendAs } from "./send-as";
 import {
@@ -71,16 +72,35 @@ export function createSyncer(parts: SyncerParts): Syncer {
 		);
 	}
 
+	async function readLostRecords(): Promise<LostRecord[]> {
+		return ((await values.read(LOST_RECORDS_VALUE)) ?? []) as LostRecord[];
+	}
+
+	async function writeLostRecords(records: LostRecord[]): Promise<void> {
+		await values.update(LOST_RECORDS_VALUE, () =>
+			records.length > 0 ? records : null,
+		);
+		device.onValuesChange?.();
+	}
+
+	/** Drops the lost records that another device has sent. */
+	async function pruneLostRecords(): Promise<void> {
+		const lostRecords = await readLostRecords();
+		// With queued edits, the library is not what the server has.
+		if (queue.edits().length > 0) return;
+		const { library } = store.getState();
+		const remaining = lostRecords.filter(
+			({ set, data }) => planEdits(set, data, library).length > 0,
+		);
+		if (remaining.length < lostRecords.length)
+			await writeLostRecords(remaining);
+	}
+
 	async function handleRollback(rollback: Rollback): Promise<void> {
 		const acknowledged = queue.edits().filter(isAcknowledged);
 		const lostRecords = findLostRecords(rollback, acknowledged);
-		if (lostRecords.length > 0) {
-			await values.update(LOST_RECORDS_VALUE, (stored) => [
-				...lostRecords,
-				...((stored ?? []) as LostRecord[]),
-			]);
-			device.onValuesChange?.();
-		}
+		if (lostRecords.length > 0)
+			await writeLostRecords([...lostRecords, ...(await readLostRecords())]);
 		// The backup may lack these edits. The server ignores a repeat of those that it has.
 		await queue.put(
 			acknowledged.map((edit) => ({ ...edit, outcome: { state: "waiting" } })),
@@ -111,6 +131,7 @@ export function createSyncer(parts: SyncerParts): Syncer {
 		await readStorage();
 		await sendEdits();
 		await pull();
+		await pruneLostRecords();
 		store.update({ syncError: null });
 	}
 

@@ -3,6 +3,7 @@ import { plural } from "@lidlift/core/words";
 import type { Backlog } from "@lidlift/sync/queue/backlog";
 import { Dialog } from "@lidlift/ui/dialog";
 import { usePlayDrafts } from "@/features/plays/log/use-play-drafts";
+import { useLostEdits } from "@/features/sync/use-lost-edits";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { useWipeDevice } from "@/lib/library/use-wipe-device";
 import { signOut } from "@/lib/session";
@@ -28,7 +29,9 @@ function describeLoss(editCount: number, draftCount: number): string {
 /** Sign-out wipes the profile's storage, so unsent edits and play drafts require a confirmation. Render `dialog`. */
 export function useSignOut(): { signOut: () => void; dialog: ReactNode } {
 	const wipeDevice = useWipeDevice();
-	const editCount = useReplicaState(({ backlog }) => countUnsynced(backlog));
+	const editCount =
+		useReplicaState(({ backlog }) => countUnsynced(backlog)) +
+		(useLostEdits()?.length ?? 0);
 	const draftCount = usePlayDrafts().drafts?.length ?? 0;
 	const hasLocalData = editCount + draftCount > 0;
 	const [isConfirming, setIsConfirming] = useState(false);

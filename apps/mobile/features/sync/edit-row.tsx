@@ -10,9 +10,11 @@ import { useToday } from "@/lib/use-today";
 
 export function EditRow({
 	edit,
+	hideTime = false,
 	className,
 }: {
 	edit: QueuedEdit;
+	hideTime?: boolean;
 	className?: string;
 }): ReactNode {
 	const today = useToday();
@@ -20,7 +22,7 @@ export function EditRow({
 	return (
 		<ListRow
 			title={describeEdit(edit)}
-			subtitle={describeMoment(edit.stamp, today)}
+			subtitle={hideTime ? undefined : describeMoment(edit.stamp, today)}
 			className={className}
 			leading={
 				game ? (

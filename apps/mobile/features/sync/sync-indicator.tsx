@@ -7,6 +7,7 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { useOnline } from "@/lib/library/use-online";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
+import { useLostEdits } from "./use-lost-edits";
 
 interface Sign {
 	icon: IconName;
@@ -36,6 +37,14 @@ function useSign(): Sign | null {
 	const online = useOnline();
 	const overdue = useOverdue(waiting > 0);
 	const queued = `${formatCount(waiting)} waiting`;
+	const lostCount = useLostEdits()?.length;
+	if (lostCount)
+		return {
+			icon: "backup-restore",
+			tone: "danger",
+			label: `${plural(lostCount, "change")} to send again`,
+			count: lostCount,
+		};
 	if (refused) {
 		const label = `Couldn't sync ${plural(refused, "change")}`;
 		return {

@@ -7,20 +7,30 @@ import { SectionLabel } from "@lidlift/ui/section-label";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { EditRow } from "./edit-row";
 import { RefusedCard } from "./refused-card";
+import { RollbackCard } from "./rollback-card";
 import { SyncSummary } from "./sync-summary";
+import { useLostEdits } from "./use-lost-edits";
 
 type Row = { key: string } & (
 	| { kind: "label" }
 	| { kind: "refused"; refused: RefusedEdit }
-	| { kind: "waiting"; edit: QueuedEdit }
+	| { kind: "waiting" | "lost"; edit: QueuedEdit }
 );
 
 function section(label: string, rows: Row[]): Row[] {
 	return rows.length ? [{ kind: "label", key: label }, ...rows] : [];
 }
 
-function toRows({ refused, waiting }: Backlog): Row[] {
+function toRows({ refused, waiting }: Backlog, lostEdits: QueuedEdit[]): Row[] {
 	return [
+		...section(
+			"Missing from the server",
+			lostEdits.map((edit, index) => ({
+				kind: "lost",
+				key: `lost-${index}`,
+				edit,
+			})),
+		),
 		...section(
 			"Couldn't sync",
 			refused.map((one) => ({
@@ -43,6 +53,8 @@ function renderRow({ item }: { item: Row }): ReactElement {
 		case "refused":
 			// Keyed, so that an open question never passes to the edit that takes over the row.
 			return <RefusedCard key={item.key} refused={item.refused} />;
+		case "lost":
+			return <EditRow edit={item.edit} hideTime />;
 		case "waiting":
 			return <EditRow edit={item.edit} />;
 	}
@@ -50,7 +62,11 @@ function renderRow({ item }: { item: Row }): ReactElement {
 
 export function SyncScreen(): ReactNode {
 	const backlog = useReplicaState((state) => state.backlog);
-	const rows = useMemo(() => toRows(backlog), [backlog]);
+	const lostEdits = useLostEdits();
+	const rows = useMemo(
+		() => toRows(backlog, lostEdits ?? []),
+		[backlog, lostEdits],
+	);
 	return (
 		<Screen title="Sync" width="narrow" backTo="/you">
 			<FlashList
@@ -58,7 +74,13 @@ export function SyncScreen(): ReactNode {
 				renderItem={renderRow}
 				keyExtractor={(row) => row.key}
 				getItemType={(row) => row.kind}
-				ListHeaderComponent={SyncSummary}
+				ListHeaderComponent={
+					lostEdits?.length ? (
+						<RollbackCard changeCount={lostEdits.length} />
+					) : (
+						<SyncSummary />
+					)
+				}
 				maintainVisibleContentPosition={{ disabled: true }}
 				contentContainerStyle={{ paddingBottom: 32 }}
 			/>
