@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { pruneAppliedEdits } from "@lidlift/api/features/edits/prune-applied-edits";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { catalogGame, queued } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 
@@ -12,7 +12,11 @@ async function applyAndPrune(ageDays: number) {
 	const params = await catalogGame(ana, "Azul");
 	const editOptions = queued(ageDays * 24 * 60);
 	const rateGame = (rating: number, options?: object) =>
-		ana.call(gameRoutes.updatePersonal, { params, body: { rating } }, options);
+		ana.call(
+			collectionRoutes.updatePersonal,
+			{ params, body: { rating } },
+			options,
+		);
 	await rateGame(3, editOptions);
 	await server.db.query(
 		"UPDATE applied_edits SET applied_at = now() - make_interval(days => $ageDays) WHERE profile_id = $id",

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { csvRows, download, unzip } from "../support/exports";
 import {
@@ -14,7 +14,10 @@ import { useTestServer } from "../support/use-test-server";
 const server = useTestServer();
 
 const note = (person, game, body) =>
-	person.call(gameRoutes.updatePersonal, { params: { id: game.id }, body });
+	person.call(collectionRoutes.updatePersonal, {
+		params: { id: game.id },
+		body,
+	});
 
 test("games.csv holds the shelf, the wishlist and what was only rated", async () => {
 	const ana = await server.newPerson();

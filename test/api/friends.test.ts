@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { gameRoutes } from "@lidlift/core/games/routes";
 import { isSameGame } from "@lidlift/core/games/same-game";
 import { SET_NAMES } from "@lidlift/core/sync/record-sets";
 import {
@@ -221,7 +221,7 @@ describe("privacy", () => {
 		];
 		await shelve(ana, azul, { tags: ["tiles"] });
 		await shelve(ana, root, { status: "wishlist" });
-		await ana.call(gameRoutes.updatePersonal, {
+		await ana.call(collectionRoutes.updatePersonal, {
 			params: azul,
 			body: { rating: 3, privateNote: "Ben cheats" },
 		});

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import {
 	befriend,
@@ -13,7 +14,8 @@ import {
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();
-const { createGame, updateGame, linkGame, updatePersonal } = gameRoutes;
+const { createGame, updateGame, linkGame } = gameRoutes;
+const { updatePersonal } = collectionRoutes;
 
 describe("manual games", () => {
 	test("take the last write for each fact", async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { profileRoutes } from "@lidlift/core/profile/routes";
@@ -256,7 +257,10 @@ async function runCommand(
 		applyReplacement(user, manualItem.game.name, name);
 	} else if (action === "rate" && item) {
 		const body = { rating: userIndex + 1, privateNote: client.handle };
-		await client.call(gameRoutes.updatePersonal, { params: item.game, body });
+		await client.call(collectionRoutes.updatePersonal, {
+			params: item.game,
+			body,
+		});
 		user.ratings.set(item.game.name, body.rating);
 	} else if (action === "logPlay" && item) {
 		await logPlay(client, item.game);

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { linkByExternalId } from "@lidlift/api/features/imports/games/link-by-external-id";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { AZUL_BGG_ID } from "../support/bgstats-export";
@@ -18,7 +19,7 @@ beforeEach(async () => {
 });
 
 const rateAzul = (rating) =>
-	ana.call(gameRoutes.updatePersonal, {
+	ana.call(collectionRoutes.updatePersonal, {
 		params: { id: azul.id },
 		body: { rating },
 	});

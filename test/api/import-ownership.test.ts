@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { createPeople } from "../support/create-people";
@@ -29,7 +30,7 @@ describe("undoing an import", () => {
 	test("keeps an offline rating that equals the imported one", async () => {
 		const job = await importFile(ana, "Name,Rating\nAzul,8");
 		await ana.call(
-			gameRoutes.updatePersonal,
+			collectionRoutes.updatePersonal,
 			{ params: azul, body: { rating: 8 } },
 			queued(5),
 		);

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
@@ -46,7 +47,7 @@ describe("linking a manual game to a catalog game that is already on the shelf",
 	test("keeps the newer note when an older edit of it arrives", async () => {
 		const duplicate = await manualGame(ana, "Azull");
 		const updatePersonal = (params, body, options) =>
-			ana.call(gameRoutes.updatePersonal, { params, body }, options);
+			ana.call(collectionRoutes.updatePersonal, { params, body }, options);
 		await updatePersonal(azul, { rating: 8 });
 		await updatePersonal(duplicate, { privateNote: "Newer" });
 		await linkToAzul(duplicate.id);

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
-import { streamPlayPageJson } from "@lidlift/api/features/plays/list-plays";
+import { streamPlayPageJson } from "@lidlift/api/features/plays/list-repository";
 import { catalogGame, logPlay } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 

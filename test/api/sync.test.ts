@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { MEGABYTE } from "@lidlift/core/limits";
 import { playRoutes } from "@lidlift/core/plays/routes";
@@ -67,7 +68,7 @@ test("the sets contain every game and person that the plays reference", async ()
 	});
 	const azul = await catalogGame(ana, "Azul");
 	await shelve(ana, azul);
-	await ana.call(gameRoutes.updatePersonal, {
+	await ana.call(collectionRoutes.updatePersonal, {
 		params: await catalogGame(ana, "Root"),
 		body: { rating: 7 },
 	});
@@ -104,7 +105,10 @@ test("a change moves the digests of what it touches, and no others", async () =>
 		ana.call(gameRoutes.updateGame, { params: tafl, body: { year: 400 } }),
 	).toEqual(["games"]);
 	await changes(() =>
-		ana.call(gameRoutes.updatePersonal, { params: tafl, body: { rating: 7 } }),
+		ana.call(collectionRoutes.updatePersonal, {
+			params: tafl,
+			body: { rating: 7 },
+		}),
 	).toEqual(["personal"]);
 	await changes(() => befriend(ana, ben)).toEqual(["people"]);
 	await changes(() => logPlay(ben, tafl)).toEqual([]);

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { gameRoutes } from "@lidlift/core/games/routes";
 import { createHousehold, leaveHousehold } from "../support/households";
 import {
 	befriend,
@@ -25,7 +25,7 @@ test("linking asks which of two ratings stays", async ({ newPerson }) => {
 	const { page } = user;
 	const { game } = await shelve(user, await manualGame(user, "The bird game"));
 	const rateGame = (params, rating) =>
-		user.call(gameRoutes.updatePersonal, { params, body: { rating } });
+		user.call(collectionRoutes.updatePersonal, { params, body: { rating } });
 	await rateGame(game, 6);
 	await rateGame(await catalogGame(user, "Wingspan"), 3);
 

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import {
 	catalogGame,
 	logPlay,
@@ -40,7 +40,7 @@ const test = base.extend({
 
 function updatePersonalData(owner, gameName, body) {
 	const params = { id: owner.games[gameName].id };
-	return owner.call(gameRoutes.updatePersonal, { params, body });
+	return owner.call(collectionRoutes.updatePersonal, { params, body });
 }
 
 async function getTagsByGame(owner) {

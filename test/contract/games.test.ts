@@ -1,12 +1,14 @@
 import { expect, test } from "vitest";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { describeBothServers, findGame } from "./support/both-servers";
 import { queued } from "./support/queued";
 
-const { createGame, updateGame, linkGame, updatePersonal } = gameRoutes;
+const { createGame, updateGame, linkGame } = gameRoutes;
+const { updatePersonal } = collectionRoutes;
 
 describeBothServers((server) => {
 	test("a game lists its expansions", async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
@@ -137,7 +137,7 @@ describeBothServers((server) => {
 			favorite: true,
 			privateNote: "One tile is missing",
 		};
-		await owner.call(gameRoutes.updatePersonal, {
+		await owner.call(collectionRoutes.updatePersonal, {
 			params: { id: gameId },
 			body,
 		});

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
@@ -28,7 +29,7 @@ import { describeBothServers } from "./support/both-servers";
 const updateGame = (person, params, body) =>
 	person.call(gameRoutes.updateGame, { params, body });
 const updatePersonal = (person, params, body) =>
-	person.call(gameRoutes.updatePersonal, { params, body });
+	person.call(collectionRoutes.updatePersonal, { params, body });
 const removeFriend = (person, { id }) =>
 	person.call(friendRoutes.removeFriend, { params: { id } });
 

@@ -4,16 +4,14 @@ import { barcodeEndpoints } from "./nouns/barcodes";
 import { catalogEndpoints } from "./nouns/catalog";
 import { exportEndpoints } from "./nouns/export";
 import { friendEndpoints } from "./nouns/friends";
-import { gameEndpoints } from "./nouns/games";
 import { householdEndpoints } from "./nouns/households";
 import { importEndpoints } from "./nouns/imports";
+import { libraryEndpoints } from "./nouns/library";
 import { membershipEndpoints } from "./nouns/membership";
 import { offerEndpoints } from "./nouns/offers";
 import { photoEndpoints } from "./nouns/photos";
-import { playEndpoints } from "./nouns/plays";
 import { profileEndpoints } from "./nouns/profile";
 import { rulesEndpoints } from "./nouns/rules";
-import { shelfEndpoints } from "./nouns/shelf";
 import { syncEndpoints } from "./nouns/sync";
 
 export const endpoints = [
@@ -23,15 +21,13 @@ export const endpoints = [
 	...catalogEndpoints,
 	...exportEndpoints,
 	...friendEndpoints,
-	...gameEndpoints,
+	...libraryEndpoints,
 	...householdEndpoints,
 	...membershipEndpoints,
 	...offerEndpoints,
 	...importEndpoints,
 	...photoEndpoints,
-	...playEndpoints,
 	...profileEndpoints,
 	...rulesEndpoints,
-	...shelfEndpoints,
 	...syncEndpoints,
 ];

@@ -1,3 +1,4 @@
+import type { StoreEdit } from "@lidlift/api/features/edits/apply-once";
 import type {
 	CheckedInput,
 	Route,
@@ -17,8 +18,7 @@ export interface Call extends Caller {
 	email: string;
 	token: string;
 	file?: Upload;
-	/** The edit's stamp, capped at now. */
-	stamp: number;
+	edit: StoreEdit;
 	header(name: string): string | undefined;
 	/** To change the answer's status or add a header. */
 	reply: { status?: number; headers: Record<string, string> };
@@ -29,7 +29,7 @@ export interface FakeEndpoint {
 	run(call: never): unknown;
 }
 
-/** There are no transactions, so a handler refuses before it writes. */
+/** Only edit routes run in a transaction, so any other handler refuses before it writes. */
 export function handle<R extends Route>(
 	route: R,
 	run: (

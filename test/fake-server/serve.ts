@@ -7,11 +7,17 @@ import {
 	PROFILE_HEADER,
 	SERVER_TIME_HEADER,
 } from "@lidlift/core/http/headers";
+import { oneAtATime } from "@lidlift/sync/one-at-a-time";
 import { findRoute } from "./find-route";
 import type { Call, FakeEndpoint } from "./handle";
+import { createMemoryStore, runTransaction } from "./memory-store";
 import { perWorld, type World } from "./world";
 
+/** Besides edits, these routes await the store between their checks and their writes. */
+const ASYNC_WRITE_PATH = /^\/(households|membership|profile)\b/;
+
 const outcomesIn = perWorld(() => new Map<string, unknown>());
+const getWriteMutex = perWorld(oneAtATime);
 
 /** As over a wire, so that caller and server never share an object. */
 const copy = (value: unknown) => value && JSON.parse(JSON.stringify(value));
@@ -61,19 +67,27 @@ async function answer(
 	const caller = identify(world, route, header);
 	const { body, file } = readBody(request.data);
 	const input = checkInput(route, { params, query: request.params, body });
-	const editId = route.edit && header(editHeaders.id);
-	const editKey = `${caller.viewer?.id} ${editId}`;
-	const outcomes = outcomesIn(world);
-	if (editId && outcomes.has(editKey)) return outcomes.get(editKey);
+	const editId = header(editHeaders.id);
+	const edit = {
+		store: createMemoryStore(world),
+		viewer: caller.viewer,
+		stamp: Math.min(Number(header(editHeaders.stamp) ?? Infinity), world.now()),
+		receivedAt: world.now(),
+		wasQueued: editId !== undefined,
+		intendedShelfId: header(editHeaders.shelfId),
+	};
+	const call = { ...input, ...caller, world, file, edit, header, reply };
+	const run = async () => copy(await endpoint.run(call as never));
+	if (!route.edit && !ASYNC_WRITE_PATH.test(route.path)) return run();
 
-	const stamp = Math.min(
-		Number(header(editHeaders.stamp) ?? Infinity),
-		world.now(),
-	);
-	const call = { ...input, ...caller, world, file, stamp, header, reply };
-	const outcome = copy(await endpoint.run(call as never));
-	if (editId) outcomes.set(editKey, outcome);
-	return outcome;
+	return getWriteMutex(world)(async () => {
+		if (!route.edit) return run();
+		const editKey = `${caller.viewer?.id} ${editId}`;
+		const outcomes = outcomesIn(world);
+		if (!editId || !outcomes.has(editKey))
+			outcomes.set(editKey, await runTransaction(world, run));
+		return outcomes.get(editKey);
+	});
 }
 
 /** An axios adapter that answers as the real server's HTTP layer does. */

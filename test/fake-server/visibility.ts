@@ -3,6 +3,7 @@ import { notFound } from "@lidlift/core/http/api-error";
 import { newestFirst } from "@lidlift/core/plays/play-order";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Caller } from "./handle";
+import { listRecordGameIds } from "./records";
 import type { World } from "./world";
 
 export function friendIdsOf({ world, viewer }: Caller) {
@@ -48,7 +49,8 @@ export function namedGameIds(caller: Caller) {
 	return new Set([
 		...world.shelves.of(viewer.id).keys(),
 		...world.shelves.of(getShelfId(viewer)).keys(),
-		...world.personal.of(viewer.id).keys(),
+		...listRecordGameIds(world, viewer.id),
+		...listRecordGameIds(world, getShelfId(viewer)),
 		...Object.values(world.gameRedirects.get(viewer.id) ?? {}),
 		...visiblePlays(caller).flatMap((play) => [
 			play.gameId,

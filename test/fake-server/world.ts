@@ -1,3 +1,5 @@
+import { mapCollections } from "@lidlift/core/collection-registry";
+import type { StoredRecord } from "@lidlift/core/collections/records";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import type { GameRedirects } from "@lidlift/core/games/redirects";
 import type { Game } from "@lidlift/core/games/schemas";
@@ -5,7 +7,6 @@ import type { Contributions } from "@lidlift/core/household/contributions";
 import type { Household } from "@lidlift/core/household/schemas";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Profile } from "@lidlift/core/profile/schemas";
-import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
 import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 
 export interface Stamped<Value> {
@@ -24,11 +25,12 @@ export interface OfferRow {
 	id: string;
 	loggerId: string;
 	friendId: string;
+	guestId?: string | null;
 	guestName: string;
 	playIds: string[];
 }
 
-/** A table whose rows belong to someone, by owner's id and then by game id. */
+/** A table whose rows belong to someone, by owner's id and then by key. */
 function byOwner<Row>() {
 	const all = new Map<string, Map<string, Row>>();
 	return {
@@ -66,7 +68,7 @@ export function createWorld(now: () => number) {
 		shelves: byOwner<
 			Stamped<ShelfRecord> & { id: string; contributions: Contributions }
 		>(),
-		personal: byOwner<Stamped<PersonalGameData>>(),
+		records: mapCollections(() => byOwner<StoredRecord>()),
 		plays: new Map<
 			string,
 			Stamped<Play> & { deleted: boolean; departedIds: string[] }

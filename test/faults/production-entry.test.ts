@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from "vitest";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { healthRoutes } from "@lidlift/core/http/health-routes";
 import { membershipRoutes } from "@lidlift/core/membership/routes";
 import { scanRoutes } from "@lidlift/core/scan/routes";
@@ -43,7 +43,7 @@ test("logs no address, code, token, note or search text, even for a failed reque
 	const person = await server.newPerson();
 	const game = await catalogGame(person, "Azul");
 	const saveNote = (privateNote: string) =>
-		person.call(gameRoutes.updatePersonal, {
+		person.call(collectionRoutes.updatePersonal, {
 			params: { id: game.id },
 			body: { privateNote },
 		});

@@ -1,3 +1,6 @@
+import { collections } from "@lidlift/core/collection-registry";
+import { getListRouteName } from "@lidlift/core/collection-routes";
+import type { Collection } from "@lidlift/core/collections/define-collection";
 import type { MarkerName } from "./support/scenario";
 import type { RouteName } from "./support/valid-requests";
 
@@ -56,6 +59,54 @@ const SHELF: MarkerName[] = ["ownedGame", "wishlistGame"];
 const RULEBOOK: MarkerName[] = ["ownedGame", "rulebook"];
 const TAGGED_PLAY: MarkerName[] = ["ownedGame", "taggedPlay"];
 
+/** A collection's rows follow from its definition. Its sample references the owned game, which a friend can see. */
+function listCollectionRows(collection: Collection): [string, AccessRow][] {
+	const { key, recordName, references, scope } = collection;
+	const isShared = scope === "shelf";
+	const writers: Role[] = isShared ? ["housemate"] : [];
+	const allowGameViewers = (status: number): Statuses => [
+		401,
+		404,
+		404,
+		status,
+		status,
+		status,
+	];
+	const listRow: [string, AccessRow] = [
+		getListRouteName(collection),
+		{ statuses: allowSignedIn(200) },
+	];
+	if (key === "gameId")
+		return [
+			listRow,
+			[`update${recordName}`, { statuses: allowGameViewers(200), writers }],
+		];
+
+	const targets = Object.values(references ?? {});
+	const createRow = targets.includes("guests")
+		? { statuses: allowOwner(201) }
+		: {
+				statuses: targets.includes("games")
+					? allowGameViewers(201)
+					: allowSignedIn(201),
+				writers,
+			};
+	const allowScope = (status: number): Statuses => [
+		401,
+		404,
+		404,
+		isShared ? status : 404,
+		404,
+		status,
+	];
+	return [
+		listRow,
+		[`create${recordName}`, createRow],
+		[`update${recordName}`, { statuses: allowScope(200), writers }],
+		[`delete${recordName}`, { statuses: allowScope(204), writers }],
+	];
+}
+
 /** The expected outcome of each route's request from support/valid-requests.ts. */
 export const accessTable: Record<RouteName, AccessRow> = {
 	checkHealth: { statuses: allowAnyone(200) },
@@ -95,7 +146,7 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	},
 	// After the housemate's link, no shelf or play shows the manual game to the friend.
 	linkGame: { statuses: HOUSEHOLD_ONLY, writers: ["housemate"] },
-	updatePersonal: { statuses: [401, 404, 404, 200, 200, 200] },
+	...Object.fromEntries(collections.flatMap(listCollectionRows)),
 
 	getShelf: {
 		statuses: allowSignedIn(200),

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { scanRoutes } from "@lidlift/core/scan/routes";
 import { makeMember } from "./make-member";
@@ -26,7 +26,7 @@ export async function populateAccount(person: TestPerson) {
 		status: "wishlist",
 	});
 	await person.call(
-		gameRoutes.updatePersonal,
+		collectionRoutes.updatePersonal,
 		{
 			params: { id: game.id },
 			body: { rating: 8, privateNote: `Note by ${person.displayName}` },

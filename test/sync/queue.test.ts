@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { syncRoutes } from "@lidlift/core/sync/routes";
@@ -58,7 +58,7 @@ test.each([408, 429, 500, 503])(
 test("an edit that the server keeps failing on doesn't stop the pull", async () => {
 	const { server, ana, azul, app, logPlay } = await setUp();
 	await logPlay();
-	await ana.call(gameRoutes.updatePersonal, {
+	await ana.call(collectionRoutes.updatePersonal, {
 		params: azul,
 		body: { rating: 9 },
 	});
@@ -151,7 +151,7 @@ test("a fast clock, once corrected, does not outvote a later edit", async () => 
 		{ games: [azul] },
 	);
 	await expect.poll(Date.now).toBeGreaterThan(app.backlog().waiting[0]!.stamp);
-	await ana.call(gameRoutes.updatePersonal, {
+	await ana.call(collectionRoutes.updatePersonal, {
 		params: azul,
 		body: { rating: 9 },
 	});

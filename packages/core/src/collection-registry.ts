@@ -1,8 +1,9 @@
 import type { Collection, RecordOf } from "./collections/define-collection";
 import { personal } from "./games/personal-data";
+import { guests } from "./guests/collection";
 
 /** A collection follows the collections that it references. */
-const registry = [personal] as const;
+const registry = [personal, guests] as const;
 
 export type RegisteredCollection = (typeof registry)[number];
 export type CollectionName = RegisteredCollection["name"];
@@ -23,3 +24,29 @@ export function mapCollections<Value>(
 		collections.map((collection) => [collection.name, getValue(collection)]),
 	) as Record<CollectionName, Value>;
 }
+
+export function getCollection(name: string): (typeof collections)[number] {
+	const collection = collections.find((candidate) => candidate.name === name);
+	if (!collection) throw new Error(`No collection is named "${name}"`);
+	return collection;
+}
+
+export interface CollectionEdit {
+	collection: (typeof collections)[number];
+	action: "create" | "update" | "delete";
+}
+
+const ACTIONS = {
+	id: ["create", "update", "delete"],
+	gameId: ["update"],
+} as const;
+
+/** By edit name, such as "createGuest". */
+export const collectionEdits: ReadonlyMap<string, CollectionEdit> = new Map(
+	collections.flatMap((collection) =>
+		ACTIONS[collection.key].map(
+			(action) =>
+				[action + collection.recordName, { collection, action }] as const,
+		),
+	),
+);

@@ -48,3 +48,10 @@ export function wholeNumber(label: string, min: number, max: number): z.ZodInt {
 }
 
 export const nothing = z.void();
+
+export const pageQuery = z.object({
+	cursor: freeText("The cursor", 300).optional(),
+});
+
+/** Present while more pages follow. */
+export const nextCursor = z.string().optional();

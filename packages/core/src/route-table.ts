@@ -1,4 +1,5 @@
 import { catalogRoutes } from "./catalog/routes";
+import { collectionRoutes } from "./collection-routes";
 import { exportRoutes } from "./export/routes";
 import { friendRoutes } from "./friends/routes";
 import { gameRoutes } from "./games/routes";
@@ -27,6 +28,7 @@ export const routeTable = {
 	...gameRoutes,
 	...shelfRoutes,
 	...playRoutes,
+	...collectionRoutes,
 	...photoRoutes,
 	...syncRoutes,
 	...friendRoutes,

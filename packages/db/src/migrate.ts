@@ -12,6 +12,7 @@ import { alternateNames } from "./migrations/0009-alternate-names";
 import { ownership } from "./migrations/0010-ownership";
 import { catalogLimits } from "./migrations/0011-catalog-limits";
 import { restores } from "./migrations/0012-restores";
+import { guests } from "./migrations/0013-guests";
 
 const steps = {
 	"0001-library": library,
@@ -26,6 +27,7 @@ const steps = {
 	"0010-ownership": ownership,
 	"0011-catalog-limits": catalogLimits,
 	"0012-restores": restores,
+	"0013-guests": guests,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */
@@ -37,9 +39,12 @@ export async function migrate(database: Database): Promise<void> {
 		);
 		await new Umzug({
 			logger: undefined,
-			migrations: Object.entries(steps).map(([name, sql]) => ({
+			migrations: Object.entries(steps).map(([name, step]) => ({
 				name,
-				up: () => db.sequelize.query(sql, { transaction: db.transaction }),
+				up: () =>
+					typeof step === "string"
+						? db.sequelize.query(step, { transaction: db.transaction })
+						: step(db),
 			})),
 			storage: {
 				executed: async () =>

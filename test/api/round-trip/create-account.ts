@@ -1,4 +1,4 @@
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import {
 	befriend,
 	catalogGame,
@@ -19,7 +19,7 @@ async function createGame(
 			? await catalogGame(user, name)
 			: await manualGame(user, name, facts);
 	if (status) await shelve(user, game, { status, tags });
-	await user.call(gameRoutes.updatePersonal, {
+	await user.call(collectionRoutes.updatePersonal, {
 		params: { id: game.id },
 		body: personalData,
 	});

@@ -1,7 +1,9 @@
+import { removePersonReferences } from "@lidlift/api/features/collections/references";
 import { FORMER_PLAYER } from "@lidlift/core/account/former-player";
 import { profileRoutes } from "@lidlift/core/profile/routes";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { handle, type Call, type Caller } from "../handle";
+import { createMemoryStore } from "../memory-store";
 import { perWorld } from "../world";
 import { leaveHousehold } from "./households";
 
@@ -25,15 +27,16 @@ function removeFromPlays({ world, viewer }: Caller) {
 	}
 }
 
-function deleteProfile(caller: Caller) {
+async function deleteProfile(caller: Caller) {
 	const { world, viewer } = caller;
-	if (viewer.householdId) leaveHousehold(caller);
+	if (viewer.householdId) await leaveHousehold(caller);
 	removeFromPlays(caller);
 	for (const { id, requesterId, addresseeId } of world.friendships.values())
 		if (requesterId === viewer.id || addresseeId === viewer.id)
 			world.friendships.delete(id);
 	world.shelves.all.delete(viewer.id);
-	world.personal.all.delete(viewer.id);
+	for (const { all } of Object.values(world.records)) all.delete(viewer.id);
+	await removePersonReferences(createMemoryStore(world), viewer.id);
 	world.gameRedirects.delete(viewer.id);
 	for (const game of world.games.values())
 		if (game.makerId === viewer.id) game.makerId = undefined;
@@ -43,8 +46,8 @@ function deleteProfile(caller: Caller) {
 
 export const accountEndpoints = [
 	handle(authRoutes.endOtherSessions, deleteOtherSessions),
-	handle(profileRoutes.deleteAccount, (call) => {
-		if (call.viewer) deleteProfile(call);
+	handle(profileRoutes.deleteAccount, async (call) => {
+		if (call.viewer) await deleteProfile(call);
 		deleteOtherSessions(call);
 		call.world.sessions.delete(call.token);
 		call.world.accounts.delete(call.email);

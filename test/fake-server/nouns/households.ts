@@ -1,56 +1,33 @@
 import { randomInt, randomUUID } from "node:crypto";
 import {
+	bringShelf,
+	returnShelf,
+} from "@lidlift/api/features/household/move-shelf";
+import {
 	alreadyInHousehold,
 	notInHousehold,
 	notTheOwner,
 	wrongInvite,
 } from "@lidlift/core/household/errors";
 import { newInvite, refuseJoining } from "@lidlift/core/household/invites";
-import {
-	listBroughtItems,
-	listReleasedItems,
-	listReturnedItems,
-} from "@lidlift/core/household/moving-games";
 import { householdRoutes } from "@lidlift/core/household/routes";
 import type { Household } from "@lidlift/core/household/schemas";
 import { invalid, notFound } from "@lidlift/core/http/api-error";
 import { handle, type Caller } from "../handle";
-import {
-	deleteRedirectsFromShelf,
-	findShelfDuplicates,
-	mergeDuplicateGames,
-} from "../manual-games";
-import { readItems, writeItems } from "../shelf-items";
-import { gameAsSeenBy } from "../visibility";
+import { createMemoryStore } from "../memory-store";
 
-function readShelves({ world, viewer }: Caller, household: Household) {
-	return {
-		profileId: viewer.id,
-		personal: readItems(world, viewer.id),
-		shared: readItems(world, household.id),
-	};
-}
-
-function copyToSharedShelf(caller: Caller, household: Household) {
-	const { world, viewer } = caller;
-	const games = readItems(world, viewer.id)
-		.filter(({ removed }) => !removed)
-		.map(({ gameId }) => gameAsSeenBy(caller, gameId));
-	mergeDuplicateGames(caller, findShelfDuplicates(caller, games), world.now());
-	writeItems(
-		world,
-		household.id,
-		listBroughtItems(readShelves(caller, household)),
-	);
-	deleteRedirectsFromShelf(caller);
-}
-
-function addMember(caller: Caller, household: Household, bringGames: boolean) {
+async function addMember(
+	caller: Caller,
+	household: Household,
+	bringGames: boolean,
+) {
 	const { world, viewer } = caller;
 	viewer.householdId = household.id;
 	household.memberIds.push(viewer.id);
-	deleteRedirectsFromShelf(caller);
-	if (bringGames) copyToSharedShelf(caller, household);
+	const store = createMemoryStore(world);
+	await store.deleteRedirectsFromShelf(household.id);
+	if (bringGames)
+		await bringShelf({ store, viewer, stamp: world.now() }, household.id);
 	else world.keepingAside.add(viewer.id);
 	return household;
 }
@@ -85,20 +62,22 @@ export function createHousehold(caller: Caller, bringGames: boolean) {
 	return addMember(caller, household, bringGames);
 }
 
-export function leaveHousehold(caller: Caller) {
+export async function leaveHousehold(caller: Caller) {
 	const { world, viewer } = caller;
 	const household = requireHousehold(caller);
 	household.memberIds = household.memberIds.filter((id) => id !== viewer.id);
 	const [longestMemberId] = household.memberIds;
 
-	const move = readShelves(caller, household);
-	const returnedItems = listReturnedItems(move, {
-		broughtGames: !world.keepingAside.has(viewer.id),
-		isLast: !longestMemberId,
-		leftAt: world.now(),
-	});
-	writeItems(world, viewer.id, returnedItems);
-	writeItems(world, household.id, listReleasedItems(move));
+	await returnShelf(
+		createMemoryStore(world),
+		{
+			profileId: viewer.id,
+			householdId: household.id,
+			broughtGames: !world.keepingAside.has(viewer.id),
+			successorId: longestMemberId,
+		},
+		world.now(),
+	);
 	world.keepingAside.delete(viewer.id);
 	viewer.householdId = null;
 
@@ -130,13 +109,13 @@ export const householdEndpoints = [
 	handle(householdRoutes.renewInvite, (caller) =>
 		Object.assign(requireOwnedHousehold(caller), newInvite(randomInt)),
 	),
-	handle(householdRoutes.removeMember, ({ world, viewer, params }) => {
+	handle(householdRoutes.removeMember, async ({ world, viewer, params }) => {
 		const household = requireOwnedHousehold({ world, viewer });
 		const member = world.profiles.get(params.id);
 		if (member?.householdId !== household.id) throw notFound("Member");
 		if (member.id === viewer.id)
 			throw invalid("To remove yourself, leave the household");
-		leaveHousehold({ world, viewer: member });
+		await leaveHousehold({ world, viewer: member });
 		return household;
 	}),
 ];

@@ -53,14 +53,15 @@ function findBinding({ world }: Caller, purchaseId: string) {
 
 export const membershipEndpoints = [
 	handle(membershipRoutes.getMembership, getMembership),
-	handle(membershipRoutes.redeemReceipt, ({ body, ...caller }) => {
+	handle(membershipRoutes.redeemReceipt, async ({ body, ...caller }) => {
 		const { purchaseId, renewsAt } = requireActivePurchase(
 			readReceipt(body.receipt),
 		);
 		const binding = findBinding(caller, purchaseId);
 		if (binding) requireRedeemable(binding, caller.viewer);
 
-		const household = findHousehold(caller) ?? createHousehold(caller, true);
+		const household =
+			findHousehold(caller) ?? (await createHousehold(caller, true));
 		getPurchases(caller.world).set(purchaseId, {
 			buyerId: binding?.buyerId ?? caller.viewer.id,
 			householdId: household.id,

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { indexGuests } from "@lidlift/api/features/guests/service";
 import { nothingToOffer } from "@lidlift/core/friends/friendships";
 import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { notFound } from "@lidlift/core/http/api-error";
 import { occupantField } from "@lidlift/core/plays/participant-records";
 import { takeSeat } from "@lidlift/core/plays/play-records";
-import { guestKey, playerKey } from "@lidlift/core/plays/seats";
 import { handle } from "../handle";
 import { restamp } from "../restamp";
 import { visiblePlays } from "../visibility";
@@ -15,12 +15,12 @@ import { requireFriendship } from "./friends";
 /** Each play of the guest that the friend can join, as it would be with the friend in the guest's seat. */
 function listOfferablePlays(
 	world: World,
-	{ loggerId, friendId, guestName }: Omit<OfferRow, "id" | "playIds">,
+	{ loggerId, friendId, guestId }: Omit<OfferRow, "id" | "playIds">,
 ) {
 	return [...world.plays.values()].flatMap(
 		({ value, deleted, departedIds }) => {
 			const seat = value.participants.find(
-				(participant) => playerKey(participant) === guestKey(guestName),
+				(participant) => guestId && participant.guestId === guestId,
 			);
 			const hasOrHadSeat =
 				departedIds.includes(friendId) ||
@@ -36,20 +36,23 @@ export const offerEndpoints = [
 	handle(friendRoutes.offerPlays, ({ params, body, ...caller }) => {
 		const { world, viewer } = caller;
 		requireFriendship(caller, params.id);
+		const guests = indexGuests([
+			...world.records.guests.of(viewer.id).values(),
+		]);
 		const offer = {
 			id: randomUUID(),
 			loggerId: viewer.id,
 			friendId: params.id,
 			...body,
+			guestId: (
+				guests.findById(body.guestId) ?? guests.findByName(body.guestName)
+			)?.id,
 		};
 		const playIds = listOfferablePlays(world, offer).map(({ play }) => play.id);
 		if (playIds.length === 0) throw nothingToOffer(body.guestName);
 
-		for (const { id, loggerId, guestName } of world.offers.values()) {
-			if (
-				loggerId === viewer.id &&
-				guestKey(guestName) === guestKey(body.guestName)
-			)
+		for (const { id, loggerId, guestId } of world.offers.values()) {
+			if (loggerId === viewer.id && guestId === offer.guestId)
 				world.offers.delete(id);
 		}
 		world.offers.set(offer.id, { ...offer, playIds });

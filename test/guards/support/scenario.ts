@@ -1,4 +1,4 @@
-import { gameRoutes } from "@lidlift/core/games/routes";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { createHousehold, removeMember } from "../../support/households";
 import { makeMember, newReceipt } from "../../support/make-member";
 import { befriend, logPlay, manualGame, shelve } from "../../support/records";
@@ -29,7 +29,7 @@ async function createRecords(owner: TestPerson, friend: TestPerson) {
 	const privateGame = await manualGame(owner, MARKERS.privateGame);
 	await shelve(owner, ownedGame, { tags: ["quick"] });
 	await shelve(owner, wishlistGame, { status: "wishlist" });
-	await owner.call(gameRoutes.updatePersonal, {
+	await owner.call(collectionRoutes.updatePersonal, {
 		params: { id: ownedGame.id },
 		body: { privateNote: MARKERS.privateNote },
 	});

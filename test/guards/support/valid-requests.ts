@@ -1,3 +1,7 @@
+import {
+	collectionEdits,
+	type CollectionEdit,
+} from "@lidlift/core/collection-registry";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { importRoutes } from "@lidlift/core/imports/routes";
 import { photoRoutes } from "@lidlift/core/photos/routes";
@@ -5,6 +9,7 @@ import type { routeTable } from "@lidlift/core/route-table";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { scanRoutes } from "@lidlift/core/scan/routes";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
+import { buildSample, saveSample } from "../../support/collection-samples";
 import { createHousehold } from "../../support/households";
 import { catalogGame } from "../../support/records";
 import { ask, processed } from "../../support/rulebooks";
@@ -77,6 +82,18 @@ async function targetOffer({ owner, friend }: Scenario) {
 	return targetId(offer);
 }
 
+async function buildRecordRequest(
+	{ collection, action }: CollectionEdit,
+	{ owner, ownedGame }: Scenario,
+) {
+	if (action === "create")
+		return {
+			body: (await buildSample(owner, collection, ownedGame.id)).fields,
+		};
+	const { params, change } = await saveSample(owner, collection, ownedGame.id);
+	return action === "update" ? { params, body: change } : { params };
+}
+
 /** Each request targets the owner's data, if the route can. A route without input needs no builder. */
 const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	requestCode: ({ owner }) => ({ body: { email: `new-${owner.email}` } }),
@@ -115,10 +132,12 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 		...targetId(ownedGame),
 		body: { gameId: (await catalogGame(owner, "Azul")).id },
 	}),
-	updatePersonal: ({ ownedGame }) => ({
-		...targetId(ownedGame),
-		body: { rating: 3 },
-	}),
+	...Object.fromEntries(
+		[...collectionEdits].map(([name, edit]) => [
+			name,
+			(scenario: Scenario) => buildRecordRequest(edit, scenario),
+		]),
+	),
 
 	addToShelf: ({ privateGame }) => ({ body: { gameId: privateGame.id } }),
 	updateShelf: ({ ownedGame }) => ({

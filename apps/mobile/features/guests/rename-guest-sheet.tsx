@@ -31,8 +31,13 @@ export function RenameGuestSheet({
 }: RenameGuestSheetProps): ReactNode {
 	const edit = useEdit();
 	const [name, setName] = useState(guest.name);
+	const [selected, setSelected] = useState<Guest>();
 	const others = guests.filter(({ key }) => key !== guest.key);
-	const mergeTarget = others.find(({ key }) => key === guestKey(name));
+	const mergeTarget =
+		selected ??
+		(name === guest.name
+			? undefined
+			: others.find((other) => guestKey(other.name) === guestKey(name)));
 	const suggestions =
 		name === guest.name
 			? [...new Set([...suggestByName(others, name.slice(0, 2)), ...others])]
@@ -41,13 +46,16 @@ export function RenameGuestSheet({
 	const rename = useMutation({
 		async mutationFn() {
 			const to = mergeTarget?.name ?? name.trim();
-			await edit("renameGuest", { body: { from: guest.name, to } });
+			await edit("renameGuest", {
+				body: { from: guest.name, fromId: guest.id, to, toId: mergeTarget?.id },
+			});
 			onClose();
 			showToast(mergeTarget ? `Merged into ${to}` : `Renamed to ${to}`);
 		},
 	});
 
-	function changeName(text: string) {
+	function changeName(text: string, target?: Guest) {
+		setSelected(target);
 		setName(text);
 		rename.reset();
 	}
@@ -87,9 +95,11 @@ export function RenameGuestSheet({
 							<Chip
 								key={other.key}
 								label={other.name}
-								selected={other === mergeTarget}
+								selected={other.key === mergeTarget?.key}
 								onPress={() =>
-									changeName(other === mergeTarget ? guest.name : other.name)
+									other.key === mergeTarget?.key
+										? changeName(guest.name)
+										: changeName(other.name, other)
 								}
 							/>
 						))}

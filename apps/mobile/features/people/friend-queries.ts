@@ -36,11 +36,17 @@ export function getFriendShelfQuery(
 	return {
 		queryKey: ["friend-shelf", friendId],
 		async queryFn({ signal }) {
-			const { items } = await api.call(
-				friendRoutes.getFriendShelf,
-				{ params: { id: friendId }, query: {} },
-				{ signal },
-			);
+			const items: OwnedGame[] = [];
+			let cursor: string | undefined;
+			do {
+				const page = await api.call(
+					friendRoutes.getFriendShelf,
+					{ params: { id: friendId }, query: { cursor } },
+					{ signal },
+				);
+				items.push(...page.items);
+				cursor = page.nextCursor;
+			} while (cursor);
 			return items;
 		},
 	};

@@ -1,5 +1,5 @@
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
-import { gameRoutes } from "@lidlift/core/games/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import type { Database } from "@lidlift/db/database";
@@ -25,7 +25,10 @@ async function fillAccount(
 		const params = { id: addition.gameId };
 		await person.call(shelfRoutes.addToShelf, { body: addition });
 		if (opinion)
-			await person.call(gameRoutes.updatePersonal, { params, body: opinion });
+			await person.call(collectionRoutes.updatePersonal, {
+				params,
+				body: opinion,
+			});
 		if (addition.status === "owned") ownedIds.add(addition.gameId);
 	}
 	const friendIds = everyone

@@ -1,5 +1,13 @@
 import { z } from "zod";
-import { freeText, idParams, nothing, shortText } from "../field-schemas";
+import {
+	freeText,
+	id,
+	idParams,
+	nextCursor,
+	nothing,
+	pageQuery,
+	shortText,
+} from "../field-schemas";
 import { defineRoute } from "../http/define-route";
 import { limits } from "../limits";
 import { handle, publicProfile } from "../profile/schemas";
@@ -62,8 +70,10 @@ export const friendRoutes = {
 		summary:
 			"A friend's owned games, or with `overlap=1` those that you both own",
 		params: idParams,
-		query: z.object({ overlap: z.stringbool("overlap is 1 or 0").optional() }),
-		response: z.object({ items: z.array(ownedGame) }),
+		query: pageQuery.extend({
+			overlap: z.stringbool("overlap is 1 or 0").optional(),
+		}),
+		response: z.object({ items: z.array(ownedGame), nextCursor }),
 	}),
 	offerPlays: defineRoute({
 		method: "post",
@@ -72,7 +82,10 @@ export const friendRoutes = {
 			"Offer a friend the past plays of one of your guests, without notes and photos",
 		status: 201,
 		params: idParams,
-		body: z.object({ guestName: shortText("A guest's name") }),
+		body: z.object({
+			guestName: shortText("A guest's name"),
+			guestId: id.optional(),
+		}),
 		response: playOffer.pick({ id: true, playCount: true }),
 	}),
 	acceptOffer: defineRoute({

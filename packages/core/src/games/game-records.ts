@@ -1,8 +1,6 @@
-import { notesTooLong } from "../edits/errors";
 import { writeFields, type Ledger } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
-import { limits } from "../limits";
-import type { PersonalGameData } from "../shelf/schemas";
+import { personal, type PersonalGameData } from "./personal-data";
 import type { Game, GameFacts } from "./schemas";
 
 export function changeGame<Facts extends GameFacts>(
@@ -43,9 +41,5 @@ export function buildManualGame({
 }
 
 export function blankPersonal(gameId: string): PersonalGameData {
-	return { gameId, rating: null, favorite: false, privateNote: "" };
-}
-
-export function refuseOverlongNote({ privateNote }: PersonalGameData): void {
-	if (privateNote.length > limits.privateNoteLength) throw notesTooLong();
+	return { gameId, ...personal.defaults };
 }

@@ -1,9 +1,17 @@
-import type { PersonalGameData } from "../shelf/schemas";
+import type { MergeRequest } from "../collections/define-collection";
+import { notesTooLong } from "../edits/errors";
+import { limits } from "../limits";
 
 export const RATING_CHOICES = ["manual", "catalog"] as const;
 export type RatingChoice = (typeof RATING_CHOICES)[number];
 
-type Rated = Pick<PersonalGameData, "rating"> | undefined;
+interface PersonalFields {
+	rating: number | null;
+	favorite: boolean;
+	privateNote: string;
+}
+
+type Rated = Pick<PersonalFields, "rating"> | undefined;
 
 export function hasRatingConflict(target: Rated, source: Rated): boolean {
 	return (
@@ -18,10 +26,11 @@ export function hasRatingConflict(target: Rated, source: Rated): boolean {
  * Without `keepRating` the person was not asked, as when a housemate links the game, so the note records the other rating.
  */
 export function mergePersonalData(
-	target: PersonalGameData,
-	source: PersonalGameData,
-	keepRating?: RatingChoice,
-): PersonalGameData {
+	target: PersonalFields,
+	source: PersonalFields,
+	request?: MergeRequest,
+): PersonalFields {
+	const keepRating = request?.keepRating;
 	const notes = new Set([target.privateNote, source.privateNote]);
 	if (!keepRating && hasRatingConflict(target, source))
 		notes.add(
@@ -29,10 +38,13 @@ export function mergePersonalData(
 		);
 	const [preferred, fallback] =
 		keepRating === "catalog" ? [target, source] : [source, target];
+	const privateNote = [...notes].filter(Boolean).join("\n\n");
+	// A housemate's long note is no reason to refuse the link, and is kept whole.
+	if (request && privateNote.length > limits.privateNoteLength)
+		throw notesTooLong();
 	return {
-		gameId: target.gameId,
 		rating: preferred.rating ?? fallback.rating,
 		favorite: target.favorite || source.favorite,
-		privateNote: [...notes].filter(Boolean).join("\n\n"),
+		privateNote,
 	};
 }

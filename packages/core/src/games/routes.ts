@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { id, idParams } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
-import { personalFields, personalGameData } from "../shelf/schemas";
 import { RATING_CHOICES } from "./merge-personal-data";
 import { game, gameFacts } from "./schemas";
 
@@ -40,14 +39,5 @@ export const gameRoutes = {
 			keepRating: z.enum(RATING_CHOICES).optional(),
 		}),
 		response: game,
-	}),
-	updatePersonal: defineRoute({
-		method: "patch",
-		path: "/games/:id/personal",
-		summary: "Set your rating, favorite or private note for any game",
-		edit: true,
-		params: idParams,
-		body: personalFields.partial(),
-		response: personalGameData,
 	}),
 };

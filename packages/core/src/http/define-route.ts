@@ -28,10 +28,17 @@ export function defineRoute<const R extends Route>(route: R): R {
 
 type Part = "params" | "query" | "body";
 
+/** A query without required parameters can be left out. */
+type QueryInput<R extends Route> = R extends { query: z.ZodObject }
+	? object extends z.input<R["query"]>
+		? { query?: z.input<R["query"]> }
+		: { query: z.input<R["query"]> }
+	: unknown;
+
 /** What a caller gives. */
 export type RouteInput<R extends Route> = {
-	[P in Part & keyof R]: z.input<R[P]>;
-};
+	[P in Exclude<Part, "query"> & keyof R]: z.input<R[P]>;
+} & QueryInput<R>;
 
 /** What a server works with, once it is checked. */
 export type CheckedInput<R extends Route> = {

@@ -2,9 +2,10 @@ import { seatedTwice } from "../edits/errors";
 import { writeFields, type Ledger } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import { limits } from "../limits";
+import { getParticipantDetails } from "./fields";
 import type { Participant } from "./schemas";
 import { totalOf } from "./scores";
-import { playerKey, type Player } from "./seats";
+import { playerKey, profilePlayer, type Player } from "./seats";
 
 type SeatInput = Partial<Omit<Participant, "total">> & { id: string };
 
@@ -14,19 +15,31 @@ export function occupantField(seatId: string): string {
 }
 
 function occupantOf(input: SeatInput): Player | undefined {
-	const { profileId, guestName, isAnonymous = false } = input;
+	const { profileId, guestId = null, guestName, isAnonymous = false } = input;
 	if (profileId && guestName)
 		throw invalid("A player is a friend or a guest, not both");
-	if (profileId) return { profileId, guestName: null, isAnonymous: false };
-	return guestName ? { profileId: null, guestName, isAnonymous } : undefined;
+	if (profileId) return profilePlayer(profileId);
+	if (!guestName) return undefined;
+	return {
+		profileId: null,
+		guestId: isAnonymous ? null : guestId,
+		guestName,
+		isAnonymous,
+	};
 }
 
 export function buildSeat(input: SeatInput): Participant {
 	const occupant = occupantOf(input);
 	if (!occupant) throw invalid("Each player needs a name");
-	const { id, team = null, isWinner = false, categoryScores = {} } = input;
+	const { id, categoryScores = {} } = input;
 	const total = totalOf(categoryScores);
-	return { id, ...occupant, team, isWinner, categoryScores, total };
+	return {
+		id,
+		...occupant,
+		...getParticipantDetails(input),
+		categoryScores,
+		total,
+	};
 }
 
 function changeSeat(
@@ -34,9 +47,8 @@ function changeSeat(
 	input: SeatInput,
 	ledger: Ledger,
 ): Participant {
-	const { team, isWinner, categoryScores } = input;
-	const fields = { team, isWinner, categoryScores };
-	const changed = writeFields(seat, fields, ledger, `${seat.id}:`);
+	const { id, profileId, guestId, guestName, isAnonymous, ...fields } = input;
+	const changed = writeFields(seat, fields, ledger, `${id}:`);
 	const occupant = occupantOf(input);
 	// A device that has not heard of someone's leaving still names them in their old seat.
 	const isStale = seat.isAnonymous && occupant?.profileId;

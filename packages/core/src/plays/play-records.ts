@@ -6,6 +6,7 @@ import {
 import { invalid } from "../http/api-error";
 import type { CheckedInput } from "../http/define-route";
 import { limits } from "../limits";
+import { getPlayDetails } from "./fields";
 import { buildSeat, changeSeats, checkSeats } from "./participant-records";
 import type { playRoutes } from "./routes";
 import { TOO_MANY_CATEGORIES, type Play } from "./schemas";
@@ -44,13 +45,7 @@ export function buildPlay(
 		gameId: input.gameId,
 		playedOn: input.playedOn,
 		loggedAt: new Date(input.loggedAt ?? logger.stamp).toISOString(),
-		durationMin: input.durationMin ?? null,
-		place: input.place ?? null,
-		notes: input.notes ?? null,
-		rule: input.rule ?? "highest",
-		unfinished: input.unfinished ?? false,
-		nobodyWon: input.nobodyWon ?? false,
-		categories: input.categories ?? [],
+		...getPlayDetails(input),
 		expansionIds: input.expansionIds ?? [],
 		roundOf: input.roundOf ?? null,
 		photoUrl: null,

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import {
-	freeText,
 	id,
 	idParams,
 	instant,
 	nothing,
+	pageQuery,
 	shortText,
 } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
@@ -25,7 +25,7 @@ export const playRoutes = {
 		method: "get",
 		path: "/plays",
 		summary: "Your plays and those that you are tagged in, newest first",
-		query: z.object({ cursor: freeText("The cursor", 200).optional() }),
+		query: pageQuery,
 		response: z.object({
 			plays: z.array(listedPlay),
 			nextCursor: z.string().nullable(),
@@ -112,6 +112,9 @@ export const playRoutes = {
 		body: z.object({
 			from: shortText("A guest's name"),
 			to: shortText("A guest's name"),
+			/** They tell namesakes apart. */
+			fromId: id.optional(),
+			toId: id.optional(),
 		}),
 		response: nothing,
 	}),

@@ -48,7 +48,9 @@ const categoryScores = z
 
 export const participantFields = z.object({
 	profileId: id.nullable(),
-	/** A logger's guests are told apart by their folded names. */
+	/** One of the logger's guests. Missing from a cache that 1.0 wrote. */
+	guestId: id.nullish(),
+	/** Without `guestId`, it finds or creates the guest. */
 	guestName: shortText("A guest's name").nullable(),
 	team: shortText("A team's name").nullable(),
 	isWinner: z.boolean(),

@@ -1,11 +1,13 @@
+import { guestKey } from "../guests/guest-index";
 import type { Library } from "../library";
-import { foldName } from "../names";
 import type { Participant } from "./schemas";
+
+export { guestKey };
 
 /** Who sits in a seat. */
 export type Player = Pick<
 	Participant,
-	"profileId" | "guestName" | "isAnonymous"
+	"profileId" | "guestId" | "guestName" | "isAnonymous"
 >;
 
 /** Given the viewer's id, their own seat reads "You". */
@@ -19,33 +21,49 @@ export function seatName(
 	return people.get(player.profileId)?.displayName ?? "Former player";
 }
 
-// Folding is slow beside a look-up, and the same few names fill thousands of seats.
-const guestKeys = new Map<string, string>();
-const MOST_GUEST_KEYS = 10_000;
-
-export function guestKey(name: string): string {
-	let key = guestKeys.get(name);
-	if (key === undefined) {
-		if (guestKeys.size >= MOST_GUEST_KEYS) guestKeys.clear();
-		key = `guest:${foldName(name)}`;
-		guestKeys.set(name, key);
-	}
-	return key;
+/** The same for one player in every play: the profile id, the guest id, or "guest:jon" for a guest who has none yet. Null if anonymous. */
+export function playerKey(player: Player): string | null {
+	return player.guestId ?? getPlayerNameKey(player);
 }
 
-/** The same for one player in every play: their profile id, or "guest:jon". An anonymous seat has none. */
-export function playerKey(player: Player): string | null {
+/** `playerKey` without guest ids, for comparing with a source that has only names. */
+export function getPlayerNameKey(player: Player): string | null {
 	if (player.profileId !== null) return player.profileId;
 	if (player.isAnonymous || player.guestName === null) return null;
 	return guestKey(player.guestName);
 }
 
+/** Guests are compared by id, or by name if either has none. */
+export function isSamePlayer(a: Player, b: Player): boolean {
+	const getKey = a.guestId && b.guestId ? playerKey : getPlayerNameKey;
+	return getKey(a) !== null && getKey(a) === getKey(b);
+}
+
+export function toPlayer({
+	profileId,
+	guestId = null,
+	guestName,
+	isAnonymous,
+}: Player): Player {
+	return { profileId, guestId, guestName, isAnonymous };
+}
+
+export function toGuestPlayer({
+	id,
+	name,
+}: {
+	id?: string | null;
+	name: string;
+}): Player {
+	return { ...guestPlayer(name), guestId: id ?? null };
+}
+
 export function guestPlayer(guestName: string): Player {
-	return { profileId: null, guestName, isAnonymous: false };
+	return { profileId: null, guestId: null, guestName, isAnonymous: false };
 }
 
 export function profilePlayer(profileId: string): Player {
-	return { profileId, guestName: null, isAnonymous: false };
+	return { profileId, guestId: null, guestName: null, isAnonymous: false };
 }
 
 /** The same player for a new play. Only friends can be tagged, so anyone else sits down as a guest. */
@@ -54,12 +72,10 @@ export function reseat(
 	people: Library["people"],
 	loggerId: string,
 ): Player {
-	const { profileId, guestName, isAnonymous } = player;
+	const { profileId } = player;
 	const canStay =
 		profileId === null ||
 		profileId === loggerId ||
 		people.get(profileId)?.isFriend;
-	return canStay
-		? { profileId, guestName, isAnonymous }
-		: guestPlayer(seatName(player, people));
+	return canStay ? toPlayer(player) : guestPlayer(seatName(player, people));
 }

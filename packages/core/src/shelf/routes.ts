@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, instant, nothing } from "../field-schemas";
+import { id, instant, nextCursor, nothing, pageQuery } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
 import { limits } from "../limits";
 import { plural } from "../words";
@@ -18,7 +18,8 @@ export const shelfRoutes = {
 		method: "get",
 		path: "/shelf",
 		summary: "Your shelf and wishlist, or your household's",
-		response: z.object({ items: z.array(shelfItem) }),
+		query: pageQuery,
+		response: z.object({ items: z.array(shelfItem), nextCursor }),
 	}),
 	addToShelf: defineRoute({
 		method: "post",

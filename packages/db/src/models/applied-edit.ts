@@ -6,6 +6,7 @@ export interface AppliedEditRow {
 	id: string;
 	outcome: unknown;
 	mentionedIds: string[];
+	appliedAt: Date;
 }
 
 export function defineAppliedEdit(
@@ -15,6 +16,7 @@ export function defineAppliedEdit(
 		profileId: keyColumn(),
 		id: idColumn(),
 		outcome: DataTypes.JSON,
+		appliedAt: DataTypes.DATE,
 		mentionedIds: DataTypes.ARRAY(DataTypes.UUID),
 	});
 }

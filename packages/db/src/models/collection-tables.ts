@@ -1,12 +1,43 @@
+import {
+	DataTypes,
+	type Model,
+	type ModelStatic,
+	type Sequelize,
+} from "sequelize";
 import type { CollectionName } from "@lidlift/core/collection-registry";
 import type { Collection } from "@lidlift/core/collections/define-collection";
 import type { CollectionTable } from "./collection-table";
+import { guestTable } from "./guest";
 import { personalTable } from "./personal-game-data";
+import { keyColumn } from "./table";
 
 const tables: Record<CollectionName, CollectionTable> = {
 	personal: personalTable,
+	guests: guestTable,
 };
 
 export function getCollectionTable({ name }: Collection): CollectionTable {
 	return tables[name as CollectionName];
+}
+
+/** The primary key is the owner and the record's key, so an id in one account says nothing about another's. */
+export function defineCollectionModel(
+	sequelize: Sequelize,
+	collection: Collection,
+): ModelStatic<Model> {
+	const { tableName, columns } = getCollectionTable(collection);
+	return sequelize.define(
+		collection.name,
+		{
+			...(collection.scope === "shelf"
+				? { shelfId: keyColumn(), profileId: DataTypes.UUID }
+				: { profileId: keyColumn() }),
+			[collection.key]: keyColumn(),
+			...columns,
+			...(collection.key === "id" && { deleted: DataTypes.BOOLEAN }),
+			stamps: DataTypes.JSONB,
+			importJobId: DataTypes.UUID,
+		},
+		{ tableName },
+	);
 }

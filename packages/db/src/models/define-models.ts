@@ -1,7 +1,10 @@
 import type { Sequelize } from "sequelize";
+import { mapCollections } from "@lidlift/core/collection-registry";
 import { defineAccountModels } from "./account-models";
 import { defineAppliedEdit } from "./applied-edit";
 import { defineCatalogModels } from "./catalog-models";
+import { defineCollectionModel } from "./collection-tables";
+import { defineDeletedAccount } from "./deleted-account";
 import { defineFriendModels } from "./friend-models";
 import { defineFriendship } from "./friendship";
 import { defineGame } from "./game";
@@ -20,7 +23,7 @@ import { defineShelfItem } from "./shelf-item";
 /** Each model is named after its table. Constraints and defaults live in the migrations alone. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Models is derived from it
 export function defineModels(sequelize: Sequelize) {
-	return {
+	const models = {
 		Profile: defineProfile(sequelize),
 		Household: defineHousehold(sequelize),
 		Friendship: defineFriendship(sequelize),
@@ -32,6 +35,10 @@ export function defineModels(sequelize: Sequelize) {
 		PlayParticipant: definePlayParticipant(sequelize),
 		PlayDeparture: definePlayDeparture(sequelize),
 		AppliedEdit: defineAppliedEdit(sequelize),
+		DeletedAccount: defineDeletedAccount(sequelize),
+		collections: mapCollections((collection) =>
+			defineCollectionModel(sequelize, collection),
+		),
 		...defineAccountModels(sequelize),
 		...defineCatalogModels(sequelize),
 		...defineFriendModels(sequelize),
@@ -39,6 +46,13 @@ export function defineModels(sequelize: Sequelize) {
 		...defineImportModels(sequelize),
 		...defineRulesModels(sequelize),
 	};
+	const { Friendship, PlayOffer, Profile } = models;
+	Friendship.belongsTo(Profile, { as: "sender", foreignKey: "requesterId" });
+	Friendship.belongsTo(Profile, { as: "recipient", foreignKey: "addresseeId" });
+	PlayOffer.belongsTo(Profile, { as: "sender", foreignKey: "loggerId" });
+	PlayOffer.belongsTo(Profile, { as: "recipient", foreignKey: "friendId" });
+
+	return models;
 }
 
 export type Models = ReturnType<typeof defineModels>;

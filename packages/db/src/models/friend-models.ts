@@ -6,6 +6,8 @@ export interface PlayOfferRow {
 	friendshipId: string;
 	loggerId: string;
 	friendId: string;
+	/** Null in an offer from 1.0 whose guest was in no play any more. */
+	guestId: string | null;
 	guestName: string;
 	playIds: string[];
 }
@@ -21,6 +23,7 @@ export function defineFriendModels(sequelize: Sequelize): FriendModels {
 			friendshipId: DataTypes.UUID,
 			loggerId: DataTypes.UUID,
 			friendId: DataTypes.UUID,
+			guestId: DataTypes.UUID,
 			guestName: DataTypes.TEXT,
 			playIds: DataTypes.ARRAY(DataTypes.UUID),
 		}),

@@ -1,20 +1,25 @@
-import { DataTypes, type Sequelize } from "sequelize";
+import { DataTypes, type DataType, type Sequelize } from "sequelize";
+import type { Participant } from "@lidlift/core/plays/schemas";
 import { idColumn, keyColumn, type Table } from "./table";
 
-export interface PlayParticipantRow {
+export interface PlayParticipantRow extends Participant {
 	playId: string;
-	id: string;
 	position: number;
-	profileId: string | null;
 	taggedBy: string | null;
-	guestName: string | null;
-	isAnonymous: boolean;
-	team: string | null;
-	isWinner: boolean;
-	categoryScores: Record<string, number>;
-	total: number | null;
 	hidesNotes: boolean;
 }
+
+/** The columns that hold the fields of a Participant. */
+export const participantColumns = {
+	profileId: DataTypes.UUID,
+	guestId: DataTypes.UUID,
+	guestName: DataTypes.TEXT,
+	isAnonymous: DataTypes.BOOLEAN,
+	team: DataTypes.TEXT,
+	isWinner: DataTypes.BOOLEAN,
+	categoryScores: DataTypes.JSONB,
+	total: DataTypes.DOUBLE,
+} satisfies Record<Exclude<keyof Participant, "id">, DataType>;
 
 export function definePlayParticipant(
 	sequelize: Sequelize,
@@ -22,15 +27,9 @@ export function definePlayParticipant(
 	return sequelize.define("play_participants", {
 		playId: keyColumn(),
 		id: idColumn(),
+		...participantColumns,
 		position: DataTypes.INTEGER,
-		profileId: DataTypes.UUID,
 		taggedBy: DataTypes.UUID,
-		guestName: DataTypes.TEXT,
-		isAnonymous: DataTypes.BOOLEAN,
-		team: DataTypes.TEXT,
-		isWinner: DataTypes.BOOLEAN,
-		categoryScores: DataTypes.JSONB,
-		total: DataTypes.DOUBLE,
 		hidesNotes: DataTypes.BOOLEAN,
 	});
 }

@@ -1,46 +1,45 @@
-import { DataTypes, type Sequelize } from "sequelize";
-import type { PlayRule } from "@lidlift/core/plays/schemas";
+import { DataTypes, type DataType, type Sequelize } from "sequelize";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { idColumn, type Table } from "./table";
 
-export interface PlayRow {
-	id: string;
-	createdBy: string;
-	gameId: string;
-	playedOn: string | null;
+export interface PlayRow extends Omit<
+	Play,
+	"loggedAt" | "photoUrl" | "participants"
+> {
 	loggedAt: Date;
-	durationMin: number | null;
-	place: string | null;
-	notes: string | null;
-	rule: PlayRule;
-	unfinished: boolean;
-	nobodyWon: boolean;
-	categories: string[];
-	expansionIds: string[];
-	roundOf: string | null;
 	photoId: string | null;
 	deleted: boolean;
 	revision: number;
 	stamps: Record<string, number>;
 }
 
+/** The columns that hold the fields of a Play. Every query and bulk write takes its column list from here. */
+export const playColumns = {
+	createdBy: DataTypes.UUID,
+	gameId: DataTypes.UUID,
+	playedOn: DataTypes.DATEONLY,
+	loggedAt: DataTypes.DATE,
+	durationMin: DataTypes.INTEGER,
+	place: DataTypes.TEXT,
+	notes: DataTypes.TEXT,
+	rule: DataTypes.TEXT,
+	unfinished: DataTypes.BOOLEAN,
+	nobodyWon: DataTypes.BOOLEAN,
+	categories: DataTypes.ARRAY(DataTypes.TEXT),
+	expansionIds: DataTypes.ARRAY(DataTypes.UUID),
+	roundOf: DataTypes.UUID,
+} satisfies Record<
+	Exclude<keyof Play, "id" | "photoUrl" | "participants">,
+	DataType
+>;
+
 export function definePlay(
 	sequelize: Sequelize,
 ): Table<PlayRow, "createdBy" | "gameId"> {
 	return sequelize.define("plays", {
 		id: idColumn(),
-		createdBy: DataTypes.UUID,
-		gameId: DataTypes.UUID,
-		playedOn: DataTypes.DATEONLY,
-		loggedAt: DataTypes.DATE,
-		durationMin: DataTypes.INTEGER,
-		place: DataTypes.TEXT,
-		notes: DataTypes.TEXT,
-		rule: DataTypes.TEXT,
-		unfinished: DataTypes.BOOLEAN,
-		nobodyWon: DataTypes.BOOLEAN,
-		categories: DataTypes.ARRAY(DataTypes.TEXT),
-		expansionIds: DataTypes.ARRAY(DataTypes.UUID),
-		roundOf: DataTypes.UUID,
+		...playColumns,
+
 		photoId: DataTypes.UUID,
 		deleted: DataTypes.BOOLEAN,
 		revision: DataTypes.INTEGER,

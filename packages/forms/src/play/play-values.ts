@@ -5,10 +5,13 @@ import type { ScoreSheet } from "@lidlift/core/plays/habits";
 import { proposeWinners } from "@lidlift/core/plays/results";
 import { PLAIN_SCORE, playRule, type Play } from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
+import { toPlayer } from "@lidlift/core/plays/seats";
 
 const seatValues = z.object({
 	id: z.string(),
 	profileId: z.string().nullable(),
+	/** Missing from a draft that 1.0 stored, and null for a guest who is new. */
+	guestId: z.string().nullish(),
 	guestName: z.string().nullable(),
 	isAnonymous: z.boolean(),
 	team: z.string().nullable(),
@@ -85,9 +88,7 @@ export function valuesOfPlay(
 		categories,
 		seats: play.participants.map((seat) => ({
 			id: seat.id,
-			profileId: seat.profileId,
-			guestName: seat.guestName,
-			isAnonymous: seat.isAnonymous,
+			...toPlayer(seat),
 			team: seat.team,
 			scores: categories.map((category) => {
 				const score = scoreIn(seat.categoryScores, category);

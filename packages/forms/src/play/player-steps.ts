@@ -1,4 +1,4 @@
-import { playerKey, type Player } from "@lidlift/core/plays/seats";
+import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
 import type { PlayStep, PlayValues, SeatValues } from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
@@ -6,16 +6,12 @@ export function findSeat(
 	seats: readonly SeatValues[],
 	player: Player,
 ): SeatValues | undefined {
-	const key = playerKey(player);
-	return key === null
-		? undefined
-		: seats.find((seat) => playerKey(seat) === key);
+	return seats.find((seat) => isSamePlayer(seat, player));
 }
 
 function newSeat(values: PlayValues, player: Player, id: string): SeatValues {
-	const { profileId, guestName, isAnonymous } = player;
 	const scores = values.categories.map(() => "");
-	return { id, profileId, guestName, isAnonymous, team: null, scores };
+	return { id, ...toPlayer(player), team: null, scores };
 }
 
 export function addPlayer(player: Player, newId: () => string): PlayStep {

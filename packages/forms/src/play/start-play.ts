@@ -1,9 +1,10 @@
 import { today } from "@lidlift/core/days";
 import type { Game } from "@lidlift/core/games/schemas";
+import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import type { Library } from "@lidlift/core/library";
 import { limits } from "@lidlift/core/limits";
 import { usualSheet } from "@lidlift/core/plays/habits";
-import { guestPlayer, profilePlayer } from "@lidlift/core/plays/seats";
+import { profilePlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
 import { blankValues, type PlayValues } from "./play-values";
 import { seatLineUp } from "./player-steps";
 
@@ -17,15 +18,18 @@ interface PlaySetup {
 
 /** Returns the form values of a play dated today, with the game's last score sheet and the logger as first player. */
 export function startPlay(
-	{ account, plays, people }: Library,
+	{ account, plays, people, guests }: Library,
 	{ game, expansions, friendIds, guestNames }: PlaySetup,
 	createId: () => string,
 ): PlayValues {
 	const loggerId = account.profile.id;
+	const guestIndex = new GuestIndex(guests.values());
 	const players = [
 		profilePlayer(loggerId),
 		...friendIds.filter((id) => people.get(id)?.isFriend).map(profilePlayer),
-		...guestNames.map(guestPlayer),
+		...guestNames.map((name) =>
+			toGuestPlayer(guestIndex.findByName(name) ?? { name }),
+		),
 	].slice(0, limits.playersPerPlay);
 	const sheet = usualSheet(plays, loggerId, game.id);
 	const blank = blankValues(createId(), game, sheet, today());

@@ -1,5 +1,11 @@
 import type { QueuedEdit } from "./queued-edit";
-import { gameIdsOf, playIdOf, seatsOf } from "./subjects";
+import {
+	gameIdsOf,
+	listEditReferences,
+	parseRecordEdit,
+	playIdOf,
+	seatsOf,
+} from "./subjects";
 
 export interface RefusedEdit {
 	edit: QueuedEdit;
@@ -19,7 +25,13 @@ export interface Backlog {
 const onShelf = (shelfId: string, gameId: string): string =>
 	`shelf ${shelfId} ${gameId}`;
 
+function listRecordKeys(edit: QueuedEdit): string[] {
+	const recordEdit = parseRecordEdit(edit);
+	return recordEdit ? [`${recordEdit.collection.name} ${recordEdit.key}`] : [];
+}
+
 function makes(edit: QueuedEdit): string[] {
+	if (parseRecordEdit(edit)?.action === "create") return listRecordKeys(edit);
 	switch (edit.name) {
 		case "createGame":
 			return [`game ${edit.input.body.id}`];
@@ -55,6 +67,8 @@ function needs(edit: QueuedEdit): string[] {
 		),
 		...playIds.filter(Boolean).map((id) => `play ${id}`),
 		...seatIds.map((id) => `seat ${id}`),
+		...listRecordKeys(edit),
+		...listEditReferences(edit).map(({ target, id }) => `${target} ${id}`),
 	];
 }
 

@@ -1,7 +1,9 @@
 import { describeDay } from "@lidlift/core/days";
 import { plural } from "@lidlift/core/words";
 import type { EditOf, QueuedEdit } from "./queued-edit";
-import { gameIdsOf } from "./subjects";
+import { gameIdsOf, parseRecordEdit, type RecordEdit } from "./subjects";
+
+const RECORD_VERBS = { create: "Add", update: "Change", delete: "Delete" };
 
 const quoted = (words: readonly string[]): string =>
 	words.map((word) => `“${word}”`).join(", ");
@@ -83,5 +85,11 @@ export function describeEdit(edit: QueuedEdit): string {
 			return `Add a score photo to ${play}`;
 		case "removePlayPhoto":
 			return `Remove the score photo from ${play}`;
+		default: {
+			const { collection, action, fields } = parseRecordEdit(
+				edit,
+			) as RecordEdit;
+			return `${RECORD_VERBS[action]} ${collection.describeRecord({ ...fields, ...known.record }, game)}`;
+		}
 	}
 }

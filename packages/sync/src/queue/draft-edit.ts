@@ -1,4 +1,5 @@
 import { cannotTag } from "@lidlift/core/edits/errors";
+import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { checkInput } from "@lidlift/core/http/check-input";
 import { newlyTagged } from "@lidlift/core/plays/play-records";
@@ -9,7 +10,7 @@ import { findPlay } from "../reducer/find-play";
 import type { LocalLibrary } from "../reducer/local-library";
 import { editRoutes, type EditName } from "./edit-routes";
 import { EDIT_FORMAT, type Known, type QueuedEdit } from "./queued-edit";
-import { gameIdsOf, playIdOf, seatsOf } from "./subjects";
+import { gameIdsOf, parseRecordEdit, playIdOf, seatsOf } from "./subjects";
 
 interface Request {
 	name: EditName;
@@ -19,10 +20,23 @@ interface Request {
 }
 
 /** The device makes the ids of new things, so that later edits can name them before the server has heard. */
-function giveIds({ name, input }: QueuedEdit, newId: () => string): void {
+function assignIds(
+	edit: QueuedEdit,
+	library: LocalLibrary,
+	newId: () => string,
+): void {
+	const { name, input } = edit;
 	if (name === "createGame" || name === "createPlay") input.body.id ??= newId();
-	if (name === "createPlay")
-		for (const seat of input.body.participants) seat.id ??= newId();
+	const recordEdit = parseRecordEdit(edit);
+	if (recordEdit?.action === "create") recordEdit.fields.id ??= newId();
+
+	const guests = new GuestIndex(library.guests.values());
+	for (const participant of seatsOf(edit)) {
+		participant.id ??= newId();
+		if (participant.guestName && !participant.isAnonymous)
+			participant.guestId ??=
+				guests.findByName(participant.guestName)?.id ?? newId();
+	}
 }
 
 /** A later snapshot may lack any of these, as when a housemate removes the game. */
@@ -42,8 +56,11 @@ function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 		...named,
 		...(play ? [play.gameId, ...play.expansionIds] : []),
 	]);
+	const recordEdit = parseRecordEdit(edit);
 	return {
 		play,
+		record:
+			recordEdit && library[recordEdit.collection.name].get(recordEdit.key),
 		games: [...gameIds].flatMap(
 			(id) => library.games.get(id) ?? given.get(id) ?? [],
 		),
@@ -91,7 +108,7 @@ export function draftEdit(
 		known,
 		outcome: { state: "waiting" },
 	} as QueuedEdit;
-	giveIds(edit, newId);
+	assignIds(edit, library, newId);
 	edit.known = remember(edit, library);
 	validateNewEdit(edit, library);
 	// The edit is applied as it will be read back, so a restart changes nothing on screen.

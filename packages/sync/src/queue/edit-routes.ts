@@ -1,10 +1,17 @@
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import type { CheckedInput, RouteInput } from "@lidlift/core/http/define-route";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 
-const routes = { ...shelfRoutes, ...gameRoutes, ...playRoutes, ...photoRoutes };
+const routes = {
+	...shelfRoutes,
+	...gameRoutes,
+	...playRoutes,
+	...photoRoutes,
+	...collectionRoutes,
+};
 type Routes = typeof routes;
 
 export type EditName = {

@@ -12,6 +12,8 @@ export interface Known {
 	people?: readonly Person[];
 	/** The play as it was before the edit, or before the deletion that it undoes. */
 	play?: Play;
+	/** A collection's record as it was before the edit. */
+	record?: object;
 }
 
 export type Outcome =

@@ -1,3 +1,4 @@
+import { collectionEdits } from "@lidlift/core/collection-registry";
 import { isSameGame } from "@lidlift/core/games/same-game";
 import { gameFacts, type Game } from "@lidlift/core/games/schemas";
 import type { Library } from "@lidlift/core/library";
@@ -100,12 +101,9 @@ function planOwnGames(
 	const manualGames = (edit.known.games ?? []).filter(
 		({ id, isManual }) => isManual && gameIdsOf(edit).includes(id),
 	);
-	const canUseCopy = [
-		"createPlay",
-		"updatePlay",
-		"addToShelf",
-		"updatePersonal",
-	].includes(edit.name);
+	const canUseCopy =
+		["createPlay", "updatePlay", "addToShelf"].includes(edit.name) ||
+		collectionEdits.has(edit.name);
 	if (code !== "not_found" || !canUseCopy || manualGames.length === 0)
 		return undefined;
 	return {

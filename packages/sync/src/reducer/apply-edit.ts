@@ -1,14 +1,19 @@
 import type { EditName } from "../queue/edit-routes";
 import type { EditOf, Known } from "../queue/queued-edit";
+import { parseRecordEdit, type RecordEdit } from "../queue/subjects";
 import { gameEdits } from "./game-edits";
+import { guestEdits } from "./guest-edits";
 import type { LocalLibrary, Reducers } from "./local-library";
 import { playEdits } from "./play-edits";
+import { applyRecordEdit } from "./record-edits";
 import { shelfEdits } from "./shelf-edits";
 
-const reducers: Reducers<EditName> = {
+/** Every other edit belongs to a collection. */
+const reducers: Partial<Reducers<EditName>> = {
 	...shelfEdits,
 	...gameEdits,
 	...playEdits,
+	...guestEdits,
 };
 
 function withMissing<Value extends { id: string }>(
@@ -37,5 +42,13 @@ export function applyEdit<Name extends EditName>(
 	library: LocalLibrary,
 	edit: EditOf<Name>,
 ): LocalLibrary {
-	return reducers[edit.name](withKnown(library, edit.known), edit);
+	const completed = withKnown(library, edit.known);
+	return (
+		reducers[edit.name]?.(completed, edit) ??
+		applyRecordEdit(
+			completed,
+			parseRecordEdit(edit) as RecordEdit,
+			edit.shelfId,
+		)
+	);
 }

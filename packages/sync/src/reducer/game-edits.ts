@@ -1,20 +1,11 @@
 import { notACatalogGame, notYourGame } from "@lidlift/core/edits/errors";
-import { writeFields } from "@lidlift/core/edits/field-timestamps";
 import { canEditGame } from "@lidlift/core/games/edit-scope";
-import {
-	blankPersonal,
-	buildManualGame,
-	changeGame,
-	refuseOverlongNote,
-} from "@lidlift/core/games/game-records";
-import {
-	mergePersonalData,
-	type RatingChoice,
-} from "@lidlift/core/games/merge-personal-data";
+import { buildManualGame, changeGame } from "@lidlift/core/games/game-records";
 import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
 import type { Game } from "@lidlift/core/games/schemas";
 import { mergeShelfRecords } from "@lidlift/core/shelf/shelf-records";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
+import { redirectCollections } from "./record-edits";
 import { shelfRecordOf, withShelfRecords } from "./shelf-records";
 
 function requireEditableGame(library: LocalLibrary, gameId: string): Game {
@@ -50,26 +41,7 @@ function relinkShelf(
 	return { shelf: without(shelf, fromId), removed: without(removed, fromId) };
 }
 
-function relinkPersonal(
-	{ personal }: LocalLibrary,
-	fromId: string,
-	toId: string,
-	keepRating: RatingChoice | undefined,
-): LocalLibrary["personal"] {
-	const manual = personal.get(fromId);
-	if (!manual) return personal;
-	const merged = mergePersonalData(
-		personal.get(toId) ?? blankPersonal(toId),
-		manual,
-		keepRating,
-	);
-	refuseOverlongNote(merged);
-	return without(personal, fromId).set(toId, merged);
-}
-
-export const gameEdits: Reducers<
-	"createGame" | "updateGame" | "linkGame" | "updatePersonal"
-> = {
+export const gameEdits: Reducers<"createGame" | "updateGame" | "linkGame"> = {
 	createGame(library, { id, input: { body } }) {
 		const game = buildManualGame({ id, ...body });
 		return library.games.has(game.id) ? library : withGame(library, game);
@@ -88,7 +60,11 @@ export const gameEdits: Reducers<
 		const { account } = library;
 		const redirects = { [fromId]: toId };
 		return {
-			...library,
+			...redirectCollections(library, {
+				target: "games",
+				redirects,
+				request: body,
+			}),
 			...relinkShelf(library, fromId, toId),
 			account: {
 				...account,
@@ -96,17 +72,8 @@ export const gameEdits: Reducers<
 			},
 			games: without(library.games, fromId),
 			keptAside: without(library.keptAside, fromId),
-			personal: relinkPersonal(library, fromId, toId, body.keepRating),
-			plays: library.plays.map((play) => redirectPlay(play, redirects)),
-		};
-	},
 
-	updatePersonal(library, { input: { params, body } }) {
-		const { id } = requireGame(library, params.id);
-		const before = library.personal.get(id) ?? blankPersonal(id);
-		return {
-			...library,
-			personal: new Map(library.personal).set(id, writeFields(before, body)),
+			plays: library.plays.map((play) => redirectPlay(play, redirects)),
 		};
 	},
 };

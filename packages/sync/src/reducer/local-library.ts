@@ -1,8 +1,10 @@
 import { mapCollections } from "@lidlift/core/collection-registry";
+import { shelfChanged } from "@lidlift/core/edits/errors";
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Library } from "@lidlift/core/library";
 import type { Profile } from "@lidlift/core/profile/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import type { EditName } from "../queue/edit-routes";
 import type { EditOf } from "../queue/queued-edit";
@@ -34,4 +36,8 @@ export function requireGame(library: Library, gameId: string): Game {
 	const game = library.games.get(gameId);
 	if (!game) throw notFound("Game");
 	return game;
+}
+
+export function requireShelf(library: LocalLibrary, shelfId: string): void {
+	if (getShelfId(library.account.profile) !== shelfId) throw shelfChanged();
 }

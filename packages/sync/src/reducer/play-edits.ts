@@ -2,19 +2,15 @@ import { createLastCopyError, notYourPlay } from "@lidlift/core/edits/errors";
 import { notFound } from "@lidlift/core/http/api-error";
 import { newestFirst } from "@lidlift/core/plays/play-order";
 import { buildPlay, changePlay } from "@lidlift/core/plays/play-records";
-import { renameGuest } from "@lidlift/core/plays/rename-guest";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { findPlay } from "./find-play";
+import { resolveGuests } from "./guest-edits";
 import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
-
-function isOwn({ account }: LocalLibrary, play: Play): boolean {
-	return play.createdBy === account.profile.id;
-}
 
 function requireOwnPlay(library: LocalLibrary, playId: string): Play {
 	const play = findPlay(library.plays, playId);
 	if (!play) throw notFound("Play");
-	if (!isOwn(library, play)) throw notYourPlay();
+	if (play.createdBy !== library.account.profile.id) throw notYourPlay();
 	return play;
 }
 
@@ -56,19 +52,25 @@ export const playEdits: Reducers<
 	| "restorePlay"
 	| "leavePlay"
 	| "removeDuplicatePlay"
-	| "renameGuest"
 	| "setPlayPhoto"
 	| "removePlayPhoto"
 > = {
 	// The play and its seats were given their ids when the edit was queued.
-	createPlay: (library, edit) =>
-		withNewPlay(
-			library,
-			buildPlay(edit.input.body, edit, () => edit.id),
-		),
+	createPlay(library, edit) {
+		const [updated, input] = resolveGuests(library, edit.input.body);
+		const play = buildPlay(input, edit, () => edit.id);
+		return findPlay(library.plays, play.id)
+			? library
+			: insertPlay(updated, play);
+	},
 
-	updatePlay: (library, { input: { params, body } }) =>
-		withPlay(library, changePlay(requireOwnPlay(library, params.id), body)),
+	updatePlay(library, { input: { params, body } }) {
+		const [updated, change] = resolveGuests(library, body);
+		return withPlay(
+			updated,
+			changePlay(requireOwnPlay(library, params.id), change),
+		);
+	},
 
 	deletePlay: (library, { input: { params } }) =>
 		withoutPlay(library, requireOwnPlay(library, params.id).id),
@@ -84,13 +86,6 @@ export const playEdits: Reducers<
 		if (!findPlay(updated.plays, body.keptPlayId)) throw createLastCopyError();
 		return updated;
 	},
-
-	renameGuest: (library, { input: { body } }) => ({
-		...library,
-		plays: library.plays.map((play) =>
-			isOwn(library, play) ? renameGuest(play, body) : play,
-		),
-	}),
 
 	setPlayPhoto: (library, { input: { params, photo } }) =>
 		withPhoto(library, params.id, photo),

@@ -1,16 +1,15 @@
-import { shelfChanged } from "@lidlift/core/edits/errors";
-import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import {
 	addShelfRecord,
 	changeShelfRecord,
 } from "@lidlift/core/shelf/shelf-records";
 import { renameTag } from "@lidlift/core/shelf/tags";
-import { requireGame, type LocalLibrary, type Reducers } from "./local-library";
+import {
+	requireGame,
+	requireShelf,
+	type LocalLibrary,
+	type Reducers,
+} from "./local-library";
 import { shelfRecordOf, withShelfRecords } from "./shelf-records";
-
-function requireShelf(library: LocalLibrary, shelfId: string): void {
-	if (getShelfId(library.account.profile) !== shelfId) throw shelfChanged();
-}
 
 export const shelfEdits: Reducers<"addToShelf" | "updateShelf" | "renameTag"> =
 	{

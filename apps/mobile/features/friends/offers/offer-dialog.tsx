@@ -30,7 +30,7 @@ export function OfferDialog({
 		await pull();
 		const { playCount } = await api.call(friendRoutes.offerPlays, {
 			params: { id: friend.id },
-			body: { guestName: guest.name },
+			body: { guestName: guest.name, guestId: guest.id },
 		});
 		onOffered();
 		return `Offered ${plural(playCount, "play")} to ${name}`;

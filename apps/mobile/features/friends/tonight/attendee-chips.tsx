@@ -40,9 +40,12 @@ export function AttendeeChips({
 		);
 	const suggestedGuests = allGuests.slice(0, SUGGESTED_GUEST_COUNT);
 	const guestNames = [
-		...suggestedGuests.map(({ name }) => name),
+		...new Set(suggestedGuests.map(({ name }) => name)),
 		...plan.guestNames.filter(
-			(name) => !suggestedGuests.some(({ key }) => key === guestKey(name)),
+			(name) =>
+				!suggestedGuests.some(
+					(guest) => guestKey(guest.name) === guestKey(name),
+				),
 		),
 	];
 

@@ -29,7 +29,8 @@ export function AttendeePickerSheet({
 		if (name === "") return null;
 		if (plan.hasGuest(name))
 			return <ListRow icon="check" title={`${name} is already coming`} />;
-		if (allGuests.some(({ key }) => key === guestKey(name))) return null;
+		if (allGuests.some((guest) => guestKey(guest.name) === guestKey(name)))
+			return null;
 		return (
 			<ListRow
 				icon="plus"

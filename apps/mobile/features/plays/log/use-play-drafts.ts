@@ -1,11 +1,14 @@
-import { useCallback } from "react";
+import { useCallback, useMemo } from "react";
 import { z } from "zod";
 import { findCurrentGame } from "@lidlift/core/games/redirects";
 import type { Game } from "@lidlift/core/games/schemas";
+import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import type { Library } from "@lidlift/core/library";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { toGuestPlayer } from "@lidlift/core/plays/seats";
 import { playValues, type PlayValues } from "@lidlift/forms/play/play-values";
 import { findPlay } from "@lidlift/sync/reducer/find-play";
+import { useCollection } from "@/lib/library/use-collection";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
 
@@ -39,15 +42,20 @@ function isResumable(
 	return original ? isSaved : !isSaved;
 }
 
-/** A draft stores its games, which may have been renamed, linked or merged since. */
-function refreshGames(
+/** A draft stores its games and guests, which may have been renamed, linked or merged since. */
+function refreshDraft(
 	{ values, original }: PlayDraft,
 	library: Pick<Library, "account" | "games">,
+	guests: GuestIndex,
 ): PlayDraft {
 	const refreshGame = (game: Game) => findCurrentGame(library, game.id) ?? game;
 	const refreshValues = (stored: PlayValues): PlayValues => ({
 		...stored,
 		game: refreshGame(stored.game),
+		seats: stored.seats.map((seat) => {
+			const guest = guests.findById(seat.guestId);
+			return guest ? { ...seat, ...toGuestPlayer(guest) } : seat;
+		}),
 		expansions: [...new Set(stored.expansions.map(refreshGame))],
 	});
 	return {
@@ -62,6 +70,8 @@ export function usePlayDrafts(): PlayDrafts {
 	const plays = useLibrary((library) => library.plays);
 	const account = useLibrary((library) => library.account);
 	const games = useLibrary((library) => library.games);
+	const guests = useCollection("guests");
+	const guestIndex = useMemo(() => new GuestIndex(guests), [guests]);
 
 	const storeDraft = useCallback<StoreDraft>(
 		(playId, draft) =>
@@ -75,6 +85,6 @@ export function usePlayDrafts(): PlayDrafts {
 	);
 	const drafts = (value ?? [])
 		.filter((draft) => isResumable(draft, plays))
-		.map((draft) => refreshGames(draft, { account, games }));
+		.map((draft) => refreshDraft(draft, { account, games }, guestIndex));
 	return { drafts: loaded ? drafts : null, storeDraft };
 }

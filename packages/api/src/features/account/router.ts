@@ -3,7 +3,7 @@ import { handle, type Endpoint } from "../../http/endpoint";
 import { saveProfile } from "../profile/save-profile";
 import { signOut } from "../sign-in/sign-out";
 import { deleteAccount } from "./delete-account";
-import { isAccountDeleted } from "./deleted-accounts";
+import { isAccountDeleted } from "./repository";
 
 export const profileRouter: Endpoint[] = [
 	handle(profileRoutes.saveProfile, ({ db, session, body }) =>

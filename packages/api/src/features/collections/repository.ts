@@ -1,9 +1,24 @@
-import { DataTypes } from "sequelize";
-import { collections } from "@lidlift/core/collection-registry";
-import type { Collection } from "@lidlift/core/collections/define-collection";
+import { DataTypes, Op, type WhereOptions } from "sequelize";
+import {
+	collections,
+	type CollectionName,
+} from "@lidlift/core/collection-registry";
+import type {
+	Collection,
+	RecordFields,
+} from "@lidlift/core/collections/define-collection";
+import type { StoredRecord } from "@lidlift/core/collections/records";
 import { listReferencePaths } from "@lidlift/core/collections/references";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import type { Database } from "@lidlift/db/database";
 import { getCollectionTable } from "@lidlift/db/models/collection-tables";
-import { selectFields, toColumnName } from "../../sql/bulk-repository";
+import {
+	insertRows,
+	selectFields,
+	toColumnName,
+} from "../../sql/bulk-repository";
+import { readPageJson } from "../../sql/page-repository";
 
 interface RecordQuery {
 	/** Selects a record as devices see it. */
@@ -54,3 +69,133 @@ export const RECORD_OWNER_IDS = gameColumns
 			`SELECT ${ownerColumn} AS id FROM ${tableName} WHERE ${column} ${isArray ? "@> ARRAY[g.id]" : "= g.id"}`,
 	)
 	.join(" UNION ALL ");
+
+export interface RecordFilter {
+	ownerId?: string;
+	/** Only the records that have one of these ids as their key, in `mergedIds`, or in a reference to `target`. */
+	ids?: readonly string[];
+	target?: string;
+}
+
+function getModel(db: Database, { name }: Collection) {
+	return db.models.collections[name as CollectionName];
+}
+
+function getOwnerField({ scope }: Collection): string {
+	return scope === "shelf" ? "shelfId" : "profileId";
+}
+
+function matchIds(
+	collection: Collection,
+	path: string,
+	ids: readonly string[],
+): WhereOptions[] {
+	const [field = "", nestedField] = path.split(".");
+	if (nestedField)
+		return ids.map((id) => ({
+			[field]: { [Op.contains]: [{ [nestedField]: id }] },
+		}));
+	const isArray =
+		getCollectionTable(collection).columns[field] instanceof DataTypes.ARRAY;
+	return [{ [field]: isArray ? { [Op.overlap]: ids } : ids }];
+}
+
+/** Includes deleted records. With `ids`, it locks the rows until the transaction ends. */
+export async function readRecords(
+	db: Database,
+	collection: Collection,
+	{ ownerId, ids, target = "" }: RecordFilter,
+): Promise<StoredRecord[]> {
+	const paths = listReferencePaths(collection.references, target);
+	if (ownerId) paths.push(collection.key);
+	if (ownerId && "mergedIds" in collection.defaults) paths.push("mergedIds");
+	const rows = (await getModel(db, collection).findAll({
+		where: {
+			...(ownerId && { [getOwnerField(collection)]: ownerId }),
+			...(ids && {
+				[Op.or]: paths.flatMap((path) => matchIds(collection, path, ids)),
+			}),
+		},
+		transaction: db.transaction,
+		lock: ids !== undefined,
+		raw: true,
+	})) as unknown as RecordFields[];
+	return rows.map(
+		({ profileId, shelfId, stamps, deleted, importJobId, ...record }) =>
+			({
+				record,
+				ownerId: shelfId ?? profileId,
+				profileId,
+				stamps,
+				deleted,
+				importJobId,
+			}) as StoredRecord,
+	);
+}
+
+export function countRecords(
+	db: Database,
+	collection: Collection,
+	ownerId: string,
+): Promise<number> {
+	return getModel(db, collection).count({
+		where: { [getOwnerField(collection)]: ownerId },
+		transaction: db.transaction,
+	});
+}
+
+export function saveRecords(
+	db: Database,
+	collection: Collection,
+	records: readonly StoredRecord[],
+): Promise<void> {
+	const ownerField = getOwnerField(collection);
+	const rows = records.map(
+		({
+			record,
+			ownerId,
+			profileId,
+			stamps,
+			deleted = false,
+			importJobId = null,
+		}) => ({
+			...record,
+			profileId,
+			[ownerField]: ownerId,
+			stamps,
+			deleted,
+			importJobId,
+		}),
+	);
+	return insertRows(db, getModel(db, collection), rows, {
+		keyFields: [ownerField, collection.key],
+	});
+}
+
+/** Removes the rows, unlike a delete edit. */
+export async function deleteRecords(
+	db: Database,
+	collection: Collection,
+	ownerId: string,
+	keys: readonly string[],
+): Promise<void> {
+	if (keys.length === 0) return;
+	await getModel(db, collection).destroy({
+		where: { [getOwnerField(collection)]: ownerId, [collection.key]: keys },
+		transaction: db.transaction,
+	});
+}
+
+export function readRecordPageJson(
+	db: Database,
+	viewer: Profile,
+	collection: Collection,
+	cursor?: string,
+): Promise<string> {
+	const { columns, key, source } = getRecordQuery(collection);
+	return readPageJson(
+		db,
+		{ listName: collection.name, columns, source, sortKey: `${key}::text` },
+		{ viewerId: viewer.id, shelfId: getShelfId(viewer), cursor },
+	);
+}

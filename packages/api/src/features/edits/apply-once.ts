@@ -1,5 +1,6 @@
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
+import { createEditStore, type EditStore } from "../../edit-store";
 import { lockProfile } from "../profile/lock-profile";
 
 export interface EditMarks {
@@ -8,16 +9,22 @@ export interface EditMarks {
 	shelfId?: string;
 }
 
-/** One write in progress. */
-export interface Edit {
-	/** The edit's own transaction. */
-	db: Database;
+/** One write in progress, as services see it. */
+export interface StoreEdit {
+	store: EditStore;
 	/** As they are now, locked until the transaction ends. */
 	viewer: Profile;
 	stamp: number;
+	/** Server time, in Unix milliseconds. */
+	receivedAt: number;
 	/** The edit came from a device's queue, where it may have waited for long. */
 	wasQueued: boolean;
 	intendedShelfId: string | undefined;
+}
+
+export interface Edit extends StoreEdit {
+	/** The transaction that `store` runs in. */
+	db: Database;
 }
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -46,6 +53,8 @@ export function applyOnce(
 
 		const outcome = await work({
 			db,
+			store: createEditStore(db),
+			receivedAt: Date.now(),
 			viewer,
 			// A fast clock must not outvote the edits that really come later.
 			stamp: Math.min(stamp, Date.now()),

@@ -1,3 +1,4 @@
+import { Op } from "sequelize";
 import type { Database } from "@lidlift/db/database";
 import type { Job } from "../../jobs/define-job";
 
@@ -5,10 +6,10 @@ import type { Job } from "../../jobs/define-job";
 const RETENTION_DAYS = 90;
 
 export async function pruneAppliedEdits(db: Database): Promise<void> {
-	await db.query(
-		"DELETE FROM applied_edits WHERE applied_at < now() - make_interval(days => $days)",
-		{ days: RETENTION_DAYS },
-	);
+	const cutoff = new Date(Date.now() - RETENTION_DAYS * 24 * 60 * 60_000);
+	await db.models.AppliedEdit.destroy({
+		where: { appliedAt: { [Op.lt]: cutoff } },
+	});
 }
 
 export const pruneAppliedEditsJob: Job<object> = {

@@ -4,7 +4,7 @@ import type { ExportedGame, ExportedPlay } from "@lidlift/core/export/format";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { indexSets, NON_PLAY_SET_NAMES } from "@lidlift/core/sync/record-sets";
 import type { Database } from "@lidlift/db/database";
-import { readPlayBatches } from "../plays/list-plays";
+import { readPlayBatches } from "../plays/list-repository";
 import { readSets } from "../sync/pull-repository";
 
 export interface OpenExport {

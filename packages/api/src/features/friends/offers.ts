@@ -1,75 +1,54 @@
-import { Op } from "sequelize";
+import { Op, Transaction } from "sequelize";
 import { nothingToOffer } from "@lidlift/core/friends/friendships";
+import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
+import { guests } from "@lidlift/core/guests/collection";
 import { notFound } from "@lidlift/core/http/api-error";
-import { foldName } from "@lidlift/core/names";
+import { byId } from "@lidlift/core/index-rows";
+import { takeSeat } from "@lidlift/core/plays/play-records";
+import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { Models } from "@lidlift/db/models/define-models";
-import type { PlayOfferRow } from "@lidlift/db/models/friend-models";
-import { GUEST_SEATS, spellingsOf } from "../plays/guest-seats";
+import { readRecords } from "../collections/repository";
+import { readGames } from "../games/repository";
+import { indexGuests } from "../guests/service";
+import {
+	findOfferableParticipants,
+	listPlaysOnSharedDays,
+	transferParticipants,
+} from "./repository";
 import { requireFriendship } from "./requests";
 
-type Terms = Pick<PlayOfferRow, "loggerId" | "friendId" | "guestName">;
-
-export interface OpenSeat {
-	playId: string;
-	seatId: string;
+interface OfferInput {
+	loggerId: string;
+	friendId: string;
+	guestName: string;
+	guestId?: string;
 }
 
-/** The guest's seat in each play that the friend neither sits in nor has left. */
-export async function findOpenSeats(
-	db: Database,
-	{ loggerId, friendId, guestName }: Terms,
-): Promise<OpenSeat[]> {
-	return db.query<OpenSeat>(
-		`SELECT DISTINCT ON (p.id) p.id AS "playId", seat.id AS "seatId"
-		${GUEST_SEATS} AND NOT p.deleted AND seat.guest_name = ANY ($spellings::text[])
-		AND NOT EXISTS (SELECT FROM play_participants WHERE play_id = p.id AND profile_id = $friendId)
-		AND NOT EXISTS (SELECT FROM play_departures WHERE play_id = p.id AND profile_id = $friendId)
-		ORDER BY p.id, seat.position`,
-		{
-			loggerId,
-			friendId,
-			spellings: await spellingsOf(db, loggerId, guestName),
-		},
-	);
-}
-
-async function offersOfGuest(
-	db: Database,
-	loggerId: string,
-	guestName: string,
-): Promise<InstanceType<Models["PlayOffer"]>[]> {
-	const offers = await db.models.PlayOffer.findAll({
-		where: { loggerId },
-		transaction: db.transaction,
-	});
-	return offers.filter(
-		(offer) => foldName(offer.guestName) === foldName(guestName),
-	);
-}
-
-/** A guest is one person, so a new offer of their plays replaces one that still waits. */
+/** A guest is one person, so a new offer of their plays replaces a pending one. */
 export function offerPlays(
 	database: Database,
-	terms: Terms,
+	input: OfferInput,
 ): Promise<{ id: string; playCount: number }> {
 	return database.inTransaction(async (db) => {
 		const { transaction, models } = db;
-		const friendship = await requireFriendship(
-			db,
-			terms.loggerId,
-			terms.friendId,
+		const { loggerId, friendId, guestName } = input;
+		const friendship = await requireFriendship(db, loggerId, friendId);
+		const index = indexGuests(
+			await readRecords(db, guests, { ownerId: loggerId }),
 		);
-		const playIds = (await findOpenSeats(db, terms)).map((seat) => seat.playId);
-		if (playIds.length === 0) throw nothingToOffer(terms.guestName);
-		for (const earlier of await offersOfGuest(
-			db,
-			terms.loggerId,
-			terms.guestName,
-		))
-			await earlier.destroy({ transaction });
+		const guestId =
+			(index.findById(input.guestId) ?? index.findByName(guestName))?.id ??
+			null;
+		const offer = { ...input, guestId, friendshipId: friendship.id };
+		const playIds = [...(await findOfferableParticipants(db, offer)).keys()];
+		if (playIds.length === 0) throw nothingToOffer(guestName);
+
+		await models.PlayOffer.destroy({
+			where: { loggerId, guestId },
+			transaction,
+		});
 		const { id } = await models.PlayOffer.create(
-			{ ...terms, friendshipId: friendship.id, playIds },
+			{ ...offer, playIds },
 			{ transaction },
 		);
 		return { id, playCount: playIds.length };
@@ -81,18 +60,72 @@ export async function dropOffer(
 	viewerId: string,
 	id: string,
 ): Promise<void> {
-	const dropped = await db.models.PlayOffer.destroy({
+	const deletedCount = await db.models.PlayOffer.destroy({
 		where: { id, [Op.or]: [{ loggerId: viewerId }, { friendId: viewerId }] },
 		transaction: db.transaction,
 	});
-	if (dropped === 0) throw notFound("Offer");
+	if (deletedCount === 0) throw notFound("Offer");
 }
 
-export async function renameOfferedGuest(
+/** The offered plays that the friend's history already has, from another logger. */
+async function findDuplicates(
 	db: Database,
-	loggerId: string,
-	{ from, to }: { from: string; to: string },
-): Promise<void> {
-	for (const offer of await offersOfGuest(db, loggerId, from))
-		await offer.update({ guestName: to }, { transaction: db.transaction });
+	{ loggerId, friendId }: Pick<OfferInput, "loggerId" | "friendId">,
+	participantIds: Map<string, string>,
+): Promise<Play[]> {
+	const { existing, offered } = await listPlaysOnSharedDays(db, {
+		loggerId,
+		friendId,
+		playIds: [...participantIds.keys()],
+	});
+	const plays = [...existing, ...offered];
+	const profileIds = plays.flatMap((play) =>
+		play.participants.flatMap(({ profileId }) => profileId ?? []),
+	);
+	const people = await db.models.Profile.findAll({
+		where: { id: [...new Set(profileIds)] },
+		transaction: db.transaction,
+	});
+	const games = await readGames(db, friendId, [
+		...new Set(plays.map((play) => play.gameId)),
+	]);
+	const pairs = pairLookAlikes(
+		offered.map((play) =>
+			takeSeat(play, participantIds.get(play.id), friendId),
+		),
+		existing,
+		{ games: byId(games), people: byId(people) },
+	);
+	return [...pairs.keys()];
+}
+
+export function acceptOffer(
+	database: Database,
+	viewerId: string,
+	id: string,
+): Promise<{ added: number; alreadyLogged: number }> {
+	return database.inTransaction(async (db) => {
+		const { transaction, models } = db;
+		const options = { where: { id, friendId: viewerId }, transaction };
+		const offer = await models.PlayOffer.findOne(options);
+		if (!offer) throw notFound("Offer");
+		// These are the logger's plays, so this is serialized with the logger's own edits.
+		await models.Profile.findByPk(offer.loggerId, {
+			transaction,
+			lock: Transaction.LOCK.NO_KEY_UPDATE,
+		});
+		if ((await models.PlayOffer.destroy(options)) === 0)
+			throw notFound("Offer");
+
+		const offeredIds = new Set(offer.playIds);
+		const participantIds = new Map(
+			[...(await findOfferableParticipants(db, offer))].filter(([playId]) =>
+				offeredIds.has(playId),
+			),
+		);
+		const duplicates = await findDuplicates(db, offer, participantIds);
+		for (const play of duplicates) participantIds.delete(play.id);
+		await transferParticipants(db, offer, participantIds);
+		return { added: participantIds.size, alreadyLogged: duplicates.length };
+	});
 }

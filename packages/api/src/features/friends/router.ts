@@ -1,26 +1,24 @@
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
-import { acceptOffer } from "./accept-offer";
-import { readFriendShelfJson } from "./friend-shelf";
-import { listFriendsJson } from "./list-friends";
-import { dropOffer, offerPlays } from "./offers";
+import { acceptOffer, dropOffer, offerPlays } from "./offers";
+import { listFriends, readFriendShelfJson } from "./overlap-repository";
+import { listPending, searchPeople } from "./repository";
 import {
 	answerRequest,
 	cancelRequest,
 	removeFriend,
 	sendRequest,
 } from "./requests";
-import { searchPeople } from "./search-people";
 
 export const friendRouter: Endpoint[] = [
 	handle(friendRoutes.searchPeople, async ({ db, query }) => ({
 		people: await searchPeople(db, query.handle),
 	})),
-	handle(
-		friendRoutes.listFriends,
-		async ({ db, viewer }) => new RawReply(await listFriendsJson(db, viewer)),
-	),
+	handle(friendRoutes.listFriends, async ({ db, viewer }) => ({
+		friends: await listFriends(db, viewer),
+		...(await listPending(db, viewer.id)),
+	})),
 	handle(friendRoutes.sendFriendRequest, ({ db, viewer, body }) =>
 		sendRequest(db, viewer.id, body.handle),
 	),
@@ -39,15 +37,13 @@ export const friendRouter: Endpoint[] = [
 	handle(
 		friendRoutes.getFriendShelf,
 		async ({ db, viewer, params, query }) =>
-			new RawReply(
-				await readFriendShelfJson(db, viewer, params.id, query.overlap),
-			),
+			new RawReply(await readFriendShelfJson(db, viewer, params.id, query)),
 	),
 	handle(friendRoutes.offerPlays, ({ db, viewer, params, body }) =>
 		offerPlays(db, {
 			loggerId: viewer.id,
 			friendId: params.id,
-			guestName: body.guestName,
+			...body,
 		}),
 	),
 	handle(friendRoutes.acceptOffer, ({ db, viewer, params }) =>

@@ -1,8 +1,12 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
+import { byId } from "@lidlift/core/index-rows";
+import { nameKey } from "@lidlift/core/names";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
+import type { GameRow } from "@lidlift/db/models/game";
+import { RECORD_OWNER_IDS } from "../collections/repository";
 import { FRIEND_IDS, visiblePlays } from "../visibility/repository";
 import { resolveGameIds } from "./redirect-repository";
 
@@ -22,7 +26,7 @@ export const GAME_COLUMNS = `
 const IS_VISIBLE = `
 	NOT g.is_manual OR g.created_by = $viewerId
 	OR EXISTS (SELECT FROM shelf_items WHERE game_id = g.id AND shelf_id IN ($viewerId, $shelfId))
-	OR EXISTS (SELECT FROM personal_game_data WHERE game_id = g.id AND profile_id = $viewerId)
+	OR EXISTS (SELECT FROM (${RECORD_OWNER_IDS}) owner WHERE owner.id IN ($viewerId, $shelfId))
 	OR EXISTS (SELECT FROM game_redirects WHERE to_id = g.id AND profile_id = $viewerId)
 	OR EXISTS (
 		SELECT FROM profiles friend
@@ -43,30 +47,82 @@ export function readGames(
 	);
 }
 
-/** The games that ids from a request stand for, in their order. Refuses unless the viewer may see them all. */
-export async function requireVisibleGames(
+/** Maps each id to its game, or to that game's replacement. Throws 404 unless the viewer may see them all. */
+export async function resolveVisibleGames(
 	db: Database,
 	viewer: Profile,
-	givenIds: readonly string[],
-): Promise<Game[]> {
-	if (givenIds.length === 0) return [];
-	const resolvedIds = await resolveGameIds(db, viewer.id, givenIds);
-	const ids = [...new Set(resolvedIds.values())];
-	const games = await db.query<Game>(
-		`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($ids::uuid[]) AND (${IS_VISIBLE})
-		ORDER BY array_position($ids::uuid[], g.id)`,
-		{ viewerId: viewer.id, shelfId: getShelfId(viewer), ids },
+	requestedIds: readonly string[],
+): Promise<Map<string, Game>> {
+	const resolvedIds = await resolveGameIds(db, viewer.id, requestedIds);
+	const games = byId(
+		await db.query<Game>(
+			`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($ids::uuid[]) AND (${IS_VISIBLE})`,
+			{
+				viewerId: viewer.id,
+				shelfId: getShelfId(viewer),
+				ids: [...resolvedIds.values()],
+			},
+		),
 	);
-	if (games.length < ids.length) throw notFound("Game");
-	return games;
+	return new Map(
+		[...resolvedIds].map(([requestedId, id]) => {
+			const game = games.get(id);
+			if (!game) throw notFound("Game");
+			return [requestedId, game];
+		}),
+	);
 }
 
-/** Go on with the id of the game that comes back: a replaced manual game gives its replacement. */
+/** Use the returned game's id: a replaced manual game resolves to its replacement. */
 export async function requireVisibleGame(
 	db: Database,
 	viewer: Profile,
 	id: string,
 ): Promise<Game> {
-	const [game] = await requireVisibleGames(db, viewer, [id]);
-	return game as Game;
+	return (await resolveVisibleGames(db, viewer, [id])).get(id) as Game;
+}
+
+export function findGame(db: Database, id: string): Promise<GameRow | null> {
+	return db.models.Game.findByPk(id, {
+		transaction: db.transaction,
+		raw: true,
+	});
+}
+
+/** Waits for the writes that resolved one of these ids, so that later statements see their rows. */
+export function lockManualGames(
+	db: Database,
+	ids: string[],
+): Promise<GameRow[]> {
+	return db.models.Game.findAll({
+		where: { id: ids, isManual: true },
+		order: ["id"],
+		transaction: db.transaction,
+		lock: true,
+		raw: true,
+	});
+}
+
+export async function saveGame(
+	db: Database,
+	game: Partial<GameRow> & Pick<GameRow, "id" | "name">,
+): Promise<void> {
+	await db.models.Game.upsert(
+		{ ...game, nameKey: nameKey(game.name) },
+		{ transaction: db.transaction, returning: false },
+	);
+}
+
+/** The manual games on a shelf. With `addedByOthers`, only those that the viewer did not bring or add. */
+export function listManualGames(
+	db: Database,
+	bind: { viewerId: string; shelfId: string; addedByOthers: boolean },
+): Promise<Game[]> {
+	return db.query<Game>(
+		`SELECT ${GAME_COLUMNS} FROM shelf_items item JOIN games g ON g.id = item.game_id
+		WHERE item.shelf_id = $shelfId AND NOT item.removed AND g.is_manual
+			AND (NOT $addedByOthers OR NOT item.contributions ? $viewerId::uuid::text)
+		ORDER BY item.added_at, item.id`,
+		bind,
+	);
 }

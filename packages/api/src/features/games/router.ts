@@ -1,7 +1,6 @@
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { createManualGame, linkGame, updateManualGame } from "./service";
-import { updatePersonal } from "./update-personal";
 
 export const gameRouter: Endpoint[] = [
 	handle(gameRoutes.createGame, ({ edit, body }) =>
@@ -12,8 +11,5 @@ export const gameRouter: Endpoint[] = [
 	),
 	handle(gameRoutes.linkGame, ({ edit, params, body }) =>
 		linkGame(edit, params.id, body),
-	),
-	handle(gameRoutes.updatePersonal, ({ edit, params, body }) =>
-		updatePersonal(edit, params.id, body),
 	),
 ];

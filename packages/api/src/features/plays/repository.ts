@@ -1,9 +1,19 @@
 import { literal } from "sequelize";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
+import { byId } from "@lidlift/core/index-rows";
+import {
+	PARTICIPANT_DEFAULTS,
+	PLAY_DEFAULTS,
+} from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { PlayRow } from "@lidlift/db/models/play";
+import { playColumns, type PlayRow } from "@lidlift/db/models/play";
+import { participantColumns } from "@lidlift/db/models/play-participant";
+import { insertRows, selectFields } from "../../sql/bulk-repository";
 import { isoTime, jsonRows } from "../../sql/json";
+
+/** A play as its logger sees it, with the state that devices never receive. */
+export type StoredPlay = Play & { deleted: boolean; stamps: Stamps };
 
 /** The `sort_day` of an undated play. */
 export const NO_DAY = "0001-01-01";
@@ -11,52 +21,51 @@ export const NO_DAY = "0001-01-01";
 export const NEWEST_FIRST =
 	"ORDER BY p.sort_day DESC, p.logged_at DESC, p.id DESC";
 
-const SEATS = `
-	SELECT id, profile_id AS "profileId", guest_name AS "guestName", is_anonymous AS "isAnonymous",
-		team, is_winner AS "isWinner", category_scores AS "categoryScores", total
-	FROM play_participants WHERE play_id = p.id ORDER BY position`;
+const PARTICIPANTS = `
+	SELECT ${selectFields("participant", ["id", ...Object.keys(participantColumns)])}
+	FROM play_participants participant WHERE play_id = p.id ORDER BY position`;
+
+const PLAIN_FIELDS = Object.keys(playColumns).filter(
+	(field) => field !== "loggedAt" && field !== "notes",
+);
 
 /** Selects a Play from `p`, a row of `visiblePlays`. */
 export const PLAY_COLUMNS = `
-	p.id, p.created_by AS "createdBy", p.game_id AS "gameId", p.played_on AS "playedOn",
-	${isoTime("p.logged_at")} AS "loggedAt", p.duration_min AS "durationMin", p.place,
-	p.rule, p.unfinished, p.nobody_won AS "nobodyWon", p.categories,
-	p.expansion_ids AS "expansionIds", p.round_of AS "roundOf",
+	p.id, ${selectFields("p", PLAIN_FIELDS)}, ${isoTime("p.logged_at")} AS "loggedAt",
 	CASE WHEN NOT p.hides_notes THEN p.notes END AS notes,
-	CASE WHEN NOT p.hides_notes AND p.photo_id IS NOT NULL
-		THEN '/api/plays/' || p.id || '/photo?v=' || p.photo_id END AS "photoUrl",
-	${jsonRows(SEATS)} AS participants`;
+	CASE WHEN NOT p.hides_notes AND p.photo_id IS NOT NULL THEN '/api/plays/' || p.id || '/photo?v=' || p.photo_id END AS "photoUrl",
+	${jsonRows(PARTICIPANTS)} AS participants`;
 
-export interface StoredPlay {
-	/** As its logger sees it. */
-	play: Play;
-	stamps: Stamps;
-}
-
-/** Anyone's play, deleted or not, held until the transaction ends. */
-export async function lockPlay(
+/** Anyone's plays by id, deleted ones included, locked in id order until the transaction ends. */
+export async function lockPlays(
 	db: Database,
-	id: string,
-): Promise<StoredPlay | undefined> {
-	// Locked first and read after: a statement that waits for a lock would still see the seats as they were.
-	const row = await db.models.Play.findByPk(id, {
-		attributes: ["stamps"],
+	ids: string[],
+): Promise<Map<string, StoredPlay>> {
+	if (ids.length === 0) return new Map();
+	// Two statements, because one that waits for a lock would still read the participants as they were.
+	const locked = await db.models.Play.findAll({
+		attributes: ["id"],
+		where: { id: ids },
+		order: ["id"],
 		transaction: db.transaction,
 		lock: true,
+		raw: true,
 	});
-	if (!row) return undefined;
-	const [play] = await db.query<Play>(
-		`SELECT ${PLAY_COLUMNS} FROM (SELECT *, false AS hides_notes FROM plays WHERE id = $id) p`,
-		{ id },
+	if (locked.length === 0) return new Map();
+	return byId(
+		await db.query<StoredPlay>(
+			`SELECT ${PLAY_COLUMNS}, p.deleted, p.stamps
+			FROM (SELECT *, false AS hides_notes FROM plays WHERE id = ANY ($ids::uuid[])) p`,
+			{ ids },
+		),
 	);
-	return play && { play, stamps: row.stamps };
 }
 
-/** Every change to a play or its seats ends here, so that devices notice it. */
+/** Call it after every change to participants that `updatePlays` did not write, so that devices fetch the plays again. */
 export async function revisePlay(
 	db: Database,
-	id: string,
-	columns: Partial<PlayRow>,
+	id: string | string[],
+	columns: Partial<PlayRow> = {},
 ): Promise<void> {
 	await db.models.Play.update(
 		{ ...columns, revision: literal("revision + 1") },
@@ -64,29 +73,85 @@ export async function revisePlay(
 	);
 }
 
-/** Makes the stored seats those of the play. */
-export async function saveSeats(db: Database, play: Play): Promise<void> {
-	const seats = play.participants.map((seat, position) => ({
-		...seat,
+// The defaults complete a play that an earlier release stored as JSON, for undoing an import.
+function toPlayRow({ participants, ...fields }: Play): object {
+	return { ...PLAY_DEFAULTS, ...fields };
+}
+
+function toParticipantRows({ id, createdBy, participants }: Play): object[] {
+	return participants.map((participant, position) => ({
+		...PARTICIPANT_DEFAULTS,
+		guestId: null,
+		...participant,
+		playId: id,
 		position,
+		taggedBy:
+			participant.profileId && participant.profileId !== createdBy
+				? createdBy
+				: null,
 	}));
+}
+
+export async function insertPlays(
+	db: Database,
+	plays: readonly Play[],
+): Promise<void> {
+	await insertRows(db, db.models.Play, plays.map(toPlayRow));
+	await insertRows(
+		db,
+		db.models.PlayParticipant,
+		plays.flatMap(toParticipantRows),
+	);
+}
+
+/** Replaces the stored plays and their participants. */
+export async function updatePlays(
+	db: Database,
+	plays: readonly StoredPlay[],
+): Promise<void> {
+	if (plays.length === 0) return;
+	const participantRows = plays.flatMap(toParticipantRows);
+	await insertRows(db, db.models.Play, plays.map(toPlayRow), {
+		keyFields: ["id"],
+		overrides: { revision: "existing.revision + 1" },
+	});
+	await insertRows(db, db.models.PlayParticipant, participantRows, {
+		keyFields: ["playId", "id"],
+		overrides: {
+			hidesNotes:
+				"existing.hides_notes AND existing.profile_id IS NOT DISTINCT FROM excluded.profile_id",
+		},
+	});
 	await db.query(
-		`WITH saved AS (
-			INSERT INTO play_participants AS seat
-				(play_id, tagged_by, id, position, profile_id, guest_name, is_anonymous, team, is_winner, category_scores, total)
-			SELECT $playId::uuid, CASE WHEN "profileId" <> $loggerId THEN $loggerId::uuid END, given.*
-			FROM jsonb_to_recordset($seats) AS given (
-				id uuid, position integer, "profileId" uuid, "guestName" text, "isAnonymous" boolean,
-				team text, "isWinner" boolean, "categoryScores" jsonb, total double precision
-			)
-			ON CONFLICT (play_id, id) DO UPDATE SET
-				position = excluded.position, profile_id = excluded.profile_id, tagged_by = excluded.tagged_by,
-				guest_name = excluded.guest_name, is_anonymous = excluded.is_anonymous, team = excluded.team,
-				is_winner = excluded.is_winner, category_scores = excluded.category_scores, total = excluded.total,
-				hides_notes = seat.hides_notes AND seat.profile_id IS NOT DISTINCT FROM excluded.profile_id
-			RETURNING id
-		)
-		DELETE FROM play_participants WHERE play_id = $playId AND id NOT IN (SELECT id FROM saved)`,
-		{ playId: play.id, loggerId: play.createdBy, seats: JSON.stringify(seats) },
+		`DELETE FROM play_participants WHERE play_id = ANY ($playIds::uuid[]) AND play_id::text || id <> ALL ($keptKeys::text[])`,
+		{
+			playIds: plays.map(({ id }) => id),
+			keptKeys: plays.flatMap((play) =>
+				play.participants.map(({ id }) => play.id + id),
+			),
+		},
+	);
+}
+
+/** The profiles that removed themselves from the play. */
+export async function listDepartedIds(
+	db: Database,
+	playId: string,
+): Promise<string[]> {
+	const departures = await db.models.PlayDeparture.findAll({
+		where: { playId },
+		transaction: db.transaction,
+	});
+	return departures.map(({ profileId }) => profileId);
+}
+
+export async function addDeparture(
+	db: Database,
+	playId: string,
+	profileId: string,
+): Promise<void> {
+	await db.models.PlayDeparture.create(
+		{ playId, profileId },
+		{ transaction: db.transaction },
 	);
 }

@@ -2,13 +2,20 @@ import { playRoutes } from "@lidlift/core/plays/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { textStream } from "../../http/text-stream";
-import { removeSelfFromPlay } from "./leave-play";
-import { findPlayPage, streamPlayPageJson } from "./list-plays";
-import { removeDuplicatePlay } from "./remove-duplicate-play";
-import { renameGuestEverywhere } from "./rename-guest";
-import { createPlay, setPlayDeleted, updatePlay } from "./service";
+import { collectionRouter } from "../collections/router";
+import { guestRouter } from "../guests/router";
+import { findPlayPage, streamPlayPageJson } from "./list-repository";
+import {
+	createPlay,
+	removeDuplicatePlay,
+	removeSelfFromPlay,
+	setPlayDeleted,
+	updatePlay,
+} from "./service";
 
 export const playRouter: Endpoint[] = [
+	...guestRouter,
+	...collectionRouter,
 	handle(playRoutes.listPlays, async ({ db, viewer, query }) => {
 		const page = await findPlayPage(db, viewer.id, query.cursor);
 		return new RawReply(textStream(streamPlayPageJson(db, viewer.id, page)));
@@ -28,8 +35,5 @@ export const playRouter: Endpoint[] = [
 	),
 	handle(playRoutes.removeDuplicatePlay, ({ edit, params, body }) =>
 		removeDuplicatePlay(edit, params.id, body.keptPlayId),
-	),
-	handle(playRoutes.renameGuest, ({ edit, body }) =>
-		renameGuestEverywhere(edit, body),
 	),
 ];

@@ -1,120 +1,170 @@
 import { randomUUID } from "node:crypto";
 import {
+	cannotLeaveOwnPlay,
 	cannotTag,
+	createLastCopyError,
 	idTaken,
 	leftThePlay,
 	notYourPlay,
 } from "@lidlift/core/edits/errors";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import { notFound } from "@lidlift/core/http/api-error";
+import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
+import { occupantField } from "@lidlift/core/plays/participant-records";
 import {
 	buildPlay,
 	changePlay,
+	leavePlay,
 	newlyTagged,
 	type PlayChange,
 	type PlayInput,
 } from "@lidlift/core/plays/play-records";
-import type { Play } from "@lidlift/core/plays/schemas";
-import type { Database } from "@lidlift/db/database";
-import type { PlayRow } from "@lidlift/db/models/play";
-import type { Edit } from "../edits/apply-once";
-import { requireVisibleGame, requireVisibleGames } from "../games/repository";
-import { areAllFriends } from "../visibility/repository";
-import { lockPlay, revisePlay, saveSeats, type StoredPlay } from "./repository";
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import { resolveReferences } from "../collections/references";
+import type { StoreEdit } from "../edits/apply-once";
+import { resolveGuests } from "../guests/service";
+import type { StoredPlay } from "./repository";
 
-async function withVisibleGames<
-	Input extends Pick<PlayChange, "gameId" | "expansionIds">,
->({ db, viewer }: Edit, input: Input): Promise<Input> {
-	const game =
-		input.gameId && (await requireVisibleGame(db, viewer, input.gameId));
-	const expansions =
-		input.expansionIds &&
-		(await requireVisibleGames(db, viewer, input.expansionIds));
-	return {
-		...input,
-		...(game && { gameId: game.id }),
-		...(expansions && { expansionIds: expansions.map(({ id }) => id) }),
-	};
+async function lockPlay(
+	{ store }: StoreEdit,
+	id: string,
+): Promise<StoredPlay | undefined> {
+	return (await store.lockPlays([id])).get(id);
+}
+
+function findParticipant(
+	play: Play | undefined,
+	profileId: string,
+): Participant | undefined {
+	return play?.participants.find(
+		(participant) => participant.profileId === profileId,
+	);
+}
+
+export async function lockOwnPlay(
+	edit: StoreEdit,
+	id: string,
+): Promise<StoredPlay> {
+	const play = await lockPlay(edit, id);
+	if (play?.createdBy === edit.viewer.id) return play;
+	throw findParticipant(play, edit.viewer.id)
+		? notYourPlay()
+		: notFound("Play");
+}
+
+/** Returns `input` with the current ids of its games, records and guests. */
+async function resolveInput<Input extends PlayInput | PlayChange>(
+	edit: StoreEdit,
+	input: Input,
+): Promise<Input> {
+	// A later round of a friend's play keeps that friend's guests.
+	const adoptsId = "roundOf" in input && Boolean(input.roundOf);
+	const [resolved] = await resolveGuests(
+		edit,
+		[await resolveReferences(edit, input, PLAY_REFERENCES)],
+		{ adoptsId },
+	);
+	return resolved as Input;
 }
 
 async function checkNewTags(
-	db: Database,
+	{ store }: StoreEdit,
 	play: Play,
-	before?: Play,
+	previous?: Play,
 ): Promise<void> {
-	const profileIds = newlyTagged(play, before);
-	if (profileIds.length === 0) return;
-	if (!(await areAllFriends(db, play.createdBy, profileIds))) throw cannotTag();
-	const departures = await db.models.PlayDeparture.count({
-		where: { playId: play.id, profileId: profileIds },
-		transaction: db.transaction,
-	});
-	if (departures > 0) throw leftThePlay();
+	const taggedIds = newlyTagged(play, previous);
+	if (taggedIds.length === 0) return;
+	const friendIds = await store.listFriendIds(play.createdBy);
+	if (!taggedIds.every((id) => friendIds.includes(id))) throw cannotTag();
+	const departedIds = previous ? await store.listDepartedIds(play.id) : [];
+	if (taggedIds.some((id) => departedIds.includes(id))) throw leftThePlay();
 }
 
-function columnsOf({
-	participants,
-	photoUrl,
-	loggedAt,
-	...columns
-}: Play): Pick<PlayRow, keyof typeof columns | "loggedAt"> {
-	return { ...columns, loggedAt: new Date(loggedAt) };
-}
-
-export async function createPlay(edit: Edit, input: PlayInput): Promise<Play> {
-	const { db, viewer, stamp } = edit;
+export async function createPlay(
+	edit: StoreEdit,
+	input: PlayInput,
+): Promise<Play> {
+	const { store, viewer, stamp } = edit;
 	if (input.id) {
-		await db.lock(`play:${input.id}`);
-		const existing = await lockPlay(db, input.id);
-		if (existing?.play.createdBy === viewer.id) return existing.play;
-		if (existing) throw idTaken();
+		await store.lock(`play:${input.id}`);
+		const existing = await lockPlay(edit, input.id);
+		if (existing) {
+			if (existing.createdBy !== viewer.id) throw idTaken();
+			const { deleted, stamps, ...play } = existing;
+			return play;
+		}
 	}
-	const logger = { profileId: viewer.id, stamp };
 	const play = buildPlay(
-		await withVisibleGames(edit, input),
-		logger,
+		await resolveInput(edit, input),
+		{ profileId: viewer.id, stamp },
 		randomUUID,
 	);
-	await checkNewTags(db, play);
-	await db.models.Play.create(columnsOf(play), { transaction: db.transaction });
-	await saveSeats(db, play);
+	await checkNewTags(edit, play);
+	await store.insertPlays([play]);
 	return play;
 }
 
 export async function updatePlay(
-	edit: Edit,
+	edit: StoreEdit,
 	id: string,
-	change: PlayChange,
+	input: PlayChange,
 ): Promise<void> {
-	const { db } = edit;
-	const visibleChange = await withVisibleGames(edit, change);
-	const { play, stamps } = await lockOwnPlay(edit, id);
-	const ledger = openLedger(stamps, edit.stamp);
-	const changed = changePlay(play, visibleChange, ledger);
-	await checkNewTags(db, changed, play);
-	await saveSeats(db, changed);
-	await revisePlay(db, id, { ...columnsOf(changed), stamps: ledger.stamps });
+	const change = await resolveInput(edit, input);
+	const play = await lockOwnPlay(edit, id);
+	const timestamps = openLedger(play.stamps, edit.stamp);
+	const changed = changePlay(play, change, timestamps);
+	await checkNewTags(edit, changed, play);
+	await edit.store.updatePlays([
+		{ ...play, ...changed, stamps: timestamps.stamps },
+	]);
 }
 
 export async function setPlayDeleted(
-	edit: Edit,
+	edit: StoreEdit,
 	id: string,
 	deleted: boolean,
 ): Promise<void> {
 	const { stamps } = await lockOwnPlay(edit, id);
-	const ledger = openLedger(stamps, edit.stamp);
-	if (ledger.claim("deleted"))
-		await revisePlay(edit.db, id, { deleted, stamps: ledger.stamps });
+	const timestamps = openLedger(stamps, edit.stamp);
+	if (timestamps.claim("deleted"))
+		await edit.store.revisePlay(id, { deleted, stamps: timestamps.stamps });
 }
 
-export async function lockOwnPlay(
-	{ db, viewer }: Edit,
-	id: string,
-): Promise<StoredPlay> {
-	const stored = await lockPlay(db, id);
-	if (stored?.play.createdBy === viewer.id) return stored;
-	const isTagged = stored?.play.participants.some(
-		(seat) => seat.profileId === viewer.id,
-	);
-	throw isTagged ? notYourPlay() : notFound("Play");
+export async function removeSelfFromPlay(
+	edit: StoreEdit,
+	playId: string,
+): Promise<void> {
+	const { store, viewer, receivedAt } = edit;
+	if ((await store.listDepartedIds(playId)).includes(viewer.id)) return;
+	const play = await lockPlay(edit, playId);
+	if (play?.createdBy === viewer.id) throw cannotLeaveOwnPlay();
+	const participant = findParticipant(play, viewer.id);
+	if (!play || !participant) throw notFound("Play");
+
+	// Leaving takes effect on arrival, so that no earlier edit can put a name back on the participant.
+	const stamps = {
+		...play.stamps,
+		[occupantField(participant.id)]: receivedAt,
+	};
+	await store.updatePlays([{ ...play, ...leavePlay(play, viewer.id), stamps }]);
+	await store.addDeparture(playId, viewer.id);
+}
+
+/** Removes `playId` from the viewer's history. Throws 409 unless `keptPlayId` remains in it. */
+export async function removeDuplicatePlay(
+	edit: StoreEdit,
+	playId: string,
+	keptPlayId: string,
+): Promise<void> {
+	const viewerId = edit.viewer.id;
+	// Locking both rows serializes two loggers who each keep the other's copy.
+	const plays = await edit.store.lockPlays([playId, keptPlayId]);
+	const kept = plays.get(keptPlayId);
+	const isInHistory =
+		kept?.createdBy === viewerId || findParticipant(kept, viewerId);
+	if (!isInHistory || kept?.deleted || keptPlayId === playId)
+		throw createLastCopyError();
+	if (plays.get(playId)?.createdBy === viewerId)
+		await setPlayDeleted(edit, playId, true);
+	else await removeSelfFromPlay(edit, playId);
 }

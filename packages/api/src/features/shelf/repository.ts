@@ -4,7 +4,9 @@ import type { ShelfItem } from "@lidlift/core/shelf/schemas";
 import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 import type { Database } from "@lidlift/db/database";
 import type { ShelfItemRow } from "@lidlift/db/models/shelf-item";
-import { isoTime, jsonRows, selectJson } from "../../sql/json";
+import { insertRows } from "../../sql/bulk-repository";
+import { isoTime } from "../../sql/json";
+import { readPageJson } from "../../sql/page-repository";
 import { GAME_COLUMNS } from "../games/repository";
 
 export type StoredItem = ShelfRecord & Omit<ShelfItemRow, "addedAt">;
@@ -28,38 +30,72 @@ export function lockItems(
 	);
 }
 
-/** Writes any number of new or changed items in one statement. */
-export async function saveItems(
+/** Includes removed items. Without `gameIds`, it locks whole shelves. */
+export async function lockShelfItems(
+	db: Database,
+	{ shelfIds, gameIds }: { shelfIds: string[]; gameIds?: string[] },
+): Promise<StoredItem[]> {
+	const rows = await db.models.ShelfItem.findAll({
+		where: { shelfId: shelfIds, ...(gameIds && { gameId: gameIds }) },
+		order: ["id"],
+		transaction: db.transaction,
+		lock: true,
+		raw: true,
+	});
+	return rows.map((row: ShelfItemRow) => ({
+		...row,
+		addedAt: row.addedAt.toISOString(),
+	}));
+}
+
+/** Inserts or updates by shelf and game. An existing item keeps its id. */
+export function saveItems(
 	db: Database,
 	items: readonly StoredItem[],
 ): Promise<void> {
-	await db.query(
-		`INSERT INTO shelf_items
-			(id, owner_profile_id, household_id, game_id, status, tags, added_at, added_by, contributions, removed, stamps)
-		SELECT * FROM jsonb_to_recordset($items) AS given (
-			id uuid, "ownerProfileId" uuid, "householdId" uuid, "gameId" uuid, status text, tags text[],
-			"addedAt" timestamptz, "addedBy" uuid, contributions jsonb, removed boolean, stamps jsonb
-		)
-		ON CONFLICT (shelf_id, game_id) DO UPDATE SET
-			status = excluded.status, tags = excluded.tags, added_at = excluded.added_at, added_by = excluded.added_by,
-			contributions = excluded.contributions, removed = excluded.removed, stamps = excluded.stamps`,
-		{ items: JSON.stringify(items) },
-	);
+	// `shelf_id` is a generated column.
+	const rows = items.map(({ shelfId, ...row }) => row);
+	return insertRows(db, db.models.ShelfItem, rows, {
+		keyFields: ["shelfId", "gameId"],
+		overrides: { id: "existing.id" },
+	});
 }
 
-const ITEMS = `
-	SELECT item.id, ${ENTRY_COLUMNS}, to_json(game) AS game, mine.rating,
-		coalesce(mine.favorite, false) AS favorite, coalesce(mine.private_note, '') AS "privateNote"
+export async function deleteItems(
+	db: Database,
+	shelfId: string,
+	gameIds: string[],
+): Promise<void> {
+	await db.models.ShelfItem.destroy({
+		where: { shelfId, gameId: gameIds },
+		transaction: db.transaction,
+	});
+}
+
+const ITEM_COLUMNS = `
+	item.id, ${ENTRY_COLUMNS}, to_json(game) AS game, mine.rating,
+		coalesce(mine.favorite, false) AS favorite, coalesce(mine.private_note, '') AS "privateNote"`;
+
+const ITEM_SOURCE = `
 	FROM shelf_items item
 	JOIN (SELECT ${GAME_COLUMNS} FROM games g) game ON game.id = item.game_id
 	LEFT JOIN personal_game_data mine ON mine.game_id = item.game_id AND mine.profile_id = $viewerId
 	WHERE item.shelf_id = $shelfId`;
 
-export function readShelfJson(db: Database, viewer: Profile): Promise<string> {
-	return selectJson(
-		db.prepared,
-		`json_build_object('items', ${jsonRows(`${ITEMS} AND NOT item.removed ORDER BY item.added_at, item.id`)})`,
-		{ viewerId: viewer.id, shelfId: getShelfId(viewer) },
+export function readShelfJson(
+	db: Database,
+	viewer: Profile,
+	cursor?: string,
+): Promise<string> {
+	return readPageJson(
+		db,
+		{
+			listName: "items",
+			columns: ITEM_COLUMNS,
+			source: `${ITEM_SOURCE} AND NOT item.removed`,
+			sortKey: `${isoTime("item.added_at")} || item.id`,
+		},
+		{ viewerId: viewer.id, shelfId: getShelfId(viewer), cursor },
 	);
 }
 
@@ -69,7 +105,7 @@ export async function readShelfItem(
 	gameId: string,
 ): Promise<ShelfItem> {
 	const [item] = await db.query<ShelfItem>(
-		`${ITEMS} AND item.game_id = $gameId`,
+		`SELECT ${ITEM_COLUMNS} ${ITEM_SOURCE} AND item.game_id = $gameId`,
 		{
 			viewerId: viewer.id,
 			shelfId: getShelfId(viewer),

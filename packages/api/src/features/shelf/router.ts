@@ -2,16 +2,21 @@ import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { wantDetails } from "../bgg/growth/details-job";
-import { readShelfJson } from "./repository";
-import { addToShelf, renameShelfTag, updateShelf } from "./service";
+import { readShelfItem, readShelfJson } from "./repository";
+import { addShelfItem, renameShelfTag, updateShelf } from "./service";
 
 export const shelfRouter: Endpoint[] = [
 	handle(
 		shelfRoutes.getShelf,
-		async ({ db, viewer }) => new RawReply(await readShelfJson(db, viewer)),
+		async ({ db, viewer, query }) =>
+			new RawReply(await readShelfJson(db, viewer, query.cursor)),
 	),
 	handle(shelfRoutes.addToShelf, async ({ context, edit, body }) => {
-		const item = await addToShelf(edit, body);
+		const item = await readShelfItem(
+			edit.db,
+			edit.viewer,
+			await addShelfItem(edit, body),
+		);
 		await wantDetails(context, edit.db, item.game.id);
 		return item;
 	}),

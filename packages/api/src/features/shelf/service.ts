@@ -1,13 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { shelfChanged } from "@lidlift/core/edits/errors";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import {
 	addTrackedItem,
 	changeTrackedItem,
 	type ItemEdit,
 } from "@lidlift/core/household/tracked-items";
-import { getShelfId } from "@lidlift/core/profile/shelf-id";
-import type { ShelfItem } from "@lidlift/core/shelf/schemas";
 import {
 	isDuplicateRemoval,
 	refuseDuplicate,
@@ -15,70 +12,42 @@ import {
 	type ShelfChange,
 } from "@lidlift/core/shelf/shelf-records";
 import { renameTag } from "@lidlift/core/shelf/tags";
-import type { Edit } from "../edits/apply-once";
+import type { StoreEdit } from "../edits/apply-once";
+import { lockShelf } from "../edits/lock-shelf";
 import { mergeDuplicateGames } from "../games/merge-duplicates";
-import {
-	deleteRedirectsFromShelf,
-	resolveGameIds,
-} from "../games/redirect-repository";
-import { requireVisibleGame } from "../games/repository";
-import {
-	lockItems,
-	readShelfItem,
-	saveItems,
-	type StoredItem,
-} from "./repository";
+import type { StoredItem } from "./repository";
 
-/** Makes housemates take turns, and refuses an edit that was made before its maker joined or left. */
-async function lockShelf({
-	db,
-	viewer,
-	intendedShelfId,
-}: Edit): Promise<string> {
-	const shelfId = getShelfId(viewer);
-	if (intendedShelfId && intendedShelfId !== shelfId) throw shelfChanged();
-	await db.lock(`shelf:${shelfId}`);
-	return shelfId;
-}
-
-function lockGames(
-	{ db, viewer }: Edit,
-	gameIds: string[],
-): Promise<StoredItem[]> {
-	return lockItems(
-		db,
-		"shelf_id = $shelfId AND game_id = ANY ($gameIds::uuid[])",
-		{ shelfId: getShelfId(viewer), gameIds },
-	);
-}
-
-function toItemEdit({ viewer, stamp }: Edit): ItemEdit {
-	return { profileId: viewer.id, stamp, receivedAt: Date.now() };
+function toItemEdit({ viewer, stamp, receivedAt }: StoreEdit): ItemEdit {
+	return { profileId: viewer.id, stamp, receivedAt };
 }
 
 /** The id under which the requested game goes onto the shelf: a housemate may have entered the same game. */
 async function resolveAddedGameId(
-	edit: Edit,
+	edit: StoreEdit,
 	requestedId: string,
 ): Promise<string> {
-	const { db, viewer } = edit;
-	const game = await requireVisibleGame(db, viewer, requestedId);
+	const { store, viewer } = edit;
+	const game = await store.requireVisibleGame(viewer, requestedId);
 	if (!game.isManual || !viewer.householdId) return game.id;
 	await mergeDuplicateGames(edit, [game]);
-	return (await requireVisibleGame(db, viewer, game.id)).id;
+	return (await store.requireVisibleGame(viewer, game.id)).id;
 }
 
-export async function addToShelf(
-	edit: Edit,
+/** Resolves to the id of the added game, which differs from the requested one if that has been replaced. */
+export async function addShelfItem(
+	edit: StoreEdit,
 	addition: ShelfAddition,
-): Promise<ShelfItem> {
-	const { db, viewer } = edit;
+): Promise<string> {
+	const { store, viewer } = edit;
 	const shelfId = await lockShelf(edit);
 	const gameId = await resolveAddedGameId(edit, addition.gameId);
-	const [existing] = await lockGames(edit, [gameId]);
+	const [existing] = await store.lockShelfItems({
+		shelfIds: [shelfId],
+		gameIds: [gameId],
+	});
 	if (!edit.wasQueued) refuseDuplicate(existing, addition);
 
-	await saveItems(db, [
+	await store.saveItems([
 		{
 			...addTrackedItem(existing, { ...addition, gameId }, toItemEdit(edit)),
 			id: existing?.id ?? randomUUID(),
@@ -87,17 +56,20 @@ export async function addToShelf(
 			ownerProfileId: viewer.householdId ? null : viewer.id,
 		},
 	]);
-	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
-	return readShelfItem(db, viewer, gameId);
+	if (viewer.householdId) await store.deleteRedirectsFromShelf(shelfId);
+	return gameId;
 }
 
 export async function updateShelf(
-	edit: Edit,
+	edit: StoreEdit,
 	{ gameIds, ...change }: ShelfChange & { gameIds: string[] },
 ): Promise<void> {
-	await lockShelf(edit);
-	const resolvedIds = await resolveGameIds(edit.db, edit.viewer.id, gameIds);
-	const items = await lockGames(edit, [...resolvedIds.values()]);
+	const shelfId = await lockShelf(edit);
+	const resolvedIds = await edit.store.resolveGameIds(edit.viewer.id, gameIds);
+	const items = await edit.store.lockShelfItems({
+		shelfIds: [shelfId],
+		gameIds: [...resolvedIds.values()],
+	});
 	const itemsByGameId = new Map(items.map((item) => [item.gameId, item]));
 	const targets = new Set<StoredItem>();
 	for (const [requestedId, gameId] of resolvedIds) {
@@ -105,8 +77,7 @@ export async function updateShelf(
 		if (item && !isDuplicateRemoval(change, requestedId, item.stamps))
 			targets.add(item);
 	}
-	await saveItems(
-		edit.db,
+	await edit.store.saveItems(
 		[...targets].map((item) =>
 			changeTrackedItem(item, change, toItemEdit(edit)),
 		),
@@ -114,19 +85,15 @@ export async function updateShelf(
 }
 
 export async function renameShelfTag(
-	edit: Edit,
+	edit: StoreEdit,
 	renaming: { from: string; to: string | null },
 ): Promise<void> {
 	const shelfId = await lockShelf(edit);
-	const tagged = await lockItems(
-		edit.db,
-		"shelf_id = $shelfId AND tags <> '{}'",
-		{ shelfId },
-	);
-	const changed = tagged.flatMap((item) => {
-		const ledger = openLedger(item.stamps, edit.stamp);
-		const renamed = renameTag(item, renaming, ledger);
-		return renamed === item ? [] : { ...renamed, stamps: ledger.stamps };
+	const items = await edit.store.lockShelfItems({ shelfIds: [shelfId] });
+	const changed = items.flatMap((item) => {
+		const timestamps = openLedger(item.stamps, edit.stamp);
+		const renamed = renameTag(item, renaming, timestamps);
+		return renamed === item ? [] : { ...renamed, stamps: timestamps.stamps };
 	});
-	await saveItems(edit.db, changed);
+	await edit.store.saveItems(changed);
 }

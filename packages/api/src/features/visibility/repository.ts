@@ -5,16 +5,12 @@ export const FRIEND_IDS = `
 	SELECT CASE WHEN requester_id = $viewerId THEN addressee_id ELSE requester_id END AS id
 	FROM friendships WHERE state = 'accepted' AND $viewerId IN (requester_id, addressee_id)`;
 
-export async function areAllFriends(
+export async function listFriendIds(
 	db: Database,
 	viewerId: string,
-	profileIds: readonly string[],
-): Promise<boolean> {
-	const strangers = await db.query(
-		`SELECT unnest($profileIds::uuid[]) EXCEPT ${FRIEND_IDS}`,
-		{ viewerId, profileIds },
-	);
-	return strangers.length === 0;
+): Promise<string[]> {
+	const friends = await db.query<{ id: string }>(FRIEND_IDS, { viewerId });
+	return friends.map(({ id }) => id);
 }
 
 /** Selects a PublicProfile from `profiles`. */

@@ -7,6 +7,7 @@ import {
 	guestPlayer,
 	playerKey,
 	profilePlayer,
+	toGuestPlayer,
 	type Player,
 } from "@lidlift/core/plays/seats";
 import { plural } from "@lidlift/core/words";
@@ -40,8 +41,8 @@ function useKnownPlayers(): Choice[] {
 				hint: `Friend · @${handle}`,
 			}));
 		const guests = guestsOf(plays, account.profile.id).map(
-			({ name, playCount }) => ({
-				player: guestPlayer(name),
+			({ id, name, playCount }) => ({
+				player: toGuestPlayer({ id, name }),
 				name,
 				hint: `Guest · ${plural(playCount, "play")}`,
 			}),

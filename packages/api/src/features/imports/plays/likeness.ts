@@ -1,5 +1,5 @@
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
-import { playerKey } from "@lidlift/core/plays/seats";
+import { getPlayerNameKey } from "@lidlift/core/plays/seats";
 
 /** How sure it is that two records of one game on one day tell of the same play, the surest first. */
 export const LIKENESSES = [
@@ -12,10 +12,10 @@ export function counterpart(
 	seat: Participant,
 	play: Play,
 ): Participant | undefined {
-	const key = playerKey(seat);
+	const key = getPlayerNameKey(seat);
 	return key === null
 		? undefined
-		: play.participants.find((other) => playerKey(other) === key);
+		: play.participants.find((other) => getPlayerNameKey(other) === key);
 }
 
 export function hasWinner(play: Play): boolean {

@@ -2,14 +2,16 @@ import { Readable } from "node:stream";
 import { z } from "zod";
 import { day, id, instant } from "@lidlift/core/field-schemas";
 import { invalid } from "@lidlift/core/http/api-error";
+import { limits } from "@lidlift/core/limits";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import { isoTime, jsonRows, selectJson } from "../../sql/json";
+import { ENVELOPE_BYTES, MAX_RESPONSE_BYTES } from "../../sql/page-repository";
 import { publicProfileJson, visiblePlays } from "../visibility/repository";
 import { NEWEST_FIRST, NO_DAY, PLAY_COLUMNS } from "./repository";
 
 interface PlayPage {
-	/** Play ids, newest first, in batches of BATCH_SIZE. */
+	/** Play ids, newest first, in batches of at most BATCH_SIZE. */
 	idBatches: string[][];
 	nextCursor: string | null;
 }
@@ -18,6 +20,10 @@ interface PlayPage {
 const BATCH_SIZE = 100;
 const BATCHES_PER_PAGE = 50;
 const CONCURRENT_BATCH_COUNT = 3;
+
+// Scores repeat the category names for each participant. A play counts as several in its batch if that could make it large.
+const BATCH_WEIGHT = `1 + (octet_length(p.categories::text) * ${limits.playersPerPlay} + coalesce(octet_length(p.notes), 0))
+	/ ${Math.round(MAX_RESPONSE_BYTES / BATCH_SIZE)}`;
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
@@ -53,7 +59,7 @@ export async function findPlayPage(
 		FROM (
 			SELECT row_index / ${BATCH_SIZE} AS batch_index, array_agg(id ORDER BY row_index) AS ids
 			FROM (
-				SELECT p.id, row_number() OVER (${NEWEST_FIRST}) - 1 AS row_index
+				SELECT p.id, sum(${BATCH_WEIGHT}) OVER (${NEWEST_FIRST}) - 1 AS row_index
 				FROM (${visiblePlays(`${afterCursor} ${pageLimit}`)}) p ${pageLimit}
 			) page GROUP BY batch_index
 		) batch ORDER BY batch_index`,
@@ -62,7 +68,9 @@ export async function findPlayPage(
 	const hasNextPage = batches.length > BATCHES_PER_PAGE;
 	return {
 		idBatches: batches.slice(0, BATCHES_PER_PAGE).map(({ ids }) => ids),
-		nextCursor: hasNextPage ? (batches.at(-2)?.cursor ?? null) : null,
+		nextCursor: hasNextPage
+			? (batches[BATCHES_PER_PAGE - 1]?.cursor ?? null)
+			: null,
 	};
 }
 
@@ -78,22 +86,55 @@ function readJsonBatches(
 	);
 }
 
-/** The chunks of the JSON document `{plays, nextCursor}`. */
+/** The longest prefix of a JSON array that fits in `maxBytes`, or else its first `minCount` elements. */
+function truncateJsonArray(
+	json: string,
+	maxBytes: number,
+	minCount: number,
+): string {
+	let byteCount = 0;
+	const elements = (JSON.parse(json) as unknown[]).filter((element, index) => {
+		byteCount += Buffer.byteLength(JSON.stringify(element)) + 1;
+		return index < minCount || byteCount <= maxBytes;
+	});
+	return JSON.stringify(elements);
+}
+
+function getCursorAfter(batchJson: string): string {
+	const { playedOn, loggedAt, id } = (JSON.parse(batchJson) as Play[]).at(
+		-1,
+	) as Play;
+	return [playedOn ?? NO_DAY, loggedAt, id].join("_");
+}
+
+/** The chunks of the JSON document `{plays, nextCursor}`. It ends before `page` does if it reaches the response limit. */
 export async function* streamPlayPageJson(
 	db: Database,
 	viewerId: string,
 	page: PlayPage,
 ): AsyncGenerator<string> {
-	yield `{"nextCursor":${JSON.stringify(page.nextCursor)},"plays":[`;
-	let separator = "";
+	yield '{"plays":[';
+	let { nextCursor } = page;
+	let remainingBytes = MAX_RESPONSE_BYTES - ENVELOPE_BYTES;
+	let lastBatch = "";
 	for await (const json of readJsonBatches(db, viewerId, page)) {
-		const elements = json.slice(1, -1);
-		// A batch is empty when its plays were deleted after `page` was read.
-		if (!elements) continue;
-		yield separator + elements;
-		separator = ",";
+		const byteCount = Buffer.byteLength(json);
+		const isFull = byteCount > remainingBytes;
+		const batch = isFull
+			? truncateJsonArray(json, remainingBytes, lastBatch ? 0 : 1)
+			: json;
+		// A batch is also empty when its plays were deleted after `page` was read.
+		if (batch !== "[]") {
+			yield (lastBatch ? "," : "") + batch.slice(1, -1);
+			lastBatch = batch;
+		}
+		if (isFull) {
+			nextCursor = getCursorAfter(lastBatch);
+			break;
+		}
+		remainingBytes -= byteCount;
 	}
-	yield "]}";
+	yield `],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 /** All of the viewer's own and tagged plays, newest first, with only a few batches in memory. */

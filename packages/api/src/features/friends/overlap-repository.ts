@@ -1,0 +1,71 @@
+import { notFriends } from "@lidlift/core/friends/friendships";
+import type { Friend } from "@lidlift/core/friends/schemas";
+import type { Profile } from "@lidlift/core/profile/schemas";
+import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import type { Database } from "@lidlift/db/database";
+import { readPageJson } from "../../sql/page-repository";
+import { GAME_COLUMNS } from "../games/repository";
+import { FRIEND_IDS, PUBLIC_COLUMNS } from "../visibility/repository";
+
+/** FROM and WHERE clauses for the games on a shelf, as `item` and `g`. */
+function ownedGames(shelfId: string): string {
+	return `FROM shelf_items item JOIN games g ON g.id = item.game_id
+		WHERE item.shelf_id = ${shelfId} AND item.status = 'owned' AND NOT item.removed`;
+}
+
+/** Begins a query that uses `IS_COMMON`, and binds the viewer's `$shelfId`. */
+const WITH_MY_GAMES = `
+	WITH mine AS MATERIALIZED (SELECT g.id, g.external_id, g.name_key, g.is_manual ${ownedGames("$shelfId")})`;
+
+/**
+ * Core's `isSameGame` between `g` and any game of mine. A name counts when either game is manual
+ * and either lacks a BoardGameGeek id; the four cases are spelled out so that each is one hash look-up.
+ */
+const IS_COMMON = `(
+	g.id IN (SELECT id FROM mine) OR g.external_id IN (SELECT external_id FROM mine)
+	OR g.name_key IN (SELECT name_key FROM mine WHERE is_manual AND external_id IS NULL)
+	OR g.is_manual AND g.name_key IN (SELECT name_key FROM mine WHERE external_id IS NULL)
+	OR g.external_id IS NULL AND g.name_key IN (SELECT name_key FROM mine WHERE is_manual)
+	OR g.is_manual AND g.external_id IS NULL AND g.name_key IN (SELECT name_key FROM mine)
+)`;
+
+export async function readFriendShelfJson(
+	db: Database,
+	viewer: Profile,
+	friendId: string,
+	{ overlap, cursor }: { overlap?: boolean; cursor?: string },
+): Promise<string> {
+	const [friend] = await db.prepared.query<{ shelfId: string }>(
+		`SELECT coalesce(household_id, id) AS "shelfId" FROM profiles WHERE id = $friendId AND id IN (${FRIEND_IDS})`,
+		{ viewerId: viewer.id, friendId },
+	);
+	if (!friend) throw notFriends();
+	return readPageJson(
+		db,
+		{
+			listName: "items",
+			withClause: WITH_MY_GAMES,
+			columns: `(SELECT to_json(game) FROM (SELECT ${GAME_COLUMNS}) game) AS game, item.tags`,
+			source: `${ownedGames("$theirShelfId")} ${overlap ? `AND ${IS_COMMON}` : ""}`,
+			sortKey: "left(g.name_key, 100) || ' ' || g.id",
+		},
+		{
+			viewerId: viewer.id,
+			shelfId: getShelfId(viewer),
+			theirShelfId: friend.shelfId,
+			cursor,
+		},
+	);
+}
+
+export function listFriends(db: Database, viewer: Profile): Promise<Friend[]> {
+	return db.query<Friend>(
+		`${WITH_MY_GAMES}
+		SELECT ${PUBLIC_COLUMNS}, counts.* FROM profiles friend, LATERAL (
+			SELECT count(*)::int AS "gameCount", count(*) FILTER (WHERE ${IS_COMMON})::int AS "gamesInCommon"
+			${ownedGames("coalesce(friend.household_id, friend.id)")}
+		) counts
+		WHERE id IN (${FRIEND_IDS}) ORDER BY lower(display_name), handle`,
+		{ viewerId: viewer.id, shelfId: getShelfId(viewer) },
+	);
+}

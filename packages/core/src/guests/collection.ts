@@ -1,0 +1,27 @@
+import { z } from "zod";
+import {
+	defineCollection,
+	type RecordOf,
+} from "../collections/define-collection";
+import { MAX_MERGED_IDS } from "../collections/records";
+import { id, shortText } from "../field-schemas";
+import { foldName } from "../names";
+
+export const guests = defineCollection({
+	name: "guests",
+	recordName: "Guest",
+	path: "/guests",
+	scope: "profile",
+	key: "id",
+	createSchema: () =>
+		z.object({
+			name: shortText("A guest's name"),
+			/** The ids of the guests that were merged into this one. Drafts and queued edits may still use them. */
+			mergedIds: z.array(id).max(MAX_MERGED_IDS),
+		}),
+	defaults: { mergedIds: [] },
+	describeRecord: ({ name }) => `the guest ${name}`,
+	getNaturalKey: ({ name }) => foldName(name),
+});
+
+export type GuestRecord = RecordOf<typeof guests>;

@@ -1,0 +1,70 @@
+import type { CollectionName } from "@lidlift/core/collection-registry";
+import {
+	collectionRoutes,
+	getListRouteName,
+} from "@lidlift/core/collection-routes";
+import type { Collection } from "@lidlift/core/collections/define-collection";
+
+interface Sample {
+	/** A valid record without its id. It should use each of the collection's references to games and guests. */
+	fields: object;
+	/** Other values for some of `fields`. */
+	change: object;
+}
+
+/** The contract suite, the guards and the archive test run on one sample of each collection. */
+const samples: Record<
+	CollectionName,
+	(ids: { gameId: string; guestId: string }) => Sample
+> = {
+	personal: () => ({
+		fields: { rating: 7, privateNote: "Sleeved" },
+		change: { rating: 3 },
+	}),
+	guests: () => ({ fields: { name: "Priya" }, change: { name: "Priya N." } }),
+};
+
+export function getRoutes(collection: Collection) {
+	const { recordName } = collection;
+	return {
+		list: collectionRoutes[getListRouteName(collection)],
+		create: collectionRoutes[`create${recordName}`],
+		update: collectionRoutes[`update${recordName}`],
+		delete: collectionRoutes[`delete${recordName}`],
+	};
+}
+
+export async function listRecords(person, collection: Collection) {
+	return (await person.call(getRoutes(collection).list, {}))[collection.name];
+}
+
+export async function buildSample(
+	person,
+	collection: Collection,
+	gameId: string,
+) {
+	const needsGuest = Object.values(collection.references ?? {}).includes(
+		"guests",
+	);
+	const guest =
+		needsGuest &&
+		(await person.call(collectionRoutes.createGuest, {
+			body: { name: "Noor" },
+		}));
+	return samples[collection.name]({ gameId, guestId: guest?.id });
+}
+
+/** Saves the collection's sample. `params` addresses it in the update and delete routes. */
+export async function saveSample(
+	person,
+	collection: Collection,
+	gameId: string,
+) {
+	const routes = getRoutes(collection);
+	const sample = await buildSample(person, collection, gameId);
+	const record = await person.call(routes.create ?? routes.update, {
+		params: { id: gameId },
+		body: sample.fields,
+	});
+	return { ...sample, record, params: { id: record[collection.key] } };
+}
