@@ -9,6 +9,7 @@ import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { syncRoutes } from "@lidlift/core/sync/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
 import { createPeople } from "../support/create-people";
+import { findTablesContaining } from "../support/find-tables";
 import { createHousehold } from "../support/households";
 import { populateAccount } from "../support/populate-account";
 import {
@@ -28,22 +29,6 @@ const server = useTestServer({ standIns: true });
 
 const deleteAccount = (person: ApiClient) =>
 	person.call(profileRoutes.deleteAccount, {});
-
-/** Searches every row of every table, the job queue's included. */
-async function findTablesContaining(text: string) {
-	const tables = await server.db.query<{ name: string }>(
-		"SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",
-	);
-	const matches = [];
-	for (const { name } of tables) {
-		const rows = await server.db.query(
-			`SELECT 1 FROM ${name} AS record WHERE strpos(record::text, $text) > 0 LIMIT 1`,
-			{ text },
-		);
-		if (rows.length > 0) matches.push(name);
-	}
-	return matches;
-}
 
 async function createTaggedPlay() {
 	const [logger, tagged] = await createPeople(server, 2);
@@ -96,10 +81,10 @@ test("leaves the address, name, handle and id in no table", async () => {
 		person.id,
 	];
 	for (const identifier of identifiers)
-		expect(await findTablesContaining(identifier)).not.toEqual([]);
+		expect(await findTablesContaining(server.db, identifier)).not.toEqual([]);
 	await deleteAccount(person);
 	for (const identifier of identifiers)
-		expect(await findTablesContaining(identifier)).toEqual([]);
+		expect(await findTablesContaining(server.db, identifier)).toEqual([]);
 });
 
 test('keeps the participant and scores in a friend\'s play as "Former player"', async () => {
@@ -139,17 +124,19 @@ test("deletes a manual game that nobody else uses", async () => {
 	const creator = await server.newPerson();
 	await shelve(creator, await manualGame(creator, "Private Prototype"));
 	await deleteAccount(creator);
-	expect(await findTablesContaining("Private Prototype")).toEqual([]);
+	expect(await findTablesContaining(server.db, "Private Prototype")).toEqual(
+		[],
+	);
 });
 
 test("removes the id from the undo record of a friend's import", async () => {
 	const { logger, tagged } = await createTaggedPlay();
 	await importFile(logger, "Date,Game,Location\n2026-04-16,Azul,Home");
-	expect(await findTablesContaining(tagged.id)).toContain(
+	expect(await findTablesContaining(server.db, tagged.id)).toContain(
 		"public.filled_plays",
 	);
 	await deleteAccount(tagged);
-	expect(await findTablesContaining(tagged.id)).toEqual([]);
+	expect(await findTablesContaining(server.db, tagged.id)).toEqual([]);
 });
 
 test("keeps a manual game that a concurrent play uses as an expansion", async () => {
@@ -175,7 +162,7 @@ test("keeps a manual game that a concurrent play uses as an expansion", async ()
 		await expect.poll(findBlockedLocks).not.toEqual([]);
 	});
 	await deletion;
-	expect(await findTablesContaining("Homemade Tiles")).toEqual([
+	expect(await findTablesContaining(server.db, "Homemade Tiles")).toEqual([
 		"public.games",
 	]);
 });

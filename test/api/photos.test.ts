@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { lockProfile } from "@lidlift/api/features/profile/lock-profile";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { limits } from "@lidlift/core/limits";
 import { photoRoutes } from "@lidlift/core/photos/routes";
@@ -248,5 +249,15 @@ describe("invalid uploads", () => {
 		await uploadPhoto(logger, jpeg);
 		await expect(uploadPhoto(logger, Buffer.from("text"))).rejects.toThrow();
 		expect((await getPhotoMetadata(logger)).width).toBe(400);
+	});
+});
+
+test("decodes an upload before the edit's transaction", async () => {
+	await server.db.inTransaction(async (db) => {
+		await lockProfile(db, logger.id);
+		// Inside the edit, the decoder would wait for this lock.
+		await expect(
+			uploadPhoto(logger, Buffer.from("text")),
+		).rejects.toMatchObject({ status: 400 });
 	});
 });

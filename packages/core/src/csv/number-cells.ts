@@ -27,7 +27,9 @@ export function parseDecimal(cell: string | undefined): number | null {
 }
 
 /** A count, year or id: "1,234", "1.234" and "1234.0" are all 1234. */
-export function parseWhole(cell: string | undefined): number | null {
+export function parseWhole(cell = ""): number | null {
+	// Nearly every score and id is written this way.
+	if (/^\d{1,15}$/.test(cell)) return Number(cell);
 	const text = plain(cell);
 	const value = parseDecimal(
 		GROUPED_THOUSANDS.test(text) ? text.replace(/[.,]/g, "") : text,

@@ -145,3 +145,38 @@ describe("dates", () => {
 		]);
 	});
 });
+
+describe("long files", () => {
+	it("groups a play's separated rows by its id, in the order of first rows", () => {
+		const rows = [
+			"1,Azul,Ana",
+			"2,Jaipur,Ana",
+			"2,Jaipur,Ben",
+			"3,Go,Cy",
+			"1,Azul,Cy",
+		];
+		const csv = [
+			"Date,Play id,Game,Player",
+			...rows.map((row) => `2024-03-25,${row}`),
+		].join("\n");
+		expect(readPlays(csv)).toMatchObject([
+			{ game: { name: "Azul" }, seats: [{ name: "Ana" }, { name: "Cy" }] },
+			{ game: { name: "Jaipur" }, seats: [{ name: "Ana" }, { name: "Ben" }] },
+			{ game: { name: "Go" }, seats: [{ name: "Cy" }] },
+		]);
+	});
+
+	const LONG_LOG = `Date,Game,Notes\r\n${'2024-03-25,Azul,"First line\nsecond line"\r\n\r\n'.repeat(5_000)}`;
+
+	it("keeps multi-line cells whole across segments", () => {
+		expect(readPlays(LONG_LOG)?.map(({ notes }) => notes)).toEqual(
+			Array(5_000).fill("First line\nsecond line"),
+		);
+	});
+
+	it("numbers rows across segments", () => {
+		expect(() => readPlays(`${LONG_LOG}2024-03-25,"Azul`)).toThrow(
+			"Row 10002 ",
+		);
+	});
+});
