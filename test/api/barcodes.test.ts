@@ -1,3 +1,4 @@
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { loadBarcodes } from "@lidlift/api/features/catalog/barcodes/load-barcodes";
 import { MAX_LISTED_BARCODES } from "@lidlift/api/features/games/barcode-repository";
@@ -152,5 +153,22 @@ describe("limits", () => {
 			const { barcodes } = await linkBarcode(ana, azul, unlistedCode);
 			expect(barcodes[0]).toBe(unlistedCode);
 		});
+	});
+});
+
+describe("after a voter deletes their account", () => {
+	test("removes a code that has no other vote", async () => {
+		const voter = await server.newPerson();
+		await linkBarcode(voter, azul);
+		await voter.call(profileRoutes.deleteAccount, {});
+		expect((await catalogGame(nonVoter, "Azul")).barcodes).toEqual([]);
+	});
+
+	test("moves a code to the game that now has the most votes", async () => {
+		const voter = await server.newPerson();
+		await linkBarcode(voter, azul);
+		await linkBarcode(ben, wingspan);
+		await voter.call(profileRoutes.deleteAccount, {});
+		expect((await catalogGame(nonVoter, "Wingspan")).barcodes).toEqual([EAN_13]);
 	});
 });

@@ -1,3 +1,4 @@
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import { expect, test } from "vitest";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
@@ -57,3 +58,12 @@ test("serves a bystander's read while many accounts' transactions wait", async (
 		},
 	);
 });
+
+test("saves a bystander's edit while account deletions wait", async () => {
+	const [bystander, ...people] = await createPeople(server, REQUEST_COUNT + 1);
+	const game = await catalogGame(bystander, "Azul");
+	await runWhileBlocked("deleted_accounts", people, (person) => person.call(profileRoutes.deleteAccount, {}), async () => {
+		expect(await shelve(bystander, game)).toMatchObject({ status: "owned" });
+	});
+});
+

@@ -4,7 +4,7 @@ import { readRelatedGames } from "../catalog/catalog-repository";
 import { searchGames } from "../catalog/search/search-games";
 import { findByExternalId } from "../catalog/search/search-repository";
 import { requireVisibleGame } from "../games/visible-games";
-import { wantDetails } from "./growth/details-job";
+import { requestLookups } from "./growth/details-job";
 import { requestBggSearch } from "./growth/search-job";
 
 /** Each route reads the catalog, and then requests what it lacks from BoardGameGeek. */
@@ -23,7 +23,7 @@ export const catalogRouter: Endpoint[] = [
 	),
 	handle(catalogRoutes.getGame, async ({ context, db, viewer, params }) => {
 		const game = await requireVisibleGame(db, viewer, params.id);
-		await wantDetails(context, db, game.id);
+		if (game.externalId) await requestLookups(context, [game.externalId]);
 		return { ...game, ...(await readRelatedGames(db, viewer.id, game.id)) };
 	}),
 ];

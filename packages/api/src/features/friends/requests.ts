@@ -1,3 +1,5 @@
+import type { Context } from "../../context";
+import { rateLimit } from "../../rate-limits/rate-limit";
 import {
 	afterAnswer,
 	afterRequest,
@@ -30,12 +32,18 @@ export async function requireFriendship(
 	return friendship;
 }
 
-export function sendRequest(
-	database: Database,
-	viewerId: string,
-	handle: string,
-): Promise<Friendship> {
-	return database.inTransaction(async (db) => {
+const MAX_REQUESTS_PER_HOUR = 60;
+
+const requestRateLimit = rateLimit({
+	name: "friend-requests",
+	times: MAX_REQUESTS_PER_HOUR,
+	perMinutes: 60,
+	excess: `You can send at most ${MAX_REQUESTS_PER_HOUR} friend requests an hour`,
+});
+
+export async function sendRequest(context: Context, viewerId: string, handle: string): Promise<Friendship> {
+	await requestRateLimit.spend(context, viewerId);
+	return context.db.inTransaction(async (db) => {
 		const { transaction, models } = db;
 		const addressee = await models.Profile.findOne({
 			where: { handle },

@@ -19,8 +19,8 @@ export const friendRouter: Endpoint[] = [
 		friends: await listFriends(db, viewer),
 		...(await listPending(db, viewer.id)),
 	})),
-	handle(friendRoutes.sendFriendRequest, ({ db, viewer, body }) =>
-		sendRequest(db, viewer.id, body.handle),
+	handle(friendRoutes.sendFriendRequest, ({ context, viewer, body }) =>
+		sendRequest(context, viewer.id, body.handle),
 	),
 	handle(friendRoutes.acceptFriendRequest, ({ db, viewer, params }) =>
 		answerRequest(db, viewer.id, params.id, "accepted"),

@@ -38,10 +38,10 @@ export async function recountVotes(
 				SELECT code FROM (${selectWinners("ARRAY(SELECT DISTINCT code FROM barcode_votes WHERE game_id = affected.id)")}) winner
 				WHERE game_id = affected.id ORDER BY vote_count DESC, first_voted_at, code LIMIT ${MAX_LISTED_BARCODES}
 			) AS barcodes
-			FROM affected
+			FROM affected JOIN games USING (id) WHERE NOT is_manual
 		)
 		UPDATE games g SET barcodes = recounted.barcodes
-		FROM recounted WHERE g.id = recounted.id AND NOT g.is_manual AND g.barcodes <> recounted.barcodes`,
+		FROM recounted WHERE g.id = recounted.id AND g.barcodes <> recounted.barcodes`,
 		{ codes },
 	);
 }

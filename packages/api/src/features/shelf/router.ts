@@ -1,7 +1,7 @@
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
-import { wantDetails } from "../bgg/growth/details-job";
+import { requestLookups } from "../bgg/growth/details-job";
 import { readShelfItem, readShelfJson } from "./repository";
 import { addShelfItem, renameShelfTag, updateShelf } from "./service";
 
@@ -17,7 +17,8 @@ export const shelfRouter: Endpoint[] = [
 			edit.viewer,
 			await addShelfItem(edit, body),
 		);
-		await wantDetails(context, edit.db, item.game.id);
+		const { externalId } = item.game;
+		if (externalId) await requestLookups(context, [externalId], edit.db);
 		return item;
 	}),
 	handle(shelfRoutes.updateShelf, ({ edit, body }) => updateShelf(edit, body)),

@@ -50,15 +50,3 @@ export async function requestLookups(
 	if (isDue) await enqueue({ boss: context.boss, db }, detailsJob, {});
 	return isDue;
 }
-
-export async function wantDetails(
-	context: Context,
-	db: Database,
-	gameId: string,
-): Promise<void> {
-	if (!isConnectedToBgg(context)) return;
-	const game = await db.models.Game.findByPk(gameId, {
-		transaction: db.transaction,
-	});
-	if (game?.externalId) await requestLookups(context, [game.externalId], db);
-}

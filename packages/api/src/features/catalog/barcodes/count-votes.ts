@@ -1,1 +1,0 @@
-export { recountVotes as countVotes } from "../../games/barcode-repository";
