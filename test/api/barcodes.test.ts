@@ -1,7 +1,7 @@
-import { profileRoutes } from "@lidlift/core/profile/routes";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { loadBarcodes } from "@lidlift/api/features/catalog/barcodes/load-barcodes";
 import { MAX_LISTED_BARCODES } from "@lidlift/api/features/games/barcode-repository";
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import { barcode } from "@lidlift/core/scan/schemas";
 import { EAN_13, findBarcode, linkBarcode, UPC_A } from "../support/barcodes";
 import { countOutcomes } from "../support/count-outcomes";
@@ -169,6 +169,8 @@ describe("after a voter deletes their account", () => {
 		await linkBarcode(voter, azul);
 		await linkBarcode(ben, wingspan);
 		await voter.call(profileRoutes.deleteAccount, {});
-		expect((await catalogGame(nonVoter, "Wingspan")).barcodes).toEqual([EAN_13]);
+		expect((await catalogGame(nonVoter, "Wingspan")).barcodes).toEqual([
+			EAN_13,
+		]);
 	});
 });

@@ -1,5 +1,5 @@
-import { profileRoutes } from "@lidlift/core/profile/routes";
 import { expect, test } from "vitest";
+import { profileRoutes } from "@lidlift/core/profile/routes";
 import { countOutcomes } from "../support/count-outcomes";
 import { createPeople } from "../support/create-people";
 import { catalogGame, logPlay, shelfOf, shelve } from "../support/records";
@@ -62,8 +62,12 @@ test("serves a bystander's read while many accounts' transactions wait", async (
 test("saves a bystander's edit while account deletions wait", async () => {
 	const [bystander, ...people] = await createPeople(server, REQUEST_COUNT + 1);
 	const game = await catalogGame(bystander, "Azul");
-	await runWhileBlocked("deleted_accounts", people, (person) => person.call(profileRoutes.deleteAccount, {}), async () => {
-		expect(await shelve(bystander, game)).toMatchObject({ status: "owned" });
-	});
+	await runWhileBlocked(
+		"deleted_accounts",
+		people,
+		(person) => person.call(profileRoutes.deleteAccount, {}),
+		async () => {
+			expect(await shelve(bystander, game)).toMatchObject({ status: "owned" });
+		},
+	);
 });
-

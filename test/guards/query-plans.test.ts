@@ -80,7 +80,9 @@ describe.runIf(databaseRole?.is_superuser === "on")(
 			await createTemplateAccounts();
 			accountTables = await cloneAccounts(server, CLONE_COUNT);
 			// A code's votes are shared by design, so each cloned vote gets a code of its own.
-			await server.sql("UPDATE barcode_votes SET code = (9e12 + hashtext(code || profile_id))::text");
+			await server.sql(
+				"UPDATE barcode_votes SET code = (9e12 + hashtext(code || profile_id))::text",
+			);
 			await server.sql("ANALYZE");
 			readScenario = await createScenario(server);
 			recordScans = createScanRecorder(server.db);

@@ -29,6 +29,7 @@ export async function enqueue<Data extends object>(
 		...options,
 		db: {
 			executeSql: async (sql, bind) => ({
+				// eslint-disable-next-line no-restricted-syntax -- The SQL is pg-boss's.
 				rows: await db.sequelize.query(sql, {
 					bind,
 					transaction: db.transaction,

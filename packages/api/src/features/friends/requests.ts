@@ -1,5 +1,3 @@
-import type { Context } from "../../context";
-import { rateLimit } from "../../rate-limits/rate-limit";
 import {
 	afterAnswer,
 	afterRequest,
@@ -10,6 +8,8 @@ import type { Friendship } from "@lidlift/core/friends/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { Models } from "@lidlift/db/models/define-models";
+import type { Context } from "../../context";
+import { rateLimit } from "../../rate-limits/rate-limit";
 
 type Row = InstanceType<Models["Friendship"]>;
 
@@ -41,7 +41,11 @@ const requestRateLimit = rateLimit({
 	excess: `You can send at most ${MAX_REQUESTS_PER_HOUR} friend requests an hour`,
 });
 
-export async function sendRequest(context: Context, viewerId: string, handle: string): Promise<Friendship> {
+export async function sendRequest(
+	context: Context,
+	viewerId: string,
+	handle: string,
+): Promise<Friendship> {
 	await requestRateLimit.spend(context, viewerId);
 	return context.db.inTransaction(async (db) => {
 		const { transaction, models } = db;

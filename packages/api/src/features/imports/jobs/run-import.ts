@@ -1,4 +1,3 @@
-import { literal } from "sequelize";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
@@ -7,6 +6,7 @@ import { readBggUser } from "../bgg/read-bgg-user";
 import { importFile } from "../files/import-file";
 import { createUploadGoneError } from "../files/uploads";
 import { Attempt } from "./attempt";
+import { startNextAttempt } from "./repository";
 
 export const UNDER_WAY: ImportJobRow["state"][] = ["queued", "running"];
 
@@ -25,10 +25,7 @@ export async function runImport(
 	{ id }: { id: string },
 	{ signal }: { signal: AbortSignal },
 ): Promise<void> {
-	const [, [job]] = await context.db.models.ImportJob.update(
-		{ state: "running", attempt: literal("attempt + 1") },
-		{ where: { id, state: UNDER_WAY }, returning: true },
-	);
+	const job = await startNextAttempt(context.db, { id, state: UNDER_WAY });
 	if (!job) return;
 	const attempt = new Attempt(context, job, signal);
 	try {
