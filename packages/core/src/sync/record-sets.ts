@@ -2,10 +2,12 @@ import type { Account } from "../account/schemas";
 import {
 	mapCollections,
 	type CollectionMaps,
+type CollectionName,
 	type RegisteredCollection,
 } from "../collection-registry";
 import type { RecordOf } from "../collections/define-collection";
 import type { Game } from "../games/schemas";
+import { byGameId, byId } from "../index-rows";
 import type { Library } from "../library";
 import type { Play } from "../plays/schemas";
 import type { Person } from "../profile/schemas";
@@ -50,18 +52,14 @@ export function getKeyInSet(name: SetName, record: unknown): string {
 export function indexSets(
 	sets: Omit<RecordSets, "plays">,
 ): Omit<Library, "plays"> {
-	function indexSet<Name extends keyof typeof sets>(
-		name: Name,
-	): Map<string, RecordSets[Name][number]> {
-		return new Map(sets[name].map((row) => [getKeyInSet(name, row), row]));
-	}
-
+	const indexCollection = (name: CollectionName): Map<string, object> =>
+		new Map(sets[name].map((record) => [getKeyInSet(name, record), record]));
 	return {
 		account: sets.account[0],
-		games: indexSet("games"),
-		people: indexSet("people"),
-		shelf: indexSet("shelf"),
-		keptAside: indexSet("keptAside"),
-		...(mapCollections(({ name }) => indexSet(name)) as CollectionMaps),
+		games: byId(sets.games),
+		people: byId(sets.people),
+		shelf: byGameId(sets.shelf),
+		keptAside: byGameId(sets.keptAside),
+		...(mapCollections(({ name }) => indexCollection(name)) as CollectionMaps),
 	};
 }

@@ -6,6 +6,7 @@ import { SET_NAMES, type SetName } from "@lidlift/core/sync/record-sets";
 import { EDIT_FORMAT, type Known, type QueuedEdit } from "../queue/queued-edit";
 import type { LocalLibrary } from "../reducer/local-library";
 import { createOverlay } from "../reducer/overlay";
+import { listCachedRecords } from "../snapshot/pages";
 import { buildLibrary } from "../snapshot/snapshot";
 import type { Rollback } from "../snapshot/snapshot-keeper";
 import { planEdits } from "./plan-edits";
@@ -82,7 +83,7 @@ export function findLostRecords(
 	const latestStamp = acknowledged.at(-1)?.stamp ?? before.pulledAt;
 	return SET_NAMES.flatMap((set) => {
 		const pullTimes = new Map(
-			before.sets[set]?.map(([, data, pulledAt]) => [data, pulledAt]),
+			listCachedRecords(before.sets[set]).map(([, data, pulledAt]) => [data, pulledAt]),
 		);
 		return listCandidates(set, oldLibrary, newLibrary).flatMap((data) => {
 			const stamp = pullTimes.get(data) ?? latestStamp;

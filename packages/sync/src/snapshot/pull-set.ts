@@ -5,7 +5,7 @@ import { getKeyInSet, type SetName } from "@lidlift/core/sync/record-sets";
 import { syncRoutes } from "@lidlift/core/sync/routes";
 import type { ChangesRequest, SetSummary } from "@lidlift/core/sync/schemas";
 import type { Send } from "../send-as";
-import type { CachedRecord } from "./snapshot";
+import type { CachedRecord } from "./pages";
 
 interface SetPull {
 	send: Send;

@@ -1,5 +1,6 @@
 import type { ProfileStorage } from "../storage/profile-storage";
-import type { CachedRecord, Snapshot } from "./snapshot";
+import { splitIntoPages, type Page } from "./pages";
+import type { Snapshot } from "./snapshot";
 import { readCacheEntry } from "./snapshot-cache";
 
 interface Format1Index {
@@ -34,8 +35,8 @@ export async function readFormat1Cache(
 	}
 
 	// The server has none of these versions, so the first pull replaces every record.
-	const addVersions = (records: unknown[]): CachedRecord[] =>
-		records.map((record, index) => [index + 1, record, pulledAt]);
+	const toPages = (records: unknown[]): Page[] =>
+ splitIntoPages(records.map((record, index) => [index + 1, record, pulledAt]));
 
 	const [account, shelf, personal, games, people] = await Promise.all([
 		readPart<object>("account"),
@@ -46,13 +47,13 @@ export async function readFormat1Cache(
 	]);
 	if (!account || !shelf || !personal || !games || !people) return;
 	const sets = {
-		account: addVersions([account]),
-		games: addVersions(games),
-		people: addVersions(people),
-		shelf: addVersions(shelf.items),
-		keptAside: addVersions(shelf.keptAside),
-		removed: addVersions(shelf.removed),
-		personal: addVersions(personal),
+		account: toPages([account]),
+		games: toPages(games),
+		people: toPages(people),
+		shelf: toPages(shelf.items),
+		keptAside: toPages(shelf.keptAside),
+		removed: toPages(shelf.removed),
+		personal: toPages(personal),
 	};
 	const snapshot: Snapshot = { sets, etag: null, pulledAt, restoredAt: 0 };
 	onSnapshot(snapshot);
@@ -66,5 +67,5 @@ export async function readFormat1Cache(
 			if (!pagePlays) return;
 			plays.push(...pagePlays);
 		}
-	onSnapshot({ ...snapshot, sets: { ...sets, plays: addVersions(plays) } });
+	onSnapshot({ ...snapshot, sets: { ...sets, plays: toPages(plays) } });
 }

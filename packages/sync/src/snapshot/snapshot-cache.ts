@@ -1,21 +1,15 @@
-import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
-import { getDigest } from "@lidlift/core/sync/digests";
 import type { SetName } from "@lidlift/core/sync/record-sets";
 import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parse-stored";
 import type { ProfileStorage } from "../storage/profile-storage";
-import type { CachedRecord, CachedSets, Snapshot } from "./snapshot";
-
-type Page = readonly CachedRecord[];
+import type { Page } from "./pages";
+import type { CachedSets, Snapshot } from "./snapshot";
 
 /** Lists the pages of the stored snapshot. Writing it replaces one snapshot with the next atomically. */
 export interface CacheIndex extends Omit<Snapshot, "sets" | "isStorageFull"> {
 	pageDigests: Partial<Record<string, number[]>>;
 }
 
-// About 1 MB of plays, which parses within a frame.
-const MAX_PAGE_LENGTH = 1000;
-const MEAN_PAGE_LENGTH = 509;
 const INDEX_KEY = `${storageKeys.cache}index`;
 
 const getSetPrefix = (name: string): string => `${storageKeys.cache}${name}/`;
@@ -23,24 +17,6 @@ const getSetPrefix = (name: string): string => `${storageKeys.cache}${name}/`;
 // A key contains its page's digest, so an entry is never overwritten and a crash can't mix two snapshots.
 const getPageKey = (name: string, digest: number): string =>
 	getSetPrefix(name) + digest;
-
-/** By digest, in order. Versions decide where a page ends, so inserting a record does not shift the later pages. */
-const splitIntoPages = memoizeByIdentity((records: Page) => {
-	const pages = new Map<number, Page>();
-	let startIndex = 0;
-	records.forEach(([version], index) => {
-		const endIndex = index + 1;
-		const isPageEnd =
-			version % MEAN_PAGE_LENGTH === 0 ||
-			endIndex - startIndex === MAX_PAGE_LENGTH ||
-			endIndex === records.length;
-		if (!isPageEnd) return;
-		const page = records.slice(startIndex, endIndex);
-		pages.set(getDigest(page), page);
-		startIndex = endIndex;
-	});
-	return pages;
-});
 
 /** Returns false at the first page that doesn't fit. The app then runs from memory, and the next pull retries. */
 async function writeMissingPages(
@@ -98,47 +74,36 @@ export async function readSets(
 	const sets: CachedSets = {};
 
 	async function readSet(name: SetName): Promise<void> {
-		const loadedPages = splitIntoPages(loaded[name] ?? []);
-		const records: CachedRecord[] = [];
-		// One page at a time, so that the UI thread runs in between.
+		const reads: Promise<Page | undefined>[] = [];
 		for (const digest of pageDigests[name] ?? []) {
-			const page =
-				loadedPages.get(digest) ??
-				(await readCacheEntry<Page>(storage, getPageKey(name, digest)));
-			if (!page) return;
-			records.push(...page);
+			const page = loaded[name]?.find((candidate) => candidate.digest === digest);
+			reads.push(page ? Promise.resolve(page) : readCacheEntry(storage, getPageKey(name, digest)));
+			// The shelf is on screen while plays load, so the UI thread must run between their pages.
+			if (name === "plays") await reads.at(-1);
 		}
-		sets[name] = records;
+		const pages = await Promise.all(reads);
+		if (pages.every((page) => page !== undefined)) sets[name] = pages;
 	}
 
 	await Promise.all(names.map(readSet));
 	return names.every((name) => sets[name]) ? sets : undefined;
 }
 
-/** Stores the `records` of an unfinished pull as a page that no index lists. The next snapshot removes it. */
-export function writeProgress(
-	storage: ProfileStorage,
-	name: SetName,
-	records: Page,
-): Promise<boolean> {
-	return writeMissingPages(storage, [
-		[getPageKey(name, getDigest(records)), records],
-	]);
+/** Stores a `page` of an unfinished pull, which no index lists. The next snapshot removes it. */
+export function writeProgress(storage: ProfileStorage, name: SetName, page: Page): Promise<boolean> {
+	return writeMissingPages(storage, [[getPageKey(name, page.digest), page]]);
 }
 
-/** The `loaded` records of a set, followed by those of its other stored pages, for a pull to resume from. */
-export async function readProgress(
-	storage: ProfileStorage,
-	name: SetName,
-	loaded: Page = [],
-): Promise<CachedRecord[]> {
+/** The `loaded` pages of a set, followed by its other stored pages, for a pull to resume from. */
+export async function readProgress(storage: ProfileStorage, name: SetName, loaded: readonly Page[] = []): Promise<Page[]> {
 	const keys = new Set(await storage.keys(getSetPrefix(name)));
-	for (const digest of splitIntoPages(loaded).keys())
-		keys.delete(getPageKey(name, digest));
-	const records = [...loaded];
-	for (const key of keys)
-		records.push(...((await readCacheEntry<Page>(storage, key)) ?? []));
-	return records;
+	for (const { digest } of loaded) keys.delete(getPageKey(name, digest));
+	const pages = [...loaded];
+	for (const key of keys) {
+		const page = await readCacheEntry<Page>(storage, key);
+		if (page) pages.push(page);
+	}
+	return pages;
 }
 
 /** Returns whether the whole snapshot fit. */
@@ -148,11 +113,9 @@ export async function writeSnapshot(
 ): Promise<boolean> {
 	const index: CacheIndex = { pageDigests: {}, etag, pulledAt, restoredAt };
 	const pagesByKey = new Map<string, Page>();
-	for (const [name, records] of Object.entries(sets)) {
-		const pages = splitIntoPages(records);
-		index.pageDigests[name] = [...pages.keys()];
-		for (const [digest, page] of pages)
-			pagesByKey.set(getPageKey(name, digest), page);
+	for (const [name, pages] of Object.entries(sets)) {
+		index.pageDigests[name] = pages.map(({ digest }) => digest);
+		for (const page of pages) pagesByKey.set(getPageKey(name, page.digest), page);
 	}
 
 	async function writePagesAndIndex(): Promise<boolean> {

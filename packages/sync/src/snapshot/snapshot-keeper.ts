@@ -9,6 +9,7 @@ import type { Manifest, Restore } from "@lidlift/core/sync/schemas";
 import type { ServerClock } from "../queue/server-clock";
 import type { Send } from "../send-as";
 import type { ProfileStorage } from "../storage/profile-storage";
+import { createPage, listCachedRecords, splitIntoPages } from "./pages";
 import { pullSet } from "./pull-set";
 import { readFormat1Cache } from "./read-format-1-cache";
 import { findRollbackTime, type CachedSets, type Snapshot } from "./snapshot";
@@ -54,7 +55,8 @@ function isCurrent(
 	manifest: Manifest,
 ): boolean {
 	const { digest } = manifest.sets[name] ?? EMPTY_SET;
-	return getDigest(sets[name] ?? []) === digest;
+	const pages = sets[name] ?? [];
+	return getDigest(pages.map((page) => [page.digest])) === digest;
 }
 
 export function createSnapshotKeeper({
@@ -116,18 +118,17 @@ export function createSnapshotKeeper({
 		const sets = { ...cachedSets };
 
 		async function fetchSet(name: SetName): Promise<void> {
-			const summary = manifest.sets[name] ?? EMPTY_SET;
-			const cached = cachedSets[name];
-			if (isCurrent(cachedSets, name, manifest)) sets[name] ??= [];
-			else
-				sets[name] = await pullSet({
-					send,
-					name,
-					summary,
-					pulledAt,
-					cached: await readProgress(storage, name, cached),
-					saveProgress: (records) => writeProgress(storage, name, records),
-				});
+			sets[name] ??= [];
+			if (isCurrent(sets, name, manifest)) return;
+			const records = await pullSet({
+				send,
+				name,
+				pulledAt,
+				summary: manifest.sets[name] ?? EMPTY_SET,
+				cached: listCachedRecords(await readProgress(storage, name, sets[name])),
+				saveProgress: (fetched) => writeProgress(storage, name, createPage(fetched)),
+			});
+			sets[name] = splitIntoPages(records);
 		}
 
 		await Promise.all(names.map(fetchSet));

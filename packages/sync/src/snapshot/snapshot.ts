@@ -11,11 +11,9 @@ import {
 } from "@lidlift/core/sync/record-sets";
 import type { Restore } from "@lidlift/core/sync/schemas";
 import type { LocalLibrary } from "../reducer/local-library";
+import type { Page } from "./pages";
 
-/** `pulledAt` is the server time at which this version was fetched. */
-export type CachedRecord = [version: number, data: unknown, pulledAt: number];
-
-export type CachedSets = Partial<Record<SetName, readonly CachedRecord[]>>;
+export type CachedSets = Partial<Record<SetName, readonly Page[]>>;
 
 /** The server's state as of the last pull. */
 export interface Snapshot {
@@ -42,8 +40,8 @@ export function findRollbackTime(
 	return backupTimes.length > 0 ? Math.min(...backupTimes) : undefined;
 }
 
-const listData = memoizeByIdentity((records: readonly CachedRecord[]) =>
-	records.map((record) => record[1]),
+const listData = memoizeByIdentity((pages: readonly Page[]) =>
+	([] as unknown[]).concat(...pages.map(({ records }) => records)),
 );
 
 /** A record that changed during a pull may reference a game that only the next pull fetches. */
