@@ -38,6 +38,7 @@ test("lists the path parameter and the optional edit headers", async () => {
 		{ in: "header", name: "Edit-Id" },
 		{ in: "header", name: "Edit-Stamp" },
 		{ in: "header", name: "Edit-Shelf" },
+		{ in: "header", name: "Edit-Base" },
 	]);
 });
 

@@ -75,6 +75,7 @@ async function answer(
 		receivedAt: world.now(),
 		wasQueued: editId !== undefined,
 		intendedShelfId: header(editHeaders.shelfId),
+		baseNoteHash: Number(header(editHeaders.baseNoteHash)) || undefined,
 	};
 	const call = { ...input, ...caller, world, file, edit, header, reply };
 	const run = async () => copy(await endpoint.run(call as never));

@@ -21,6 +21,10 @@ const samples: Record<
 		fields: { rating: 7, privateNote: "Sleeved" },
 		change: { rating: 3 },
 	}),
+	replacedNotes: ({ gameId }) => ({
+		fields: { gameId, text: "Lent to Ben" },
+		change: { text: "Lent to Cy" },
+	}),
 	guests: () => ({ fields: { name: "Priya" }, change: { name: "Priya N." } }),
 };
 

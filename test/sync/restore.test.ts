@@ -69,6 +69,7 @@ async function editAfterDump() {
 		params: { id: manualGameId },
 		body: { rating: 9 },
 	});
+	await phoneApp.edit("createGuest", { body: { name: "Priya" } });
 	for (let count = 0; count < 20; count++)
 		await phoneApp.edit("createPlay", {
 			body: {
@@ -199,7 +200,13 @@ describe("after the phone sends its newer records again", () => {
 		});
 	});
 
-	test("a collection's record is back", () => {
+	test("the records of a collection with ids are back", () => {
+		expect([...library.guests.values()].map(({ name }) => name).sort()).toEqual(
+			["Jon", "Priya"],
+		);
+	});
+
+	test("the record of a collection keyed by game is back", () => {
 		expect(library.personal.get(manualGameId)).toMatchObject({ rating: 9 });
 	});
 

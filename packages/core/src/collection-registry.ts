@@ -1,9 +1,10 @@
 import type { Collection, RecordOf } from "./collections/define-collection";
 import { personal } from "./games/personal-data";
+import { replacedNotes } from "./games/replaced-notes";
 import { guests } from "./guests/collection";
 
 /** A collection follows the collections that it references. */
-const registry = [personal, guests] as const;
+const registry = [personal, guests, replacedNotes] as const;
 
 export type RegisteredCollection = (typeof registry)[number];
 export type CollectionName = RegisteredCollection["name"];

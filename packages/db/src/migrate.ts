@@ -13,6 +13,7 @@ import { ownership } from "./migrations/0010-ownership";
 import { catalogLimits } from "./migrations/0011-catalog-limits";
 import { restores } from "./migrations/0012-restores";
 import { guests } from "./migrations/0013-guests";
+import { replacedNotes } from "./migrations/0014-replaced-notes";
 
 const steps = {
 	"0001-library": library,
@@ -28,6 +29,7 @@ const steps = {
 	"0011-catalog-limits": catalogLimits,
 	"0012-restores": restores,
 	"0013-guests": guests,
+	"0014-replaced-notes": replacedNotes,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

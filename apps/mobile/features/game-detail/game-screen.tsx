@@ -18,6 +18,7 @@ import {
 	GameStats,
 	GameStatsInDepth,
 } from "@/features/stats/game-stats";
+import { ReplacedNotes } from "@/features/sync/replaced-notes";
 import { useLibrary } from "@/lib/library/use-library";
 import { AddedBy } from "./added-by";
 import { FavoriteButton } from "./favorite-button";
@@ -91,6 +92,7 @@ export function GameScreen(): ReactNode {
 					<>
 						<RatingBar game={game} />
 						<PrivateNote game={game} />
+						<ReplacedNotes gameId={game.id} />
 						{!game.isManual && <Relatives game={game} lookup={lookup} />}
 						{!isWide && <GameStatsInDepth gameId={game.id} />}
 						<GameLeaderboard gameId={game.id} />

@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import {
+	useEffect,
+	useEffectEvent,
+	useRef,
+	useState,
+	type ReactNode,
+} from "react";
 import { AppState, View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
@@ -22,9 +28,19 @@ export function PrivateNote({ game }: { game: Game }): ReactNode {
 	);
 	const [saved, setSaved] = useState(false);
 	const text = draft ?? privateNote;
+	// A pull can change `privateNote` while the draft hides it.
+	const baseNote = useRef(privateNote);
+	useEffect(() => {
+		if (draft === undefined) baseNote.current = privateNote;
+	}, [draft, privateNote]);
 
 	async function save() {
-		if (draft === undefined || !(await change({ privateNote: draft }))) return;
+		if (
+			draft === undefined ||
+			!(await change({ privateNote: draft }, baseNote.current))
+		)
+			return;
+		baseNote.current = draft;
 		setDraft((latest) => (latest === draft ? undefined : latest));
 		setSaved(true);
 	}

@@ -10,17 +10,17 @@ type Change = Partial<Omit<PersonalGameData, "gameId">>;
 /** The person's own rating, favorite and note for a game, on the shelf or off it. */
 export function usePersonal(
 	game: Game,
-): [PersonalGameData, (change: Change) => Promise<boolean>] {
+): [PersonalGameData, (change: Change, baseNote?: string) => Promise<boolean>] {
 	const edit = useEdit();
 	const personal = useLibrary((library) => library.personal.get(game.id));
 	return [
 		personal ?? blankPersonal(game.id),
-		(body) =>
+		(body, baseNote) =>
 			toastFailure(
 				edit(
 					"updatePersonal",
 					{ params: { id: game.id }, body },
-					{ games: [game] },
+					{ games: [game], baseNote },
 				),
 			),
 	];

@@ -3,7 +3,7 @@ import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
-import { useRefusalToast } from "@/features/sync/use-refusal-toast";
+import { useSyncToasts } from "@/features/sync/use-sync-toasts";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useRefresh } from "@/lib/library/use-refresh";
@@ -39,7 +39,7 @@ function ScreenStack(): ReactNode {
 /** A separate component, so that the state of these hooks does not re-render the stack. */
 function BackgroundTasks(): ReactNode {
 	useReceiptRetry();
-	useRefusalToast();
+	useSyncToasts();
 	return null;
 }
 

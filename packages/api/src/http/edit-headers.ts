@@ -20,6 +20,13 @@ export const editHeaderSchema = z
 		[editHeaders.shelfId]: id.describe(
 			"The household or profile whose shelf the edit is for",
 		),
+		[editHeaders.baseNoteHash]: z.coerce
+			.number()
+			.int()
+			.min(0)
+			.describe(
+				"FNV-1a hash of the note that the edit replaces. A different stored text is kept as a replaced note",
+			),
 	})
 	.partial();
 
@@ -35,5 +42,6 @@ export function readEditHeaders(request: Request): EditMarks {
 		id: data[editHeaders.id],
 		stamp: data[editHeaders.stamp],
 		shelfId: data[editHeaders.shelfId],
+		baseNoteHash: data[editHeaders.baseNoteHash],
 	};
 }

@@ -2,7 +2,7 @@ import type { Account } from "../account/schemas";
 import {
 	mapCollections,
 	type CollectionMaps,
-type CollectionName,
+	type CollectionName,
 	type RegisteredCollection,
 } from "../collection-registry";
 import type { RecordOf } from "../collections/define-collection";

@@ -9,11 +9,13 @@ import type { Collection } from "@lidlift/core/collections/define-collection";
 import type { CollectionTable } from "./collection-table";
 import { guestTable } from "./guest";
 import { personalTable } from "./personal-game-data";
+import { replacedNoteTable } from "./replaced-note";
 import { keyColumn } from "./table";
 
 const tables: Record<CollectionName, CollectionTable> = {
 	personal: personalTable,
 	guests: guestTable,
+	replacedNotes: replacedNoteTable,
 };
 
 export function getCollectionTable({ name }: Collection): CollectionTable {

@@ -39,6 +39,17 @@ function assignIds(
 	}
 }
 
+function findBaseNote(
+	{ name, input }: QueuedEdit,
+	library: LocalLibrary,
+): string | undefined {
+	if (name === "updatePersonal" && input.body.privateNote !== undefined)
+		return library.personal.get(input.params.id)?.privateNote ?? "";
+	if (name === "updatePlay" && input.body.notes !== undefined)
+		return findPlay(library.plays, input.params.id)?.notes ?? "";
+	return undefined;
+}
+
 /** A later snapshot may lack any of these, as when a housemate removes the game. */
 function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	const playId = playIdOf(edit);
@@ -59,6 +70,7 @@ function remember(edit: QueuedEdit, library: LocalLibrary): Known {
 	const recordEdit = parseRecordEdit(edit);
 	return {
 		play,
+		baseNote: edit.known.baseNote ?? findBaseNote(edit, library),
 		record:
 			recordEdit && library[recordEdit.collection.name].get(recordEdit.key),
 		games: [...gameIds].flatMap(

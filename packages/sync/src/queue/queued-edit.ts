@@ -12,6 +12,8 @@ export interface Known {
 	people?: readonly Person[];
 	/** The play as it was before the edit, or before the deletion that it undoes. */
 	play?: Play;
+	/** For an edit that writes a note: the text that its author saw there. Its hash is sent. */
+	baseNote?: string;
 	/** A collection's record as it was before the edit. */
 	record?: object;
 }

@@ -1,3 +1,4 @@
+import { hashNote } from "@lidlift/core/games/replaced-notes";
 import { isFinalApiError } from "@lidlift/core/http/api-error";
 import type { Route } from "@lidlift/core/http/define-route";
 import { editHeaders } from "@lidlift/core/http/headers";
@@ -18,10 +19,14 @@ async function sendEdit(
 ): Promise<Outcome> {
 	const file =
 		edit.name === "setPlayPhoto" ? toUpload(edit.input.photo) : undefined;
+	const { baseNote } = edit.known;
 	const headers = {
 		[editHeaders.id]: edit.id,
 		[editHeaders.stamp]: String(edit.stamp),
 		[editHeaders.shelfId]: edit.shelfId,
+		...(baseNote !== undefined && {
+			[editHeaders.baseNoteHash]: String(hashNote(baseNote)),
+		}),
 	};
 	try {
 		await send<Route>(editRoutes[edit.name], { ...edit.input, file } as never, {

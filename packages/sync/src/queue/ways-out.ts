@@ -98,20 +98,26 @@ function planOwnGames(
 	{ edit, code, dependents }: RefusedEdit,
 	library: Library,
 ): WayOut | undefined {
-	const manualGames = (edit.known.games ?? []).filter(
-		({ id, isManual }) => isManual && gameIdsOf(edit).includes(id),
+	// A restore can also lose a game that joined the catalog after the backup.
+	const isMissing = (id: string): boolean =>
+		["createPlay", "addToShelf"].includes(edit.name) &&
+		!edit.known.games?.some(({ isManual }) => isManual) &&
+		!library.games.has(id);
+	const replacedGames = (edit.known.games ?? []).filter(
+		({ id, isManual }) =>
+			(isManual || isMissing(id)) && gameIdsOf(edit).includes(id),
 	);
 	const canUseCopy =
 		["createPlay", "updatePlay", "addToShelf"].includes(edit.name) ||
 		collectionEdits.has(edit.name);
-	if (code !== "not_found" || !canUseCopy || manualGames.length === 0)
+	if (code !== "not_found" || !canUseCopy || replacedGames.length === 0)
 		return undefined;
 	return {
 		kind: "withOwnGame",
 		plan({ newId }) {
 			const creations: QueuedEdit[] = [];
 			let editsJson = JSON.stringify([edit, ...dependents]);
-			for (const game of manualGames) {
+			for (const game of replacedGames) {
 				// createGame is a no-op for an id that the user already owns.
 				const gameId = findOwnCopy(game, library)?.id ?? newId();
 				editsJson = editsJson.replaceAll(game.id, gameId);

@@ -83,7 +83,10 @@ export function findLostRecords(
 	const latestStamp = acknowledged.at(-1)?.stamp ?? before.pulledAt;
 	return SET_NAMES.flatMap((set) => {
 		const pullTimes = new Map(
-			listCachedRecords(before.sets[set]).map(([, data, pulledAt]) => [data, pulledAt]),
+			listCachedRecords(before.sets[set]).map(([, data, pulledAt]) => [
+				data,
+				pulledAt,
+			]),
 		);
 		return listCandidates(set, oldLibrary, newLibrary).flatMap((data) => {
 			const stamp = pullTimes.get(data) ?? latestStamp;

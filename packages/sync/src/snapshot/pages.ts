@@ -44,6 +44,10 @@ export function splitIntoPages(records: readonly CachedRecord[]): Page[] {
 
 export function listCachedRecords(pages: readonly Page[] = []): CachedRecord[] {
 	return pages.flatMap(({ records, versions, pullTimes }) =>
-		versions.map((version, index): CachedRecord => [version, records[index], pullTimes[index] ?? 0]),
+		versions.map((version, index): CachedRecord => [
+			version,
+			records[index],
+			pullTimes[index] ?? 0,
+		]),
 	);
 }

@@ -1,3 +1,8 @@
+import {
+	PARTICIPANT_DEFAULTS,
+	PLAY_DEFAULTS,
+} from "@lidlift/core/plays/fields";
+import type { Play } from "@lidlift/core/plays/schemas";
 import type { ProfileStorage } from "../storage/profile-storage";
 import { splitIntoPages, type Page } from "./pages";
 import type { Snapshot } from "./snapshot";
@@ -11,6 +16,14 @@ interface Format1Index {
 
 const PREFIX = "cache/1/";
 const PLAYS_PER_PAGE = 1000;
+
+function addDefaults(play: Play): Play {
+	const participants = play.participants.map((participant) => ({
+		...PARTICIPANT_DEFAULTS,
+		...participant,
+	}));
+	return { ...PLAY_DEFAULTS, ...play, participants };
+}
 
 export function readFormat1Index(
 	storage: ProfileStorage,
@@ -36,7 +49,9 @@ export async function readFormat1Cache(
 
 	// The server has none of these versions, so the first pull replaces every record.
 	const toPages = (records: unknown[]): Page[] =>
- splitIntoPages(records.map((record, index) => [index + 1, record, pulledAt]));
+		splitIntoPages(
+			records.map((record, index) => [index + 1, record, pulledAt]),
+		);
 
 	const [account, shelf, personal, games, people] = await Promise.all([
 		readPart<object>("account"),
@@ -59,13 +74,13 @@ export async function readFormat1Cache(
 	onSnapshot(snapshot);
 	if (!months) return;
 
-	const plays: unknown[] = [];
+	const plays: Play[] = [];
 	for (const { month, digest, count } of months)
 		for (let page = 0; page * PLAYS_PER_PAGE < count; page++) {
 			const key = `${PREFIX}plays/${month}/${digest}/${page}`;
-			const pagePlays = await readCacheEntry<unknown[]>(storage, key);
+			const pagePlays = await readCacheEntry<Play[]>(storage, key);
 			if (!pagePlays) return;
-			plays.push(...pagePlays);
+			plays.push(...pagePlays.map(addDefaults));
 		}
 	onSnapshot({ ...snapshot, sets: { ...sets, plays: toPages(plays) } });
 }

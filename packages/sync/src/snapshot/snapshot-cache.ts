@@ -76,8 +76,14 @@ export async function readSets(
 	async function readSet(name: SetName): Promise<void> {
 		const reads: Promise<Page | undefined>[] = [];
 		for (const digest of pageDigests[name] ?? []) {
-			const page = loaded[name]?.find((candidate) => candidate.digest === digest);
-			reads.push(page ? Promise.resolve(page) : readCacheEntry(storage, getPageKey(name, digest)));
+			const page = loaded[name]?.find(
+				(candidate) => candidate.digest === digest,
+			);
+			reads.push(
+				page
+					? Promise.resolve(page)
+					: readCacheEntry(storage, getPageKey(name, digest)),
+			);
 			// The shelf is on screen while plays load, so the UI thread must run between their pages.
 			if (name === "plays") await reads.at(-1);
 		}
@@ -90,12 +96,20 @@ export async function readSets(
 }
 
 /** Stores a `page` of an unfinished pull, which no index lists. The next snapshot removes it. */
-export function writeProgress(storage: ProfileStorage, name: SetName, page: Page): Promise<boolean> {
+export function writeProgress(
+	storage: ProfileStorage,
+	name: SetName,
+	page: Page,
+): Promise<boolean> {
 	return writeMissingPages(storage, [[getPageKey(name, page.digest), page]]);
 }
 
 /** The `loaded` pages of a set, followed by its other stored pages, for a pull to resume from. */
-export async function readProgress(storage: ProfileStorage, name: SetName, loaded: readonly Page[] = []): Promise<Page[]> {
+export async function readProgress(
+	storage: ProfileStorage,
+	name: SetName,
+	loaded: readonly Page[] = [],
+): Promise<Page[]> {
 	const keys = new Set(await storage.keys(getSetPrefix(name)));
 	for (const { digest } of loaded) keys.delete(getPageKey(name, digest));
 	const pages = [...loaded];
@@ -115,7 +129,8 @@ export async function writeSnapshot(
 	const pagesByKey = new Map<string, Page>();
 	for (const [name, pages] of Object.entries(sets)) {
 		index.pageDigests[name] = pages.map(({ digest }) => digest);
-		for (const page of pages) pagesByKey.set(getPageKey(name, page.digest), page);
+		for (const page of pages)
+			pagesByKey.set(getPageKey(name, page.digest), page);
 	}
 
 	async function writePagesAndIndex(): Promise<boolean> {

@@ -125,8 +125,11 @@ export function createSnapshotKeeper({
 				name,
 				pulledAt,
 				summary: manifest.sets[name] ?? EMPTY_SET,
-				cached: listCachedRecords(await readProgress(storage, name, sets[name])),
-				saveProgress: (fetched) => writeProgress(storage, name, createPage(fetched)),
+				cached: listCachedRecords(
+					await readProgress(storage, name, sets[name]),
+				),
+				saveProgress: (fetched) =>
+					writeProgress(storage, name, createPage(fetched)),
 			});
 			sets[name] = splitIntoPages(records);
 		}

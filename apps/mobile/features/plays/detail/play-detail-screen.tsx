@@ -6,6 +6,7 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { ReplacedNotes } from "@/features/sync/replaced-notes";
 import { useLibrary } from "@/lib/library/use-library";
 import { LookAlikeNotice } from "../look-alikes/look-alike-notice";
 import { MissingPlay } from "../missing-play";
@@ -70,6 +71,7 @@ export function PlayDetailScreen(): ReactNode {
 								<Text selectable>{play.notes}</Text>
 							</View>
 						) : null}
+						<ReplacedNotes playId={play.id} />
 						{play.photoUrl !== null && (
 							<ScorePhoto playId={play.id} photoUrl={play.photoUrl} />
 						)}

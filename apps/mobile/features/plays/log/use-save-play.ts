@@ -31,7 +31,11 @@ export function useSavePlay(): SavePlay {
 		}
 		const body = changedFields(readPlay(original), play);
 		if (Object.keys(body).length === 0) return;
-		return edit("updatePlay", { params: { id: play.id }, body }, known);
+		return edit(
+			"updatePlay",
+			{ params: { id: play.id }, body },
+			{ ...known, baseNote: readPlay(original).notes ?? "" },
+		);
 	}
 
 	function asPlay(values: PlayValues): Play {

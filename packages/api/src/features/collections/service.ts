@@ -15,9 +15,11 @@ import {
 	openLedger,
 	recordArrival,
 } from "@lidlift/core/edits/field-timestamps";
+import { personal } from "@lidlift/core/games/personal-data";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { StoreEdit } from "../edits/apply-once";
 import { lockShelf } from "../edits/lock-shelf";
+import { keepReplacedNote } from "./keep-replaced-note";
 import { resolveReferences } from "./references";
 
 /** The validated request of a collection's edit route. A create has no `params`, and a delete no `body`. */
@@ -111,6 +113,14 @@ export async function updateRecord(
 	);
 	const timestamps = openLedger(stored.stamps, edit.stamp);
 	const record = changeRecord(collection, stored.record, change, timestamps);
+	if (collection.name === personal.name)
+		await keepReplacedNote(edit, {
+			gameId: record.gameId as string,
+			playId: null,
+			previous: stored.record.privateNote as string,
+			requested: change.privateNote as string | undefined,
+			result: record.privateNote as string,
+		});
 	return saveRecord(edit, collection, {
 		...stored,
 		record,

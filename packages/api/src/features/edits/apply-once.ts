@@ -7,6 +7,7 @@ export interface EditMarks {
 	id?: string;
 	stamp?: number;
 	shelfId?: string;
+	baseNoteHash?: number;
 }
 
 /** One write in progress, as services see it. */
@@ -20,6 +21,7 @@ export interface StoreEdit {
 	/** The edit came from a device's queue, where it may have waited for long. */
 	wasQueued: boolean;
 	intendedShelfId: string | undefined;
+	baseNoteHash?: number;
 }
 
 export interface Edit extends StoreEdit {
@@ -37,7 +39,7 @@ function findMentionedIds(outcome: unknown): string[] {
 export function applyOnce(
 	database: Database,
 	profileId: string,
-	{ id, stamp = Infinity, shelfId }: EditMarks,
+	{ id, stamp = Infinity, shelfId, baseNoteHash }: EditMarks,
 	work: (edit: Edit) => Promise<unknown>,
 ): Promise<unknown> {
 	return database.inTransaction(async (db) => {
@@ -60,6 +62,7 @@ export function applyOnce(
 			stamp: Math.min(stamp, Date.now()),
 			wasQueued: id !== undefined,
 			intendedShelfId: shelfId,
+			baseNoteHash,
 		});
 		if (id)
 			await models.AppliedEdit.create(

@@ -20,6 +20,7 @@ import {
 	type PlayInput,
 } from "@lidlift/core/plays/play-records";
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import { keepReplacedNote } from "../collections/keep-replaced-note";
 import { resolveReferences } from "../collections/references";
 import type { StoreEdit } from "../edits/apply-once";
 import { resolveGuests } from "../guests/service";
@@ -114,6 +115,13 @@ export async function updatePlay(
 	const timestamps = openLedger(play.stamps, edit.stamp);
 	const changed = changePlay(play, change, timestamps);
 	await checkNewTags(edit, changed, play);
+	await keepReplacedNote(edit, {
+		gameId: changed.gameId,
+		playId: id,
+		previous: play.notes,
+		requested: input.notes,
+		result: changed.notes,
+	});
 	await edit.store.updatePlays([
 		{ ...play, ...changed, stamps: timestamps.stamps },
 	]);
