@@ -17,7 +17,10 @@ function sortByJson(rows) {
 	);
 }
 
-function normalizeParticipant({ id, profileId, guestName, ...fields }, user) {
+function normalizeParticipant(
+	{ id, profileId, guestId, guestName, ...fields },
+	user,
+) {
 	const name = profileId === user.id ? "self" : (guestName ?? FRIEND_NAME);
 	return { ...fields, name };
 }

@@ -1,4 +1,5 @@
 import type { Library } from "../library";
+import { getParticipantDetails, getPlayDetails } from "../plays/fields";
 import { hasResult, placesOf } from "../plays/results";
 import type { Participant, Play } from "../plays/schemas";
 import { scoreIn } from "../plays/scores";
@@ -51,20 +52,15 @@ export function exportedPlay(
 			play.createdBy === viewerId
 				? null
 				: seatName(profilePlayer(play.createdBy), people),
-		durationMin: play.durationMin,
-		place: play.place,
-		notes: play.notes,
-		rule: play.rule,
-		unfinished: play.unfinished,
-		nobodyWon: play.nobodyWon,
+		...getPlayDetails(play),
 		roundOf: play.roundOf,
 		photo: play.photoUrl && `photos/${play.id}.jpg`,
-		categories: play.categories,
+
 		players: play.participants.map((seat) => ({
 			name: seatName(seat, people),
 			kind: kindOf(seat, viewerId),
-			team: seat.team,
-			isWinner: seat.isWinner,
+			guestId: seat.guestId ?? undefined,
+			...getParticipantDetails(seat),
 			scores: play.categories.map((category) =>
 				scoreIn(seat.categoryScores, category),
 			),

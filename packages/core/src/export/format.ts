@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { gameFacts } from "../games/schemas";
-import { playRule } from "../plays/schemas";
+import { participantDetailSchemas, playDetailSchemas } from "../plays/schemas";
 import { shelfStatus } from "../shelf/schemas";
 
 export const FORMAT_NAME = "lidlift";
@@ -41,8 +41,9 @@ export type ExportedGame = z.infer<typeof exportedGame>;
 const exportedPlayer = z.object({
 	name: z.string(),
 	kind: z.enum(["me", "friend", "guest", "anonymous"]),
-	team: z.string().nullable(),
-	isWinner: z.boolean(),
+	/** Tells guests of one name apart. */
+	guestId: z.string().optional(),
+	...participantDetailSchemas,
 	/** One for each of the play's categories. */
 	scores: z.array(z.number().nullable()),
 	total: z.number().nullable(),
@@ -60,21 +61,26 @@ const exportedPlay = z.object({
 	loggedAt: z.string().nullable(),
 	/** Null for the person's own plays. */
 	taggedBy: z.string().nullable(),
-	durationMin: z.number().nullable(),
-	place: z.string().nullable(),
-	notes: z.string().nullable(),
-	rule: playRule,
-	unfinished: z.boolean(),
-	nobodyWon: z.boolean(),
+	...playDetailSchemas,
 	roundOf: z.string().nullable(),
 	/** The photo's path in the archive. */
 	photo: z.string().nullable(),
-	categories: z.array(z.string()),
+
 	players: z.array(exportedPlayer),
 });
 export type ExportedPlay = z.infer<typeof exportedPlay>;
 
+/** A record of a collection. In `fields`, a person is "me" or "@handle", and a game is a key of `games`. */
+const exportedRecord = z.object({
+	collection: z.string(),
+	fields: z.record(z.string(), z.unknown()),
+	games: z.record(z.string(), namedGame),
+});
+export type ExportedRecord = z.infer<typeof exportedRecord>;
+
 export const exportedData = z.object({
+	/** Missing from an archive that 1.0 wrote. */
+	records: z.array(exportedRecord).optional(),
 	games: z.array(exportedGame),
 	plays: z.array(exportedPlay),
 });

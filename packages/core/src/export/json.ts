@@ -6,7 +6,6 @@ import {
 	FORMAT_NAME,
 	FORMAT_VERSION,
 	type ExportedData,
-	type ExportedGame,
 	type ExportedPlay,
 } from "./format";
 
@@ -18,18 +17,18 @@ const envelope = z.object({
 /** The file in pieces, with a game or play on each line. */
 export async function* exportJson(
 	{ handle, displayName }: PublicProfile,
-	games: readonly ExportedGame[],
+	{ games, records = [] }: Omit<ExportedData, "plays">,
 	playPages: AsyncIterable<readonly ExportedPlay[]>,
 ): AsyncGenerator<string> {
-	const lines = (records: readonly object[]): string =>
-		records.map((record) => `\n${JSON.stringify(record)}`).join(",");
+	const lines = (rows: readonly object[]): string =>
+		rows.map((row) => `\n${JSON.stringify(row)}`).join(",");
 	const head = {
 		format: FORMAT_NAME,
 		version: FORMAT_VERSION,
 		exportedAt: new Date(),
 		profile: { handle, displayName },
 	};
-	yield `${JSON.stringify(head).slice(0, -1)},\n"games":[${lines(games)}\n],\n"plays":[`;
+	yield `${JSON.stringify(head).slice(0, -1)},\n"games":[${lines(games)}\n],\n"records":[${lines(records)}\n],\n"plays":[`;
 	let separator = "";
 	for await (const plays of playPages) {
 		if (plays.length === 0) continue;

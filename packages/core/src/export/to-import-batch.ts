@@ -5,6 +5,7 @@ import {
 	type SourcePlay,
 	type SourceSeat,
 } from "../imports/batch";
+import { getParticipantDetails } from "../plays/fields";
 import type {
 	ExportedData,
 	ExportedGame,
@@ -26,9 +27,10 @@ export function toSourceItem({
 }
 
 function toSeat(
-	{ name, kind, team, isWinner, scores }: ExportedPlayer,
+	player: ExportedPlayer,
 	categories: readonly string[],
 ): SourceSeat {
+	const { name, kind, guestId, scores } = player;
 	const categoryScores = new Map<string, number>();
 	categories.forEach((category, index) => {
 		const score = scores[index];
@@ -38,8 +40,8 @@ function toSeat(
 	return {
 		who: kind === "friend" ? "guest" : kind,
 		name,
-		team,
-		isWinner,
+		guestId,
+		...getParticipantDetails(player),
 		categoryScores,
 	};
 }
@@ -59,6 +61,14 @@ export function toSourcePlay({
 	};
 }
 
-export function toImportBatch({ games, plays }: ExportedData): ImportBatch {
-	return { items: games.map(toSourceItem), plays: plays.map(toSourcePlay) };
+export function toImportBatch({
+	games,
+	plays,
+	records,
+}: ExportedData): ImportBatch {
+	return {
+		items: games.map(toSourceItem),
+		plays: plays.map(toSourcePlay),
+		records,
+	};
 }

@@ -1,5 +1,5 @@
 import type { GameFacts } from "../games/schemas";
-import type { Play } from "../plays/schemas";
+import type { ParticipantDetails, PlayDetails } from "../plays/fields";
 import type { ShelfStatus } from "../shelf/schemas";
 
 /** A game as a source names it. Rows and plays of one game may share the object or repeat it. */
@@ -26,27 +26,16 @@ export interface SourceItem {
 	privateNote?: string | null;
 }
 
-export interface SourceSeat {
+export interface SourceSeat extends Partial<ParticipantDetails> {
 	who: "me" | "guest" | "anonymous";
 	name?: string | null;
-	team?: string | null;
-	isWinner?: boolean;
+	/** A uuid, if the source tells guests of one name apart. */
+	guestId?: string;
 	/** A plain score as it was typed. What is no number or sum goes into the play's notes. */
 	score?: string | null;
 	/** Takes the place of `score`. */
 	categoryScores?: ReadonlyMap<string, number>;
 }
-
-type PlayDetails = Pick<
-	Play,
-	| "durationMin"
-	| "place"
-	| "notes"
-	| "rule"
-	| "unfinished"
-	| "nobodyWon"
-	| "categories"
->;
 
 export interface SourcePlay extends Partial<PlayDetails> {
 	/** Each lasting id that the source has for the play, from `playKey`. A spreadsheet has none. */
@@ -63,6 +52,14 @@ export interface SourcePlay extends Partial<PlayDetails> {
 	seats: SourceSeat[];
 }
 
+/** A record of a collection, with its key. A batch lists it after the records that it references. */
+export interface SourceRecord {
+	collection: string;
+	/** A referenced game is a key of `games`, and a person is "me" or "@handle". An `id` must be the same in every import of the source. */
+	fields: Record<string, unknown>;
+	games?: Record<string, SourceGame>;
+}
+
 export interface Skip {
 	name: string;
 	/** Skips with the same reason are listed together. */
@@ -76,6 +73,7 @@ export interface Skip {
 export interface ImportBatch {
 	items?: SourceItem[];
 	plays?: SourcePlay[];
+	records?: SourceRecord[];
 	skipped?: Skip[];
 	/** Whole sentences for the summary. */
 	remarks?: string[];

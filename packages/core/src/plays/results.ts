@@ -22,7 +22,11 @@ export function proposeWinners(
 
 /** Only plays with a result count in win rates. */
 export function hasResult(play: Result): boolean {
-	if (play.unfinished) return false;
+	return !play.unfinished && isDecided(play);
+}
+
+/** Someone won, or the play says that nobody did. */
+export function isDecided(play: Result): boolean {
 	return play.nobodyWon || play.participants.some((seat) => seat.isWinner);
 }
 

@@ -8,6 +8,7 @@ import {
 	wholeNumber,
 } from "../field-schemas";
 import { limits } from "../limits";
+import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "./fields";
 
 /** The one category of a play that is not scored by category. */
 export const PLAIN_SCORE = "Score";
@@ -104,3 +105,26 @@ export const play = playFields.extend({
 	participants: z.array(participant),
 });
 export type Play = z.infer<typeof play>;
+
+/** The schemas of the plain fields, for formats that may predate one: an omitted field takes its default. */
+function pickWithDefaults<
+	Shape extends Record<Field, z.ZodType>,
+	Field extends string,
+>(shape: Shape, defaults: Record<Field, unknown>): Pick<Shape, Field> {
+	const fields = Object.keys(defaults) as Field[];
+	return Object.fromEntries(
+		fields.map((field) => [
+			field,
+			shape[field].prefault(defaults[field] as never),
+		]),
+	) as unknown as Pick<Shape, Field>;
+}
+
+export const playDetailSchemas = pickWithDefaults(
+	playFields.shape,
+	PLAY_DEFAULTS,
+);
+export const participantDetailSchemas = pickWithDefaults(
+	participantFields.shape,
+	PARTICIPANT_DEFAULTS,
+);

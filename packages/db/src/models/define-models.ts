@@ -11,7 +11,6 @@ import { defineGame } from "./game";
 import { defineGameRedirect } from "./game-redirect";
 import { defineHousehold } from "./household";
 import { defineImportModels } from "./import-models";
-import { definePersonalGameData } from "./personal-game-data";
 import { definePhotoModels } from "./photo-models";
 import { definePlay } from "./play";
 import { definePlayDeparture } from "./play-departure";
@@ -30,7 +29,7 @@ export function defineModels(sequelize: Sequelize) {
 		Game: defineGame(sequelize),
 		GameRedirect: defineGameRedirect(sequelize),
 		ShelfItem: defineShelfItem(sequelize),
-		PersonalGameData: definePersonalGameData(sequelize),
+
 		Play: definePlay(sequelize),
 		PlayParticipant: definePlayParticipant(sequelize),
 		PlayDeparture: definePlayDeparture(sequelize),
@@ -52,6 +51,10 @@ export function defineModels(sequelize: Sequelize) {
 	PlayOffer.belongsTo(Profile, { as: "sender", foreignKey: "loggerId" });
 	PlayOffer.belongsTo(Profile, { as: "recipient", foreignKey: "friendId" });
 
+	models.PlayParticipant.belongsTo(models.Play, {
+		as: "play",
+		foreignKey: "playId",
+	});
 	return models;
 }
 

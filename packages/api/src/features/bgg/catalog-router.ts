@@ -3,7 +3,7 @@ import { handle, type Endpoint } from "../../http/endpoint";
 import { readRelatedGames } from "../catalog/catalog-repository";
 import { searchGames } from "../catalog/search/search-games";
 import { findByExternalId } from "../catalog/search/search-repository";
-import { requireVisibleGame } from "../games/visible-games";
+import { requireVisibleGame } from "../games/repository";
 import { requestLookups } from "./growth/details-job";
 import { requestBggSearch } from "./growth/search-job";
 

@@ -1,7 +1,7 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { GameRow } from "@lidlift/db/models/game";
-import { GAME_COLUMNS } from "../games/game-columns";
+import { GAME_COLUMNS } from "../games/repository";
 import type { CatalogEntry } from "./catalog-entry";
 import { searchTerms } from "./search/search-terms";
 

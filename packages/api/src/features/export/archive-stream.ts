@@ -17,6 +17,7 @@ export async function archiveStream(
 ): Promise<Readable> {
 	const source = await openExport(db, viewer);
 	const games = source.games();
+	const records = await source.readRecords();
 	const zip = new ZipFile();
 	const output = zip.outputStream as Readable;
 	const fail = (error: Error): unknown => output.destroy(error);
@@ -49,6 +50,9 @@ export async function archiveStream(
 
 	zip.addBuffer(Buffer.from(gamesCsv(games)), exportFiles.games);
 	addText(exportFiles.plays, playsCsv(source.playPages()));
-	addText(exportFiles.json, exportJson(viewer, games, playsThenPhotos()));
+	addText(
+		exportFiles.json,
+		exportJson(viewer, { games, records }, playsThenPhotos()),
+	);
 	return output;
 }

@@ -1,14 +1,23 @@
+import { collections } from "@lidlift/core/collection-registry";
+import { getOwnerId } from "@lidlift/core/collections/records";
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { canName, exportedPlay } from "@lidlift/core/export/exported-play";
-import type { ExportedGame, ExportedPlay } from "@lidlift/core/export/format";
+import { toExportedRecord } from "@lidlift/core/export/exported-record";
+import type {
+	ExportedGame,
+	ExportedPlay,
+	ExportedRecord,
+} from "@lidlift/core/export/format";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { indexSets, NON_PLAY_SET_NAMES } from "@lidlift/core/sync/record-sets";
 import type { Database } from "@lidlift/db/database";
+import { readRecords } from "../collections/repository";
 import { readPlayBatches } from "../plays/list-repository";
 import { readSets } from "../sync/pull-repository";
 
 export interface OpenExport {
 	games(): ExportedGame[];
+	readRecords(): Promise<ExportedRecord[]>;
 	playPages(): AsyncGenerator<ExportedPlay[]>;
 }
 
@@ -22,6 +31,23 @@ export async function openExport(
 	let library = await readLibrary();
 	return {
 		games: () => exportedGames(library),
+		async readRecords() {
+			const records: ExportedRecord[] = [];
+			// Personal data is part of `games`. Records that were kept aside from a household are not in `library`.
+			for (const collection of collections.filter(
+				({ name }) => name !== "personal",
+			))
+				for (const ownerId of new Set([
+					getOwnerId(collection, viewer),
+					viewer.id,
+				]))
+					for (const { record, deleted } of await readRecords(db, collection, {
+						ownerId,
+					}))
+						if (!deleted)
+							records.push(toExportedRecord(collection, record, library));
+			return records;
+		},
 		async *playPages() {
 			for await (const plays of readPlayBatches(db, viewer.id)) {
 				if (!plays.every((play) => canName(play, library)))

@@ -16,20 +16,6 @@ export const ENTRY_COLUMNS = `
 	item.game_id AS "gameId", item.status, item.tags,
 	${isoTime("item.added_at")} AS "addedAt", item.added_by AS "addedBy"`;
 
-/** The items that meet a condition, removed ones too, held until the transaction ends. */
-export function lockItems(
-	db: Database,
-	condition: string,
-	bind: Record<string, unknown>,
-): Promise<StoredItem[]> {
-	return db.query<StoredItem>(
-		`SELECT id, ${ENTRY_COLUMNS}, removed, stamps, contributions,
-			shelf_id AS "shelfId", owner_profile_id AS "ownerProfileId", household_id AS "householdId"
-		FROM shelf_items item WHERE ${condition} ORDER BY id FOR UPDATE`,
-		bind,
-	);
-}
-
 /** Includes removed items. Without `gameIds`, it locks whole shelves. */
 export async function lockShelfItems(
 	db: Database,

@@ -1,6 +1,7 @@
 import { parseWhole } from "../../csv/number-cells";
 import { normalizeScoreCell } from "../../csv/score-cells";
 import { parseFlag } from "../../csv/word-cells";
+import { getPlayDetails } from "../../plays/fields";
 import type { ImportBatch, SourcePlay } from "../batch";
 import type { Field } from "../mapping-schemas";
 import type { PlayRows } from "./group-play-rows";
@@ -85,9 +86,12 @@ export function readPlayRows(reader: RowReader, rows: PlayRows): ImportBatch {
 		plays.push({
 			...play,
 			seats: play.seats.map(({ who, name, team }) => ({ who, name, team })),
-			notes: null,
-			durationMin: null,
-			nobodyWon: false,
+			...getPlayDetails({
+				place: play.place,
+				rule: play.rule,
+				unfinished: play.unfinished,
+				categories: play.categories,
+			}),
 		});
 	return { plays };
 }

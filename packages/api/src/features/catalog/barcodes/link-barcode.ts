@@ -3,7 +3,7 @@ import { ApiError, notFound } from "@lidlift/core/http/api-error";
 import type { Context } from "../../../context";
 import { rateLimit } from "../../../rate-limits/rate-limit";
 import { recountVotes } from "../../games/barcode-repository";
-import { resolveGameIds } from "../../games/game-redirects";
+import { resolveGameIds } from "../../games/redirect-repository";
 import { lockProfile } from "../../profile/lock-profile";
 import { findBarcode } from "./find-barcode";
 

@@ -1,6 +1,6 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
-import { GAME_COLUMNS } from "../../games/game-columns";
+import { GAME_COLUMNS } from "../../games/repository";
 import { searchTerms, type SearchTerms } from "./search-terms";
 
 export const SEARCH_LIMIT = 25;

@@ -10,7 +10,11 @@ import type {
 import { limits } from "@lidlift/core/limits";
 import type { CleanItem } from "../prepare/clean-item";
 import type { CleanPlay } from "../prepare/clean-play";
-import { BatchPreparer, ROW_KEY } from "../prepare/prepare-batch";
+import {
+	BatchPreparer,
+	ROW_KEY,
+	type CleanRecord,
+} from "../prepare/prepare-batch";
 import { Summary, type SummaryParts } from "../summary";
 import { readSourceFile, type SourceFile } from "./read-source-file";
 import { SectionWriter, type SpoolSection } from "./spool";
@@ -27,7 +31,10 @@ export interface PhotoReference {
 
 export interface ParsedFile {
 	preview: Omit<ImportPreview, "uploadId" | "name">;
-	sections: Record<"items" | "rowKeys" | "plays" | "photos", SpoolSection>;
+	sections: Record<
+		"items" | "records" | "rowKeys" | "plays" | "photos",
+		SpoolSection
+	>;
 	summary: SummaryParts;
 }
 
@@ -51,6 +58,7 @@ async function parseIntoSpool(
 	const summary = new Summary();
 	const preparer = new BatchPreparer(summary);
 	const items = new SectionWriter<CleanItem>(spool);
+	const records = new SectionWriter<CleanRecord>(spool);
 	const rowKeys = new SectionWriter<string>(spool);
 	const plays = new SectionWriter<CleanPlay>(spool);
 	const photos = new SectionWriter<PhotoReference>(spool);
@@ -63,6 +71,7 @@ async function parseIntoSpool(
 			items.append(item);
 			allItems.push(item);
 		}
+		for (const record of batch.records) records.append(record);
 		for (const play of batch.plays) {
 			const [key = ""] = play.keys;
 			plays.append(play);
@@ -94,6 +103,7 @@ async function parseIntoSpool(
 		},
 		sections: {
 			items: items.finish(),
+			records: records.finish(),
 			rowKeys: rowKeys.finish(),
 			plays: plays.finish(),
 			photos: photos.finish(),

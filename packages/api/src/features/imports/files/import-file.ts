@@ -5,6 +5,7 @@ import { importItems } from "../items/import-items";
 import type { Attempt } from "../jobs/attempt";
 import { importPhotos } from "../plays/import-photos";
 import { claimKeyedPlays, importPlays } from "../plays/import-plays";
+import { importRecords } from "../records/import-records";
 import { takeParsedUpload } from "./parse-upload";
 import { readChunks, type SpoolSection } from "./spool";
 import { withUpload } from "./uploads";
@@ -37,6 +38,7 @@ export async function importFile(
 	try {
 		attempt.summary.include(parsed.summary);
 		await saveSection(sections.items, importItems, "games");
+		await saveSection(sections.records, importRecords);
 		await saveSection(sections.rowKeys, claimKeyedPlays);
 		await saveSection(sections.plays, importPlays, "plays");
 		if (sections.photos.recordCount > 0)

@@ -1,6 +1,7 @@
 import type { UnmatchedGame } from "@lidlift/core/imports/job-schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
+import { RECORD_GAME_IDS } from "../../collections/repository";
 import { selectCurrentGameId } from "../../games/redirect-repository";
 import type { ChunkScope } from "../chunk-scope";
 import type { CleanGame } from "../prepare/clean-game";
@@ -17,7 +18,7 @@ interface LookupKeys {
 const IS_USABLE = `
 	NOT g.is_manual OR g.created_by = $viewerId
 	OR g.id IN (SELECT game_id FROM shelf_items WHERE shelf_id IN ($viewerId, $shelfId))
-	OR g.id IN (SELECT game_id FROM personal_game_data WHERE profile_id = $viewerId)
+	OR g.id IN (${RECORD_GAME_IDS})
 	OR g.id IN (SELECT DISTINCT game_id FROM plays WHERE created_by = $viewerId)
 	OR redirect.to_id IS NOT NULL`;
 

@@ -6,7 +6,11 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { deleteRedirectsFromShelf } from "../../games/redirect-repository";
-import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
+import {
+	lockShelfItems,
+	saveItems,
+	type StoredItem,
+} from "../../shelf/repository";
 import type { ChunkScope } from "../chunk-scope";
 import { matchGames } from "../games/match-games";
 import type { CleanItem } from "../prepare/clean-item";
@@ -102,11 +106,7 @@ export async function importItems(
 		rows.map((row) => row.game),
 	);
 	const gameIds = rows.map((row) => idOf(row.game));
-	const stored = await lockItems(
-		db,
-		"shelf_id = $shelfId AND game_id = ANY ($gameIds::uuid[])",
-		{ shelfId, gameIds },
-	);
+	const stored = await lockShelfItems(db, { shelfIds: [shelfId], gameIds });
 	const items = new Map(stored.map((item) => [item.gameId, item]));
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 	const receipts = await openReceipts(scope, gameIds);

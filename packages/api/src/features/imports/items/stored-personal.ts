@@ -1,36 +1,43 @@
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
-import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
+import {
+	personal,
+	type PersonalGameData,
+} from "@lidlift/core/games/personal-data";
+import { byGameId } from "@lidlift/core/index-rows";
 import type { Database } from "@lidlift/db/database";
+import { readRecords, saveRecords } from "../../collections/repository";
 
 export type StoredPersonal = PersonalGameData & { stamps: Stamps };
 
-/** By game id, held until the transaction ends. */
+/** By game id, locked until the transaction ends. */
 export async function lockPersonal(
 	db: Database,
-	profileId: string,
+	ownerId: string,
 	gameIds: string[],
 ): Promise<Map<string, StoredPersonal>> {
-	const rows = await db.models.PersonalGameData.findAll({
-		where: { profileId, gameId: gameIds },
-		transaction: db.transaction,
-		lock: true,
-		raw: true,
-	});
-	return new Map(rows.map((row) => [row.gameId, row]));
+	const rows = await readRecords(db, personal, { ownerId, ids: gameIds });
+	return byGameId(
+		rows.map(({ record, stamps }) => ({
+			...(record as PersonalGameData),
+			stamps,
+		})),
+	);
 }
 
-/** It stamps nothing, so an edit that still waits on some device wins over what was imported. */
-export async function savePersonal(
+/** Adds no timestamp, so an edit that is still queued on a device wins over what was imported. */
+export function savePersonal(
 	db: Database,
 	profileId: string,
-	rows: PersonalGameData[],
+	rows: StoredPersonal[],
 ): Promise<void> {
-	await db.query(
-		`INSERT INTO personal_game_data (profile_id, game_id, rating, favorite, private_note)
-		SELECT $profileId, * FROM json_to_recordset($rows)
-			AS given ("gameId" uuid, rating integer, favorite boolean, "privateNote" text)
-		ON CONFLICT (profile_id, game_id) DO UPDATE
-		SET rating = excluded.rating, favorite = excluded.favorite, private_note = excluded.private_note`,
-		{ profileId, rows: JSON.stringify(rows) },
+	return saveRecords(
+		db,
+		personal,
+		rows.map(({ stamps, ...record }) => ({
+			record,
+			stamps,
+			profileId,
+			ownerId: profileId,
+		})),
 	);
 }

@@ -11,6 +11,7 @@ import type { ImportRun } from "../import-run";
 import { importItems } from "../items/import-items";
 import { importPlays } from "../plays/import-plays";
 import { BatchPreparer } from "../prepare/prepare-batch";
+import { importRecords } from "../records/import-records";
 import type { Summary } from "../summary";
 
 /** One run of a job. Each of its writes checks that the job is still its own, and has not been undone or taken over. */
@@ -80,11 +81,13 @@ export class Attempt implements ImportRun {
 	}
 
 	async save(batch: ImportBatch): Promise<void> {
-		const { items, plays } = this.preparer.prepareBatch(batch);
-		for (const records of chunk(items, CHUNK_SIZE))
-			await this.saveChunk((scope) => importItems(scope, records));
-		for (const records of chunk(plays, CHUNK_SIZE))
-			await this.saveChunk((scope) => importPlays(scope, records));
+		const { items, records, plays } = this.preparer.prepareBatch(batch);
+		for (const rows of chunk(items, CHUNK_SIZE))
+			await this.saveChunk((scope) => importItems(scope, rows));
+		for (const rows of chunk(records, CHUNK_SIZE))
+			await this.saveChunk((scope) => importRecords(scope, rows));
+		for (const rows of chunk(plays, CHUNK_SIZE))
+			await this.saveChunk((scope) => importPlays(scope, rows));
 	}
 
 	async finish(): Promise<void> {

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
+import { isDecided } from "@lidlift/core/plays/results";
 import {
 	PLAIN_SCORE,
 	type Participant,
 	type Play,
 } from "@lidlift/core/plays/schemas";
 import type { HeldPlay } from "./held-plays";
-import { counterpart, hasWinner } from "./likeness";
+import { counterpart } from "./likeness";
 
 const DETAILS = ["durationMin", "place", "notes", "expansionIds"] as const;
 
@@ -44,8 +45,7 @@ function fillSeat(
 function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 	const isEmpty = held.participants.length === 0;
 	const takesResult =
-		!held.nobodyWon &&
-		!hasWinner(held) &&
+		!isDecided(held) &&
 		(isEmpty ||
 			source.participants.every(
 				(seat) => !seat.isWinner || counterpart(seat, held),

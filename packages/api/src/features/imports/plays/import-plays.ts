@@ -1,5 +1,8 @@
 import { newlyTagged } from "@lidlift/core/plays/play-records";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { createEditStore } from "../../../edit-store";
+import { resolveGuests } from "../../guests/service";
+import { insertPlays, updatePlays } from "../../plays/repository";
 import type { ChunkScope } from "../chunk-scope";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
@@ -8,7 +11,6 @@ import { findTwins } from "./find-twins";
 import type { HeldPlay } from "./held-plays";
 import { receivePlays } from "./receive-plays";
 import { readKeyedPlays, saveKeyedPlays, type KeyedPlay } from "./repository";
-import { insertPlays, updatePlays } from "./save-plays";
 
 async function saveUndoSnapshots(
 	{ db, jobId, summary }: ChunkScope,
@@ -60,7 +62,7 @@ export async function importPlays(
 	);
 
 	const newPlays: Play[] = [];
-	const filledPlays: Play[] = [];
+	const filledPlays: HeldPlay[] = [];
 	const unfilled = new Map<string, HeldPlay>();
 	const keyed: KeyedPlay[] = [];
 	for (const { source, play, newKeys, held = twins.get(play) } of arrivals) {
@@ -88,8 +90,11 @@ export async function importPlays(
 		filledPlays.push(filled);
 		unfilled.set(held.id, held);
 	}
-	await insertPlays(scope.db, newPlays);
-	await updatePlays(scope.db, filledPlays);
+	const { db, viewer, jobId } = scope;
+	const edit = { store: createEditStore(db), viewer };
+	const options = { adoptsId: true, importJobId: jobId };
+	await insertPlays(db, await resolveGuests(edit, newPlays, options));
+	await updatePlays(db, await resolveGuests(edit, filledPlays, options));
 	await saveKeyedPlays(scope, keyed);
 	await saveUndoSnapshots(scope, [...unfilled.values()]);
 }

@@ -1,3 +1,4 @@
+import { isDecided } from "@lidlift/core/plays/results";
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
 import { getPlayerNameKey } from "@lidlift/core/plays/seats";
 
@@ -18,12 +19,8 @@ export function counterpart(
 		: play.participants.find((other) => getPlayerNameKey(other) === key);
 }
 
-export function hasWinner(play: Play): boolean {
-	return play.participants.some((seat) => seat.isWinner);
-}
-
 function contradict(a: Play, b: Play): boolean {
-	const bothDecided = [a, b].every((play) => play.nobodyWon || hasWinner(play));
+	const bothDecided = [a, b].every(isDecided);
 	return a.participants.some((seat) => {
 		const other = counterpart(seat, b);
 		if (!other || counterpart(seat, a) !== seat) return false;

@@ -1,10 +1,14 @@
-import { day } from "@lidlift/core/field-schemas";
+import { day, id } from "@lidlift/core/field-schemas";
 import type {
 	SourceGame,
 	SourcePlay,
 	SourceSeat,
 } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
+import {
+	getParticipantDetails,
+	getPlayDetails,
+} from "@lidlift/core/plays/fields";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import {
 	PLAIN_SCORE,
@@ -58,10 +62,13 @@ function cleanSeats(
 		}
 		const categoryScores = Object.fromEntries(scores);
 		return {
+			...getParticipantDetails(seat),
+			guestId:
+				seat.who === "guest" && name ? orUnknown(id, seat.guestId) : null,
 			guestName: seat === mine ? null : (name ?? "Anonymous"),
 			isAnonymous: seat !== mine && (seat.who !== "guest" || !name),
 			team: cleanName(seat.team),
-			isWinner: seat.isWinner ?? false,
+
 			categoryScores,
 			total: totalOf(categoryScores),
 		};
@@ -104,6 +111,7 @@ export function cleanPlay(
 	const listed =
 		play.categories?.flatMap((category) => cleanName(category) ?? []) ?? [];
 	const clean: CleanPlay = {
+		...getPlayDetails(play),
 		keys: play.keys,
 		game,
 		playedOn,
@@ -114,9 +122,7 @@ export function cleanPlay(
 		),
 		place: cleanName(play.place),
 		notes: cleanText(notes, limits.playNotesLength) || null,
-		rule: play.rule ?? "highest",
-		unfinished: play.unfinished ?? false,
-		nobodyWon: play.nobodyWon ?? false,
+
 		categories: [
 			...new Set(
 				listed.concat(

@@ -1,8 +1,10 @@
+import { mapValues } from "es-toolkit";
 import type {
 	ImportBatch,
 	SourceGame,
 	SourceItem,
 	SourcePlay,
+	SourceRecord,
 } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
 import { guestKey } from "@lidlift/core/plays/seats";
@@ -20,7 +22,12 @@ import { cleanPlay, type CleanPlay } from "./clean-play";
 /** Stands before the key of a play that has no id in its source. */
 export const ROW_KEY = "row:";
 
+export interface CleanRecord extends Omit<SourceRecord, "games"> {
+	games: Record<string, CleanGame | undefined>;
+}
+
 interface CleanBatch {
+	records: CleanRecord[];
 	items: CleanItem[];
 	plays: CleanPlay[];
 }
@@ -77,6 +84,7 @@ export class BatchPreparer {
 	prepareBatch({
 		items,
 		plays = [],
+		records = [],
 		skipped = [],
 		remarks = [],
 	}: ImportBatch): CleanBatch {
@@ -85,6 +93,10 @@ export class BatchPreparer {
 		return {
 			items: items ? prepareItems(items, this.summary) : [],
 			plays: plays.flatMap((play) => this.preparePlay(play) ?? []),
+			records: records.map((record) => ({
+				...record,
+				games: mapValues(record.games ?? {}, this.prepareGame),
+			})),
 		};
 	}
 

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 import { Op } from "sequelize";
-import type { Database } from "@lidlift/db/database";
+import { byId } from "@lidlift/core/index-rows";
+import { toPlayer } from "@lidlift/core/plays/seats";
+import { updatePlays } from "../../plays/repository";
 import { CHUNK_SIZE, type UndoScope } from "../chunk-scope";
 import { FILLED_FIELD_GROUPS } from "../plays/fill-play";
 import { lockPlays, type HeldPlay } from "../plays/held-plays";
-import { updatePlays } from "../plays/save-plays";
 
 /** A row of `filled_plays`: a play as it was before a job filled its blanks. */
 interface Fill {
@@ -45,20 +46,6 @@ async function readLaterFills(
 	return fills.map((fill) => fill.get() as Fill);
 }
 
-async function removeAddedSeats(
-	db: Database,
-	restored: HeldPlay[],
-): Promise<void> {
-	await db.models.PlayParticipant.destroy({
-		where: {
-			playId: restored
-				.filter((play) => play.participants.length === 0)
-				.map((play) => play.id),
-		},
-		transaction: db.transaction,
-	});
-}
-
 function getFriendIds({ participants, createdBy }: HeldPlay): string[] {
 	return participants.flatMap(({ profileId }) =>
 		profileId && profileId !== createdBy ? profileId : [],
@@ -87,6 +74,12 @@ function revertFill(
 	};
 	// The job did not fill a non-empty list, and its games may have been linked since.
 	if (before.expansionIds.length > 0) reverted.expansionIds = play.expansionIds;
+	// Renaming or merging a guest is no edit of the play, and must not be reverted.
+	const participants = byId(play.participants);
+	reverted.participants = reverted.participants.map((participant) => ({
+		...participant,
+		...toPlayer(participants.get(participant.id) ?? participant),
+	}));
 	return reverted;
 }
 
@@ -115,7 +108,7 @@ export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
 			});
 	}
 	await updatePlays(db, restoredPlays);
-	await removeAddedSeats(db, restoredPlays);
+
 	await db.models.FilledPlay.bulkCreate(rebasedFills, {
 		updateOnDuplicate: ["before"],
 		transaction: db.transaction,

@@ -5,12 +5,14 @@ import { HALF_UNDONE, requireImport } from "../jobs/read-imports";
 import { deleteCreatedPlays, deleteUnusedGames } from "./repository";
 import { restoreFilledPlays } from "./undo-fills";
 import { revertItems } from "./undo-items";
+import { deleteCreatedRecords } from "./undo-records";
 
 /** Each takes back one chunk, and says how large that was. */
 const STEPS = [
 	deleteCreatedPlays,
 	restoreFilledPlays,
 	revertItems,
+	deleteCreatedRecords,
 	deleteUnusedGames,
 ];
 

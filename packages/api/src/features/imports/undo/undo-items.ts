@@ -2,7 +2,11 @@ import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import { setContribution } from "@lidlift/core/household/contributions";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
-import { lockItems, saveItems, type StoredItem } from "../../shelf/repository";
+import {
+	lockShelfItems,
+	saveItems,
+	type StoredItem,
+} from "../../shelf/repository";
 import type { UndoScope } from "../chunk-scope";
 import { PERSONAL_FIELDS, type Written } from "../items/fill-item";
 import {
@@ -84,11 +88,10 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const receipts = await transferAdditions(scope, await takeReceipts(scope));
 	const gameIds = receipts.map(({ gameId }) => gameId);
 	const { hasJoinedSince, broughtGames } = await readJoinState(scope);
-	const stored = await lockItems(
-		db,
-		"shelf_id = ANY ($shelfIds::uuid[]) AND game_id = ANY ($gameIds::uuid[])",
-		{ shelfIds: hasJoinedSince ? [shelfId, viewer.id] : [shelfId], gameIds },
-	);
+	const stored = await lockShelfItems(db, {
+		shelfIds: hasJoinedSince ? [shelfId, viewer.id] : [shelfId],
+		gameIds,
+	});
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
 	const isEdited = ({ stamps }: { stamps: Stamps }) =>

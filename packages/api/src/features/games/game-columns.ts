@@ -1,1 +1,0 @@
-export { GAME_COLUMNS } from "./repository";

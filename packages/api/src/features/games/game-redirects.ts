@@ -1,1 +1,0 @@
-export { resolveGameIds } from "./redirect-repository";

@@ -1,1 +1,0 @@
-export { requireVisibleGame } from "./repository";
