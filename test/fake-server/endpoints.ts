@@ -12,6 +12,7 @@ import { offerEndpoints } from "./nouns/offers";
 import { photoEndpoints } from "./nouns/photos";
 import { profileEndpoints } from "./nouns/profile";
 import { rulesEndpoints } from "./nouns/rules";
+import { storageEndpoints } from "./nouns/storage";
 import { syncEndpoints } from "./nouns/sync";
 
 export const endpoints = [
@@ -29,5 +30,6 @@ export const endpoints = [
 	...photoEndpoints,
 	...profileEndpoints,
 	...rulesEndpoints,
+	...storageEndpoints,
 	...syncEndpoints,
 ];

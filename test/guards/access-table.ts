@@ -235,6 +235,8 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	},
 	getQuota: { statuses: allowSignedIn(200) },
 
+	getStorageUsage: { statuses: allowSignedIn(200) },
+
 	uploadImportFile: { statuses: allowSignedIn(201) },
 	previewImport: { statuses: allowOwner(200) },
 	startImport: { statuses: allowOwner(201) },

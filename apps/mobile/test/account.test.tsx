@@ -48,6 +48,13 @@ describe("You", () => {
 });
 
 describe("Settings", () => {
+	test("shows the storage quota of the account's tier", async () => {
+		const ana = server.newPerson("Ana");
+		await makeMember(ana);
+		await renderApp("/settings", { as: ana });
+		expect(await screen.findByText("0 MB of 5 GB used")).toBeOnTheScreen();
+	});
+
 	let ana;
 	beforeEach(async () => {
 		ana = server.newPerson("Ana");

@@ -12,6 +12,7 @@ import { rulesRouter } from "./features/rules/router";
 import { scanRouter } from "./features/scan/router";
 import { shelfRouter } from "./features/shelf/router";
 import { authRouter } from "./features/sign-in/router";
+import { storageRouter } from "./features/stored-files/router";
 import { syncRouter } from "./features/sync/router";
 import type { Endpoint } from "./http/endpoint";
 import { healthRouter } from "./http/health-router";
@@ -36,4 +37,5 @@ export const endpoints: Endpoint[] = [
 	...rulesRouter,
 	...importRouter,
 	...exportRouter,
+	...storageRouter,
 ];

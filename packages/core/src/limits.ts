@@ -1,10 +1,11 @@
 export const MEGABYTE = 1024 * 1024;
+export const GIGABYTE = 1024 * MEGABYTE;
 
 export const limits = {
 	jsonBytes: MEGABYTE,
 	importBytes: 100 * MEGABYTE,
 	importRows: 1_000_000,
-	archiveBytes: 2048 * MEGABYTE,
+	archiveBytes: 2 * GIGABYTE,
 	rulebookBytes: 100 * MEGABYTE,
 	photoBytes: 15 * MEGABYTE,
 	photoPixels: 50_000_000,
@@ -24,6 +25,14 @@ export const limits = {
 } as const;
 
 export const tiers = {
-	free: { questionsPerMonth: 5, rulebookPages: 60 },
-	member: { questionsPerMonth: 200, rulebookPages: 600 },
+	free: {
+		questionsPerMonth: 5,
+		rulebookPages: 60,
+		storageBytes: 500 * MEGABYTE,
+	},
+	member: {
+		questionsPerMonth: 200,
+		rulebookPages: 600,
+		storageBytes: 5 * GIGABYTE,
+	},
 } as const;

@@ -15,6 +15,7 @@ import { rulesRoutes } from "./rules/routes";
 import { scanRoutes } from "./scan/routes";
 import { shelfRoutes } from "./shelf/routes";
 import { authRoutes } from "./sign-in/routes";
+import { storageRoutes } from "./storage/routes";
 import { syncRoutes } from "./sync/routes";
 
 /** Every route of the API. The app imports one noun's routes at a time, to keep its first download small. */
@@ -37,4 +38,5 @@ export const routeTable = {
 	...rulesRoutes,
 	...importRoutes,
 	...exportRoutes,
+	...storageRoutes,
 };

@@ -14,6 +14,7 @@ import { catalogLimits } from "./migrations/0011-catalog-limits";
 import { restores } from "./migrations/0012-restores";
 import { guests } from "./migrations/0013-guests";
 import { replacedNotes } from "./migrations/0014-replaced-notes";
+import { storage } from "./migrations/0015-storage";
 
 const steps = {
 	"0001-library": library,
@@ -30,6 +31,7 @@ const steps = {
 	"0012-restores": restores,
 	"0013-guests": guests,
 	"0014-replaced-notes": replacedNotes,
+	"0015-storage": storage,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

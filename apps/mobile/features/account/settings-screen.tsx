@@ -12,6 +12,7 @@ import { useThemeChoice } from "@/lib/theme";
 import { AccountRows } from "./account-rows";
 import { ProfileForm } from "./profile-form";
 import { RowGroup } from "./row-group";
+import { StorageMeter } from "./storage-meter";
 import { SyncRow } from "./sync-row";
 
 const THEMES = [
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactNode {
 								title="About and credits"
 							/>
 						</RowGroup>
+						<StorageMeter />
 						<AccountRows />
 					</>
 				}

@@ -3,6 +3,7 @@ import { catalogJobs } from "../features/bgg/catalog-jobs";
 import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
+import { eraseDeletedPlaysJob } from "../features/retention/erase-deleted-plays";
 import { rulesJobs } from "../features/rules/process-rulebook";
 import { startTempFileSweeps } from "../temp-files";
 
@@ -17,6 +18,7 @@ export async function startJobs(context: Context): Promise<void> {
 		...rulesJobs,
 		followRenewals,
 		pruneAppliedEditsJob,
+		eraseDeletedPlaysJob,
 	]) {
 		// Without a heartbeat, the job of a killed process would wait 15 minutes.
 		await boss.createQueue(job.name, {

@@ -24,6 +24,7 @@ export interface ImportUploadRow {
 	profileId: string;
 	name: string;
 	source: ImportSource;
+	sizeMb: number;
 	createdAt: Date;
 }
 
@@ -63,6 +64,9 @@ export interface ImportModels {
 			play: PlayRow;
 		}
 	>;
+	ErasedPlayKey: Table<
+		Pick<ImportedPlayRow, "profileId" | "sourceKey" | "jobId">
+	>;
 	FilledPlay: Table<{ playId: string; jobId: string; before: object }>;
 }
 
@@ -91,6 +95,7 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			profileId: DataTypes.UUID,
 			name: DataTypes.TEXT,
 			source: DataTypes.TEXT,
+			sizeMb: DataTypes.INTEGER,
 			createdAt: DataTypes.DATE,
 		}),
 		ImportUploadPiece: definePieceTable(
@@ -117,6 +122,11 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			jobId: DataTypes.UUID,
 			made: DataTypes.BOOLEAN,
 			photoId: DataTypes.UUID,
+		}),
+		ErasedPlayKey: sequelize.define("erased_play_keys", {
+			profileId: keyColumn(),
+			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
+			jobId: DataTypes.UUID,
 		}),
 		FilledPlay: sequelize.define("filled_plays", {
 			playId: keyColumn(),
@@ -147,5 +157,6 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 	ImportedPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
 	FilledPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
 	FilledPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
+	models.ErasedPlayKey.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
 	return models;
 }

@@ -9,6 +9,8 @@ interface RulebookRow extends Pick<
 	"id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"
 > {
 	guide: GuidePart[];
+	/** The PDF and all that is derived from it. */
+	byteCount: number;
 	createdAt: Date;
 }
 
@@ -62,6 +64,7 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			status: DataTypes.TEXT,
 			message: DataTypes.TEXT,
 			guide: DataTypes.JSONB,
+			byteCount: DataTypes.INTEGER,
 			createdAt: DataTypes.DATE,
 		}),
 		RulebookPiece: definePieceTable(

@@ -62,19 +62,21 @@ export function RulebooksSheet({
 							}}
 							actions={
 								<View className="-mr-2.5 flex-row">
-									<IconButton
-										icon="tray-arrow-down"
-										tone="muted"
-										label={`Save ${name}`}
-										onPress={() =>
-											void toastFailure(
-												saveRemoteFile(
-													{ name: `${name}.pdf`, type: "pdf" },
-													pathOf(rulesRoutes.downloadRulebook, { id }),
-												),
-											)
-										}
-									/>
+									{rulebook.status !== "failed" && (
+										<IconButton
+											icon="tray-arrow-down"
+											tone="muted"
+											label={`Save ${name}`}
+											onPress={() =>
+												void toastFailure(
+													saveRemoteFile(
+														{ name: `${name}.pdf`, type: "pdf" },
+														pathOf(rulesRoutes.downloadRulebook, { id }),
+													),
+												)
+											}
+										/>
+									)}
 									{uploadedBy === profile.id && (
 										<IconButton
 											icon="trash-can-outline"

@@ -7,3 +7,5 @@ export const ALREADY_IN_HISTORY = "Plays already in your history";
 export const DELETED_PLAY = "Plays that you deleted or left";
 export const PLAY_LISTED_TWICE = "Plays listed more than once";
 export const UNREADABLE_PHOTO = "Photos that are missing or can't be read";
+export const PHOTO_OVER_QUOTA =
+	"Photos that don't fit in your storage. Make room and import again";

@@ -4,17 +4,24 @@ import type { Edit } from "../edits/apply-once";
 import { requireMember } from "../membership/is-member";
 import { revisePlay } from "../plays/repository";
 import { lockOwnPlay } from "../plays/service";
+import { enforceStorageQuota } from "../stored-files/quota";
 
 /** Gives one of the viewer's plays a JPEG from `encodePhoto`, and returns its new `photoId`. */
 export async function storePhoto(
-	{ db }: Pick<Edit, "db" | "viewer">,
+	{ db, viewer }: Pick<Edit, "db" | "viewer">,
 	playId: string,
 	jpeg: Uint8Array,
 ): Promise<string> {
 	await db.models.PlayPhoto.upsert(
-		{ playId, jpeg: Buffer.from(jpeg) },
+		{
+			playId,
+			profileId: viewer.id,
+			jpeg: Buffer.from(jpeg),
+			byteCount: jpeg.length,
+		},
 		{ transaction: db.transaction, returning: false },
 	);
+	await enforceStorageQuota(db, viewer);
 	const photoId = randomUUID();
 	await revisePlay(db, playId, { photoId });
 	return photoId;

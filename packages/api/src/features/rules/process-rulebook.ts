@@ -2,7 +2,9 @@ import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { Job } from "../../jobs/define-job";
 import { withTempFile } from "../../temp-files";
-import { readPieces } from "../storage/file-pieces";
+import { lockProfile } from "../profile/lock-profile";
+import { readPieces } from "../stored-files/file-pieces";
+import { enforceStorageQuota } from "../stored-files/quota";
 import type { RulebookText } from "./pdf/pdf-tasks";
 import { runPdfTask } from "./pdf/run-pdf-task";
 import { insertChunks } from "./repository";
@@ -12,24 +14,42 @@ async function markReady(
 	id: string,
 	{ guide, chunksJson }: RulebookText,
 ): Promise<void> {
-	const [changed] = await db.models.Rulebook.update(
-		{ status: "ready", guide },
-		{ where: { id, status: "processing" }, transaction: db.transaction },
+	const { models, transaction } = db;
+	const rulebook = await models.Rulebook.findByPk(id, { transaction });
+	if (!rulebook) return;
+	const uploader = await lockProfile(db, rulebook.uploadedBy);
+	const [updatedCount] = await models.Rulebook.update(
+		// The text counts too, because a small PDF can unpack to a lot of it.
+		{
+			status: "ready",
+			guide,
+			byteCount: rulebook.byteCount + Buffer.byteLength(chunksJson),
+		},
+		{ where: { id, status: "processing" }, transaction },
 	);
 	// It was deleted meanwhile, or an earlier run of this job got here first.
-	if (!changed) return;
+	if (updatedCount === 0) return;
+	await enforceStorageQuota(db, uploader);
 	await insertChunks(db, id, chunksJson);
 }
 
-async function markFailed(
-	db: Database,
+/** Keeps the row for its `message`, and deletes the file. */
+function markFailed(
+	database: Database,
 	id: string,
 	message: string,
 ): Promise<void> {
-	await db.models.Rulebook.update(
-		{ status: "failed", message },
-		{ where: { id, status: "processing" } },
-	);
+	return database.inTransaction(async ({ models, transaction }) => {
+		const [updatedCount] = await models.Rulebook.update(
+			{ status: "failed", message, byteCount: 0 },
+			{ where: { id, status: "processing" }, transaction },
+		);
+		if (updatedCount > 0)
+			await models.RulebookPiece.destroy({
+				where: { fileId: id },
+				transaction,
+			});
+	});
 }
 
 /** Takes over when every attempt has failed or been killed, so that no rulebook is processing for ever. */

@@ -1,9 +1,10 @@
 import { Readable } from "node:stream";
+import { notFound } from "@lidlift/core/http/api-error";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { requireFile } from "../../http/read-body";
-import { readPieces } from "../storage/file-pieces";
+import { readPieces } from "../stored-files/file-pieces";
 import { askQuestion } from "./ask-question";
 import { listQuestions } from "./list-questions";
 import { readQuota } from "./quota";
@@ -30,7 +31,8 @@ export const rulesRouter: Endpoint[] = [
 		deleteRulebook(db, viewer, params.id),
 	),
 	handle(rulesRoutes.downloadRulebook, async ({ db, viewer, params }) => {
-		const { id, name } = await findRulebook(db, viewer, params);
+		const { id, name, status } = await findRulebook(db, viewer, params);
+		if (status === "failed") throw notFound("File");
 		const pieces = readPieces(db.models.RulebookPiece, id);
 		// In object mode the stream would read sixteen pieces ahead of a slow client.
 		return new RawReply(

@@ -9,7 +9,8 @@ import { rateLimit } from "../../rate-limits/rate-limit";
 import { requireVisibleGame } from "../games/repository";
 import { getTier } from "../membership/get-tier";
 import { lockProfile } from "../profile/lock-profile";
-import { writePieces } from "../storage/file-pieces";
+import { writePieces } from "../stored-files/file-pieces";
+import { enforceStorageQuota } from "../stored-files/quota";
 import { runPdfTask } from "./pdf/run-pdf-task";
 import { processRulebook } from "./process-rulebook";
 import { findRulebook } from "./rulebooks";
@@ -40,9 +41,11 @@ export async function uploadRulebook(
 				uploadedBy: uploader.id,
 				name: rulebookNameOf(file.originalname),
 				pages,
+				byteCount: file.size,
 			},
 			{ transaction: db.transaction },
 		);
+		await enforceStorageQuota(db, uploader);
 		await writePieces(db.models.RulebookPiece, id, file.path, db.transaction);
 		await enqueue({ boss: context.boss, db }, processRulebook, { id });
 		return findRulebook(db, uploader, { id });

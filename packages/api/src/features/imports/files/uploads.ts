@@ -1,13 +1,17 @@
+import { sumBy } from "es-toolkit";
 import { Op, type WhereOptions } from "sequelize";
 import { ApiError } from "@lidlift/core/http/api-error";
+import { MEGABYTE } from "@lidlift/core/limits";
 import type { Database } from "@lidlift/db/database";
 import type { ImportUploadRow } from "@lidlift/db/models/import-models";
 import type { UploadedFile } from "../../../http/read-body";
 import { withTempFile } from "../../../temp-files";
-import { readPieces, writePieces } from "../../storage/file-pieces";
+import { readPieces, writePieces } from "../../stored-files/file-pieces";
 import { cleanName } from "../prepare/clean-text";
 
+// Uploads are outside the storage quota, so that a full account can still import its plays.
 const MAX_IDLE_UPLOAD_COUNT = 5;
+const MAX_IDLE_SIZE_MB = 500;
 const RETENTION_MS = 24 * 60 * 60_000;
 
 /** The uploads that no queued or running job reads, newest first. */
@@ -39,12 +43,19 @@ export async function storeUpload(
 	{ profileId, source }: Pick<ImportUploadRow, "profileId" | "source">,
 ): Promise<ImportUploadRow> {
 	const idleUploads = await findIdleUploads(db, { profileId });
-	await deleteUploads(db, idleUploads.slice(MAX_IDLE_UPLOAD_COUNT));
+	const excessUploads = idleUploads.filter(
+		(_, index) =>
+			index >= MAX_IDLE_UPLOAD_COUNT ||
+			sumBy(idleUploads.slice(0, index + 1), ({ sizeMb }) => sizeMb) >
+				MAX_IDLE_SIZE_MB,
+	);
+	await deleteUploads(db, excessUploads);
 	// No transaction, which would hold a connection for the whole file. Nobody knows the id until the last piece is stored.
 	const upload = await db.models.ImportUpload.create({
 		profileId,
 		source,
 		name: cleanName(file.originalname) ?? "File",
+		sizeMb: Math.ceil(file.size / MEGABYTE),
 	});
 	try {
 		await writePieces(db.models.ImportUploadPiece, upload.id, file.path);

@@ -2,6 +2,7 @@ import type { FileHandle } from "node:fs/promises";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { runPhotoTask } from "../../photos/run-photo-task";
 import { storePhoto } from "../../photos/service";
+import { STORAGE_FULL } from "../../stored-files/quota";
 import type { PhotoReference } from "../files/file-tasks";
 import { readChunks, type SpoolSection } from "../files/spool";
 import type { Attempt } from "../jobs/attempt";
@@ -10,7 +11,7 @@ import {
 	readArchivePhoto,
 	type Archive,
 } from "../own/read-own-archive";
-import { UNREADABLE_PHOTO } from "../skip-reasons";
+import { PHOTO_OVER_QUOTA, UNREADABLE_PHOTO } from "../skip-reasons";
 
 /** Gives a play that an import made its photo, unless the play has had one. */
 async function importPhoto(
@@ -49,7 +50,9 @@ export async function importPhotos(
 			for (const photo of photos) {
 				await importPhoto(attempt, archive, photo).catch((error: unknown) => {
 					if (!(error instanceof ApiError)) throw error;
-					attempt.summary.skip(UNREADABLE_PHOTO, photo.gameName);
+					const reason =
+						error.code === STORAGE_FULL ? PHOTO_OVER_QUOTA : UNREADABLE_PHOTO;
+					attempt.summary.skip(reason, photo.gameName);
 				});
 				progress.done += 1;
 				await attempt.report("photos", progress);

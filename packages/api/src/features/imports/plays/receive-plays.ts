@@ -6,7 +6,7 @@ import { matchGames } from "../games/match-games";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
 import { lockPlays, type HeldPlay } from "./held-plays";
-import { readKeyedPlays, readOriginals } from "./repository";
+import { readErasedKeys, readKeyedPlays, readOriginals } from "./repository";
 
 interface Arrival {
 	source: CleanPlay;
@@ -32,12 +32,14 @@ export async function receivePlays(
 		scope.db,
 		[...keyed.values()].flatMap((one) => (one.made ? [] : one.playId)),
 	);
+	const erasedKeys = await readErasedKeys(scope, allKeys);
 
 	const open = plays.flatMap((source) => {
 		const [original] = source.keys.flatMap((key) => originals.get(key) ?? []);
 		const [filed] = source.keys.flatMap((key) => keyed.get(key) ?? []);
 		const held = filed && stored.get(filed.playId);
-		if (original?.isGone || held?.deleted)
+		const isErased = source.keys.some((key) => erasedKeys.has(key));
+		if (isErased || original?.isGone || held?.deleted)
 			summary.skip(DELETED_PLAY, source.game.name);
 		else if (original) summary.skip(ALREADY_IN_HISTORY, source.game.name);
 		else if (!filed?.made) return { source, held };

@@ -94,3 +94,16 @@ export function readSameDayPlays(
 		},
 	);
 }
+
+/** Those of `keys` whose play was deleted, and has since been erased. */
+export async function readErasedKeys(
+	{ db, viewer }: ChunkScope,
+	keys: string[],
+): Promise<Set<string>> {
+	const rows = await db.models.ErasedPlayKey.findAll({
+		where: { profileId: viewer.id, sourceKey: keys },
+		transaction: db.transaction,
+		raw: true,
+	});
+	return new Set(rows.map(({ sourceKey }) => sourceKey));
+}
