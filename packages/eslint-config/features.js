@@ -14,12 +14,7 @@ const SQL_SELECTORS = [
 const sqlInRepositories = {
 	files: ["{packages/api,apps/server}/src/**/*.ts"],
 	// sql/ holds the fragments that repositories share.
-	ignores: [
-		TEST_FILES,
-		"**/*repository.ts",
-		"packages/api/src/sql/**",
-		"**/imports/**/{stored-personal,held-plays,save-plays}.ts",
-	],
+	ignores: [TEST_FILES, "**/*repository.ts", "packages/api/src/sql/**"],
 	rules: {
 		"no-restricted-syntax": [
 			"error",

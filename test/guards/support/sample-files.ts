@@ -18,5 +18,5 @@ export async function createRulebookFile(): Promise<File> {
 }
 
 export function createCsvFile(name = MARKERS.importFile): File {
-	return new File(["Name,Rating\nAzul,8\n"], `${name}.csv`);
+	return new File(["Name,Rating\nAzul,8\nUnlisted Game,5\n"], `${name}.csv`);
 }
