@@ -30,7 +30,6 @@ export const featureOrder = {
 		"sign-in",
 		"edits",
 		"visibility",
-		"storage",
 		"collections",
 		"games",
 		"guests",

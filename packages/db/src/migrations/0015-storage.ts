@@ -33,7 +33,4 @@ CREATE TABLE erased_play_keys (
 	PRIMARY KEY (profile_id, source_key)
 );
 CREATE INDEX ON erased_play_keys (job_id);
-
--- Without it, checking that a manual game is unused reads everyone's plays with expansions.
-CREATE INDEX plays_expansion_ids ON plays USING gin (expansion_ids) WHERE expansion_ids <> '{}';
 `;
