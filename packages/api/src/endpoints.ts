@@ -1,8 +1,10 @@
 import { profileRouter } from "./features/account/router";
 import { catalogRouter } from "./features/bgg/catalog-router";
+import { collectionRouter } from "./features/collections/router";
 import { exportRouter } from "./features/export/router";
 import { friendRouter } from "./features/friends/router";
 import { gameRouter } from "./features/games/router";
+import { guestRouter } from "./features/guests/router";
 import { householdRouter } from "./features/household/router";
 import { importRouter } from "./features/imports/router";
 import { membershipRouter } from "./features/membership/router";
@@ -29,6 +31,8 @@ export const endpoints: Endpoint[] = [
 	...gameRouter,
 	...shelfRouter,
 	...playRouter,
+	...guestRouter,
+	...collectionRouter,
 	...photoRouter,
 	...syncRouter,
 	...friendRouter,

@@ -2,8 +2,6 @@ import { playRoutes } from "@lidlift/core/plays/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { RawReply } from "../../http/raw-reply";
 import { textStream } from "../../http/text-stream";
-import { collectionRouter } from "../collections/router";
-import { guestRouter } from "../guests/router";
 import { findPlayPage, streamPlayPageJson } from "./list-repository";
 import {
 	createPlay,
@@ -14,8 +12,6 @@ import {
 } from "./service";
 
 export const playRouter: Endpoint[] = [
-	...guestRouter,
-	...collectionRouter,
 	handle(playRoutes.listPlays, async ({ db, viewer, query }) => {
 		const page = await findPlayPage(db, viewer.id, query.cursor);
 		return new RawReply(textStream(streamPlayPageJson(db, viewer.id, page)));

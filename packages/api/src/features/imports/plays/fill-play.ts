@@ -5,7 +5,7 @@ import {
 	type Participant,
 	type Play,
 } from "@lidlift/core/plays/schemas";
-import type { HeldPlay } from "./held-plays";
+import type { StoredPlay } from "../../plays/repository";
 import { counterpart } from "./likeness";
 
 const DETAILS = ["durationMin", "place", "notes", "expansionIds"] as const;
@@ -75,7 +75,10 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 }
 
 /** The play with its blanks filled from the source, or nothing if that adds nothing. An edit is never overwritten. */
-export function fillPlay(held: HeldPlay, source: Play): HeldPlay | undefined {
+export function fillPlay(
+	held: StoredPlay,
+	source: Play,
+): StoredPlay | undefined {
 	const blanks = DETAILS.filter(
 		(field) => isBlank(held[field]) && !held.stamps[field],
 	);

@@ -1,8 +1,8 @@
 import { uniqBy } from "es-toolkit";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { lockPlays, type StoredPlay } from "../../plays/repository";
 import type { ChunkScope } from "../chunk-scope";
 import { ROW_KEY } from "../prepare/prepare-batch";
-import { lockPlays, type HeldPlay } from "./held-plays";
 import { likeness, LIKENESSES } from "./likeness";
 import { readSameDayPlays } from "./repository";
 
@@ -28,7 +28,7 @@ function systemsOf(keys: string[]): string[] {
 export async function findTwins(
 	scope: ChunkScope,
 	newcomers: Newcomer[],
-): Promise<Map<Play, HeldPlay>> {
+): Promise<Map<Play, StoredPlay>> {
 	const occasions = uniqBy(
 		newcomers.map(({ play }) => play),
 		occasionOf,
@@ -40,16 +40,16 @@ export async function findTwins(
 		scope.db,
 		sameDayPlays.map(({ id }) => id),
 	);
-	const free = new Map<string, Map<HeldPlay, string[]>>();
+	const free = new Map<string, Map<StoredPlay, string[]>>();
 	for (const { id, systems } of sameDayPlays) {
-		const play = held.get(id) as HeldPlay;
+		const play = held.get(id) as StoredPlay;
 		free.set(
 			occasionOf(play),
 			(free.get(occasionOf(play)) ?? new Map()).set(play, systems),
 		);
 	}
 
-	const twins = new Map<Play, HeldPlay>();
+	const twins = new Map<Play, StoredPlay>();
 	for (const wanted of LIKENESSES) {
 		for (const { play, keys } of newcomers) {
 			const others = free.get(occasionOf(play));

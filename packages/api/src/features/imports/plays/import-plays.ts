@@ -2,19 +2,22 @@ import { newlyTagged } from "@lidlift/core/plays/play-records";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { createEditStore } from "../../../edit-store";
 import { resolveGuests } from "../../guests/service";
-import { insertPlays, updatePlays } from "../../plays/repository";
+import {
+	insertPlays,
+	updatePlays,
+	type StoredPlay,
+} from "../../plays/repository";
 import type { ChunkScope } from "../chunk-scope";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
 import { fillPlay } from "./fill-play";
 import { findTwins } from "./find-twins";
-import type { HeldPlay } from "./held-plays";
 import { receivePlays } from "./receive-plays";
 import { readKeyedPlays, saveKeyedPlays, type KeyedPlay } from "./repository";
 
 async function saveUndoSnapshots(
 	{ db, jobId, summary }: ChunkScope,
-	plays: HeldPlay[],
+	plays: StoredPlay[],
 ): Promise<void> {
 	if (plays.length === 0) return;
 	summary.remark(
@@ -62,8 +65,8 @@ export async function importPlays(
 	);
 
 	const newPlays: Play[] = [];
-	const filledPlays: HeldPlay[] = [];
-	const unfilled = new Map<string, HeldPlay>();
+	const filledPlays: StoredPlay[] = [];
+	const unfilled = new Map<string, StoredPlay>();
 	const keyed: KeyedPlay[] = [];
 	for (const { source, play, newKeys, held = twins.get(play) } of arrivals) {
 		keyed.push(

@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { getPlayDetails } from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { lockPlays, type StoredPlay } from "../../plays/repository";
 import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import { matchGames } from "../games/match-games";
 import type { CleanPlay } from "../prepare/clean-play";
 import { ALREADY_IN_HISTORY, DELETED_PLAY } from "../skip-reasons";
-import { lockPlays, type HeldPlay } from "./held-plays";
 import { readErasedKeys, readKeyedPlays, readOriginals } from "./repository";
 
 interface Arrival {
@@ -13,7 +14,7 @@ interface Arrival {
 	/** As it would be stored if it were new. */
 	play: Play;
 	/** The play that an earlier import filed under one of its keys. */
-	held: HeldPlay | undefined;
+	held: StoredPlay | undefined;
 	newKeys: string[];
 }
 
@@ -64,13 +65,7 @@ export async function receivePlays(
 			gameId: held?.gameId ?? gameIdOf(game),
 			playedOn: source.playedOn,
 			loggedAt: source.loggedAt as string,
-			durationMin: source.durationMin,
-			place: source.place,
-			notes: source.notes,
-			rule: source.rule,
-			unfinished: source.unfinished,
-			nobodyWon: source.nobodyWon,
-			categories: source.categories,
+			...getPlayDetails(source),
 			expansionIds: [...new Set(expansions.map(gameIdOf))],
 			roundOf:
 				source.roundOf && !keys.includes(source.roundOf)

@@ -2,16 +2,19 @@ import { isDeepStrictEqual } from "node:util";
 import { Op } from "sequelize";
 import { byId } from "@lidlift/core/index-rows";
 import { toPlayer } from "@lidlift/core/plays/seats";
-import { updatePlays } from "../../plays/repository";
+import {
+	lockPlays,
+	updatePlays,
+	type StoredPlay,
+} from "../../plays/repository";
 import { CHUNK_SIZE, type UndoScope } from "../chunk-scope";
 import { FILLED_FIELD_GROUPS } from "../plays/fill-play";
-import { lockPlays, type HeldPlay } from "../plays/held-plays";
 
 /** A row of `filled_plays`: a play as it was before a job filled its blanks. */
 interface Fill {
 	playId: string;
 	jobId: string;
-	before: HeldPlay;
+	before: StoredPlay;
 }
 
 async function takeFills({
@@ -46,13 +49,13 @@ async function readLaterFills(
 	return fills.map((fill) => fill.get() as Fill);
 }
 
-function getFriendIds({ participants, createdBy }: HeldPlay): string[] {
+function getFriendIds({ participants, createdBy }: StoredPlay): string[] {
 	return participants.flatMap(({ profileId }) =>
 		profileId && profileId !== createdBy ? profileId : [],
 	);
 }
 
-function isEditedSince(before: HeldPlay, current: HeldPlay): boolean {
+function isEditedSince(before: StoredPlay, current: StoredPlay): boolean {
 	return (
 		!isDeepStrictEqual(current.stamps, before.stamps) ||
 		!isDeepStrictEqual(getFriendIds(current), getFriendIds(before))
@@ -61,10 +64,10 @@ function isEditedSince(before: HeldPlay, current: HeldPlay): boolean {
 
 /** Reverts the change from `before` to `after` in `play`, except in the field groups that have changed again. */
 function revertFill(
-	play: HeldPlay,
-	before: HeldPlay,
-	after: HeldPlay,
-): HeldPlay {
+	play: StoredPlay,
+	before: StoredPlay,
+	after: StoredPlay,
+): StoredPlay {
 	const fields = FILLED_FIELD_GROUPS.filter((group) =>
 		group.every((field) => isDeepStrictEqual(play[field], after[field])),
 	).flat();
@@ -90,7 +93,7 @@ export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
 	const plays = await lockPlays(db, playIds);
 	const allLaterFills = await readLaterFills(scope, playIds);
 
-	const restoredPlays: HeldPlay[] = [];
+	const restoredPlays: StoredPlay[] = [];
 	const rebasedFills: Fill[] = [];
 	for (const { before } of fills) {
 		const current = plays.get(before.id);

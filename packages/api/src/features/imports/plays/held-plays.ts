@@ -1,1 +1,0 @@
-export { lockPlays, type StoredPlay as HeldPlay } from "../../plays/repository";
