@@ -28,7 +28,8 @@ async function openOffer({ newPerson, server }) {
 	await codeField.fill(server.mailbox.codeFor(ana.email));
 	await page.getByRole("button", { name: "Review" }).click();
 	await expect(page.getByText("This device still has 3 changes")).toBeVisible();
-	return ana;
+	// The restore ended the API session too.
+	return { ...(await server.newPerson({ email: ana.email })), page };
 }
 
 test("sends the records that a restore lost, also after a reload", async ({
