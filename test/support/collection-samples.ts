@@ -25,6 +25,27 @@ const samples: Record<
 		fields: { gameId, text: "Lent to Ben" },
 		change: { text: "Lent to Cy" },
 	}),
+	copies: ({ gameId }) => ({
+		fields: {
+			gameId,
+			edition: "4th printing",
+			price: 54.95,
+			currency: "EUR",
+			acquiredOn: "2024-05-01",
+		},
+		change: { edition: "Deluxe" },
+	}),
+	wishes: () => ({ fields: { priority: 1 }, change: { priority: 3 } }),
+	loans: ({ gameId, guestId }) => ({
+		fields: {
+			gameId,
+			guestId,
+			borrowerName: "Noor",
+			lentOn: "2026-01-01",
+			dueOn: "2026-02-01",
+		},
+		change: { dueOn: "2026-03-01" },
+	}),
 	guests: () => ({ fields: { name: "Priya" }, change: { name: "Priya N." } }),
 };
 

@@ -1,10 +1,20 @@
 import type { Collection, RecordOf } from "./collections/define-collection";
+import { copies } from "./copies/collection";
+import { wishes } from "./copies/wishes";
 import { personal } from "./games/personal-data";
 import { replacedNotes } from "./games/replaced-notes";
 import { guests } from "./guests/collection";
+import { loans } from "./loans/collection";
 
 /** A collection follows the collections that it references. */
-const registry = [personal, guests, replacedNotes] as const;
+const registry = [
+	personal,
+	guests,
+	replacedNotes,
+	copies,
+	wishes,
+	loans,
+] as const;
 
 export type RegisteredCollection = (typeof registry)[number];
 export type CollectionName = RegisteredCollection["name"];

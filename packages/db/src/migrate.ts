@@ -15,6 +15,7 @@ import { restores } from "./migrations/0012-restores";
 import { guests } from "./migrations/0013-guests";
 import { replacedNotes } from "./migrations/0014-replaced-notes";
 import { storage } from "./migrations/0015-storage";
+import { copiesAndLoans } from "./migrations/0016-copies-and-loans";
 
 const steps = {
 	"0001-library": library,
@@ -32,6 +33,7 @@ const steps = {
 	"0013-guests": guests,
 	"0014-replaced-notes": replacedNotes,
 	"0015-storage": storage,
+	"0016-copies-and-loans": copiesAndLoans,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

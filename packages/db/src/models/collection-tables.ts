@@ -7,15 +7,21 @@ import {
 import type { CollectionName } from "@lidlift/core/collection-registry";
 import type { Collection } from "@lidlift/core/collections/define-collection";
 import type { CollectionTable } from "./collection-table";
+import { copyTable } from "./copy";
 import { guestTable } from "./guest";
+import { loanTable } from "./loan";
 import { personalTable } from "./personal-game-data";
 import { replacedNoteTable } from "./replaced-note";
 import { keyColumn } from "./table";
+import { wishTable } from "./wish";
 
 const tables: Record<CollectionName, CollectionTable> = {
 	personal: personalTable,
 	guests: guestTable,
 	replacedNotes: replacedNoteTable,
+	copies: copyTable,
+	wishes: wishTable,
+	loans: loanTable,
 };
 
 export function getCollectionTable({ name }: Collection): CollectionTable {

@@ -1,0 +1,23 @@
+import { memoizeByIdentity } from "../memoize-by-identity";
+import type { Copy, CopyDetails } from "./collection";
+
+export function isOwnedCopy({ status }: Pick<CopyDetails, "status">): boolean {
+	return status === "owned" || status === "forTrade";
+}
+
+export function groupByGameId<Row extends { gameId: string }>(
+	rows: Iterable<Row>,
+): Map<string, Row[]> {
+	const groups = new Map<string, Row[]>();
+	for (const row of rows) {
+		const group = groups.get(row.gameId);
+		if (group) group.push(row);
+		else groups.set(row.gameId, [row]);
+	}
+	return groups;
+}
+
+/** By game id. */
+export const indexCopies = memoizeByIdentity(
+	(copies: ReadonlyMap<string, Copy>) => groupByGameId(copies.values()),
+);
