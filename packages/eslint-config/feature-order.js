@@ -10,6 +10,8 @@ export const featureOrder = {
 		"plays",
 		"games",
 		"catalog",
+		"starter",
+		"score-sheets",
 		"copies",
 		"loans",
 		"shelf",

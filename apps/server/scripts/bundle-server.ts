@@ -10,8 +10,6 @@ const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
 const RUNTIME_FILES = {
 	"process-entry": "packages/api/src/threads/process-entry.js",
 	"thread-entry": "packages/api/src/threads/run-task.ts",
-	games: "packages/api/src/features/catalog/starter/games.csv",
-	expansions: "packages/api/src/features/catalog/starter/expansions.csv",
 };
 
 /** Imports libraries by relative path: a bare name would resolve to the hoisted version, not the workspace's own. */
@@ -62,7 +60,6 @@ export async function bundleServer(
 		platform: "node",
 		format: "esm",
 		target: "node20",
-		loader: { ".csv": "copy" },
 		plugins: [externalizeLibraries(outputDirectory)],
 		// Resolves packages as Node does. The default adds the "module" condition.
 		conditions: [],

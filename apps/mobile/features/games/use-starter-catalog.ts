@@ -1,0 +1,22 @@
+import {
+	queryOptions,
+	useQuery,
+	type UseQueryResult,
+} from "@tanstack/react-query";
+import type * as starterCatalog from "./starter-catalog";
+
+export type StarterCatalog = typeof starterCatalog;
+
+export const starterCatalogQuery = queryOptions({
+	queryKey: ["chunk", "starter-catalog"],
+	queryFn: async (): Promise<StarterCatalog> => ({
+		...(await import("./starter-catalog")),
+	}),
+	staleTime: "static",
+	gcTime: Infinity,
+});
+
+/** Loads the starter list and its score sheets at first use. They are in a phone's bundle and in the web app's offline cache. */
+export function useStarterCatalog(): UseQueryResult<StarterCatalog> {
+	return useQuery(starterCatalogQuery);
+}
