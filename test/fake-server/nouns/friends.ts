@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { copies } from "@lidlift/core/copies/collection";
 import {
 	afterAnswer,
 	afterRequest,
@@ -10,9 +11,13 @@ import {
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { indexGames } from "@lidlift/core/games/same-game";
 import { notFound } from "@lidlift/core/http/api-error";
+import { byId } from "@lidlift/core/index-rows";
+import { loans } from "@lidlift/core/loans/collection";
+import { findAwayGameIds } from "@lidlift/core/loans/open-loans";
 import { compareText, nameKey } from "@lidlift/core/names";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { handle, type Caller } from "../handle";
+import { listRecords } from "../records";
 import { friendIdsOf, gameAsSeenBy, publicProfileOf } from "../visibility";
 
 function findFriendship({ world, viewer }: Caller, otherId: string) {
@@ -30,11 +35,22 @@ export function requireFriendship(caller: Caller, friendId: string) {
 
 function listOwnedGames(caller: Caller, profileId: string) {
 	const { shelves, profiles } = caller.world;
+	const owner = { ...caller, viewer: profiles.get(profileId)! };
+	const ownerCopies = listRecords(owner, copies);
+	const awayGameIds = findAwayGameIds(
+		byId(listRecords(owner, loans)),
+		byId(ownerCopies),
+	);
 	return [...shelves.of(getShelfId(profiles.get(profileId)!)).values()]
 		.filter(({ value }) => value.status === "owned" && !value.removed)
 		.map(({ value }) => ({
 			game: gameAsSeenBy(caller, value.gameId),
 			tags: value.tags,
+			isForTrade: ownerCopies.some(
+				({ gameId, status }) =>
+					gameId === value.gameId && status === "forTrade",
+			),
+			isAway: awayGameIds.has(value.gameId),
 		}))
 		.sort((a, b) => compareText(nameKey(a.game.name), nameKey(b.game.name)));
 }

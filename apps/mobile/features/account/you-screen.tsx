@@ -25,6 +25,12 @@ export function YouScreen(): ReactNode {
 						<PaymentNotices />
 						<RowGroup label="Home">
 							<ListRow
+								href="/copies"
+								icon="package-variant-closed"
+								title="Copies and loans"
+								subtitle="Cost, lent out, for trade, previously owned"
+							/>
+							<ListRow
 								href="/household"
 								icon="home-outline"
 								title="Household"

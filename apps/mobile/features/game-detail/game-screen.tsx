@@ -10,6 +10,8 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { CopyCard } from "@/features/copies/copy-card";
+import { PriorityField } from "@/features/copies/priority-field";
 import { BggCredit } from "@/features/games/bgg-credit";
 import { NamesakeNotice } from "@/features/games/namesake-notice";
 import { useGame, type GameLookup } from "@/features/games/use-game";
@@ -17,6 +19,7 @@ import {
 	GameLeaderboard,
 	GameStats,
 	GameStatsInDepth,
+	LastPlayedRow,
 } from "@/features/stats/game-stats";
 import { ReplacedNotes } from "@/features/sync/replaced-notes";
 import { useLibrary } from "@/lib/library/use-library";
@@ -85,11 +88,14 @@ export function GameScreen(): ReactNode {
 						<NamesakeNotice game={game} />
 						<GameButtons game={game} entry={entry} />
 						<GameStats gameId={game.id} />
+						<LastPlayedRow gameId={game.id} />
 						{isWide && <GameStatsInDepth gameId={game.id} />}
 					</>
 				}
 				right={
 					<>
+						{entry?.status === "wishlist" && <PriorityField gameId={game.id} />}
+						<CopyCard game={game} shelfStatus={entry?.status} />
 						<RatingBar game={game} />
 						<PrivateNote game={game} />
 						<ReplacedNotes gameId={game.id} />

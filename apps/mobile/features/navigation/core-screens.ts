@@ -9,3 +9,4 @@ export { PlaysScreen } from "@/features/plays-tab/plays-screen";
 export { AddGameScreen } from "@/features/shelf/add/add-game-screen";
 export { GameScreen } from "@/features/game-detail/game-screen";
 export { SyncScreen } from "@/features/sync/sync-screen";
+export { CopiesScreen } from "@/features/copies/copies-screen";

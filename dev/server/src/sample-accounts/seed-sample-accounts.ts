@@ -6,6 +6,7 @@ import type { Database } from "@lidlift/db/database";
 import { signUp, type SignedInPerson } from "../sign-up";
 import { createDice } from "./dice";
 import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
+import { seedSampleCopies } from "./sample-copies";
 import { samplePeople, type SamplePerson } from "./sample-people";
 import { samplePlays } from "./sample-plays";
 import { seedSampleRulebook } from "./sample-rulebook";
@@ -21,7 +22,8 @@ async function fillAccount(
 ): Promise<void> {
 	const dice = createDice(everyone.indexOf(person) + 1);
 	const ownedIds = new Set<string>();
-	for (const { addition, opinion } of sampleShelf(person, catalog, dice)) {
+	const items = sampleShelf(person, catalog, dice);
+	for (const { addition, opinion } of items) {
 		const params = { id: addition.gameId };
 		await person.call(shelfRoutes.addToShelf, { body: addition });
 		if (opinion)
@@ -44,6 +46,11 @@ async function fillAccount(
 		dice,
 	))
 		await person.call(playRoutes.createPlay, { body });
+	await seedSampleCopies(
+		person,
+		items.map(({ addition }) => addition),
+		dice,
+	);
 }
 
 /** Fills a database that has no accounts yet, through the same routes as the app. */

@@ -47,7 +47,7 @@ export const copies = defineCollection({
 			condition: createTextSchema("The condition"),
 		}),
 	defaults: {
-		status: "owned",
+		status: "owned" as const,
 		edition: "",
 		language: "",
 		price: null,

@@ -5,6 +5,16 @@ export function isOwnedCopy({ status }: Pick<CopyDetails, "status">): boolean {
 	return status === "owned" || status === "forTrade";
 }
 
+/** The list that a game's copies put it on. Null when all of them are gone. */
+export function getShelfStatus(
+	copies: readonly Pick<CopyDetails, "status">[],
+): "owned" | "wishlist" | null {
+	if (copies.some(isOwnedCopy)) return "owned";
+	return copies.some(({ status }) => status === "preordered")
+		? "wishlist"
+		: null;
+}
+
 export function groupByGameId<Row extends { gameId: string }>(
 	rows: Iterable<Row>,
 ): Map<string, Row[]> {

@@ -12,7 +12,13 @@ export const friendship = z.object({
 export type Friendship = z.infer<typeof friendship>;
 
 /** All that a friend sees of a game on a shelf. */
-export const ownedGame = z.object({ game, tags: z.array(z.string()) });
+export const ownedGame = z.object({
+	game,
+	tags: z.array(z.string()),
+	isForTrade: z.boolean().optional(),
+	/** Every copy is lent out. */
+	isAway: z.boolean().optional(),
+});
 export type OwnedGame = z.infer<typeof ownedGame>;
 
 const friend = publicProfile.extend({

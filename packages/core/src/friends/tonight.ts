@@ -149,3 +149,23 @@ export function listTonightGames(
 	);
 	return { games, unknownCount };
 }
+
+/** `listTonightGames` without the copies that are lent out. `awayGames` would fit if those were back. */
+export function planTonight(
+	shelves: readonly OwnerShelf[],
+	options: TonightOptions,
+): ReturnType<typeof listTonightGames> & { awayGames: TonightGame[] } {
+	const availableShelves = shelves.map(({ ownerId, items }) => ({
+		ownerId,
+		items: items.filter(({ isAway }) => !isAway),
+	}));
+	const result = listTonightGames(poolShelves(availableShelves), options);
+	if (!shelves.some(({ items }) => items.some(({ isAway }) => isAway)))
+		return { ...result, awayGames: [] };
+	const availableIds = new Set(result.games.flatMap(({ gameIds }) => gameIds));
+	const awayGames = listTonightGames(
+		poolShelves(shelves),
+		options,
+	).games.filter(({ gameIds }) => !gameIds.some((id) => availableIds.has(id)));
+	return { ...result, awayGames };
+}

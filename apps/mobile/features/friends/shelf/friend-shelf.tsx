@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { OverlapRegion } from "@lidlift/core/friends/overlap";
 import type { OwnedGame } from "@lidlift/core/friends/schemas";
+import { indexGames } from "@lidlift/core/games/same-game";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Card } from "@lidlift/ui/card";
 import { haptic } from "@lidlift/ui/lib/haptics";
@@ -20,6 +21,7 @@ import { HeadToHeadButton } from "./head-to-head-button";
 import { HeadToHeadDetails } from "./head-to-head-details";
 import { OverlapGameRow } from "./overlap-game-row";
 import { RegionHeading } from "./region-heading";
+import { TradeMatches } from "./trade-matches";
 import type { FriendShelfViewState } from "./use-friend-shelf-view";
 import { useShelfComparison } from "./use-shelf-comparison";
 
@@ -42,6 +44,7 @@ export function FriendShelf({
 	const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
 	const getHistory = useGameHistory();
 	const comparison = useShelfComparison(theirGames, view);
+	const theirIndex = useMemo(() => indexGames(theirGames), [theirGames]);
 	const friendName = getFirstName(friend);
 
 	function toggleRegion(region: OverlapRegion) {
@@ -74,6 +77,7 @@ export function FriendShelf({
 		<>
 			{overlap}
 			<OfferSuggestion friend={friend} />
+			<TradeMatches theirGames={theirGames} />
 			<SectionLabel className="-mb-2">Head to head</SectionLabel>
 			<HeadToHeadDetails friend={friend} />
 		</>
@@ -87,6 +91,7 @@ export function FriendShelf({
 					<HeadToHeadButton friend={friend} />
 					{overlap}
 					<OfferSuggestion friend={friend} />
+					<TradeMatches theirGames={theirGames} />
 				</View>
 			)}
 			<FriendShelfFilters
@@ -113,6 +118,7 @@ export function FriendShelf({
 					<OverlapGameRow
 						item={item}
 						friendId={friend.id}
+						theirCopy={theirIndex.matches(item.game)[0]}
 						listedRegion={view.region}
 						isFavorite={getHistory(item.game).isFavorite}
 					/>

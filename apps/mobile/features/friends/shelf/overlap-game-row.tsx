@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
+import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import type { Game } from "@lidlift/core/games/schemas";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
@@ -12,6 +13,7 @@ import { toastFailure } from "@/lib/toast-failure";
 interface OverlapGameRowProps {
 	item: OverlapGame;
 	friendId: string;
+	theirCopy?: OwnedGame;
 	listedRegion: OverlapRegion | null;
 	isFavorite: boolean;
 }
@@ -44,6 +46,7 @@ function getNoteProps(item: OverlapGame, listedRegion: OverlapRegion | null) {
 export const OverlapGameRow = memo(function OverlapGameRow({
 	item,
 	friendId,
+	theirCopy,
 	listedRegion,
 	isFavorite,
 }: OverlapGameRowProps) {
@@ -60,13 +63,20 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 		friendIds: [friendId],
 	});
 	const label = `Log play: ${game.name}`;
+	const noteProps = getNoteProps(item, listedRegion);
+	const notes = [
+		noteProps.note,
+		theirCopy?.isForTrade && "For trade",
+		theirCopy?.isAway && "Away on loan",
+	];
 
 	return (
 		<GameRow
 			game={game}
 			favorite={isFavorite}
 			showYear={item.hasNamesake}
-			{...getNoteProps(item, listedRegion)}
+			note={notes.filter(Boolean).join(" · ") || undefined}
+			noteTone={noteProps.noteTone}
 			actions={
 				<View className="flex-row items-center">
 					{item.region === "theirs" && !item.isWishlisted && (

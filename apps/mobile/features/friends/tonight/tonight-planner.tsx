@@ -55,7 +55,7 @@ export function TonightPlanner({
 	const isSplit = useSplitLayout();
 	const plan = useTonightPlan(allFriends);
 	const { result, error, refetch } = useTonightGames(plan);
-	const { games = [], unknownCount = 0 } = result ?? {};
+	const { games = [], unknownCount = 0, awayGames = [] } = result ?? {};
 
 	const controls = (
 		<>
@@ -93,6 +93,12 @@ export function TonightPlanner({
 								<Text variant="heading">
 									{plural(games.length, "game fits", "games fit")}
 								</Text>
+							)}
+							{awayGames.length > 0 && (
+								<Text
+									variant="muted"
+									tone="win"
+								>{`Away on loan: ${awayGames.map(({ game }) => game.name).join(", ")}`}</Text>
 							)}
 							<UnknownNote
 								count={unknownCount}

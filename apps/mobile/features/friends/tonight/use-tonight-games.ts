@@ -2,11 +2,8 @@ import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
-import {
-	listTonightGames,
-	poolShelves,
-	type TonightGame,
-} from "@lidlift/core/friends/tonight";
+import { planTonight, type TonightGame } from "@lidlift/core/friends/tonight";
+import { findAwayGameIds } from "@lidlift/core/loans/open-loans";
 import { getFriendShelfQuery } from "@/features/people/friend-queries";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
@@ -16,7 +13,9 @@ import type { TonightPlan } from "./use-tonight-plan";
 
 interface TonightGames {
 	/** Undefined until every shelf has loaded. */
-	result: { games: TonightGame[]; unknownCount: number } | undefined;
+	result:
+		| { games: TonightGame[]; unknownCount: number; awayGames: TonightGame[] }
+		| undefined;
 	error: Error | null;
 	refetch: () => void;
 }
@@ -35,7 +34,7 @@ export function useTonightGames({
 	maxMinutes,
 }: TonightPlan): TonightGames {
 	const today = useToday();
-	const { shelf, games, account } = useLibrary();
+	const { shelf, games, account, loans, copies } = useLibrary();
 	const viewerId = account.profile.id;
 	// The sections depend on the play history, which loads after the shelf.
 	const loadState = useLoadState("plays");
@@ -46,27 +45,32 @@ export function useTonightGames({
 	});
 	const isLoaded = loadState.ready && !friendShelves.includes(undefined);
 
-	const pool = useMemo(() => {
+	const shelves = useMemo(() => {
 		if (!isLoaded) return undefined;
-		return poolShelves([
-			{ ownerId: viewerId, items: listShelfCopies({ shelf, games }, "owned") },
+		const awayGameIds = findAwayGameIds(loans, copies);
+		const myItems = listShelfCopies({ shelf, games }, "owned").map((item) => ({
+			...item,
+			isAway: awayGameIds.has(item.game.id),
+		}));
+		return [
+			{ ownerId: viewerId, items: myItems },
 			...friends.map(({ id }, index) => ({
 				ownerId: id,
 				items: friendShelves[index] ?? [],
 			})),
-		]);
-	}, [isLoaded, viewerId, shelf, games, friends, friendShelves]);
+		];
+	}, [isLoaded, viewerId, shelf, games, loans, copies, friends, friendShelves]);
 
 	const result = useMemo(
 		() =>
-			pool &&
-			listTonightGames(pool, {
+			shelves &&
+			planTonight(shelves, {
 				filters: { players: playerCount, maxMinutes },
 				getHistory,
 				viewerId,
 				today,
 			}),
-		[pool, playerCount, maxMinutes, getHistory, viewerId, today],
+		[shelves, playerCount, maxMinutes, getHistory, viewerId, today],
 	);
 	return { result, error: error ?? loadState.error, refetch };
 }

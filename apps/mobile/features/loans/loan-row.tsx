@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import type { Loan } from "@lidlift/core/loans/collection";
+import { describeLoanDates } from "@lidlift/core/loans/describe-loan";
+import { isOverdue } from "@lidlift/core/loans/open-loans";
+import { Avatar } from "@lidlift/ui/avatar";
+import { Button } from "@lidlift/ui/button";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import { useEdit } from "@/lib/library/use-edit";
+import { useToday } from "@/lib/use-today";
+import { DueDateSheet } from "./due-date-sheet";
+import { useBorrowerName } from "./use-borrower-name";
+import { useLoanActions } from "./use-loan-actions";
+
+export function LoanRow({ game, loan }: { game: Game; loan: Loan }): ReactNode {
+	const edit = useEdit();
+	const today = useToday();
+	const { markReturned } = useLoanActions();
+	const borrowerName = useBorrowerName()(loan);
+	const [isEditing, setIsEditing] = useState(false);
+	return (
+		<View className="flex-row items-center gap-2 border-t border-line pt-2">
+			<Touchable
+				accessibilityHint="Changes the due date"
+				onPress={() => setIsEditing(true)}
+				className="min-h-11 flex-1 flex-row items-center gap-2.5"
+			>
+				<Avatar
+					name={borrowerName}
+					size={32}
+					tone={loan.borrowerId ? "friend" : "muted"}
+				/>
+				<View className="flex-1">
+					<Text variant="strong">{`Lent to ${borrowerName}`}</Text>
+					<Text
+						variant="muted"
+						tone={isOverdue(loan, today) ? "danger" : "muted"}
+					>
+						{describeLoanDates(loan, today)}
+					</Text>
+				</View>
+			</Touchable>
+			<Button
+				label="Returned"
+				size="small"
+				onPress={() => markReturned(game, loan)}
+			/>
+			{isEditing && (
+				<DueDateSheet
+					title={`Lent to ${borrowerName}`}
+					saveLabel="Save"
+					initialDueOn={loan.dueOn}
+					onSave={(dueOn) =>
+						edit("updateLoan", { params: { id: loan.id }, body: { dueOn } })
+					}
+					onClose={() => setIsEditing(false)}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,12 @@
+import { describeTimeSince, type Day } from "../days";
+import { formatDate } from "../formats";
+import type { Loan } from "./collection";
+import { isOverdue } from "./open-loans";
+
+/** "3 weeks ago · due 12 Feb 2027". */
+export function describeLoanDates(loan: Loan, today: Day): string {
+	const timeSince = describeTimeSince(loan.lentOn, today);
+	const start = timeSince.charAt(0).toUpperCase() + timeSince.slice(1);
+	if (!loan.dueOn) return start;
+	return `${start} · ${isOverdue(loan, today) ? "was due" : "due"} ${formatDate(loan.dueOn, "medium")}`;
+}
