@@ -99,7 +99,7 @@ export function GameScreen(): ReactNode {
 						<RatingBar game={game} />
 						<PrivateNote game={game} />
 						<ReplacedNotes gameId={game.id} />
-						{!game.isManual && <Relatives game={game} lookup={lookup} />}
+						<Relatives game={game} lookup={lookup} />
 						{!isWide && <GameStatsInDepth gameId={game.id} />}
 						<GameLeaderboard gameId={game.id} />
 					</>

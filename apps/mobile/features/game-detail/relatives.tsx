@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
+import { byId } from "@lidlift/core/index-rows";
 import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { formatCount } from "@lidlift/core/words";
@@ -13,10 +14,9 @@ import type { GameLookup } from "@/features/games/use-game";
 import { useLibrary } from "@/lib/library/use-library";
 import { RelativeRow } from "./relative-row";
 
-const SHOWN_AT_FIRST = 8;
 const SHOWN_PER_PRESS = 50;
 
-/** A game's base games and expansions: the catalog's, or until it answers those on this device. */
+/** A game's base games and expansions: the catalog's, with the shelf's own links. Expansions that are not on the shelf start folded. */
 export function Relatives({
 	game,
 	lookup,
@@ -25,19 +25,30 @@ export function Relatives({
 	lookup: GameLookup;
 }): ReactNode {
 	const { games, shelf } = useLibrary();
-	const [shown, setShown] = useState(SHOWN_AT_FIRST);
-	// Shelved ones lead, as they stood on opening, so that a row doesn't jump away when it is added.
-	const [shelvedAtFirst] = useState(shelf);
-	const { baseGames, expansions } = lookup.relatives ?? {
-		baseGames: game.baseGameIds.flatMap((id) => games.get(id) ?? []),
-		expansions: [...games.values()]
-			.filter(({ baseGameIds }) => baseGameIds.includes(game.id))
-			.sort(byName),
-	};
-	const ordered = [...expansions].sort(
-		(a, b) =>
-			Number(shelvedAtFirst.has(b.id)) - Number(shelvedAtFirst.has(a.id)),
+	const [unfoldedCount, setUnfoldedCount] = useState(0);
+	// The shelf as it stood on opening, so that a row doesn't jump away when it is added.
+	const [initialShelf] = useState(shelf);
+	const { baseGames: catalogBases = [], expansions: catalogExpansions = [] } =
+		lookup.relatives ?? {};
+	// The library's version of a game wins, because it has the shelf's name and base game.
+	const knownGames = byId([
+		...catalogBases,
+		...catalogExpansions,
+		...games.values(),
+	]);
+	const baseGames = game.baseGameIds.flatMap((id) => knownGames.get(id) ?? []);
+	const expansions = [...knownGames.values()].filter(({ baseGameIds }) =>
+		baseGameIds.includes(game.id),
 	);
+	const shelved = expansions
+		.filter(({ id }) => initialShelf.has(id))
+		.sort(byName);
+	const others = expansions.filter(({ id }) => !initialShelf.has(id));
+	const visible = [
+		...shelved,
+		...others.filter(({ id }, index) => index < unfoldedCount || shelf.has(id)),
+	];
+	const foldedCount = expansions.length - visible.length;
 	const owned = expansions.filter(
 		({ id }) => shelf.get(id)?.status === "owned",
 	).length;
@@ -53,24 +64,26 @@ export function Relatives({
 					))}
 				</View>
 			)}
-			{(!game.isExpansion || expansions.length > 0) && (
+			{((!game.isExpansion && !game.isManual) || expansions.length > 0) && (
 				<View>
 					<SectionLabel>
 						{complete && expansions.length > 0
 							? `Expansions · ${owned} of ${expansions.length} owned`
 							: "Expansions"}
 					</SectionLabel>
-					{ordered.slice(0, shown).map((expansion) => (
+					{visible.map((expansion) => (
 						<RelativeRow
 							key={expansion.id}
 							game={expansion}
 							title={expansionName(expansion.name, game.name)}
 						/>
 					))}
-					{ordered.length > shown && (
+					{foldedCount > 0 && (
 						<TextButton
-							label={`Show more (${formatCount(ordered.length - shown)})`}
-							onPress={() => setShown(shown + SHOWN_PER_PRESS)}
+							dropdown
+							label={`Show ${formatCount(foldedCount)} that you don't own`}
+							onPress={() => setUnfoldedCount(unfoldedCount + SHOWN_PER_PRESS)}
+							className="self-start"
 						/>
 					)}
 					{lookup.loading && <SkeletonRows count={1} />}

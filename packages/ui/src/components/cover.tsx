@@ -1,8 +1,9 @@
 import { Image } from "expo-image";
-import { memo, useState } from "react";
+import { memo, use, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { COVER_SIDE, drawCover } from "../lib/cover-art";
+import { CoverSourceContext } from "../lib/cover-source";
 
 interface CoverProps {
 	name: string;
@@ -14,6 +15,8 @@ interface CoverProps {
 /** The real cover where there is one. The drawing shows until it has loaded, and stays if it fails. */
 export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 	const [brokenUrl, setBrokenUrl] = useState<string>();
+	const resolveSource = use(CoverSourceContext);
+	const source = url ? resolveSource(url) : undefined;
 	const { ground, layers } = drawCover(name);
 	return (
 		<View
@@ -34,13 +37,14 @@ export const Cover = memo(function Cover({ name, url, size }: CoverProps) {
 					<Path key={layer} d={path} fill={fill} />
 				))}
 			</Svg>
-			{url && url !== brokenUrl ? (
+			{source && source.uri !== brokenUrl ? (
 				<Image
-					source={url}
+					source={source}
+					cachePolicy="memory-disk"
 					recyclingKey={url}
 					accessibilityLabel=""
 					contentFit="cover"
-					onError={() => setBrokenUrl(url)}
+					onError={() => setBrokenUrl(source.uri)}
 					style={StyleSheet.absoluteFill}
 				/>
 			) : null}
