@@ -8,6 +8,8 @@ export const featureOrder = {
 		"collections",
 		"guests",
 		"plays",
+		"people",
+		"campaigns",
 		"games",
 		"catalog",
 		"starter",

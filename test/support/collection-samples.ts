@@ -46,7 +46,18 @@ const samples: Record<
 		},
 		change: { dueOn: "2026-03-01" },
 	}),
-	guests: () => ({ fields: { name: "Priya" }, change: { name: "Priya N." } }),
+	guests: () => ({
+		fields: { name: "Priya", isBot: true, color: "lime" },
+		change: { name: "Priya N." },
+	}),
+	groups: ({ guestId }) => ({
+		fields: { name: "Thursdays", guestIds: [guestId] },
+		change: { name: "Fridays" },
+	}),
+	campaigns: ({ gameId, guestId }) => ({
+		fields: { name: "Winter league", gameId, guestIds: [guestId] },
+		change: { name: "Spring league" },
+	}),
 };
 
 export function getRoutes(collection: Collection) {

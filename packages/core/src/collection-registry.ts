@@ -1,3 +1,4 @@
+import { campaigns } from "./campaigns/collection";
 import type { Collection, RecordOf } from "./collections/define-collection";
 import { copies } from "./copies/collection";
 import { wishes } from "./copies/wishes";
@@ -5,6 +6,7 @@ import { personal } from "./games/personal-data";
 import { replacedNotes } from "./games/replaced-notes";
 import { guests } from "./guests/collection";
 import { loans } from "./loans/collection";
+import { groups } from "./people/groups";
 
 /** A collection follows the collections that it references. */
 const registry = [
@@ -14,6 +16,8 @@ const registry = [
 	copies,
 	wishes,
 	loans,
+	groups,
+	campaigns,
 ] as const;
 
 export type RegisteredCollection = (typeof registry)[number];

@@ -16,6 +16,7 @@ import { guests } from "./migrations/0013-guests";
 import { replacedNotes } from "./migrations/0014-replaced-notes";
 import { storage } from "./migrations/0015-storage";
 import { copiesAndLoans } from "./migrations/0016-copies-and-loans";
+import { groupsAndCampaigns } from "./migrations/0017-groups-and-campaigns";
 
 const steps = {
 	"0001-library": library,
@@ -34,6 +35,7 @@ const steps = {
 	"0014-replaced-notes": replacedNotes,
 	"0015-storage": storage,
 	"0016-copies-and-loans": copiesAndLoans,
+	"0017-groups-and-campaigns": groupsAndCampaigns,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -21,6 +21,20 @@ const hashContent = (data: unknown) =>
 const addVersions = (records: readonly unknown[]) =>
 	records.map((record): [number, unknown] => [hashContent(record), record]);
 
+function listTaggedBotIds(caller: Caller) {
+	const ids = visiblePlays(caller)
+		.filter(({ createdBy }) => createdBy !== caller.viewer.id)
+		.flatMap(({ createdBy, participants }) =>
+			participants
+				.map(({ guestId }) => guestId)
+				.filter(
+					(id) =>
+						caller.world.records.guests.of(createdBy).get(id)?.record.isBot,
+				),
+		);
+	return [...new Set(ids)].sort();
+}
+
 export function listSets(caller: Caller): RecordSets {
 	const { world, viewer } = caller;
 	const household = world.households.get(viewer.householdId ?? "") ?? null;
@@ -53,6 +67,7 @@ export function listSets(caller: Caller): RecordSets {
 				household,
 				waitingRequests: requests.length + offers.length,
 				gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
+				taggedBotIds: listTaggedBotIds(caller),
 			},
 		],
 		shelf: entries(getShelfId(viewer), false),

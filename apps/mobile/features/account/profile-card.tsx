@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { formatCount } from "@lidlift/core/words";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Card } from "@lidlift/ui/card";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
+import { ProfileAvatar } from "@/features/people/player-avatar";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 
@@ -26,7 +26,7 @@ export function ProfileCard(): ReactNode {
 	return (
 		<View>
 			<Card className="flex-row items-center gap-4 border-b-0 p-4">
-				<Avatar name={displayName} size={56} tone="accent" />
+				<ProfileAvatar profile={account.profile} size={56} />
 				<View className="flex-1">
 					<Text variant="heading" level={2} numberOfLines={2}>
 						{displayName}

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { profilePlayer } from "@lidlift/core/plays/seats";
 import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { describeAddition, useAdder } from "@/features/shelf/use-adder";
 import { useToday } from "@/lib/use-today";
 
@@ -10,14 +11,10 @@ import { useToday } from "@/lib/use-today";
 export function AddedBy({ entry }: { entry: ShelfEntry }): ReactNode {
 	const today = useToday();
 	const adder = useAdder(entry.addedBy);
-	if (!adder) return null;
+	if (!adder || !entry.addedBy) return null;
 	return (
 		<View className="flex-row items-center gap-2">
-			<Avatar
-				name={adder.displayName}
-				size={24}
-				tone={adder.isCurrentUser ? "accent" : "friend"}
-			/>
+			<PlayerAvatar player={profilePlayer(entry.addedBy)} size={24} />
 			<Text variant="muted" className="shrink">
 				{describeAddition(entry.addedAt, today, adder)}
 			</Text>

@@ -6,8 +6,8 @@ import {
 	suggestByName,
 	type Guest,
 } from "@lidlift/core/plays/guests";
+import { toGuestPlayer } from "@lidlift/core/plays/seats";
 import { plural } from "@lidlift/core/words";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
@@ -18,6 +18,7 @@ import { SearchField } from "@lidlift/ui/search-field";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { openTab } from "@/lib/open-tab";
@@ -56,7 +57,7 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 					<ListRow
 						title={guest.name}
 						subtitle={describeGuest(guest, today)}
-						leading={<Avatar name={guest.name} tone="muted" />}
+						leading={<PlayerAvatar player={toGuestPlayer(guest)} />}
 						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
 						follow={openTab}
 						trailing={false}

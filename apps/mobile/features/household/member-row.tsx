@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { plural } from "@lidlift/core/words";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Badge } from "@lidlift/ui/badge";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Text } from "@lidlift/ui/text";
 import { BefriendButton } from "@/features/people/befriend-button";
+import { ProfileAvatar } from "@/features/people/player-avatar";
 import type { Member } from "@/features/people/use-members";
 import { useLibrary } from "@/lib/library/use-library";
 
@@ -28,11 +28,7 @@ export function MemberRow({ member, onRemove }: MemberRowProps): ReactNode {
 
 	return (
 		<View className="flex-row items-start gap-3 border-b border-line py-2.5">
-			<Avatar
-				name={member.displayName}
-				size={44}
-				tone={member.isYou ? "accent" : "friend"}
-			/>
+			<ProfileAvatar profile={member} size={44} />
 			{/* On a narrow screen the status wraps below the name. */}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
 				<View className="shrink grow basis-28 gap-0.5">

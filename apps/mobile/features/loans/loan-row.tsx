@@ -4,10 +4,11 @@ import type { Game } from "@lidlift/core/games/schemas";
 import type { Loan } from "@lidlift/core/loans/collection";
 import { describeLoanDates } from "@lidlift/core/loans/describe-loan";
 import { isOverdue } from "@lidlift/core/loans/open-loans";
-import { Avatar } from "@lidlift/ui/avatar";
+import { toGuestPlayer } from "@lidlift/core/plays/seats";
 import { Button } from "@lidlift/ui/button";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
+import { PlayerAvatar, ProfileAvatar } from "@/features/people/player-avatar";
 import { useEdit } from "@/lib/library/use-edit";
 import { useToday } from "@/lib/use-today";
 import { DueDateSheet } from "./due-date-sheet";
@@ -27,11 +28,17 @@ export function LoanRow({ game, loan }: { game: Game; loan: Loan }): ReactNode {
 				onPress={() => setIsEditing(true)}
 				className="min-h-11 flex-1 flex-row items-center gap-2.5"
 			>
-				<Avatar
-					name={borrowerName}
-					size={32}
-					tone={loan.borrowerId ? "friend" : "muted"}
-				/>
+				{loan.borrowerId ? (
+					<ProfileAvatar
+						profile={{ id: loan.borrowerId, displayName: borrowerName }}
+						size={32}
+					/>
+				) : (
+					<PlayerAvatar
+						player={toGuestPlayer({ id: loan.guestId, name: borrowerName })}
+						size={32}
+					/>
+				)}
 				<View className="flex-1">
 					<Text variant="strong">{`Lent to ${borrowerName}`}</Text>
 					<Text

@@ -1,14 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { limits } from "@lidlift/core/limits";
 import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
+import { profilePlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
-import { Avatar } from "@lidlift/ui/avatar";
 import { ListRow } from "@lidlift/ui/list-row";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { SearchField } from "@lidlift/ui/search-field";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "./player-avatar";
 
 interface PersonPickerSheetProps<Person> {
 	title: string;
@@ -24,16 +25,16 @@ interface PersonPickerSheetProps<Person> {
 
 function getRowText(person: PublicProfile | Guest) {
 	return "handle" in person
-		? ({
+		? {
 				name: person.displayName,
 				detail: `@${person.handle}`,
-				tone: "friend",
-			} as const)
-		: ({
+				player: profilePlayer(person.id),
+			}
+		: {
 				name: person.name,
 				detail: `Guest · ${plural(person.playCount, "play")}`,
-				tone: "muted",
-			} as const);
+				player: toGuestPlayer(person),
+			};
 }
 
 /** A searchable list of friends, guests or both. Mount it to open it. */
@@ -65,7 +66,7 @@ export function PersonPickerSheet<Person extends PublicProfile | Guest>({
 					<ListRow
 						title={item.name}
 						subtitle={item.detail}
-						leading={<Avatar name={item.name} tone={item.tone} />}
+						leading={<PlayerAvatar player={item.player} />}
 						onPress={() => onPick(item.person)}
 					/>
 				)}

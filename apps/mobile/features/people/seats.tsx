@@ -1,15 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Card } from "@lidlift/ui/card";
 import { Icon } from "@lidlift/ui/icon";
-import { cn } from "@lidlift/ui/lib/cn";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { ProfileAvatar } from "./player-avatar";
 import { useMembers, type Member } from "./use-members";
-
-const RING = "h-12 w-12 items-center justify-center rounded-full";
 
 function Seat({ member }: { member: Member | undefined }): ReactNode {
 	return (
@@ -18,21 +15,9 @@ function Seat({ member }: { member: Member | undefined }): ReactNode {
 				{member?.isOwner && <Icon name="key-variant" tone="accent" size={16} />}
 			</View>
 			{member ? (
-				<View
-					className={cn(
-						RING,
-						"border-2",
-						member.isYou ? "border-accent" : "border-friend",
-					)}
-				>
-					<Avatar
-						name={member.displayName}
-						size={40}
-						tone={member.isYou ? "accent" : "friend"}
-					/>
-				</View>
+				<ProfileAvatar profile={member} size={48} />
 			) : (
-				<View className={cn(RING, "border border-dashed border-muted")}>
+				<View className="h-12 w-12 items-center justify-center rounded-full border border-dashed border-muted">
 					<Icon name="seat-outline" tone="muted" />
 				</View>
 			)}

@@ -1,26 +1,48 @@
 import { useCallback } from "react";
+import type { Library } from "@lidlift/core/library";
+import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
+import {
+	PlayerStyleIndex,
+	type PlayerStyle,
+} from "@lidlift/core/people/player-styles";
 import { seatName, type Player } from "@lidlift/core/plays/seats";
 import { useLibrary } from "@/lib/library/use-library";
-import { useSession } from "@/lib/session";
 
-interface PlayerLook {
+export interface PlayerLook extends PlayerStyle {
 	name: string;
+	/** Accent for the viewer, friend for another account, muted for a guest. */
 	tone: "accent" | "friend" | "muted";
 }
 
-/** A player's name, and the colour that tells you, a friend and a guest apart. */
+// Building the index reads every play, so all components share one until an input changes.
+const getStyleIndex = memoizeByIdentity((account: Library["account"]) =>
+	memoizeByIdentity((people: Library["people"]) =>
+		memoizeByIdentity((guests: Library["guests"]) =>
+			memoizeByIdentity(
+				(plays: Library["plays"]) =>
+					new PlayerStyleIndex({ account, people, guests, plays }),
+			),
+		),
+	),
+);
+
+/** Returns a function that gives a player's name, color and initials. */
 export function usePlayerLook(): (player: Player) => PlayerLook {
-	const viewerId = useSession().profile.id;
+	const account = useLibrary((library) => library.account);
 	const people = useLibrary((library) => library.people);
+	const guests = useLibrary((library) => library.guests);
+	const plays = useLibrary((library) => library.plays);
+	const styles = getStyleIndex(account)(people)(guests)(plays);
+	const viewerId = account.profile.id;
 	return useCallback(
 		(player) => {
-			const name = seatName(player, people, viewerId);
-			if (player.profileId === null) return { name, tone: "muted" };
+			const accountTone = player.profileId === viewerId ? "accent" : "friend";
 			return {
-				name,
-				tone: player.profileId === viewerId ? "accent" : "friend",
+				...styles.getStyle(player),
+				name: seatName(player, people, viewerId),
+				tone: player.profileId === null ? "muted" : accountTone,
 			};
 		},
-		[people, viewerId],
+		[styles, people, viewerId],
 	);
 }

@@ -19,6 +19,7 @@ import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
+import { useBotIds } from "@/features/people/use-bot-ids";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { ChartCard } from "./chart-card";
 
@@ -61,7 +62,7 @@ function LeaderboardRow({
 	stats,
 	bestTotal,
 }: LeaderboardRowProps): ReactNode {
-	const { name, tone } = usePlayerLook()(stats.player);
+	const { name, initials, color } = usePlayerLook()(stats.player);
 	const bestText = bestTotal === undefined ? null : formatScore(bestTotal);
 	const labelParts = [
 		plural(stats.playCount, "play"),
@@ -76,7 +77,7 @@ function LeaderboardRow({
 			aria-label={`${name}: ${labelParts.join(", ")}`}
 			className="min-h-11 flex-row items-center gap-2 border-t border-line web:hover:opacity-80"
 		>
-			<Avatar name={name} tone={tone} size={28} />
+			<Avatar initials={initials} color={color} size={28} />
 			<Text numberOfLines={1} className="flex-1">
 				{name}
 			</Text>
@@ -96,9 +97,13 @@ export function Leaderboard({
 	recordKind,
 }: LeaderboardProps): ReactNode {
 	const [isExpanded, setIsExpanded] = useState(false);
+	const botIds = useBotIds();
 	const rows = useMemo(
-		() => [...getPlayerStats(plays)].sort((a, b) => b.wins - a.wins),
-		[plays],
+		() =>
+			getPlayerStats(plays)
+				.filter(({ key }) => !botIds.has(key))
+				.sort((a, b) => b.wins - a.wins),
+		[plays, botIds],
 	);
 	const bestTotals = useMemo(
 		() => getBestTotals(plays, recordKind),

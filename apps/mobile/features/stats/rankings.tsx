@@ -7,6 +7,7 @@ import { describeWinRate } from "@lidlift/core/stats/win-record";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
+import { useBotIds } from "@/features/people/use-bot-ids";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import type { PlaysParams } from "@/features/plays/use-plays-params";
 import { useLibrary } from "@/lib/library/use-library";
@@ -39,9 +40,13 @@ export function PlayerRanking({
 }: RankingProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
 	const getPlayerLook = usePlayerLook();
+	const botIds = useBotIds();
 	const players = useMemo(
-		() => getOtherPlayerStats(stats.plays, profileId),
-		[stats.plays, profileId],
+		() =>
+			getOtherPlayerStats(stats.plays, profileId).filter(
+				({ key }) => !botIds.has(key),
+			),
+		[stats.plays, profileId, botIds],
 	);
 	return (
 		<RankingCard
@@ -49,14 +54,14 @@ export function PlayerRanking({
 			tone="friend"
 			entries={players}
 			describeEntry={({ player, wins, losses }) => {
-				const { name, tone } = getPlayerLook(player);
+				const { name, initials, color } = getPlayerLook(player);
 				return {
 					name,
 					detail:
 						wins + losses > 0
 							? `won ${describeWinRate({ wins, losses })}`
 							: undefined,
-					image: <Avatar name={name} tone={tone} size={36} />,
+					image: <Avatar initials={initials} color={color} size={36} />,
 				};
 			}}
 			onOpen={({ key }) => onOpenHistory({ player: key })}

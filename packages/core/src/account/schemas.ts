@@ -10,5 +10,7 @@ export const account = z.object({
 	waitingRequests: z.int(),
 	/** The id of each replaced manual game, mapped to its replacement's. Missing from a cache that 1.0 wrote. */
 	gameRedirects: z.record(z.string(), id).optional(),
+	/** The guest ids of friends' bots in the plays that tag this person. Missing from a cache that 1.0 wrote. */
+	taggedBotIds: z.array(id).optional(),
 });
 export type Account = z.infer<typeof account>;

@@ -6,6 +6,7 @@ import {
 import { MAX_MERGED_IDS } from "../collections/records";
 import { id, shortText } from "../field-schemas";
 import { foldName } from "../names";
+import { PLAYER_COLORS } from "./player-colors";
 
 export const guests = defineCollection({
 	name: "guests",
@@ -16,10 +17,14 @@ export const guests = defineCollection({
 	createSchema: () =>
 		z.object({
 			name: shortText("A guest's name"),
+			/** An automated opponent. Statistics about people exclude it. */
+			isBot: z.boolean(),
+			/** Null leaves the choice to `PlayerStyleIndex`. */
+			color: z.enum(PLAYER_COLORS).nullable(),
 			/** The ids of the guests that were merged into this one. Drafts and queued edits may still use them. */
 			mergedIds: z.array(id).max(MAX_MERGED_IDS),
 		}),
-	defaults: { mergedIds: [] },
+	defaults: { isBot: false, color: null, mergedIds: [] },
 	describeRecord: ({ name }) => `the guest ${name}`,
 	getNaturalKey: ({ name }) => foldName(name),
 });

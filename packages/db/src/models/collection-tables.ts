@@ -10,6 +10,7 @@ import type { CollectionTable } from "./collection-table";
 import { copyTable } from "./copy";
 import { guestTable } from "./guest";
 import { loanTable } from "./loan";
+import { campaignTable, groupTable } from "./party-tables";
 import { personalTable } from "./personal-game-data";
 import { replacedNoteTable } from "./replaced-note";
 import { keyColumn } from "./table";
@@ -18,6 +19,8 @@ import { wishTable } from "./wish";
 const tables: Record<CollectionName, CollectionTable> = {
 	personal: personalTable,
 	guests: guestTable,
+	groups: groupTable,
+	campaigns: campaignTable,
 	replacedNotes: replacedNoteTable,
 	copies: copyTable,
 	wishes: wishTable,

@@ -4,5 +4,10 @@ import type { CollectionTable } from "./collection-table";
 
 export const guestTable: CollectionTable<typeof guests> = {
 	tableName: "guests",
-	columns: { name: DataTypes.TEXT, mergedIds: DataTypes.ARRAY(DataTypes.UUID) },
+	columns: {
+		name: DataTypes.TEXT,
+		isBot: DataTypes.BOOLEAN,
+		color: DataTypes.TEXT,
+		mergedIds: DataTypes.ARRAY(DataTypes.UUID),
+	},
 };

@@ -1,33 +1,37 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { colors, playerColors } from "../lib/colors";
 import { Text } from "./text";
 
 interface AvatarProps {
-	name: string;
+	initials: string;
+	color: keyof typeof playerColors;
 	size?: number;
-	/** Accent for you, friend for another account, muted for a guest. */
-	tone?: "accent" | "friend" | "muted";
 }
 
-export function Avatar({
-	name,
-	size = 36,
-	tone = "friend",
-}: AvatarProps): ReactNode {
-	const [initial = "?"] = name.trim();
+/** Screens use `PlayerAvatar` or `ProfileAvatar`, which look up `initials` and `color`. */
+export function Avatar({ initials, color, size = 36 }: AvatarProps): ReactNode {
 	return (
 		<View
 			aria-hidden
-			style={{ width: size, height: size }}
-			className="items-center justify-center rounded-full bg-raised"
+			style={{
+				width: size,
+				height: size,
+				backgroundColor: playerColors[color],
+			}}
+			className="items-center justify-center rounded-full"
 		>
 			<Text
 				variant="strong"
-				tone={tone}
+				numberOfLines={1}
 				allowFontScaling={false}
-				style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+				style={{
+					color: colors.dark.background,
+					fontSize: size * 0.4,
+					lineHeight: size * 0.6,
+				}}
 			>
-				{initial.toUpperCase()}
+				{initials}
 			</Text>
 		</View>
 	);

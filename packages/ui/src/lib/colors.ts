@@ -37,3 +37,19 @@ const light: Colors = {
 
 export const colors = { dark, light };
 export type Scheme = keyof typeof colors;
+
+/** Fills for avatars and charts, the same in both schemes. Text on them is `colors.dark.background`. */
+export const playerColors = {
+	violet: dark.accent,
+	gray: dark.muted,
+	teal: dark.friend,
+	orange: "#fb923c",
+	pink: "#f472b6",
+	blue: "#60a5fa",
+	lime: "#a3e635",
+	red: "#f65f5f",
+	ice: "#bae6fd",
+	yellow: "#fde047",
+	green: "#22b558",
+	sand: "#d6b98c",
+};

@@ -4,9 +4,9 @@ import { describeTimeSince, type Day } from "@lidlift/core/days";
 import type { Friend } from "@lidlift/core/friends/schemas";
 import type { PlayTally } from "@lidlift/core/shelf/play-tallies";
 import { plural } from "@lidlift/core/words";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
+import { ProfileAvatar } from "@/features/people/player-avatar";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
 import { OverlapIllustration } from "../overlap/overlap-illustration";
@@ -47,7 +47,7 @@ export function FriendRow({
 			aria-label={`${displayName}, @${handle}, ${gameSummary}. ${playSummary}`}
 			className="flex-row items-center gap-3 border-b border-line py-3 web:hover:opacity-80"
 		>
-			<Avatar name={displayName} size={44} />
+			<ProfileAvatar profile={friend} size={44} />
 			<View className="flex-1">
 				<View className="flex-row flex-wrap items-baseline gap-x-2">
 					<Text variant="strong" numberOfLines={1} className="shrink">

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
+import { ProfileAvatar } from "@/features/people/player-avatar";
 
 interface PersonRowProps {
 	person: PublicProfile;
@@ -14,7 +14,7 @@ export function PersonRow({ person, children }: PersonRowProps): ReactNode {
 	return (
 		<View className="flex-row flex-wrap items-center justify-end gap-2 border-b border-line py-2.5">
 			<View className="min-w-[128px] flex-1 flex-row items-center gap-3">
-				<Avatar name={person.displayName} size={44} />
+				<ProfileAvatar profile={person} size={44} />
 				<View className="flex-1">
 					<Text variant="strong" numberOfLines={1}>
 						{person.displayName}

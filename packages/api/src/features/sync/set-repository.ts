@@ -68,7 +68,14 @@ const ACCOUNT_COLUMNS = `
 		+ (SELECT count(*) FROM play_offers WHERE friend_id = me.id) AS "waitingRequests",
 	(
 		SELECT coalesce(json_object_agg(from_id, to_id ORDER BY from_id), '{}') FROM game_redirects WHERE profile_id = me.id
-	) AS "gameRedirects"`;
+	) AS "gameRedirects",
+	ARRAY(
+		SELECT bot.id FROM guests bot
+		WHERE bot.is_bot AND bot.profile_id = ANY (ARRAY(${FRIEND_IDS})) AND EXISTS (
+			SELECT FROM play_participants bot_participant JOIN play_participants tag USING (play_id)
+			WHERE bot_participant.guest_id = bot.id AND tag.profile_id = me.id AND tag.tagged_by = bot.profile_id
+		) ORDER BY bot.id
+	) AS "taggedBotIds"`;
 
 const PERSON_IDS = `
 	SELECT id FROM profiles WHERE id = $viewerId OR household_id = $shelfId

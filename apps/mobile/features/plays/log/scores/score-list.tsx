@@ -73,12 +73,12 @@ export function ScoreList({
 				))}
 			</View>
 			{seats.map((seat) => {
-				const { name, tone } = lookOf(seat);
+				const { name, initials, color } = lookOf(seat);
 				return (
 					<View key={seat.id} className="flex-row border-t border-line">
 						<View className="flex-1 flex-row items-center gap-2 px-3">
 							{columns.length < 3 && (
-								<Avatar name={name} tone={tone} size={26} />
+								<Avatar initials={initials} color={color} size={26} />
 							)}
 							<Text
 								tone={seat.isWinner ? "win" : "text"}

@@ -1,0 +1,98 @@
+import { PLAYER_COLORS, type PlayerColor } from "../guests/player-colors";
+import type { Library } from "../library";
+import { compareText, foldName } from "../names";
+import {
+	playerKey,
+	profilePlayer,
+	seatName,
+	type Player,
+} from "../plays/seats";
+import { getBotIds } from "./bots";
+import { listInitials } from "./initials";
+
+export interface PlayerStyle {
+	color: PlayerColor;
+	initials: string;
+}
+
+type StyleSource = Pick<Library, "account" | "guests" | "people" | "plays">;
+
+/** A color or pair of initials can be given to a second player once this many plays went without it. */
+const REUSE_AFTER_PLAY_COUNT = 50;
+
+/** All colors, starting from one that depends only on `name`. */
+function listColors(name: string): PlayerColor[] {
+	const checksum = [...foldName(name)].reduce(
+		(sum, character) => sum + character.charCodeAt(0),
+		0,
+	);
+	const start = checksum % PLAYER_COLORS.length;
+	return [...PLAYER_COLORS.slice(start), ...PLAYER_COLORS.slice(0, start)];
+}
+
+/**
+ * Gives each player a color and initials that differ from those in use at their first play.
+ * A style depends only on earlier plays, so it is the same on every device and new plays do not change it.
+ */
+export class PlayerStyleIndex {
+	private readonly styles = new Map<string, PlayerStyle>();
+	/** The `playIndex` at which each color and each pair of initials was last used. */
+	private readonly lastUses = new Map<string, number>();
+	private readonly source: StyleSource;
+	private readonly botIds: ReadonlySet<string>;
+	private playIndex = 0;
+
+	constructor(source: StyleSource) {
+		this.source = source;
+		this.botIds = getBotIds(source);
+		this.getStyle(profilePlayer(source.account.profile.id));
+		for (const { participants } of [...source.plays].reverse()) {
+			for (const player of participants) this.recordUse(this.getStyle(player));
+			this.playIndex++;
+		}
+		for (const id of [...source.people.keys()].sort(compareText))
+			this.getStyle(profilePlayer(id));
+	}
+
+	/** A player who has no play yet, as in a draft, is assigned a style by the first call. */
+	getStyle(player: Player): PlayerStyle {
+		const key = playerKey(player) ?? `anonymous:${player.guestName}`;
+		let style = this.styles.get(key);
+		if (!style) {
+			const name = seatName(player, this.source.people);
+			style = {
+				color: this.findFixedColor(player) ?? this.pickUnused(listColors(name)),
+				initials: this.pickUnused(listInitials(name)),
+			};
+			this.styles.set(key, style);
+			this.recordUse(style);
+		}
+		return style;
+	}
+
+	private findFixedColor({
+		profileId,
+		guestId,
+		isAnonymous,
+	}: Player): PlayerColor | undefined {
+		if (profileId === this.source.account.profile.id) return "violet";
+		if (isAnonymous || this.botIds.has(guestId ?? "")) return "gray";
+		return this.source.guests.get(guestId ?? "")?.color ?? undefined;
+	}
+
+	/** The first of `candidates` that is free, or else the least recently used. */
+	private pickUnused<Value extends string>(candidates: Value[]): Value {
+		const getAge = (value: Value) =>
+			Math.min(
+				this.playIndex - (this.lastUses.get(value) ?? -Infinity),
+				REUSE_AFTER_PLAY_COUNT,
+			);
+		return candidates.reduce((best, value) =>
+			getAge(value) > getAge(best) ? value : best,
+		);
+	}
+
+	private recordUse({ color, initials }: PlayerStyle): void {
+		this.lastUses.set(color, this.playIndex).set(initials, this.playIndex);
+	}
+}
