@@ -1,3 +1,4 @@
+import { applyShelfDetails } from "@lidlift/core/games/apply-shelf-details";
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import { newestFirst } from "@lidlift/core/plays/play-order";
@@ -63,6 +64,15 @@ export function namedGameIds(caller: Caller) {
 export function gameAsSeenBy({ world, viewer }: Caller, gameId: string): Game {
 	const { value, makerId } = world.games.get(gameId)!;
 	return { ...value, isMine: makerId === viewer.id };
+}
+
+export function getShelfGame(
+	caller: Caller,
+	shelfId: string,
+	gameId: string,
+): Game {
+	const details = caller.world.records.shelfDetails.of(shelfId).get(gameId);
+	return applyShelfDetails(gameAsSeenBy(caller, gameId), details?.record);
 }
 
 export function resolveGameId(world: World, profileId: string, gameId: string) {

@@ -18,8 +18,16 @@ const samples: Record<
 	(ids: { gameId: string; guestId: string }) => Sample
 > = {
 	personal: () => ({
-		fields: { rating: 7, privateNote: "Sleeved" },
-		change: { rating: 3 },
+		fields: { rating: 7, exactRating: 7.2, privateNote: "Sleeved" },
+		change: { rating: 3, exactRating: 2.5 },
+	}),
+	shelfDetails: () => ({
+		fields: {
+			name: "Our copy",
+			designers: ["Ada Moss"],
+			bestPlayerCounts: [3, 4],
+		},
+		change: { name: "The old box" },
 	}),
 	replacedNotes: ({ gameId }) => ({
 		fields: { gameId, text: "Lent to Ben" },

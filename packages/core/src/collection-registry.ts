@@ -4,6 +4,7 @@ import { copies } from "./copies/collection";
 import { wishes } from "./copies/wishes";
 import { personal } from "./games/personal-data";
 import { replacedNotes } from "./games/replaced-notes";
+import { shelfDetails } from "./games/shelf-details";
 import { guests } from "./guests/collection";
 import { loans } from "./loans/collection";
 import { groups } from "./people/groups";
@@ -11,6 +12,7 @@ import { groups } from "./people/groups";
 /** A collection follows the collections that it references. */
 const registry = [
 	personal,
+	shelfDetails,
 	guests,
 	replacedNotes,
 	copies,

@@ -11,8 +11,10 @@ import type { ShelfEntry } from "./shelf/schemas";
  */
 export interface Library extends CollectionMaps {
 	account: Account;
-	/** Every game that the other parts name, by id. */
+	/** Every game that the other parts name, by id. Screens get them with the shelf's own details applied. */
 	games: ReadonlyMap<string, Game>;
+	/** `games` without the shelf's details, where that differs. Read it with `getOriginalGame`. */
+	originalGames?: ReadonlyMap<string, Game>;
 	/** The shelf in use, which in a household is the shared one, by game id. */
 	shelf: ReadonlyMap<string, ShelfEntry>;
 	/** Personal games that were not brought into the household, by game id. */

@@ -17,6 +17,7 @@ import { replacedNotes } from "./migrations/0014-replaced-notes";
 import { storage } from "./migrations/0015-storage";
 import { copiesAndLoans } from "./migrations/0016-copies-and-loans";
 import { groupsAndCampaigns } from "./migrations/0017-groups-and-campaigns";
+import { shelfDetails } from "./migrations/0018-shelf-details";
 
 const steps = {
 	"0001-library": library,
@@ -36,6 +37,7 @@ const steps = {
 	"0015-storage": storage,
 	"0016-copies-and-loans": copiesAndLoans,
 	"0017-groups-and-campaigns": groupsAndCampaigns,
+	"0018-shelf-details": shelfDetails,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -3,6 +3,7 @@ import { backlogOf, type Backlog } from "./queue/backlog";
 import type { QueuedEdit } from "./queue/queued-edit";
 import { emptyLibrary, type LocalLibrary } from "./reducer/local-library";
 import { createOverlay } from "./reducer/overlay";
+import { createShelfProjection } from "./reducer/shelf-projection";
 import { buildLibrary, type Snapshot } from "./snapshot/snapshot";
 
 export interface ReplicaState {
@@ -44,6 +45,7 @@ export function createStateStore(profile: Profile): StateStore {
 	let base = emptyLibrary(profile);
 	let backlog = backlogOf([]);
 	const overlay = createOverlay(base);
+	const applyShelfDetails = createShelfProjection(base);
 
 	function deriveState({
 		snapshot,
@@ -52,7 +54,7 @@ export function createStateStore(profile: Profile): StateStore {
 		hasReadStorage,
 	}: Sources): ReplicaState {
 		return {
-			library: overlay(base, edits),
+			library: applyShelfDetails(overlay(base, edits)),
 			loaded: {
 				shelf: Boolean(snapshot),
 				plays: Boolean(snapshot?.sets.plays),

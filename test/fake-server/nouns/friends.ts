@@ -18,7 +18,7 @@ import { compareText, nameKey } from "@lidlift/core/names";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { handle, type Caller } from "../handle";
 import { listRecords } from "../records";
-import { friendIdsOf, gameAsSeenBy, publicProfileOf } from "../visibility";
+import { friendIdsOf, getShelfGame, publicProfileOf } from "../visibility";
 
 function findFriendship({ world, viewer }: Caller, otherId: string) {
 	const pair = [viewer.id, otherId];
@@ -41,10 +41,11 @@ function listOwnedGames(caller: Caller, profileId: string) {
 		byId(listRecords(owner, loans)),
 		byId(ownerCopies),
 	);
-	return [...shelves.of(getShelfId(profiles.get(profileId)!)).values()]
+	const shelfId = getShelfId(profiles.get(profileId)!);
+	return [...shelves.of(shelfId).values()]
 		.filter(({ value }) => value.status === "owned" && !value.removed)
 		.map(({ value }) => ({
-			game: gameAsSeenBy(caller, value.gameId),
+			game: getShelfGame(caller, shelfId, value.gameId),
 			tags: value.tags,
 			isForTrade: ownerCopies.some(
 				({ gameId, status }) =>

@@ -30,7 +30,7 @@ import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { routeTable as routes } from "@lidlift/core/route-table";
 import { handle, type Caller } from "../handle";
 import { listRecords } from "../records";
-import { gameAsSeenBy, publicProfileOf, visiblePlays } from "../visibility";
+import { getShelfGame, publicProfileOf, visiblePlays } from "../visibility";
 
 function readShelfItem(caller: Caller, gameId: string) {
 	const { world, viewer } = caller;
@@ -39,7 +39,12 @@ function readShelfItem(caller: Caller, gameId: string) {
 	const personal =
 		world.records.personal.of(viewer.id).get(gameId)?.record ??
 		blankPersonal(gameId);
-	return { id, ...entry, ...personal, game: gameAsSeenBy(caller, gameId) };
+	return {
+		id,
+		...entry,
+		...personal,
+		game: getShelfGame(caller, getShelfId(viewer), gameId),
+	};
 }
 
 const readEndpoints = [

@@ -8,7 +8,7 @@ import { scoreSheets } from "./score-sheets";
 
 interface SampleItem {
 	addition: ShelfAddition;
-	opinion?: Omit<PersonalGameData, "gameId">;
+	opinion?: Omit<PersonalGameData, "gameId" | "exactRating">;
 }
 
 const NOTES = [

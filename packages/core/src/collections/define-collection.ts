@@ -27,6 +27,8 @@ export interface Collection<
 	references?: References;
 	/** Names a record in the list of unsynced edits, such as "the guest Jon". */
 	describeRecord(fields: Partial<z.output<Schema>>, gameName: string): string;
+	/** Adds to an edit the fields that follow from those it sets. */
+	completeChange?(change: Partial<z.output<Schema>>): Partial<z.output<Schema>>;
 	/** Checks the rules that span fields. Throws an ApiError. */
 	validateRecord?(fields: z.output<Schema>): void;
 	/** An imported record is merged into an existing one with the same natural key. */

@@ -92,7 +92,11 @@ export function changeRecord(
 	change: RecordFields,
 	timestamps?: Ledger,
 ): RecordFields {
-	const changed = writeFields(record, change, timestamps);
+	const changed = writeFields(
+		record,
+		collection.completeChange?.(change) ?? change,
+		timestamps,
+	);
 	collection.validateRecord?.(changed);
 	return changed;
 }

@@ -3,14 +3,21 @@ import { invalid } from "../http/api-error";
 import { personal, type PersonalGameData } from "./personal-data";
 import type { Game, GameFacts } from "./schemas";
 
+export function checkPlayerRange({
+	minPlayers,
+	maxPlayers,
+}: Pick<GameFacts, "minPlayers" | "maxPlayers">): void {
+	if ((minPlayers ?? 0) > (maxPlayers ?? Infinity))
+		throw invalid("Fewest players can't be more than most players");
+}
+
 export function changeGame<Facts extends GameFacts>(
 	game: Facts,
 	change: Partial<GameFacts>,
 	ledger?: Ledger,
 ): Facts {
 	const changed = { ...game, ...writeFields<GameFacts>(game, change, ledger) };
-	if ((changed.minPlayers ?? 0) > (changed.maxPlayers ?? Infinity))
-		throw invalid("Fewest players can't be more than most players");
+	checkPlayerRange(changed);
 	return changed;
 }
 
@@ -28,6 +35,10 @@ export function buildManualGame({
 		maxPlayers: null,
 		playMinutes: null,
 		difficulty: null,
+		designers: null,
+		minAge: null,
+		bestPlayerCounts: null,
+		recommendedPlayerCounts: null,
 		alternateNameWords: [],
 		barcodes: [],
 		coverUrl: null,

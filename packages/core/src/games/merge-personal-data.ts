@@ -1,24 +1,21 @@
 import type { MergeRequest } from "../collections/define-collection";
 import { notesTooLong } from "../edits/errors";
 import { limits } from "../limits";
+import { getExactRating, toRatingFields, type RatingFields } from "./ratings";
 
 export const RATING_CHOICES = ["manual", "catalog"] as const;
 export type RatingChoice = (typeof RATING_CHOICES)[number];
 
-interface PersonalFields {
-	rating: number | null;
+interface PersonalFields extends RatingFields {
 	favorite: boolean;
 	privateNote: string;
 }
 
-type Rated = Pick<PersonalFields, "rating"> | undefined;
+type Rated = Partial<RatingFields> | undefined;
 
 export function hasRatingConflict(target: Rated, source: Rated): boolean {
-	return (
-		target?.rating != null &&
-		source?.rating != null &&
-		target.rating !== source.rating
-	);
+	const ratings = [target, source].map(getExactRating);
+	return !ratings.includes(null) && ratings[0] !== ratings[1];
 }
 
 /**
@@ -34,7 +31,7 @@ export function mergePersonalData(
 	const notes = new Set([target.privateNote, source.privateNote]);
 	if (!keepRating && hasRatingConflict(target, source))
 		notes.add(
-			`Also rated ${target.rating}, before two entries for this game became one.`,
+			`Also rated ${getExactRating(target)}, before two entries for this game became one.`,
 		);
 	const [preferred, fallback] =
 		keepRating === "catalog" ? [target, source] : [source, target];
@@ -43,7 +40,7 @@ export function mergePersonalData(
 	if (request && privateNote.length > limits.privateNoteLength)
 		throw notesTooLong();
 	return {
-		rating: preferred.rating ?? fallback.rating,
+		...toRatingFields(getExactRating(preferred) ?? getExactRating(fallback)),
 		favorite: target.favorite || source.favorite,
 		privateNote,
 	};

@@ -1,4 +1,4 @@
-import { nameKeyOf } from "./name-keys";
+import { getOriginalNameKey } from "./name-keys";
 import type { Game } from "./schemas";
 
 /** Ids decide where there are any. A name counts only for a manual game, as the catalog has true namesakes. */
@@ -6,7 +6,10 @@ export function isSameGame(a: Game, b: Game): boolean {
 	if (a.id === b.id) return true;
 	if (a.externalId !== null && b.externalId !== null)
 		return a.externalId === b.externalId;
-	return (a.isManual || b.isManual) && nameKeyOf(a) === nameKeyOf(b);
+	return (
+		(a.isManual || b.isManual) &&
+		getOriginalNameKey(a) === getOriginalNameKey(b)
+	);
 }
 
 export interface GameIndex<Item> {
@@ -38,13 +41,13 @@ export function indexGames<Item extends { game: Game }>(
 			appendItem(byId, game.id, item);
 			if (game.externalId !== null)
 				appendItem(byExternalId, game.externalId, item);
-			appendItem(byName, nameKeyOf(game), item);
+			appendItem(byName, getOriginalNameKey(game), item);
 		},
 		matches(game) {
 			const candidates = new Set([
 				...(byId.get(game.id) ?? []),
 				...(byExternalId.get(game.externalId) ?? []),
-				...(byName.get(nameKeyOf(game)) ?? []),
+				...(byName.get(getOriginalNameKey(game)) ?? []),
 			]);
 			return [...candidates].filter((item) => isSameGame(item.game, game));
 		},

@@ -21,6 +21,7 @@ function readRange(text: UrlParams[string]): DifficultyRange | undefined {
 export function filtersFromParams(params: UrlParams): Filters {
 	return {
 		players: readFact("minPlayers", params.players),
+		bestAt: readFact("minPlayers", params.best),
 		maxMinutes: readFact("playMinutes", params.minutes),
 		difficulty: readRange(params.difficulty),
 		tags: [params.tag ?? []].flat().filter(Boolean),
@@ -30,12 +31,14 @@ export function filtersFromParams(params: UrlParams): Filters {
 /** Names every parameter, so that merging it into an address clears the filters that are off. */
 export function filtersToParams({
 	players,
+	bestAt,
 	maxMinutes,
 	difficulty,
 	tags,
 }: Filters): UrlParams {
 	return {
 		players: players?.toString(),
+		best: bestAt?.toString(),
 		minutes: maxMinutes?.toString(),
 		difficulty: difficulty && `${difficulty.min}-${difficulty.max}`,
 		tag: tags?.length ? [...tags] : undefined,

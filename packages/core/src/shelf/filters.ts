@@ -10,6 +10,8 @@ export interface DifficultyRange {
 /** A filter that is left out is off. Those that are on must all hold. */
 export interface Filters {
 	players?: number;
+	/** One of the player counts that the game is best with. */
+	bestAt?: number;
 	maxMinutes?: number;
 	difficulty?: DifficultyRange;
 	tags?: readonly string[];
@@ -52,7 +54,7 @@ function fitsPlayerCount(
 /** Compares each value as it is displayed. */
 export function applyFilters<Item extends Filterable>(
 	items: readonly Item[],
-	{ players, maxMinutes, difficulty, tags = [] }: Filters,
+	{ players, bestAt, maxMinutes, difficulty, tags = [] }: Filters,
 	{ keepUnknownPlayers = false } = {},
 ): Filtered<Item> {
 	const wantedTags = tags.map(tagKey);
@@ -64,6 +66,7 @@ export function applyFilters<Item extends Filterable>(
 		const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
 		const answers: Answer[] = [
 			fitsPlayerCount(game, players) ?? unknownPlayers,
+			bestAt === undefined || (game.bestPlayerCounts?.includes(bestAt) ?? null),
 			atMost(game.playMinutes, maxMinutes),
 			atLeast(shownDifficulty, difficulty?.min),
 			atMost(shownDifficulty, difficulty?.max),

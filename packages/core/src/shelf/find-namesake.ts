@@ -1,6 +1,6 @@
 import { areYearsCompatible } from "../games/duplicates";
 import { canEditGame } from "../games/edit-scope";
-import { nameKeyOf } from "../games/name-keys";
+import { getOriginalNameKey, nameKeyOf } from "../games/name-keys";
 import type { Game, GameFacts } from "../games/schemas";
 import type { Library } from "../library";
 import { nameKey } from "../names";
@@ -16,7 +16,9 @@ export function findNamesake(
 	const { games, shelf } = library;
 	const key = nameKey(name);
 	const namesakes = [...games.values()].filter(
-		(game) => nameKeyOf(game) === key && areYearsCompatible(game.year, year),
+		(game) =>
+			[nameKeyOf(game), getOriginalNameKey(game)].includes(key) &&
+			areYearsCompatible(game.year, year),
 	);
 	return (
 		namesakes.find((game) => shelf.has(game.id)) ??

@@ -1,8 +1,8 @@
-import { nameKeyOf } from "../games/name-keys";
+import { getOriginalNameKey, nameKeyOf } from "../games/name-keys";
 import type { Game } from "../games/schemas";
 import { foldName } from "../names";
 
-type Searchable = Pick<Game, "name" | "alternateNameWords">;
+type Searchable = Pick<Game, "name" | "originalName" | "alternateNameWords">;
 
 /** Words that users add to a name. "and" is one because normalization drops "&". */
 const STOP_WORD = /^(the|an?|and|of|board|game|boardgame)$/;
@@ -21,7 +21,7 @@ export function listQueryWords(query: string): string[] {
 	return significantWords.length > 0 ? significantWords : words;
 }
 
-/** Matches games whose name or alternate names hold every word of `query`, whatever their order, case, accents or spacing. */
+/** Matches games whose name, original name or alternate names hold every word of `query`, whatever their order, case, accents or spacing. */
 export function nameMatcher(query: string): (game: Searchable) => boolean {
 	const words = listQueryWords(query);
 	const usesAlternates = words.join("").length >= MIN_ALTERNATE_QUERY_LENGTH;
@@ -30,6 +30,9 @@ export function nameMatcher(query: string): (game: Searchable) => boolean {
 		game.alternateNameWords?.some((word) => word.startsWith(prefix));
 	return (game) =>
 		words.every(
-			(word) => nameKeyOf(game).includes(word) || hasAlternateWord(game, word),
+			(word) =>
+				nameKeyOf(game).includes(word) ||
+				(game.originalName && getOriginalNameKey(game).includes(word)) ||
+				hasAlternateWord(game, word),
 		);
 }

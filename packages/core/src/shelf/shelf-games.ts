@@ -1,3 +1,4 @@
+import { getExactRating } from "../games/ratings";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import type { PlayTally } from "./play-tallies";
@@ -28,7 +29,8 @@ export function listShelfGames(
 		({ gameId, status, tags, addedAt, addedBy }) => {
 			const game = games.get(gameId);
 			if (!game) return [];
-			const { rating = null, favorite = false } = personal.get(gameId) ?? {};
+			const rating = getExactRating(personal.get(gameId));
+			const favorite = personal.get(gameId)?.favorite ?? false;
 			const { playCount = 0, lastPlayedOn = null } = tallies.get(gameId) ?? {};
 			return {
 				game,

@@ -13,11 +13,13 @@ import { loanTable } from "./loan";
 import { campaignTable, groupTable } from "./party-tables";
 import { personalTable } from "./personal-game-data";
 import { replacedNoteTable } from "./replaced-note";
+import { shelfDetailsTable } from "./shelf-details";
 import { keyColumn } from "./table";
 import { wishTable } from "./wish";
 
 const tables: Record<CollectionName, CollectionTable> = {
 	personal: personalTable,
+	shelfDetails: shelfDetailsTable,
 	guests: guestTable,
 	groups: groupTable,
 	campaigns: campaignTable,

@@ -11,6 +11,10 @@ export interface GameRow {
 	maxPlayers: number | null;
 	playMinutes: number | null;
 	difficulty: number | null;
+	designers?: string[] | null;
+	minAge?: number | null;
+	bestPlayerCounts?: number[] | null;
+	recommendedPlayerCounts?: number[] | null;
 	barcodes: string[];
 	coverUrl: string | null;
 	isExpansion: boolean;
@@ -20,22 +24,31 @@ export interface GameRow {
 	stamps: Record<string, number>;
 }
 
+/** The columns for which a shelf can have values of its own. */
+export const gameDetailColumns = {
+	name: DataTypes.TEXT,
+	coverUrl: DataTypes.TEXT,
+	year: DataTypes.INTEGER,
+	minPlayers: DataTypes.INTEGER,
+	maxPlayers: DataTypes.INTEGER,
+	playMinutes: DataTypes.INTEGER,
+	difficulty: DataTypes.DOUBLE,
+	designers: DataTypes.ARRAY(DataTypes.TEXT),
+	minAge: DataTypes.INTEGER,
+	bestPlayerCounts: DataTypes.ARRAY(DataTypes.INTEGER),
+	recommendedPlayerCounts: DataTypes.ARRAY(DataTypes.INTEGER),
+	isExpansion: DataTypes.BOOLEAN,
+};
+
 export function defineGame(
 	sequelize: Sequelize,
 ): Table<GameRow, "name" | "nameKey"> {
 	return sequelize.define("games", {
 		id: idColumn(),
 		externalId: DataTypes.INTEGER,
-		name: DataTypes.TEXT,
+		...gameDetailColumns,
 		nameKey: DataTypes.TEXT,
-		year: DataTypes.INTEGER,
-		minPlayers: DataTypes.INTEGER,
-		maxPlayers: DataTypes.INTEGER,
-		playMinutes: DataTypes.INTEGER,
-		difficulty: DataTypes.DOUBLE,
 		barcodes: DataTypes.ARRAY(DataTypes.TEXT),
-		coverUrl: DataTypes.TEXT,
-		isExpansion: DataTypes.BOOLEAN,
 		popularity: DataTypes.INTEGER,
 		isManual: DataTypes.BOOLEAN,
 		createdBy: DataTypes.UUID,

@@ -6,6 +6,7 @@ export const personalTable: CollectionTable<typeof personal> = {
 	tableName: "personal_game_data",
 	columns: {
 		rating: DataTypes.INTEGER,
+		exactRating: DataTypes.DOUBLE,
 		favorite: DataTypes.BOOLEAN,
 		privateNote: DataTypes.TEXT,
 	},

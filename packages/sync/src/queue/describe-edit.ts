@@ -1,4 +1,5 @@
 import { describeDay } from "@lidlift/core/days";
+import { formatDecimal } from "@lidlift/core/formats";
 import { plural } from "@lidlift/core/words";
 import type { EditOf, QueuedEdit } from "./queued-edit";
 import { gameIdsOf, parseRecordEdit, type RecordEdit } from "./subjects";
@@ -36,8 +37,9 @@ function describeOpinion(
 	game: string,
 ): string {
 	if (body.privateNote !== undefined) return `Save your note on ${game}`;
-	if (body.rating) return `Rate ${game} ${body.rating} of 10`;
-	if (body.rating === null) return `Clear your rating of ${game}`;
+	const { rating, exactRating = rating } = body;
+	if (exactRating) return `Rate ${game} ${formatDecimal(exactRating)} of 10`;
+	if (exactRating === null) return `Clear your rating of ${game}`;
 	return body.favorite
 		? `Make ${game} a favorite`
 		: `Take ${game} off your favorites`;

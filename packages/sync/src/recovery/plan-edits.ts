@@ -1,5 +1,6 @@
 import { mapCollections } from "@lidlift/core/collection-registry";
 import type { RecordFields } from "@lidlift/core/collections/define-collection";
+import { getOriginalGame } from "@lidlift/core/games/apply-shelf-details";
 import { gameFacts, type Game } from "@lidlift/core/games/schemas";
 import { byId } from "@lidlift/core/index-rows";
 import type { Library } from "@lidlift/core/library";
@@ -42,9 +43,9 @@ function planLinks(
 		.flatMap(([id, gameId]) => planUpdate("linkGame", id, { gameId }));
 }
 
-function planGame(lost: Game, { games }: Library): PlannedEdit[] {
+function planGame(lost: Game, library: Library): PlannedEdit[] {
 	if (!lost.isMine) return [];
-	const current = games.get(lost.id);
+	const current = getOriginalGame(library, lost.id);
 	const facts = pickChangedFields(lost, current ?? {}, gameFacts.shape);
 	return current
 		? planUpdate("updateGame", lost.id, facts)

@@ -10,7 +10,7 @@ function keep<Value>(before: Value | undefined, after: Value): Value {
 	return before !== undefined && sameData(before, after) ? before : after;
 }
 
-function keepInMap<Value>(
+export function keepInMap<Value>(
 	before: ReadonlyMap<string, Value>,
 	after: ReadonlyMap<string, Value>,
 ): ReadonlyMap<string, Value> {

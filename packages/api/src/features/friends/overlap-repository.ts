@@ -4,12 +4,12 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { readPageJson } from "../../sql/page-repository";
-import { GAME_COLUMNS } from "../games/repository";
+import { selectShelfGame, SHELF_GAME_JOINS } from "../games/repository";
 import { FRIEND_IDS, PUBLIC_COLUMNS } from "../visibility/repository";
 
-/** FROM and WHERE clauses for the games on a shelf, as `item` and `g`. */
+/** FROM and WHERE clauses for the games on a shelf, as `item`, `g` and `details`. */
 function ownedGames(shelfId: string): string {
-	return `FROM shelf_items item JOIN games g ON g.id = item.game_id
+	return `FROM shelf_items item ${SHELF_GAME_JOINS}
 		WHERE item.shelf_id = ${shelfId} AND item.status = 'owned' AND NOT item.removed`;
 }
 
@@ -29,6 +29,13 @@ const IS_COMMON = `(
 	OR g.is_manual AND g.external_id IS NULL AND g.name_key IN (SELECT name_key FROM mine)
 )`;
 
+/** A friend can't open a manual base game that the shelf does not own. */
+const IS_BASE_VISIBLE = `(
+	SELECT NOT base.is_manual OR coalesce(owned.status = 'owned' AND NOT owned.removed, false)
+	FROM games base LEFT JOIN shelf_items owned ON owned.shelf_id = item.shelf_id AND owned.game_id = base.id
+	WHERE base.id = details.base_game_id
+)`;
+
 export async function readFriendShelfJson(
 	db: Database,
 	viewer: Profile,
@@ -45,7 +52,7 @@ export async function readFriendShelfJson(
 		{
 			listName: "items",
 			withClause: WITH_MY_GAMES,
-			columns: `(SELECT to_json(game) FROM (SELECT ${GAME_COLUMNS}) game) AS game, item.tags`,
+			columns: `(SELECT to_json(game) FROM (SELECT ${selectShelfGame(IS_BASE_VISIBLE)}) game) AS game, item.tags`,
 			source: `${ownedGames("$theirShelfId")} ${overlap ? `AND ${IS_COMMON}` : ""}`,
 			sortKey: "left(g.name_key, 100) || ' ' || g.id",
 		},

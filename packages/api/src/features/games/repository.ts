@@ -1,3 +1,4 @@
+import { INDEPENDENT_FIELDS } from "@lidlift/core/games/apply-shelf-details";
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import { byId } from "@lidlift/core/index-rows";
@@ -6,6 +7,7 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import type { GameRow } from "@lidlift/db/models/game";
+import { selectFields, toColumnName } from "../../sql/bulk-repository";
 import { RECORD_OWNER_IDS } from "../collections/repository";
 import { FRIEND_IDS, visiblePlays } from "../visibility/repository";
 import { resolveGameIds } from "./redirect-repository";
@@ -13,14 +15,48 @@ import { resolveGameIds } from "./redirect-repository";
 const BASE_GAMES =
 	"SELECT base_id FROM game_expansions WHERE expansion_id = g.id ORDER BY position";
 
+const IDENTITY_COLUMNS = `
+	g.id, g.external_id AS "externalId", g.alternate_name_words AS "alternateNameWords", g.barcodes,
+	g.is_manual AS "isManual", coalesce(g.created_by = $viewerId, false) AS "isMine"`;
+
+const DETAIL_FIELDS = ["name", ...INDEPENDENT_FIELDS];
+const PLAYER_RANGE_FIELDS = ["minPlayers", "maxPlayers"];
+
 /** Selects a Game from `games g`. The query binds `$viewerId`. */
 export const GAME_COLUMNS = `
-	g.id, g.external_id AS "externalId", g.name, g.alternate_name_words AS "alternateNameWords", g.year,
-	g.min_players AS "minPlayers", g.max_players AS "maxPlayers", g.play_minutes AS "playMinutes",
-	g.difficulty, g.barcodes, g.cover_url AS "coverUrl", g.is_expansion AS "isExpansion",
+	${IDENTITY_COLUMNS}, ${selectFields("g", [...DETAIL_FIELDS, ...PLAYER_RANGE_FIELDS, "isExpansion"])},
 	CASE WHEN g.is_expansion THEN (${BASE_GAMES} LIMIT 1) END AS "expansionOfId",
-	CASE WHEN g.is_expansion THEN ARRAY(${BASE_GAMES}) ELSE '{}' END AS "baseGameIds",
-	g.is_manual AS "isManual", coalesce(g.created_by = $viewerId, false) AS "isMine"`;
+	CASE WHEN g.is_expansion THEN ARRAY(${BASE_GAMES}) ELSE '{}' END AS "baseGameIds"`;
+
+/** Joins `games g` and `shelf_details details` to `shelf_items item`. */
+export const SHELF_GAME_JOINS = `
+	JOIN games g ON g.id = item.game_id
+	LEFT JOIN shelf_details details ON details.shelf_id = item.shelf_id AND details.game_id = item.game_id`;
+
+const OWN_BASE_ID = "nullif(details.base_game_id, g.id)";
+
+/** Needs `SHELF_GAME_JOINS`. */
+export const IS_SHELF_EXPANSION = `coalesce(details.is_expansion, ${OWN_BASE_ID} IS NOT NULL OR g.is_expansion)`;
+
+/**
+ * Core's `applyShelfDetails` as a select list over `SHELF_GAME_JOINS`. The query binds `$viewerId`.
+ * The shelf's own base game is given only where the SQL condition `isBaseVisible` holds.
+ */
+export function selectShelfGame(isBaseVisible = "true"): string {
+	const selectOwnValue = (field: string, condition?: string): string => {
+		const column = toColumnName(field);
+		return `CASE WHEN ${condition ?? `details.${column} IS NOT NULL`} THEN details.${column} ELSE g.${column} END AS "${field}"`;
+	};
+	const hasOwnRange =
+		"coalesce(details.min_players, details.max_players) IS NOT NULL";
+	const baseIds = `CASE WHEN NOT ${IS_SHELF_EXPANSION} THEN '{}'
+		WHEN ${OWN_BASE_ID} IS NOT NULL AND ${isBaseVisible} THEN ARRAY[details.base_game_id] ELSE ARRAY(${BASE_GAMES}) END`;
+	return `${IDENTITY_COLUMNS},
+		${DETAIL_FIELDS.map((field) => selectOwnValue(field)).join()},
+		${PLAYER_RANGE_FIELDS.map((field) => selectOwnValue(field, hasOwnRange)).join()},
+		CASE WHEN details.name IS NOT NULL THEN g.name END AS "originalName",
+		${IS_SHELF_EXPANSION} AS "isExpansion", ${baseIds} AS "baseGameIds", (${baseIds})[1] AS "expansionOfId"`;
+}
 
 // Someone else's manual game shows only through a shelf or play that the viewer may see, or their own notes.
 const IS_VISIBLE = `

@@ -7,7 +7,7 @@ import type { ShelfItemRow } from "@lidlift/db/models/shelf-item";
 import { insertRows } from "../../sql/bulk-repository";
 import { isoTime } from "../../sql/json";
 import { readPageJson } from "../../sql/page-repository";
-import { GAME_COLUMNS } from "../games/repository";
+import { selectShelfGame, SHELF_GAME_JOINS } from "../games/repository";
 
 export type StoredItem = ShelfRecord & Omit<ShelfItemRow, "addedAt">;
 
@@ -59,12 +59,13 @@ export async function deleteItems(
 }
 
 const ITEM_COLUMNS = `
-	item.id, ${ENTRY_COLUMNS}, to_json(game) AS game, mine.rating,
+	item.id, ${ENTRY_COLUMNS}, to_json(game) AS game, mine.rating, mine.exact_rating AS "exactRating",
 		coalesce(mine.favorite, false) AS favorite, coalesce(mine.private_note, '') AS "privateNote"`;
 
 const ITEM_SOURCE = `
 	FROM shelf_items item
-	JOIN (SELECT ${GAME_COLUMNS} FROM games g) game ON game.id = item.game_id
+	${SHELF_GAME_JOINS}
+	CROSS JOIN LATERAL (SELECT ${selectShelfGame()}) game
 	LEFT JOIN personal_game_data mine ON mine.game_id = item.game_id AND mine.profile_id = $viewerId
 	WHERE item.shelf_id = $shelfId`;
 

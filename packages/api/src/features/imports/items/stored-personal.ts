@@ -3,11 +3,15 @@ import {
 	personal,
 	type PersonalGameData,
 } from "@lidlift/core/games/personal-data";
+import { getExactRating, toRatingFields } from "@lidlift/core/games/ratings";
 import { byGameId } from "@lidlift/core/index-rows";
 import type { Database } from "@lidlift/db/database";
 import { readRecords, saveRecords } from "../../collections/repository";
 
-export type StoredPersonal = PersonalGameData & { stamps: Stamps };
+/** `rating` is the exact one, as it is everywhere in an import. */
+export type StoredPersonal = Omit<PersonalGameData, "exactRating"> & {
+	stamps: Stamps;
+};
 
 /** By game id, locked until the transaction ends. */
 export async function lockPersonal(
@@ -19,6 +23,7 @@ export async function lockPersonal(
 	return byGameId(
 		rows.map(({ record, stamps }) => ({
 			...(record as PersonalGameData),
+			rating: getExactRating(record),
 			stamps,
 		})),
 	);
@@ -34,7 +39,7 @@ export function savePersonal(
 		db,
 		personal,
 		rows.map(({ stamps, ...record }) => ({
-			record,
+			record: { ...record, ...toRatingFields(record.rating) },
 			stamps,
 			profileId,
 			ownerId: profileId,

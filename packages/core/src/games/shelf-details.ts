@@ -1,0 +1,61 @@
+import { z } from "zod";
+import {
+	defineCollection,
+	type FieldsOf,
+} from "../collections/define-collection";
+import { id } from "../field-schemas";
+import { checkPlayerRange } from "./game-records";
+import { gameFacts } from "./schemas";
+
+/** Friends' devices load a cover too, so an address on any other host could track them. */
+const BGG_IMAGE_URL = /^https:\/\/cf\.geekdo-images\.com\/[!-~]{1,1000}$/;
+
+export function isBggImageUrl(url: string): boolean {
+	return BGG_IMAGE_URL.test(url);
+}
+
+function createSchema() {
+	return gameFacts.required().extend({
+		name: gameFacts.shape.name.nullable(),
+		coverUrl: z
+			.string()
+			.refine(
+				isBggImageUrl,
+				"A cover's address must be on BoardGameGeek's image host",
+			)
+			.nullable(),
+		isExpansion: z.boolean().nullable(),
+		/** Makes the game an expansion, unless `isExpansion` is false. */
+		baseGameId: id.nullable(),
+	});
+}
+
+/** A shelf's own name, cover, facts and base game for a game. A null field follows the game. */
+export const shelfDetails = defineCollection({
+	name: "shelfDetails",
+	recordName: "ShelfDetails",
+	path: "/shelf-details",
+	scope: "shelf",
+	key: "gameId",
+	createSchema,
+	defaults: {
+		name: null,
+		coverUrl: null,
+		year: null,
+		minPlayers: null,
+		maxPlayers: null,
+		playMinutes: null,
+		difficulty: null,
+		designers: null,
+		minAge: null,
+		bestPlayerCounts: null,
+		recommendedPlayerCounts: null,
+		isExpansion: null,
+		baseGameId: null,
+	},
+	references: { gameId: "games", baseGameId: "games" },
+	describeRecord: (_, gameName) => `the details of ${gameName}`,
+	validateRecord: (fields) => checkPlayerRange(fields),
+});
+
+export type ShelfDetails = FieldsOf<typeof shelfDetails>;
