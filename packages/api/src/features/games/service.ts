@@ -1,3 +1,5 @@
+import { isDifferentTitle, pickMissingFacts } from "@lidlift/core/games/apply-shelf-details";
+import { fillShelfDetails } from "./fill-shelf-details";
 import { randomUUID } from "node:crypto";
 import {
 	idTaken,
@@ -94,10 +96,16 @@ export async function updateManualGame(
 	return store.requireVisibleGame(viewer, id);
 }
 
+interface LinkOptions {
+gameId: string; keepRating?: RatingChoice;
+/** For a link that the user did not ask for, which must not rename the game. */
+keepName?: boolean;
+}
+
 export async function linkGame(
 	edit: GameEdit,
 	id: string,
-	{ gameId, keepRating }: { gameId: string; keepRating?: RatingChoice },
+	{ gameId, keepRating, keepName }: LinkOptions,
 ): Promise<Game> {
 	const { store, viewer, stamp } = edit;
 	const editable = await lockEditableGame(edit, id);
@@ -111,5 +119,8 @@ export async function linkGame(
 		stamp,
 		requester: { profileId: viewer.id, keepRating },
 	});
-	return catalogGame;
+	const { name } = editable.row;
+const details = { ...pickMissingFacts(editable.row, catalogGame), ...(keepName && isDifferentTitle(name, catalogGame.name) && { name }) };
+await fillShelfDetails(edit, new Map([[catalogGame.id, details]]));
+return catalogGame;
 }

@@ -9,6 +9,12 @@ const REASONS = {
 	ambiguous: "Several games have this name",
 };
 
+/** The name's key, then the key with a leading "The" added or removed. An exported manual game is never such a variant. */
+function listNameKeys({ name, nameKey, isManual }: CleanGame): string[] {
+	if (isManual) return [nameKey];
+	return [nameKey, /^the\s/i.test(name) ? nameKey.slice("the".length) : `the${nameKey}`];
+}
+
 /** Finds the game that each source game stands for, and makes a manual game where there is none. */
 export async function matchGames(
 	scope: ChunkScope,
@@ -24,7 +30,7 @@ export async function matchGames(
 			source.id ? [source.id, manualId] : manualId,
 		),
 		externalIds: sources.flatMap(({ source }) => source.externalId ?? []),
-		nameKeys: sources.map(({ source }) => source.nameKey),
+		nameKeys: sources.flatMap(({ source }) => listNameKeys(source)),
 	});
 	const under = (clue: string) => candidates.get(clue) ?? [];
 
@@ -54,7 +60,7 @@ export async function matchGames(
 				source,
 				{
 					sameExternalId: under(`bgg ${externalId}`),
-					sameName: under(`name ${source.nameKey}`),
+					sameName: listNameKeys(source).map((key) => under(`name ${key}`)).find(({ length }) => length > 0) ?? [],
 				},
 				scope.gameClaims,
 			);

@@ -1,3 +1,4 @@
+import { insertRows } from "../../../sql/bulk-repository";
 import type { UnmatchedGame } from "@lidlift/core/imports/job-schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
@@ -61,26 +62,11 @@ export async function insertManualGames(
 	{ db, viewer, jobId }: ChunkScope,
 	games: NewGame[],
 ): Promise<void> {
-	if (games.length === 0) return;
-	await db.query(
-		`WITH given AS (
-			SELECT * FROM json_to_recordset($games) AS given (
-				id uuid, "externalId" integer, name text, "nameKey" text, year integer, "minPlayers" integer,
-				"maxPlayers" integer, "playMinutes" integer, difficulty double precision, "isExpansion" boolean, reason text
-			)
-		), made AS (
-			INSERT INTO games
-				(id, external_id, name, name_key, year, min_players, max_players, play_minutes, difficulty,
-				is_expansion, is_manual, created_by)
-			SELECT id, "externalId", name, "nameKey", year, "minPlayers", "maxPlayers", "playMinutes", difficulty,
-				"isExpansion", true, $viewerId
-			FROM given
-		)
-		INSERT INTO imported_games (game_id, job_id, reason) SELECT id, $jobId, reason FROM given`,
-		{ games: JSON.stringify(games), viewerId: viewer.id, jobId },
-	);
+	await insertRows(db, db.models.Game, games.map((game) => ({ ...game, isManual: true, createdBy: viewer.id })));
+await insertRows(db, db.models.ImportedGame, games.map(({ id, reason }) => ({ gameId: id, jobId, reason })));
 }
 
+/** A game with a BoardGameGeek id and facts is complete, so it is not listed. */
 export function readUnmatched(
 	db: Database,
 	viewerId: string,
@@ -91,7 +77,9 @@ export function readUnmatched(
 			CASE WHEN latest.is_manual THEN latest.name ELSE g.name END AS name,
 			CASE WHEN NOT latest.is_manual THEN latest.name END AS "linkedTo", made.reason, made.count::int
 		FROM (
-			SELECT *, count(*) OVER () FROM imported_games WHERE job_id = $id AND reason IS NOT NULL
+			SELECT imported_games.*, count(*) OVER () FROM imported_games JOIN games ON games.id = game_id
+			WHERE job_id = $id AND reason IS NOT NULL
+				AND (external_id IS NULL OR coalesce(min_players, max_players, play_minutes) IS NULL AND cover_url IS NULL)
 			ORDER BY position LIMIT ${MAX_NAME_COUNT}
 		) made JOIN games g ON g.id = made.game_id
 		JOIN games latest ON latest.id = ${selectCurrentGameId("g.id")}

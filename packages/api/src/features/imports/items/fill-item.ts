@@ -1,3 +1,4 @@
+import type { ShelfDetails } from "@lidlift/core/games/shelf-details";
 import { limits } from "@lidlift/core/limits";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { tagKey, uniteTags } from "@lidlift/core/shelf/tags";
@@ -17,7 +18,7 @@ export interface Written extends Partial<
 > {
 	status?: ShelfStatus;
 	/** Set when the import put the game on the shelf, rather than moving it off the wishlist. */
-	addedAt?: string;
+	addedAt?: string; details?: Partial<ShelfDetails>;
 }
 
 interface Held {

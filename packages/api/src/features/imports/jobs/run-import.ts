@@ -1,3 +1,4 @@
+import { saveInferredBaseGames } from "../details/import-details";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
@@ -30,7 +31,8 @@ export async function runImport(
 	const attempt = new Attempt(context, job, signal);
 	try {
 		await readSource(attempt, job);
-		await attempt.finish();
+		await attempt.saveChunk(saveInferredBaseGames);
+await attempt.finish();
 	} catch (error) {
 		if (error instanceof ApiError) return attempt.fail(error);
 		if (!signal.aborted)

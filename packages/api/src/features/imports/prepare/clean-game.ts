@@ -1,3 +1,4 @@
+import { isBggImageUrl } from "@lidlift/core/games/shelf-details";
 import type { z } from "zod";
 import { id as uuid } from "@lidlift/core/field-schemas";
 import {
@@ -14,7 +15,7 @@ import { cleanName } from "./clean-text";
 export interface CleanGame extends GameFacts {
 	id: string | null;
 	externalId: number | null;
-	isExpansion: boolean;
+	ownName: string | null; coverUrl: string | null; isExpansion: boolean;
 	isManual: boolean | null;
 	nameKey: string;
 	/** Equal wherever a source means the same game. */
@@ -25,9 +26,17 @@ export function orUnknown<T>(shape: z.ZodType<T>, value: unknown): T | null {
 	return value ? (shape.safeParse(value).data ?? null) : null;
 }
 
+function cleanCoverUrl(text: string | null | undefined, summary: Summary): string | null {
+	const url = text?.trim().replace(/^(http:)?\/\//, "https://");
+	if (!url) return null;
+	if (isBggImageUrl(url)) return url;
+	summary.remark("Covers that are not on BoardGameGeek were left out.");
+	return null;
+}
+
 /** Gives nothing, and says why, when the name can't be kept. */
 export function cleanGame(
-	game: SourceGame,
+	game: SourceGame & Partial<Pick<CleanGame, "ownName" | "coverUrl">>,
 	summary: Summary,
 ): CleanGame | undefined {
 	const name = cleanName(game.name);
@@ -56,7 +65,11 @@ export function cleanGame(
 		maxPlayers: (minPlayers ?? 0) > (maxPlayers ?? 0) ? null : maxPlayers,
 		playMinutes: orUnknown(facts.playMinutes, game.playMinutes),
 		difficulty: orUnknown(facts.difficulty, game.difficulty),
-		isExpansion: game.isExpansion ?? false,
+		designers: orUnknown(facts.designers, game.designers),
+minAge: orUnknown(facts.minAge, game.minAge),
+bestPlayerCounts: orUnknown(facts.bestPlayerCounts, game.bestPlayerCounts),
+recommendedPlayerCounts: orUnknown(facts.recommendedPlayerCounts, game.recommendedPlayerCounts),
+ownName: cleanName(game.ownName), coverUrl: cleanCoverUrl(game.coverUrl, summary), isExpansion: game.isExpansion ?? false,
 		isManual: game.isManual ?? null,
 		nameKey: key,
 		identity: id ?? (externalId ? `#${externalId}` : `${key} ${year}`),

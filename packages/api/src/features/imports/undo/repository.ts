@@ -54,8 +54,8 @@ export async function transferAdditions(
 	receipts: UndoneReceipt[],
 ): Promise<UndoneReceipt[]> {
 	const additions = receipts.flatMap(
-		({ gameId, written: { status, addedAt } }) =>
-			addedAt ? { gameId, addition: { status, addedAt } } : [],
+		({ gameId, written: { status, addedAt, details } }) =>
+			addedAt ? { gameId, addition: { status, addedAt, details } } : [],
 	);
 	const transferred = await db.query<{ gameId: string }>(
 		`UPDATE imported_items item SET written = next.addition || item.written
@@ -77,7 +77,7 @@ export async function transferAdditions(
 	return receipts.map(({ gameId, written }) => ({
 		gameId,
 		written: transferredIds.has(gameId)
-			? { ...written, status: undefined, addedAt: undefined }
+			? { ...written, status: undefined, addedAt: undefined, details: undefined }
 			: written,
 	}));
 }

@@ -1,3 +1,6 @@
+import { shelfDetails } from "@lidlift/core/games/shelf-details";
+import { readRecords } from "../../collections/repository";
+import { revertShelfDetails } from "./undo-details";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import { setContribution } from "@lidlift/core/household/contributions";
@@ -79,7 +82,7 @@ async function readJoinState({
 	};
 }
 
-/** A game that has been tagged, moved, rated or noted since the import stays as it is. */
+/** A game that has been tagged, moved, rated, noted or renamed since the import stays as it is. */
 export async function revertItems(scope: UndoScope): Promise<number> {
 	const { db, viewer, startedAt } = scope;
 	const { transaction, models } = db;
@@ -88,17 +91,16 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const receipts = await transferAdditions(scope, await takeReceipts(scope));
 	const gameIds = receipts.map(({ gameId }) => gameId);
 	const { hasJoinedSince, broughtGames } = await readJoinState(scope);
-	const stored = await lockShelfItems(db, {
-		shelfIds: hasJoinedSince ? [shelfId, viewer.id] : [shelfId],
-		gameIds,
-	});
+	const shelfIds = hasJoinedSince ? [shelfId, viewer.id] : [shelfId];
+const stored = await lockShelfItems(db, { shelfIds, gameIds });
+const details = await readRecords(db, shelfDetails, { ownerId: shelfId, ids: gameIds });
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
 	const isEdited = ({ stamps }: { stamps: Stamps }) =>
 		Object.values(stamps).some((stamp) => stamp > startedAt);
 	const edited = [
 		...stored.filter((item) => !item.removed),
-		...personals.values(),
+		...personals.values(), ...details.map(({ record, stamps }) => ({ gameId: record.gameId, stamps })),
 	].filter(isEdited);
 	const keptGameIds = new Set(edited.map(({ gameId }) => gameId));
 
@@ -135,6 +137,7 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 		),
 	);
 	await deleteBlankPersonalData(scope, gameIds);
-	await removeOffers(scope, writes);
+	for (const id of shelfIds) await revertShelfDetails(db, id, writes);
+await removeOffers(scope, writes);
 	return receipts.length;
 }
