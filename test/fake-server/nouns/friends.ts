@@ -16,6 +16,7 @@ import { loans } from "@lidlift/core/loans/collection";
 import { findAwayGameIds } from "@lidlift/core/loans/open-loans";
 import { compareText, nameKey } from "@lidlift/core/names";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { countGames } from "@lidlift/core/shelf/game-groups";
 import { handle, type Caller } from "../handle";
 import { listRecords } from "../records";
 import { friendIdsOf, getShelfGame, publicProfileOf } from "../visibility";
@@ -97,8 +98,8 @@ export const friendEndpoints = [
 		friends: friendIdsOf(call)
 			.map((id) => ({
 				...publicProfileOf(call, id),
-				gameCount: listOwnedGames(call, id).length,
-				gamesInCommon: listCommonGames(call, id).length,
+				gameCount: countGames(listOwnedGames(call, id)).games,
+				gamesInCommon: countGames(listCommonGames(call, id)).games,
 			}))
 			.sort((a, b) => a.displayName.localeCompare(b.displayName)),
 		requests: [...call.world.friendships.values()].flatMap((row) => {

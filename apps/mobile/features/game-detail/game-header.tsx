@@ -6,7 +6,7 @@ import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
-import { GameFacts } from "@/features/games/game-facts";
+import { GameFactsInFull } from "@/features/games/game-facts-in-full";
 import { statusLabels } from "@/features/shelf/statuses";
 import { GameTags } from "./game-tags";
 
@@ -37,7 +37,7 @@ export function GameHeader({
 				<Text variant={getTitleVariant(game.name)} level={1}>
 					{game.name}
 				</Text>
-				<GameFacts game={game} />
+				<GameFactsInFull game={game} />
 				{entry && (
 					<View className="-mb-2 -mt-1">
 						<GameTags entry={entry} />

@@ -1,16 +1,16 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { canEditGame } from "@lidlift/core/games/edit-scope";
-import type { Game, GameFacts } from "@lidlift/core/games/schemas";
+import type { Game } from "@lidlift/core/games/schemas";
 import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
-import { GameFormSheet } from "@/features/games/game-form-sheet";
+import { BaseGameSheet } from "@/features/games/base-game-sheet";
+import { EditDetailsSheet } from "@/features/games/edit-details-sheet";
 import { LinkGameSheet } from "@/features/games/link-game-sheet";
 import { moveFrom } from "@/features/shelf/statuses";
 import { useShelfActions } from "@/features/shelf/use-shelf-actions";
-import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 
 export function GameMenu({
@@ -20,17 +20,11 @@ export function GameMenu({
 	game: Game;
 	entry?: ShelfEntry;
 }): ReactNode {
-	const edit = useEdit();
 	const { move, remove } = useShelfActions();
-	const [open, setOpen] = useState<"menu" | "edit" | "link">();
+	const [open, setOpen] = useState<"menu" | "edit" | "base" | "link">();
 	const close = () => setOpen(undefined);
 	const isEditable = useLibrary((library) => canEditGame(library, game));
 	if (!entry && !isEditable) return null;
-
-	async function saveChanges(body: Partial<GameFacts>) {
-		if (Object.keys(body).length > 0)
-			await edit("updateGame", { params: { id: game.id }, body });
-	}
 
 	return (
 		<>
@@ -45,10 +39,17 @@ export function GameMenu({
 				title={game.name}
 				onClose={close}
 				items={[
-					isEditable && {
+					{
 						label: "Edit details",
 						icon: "pencil-outline",
 						onPress: () => setOpen("edit"),
+					},
+					{
+						label: game.isExpansion
+							? "Change base game"
+							: "Mark as an expansion",
+						icon: "puzzle-outline",
+						onPress: () => setOpen("base"),
 					},
 					isEditable && {
 						label: "Link to the catalog",
@@ -72,15 +73,8 @@ export function GameMenu({
 					},
 				]}
 			/>
-			{open === "edit" && (
-				<GameFormSheet
-					title="Edit details"
-					saveLabel="Save"
-					initial={game}
-					onSave={(_facts, changes) => saveChanges(changes)}
-					onClose={close}
-				/>
-			)}
+			{open === "edit" && <EditDetailsSheet game={game} onClose={close} />}
+			{open === "base" && <BaseGameSheet game={game} onClose={close} />}
 			{open === "link" && (
 				<LinkGameSheet
 					game={game}

@@ -11,14 +11,22 @@ import { TextField } from "@lidlift/ui/text-field";
 interface GameFormSheetProps {
 	title: string;
 	saveLabel: string;
+	hint?: string;
 	initial: Partial<GameFacts>;
 	onSave: SaveGame;
 	onClose: () => void;
 }
 
+const INPUT_MODES: Partial<Record<GameField, "decimal" | "text">> = {
+	difficulty: "decimal",
+	bestPlayerCounts: "text",
+	recommendedPlayerCounts: "text",
+};
+
 export function GameFormSheet({
 	title,
 	saveLabel,
+	hint = "The rest is optional, and lets filters find the game.",
 	initial,
 	onSave,
 	onClose,
@@ -34,7 +42,7 @@ export function GameFormSheet({
 			<TextField
 				{...form.field(field)}
 				label={label}
-				inputMode={field === "difficulty" ? "decimal" : "numeric"}
+				inputMode={INPUT_MODES[field] ?? "numeric"}
 				onSubmitEditing={form.submit}
 				className="flex-1"
 				inputClassName="font-mono"
@@ -61,7 +69,7 @@ export function GameFormSheet({
 				{...name}
 				label="Name"
 				error={name.error ?? form.failure}
-				hint="The rest is optional, and lets filters find the game."
+				hint={hint}
 				autoFocus
 				autoCapitalize="words"
 				onSubmitEditing={form.submit}
@@ -76,8 +84,18 @@ export function GameFormSheet({
 			</View>
 			<View className="flex-row gap-2.5">
 				{numberField("year", "Year")}
-				<View className="flex-1" />
+				{numberField("minAge", "Minimum age")}
 			</View>
+			<View className="flex-row gap-2.5">
+				{numberField("bestPlayerCounts", "Best at")}
+				{numberField("recommendedPlayerCounts", "Recommended at")}
+			</View>
+			<TextField
+				{...form.field("designers")}
+				label="Designers"
+				autoCapitalize="words"
+				onSubmitEditing={form.submit}
+			/>
 			{discardGuard.dialog}
 		</Sheet>
 	);

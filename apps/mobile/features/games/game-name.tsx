@@ -8,15 +8,25 @@ interface GameNameProps {
 	name: string;
 	year?: number | null;
 	favorite?: boolean;
+	compact?: boolean;
 }
 
-export function GameName({ name, year, favorite }: GameNameProps): ReactNode {
+export function GameName({
+	name,
+	year,
+	favorite,
+	compact,
+}: GameNameProps): ReactNode {
 	return (
 		<View className="flex-row items-center gap-1">
 			<Text
 				variant="strong"
 				numberOfLines={2}
-				className="shrink text-[15px] leading-[20px]"
+				className={
+					compact
+						? "shrink text-[13px] leading-[16px]"
+						: "shrink text-[15px] leading-[20px]"
+				}
 			>
 				{name}
 				{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
+import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import { Cover } from "@lidlift/ui/cover";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
@@ -20,6 +21,10 @@ interface GameRowProps extends Omit<TouchableProps, "children" | "className"> {
 	trailing?: ReactNode;
 	/** Buttons of their own, beside the tappable part. */
 	actions?: ReactNode;
+	/** Below the row, above its divider. */
+	footer?: ReactNode;
+	/** Set when the row is nested under this game, whose name it then omits. */
+	baseGame?: Game;
 }
 
 /** Opens the game, unless it is given an `onPress` or another `href`. */
@@ -31,37 +36,52 @@ export function GameRow({
 	noteTone,
 	trailing,
 	actions,
+	footer,
+	baseGame,
 	...press
 }: GameRowProps): ReactNode {
 	return (
-		<View className="flex-row items-center gap-2 border-b border-line">
-			<Touchable
-				href={press.onPress ? undefined : `/games/${game.id}`}
-				className="flex-1 flex-row items-center gap-3 py-[9px] web:hover:opacity-80"
-				{...press}
-			>
-				<Cover name={game.name} url={game.coverUrl} size={56} />
-				<View className="flex-1 gap-1">
-					<GameName
+		<View
+			className={
+				baseGame ? "ml-6 border-b border-line" : "border-b border-line"
+			}
+		>
+			<View className="flex-row items-center gap-2">
+				<Touchable
+					href={press.onPress ? undefined : `/games/${game.id}`}
+					className="flex-1 flex-row items-center gap-3 py-[9px] web:hover:opacity-80"
+					{...press}
+				>
+					<Cover
 						name={game.name}
-						year={showYear ? game.year : null}
-						favorite={favorite}
+						url={game.coverUrl}
+						size={baseGame ? 32 : 56}
 					/>
-					<GameFacts game={game} />
-					{note ? (
-						<Text
-							variant="muted"
-							tone={noteTone}
-							numberOfLines={2}
-							className="text-[13px] leading-[16px]"
-						>
-							{note}
-						</Text>
-					) : null}
-				</View>
-				{trailing}
-			</Touchable>
-			{actions}
+					<View className="flex-1 gap-1">
+						<GameName
+							name={
+								baseGame ? expansionName(game.name, baseGame.name) : game.name
+							}
+							year={showYear ? game.year : null}
+							favorite={favorite}
+						/>
+						<GameFacts game={game} />
+						{note ? (
+							<Text
+								variant="muted"
+								tone={noteTone}
+								numberOfLines={2}
+								className="text-[13px] leading-[16px]"
+							>
+								{note}
+							</Text>
+						) : null}
+					</View>
+					{trailing}
+				</Touchable>
+				{actions}
+			</View>
+			{footer}
 		</View>
 	);
 }

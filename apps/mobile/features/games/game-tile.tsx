@@ -1,53 +1,82 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import { describeFacts } from "@lidlift/core/shelf/describe-facts";
 import { Cover } from "@lidlift/ui/cover";
+import { Icon } from "@lidlift/ui/icon";
+import type { Tone } from "@lidlift/ui/lib/colors";
+import { fitCoverTitle } from "@lidlift/ui/lib/cover-title";
 import { Text } from "@lidlift/ui/text";
 import { Touchable, type TouchableProps } from "@lidlift/ui/touchable";
 import { GameName } from "./game-name";
 
 interface GameTileProps extends Omit<TouchableProps, "children" | "className"> {
 	game: Game;
+	/** About how wide the cover is. */
+	size: number;
 	favorite?: boolean;
 	showYear?: boolean;
 	note?: string;
-	/** Beside the name. */
+	noteTone?: Tone;
+	/** In the cover's corner. */
 	trailing?: ReactNode;
 }
 
 export function GameTile({
 	game,
+	size,
 	favorite,
 	showYear,
 	note,
+	noteTone,
 	trailing,
 	...press
 }: GameTileProps): ReactNode {
+	// The drawn title is the tile's name, unless it is covered, cut off, ambiguous or smaller than the user's text.
+	const showsName =
+		game.coverUrl !== null ||
+		showYear ||
+		fitCoverTitle(game.name, size).mayOverflow ||
+		PixelRatio.getFontScale() > 1;
 	return (
-		<View className="px-2 pb-5">
-			<Touchable className="gap-2 web:hover:opacity-80" {...press}>
-				<Cover name={game.name} url={game.coverUrl} />
-				<View className="gap-0.5">
-					<View className="flex-row items-start gap-1.5">
-						<View className="flex-1">
-							<GameName
-								name={game.name}
-								year={showYear ? game.year : null}
-								favorite={favorite}
-							/>
-						</View>
-						{trailing}
-					</View>
-					<Text variant="mono" className="tracking-[-0.3px]">
-						{describeFacts(game)}
+		<View className="px-[5px] pb-3">
+			<Touchable className="web:hover:opacity-80" {...press}>
+				<Cover
+					name={game.name}
+					url={game.coverUrl}
+					estimatedSize={size}
+					titleMode={showsName ? "decorative" : "label"}
+				/>
+				<View className="pt-1">
+					{showsName && (
+						<GameName
+							compact
+							name={game.name}
+							year={showYear ? game.year : null}
+						/>
+					)}
+					<Text variant="mono" className="text-[11px] tracking-[-0.2px]">
+						{describeFacts({ ...game, difficulty: null })}
 					</Text>
 					{note ? (
-						<Text variant="muted" numberOfLines={2} className="text-[13px]">
+						<Text
+							variant="muted"
+							tone={noteTone}
+							numberOfLines={3}
+							className="text-[13px] leading-[16px]"
+						>
 							{note}
 						</Text>
 					) : null}
 				</View>
+				{favorite || trailing ? (
+					<View className="absolute right-0 top-0 flex-row items-center gap-1 bg-background px-1.5 py-1">
+						{favorite && (
+							<Icon name="star" tone="win" size={14} label="Favorite" />
+						)}
+						{trailing}
+					</View>
+				) : null}
 			</Touchable>
 		</View>
 	);

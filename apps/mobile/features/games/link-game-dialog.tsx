@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatDecimal } from "@lidlift/core/formats";
 import {
 	hasRatingConflict,
 	type RatingChoice,
 } from "@lidlift/core/games/merge-personal-data";
+import { getExactRating } from "@lidlift/core/games/ratings";
 import type { Game } from "@lidlift/core/games/schemas";
 import { Dialog } from "@lidlift/ui/dialog";
 import { showToast } from "@lidlift/ui/lib/toast";
@@ -33,6 +35,9 @@ export function LinkGameDialog({
 		personal.get(catalogGame.id),
 	);
 	const hasConflict = hasRatingConflict(catalogData, manualData);
+	const [manualRating, catalogRating] = [manualData, catalogData].map((data) =>
+		formatDecimal(getExactRating(data) ?? 0),
+	);
 	const [ratingChoice, setRatingChoice] = useState<RatingChoice>("manual");
 	const link = useMutation({
 		async mutationFn() {
@@ -67,14 +72,14 @@ export function LinkGameDialog({
 			{hasConflict && (
 				<View className="gap-2">
 					<Text>
-						You rated “{manualGame.name}” {manualData?.rating} and the catalog
-						game {catalogData?.rating}. Which rating stays?
+						You rated “{manualGame.name}” {manualRating} and the catalog game{" "}
+						{catalogRating}. Which rating stays?
 					</Text>
 					<Segmented<RatingChoice>
 						label="Rating to keep"
 						options={[
-							{ value: "manual", label: `Keep ${manualData?.rating}` },
-							{ value: "catalog", label: `Keep ${catalogData?.rating}` },
+							{ value: "manual", label: `Keep ${manualRating}` },
+							{ value: "catalog", label: `Keep ${catalogRating}` },
 						]}
 						value={ratingChoice}
 						onChange={setRatingChoice}

@@ -5,15 +5,19 @@ import { Cover } from "@lidlift/ui/cover";
 import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
 
-const BOX_SIZES = [40, 48, 56, 48, 40];
+const BOX_SIZES = [64, 80, 64];
 
 /** A few boxes from the shelf, under the seats that share it. */
 export function ShelfPreview({ place }: { place: string }): ReactNode {
 	const shelf = useLibrary((library) => library.shelf);
 	const games = useLibrary((library) => library.games);
 	const owned = useMemo(
-		() => [...shelf.values()].filter(({ status }) => status === "owned"),
-		[shelf],
+		() =>
+			[...shelf.values()].filter(
+				({ status, gameId }) =>
+					status === "owned" && !games.get(gameId)?.isExpansion,
+			),
+		[shelf, games],
 	);
 	return (
 		<View className="gap-2 pt-4">

@@ -1,108 +1,109 @@
 import { useState, type ReactNode } from "react";
-import { formatDecimal } from "@lidlift/core/formats";
-import { gameFacts } from "@lidlift/core/games/schemas";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
-import { plural } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { useWide } from "@lidlift/ui/lib/use-wide";
-import { DifficultySheet } from "./filters/difficulty-sheet";
-import { NumberSheet } from "./filters/number-sheet";
-import { TagFilterSheet } from "./filters/tag-filter-sheet";
+import { AllFiltersSheet } from "./filters/all-filters-sheet";
+import {
+	describeFilters,
+	FILTER_NAMES,
+	type FilterKey,
+} from "./filters/describe-filters";
+import { SingleFilterSheet } from "./filters/single-filter-sheet";
 
 interface FilterBarProps {
 	filters: Filters;
-	onChange: (filters: Filters, changedKey: keyof Filters) => void;
+	onChange: (filters: Filters, changedKey: FilterKey) => void;
+	/** Turns off every filter, including those of `children`. */
+	onClear: () => void;
 	/** The tags on offer. Without it there is no tag filter. */
 	tags?: readonly TagCount[];
-	/** More chips, after the four. */
+	/** Toggle chips, shown at the end of the row and in the "All filters" sheet. */
 	children?: ReactNode;
+	activeToggleCount: number;
 }
 
-type FilterName = "Players" | "Time" | "Difficulty" | "Tags";
+/** These chips fit on a phone before "All filters". The row scrolls to the others. */
+const VISIBLE_CHIP_COUNT = 3;
 
 export function FilterBar({
 	filters,
 	onChange,
+	onClear,
 	tags,
 	children,
+	activeToggleCount,
 }: FilterBarProps): ReactNode {
-	const wide = useWide();
-	const [open, setOpen] = useState<FilterName>();
-	const { players, maxMinutes, difficulty, tags: chosenTags = [] } = filters;
-	const close = () => setOpen(undefined);
+	const isWide = useWide();
+	const [openKey, setOpenKey] = useState<FilterKey>();
+	const [isOverviewOpen, setOverviewOpen] = useState(false);
+	const values = describeFilters(filters);
+	const keys = (Object.keys(FILTER_NAMES) as FilterKey[]).filter(
+		(key) => key !== "tags" || tags,
+	);
+	const activeKeys = keys.filter((key) => values[key] !== undefined);
+	const activeCount = activeKeys.length + activeToggleCount;
+	// On a phone, a filter that is on must not be out of view.
+	const chipKeys = isWide ? keys : [...new Set([...activeKeys, ...keys])];
+	const leadingCount = isWide ? keys.length : VISIBLE_CHIP_COUNT;
 
-	function setFilter<Key extends keyof Filters>(key: Key, value: Filters[Key]) {
-		onChange({ ...filters, [key]: value }, key);
-	}
-
-	function renderChip(name: FilterName, value: string | undefined) {
+	function renderChip(key: FilterKey) {
+		const name = FILTER_NAMES[key];
+		const value = values[key];
 		return (
 			<Chip
+				key={key}
 				dropdown
 				label={value ?? name}
-				aria-label={value ? `${name}: ${value}` : name}
+				aria-label={
+					value && !value.startsWith(name)
+						? `${name}: ${value}`
+						: (value ?? name)
+				}
 				selected={value !== undefined}
-				onPress={() => setOpen(name)}
+				onPress={() => setOpenKey(key)}
 			/>
 		);
 	}
 
 	return (
 		<>
-			<ChipRow scroll={!wide}>
-				{renderChip("Players", players ? plural(players, "player") : undefined)}
-				{renderChip("Time", maxMinutes ? `≤ ${maxMinutes} min` : undefined)}
-				{renderChip(
-					"Difficulty",
-					difficulty &&
-						`${formatDecimal(difficulty.min)}–${formatDecimal(difficulty.max)} of 5`,
-				)}
-				{tags &&
-					renderChip(
-						"Tags",
-						chosenTags.length > 1
-							? plural(chosenTags.length, "tag")
-							: chosenTags[0],
-					)}
+			<ChipRow scroll={!isWide}>
+				{[
+					...chipKeys.slice(0, leadingCount).map(renderChip),
+					<Chip
+						key="all"
+						icon="tune-variant"
+						label={
+							activeCount > 0 ? `All filters · ${activeCount}` : "All filters"
+						}
+						onPress={() => setOverviewOpen(true)}
+					/>,
+					...chipKeys.slice(leadingCount).map(renderChip),
+				]}
 				{children}
 			</ChipRow>
-			{open === "Players" && (
-				<NumberSheet
-					title="How many players?"
-					presets={[1, 2, 3, 4, 5, 6, 7, 8]}
-					unitOf={(count) => (count === 1 ? "player" : "players")}
-					shape={gameFacts.shape.maxPlayers.unwrap()}
-					value={players}
-					onChange={(count) => setFilter("players", count)}
-					onClose={close}
-				/>
+			{isOverviewOpen && !openKey && (
+				<AllFiltersSheet
+					keys={keys}
+					values={values}
+					onOpen={setOpenKey}
+					onClear={onClear}
+					onClose={() => setOverviewOpen(false)}
+				>
+					{children}
+				</AllFiltersSheet>
 			)}
-			{open === "Time" && (
-				<NumberSheet
-					title="How long at most?"
-					presets={[15, 20, 30, 45, 60, 90, 120, 180]}
-					unitOf={() => "min"}
-					shape={gameFacts.shape.playMinutes.unwrap()}
-					value={maxMinutes}
-					onChange={(minutes) => setFilter("maxMinutes", minutes)}
-					onClose={close}
-				/>
-			)}
-			{open === "Difficulty" && (
-				<DifficultySheet
-					value={difficulty}
-					onChange={(range) => setFilter("difficulty", range)}
-					onClose={close}
-				/>
-			)}
-			{open === "Tags" && tags && (
-				<TagFilterSheet
-					tags={tags}
-					value={chosenTags}
-					onChange={(chosen) => setFilter("tags", chosen)}
-					onClose={close}
+			{openKey && (
+				<SingleFilterSheet
+					filterKey={openKey}
+					filters={filters}
+					tags={tags ?? []}
+					onChange={(value) =>
+						onChange({ ...filters, [openKey]: value }, openKey)
+					}
+					onClose={() => setOpenKey(undefined)}
 				/>
 			)}
 		</>

@@ -16,6 +16,7 @@ export function UnknownNote({
 	if (count === 0) return null;
 	const values = [
 		filters.players && "player count",
+		filters.bestAt && "best player count",
 		filters.maxMinutes && "playtime",
 		filters.difficulty && "difficulty",
 	];

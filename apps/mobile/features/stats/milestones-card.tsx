@@ -46,7 +46,7 @@ function Milestone({
 								href={`/games/${gameId}`}
 								aria-label={`${game.name}, ${plural(playCount, "play")}`}
 							>
-								<Cover name={game.name} url={game.coverUrl} size={44} />
+								<Cover name={game.name} url={game.coverUrl} size={76} />
 							</Touchable>
 						)
 					);
@@ -55,7 +55,7 @@ function Milestone({
 					<Touchable
 						aria-label={`Show more ${name}s`}
 						onPress={() => setShown(shown + MORE_COVERS)}
-						className="h-11 min-w-11 items-center justify-center border border-line"
+						className="h-[76px] min-w-[76px] items-center justify-center border border-line"
 					>
 						<Text variant="mono">+{formatCount(hidden)}</Text>
 					</Touchable>

@@ -3,7 +3,8 @@ import {
 	filtersToParams,
 	type UrlParams,
 } from "../shelf/filter-params";
-import { applyFilters, type Filters } from "../shelf/filters";
+import type { Filters } from "../shelf/filters";
+import { filterGameGroups, type FilteredGroups } from "../shelf/game-groups";
 import { nameMatcher } from "../shelf/name-matcher";
 import {
 	overlapRegions,
@@ -61,14 +62,16 @@ export function selectRegion(
 	);
 }
 
-/** Applies the view's query and filters, but not its region. */
+/** Applies the view's query and filters to `regionItems`, a subset of `items`. */
 export function filterOverlapGames(
 	items: readonly OverlapGame[],
 	{ query, filters, hasDefaultPlayers, isWishlistOnly }: FriendShelfView,
-): { matches: OverlapGame[]; unknown: number } {
+	regionItems = items,
+): FilteredGroups<OverlapGame> {
 	const matchesQuery = nameMatcher(query);
-	return applyFilters(
-		items.filter(
+	return filterGameGroups(
+		items,
+		regionItems.filter(
 			(item) =>
 				matchesQuery(item.game) && (item.isWishlisted || !isWishlistOnly),
 		),

@@ -1,5 +1,6 @@
 import { sortKeyOf } from "../games/name-keys";
 import { indexGames } from "../games/same-game";
+import type { Game } from "../games/schemas";
 import { compareText } from "../names";
 import { uniteTags } from "../shelf/tags";
 import type { OwnedGame } from "./schemas";
@@ -41,6 +42,18 @@ function sortAndMarkNamesakes(items: readonly UnsortedGame[]): OverlapGame[] {
 	);
 }
 
+/** `listedIds` maps the id of a friend's game to that of the viewer's copy, under which their expansions nest. */
+function redirectBaseGames(
+	game: Game,
+	listedIds: ReadonlyMap<string, string>,
+): Game {
+	if (!game.baseGameIds.some((id) => listedIds.has(id))) return game;
+	const baseGameIds = [
+		...new Set(game.baseGameIds.map((id) => listedIds.get(id) ?? id)),
+	];
+	return { ...game, baseGameIds, expansionOfId: baseGameIds[0] ?? null };
+}
+
 /**
  * Assigns every owned game of two shelves to a region, sorted by name. A common game is listed
  * as the viewer's copy, so that a play logged from the list joins the viewer's earlier plays.
@@ -54,6 +67,7 @@ export function compareShelves({
 	const wishlistIndex = indexGames(myWishlist);
 	const matchedCopies = new Set<OwnedGame>();
 	const items: UnsortedGame[] = [];
+	const listedIds = new Map<string, string>();
 
 	for (const theirCopy of theirs) {
 		const myCopies = myIndex.matches(theirCopy.game);
@@ -70,6 +84,8 @@ export function compareShelves({
 		// One manual game can match two catalog games of one name, and must not be listed twice.
 		const copy = myCopies.find((item) => !matchedCopies.has(item)) ?? theirCopy;
 		for (const myCopy of myCopies) matchedCopies.add(myCopy);
+		if (copy.game.id !== theirCopy.game.id)
+			listedIds.set(theirCopy.game.id, copy.game.id);
 		items.push({
 			game: fillUnknownFacts(copy.game, theirCopy.game),
 			tags: uniteTags(copy.tags, theirCopy.tags),
@@ -87,11 +103,13 @@ export function compareShelves({
 			});
 	}
 
+	for (const item of items) item.game = redirectBaseGames(item.game, listedIds);
 	return sortAndMarkNamesakes(items);
 }
 
+/** Counts games, not expansions. */
 export function countRegions(items: readonly OverlapGame[]): OverlapCounts {
 	const counts = { mine: 0, both: 0, theirs: 0 };
-	for (const { region } of items) counts[region]++;
+	for (const { game, region } of items) if (!game.isExpansion) counts[region]++;
 	return counts;
 }

@@ -1,3 +1,4 @@
+import { pickMissingFacts } from "../games/apply-shelf-details";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import type { ShelfStatus } from "../shelf/schemas";
@@ -16,14 +17,9 @@ export function listShelfCopies(
 
 /** Returns `game` with each null value taken from `fallback`. */
 export function fillUnknownFacts(game: Game, fallback: Game): Game {
+	const missingFacts = pickMissingFacts(fallback, game);
 	// Keeps the object's identity, which keys the cache of normalized names.
-	if (game.id === fallback.id) return game;
-	return {
-		...game,
-		minPlayers: game.minPlayers ?? fallback.minPlayers,
-		maxPlayers: game.maxPlayers ?? fallback.maxPlayers,
-		playMinutes: game.playMinutes ?? fallback.playMinutes,
-		difficulty: game.difficulty ?? fallback.difficulty,
-		coverUrl: game.coverUrl ?? fallback.coverUrl,
-	};
+	return Object.keys(missingFacts).length > 0
+		? { ...game, ...missingFacts }
+		: game;
 }

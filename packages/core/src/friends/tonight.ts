@@ -3,6 +3,7 @@ import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
 import { compareText } from "../names";
 import { applyFilters, type Filters } from "../shelf/filters";
+import { applyExpansion } from "../shelf/game-groups";
 import { byName } from "../shelf/sorting";
 import type { GameHistory, GameHistoryLookup } from "./game-history";
 import type { OwnedGame } from "./schemas";
@@ -75,20 +76,6 @@ function groupExpansionsByBaseId(
 			groups.set(baseId, [...(groups.get(baseId) ?? []), expansion]);
 	}
 	return groups;
-}
-
-/** An expansion can change the player range and lengthen `base`, but never shortens it. */
-function applyExpansion(base: Game, expansion: Game): Game {
-	const hasOwnRange =
-		expansion.minPlayers !== null || expansion.maxPlayers !== null;
-	return {
-		...base,
-		minPlayers: expansion.minPlayers ?? base.minPlayers,
-		maxPlayers: hasOwnRange ? expansion.maxPlayers : base.maxPlayers,
-		playMinutes:
-			base.playMinutes &&
-			Math.max(base.playMinutes, expansion.playMinutes ?? 0),
-	};
 }
 
 /** The ways to set up `base`, in order of preference: alone, then with an expansion that comes from the same shelf. */

@@ -45,7 +45,6 @@ export function applyShelfDetails(
 	game: Game,
 	details: Partial<ShelfDetails> = {},
 ): Game {
-	// Linking an expansion to its own base game leaves a reference to itself.
 	const baseGameId = details.baseGameId === game.id ? null : details.baseGameId;
 	const isExpansion =
 		details.isExpansion ?? (Boolean(baseGameId) || game.isExpansion);
@@ -75,8 +74,10 @@ export function resolveShelfGames({
 
 	for (const [gameId, details] of shelfDetails) updateGame(gameId, details);
 	const inferredBaseIds = inferBaseGames([...resolved.values()]);
-	for (const [gameId, baseGameId] of inferredBaseIds)
-		updateGame(gameId, { ...shelfDetails.get(gameId), baseGameId });
+	for (const [gameId, baseGameId] of inferredBaseIds) {
+		const details = shelfDetails.get(gameId);
+		if (!details?.baseGameId) updateGame(gameId, { ...details, baseGameId });
+	}
 	return shelfDetails.size + inferredBaseIds.size > 0 ? resolved : games;
 }
 

@@ -3,9 +3,12 @@ const MAX_RANGE_LENGTH = 100;
 /** Reads "2, 4-6" as [2, 4, 5, 6]. Returns null if `text` has no count. */
 export function parsePlayerCounts(text: string): number[] | null {
 	const counts = new Set<number>();
-	for (const [, first, last = first] of text.matchAll(/(\d{1,4})(?:\s?(?:[-–—]|to|bis|à)\s?(\d{1,4}))?/g)) {
+	for (const [, first, last = first] of text.matchAll(
+		/(\d{1,4})(?:\s?(?:[-–—]|to|bis|à)\s?(\d{1,4}))?/g,
+	)) {
 		const max = Math.min(Number(last), Number(first) + MAX_RANGE_LENGTH);
-		for (let count = Math.max(1, Number(first)); count <= max; count++) counts.add(count);
+		for (let count = Math.max(1, Number(first)); count <= max; count++)
+			counts.add(count);
 	}
 	return counts.size > 0 ? [...counts].sort((a, b) => a - b) : null;
 }

@@ -25,7 +25,7 @@ function createSchema() {
 			)
 			.nullable(),
 		isExpansion: z.boolean().nullable(),
-		/** Makes the game an expansion, unless `isExpansion` is false. */
+		/** Makes the game an expansion, unless `isExpansion` is false. The game's own id means that no base game is to be inferred. */
 		baseGameId: id.nullable(),
 	});
 }

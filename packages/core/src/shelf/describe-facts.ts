@@ -1,7 +1,10 @@
 import { formatDecimal } from "../formats";
 import type { GameFacts } from "../games/schemas";
 
-function describePlayers({ minPlayers, maxPlayers }: GameFacts): string | null {
+export function describePlayers({
+	minPlayers,
+	maxPlayers,
+}: GameFacts): string | null {
 	if (minPlayers === null)
 		return maxPlayers === null ? null : `≤ ${maxPlayers}`;
 	if (maxPlayers === null) return `${minPlayers}+`;
@@ -25,6 +28,19 @@ export function describeFacts(game: GameFacts): string {
 	]
 		.filter(Boolean)
 		.join(" · ");
+}
+
+const DIFFICULTY_WORDS = [
+	{ max: 2, word: "Light" },
+	{ max: 3, word: "Medium" },
+];
+
+/** "3.8 Heavy" */
+export function describeDifficulty(difficulty: number): string {
+	const rounded = roundDifficulty(difficulty);
+	const word =
+		DIFFICULTY_WORDS.find(({ max }) => rounded <= max)?.word ?? "Heavy";
+	return `${formatDecimal(rounded, 1)} ${word}`;
 }
 
 export function describeYear(year: number): string {

@@ -51,32 +51,50 @@ function fitsPlayerCount(
 	);
 }
 
-/** Compares each value as it is displayed. */
+export interface FilterOptions {
+	keepUnknownPlayers?: boolean;
+}
+
+/** Checks every filter but the tags. Compares each value as it is displayed. */
+export function matchFacts(
+	game: GameFacts,
+	{ players, bestAt, maxMinutes, difficulty }: Filters,
+	options?: FilterOptions,
+): Answer {
+	const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
+	const answers: Answer[] = [
+		fitsPlayerCount(game, players) ?? (options?.keepUnknownPlayers || null),
+		bestAt === undefined || (game.bestPlayerCounts?.includes(bestAt) ?? null),
+		atMost(game.playMinutes, maxMinutes),
+		atLeast(shownDifficulty, difficulty?.min),
+		atMost(shownDifficulty, difficulty?.max),
+	];
+	if (answers.includes(false)) return false;
+	return answers.includes(null) ? null : true;
+}
+
+/** Returns `items` itself when there are no `tags`. */
+export function filterByTags<Item extends Filterable>(
+	items: readonly Item[],
+	tags: readonly string[] = [],
+): readonly Item[] {
+	if (tags.length === 0) return items;
+	const keys = tags.map(tagKey);
+	return items.filter((item) =>
+		keys.every((key) => item.tags?.some((tag) => tagKey(tag) === key)),
+	);
+}
+
 export function applyFilters<Item extends Filterable>(
 	items: readonly Item[],
-	{ players, bestAt, maxMinutes, difficulty, tags = [] }: Filters,
-	{ keepUnknownPlayers = false } = {},
+	filters: Filters,
+	options?: FilterOptions,
 ): Filtered<Item> {
-	const wantedTags = tags.map(tagKey);
-	const unknownPlayers = keepUnknownPlayers || null;
 	const result: Filtered<Item> = { matches: [], unknown: 0 };
-
-	for (const item of items) {
-		const { game } = item;
-		const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
-		const answers: Answer[] = [
-			fitsPlayerCount(game, players) ?? unknownPlayers,
-			bestAt === undefined || (game.bestPlayerCounts?.includes(bestAt) ?? null),
-			atMost(game.playMinutes, maxMinutes),
-			atLeast(shownDifficulty, difficulty?.min),
-			atMost(shownDifficulty, difficulty?.max),
-			wantedTags.every((wanted) =>
-				item.tags?.some((tag) => tagKey(tag) === wanted),
-			),
-		];
-		if (answers.includes(false)) continue;
-		if (answers.includes(null)) result.unknown++;
-		else result.matches.push(item);
+	for (const item of filterByTags(items, filters.tags)) {
+		const answer = matchFacts(item.game, filters, options);
+		if (answer) result.matches.push(item);
+		else if (answer === null) result.unknown++;
 	}
 	return result;
 }

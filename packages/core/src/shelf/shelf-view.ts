@@ -3,7 +3,8 @@ import {
 	filtersToParams,
 	type UrlParams,
 } from "./filter-params";
-import { applyFilters, type Filters } from "./filters";
+import type { Filters } from "./filters";
+import { filterGameGroups, type FilteredGroups } from "./game-groups";
 import { nameMatcher } from "./name-matcher";
 import type { ShelfStatus } from "./schemas";
 import type { ShelfGame } from "./shelf-games";
@@ -58,12 +59,12 @@ export function viewToParams({
 export function narrowShelf(
 	items: readonly ShelfGame[],
 	{ query, filters, only }: Pick<ShelfView, "query" | "filters" | "only">,
-): { matches: ShelfGame[]; unknown: number } {
+): FilteredGroups<ShelfGame> {
 	let matches = items;
 	if (query) {
 		const isNamed = nameMatcher(query);
 		matches = matches.filter(({ game }) => isNamed(game));
 	}
 	for (const toggle of only) matches = matches.filter(passes[toggle]);
-	return applyFilters(matches, filters);
+	return filterGameGroups(items, matches, filters);
 }

@@ -11,6 +11,10 @@ test("only the name is needed, and a blank is unknown rather than 0", () => {
 		maxPlayers: null,
 		playMinutes: null,
 		difficulty: null,
+		designers: null,
+		minAge: null,
+		bestPlayerCounts: null,
+		recommendedPlayerCounts: null,
 	});
 });
 

@@ -1,3 +1,8 @@
+import {
+	formatPlayerCounts,
+	parseDesigners,
+	parsePlayerCounts,
+} from "@lidlift/core/games/fact-lists";
 import { changeGame } from "@lidlift/core/games/game-records";
 import { gameFacts, type GameFacts } from "@lidlift/core/games/schemas";
 import type { ApiError } from "@lidlift/core/http/api-error";
@@ -14,13 +19,26 @@ type Reading =
 const fields = gameFacts.keyof().options;
 
 export function toGameValues(facts: Partial<GameFacts>): GameValues {
-	return Object.fromEntries(
+	const values = Object.fromEntries(
 		fields.map((field) => [field, String(facts[field] ?? "")]),
 	) as GameValues;
+	return {
+		...values,
+		designers: facts.designers?.join(", ") ?? "",
+		bestPlayerCounts: formatPlayerCounts(facts.bestPlayerCounts ?? []),
+		recommendedPlayerCounts: formatPlayerCounts(
+			facts.recommendedPlayerCounts ?? [],
+		),
+	};
 }
 
 function readNumber(text: string): number | null {
 	return text.trim() === "" ? null : Number(text);
+}
+
+/** Text without a count gives an empty list, which the schema rejects. */
+function readPlayerCounts(text: string): number[] | null {
+	return text.trim() === "" ? null : (parsePlayerCounts(text) ?? []);
 }
 
 export function readGameValues(values: GameValues): Reading {
@@ -31,6 +49,10 @@ export function readGameValues(values: GameValues): Reading {
 		maxPlayers: readNumber(values.maxPlayers),
 		playMinutes: readNumber(values.playMinutes),
 		difficulty: readNumber(values.difficulty.replace(",", ".")),
+		designers: parseDesigners(values.designers),
+		minAge: readNumber(values.minAge),
+		bestPlayerCounts: readPlayerCounts(values.bestPlayerCounts),
+		recommendedPlayerCounts: readPlayerCounts(values.recommendedPlayerCounts),
 	});
 	if (error)
 		return {

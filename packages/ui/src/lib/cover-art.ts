@@ -1,5 +1,6 @@
 export interface CoverArt {
 	ground: string;
+	highlight: string;
 	/** One path a colour, in a square of COVER_SIDE units. */
 	layers: { fill: string; path: string }[];
 }
@@ -65,5 +66,5 @@ export function drawCover(name: string): CoverArt {
 			Math.floor(cell / CELLS) * CELL,
 		);
 	}
-	return { ground, layers: [most, few] };
+	return { ground, highlight, layers: [most, few] };
 }

@@ -28,6 +28,14 @@ export function FriendShelfFilters({
 			filters={view.filters}
 			tags={tags.length > 0 ? tags : undefined}
 			onChange={handleChange}
+			onClear={() =>
+				updateView({
+					filters: {},
+					hasDefaultPlayers: false,
+					isWishlistOnly: false,
+				})
+			}
+			activeToggleCount={Number(view.isWishlistOnly)}
 		>
 			{wishlistedCount > 0 && (
 				<Chip

@@ -10,6 +10,7 @@ import { ScreenList } from "@lidlift/ui/screen-list";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Switch } from "@lidlift/ui/switch";
 import { getFirstName } from "@/features/people/first-name";
+import { useNestedRows } from "@/features/shelf/expansions/use-nested-rows";
 import { UnknownNote } from "@/features/shelf/unknown-note";
 import { OfferSuggestion } from "../offers/offer-suggestion";
 import { OverlapDiagram } from "../overlap/overlap-diagram";
@@ -45,6 +46,10 @@ export function FriendShelf({
 	const getHistory = useGameHistory();
 	const comparison = useShelfComparison(theirGames, view);
 	const theirIndex = useMemo(() => indexGames(theirGames), [theirGames]);
+	const { rows, toggleGroup } = useNestedRows(
+		comparison.groups,
+		view.query !== "",
+	);
 	const friendName = getFirstName(friend);
 
 	function toggleRegion(region: OverlapRegion) {
@@ -103,8 +108,8 @@ export function FriendShelf({
 			<RegionHeading
 				friend={friend}
 				region={view.region}
-				rows={comparison.rows}
-				hiddenCount={comparison.hiddenCount}
+				rows={comparison.matches}
+				totalGameCount={comparison.totalGameCount}
 			/>
 			<UnknownNote count={comparison.unknownCount} filters={view.filters} />
 		</View>
@@ -113,10 +118,12 @@ export function FriendShelf({
 	return (
 		<SplitLayout sidebar={isSplit && sidebar}>
 			<ScreenList
-				data={comparison.rows}
-				renderItem={({ item }) => (
+				data={rows}
+				renderItem={({ item: { item, ...nesting } }) => (
 					<OverlapGameRow
 						item={item}
+						{...nesting}
+						onToggleGroup={toggleGroup}
 						friendId={friend.id}
 						theirCopy={theirIndex.matches(item.game)[0]}
 						listedRegion={view.region}
@@ -127,7 +134,7 @@ export function FriendShelf({
 				ListEmptyComponent={
 					<EmptyRegion
 						friendName={friendName}
-						hiddenCount={comparison.hiddenCount}
+						hiddenCount={comparison.totalGameCount || comparison.hiddenCount}
 						view={view}
 						updateView={updateView}
 					/>

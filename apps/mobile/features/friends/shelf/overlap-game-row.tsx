@@ -7,10 +7,16 @@ import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { GameRow } from "@/features/games/game-row";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import { ExpansionsToggle } from "@/features/shelf/expansions/expansions-toggle";
+import {
+	describeNesting,
+	type Nesting,
+} from "@/features/shelf/expansions/use-nested-rows";
 import { useShelve } from "@/features/shelf/use-shelve";
 import { toastFailure } from "@/lib/toast-failure";
 
-interface OverlapGameRowProps {
+interface OverlapGameRowProps extends Nesting {
+	onToggleGroup?: (gameId: string) => void;
 	item: OverlapGame;
 	friendId: string;
 	theirCopy?: OwnedGame;
@@ -49,6 +55,8 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 	theirCopy,
 	listedRegion,
 	isFavorite,
+	onToggleGroup,
+	...nesting
 }: OverlapGameRowProps) {
 	const { game } = item;
 	const { width, fontScale } = useWindowDimensions();
@@ -57,9 +65,10 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 	const availableWidth =
 		width - (hasWishlistColumn ? WISHLIST_BUTTON_WIDTH : 0);
 	const hasTextButton = availableWidth >= MIN_WIDTH_FOR_TEXT_BUTTON * fontScale;
+	const baseGameId = nesting.baseGame?.id ?? game.expansionOfId;
 	const href = getLogPlayHref({
-		gameId: game.expansionOfId ?? game.id,
-		expansionIds: game.expansionOfId ? [game.id] : [],
+		gameId: baseGameId ?? game.id,
+		expansionIds: baseGameId ? [game.id] : [],
 		friendIds: [friendId],
 	});
 	const label = `Log play: ${game.name}`;
@@ -77,6 +86,14 @@ export const OverlapGameRow = memo(function OverlapGameRow({
 			showYear={item.hasNamesake}
 			note={notes.filter(Boolean).join(" · ") || undefined}
 			noteTone={noteProps.noteTone}
+			{...(nesting.requiredExpansion && {
+				note: describeNesting(game, nesting),
+				noteTone: "accent",
+			})}
+			baseGame={nesting.baseGame}
+			footer={
+				<ExpansionsToggle {...nesting} game={game} onToggle={onToggleGroup} />
+			}
 			actions={
 				<View className="flex-row items-center">
 					{item.region === "theirs" && !item.isWishlisted && (

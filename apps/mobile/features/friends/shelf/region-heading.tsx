@@ -4,6 +4,7 @@ import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { getFirstName } from "@/features/people/first-name";
 import { PickSheet } from "@/features/shelf/pick-sheet";
@@ -12,15 +13,15 @@ interface RegionHeadingProps {
 	friend: PublicProfile;
 	region: OverlapRegion | null;
 	rows: readonly OverlapGame[];
-	/** How many games of `region` the filters exclude. */
-	hiddenCount: number;
+	/** The games of `region` before filtering, without expansions. */
+	totalGameCount: number;
 }
 
 export function RegionHeading({
 	friend,
 	region,
 	rows,
-	hiddenCount,
+	totalGameCount,
 }: RegionHeadingProps): ReactNode {
 	const [isPickerOpen, setPickerOpen] = useState(false);
 	const name = getFirstName(friend);
@@ -35,9 +36,12 @@ export function RegionHeading({
 		theirs: `${name} brings it`,
 	};
 	const baseGames = rows.filter(({ game }) => !game.isExpansion);
-	const total = plural(rows.length + hiddenCount, "game");
+	const total = plural(totalGameCount, "game");
+	const expansionCount = rows.length - baseGames.length;
 	const count =
-		hiddenCount > 0 ? `${formatCount(rows.length)} of ${total}` : total;
+		baseGames.length < totalGameCount
+			? `${formatCount(baseGames.length)} of ${total}`
+			: total;
 
 	return (
 		<View aria-live="polite">
@@ -55,6 +59,11 @@ export function RegionHeading({
 			>
 				{`${count} ${region ? suffixes[region] : `${name} owns`}`}
 			</SectionLabel>
+			{expansionCount > 0 && (
+				<Text variant="label" className="-mt-3 self-start pb-1">
+					{plural(expansionCount, "expansion")}
+				</Text>
+			)}
 			{isPickerOpen && (
 				<PickSheet
 					title={`For you and ${name}`}

@@ -13,6 +13,7 @@ import {
 import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
 import type { Game } from "@lidlift/core/games/schemas";
+import { countGames, type GameGroup } from "@lidlift/core/shelf/game-groups";
 import { countTags, type TagCount } from "@lidlift/core/shelf/tag-counts";
 import { useLibrary } from "@/lib/library/use-library";
 
@@ -24,7 +25,11 @@ interface ShelfComparison {
 	counts: OverlapCounts;
 	commonGames: Game[];
 	/** The selected region's games that pass the filters. */
-	rows: OverlapGame[];
+	matches: OverlapGame[];
+	/** `matches`, with expansions nested. */
+	groups: GameGroup<OverlapGame>[];
+	/** The selected region's games before filtering, without expansions. */
+	totalGameCount: number;
 	/** The selected region's games that the filters exclude. */
 	hiddenCount: number;
 	/** The part of `hiddenCount` that is excluded only for a missing value. */
@@ -50,13 +55,17 @@ export function useShelfComparison(
 	return useMemo(() => {
 		const { matches } = filterOverlapGames(items, view);
 		const regionItems = selectRegion(items, view.region);
-		const regionResult = filterOverlapGames(regionItems, view);
+		const regionResult = filterOverlapGames(items, view, regionItems);
 		return {
 			tags,
 			wishlistedCount: items.filter((item) => item.isWishlisted).length,
 			counts: countRegions(matches),
-			commonGames: selectRegion(matches, "both").map(({ game }) => game),
-			rows: regionResult.matches,
+			commonGames: selectRegion(matches, "both")
+				.map(({ game }) => game)
+				.filter((game) => !game.isExpansion),
+			matches: regionResult.matches,
+			groups: regionResult.groups,
+			totalGameCount: countGames(regionItems).games,
 			hiddenCount: regionItems.length - regionResult.matches.length,
 			unknownCount: regionResult.unknown,
 		};

@@ -2,6 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import type { FriendList } from "@lidlift/core/friends/schemas";
+import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
+import { countGames } from "@lidlift/core/shelf/game-groups";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
@@ -47,9 +49,10 @@ export function FriendOverview({
 	const isSplit = useSplitLayout();
 	const sharedPlays = useSharedPlayTallies();
 	const shelf = useLibrary((library) => library.shelf);
-	const myGameCount = [...shelf.values()].filter(
-		({ status }) => status === "owned",
-	).length;
+	const games = useLibrary((library) => library.games);
+	const myGameCount = countGames(
+		listShelfCopies({ shelf, games }, "owned"),
+	).games;
 	const refresh = useMutation({ mutationFn: () => onRefresh() });
 
 	const actionItems = (

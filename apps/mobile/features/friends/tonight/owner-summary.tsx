@@ -4,12 +4,12 @@ import type { TonightGame } from "@lidlift/core/friends/tonight";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
-import { Cover } from "@lidlift/ui/cover";
+import { Cover, MIN_TITLED_SIZE } from "@lidlift/ui/cover";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { useSession } from "@/lib/session";
 
-const MAX_COVER_COUNT = 8;
+const MAX_COVER_COUNT = 5;
 
 interface OwnerSummaryProps {
 	games: readonly TonightGame[];
@@ -47,7 +47,7 @@ export function OwnerSummary({ games, friends }: OwnerSummaryProps): ReactNode {
 									key={game.id}
 									name={game.name}
 									url={game.coverUrl}
-									size={45}
+									size={MIN_TITLED_SIZE}
 								/>
 							))}
 						</View>

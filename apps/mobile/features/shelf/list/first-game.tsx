@@ -8,7 +8,7 @@ import { Icon } from "@lidlift/ui/icon";
 function ShelfWithAGap(): ReactNode {
 	return (
 		<View className="w-full max-w-[300px] flex-row items-end justify-center gap-2.5 self-center border-b-4 border-line">
-			<Cover name="Left box" size={72} />
+			<Cover name="Left box" size={72} titleMode="none" />
 			<View className="h-24 w-24 items-center justify-center border border-dashed border-accent">
 				<Icon name="plus" tone="accent" size={32} />
 			</View>

@@ -46,6 +46,8 @@ export function ShelfControls({
 					<FilterBar
 						filters={view.filters}
 						onChange={(filters) => changeView({ filters })}
+						onClear={() => changeView({ filters: {}, only: [] })}
+						activeToggleCount={view.only.length}
 						tags={tags}
 					>
 						{shelfToggles.map((toggle) => (

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Platform } from "react-native";
 import type { Day } from "@lidlift/core/days";
+import { formatDecimal } from "@lidlift/core/formats";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import type { ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { CheckMark } from "@lidlift/ui/check-mark";
@@ -8,16 +9,20 @@ import { Text } from "@lidlift/ui/text";
 import { GameRow } from "@/features/games/game-row";
 import { GameTile } from "@/features/games/game-tile";
 import { useToday } from "@/lib/use-today";
+import { ExpansionsToggle } from "../expansions/expansions-toggle";
+import { describeNesting, type Nesting } from "../expansions/use-nested-rows";
 import { describeAddition, useAdder, type Adder } from "../use-adder";
 import { describePlays } from "./describe-plays";
 
 /** The game's fields are separate props, so that `memo` skips a row whose values are unchanged. */
-interface ShelfItemProps extends ShelfGame {
+interface ShelfItemProps extends ShelfGame, Nesting {
 	order: ShelfOrder;
-	grid: boolean;
+	/** Undefined in the list layout. */
+	tileSize?: number;
 	/** Undefined while not selecting. */
 	selected?: boolean;
 	onToggle: (gameId: string) => void;
+	onToggleGroup?: (gameId: string) => void;
 }
 
 /** The value that the shelf is sorted by, where a row doesn't show it anyway. */
@@ -34,9 +39,10 @@ function describeSortValue(
 
 export const ShelfItem = memo(function ShelfItem({
 	order,
-	grid,
+	tileSize,
 	selected,
 	onToggle,
+	onToggleGroup,
 	...item
 }: ShelfItemProps) {
 	const today = useToday();
@@ -62,23 +68,37 @@ export const ShelfItem = memo(function ShelfItem({
 			rating && (
 				<Text
 					role="img"
-					aria-label={`Rated ${rating}`}
+					aria-label={`Rated ${formatDecimal(rating)}`}
 					variant="mono"
 					tone="accent"
-					className="text-[15px]"
+					className={tileSize ? undefined : "text-[15px]"}
 				>
-					{rating}
+					{formatDecimal(rating)}
 				</Text>
 			)
 		);
 
+	const nestingNote =
+		tileSize || item.requiredExpansion
+			? describeNesting(game, item)
+			: undefined;
 	const props = {
 		game,
 		favorite,
 		showYear: hasNamesake,
-		note: describeSortValue(item, order, today, adder),
+		note: [nestingNote, describeSortValue(item, order, today, adder)]
+			.filter(Boolean)
+			.join("\n"),
+		noteTone: item.requiredExpansion && ("accent" as const),
 		trailing: mark,
 		...press,
 	};
-	return grid ? <GameTile {...props} /> : <GameRow {...props} />;
+	if (tileSize) return <GameTile {...props} size={tileSize} />;
+	return (
+		<GameRow
+			{...props}
+			baseGame={item.baseGame}
+			footer={<ExpansionsToggle {...item} onToggle={onToggleGroup} />}
+		/>
+	);
 });

@@ -5,6 +5,7 @@ import { Platform, View } from "react-native";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { VirtualList } from "@lidlift/ui/virtual-list";
 import { usePull } from "@/lib/library/use-pull";
+import { useNestedRows, type NestedRow } from "../expansions/use-nested-rows";
 import { NoMatches } from "./no-matches";
 import { ShelfControls } from "./shelf-controls";
 import { ShelfItem } from "./shelf-item";
@@ -25,26 +26,33 @@ export const ShelfList = memo(function ShelfList({
 	layout,
 	selection: { ids, toggle, select },
 }: ShelfListProps) {
-	const list = useRef<FlashListRef<ShelfGame>>(null);
+	const list = useRef<FlashListRef<NestedRow<ShelfGame>>>(null);
 	const refresh = useMutation({ mutationFn: usePull() });
 	const { order, query } = shelf.view;
-	const { columns } = layout;
+	const { columns, tileSize } = layout;
 	const grid = columns > 1;
+	// A search must show what it found, and a selection everything that it can act on.
+	const { rows, toggleGroup } = useNestedRows(
+		shelf.groups,
+		query !== "" || ids !== null,
+	);
 
 	// The search box is the one control that stays in reach far down the list.
 	useEffect(() => list.current?.scrollToTop(), [query]);
 
 	const renderItem = useCallback(
-		({ item }: { item: ShelfGame }) => (
+		({ item: { item, ...nesting } }: { item: NestedRow<ShelfGame> }) => (
 			<ShelfItem
 				{...item}
+				{...nesting}
 				order={order}
-				grid={grid}
+				tileSize={tileSize}
 				selected={ids?.has(item.game.id)}
 				onToggle={toggle}
+				onToggleGroup={toggleGroup}
 			/>
 		),
-		[order, grid, ids, toggle],
+		[order, tileSize, ids, toggle, toggleGroup],
 	);
 
 	return (
@@ -53,15 +61,15 @@ export const ShelfList = memo(function ShelfList({
 			<VirtualList
 				key={columns}
 				ref={list}
-				data={shelf.matches}
+				data={rows}
 				numColumns={columns}
 				renderItem={renderItem}
 				contentContainerStyle={{
-					paddingHorizontal: grid ? 8 : 16,
+					paddingHorizontal: grid ? 11 : 16,
 					paddingBottom: 24,
 				}}
 				ListHeaderComponent={
-					<View className={grid ? "px-2 pb-2" : undefined}>
+					<View className={grid ? "px-[5px] pb-1" : undefined}>
 						<ShelfControls shelf={shelf} />
 						{shelf.listed.length > 0 && (
 							<ShelfSummary
@@ -73,7 +81,7 @@ export const ShelfList = memo(function ShelfList({
 					</View>
 				}
 				ListEmptyComponent={
-					<View className={grid ? "px-2" : undefined}>
+					<View className={grid ? "px-[5px]" : undefined}>
 						<NoMatches shelf={shelf} />
 					</View>
 				}

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { countGames } from "@lidlift/core/shelf/game-groups";
+import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { renameTag } from "@lidlift/core/shelf/tags";
 import { formatCount, plural } from "@lidlift/core/words";
@@ -49,7 +51,18 @@ export function ShelfSummary({
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
 	const baseGames = matches.filter(({ game }) => !game.isExpansion);
+	const listedCounts = countGames(listed);
+	const counts = countGames(matches);
 	const isFiltered = matches.length < listed.length;
+
+	function describePick(item: ShelfGame): string {
+		const expansion = shelf.groups.find(
+			(group) => group.item === item,
+		)?.requiredExpansion;
+		return expansion
+			? `Needs ${expansion.game.name}`
+			: describePlays(item, today);
+	}
 
 	function updateTagFilter(change: { from: string; to: string | null }) {
 		const { tags } = renameTag(
@@ -62,10 +75,19 @@ export function ShelfSummary({
 	return (
 		<View>
 			<View className={cn("flex-row items-center", !isNarrow && "gap-3")}>
-				<Text variant="label" aria-live="polite" className="flex-1">
-					{isFiltered ? `${formatCount(matches.length)} of ` : ""}
-					{plural(listed.length, "game")}
-				</Text>
+				<View aria-live="polite" className="flex-1">
+					<Text variant="label">
+						{counts.games < listedCounts.games
+							? `${formatCount(counts.games)} of `
+							: ""}
+						{plural(listedCounts.games, "game")}
+					</Text>
+					{counts.expansions > 0 && (
+						<Text variant="label">
+							{plural(counts.expansions, "expansion")}
+						</Text>
+					)}
+				</View>
 				{view.status === "owned" && baseGames.length > 0 && (
 					<TextButton
 						label="Pick for me"
@@ -96,7 +118,7 @@ export function ShelfSummary({
 				<PickSheet
 					title="Pick for me"
 					items={baseGames}
-					noteOf={(item) => describePlays(item, today)}
+					noteOf={describePick}
 					onClose={close}
 				/>
 			)}

@@ -1,4 +1,8 @@
 import { useDeferredValue, useMemo } from "react";
+import {
+	countGames,
+	type FilteredGroups,
+} from "@lidlift/core/shelf/game-groups";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import {
@@ -17,7 +21,7 @@ import { useLibrary } from "@/lib/library/use-library";
 import { useFocusedValue } from "@/lib/use-focused-value";
 import { useUrlParams } from "@/lib/use-url-params";
 
-export interface ViewedShelf {
+export interface ViewedShelf extends FilteredGroups<ShelfGame> {
 	view: ShelfView;
 	changeView: (changes: Partial<ShelfView>) => void;
 	showAll: () => void;
@@ -25,8 +29,6 @@ export interface ViewedShelf {
 	/** The list in view, before any filter. */
 	listed: ShelfGame[];
 	tags: TagCount[];
-	matches: ShelfGame[];
-	unknown: number;
 }
 
 /** Each step has a memo of its own, so that a filter change only filters. */
@@ -60,7 +62,10 @@ export function useShelfView(): ViewedShelf {
 			view,
 			changeView,
 			showAll: () => changeView({ query: "", filters: {}, only: [] }),
-			counts: { owned: lists.owned.length, wishlist: lists.wishlist.length },
+			counts: {
+				owned: countGames(lists.owned).games,
+				wishlist: lists.wishlist.length,
+			},
 			listed,
 			tags,
 			...narrowShelf(listed, view),

@@ -15,7 +15,11 @@ const entryShape = z.object({
 	difficulty: difficulty
 		.catch(null)
 		.transform((value) => value && Math.round(value * 100) / 100),
-	designers: gameFacts.shape.designers.catch(null),minAge: gameFacts.shape.minAge.catch(null),bestPlayerCounts: gameFacts.shape.bestPlayerCounts.catch(null),recommendedPlayerCounts: gameFacts.shape.recommendedPlayerCounts.catch(null),coverUrl: z
+	designers: gameFacts.shape.designers.catch(null),
+	minAge: gameFacts.shape.minAge.catch(null),
+	bestPlayerCounts: gameFacts.shape.bestPlayerCounts.catch(null),
+	recommendedPlayerCounts: gameFacts.shape.recommendedPlayerCounts.catch(null),
+	coverUrl: z
 		.url({ protocol: /^https?$/, normalize: true })
 		.max(2_000)
 		.nullable()

@@ -4,7 +4,11 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { readPageJson } from "../../sql/page-repository";
-import { selectShelfGame, SHELF_GAME_JOINS } from "../games/repository";
+import {
+	IS_SHELF_EXPANSION,
+	selectShelfGame,
+	SHELF_GAME_JOINS,
+} from "../games/repository";
 import { FRIEND_IDS, PUBLIC_COLUMNS } from "../visibility/repository";
 
 /** FROM and WHERE clauses for the games on a shelf, as `item`, `g` and `details`. */
@@ -65,12 +69,13 @@ export async function readFriendShelfJson(
 	);
 }
 
+/** The counts leave out expansions. */
 export function listFriends(db: Database, viewer: Profile): Promise<Friend[]> {
 	return db.query<Friend>(
 		`${WITH_MY_GAMES}
 		SELECT ${PUBLIC_COLUMNS}, counts.* FROM profiles friend, LATERAL (
 			SELECT count(*)::int AS "gameCount", count(*) FILTER (WHERE ${IS_COMMON})::int AS "gamesInCommon"
-			${ownedGames("coalesce(friend.household_id, friend.id)")}
+			${ownedGames("coalesce(friend.household_id, friend.id)")} AND NOT ${IS_SHELF_EXPANSION}
 		) counts
 		WHERE id IN (${FRIEND_IDS}) ORDER BY lower(display_name), handle`,
 		{ viewerId: viewer.id, shelfId: getShelfId(viewer) },

@@ -1,6 +1,13 @@
 import { pickBy } from "es-toolkit";
-import { buildRecord, indexRecords, type StoredRecord } from "@lidlift/core/collections/records";
-import { shelfDetails, type ShelfDetails } from "@lidlift/core/games/shelf-details";
+import {
+	buildRecord,
+	indexRecords,
+	type StoredRecord,
+} from "@lidlift/core/collections/records";
+import {
+	shelfDetails,
+	type ShelfDetails,
+} from "@lidlift/core/games/shelf-details";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { StoreEdit } from "../edits/apply-once";
 
@@ -17,16 +24,32 @@ function isFillable({ record, stamps }: StoredRecord, field: string): boolean {
  * Writes `details` to the fields that are blank and were never edited, and returns what it wrote.
  * It adds no timestamp, so a queued edit wins. The caller holds the shelf's lock.
  */
-export async function fillShelfDetails({ store, viewer }: Pick<StoreEdit, "store" | "viewer">, details: DetailsByGameId): Promise<DetailsByGameId> {
+export async function fillShelfDetails(
+	{ store, viewer }: Pick<StoreEdit, "store" | "viewer">,
+	details: DetailsByGameId,
+): Promise<DetailsByGameId> {
 	const written: DetailsByGameId = new Map();
-	const entries = [...details].filter(([, fields]) => Object.keys(fields).length > 0);
+	const entries = [...details].filter(
+		([, fields]) => Object.keys(fields).length > 0,
+	);
 	if (entries.length === 0) return written;
 
 	const ownerId = getShelfId(viewer);
-	const stored = indexRecords(shelfDetails, await store.readRecords(shelfDetails, { ownerId, ids: entries.map(([gameId]) => gameId) }));
+	const stored = indexRecords(
+		shelfDetails,
+		await store.readRecords(shelfDetails, {
+			ownerId,
+			ids: entries.map(([gameId]) => gameId),
+		}),
+	);
 	const rows: StoredRecord[] = [];
 	for (const [gameId, fields] of entries) {
-		const row = stored.get(gameId) ?? { record: buildRecord(shelfDetails, gameId), ownerId, profileId: viewer.id, stamps: {} };
+		const row = stored.get(gameId) ?? {
+			record: buildRecord(shelfDetails, gameId),
+			ownerId,
+			profileId: viewer.id,
+			stamps: {},
+		};
 		const filled = pickBy(fields, (_, field) => isFillable(row, field));
 		if (Object.keys(filled).length === 0) continue;
 		written.set(gameId, filled);

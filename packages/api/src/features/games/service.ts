@@ -1,5 +1,3 @@
-import { isDifferentTitle, pickMissingFacts } from "@lidlift/core/games/apply-shelf-details";
-import { fillShelfDetails } from "./fill-shelf-details";
 import { randomUUID } from "node:crypto";
 import {
 	idTaken,
@@ -7,6 +5,10 @@ import {
 	notYourGame,
 } from "@lidlift/core/edits/errors";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import {
+	isDifferentTitle,
+	pickMissingFacts,
+} from "@lidlift/core/games/apply-shelf-details";
 import {
 	planGameEdit,
 	type GameEditPlan,
@@ -17,6 +19,7 @@ import type { Game, GameFacts } from "@lidlift/core/games/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { GameRow } from "@lidlift/db/models/game";
 import type { StoreEdit } from "../edits/apply-once";
+import { fillShelfDetails } from "./fill-shelf-details";
 import { replaceGames } from "./replace-games";
 
 export type GameEdit = Pick<StoreEdit, "store" | "viewer" | "stamp">;
@@ -97,9 +100,10 @@ export async function updateManualGame(
 }
 
 interface LinkOptions {
-gameId: string; keepRating?: RatingChoice;
-/** For a link that the user did not ask for, which must not rename the game. */
-keepName?: boolean;
+	gameId: string;
+	keepRating?: RatingChoice;
+	/** For a link that the user did not ask for, which must not rename the game. */
+	keepName?: boolean;
 }
 
 export async function linkGame(
@@ -120,7 +124,10 @@ export async function linkGame(
 		requester: { profileId: viewer.id, keepRating },
 	});
 	const { name } = editable.row;
-const details = { ...pickMissingFacts(editable.row, catalogGame), ...(keepName && isDifferentTitle(name, catalogGame.name) && { name }) };
-await fillShelfDetails(edit, new Map([[catalogGame.id, details]]));
-return catalogGame;
+	const details = {
+		...pickMissingFacts(editable.row, catalogGame),
+		...(keepName && isDifferentTitle(name, catalogGame.name) && { name }),
+	};
+	await fillShelfDetails(edit, new Map([[catalogGame.id, details]]));
+	return catalogGame;
 }

@@ -27,28 +27,52 @@ export function coverOf(item: XmlElement): string {
 }
 
 function readDesigners(item: XmlElement): string[] | null {
-	const links = children(item, "link").filter((link) => attribute(link, "type") === "boardgamedesigner");
+	const links = children(item, "link").filter(
+		(link) => attribute(link, "type") === "boardgamedesigner",
+	);
 	return parseDesigners(links.map((link) => attribute(link)).join("\n"));
 }
 
 /** A count is recommended if most voters approve of it. It is best if "Best" is its leading answer or, where no count has that, if it has the most such votes. */
-function readPlayerPoll(item: XmlElement): Pick<CatalogEntry, "bestPlayerCounts" | "recommendedPlayerCounts"> {
-	const poll = children(item, "poll").find((element) => attribute(element, "name") === "suggested_numplayers");
+function readPlayerPoll(
+	item: XmlElement,
+): Pick<CatalogEntry, "bestPlayerCounts" | "recommendedPlayerCounts"> {
+	const poll = children(item, "poll").find(
+		(element) => attribute(element, "name") === "suggested_numplayers",
+	);
 	const recommended = children(poll, "results").flatMap((results) => {
 		const countVotes = (answer: string) =>
-			numberIn(children(results, "result").find((result) => attribute(result) === answer), "numvotes") ?? 0;
+			numberIn(
+				children(results, "result").find(
+					(result) => attribute(result) === answer,
+				),
+				"numvotes",
+			) ?? 0;
 		// The last row, such as "6+", is no count.
 		const count = numberIn(results, "numplayers");
 		const bestVotes = countVotes("Best");
 		const forVotes = countVotes("Recommended");
 		const againstVotes = countVotes("Not Recommended");
 		if (!count || bestVotes + forVotes <= againstVotes) return [];
-		return { count, bestVotes, isBest: bestVotes >= Math.max(forVotes, againstVotes) };
+		return {
+			count,
+			bestVotes,
+			isBest: bestVotes >= Math.max(forVotes, againstVotes),
+		};
 	});
 	const leading = recommended.filter(({ isBest }) => isBest);
-	const maxBestVotes = Math.max(1, ...recommended.map(({ bestVotes }) => bestVotes));
-	const best = leading.length > 0 ? leading : recommended.filter(({ bestVotes }) => bestVotes === maxBestVotes);
-	return { bestPlayerCounts: best.map(({ count }) => count), recommendedPlayerCounts: recommended.map(({ count }) => count) };
+	const maxBestVotes = Math.max(
+		1,
+		...recommended.map(({ bestVotes }) => bestVotes),
+	);
+	const best =
+		leading.length > 0
+			? leading
+			: recommended.filter(({ bestVotes }) => bestVotes === maxBestVotes);
+	return {
+		bestPlayerCounts: best.map(({ count }) => count),
+		recommendedPlayerCounts: recommended.map(({ count }) => count),
+	};
 }
 
 function readThing(item: XmlElement): Thing[] {
@@ -83,7 +107,10 @@ function readThing(item: XmlElement): Thing[] {
 			numberIn(child(item, "playingtime")) ??
 			numberIn(child(item, "minplaytime")),
 		difficulty: numberIn(child(ratings, "averageweight")),
-		designers: readDesigners(item), minAge: numberIn(child(item, "minage")), ...readPlayerPoll(item), popularity: numberIn(child(ratings, "usersrated")),
+		designers: readDesigners(item),
+		minAge: numberIn(child(item, "minage")),
+		...readPlayerPoll(item),
+		popularity: numberIn(child(ratings, "usersrated")),
 		coverUrl: coverOf(item),
 		isExpansion: attribute(item, "type") === EXPANSION,
 		baseExternalIds: relatives.flatMap((game) =>

@@ -1,16 +1,26 @@
 import { uniqBy } from "es-toolkit";
-import { isDifferentTitle, pickMissingFacts } from "@lidlift/core/games/apply-shelf-details";
+import {
+	isDifferentTitle,
+	pickMissingFacts,
+} from "@lidlift/core/games/apply-shelf-details";
 import { inferBaseGames } from "@lidlift/core/games/infer-base-games";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { ShelfDetails } from "@lidlift/core/games/shelf-details";
 import { byId } from "@lidlift/core/index-rows";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { createEditStore } from "../../../edit-store";
-import { fillShelfDetails, type DetailsByGameId } from "../../games/fill-shelf-details";
+import {
+	fillShelfDetails,
+	type DetailsByGameId,
+} from "../../games/fill-shelf-details";
 import { readGames } from "../../games/repository";
 import type { ChunkScope } from "../chunk-scope";
 import type { CleanGame } from "../prepare/clean-game";
-import { readPlayedBaseIds, readShelfTitles, saveDetailReceipts } from "./repository";
+import {
+	readPlayedBaseIds,
+	readShelfTitles,
+	saveDetailReceipts,
+} from "./repository";
 
 interface MatchedGame {
 	gameId: string;
@@ -19,7 +29,10 @@ interface MatchedGame {
 	wasShelved: boolean;
 }
 
-function getSourceDetails({ source, wasShelved }: MatchedGame, game: Game): Partial<ShelfDetails> {
+function getSourceDetails(
+	{ source, wasShelved }: MatchedGame,
+	game: Game,
+): Partial<ShelfDetails> {
 	const name = source.ownName ?? source.name;
 	return {
 		...pickMissingFacts(source, game),
@@ -28,25 +41,50 @@ function getSourceDetails({ source, wasShelved }: MatchedGame, game: Game): Part
 	};
 }
 
-async function saveDetails(scope: ChunkScope, details: DetailsByGameId): Promise<void> {
+async function saveDetails(
+	scope: ChunkScope,
+	details: DetailsByGameId,
+): Promise<void> {
 	const edit = { store: createEditStore(scope.db), viewer: scope.viewer };
 	await saveDetailReceipts(scope, await fillShelfDetails(edit, details));
 }
 
 /** Keeps a source's title, cover and facts on the shelf, where the matched game lacks them. The caller holds the shelf's lock. */
-export async function importShelfDetails(scope: ChunkScope, allMatches: MatchedGame[]): Promise<void> {
+export async function importShelfDetails(
+	scope: ChunkScope,
+	allMatches: MatchedGame[],
+): Promise<void> {
 	// Our own exports carry the shelf's details as records.
-	const matches = uniqBy(allMatches.filter(({ source }) => source.isManual === null), ({ gameId }) => gameId);
+	const matches = uniqBy(
+		allMatches.filter(({ source }) => source.isManual === null),
+		({ gameId }) => gameId,
+	);
 	if (matches.length === 0) return;
-	const games = byId(await readGames(scope.db, scope.viewer.id, matches.map(({ gameId }) => gameId)));
-	await saveDetails(scope, new Map(matches.map((match) => [match.gameId, getSourceDetails(match, games.get(match.gameId) as Game)])));
+	const games = byId(
+		await readGames(
+			scope.db,
+			scope.viewer.id,
+			matches.map(({ gameId }) => gameId),
+		),
+	);
+	await saveDetails(
+		scope,
+		new Map(
+			matches.map((match) => [
+				match.gameId,
+				getSourceDetails(match, games.get(match.gameId) as Game),
+			]),
+		),
+	);
 }
 
 /** Gives each shelved expansion with no base game the shelved game that it was played with, else the one in its name, else any that it was played with. */
 export async function saveInferredBaseGames(scope: ChunkScope): Promise<void> {
 	await scope.db.lock(`shelf:${getShelfId(scope.viewer)}`);
 	const games = await readShelfTitles(scope);
-	const expansionIds = games.filter((game) => game.isExpansion && game.baseGameIds.length === 0).map(({ id }) => id);
+	const expansionIds = games
+		.filter((game) => game.isExpansion && game.baseGameIds.length === 0)
+		.map(({ id }) => id);
 	if (expansionIds.length === 0) return;
 
 	const playedBaseIds = await readPlayedBaseIds(scope, expansionIds);
@@ -56,5 +94,10 @@ export async function saveInferredBaseGames(scope: ChunkScope): Promise<void> {
 		...inferBaseGames(games),
 		...[...playedBaseIds].filter(([, baseId]) => shelvedIds.has(baseId)),
 	]);
-	await saveDetails(scope, new Map([...baseIds].map(([gameId, baseGameId]) => [gameId, { baseGameId }])));
+	await saveDetails(
+		scope,
+		new Map(
+			[...baseIds].map(([gameId, baseGameId]) => [gameId, { baseGameId }]),
+		),
+	);
 }

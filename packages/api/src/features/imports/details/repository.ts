@@ -7,7 +7,12 @@ import type { ChunkScope } from "../chunk-scope";
 /** Bounds the work of inferring base games on the event loop. Devices infer the rest from names. */
 const MAX_TITLE_COUNT = 10_000;
 
-export function readShelfTitles({ db, viewer }: ChunkScope): Promise<Pick<Game, "id" | "name" | "originalName" | "isExpansion" | "baseGameIds">[]> {
+export function readShelfTitles({
+	db,
+	viewer,
+}: ChunkScope): Promise<
+	Pick<Game, "id" | "name" | "originalName" | "isExpansion" | "baseGameIds">[]
+> {
 	return db.query(
 		`SELECT id, name, "originalName", "isExpansion", "baseGameIds" FROM (
 			SELECT ${selectShelfGame()} FROM shelf_items item ${SHELF_GAME_JOINS}
@@ -18,7 +23,10 @@ export function readShelfTitles({ db, viewer }: ChunkScope): Promise<Pick<Game, 
 }
 
 /** Maps each of `expansionIds` to the base game that the viewer played it with most often. */
-export async function readPlayedBaseIds({ db, viewer }: ChunkScope, expansionIds: string[]): Promise<Map<string, string>> {
+export async function readPlayedBaseIds(
+	{ db, viewer }: ChunkScope,
+	expansionIds: string[],
+): Promise<Map<string, string>> {
 	const rows = await db.query<{ expansionId: string; baseId: string }>(
 		`SELECT expansion_id AS "expansionId", mode() WITHIN GROUP (ORDER BY g.id) AS "baseId"
 		FROM plays p JOIN games g ON g.id = p.game_id AND NOT g.is_expansion, unnest(p.expansion_ids) expansion_id
@@ -30,7 +38,10 @@ export async function readPlayedBaseIds({ db, viewer }: ChunkScope, expansionIds
 }
 
 /** Adds `written` to the job's receipts, for Undo. */
-export async function saveDetailReceipts({ db, viewer, jobId }: ChunkScope, written: DetailsByGameId): Promise<void> {
+export async function saveDetailReceipts(
+	{ db, viewer, jobId }: ChunkScope,
+	written: DetailsByGameId,
+): Promise<void> {
 	if (written.size === 0) return;
 	await db.query(
 		`INSERT INTO imported_items AS receipt (profile_id, job_id, game_id, offered, written)
@@ -38,6 +49,10 @@ export async function saveDetailReceipts({ db, viewer, jobId }: ChunkScope, writ
 		ON CONFLICT (game_id, profile_id, job_id) DO UPDATE SET written = jsonb_set(
 			receipt.written, '{details}', coalesce(receipt.written -> 'details', '{}') || (excluded.written -> 'details')
 		)`,
-		{ viewerId: viewer.id, jobId, written: JSON.stringify(Object.fromEntries(written)) },
+		{
+			viewerId: viewer.id,
+			jobId,
+			written: JSON.stringify(Object.fromEntries(written)),
+		},
 	);
 }

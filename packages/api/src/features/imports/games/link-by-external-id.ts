@@ -40,7 +40,8 @@ export async function linkByExternalId(db: Database): Promise<void> {
 				linkGame(edit, manualGameId, {
 					gameId: catalogGameId,
 					// An import never overwrites a rating.
-					keepRating: "catalog", keepName: true,
+					keepRating: "catalog",
+					keepName: true,
 				}),
 			);
 		} catch (error) {

@@ -12,7 +12,10 @@ const REASONS = {
 /** The name's key, then the key with a leading "The" added or removed. An exported manual game is never such a variant. */
 function listNameKeys({ name, nameKey, isManual }: CleanGame): string[] {
 	if (isManual) return [nameKey];
-	return [nameKey, /^the\s/i.test(name) ? nameKey.slice("the".length) : `the${nameKey}`];
+	return [
+		nameKey,
+		/^the\s/i.test(name) ? nameKey.slice("the".length) : `the${nameKey}`,
+	];
 }
 
 /** Finds the game that each source game stands for, and makes a manual game where there is none. */
@@ -60,7 +63,10 @@ export async function matchGames(
 				source,
 				{
 					sameExternalId: under(`bgg ${externalId}`),
-					sameName: listNameKeys(source).map((key) => under(`name ${key}`)).find(({ length }) => length > 0) ?? [],
+					sameName:
+						listNameKeys(source)
+							.map((key) => under(`name ${key}`))
+							.find(({ length }) => length > 0) ?? [],
 				},
 				scope.gameClaims,
 			);

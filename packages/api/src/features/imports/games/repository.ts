@@ -1,7 +1,7 @@
-import { insertRows } from "../../../sql/bulk-repository";
 import type { UnmatchedGame } from "@lidlift/core/imports/job-schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
+import { insertRows } from "../../../sql/bulk-repository";
 import { RECORD_GAME_IDS } from "../../collections/repository";
 import { selectCurrentGameId } from "../../games/redirect-repository";
 import type { ChunkScope } from "../chunk-scope";
@@ -62,8 +62,16 @@ export async function insertManualGames(
 	{ db, viewer, jobId }: ChunkScope,
 	games: NewGame[],
 ): Promise<void> {
-	await insertRows(db, db.models.Game, games.map((game) => ({ ...game, isManual: true, createdBy: viewer.id })));
-await insertRows(db, db.models.ImportedGame, games.map(({ id, reason }) => ({ gameId: id, jobId, reason })));
+	await insertRows(
+		db,
+		db.models.Game,
+		games.map((game) => ({ ...game, isManual: true, createdBy: viewer.id })),
+	);
+	await insertRows(
+		db,
+		db.models.ImportedGame,
+		games.map(({ id, reason }) => ({ gameId: id, jobId, reason })),
+	);
 }
 
 /** A game with a BoardGameGeek id and facts is complete, so it is not listed. */

@@ -18,7 +18,8 @@ export interface Written extends Partial<
 > {
 	status?: ShelfStatus;
 	/** Set when the import put the game on the shelf, rather than moving it off the wishlist. */
-	addedAt?: string; details?: Partial<ShelfDetails>;
+	addedAt?: string;
+	details?: Partial<ShelfDetails>;
 }
 
 interface Held {

@@ -1,9 +1,9 @@
-import { saveInferredBaseGames } from "../details/import-details";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
 import { readBggUser } from "../bgg/read-bgg-user";
+import { saveInferredBaseGames } from "../details/import-details";
 import { importFile } from "../files/import-file";
 import { createUploadGoneError } from "../files/uploads";
 import { Attempt } from "./attempt";
@@ -32,7 +32,7 @@ export async function runImport(
 	try {
 		await readSource(attempt, job);
 		await attempt.saveChunk(saveInferredBaseGames);
-await attempt.finish();
+		await attempt.finish();
 	} catch (error) {
 		if (error instanceof ApiError) return attempt.fail(error);
 		if (!signal.aborted)

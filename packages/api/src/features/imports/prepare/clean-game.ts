@@ -1,4 +1,3 @@
-import { isBggImageUrl } from "@lidlift/core/games/shelf-details";
 import type { z } from "zod";
 import { id as uuid } from "@lidlift/core/field-schemas";
 import {
@@ -6,6 +5,7 @@ import {
 	gameFacts,
 	type GameFacts,
 } from "@lidlift/core/games/schemas";
+import { isBggImageUrl } from "@lidlift/core/games/shelf-details";
 import type { SourceGame } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
 import { nameKey } from "@lidlift/core/names";
@@ -15,7 +15,9 @@ import { cleanName } from "./clean-text";
 export interface CleanGame extends GameFacts {
 	id: string | null;
 	externalId: number | null;
-	ownName: string | null; coverUrl: string | null; isExpansion: boolean;
+	ownName: string | null;
+	coverUrl: string | null;
+	isExpansion: boolean;
 	isManual: boolean | null;
 	nameKey: string;
 	/** Equal wherever a source means the same game. */
@@ -26,7 +28,10 @@ export function orUnknown<T>(shape: z.ZodType<T>, value: unknown): T | null {
 	return value ? (shape.safeParse(value).data ?? null) : null;
 }
 
-function cleanCoverUrl(text: string | null | undefined, summary: Summary): string | null {
+function cleanCoverUrl(
+	text: string | null | undefined,
+	summary: Summary,
+): string | null {
 	const url = text?.trim().replace(/^(http:)?\/\//, "https://");
 	if (!url) return null;
 	if (isBggImageUrl(url)) return url;
@@ -66,10 +71,15 @@ export function cleanGame(
 		playMinutes: orUnknown(facts.playMinutes, game.playMinutes),
 		difficulty: orUnknown(facts.difficulty, game.difficulty),
 		designers: orUnknown(facts.designers, game.designers),
-minAge: orUnknown(facts.minAge, game.minAge),
-bestPlayerCounts: orUnknown(facts.bestPlayerCounts, game.bestPlayerCounts),
-recommendedPlayerCounts: orUnknown(facts.recommendedPlayerCounts, game.recommendedPlayerCounts),
-ownName: cleanName(game.ownName), coverUrl: cleanCoverUrl(game.coverUrl, summary), isExpansion: game.isExpansion ?? false,
+		minAge: orUnknown(facts.minAge, game.minAge),
+		bestPlayerCounts: orUnknown(facts.bestPlayerCounts, game.bestPlayerCounts),
+		recommendedPlayerCounts: orUnknown(
+			facts.recommendedPlayerCounts,
+			game.recommendedPlayerCounts,
+		),
+		ownName: cleanName(game.ownName),
+		coverUrl: cleanCoverUrl(game.coverUrl, summary),
+		isExpansion: game.isExpansion ?? false,
 		isManual: game.isManual ?? null,
 		nameKey: key,
 		identity: id ?? (externalId ? `#${externalId}` : `${key} ${year}`),

@@ -77,7 +77,12 @@ export async function transferAdditions(
 	return receipts.map(({ gameId, written }) => ({
 		gameId,
 		written: transferredIds.has(gameId)
-			? { ...written, status: undefined, addedAt: undefined, details: undefined }
+			? {
+					...written,
+					status: undefined,
+					addedAt: undefined,
+					details: undefined,
+				}
 			: written,
 	}));
 }

@@ -1,10 +1,9 @@
-import { shelfDetails } from "@lidlift/core/games/shelf-details";
-import { readRecords } from "../../collections/repository";
-import { revertShelfDetails } from "./undo-details";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
+import { shelfDetails } from "@lidlift/core/games/shelf-details";
 import { setContribution } from "@lidlift/core/household/contributions";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { readRecords } from "../../collections/repository";
 import {
 	lockShelfItems,
 	saveItems,
@@ -23,6 +22,7 @@ import {
 	takeReceipts,
 	transferAdditions,
 } from "./repository";
+import { revertShelfDetails } from "./undo-details";
 
 /** The item without the import's part in it, or nothing when that was all of it. */
 function withoutImport(
@@ -92,15 +92,19 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const gameIds = receipts.map(({ gameId }) => gameId);
 	const { hasJoinedSince, broughtGames } = await readJoinState(scope);
 	const shelfIds = hasJoinedSince ? [shelfId, viewer.id] : [shelfId];
-const stored = await lockShelfItems(db, { shelfIds, gameIds });
-const details = await readRecords(db, shelfDetails, { ownerId: shelfId, ids: gameIds });
+	const stored = await lockShelfItems(db, { shelfIds, gameIds });
+	const details = await readRecords(db, shelfDetails, {
+		ownerId: shelfId,
+		ids: gameIds,
+	});
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
 	const isEdited = ({ stamps }: { stamps: Stamps }) =>
 		Object.values(stamps).some((stamp) => stamp > startedAt);
 	const edited = [
 		...stored.filter((item) => !item.removed),
-		...personals.values(), ...details.map(({ record, stamps }) => ({ gameId: record.gameId, stamps })),
+		...personals.values(),
+		...details.map(({ record, stamps }) => ({ gameId: record.gameId, stamps })),
 	].filter(isEdited);
 	const keptGameIds = new Set(edited.map(({ gameId }) => gameId));
 
@@ -138,6 +142,6 @@ const details = await readRecords(db, shelfDetails, { ownerId: shelfId, ids: gam
 	);
 	await deleteBlankPersonalData(scope, gameIds);
 	for (const id of shelfIds) await revertShelfDetails(db, id, writes);
-await removeOffers(scope, writes);
+	await removeOffers(scope, writes);
 	return receipts.length;
 }

@@ -1,0 +1,38 @@
+export interface CoverTitleProps {
+	title: string;
+	fontSize: number;
+	color: string;
+	/** The name is shown beside the cover too, so this copy is only part of the picture. */
+	isDecorative: boolean;
+}
+
+export const TITLE_LINE_HEIGHT = 1.15;
+export const TITLE_PADDING_RATIO = 0.07;
+
+const MIN_FONT_SIZE = 9;
+const MAX_FONT_RATIO = 0.15;
+const MIN_FONT_RATIO = 0.1;
+/** The average advance width of Geist Bold, plus a margin. */
+const CHARACTER_WIDTH_EM = 0.6;
+const MAX_ONE_LINE_LENGTH = 12;
+
+/** The font size for `title` on a cover `size` px wide, and whether two lines may cut it off. */
+export function fitCoverTitle(
+	title: string,
+	size: number,
+): { fontSize: number; mayOverflow: boolean } {
+	const splitLengths =
+		title.length > MAX_ONE_LINE_LENGTH
+			? [...title.matchAll(/ /g)].map(({ index }) =>
+					Math.max(index, title.length - index - 1, MAX_ONE_LINE_LENGTH),
+				)
+			: [];
+	const lineLength = Math.min(title.length, ...splitLengths);
+	const fittingSize =
+		(size * (1 - 2 * TITLE_PADDING_RATIO)) / (lineLength * CHARACTER_WIDTH_EM);
+	const minSize = Math.max(MIN_FONT_SIZE, size * MIN_FONT_RATIO);
+	const fontSize = Math.floor(
+		Math.max(minSize, Math.min(size * MAX_FONT_RATIO, fittingSize)),
+	);
+	return { fontSize, mayOverflow: fittingSize < fontSize };
+}
