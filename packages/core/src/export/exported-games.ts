@@ -1,7 +1,10 @@
+import { indexCopies } from "../copies/copy-index";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
+import { compareText } from "../names";
 import type { ShelfEntry } from "../shelf/schemas";
 import { byName } from "../shelf/sorting";
+import type { CopyCells } from "./copy-columns";
 import type { ExportedGame, NamedGame } from "./format";
 
 export function toNamedGame({
@@ -49,15 +52,32 @@ function rowsFor(
 	if (aside) rows.push(row("kept aside", aside));
 	// A manual game's facts were typed by the person too.
 	const hasOwnData =
-		rating !== null || favorite || privateNote !== "" || game.isMine;
+		rating !== null ||
+		favorite ||
+		privateNote !== "" ||
+		game.isMine ||
+		indexCopies(library.copies).has(game.id);
 	return rows.length === 0 && hasOwnData ? [row(null)] : rows;
 }
 
-/** Every game that the person has shelved, rated, noted or made, by name. */
+function getCopyCells(
+	gameId: string,
+	library: Pick<Library, "copies" | "wishes">,
+): CopyCells {
+	// Sorted by content, because ids change when games.csv is imported.
+	const copies = indexCopies(library.copies)
+		.get(gameId)
+		?.map(({ id, gameId, ...details }) => details)
+		.sort((a, b) => compareText(JSON.stringify(a), JSON.stringify(b)));
+	return { copies, wishlistPriority: library.wishes.get(gameId)?.priority };
+}
+
+/** Every game that the person has shelved, owned, rated, noted or made, by name. */
 export function exportedGames(
 	library: Omit<Library, "plays" | "people">,
-): ExportedGame[] {
+): (ExportedGame & CopyCells)[] {
 	return [...library.games.values()]
 		.sort(byName)
-		.flatMap((game) => rowsFor(game, library));
+		.flatMap((game) => rowsFor(game, library))
+		.map((row) => ({ ...row, ...getCopyCells(row.id ?? "", library) }));
 }

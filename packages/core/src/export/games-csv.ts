@@ -1,4 +1,5 @@
 import { csvHeader, csvLines, joinList, type Cell } from "./cells";
+import { copyColumns, type CopyCells } from "./copy-columns";
 import type { ExportedGame } from "./format";
 
 const columns = {
@@ -19,13 +20,14 @@ const columns = {
 	"Manual game": (game) => game.isManual,
 	"BGG id": (game) => game.externalId,
 	"Lidlift game id": (game) => game.id,
-} satisfies Record<string, (game: ExportedGame) => Cell>;
+	...copyColumns,
+} satisfies Record<string, (game: ExportedGame & CopyCells) => Cell>;
 
 export type GameHeading = keyof typeof columns;
 
 export const gameHeadings = Object.keys(columns) as GameHeading[];
 
-export function gamesCsv(games: readonly ExportedGame[]): string {
+export function gamesCsv(games: readonly (ExportedGame & CopyCells)[]): string {
 	const cellsOf = Object.values(columns);
 	return (
 		csvHeader(gameHeadings) +

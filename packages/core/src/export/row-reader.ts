@@ -112,7 +112,9 @@ export function readRows<Heading extends string>(
 	const rows = iterateRowsBelow(table, table.header.number);
 	const { order } = surveyDates(
 		rows,
-		headerKeys.map((key) => (key === "date" ? "date" : null)),
+		headerKeys.map((key) =>
+			key === "date" || key === "acquiredon" ? "date" : null,
+		),
 	);
 	return {
 		*[Symbol.iterator]() {

@@ -1,4 +1,5 @@
 import { Readable } from "node:stream";
+import { omit } from "es-toolkit";
 import { ZipFile } from "yazl";
 import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
@@ -52,7 +53,14 @@ export async function archiveStream(
 	addText(exportFiles.plays, playsCsv(source.playPages()));
 	addText(
 		exportFiles.json,
-		exportJson(viewer, { games, records }, playsThenPhotos()),
+		exportJson(
+			viewer,
+			{
+				games: games.map((game) => omit(game, ["copies", "wishlistPriority"])),
+				records,
+			},
+			playsThenPhotos(),
+		),
 	);
 	return output;
 }

@@ -1,5 +1,6 @@
 import { collections } from "@lidlift/core/collection-registry";
 import { getOwnerId } from "@lidlift/core/collections/records";
+import type { CopyCells } from "@lidlift/core/export/copy-columns";
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { canName, exportedPlay } from "@lidlift/core/export/exported-play";
 import { toExportedRecord } from "@lidlift/core/export/exported-record";
@@ -16,7 +17,7 @@ import { readPlayBatches } from "../plays/list-repository";
 import { readSets } from "../sync/pull-repository";
 
 export interface OpenExport {
-	games(): ExportedGame[];
+	games(): (ExportedGame & CopyCells)[];
 	readRecords(): Promise<ExportedRecord[]>;
 	playPages(): AsyncGenerator<ExportedPlay[]>;
 }

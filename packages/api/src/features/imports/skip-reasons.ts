@@ -1,6 +1,7 @@
 export const LISTED_TWICE = "Listed more than once";
 export const OFF_THE_SHELF = "Neither owned nor wished for";
 export const ONLY_RATED = "Neither owned nor wished for (rating and note kept)";
+export const PREVIOUSLY_OWNED = "Previously owned (kept in Copies and loans)";
 export const ALREADY_ON_SHELF = "Already on your shelf";
 export const REMOVED_FROM_SHELF = "Removed from your shelf earlier";
 export const ALREADY_IN_HISTORY = "Plays already in your history";

@@ -1,4 +1,9 @@
+import { parsePrice } from "@lidlift/core/csv/price-cells";
 import type { SourceItem } from "@lidlift/core/imports/batch";
+import {
+	toSourceCopies,
+	type SourceCopy,
+} from "@lidlift/core/imports/copy-flags";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import type { CatalogEntry } from "../../catalog/catalog-entry";
 import { coverOf, EXPANSION } from "./read-things";
@@ -15,6 +20,8 @@ import {
 /** One copy of a game. */
 export interface CollectionRow extends SourceItem {
 	game: SourceItem["game"] & CatalogEntry;
+	copies: SourceCopy[];
+	wishlistPriority: number | null;
 }
 
 function statusOf(flags: XmlElement | undefined): ShelfStatus | null {
@@ -23,6 +30,36 @@ function statusOf(flags: XmlElement | undefined): ShelfStatus | null {
 	return ["wishlist", "wanttobuy", "preordered"].some(isSet)
 		? "wishlist"
 		: null;
+}
+
+function readCopy(item: XmlElement): SourceCopy[] {
+	const isSet = (flag: string): boolean =>
+		attribute(child(item, "status"), flag) === "1";
+	const version = child(child(item, "version"), "item");
+	const languages = children(version, "link")
+		.filter((link) => attribute(link, "type") === "language")
+		.map((link) => attribute(link, "value"));
+	// BoardGameGeek sends this element only to the collection's owner.
+	const purchase = child(item, "privateinfo");
+	const money = parsePrice(attribute(purchase, "pricepaid") ?? "");
+	return toSourceCopies(
+		{
+			owned: isSet("own"),
+			forTrade: isSet("fortrade"),
+			preordered: isSet("preordered"),
+			previouslyOwned: isSet("prevowned"),
+		},
+		{
+			edition: attribute(child(version, "name"), "value"),
+			language: languages.join(", "),
+			price: money?.amount,
+			currency: money && attribute(purchase, "pp_currency"),
+			acquiredOn: attribute(purchase, "acquisitiondate"),
+			acquiredFrom: attribute(purchase, "acquiredfrom"),
+			storageLocation: attribute(purchase, "inventorylocation"),
+			condition: textOf(child(item, "conditiontext")),
+		},
+	);
 }
 
 function readRow(item: XmlElement): CollectionRow {
@@ -42,6 +79,8 @@ function readRow(item: XmlElement): CollectionRow {
 			isExpansion: attribute(item, "subtype") === EXPANSION,
 		},
 		status: statusOf(child(item, "status")),
+		copies: readCopy(item),
+		wishlistPriority: numberIn(child(item, "status"), "wishlistpriority"),
 		rating: numberIn(rating),
 		privateNote: ["comment", "wishlistcomment"]
 			.map((name) => textOf(child(item, name)))

@@ -41,7 +41,7 @@ async function fetchCollection(
 	asker: Asker,
 	username: string,
 ): Promise<CollectionRow[]> {
-	const query = { username, stats: "1" };
+	const query = { username, stats: "1", version: "1" };
 	const games = await askBgg(asker, "collection", {
 		...query,
 		excludesubtype: EXPANSION,
