@@ -82,12 +82,9 @@ function findCandidates(
 		segments.length > 2 &&
 		!ADD_ON_WORD.test(subtitle) &&
 		!index.expansionTitles.has(subtitledName);
-	const shortestPrefix = isForSubtitledGame ? subtitledName : series;
+	const minLength = isForSubtitledGame ? series.length + 1 : series.length;
 
-	for (const prefix of listPrefixes(
-		text,
-		subtitle ? shortestPrefix.length : 1,
-	)) {
+	for (const prefix of listPrefixes(text, subtitle ? minLength : 1)) {
 		const ids =
 			index.byTitle.get(prefix) ?? index.byEditionlessTitle.get(prefix);
 		if (ids) return ids;
