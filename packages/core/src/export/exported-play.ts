@@ -67,6 +67,7 @@ export function exportedPlay(
 			total: seat.total,
 			outcome: decided ? (seat.isWinner ? "win" : "loss") : null,
 			rank: ranks.get(seat.id) ?? null,
+			enteredRank: seat.rank,
 		})),
 	};
 }

@@ -49,7 +49,10 @@ const exportedPlayer = z.object({
 	total: z.number().nullable(),
 	/** Null in a play with no result. */
 	outcome: z.enum(["win", "loss"]).nullable(),
+	/** The finishing position, entered or derived. An import ignores it. */
 	rank: z.number().nullable(),
+	/** The participant's own `rank` field. */
+	enteredRank: participantDetailSchemas.rank,
 });
 export type ExportedPlayer = z.infer<typeof exportedPlayer>;
 

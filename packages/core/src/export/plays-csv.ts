@@ -42,6 +42,14 @@ const columns = {
 		joinList(play.expansions.map(({ id }) => id ?? "")),
 	"Lidlift play id": (play) => play.id,
 	"Round of": (play) => play.roundOf,
+	Variant: (play) => play.variant,
+	Tags: (play) => joinList(play.tags),
+	Role: (_, player) => player?.role,
+	"Entered rank": (_, player) => player?.enteredRank,
+	"Turn order": (_, player) => player?.turnOrder,
+	"Start player": (_, player) => player?.isStartPlayer,
+	"First play": (_, player) => player?.isNewPlayer,
+	"Custom categories": (play) => play.hasCustomCategories,
 } satisfies Record<string, Column>;
 
 export type PlayHeading = keyof typeof columns;

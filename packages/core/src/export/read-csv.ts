@@ -95,6 +95,9 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 		roundOf: first.readText("Round of"),
 		photo: null,
 		categories,
+		hasCustomCategories: first.readBoolean("Custom categories"),
+		variant: first.readText("Variant"),
+		tags: first.readList("Tags"),
 		players: [...sheets]
 			.filter(([row]) => row.readText("Player") !== null)
 			.map(([row, sheet]) => ({
@@ -104,6 +107,11 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 					"guest",
 				team: row.readText("Team"),
 				isWinner: row.readBoolean("Winner"),
+				enteredRank: row.readInteger("Entered rank"),
+				role: row.readText("Role"),
+				turnOrder: row.readInteger("Turn order"),
+				isStartPlayer: row.readBoolean("Start player"),
+				isNewPlayer: row.readBoolean("First play"),
 				scores: categories.map((category) => sheet.get(category) ?? null),
 				// An import works these out anew.
 				total: null,

@@ -42,6 +42,7 @@ function toSeat(
 		name,
 		guestId,
 		...getParticipantDetails(player),
+		rank: player.enteredRank,
 		categoryScores,
 	};
 }

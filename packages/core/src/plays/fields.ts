@@ -15,6 +15,9 @@ export const PLAY_DEFAULTS = {
 	unfinished: false,
 	nobodyWon: false,
 	categories: [],
+	hasCustomCategories: false,
+	variant: null,
+	tags: [],
 } satisfies Partial<Play>;
 export type PlayDetails = Pick<Play, keyof typeof PLAY_DEFAULTS>;
 
@@ -22,6 +25,11 @@ export type PlayDetails = Pick<Play, keyof typeof PLAY_DEFAULTS>;
 export const PARTICIPANT_DEFAULTS = {
 	team: null,
 	isWinner: false,
+	rank: null,
+	role: null,
+	turnOrder: null,
+	isStartPlayer: false,
+	isNewPlayer: false,
 } satisfies Partial<Participant>;
 export type ParticipantDetails = Pick<
 	Participant,

@@ -3,11 +3,14 @@ import { writeFields, type Ledger } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import { limits } from "../limits";
 import { getParticipantDetails } from "./fields";
-import type { Participant } from "./schemas";
-import { totalOf } from "./scores";
+import type { Participant, ScoreChanges } from "./schemas";
+import { totalOf, type CategoryScores } from "./scores";
 import { playerKey, profilePlayer, type Player } from "./seats";
 
-type SeatInput = Partial<Omit<Participant, "total">> & { id: string };
+type SeatInput = Partial<Omit<Participant, "total">> & {
+	id: string;
+	scoreChanges?: ScoreChanges;
+};
 
 /** The stamp that covers who sits in a seat. */
 export function occupantField(seatId: string): string {
@@ -42,12 +45,34 @@ export function buildSeat(input: SeatInput): Participant {
 	};
 }
 
+/** Each category has its own timestamp, so concurrent edits of different categories both apply. */
+function mergeScores(
+	stored: CategoryScores,
+	{ id, categoryScores, scoreChanges }: SeatInput,
+	ledger: Ledger,
+): CategoryScores {
+	const replacesAll = categoryScores && ledger.claim(`${id}:categoryScores`);
+	const removals = Object.keys(stored).map((name) => [name, null] as const);
+	const changes: ScoreChanges = {
+		...(replacesAll && { ...Object.fromEntries(removals), ...categoryScores }),
+		...scoreChanges,
+	};
+	const scores = new Map(Object.entries(stored));
+	for (const [category, score] of Object.entries(changes)) {
+		if (!ledger.claim(`${id}:score:${category}`)) continue;
+		if (score === null) scores.delete(category);
+		else scores.set(category, score);
+	}
+	return Object.fromEntries(scores);
+}
+
 function changeSeat(
 	seat: Participant,
 	input: SeatInput,
 	ledger: Ledger,
 ): Participant {
-	const { id, profileId, guestId, guestName, isAnonymous, ...fields } = input;
+	const { id, profileId, guestId, guestName, isAnonymous, categoryScores, scoreChanges, ...fields } = input;
+	const scores = mergeScores(seat.categoryScores, input, ledger);
 	const changed = writeFields(seat, fields, ledger, `${id}:`);
 	const occupant = occupantOf(input);
 	// A device that has not heard of someone's leaving still names them in their old seat.
@@ -57,7 +82,8 @@ function changeSeat(
 	return {
 		...changed,
 		...(takesSeat && occupant),
-		total: totalOf(changed.categoryScores),
+		categoryScores: scores,
+		total: totalOf(scores),
 	};
 }
 

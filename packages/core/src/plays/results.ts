@@ -3,21 +3,38 @@ import { sidesOf, type ScoredSeat, type Side } from "./sides";
 
 export type Outcome = "win" | "loss";
 
-type Result = Pick<Play, "rule" | "unfinished" | "nobodyWon" | "participants">;
+export type Result = Pick<
+	Play,
+	"rule" | "unfinished" | "nobodyWon" | "participants"
+>;
 
-/** The ids of the seats that the scores make winners. Ties share. */
+/** True if `rule` compares totals and at least one exists. */
+export function isDecidedByScore(
+	rule: PlayRule,
+	seats: readonly ScoredSeat[],
+): boolean {
+	return (
+		(rule === "highest" || rule === "lowest") &&
+		seats.some((seat) => seat.total !== null)
+	);
+}
+
+/** The ids of the seats that win by score or, in a play without scores, by rank. Ties share. */
 export function proposeWinners(
 	rule: PlayRule,
 	seats: readonly ScoredSeat[],
 ): string[] {
-	if (rule === "cooperative" || rule === "noPoints") return [];
+	if (rule === "cooperative") return [];
 	const sides = sidesOf(seats);
 	// Alone at the table, a score says nothing about winning.
 	if (sides.length < 2) return [];
 	const scored = sides.filter((side) => side.total !== null);
-	return scored
-		.filter((side) => !scored.some((other) => outscores(other, side, rule)))
-		.flatMap((side) => side.seats.map((seat) => seat.id));
+	const leaders = isDecidedByScore(rule, seats)
+		? scored.filter(
+				(side) => !scored.some((other) => outscores(other, side, rule)),
+			)
+		: sides.filter((side) => side.rank === 1);
+	return leaders.flatMap((side) => side.seats.map((seat) => seat.id));
 }
 
 /** Only plays with a result count in win rates. */
@@ -45,7 +62,8 @@ export function isTie(play: Result): boolean {
 
 /**
  * Places by seat id: 50, 50, 40 is 1, 1, 3. Winners come first whatever they scored,
- * since a tie-break or the person may have overruled the scores. A seat that can't be placed is left out.
+ * since a tie-break or the person may have overruled the scores. An entered rank precedes a score.
+ * A seat that can't be placed is left out.
  */
 export function placesOf(play: Result): Map<string, number> {
 	const places = new Map<string, number>();
@@ -54,22 +72,32 @@ export function placesOf(play: Result): Map<string, number> {
 	}
 	const sides = sidesOf(play.participants);
 	for (const side of sides) {
-		if (!hasWon(side) && side.total === null) continue;
+		if (!hasWon(side) && side.total === null && side.rank === null) continue;
 		const ahead = hasWon(side)
 			? []
 			: sides.filter(
-					(other) => hasWon(other) || outscores(other, side, play.rule),
+					(other) => hasWon(other) || finishesAhead(other, side, play.rule),
 				);
 		for (const seat of side.seats) places.set(seat.id, ahead.length + 1);
 	}
 	return places;
 }
 
-function hasWon(side: Side<Participant>): boolean {
+export function hasWon(side: Side<Participant>): boolean {
 	return side.seats.some((seat) => seat.isWinner);
 }
 
-function outscores(
+function finishesAhead(
+	side: Side<ScoredSeat>,
+	other: Side<ScoredSeat>,
+	rule: PlayRule,
+): boolean {
+	return side.rank !== null && other.rank !== null
+		? side.rank < other.rank
+		: outscores(side, other, rule);
+}
+
+export function outscores(
 	side: Side<ScoredSeat>,
 	other: Side<ScoredSeat>,
 	rule: PlayRule,

@@ -48,6 +48,8 @@ export function anotherRound(play: Play, setting: RoundSetting): NewPlay {
 		place: play.place,
 		rule: play.rule,
 		categories: play.categories,
+		variant: play.variant,
+		tags: play.tags,
 		expansionIds: play.expansionIds,
 		participants: play.participants.map((seat) => ({
 			id: setting.makeId(),

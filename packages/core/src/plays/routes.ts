@@ -10,7 +10,8 @@ import {
 import { defineRoute } from "../http/define-route";
 import { limits } from "../limits";
 import { publicProfile } from "../profile/schemas";
-import { participantFields, play, playFields } from "./schemas";
+import { RESULT_SOURCES } from "./derive-result";
+import { participantFields, play, playFields, scoreChanges } from "./schemas";
 
 const TOO_MANY_PLAYERS = `A play can have at most ${limits.playersPerPlay} players`;
 
@@ -60,8 +61,16 @@ export const playRoutes = {
 			.extend({
 				/** Changed fields of known seats, and new seats, which join at the end. */
 				participants: z
-					.array(seatInput.extend({ id }))
+					.array(seatInput.extend({ id, scoreChanges: scoreChanges.optional() }))
 					.max(limits.playersPerPlay, TOO_MANY_PLAYERS),
+				/** Replaces the result as a whole. It takes precedence over `isWinner` and `nobodyWon`. */
+				result: z.object({
+					source: z.enum(RESULT_SOURCES),
+					winnerIds: z
+						.array(id)
+						.max(limits.playersPerPlay, TOO_MANY_PLAYERS)
+						.default([]),
+				}),
 				removedParticipantIds: z
 					.array(id)
 					.max(limits.playersPerPlay, TOO_MANY_PLAYERS),

@@ -13,6 +13,8 @@ import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "./fields";
 /** The one category of a play that is not scored by category. */
 export const PLAIN_SCORE = "Score";
 
+export const MAX_PLAY_TAGS = limits.tagsPerGame;
+
 const SCORE_RANGE = "A score is a number between minus and plus one billion";
 export const TOO_MANY_CATEGORIES = `A play can have at most ${limits.categoriesPerPlay} categories`;
 
@@ -32,20 +34,30 @@ const score = z
 	.max(limits.score, SCORE_RANGE);
 
 // Checked as pairs, because z.record would drop a category named "__proto__".
-const categoryScores = z
-	.custom<Record<string, number>>(
-		(scores) =>
-			typeof scores === "object" && scores !== null && !Array.isArray(scores),
-		"Scores are given by category",
-	)
-	.meta({ type: "object", additionalProperties: { type: "number" } })
-	.transform((scores) => Object.entries(scores))
-	.pipe(
-		z
-			.array(z.tuple([category, score]))
-			.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
-	)
-	.transform((pairs) => Object.fromEntries(pairs));
+function createCategoryRecord<Value>(
+	value: z.ZodType<Value, Value>,
+): z.ZodType<Record<string, Value>, Record<string, Value>> {
+	return z
+		.custom<Record<string, Value>>(
+			(scores) =>
+				typeof scores === "object" && scores !== null && !Array.isArray(scores),
+			"Scores are given by category",
+		)
+		.meta({ type: "object", additionalProperties: { type: "number" } })
+		.transform((scores) => Object.entries(scores))
+		.pipe(
+			z
+				.array(z.tuple([category, value]))
+				.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+		)
+		.transform((pairs) => Object.fromEntries(pairs));
+}
+
+const categoryScores = createCategoryRecord(score);
+
+/** The categories that an edit changes. Null removes a score. */
+export const scoreChanges = createCategoryRecord(score.nullable());
+export type ScoreChanges = z.infer<typeof scoreChanges>;
 
 export const participantFields = z.object({
 	profileId: id.nullable(),
@@ -55,6 +67,14 @@ export const participantFields = z.object({
 	guestName: shortText("A guest's name").nullable(),
 	team: shortText("A team's name").nullable(),
 	isWinner: z.boolean(),
+	/** The finishing position as entered or imported. `placesOf` also derives positions from scores. */
+	rank: wholeNumber("A rank", 1, limits.playersPerPlay).nullable(),
+	/** A role, faction or character. */
+	role: shortText("A role").nullable(),
+	turnOrder: wholeNumber("A turn order", 1, limits.playersPerPlay).nullable(),
+	isStartPlayer: z.boolean(),
+	/** True for the player's first play of this game. */
+	isNewPlayer: z.boolean(),
 	/** A category with no score is left out. */
 	categoryScores,
 });
@@ -83,6 +103,13 @@ export const playFields = z.object({
 	categories: z
 		.array(category)
 		.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+	/** True if the user edited `categories` in this play. They then replace the game's ready sheet, even if plain. */
+	hasCustomCategories: z.boolean(),
+	/** The map, scenario or difficulty. */
+	variant: shortText("The variant").nullable(),
+	tags: z
+		.array(shortText("A tag", limits.tagLength))
+		.max(MAX_PLAY_TAGS, `A play can have at most ${MAX_PLAY_TAGS} tags`),
 	expansionIds: z
 		.array(id)
 		.max(

@@ -17,6 +17,11 @@ export const participantColumns = {
 	isAnonymous: DataTypes.BOOLEAN,
 	team: DataTypes.TEXT,
 	isWinner: DataTypes.BOOLEAN,
+	rank: DataTypes.INTEGER,
+	role: DataTypes.TEXT,
+	turnOrder: DataTypes.INTEGER,
+	isStartPlayer: DataTypes.BOOLEAN,
+	isNewPlayer: DataTypes.BOOLEAN,
 	categoryScores: DataTypes.JSONB,
 	total: DataTypes.DOUBLE,
 } satisfies Record<Exclude<keyof Participant, "id">, DataType>;

@@ -26,6 +26,9 @@ export const playColumns = {
 	unfinished: DataTypes.BOOLEAN,
 	nobodyWon: DataTypes.BOOLEAN,
 	categories: DataTypes.ARRAY(DataTypes.TEXT),
+	hasCustomCategories: DataTypes.BOOLEAN,
+	variant: DataTypes.TEXT,
+	tags: DataTypes.ARRAY(DataTypes.TEXT),
 	expansionIds: DataTypes.ARRAY(DataTypes.UUID),
 	roundOf: DataTypes.UUID,
 } satisfies Record<

@@ -1,3 +1,4 @@
+import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "@lidlift/core/plays/fields";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { proposeWinners } from "@lidlift/core/plays/results";
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
@@ -23,7 +24,7 @@ export function readSeats(values: PlayValues): Participant[] {
 	const seats = values.seats.map((seat) => {
 		const { scores: _typed, ...player } = seat;
 		const categoryScores = Object.fromEntries(readScores(values, seat));
-		return { ...player, categoryScores, total: totalOf(categoryScores) };
+		return { ...PARTICIPANT_DEFAULTS, ...player, categoryScores, total: totalOf(categoryScores) };
 	});
 	const { winners, rule, unfinished } = values;
 	const chosen =
@@ -45,6 +46,7 @@ function readMinutes(duration: string): number | null {
 
 export function readPlay(values: PlayValues): EnteredPlay {
 	return {
+		...PLAY_DEFAULTS,
 		id: values.id,
 		gameId: values.game.id,
 		playedOn: values.playedOn,

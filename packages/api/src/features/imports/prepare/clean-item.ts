@@ -25,7 +25,7 @@ function cleanRating(
 	return Math.max(1, Math.round(rating));
 }
 
-function cleanTags(rough: string[], summary: Summary): string[] {
+export function cleanTags(rough: string[], summary: Summary): string[] {
 	const tags = uniteTags(rough.flatMap((tag) => cleanName(tag) ?? []));
 	const kept = tags
 		.filter((tag) => tag.length <= limits.tagLength)

@@ -12,6 +12,7 @@ import {
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import {
 	PLAIN_SCORE,
+	participantFields,
 	playFields,
 	type Participant,
 } from "@lidlift/core/plays/schemas";
@@ -19,6 +20,7 @@ import { totalOf } from "@lidlift/core/plays/scores";
 import { formatCount } from "@lidlift/core/words";
 import type { Summary } from "../summary";
 import { orUnknown, type CleanGame } from "./clean-game";
+import { cleanTags } from "./clean-item";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";
 
 /** With no guest name, the seat is the importer's own. */
@@ -68,7 +70,9 @@ function cleanSeats(
 			guestName: seat === mine ? null : (name ?? "Anonymous"),
 			isAnonymous: seat !== mine && (seat.who !== "guest" || !name),
 			team: cleanName(seat.team),
-
+			role: cleanName(seat.role),
+			rank: seat.rank ? orUnknown(participantFields.shape.rank, seat.rank) : null,
+			turnOrder: seat.turnOrder ? orUnknown(participantFields.shape.turnOrder, seat.turnOrder) : null,
 			categoryScores,
 			total: totalOf(categoryScores),
 		};
@@ -121,6 +125,8 @@ export function cleanPlay(
 			Math.round(play.durationMin ?? 0),
 		),
 		place: cleanName(play.place),
+		variant: cleanName(play.variant),
+		tags: cleanTags(play.tags ?? [], summary),
 		notes: cleanText(notes, limits.playNotesLength) || null,
 
 		categories: [
