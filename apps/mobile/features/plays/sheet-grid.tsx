@@ -6,6 +6,7 @@ import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
 
 export interface SheetRow {
@@ -21,13 +22,17 @@ interface SheetGridProps {
 	/** `false` entries are skipped. */
 	rows: readonly (SheetRow | false)[];
 	columnsRef?: Ref<ScrollView>;
+	/** For labels of at most three characters, such as round numbers. */
+	hasShortLabels?: boolean;
 }
 
-const MIN_COLUMN_WIDTH = 56;
+/** Six columns and the category names fit a 390 px screen. */
+const MIN_COLUMN_WIDTH = 45;
+const HEADER_HEIGHT = 72;
 const ROW_HEIGHT = 46;
 /** The advance of JetBrains Mono at 16 px, rounded up. */
 const DIGIT_WIDTH = 10;
-const CELL_PADDING = 14;
+const CELL_PADDING = 8;
 
 /** Returns a width at which none of the seat's scores is truncated. */
 function getColumnWidth({ categoryScores, total }: Participant): number {
@@ -40,28 +45,28 @@ function getColumnWidth({ categoryScores, total }: Participant): number {
 
 export function RowLabel({ children }: { children: string }): ReactNode {
 	return (
-		<Text variant="muted" numberOfLines={2} className="px-3 leading-[17px]">
+		<Text variant="muted" numberOfLines={2} className="pl-2 pr-1 text-[13px] leading-[16px]">
 			{children}
 		</Text>
 	);
 }
 
 /** Two single-line texts, because one wrapping text would break a long first name mid-word. */
-export function PlayerName({ seat }: { seat: Participant }): ReactNode {
+function PlayerName({ seat }: { seat: Participant }): ReactNode {
 	const [firstName, ...otherNames] = usePlayerLook()(seat).name.split(" ");
 	const lines = [firstName, otherNames.join(" ")].filter(Boolean);
 	return lines.map((line, index) => (
 		<Text
 			key={index}
 			numberOfLines={1}
-			className="px-1 text-center font-semibold text-[13px] leading-[16px]"
+			className="max-w-full px-0.5 text-center font-semibold text-[13px] leading-[16px]"
 		>
 			{line}
 		</Text>
 	));
 }
 
-function Total({ seat }: { seat: Participant }): ReactNode {
+export function Total({ seat }: { seat: Participant }): ReactNode {
 	return (
 		<Text
 			tone={seat.total === null ? "muted" : seat.isWinner ? "win" : "text"}
@@ -80,15 +85,20 @@ export const totalRow: SheetRow = {
 	renderCell: (seat) => <Total seat={seat} />,
 };
 
-function ScrollHint({ playerCount }: { playerCount: number }): ReactNode {
+function ScrollHint({ playerCount, isShort }: { playerCount: number; isShort?: boolean }): ReactNode {
 	return (
-		<View className="flex-row flex-wrap items-center gap-x-1 pl-3">
+		<View className="flex-row flex-wrap items-center gap-x-1 pl-2">
 			<Text variant="muted" className="text-[13px] leading-[16px]">
-				{plural(playerCount, "player")}
+				{isShort ? playerCount : plural(playerCount, "player")}
 			</Text>
 			<Icon name="arrow-left-right" tone="accent" size={16} />
 		</View>
 	);
+}
+
+function getLabelWidthClass(playerCount: number): string {
+	if (playerCount > 5) return "w-[23%]";
+	return playerCount > 3 ? "w-[33%]" : "w-[40%]";
 }
 
 /** A table with one column per player. The label column is fixed and the others scroll horizontally. */
@@ -96,10 +106,10 @@ export function SheetGrid({
 	seats,
 	rows,
 	columnsRef,
+	hasShortLabels,
 }: SheetGridProps): ReactNode {
 	// Labels and cells are in separate containers, so they align only at a fixed row height.
 	const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
-	const rowStyle = { height: ROW_HEIGHT * scale };
 	const columns = seats.map((seat) => ({
 		seat,
 		width: getColumnWidth(seat) * scale,
@@ -110,23 +120,24 @@ export function SheetGrid({
 	const headerRow: SheetRow = {
 		key: "header",
 		label: contentWidth > viewportWidth && (
-			<ScrollHint playerCount={seats.length} />
+			<ScrollHint playerCount={seats.length} isShort={hasShortLabels} />
 		),
-		renderCell: (seat) => <PlayerName seat={seat} />,
+		renderCell: (seat) => (<View className="flex-1 items-center pt-2"><View className="pb-1"><PlayerAvatar player={seat} size={26} /></View><PlayerName seat={seat} /></View>),
 	};
 	const visibleRows = [headerRow, ...rows.filter((row) => row !== false)];
+	const getRowStyle = (row: SheetRow) => ({ height: (row === headerRow ? HEADER_HEIGHT : ROW_HEIGHT) * scale });
 	const getRowClassName = (row: SheetRow) =>
 		cn("border-b border-line", row.isRaised && "bg-raised");
 
 	return (
 		<View className="flex-row border-x border-t border-line bg-card">
 			<View
-				className={cn("max-w-40", seats.length > 3 ? "w-[30%]" : "w-[40%]")}
+				className={hasShortLabels ? "w-10" : cn("min-w-20 max-w-40", getLabelWidthClass(seats.length))}
 			>
 				{visibleRows.map((row) => (
 					<View
 						key={row.key}
-						style={rowStyle}
+						style={getRowStyle(row)}
 						className={cn(getRowClassName(row), "justify-center border-r")}
 					>
 						{row.label}
@@ -147,7 +158,7 @@ export function SheetGrid({
 					{visibleRows.map((row) => (
 						<View
 							key={row.key}
-							style={rowStyle}
+							style={getRowStyle(row)}
 							className={cn(getRowClassName(row), "flex-row")}
 						>
 							{columns.map(({ seat, width }, index) => (

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
+import { DEFAULT_FORMAT_SETTINGS, setFormatSettings } from "../formats";
 import { limits } from "../limits";
 import { parseScore } from "./parse-score";
 import { formatScore, scoreIn, totalOf } from "./scores";
@@ -19,6 +20,17 @@ test.each([
 	["0.1+0.2-5", -4.7],
 	["-0", 0],
 	["１２", 12],
+	["42,300", 42300],
+	["1,000", 1000],
+	["1,234,567.5", 1234567.5],
+	["1.234,5", 1234.5],
+	["1,00,000", 100000],
+	["1.125", 1.125],
+	["0,125", 0.125],
+	["3×20+10", 70],
+	["5-2*3", -1],
+	["3×−10", -30],
+	["3×", 3],
 ])("reads %j as %d", (text, value) => {
 	expect(parseScore(text)).toEqual({ kind: "score", value });
 });
@@ -38,6 +50,8 @@ test.each([
 	"0x10",
 	"Infinity",
 	"won",
+	"×3",
+	"2××3",
 	"1000000001",
 	"1+".repeat(100_000),
 ])("unreadable case %#", (text) => {
@@ -77,4 +91,11 @@ test("totals have no float dust, and no score is null", () => {
 	expect(totalOf({ a: 0 })).toBe(0);
 	expect(totalOf({})).toBeNull();
 	expect(scoreIn({}, "constructor")).toBeNull();
+});
+
+test("reads thousands and decimals by the region's separators", () => {
+	onTestFinished(() => setFormatSettings(DEFAULT_FORMAT_SETTINGS));
+	setFormatSettings({ ...DEFAULT_FORMAT_SETTINGS, decimalSeparator: ",", groupingSeparator: "." });
+	expect(parseScore("42.300")).toEqual({ kind: "score", value: 42300 });
+	expect(parseScore("1,125")).toEqual({ kind: "score", value: 1.125 });
 });

@@ -1,3 +1,4 @@
+import { getDecimalSeparator } from "../formats";
 import { limits } from "../limits";
 import { sumScores } from "./scores";
 
@@ -8,9 +9,11 @@ export const LONGEST_SUM = 500;
 
 const DIGITS_ONLY = /^\d+$/;
 const MINUS_SIGNS = /[−–—]/g;
-const TERM = /^([+-]?)\s*(\d+\.?\d*|\.\d+)$/;
+const FACTOR = /^([+-]?)\s*([\d.,]+)$/;
+// Groups of two digits are Indian usage: 1,00,000.
+const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
 
-/** Reads a number or a sum: "12+7-3", "−4", "12,5", and "20+" while it is being typed. */
+/** Reads a number or a sum of products: "12+7-3", "3×20+10", "−4", "12,5", "42,300", and "20+" while it is being typed. */
 export function parseScore(text: string): ParsedScore {
 	const typed = text.trim();
 	if (typed === "") return { kind: "blank" };
@@ -28,14 +31,24 @@ function readTerms(sum: string): number[] {
 	return sum
 		.normalize("NFKC")
 		.replace(MINUS_SIGNS, "-")
-		.replaceAll(",", ".")
+		.replaceAll("*", "×")
 		.replace(/\+\s*-/g, "-")
-		.replace(/[+-]$/, "")
-		.split(/(?=[+-])/)
-		.map(readTerm);
+		.replace(/×\s*/g, "×")
+		.replace(/×?[+-]?$/, "")
+		.split(/(?<!×)(?=[+-])/)
+		.map((term) =>
+			term.split("×").reduce((product, factor) => product * readFactor(factor), 1),
+		);
 }
 
-function readTerm(term: string): number {
-	const match = TERM.exec(term.trim());
-	return match ? Number(`${match[1]}${match[2]}`) : NaN;
+function readFactor(factor: string): number {
+	const [, sign, digits] = FACTOR.exec(factor.trim()) ?? [];
+	return digits ? Number(sign + removeGrouping(digits).replace(",", ".")) : NaN;
+}
+
+/** A single mark before three digits separates thousands, unless it is the region's decimal separator. */
+function removeGrouping(digits: string): string {
+	const mark = GROUPED_NUMBER.exec(digits)?.[1];
+	const isDecimal = mark === getDecimalSeparator() && digits.split(/[.,]/).length === 2;
+	return mark && !isDecimal ? digits.replaceAll(mark, "") : digits;
 }

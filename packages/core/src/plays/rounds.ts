@@ -15,7 +15,7 @@ interface RoundSetting {
 	people: Library["people"];
 	makeId: () => string;
 	now: Date;
-	/** For a round after an imported play with no date. */
+	/** For a round after a play with no date or a future one. */
 	today: Day;
 }
 
@@ -44,7 +44,7 @@ export function anotherRound(play: Play, setting: RoundSetting): NewPlay {
 		roundOf: sittingId(play),
 		loggedAt: new Date(loggedAt).toISOString(),
 		gameId: play.gameId,
-		playedOn: play.playedOn ?? setting.today,
+		playedOn: play.playedOn && play.playedOn < setting.today ? play.playedOn : setting.today,
 		place: play.place,
 		rule: play.rule,
 		categories: play.categories,

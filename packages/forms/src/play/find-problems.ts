@@ -1,10 +1,12 @@
 import type { z } from "zod";
+import { today } from "@lidlift/core/days";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { playFields } from "@lidlift/core/plays/schemas";
+import { usesTypedTotal } from "./cells";
 import type { PlayValues } from "./play-values";
 import { readPlay } from "./read-play";
 
-type Part = "playedOn" | "duration" | "scores" | "place" | "notes";
+type Part = "playedOn" | "duration" | "scores" | "place" | "notes" | "variant" | "tags";
 
 /** A message for each part of the form that is wrong. */
 export type PlayProblems = Partial<Record<Part, string>>;
@@ -25,7 +27,7 @@ export function findCategoryProblem(categories: string[]): string | undefined {
 function findScoreProblem(values: PlayValues): string | undefined {
 	if (values.rule === "noPoints") return undefined;
 	const unreadable = values.seats
-		.flatMap((seat) => seat.scores)
+		.flatMap((seat) => (usesTypedTotal(seat) ? seat.typedTotal : seat.scores))
 		.find((typed) => parseScore(typed).kind === "unreadable");
 	return (
 		unreadable &&
@@ -36,13 +38,16 @@ function findScoreProblem(values: PlayValues): string | undefined {
 /** Checks the form with the server's own field rules. Undefined when it can be saved. */
 export function findProblems(values: PlayValues): PlayProblems | undefined {
 	const play = readPlay(values);
-	const { playedOn, durationMin, place, notes } = playFields.shape;
+	const { playedOn, durationMin, place, notes, variant, tags } = playFields.shape;
 	const problems: PlayProblems = {
-		playedOn: problemWith(playedOn.nullable(), play.playedOn),
+		playedOn: problemWith(playedOn.nullable(), play.playedOn) ??
+(play.playedOn && play.playedOn > today() ? "That date is in the future. Choose today or earlier." : undefined),
 		duration: problemWith(durationMin, play.durationMin),
 		scores: findCategoryProblem(values.categories) ?? findScoreProblem(values),
 		place: problemWith(place, play.place),
 		notes: problemWith(notes, play.notes),
+		variant: problemWith(variant, play.variant),
+		tags: problemWith(tags, play.tags),
 	};
 	return Object.values(problems).some(Boolean) ? problems : undefined;
 }

@@ -1,6 +1,12 @@
 import { expect, test } from "vitest";
 import { buildManualGame } from "@lidlift/core/games/game-records";
+import { isOverruled } from "@lidlift/core/plays/derive-result";
+import { placesOf } from "@lidlift/core/plays/results";
+import { createRoundCategories } from "@lidlift/core/plays/round-sheet";
 import { guestPlayer } from "@lidlift/core/plays/seats";
+import { applyKey } from "./apply-key";
+import { applyStep } from "./apply-step";
+import { TOTAL_ROW } from "./cells";
 import { changedFields } from "./changed-fields";
 import { findProblems } from "./find-problems";
 import {
@@ -9,15 +15,17 @@ import {
 	type PlayStep,
 	type PlayValues,
 } from "./play-values";
-import { addPlayer, removeSeat, seatLineUp } from "./player-steps";
+import { addPlayer, removeSeat, seatLineUp, setStartPlayer, setTurnOrder } from "./player-steps";
 import { readPlay, readSeats } from "./read-play";
 import {
 	chooseRule,
+	setRanks,
+	setWinners,
 	toggleTableResult,
 	toggleUnfinished,
 	toggleWinner,
 } from "./result-steps";
-import { addCategory, removeCategory, typeScore } from "./score-steps";
+import { addCategory, removeCategory, replaceSheet, setExpansions, typeScore } from "./score-steps";
 import { moveToNextTeam, toggleTeams } from "./team-steps";
 import { startTimer, stopTimer } from "./timer-steps";
 
@@ -25,7 +33,7 @@ const game = buildManualGame({ id: "game", name: "Harbour Lights" });
 const sheet = { rule: "highest" as const, categories: ["Score"] };
 
 const after = (start: PlayValues, ...steps: PlayStep[]) =>
-	steps.reduce((values, step) => ({ ...values, ...step(values) }), start);
+	steps.reduce((values, step) => ({ ...values, ...applyStep(values, step) }), start);
 const seat = (name: string) => addPlayer(guestPlayer(name), () => name);
 const score = (seatId: string, typed: string, row = 0) =>
 	typeScore({ seatId, row }, typed);
@@ -44,7 +52,7 @@ test("winners follow the scores until they are overruled", () => {
 	expect(winners(duel)).toEqual(["a"]);
 	expect(winners(after(duel, chooseRule("lowest")))).toEqual(["b"]);
 	expect(winners(after(duel, toggleUnfinished))).toEqual([]);
-	const overruled = after(duel, toggleWinner("b"), toggleWinner("a"));
+	const overruled = after(duel, toggleWinner("b"));
 	expect(winners(after(reopened(overruled), score("a", "99")))).toEqual(["b"]);
 });
 
@@ -76,8 +84,7 @@ test("an edit sends only what changed", () => {
 	expect(changes(() => ({ notes: "Close" }))).toEqual({ notes: "Close" });
 	expect(changes(score("b", "20"))).toEqual({
 		participants: [
-			{ id: "a", isWinner: false },
-			{ id: "b", isWinner: true, categoryScores: { Score: 20 } },
+{ id: "b", scoreChanges: { Score: 20 } },
 		],
 	});
 	expect(changes(removeSeat("b"), seat("c"))).toMatchObject({
@@ -101,4 +108,115 @@ test("each problem is named beside its own field", () => {
 	});
 	const twice = after(duel, addCategory(" Score"));
 	expect(findProblems(twice)?.scores).toBe("Two categories are named Score");
+});
+
+const tie = after(table("a", "b", "c"), score("a", "15"), score("b", "15"), score("c", "10"));
+const teamWin = after(table("a", "b", "c", "d"), toggleWinner("a"), toggleTeams);
+const ranked = after(table("a", "b", "c"), setRanks(new Map(Object.entries({ a: 3, b: 1, c: 2 }))));
+const createForm = (categories: string[]) =>
+	after(blankValues("play", game, { ...sheet, categories }, "2026-04-16"), seat("a"), seat("b"));
+
+test("crowning the lower score marks the play as overruled", () => {
+	expect(isOverruled(readPlay(duel))).toBe(false);
+	expect(isOverruled(readPlay(after(duel, toggleWinner("b"))))).toBe(true);
+});
+
+test("a second tap on a crown restores the winner by score", () => {
+	expect(winners(after(duel, toggleWinner("b"), toggleWinner("b")))).toEqual(["a"]);
+});
+
+test("a win can be shared", () => {
+	expect(winners(after(duel, setWinners(["a", "b"])))).toEqual(["a", "b"]);
+});
+
+test("a tie-break holds while the tie does", () => {
+	expect(winners(after(tie, toggleWinner("b"), score("c", "12")))).toEqual(["b"]);
+});
+
+test("a saved tie-break lapses when a third player leads", () => {
+	const saved = reopened(after(tie, toggleWinner("b")));
+	expect(winners(after(saved, score("c", "18")))).toEqual(["c"]);
+});
+
+test("a crown extends to the team that is formed later", () => {
+	expect(winners(teamWin)).toEqual(["a", "b"]);
+});
+
+test("the win stays with the team when players swap", () => {
+	const swap = [moveToNextTeam("a"), moveToNextTeam("c"), moveToNextTeam("c")];
+	expect(winners(after(teamWin, ...swap))).toEqual(["b", "c"]);
+});
+
+test("a team's win lapses when teams are turned off", () => {
+	expect(winners(after(teamWin, toggleTeams))).toEqual([]);
+});
+
+test("ranks give places and a winner without scores", () => {
+	expect(Object.fromEntries(placesOf(readPlay(ranked)))).toEqual({ a: 3, b: 1, c: 2 });
+	expect(winners(ranked)).toEqual(["b"]);
+});
+
+test("ranks are cleared when scores contradict them", () => {
+	const scored = after(ranked, score("a", "9"), score("b", "1"));
+	expect(readSeats(scored).map(({ rank }) => rank)).toEqual([null, null, null]);
+});
+
+test("a new start player rotates the turn order", () => {
+	const order = setTurnOrder(new Map(Object.entries({ a: 1, b: 2, c: 3 })));
+	const { seats } = after(tie, order, setStartPlayer("c"));
+	expect(seats.map(({ turnOrder }) => turnOrder)).toEqual([2, 3, 1]);
+});
+
+test("totals typed on a category sheet are saved as plain scores", () => {
+	const play = readPlay(after(createForm(["Birds", "Eggs"]), score("a", "61", TOTAL_ROW)));
+	expect(play.categories).toEqual(["Score"]);
+	expect(play.participants[0]?.categoryScores).toEqual({ Score: 61 });
+});
+
+test("a typed total beside another player's categories reopens unchanged", () => {
+	const mixed = after(createForm(["Birds", "Eggs"]), score("a", "61", TOTAL_ROW), score("b", "7"));
+	expect(reopened(mixed)).toEqual(mixed);
+});
+
+test("typing after the last round adds a round", () => {
+	const play = readPlay(after(createForm(["Round 1"]), score("a", "20"), score("a", "3×20+10", 1)));
+	expect(play.participants[0]?.categoryScores).toEqual({ "Round 1": 20, "Round 2": 70 });
+});
+
+test("unplayed rounds are not saved", () => {
+	const play = readPlay(after(createForm(createRoundCategories(10)), score("a", "20")));
+	expect(play.categories).toEqual(["Round 1"]);
+});
+
+test.each([[["Score"]], [["Round 1"]], [["Birds", "Eggs"]]])("changing the sheet to %j keeps the totals", (categories) => {
+	const changed = after(duel, addCategory("Bonus"), score("a", "4", 1), replaceSheet(categories));
+	expect(readSeats(changed).map(({ total }) => total)).toEqual([20, 12.5]);
+});
+
+test("an expansion's row is removed with it unless it has a score", () => {
+	const getRows = (expansions: unknown[]) => expansions.map(() => "Nectar");
+	const expanded = after(createForm(["Birds"]), setExpansions([game], getRows));
+	const removal = setExpansions([], getRows);
+	expect(after(expanded, removal).categories).toEqual(["Birds"]);
+	expect(after(expanded, score("a", "5", 1), removal).categories).toEqual(["Birds", "Nectar"]);
+});
+
+test.each([
+	["60", "6", true, "6"],
+	["6", "5", false, "65"],
+	["60", "+", true, "60+"],
+	["60+", "×", false, "60×"],
+	["3×", "−", false, "3×−"],
+	["", "×", true, ""],
+])("applyKey(%j, %j, %j) is %j", (text, key, isFirstKey, expected) => {
+	expect(applyKey(text, key, isFirstKey)).toBe(expected);
+});
+
+test("pausing the timer does not round its time", () => {
+	const steps = Array.from({ length: 12 }, () => [startTimer(0), stopTimer(10_000)]);
+	expect(after(duel, ...steps.flat()).duration).toBe("2");
+});
+
+test("a future date is refused", () => {
+	expect(findProblems({ ...duel, playedOn: "2199-01-01" })?.playedOn).toContain("in the future");
 });

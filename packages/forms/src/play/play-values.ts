@@ -1,13 +1,15 @@
 import { z } from "zod";
 import type { Day } from "@lidlift/core/days";
 import { game, type Game } from "@lidlift/core/games/schemas";
-import type { ScoreSheet } from "@lidlift/core/plays/habits";
-import { proposeWinners } from "@lidlift/core/plays/results";
-import { PLAIN_SCORE, playRule, type Play } from "@lidlift/core/plays/schemas";
+import { getResultChoice, type ResultChoice } from "@lidlift/core/plays/derive-result";
+import { playRule, type Participant, type Play } from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
 import { toPlayer } from "@lidlift/core/plays/seats";
+import { getSheetCategories, type ScoreSheet } from "@lidlift/core/plays/usual-sheet";
 
-const seatValues = z.object({
+// A field with a default is missing from the drafts that 1.0 stored.
+
+export const seatValues = z.object({
 	id: z.string(),
 	profileId: z.string().nullable(),
 	/** Missing from a draft that 1.0 stored, and null for a guest who is new. */
@@ -17,6 +19,13 @@ const seatValues = z.object({
 	team: z.string().nullable(),
 	/** As typed, one for each category. */
 	scores: z.array(z.string()),
+	/** A total typed in place of `scores`. It counts only while they are all blank. */
+	typedTotal: z.string().default(""),
+	rank: z.number().nullable().default(null),
+	role: z.string().default(""),
+	turnOrder: z.number().nullable().default(null),
+	isStartPlayer: z.boolean().default(false),
+	isNewPlayer: z.boolean().default(false),
 });
 export type SeatValues = z.infer<typeof seatValues>;
 
@@ -28,17 +37,26 @@ export const playValues = z.object({
 	duration: z.string(),
 	/** When the running timer stood at zero. A clock time needs no ticking, so it outlives the app. */
 	timerStartedAt: z.number().nullable(),
+	/** The exact elapsed time of a stopped timer, which `duration` rounds. */
+	timerElapsedMs: z.number().nullable().default(null),
 	place: z.string(),
+	variant: z.string().default(""),
+	tags: z.array(z.string()).default([]),
+	/** A tag that is typed and not yet added. It is saved too. */
+	typedTag: z.string().default(""),
 	notes: z.string(),
 	rule: playRule,
 	unfinished: z.boolean(),
 	categories: z.array(z.string()),
+	hasCustomCategories: z.boolean().default(false),
 	seats: z.array(seatValues),
 	/** "byScore" follows the rule. Anything else is the person's own word; a list holds seat ids. */
 	winners: z.union([
 		z.enum(["byScore", "everyone", "nobody"]),
 		z.array(z.string()),
 	]),
+	/** True if the `winners` list holds only while they have the best total. */
+	isTieBreak: z.boolean().default(false),
 	expansions: z.array(game),
 });
 export type PlayValues = z.infer<typeof playValues>;
@@ -59,11 +77,17 @@ export function blankValues(
 		playedOn,
 		duration: "",
 		timerStartedAt: null,
+		timerElapsedMs: null,
 		place: "",
+		variant: "",
+		tags: [],
+		typedTag: "",
+		hasCustomCategories: false,
 		notes: "",
 		unfinished: false,
 		seats: [],
 		winners: "byScore",
+		isTieBreak: false,
 		expansions: [],
 	};
 }
@@ -73,44 +97,59 @@ export function valuesOfPlay(
 	game: Game,
 	expansions: Game[],
 ): PlayValues {
-	const categories =
-		play.categories.length > 0 ? play.categories : [PLAIN_SCORE];
+	const categories = getSheetCategories(play);
 	return {
 		id: play.id,
 		game,
 		playedOn: play.playedOn,
 		duration: String(play.durationMin ?? ""),
 		timerStartedAt: null,
+		timerElapsedMs: null,
 		place: play.place ?? "",
+		variant: play.variant ?? "",
+		tags: play.tags,
+		typedTag: "",
 		notes: play.notes ?? "",
 		rule: play.rule,
 		unfinished: play.unfinished,
 		categories,
-		seats: play.participants.map((seat) => ({
-			id: seat.id,
-			...toPlayer(seat),
-			team: seat.team,
-			scores: categories.map((category) => {
-				const score = scoreIn(seat.categoryScores, category);
-				return score === null ? "" : formatScore(score);
-			}),
-		})),
-		winners: winnersOfPlay(play),
+		hasCustomCategories: play.hasCustomCategories,
+		seats: play.participants.map((participant) => toSeatValues(participant, categories)),
+		...toWinnerValues(getResultChoice(play)),
 		expansions,
 	};
 }
 
-/** Winners that the scores explain go on following them. Overruled ones stay as they are. */
-function winnersOfPlay(play: Play): PlayValues["winners"] {
-	if (play.nobodyWon) return "nobody";
-	const seats = play.participants;
-	const chosen = seats.filter((seat) => seat.isWinner).map((seat) => seat.id);
-	const proposed = play.unfinished ? [] : proposeWinners(play.rule, seats);
-	const followsScores =
-		chosen.length === proposed.length &&
-		chosen.every((id) => proposed.includes(id));
-	if (followsScores) return "byScore";
-	const wonTogether =
-		play.rule === "cooperative" && chosen.length === seats.length;
-	return wonTogether ? "everyone" : chosen;
+function toSeatValues(participant: Participant, categories: string[]): SeatValues {
+	const { id, team, rank, role, turnOrder, isStartPlayer, isNewPlayer, total } = participant;
+	const scores = categories.map((category) => {
+		const score = scoreIn(participant.categoryScores, category);
+		return score === null ? "" : formatScore(score);
+	});
+	return {
+		id,
+		...toPlayer(participant),
+		team,
+		scores,
+		typedTotal: total === null || scores.some(Boolean) ? "" : formatScore(total),
+		rank,
+		role: role ?? "",
+		turnOrder,
+		isStartPlayer,
+		isNewPlayer,
+	};
+}
+
+type WinnerValues = Pick<PlayValues, "winners" | "isTieBreak">;
+
+export function toWinnerValues({ source, winnerIds }: ResultChoice): WinnerValues {
+	const isTieBreak = source === "tieBreak";
+	if (source === "tieBreak" || source === "manual") return { winners: winnerIds, isTieBreak };
+	return { winners: source === "scores" ? "byScore" : source, isTieBreak };
+}
+
+export function toResultChoice({ winners, isTieBreak }: WinnerValues): ResultChoice {
+	return Array.isArray(winners)
+		? { source: isTieBreak ? "tieBreak" : "manual", winnerIds: winners }
+		: { source: winners === "byScore" ? "scores" : winners, winnerIds: [] };
 }

@@ -1,5 +1,6 @@
 import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
-import type { PlayStep, PlayValues, SeatValues } from "./play-values";
+import { hasScores } from "./cells";
+import { seatValues, type PlayStep, type PlayValues, type SeatValues } from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
 export function findSeat(
@@ -11,7 +12,7 @@ export function findSeat(
 
 function newSeat(values: PlayValues, player: Player, id: string): SeatValues {
 	const scores = values.categories.map(() => "");
-	return { id, ...toPlayer(player), team: null, scores };
+	return seatValues.parse({ id, ...toPlayer(player), team: null, scores });
 }
 
 export function addPlayer(player: Player, newId: () => string): PlayStep {
@@ -22,18 +23,41 @@ export function addPlayer(player: Player, newId: () => string): PlayStep {
 }
 
 export function removeSeat(seatId: string): PlayStep {
-	return ({ seats, winners }) => {
-		const wasOnlyWinner =
-			Array.isArray(winners) && winners.length === 1 && winners[0] === seatId;
+	return ({ seats }) => ({ seats: seats.filter((seat) => seat.id !== seatId) });
+}
+
+export function updateSeat(seatId: string, fields: Partial<SeatValues>): PlayStep {
+	return ({ seats }) => ({
+		seats: seats.map((seat) => (seat.id === seatId ? { ...seat, ...fields } : seat)),
+	});
+}
+
+/** Null clears the start player. An entered turn order is rotated to begin with the new one. */
+export function setStartPlayer(seatId: string | null): PlayStep {
+	return ({ seats }) => {
+		const firstTurn = seats.find(({ id }) => id === seatId)?.turnOrder;
+		const turnCount = Math.max(...seats.map(({ turnOrder }) => turnOrder ?? 0));
 		return {
-			seats: seats.filter((seat) => seat.id !== seatId),
-			winners: wasOnlyWinner ? "byScore" : winners,
+			seats: seats.map((seat) => ({
+				...seat,
+				isStartPlayer: seat.id === seatId,
+				turnOrder:
+					firstTurn && seat.turnOrder
+						? ((seat.turnOrder - firstTurn + turnCount) % turnCount) + 1
+						: seat.turnOrder,
+			})),
 		};
 	};
 }
 
-export function hasScores(seat: SeatValues): boolean {
-	return seat.scores.some((typed) => typed.trim() !== "");
+/** `turnsById` is 1-based. An empty map clears the order and the start player. */
+export function setTurnOrder(turnsById: ReadonlyMap<string, number>): PlayStep {
+	return ({ seats }) => ({
+		seats: seats.map((seat) => {
+			const turnOrder = turnsById.get(seat.id) ?? null;
+			return { ...seat, turnOrder, isStartPlayer: turnOrder === 1 };
+		}),
+	});
 }
 
 /** Seats these players, in this order. Someone else stays only if they already have a score. */

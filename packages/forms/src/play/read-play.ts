@@ -1,9 +1,12 @@
-import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "@lidlift/core/plays/fields";
+import { deriveResult } from "@lidlift/core/plays/derive-result";
 import { parseScore } from "@lidlift/core/plays/parse-score";
-import { proposeWinners } from "@lidlift/core/plays/results";
-import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import type { Result } from "@lidlift/core/plays/results";
+import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
+import { PLAIN_SCORE, type Participant, type Play } from "@lidlift/core/plays/schemas";
 import { totalOf } from "@lidlift/core/plays/scores";
-import type { PlayValues, SeatValues } from "./play-values";
+import { uniteTags } from "@lidlift/core/shelf/tags";
+import { countStartedRows, hasRowScores, usesTypedTotal } from "./cells";
+import { toResultChoice, type PlayValues, type SeatValues } from "./play-values";
 
 /** The parts of a play that its form decides. */
 export type EnteredPlay = Omit<
@@ -13,30 +16,44 @@ export type EnteredPlay = Omit<
 
 function readScores(values: PlayValues, seat: SeatValues): [string, number][] {
 	if (values.rule === "noPoints") return [];
-	return values.categories.flatMap((category, row) => {
-		const parsed = parseScore(seat.scores[row] ?? "");
+	const [categories, texts] = usesTypedTotal(seat)
+		? [[PLAIN_SCORE], [seat.typedTotal]]
+		: [values.categories, seat.scores];
+	return categories.flatMap((category, row) => {
+		const parsed = parseScore(texts[row] ?? "");
 		return parsed.kind === "score" ? [[category.trim(), parsed.value]] : [];
 	});
 }
 
-/** The seats with their totals and winners, as the form stands. */
-export function readSeats(values: PlayValues): Participant[] {
-	const seats = values.seats.map((seat) => {
-		const { scores: _typed, ...player } = seat;
+/** The totals and winners, as the form stands. */
+export function readResult(values: PlayValues): Result {
+	const participants = values.seats.map((seat) => {
+		const { scores, typedTotal, role, ...fields } = seat;
 		const categoryScores = Object.fromEntries(readScores(values, seat));
-		return { ...PARTICIPANT_DEFAULTS, ...player, categoryScores, total: totalOf(categoryScores) };
+		return {
+			...fields,
+			role: role.trim() || null,
+			isWinner: false,
+			categoryScores,
+			total: totalOf(categoryScores),
+		};
 	});
-	const { winners, rule, unfinished } = values;
-	const chosen =
-		winners === "byScore" && !unfinished
-			? proposeWinners(rule, seats)
-			: winners;
-	return seats.map((seat) => ({
-		...seat,
-		isWinner: Array.isArray(chosen)
-			? chosen.includes(seat.id)
-			: chosen === "everyone",
-	}));
+	const { rule, unfinished } = values;
+	return deriveResult({ rule, unfinished, nobodyWon: false, participants }, toResultChoice(values));
+}
+
+export function readSeats(values: PlayValues): Participant[] {
+	return readResult(values).participants;
+}
+
+/** Leaves out the rounds that were not played, and a default sheet on which only totals were entered. */
+function readCategories(values: PlayValues): string[] {
+	const { seats, hasCustomCategories } = values;
+	const names = values.categories.map((category) => category.trim());
+	const isSheetUsed = seats.some(hasRowScores);
+	const rows = isSheetUsed && isRoundSheet(names) ? names.slice(0, countStartedRows(values)) : names;
+	if (!seats.some(usesTypedTotal)) return rows;
+	return isSheetUsed || hasCustomCategories ? [...new Set([...rows, PLAIN_SCORE])] : [PLAIN_SCORE];
 }
 
 function readMinutes(duration: string): number | null {
@@ -44,9 +61,12 @@ function readMinutes(duration: string): number | null {
 	return /^\s*\d+\s*$/.test(duration) ? Number(duration) : NaN;
 }
 
+export function readTags({ tags, typedTag }: PlayValues): string[] {
+	return typedTag.trim() ? uniteTags(tags, [typedTag.trim()]) : tags;
+}
+
 export function readPlay(values: PlayValues): EnteredPlay {
 	return {
-		...PLAY_DEFAULTS,
 		id: values.id,
 		gameId: values.game.id,
 		playedOn: values.playedOn,
@@ -56,7 +76,10 @@ export function readPlay(values: PlayValues): EnteredPlay {
 		rule: values.rule,
 		unfinished: values.unfinished,
 		nobodyWon: values.winners === "nobody",
-		categories: values.categories.map((category) => category.trim()),
+		categories: readCategories(values),
+		hasCustomCategories: values.hasCustomCategories,
+		variant: values.variant.trim() || null,
+		tags: readTags(values),
 		expansionIds: values.expansions.map((expansion) => expansion.id),
 		participants: readSeats(values),
 	};

@@ -1,76 +1,112 @@
 import type { Game } from "@lidlift/core/games/schemas";
-import type { ScoreSheet } from "@lidlift/core/plays/habits";
+import { getRoundCategory, isRoundSheet } from "@lidlift/core/plays/round-sheet";
 import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
+import { formatScore } from "@lidlift/core/plays/scores";
+import { isCategorySheet, isPlainSheet, type ScoreSheet } from "@lidlift/core/plays/usual-sheet";
+import { hasScores, TOTAL_ROW, type Cell } from "./cells";
 import type { PlayStep, PlayValues } from "./play-values";
-import { hasScores } from "./player-steps";
+import { updateSeat } from "./player-steps";
+import { readSeats } from "./read-play";
 import { chooseRule } from "./result-steps";
 
-/** One box of the score sheet. */
-export interface Cell {
-	seatId: string;
-	row: number;
+export { isPlainSheet };
+
+type SheetValues = Pick<PlayValues, "categories" | "seats">;
+
+function appendRow({ categories, seats }: SheetValues, name: string): SheetValues {
+	return {
+		categories: [...categories, name],
+		seats: seats.map((seat) => ({ ...seat, scores: [...seat.scores, ""] })),
+	};
 }
 
-export function isPlainSheet(categories: readonly string[]): boolean {
-	return categories.every((name, row) => row === 0 && name === PLAIN_SCORE);
+function filterRows({ categories, seats }: SheetValues, isKept: (row: number) => boolean): SheetValues {
+	const filter = (texts: string[]) => texts.filter((_, row) => isKept(row));
+	return {
+		categories: filter(categories),
+		seats: seats.map((seat) => ({ ...seat, scores: filter(seat.scores) })),
+	};
 }
 
+/** Typing in the row after the last one adds a round. */
 export function typeScore({ seatId, row }: Cell, typed: string): PlayStep {
-	return ({ seats }) => ({
-		seats: seats.map((seat) => {
-			if (seat.id !== seatId) return seat;
-			const scores = seat.scores.map((was, at) => (at === row ? typed : was));
-			return { ...seat, scores };
-		}),
-	});
-}
-
-/** Scores are called out category by category, once round the table for each. */
-export function cellAfter(
-	{ seats, categories }: PlayValues,
-	{ seatId, row }: Cell,
-): Cell | null {
-	const neighbour = seats[seats.findIndex((seat) => seat.id === seatId) + 1];
-	if (neighbour) return { seatId: neighbour.id, row };
-	const [first] = seats;
-	return first && row + 1 < categories.length
-		? { seatId: first.id, row: row + 1 }
-		: null;
+	if (row === TOTAL_ROW) return updateSeat(seatId, { typedTotal: typed });
+	return (values) => {
+		const isNewRound = row === values.categories.length;
+		const { categories, seats } = isNewRound ? appendRow(values, getRoundCategory(row)) : values;
+		return {
+			...(isNewRound && { categories }),
+			seats: seats.map((seat) => {
+				if (seat.id !== seatId) return seat;
+				const scores = seat.scores.map((text, index) => (index === row ? typed : text));
+				return { ...seat, scores };
+			}),
+		};
+	};
 }
 
 /** The first category takes the place of a plain score that nobody has filled in. */
 export function addCategory(name: string): PlayStep {
-	return ({ categories, seats }) =>
-		isPlainSheet(categories) && !seats.some(hasScores)
+	return (values) => ({
+		hasCustomCategories: true,
+		...(isPlainSheet(values.categories) && !values.seats.some(hasScores)
 			? { categories: [name] }
-			: {
-					categories: [...categories, name],
-					seats: seats.map((seat) => ({
-						...seat,
-						scores: [...seat.scores, ""],
-					})),
-				};
+			: appendRow(values, name)),
+	});
 }
 
 export function renameCategory(row: number, name: string): PlayStep {
 	return ({ categories }) => ({
+		hasCustomCategories: true,
 		categories: categories.map((was, at) => (at === row ? name : was)),
 	});
 }
 
 /** The last category turns back into the plain score, and keeps its figures. */
 export function removeCategory(row: number): PlayStep {
-	const stays = (_: string, at: number) => at !== row;
-	return ({ categories, seats }) =>
-		categories.length === 1
-			? { categories: [PLAIN_SCORE] }
-			: {
-					categories: categories.filter(stays),
-					seats: seats.map((seat) => ({
-						...seat,
-						scores: seat.scores.filter(stays),
-					})),
+	return (values) =>
+		values.categories.length === 1
+			? replaceSheet([PLAIN_SCORE])(values)
+			: { hasCustomCategories: true, ...filterRows(values, (index) => index !== row) };
+}
+
+/** Replaces all rows. Each player keeps their total: in the first round or the plain score, or else as a typed total. */
+export function replaceSheet(categories: string[]): PlayStep {
+	return (values) => {
+		const totals = readSeats(values).map(({ total }) => (total === null ? "" : formatScore(total)));
+		const usesFirstRow = isPlainSheet(categories) || isRoundSheet(categories);
+		return {
+			categories,
+			hasCustomCategories: true,
+			seats: values.seats.map((seat, index) => {
+				const total = totals[index] ?? "";
+				return {
+					...seat,
+					scores: categories.map((_, row) => (usesFirstRow && row === 0 ? total : "")),
+					typedTotal: usesFirstRow ? "" : total,
 				};
+			}),
+		};
+	};
+}
+
+/** Also adds the rows of the new expansions to a category sheet, and removes the unused rows of the old ones. */
+export function setExpansions(
+	expansions: Game[],
+	getExpansionRows: (expansions: Game[]) => string[],
+): PlayStep {
+	return (values) => {
+		if (!isCategorySheet(values.categories)) return { expansions };
+		const oldRows = getExpansionRows(values.expansions);
+		const newRows = getExpansionRows(expansions);
+		const sheet = filterRows(values, (row) => {
+			const name = values.categories[row] ?? "";
+			const isObsolete = row > 0 && oldRows.includes(name) && !newRows.includes(name);
+			return !isObsolete || values.seats.some(({ scores }) => scores[row]);
+		});
+		const addedRows = newRows.filter((name) => !oldRows.includes(name) && !sheet.categories.includes(name));
+		return { expansions, ...addedRows.reduce(appendRow, sheet) };
+	};
 }
 
 /** Brings the game's own score sheet along, unless scores have been typed into this one. */
@@ -83,6 +119,7 @@ export function chooseGame(game: Game, sheet: ScoreSheet): PlayStep {
 			game,
 			expansions: [],
 			categories: sheet.categories,
+			hasCustomCategories: false,
 			seats: values.seats.map((seat) => ({ ...seat, scores })),
 			...chooseRule(sheet.rule)(values),
 		};

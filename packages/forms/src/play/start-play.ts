@@ -3,8 +3,8 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import type { Library } from "@lidlift/core/library";
 import { limits } from "@lidlift/core/limits";
-import { usualSheet } from "@lidlift/core/plays/habits";
 import { profilePlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
+import { getUsualSheet, type FindReadySheet } from "@lidlift/core/plays/usual-sheet";
 import { blankValues, type PlayValues } from "./play-values";
 import { seatLineUp } from "./player-steps";
 
@@ -14,14 +14,16 @@ interface PlaySetup {
 	/** Ids that are not accepted friends are ignored. */
 	friendIds: readonly string[];
 	guestNames: readonly string[];
+	findReadySheet?: FindReadySheet;
 }
 
-/** Returns the form values of a play dated today, with the game's last score sheet and the logger as first player. */
+/** Returns the form values of a play dated today, with the game's usual score sheet and the logger as first player. */
 export function startPlay(
-	{ account, plays, people, guests }: Library,
-	{ game, expansions, friendIds, guestNames }: PlaySetup,
+	library: Library,
+	{ game, expansions, friendIds, guestNames, findReadySheet }: PlaySetup,
 	createId: () => string,
 ): PlayValues {
+	const { account, people, guests } = library;
 	const loggerId = account.profile.id;
 	const guestIndex = new GuestIndex(guests.values());
 	const players = [
@@ -31,7 +33,7 @@ export function startPlay(
 			toGuestPlayer(guestIndex.findByName(name) ?? { name }),
 		),
 	].slice(0, limits.playersPerPlay);
-	const sheet = usualSheet(plays, loggerId, game.id);
+	const sheet = getUsualSheet(library, game, expansions, findReadySheet);
 	const blank = blankValues(createId(), game, sheet, today());
 	return { ...blank, ...seatLineUp(players, createId)(blank), expansions };
 }

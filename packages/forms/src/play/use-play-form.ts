@@ -1,5 +1,6 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useCallback } from "react";
+import { applyStep } from "./apply-step";
 import { findProblems, type PlayProblems } from "./find-problems";
 import type { PlayStep, PlayValues } from "./play-values";
 import { stopTimer } from "./timer-steps";
@@ -41,8 +42,7 @@ export function usePlayForm({
 
 	const change = useCallback<PlayForm["change"]>(
 		(step) => {
-			const changes =
-				typeof step === "function" ? step(form.state.values) : step;
+			const changes = applyStep(form.state.values, step);
 			for (const [field, value] of Object.entries(changes)) {
 				form.setFieldValue(field as keyof PlayValues, value);
 			}

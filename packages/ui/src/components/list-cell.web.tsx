@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from "react";
+import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 const TAB_STOP_SELECTOR = 'a[href], button, input, [tabindex="0"]';
@@ -31,8 +31,18 @@ function findNextTabStop(
 /** FlashList recycles cells without reordering the DOM, so Tab is redirected to follow `index`. */
 export function ListCell({
 	index,
+	onLayout,
 	...props
 }: ViewProps & { index: number }): ReactNode {
+	// react-native-web reports a layout after a timeout, to the handler that it had before. FlashList throws if that handler's index is no longer in the list.
+	const onLayoutRef = useRef(onLayout);
+	useLayoutEffect(() => {
+		onLayoutRef.current = onLayout;
+		return () => {
+			onLayoutRef.current = undefined;
+		};
+	}, [onLayout]);
+
 	function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
 		const { key, shiftKey: isBackward, currentTarget: cell, target } = event;
 		if (key !== "Tab" || target !== getTabStops(cell, isBackward).at(-1))
@@ -50,5 +60,5 @@ export function ListCell({
 	}
 
 	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
-	return <View {...webProps} {...props} />;
+	return <View {...webProps} {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
 }

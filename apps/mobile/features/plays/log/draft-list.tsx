@@ -5,7 +5,6 @@ import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
-import { getLogPlayHref } from "./log-play-href";
 import { useElapsedTime } from "./use-elapsed-time";
 import { usePlayDrafts } from "./use-play-drafts";
 
@@ -38,7 +37,7 @@ export function DraftList({ navigate, maxCount }: DraftListProps): ReactNode {
 					href={
 						original
 							? `/log-play?playId=${values.id}`
-							: getLogPlayHref({ gameId: values.game.id })
+							: `/log-play?gameId=${values.game.id}&draftId=${values.id}`
 					}
 					follow={navigate}
 					leading={

@@ -9,7 +9,9 @@ import {
 import { roundsOf } from "@lidlift/core/plays/rounds";
 import { valuesOfPlay } from "@lidlift/forms/play/play-values";
 import { goBack } from "@lidlift/ui/lib/go-back";
+import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
+import { toastFailure } from "@/lib/toast-failure";
 import { MissingPlay } from "../missing-play";
 import { usePlay } from "../use-play";
 import { PlayEditor } from "./play-editor";
@@ -39,6 +41,8 @@ export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
 		() => setInitialDraft(savedDraft),
 		[savedDraft],
 	);
+	const edit = useEdit();
+	const deleteRound = useCallback(() => void toastFailure(edit("deletePlay", { params: { id: playId } })), [edit, playId]);
 	const title = useMemo(
 		() =>
 			play && isNewRound
@@ -73,6 +77,7 @@ export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
 			savedPhotoUrl={play.photoUrl}
 			storeDraft={storeDraft}
 			onStartOver={resetDraft}
+			onDiscard={isNewRound ? deleteRound : undefined}
 			leadsToHistory={isNewRound}
 		/>
 	);

@@ -2,11 +2,13 @@ import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import { byName } from "@lidlift/core/shelf/sorting";
+import { setExpansions } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { useGame } from "@/features/games/use-game";
+import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { useLibrary } from "@/lib/library/use-library";
 
 interface ExpansionsFieldProps {
@@ -22,6 +24,8 @@ export const ExpansionsField = memo(function ExpansionsField({
 	change,
 }: ExpansionsFieldProps) {
 	const games = useLibrary((library) => library.games);
+	const catalog = useStarterCatalog().data;
+	const getExpansionRows = (expansions: Game[]) => catalog?.findReadySheet(game, expansions)?.expansionCategories ?? [];
 	const [showsAll, setShowsAll] = useState(false);
 	const listed = useGame(game.id).relatives?.expansions ?? [];
 	const familiar = useMemo(
@@ -54,7 +58,7 @@ export const ExpansionsField = memo(function ExpansionsField({
 							label={expansion.name.replace(`${game.name}: `, "")}
 							selected={isUsed}
 							onPress={() =>
-								change({ expansions: isUsed ? others : [...used, expansion] })
+								change(setExpansions(isUsed ? others : [...used, expansion], getExpansionRows))
 							}
 						/>
 					);

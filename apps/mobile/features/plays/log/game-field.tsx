@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import type { Game } from "@lidlift/core/games/schemas";
-import { usualSheet } from "@lidlift/core/plays/habits";
+import { getUsualSheet } from "@lidlift/core/plays/usual-sheet";
 import { chooseGame } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Card } from "@lidlift/ui/card";
@@ -9,27 +9,31 @@ import { Cover } from "@lidlift/ui/cover";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
+import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { useLibrary } from "@/lib/library/use-library";
 import { GamePicker } from "./game-picker";
 
 interface GameFieldProps {
+	draftId: string;
 	game: Game;
 	change: PlayForm["change"];
 }
 
 export const GameField = memo(function GameField({
+	draftId,
 	game,
 	change,
 }: GameFieldProps) {
-	const { account, plays } = useLibrary();
+	const library = useLibrary();
+	const findReadySheet = useStarterCatalog().data?.findReadySheet;
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
 	function pickGame(picked: Game) {
 		change(
-			chooseGame(picked, usualSheet(plays, account.profile.id, picked.id)),
+			chooseGame(picked, getUsualSheet(library, picked, [], findReadySheet)),
 		);
-		// A reload finds the draft by its game.
-		router.setParams({ gameId: picked.id });
+		// A reload must find this draft, and the game may have another.
+		router.setParams({ gameId: picked.id, draftId });
 		setIsPickerOpen(false);
 	}
 

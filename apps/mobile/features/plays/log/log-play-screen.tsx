@@ -5,12 +5,12 @@ import { parseLogPlayPreset, type LogPlayParams } from "./log-play-href";
 import { NewPlay } from "./new-play";
 
 export function LogPlayScreen(): ReactNode {
-	const { playId, round, ...presetParams } = useLocalSearchParams<
-		LogPlayParams & { playId?: string; round?: string }
+	const { playId, round, draftId, ...presetParams } = useLocalSearchParams<
+		LogPlayParams & { playId?: string; round?: string; draftId?: string }
 	>();
 	return playId ? (
 		<EditPlay key={playId} playId={playId} isNewRound={round === "new"} />
 	) : (
-		<NewPlay preset={parseLogPlayPreset(presetParams)} />
+		<NewPlay draftId={draftId} preset={parseLogPlayPreset(presetParams)} />
 	);
 }

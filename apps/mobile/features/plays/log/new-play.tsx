@@ -5,6 +5,7 @@ import { startPlay } from "@lidlift/forms/play/start-play";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useGame } from "@/features/games/use-game";
+import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
@@ -15,11 +16,18 @@ import { PlayEditor } from "./play-editor";
 import { usePlayDrafts } from "./use-play-drafts";
 import type { InitialDraft } from "./use-play-editor";
 
-/** Resumes the chosen game's draft if it has one, and otherwise starts a play from `preset`. */
-export function NewPlay({ preset }: { preset: LogPlayPreset }): ReactNode {
+interface NewPlayProps {
+	preset: LogPlayPreset;
+	draftId: string | undefined;
+}
+
+/** Resumes the draft `draftId` or else the chosen game's latest draft, and otherwise starts a play from `preset`. */
+export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const library = useLibrary();
 	const { drafts, storeDraft } = usePlayDrafts();
 	const lookup = useGame(preset.gameId ?? "");
+	const catalog = useStarterCatalog();
+	const findReadySheet = catalog.data?.findReadySheet;
 	const history = useLoadState("plays");
 	// Undefined while loading; null while the game picker is shown.
 	const [initialDraft, setInitialDraft] = useState<InitialDraft | null>();
@@ -35,10 +43,10 @@ export function NewPlay({ preset }: { preset: LogPlayPreset }): ReactNode {
 						[],
 				)
 				.filter((expansion) => expansion.baseGameIds.includes(game.id));
-			const values = startPlay(library, { ...preset, game, expansions }, newId);
+			const values = startPlay(library, { ...preset, game, expansions, findReadySheet }, newId);
 			return { values, original: null, isResumed: false };
 		},
-		[library, preset, catalogExpansions],
+		[library, preset, catalogExpansions, findReadySheet],
 	);
 	const resetDraft = useCallback(
 		(game: Game) => setInitialDraft(createDraft(game)),
@@ -57,9 +65,11 @@ export function NewPlay({ preset }: { preset: LogPlayPreset }): ReactNode {
 		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
 	const isHistoryPending = !history.ready && !history.error;
 	const isLoading =
-		!drafts || isGamePending || areExpansionsPending || isHistoryPending;
+		!drafts || isGamePending || areExpansionsPending || isHistoryPending || catalog.isPending;
 	if (initialDraft === undefined && !isLoading) {
-		setInitialDraft(lookup.game ? findOrCreateDraft(lookup.game) : null);
+		const draft = drafts.find(({ values, original }) => !original && values.id === draftId);
+		if (draft) setInitialDraft({ ...draft, isResumed: true });
+		else setInitialDraft(lookup.game ? findOrCreateDraft(lookup.game) : null);
 	}
 
 	if (initialDraft) {

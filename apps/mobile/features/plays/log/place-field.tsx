@@ -1,12 +1,8 @@
 import { memo, useMemo } from "react";
-import { View } from "react-native";
-import { suggestByName } from "@lidlift/core/plays/guests";
 import { listPastPlaces } from "@lidlift/core/plays/habits";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
-import { Chip } from "@lidlift/ui/chip";
-import { ChipRow } from "@lidlift/ui/chip-row";
-import { TextField } from "@lidlift/ui/text-field";
 import { useLibrary } from "@/lib/library/use-library";
+import { SuggestionField, type Suggestion } from "./suggestion-field";
 
 interface PlaceFieldProps {
 	place: string;
@@ -15,42 +11,13 @@ interface PlaceFieldProps {
 	onFocus: () => void;
 }
 
-const MOST_SUGGESTIONS = 4;
-
-export const PlaceField = memo(function PlaceField({
-	place,
-	error,
-	change,
-	onFocus,
-}: PlaceFieldProps) {
+export const PlaceField = memo(function PlaceField({ place, change, ...field }: PlaceFieldProps) {
 	const { account, plays } = useLibrary();
-	const known = useMemo(
-		() => listPastPlaces(plays, account.profile.id).map((name) => ({ name })),
+	const suggestions = useMemo(
+		() => listPastPlaces(plays, account.profile.id).map((name): Suggestion => ({ name, icon: "map-marker-outline" })),
 		[plays, account],
 	);
-	const suggestions = suggestByName(known, place)
-		.filter(({ name }) => name !== place)
-		.slice(0, MOST_SUGGESTIONS);
 	return (
-		<View className="gap-1">
-			<TextField
-				label="Place"
-				placeholder="Optional"
-				value={place}
-				error={error}
-				onChangeText={(typed) => change({ place: typed })}
-				onFocus={onFocus}
-			/>
-			<ChipRow>
-				{suggestions.map(({ name }) => (
-					<Chip
-						key={name}
-						label={name}
-						icon="map-marker-outline"
-						onPress={() => change({ place: name })}
-					/>
-				))}
-			</ChipRow>
-		</View>
+		<SuggestionField {...field} label="Place" value={place} suggestions={suggestions} onChangeText={(text) => change({ place: text })} />
 	);
 });

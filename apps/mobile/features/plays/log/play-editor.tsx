@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
+import { getOverdueMinutes } from "@lidlift/forms/play/timer-steps";
 import { Button } from "@lidlift/ui/button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { useWide } from "@lidlift/ui/lib/use-wide";
@@ -12,14 +13,19 @@ import { PlayColumns } from "../play-columns";
 import { DraftNote } from "./draft-note";
 import { ExpansionsField } from "./expansions-field";
 import { GameField } from "./game-field";
+import { KeepAwake } from "./keep-awake";
 import { NotesField } from "./notes-field";
+import { OverdueTimerDialog } from "./overdue-timer-dialog";
 import { PlaceField } from "./place-field";
+import { PlayerDetailsField } from "./players/player-details-field";
 import { PlayersField } from "./players/players-field";
 import { Keypad } from "./scores/keypad";
 import { ScoresField } from "./scores/scores-field";
 import { useScorePad } from "./scores/use-score-pad";
+import { TagsField } from "./tags-field";
 import type { StoreDraft } from "./use-play-drafts";
 import { usePlayEditor, type InitialDraft } from "./use-play-editor";
+import { VariantField } from "./variant-field";
 import { WhenFields } from "./when-fields";
 
 interface PlayEditorProps {
@@ -28,6 +34,8 @@ interface PlayEditorProps {
 	savedPhotoUrl?: string | null;
 	storeDraft: StoreDraft;
 	onStartOver: (game: Game) => void;
+	/** Called when the user discards the draft after closing the form. */
+	onDiscard?: () => void;
 	/** If false, saving navigates back to the previous screen. */
 	leadsToHistory: boolean;
 }
@@ -39,6 +47,7 @@ export const PlayEditor = memo(function PlayEditor({
 	savedPhotoUrl = null,
 	storeDraft,
 	onStartOver,
+	onDiscard,
 	leadsToHistory,
 }: PlayEditorProps) {
 	const isWide = useWide();
@@ -48,21 +57,34 @@ export const PlayEditor = memo(function PlayEditor({
 	);
 	const editor = usePlayEditor(initialDraft, storeDraft, () =>
 		leadsToHistory ? router.dismissTo("/plays?view=history") : goBack("/plays"),
+		onDiscard,
 	);
 	const { form } = editor;
 	const { values, problems, change } = form;
 	const pad = useScorePad(form);
 	const photoUrl = editor.photo === undefined ? savedPhotoUrl : editor.photo;
 
+	const [overdueMinutes, setOverdueMinutes] = useState<number | null>(null);
+
+	function requestSave() {
+		// The keypad would hide a validation error.
+		pad.close();
+		const minutes = getOverdueMinutes(values, Date.now());
+		if (minutes === null) void form.save();
+		else setOverdueMinutes(minutes);
+	}
+
+	function saveWithDuration(duration: string) {
+		setOverdueMinutes(null);
+		change({ duration, timerStartedAt: null });
+		void form.save();
+	}
+
 	const renderSaveButton = (className: string) => (
 		<Button
 			label="Save play"
 			variant="primary"
-			onPress={() => {
-				// The keypad would hide a validation error.
-				pad.close();
-				void form.save();
-			}}
+			onPress={requestSave}
 			className={className}
 		/>
 	);
@@ -79,6 +101,8 @@ export const PlayEditor = memo(function PlayEditor({
 				used={values.expansions}
 				change={change}
 			/>
+			<VariantField gameId={values.game.id} variant={values.variant} error={problems.variant} change={change} onFocus={pad.close} />
+			<TagsField gameId={values.game.id} tags={values.tags} typedTag={values.typedTag} error={problems.tags} change={change} onFocus={pad.close} />
 		</>
 	);
 
@@ -109,6 +133,10 @@ export const PlayEditor = memo(function PlayEditor({
 				)
 			}
 		>
+			<KeepAwake />
+			{overdueMinutes !== null && (
+				<OverdueTimerDialog timerMinutes={overdueMinutes} onConfirm={saveWithDuration} onClose={() => setOverdueMinutes(null)} />
+			)}
 			{initialDraft.isResumed && (
 				<DraftNote
 					onDiscard={() => {
@@ -122,7 +150,7 @@ export const PlayEditor = memo(function PlayEditor({
 				categories={values.categories}
 				left={
 					<>
-						<GameField game={values.game} change={change} />
+						<GameField draftId={values.id} game={values.game} change={change} />
 						<WhenFields form={form} onFocus={pad.close} />
 						<PlayersField seats={values.seats} change={change} />
 						{isWide && optionalFields}
@@ -131,6 +159,7 @@ export const PlayEditor = memo(function PlayEditor({
 				right={
 					<>
 						<ScoresField form={form} pad={pad} />
+						<PlayerDetailsField form={form} pad={pad} />
 						<NotesField
 							form={form}
 							photoUrl={photoUrl}

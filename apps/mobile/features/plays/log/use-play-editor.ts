@@ -35,6 +35,7 @@ export function usePlayEditor(
 	{ values: initialValues, original, isResumed }: InitialDraft,
 	storeDraft: StoreDraft,
 	onSaved: () => void,
+	onDiscard?: () => void,
 ): PlayEditorState {
 	const savePlay = useSavePlay();
 	const isSaved = useRef(false);
@@ -87,7 +88,7 @@ export function usePlayEditor(
 	function announceDraft() {
 		if (isSaved.current || isUntouched(form.values)) return;
 		showToast("Not saved yet. Your draft is kept.", {
-			action: { label: "Discard", onPress: discardDraft },
+			action: { label: "Discard", onPress() { discardDraft(); onDiscard?.(); } },
 		});
 	}
 	// Covers the Close button, Android's Back button and the iOS back gesture.

@@ -28,6 +28,7 @@ export function WhenFields({ form, onFocus }: WhenFieldsProps): ReactNode {
 				<DateField
 					label="Date"
 					value={values.playedOn}
+					max={today}
 					// The long form of any other date is truncated on a narrow phone.
 					text={isRecent ? describeDay(values.playedOn, today) : undefined}
 					onChange={(playedOn) => change({ playedOn })}

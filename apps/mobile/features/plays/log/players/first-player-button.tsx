@@ -1,31 +1,22 @@
 import type { ReactNode } from "react";
-import type { Player } from "@lidlift/core/plays/seats";
+import { setStartPlayer } from "@lidlift/forms/play/player-steps";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { TextButton } from "@lidlift/ui/text-button";
 import { usePlayerLook } from "@/features/people/use-player-look";
+import type { SeatingProps } from "./seating-props";
 
-/** Picks a random first player. The result is not stored in the play. */
-export function FirstPlayerButton({
-	players,
-}: {
-	players: readonly Player[];
-}): ReactNode {
+/** Picks a random start player and records it in the play. */
+export function FirstPlayerButton({ seats, change }: SeatingProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 
 	function pickFirstPlayer() {
-		const player = players[Math.floor(Math.random() * players.length)];
-		if (!player) return;
+		const seat = seats[Math.floor(Math.random() * seats.length)];
+		if (!seat) return;
 		haptic();
-		showToast(`First player: ${getPlayerLook(player).name}`);
+		change(setStartPlayer(seat.id));
+		showToast(`First player: ${getPlayerLook(seat).name}`);
 	}
 
-	return (
-		<TextButton
-			repeatable
-			label="Who starts?"
-			icon="dice-multiple-outline"
-			onPress={pickFirstPlayer}
-		/>
-	);
+	return <TextButton repeatable label="Who starts?" icon="dice-multiple-outline" onPress={pickFirstPlayer} />;
 }

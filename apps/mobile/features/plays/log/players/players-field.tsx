@@ -3,11 +3,11 @@ import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { likelyPlayers } from "@lidlift/core/plays/habits";
 import { playerKey, type Player } from "@lidlift/core/plays/seats";
+import { hasScores } from "@lidlift/forms/play/cells";
 import type { SeatValues } from "@lidlift/forms/play/play-values";
 import {
 	addPlayer,
 	findSeat,
-	hasScores,
 	removeSeat,
 } from "@lidlift/forms/play/player-steps";
 import { Chip } from "@lidlift/ui/chip";
@@ -59,7 +59,7 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 			{/* A constant height, so that the chips do not move when the button appears. */}
 			<View className="min-h-11 justify-center">
 				<SectionLabel
-					trailing={seats.length > 1 && <FirstPlayerButton players={seats} />}
+					trailing={seats.length > 1 && <FirstPlayerButton seats={seats} change={change} />}
 				>
 					Players
 				</SectionLabel>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
+import { isPlainSheet } from "@lidlift/core/plays/usual-sheet";
+import { hasScores } from "@lidlift/forms/play/cells";
 import { findCategoryProblem } from "@lidlift/forms/play/find-problems";
-import { hasScores } from "@lidlift/forms/play/player-steps";
 import {
 	addCategory,
-	isPlainSheet,
 	removeCategory,
 	renameCategory,
 } from "@lidlift/forms/play/score-steps";

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { getDecimalSeparator } from "@lidlift/core/formats";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
-import {
-	cellAfter,
-	typeScore,
-	type Cell,
-} from "@lidlift/forms/play/score-steps";
+import { applyKey, OPERATORS } from "@lidlift/forms/play/apply-key";
+import { cellAfter, getCellText, getRowName, TOTAL_ROW, type Cell } from "@lidlift/forms/play/cells";
+import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { Key } from "./key";
+import { RunningTotals } from "./running-totals";
 import type { ScoringProps } from "./use-score-pad";
 
 interface KeypadProps extends ScoringProps {
@@ -20,7 +20,9 @@ interface KeypadProps extends ScoringProps {
 	children: ReactNode;
 }
 
-const MAX_READOUT_LENGTH = 12;
+const MAX_READOUT_LENGTH = 9;
+/** A shorter window needs the room for the sheet. */
+const MIN_HEIGHT_FOR_TOTALS = 640;
 
 /** Returns the last characters of `typed`, followed by the result if it is a sum. */
 function formatReadout(typed: string): string {
@@ -29,37 +31,38 @@ function formatReadout(typed: string): string {
 		typed.length > MAX_READOUT_LENGTH
 			? `…${typed.slice(1 - MAX_READOUT_LENGTH)}`
 			: typed;
-	const isSum = parsed.kind === "score" && /\d\s*[+−-]\s*\S/.test(typed);
+	const isSum = parsed.kind === "score" && /\d\s*[+−×-]\s*\S/.test(typed);
 	return isSum ? `${tail} = ${formatScore(parsed.value)}` : tail;
 }
 
 export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
-	const { values, change } = form;
+	const { values } = form;
 	const getPlayerLook = usePlayerLook();
 	const seat = values.seats.find(({ id }) => id === cell.seatId);
-	const typed = seat?.scores[cell.row] ?? "";
+	const typed = getCellText(values, cell);
+	const showsTotals = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOTALS && values.categories.length > 1 && cell.row !== TOTAL_ROW;
 
 	useHardwareBack(pad.close);
 
 	function setCellText(text: string) {
-		change(typeScore(cell, text));
+		pad.setText(cell, text);
 		pad.focus(cell);
 	}
+	const pressKey = (key: string) => setCellText(applyKey(typed, key, pad.isPristine));
 	const renderDigitKeys = (digits: string) =>
 		[...digits].map((digit) => (
 			<Key
 				key={digit}
 				face={digit}
-				onPress={() => setCellText(typed + digit)}
+				onPress={() => pressKey(digit)}
 			/>
 		));
-	// A sign replaces a trailing sign.
-	const renderSignKey = (face: string, label: string) => (
+	const renderOperatorKey = (face: string, label: string) => (
 		<Key
 			quiet
 			face={face}
 			label={label}
-			onPress={() => setCellText(typed.replace(/[+−-]$/, "") + face)}
+			onPress={() => pressKey(face)}
 		/>
 	);
 
@@ -69,7 +72,8 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 			aria-label="Score keypad"
 			className="mx-auto max-w-[520px] flex-1 gap-1.5"
 		>
-			<View className="flex-row items-center gap-3 pb-1">
+			{showsTotals && <RunningTotals values={values} />}
+			<View className="flex-row items-center gap-1 pb-1">
 				<View className="flex-1">
 					{/* Truncated separately, so that a long name cannot hide the category. */}
 					<View className="flex-row items-center gap-2">
@@ -77,7 +81,7 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 							{seat && getPlayerLook(seat).name}
 						</Text>
 						<Text variant="muted" numberOfLines={1} className="flex-1">
-							{values.categories[cell.row]}
+							{getRowName(values, cell.row)}
 						</Text>
 					</View>
 					<Text
@@ -87,6 +91,7 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 						{formatReadout(typed)}
 					</Text>
 				</View>
+				<IconButton icon="keyboard-close" label="Hide keypad" tone="muted" onPress={pad.close} />
 				{children}
 			</View>
 			<View className="flex-row gap-1.5">
@@ -101,25 +106,20 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 			</View>
 			<View className="flex-row gap-1.5">
 				{renderDigitKeys("456")}
-				{renderSignKey("−", "Minus")}
+				{renderOperatorKey(OPERATORS.times, "Times")}
 			</View>
 			<View className="flex-row gap-1.5">
 				{renderDigitKeys("789")}
-				{renderSignKey("+", "Plus")}
+				{renderOperatorKey(OPERATORS.plus, "Plus")}
 			</View>
 			<View className="flex-row gap-1.5">
-				<Key
-					quiet
-					icon="keyboard-close"
-					label="Hide keypad"
-					onPress={pad.close}
-				/>
+				{renderOperatorKey(OPERATORS.minus, "Minus")}
 				{renderDigitKeys("0")}
 				<Key
 					quiet
 					face={getDecimalSeparator()}
 					label="Decimal mark"
-					onPress={() => setCellText(typed + getDecimalSeparator())}
+					onPress={() => pressKey(getDecimalSeparator())}
 				/>
 				<Key
 					word={cellAfter(values, cell) ? "Next" : "Done"}

@@ -1,24 +1,45 @@
-import type { ReactNode } from "react";
-import { hasScores } from "@lidlift/forms/play/player-steps";
+import { useState, type ReactNode } from "react";
+import { isOverruled, isTieBroken } from "@lidlift/core/plays/derive-result";
+import { isDecidedByScore, isTie, type Result } from "@lidlift/core/plays/results";
+import { readResult } from "@lidlift/forms/play/read-play";
 import {
+	setWinners,
 	toggleTableResult,
 	toggleUnfinished,
 } from "@lidlift/forms/play/result-steps";
 import { hasTeams, toggleTeams } from "@lidlift/forms/play/team-steps";
-import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
+import { Text } from "@lidlift/ui/text";
+import { FinishingOrderSheet, SharedWinSheet } from "./result-sheets";
+import type { ScoringProps } from "./use-score-pad";
 
-export function ResultChips({ form }: { form: PlayForm }): ReactNode {
+function getResultHint(result: Result): string | undefined {
+	if (isOverruled(result)) return "Overruled: the winner doesn’t have the best score.";
+	if (isTieBroken(result)) return "Won on a tie-break.";
+	if (isTie(result) && isDecidedByScore(result.rule, result.participants)) return "A tie. Tap a crown to break it.";
+	return undefined;
+}
+
+export function ResultChips({ form, pad }: ScoringProps): ReactNode {
+	const [sheet, setSheet] = useState<"order" | "sharedWin">();
 	const { change } = form;
 	const { rule, seats, winners, unfinished } = form.values;
 	const together = rule === "cooperative";
-	const isOverruled =
-		(rule === "highest" || rule === "lowest") &&
-		Array.isArray(winners) &&
-		seats.length > 1 &&
-		seats.some(hasScores);
+	const result = readResult(form.values);
+	const hint = getResultHint(result);
+	const hasOpponents = !together && seats.length > 1;
+	const canResetWinners = hasOpponents && Array.isArray(winners) && isDecidedByScore(rule, result.participants);
+
+	function openSheet(name: typeof sheet) {
+		pad.close();
+		setSheet(name);
+	}
+	const closeSheet = () => setSheet(undefined);
+
 	return (
+		<>
+		{hint && <Text variant="muted" className="text-[13px]">{hint}</Text>}
 		<ChipRow>
 			{together && (
 				<Chip
@@ -45,13 +66,14 @@ export function ResultChips({ form }: { form: PlayForm }): ReactNode {
 				selected={unfinished}
 				onPress={() => change(toggleUnfinished)}
 			/>
-			{isOverruled && (
-				<Chip
-					label="Winner by score"
-					icon="undo"
-					onPress={() => change({ winners: "byScore" })}
-				/>
+			{hasOpponents && <Chip label="Finishing order" icon="podium" onPress={() => openSheet("order")} />}
+			{hasOpponents && result.participants.some(({ isWinner }) => isWinner) && (
+				<Chip label="Share the win" icon="crown-outline" onPress={() => openSheet("sharedWin")} />
 			)}
+			{canResetWinners && <Chip label="Winner by score" icon="undo" onPress={() => change(setWinners([]))} />}
 		</ChipRow>
+		{sheet === "order" && <FinishingOrderSheet form={form} onClose={closeSheet} />}
+		{sheet === "sharedWin" && <SharedWinSheet form={form} onClose={closeSheet} />}
+		</>
 	);
 }

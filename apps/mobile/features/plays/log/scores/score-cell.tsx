@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from "react";
 import { LONGEST_SUM, parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
-import { typeScore, type Cell } from "@lidlift/forms/play/score-steps";
+import { OPERATORS } from "@lidlift/forms/play/apply-key";
+import { getCellText, type Cell } from "@lidlift/forms/play/cells";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Input } from "@lidlift/ui/input";
 import { cn } from "@lidlift/ui/lib/cn";
@@ -9,10 +10,9 @@ import { CellTouchTarget } from "./cell-touch-target";
 import type { ScorePad } from "./use-score-pad";
 
 interface CellInputProps
-	extends Cell, Pick<ScorePad, "hasKeypad" | "register" | "enter" | "focus"> {
+	extends Cell, Pick<ScorePad, "hasKeypad" | "register" | "enter" | "focus" | "setText"> {
 	label: string;
 	typed: string;
-	change: PlayForm["change"];
 	/** Only the active cell has it, so a key press renders no other. */
 	pad: ScorePad | undefined;
 }
@@ -22,7 +22,7 @@ const CellInput = memo(function CellInput({
 	row,
 	label,
 	typed,
-	change,
+	setText,
 	hasKeypad,
 	register,
 	enter,
@@ -43,7 +43,10 @@ const CellInput = memo(function CellInput({
 				value={
 					!pad && parsed.kind === "score" ? formatScore(parsed.value) : typed
 				}
-				onChangeText={(text) => change(typeScore(cell, text))}
+				onChangeText={(text) => setText(cell, text.replace(/[x*]/g, OPERATORS.times))}
+				// A new round's cell is already active when it mounts.
+				autoFocus={pad !== undefined}
+				selectTextOnFocus={typed !== "" && (pad?.isPristine ?? true)}
 				onFocus={() => enter(cell)}
 				onBlur={hasKeypad ? undefined : () => pad?.leave(cell)}
 				onSubmitEditing={() => pad?.next(cell)}
@@ -70,14 +73,13 @@ interface ScoreCellProps extends Cell {
 }
 
 export function ScoreCell({ form, pad, ...cell }: ScoreCellProps): ReactNode {
-	const seat = form.values.seats.find(({ id }) => id === cell.seatId);
 	const isActive =
 		pad.active?.seatId === cell.seatId && pad.active.row === cell.row;
 	return (
 		<CellInput
 			{...cell}
-			typed={seat?.scores[cell.row] ?? ""}
-			change={form.change}
+			typed={getCellText(form.values, cell)}
+			setText={pad.setText}
 			hasKeypad={pad.hasKeypad}
 			register={pad.register}
 			enter={pad.enter}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { readSeats } from "@lidlift/forms/play/read-play";
+import { placesOf } from "@lidlift/core/plays/results";
+import { readResult } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Text } from "@lidlift/ui/text";
@@ -20,11 +21,12 @@ interface Column {
 export function ScoreList({
 	form,
 	pad,
-	addCategory,
-}: ScoringProps & { addCategory: ReactNode }): ReactNode {
+}: ScoringProps): ReactNode {
 	const lookOf = usePlayerLook();
 	const { values, change } = form;
-	const seats = readSeats(values);
+	const result = readResult(values);
+	const seats = result.participants;
+	const ranksById = seats.some(({ rank }) => rank !== null) ? placesOf(result) : null;
 	const hasPoints = values.rule !== "noPoints";
 	const offered: (Column | false)[] = [
 		hasTeams(seats) && {
@@ -77,6 +79,7 @@ export function ScoreList({
 				return (
 					<View key={seat.id} className="flex-row border-t border-line">
 						<View className="flex-1 flex-row items-center gap-2 px-3">
+							{ranksById && (<Text tone="muted" className="min-w-4 font-mono">{ranksById.get(seat.id) ?? "–"}</Text>)}
 							{columns.length < 3 && (
 								<Avatar initials={initials} color={color} size={26} />
 							)}
@@ -100,7 +103,6 @@ export function ScoreList({
 					</View>
 				);
 			})}
-			{hasPoints && <View className="border-t border-line">{addCategory}</View>}
 		</View>
 	);
 }

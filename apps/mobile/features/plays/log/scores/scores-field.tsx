@@ -1,87 +1,50 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { playRule } from "@lidlift/core/plays/schemas";
-import { chooseRule } from "@lidlift/forms/play/result-steps";
-import { isPlainSheet } from "@lidlift/forms/play/score-steps";
+import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
+import { isPlainSheet } from "@lidlift/core/plays/usual-sheet";
+import { getCurrentRow, TOTAL_ROW } from "@lidlift/forms/play/cells";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { FieldError } from "@lidlift/ui/field-error";
-import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { TextButton } from "@lidlift/ui/text-button";
-import { ruleWords } from "../../rule-words";
-import { CategoriesSheet } from "./categories-sheet";
+import { useReadySheet } from "../use-ready-sheet";
 import { ResultChips } from "./result-chips";
+import { RuleButton } from "./rule-button";
 import { ScoreGrid } from "./score-grid";
 import { ScoreList } from "./score-list";
+import { SheetActions } from "./sheet-actions";
 import type { ScoringProps } from "./use-score-pad";
 
-const ruleOptions = playRule.options.map((value) => ({
-	value,
-	...ruleWords[value],
-}));
+function describeRound(row: number, roundCount: number | null | undefined): string {
+	if (!roundCount) return `Round ${row + 1}`;
+	return row < roundCount ? `Round ${row + 1} of ${roundCount}` : `All ${roundCount} rounds played`;
+}
 
 export function ScoresField({ form, pad }: ScoringProps): ReactNode {
-	const { values, problems, change } = form;
-	const [sheet, setSheet] = useState<"rule" | "categories">();
+	const { values, problems } = form;
+	const roundCount = useReadySheet(values)?.rounds?.count;
 	const hasPoints = values.rule !== "noPoints";
-	const Scores =
-		hasPoints && !isPlainSheet(values.categories) ? ScoreGrid : ScoreList;
-
-	function open(which: typeof sheet) {
-		pad.close();
-		setSheet(which);
-	}
+	const Scores = hasPoints && !isPlainSheet(values.categories) ? ScoreGrid : ScoreList;
+	const currentRow = pad.active && pad.active.row !== TOTAL_ROW ? pad.active.row : getCurrentRow(values);
 
 	return (
 		<View className="-mt-3 gap-1">
-			<SectionLabel
-				trailing={
-					<TextButton
-						label={ruleWords[values.rule].label}
-						tone="muted"
-						dropdown
-						onPress={() => open("rule")}
-					/>
-				}
-			>
-				Scores
+			<SectionLabel trailing={<RuleButton form={form} pad={pad} />}>
+				{hasPoints && isRoundSheet(values.categories) ? describeRound(currentRow, roundCount) : "Scores"}
 			</SectionLabel>
 			{values.seats.length === 0 ? (
 				<Text variant="muted">Choose who played to keep score.</Text>
 			) : (
-				<Scores
-					form={form}
-					pad={pad}
-					addCategory={
-						<TextButton
-							label="Category"
-							aria-label="Add or change a category"
-							icon="plus"
-							onPress={() => open("categories")}
-							className="justify-start pl-2"
-						/>
-					}
-				/>
+				<Scores form={form} pad={pad} />
 			)}
 			<FieldError message={problems.scores} />
-			<ResultChips form={form} />
+			{hasPoints && values.seats.length > 0 && <SheetActions form={form} pad={pad} />}
+			<ResultChips form={form} pad={pad} />
 			{hasTeams(values.seats) && (
 				<Text variant="muted" className="text-[13px]">
 					Tap a player’s team to change it.
 					{hasPoints && " A team’s scores are added up."}
 				</Text>
-			)}
-			<OptionSheet
-				open={sheet === "rule"}
-				title="Who wins?"
-				options={ruleOptions}
-				value={values.rule}
-				onChange={(rule) => change(chooseRule(rule))}
-				onClose={() => setSheet(undefined)}
-			/>
-			{sheet === "categories" && (
-				<CategoriesSheet form={form} onClose={() => setSheet(undefined)} />
 			)}
 		</View>
 	);

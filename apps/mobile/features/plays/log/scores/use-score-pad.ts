@@ -6,7 +6,8 @@ import {
 	type RefObject,
 } from "react";
 import { Platform, type ScrollView, type TextInput } from "react-native";
-import { cellAfter, type Cell } from "@lidlift/forms/play/score-steps";
+import { cellAfter, countRows, type Cell } from "@lidlift/forms/play/cells";
+import { typeScore } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { dismissToast } from "@lidlift/ui/lib/toast";
 import { useWide } from "@lidlift/ui/lib/use-wide";
@@ -15,6 +16,9 @@ import { revealCell } from "./reveal-cell";
 export interface ScorePad {
 	/** The cell that the keypad types into. It outlasts the focus, which a browser gives to each pressed key. */
 	active: Cell | null;
+	/** True until something is typed into the active cell. */
+	isPristine: boolean;
+	setText: (cell: Cell, text: string) => void;
 	/** No system keypad has +, − and Next together, so a touch screen gets ours. */
 	hasKeypad: boolean;
 	pageRef: RefObject<ScrollView | null>;
@@ -38,8 +42,9 @@ function isTouchScreen(): boolean {
 	return Platform.OS !== "web" || matchMedia("(pointer: coarse)").matches;
 }
 
-export function useScorePad({ values }: PlayForm): ScorePad {
+export function useScorePad({ values, change }: PlayForm): ScorePad {
 	const [entered, setEntered] = useState<Cell | null>(null);
+	const [editedKey, setEditedKey] = useState<string | null>(null);
 	const [inputs] = useState(() => new Map<string, TextInput | null>());
 	const pageRef = useRef<ScrollView>(null);
 	const columnsRef = useRef<ScrollView>(null);
@@ -48,9 +53,10 @@ export function useScorePad({ values }: PlayForm): ScorePad {
 	const stillThere =
 		entered &&
 		values.rule !== "noPoints" &&
-		entered.row < values.categories.length &&
+		entered.row < countRows(values) &&
 		values.seats.some((seat) => seat.id === entered.seatId);
 	if (entered && !stillThere) setEntered(null);
+	if (editedKey !== null && editedKey !== (entered && keyOf(entered))) setEditedKey(null);
 
 	useEffect(() => {
 		const input = entered && inputs.get(keyOf(entered));
@@ -69,6 +75,11 @@ export function useScorePad({ values }: PlayForm): ScorePad {
 	);
 	return {
 		active: entered,
+		isPristine: editedKey === null,
+		setText: useCallback((cell, text) => {
+			setEditedKey(keyOf(cell));
+			change(typeScore(cell, text));
+		}, [change]),
 		hasKeypad,
 		pageRef,
 		columnsRef,
