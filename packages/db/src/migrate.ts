@@ -18,6 +18,7 @@ import { storage } from "./migrations/0015-storage";
 import { copiesAndLoans } from "./migrations/0016-copies-and-loans";
 import { groupsAndCampaigns } from "./migrations/0017-groups-and-campaigns";
 import { shelfDetails } from "./migrations/0018-shelf-details";
+import { playDetails } from "./migrations/0019-play-details";
 
 const steps = {
 	"0001-library": library,
@@ -38,6 +39,7 @@ const steps = {
 	"0016-copies-and-loans": copiesAndLoans,
 	"0017-groups-and-campaigns": groupsAndCampaigns,
 	"0018-shelf-details": shelfDetails,
+	"0019-play-details": playDetails,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */
