@@ -2,7 +2,12 @@ import { expect } from "@playwright/test";
 import { catalogGame, logPlay, playsOf } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
-import { fillScores, getButton, openLogPlay, savePlay } from "./support/log-play-page";
+import {
+	fillScores,
+	getButton,
+	openLogPlay,
+	savePlay,
+} from "./support/log-play-page";
 
 function getCheckbox(page, name) {
 	return page.getByRole("checkbox", { name, exact: true });
@@ -31,7 +36,11 @@ test("a crown moves the win to the lower score", async ({ newPerson }) => {
 	await getCheckbox(page, "Jon won").click();
 	await expect(page.getByText(/^Overruled/)).toBeVisible();
 	await savePlay(page);
-	await expect.poll(() => playsOf(ana)).toMatchObject([{ participants: [{ isWinner: false }, { isWinner: true }] }]);
+	await expect
+		.poll(() => playsOf(ana))
+		.toMatchObject([
+			{ participants: [{ isWinner: false }, { isWinner: true }] },
+		]);
 });
 
 test("keyed digits replace a saved score", async ({ newPerson }) => {
@@ -43,7 +52,9 @@ test("keyed digits replace a saved score", async ({ newPerson }) => {
 	await expect(page.getByLabel("Score for You")).toHaveValue("65");
 });
 
-test("saves ranks, roles, turn order, variant and tags", async ({ newPerson }) => {
+test("saves ranks, roles, turn order, variant and tags", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
 	await logDuel(ana, { variant: "Grey wall", playedOn: "2026-01-01" });
@@ -63,18 +74,22 @@ test("saves ranks, roles, turn order, variant and tags", async ({ newPerson }) =
 	await getCheckbox(page, "Teaching").click();
 	await page.getByRole("textbox", { name: "Tags" }).fill("League");
 	await savePlay(page);
-	await expect.poll(async () => (await playsOf(ana))[0]).toMatchObject({
-		variant: "Grey wall",
-		tags: ["Teaching", "League"],
-		participants: [
-			{ rank: 1, isWinner: true, turnOrder: 2, total: null },
-			{ rank: 3, role: "Mason", turnOrder: 1, isStartPlayer: true },
-			{ rank: 2, isWinner: false, isNewPlayer: true },
-		],
-	});
+	await expect
+		.poll(async () => (await playsOf(ana))[0])
+		.toMatchObject({
+			variant: "Grey wall",
+			tags: ["Teaching", "League"],
+			participants: [
+				{ rank: 1, isWinner: true, turnOrder: 2, total: null },
+				{ rank: 3, role: "Mason", turnOrder: 1, isStartPlayer: true },
+				{ rank: 2, isWinner: false, isNewPlayer: true },
+			],
+		});
 });
 
-test("scores six players by round on a 390 px screen", async ({ newPerson }) => {
+test("scores six players by round on a 390 px screen", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana", { viewport: { width: 390, height: 844 } });
 	const { page } = ana;
 	const guestNames = ["Maya", "Mara", "Priya", "Elif", "Noah"];
@@ -84,8 +99,12 @@ test("scores six players by round on a 390 px screen", async ({ newPerson }) => 
 	await expect(page.getByText("Round 2 of 10")).toBeVisible();
 	await expect(page.getByLabel("Round 2 for You")).toBeFocused();
 	for (const name of ["You", ...guestNames])
-		await expect(page.getByLabel(`Round 2 for ${name}`)).toBeInViewport({ ratio: 0.95 });
-	await expect(page.getByTestId("running-totals").getByText("60")).toBeInViewport();
+		await expect(page.getByLabel(`Round 2 for ${name}`)).toBeInViewport({
+			ratio: 0.95,
+		});
+	await expect(
+		page.getByTestId("running-totals").getByText("60"),
+	).toBeInViewport();
 });
 
 test("asks before No points removes scores", async ({ newPerson }) => {
@@ -100,7 +119,9 @@ test("asks before No points removes scores", async ({ newPerson }) => {
 	await expect(page.getByLabel("Score for You")).toHaveValue("42300");
 });
 
-test("asks for the duration when the timer ran for a week", async ({ newPerson }) => {
+test("asks for the duration when the timer ran for a week", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
 	const now = Date.now();
@@ -115,7 +136,9 @@ test("asks for the duration when the timer ran for a week", async ({ newPerson }
 	await expect.poll(() => playsOf(ana)).toMatchObject([{ durationMin: 45 }]);
 });
 
-test("keeps both drafts when one changes to the other's game", async ({ newPerson }) => {
+test("keeps both drafts when one changes to the other's game", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
 	await openLogPlay(ana);
@@ -127,7 +150,10 @@ test("keeps both drafts when one changes to the other's game", async ({ newPerso
 	await page.getByRole("button", { name: /^Azul\W*2017/ }).click();
 	for (const [index, expected] of ["22", "11"].entries()) {
 		await page.goto("/log-play");
-		await page.getByRole("link", { name: /Continue Azul/ }).nth(index).click();
+		await page
+			.getByRole("link", { name: /Continue Azul/ })
+			.nth(index)
+			.click();
 		await expect(page.getByLabel("Score for You")).toHaveValue(expected);
 	}
 });
@@ -144,7 +170,9 @@ test("Discard deletes an unsaved Another round", async ({ newPerson }) => {
 	await expect.poll(() => playsOf(ana)).toHaveLength(1);
 });
 
-test("offers to link a game typed offline after reconnecting", async ({ newPerson }) => {
+test("offers to link a game typed offline after reconnecting", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
 	await page.goto("/log-play");
@@ -158,10 +186,14 @@ test("offers to link a game typed offline after reconnecting", async ({ newPerso
 	await getButton(page, "Link games").click();
 	await getButton(page, "Link").click();
 	const splendor = await catalogGame(ana, "Splendor");
-	await expect.poll(() => playsOf(ana)).toMatchObject([{ gameId: splendor.id }]);
+	await expect
+		.poll(() => playsOf(ana))
+		.toMatchObject([{ gameId: splendor.id }]);
 });
 
-test("requests a screen wake lock while the form is open", async ({ newPerson }) => {
+test("requests a screen wake lock while the form is open", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	await ana.page.addInitScript(() => {
 		navigator.wakeLock.request = async () => {

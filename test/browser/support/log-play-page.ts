@@ -6,14 +6,14 @@ export function getButton(page: Page, name: string) {
 	return page.getByRole("button", { name, exact: true });
 }
 
-/** Opens a new play of Azul with the user and `guestNames` as players. */
+/** Opens a new play of `gameName` with the user and `guestNames` as players. */
 export async function openLogPlay(
 	person: BrowserPerson,
-	{ guestNames = ["Jon"] } = {},
+	{ gameName = "Azul", guestNames = ["Jon"] } = {},
 ) {
-	const azul = await catalogGame(person, "Azul");
+	const game = await catalogGame(person, gameName);
 	const params = new URLSearchParams({
-		gameId: azul.id,
+		gameId: game.id,
 		guests: JSON.stringify(guestNames),
 	});
 	await person.page.goto(`/log-play?${params}`);

@@ -14,6 +14,7 @@ import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { BestsView } from "@/features/plays/bests/bests-view";
+import { LinkOffer } from "@/features/plays/link-offer";
 import { DraftList } from "@/features/plays/log/draft-list";
 import {
 	usePlaysParams,
@@ -127,6 +128,7 @@ export function PlaysScreen(): ReactNode {
 			}
 		>
 			<DraftList maxCount={2} />
+			<LinkOffer />
 			{renderContent()}
 		</Screen>
 	);

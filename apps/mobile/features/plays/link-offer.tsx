@@ -16,20 +16,36 @@ const MAX_SEARCH_COUNT = 5;
 
 /** The user's recently played manual games that have only a name, as "Use as typed" creates them. */
 function listTypedGames({ plays, games }: Library): Game[] {
-	const gameIds = new Set(plays.slice(0, RECENT_PLAY_COUNT).map(({ gameId }) => gameId));
+	const gameIds = new Set(
+		plays.slice(0, RECENT_PLAY_COUNT).map(({ gameId }) => gameId),
+	);
 	return [...gameIds]
 		.flatMap((id) => games.get(id) ?? [])
-		.filter((game) => game.isMine && game.year === null && game.externalId === null && game.minPlayers === null);
+		.filter(
+			(game) =>
+				game.isMine &&
+				game.year === null &&
+				game.externalId === null &&
+				game.minPlayers === null,
+		);
 }
 
 async function findCatalogNamesake(manualGame: Game): Promise<Game | null> {
-	const { games } = await api.call(catalogRoutes.searchGames, { query: { q: manualGame.name } });
-	return games.find((game) => !game.isManual && nameKeyOf(game) === nameKeyOf(manualGame)) ?? null;
+	const { games } = await api.call(catalogRoutes.searchGames, {
+		query: { q: manualGame.name },
+	});
+	return (
+		games.find(
+			(game) => !game.isManual && nameKeyOf(game) === nameKeyOf(manualGame),
+		) ?? null
+	);
 }
 
 /** Offers to link a game that was typed offline. A search that fails is repeated on reconnecting. */
 export function LinkOffer(): ReactNode {
-	const { keys: dismissedIds, dismissKey } = useDismissedKeys("dismissed-link-offers");
+	const { keys: dismissedIds, dismissKey } = useDismissedKeys(
+		"dismissed-link-offers",
+	);
 	const [confirmingId, setConfirmingId] = useState<string>();
 	const manualGames = listTypedGames(useLibrary())
 		.filter(({ id }) => dismissedIds && !dismissedIds.includes(id))
@@ -56,10 +72,23 @@ export function LinkOffer(): ReactNode {
 			title={`Is “${manualGame.name}” ${catalogGame.name}${year}?`}
 			message="Link them to keep its plays and best scores together."
 		>
-			<Button label="Link games" size="small" onPress={() => setConfirmingId(manualGame.id)} />
-			<Button label="Keep separate" size="small" onPress={() => dismissKey(manualGame.id)} />
+			<Button
+				label="Link games"
+				size="small"
+				onPress={() => setConfirmingId(manualGame.id)}
+			/>
+			<Button
+				label="Keep separate"
+				size="small"
+				onPress={() => dismissKey(manualGame.id)}
+			/>
 			{confirmingId === manualGame.id && (
-				<LinkGameDialog manualGame={manualGame} catalogGame={catalogGame} onLinked={closeDialog} onClose={closeDialog} />
+				<LinkGameDialog
+					manualGame={manualGame}
+					catalogGame={catalogGame}
+					onLinked={closeDialog}
+					onClose={closeDialog}
+				/>
 			)}
 		</Notice>
 	);

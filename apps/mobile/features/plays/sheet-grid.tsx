@@ -45,7 +45,11 @@ function getColumnWidth({ categoryScores, total }: Participant): number {
 
 export function RowLabel({ children }: { children: string }): ReactNode {
 	return (
-		<Text variant="muted" numberOfLines={2} className="pl-2 pr-1 text-[13px] leading-[16px]">
+		<Text
+			variant="muted"
+			numberOfLines={2}
+			className="pl-2 pr-1 text-[13px] leading-[16px]"
+		>
 			{children}
 		</Text>
 	);
@@ -85,7 +89,13 @@ export const totalRow: SheetRow = {
 	renderCell: (seat) => <Total seat={seat} />,
 };
 
-function ScrollHint({ playerCount, isShort }: { playerCount: number; isShort?: boolean }): ReactNode {
+function ScrollHint({
+	playerCount,
+	isShort,
+}: {
+	playerCount: number;
+	isShort?: boolean;
+}): ReactNode {
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-1 pl-2">
 			<Text variant="muted" className="text-[13px] leading-[16px]">
@@ -122,17 +132,30 @@ export function SheetGrid({
 		label: contentWidth > viewportWidth && (
 			<ScrollHint playerCount={seats.length} isShort={hasShortLabels} />
 		),
-		renderCell: (seat) => (<View className="flex-1 items-center pt-2"><View className="pb-1"><PlayerAvatar player={seat} size={26} /></View><PlayerName seat={seat} /></View>),
+		renderCell: (seat) => (
+			<View className="flex-1 items-center pt-2">
+				<View className="pb-1">
+					<PlayerAvatar player={seat} size={26} />
+				</View>
+				<PlayerName seat={seat} />
+			</View>
+		),
 	};
 	const visibleRows = [headerRow, ...rows.filter((row) => row !== false)];
-	const getRowStyle = (row: SheetRow) => ({ height: (row === headerRow ? HEADER_HEIGHT : ROW_HEIGHT) * scale });
+	const getRowStyle = (row: SheetRow) => ({
+		height: (row === headerRow ? HEADER_HEIGHT : ROW_HEIGHT) * scale,
+	});
 	const getRowClassName = (row: SheetRow) =>
 		cn("border-b border-line", row.isRaised && "bg-raised");
 
 	return (
 		<View className="flex-row border-x border-t border-line bg-card">
 			<View
-				className={hasShortLabels ? "w-10" : cn("min-w-20 max-w-40", getLabelWidthClass(seats.length))}
+				className={
+					hasShortLabels
+						? "w-10"
+						: cn("min-w-20 max-w-40", getLabelWidthClass(seats.length))
+				}
 			>
 				{visibleRows.map((row) => (
 					<View

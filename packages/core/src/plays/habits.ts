@@ -1,30 +1,12 @@
 import type { Library } from "../library";
 import { groupPlaces } from "./place-stats";
-import { PLAIN_SCORE, type Play } from "./schemas";
+import type { Play } from "./schemas";
 import { playerKey, profilePlayer, reseat, type Player } from "./seats";
 
 // Each function takes plays newest first, as a Library holds them.
 
 /** Habits change, so only this many plays speak for them. */
 const RECENT_PLAYS = 100;
-
-export type ScoreSheet = Pick<Play, "rule" | "categories">;
-
-/** How a game was last scored: by this person, or else by a friend who tagged them. */
-export function usualSheet(
-	plays: readonly Play[],
-	loggerId: string,
-	gameId: string,
-): ScoreSheet {
-	const ofGame = plays.filter((play) => play.gameId === gameId);
-	const own = ofGame.filter((play) => play.createdBy === loggerId);
-	const earlier = own.length > 0 ? own : ofGame;
-	const scored = earlier.find((play) => play.categories.length > 0);
-	return {
-		rule: earlier[0]?.rule ?? "highest",
-		categories: scored?.categories ?? [PLAIN_SCORE],
-	};
-}
 
 /** Who sat at the last play that this person logged with company. */
 export function lastLineUp(

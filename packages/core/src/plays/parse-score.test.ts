@@ -95,7 +95,11 @@ test("totals have no float dust, and no score is null", () => {
 
 test("reads thousands and decimals by the region's separators", () => {
 	onTestFinished(() => setFormatSettings(DEFAULT_FORMAT_SETTINGS));
-	setFormatSettings({ ...DEFAULT_FORMAT_SETTINGS, decimalSeparator: ",", groupingSeparator: "." });
+	setFormatSettings({
+		...DEFAULT_FORMAT_SETTINGS,
+		decimalSeparator: ",",
+		groupingSeparator: ".",
+	});
 	expect(parseScore("42.300")).toEqual({ kind: "score", value: 42300 });
 	expect(parseScore("1,125")).toEqual({ kind: "score", value: 1.125 });
 });

@@ -11,7 +11,8 @@ const DIGITS_ONLY = /^\d+$/;
 const MINUS_SIGNS = /[−–—]/g;
 const FACTOR = /^([+-]?)\s*([\d.,]+)$/;
 // Groups of two digits are Indian usage: 1,00,000.
-const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
+const GROUPED_NUMBER =
+	/^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
 
 /** Reads a number or a sum of products: "12+7-3", "3×20+10", "−4", "12,5", "42,300", and "20+" while it is being typed. */
 export function parseScore(text: string): ParsedScore {
@@ -37,7 +38,9 @@ function readTerms(sum: string): number[] {
 		.replace(/×?[+-]?$/, "")
 		.split(/(?<!×)(?=[+-])/)
 		.map((term) =>
-			term.split("×").reduce((product, factor) => product * readFactor(factor), 1),
+			term
+				.split("×")
+				.reduce((product, factor) => product * readFactor(factor), 1),
 		);
 }
 
@@ -49,6 +52,7 @@ function readFactor(factor: string): number {
 /** A single mark before three digits separates thousands, unless it is the region's decimal separator. */
 function removeGrouping(digits: string): string {
 	const mark = GROUPED_NUMBER.exec(digits)?.[1];
-	const isDecimal = mark === getDecimalSeparator() && digits.split(/[.,]/).length === 2;
+	const isDecimal =
+		mark === getDecimalSeparator() && digits.split(/[.,]/).length === 2;
 	return mark && !isDecimal ? digits.replaceAll(mark, "") : digits;
 }

@@ -71,7 +71,16 @@ function changeSeat(
 	input: SeatInput,
 	ledger: Ledger,
 ): Participant {
-	const { id, profileId, guestId, guestName, isAnonymous, categoryScores, scoreChanges, ...fields } = input;
+	const {
+		id,
+		profileId,
+		guestId,
+		guestName,
+		isAnonymous,
+		categoryScores,
+		scoreChanges,
+		...fields
+	} = input;
 	const scores = mergeScores(seat.categoryScores, input, ledger);
 	const changed = writeFields(seat, fields, ledger, `${id}:`);
 	const occupant = occupantOf(input);

@@ -6,7 +6,13 @@ import {
 import { invalid } from "../http/api-error";
 import type { CheckedInput } from "../http/define-route";
 import { limits } from "../limits";
-import { BY_SCORES, deriveResult, dropStaleRanks, getResultChoice, transferChoice } from "./derive-result";
+import {
+	BY_SCORES,
+	deriveResult,
+	dropStaleRanks,
+	getResultChoice,
+	transferChoice,
+} from "./derive-result";
 import { getPlayDetails } from "./fields";
 import { buildSeat, changeSeats, checkSeats } from "./participant-records";
 import type { playRoutes } from "./routes";
@@ -53,23 +59,45 @@ export function buildPlay(
 		participants,
 	});
 	if (play.nobodyWon || hasExplicitWinners(input)) return play;
-	const winnerIds = participants.flatMap(({ id, rank }) => (rank === 1 ? id : []));
-	return deriveResult(play, winnerIds.length > 0 ? { source: "manual", winnerIds } : BY_SCORES);
+	const winnerIds = participants.flatMap(({ id, rank }) =>
+		rank === 1 ? id : [],
+	);
+	return deriveResult(
+		play,
+		winnerIds.length > 0 ? { source: "manual", winnerIds } : BY_SCORES,
+	);
 }
 
 /** A request with `isWinner` is stored as it was sent. */
-function hasExplicitWinners({ participants = [] }: PlayInput | PlayChange): boolean {
+function hasExplicitWinners({
+	participants = [],
+}: PlayInput | PlayChange): boolean {
 	return participants.some(({ isWinner }) => isWinner !== undefined);
 }
 
 /** Equal for two versions of a play unless a value that determines the result differs. */
-function serializeResultInputs({ rule, unfinished, nobodyWon, participants }: Play): string {
-	const seats = participants.map(({ id, team, total, rank }) => [id, team, total, rank]);
+function serializeResultInputs({
+	rule,
+	unfinished,
+	nobodyWon,
+	participants,
+}: Play): string {
+	const seats = participants.map(({ id, team, total, rank }) => [
+		id,
+		team,
+		total,
+		rank,
+	]);
 	return JSON.stringify([rule, unfinished, nobodyWon, seats]);
 }
 
 /** Derives the result of `merged`, which is `stored` with the other fields of `change` applied. */
-function mergeResult(stored: Play, merged: Play, change: PlayChange, ledger: Ledger): Play {
+function mergeResult(
+	stored: Play,
+	merged: Play,
+	change: PlayChange,
+	ledger: Ledger,
+): Play {
 	if (!change.result && hasExplicitWinners(change)) {
 		ledger.claim("result");
 		return merged;
@@ -77,12 +105,20 @@ function mergeResult(stored: Play, merged: Play, change: PlayChange, ledger: Led
 	let choice = change.result && ledger.claim("result") ? change.result : null;
 	if (!choice && merged.nobodyWon !== stored.nobodyWon)
 		choice = merged.nobodyWon ? getResultChoice(merged) : BY_SCORES;
-	if (!choice && serializeResultInputs(merged) === serializeResultInputs(stored))
+	if (
+		!choice &&
+		serializeResultInputs(merged) === serializeResultInputs(stored)
+	)
 		return merged;
 
 	const play = deriveResult(
 		merged,
-		choice ?? transferChoice(getResultChoice(stored), stored.participants, merged.participants),
+		choice ??
+			transferChoice(
+				getResultChoice(stored),
+				stored.participants,
+				merged.participants,
+			),
 	);
 	const setsRanks = change.participants?.some(({ rank }) => rank);
 	return setsRanks ? play : { ...play, participants: dropStaleRanks(play) };
@@ -94,7 +130,12 @@ export function changePlay(
 	change: PlayChange,
 	ledger: Ledger = openLedger(),
 ): Play {
-	const { participants = [], removedParticipantIds = [], result, ...fields } = change;
+	const {
+		participants = [],
+		removedParticipantIds = [],
+		result,
+		...fields
+	} = change;
 	const seats = changeSeats(
 		play.participants,
 		participants,

@@ -44,7 +44,10 @@ export function anotherRound(play: Play, setting: RoundSetting): NewPlay {
 		roundOf: sittingId(play),
 		loggedAt: new Date(loggedAt).toISOString(),
 		gameId: play.gameId,
-		playedOn: play.playedOn && play.playedOn < setting.today ? play.playedOn : setting.today,
+		playedOn:
+			play.playedOn && play.playedOn < setting.today
+				? play.playedOn
+				: setting.today,
 		place: play.place,
 		rule: play.rule,
 		categories: play.categories,

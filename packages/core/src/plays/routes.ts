@@ -61,7 +61,9 @@ export const playRoutes = {
 			.extend({
 				/** Changed fields of known seats, and new seats, which join at the end. */
 				participants: z
-					.array(seatInput.extend({ id, scoreChanges: scoreChanges.optional() }))
+					.array(
+						seatInput.extend({ id, scoreChanges: scoreChanges.optional() }),
+					)
 					.max(limits.playersPerPlay, TOO_MANY_PLAYERS),
 				/** Replaces the result as a whole. It takes precedence over `isWinner` and `nobodyWon`. */
 				result: z.object({

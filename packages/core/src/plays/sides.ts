@@ -24,7 +24,12 @@ export function sidesOf<Seat extends ScoredSeat>(
 		const key = seat.team === null ? seat.id : `team:${foldName(seat.team)}`;
 		// An importer's participants have no distinct ids yet.
 		const mapKey = seat.team === null ? seat : key;
-		const side = sides.get(mapKey) ?? { key, seats: [], rank: null, total: null };
+		const side = sides.get(mapKey) ?? {
+			key,
+			seats: [],
+			rank: null,
+			total: null,
+		};
 		side.seats.push(seat);
 		if (seat.rank) side.rank = Math.max(side.rank ?? 0, seat.rank);
 		if (seat.total !== null) {

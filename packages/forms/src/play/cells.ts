@@ -1,5 +1,8 @@
 import { limits } from "@lidlift/core/limits";
-import { getRoundCategory, isRoundSheet } from "@lidlift/core/plays/round-sheet";
+import {
+	getRoundCategory,
+	isRoundSheet,
+} from "@lidlift/core/plays/round-sheet";
 import type { PlayValues, SeatValues } from "./play-values";
 
 /** One box of the score sheet. */
@@ -23,39 +26,57 @@ export function hasScores(seat: SeatValues): boolean {
 	return hasRowScores(seat) || usesTypedTotal(seat);
 }
 
-export function getCellText({ seats }: PlayValues, { seatId, row }: Cell): string {
+export function getCellText(
+	{ seats }: PlayValues,
+	{ seatId, row }: Cell,
+): string {
 	const seat = seats.find(({ id }) => id === seatId);
 	return (row === TOTAL_ROW ? seat?.typedTotal : seat?.scores[row]) ?? "";
 }
 
 export function getRowName({ categories }: PlayValues, row: number): string {
-	return row === TOTAL_ROW ? "Total" : (categories[row] ?? getRoundCategory(row));
+	return row === TOTAL_ROW
+		? "Total"
+		: (categories[row] ?? getRoundCategory(row));
 }
 
 /** The number of rows up to the last one that has a score. */
 export function countStartedRows({ seats }: PlayValues): number {
 	return Math.max(
 		0,
-		...seats.map(({ scores }) => scores.map((typed) => typed.trim() !== "").lastIndexOf(true) + 1),
+		...seats.map(
+			({ scores }) =>
+				scores.map((typed) => typed.trim() !== "").lastIndexOf(true) + 1,
+		),
 	);
 }
 
 /** The index of the round in progress. It equals `categories.length` once the last round is complete. */
 export function getCurrentRow(values: PlayValues): number {
 	const lastRow = countStartedRows(values) - 1;
-	const isComplete = values.seats.every(({ scores }) => scores[lastRow]?.trim());
+	const isComplete = values.seats.every(({ scores }) =>
+		scores[lastRow]?.trim(),
+	);
 	return lastRow < 0 || isComplete ? lastRow + 1 : lastRow;
 }
 
 /** The rows that can be typed into. A round sheet always has a blank one, which `typeScore` adds when it is used. */
 export function countRows(values: PlayValues): number {
 	const { categories } = values;
-	const roundCount = isRoundSheet(categories) ? countStartedRows(values) + 1 : 0;
-	return Math.max(categories.length, Math.min(roundCount, limits.categoriesPerPlay));
+	const roundCount = isRoundSheet(categories)
+		? countStartedRows(values) + 1
+		: 0;
+	return Math.max(
+		categories.length,
+		Math.min(roundCount, limits.categoriesPerPlay),
+	);
 }
 
 /** Scores are called out category by category, once round the table for each. */
-export function cellAfter(values: PlayValues, { seatId, row }: Cell): Cell | null {
+export function cellAfter(
+	values: PlayValues,
+	{ seatId, row }: Cell,
+): Cell | null {
 	const { seats } = values;
 	const nextSeat = seats
 		.slice(seats.findIndex((seat) => seat.id === seatId) + 1)

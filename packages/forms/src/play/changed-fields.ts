@@ -1,4 +1,8 @@
-import { deriveResult, getResultChoice, transferChoice } from "@lidlift/core/plays/derive-result";
+import {
+	deriveResult,
+	getResultChoice,
+	transferChoice,
+} from "@lidlift/core/plays/derive-result";
 import type { PlayChange } from "@lidlift/core/plays/play-records";
 import type { Participant, ScoreChanges } from "@lidlift/core/plays/schemas";
 import { scoreIn, type CategoryScores } from "@lidlift/core/plays/scores";
@@ -8,25 +12,41 @@ import type { EnteredPlay } from "./read-play";
 /** These order the players, so a change is sent for all of them: a mix of two devices' orders would be neither. */
 const ORDER_FIELDS = ["rank", "turnOrder", "isStartPlayer"] as const;
 
-function getScoreChanges(before: CategoryScores, after: CategoryScores): ScoreChanges | undefined {
+function getScoreChanges(
+	before: CategoryScores,
+	after: CategoryScores,
+): ScoreChanges | undefined {
 	const changes = Object.keys({ ...before, ...after })
-		.filter((category) => scoreIn(before, category) !== scoreIn(after, category))
+		.filter(
+			(category) => scoreIn(before, category) !== scoreIn(after, category),
+		)
 		.map((category) => [category, scoreIn(after, category)] as const);
 	return changes.length > 0 ? Object.fromEntries(changes) : undefined;
 }
 
-function changedSeats(before: Participant[], after: Participant[]): NonNullable<PlayChange["participants"]> {
+function changedSeats(
+	before: Participant[],
+	after: Participant[],
+): NonNullable<PlayChange["participants"]> {
 	const earlierById = new Map(before.map((seat) => [seat.id, seat]));
 	const changedOrderFields = ORDER_FIELDS.filter((field) =>
-		after.some((seat) => (seat[field] || null) !== (earlierById.get(seat.id)?.[field] || null)),
+		after.some(
+			(seat) =>
+				(seat[field] || null) !== (earlierById.get(seat.id)?.[field] || null),
+		),
 	);
 	return after.flatMap(({ total, isWinner, categoryScores, ...seat }) => {
 		const earlier = earlierById.get(seat.id);
 		if (!earlier) return { ...seat, categoryScores };
-		const scoreChanges = getScoreChanges(earlier.categoryScores, categoryScores);
+		const scoreChanges = getScoreChanges(
+			earlier.categoryScores,
+			categoryScores,
+		);
 		const changed = {
 			...pickChangedFields(earlier, seat),
-			...Object.fromEntries(changedOrderFields.map((field) => [field, seat[field]])),
+			...Object.fromEntries(
+				changedOrderFields.map((field) => [field, seat[field]]),
+			),
 			...(scoreChanges && { scoreChanges }),
 		};
 		return Object.keys(changed).length > 0 ? { ...changed, id: seat.id } : [];
@@ -34,20 +54,37 @@ function changedSeats(before: Participant[], after: Participant[]): NonNullable<
 }
 
 /** Undefined if the new winners follow from the other changes, so that they are derived from the merged play. */
-function getResultChange(before: EnteredPlay, after: EnteredPlay): PlayChange["result"] {
+function getResultChange(
+	before: EnteredPlay,
+	after: EnteredPlay,
+): PlayChange["result"] {
 	const derived = deriveResult(
 		after,
-		transferChoice(getResultChoice(before), before.participants, after.participants),
+		transferChoice(
+			getResultChoice(before),
+			before.participants,
+			after.participants,
+		),
 	);
 	const isDerived =
 		derived.nobodyWon === after.nobodyWon &&
-		derived.participants.every(({ isWinner }, index) => isWinner === after.participants[index]?.isWinner);
+		derived.participants.every(
+			({ isWinner }, index) => isWinner === after.participants[index]?.isWinner,
+		);
 	return isDerived ? undefined : getResultChoice(after);
 }
 
 /** Only what the person changed, so that an edit overwrites nothing that another device wrote meanwhile. */
-export function changedFields(before: EnteredPlay, after: EnteredPlay): PlayChange {
-	const { participants: _seats, nobodyWon, playedOn, ...fields } = pickChangedFields(before, after);
+export function changedFields(
+	before: EnteredPlay,
+	after: EnteredPlay,
+): PlayChange {
+	const {
+		participants: _seats,
+		nobodyWon,
+		playedOn,
+		...fields
+	} = pickChangedFields(before, after);
 	const participants = changedSeats(before.participants, after.participants);
 	const removedParticipantIds = before.participants
 		.map((seat) => seat.id)

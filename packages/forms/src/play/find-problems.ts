@@ -6,7 +6,8 @@ import { usesTypedTotal } from "./cells";
 import type { PlayValues } from "./play-values";
 import { readPlay } from "./read-play";
 
-type Part = "playedOn" | "duration" | "scores" | "place" | "notes" | "variant" | "tags";
+type Part =
+	"playedOn" | "duration" | "scores" | "place" | "notes" | "variant" | "tags";
 
 /** A message for each part of the form that is wrong. */
 export type PlayProblems = Partial<Record<Part, string>>;
@@ -38,10 +39,14 @@ function findScoreProblem(values: PlayValues): string | undefined {
 /** Checks the form with the server's own field rules. Undefined when it can be saved. */
 export function findProblems(values: PlayValues): PlayProblems | undefined {
 	const play = readPlay(values);
-	const { playedOn, durationMin, place, notes, variant, tags } = playFields.shape;
+	const { playedOn, durationMin, place, notes, variant, tags } =
+		playFields.shape;
 	const problems: PlayProblems = {
-		playedOn: problemWith(playedOn.nullable(), play.playedOn) ??
-(play.playedOn && play.playedOn > today() ? "That date is in the future. Choose today or earlier." : undefined),
+		playedOn:
+			problemWith(playedOn.nullable(), play.playedOn) ??
+			(play.playedOn && play.playedOn > today()
+				? "That date is in the future. Choose today or earlier."
+				: undefined),
 		duration: problemWith(durationMin, play.durationMin),
 		scores: findCategoryProblem(values.categories) ?? findScoreProblem(values),
 		place: problemWith(place, play.place),

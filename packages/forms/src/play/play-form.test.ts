@@ -15,7 +15,13 @@ import {
 	type PlayStep,
 	type PlayValues,
 } from "./play-values";
-import { addPlayer, removeSeat, seatLineUp, setStartPlayer, setTurnOrder } from "./player-steps";
+import {
+	addPlayer,
+	removeSeat,
+	seatLineUp,
+	setStartPlayer,
+	setTurnOrder,
+} from "./player-steps";
 import { readPlay, readSeats } from "./read-play";
 import {
 	chooseRule,
@@ -25,7 +31,13 @@ import {
 	toggleUnfinished,
 	toggleWinner,
 } from "./result-steps";
-import { addCategory, removeCategory, replaceSheet, setExpansions, typeScore } from "./score-steps";
+import {
+	addCategory,
+	removeCategory,
+	replaceSheet,
+	setExpansions,
+	typeScore,
+} from "./score-steps";
 import { moveToNextTeam, toggleTeams } from "./team-steps";
 import { startTimer, stopTimer } from "./timer-steps";
 
@@ -33,7 +45,10 @@ const game = buildManualGame({ id: "game", name: "Harbour Lights" });
 const sheet = { rule: "highest" as const, categories: ["Score"] };
 
 const after = (start: PlayValues, ...steps: PlayStep[]) =>
-	steps.reduce((values, step) => ({ ...values, ...applyStep(values, step) }), start);
+	steps.reduce(
+		(values, step) => ({ ...values, ...applyStep(values, step) }),
+		start,
+	);
 const seat = (name: string) => addPlayer(guestPlayer(name), () => name);
 const score = (seatId: string, typed: string, row = 0) =>
 	typeScore({ seatId, row }, typed);
@@ -83,9 +98,7 @@ test("an edit sends only what changed", () => {
 	expect(changes(score("a", "10+6"))).toEqual({});
 	expect(changes(() => ({ notes: "Close" }))).toEqual({ notes: "Close" });
 	expect(changes(score("b", "20"))).toEqual({
-		participants: [
-{ id: "b", scoreChanges: { Score: 20 } },
-		],
+		participants: [{ id: "b", scoreChanges: { Score: 20 } }],
 	});
 	expect(changes(removeSeat("b"), seat("c"))).toMatchObject({
 		participants: [{ id: "c", guestName: "c" }],
@@ -110,11 +123,27 @@ test("each problem is named beside its own field", () => {
 	expect(findProblems(twice)?.scores).toBe("Two categories are named Score");
 });
 
-const tie = after(table("a", "b", "c"), score("a", "15"), score("b", "15"), score("c", "10"));
-const teamWin = after(table("a", "b", "c", "d"), toggleWinner("a"), toggleTeams);
-const ranked = after(table("a", "b", "c"), setRanks(new Map(Object.entries({ a: 3, b: 1, c: 2 }))));
+const tie = after(
+	table("a", "b", "c"),
+	score("a", "15"),
+	score("b", "15"),
+	score("c", "10"),
+);
+const teamWin = after(
+	table("a", "b", "c", "d"),
+	toggleWinner("a"),
+	toggleTeams,
+);
+const ranked = after(
+	table("a", "b", "c"),
+	setRanks(new Map(Object.entries({ a: 3, b: 1, c: 2 }))),
+);
 const createForm = (categories: string[]) =>
-	after(blankValues("play", game, { ...sheet, categories }, "2026-04-16"), seat("a"), seat("b"));
+	after(
+		blankValues("play", game, { ...sheet, categories }, "2026-04-16"),
+		seat("a"),
+		seat("b"),
+	);
 
 test("crowning the lower score marks the play as overruled", () => {
 	expect(isOverruled(readPlay(duel))).toBe(false);
@@ -122,7 +151,9 @@ test("crowning the lower score marks the play as overruled", () => {
 });
 
 test("a second tap on a crown restores the winner by score", () => {
-	expect(winners(after(duel, toggleWinner("b"), toggleWinner("b")))).toEqual(["a"]);
+	expect(winners(after(duel, toggleWinner("b"), toggleWinner("b")))).toEqual([
+		"a",
+	]);
 });
 
 test("a win can be shared", () => {
@@ -130,7 +161,9 @@ test("a win can be shared", () => {
 });
 
 test("a tie-break holds while the tie does", () => {
-	expect(winners(after(tie, toggleWinner("b"), score("c", "12")))).toEqual(["b"]);
+	expect(winners(after(tie, toggleWinner("b"), score("c", "12")))).toEqual([
+		"b",
+	]);
 });
 
 test("a saved tie-break lapses when a third player leads", () => {
@@ -152,7 +185,11 @@ test("a team's win lapses when teams are turned off", () => {
 });
 
 test("ranks give places and a winner without scores", () => {
-	expect(Object.fromEntries(placesOf(readPlay(ranked)))).toEqual({ a: 3, b: 1, c: 2 });
+	expect(Object.fromEntries(placesOf(readPlay(ranked)))).toEqual({
+		a: 3,
+		b: 1,
+		c: 2,
+	});
 	expect(winners(ranked)).toEqual(["b"]);
 });
 
@@ -168,37 +205,61 @@ test("a new start player rotates the turn order", () => {
 });
 
 test("totals typed on a category sheet are saved as plain scores", () => {
-	const play = readPlay(after(createForm(["Birds", "Eggs"]), score("a", "61", TOTAL_ROW)));
+	const play = readPlay(
+		after(createForm(["Birds", "Eggs"]), score("a", "61", TOTAL_ROW)),
+	);
 	expect(play.categories).toEqual(["Score"]);
 	expect(play.participants[0]?.categoryScores).toEqual({ Score: 61 });
 });
 
 test("a typed total beside another player's categories reopens unchanged", () => {
-	const mixed = after(createForm(["Birds", "Eggs"]), score("a", "61", TOTAL_ROW), score("b", "7"));
+	const mixed = after(
+		createForm(["Birds", "Eggs"]),
+		score("a", "61", TOTAL_ROW),
+		score("b", "7"),
+	);
 	expect(reopened(mixed)).toEqual(mixed);
 });
 
 test("typing after the last round adds a round", () => {
-	const play = readPlay(after(createForm(["Round 1"]), score("a", "20"), score("a", "3×20+10", 1)));
-	expect(play.participants[0]?.categoryScores).toEqual({ "Round 1": 20, "Round 2": 70 });
+	const play = readPlay(
+		after(createForm(["Round 1"]), score("a", "20"), score("a", "3×20+10", 1)),
+	);
+	expect(play.participants[0]?.categoryScores).toEqual({
+		"Round 1": 20,
+		"Round 2": 70,
+	});
 });
 
 test("unplayed rounds are not saved", () => {
-	const play = readPlay(after(createForm(createRoundCategories(10)), score("a", "20")));
+	const play = readPlay(
+		after(createForm(createRoundCategories(10)), score("a", "20")),
+	);
 	expect(play.categories).toEqual(["Round 1"]);
 });
 
-test.each([[["Score"]], [["Round 1"]], [["Birds", "Eggs"]]])("changing the sheet to %j keeps the totals", (categories) => {
-	const changed = after(duel, addCategory("Bonus"), score("a", "4", 1), replaceSheet(categories));
-	expect(readSeats(changed).map(({ total }) => total)).toEqual([20, 12.5]);
-});
+test.each([[["Score"]], [["Round 1"]], [["Birds", "Eggs"]]])(
+	"changing the sheet to %j keeps the totals",
+	(categories) => {
+		const changed = after(
+			duel,
+			addCategory("Bonus"),
+			score("a", "4", 1),
+			replaceSheet(categories),
+		);
+		expect(readSeats(changed).map(({ total }) => total)).toEqual([20, 12.5]);
+	},
+);
 
 test("an expansion's row is removed with it unless it has a score", () => {
 	const getRows = (expansions: unknown[]) => expansions.map(() => "Nectar");
 	const expanded = after(createForm(["Birds"]), setExpansions([game], getRows));
 	const removal = setExpansions([], getRows);
 	expect(after(expanded, removal).categories).toEqual(["Birds"]);
-	expect(after(expanded, score("a", "5", 1), removal).categories).toEqual(["Birds", "Nectar"]);
+	expect(after(expanded, score("a", "5", 1), removal).categories).toEqual([
+		"Birds",
+		"Nectar",
+	]);
 });
 
 test.each([
@@ -213,10 +274,15 @@ test.each([
 });
 
 test("pausing the timer does not round its time", () => {
-	const steps = Array.from({ length: 12 }, () => [startTimer(0), stopTimer(10_000)]);
+	const steps = Array.from({ length: 12 }, () => [
+		startTimer(0),
+		stopTimer(10_000),
+	]);
 	expect(after(duel, ...steps.flat()).duration).toBe("2");
 });
 
 test("a future date is refused", () => {
-	expect(findProblems({ ...duel, playedOn: "2199-01-01" })?.playedOn).toContain("in the future");
+	expect(findProblems({ ...duel, playedOn: "2199-01-01" })?.playedOn).toContain(
+		"in the future",
+	);
 });

@@ -1,11 +1,21 @@
 import { z } from "zod";
 import type { Day } from "@lidlift/core/days";
 import { game, type Game } from "@lidlift/core/games/schemas";
-import { getResultChoice, type ResultChoice } from "@lidlift/core/plays/derive-result";
-import { playRule, type Participant, type Play } from "@lidlift/core/plays/schemas";
+import {
+	getResultChoice,
+	type ResultChoice,
+} from "@lidlift/core/plays/derive-result";
+import {
+	playRule,
+	type Participant,
+	type Play,
+} from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
 import { toPlayer } from "@lidlift/core/plays/seats";
-import { getSheetCategories, type ScoreSheet } from "@lidlift/core/plays/usual-sheet";
+import {
+	getSheetCategories,
+	type ScoreSheet,
+} from "@lidlift/core/score-sheets/usual-sheet";
 
 // A field with a default is missing from the drafts that 1.0 stored.
 
@@ -114,14 +124,20 @@ export function valuesOfPlay(
 		unfinished: play.unfinished,
 		categories,
 		hasCustomCategories: play.hasCustomCategories,
-		seats: play.participants.map((participant) => toSeatValues(participant, categories)),
+		seats: play.participants.map((participant) =>
+			toSeatValues(participant, categories),
+		),
 		...toWinnerValues(getResultChoice(play)),
 		expansions,
 	};
 }
 
-function toSeatValues(participant: Participant, categories: string[]): SeatValues {
-	const { id, team, rank, role, turnOrder, isStartPlayer, isNewPlayer, total } = participant;
+function toSeatValues(
+	participant: Participant,
+	categories: string[],
+): SeatValues {
+	const { id, team, rank, role, turnOrder, isStartPlayer, isNewPlayer, total } =
+		participant;
 	const scores = categories.map((category) => {
 		const score = scoreIn(participant.categoryScores, category);
 		return score === null ? "" : formatScore(score);
@@ -131,7 +147,8 @@ function toSeatValues(participant: Participant, categories: string[]): SeatValue
 		...toPlayer(participant),
 		team,
 		scores,
-		typedTotal: total === null || scores.some(Boolean) ? "" : formatScore(total),
+		typedTotal:
+			total === null || scores.some(Boolean) ? "" : formatScore(total),
 		rank,
 		role: role ?? "",
 		turnOrder,
@@ -142,13 +159,20 @@ function toSeatValues(participant: Participant, categories: string[]): SeatValue
 
 type WinnerValues = Pick<PlayValues, "winners" | "isTieBreak">;
 
-export function toWinnerValues({ source, winnerIds }: ResultChoice): WinnerValues {
+export function toWinnerValues({
+	source,
+	winnerIds,
+}: ResultChoice): WinnerValues {
 	const isTieBreak = source === "tieBreak";
-	if (source === "tieBreak" || source === "manual") return { winners: winnerIds, isTieBreak };
+	if (source === "tieBreak" || source === "manual")
+		return { winners: winnerIds, isTieBreak };
 	return { winners: source === "scores" ? "byScore" : source, isTieBreak };
 }
 
-export function toResultChoice({ winners, isTieBreak }: WinnerValues): ResultChoice {
+export function toResultChoice({
+	winners,
+	isTieBreak,
+}: WinnerValues): ResultChoice {
 	return Array.isArray(winners)
 		? { source: isTieBreak ? "tieBreak" : "manual", winnerIds: winners }
 		: { source: winners === "byScore" ? "scores" : winners, winnerIds: [] };

@@ -1,6 +1,11 @@
 import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "./cells";
-import { seatValues, type PlayStep, type PlayValues, type SeatValues } from "./play-values";
+import {
+	seatValues,
+	type PlayStep,
+	type PlayValues,
+	type SeatValues,
+} from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
 export function findSeat(
@@ -26,9 +31,14 @@ export function removeSeat(seatId: string): PlayStep {
 	return ({ seats }) => ({ seats: seats.filter((seat) => seat.id !== seatId) });
 }
 
-export function updateSeat(seatId: string, fields: Partial<SeatValues>): PlayStep {
+export function updateSeat(
+	seatId: string,
+	fields: Partial<SeatValues>,
+): PlayStep {
 	return ({ seats }) => ({
-		seats: seats.map((seat) => (seat.id === seatId ? { ...seat, ...fields } : seat)),
+		seats: seats.map((seat) =>
+			seat.id === seatId ? { ...seat, ...fields } : seat,
+		),
 	});
 }
 

@@ -2,11 +2,19 @@ import { deriveResult } from "@lidlift/core/plays/derive-result";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import type { Result } from "@lidlift/core/plays/results";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE, type Participant, type Play } from "@lidlift/core/plays/schemas";
+import {
+	PLAIN_SCORE,
+	type Participant,
+	type Play,
+} from "@lidlift/core/plays/schemas";
 import { totalOf } from "@lidlift/core/plays/scores";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { countStartedRows, hasRowScores, usesTypedTotal } from "./cells";
-import { toResultChoice, type PlayValues, type SeatValues } from "./play-values";
+import {
+	toResultChoice,
+	type PlayValues,
+	type SeatValues,
+} from "./play-values";
 
 /** The parts of a play that its form decides. */
 export type EnteredPlay = Omit<
@@ -39,7 +47,10 @@ export function readResult(values: PlayValues): Result {
 		};
 	});
 	const { rule, unfinished } = values;
-	return deriveResult({ rule, unfinished, nobodyWon: false, participants }, toResultChoice(values));
+	return deriveResult(
+		{ rule, unfinished, nobodyWon: false, participants },
+		toResultChoice(values),
+	);
 }
 
 export function readSeats(values: PlayValues): Participant[] {
@@ -51,9 +62,14 @@ function readCategories(values: PlayValues): string[] {
 	const { seats, hasCustomCategories } = values;
 	const names = values.categories.map((category) => category.trim());
 	const isSheetUsed = seats.some(hasRowScores);
-	const rows = isSheetUsed && isRoundSheet(names) ? names.slice(0, countStartedRows(values)) : names;
+	const rows =
+		isSheetUsed && isRoundSheet(names)
+			? names.slice(0, countStartedRows(values))
+			: names;
 	if (!seats.some(usesTypedTotal)) return rows;
-	return isSheetUsed || hasCustomCategories ? [...new Set([...rows, PLAIN_SCORE])] : [PLAIN_SCORE];
+	return isSheetUsed || hasCustomCategories
+		? [...new Set([...rows, PLAIN_SCORE])]
+		: [PLAIN_SCORE];
 }
 
 function readMinutes(duration: string): number | null {

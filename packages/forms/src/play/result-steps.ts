@@ -1,4 +1,8 @@
-import { BY_SCORES, deriveResult, getResultChoice } from "@lidlift/core/plays/derive-result";
+import {
+	BY_SCORES,
+	deriveResult,
+	getResultChoice,
+} from "@lidlift/core/plays/derive-result";
 import { hasWon } from "@lidlift/core/plays/results";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { sidesOf } from "@lidlift/core/plays/sides";
@@ -10,15 +14,24 @@ export function chooseRule(rule: PlayRule): PlayStep {
 	return (values) => {
 		if (rule === values.rule) return {};
 		const keepsWinners = rule === "noPoints" && Array.isArray(values.winners);
-		const winnerIds = readSeats(values).flatMap(({ id, isWinner }) => (isWinner ? id : []));
-		return { rule, winners: keepsWinners ? winnerIds : "byScore", isTieBreak: false };
+		const winnerIds = readSeats(values).flatMap(({ id, isWinner }) =>
+			isWinner ? id : [],
+		);
+		return {
+			rule,
+			winners: keepsWinners ? winnerIds : "byScore",
+			isTieBreak: false,
+		};
 	};
 }
 
 /** Makes winners of exactly these players and their teams. With no ids, the scores decide. */
 export function setWinners(winnerIds: string[]): PlayStep {
 	return (values) => {
-		const result = deriveResult(readResult({ ...values, unfinished: false }), { source: "manual", winnerIds });
+		const result = deriveResult(readResult({ ...values, unfinished: false }), {
+			source: "manual",
+			winnerIds,
+		});
 		const choice = winnerIds.length > 0 ? getResultChoice(result) : BY_SCORES;
 		return { ...toWinnerValues(choice), unfinished: false };
 	};
@@ -28,7 +41,8 @@ export function setWinners(winnerIds: string[]): PlayStep {
 export function toggleWinner(seatId: string): PlayStep {
 	return (values) => {
 		const [winner, ...coWinners] = sidesOf(readSeats(values)).filter(hasWon);
-		const isOnlyWinner = coWinners.length === 0 && winner?.seats.some(({ id }) => id === seatId);
+		const isOnlyWinner =
+			coWinners.length === 0 && winner?.seats.some(({ id }) => id === seatId);
 		return setWinners(isOnlyWinner ? [] : [seatId])(values);
 	};
 }
@@ -36,7 +50,10 @@ export function toggleWinner(seatId: string): PlayStep {
 /** Sets the finishing order, in which rank 1 wins. An empty map clears it. */
 export function setRanks(ranksById: ReadonlyMap<string, number>): PlayStep {
 	return (values) => {
-		const seats = values.seats.map((seat) => ({ ...seat, rank: ranksById.get(seat.id) ?? null }));
+		const seats = values.seats.map((seat) => ({
+			...seat,
+			rank: ranksById.get(seat.id) ?? null,
+		}));
 		const winnerIds = seats.flatMap(({ id, rank }) => (rank === 1 ? id : []));
 		return { seats, ...setWinners(winnerIds)({ ...values, seats }) };
 	};

@@ -1,8 +1,15 @@
 import type { Game } from "@lidlift/core/games/schemas";
-import { getRoundCategory, isRoundSheet } from "@lidlift/core/plays/round-sheet";
+import {
+	getRoundCategory,
+	isRoundSheet,
+} from "@lidlift/core/plays/round-sheet";
 import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
-import { isCategorySheet, isPlainSheet, type ScoreSheet } from "@lidlift/core/plays/usual-sheet";
+import {
+	isCategorySheet,
+	isPlainSheet,
+	type ScoreSheet,
+} from "@lidlift/core/score-sheets/usual-sheet";
 import { hasScores, TOTAL_ROW, type Cell } from "./cells";
 import type { PlayStep, PlayValues } from "./play-values";
 import { updateSeat } from "./player-steps";
@@ -13,14 +20,20 @@ export { isPlainSheet };
 
 type SheetValues = Pick<PlayValues, "categories" | "seats">;
 
-function appendRow({ categories, seats }: SheetValues, name: string): SheetValues {
+function appendRow(
+	{ categories, seats }: SheetValues,
+	name: string,
+): SheetValues {
 	return {
 		categories: [...categories, name],
 		seats: seats.map((seat) => ({ ...seat, scores: [...seat.scores, ""] })),
 	};
 }
 
-function filterRows({ categories, seats }: SheetValues, isKept: (row: number) => boolean): SheetValues {
+function filterRows(
+	{ categories, seats }: SheetValues,
+	isKept: (row: number) => boolean,
+): SheetValues {
 	const filter = (texts: string[]) => texts.filter((_, row) => isKept(row));
 	return {
 		categories: filter(categories),
@@ -33,12 +46,16 @@ export function typeScore({ seatId, row }: Cell, typed: string): PlayStep {
 	if (row === TOTAL_ROW) return updateSeat(seatId, { typedTotal: typed });
 	return (values) => {
 		const isNewRound = row === values.categories.length;
-		const { categories, seats } = isNewRound ? appendRow(values, getRoundCategory(row)) : values;
+		const { categories, seats } = isNewRound
+			? appendRow(values, getRoundCategory(row))
+			: values;
 		return {
 			...(isNewRound && { categories }),
 			seats: seats.map((seat) => {
 				if (seat.id !== seatId) return seat;
-				const scores = seat.scores.map((text, index) => (index === row ? typed : text));
+				const scores = seat.scores.map((text, index) =>
+					index === row ? typed : text,
+				);
 				return { ...seat, scores };
 			}),
 		};
@@ -67,13 +84,18 @@ export function removeCategory(row: number): PlayStep {
 	return (values) =>
 		values.categories.length === 1
 			? replaceSheet([PLAIN_SCORE])(values)
-			: { hasCustomCategories: true, ...filterRows(values, (index) => index !== row) };
+			: {
+					hasCustomCategories: true,
+					...filterRows(values, (index) => index !== row),
+				};
 }
 
 /** Replaces all rows. Each player keeps their total: in the first round or the plain score, or else as a typed total. */
 export function replaceSheet(categories: string[]): PlayStep {
 	return (values) => {
-		const totals = readSeats(values).map(({ total }) => (total === null ? "" : formatScore(total)));
+		const totals = readSeats(values).map(({ total }) =>
+			total === null ? "" : formatScore(total),
+		);
 		const usesFirstRow = isPlainSheet(categories) || isRoundSheet(categories);
 		return {
 			categories,
@@ -82,7 +104,9 @@ export function replaceSheet(categories: string[]): PlayStep {
 				const total = totals[index] ?? "";
 				return {
 					...seat,
-					scores: categories.map((_, row) => (usesFirstRow && row === 0 ? total : "")),
+					scores: categories.map((_, row) =>
+						usesFirstRow && row === 0 ? total : "",
+					),
 					typedTotal: usesFirstRow ? "" : total,
 				};
 			}),
@@ -101,10 +125,13 @@ export function setExpansions(
 		const newRows = getExpansionRows(expansions);
 		const sheet = filterRows(values, (row) => {
 			const name = values.categories[row] ?? "";
-			const isObsolete = row > 0 && oldRows.includes(name) && !newRows.includes(name);
+			const isObsolete =
+				row > 0 && oldRows.includes(name) && !newRows.includes(name);
 			return !isObsolete || values.seats.some(({ scores }) => scores[row]);
 		});
-		const addedRows = newRows.filter((name) => !oldRows.includes(name) && !sheet.categories.includes(name));
+		const addedRows = newRows.filter(
+			(name) => !oldRows.includes(name) && !sheet.categories.includes(name),
+		);
 		return { expansions, ...addedRows.reduce(appendRow, sheet) };
 	};
 }

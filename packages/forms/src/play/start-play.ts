@@ -4,7 +4,10 @@ import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import type { Library } from "@lidlift/core/library";
 import { limits } from "@lidlift/core/limits";
 import { profilePlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
-import { getUsualSheet, type FindReadySheet } from "@lidlift/core/plays/usual-sheet";
+import {
+	getUsualSheet,
+	type FindReadySheet,
+} from "@lidlift/core/score-sheets/usual-sheet";
 import { blankValues, type PlayValues } from "./play-values";
 import { seatLineUp } from "./player-steps";
 

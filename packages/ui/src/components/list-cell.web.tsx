@@ -1,4 +1,9 @@
-import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from "react";
+import {
+	useLayoutEffect,
+	useRef,
+	type KeyboardEvent,
+	type ReactNode,
+} from "react";
 import { View, type ViewProps } from "react-native";
 
 const TAB_STOP_SELECTOR = 'a[href], button, input, [tabindex="0"]';
@@ -60,5 +65,11 @@ export function ListCell({
 	}
 
 	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
-	return <View {...webProps} {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
+	return (
+		<View
+			{...webProps}
+			{...props}
+			onLayout={(event) => onLayoutRef.current?.(event)}
+		/>
+	);
 }

@@ -42,7 +42,10 @@ export function EditPlay({ playId, isNewRound }: EditPlayProps): ReactNode {
 		[savedDraft],
 	);
 	const edit = useEdit();
-	const deleteRound = useCallback(() => void toastFailure(edit("deletePlay", { params: { id: playId } })), [edit, playId]);
+	const deleteRound = useCallback(
+		() => void toastFailure(edit("deletePlay", { params: { id: playId } })),
+		[edit, playId],
+	);
 	const title = useMemo(
 		() =>
 			play && isNewRound

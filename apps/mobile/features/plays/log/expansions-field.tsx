@@ -25,7 +25,8 @@ export const ExpansionsField = memo(function ExpansionsField({
 }: ExpansionsFieldProps) {
 	const games = useLibrary((library) => library.games);
 	const catalog = useStarterCatalog().data;
-	const getExpansionRows = (expansions: Game[]) => catalog?.findReadySheet(game, expansions)?.expansionCategories ?? [];
+	const getExpansionRows = (expansions: Game[]) =>
+		catalog?.findReadySheet(game, expansions)?.expansionCategories ?? [];
 	const [showsAll, setShowsAll] = useState(false);
 	const listed = useGame(game.id).relatives?.expansions ?? [];
 	const familiar = useMemo(
@@ -58,7 +59,12 @@ export const ExpansionsField = memo(function ExpansionsField({
 							label={expansion.name.replace(`${game.name}: `, "")}
 							selected={isUsed}
 							onPress={() =>
-								change(setExpansions(isUsed ? others : [...used, expansion], getExpansionRows))
+								change(
+									setExpansions(
+										isUsed ? others : [...used, expansion],
+										getExpansionRows,
+									),
+								)
 							}
 						/>
 					);

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import type { Game } from "@lidlift/core/games/schemas";
-import { getUsualSheet } from "@lidlift/core/plays/usual-sheet";
+import { getUsualSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { chooseGame } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Card } from "@lidlift/ui/card";

@@ -14,7 +14,9 @@ export function KeepAwake(): ReactNode {
 	const isFocused = useIsFocused();
 	const [isActive, setIsActive] = useState(true);
 	useEffect(() => {
-		const subscription = AppState.addEventListener("change", (state) => setIsActive(state === "active"));
+		const subscription = AppState.addEventListener("change", (state) =>
+			setIsActive(state === "active"),
+		);
 		return () => subscription.remove();
 	}, []);
 	return isFocused && isActive && <WakeLock />;

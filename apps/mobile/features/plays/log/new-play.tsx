@@ -43,7 +43,11 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 						[],
 				)
 				.filter((expansion) => expansion.baseGameIds.includes(game.id));
-			const values = startPlay(library, { ...preset, game, expansions, findReadySheet }, newId);
+			const values = startPlay(
+				library,
+				{ ...preset, game, expansions, findReadySheet },
+				newId,
+			);
 			return { values, original: null, isResumed: false };
 		},
 		[library, preset, catalogExpansions, findReadySheet],
@@ -65,9 +69,15 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
 	const isHistoryPending = !history.ready && !history.error;
 	const isLoading =
-		!drafts || isGamePending || areExpansionsPending || isHistoryPending || catalog.isPending;
+		!drafts ||
+		isGamePending ||
+		areExpansionsPending ||
+		isHistoryPending ||
+		catalog.isPending;
 	if (initialDraft === undefined && !isLoading) {
-		const draft = drafts.find(({ values, original }) => !original && values.id === draftId);
+		const draft = drafts.find(
+			({ values, original }) => !original && values.id === draftId,
+		);
 		if (draft) setInitialDraft({ ...draft, isResumed: true });
 		else setInitialDraft(lookup.game ? findOrCreateDraft(lookup.game) : null);
 	}

@@ -10,7 +10,11 @@ interface OverdueTimerDialogProps {
 	onClose: () => void;
 }
 
-export function OverdueTimerDialog({ timerMinutes, onConfirm, onClose }: OverdueTimerDialogProps): ReactNode {
+export function OverdueTimerDialog({
+	timerMinutes,
+	onConfirm,
+	onClose,
+}: OverdueTimerDialogProps): ReactNode {
 	const [duration, setDuration] = useState("");
 	const hours = plural(Math.round(timerMinutes / 60), "hour");
 	return (

@@ -11,13 +11,27 @@ interface PlaceFieldProps {
 	onFocus: () => void;
 }
 
-export const PlaceField = memo(function PlaceField({ place, change, ...field }: PlaceFieldProps) {
+export const PlaceField = memo(function PlaceField({
+	place,
+	change,
+	...field
+}: PlaceFieldProps) {
 	const { account, plays } = useLibrary();
 	const suggestions = useMemo(
-		() => listPastPlaces(plays, account.profile.id).map((name): Suggestion => ({ name, icon: "map-marker-outline" })),
+		() =>
+			listPastPlaces(plays, account.profile.id).map((name): Suggestion => ({
+				name,
+				icon: "map-marker-outline",
+			})),
 		[plays, account],
 	);
 	return (
-		<SuggestionField {...field} label="Place" value={place} suggestions={suggestions} onChangeText={(text) => change({ place: text })} />
+		<SuggestionField
+			{...field}
+			label="Place"
+			value={place}
+			suggestions={suggestions}
+			onChangeText={(text) => change({ place: text })}
+		/>
 	);
 });

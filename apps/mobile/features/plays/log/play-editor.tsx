@@ -55,8 +55,13 @@ export const PlayEditor = memo(function PlayEditor({
 	const isMember = useLibrary(
 		({ account }) => account.household?.membershipActive,
 	);
-	const editor = usePlayEditor(initialDraft, storeDraft, () =>
-		leadsToHistory ? router.dismissTo("/plays?view=history") : goBack("/plays"),
+	const editor = usePlayEditor(
+		initialDraft,
+		storeDraft,
+		() =>
+			leadsToHistory
+				? router.dismissTo("/plays?view=history")
+				: goBack("/plays"),
 		onDiscard,
 	);
 	const { form } = editor;
@@ -101,8 +106,21 @@ export const PlayEditor = memo(function PlayEditor({
 				used={values.expansions}
 				change={change}
 			/>
-			<VariantField gameId={values.game.id} variant={values.variant} error={problems.variant} change={change} onFocus={pad.close} />
-			<TagsField gameId={values.game.id} tags={values.tags} typedTag={values.typedTag} error={problems.tags} change={change} onFocus={pad.close} />
+			<VariantField
+				gameId={values.game.id}
+				variant={values.variant}
+				error={problems.variant}
+				change={change}
+				onFocus={pad.close}
+			/>
+			<TagsField
+				gameId={values.game.id}
+				tags={values.tags}
+				typedTag={values.typedTag}
+				error={problems.tags}
+				change={change}
+				onFocus={pad.close}
+			/>
 		</>
 	);
 
@@ -135,7 +153,11 @@ export const PlayEditor = memo(function PlayEditor({
 		>
 			<KeepAwake />
 			{overdueMinutes !== null && (
-				<OverdueTimerDialog timerMinutes={overdueMinutes} onConfirm={saveWithDuration} onClose={() => setOverdueMinutes(null)} />
+				<OverdueTimerDialog
+					timerMinutes={overdueMinutes}
+					onConfirm={saveWithDuration}
+					onClose={() => setOverdueMinutes(null)}
+				/>
 			)}
 			{initialDraft.isResumed && (
 				<DraftNote

@@ -21,7 +21,11 @@ interface SuggestionFieldProps extends ComponentProps<typeof TextField> {
 }
 
 /** A text field, followed by the suggestions that match its value. */
-export function SuggestionField({ suggestions, maxSuggestionCount = 4, ...field }: SuggestionFieldProps): ReactNode {
+export function SuggestionField({
+	suggestions,
+	maxSuggestionCount = 4,
+	...field
+}: SuggestionFieldProps): ReactNode {
 	const matches = suggestByName(suggestions, field.value)
 		.filter(({ name }) => name !== field.value)
 		.slice(0, maxSuggestionCount);
@@ -30,7 +34,12 @@ export function SuggestionField({ suggestions, maxSuggestionCount = 4, ...field 
 			<TextField placeholder="Optional" autoComplete="off" {...field} />
 			<ChipRow>
 				{matches.map(({ name, label = name, icon }) => (
-					<Chip key={name} label={label} icon={icon} onPress={() => field.onChangeText(name)} />
+					<Chip
+						key={name}
+						label={label}
+						icon={icon}
+						onPress={() => field.onChangeText(name)}
+					/>
 				))}
 			</ChipRow>
 		</View>

@@ -5,5 +5,8 @@ import { useLibrary } from "@/lib/library/use-library";
 /** The plays of one game, newest first. */
 export function useGamePlays(gameId: string): Play[] {
 	const plays = useLibrary((library) => library.plays);
-	return useMemo(() => plays.filter((play) => play.gameId === gameId), [plays, gameId]);
+	return useMemo(
+		() => plays.filter((play) => play.gameId === gameId),
+		[plays, gameId],
+	);
 }

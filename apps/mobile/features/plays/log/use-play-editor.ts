@@ -88,7 +88,13 @@ export function usePlayEditor(
 	function announceDraft() {
 		if (isSaved.current || isUntouched(form.values)) return;
 		showToast("Not saved yet. Your draft is kept.", {
-			action: { label: "Discard", onPress() { discardDraft(); onDiscard?.(); } },
+			action: {
+				label: "Discard",
+				onPress() {
+					discardDraft();
+					onDiscard?.();
+				},
+			},
 		});
 	}
 	// Covers the Close button, Android's Back button and the iOS back gesture.

@@ -1,5 +1,5 @@
 import { memo, useMemo } from "react";
-import { suggestVariants } from "@lidlift/core/plays/suggestions";
+import { suggestVariants } from "@lidlift/forms/play/suggestions";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { SuggestionField } from "./suggestion-field";
 import { useGamePlays } from "./use-game-plays";
@@ -12,9 +12,17 @@ interface VariantFieldProps {
 	onFocus: () => void;
 }
 
-export const VariantField = memo(function VariantField({ gameId, variant, change, ...field }: VariantFieldProps) {
+export const VariantField = memo(function VariantField({
+	gameId,
+	variant,
+	change,
+	...field
+}: VariantFieldProps) {
 	const gamePlays = useGamePlays(gameId);
-	const suggestions = useMemo(() => suggestVariants(gamePlays).map((name) => ({ name })), [gamePlays]);
+	const suggestions = useMemo(
+		() => suggestVariants(gamePlays).map((name) => ({ name })),
+		[gamePlays],
+	);
 	return (
 		<SuggestionField
 			{...field}

@@ -18,5 +18,12 @@ export function FirstPlayerButton({ seats, change }: SeatingProps): ReactNode {
 		showToast(`First player: ${getPlayerLook(seat).name}`);
 	}
 
-	return <TextButton repeatable label="Who starts?" icon="dice-multiple-outline" onPress={pickFirstPlayer} />;
+	return (
+		<TextButton
+			repeatable
+			label="Who starts?"
+			icon="dice-multiple-outline"
+			onPress={pickFirstPlayer}
+		/>
+	);
 }

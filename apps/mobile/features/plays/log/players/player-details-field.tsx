@@ -11,9 +11,16 @@ import { OrderSheet } from "../order-sheet";
 import type { ScoringProps } from "../scores/use-score-pad";
 import { RolesSheet } from "./roles-sheet";
 
-function describeDetails({ role, turnOrder, isStartPlayer, isNewPlayer }: SeatValues): string {
+function describeDetails({
+	role,
+	turnOrder,
+	isStartPlayer,
+	isNewPlayer,
+}: SeatValues): string {
 	const turn = isStartPlayer ? "started" : turnOrder && `turn ${turnOrder}`;
-	return [role.trim(), turn, isNewPlayer && "first play"].filter(Boolean).join(" · ");
+	return [role.trim(), turn, isNewPlayer && "first play"]
+		.filter(Boolean)
+		.join(" · ");
 }
 
 /** Each player's role, turn and first play. */
@@ -38,14 +45,28 @@ export function PlayerDetailsField({ form, pad }: ScoringProps): ReactNode {
 				</Text>
 			))}
 			<ChipRow>
-				<Chip label="Roles and first plays" icon="drama-masks" onPress={() => openSheet("roles")} />
-				{seats.length > 1 && <Chip label="Turn order" icon="format-list-numbered" onPress={() => openSheet("turnOrder")} />}
+				<Chip
+					label="Roles and first plays"
+					icon="drama-masks"
+					onPress={() => openSheet("roles")}
+				/>
+				{seats.length > 1 && (
+					<Chip
+						label="Turn order"
+						icon="format-list-numbered"
+						onPress={() => openSheet("turnOrder")}
+					/>
+				)}
 			</ChipRow>
 			{sheet === "roles" && <RolesSheet form={form} onClose={closeSheet} />}
 			{sheet === "turnOrder" && (
 				<OrderSheet
 					title="Turn order"
-					items={seats.map((seat) => ({ seatIds: [seat.id], name: getPlayerLook(seat).name, position: seat.turnOrder }))}
+					items={seats.map((seat) => ({
+						seatIds: [seat.id],
+						name: getPlayerLook(seat).name,
+						position: seat.turnOrder,
+					}))}
 					onChange={(turnsById) => form.change(setTurnOrder(turnsById))}
 					onClose={closeSheet}
 				/>

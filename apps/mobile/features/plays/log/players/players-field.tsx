@@ -59,7 +59,11 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 			{/* A constant height, so that the chips do not move when the button appears. */}
 			<View className="min-h-11 justify-center">
 				<SectionLabel
-					trailing={seats.length > 1 && <FirstPlayerButton seats={seats} change={change} />}
+					trailing={
+						seats.length > 1 && (
+							<FirstPlayerButton seats={seats} change={change} />
+						)
+					}
 				>
 					Players
 				</SectionLabel>

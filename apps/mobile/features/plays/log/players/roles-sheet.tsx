@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import { findLastRole, suggestRoles } from "@lidlift/core/plays/suggestions";
 import type { SeatValues } from "@lidlift/forms/play/play-values";
 import { setStartPlayer, updateSeat } from "@lidlift/forms/play/player-steps";
+import { findLastRole, suggestRoles } from "@lidlift/forms/play/suggestions";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";
@@ -27,35 +27,71 @@ export function RolesSheet({ form, onClose }: RolesSheetProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 	const gamePlays = useGamePlays(values.game.id);
 	const readyRoles = useReadySheet(values)?.roles;
-	const roles = useMemo(() => suggestRoles(gamePlays, readyRoles), [gamePlays, readyRoles]);
-	const freeRoles = roles.filter((role) => !values.seats.some((seat) => seat.role === role));
+	const roles = useMemo(
+		() => suggestRoles(gamePlays, readyRoles),
+		[gamePlays, readyRoles],
+	);
+	const freeRoles = roles.filter(
+		(role) => !values.seats.some((seat) => seat.role === role),
+	);
 
 	function getSuggestions(seat: SeatValues): Suggestion[] {
 		const lastRole = findLastRole(gamePlays, seat);
-		const others = freeRoles.filter((name) => name !== lastRole).map((name) => ({ name }));
-		return lastRole ? [{ name: lastRole, label: `Last time: ${lastRole}`, icon: "history" }, ...others] : others;
+		const others = freeRoles
+			.filter((name) => name !== lastRole)
+			.map((name) => ({ name }));
+		return lastRole
+			? [
+					{ name: lastRole, label: `Last time: ${lastRole}`, icon: "history" },
+					...others,
+				]
+			: others;
 	}
 
 	return (
-		<Sheet open title="Roles and first plays" onClose={onClose} footer={<Button label="Done" variant="primary" onPress={onClose} className="flex-1" />}>
+		<Sheet
+			open
+			title="Roles and first plays"
+			onClose={onClose}
+			footer={
+				<Button
+					label="Done"
+					variant="primary"
+					onPress={onClose}
+					className="flex-1"
+				/>
+			}
+		>
 			{values.seats.map((seat) => {
 				const { name } = getPlayerLook(seat);
 				return (
 					<View key={seat.id} role="group" aria-label={name} className="gap-1">
 						<View className="flex-row flex-wrap items-center gap-x-2">
 							<PlayerAvatar player={seat} size={26} />
-							<Text variant="strong" numberOfLines={1} className="min-w-16 flex-1">{name}</Text>
+							<Text
+								variant="strong"
+								numberOfLines={1}
+								className="min-w-16 flex-1"
+							>
+								{name}
+							</Text>
 							<Chip
 								label="Started"
 								aria-label={`Started: ${name}`}
 								selected={seat.isStartPlayer}
-								onPress={() => change(setStartPlayer(seat.isStartPlayer ? null : seat.id))}
+								onPress={() =>
+									change(setStartPlayer(seat.isStartPlayer ? null : seat.id))
+								}
 							/>
 							<Chip
 								label="First play"
 								aria-label={`First play: ${name}`}
 								selected={seat.isNewPlayer}
-								onPress={() => change(updateSeat(seat.id, { isNewPlayer: !seat.isNewPlayer }))}
+								onPress={() =>
+									change(
+										updateSeat(seat.id, { isNewPlayer: !seat.isNewPlayer }),
+									)
+								}
 							/>
 						</View>
 						<SuggestionField
@@ -72,7 +108,9 @@ export function RolesSheet({ form, onClose }: RolesSheetProps): ReactNode {
 				);
 			})}
 			{Boolean(readyRoles?.length) && (
-				<Text variant="muted" className="text-[13px]">The game’s usual roles are model-compiled.</Text>
+				<Text variant="muted" className="text-[13px]">
+					The game’s usual roles are model-compiled.
+				</Text>
 			)}
 		</Sheet>
 	);

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import { isPlainSheet } from "@lidlift/core/plays/usual-sheet";
+import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { hasScores } from "@lidlift/forms/play/cells";
 import { findCategoryProblem } from "@lidlift/forms/play/find-problems";
 import {

@@ -4,11 +4,16 @@ import { getDecimalSeparator } from "@lidlift/core/formats";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { applyKey, OPERATORS } from "@lidlift/forms/play/apply-key";
-import { cellAfter, getCellText, getRowName, TOTAL_ROW, type Cell } from "@lidlift/forms/play/cells";
+import {
+	cellAfter,
+	getCellText,
+	getRowName,
+	TOTAL_ROW,
+	type Cell,
+} from "@lidlift/forms/play/cells";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
-import { PlayerAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { Key } from "./key";
 import { RunningTotals } from "./running-totals";
@@ -40,7 +45,10 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 	const seat = values.seats.find(({ id }) => id === cell.seatId);
 	const typed = getCellText(values, cell);
-	const showsTotals = useWindowDimensions().height >= MIN_HEIGHT_FOR_TOTALS && values.categories.length > 1 && cell.row !== TOTAL_ROW;
+	const showsTotals =
+		useWindowDimensions().height >= MIN_HEIGHT_FOR_TOTALS &&
+		values.categories.length > 1 &&
+		cell.row !== TOTAL_ROW;
 
 	useHardwareBack(pad.close);
 
@@ -48,22 +56,14 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 		pad.setText(cell, text);
 		pad.focus(cell);
 	}
-	const pressKey = (key: string) => setCellText(applyKey(typed, key, pad.isPristine));
+	const pressKey = (key: string) =>
+		setCellText(applyKey(typed, key, pad.isPristine));
 	const renderDigitKeys = (digits: string) =>
 		[...digits].map((digit) => (
-			<Key
-				key={digit}
-				face={digit}
-				onPress={() => pressKey(digit)}
-			/>
+			<Key key={digit} face={digit} onPress={() => pressKey(digit)} />
 		));
 	const renderOperatorKey = (face: string, label: string) => (
-		<Key
-			quiet
-			face={face}
-			label={label}
-			onPress={() => pressKey(face)}
-		/>
+		<Key quiet face={face} label={label} onPress={() => pressKey(face)} />
 	);
 
 	return (
@@ -91,7 +91,12 @@ export function Keypad({ form, pad, cell, children }: KeypadProps): ReactNode {
 						{formatReadout(typed)}
 					</Text>
 				</View>
-				<IconButton icon="keyboard-close" label="Hide keypad" tone="muted" onPress={pad.close} />
+				<IconButton
+					icon="keyboard-close"
+					label="Hide keypad"
+					tone="muted"
+					onPress={pad.close}
+				/>
 				{children}
 			</View>
 			<View className="flex-row gap-1.5">

@@ -35,10 +35,19 @@ function useSideItems({ values }: PlayForm): SideItem[] {
 	}));
 }
 
-export function FinishingOrderSheet({ form, onClose }: ResultSheetProps): ReactNode {
+export function FinishingOrderSheet({
+	form,
+	onClose,
+}: ResultSheetProps): ReactNode {
 	const items = useSideItems(form);
 	return (
-		<OrderSheet allowsTies title="Finishing order" items={items} onChange={(ranksById) => form.change(setRanks(ranksById))} onClose={onClose} />
+		<OrderSheet
+			allowsTies
+			title="Finishing order"
+			items={items}
+			onChange={(ranksById) => form.change(setRanks(ranksById))}
+			onClose={onClose}
+		/>
 	);
 }
 
@@ -46,15 +55,34 @@ export function SharedWinSheet({ form, onClose }: ResultSheetProps): ReactNode {
 	const items = useSideItems(form);
 
 	function toggleSide(toggled: SideItem) {
-		const winners = items.filter((item) => (item === toggled ? !item.isWinner : item.isWinner));
+		const winners = items.filter((item) =>
+			item === toggled ? !item.isWinner : item.isWinner,
+		);
 		form.change(setWinners(winners.flatMap(({ seatIds }) => seatIds)));
 	}
 
 	return (
-		<Sheet open title="Who shares the win?" onClose={onClose} footer={<Button label="Done" variant="primary" onPress={onClose} className="flex-1" />}>
+		<Sheet
+			open
+			title="Who shares the win?"
+			onClose={onClose}
+			footer={
+				<Button
+					label="Done"
+					variant="primary"
+					onPress={onClose}
+					className="flex-1"
+				/>
+			}
+		>
 			<View>
 				{items.map((item) => (
-					<Checkbox key={item.seatIds.join()} label={item.name} value={item.isWinner} onChange={() => toggleSide(item)} />
+					<Checkbox
+						key={item.seatIds.join()}
+						label={item.name}
+						value={item.isWinner}
+						onChange={() => toggleSide(item)}
+					/>
 				))}
 			</View>
 		</Sheet>

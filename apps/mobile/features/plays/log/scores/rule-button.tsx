@@ -8,7 +8,10 @@ import { TextButton } from "@lidlift/ui/text-button";
 import { ruleWords } from "../../rule-words";
 import type { ScoringProps } from "./use-score-pad";
 
-const ruleOptions = playRule.options.map((value) => ({ value, ...ruleWords[value] }));
+const ruleOptions = playRule.options.map((value) => ({
+	value,
+	...ruleWords[value],
+}));
 
 export function RuleButton({ form, pad }: ScoringProps): ReactNode {
 	const { values, change } = form;
@@ -16,7 +19,10 @@ export function RuleButton({ form, pad }: ScoringProps): ReactNode {
 	const [isConfirming, setIsConfirming] = useState(false);
 
 	function requestRule(rule: PlayRule) {
-		const dropsScores = rule === "noPoints" && rule !== values.rule && values.seats.some(hasScores);
+		const dropsScores =
+			rule === "noPoints" &&
+			rule !== values.rule &&
+			values.seats.some(hasScores);
 		if (dropsScores) setIsConfirming(true);
 		else change(chooseRule(rule));
 	}
@@ -32,7 +38,14 @@ export function RuleButton({ form, pad }: ScoringProps): ReactNode {
 					setIsOpen(true);
 				}}
 			/>
-			<OptionSheet open={isOpen} title="Who wins?" options={ruleOptions} value={values.rule} onChange={requestRule} onClose={() => setIsOpen(false)} />
+			<OptionSheet
+				open={isOpen}
+				title="Who wins?"
+				options={ruleOptions}
+				value={values.rule}
+				onChange={requestRule}
+				onClose={() => setIsOpen(false)}
+			/>
 			<Dialog
 				open={isConfirming}
 				title="Remove the scores?"

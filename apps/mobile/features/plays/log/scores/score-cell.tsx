@@ -10,7 +10,9 @@ import { CellTouchTarget } from "./cell-touch-target";
 import type { ScorePad } from "./use-score-pad";
 
 interface CellInputProps
-	extends Cell, Pick<ScorePad, "hasKeypad" | "register" | "enter" | "focus" | "setText"> {
+	extends
+		Cell,
+		Pick<ScorePad, "hasKeypad" | "register" | "enter" | "focus" | "setText"> {
 	label: string;
 	typed: string;
 	/** Only the active cell has it, so a key press renders no other. */
@@ -43,7 +45,9 @@ const CellInput = memo(function CellInput({
 				value={
 					!pad && parsed.kind === "score" ? formatScore(parsed.value) : typed
 				}
-				onChangeText={(text) => setText(cell, text.replace(/[x*]/g, OPERATORS.times))}
+				onChangeText={(text) =>
+					setText(cell, text.replace(/[x*]/g, OPERATORS.times))
+				}
 				// A new round's cell is already active when it mounts.
 				autoFocus={pad !== undefined}
 				selectTextOnFocus={typed !== "" && (pad?.isPristine ?? true)}

@@ -1,11 +1,23 @@
 import type { ReactNode } from "react";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
 import type { Participant } from "@lidlift/core/plays/schemas";
-import { countRows, getCurrentRow, getRowName, hasRowScores, TOTAL_ROW } from "@lidlift/forms/play/cells";
+import {
+	countRows,
+	getCurrentRow,
+	getRowName,
+	hasRowScores,
+	TOTAL_ROW,
+} from "@lidlift/forms/play/cells";
 import { readSeats } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { usePlayerLook } from "@/features/people/use-player-look";
-import { RowLabel, SheetGrid, Total, totalRow, type SheetRow } from "../../sheet-grid";
+import {
+	RowLabel,
+	SheetGrid,
+	Total,
+	totalRow,
+	type SheetRow,
+} from "../../sheet-grid";
 import { Crown } from "./crown";
 import { ScoreCell } from "./score-cell";
 import { TeamButton } from "./team-button";
@@ -16,17 +28,33 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 	const { values, change } = form;
 	const seats = readSeats(values);
 	const hasRounds = isRoundSheet(values.categories);
-	const getControlProps = (seat: Participant) => ({ seat, name: getPlayerLook(seat).name, change });
+	const getControlProps = (seat: Participant) => ({
+		seat,
+		name: getPlayerLook(seat).name,
+		change,
+	});
 	const renderInput = (seat: Participant, row: number, rowName: string) => (
-		<ScoreCell form={form} pad={pad} seatId={seat.id} row={row} label={`${rowName} for ${getPlayerLook(seat).name}`} />
+		<ScoreCell
+			form={form}
+			pad={pad}
+			seatId={seat.id}
+			row={row}
+			label={`${rowName} for ${getPlayerLook(seat).name}`}
+		/>
 	);
 
-	const lastVisibleRow = hasRounds ? Math.max(getCurrentRow(values), pad.active?.row ?? 0) : Infinity;
+	const lastVisibleRow = hasRounds
+		? Math.max(getCurrentRow(values), pad.active?.row ?? 0)
+		: Infinity;
 	const scoreRows = Array.from(
 		{ length: Math.min(lastVisibleRow + 1, countRows(values)) },
 		(_, row): SheetRow => ({
 			key: String(row),
-			label: <RowLabel>{hasRounds ? String(row + 1) : getRowName(values, row)}</RowLabel>,
+			label: (
+				<RowLabel>
+					{hasRounds ? String(row + 1) : getRowName(values, row)}
+				</RowLabel>
+			),
 			renderCell: (seat) => renderInput(seat, row, getRowName(values, row)),
 		}),
 	);
@@ -35,7 +63,9 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 			...totalRow,
 			...(hasRounds && { label: <RowLabel>Σ</RowLabel> }),
 			renderCell: (seat) =>
-				values.seats.some((other) => other.id === seat.id && hasRowScores(other)) ? (
+				values.seats.some(
+					(other) => other.id === seat.id && hasRowScores(other),
+				) ? (
 					<Total seat={seat} />
 				) : (
 					renderInput(seat, TOTAL_ROW, "Score")
@@ -59,7 +89,9 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 					renderCell: (seat) => <TeamButton {...getControlProps(seat)} />,
 				},
 				// Above the categories, totals and crowns can be entered without scrolling.
-				...(hasRounds ? [...scoreRows, ...resultRows] : [...resultRows, ...scoreRows]),
+				...(hasRounds
+					? [...scoreRows, ...resultRows]
+					: [...resultRows, ...scoreRows]),
 			]}
 		/>
 	);

@@ -18,15 +18,14 @@ interface Column {
 }
 
 /** With one score or none, each player gets a row, so any table fits a phone. */
-export function ScoreList({
-	form,
-	pad,
-}: ScoringProps): ReactNode {
+export function ScoreList({ form, pad }: ScoringProps): ReactNode {
 	const lookOf = usePlayerLook();
 	const { values, change } = form;
 	const result = readResult(values);
 	const seats = result.participants;
-	const ranksById = seats.some(({ rank }) => rank !== null) ? placesOf(result) : null;
+	const ranksById = seats.some(({ rank }) => rank !== null)
+		? placesOf(result)
+		: null;
 	const hasPoints = values.rule !== "noPoints";
 	const offered: (Column | false)[] = [
 		hasTeams(seats) && {
@@ -79,7 +78,11 @@ export function ScoreList({
 				return (
 					<View key={seat.id} className="flex-row border-t border-line">
 						<View className="flex-1 flex-row items-center gap-2 px-3">
-							{ranksById && (<Text tone="muted" className="min-w-4 font-mono">{ranksById.get(seat.id) ?? "–"}</Text>)}
+							{ranksById && (
+								<Text tone="muted" className="min-w-4 font-mono">
+									{ranksById.get(seat.id) ?? "–"}
+								</Text>
+							)}
 							{columns.length < 3 && (
 								<Avatar initials={initials} color={color} size={26} />
 							)}

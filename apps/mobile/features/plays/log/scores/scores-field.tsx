@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
-import { isPlainSheet } from "@lidlift/core/plays/usual-sheet";
+import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { getCurrentRow, TOTAL_ROW } from "@lidlift/forms/play/cells";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { FieldError } from "@lidlift/ui/field-error";
@@ -15,22 +15,33 @@ import { ScoreList } from "./score-list";
 import { SheetActions } from "./sheet-actions";
 import type { ScoringProps } from "./use-score-pad";
 
-function describeRound(row: number, roundCount: number | null | undefined): string {
+function describeRound(
+	row: number,
+	roundCount: number | null | undefined,
+): string {
 	if (!roundCount) return `Round ${row + 1}`;
-	return row < roundCount ? `Round ${row + 1} of ${roundCount}` : `All ${roundCount} rounds played`;
+	return row < roundCount
+		? `Round ${row + 1} of ${roundCount}`
+		: `All ${roundCount} rounds played`;
 }
 
 export function ScoresField({ form, pad }: ScoringProps): ReactNode {
 	const { values, problems } = form;
 	const roundCount = useReadySheet(values)?.rounds?.count;
 	const hasPoints = values.rule !== "noPoints";
-	const Scores = hasPoints && !isPlainSheet(values.categories) ? ScoreGrid : ScoreList;
-	const currentRow = pad.active && pad.active.row !== TOTAL_ROW ? pad.active.row : getCurrentRow(values);
+	const Scores =
+		hasPoints && !isPlainSheet(values.categories) ? ScoreGrid : ScoreList;
+	const currentRow =
+		pad.active && pad.active.row !== TOTAL_ROW
+			? pad.active.row
+			: getCurrentRow(values);
 
 	return (
 		<View className="-mt-3 gap-1">
 			<SectionLabel trailing={<RuleButton form={form} pad={pad} />}>
-				{hasPoints && isRoundSheet(values.categories) ? describeRound(currentRow, roundCount) : "Scores"}
+				{hasPoints && isRoundSheet(values.categories)
+					? describeRound(currentRow, roundCount)
+					: "Scores"}
 			</SectionLabel>
 			{values.seats.length === 0 ? (
 				<Text variant="muted">Choose who played to keep score.</Text>
@@ -38,7 +49,9 @@ export function ScoresField({ form, pad }: ScoringProps): ReactNode {
 				<Scores form={form} pad={pad} />
 			)}
 			<FieldError message={problems.scores} />
-			{hasPoints && values.seats.length > 0 && <SheetActions form={form} pad={pad} />}
+			{hasPoints && values.seats.length > 0 && (
+				<SheetActions form={form} pad={pad} />
+			)}
 			<ResultChips form={form} pad={pad} />
 			{hasTeams(values.seats) && (
 				<Text variant="muted" className="text-[13px]">

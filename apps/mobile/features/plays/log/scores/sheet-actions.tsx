@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { createRoundCategories, isRoundSheet } from "@lidlift/core/plays/round-sheet";
+import {
+	createRoundCategories,
+	isRoundSheet,
+} from "@lidlift/core/plays/round-sheet";
 import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
-import { isPlainSheet } from "@lidlift/core/plays/usual-sheet";
+import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { hasRowScores } from "@lidlift/forms/play/cells";
 import { replaceSheet } from "@lidlift/forms/play/score-steps";
 import { Dialog } from "@lidlift/ui/dialog";
@@ -15,7 +18,11 @@ import type { ScoringProps } from "./use-score-pad";
 
 const LAYOUT_OPTIONS = [
 	{ value: "total", label: "Totals only", hint: "One score for each player" },
-	{ value: "categories", label: "By category", hint: "Rows that add up to the total" },
+	{
+		value: "categories",
+		label: "By category",
+		hint: "Rows that add up to the total",
+	},
 	{ value: "rounds", label: "By round", hint: "With a running total" },
 ] as const;
 type Layout = (typeof LAYOUT_OPTIONS)[number]["value"];
@@ -33,9 +40,17 @@ export function SheetActions({ form, pad }: ScoringProps): ReactNode {
 	const layout = getLayout(values.categories);
 	const readySheet = useReadySheet(values);
 	const readyRows = readySheet?.categories.length
-		? [...new Set([...readySheet.categories, ...readySheet.expansionCategories])]
+		? [
+				...new Set([
+					...readySheet.categories,
+					...readySheet.expansionCategories,
+				]),
+			]
 		: undefined;
-	const isReadySheet = layout === "rounds" ? Boolean(readySheet?.rounds) : readyRows?.join() === values.categories.join();
+	const isReadySheet =
+		layout === "rounds"
+			? Boolean(readySheet?.rounds)
+			: readyRows?.join() === values.categories.join();
 
 	function openSheet(name: typeof sheet) {
 		pad.close();
@@ -44,14 +59,19 @@ export function SheetActions({ form, pad }: ScoringProps): ReactNode {
 
 	function applyLayout(next: Layout) {
 		setUnconfirmedLayout(undefined);
-		const rows = { total: [PLAIN_SCORE], categories: readyRows, rounds: createRoundCategories(1) }[next];
+		const rows = {
+			total: [PLAIN_SCORE],
+			categories: readyRows,
+			rounds: createRoundCategories(1),
+		}[next];
 		change(replaceSheet(rows ?? [PLAIN_SCORE]));
 		if (!rows) setSheet("categories");
 	}
 
 	function requestLayout(next: Layout) {
 		if (next === layout) return;
-		if (layout !== "total" && values.seats.some(hasRowScores)) setUnconfirmedLayout(next);
+		if (layout !== "total" && values.seats.some(hasRowScores))
+			setUnconfirmedLayout(next);
 		else applyLayout(next);
 	}
 
@@ -64,13 +84,20 @@ export function SheetActions({ form, pad }: ScoringProps): ReactNode {
 			)}
 			<View className="flex-row flex-wrap items-center justify-between">
 				<TextButton
-					label={LAYOUT_OPTIONS.find(({ value }) => value === layout)?.label ?? ""}
+					label={
+						LAYOUT_OPTIONS.find(({ value }) => value === layout)?.label ?? ""
+					}
 					tone="muted"
 					dropdown
 					onPress={() => openSheet("layout")}
 				/>
 				{layout !== "rounds" && (
-					<TextButton label="Category" aria-label="Add or change a category" icon="plus" onPress={() => openSheet("categories")} />
+					<TextButton
+						label="Category"
+						aria-label="Add or change a category"
+						icon="plus"
+						onPress={() => openSheet("categories")}
+					/>
 				)}
 			</View>
 			<OptionSheet
@@ -79,9 +106,13 @@ export function SheetActions({ form, pad }: ScoringProps): ReactNode {
 				options={LAYOUT_OPTIONS}
 				value={layout}
 				onChange={requestLayout}
-				onClose={() => setSheet((current) => (current === "layout" ? undefined : current))}
+				onClose={() =>
+					setSheet((current) => (current === "layout" ? undefined : current))
+				}
 			/>
-			{sheet === "categories" && <CategoriesSheet form={form} onClose={() => setSheet(undefined)} />}
+			{sheet === "categories" && (
+				<CategoriesSheet form={form} onClose={() => setSheet(undefined)} />
+			)}
 			{unconfirmedLayout && (
 				<Dialog
 					open

@@ -56,7 +56,8 @@ export function useScorePad({ values, change }: PlayForm): ScorePad {
 		entered.row < countRows(values) &&
 		values.seats.some((seat) => seat.id === entered.seatId);
 	if (entered && !stillThere) setEntered(null);
-	if (editedKey !== null && editedKey !== (entered && keyOf(entered))) setEditedKey(null);
+	if (editedKey !== null && editedKey !== (entered && keyOf(entered)))
+		setEditedKey(null);
 
 	useEffect(() => {
 		const input = entered && inputs.get(keyOf(entered));
@@ -76,10 +77,13 @@ export function useScorePad({ values, change }: PlayForm): ScorePad {
 	return {
 		active: entered,
 		isPristine: editedKey === null,
-		setText: useCallback((cell, text) => {
-			setEditedKey(keyOf(cell));
-			change(typeScore(cell, text));
-		}, [change]),
+		setText: useCallback(
+			(cell, text) => {
+				setEditedKey(keyOf(cell));
+				change(typeScore(cell, text));
+			},
+			[change],
+		),
 		hasKeypad,
 		pageRef,
 		columnsRef,

@@ -8,7 +8,14 @@ import {
 import type { StoredPlay } from "../../plays/repository";
 import { counterpart } from "./likeness";
 
-const DETAILS = ["durationMin", "place", "notes", "expansionIds", "variant", "tags"] as const;
+const DETAILS = [
+	"durationMin",
+	"place",
+	"notes",
+	"expansionIds",
+	"variant",
+	"tags",
+] as const;
 
 /** The fields that `fillPlay` writes, in groups whose values depend on each other. */
 export const FILLED_FIELD_GROUPS: (keyof Play)[][] = [
@@ -35,7 +42,9 @@ function fillSeat(
 		...seat,
 		team: seat.team ?? other.team,
 		role: seat.role ?? other.role,
-		rank: seat.rank ?? (takesResult || seat.isWinner === other.isWinner ? other.rank : null),
+		rank:
+			seat.rank ??
+			(takesResult || seat.isWinner === other.isWinner ? other.rank : null),
 		turnOrder: seat.turnOrder ?? other.turnOrder,
 		isStartPlayer: seat.isStartPlayer || other.isStartPlayer,
 		isNewPlayer: seat.isNewPlayer || other.isNewPlayer,

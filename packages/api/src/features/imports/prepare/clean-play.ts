@@ -11,8 +11,8 @@ import {
 } from "@lidlift/core/plays/fields";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import {
-	PLAIN_SCORE,
 	participantFields,
+	PLAIN_SCORE,
 	playFields,
 	type Participant,
 } from "@lidlift/core/plays/schemas";
@@ -71,8 +71,12 @@ function cleanSeats(
 			isAnonymous: seat !== mine && (seat.who !== "guest" || !name),
 			team: cleanName(seat.team),
 			role: cleanName(seat.role),
-			rank: seat.rank ? orUnknown(participantFields.shape.rank, seat.rank) : null,
-			turnOrder: seat.turnOrder ? orUnknown(participantFields.shape.turnOrder, seat.turnOrder) : null,
+			rank: seat.rank
+				? orUnknown(participantFields.shape.rank, seat.rank)
+				: null,
+			turnOrder: seat.turnOrder
+				? orUnknown(participantFields.shape.turnOrder, seat.turnOrder)
+				: null,
 			categoryScores,
 			total: totalOf(categoryScores),
 		};

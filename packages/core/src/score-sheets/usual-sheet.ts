@@ -1,11 +1,11 @@
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
-import type { findReadySheet, ReadySheet } from "../score-sheets/find-ready-sheet";
-import { isOverruled } from "./derive-result";
-import { isDecidedByScore } from "./results";
-import { createRoundCategories, isRoundSheet } from "./round-sheet";
-import { PLAIN_SCORE, type Play, type PlayRule } from "./schemas";
-import { scoreIn } from "./scores";
+import { isOverruled } from "../plays/derive-result";
+import { isDecidedByScore } from "../plays/results";
+import { createRoundCategories, isRoundSheet } from "../plays/round-sheet";
+import { PLAIN_SCORE, type Play, type PlayRule } from "../plays/schemas";
+import { scoreIn } from "../plays/scores";
+import type { findReadySheet, ReadySheet } from "./find-ready-sheet";
 
 export type ScoreSheet = Pick<Play, "rule" | "categories">;
 
@@ -13,7 +13,10 @@ export type ScoreSheet = Pick<Play, "rule" | "categories">;
 export type FindReadySheet = typeof findReadySheet;
 
 /** The rows of the play's sheet, without a last `PLAIN_SCORE` category that only holds directly entered totals. */
-export function getSheetCategories({ categories, participants }: Play): string[] {
+export function getSheetCategories({
+	categories,
+	participants,
+}: Play): string[] {
 	if (categories.length === 0) return [PLAIN_SCORE];
 	const endsWithTotals =
 		categories.length > 1 &&
@@ -58,23 +61,41 @@ export function getUsualSheet(
 	findReady?: FindReadySheet,
 ): ScoreSheet {
 	const gamePlays = plays.filter(({ gameId }) => gameId === game.id);
-	const ownPlays = gamePlays.filter(({ createdBy }) => createdBy === account.profile.id);
+	const ownPlays = gamePlays.filter(
+		({ createdBy }) => createdBy === account.profile.id,
+	);
 	const history = ownPlays.length > 0 ? ownPlays : gamePlays;
 	const readySheet = findReady?.(game, expansions);
-	const rule = (history[0] && getConfirmedRule(history[0])) ?? readySheet?.rule ?? "highest";
+	const rule =
+		(history[0] && getConfirmedRule(history[0])) ??
+		readySheet?.rule ??
+		"highest";
 
 	// Entering only totals does not change the sheet.
 	const template = history.find(
 		(play) => play.hasCustomCategories || !isPlainSheet(play.categories),
 	);
-	const templateExpansions = template?.expansionIds.flatMap((id) => games.get(id) ?? []);
-	const oldExpansionRows = findReady?.(game, templateExpansions)?.expansionCategories ?? [];
+	const templateExpansions = template?.expansionIds.flatMap(
+		(id) => games.get(id) ?? [],
+	);
+	const oldExpansionRows =
+		findReady?.(game, templateExpansions)?.expansionCategories ?? [];
 	const rememberedRows =
-		template && getSheetCategories(template).filter((name) => !oldExpansionRows.includes(name));
-	const rows = rememberedRows?.length ? rememberedRows : getReadyCategories(readySheet);
+		template &&
+		getSheetCategories(template).filter(
+			(name) => !oldExpansionRows.includes(name),
+		);
+	const rows = rememberedRows?.length
+		? rememberedRows
+		: getReadyCategories(readySheet);
 
 	if (isRoundSheet(rows))
-		return { rule, categories: createRoundCategories(readySheet?.rounds?.count ?? 1) };
-	const expansionRows = isPlainSheet(rows) ? [] : (readySheet?.expansionCategories ?? []);
+		return {
+			rule,
+			categories: createRoundCategories(readySheet?.rounds?.count ?? 1),
+		};
+	const expansionRows = isPlainSheet(rows)
+		? []
+		: (readySheet?.expansionCategories ?? []);
 	return { rule, categories: [...new Set([...rows, ...expansionRows])] };
 }

@@ -1,6 +1,6 @@
-import { uniteTags } from "../shelf/tags";
-import type { Play } from "./schemas";
-import { isSamePlayer, type Player } from "./seats";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { isSamePlayer, type Player } from "@lidlift/core/plays/seats";
+import { uniteTags } from "@lidlift/core/shelf/tags";
 
 // Each function takes plays newest first, and returns values in that order with one spelling of each.
 
@@ -21,16 +21,24 @@ export function suggestTags(plays: readonly Play[], gameId: string): string[] {
 	return listDistinct([...usedTags, ...DEFAULT_TAGS]);
 }
 
-export function suggestRoles(gamePlays: readonly Play[], readyRoles: readonly string[] = []): string[] {
+export function suggestRoles(
+	gamePlays: readonly Play[],
+	readyRoles: readonly string[] = [],
+): string[] {
 	const usedRoles = gamePlays.flatMap(({ participants }) =>
 		participants.flatMap(({ role }) => role ?? []),
 	);
 	return listDistinct([...usedRoles, ...readyRoles]);
 }
 
-export function findLastRole(gamePlays: readonly Play[], player: Player): string | undefined {
+export function findLastRole(
+	gamePlays: readonly Play[],
+	player: Player,
+): string | undefined {
 	for (const { participants } of gamePlays) {
-		const role = participants.find((other) => other.role && isSamePlayer(other, player))?.role;
+		const role = participants.find(
+			(other) => other.role && isSamePlayer(other, player),
+		)?.role;
 		if (role) return role;
 	}
 	return undefined;
