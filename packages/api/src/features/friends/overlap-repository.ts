@@ -10,6 +10,7 @@ import {
 	SHELF_GAME_JOINS,
 } from "../games/repository";
 import { FRIEND_IDS, PUBLIC_COLUMNS } from "../visibility/repository";
+import { AVAILABILITY_COLUMNS } from "./availability-repository";
 
 /** FROM and WHERE clauses for the games on a shelf, as `item`, `g` and `details`. */
 function ownedGames(shelfId: string): string {
@@ -56,7 +57,7 @@ export async function readFriendShelfJson(
 		{
 			listName: "items",
 			withClause: WITH_MY_GAMES,
-			columns: `(SELECT to_json(game) FROM (SELECT ${selectShelfGame(IS_BASE_VISIBLE)}) game) AS game, item.tags`,
+			columns: `(SELECT to_json(game) FROM (SELECT ${selectShelfGame(IS_BASE_VISIBLE)}) game) AS game, item.tags, ${AVAILABILITY_COLUMNS}`,
 			source: `${ownedGames("$theirShelfId")} ${overlap ? `AND ${IS_COMMON}` : ""}`,
 			sortKey: "left(g.name_key, 100) || ' ' || g.id",
 		},
