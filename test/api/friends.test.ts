@@ -232,7 +232,11 @@ describe("privacy", () => {
 			params: { id: ana.id },
 			query: {},
 		});
-		expect(shelf).toEqual({ items: [{ game: azul, tags: ["tiles"] }] });
+		expect(shelf).toEqual({
+			items: [
+				{ game: azul, tags: ["tiles"], isForTrade: false, isAway: false },
+			],
+		});
 		const replies = JSON.stringify([
 			await ben.call(listFriends, {}),
 			await ben.call(searchPeople, { query: { handle: ana.handle } }),

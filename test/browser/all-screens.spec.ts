@@ -31,6 +31,7 @@ async function getAllPaths(server, user) {
 		"/settings",
 		"/sync",
 		"/about",
+		"/copies",
 		"/no-such-screen",
 	];
 }

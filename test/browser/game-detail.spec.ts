@@ -51,6 +51,7 @@ test("expansions are marked as owned or on the wishlist", async ({
 	const { page } = user;
 	await shelve(user, await catalogGame(user, "Wingspan: European Expansion"));
 	await openOwnedGame(user, await catalogGame(user, "Wingspan"));
+	await page.getByRole("button", { name: "that you don't own" }).click();
 	await page
 		.getByRole("button", { name: "Add to wishlist: Oceania Expansion" })
 		.click();

@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
-import { describeLoanDates } from "@lidlift/core/loans/describe-loan";
+import {
+	describeLoanDates,
+	getBorrowerName,
+} from "@lidlift/core/loans/describe-loan";
 import { indexOpenLoans, isOverdue } from "@lidlift/core/loans/open-loans";
 import { compareText } from "@lidlift/core/names";
 import { Button } from "@lidlift/ui/button";
@@ -8,7 +11,6 @@ import { EmptyState } from "@lidlift/ui/empty-state";
 import { ListRow } from "@lidlift/ui/list-row";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { Text } from "@lidlift/ui/text";
-import { useBorrowerName } from "@/features/loans/use-borrower-name";
 import { useLoanActions } from "@/features/loans/use-loan-actions";
 import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
@@ -17,8 +19,7 @@ import { joinGames } from "./join-games";
 /** Open loans, the oldest first. */
 export function LoanList(): ReactNode {
 	const today = useToday();
-	const { loans, games } = useLibrary();
-	const getBorrowerName = useBorrowerName();
+	const { loans, games, people, guests } = useLibrary();
 	const { markReturned } = useLoanActions();
 	const openLoans = [...indexOpenLoans(loans).values()]
 		.flat()
@@ -36,7 +37,7 @@ export function LoanList(): ReactNode {
 							<Text
 								variant="muted"
 								tone="win"
-							>{`Lent to ${getBorrowerName(loan)}`}</Text>
+							>{`Lent to ${getBorrowerName(loan, { people, guests })}`}</Text>
 							<Text
 								variant="muted"
 								tone={isOverdue(loan, today) ? "danger" : "muted"}

@@ -2,7 +2,10 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Loan } from "@lidlift/core/loans/collection";
-import { describeLoanDates } from "@lidlift/core/loans/describe-loan";
+import {
+	describeLoanDates,
+	getBorrowerName,
+} from "@lidlift/core/loans/describe-loan";
 import { isOverdue } from "@lidlift/core/loans/open-loans";
 import { toGuestPlayer } from "@lidlift/core/plays/seats";
 import { Button } from "@lidlift/ui/button";
@@ -10,16 +13,16 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { PlayerAvatar, ProfileAvatar } from "@/features/people/player-avatar";
 import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
 import { DueDateSheet } from "./due-date-sheet";
-import { useBorrowerName } from "./use-borrower-name";
 import { useLoanActions } from "./use-loan-actions";
 
 export function LoanRow({ game, loan }: { game: Game; loan: Loan }): ReactNode {
 	const edit = useEdit();
 	const today = useToday();
 	const { markReturned } = useLoanActions();
-	const borrowerName = useBorrowerName()(loan);
+	const borrowerName = useLibrary((library) => getBorrowerName(loan, library));
 	const [isEditing, setIsEditing] = useState(false);
 	return (
 		<View className="flex-row items-center gap-2 border-t border-line pt-2">

@@ -35,6 +35,8 @@ export const wishes = defineCollection({
 
 export type Wish = RecordOf<typeof wishes>;
 
-export function describePriority(wish: Wish | undefined): string | undefined {
+export function describePriority(
+	wish: Pick<Wish, "priority"> | undefined,
+): string | undefined {
 	return wish?.priority ? PRIORITY_LABELS[wish.priority - 1] : undefined;
 }

@@ -1,5 +1,6 @@
 import { describeTimeSince, type Day } from "../days";
 import { formatDate } from "../formats";
+import type { Library } from "../library";
 import type { Loan } from "./collection";
 import { isOverdue } from "./open-loans";
 
@@ -9,4 +10,16 @@ export function describeLoanDates(loan: Loan, today: Day): string {
 	const start = timeSince.charAt(0).toUpperCase() + timeSince.slice(1);
 	if (!loan.dueOn) return start;
 	return `${start} · ${isOverdue(loan, today) ? "was due" : "due"} ${formatDate(loan.dueOn, "medium")}`;
+}
+
+/** Follows a rename wherever the viewer knows the borrower. */
+export function getBorrowerName(
+	{ borrowerId, guestId, borrowerName }: Loan,
+	{ people, guests }: Pick<Library, "people" | "guests">,
+): string {
+	return (
+		people.get(borrowerId ?? "")?.displayName ??
+		guests.get(guestId ?? "")?.name ??
+		borrowerName
+	);
 }

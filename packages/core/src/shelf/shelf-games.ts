@@ -1,6 +1,9 @@
+import { indexCopies } from "../copies/copy-index";
 import { getExactRating } from "../games/ratings";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
+import { getBorrowerName } from "../loans/describe-loan";
+import { findAwayGameIds, indexOpenLoans } from "../loans/open-loans";
 import type { PlayTally } from "./play-tallies";
 import type { ShelfEntry } from "./schemas";
 
@@ -14,12 +17,40 @@ export interface ShelfGame
 	favorite: boolean;
 	/** Another game on the shelf has this very name, so the year must tell them apart. */
 	hasNamesake: boolean;
+	/** Undefined unless a copy is lent out. */
+	borrowerNames: string | undefined;
+	/** Every copy is lent out. */
+	isAway: boolean;
+	isForTrade: boolean;
+	/** Null unless the game is on the wishlist. */
+	priority: number | null;
 }
 
 export function listShelfGames(
-	{ shelf, games, personal }: Pick<Library, "shelf" | "games" | "personal">,
+	{
+		shelf,
+		games,
+		personal,
+		copies,
+		loans,
+		wishes,
+		...borrowers
+	}: Pick<
+		Library,
+		| "shelf"
+		| "games"
+		| "personal"
+		| "copies"
+		| "loans"
+		| "wishes"
+		| "people"
+		| "guests"
+	>,
 	tallies: ReadonlyMap<string, PlayTally>,
 ): ShelfGame[] {
+	const awayGameIds = findAwayGameIds(loans, copies);
+	const copiesByGameId = indexCopies(copies);
+	const loansByGameId = indexOpenLoans(loans);
 	const nameCounts = new Map<string | undefined, number>();
 	for (const gameId of shelf.keys()) {
 		const name = games.get(gameId)?.name;
@@ -43,6 +74,17 @@ export function listShelfGames(
 				playCount,
 				lastPlayedOn,
 				hasNamesake: nameCounts.get(game.name) !== 1,
+				borrowerNames: loansByGameId
+					.get(gameId)
+					?.map((loan) => getBorrowerName(loan, borrowers))
+					.join(", "),
+				isAway: awayGameIds.has(gameId),
+				isForTrade:
+					copiesByGameId
+						.get(gameId)
+						?.some((copy) => copy.status === "forTrade") ?? false,
+				priority:
+					(status === "wishlist" && wishes.get(gameId)?.priority) || null,
 			};
 		},
 	);

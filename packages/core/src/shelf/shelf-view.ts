@@ -10,12 +10,20 @@ import type { ShelfStatus } from "./schemas";
 import type { ShelfGame } from "./shelf-games";
 import { shelfOrders, type ShelfOrder } from "./sorting";
 
-export const shelfToggles = ["favorites", "unplayed", "base"] as const;
+export const shelfToggles = [
+	"favorites",
+	"unplayed",
+	"base",
+	"lent",
+	"trade",
+] as const;
 export type ShelfToggle = (typeof shelfToggles)[number];
 
 const passes: Record<ShelfToggle, (item: ShelfGame) => boolean> = {
 	favorites: (item) => item.favorite,
 	unplayed: (item) => item.playCount === 0,
+	lent: (item) => item.borrowerNames !== undefined,
+	trade: (item) => item.isForTrade,
 	base: (item) => !item.game.isExpansion,
 };
 
@@ -29,9 +37,11 @@ export interface ShelfView {
 }
 
 export function viewFromParams(params: UrlParams): ShelfView {
+	const status = params.list === "wishlist" ? "wishlist" : "owned";
+	const order = shelfOrders.find((value) => value === params.sort) ?? "name";
 	return {
-		status: params.list === "wishlist" ? "wishlist" : "owned",
-		order: shelfOrders.find((order) => order === params.sort) ?? "name",
+		status,
+		order: order === "priority" && status === "owned" ? "name" : order,
 		query: typeof params.q === "string" ? params.q : "",
 		filters: filtersFromParams(params),
 		only: shelfToggles.filter((toggle) =>

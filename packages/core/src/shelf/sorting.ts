@@ -12,11 +12,15 @@ export const shelfOrders = [
 	"rating",
 	"lastPlayed",
 	"mostPlayed",
+	"priority",
 ] as const;
 export type ShelfOrder = (typeof shelfOrders)[number];
 
 const comparers: Record<ShelfOrder, (a: ShelfGame, b: ShelfGame) => number> = {
 	name: () => 0,
+	priority: (a, b) =>
+		(a.priority ?? Number.MAX_SAFE_INTEGER) -
+		(b.priority ?? Number.MAX_SAFE_INTEGER),
 	added: (a, b) => compareText(b.addedAt, a.addedAt),
 	rating: (a, b) => (b.rating ?? 0) - (a.rating ?? 0),
 	lastPlayed: (a, b) =>

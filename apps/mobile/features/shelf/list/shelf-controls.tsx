@@ -12,6 +12,8 @@ const toggleLabels: Record<ShelfToggle, string> = {
 	favorites: "Favorites",
 	unplayed: "Never played",
 	base: "Hide expansions",
+	lent: "Lent out",
+	trade: "For trade",
 };
 
 export function ShelfControls({

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { Platform } from "react-native";
+import { describePriority } from "@lidlift/core/copies/wishes";
 import type { Day } from "@lidlift/core/days";
 import { formatDecimal } from "@lidlift/core/formats";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
@@ -82,14 +83,21 @@ export const ShelfItem = memo(function ShelfItem({
 		tileSize || item.requiredExpansion
 			? describeNesting(game, item)
 			: undefined;
+	const loanNote = item.borrowerNames && `Lent to ${item.borrowerNames}`;
 	const props = {
 		game,
 		favorite,
 		showYear: hasNamesake,
-		note: [nestingNote, describeSortValue(item, order, today, adder)]
+		note: [
+			loanNote || describePriority(item),
+			nestingNote,
+			describeSortValue(item, order, today, adder),
+		]
 			.filter(Boolean)
 			.join("\n"),
-		noteTone: item.requiredExpansion && ("accent" as const),
+		noteTone: loanNote
+			? ("win" as const)
+			: item.requiredExpansion && ("accent" as const),
 		trailing: mark,
 		...press,
 	};

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { countGames } from "@lidlift/core/shelf/game-groups";
@@ -32,6 +33,7 @@ const orderLabels: Record<ShelfOrder, string> = {
 	rating: "Rating",
 	lastPlayed: "Last played",
 	mostPlayed: "Most played",
+	priority: "Priority",
 };
 
 const orderOptions = shelfOrders.map((value) => ({
@@ -50,7 +52,12 @@ export function ShelfSummary({
 	const isNarrow = useNarrow();
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
-	const baseGames = matches.filter(({ game }) => !game.isExpansion);
+	const playableGames = shelf.groups
+		.filter(
+			({ item, requiredExpansion }) =>
+				!item.game.isExpansion && !item.isAway && !requiredExpansion?.isAway,
+		)
+		.map(({ item }) => item);
 	const listedCounts = countGames(listed);
 	const counts = countGames(matches);
 	const isFiltered = matches.length < listed.length;
@@ -88,7 +95,7 @@ export function ShelfSummary({
 						</Text>
 					)}
 				</View>
-				{view.status === "owned" && baseGames.length > 0 && (
+				{view.status === "owned" && playableGames.length > 0 && (
 					<TextButton
 						label="Pick for me"
 						icon="dice-multiple"
@@ -117,7 +124,7 @@ export function ShelfSummary({
 			{open === "pick" && (
 				<PickSheet
 					title="Pick for me"
-					items={baseGames}
+					items={playableGames}
 					noteOf={describePick}
 					onClose={close}
 				/>
@@ -128,7 +135,9 @@ export function ShelfSummary({
 			<OptionSheet
 				open={open === "sort"}
 				title="Sort by"
-				options={orderOptions}
+				options={orderOptions.filter(
+					({ value }) => value !== "priority" || view.status === "wishlist",
+				)}
 				value={view.order}
 				onChange={(order) => changeView({ order })}
 				onClose={close}
@@ -160,6 +169,12 @@ export function ShelfSummary({
 						hint: "Rename or delete a tag everywhere.",
 						icon: "tag-outline",
 						onPress: () => setOpen("tags"),
+					},
+					{
+						label: "Copies and loans",
+						hint: "Cost per play, preorders and games you used to own.",
+						icon: "package-variant-closed",
+						onPress: () => router.push("/copies"),
 					},
 					isFiltered && {
 						label: "Show all games",

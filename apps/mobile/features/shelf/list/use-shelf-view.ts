@@ -33,7 +33,17 @@ export interface ViewedShelf extends FilteredGroups<ShelfGame> {
 
 /** Each step has a memo of its own, so that a filter change only filters. */
 export function useShelfView(): ViewedShelf {
-	const { shelf, games, personal, plays } = useLibrary();
+	const {
+		shelf,
+		games,
+		personal,
+		copies,
+		loans,
+		wishes,
+		people,
+		guests,
+		plays,
+	} = useLibrary();
 	const [params, setParams] = useUrlParams();
 	const view = useMemo(() => viewFromParams(params), [params]);
 
@@ -43,14 +53,17 @@ export function useShelfView(): ViewedShelf {
 	const lists = useMemo(() => {
 		// In name order, so that a later sort meets its ties already ordered.
 		const all = sortShelf(
-			listShelfGames({ shelf, games, personal }, tallies),
+			listShelfGames(
+				{ shelf, games, personal, copies, loans, wishes, people, guests },
+				tallies,
+			),
 			"name",
 		);
 		return {
 			owned: all.filter(({ status }) => status === "owned"),
 			wishlist: all.filter(({ status }) => status === "wishlist"),
 		};
-	}, [shelf, games, personal, tallies]);
+	}, [shelf, games, personal, copies, loans, wishes, people, guests, tallies]);
 	const list = lists[view.status];
 	const tags = useMemo(() => countTags(list), [list]);
 	const listed = useMemo(() => sortShelf(list, view.order), [list, view.order]);
