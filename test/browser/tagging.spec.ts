@@ -69,7 +69,7 @@ test("Save as guest keeps the one queued play whose tag was refused", async ({
 		]);
 });
 
-test("a guest's plays offered from Guests are accepted on the Friends tab", async ({
+test("a guest's plays offered offline from Guests are accepted on the Friends tab", async ({
 	newPerson,
 }) => {
 	const { ana, ben } = await createFriends(newPerson);
@@ -81,12 +81,15 @@ test("a guest's plays offered from Guests are accepted on the Friends tab", asyn
 	});
 
 	await ana.page.goto("/guests");
-	await ana.page
-		.getByRole("button", { name: "Offer Benny's plays to a friend" })
-		.click();
+	await ana.page.getByRole("button", { name: "Options for Benny" }).click();
+	await ana.goOffline();
+	await ana.page.getByRole("button", { name: /This is my friend/ }).click();
 	await ana.page.getByRole("button", { name: ben.handle }).click();
 	await ana.page.getByRole("button", { name: "Offer plays" }).click();
 	await expect(ana.page.getByText("Offered 1 play to Ben")).toBeVisible();
+	const offerResponse = ana.page.waitForResponse(/\/offers$/);
+	await ana.goOnline();
+	await offerResponse;
 
 	await ben.page.goto("/friends");
 	await ben.page.getByRole("button", { name: "Add to my history" }).click();

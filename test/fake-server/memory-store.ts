@@ -136,6 +136,14 @@ export function createMemoryStore(world: World): EditStore {
 			updatePlayRow(playId, {
 				departedIds: [...world.plays.get(playId)!.departedIds, profileId],
 			}),
+		listGuestPlayIds: async (loggerId, guestId) =>
+			[...world.plays.values()]
+				.filter(
+					({ value }) =>
+						value.createdBy === loggerId &&
+						value.participants.some((player) => player.guestId === guestId),
+				)
+				.map(({ value }) => value.id),
 		async renameParticipants(loggerId, rename) {
 			const { guestId, guestName } = rename.target;
 			for (const [id, { value, deleted }] of world.plays) {

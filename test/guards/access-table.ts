@@ -167,6 +167,7 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	leavePlay: { statuses: [401, 404, 404, 404, 204, 400], writers: ["friend"] },
 	removeDuplicatePlay: { statuses: [401, 409, 409, 409, 409, 204] },
 	renameGuest: { statuses: allowSignedIn(204) },
+	claimGuest: { statuses: allowOwner(204) },
 	getPlayPhoto: { statuses: [401, 404, 404, 404, 200, 200] },
 	setPlayPhoto: { statuses: LOGGER_ONLY },
 	removePlayPhoto: { statuses: LOGGER_ONLY },

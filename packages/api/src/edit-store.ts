@@ -23,7 +23,10 @@ import {
 	resolveVisibleGames,
 	saveGame,
 } from "./features/games/repository";
-import { renameParticipants } from "./features/guests/repository";
+import {
+	listGuestPlayIds,
+	renameParticipants,
+} from "./features/guests/repository";
 import {
 	addDeparture,
 	insertPlays,
@@ -66,6 +69,7 @@ const operations = {
 	revisePlay,
 	updatePlays,
 	renameParticipants,
+	listGuestPlayIds,
 	countRecords,
 	deleteRecords,
 	readRecords,

@@ -3,6 +3,7 @@ import { collectionRoutes } from "./collection-routes";
 import { exportRoutes } from "./export/routes";
 import { friendRoutes } from "./friends/routes";
 import { gameRoutes } from "./games/routes";
+import { guestRoutes } from "./guests/routes";
 import { householdRoutes } from "./household/routes";
 import { healthRoutes } from "./http/health-routes";
 import { openApiRoutes } from "./http/openapi-routes";
@@ -29,6 +30,7 @@ export const routeTable = {
 	...gameRoutes,
 	...shelfRoutes,
 	...playRoutes,
+	...guestRoutes,
 	...collectionRoutes,
 	...photoRoutes,
 	...syncRoutes,

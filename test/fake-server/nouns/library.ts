@@ -4,6 +4,7 @@ import {
 	linkGame,
 	updateManualGame,
 } from "@lidlift/api/features/games/service";
+import { claimGuest } from "@lidlift/api/features/guests/claim-guest";
 import {
 	renameOrMergeGuest,
 	updateGuest,
@@ -79,6 +80,7 @@ export const libraryEndpoints = [
 		),
 	),
 	handle(routes.updateGuest, (call) => updateGuest(call.edit, call)),
+	handle(routes.claimGuest, ({ edit, params }) => claimGuest(edit, params.id)),
 	handle(routes.renameGuest, ({ edit, body }) =>
 		renameOrMergeGuest(edit, body),
 	),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { finishGuestTransfer } from "@lidlift/api/features/guests/claim-guest";
 import { indexGuests } from "@lidlift/api/features/guests/service";
 import { nothingToOffer } from "@lidlift/core/friends/friendships";
 import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
@@ -58,7 +59,7 @@ export const offerEndpoints = [
 		world.offers.set(offer.id, { ...offer, playIds });
 		return { id: offer.id, playCount: playIds.length };
 	}),
-	handle(friendRoutes.acceptOffer, ({ params, ...caller }) => {
+	handle(friendRoutes.acceptOffer, async ({ params, ...caller }) => {
 		const { world, viewer } = caller;
 		const offer = world.offers.get(params.id);
 		if (offer?.friendId !== viewer.id) throw notFound("Offer");
@@ -86,6 +87,11 @@ export const offerEndpoints = [
 			world.plays.set(play.id, row);
 			world.offeredSeatIds.add(seatId);
 		}
+		await finishGuestTransfer(caller.edit.store, {
+			ownerId: offer.loggerId,
+			guestId: offer.guestId!,
+			profileId: viewer.id,
+		});
 		return { added: accepted.length, alreadyLogged: duplicates.size };
 	}),
 	handle(friendRoutes.dropOffer, ({ world, viewer, params }) => {

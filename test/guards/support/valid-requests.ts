@@ -166,6 +166,9 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 		body: { keptPlayId: privatePlay.id },
 	}),
 	renameGuest: () => ({ body: { from: GUEST_NAME, to: "Jonathan" } }),
+	claimGuest: ({ privatePlay }) => ({
+		params: { id: privatePlay.participants[1]?.guestId },
+	}),
 	getPlayPhoto: async ({ owner, taggedPlay }) => {
 		const params = { id: taggedPlay.id };
 		await owner.call(photoRoutes.setPlayPhoto, {

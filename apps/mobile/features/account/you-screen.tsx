@@ -74,6 +74,12 @@ export function YouScreen(): ReactNode {
 								title="Guests"
 								subtitle="Players who have no account"
 							/>
+							<ListRow
+								href="/groups"
+								icon="account-group-outline"
+								title="Groups"
+								subtitle="The people you play with regularly"
+							/>
 						</RowGroup>
 						<RowGroup label="App">
 							<ListRow

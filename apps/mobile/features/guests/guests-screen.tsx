@@ -1,28 +1,28 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
-import {
-	guestsOf,
-	suggestByName,
-	type Guest,
-} from "@lidlift/core/plays/guests";
+import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
 import { toGuestPlayer } from "@lidlift/core/plays/seats";
 import { plural } from "@lidlift/core/words";
+import { Badge } from "@lidlift/ui/badge";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
+import { ScreenList } from "@lidlift/ui/screen-list";
 import { SearchField } from "@lidlift/ui/search-field";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
-import { OfferGuestButton } from "@/features/friends/offers/offer-guest-button";
 import { PlayerAvatar } from "@/features/people/player-avatar";
-import { useLibrary } from "@/lib/library/use-library";
+import {
+	useAllGuests,
+	type GuestWithRecord,
+} from "@/features/people/use-guests";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { openTab } from "@/lib/open-tab";
 import { useToday } from "@/lib/use-today";
+import { GuestSheet } from "./guest-sheet";
 import { RenameGuestSheet } from "./rename-guest-sheet";
 
 function describeGuest({ playCount, lastPlayedOn }: Guest, today: Day): string {
@@ -32,10 +32,12 @@ function describeGuest({ playCount, lastPlayedOn }: Guest, today: Day): string {
 		: plays;
 }
 
-function GuestList({ guests }: { guests: Guest[] }): ReactNode {
+function GuestList({ guests }: { guests: GuestWithRecord[] }): ReactNode {
 	const today = useToday();
 	const [query, setQuery] = useState("");
 	const [renaming, setRenaming] = useState<Guest>();
+	const [selectedId, setSelectedId] = useState<string>();
+	const selected = guests.find(({ id }) => id === selectedId);
 	return (
 		<>
 			<SearchField
@@ -43,11 +45,10 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 				value={query}
 				onChangeText={setQuery}
 			/>
-			<FlashList
+			<ScreenList
 				data={suggestByName(guests, query)}
 				keyExtractor={(guest) => guest.key}
-				keyboardShouldPersistTaps="handled"
-				maintainVisibleContentPosition={{ disabled: true }}
+
 				ListEmptyComponent={
 					<Text tone="muted" className="py-8 text-center">
 						No guest has that name.
@@ -60,21 +61,29 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 						leading={<PlayerAvatar player={toGuestPlayer(guest)} />}
 						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
 						follow={openTab}
-						trailing={false}
+						trailing={guest.isBot && <Badge label="Bot" />}
 						actions={
 							<>
-								<OfferGuestButton key={guest.key} guest={guest} />
 								<IconButton
 									icon="pencil-outline"
 									tone="muted"
 									label={`Rename or merge ${guest.name}`}
 									onPress={() => setRenaming(guest)}
 								/>
+								<IconButton
+									icon="dots-vertical"
+									tone="muted"
+									label={`Options for ${guest.name}`}
+									onPress={() => setSelectedId(guest.id)}
+								/>
 							</>
 						}
 					/>
 				)}
 			/>
+			{selected && (
+				<GuestSheet guest={selected} onClose={() => setSelectedId(undefined)} />
+			)}
 			{renaming && (
 				<RenameGuestSheet
 					guest={renaming}
@@ -87,12 +96,8 @@ function GuestList({ guests }: { guests: Guest[] }): ReactNode {
 }
 
 export function GuestsScreen(): ReactNode {
-	const { account, plays } = useLibrary();
 	const { ready, error, retry } = useLoadState("plays");
-	const guests = useMemo(
-		() => guestsOf(plays, account.profile.id),
-		[plays, account],
-	);
+	const guests = useAllGuests();
 	return (
 		<Screen title="Guests" backTo="/you" width="narrow">
 			{error && <ErrorState cause={error} onRetry={retry} />}

@@ -3,6 +3,7 @@ export { AboutScreen } from "@/features/account/about-screen";
 export { SettingsScreen } from "@/features/account/settings-screen";
 export { YouScreen } from "@/features/account/you-screen";
 export { PlayDetailScreen } from "@/features/plays/detail/play-detail-screen";
+export { GroupsScreen } from "@/features/guests/groups-screen";
 export { GuestsScreen } from "@/features/guests/guests-screen";
 export { LogPlayScreen } from "@/features/plays/log/log-play-screen";
 export { PlaysScreen } from "@/features/plays-tab/plays-screen";

@@ -80,6 +80,7 @@ export const friendRoutes = {
 		path: "/friends/:id/offers",
 		summary:
 			"Offer a friend the past plays of one of your guests, without notes and photos",
+		edit: true,
 		status: 201,
 		params: idParams,
 		body: z.object({

@@ -83,6 +83,10 @@ export function describeEdit(edit: QueuedEdit): string {
 			return `Remove the second copy of ${play}`;
 		case "renameGuest":
 			return `Rename the guest ${input.body.from} to ${input.body.to}`;
+		case "claimGuest":
+			return "Make a guest's plays your own";
+		case "offerPlays":
+			return `Offer ${input.body.guestName}'s plays to a friend`;
 		case "setPlayPhoto":
 			return `Add a score photo to ${play}`;
 		case "removePlayPhoto":

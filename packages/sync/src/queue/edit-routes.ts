@@ -1,5 +1,7 @@
 import { collectionRoutes } from "@lidlift/core/collection-routes";
+import { friendRoutes } from "@lidlift/core/friends/routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
+import { guestRoutes } from "@lidlift/core/guests/routes";
 import type { CheckedInput, RouteInput } from "@lidlift/core/http/define-route";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
@@ -9,6 +11,8 @@ const routes = {
 	...shelfRoutes,
 	...gameRoutes,
 	...playRoutes,
+	...guestRoutes,
+	offerPlays: friendRoutes.offerPlays,
 	...photoRoutes,
 	...collectionRoutes,
 };

@@ -1,5 +1,12 @@
+import { campaigns } from "@lidlift/core/campaigns/collection";
 import { guests, type GuestRecord } from "@lidlift/core/guests/collection";
 import { GuestIndex } from "@lidlift/core/guests/guest-index";
+import { notFound } from "@lidlift/core/http/api-error";
+import { findClaimableParticipant } from "@lidlift/core/people/claim-guest";
+import { groups } from "@lidlift/core/people/groups";
+import { replacePartyGuest } from "@lidlift/core/people/party";
+import { guestsOf } from "@lidlift/core/plays/guests";
+import { takeSeat } from "@lidlift/core/plays/play-records";
 import {
 	planGuestRename,
 	renameGuest,
@@ -47,7 +54,35 @@ function renameInPlays(
 	return { ...library, plays };
 }
 
-export const guestEdits: Reducers<"updateGuest" | "renameGuest"> = {
+export const guestEdits: Reducers<
+	"updateGuest" | "renameGuest" | "claimGuest" | "offerPlays"
+> = {
+	claimGuest(library, { input: { params } }) {
+		const guestId = params.id;
+		const profileId = library.account.profile.id;
+		if (!library.guests.has(guestId)) throw notFound("Guest");
+		const plays = library.plays.map((play) => {
+			const participant =
+				play.createdBy === profileId &&
+				findClaimableParticipant(play, guestId, profileId);
+			return participant ? takeSeat(play, participant.id, profileId) : play;
+		});
+		let updated: LocalLibrary = { ...library, plays };
+		for (const collection of [groups, campaigns]) {
+			const records = [...library[collection.name].values()].map((party) =>
+				replacePartyGuest(party, guestId, profileId),
+			);
+			updated = writeRecords(updated, collection, records);
+		}
+		const hasPlays = guestsOf(plays, profileId).some(
+			({ id }) => id === guestId,
+		);
+		return hasPlays ? updated : writeRecords(updated, guests, [], [guestId]);
+	},
+
+	// The plays change only when the friend accepts.
+	offerPlays: (library) => library,
+
 	updateGuest(library, edit) {
 		const updated = applyRecordEdit(
 			library,

@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from "./touchable";
 interface ChipProps extends Omit<TouchableProps, "children"> {
 	label: string;
 	icon?: IconName;
+	/** Rendered before the label, such as an avatar. */
+	leading?: ReactNode;
 	/** Given without `dropdown`, it makes the chip a checkbox. */
 	selected?: boolean;
 	/** For a chip that opens a list of choices. */
@@ -18,6 +20,7 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
 export function Chip({
 	label,
 	icon,
+	leading,
 	selected,
 	dropdown,
 	slim,
@@ -44,6 +47,7 @@ export function Chip({
 						: "border-line web:hover:bg-raised",
 				)}
 			>
+				{leading}
 				{icon && <Icon name={icon} tone={tone} size={15} />}
 				{label !== "" && (
 					<Text

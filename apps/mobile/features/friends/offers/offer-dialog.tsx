@@ -1,13 +1,17 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { friendRoutes } from "@lidlift/core/friends/routes";
+import { nothingToOffer } from "@lidlift/core/friends/friendships";
 import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Dialog } from "@lidlift/ui/dialog";
+import { showToast } from "@lidlift/ui/lib/toast";
 import { getFirstName } from "@/features/people/first-name";
-import { useFriendMutation } from "@/features/people/use-friend-mutation";
-import { api } from "@/lib/api";
+import { FRIEND_LIST_KEY } from "@/features/people/friend-queries";
+import { useClaimablePlayCount } from "@/features/people/use-claimable-play-count";
+import { useEdit } from "@/lib/library/use-edit";
 import { usePull } from "@/lib/library/use-pull";
+import { toastFailure } from "@/lib/toast-failure";
 
 interface OfferDialogProps {
 	guest: Guest;
@@ -25,25 +29,30 @@ export function OfferDialog({
 }: OfferDialogProps): ReactNode {
 	const pull = usePull();
 	const name = getFirstName(friend);
-	const offer = useFriendMutation(async () => {
-		// Flushes the edit queue, as the server can offer only the plays that it has.
-		await pull();
-		const { playCount } = await api.call(friendRoutes.offerPlays, {
+	const edit = useEdit();
+	const queryClient = useQueryClient();
+	const playCount = useClaimablePlayCount(guest.key, friend.id);
+
+	async function offerPlays() {
+		if (playCount === 0) throw nothingToOffer(guest.name);
+		await edit("offerPlays", {
 			params: { id: friend.id },
 			body: { guestName: guest.name, guestId: guest.id },
 		});
 		onOffered();
-		return `Offered ${plural(playCount, "play")} to ${name}`;
-	});
+		showToast(`Offered ${plural(playCount, "play")} to ${name}`);
+		// The friend list shows pending offers, and is not part of a pull.
+		await pull();
+		await queryClient.invalidateQueries({ queryKey: FRIEND_LIST_KEY });
+	}
 
 	return (
 		<Dialog
 			open
-			title={`Offer ${plural(guest.playCount, "play")} to ${name}?`}
+			title={`Offer ${plural(playCount, "play")} to ${name}?`}
 			message={`If @${friend.handle} accepts, they take the place of your guest “${guest.name}”, and those plays join their history and stats. Your notes and photos stay private.`}
 			confirmLabel="Offer plays"
-			busy={offer.isPending}
-			onConfirm={() => offer.mutate()}
+			onConfirm={() => toastFailure(offerPlays())}
 			onClose={onClose}
 		/>
 	);

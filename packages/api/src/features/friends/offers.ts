@@ -7,8 +7,10 @@ import { byId } from "@lidlift/core/index-rows";
 import { takeSeat } from "@lidlift/core/plays/play-records";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
+import { createEditStore } from "../../edit-store";
 import { readRecords } from "../collections/repository";
 import { readGames } from "../games/repository";
+import { finishGuestTransfer } from "../guests/claim-guest";
 import { indexGuests } from "../guests/service";
 import {
 	findOfferableParticipants,
@@ -126,6 +128,12 @@ export function acceptOffer(
 		const duplicates = await findDuplicates(db, offer, participantIds);
 		for (const play of duplicates) participantIds.delete(play.id);
 		await transferParticipants(db, offer, participantIds);
+		if (offer.guestId)
+			await finishGuestTransfer(createEditStore(db), {
+				ownerId: offer.loggerId,
+				guestId: offer.guestId,
+				profileId: viewerId,
+			});
 		return { added: participantIds.size, alreadyLogged: duplicates.length };
 	});
 }

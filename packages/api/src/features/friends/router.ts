@@ -39,9 +39,9 @@ export const friendRouter: Endpoint[] = [
 		async ({ db, viewer, params, query }) =>
 			new RawReply(await readFriendShelfJson(db, viewer, params.id, query)),
 	),
-	handle(friendRoutes.offerPlays, ({ db, viewer, params, body }) =>
-		offerPlays(db, {
-			loggerId: viewer.id,
+	handle(friendRoutes.offerPlays, ({ edit, params, body }) =>
+		offerPlays(edit.db, {
+			loggerId: edit.viewer.id,
 			friendId: params.id,
 			...body,
 		}),

@@ -35,3 +35,23 @@ export async function renameParticipants(
 		transaction,
 	});
 }
+
+/** Includes deleted plays, which can be restored. */
+export async function listGuestPlayIds(
+	db: Database,
+	loggerId: string,
+	guestId: string,
+): Promise<string[]> {
+	const participants = await db.models.PlayParticipant.findAll({
+		attributes: ["playId"],
+		where: { guestId },
+		include: {
+			association: "play",
+			attributes: [],
+			where: { createdBy: loggerId },
+		},
+		transaction: db.transaction,
+		raw: true,
+	});
+	return participants.map(({ playId }) => playId);
+}

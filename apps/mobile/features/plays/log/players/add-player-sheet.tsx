@@ -1,96 +1,132 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { limits } from "@lidlift/core/limits";
-import { guestsOf, suggestByName } from "@lidlift/core/plays/guests";
-import {
-	guestKey,
-	guestPlayer,
-	playerKey,
-	profilePlayer,
-	toGuestPlayer,
-	type Player,
-} from "@lidlift/core/plays/seats";
-import { plural } from "@lidlift/core/words";
+import { createAnonymousOpponent } from "@lidlift/core/people/anonymous-opponent";
+import { suggestByName } from "@lidlift/core/plays/guests";
+import { guestKey, guestPlayer, type Player } from "@lidlift/core/plays/seats";
 import { addPlayer, findSeat } from "@lidlift/forms/play/player-steps";
-import { Avatar } from "@lidlift/ui/avatar";
 import { Button } from "@lidlift/ui/button";
+import { Chip } from "@lidlift/ui/chip";
+import { ChipRow } from "@lidlift/ui/chip-row";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
+import { ScreenList } from "@lidlift/ui/screen-list";
 import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
+import { BefriendButton } from "@/features/people/befriend-button";
+import { GroupSheet } from "@/features/people/group-sheet";
+import { PlayerAvatar, ProfileAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { newId } from "@/lib/library/new-id";
-import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
+import { GroupChips } from "./group-chips";
+import { NewPlayerRows } from "./new-player-rows";
 import type { SeatingProps } from "./seating-props";
+import { usePlayerChoices, type PlayerChoice } from "./use-player-choices";
 
-interface Choice {
-	player: Player;
-	name: string;
-	hint: string;
+function ChoiceRow({
+	choice: { player, name, hint, housemate },
+	onAdd,
+}: {
+	choice: PlayerChoice;
+	onAdd: (player: Player) => void;
+}): ReactNode {
+	return (
+		<ListRow
+			title={name}
+			subtitle={hint}
+			leading={
+				housemate ? (
+					<ProfileAvatar profile={housemate} />
+				) : (
+					<PlayerAvatar player={player} />
+				)
+			}
+			trailing={<Icon name="plus" tone="accent" />}
+			actions={housemate && <BefriendButton member={housemate} />}
+			onPress={() => onAdd(player)}
+		/>
+	);
 }
 
-function useKnownPlayers(): Choice[] {
-	const { account, people, plays } = useLibrary();
-	return useMemo(() => {
-		const friends = [...people.values()]
-			.filter((person) => person.isFriend)
-			.map(({ id, displayName, handle }) => ({
-				player: profilePlayer(id),
-				name: displayName,
-				hint: `Friend · @${handle}`,
-			}));
-		const guests = guestsOf(plays, account.profile.id).map(
-			({ id, name, playCount }) => ({
-				player: toGuestPlayer({ id, name }),
-				name,
-				hint: `Guest · ${plural(playCount, "play")}`,
-			}),
-		);
-		return [...friends, ...guests];
-	}, [account, people, plays]);
-}
-
-/** Stays open, so that a whole table is typed in one go. */
+/** Stays open after each addition, so that all players can be typed in a row. */
 export function AddPlayerSheet({
 	seats,
 	change,
 	onClose,
 }: SeatingProps & { onClose: () => void }): ReactNode {
-	const known = useKnownPlayers();
+	const viewerId = useSession().profile.id;
 	const getPlayerLook = usePlayerLook();
-	const [typed, setTyped] = useState("");
+	const [query, setQuery] = useState("");
+	const [isSavingGroup, setSavingGroup] = useState(false);
 
-	const name = typed.trim();
-	const asTyped = {
-		player: guestPlayer(name),
-		name,
-		hint: "Add as a new guest",
-	};
-	const matches = suggestByName(known, typed);
+	const name = query.trim();
+	const matches = suggestByName(usePlayerChoices(), query);
+	const choices = matches.filter(({ player }) => !findSeat(seats, player));
 	const namesakes = matches.filter(
 		(match) => guestKey(match.name) === guestKey(name),
 	);
-	const isNew =
-		name !== "" && namesakes.every(({ player }) => player.profileId);
-	const choices = [...matches, ...(isNew ? [asTyped] : [])].filter(
-		({ player }) => !findSeat(seats, player),
-	);
+	const hasGuestNamesake = namesakes.some(({ player }) => player.guestId);
+	const namedPlayers = seats.filter(({ isAnonymous }) => !isAnonymous);
 
-	function add({ player }: Choice) {
+	function addAndClear(player: Player) {
 		change(addPlayer(player, newId));
-		setTyped("");
+		setQuery("");
 	}
 
 	// Only a whole name picks someone known: "Jo" may well be a new guest, and not Jon.
-	function addTyped() {
-		if (name !== "")
-			add(
-				namesakes.find((one) => choices.includes(one)) ??
-					namesakes[0] ??
-					asTyped,
-			);
+	function submitName() {
+		if (name === "") return;
+		const namesake =
+			namesakes.find((match) => choices.includes(match)) ??
+			namesakes.find(({ player }) => player.profileId !== viewerId);
+		addAndClear(namesake?.player ?? guestPlayer(name));
 	}
+
+	function renderListFooter() {
+		if (name === "")
+			return (
+				<Text variant="muted" className="pt-3">
+					Type a name to add a guest or a bot. They need no account, and are
+					remembered for next time.
+				</Text>
+			);
+		if (!hasGuestNamesake && findSeat(seats, guestPlayer(name)))
+			return (
+				<Text variant="muted" className="pt-3">
+					{`${name} is already playing. For a namesake, add an initial.`}
+				</Text>
+			);
+		return (
+			<NewPlayerRows
+				name={name}
+				hasNamesake={hasGuestNamesake}
+				onAdd={addAndClear}
+			/>
+		);
+	}
+
+	const shortcuts = (
+		<>
+			<GroupChips change={change} />
+			<ChipRow>
+				<Chip
+					repeatable
+					label="Anonymous opponent"
+					icon="incognito"
+					disabled={seats.length >= limits.playersPerPlay}
+					onPress={() => addAndClear(createAnonymousOpponent(seats))}
+				/>
+				{namedPlayers.length > 1 && (
+					<Chip
+						label="Save as a group"
+						icon="content-save-outline"
+						onPress={() => setSavingGroup(true)}
+					/>
+				)}
+			</ChipRow>
+		</>
+	);
 
 	return (
 		<Sheet
@@ -112,7 +148,7 @@ export function AddPlayerSheet({
 						label="Done"
 						variant="primary"
 						onPress={() => {
-							addTyped();
+							submitName();
 							onClose();
 						}}
 						className="px-8"
@@ -131,32 +167,25 @@ export function AddPlayerSheet({
 				maxLength={limits.nameLength}
 				enterKeyHint="next"
 				blurOnSubmit={false}
-				value={typed}
-				onChangeText={setTyped}
-				onSubmitEditing={addTyped}
+				value={query}
+				onChangeText={setQuery}
+				onSubmitEditing={submitName}
 			/>
-			<FlashList
+			<ScreenList
 				data={choices}
-				keyExtractor={({ player }) => String(playerKey(player))}
 				keyboardShouldPersistTaps="always"
-				maintainVisibleContentPosition={{ disabled: true }}
-				ListEmptyComponent={
-					<Text variant="muted">
-						{name === ""
-							? "Type a name. Guests need no account, and are remembered for next time."
-							: `${name} is already playing. For a namesake, add an initial.`}
-					</Text>
-				}
+				ListHeaderComponent={name === "" ? shortcuts : null}
+				ListFooterComponent={renderListFooter()}
 				renderItem={({ item }) => (
-					<ListRow
-						title={item.name}
-						subtitle={item.hint}
-						leading={<Avatar {...getPlayerLook(item.player)} />}
-						trailing={<Icon name="plus" tone="accent" />}
-						onPress={() => add(item)}
-					/>
+					<ChoiceRow choice={item} onAdd={addAndClear} />
 				)}
 			/>
+			{isSavingGroup && (
+				<GroupSheet
+					players={namedPlayers}
+					onClose={() => setSavingGroup(false)}
+				/>
+			)}
 		</Sheet>
 	);
 }

@@ -7,9 +7,10 @@ import { Text } from "@lidlift/ui/text";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
+import { GroupChips } from "./group-chips";
 import type { SeatingProps } from "./seating-props";
 
-/** On offer until the logger has company. */
+/** The saved groups and the last play's players. Shown until a second player is added. */
 export function LastLineUp({ seats, change }: SeatingProps): ReactNode {
 	const library = useLibrary();
 	const loggerId = library.account.profile.id;
@@ -19,22 +20,27 @@ export function LastLineUp({ seats, change }: SeatingProps): ReactNode {
 		[library, loggerId],
 	);
 	const hasCompany = seats.some((seat) => seat.profileId !== loggerId);
-	if (hasCompany || players.length === 0) return null;
+	if (hasCompany) return null;
 	return (
-		<ListRow
-			icon="history"
-			tone="accent"
-			title="Same players as last time"
-			subtitle={
-				<Text variant="muted" numberOfLines={1}>
-					{players.map((player) => lookOf(player).name).join(" · ")}
-				</Text>
-			}
-			onPress={() => {
-				haptic();
-				change(seatLineUp(players, newId));
-			}}
-			className="mt-1 border px-3"
-		/>
+		<>
+			<GroupChips change={change} />
+			{players.length > 0 && (
+				<ListRow
+					icon="history"
+					tone="accent"
+					title="Same players as last time"
+					subtitle={
+						<Text variant="muted" numberOfLines={1}>
+							{players.map((player) => lookOf(player).name).join(" · ")}
+						</Text>
+					}
+					onPress={() => {
+						haptic();
+						change(seatLineUp(players, newId));
+					}}
+					className="mt-1 border px-3"
+				/>
+			)}
+		</>
 	);
 }

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from "react";
+import { profilePlayer } from "@lidlift/core/plays/seats";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { ListRow } from "@lidlift/ui/list-row";
+import { Screen } from "@lidlift/ui/screen";
+import { ScreenList } from "@lidlift/ui/screen-list";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { GroupSheet } from "@/features/people/group-sheet";
+import { PartyAvatars } from "@/features/people/party-avatars";
+import { useGroups, type GroupWithPlayers } from "@/features/people/use-groups";
+import { usePlayerLook } from "@/features/people/use-player-look";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { useSession } from "@/lib/session";
+
+export function GroupsScreen(): ReactNode {
+	const viewerId = useSession().profile.id;
+	const { ready, error, retry } = useLoadState("plays");
+	const groups = useGroups();
+	const getPlayerLook = usePlayerLook();
+	const [isCreating, setCreating] = useState(false);
+	const [edited, setEdited] = useState<GroupWithPlayers>();
+	const createButton = (
+		<Button
+			label="New group"
+			icon="plus"
+			variant="primary"
+			onPress={() => setCreating(true)}
+		/>
+	);
+
+	return (
+		<Screen
+			title="Groups"
+			backTo="/you"
+			width="narrow"
+			actions={groups.length > 0 && createButton}
+		>
+			{error && <ErrorState cause={error} onRetry={retry} />}
+			{!error && !ready && <SkeletonRows />}
+			{ready && (
+				<ScreenList
+					data={groups}
+					keyExtractor={({ group }) => group.id}
+					renderItem={({ item }) => (
+						<ListRow
+							title={item.group.name}
+							subtitle={item.players
+								.map((player) => getPlayerLook(player).name)
+								.join(" · ")}
+							trailing={<PartyAvatars players={item.players} />}
+							onPress={() => setEdited(item)}
+						/>
+					)}
+					ListEmptyComponent={
+						<EmptyState
+							icon="account-group-outline"
+							title="No groups yet"
+							message="Save the people you play with regularly, and add them all to a play with one tap."
+						>
+							{createButton}
+						</EmptyState>
+					}
+				/>
+			)}
+			{isCreating && (
+				<GroupSheet
+					players={[profilePlayer(viewerId)]}
+					onClose={() => setCreating(false)}
+				/>
+			)}
+			{edited && (
+				<GroupSheet {...edited} onClose={() => setEdited(undefined)} />
+			)}
+		</Screen>
+	);
+}
