@@ -12,6 +12,7 @@ import {
 	type StoredItem,
 } from "../../shelf/repository";
 import type { ChunkScope } from "../chunk-scope";
+import { importShelfDetails } from "../details/import-details";
 import { matchGames } from "../games/match-games";
 import type { CleanItem } from "../prepare/clean-item";
 import {
@@ -158,4 +159,12 @@ export async function importItems(
 	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
 	await saveReceipts(scope, [...receipts.values()]);
+	await importShelfDetails(
+		scope,
+		rows.map(({ game }) => ({
+			gameId: idOf(game),
+			source: game,
+			wasShelved: items.get(idOf(game))?.removed === false,
+		})),
+	);
 }
