@@ -1,5 +1,8 @@
 import { indexCopies } from "../copies/copy-index";
+import { resolveShelfGames } from "../games/apply-shelf-details";
+import { getExactRating } from "../games/ratings";
 import type { Game } from "../games/schemas";
+import { isBggImageUrl } from "../games/shelf-details";
 import type { Library } from "../library";
 import { compareText } from "../names";
 import type { ShelfEntry } from "../shelf/schemas";
@@ -10,22 +13,43 @@ import type { ExportedGame, NamedGame } from "./format";
 export function toNamedGame({
 	id,
 	name,
+	originalName,
 	year,
 	externalId,
 	isManual,
 }: Game): NamedGame {
-	return { id, name, year, externalId, isManual };
+	return { id, name: originalName ?? name, year, externalId, isManual };
+}
+
+function getDetails(
+	game: Game,
+	{ games, shelfDetails }: Pick<Library, "games" | "shelfDetails">,
+): Partial<ExportedGame> {
+	const baseGame = games.get(game.expansionOfId ?? "");
+	return {
+		designers: game.designers ?? null,
+		minAge: game.minAge ?? null,
+		bestPlayerCounts: game.bestPlayerCounts ?? null,
+		recommendedPlayerCounts: game.recommendedPlayerCounts ?? null,
+		ownName: game.originalName ? game.name : null,
+		coverUrl:
+			game.coverUrl && isBggImageUrl(game.coverUrl) ? game.coverUrl : null,
+		baseGame: baseGame ? toNamedGame(baseGame) : null,
+		ownFields: Object.entries(shelfDetails.get(game.id) ?? {})
+			.flatMap(([field, value]) =>
+				field === "gameId" || value === null ? [] : field,
+			)
+			.sort(),
+	};
 }
 
 function rowsFor(
 	game: Game,
 	library: Omit<Library, "plays" | "people">,
 ): ExportedGame[] {
-	const {
-		rating = null,
-		favorite = false,
-		privateNote = "",
-	} = library.personal.get(game.id) ?? {};
+	const personal = library.personal.get(game.id);
+	const { favorite = false, privateNote = "" } = personal ?? {};
+	const rating = getExactRating(personal);
 	const { minPlayers, maxPlayers, playMinutes, difficulty, isExpansion } = game;
 	const row = (
 		shelf: ExportedGame["shelf"],
@@ -33,6 +57,7 @@ function rowsFor(
 	): ExportedGame => ({
 		...toNamedGame(game),
 		...{ minPlayers, maxPlayers, playMinutes, difficulty, isExpansion },
+		...getDetails(game, library),
 		shelf,
 		status: entry?.status ?? null,
 		tags: entry?.tags ?? [],
@@ -76,8 +101,13 @@ function getCopyCells(
 export function exportedGames(
 	library: Omit<Library, "plays" | "people">,
 ): (ExportedGame & CopyCells)[] {
-	return [...library.games.values()]
+	const games = resolveShelfGames({
+		...library,
+		games: library.originalGames ?? library.games,
+	});
+	const resolvedLibrary = { ...library, games };
+	return [...games.values()]
 		.sort(byName)
-		.flatMap((game) => rowsFor(game, library))
+		.flatMap((game) => rowsFor(game, resolvedLibrary))
 		.map((row) => ({ ...row, ...getCopyCells(row.id ?? "", library) }));
 }

@@ -27,6 +27,12 @@ export type NamedGame = z.infer<typeof namedGame>;
 const exportedGame = gameFacts.extend({
 	...namedGame.shape,
 	isExpansion: z.boolean(),
+	/** The shelf's title for the game. This and the next three are missing from an archive that 1.0 wrote. */
+	ownName: z.string().nullish(),
+	coverUrl: z.string().nullish(),
+	baseGame: namedGame.nullish(),
+	/** The names of the fields whose values are the shelf's own. */
+	ownFields: z.array(z.string()).optional(),
 	/** Null, with the status, for a game that is only rated, noted or played. */
 	shelf: z.enum(["personal", "household", "kept aside"]).nullable(),
 	status: shelfStatus.nullable(),

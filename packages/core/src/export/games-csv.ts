@@ -1,14 +1,15 @@
+import { toRatingFields } from "../games/ratings";
 import { csvHeader, csvLines, joinList, type Cell } from "./cells";
 import { copyColumns, type CopyCells } from "./copy-columns";
 import type { ExportedGame } from "./format";
 
 const columns = {
-	Name: (game) => game.name,
+	Name: (game) => game.ownName ?? game.name,
 	Year: (game) => game.year,
 	Status: (game) => game.status,
 	Shelf: (game) => game.shelf,
 	Tags: (game) => joinList(game.tags),
-	Rating: (game) => game.rating,
+	Rating: (game) => toRatingFields(game.rating).rating,
 	Favorite: (game) => game.favorite,
 	"Private note": (game) => game.privateNote,
 	"Min players": (game) => game.minPlayers,
@@ -21,6 +22,17 @@ const columns = {
 	"BGG id": (game) => game.externalId,
 	"Lidlift game id": (game) => game.id,
 	...copyColumns,
+	"Exact rating": (game) => game.rating,
+	"Original name": (game) => (game.ownName ? game.name : null),
+	Designers: (game) => joinList(game.designers ?? []),
+	"Min age": (game) => game.minAge,
+	"Best players": (game) => joinList(game.bestPlayerCounts?.map(String) ?? []),
+	"Recommended players": (game) =>
+		joinList(game.recommendedPlayerCounts?.map(String) ?? []),
+	Cover: (game) => game.coverUrl,
+	"Base game": (game) => game.baseGame?.name,
+	"Lidlift base game id": (game) => game.baseGame?.id,
+	"Own details": (game) => joinList(game.ownFields ?? []),
 } satisfies Record<string, (game: ExportedGame & CopyCells) => Cell>;
 
 export type GameHeading = keyof typeof columns;

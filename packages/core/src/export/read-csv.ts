@@ -7,6 +7,7 @@ import { splitList } from "./cells";
 import type { ExportedGame, ExportedPlay, NamedGame } from "./format";
 import { gameHeadings, type GameHeading } from "./games-csv";
 import { playHeadings, type PlayHeading } from "./plays-csv";
+import { listDetailRecords, readGameDetails } from "./read-game-details";
 import { readRows, type RowReader } from "./row-reader";
 import { toSourceItem, toSourcePlay } from "./to-import-batch";
 
@@ -38,7 +39,7 @@ function readGame(row: RowReader<GameHeading>): ExportedGame {
 		status: row.readEnum("Status", shelfStatus.options),
 		tags: row.readList("Tags"),
 		addedAt: row.readTimestamp("Added at"),
-		rating: row.readDecimal("Rating"),
+		...readGameDetails(row),
 		favorite: row.readBoolean("Favorite"),
 		privateNote: row.readRawText("Private note"),
 	};
@@ -151,5 +152,9 @@ export function readExportedCsv(
 	const playRows = readRows(table, playHeadings, "Lidlift play id");
 	if (playRows) return readPlays(playRows);
 	const gameRows = readRows(table, gameHeadings, "Lidlift game id");
-	return gameRows && [{ items: [...gameRows].map(readGame).map(toSourceItem) }];
+	if (!gameRows) return undefined;
+	const games = [...gameRows].map(readGame);
+	return [
+		{ items: games.map(toSourceItem), records: listDetailRecords(games) },
+	];
 }

@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
+import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { setExpansions } from "@lidlift/forms/play/score-steps";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
@@ -56,7 +57,7 @@ export const ExpansionsField = memo(function ExpansionsField({
 					return (
 						<Chip
 							key={expansion.id}
-							label={expansion.name.replace(`${game.name}: `, "")}
+							label={expansionName(expansion.name, game.name)}
 							selected={isUsed}
 							onPress={() =>
 								change(

@@ -20,9 +20,10 @@ function cleanRating(
 		summary.remark("Ratings outside 1 to 10 were left out.");
 		return null;
 	}
-	if (!Number.isInteger(rating))
-		summary.remark("Decimal ratings were rounded to whole numbers.");
-	return Math.max(1, Math.round(rating));
+	const rounded = Math.max(1, Math.round(rating * 10) / 10);
+	if (rounded !== rating)
+		summary.remark("Ratings were rounded to one decimal, from 1 to 10.");
+	return rounded;
 }
 
 export function cleanTags(rough: string[], summary: Summary): string[] {
