@@ -27,6 +27,7 @@ export const featureOrder = {
 		"rules",
 		"scan",
 		"csv",
+		"search",
 		"sync",
 		"imports",
 		"export",

@@ -1,10 +1,10 @@
 import { beforeAll, describe, expect, it } from "vitest";
 import { loadStarterCatalog } from "@lidlift/api/features/catalog/load-starter-catalog";
 import { saveCatalogGames } from "@lidlift/api/features/catalog/save-catalog-games";
-import { readStarterCatalog } from "@lidlift/api/features/catalog/starter/read-starter-catalog";
 import { catalogRoutes } from "@lidlift/core/catalog/routes";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { gameFacts } from "@lidlift/core/games/schemas";
+import { STARTER_ENTRIES } from "@lidlift/core/starter/starter-entries";
 import { catalogGame, manualGame } from "../support/records";
 import type { TestPerson } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
@@ -41,17 +41,47 @@ describe("the catalog", () => {
 		['a name followed by "board game"', "catan board game", "CATAN"],
 		["a name followed by a year", "wingspan 2019", "Wingspan"],
 		["a typo and a stop word", "the wingpsan", "Wingspan"],
+		["digits for a number", "5 tribes", "Five Tribes"],
+		["its initials", "gwt", "Great Western Trail"],
+		[
+			"the initials of its series",
+			"lotr duel",
+			"The Lord of the Rings: Duel for Middle-earth",
+		],
+		["a link", "https://boardgamegeek.com/boardgame/230802/azul", "Azul"],
 	])("finds a game by %s", async (_way, q, name) => {
 		expect((await namesFor(q))[0]).toBe(name);
 	});
 
-	it("puts exact names first, then the popular", async () => {
+	it("ranks a popular game above obscure exact matches", async () => {
+		const namesakes = [5_100_001, 5_100_002].map((externalId) => ({
+			name: "Spirit",
+			externalId,
+			popularity: 20,
+		}));
+		await saveCatalogGames(server.db, namesakes, "fill");
+		expect((await namesFor("spirit")).slice(0, 3)).toEqual([
+			"Spirit Island",
+			"Spirit",
+			"Spirit",
+		]);
+	});
+
+	it("ranks well-known exact matches next to a more popular sequel", async () => {
 		const { games } = await search("dune");
-		expect(games.slice(0, 3).map(({ name, year }) => [name, year])).toEqual([
+		expect(games.slice(0, 4).map(({ name, year }) => [name, year])).toEqual([
+			["Dune: Imperium", 2020],
+			["Dune: Imperium – Uprising", 2023],
 			["Dune", 2019],
 			["Dune", 1979],
-			["Dune: Imperium", 2020],
 		]);
+	});
+
+	it("finds nothing for a link to an unknown game, without a BoardGameGeek token", async () => {
+		expect(await search("boardgamegeek.com/boardgame/8000001")).toEqual({
+			games: [],
+			moreComing: false,
+		});
 	});
 
 	it("finds obscure games behind thousands of better-known ones", async () => {
@@ -138,13 +168,39 @@ describe("the catalog", () => {
 	});
 });
 
+describe("with a BoardGameGeek token", () => {
+	const server = useTestServer({ standIns: true });
+
+	async function searchUntilFinal(q: string) {
+		const person = await server.newPerson();
+		const search = () =>
+			person.call(catalogRoutes.searchGames, { query: { q } });
+		await expect.poll(search).toMatchObject({ moreComing: false });
+		return (await search()).games;
+	}
+
+	it("fetches a linked game that the catalog lacks", async () => {
+		expect(
+			await searchUntilFinal(
+				"https://boardgamegeek.com/boardgame/8000001/lantern-ferry",
+			),
+		).toMatchObject([{ name: "Lantern Ferry" }]);
+	});
+
+	it("stops waiting for a link to a game that does not exist", async () => {
+		expect(
+			await searchUntilFinal("https://boardgamegeek.com/boardgame/8999999"),
+		).toEqual([]);
+	});
+});
+
 describe("the starter list", () => {
 	const server = useTestServer();
 	const countOf = async (table: string) =>
 		(await server.sql(`SELECT FROM ${table}`)).length;
 
 	it("holds only possible facts", async () => {
-		for (const entry of await readStarterCatalog()) {
+		for (const entry of STARTER_ENTRIES) {
 			expect(gameFacts.safeParse(entry).error, entry.name).toBeUndefined();
 			expect(entry.minPlayers, entry.name).toBeLessThanOrEqual(
 				Number(entry.maxPlayers),
@@ -158,10 +214,9 @@ describe("the starter list", () => {
 			loadStarterCatalog(server.db),
 			loadStarterCatalog(server.db),
 		]);
-		const entries = await readStarterCatalog();
-		expect(await countOf("games")).toBe(entries.length);
+		expect(await countOf("games")).toBe(STARTER_ENTRIES.length);
 		expect(await countOf("game_expansions")).toBe(
-			entries.flatMap((entry) => entry.baseExternalIds).length,
+			STARTER_ENTRIES.flatMap((entry) => entry.baseExternalIds).length,
 		);
 	});
 

@@ -1,5 +1,5 @@
-import { readStarterCatalog } from "@lidlift/api/features/catalog/starter/read-starter-catalog";
 import { addToDay } from "@lidlift/core/days";
+import { STARTER_ENTRIES } from "@lidlift/core/starter/starter-entries";
 import type {
 	BggCopy,
 	BggPlay,
@@ -84,20 +84,18 @@ function sampleUser(games: BggThing[], playCount: number): BggUser {
 	};
 }
 
-export async function makeSampleData(): Promise<{
+export function makeSampleData(): {
 	things: BggThings;
 	users: Map<string, BggUser>;
-}> {
-	const starters = (await readStarterCatalog()).map(
-		(entry, index): BggThing => ({
-			...entry,
-			id: entry.externalId ?? MADE_UP_ID + index,
-			baseIds: entry.baseExternalIds,
-			minutes: entry.playMinutes,
-			weight: entry.difficulty,
-			usersRated: entry.popularity,
-		}),
-	);
+} {
+	const starters = STARTER_ENTRIES.map((entry, index): BggThing => ({
+		...entry,
+		id: entry.externalId ?? MADE_UP_ID + index,
+		baseIds: entry.baseExternalIds,
+		minutes: entry.playMinutes,
+		weight: entry.difficulty,
+		usersRated: entry.popularity,
+	}));
 	return {
 		things: new Map(
 			[...starters, ...INVENTED].map((thing) => [thing.id, thing]),
@@ -106,7 +104,7 @@ export async function makeSampleData(): Promise<{
 			[
 				"hobbyist",
 				sampleUser(
-					starters.filter((_, index) => index % 4 === 2),
+					starters.filter((_, index) => index % 10 === 2),
 					260,
 				),
 			],

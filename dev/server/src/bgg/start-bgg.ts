@@ -28,7 +28,7 @@ export async function startBgg(): Promise<BggStandIn> {
 	const app = express();
 	const { url, close } = await listenLocally(app);
 	const standIn: BggStandIn = {
-		...(await makeSampleData()),
+		...makeSampleData(),
 		built: new Set(),
 		calls: [],
 		settings: {

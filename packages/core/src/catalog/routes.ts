@@ -9,7 +9,7 @@ export const catalogRoutes = {
 		method: "get",
 		path: "/games",
 		summary:
-			"Search the catalog and your manual games, by name or BoardGameGeek id",
+			"Search the catalog and your manual games, by name, BoardGameGeek link or id",
 		query: z.object({
 			q: freeText("A search", limits.nameLength).optional(),
 			externalId: z.coerce.number<number>().pipe(externalId).optional(),

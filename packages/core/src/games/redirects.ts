@@ -1,6 +1,7 @@
 import type { Library } from "../library";
 import type { Play } from "../plays/schemas";
 import type { Game } from "./schemas";
+import { indexByStarterId, isStarterId } from "./starter-id";
 
 /** Maps the id of a manual game that was linked, merged or copied to the id of its replacement. Never chained. */
 export type GameRedirects = Record<string, string>;
@@ -36,5 +37,8 @@ export function findCurrentGame(
 	{ account, games }: Pick<Library, "account" | "games">,
 	id: string,
 ): Game | undefined {
-	return games.get(account.gameRedirects?.[id] ?? id);
+	const catalogGame = isStarterId(id)
+		? indexByStarterId(games).get(id)
+		: undefined;
+	return catalogGame ?? games.get(account.gameRedirects?.[id] ?? id);
 }

@@ -5,7 +5,7 @@ export const editHeaders = {
 	stamp: "Edit-Stamp",
 	/** The shelf that the edit was meant for: a household's id, or the person's own. */
 	shelfId: "Edit-Shelf",
-	/** The `hashNote` of the text that the author saw in the note that the edit writes. */
+	/** The `hashText` of the text that the author saw in the note that the edit writes. */
 	baseNoteHash: "Edit-Base",
 } as const;
 

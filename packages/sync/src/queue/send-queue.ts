@@ -1,4 +1,4 @@
-import { hashNote } from "@lidlift/core/games/replaced-notes";
+import { hashText } from "@lidlift/core/hash-text";
 import { isFinalApiError } from "@lidlift/core/http/api-error";
 import type { Route } from "@lidlift/core/http/define-route";
 import { editHeaders } from "@lidlift/core/http/headers";
@@ -25,7 +25,7 @@ async function sendEdit(
 		[editHeaders.stamp]: String(edit.stamp),
 		[editHeaders.shelfId]: edit.shelfId,
 		...(baseNote !== undefined && {
-			[editHeaders.baseNoteHash]: String(hashNote(baseNote)),
+			[editHeaders.baseNoteHash]: String(hashText(baseNote)),
 		}),
 	};
 	try {

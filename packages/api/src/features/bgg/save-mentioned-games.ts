@@ -1,9 +1,9 @@
 import type { Database } from "@lidlift/db/database";
+import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { CatalogEntry } from "../catalog/catalog-entry";
 import { readCandidates } from "../catalog/catalog-repository";
 import { cleanEntry } from "../catalog/clean-entry";
 import { saveCatalogGames } from "../catalog/save-catalog-games";
-import { searchTerms } from "../catalog/search/search-terms";
 import type { Asker } from "./client/ask-bgg";
 import { IDS_PER_CALL, lookUpGames } from "./look-up-games";
 

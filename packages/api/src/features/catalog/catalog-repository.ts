@@ -1,9 +1,9 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { GameRow } from "@lidlift/db/models/game";
+import { searchTerms } from "../../../../core/src/search/search-terms";
 import { GAME_COLUMNS } from "../games/repository";
 import type { CatalogEntry } from "./catalog-entry";
-import { searchTerms } from "./search/search-terms";
 
 export interface CatalogRow extends Omit<
 	GameRow,

@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto";
+import { STARTER_ENTRIES } from "@lidlift/core/starter/starter-entries";
 import type { Database } from "@lidlift/db/database";
 import { saveCatalogGames } from "./save-catalog-games";
-import { readStarterCatalog } from "./starter/read-starter-catalog";
 
 /** Loads each edition of the starter list once. It only fills blanks. */
 export async function loadStarterCatalog(database: Database): Promise<void> {
-	const entries = await readStarterCatalog();
+	const entries = [...STARTER_ENTRIES];
 	const digest = createHash("sha256")
 		.update(JSON.stringify(entries))
 		.digest("hex");

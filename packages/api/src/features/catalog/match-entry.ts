@@ -1,7 +1,7 @@
 import { nameKey } from "@lidlift/core/names";
+import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { CatalogEntry } from "./catalog-entry";
 import type { CatalogRow } from "./catalog-repository";
-import { searchTerms } from "./search/search-terms";
 
 export interface EntryMatcher {
 	/** Call it again once a row has taken an id. */

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { nameKey } from "@lidlift/core/names";
+import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { Authority, CatalogEntry } from "./catalog-entry";
 import type { CatalogRow } from "./catalog-repository";
-import { searchTerms } from "./search/search-terms";
 
 export function rowFor(entry: CatalogEntry): CatalogRow {
 	return {

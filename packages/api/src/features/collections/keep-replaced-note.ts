@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { checkRecordCount } from "@lidlift/core/collections/records";
 import {
-	hashNote,
 	replacedNotes,
 	type ReplacedNote,
 } from "@lidlift/core/games/replaced-notes";
+import { hashText } from "@lidlift/core/hash-text";
 import type { StoreEdit } from "../edits/apply-once";
 
 interface NoteWrite extends Pick<ReplacedNote, "gameId" | "playId"> {
@@ -22,7 +22,7 @@ export async function keepReplacedNote(
 	if (requested === undefined || requested === previous) return;
 	const isApplied = result === requested;
 	const hasSeenPrevious =
-		baseNoteHash === undefined || baseNoteHash === hashNote(previous ?? "");
+		baseNoteHash === undefined || baseNoteHash === hashText(previous ?? "");
 	const text = isApplied ? previous : requested;
 	if ((isApplied && hasSeenPrevious) || !text?.trim()) return;
 
@@ -36,7 +36,7 @@ export async function keepReplacedNote(
 	const superseded = rows
 		.flatMap(({ record, deleted }) => (deleted ? [] : (record as ReplacedNote)))
 		.filter((note) => note.gameId === gameId && note.playId === playId)
-		.find((note) => note.text === text || hashNote(note.text) === baseNoteHash);
+		.find((note) => note.text === text || hashText(note.text) === baseNoteHash);
 	if (!superseded)
 		checkRecordCount(
 			replacedNotes,

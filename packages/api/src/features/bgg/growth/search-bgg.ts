@@ -1,6 +1,6 @@
 import { Op } from "sequelize";
+import { searchTerms } from "../../../../../core/src/search/search-terms";
 import type { CatalogEntry } from "../../catalog/catalog-entry";
-import { searchTerms } from "../../catalog/search/search-terms";
 import { askBgg, type Asker } from "../client/ask-bgg";
 import { IDS_PER_CALL, lookUpGames } from "../look-up-games";
 import { saveMentionedGames } from "../save-mentioned-games";

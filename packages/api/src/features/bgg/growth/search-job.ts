@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { searchTerms } from "../../../../../core/src/search/search-terms";
 import type { Context } from "../../../context";
 import { enqueue } from "../../../jobs/define-job";
 import type { SearchResult } from "../../catalog/search/search-games";
-import { searchTerms } from "../../catalog/search/search-terms";
 import { isConnectedToBgg } from "../client/ask-bgg";
 import {
 	GROWTH_MAX_ATTEMPTS,

@@ -1,9 +1,8 @@
+import { ALTERNATE_NAME_FACTOR } from "@lidlift/core/search/rank-names";
 import type { Database } from "@lidlift/db/database";
-import { searchTerms } from "./search-terms";
+import { searchTerms } from "../../../../../core/src/search/search-terms";
 
-// A famous game has a local title for every letter of the alphabet, so those count for less.
-const WEIGHT =
-	"((g.popularity + 1.0) * CASE WHEN g.name_key = n.name_key THEN 1 ELSE 0.1 END)::real";
+const WEIGHT = `((g.popularity + 1.0) * CASE WHEN g.name_key = n.name_key THEN 1 ELSE ${ALTERNATE_NAME_FACTOR} END)::real`;
 
 async function updateAlternateNameWords(
 	db: Database,

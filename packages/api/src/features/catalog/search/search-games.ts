@@ -1,12 +1,20 @@
 import type { Game } from "@lidlift/core/games/schemas";
+import { SEARCH_LIMIT } from "@lidlift/core/search/rank-names";
+import {
+	createPattern,
+	listPatterns,
+} from "@lidlift/core/search/search-patterns";
 import type { Database } from "@lidlift/db/database";
 import {
+	removeStopWords,
+	searchTerms,
+	type SearchTerms,
+} from "../../../../../core/src/search/search-terms";
+import {
 	findSimilarManualGames,
-	SEARCH_LIMIT,
 	searchCatalog,
 	searchManualGames,
 } from "./search-repository";
-import { removeStopWords, searchTerms, type SearchTerms } from "./search-terms";
 import { correctTypos, findNearNames } from "./spelling-repository";
 
 const OWN_GAMES_ON_TOP = 5;
@@ -22,12 +30,16 @@ function keyOf(game: Game): string {
 	return searchTerms(game.name).key;
 }
 
+/** The viewer's manual games come first, except that an inexact one follows the exact matches that lead the catalog's. */
 function mergeResults(own: Game[], catalog: Game[], key: string): Game[] {
-	const exactness = (game: Game): number => Number(keyOf(game) === key);
-	return own
-		.toSpliced(OWN_GAMES_ON_TOP, 0, ...catalog)
-		.sort((a, b) => exactness(b) - exactness(a))
-		.slice(0, SEARCH_LIMIT);
+	const isExact = (game: Game): boolean => keyOf(game) === key;
+	const inexactIndex = catalog.findIndex((game) => !isExact(game));
+	const games = new Set([
+		...own.filter(isExact),
+		...(inexactIndex === -1 ? catalog : catalog.slice(0, inexactIndex)),
+		...own.toSpliced(OWN_GAMES_ON_TOP, 0, ...catalog),
+	]);
+	return [...games].slice(0, SEARCH_LIMIT);
 }
 
 /** In a large catalog, some obscure name begins with nearly any mistyped word. That must not hide the game that was meant. */
@@ -41,7 +53,7 @@ async function findNearMisses(
 		return [];
 	const keys = await findNearNames(db, key);
 	if (keys.length === 0) return [];
-	const near = await searchCatalog(db, viewerId, { spellings: [keys], keys });
+	const near = await searchCatalog(db, viewerId, [createPattern([keys], keys)]);
 	return near.filter(
 		(game) =>
 			keys.includes(keyOf(game)) && !hits.some(({ id }) => id === game.id),
@@ -55,8 +67,7 @@ async function searchCatalogWithFallbacks(
 	terms: SearchTerms,
 ): Promise<SearchResult> {
 	const { words, key } = terms;
-	const spellings = [...new Set(words)].map((word) => [word]);
-	const matches = await searchCatalog(db, viewerId, { spellings, keys: [key] });
+	const matches = await searchCatalog(db, viewerId, listPatterns(terms));
 	if (matches.length > 0) {
 		const nearMisses =
 			words.length === 1
@@ -65,11 +76,9 @@ async function searchCatalogWithFallbacks(
 		return { games: [...matches, ...nearMisses], corrected: false };
 	}
 
-	const fuzzyMatches = await searchCatalog(
-		db,
-		viewerId,
+	const fuzzyMatches = await searchCatalog(db, viewerId, [
 		await correctTypos(db, terms),
-	);
+	]);
 	const reducedTerms = removeStopWords(terms);
 	const isReduced = reducedTerms.key !== "" && reducedTerms.key !== key;
 	if (fuzzyMatches.length > 0 || !isReduced)

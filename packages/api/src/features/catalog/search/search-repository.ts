@@ -1,65 +1,80 @@
 import type { Game } from "@lidlift/core/games/schemas";
+import { byId } from "@lidlift/core/index-rows";
+import {
+	rankNames,
+	SEARCH_LIMIT,
+	type IndexedName,
+} from "@lidlift/core/search/rank-names";
+import type { SearchPattern } from "@lidlift/core/search/search-patterns";
 import type { Database } from "@lidlift/db/database";
+import {
+	searchTerms,
+	type SearchTerms,
+} from "../../../../../core/src/search/search-terms";
 import { GAME_COLUMNS } from "../../games/repository";
-import { searchTerms, type SearchTerms } from "./search-terms";
 
-export const SEARCH_LIMIT = 25;
+/** For each of the queries that select candidates. */
+const MAX_CANDIDATES = 100;
 
-export interface SearchPattern {
-	/** For each typed word, the ways in which a word of the name may begin. */
-	spellings: string[][];
-	/** The ways in which the whole name may begin. A name equal to one is an exact hit. */
-	keys: string[];
+function toLexeme(word: string): string {
+	return `'${word.replace(/['\\]/g, "$&$&")}'`;
 }
 
-function toTsQuery(spellings: string[][]): string {
-	const prefix = (word: string): string =>
-		`'${word.replace(/['\\]/g, "$&$&")}':*`;
-	return spellings.map((ways) => `(${ways.map(prefix).join("|")})`).join("&");
+function toTsQuery({ spellings, wholeWords }: SearchPattern): string {
+	const prefixGroups = spellings.map(
+		(prefixes) =>
+			`(${prefixes.map((prefix) => `${toLexeme(prefix)}:*`).join("|")})`,
+	);
+	return `(${[...prefixGroups, ...wholeWords.map(toLexeme)].join("&")})`;
 }
 
 // "t" matches a third of the catalog, too much to rank. But whatever matches that much also fills
 // the page from the best-known names alone, and whatever doesn't is rare enough for the indexes.
-const SEARCH = `
+const CANDIDATE_NAMES = `
 	WITH well_known AS MATERIALIZED (
-		SELECT game_id, name_key, weight
-		FROM (SELECT * FROM game_names ORDER BY weight DESC LIMIT 2000) AS best
+		SELECT * FROM (SELECT * FROM game_names ORDER BY weight DESC LIMIT 2000) AS best
 		WHERE words @@ $words::tsquery
-		LIMIT 200
-	), found AS (
+		LIMIT ${MAX_CANDIDATES}
+	), candidate AS (
 		SELECT * FROM well_known
 		UNION ALL
-		SELECT game_id, name_key, weight FROM game_names WHERE name_key = ANY ($keys::text[])
+		SELECT * FROM game_names WHERE name_key = ANY ($keys::text[])
 		UNION ALL
 		SELECT * FROM (
-			SELECT game_id, name_key, weight FROM game_names WHERE words @@ (SELECT $words::tsquery)
+			(
+				-- The expression keeps the planner from scanning the whole weight index for a rare word.
+				SELECT * FROM game_names WHERE words @@ (SELECT $words::tsquery)
+				ORDER BY -weight, name_key LIMIT ${MAX_CANDIDATES}
+			)
 			UNION ALL
-			SELECT begun.* FROM unnest($keys::text[]) AS key, LATERAL (
-				SELECT game_id, name_key, weight FROM game_names
-				WHERE name_key > key AND name_key < key || chr(1114111) ORDER BY name_key LIMIT 200
-			) AS begun
+			SELECT prefixed.* FROM unnest($keys::text[]) AS key, LATERAL (
+				SELECT * FROM game_names
+				WHERE name_key > key AND name_key < key || chr(1114111) ORDER BY name_key LIMIT ${MAX_CANDIDATES}
+			) AS prefixed
 		) AS rest
 		WHERE (SELECT count(DISTINCT game_id) FROM well_known) < ${SEARCH_LIMIT}
-	), ranked AS (
-		SELECT game_id, bool_or(name_key = ANY ($keys::text[])) AS is_exact, min(name_key) AS name_key,
-			max(weight * CASE WHEN name_key ^@ ANY ($keys::text[]) THEN 5 ELSE 1 END) AS score
-		FROM found GROUP BY game_id
-		ORDER BY is_exact DESC, score DESC, name_key LIMIT ${SEARCH_LIMIT}
 	)
-	SELECT ${GAME_COLUMNS} FROM ranked JOIN games g ON g.id = game_id
-	ORDER BY is_exact DESC, score DESC, ranked.name_key, g.year DESC`;
+	SELECT game_id AS "gameId", name_key AS key, to_json(tsvector_to_array(words)) AS words, weight FROM candidate`;
 
-/** Exact names first, then the most popular, with a lift for names that begin as typed. */
-export function searchCatalog(
+/** SQL selects the candidates, and `rankNames` orders them. */
+export async function searchCatalog(
 	db: Database,
 	viewerId: string,
-	{ spellings, keys }: SearchPattern,
+	patterns: SearchPattern[],
 ): Promise<Game[]> {
-	return db.prepared.query<Game>(SEARCH, {
-		viewerId,
-		keys,
-		words: toTsQuery(spellings),
+	const names = await db.prepared.query<IndexedName>(CANDIDATE_NAMES, {
+		keys: patterns.flatMap(({ keys }) => keys),
+		words: patterns.map(toTsQuery).join("|"),
 	});
+	const gameIds = rankNames(names, patterns);
+	if (gameIds.length === 0) return [];
+	const games = byId(
+		await db.prepared.query<Game>(
+			`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($gameIds::uuid[])`,
+			{ viewerId, gameIds },
+		),
+	);
+	return gameIds.flatMap((id) => games.get(id) ?? []);
 }
 
 const OWN_GAMES = `SELECT ${GAME_COLUMNS} FROM games g

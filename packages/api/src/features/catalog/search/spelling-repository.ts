@@ -1,7 +1,10 @@
+import {
+	createPattern,
+	type SearchPattern,
+} from "@lidlift/core/search/search-patterns";
 import type { Database } from "@lidlift/db/database";
-import type { SearchPattern } from "./search-repository";
-import type { SearchTerms } from "./search-terms";
-import { oneSlipAway } from "./slips";
+import type { SearchTerms } from "../../../../../core/src/search/search-terms";
+import { oneSlipAway } from "../../../../../core/src/search/slips";
 
 const MAX_WORDS = 12;
 const MAX_CORRECTED = 3;
@@ -79,7 +82,7 @@ export async function correctTypos(
 		corrections.set(suspect, await findSpellings(db, suspect));
 	}
 	const spellings = words.map((word) => corrections.get(word) ?? [word]);
-	if (nearNames.length > 0) return { spellings, keys: nearNames };
+	if (nearNames.length > 0) return createPattern(spellings, nearNames);
 	const keys = spellings.reduce(
 		(starts, ways) =>
 			starts
@@ -87,5 +90,5 @@ export async function correctTypos(
 				.slice(0, MAX_KEYS),
 		[""],
 	);
-	return { spellings, keys };
+	return createPattern(spellings, keys);
 }

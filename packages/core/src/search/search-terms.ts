@@ -1,5 +1,5 @@
-import { foldName } from "@lidlift/core/names";
-import { isStopWord } from "@lidlift/core/shelf/name-matcher";
+import { foldName } from "../names";
+import { isStopWord } from "../shelf/name-matcher";
 
 /** Keeps a name in any script within one index entry. */
 const INDEXED_LENGTH = 400;
