@@ -3,6 +3,7 @@ import { holdAnswers } from "../support/bgg";
 import { createBgStatsExport } from "../support/bgstats-export";
 import { playsOf, shelfOf } from "../support/records";
 import { importFile } from "../support/run-import";
+import { createWorkbook } from "../support/workbook";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
@@ -222,4 +223,64 @@ test("shows the offline state without a connection", async ({ newPerson }) => {
 	await expect(
 		ana.page.getByRole("heading", { name: "You're offline" }),
 	).toBeVisible();
+});
+
+test("imports a workbook's log of one game once the sheet, the game and the numbers are chosen", async ({
+	newPerson,
+}) => {
+	const person = await newPerson();
+	const { page } = person;
+	const workbook = await createWorkbook({
+		Shelf: [["Name"], ["Azul"]],
+		Duels: [
+			["Date", "Omar", "Uma"],
+			[new Date("2024-03-25"), 2, 1],
+		],
+	});
+	await uploadFile(page, "games.xlsx", workbook);
+	await getButton(page, "Sheet: Shelf").click();
+	await page.getByRole("radio", { name: "Duels" }).click();
+	await getButton(page, "Choose the game").click();
+	await page.getByLabel("Search games").fill("Patchwork");
+	await page
+		.getByRole("button", { name: /^Patchwork/ })
+		.first()
+		.click();
+	await expect(getButton(page, "Import 1 play")).toBeDisabled();
+	await page.getByRole("radio", { name: "Positions: 1 is the winner" }).click();
+	await expectAccessible(page);
+	await getButton(page, "Import 1 play").click();
+
+	await expect(getTotals(page)).toBeVisible();
+	expect(await playsOf(person)).toMatchObject([
+		{ participants: [{ rank: 2 }, { guestName: "Uma", isWinner: true }] },
+	]);
+});
+
+test("asks who I am in a shared play, and merges a name with my guest", async ({
+	newPerson,
+}) => {
+	const person = await newPerson();
+	const { page } = person;
+	await importFile(person, "Date,Game,Players\n2020-01-20,Go,Me & Anastasia");
+	await uploadFile(
+		page,
+		"azul.bgsplay",
+		createBgStatsExport({ about: "A play" }),
+	);
+	await expect(getButton(page, "Import 1 play")).toBeDisabled();
+	await getButton(page, "Which player are you?: Choose").click();
+	await page.getByRole("radio", { name: "Ben" }).click();
+	await getButton(page, "Merge Ana").click();
+	await page.getByRole("button", { name: /^Anastasia/ }).click();
+	await expect(
+		page.getByText("Merged with your guest Anastasia"),
+	).toBeVisible();
+	await getButton(page, "Import 1 play").click();
+
+	await expect(getTotals(page)).toBeVisible();
+	expect((await playsOf(person))[0].participants).toMatchObject([
+		{ guestName: "Anastasia", total: 42 },
+		{ guestName: null, total: 30 },
+	]);
 });

@@ -9,3 +9,15 @@ export function filterLazily<T>(
 		},
 	};
 }
+
+/** The first `count` of `values`. The rest is not evaluated. */
+export function* takeLazily<T>(
+	values: Iterable<T>,
+	count: number,
+): Generator<T> {
+	let remainingCount = count;
+	for (const value of values) {
+		if (remainingCount-- === 0) return;
+		yield value;
+	}
+}

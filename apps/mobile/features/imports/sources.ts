@@ -5,6 +5,7 @@ export const SOURCES: Record<ImportSource, { label: string; icon: IconName }> =
 	{
 		bgg: { label: "BoardGameGeek", icon: "web" },
 		bgstats: { label: "BG Stats", icon: "chart-bar" },
+		bgcatalog: { label: "BG Catalog", icon: "bookshelf" },
 		csv: { label: "Spreadsheet", icon: "table" },
 		lidlift: { label: "Lidlift export", icon: "folder-zip-outline" },
 	};

@@ -1,5 +1,6 @@
 import { addToDay, type Day } from "../days";
 import { day } from "../field-schemas";
+import { memoizeByText } from "../memoize-by-text";
 import { foldName } from "../names";
 
 /** The two differ only where the text does not say which number is the month. */
@@ -67,9 +68,9 @@ function readings(text: string): (Day | undefined)[] {
 }
 
 /** "2024-03-04 19:30", "4.3.24", "March 4th, 2024", "4. März 2024", or a spreadsheet's day number. */
-export function parseDate(cell: string): DateReadings | null {
+export const parseDate = memoizeByText((cell): DateReadings | null => {
 	if (cell.length > LONGEST_DATE) return null;
 	const text = cell.normalize("NFKC").replace(TIME_OF_DAY, " ").trim();
 	const [dayFirst, monthFirst] = readings(text).filter(Boolean);
 	return dayFirst ? { dayFirst, monthFirst: monthFirst ?? dayFirst } : null;
-}
+});

@@ -5,6 +5,14 @@ const HOURS = /^(h|st(d|u)|uur|uren|or[ae]|tim|godz|ч|時間|小时)/;
 const OPEN_ENDED =
 	/\d\s*\+|\d\s*(or more|and up|ou plus|oder mehr)|^(ab|from|dès) /;
 
+const AGE =
+	/\b(ages?|alter)\W*\d+\s*\+?|\d+\s*\+?\s*(years?|yrs|jahren?|ans)\b/g;
+const TRAILING_BRACKETS = /(?<=\d[^(]*)\(.*\p{L}.*/u;
+// "45/60" is two alternatives, so only halves, thirds and quarters are fractions.
+const FRACTION = /\b(?:(\d+)[\s-]+)?([1-3])[/⁄]([2-4])(?!\d)/g;
+const DAYS = /^(days?|tage?n?|jours?|d[ií]as?|giorn[oi]|dag(en)?)$/;
+const MINUTES_PER_DAY = 24 * 60;
+
 function plain(cell: string | undefined): string {
 	const text = cell?.trim() ?? "";
 	if (text.length > LONGEST_CELL) return "";
@@ -42,14 +50,23 @@ export function parseRange(cell: string | undefined): {
 	min: number | null;
 	max: number | null;
 } {
-	const text = plain(cell);
+	const text = plain(cell).replace(TRAILING_BRACKETS, "").replace(AGE, "");
 	const counts = (text.match(/\d+/g) ?? []).map(Number).filter(Boolean);
 	if (counts.length === 0) return { min: null, max: null };
 	const isOpen = counts.length === 1 && OPEN_ENDED.test(text);
 	return { min: Math.min(...counts), max: isOpen ? null : Math.max(...counts) };
 }
 
-/** "45", "45-60 m", "1.5 hours", "1h30", "1:30". A range gives its upper end, and 0 is unknown. */
+function replaceFractions(cell = ""): string {
+	// Normalization would turn "1½" into "11⁄2".
+	return plain(cell.replace(/[¼½¾]/g, " $&")).replace(
+		FRACTION,
+		(_, whole = "0", numerator, denominator) =>
+			(Number(whole) + numerator / denominator).toFixed(2),
+	);
+}
+
+/** "45", "45-60 m", "1.5 hours", "1 1/2 hours", "2 days", "1h30", "1:30". A range gives its upper end, and 0 is unknown. */
 export function parseMinutes(
 	cell: string | undefined,
 	bareUnit: "minutes" | "hours" = "minutes",
@@ -57,13 +74,17 @@ export function parseMinutes(
 	const wholeMinutes = bareUnit === "minutes" ? parseWhole(cell) : null;
 	if (wholeMinutes !== null && wholeMinutes > 0) return wholeMinutes;
 
-	const bounds = plain(cell).split(/[-/~]|\s(?:to|bis|à|a|tot|or)\s/);
+	const bounds = replaceFractions(cell).split(
+		/[-/~]|\s(?:to|bis|à|a|tot|or)\s/,
+	);
 	const upperBound = bounds.filter((bound) => /\d/.test(bound)).at(-1) ?? "";
 	const clock = /(\d+):(\d\d)/.exec(upperBound);
 	if (clock) return Number(clock[1]) * 60 + Number(clock[2]) || null;
 
 	const [first, second] = upperBound.matchAll(/(\d*[.,]?\d+)[\s+]*(\p{L}*)/gu);
 	const [, amount, unit] = first ?? [];
+	if (DAYS.test(unit ?? ""))
+		return Math.round((parseDecimal(amount) ?? 0) * MINUTES_PER_DAY) || null;
 	const isHours = unit ? HOURS.test(unit) : bareUnit === "hours";
 	const minutes = isHours
 		? (parseDecimal(amount) ?? 0) * 60 + (parseDecimal(second?.[1]) ?? 0)

@@ -9,7 +9,7 @@ import { tidyCsv, tooManyRows } from "./tidy-csv";
 export type { CsvRow };
 
 export interface CsvTable {
-	/** Every row that holds something, titles and header included. Each iteration creates new objects. */
+	/** Every row that holds something, titles and header included. Callers must not modify them. */
 	rows: Iterable<CsvRow>;
 	/** The first of `rows`, among which the header is sought. */
 	openingRows: CsvRow[];
@@ -56,6 +56,16 @@ function guessSeparator(text: string, rateHeader: RateHeader): string {
 		: Papa.UNIT_SEP;
 }
 
+/** Appends `row` unless it is empty. Throws an ApiError past the row or column limit. */
+export function appendRow(rows: PackedRows, row: CsvRow): void {
+	if (row.cells.length > MOST_COLUMNS)
+		throw invalid(
+			`Row ${row.number} has more than ${formatCount(MOST_COLUMNS)} columns`,
+		);
+	if (row.cells.some((cell) => cell.trim())) rows.push(row);
+	if (rows.length > limits.importRows + 1) throw tooManyRows();
+}
+
 function readRows(text: string, separator: string): PackedRows {
 	const rows = new PackedRows();
 	let number = 0;
@@ -68,13 +78,8 @@ function readRows(text: string, separator: string): PackedRows {
 				throw invalid(
 					`Row ${number} opens a quotation mark (") that is never closed. Close or remove it, and try again.`,
 				);
-			if (cells.length > MOST_COLUMNS)
-				throw invalid(
-					`Row ${number} has more than ${formatCount(MOST_COLUMNS)} columns`,
-				);
 			if (MARKDOWN_FENCE.test(cells[0] ?? "") && cells.length === 1) return;
-			if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
-			if (rows.length > limits.importRows + 1) throw tooManyRows();
+			appendRow(rows, { number, cells });
 		},
 	};
 	for (const segment of tidyCsv(text, separator)) Papa.parse(segment, config);
@@ -101,13 +106,20 @@ function findHeader(
 	return (best.find(({ row }) => countFilled(row.cells) > 1) ?? best[0])?.row;
 }
 
+export function createTable(
+	rows: PackedRows,
+	rateHeader: RateHeader,
+): CsvTable {
+	const openingRows = getOpeningRows(rows);
+	return { rows, openingRows, header: findHeader(openingRows, rateHeader) };
+}
+
 /** Reads a CSV as people save it: any separator, a `sep=` line, titles above the header, empty and short rows. */
 export function readTable(text: string, rateHeader: RateHeader): CsvTable {
 	const [line = "", named] = SEPARATOR_LINE.exec(text) ?? [];
 	const body = text.slice(line.length);
 	const rows = readRows(body, named ?? guessSeparator(body, rateHeader));
-	const openingRows = getOpeningRows(rows);
-	return { rows, openingRows, header: findHeader(openingRows, rateHeader) };
+	return createTable(rows, rateHeader);
 }
 
 /** The rows under the header, which is named by its row number; with 0, all of them. */

@@ -7,6 +7,7 @@ const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
  * that `parseScore` accepts. Sums and text are returned unchanged.
  */
 export function normalizeScoreCell(cell: string): string {
+	if (/^[1-9]\d{0,8}$/.test(cell)) return cell;
 	const signed = cell.trim().replace(ACCOUNTING_NEGATIVE, "-$1$2");
 	return String(parseWhole(signed) ?? parseDecimal(signed) ?? cell);
 }

@@ -2,7 +2,7 @@ import { nameKey } from "../names";
 import type { ShelfStatus } from "../shelf/schemas";
 import { parseDecimal } from "./number-cells";
 
-const NOTHING = /^([-–—?]*|#?n\/a|null|nan|tbd|unknown|unrated|not rated)$/i;
+const NOTHING = /^([-–—?]*|#?n\/a|na|null|nan|tbd|unknown|unrated|not rated)$/i;
 const YES =
 	/^(y|yes|true|x|j|ja|wahr|waar|oui|vrai|si|sim|vero|verdadero|tak|да|[✓✔✅☑★⭐♥❤🏆*]\ufe0f?)$/u;
 const NO =
@@ -10,6 +10,8 @@ const NO =
 
 const GONE =
 	/prev|former|nolonger|notown|unown|sold|traded|gaveaway|givenaway|wanttoplay|^played|verkauft|verkocht|vend[ui]/;
+const OFFERED =
+	/(to|for|will)(sell|sale|trade|swap)|selling|zuverkaufen|avendre|tekoop/;
 const WISHED =
 	/wish|want|tobuy|order|wunsch|bestellt|souhait|envie|dese[aoj]|desider|verlang/;
 const OWNED =
@@ -44,6 +46,7 @@ export function parseStatus(cell: string): ShelfStatus | "neither" | null {
 	const kinds = cell.split(/[,;|]/).map((part) => {
 		const words = nameKey(part);
 		if (GONE.test(words) || NO.test(words)) return "neither";
+		if (OFFERED.test(words)) return "owned";
 		if (WISHED.test(words)) return "wishlist";
 		return OWNED.test(words) || YES.test(words) ? "owned" : null;
 	});

@@ -77,10 +77,12 @@ export interface ImportBatch {
 	skipped?: Skip[];
 	/** Whole sentences for the summary. */
 	remarks?: string[];
+	/** True for an app's file that marks no player as the importer, who must then choose one. */
+	isMeUnknown?: boolean;
 }
 
 export function playKey(
-	system: "bgg" | "bgstats" | "lidlift",
+	system: "bgg" | "bgstats" | "bgcatalog" | "lidlift",
 	id: string | number,
 ): string {
 	return `${system}:${String(id).toLowerCase()}`;

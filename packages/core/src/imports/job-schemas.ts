@@ -4,7 +4,13 @@ import { id, instant } from "../field-schemas";
 /** The code of a job that failed because the server has no working BoardGameGeek token. */
 export const BGG_NOT_CONNECTED = "bgg_not_connected";
 
-export const importSource = z.enum(["bgg", "csv", "bgstats", "lidlift"]);
+export const importSource = z.enum([
+	"bgg",
+	"csv",
+	"bgstats",
+	"bgcatalog",
+	"lidlift",
+]);
 export type ImportSource = z.infer<typeof importSource>;
 
 const importStep = z.object({

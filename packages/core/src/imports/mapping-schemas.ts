@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { shortText } from "../field-schemas";
+import { id, shortText } from "../field-schemas";
 import { shelfStatus } from "../shelf/schemas";
 
 export const GAME_FIELDS = [
 	"name",
+	"subtitle",
 	"bggId",
 	"year",
 	"players",
@@ -26,17 +27,28 @@ export const GAME_FIELDS = [
 
 export const PLAY_FIELDS = [
 	"name",
+	"subtitle",
 	"bggId",
 	"date",
 	"player",
 	"score",
 	"winner",
+	"rank",
+	"role",
+	"team",
 	"playerScore",
+	"playerRank",
+	"playerRole",
+	"playerResult",
 	"opponent",
 	"myScore",
 	"winnerScore",
-	"rank",
-	"team",
+	"loserScore",
+	"winnerRole",
+	"loserRole",
+	"players",
+	"variant",
+	"cooperative",
 	"minutes",
 	"hours",
 	"place",
@@ -58,9 +70,27 @@ export const REPEATABLE_FIELDS: ReadonlySet<Field> = new Set([
 	"score",
 	"winner",
 	"playerScore",
+	"playerRank",
+	"playerRole",
+	"playerResult",
 	"opponent",
+	"rank",
+	"role",
 	"team",
 ]);
+
+export const MAX_LISTED_PEOPLE = 300;
+
+export const numberMeaning = z.enum(["scores", "ranks", "wins"]);
+export type NumberMeaning = z.infer<typeof numberMeaning>;
+
+/** Imports the source's player `name` as the person `into`: another of its players, or the guest `guestId`. */
+const nameMerge = z.object({
+	name: shortText("A name in the file"),
+	into: shortText("The name to merge into"),
+	guestId: id.optional(),
+});
+export type NameMerge = z.infer<typeof nameMerge>;
 
 export const mapping = z.object({
 	kind: z.enum(["games", "plays"]),
@@ -72,8 +102,19 @@ export const mapping = z.object({
 	dateOrder: z.enum(["dayFirst", "monthFirst"]).nullable(),
 	/** The player who is the person importing. */
 	me: shortText("Your name in the file").nullable(),
+	/** For a log that names only winners: whether `me` also played where another player won. Null for other files. */
+	isMeInEveryPlay: z.boolean().nullable(),
 	/** For rows that don't say. */
 	status: shelfStatus,
+	/** The game of a play log that has no name column. */
+	gameId: id.nullable(),
+	/** The name of a workbook's sheet. */
+	worksheet: z.string().max(100).nullable(),
+	/** What the players' numbers are. Null while the file allows several readings. */
+	numbers: numberMeaning.nullable(),
+	/** The games, as the file names them, in which the lowest score wins. */
+	lowestWins: z.array(shortText("A game's name")).max(500),
+	merges: z.array(nameMerge).max(MAX_LISTED_PEOPLE),
 });
 export type Mapping = z.infer<typeof mapping>;
 

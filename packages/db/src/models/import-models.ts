@@ -3,7 +3,7 @@ import type {
 	ImportJob,
 	ImportSource,
 } from "@lidlift/core/imports/job-schemas";
-import type { Mapping } from "@lidlift/core/imports/mapping-schemas";
+import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
 import { definePieceTable, type PieceTable } from "./file-pieces";
 import type { GameRow } from "./game";
 import type { PlayRow } from "./play";
@@ -14,7 +14,7 @@ type Derived =
 
 export interface ImportJobRow extends Omit<ImportJob, Derived | "createdAt"> {
 	uploadId: string | null;
-	mapping: Mapping | null;
+	mapping: MappingChoices | null;
 	attempt: number;
 	createdAt: Date;
 }

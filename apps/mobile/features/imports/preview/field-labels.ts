@@ -2,6 +2,7 @@ import type { Field } from "@lidlift/core/imports/mapping-schemas";
 
 export const FIELD_LABELS: Record<Field, { label: string; hint?: string }> = {
 	name: { label: "Game name" },
+	subtitle: { label: "Subtitle", hint: "Added to the game's name" },
 	bggId: {
 		label: "BGG number",
 		hint: "Or a link to the game on BoardGameGeek",
@@ -31,9 +32,27 @@ export const FIELD_LABELS: Record<Field, { label: string; hint?: string }> = {
 		label: "One player's score",
 		hint: "The heading is the player's name",
 	},
+	playerRank: {
+		label: "One player's position",
+		hint: "The heading is the player's name",
+	},
+	playerRole: {
+		label: "One player's role",
+		hint: "The heading is the player's name",
+	},
+	playerResult: {
+		label: "One player's win or loss",
+		hint: "The heading is the player's name",
+	},
 	opponent: { label: "Opponents", hint: "Everyone but you" },
 	myScore: { label: "Your score" },
 	winnerScore: { label: "Winning score" },
+	loserScore: { label: "Losing score" },
+	winnerRole: { label: "Winner's role" },
+	loserRole: { label: "Loser's role" },
+	role: { label: "Role", hint: "Such as a faction or a character" },
+	variant: { label: "Variant", hint: "Such as a map or a scenario" },
+	cooperative: { label: "Co-operative", hint: "Yes or no" },
 	rank: { label: "Finishing position" },
 	team: { label: "Team" },
 	place: { label: "Place", hint: "Where you played" },

@@ -53,7 +53,7 @@ function HeaderOptions({ sheet, onChange }: MappingProps): ReactNode {
 }
 
 export function MappingOptions({ sheet, onChange }: MappingProps): ReactNode {
-	const { kind, columns, status, me } = sheet.mapping;
+	const { kind, columns, status } = sheet.mapping;
 	return (
 		<View>
 			<SectionLabel>This file is a</SectionLabel>
@@ -62,7 +62,8 @@ export function MappingOptions({ sheet, onChange }: MappingProps): ReactNode {
 				options={KINDS}
 				value={kind}
 				onChange={(newKind) =>
-					newKind !== kind && onChange({ kind: newKind, columns: undefined })
+					newKind !== kind &&
+					onChange({ kind: newKind, columns: undefined, gameId: undefined })
 				}
 				className="my-2"
 			/>
@@ -78,19 +79,6 @@ export function MappingOptions({ sheet, onChange }: MappingProps): ReactNode {
 					options={STATUSES}
 					value={status}
 					onChange={(newStatus) => onChange({ status: newStatus })}
-				/>
-			)}
-			{sheet.playerNames.length > 0 && (
-				<SelectRow
-					title="Which player are you?"
-					caption="For your wins and bests"
-					question="Which player are you?"
-					options={[
-						{ value: null, label: "None" },
-						...sheet.playerNames.map((name) => ({ value: name, label: name })),
-					]}
-					value={me}
-					onChange={(name) => onChange({ me: name })}
 				/>
 			)}
 		</View>

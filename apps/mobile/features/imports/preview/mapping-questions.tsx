@@ -2,14 +2,16 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { formatDate } from "@lidlift/core/formats";
 import { assignField } from "@lidlift/core/imports/assign-field";
+import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
 import { Button } from "@lidlift/ui/button";
-import { Card } from "@lidlift/ui/card";
 import { Chip } from "@lidlift/ui/chip";
-import { cn } from "@lidlift/ui/lib/cn";
 import { Notice } from "@lidlift/ui/notice";
 import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { Text } from "@lidlift/ui/text";
+import { GameQuestion } from "./game-question";
 import type { MappingProps } from "./mapping-props";
+import { NumbersQuestion } from "./numbers-question";
+import { QuestionCard } from "./question-card";
 
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
 
@@ -46,10 +48,7 @@ function DateOrderQuestion({ sheet, onChange }: MappingProps): ReactNode {
 	if (!ambiguousDate) return null;
 	const question = `Which day is ${ambiguousDate.text}?`;
 	return (
-		<Card className={cn(mapping.dateOrder === null && "border-accent")}>
-			<Text variant="strong" level={2}>
-				{question}
-			</Text>
+		<QuestionCard question={question} isAnswered={mapping.dateOrder !== null}>
 			<View
 				role="radiogroup"
 				aria-label={question}
@@ -67,21 +66,34 @@ function DateOrderQuestion({ sheet, onChange }: MappingProps): ReactNode {
 				))}
 			</View>
 			<Text variant="muted">The other dates are read the same way.</Text>
-		</Card>
+		</QuestionCard>
 	);
 }
 
-/** The decisions that can block an import. */
-export function MappingQuestions(props: MappingProps): ReactNode {
+/** The decisions that can block a spreadsheet's import. */
+export function MappingQuestions({
+	readings,
+	...props
+}: MappingProps & Pick<ImportPreview, "readings">): ReactNode {
 	const { problem } = props.sheet;
+	const isEmpty =
+		problem?.code === "no_name_column" || problem?.code === "no_rows";
 	return (
 		<>
-			{problem && problem.code !== "ambiguous_dates" && (
+			{isEmpty ? (
 				<Notice tone="danger" message={problem.message}>
 					<NameColumnButton {...props} />
 				</Notice>
+			) : (
+				<GameQuestion {...props}>
+					<NameColumnButton {...props} />
+				</GameQuestion>
+			)}
+			{problem?.code === "ambiguous_plays" && (
+				<Notice tone="danger" message={problem.message} />
 			)}
 			<DateOrderQuestion {...props} />
+			<NumbersQuestion {...props} readings={readings} />
 		</>
 	);
 }

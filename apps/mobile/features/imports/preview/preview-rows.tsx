@@ -40,9 +40,29 @@ export function PreviewGameRow({ game }: { game: PreviewGame }): ReactNode {
 function formatSeat({
 	guestName,
 	total,
+	rank,
+	role,
 }: PreviewPlay["seats"][number]): string {
-	const name = guestName ?? "You";
-	return total === null ? name : `${name} ${formatScore(total)}`;
+	return [
+		rank && `${rank}.`,
+		guestName ?? "You",
+		role && `(${role})`,
+		total !== null && formatScore(total),
+	]
+		.filter(Boolean)
+		.join(" ");
+}
+
+function describeResult({
+	unfinished,
+	nobodyWon,
+	seats,
+}: PreviewPlay): string | null {
+	if (unfinished) return "Unfinished";
+	if (nobodyWon) return "Nobody won";
+	return seats.length > 0 && !seats.some(({ isWinner }) => isWinner)
+		? "No winner given"
+		: null;
 }
 
 export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
@@ -64,7 +84,11 @@ export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
 							</SmallLine>
 						))}
 					</View>
-					<Text variant="mono">{describeDay(play.playedOn, today)}</Text>
+					<Text variant="mono">
+						{[describeDay(play.playedOn, today), describeResult(play)]
+							.filter(Boolean)
+							.join(" · ")}
+					</Text>
 				</>
 			}
 		/>

@@ -14,9 +14,13 @@ import { SOURCES } from "../sources";
 import { useStartImport } from "../use-start-import";
 import { ColumnList } from "./column-list";
 import { FileContents } from "./file-contents";
+import { LowestWinsQuestion } from "./lowest-wins-question";
 import { MappingOptions } from "./mapping-options";
 import { MappingQuestions } from "./mapping-questions";
+import { MeQuestion } from "./me-question";
+import { PeopleList } from "./people-list";
 import { useMappingChoices } from "./use-mapping-choices";
+import { WorksheetRow } from "./worksheet-row";
 
 const SCREEN_PROPS = {
 	title: "Check your file",
@@ -61,8 +65,30 @@ export function PreviewScreen(): ReactNode {
 	const contents = (
 		<>
 			<TransferHeading icon={icon} title={preview.name} caption={label} />
-			{sheet && <MappingQuestions sheet={sheet} onChange={updateChoices} />}
+			<WorksheetRow
+				worksheets={preview.worksheets}
+				value={choices.worksheet ?? sheet?.mapping.worksheet ?? null}
+				onChange={updateChoices}
+			/>
+			{sheet && (
+				<MappingQuestions
+					sheet={sheet}
+					readings={preview.readings}
+					onChange={updateChoices}
+				/>
+			)}
+			<MeQuestion
+				preview={preview}
+				choices={choices}
+				onChange={updateChoices}
+			/>
 			<FileContents preview={preview} />
+			<PeopleList
+				preview={preview}
+				choices={choices}
+				onChange={updateChoices}
+			/>
+			{sheet && <LowestWinsQuestion sheet={sheet} onChange={updateChoices} />}
 			<Remarks remarks={preview.remarks} />
 		</>
 	);
@@ -75,7 +101,7 @@ export function PreviewScreen(): ReactNode {
 					label={`Import ${formatCounts(preview.counts) || "this file"}`}
 					variant="primary"
 					busy={start.isPending}
-					disabled={Boolean(sheet?.problem)}
+					disabled={Boolean(preview.problem)}
 					onPress={handleImport}
 					className="flex-1"
 				/>

@@ -10,11 +10,12 @@ import { SOURCES } from "../sources";
 const FORMATS: { source: ImportSource; hint: string }[] = [
 	{
 		source: "bgstats",
-		hint: "Export a backup in its settings. Plays arrive with players, places, teams and score sheets.",
+		hint: "Export a backup in its settings, or use a play that a friend shared. Plays arrive with players, places, teams and score sheets.",
 	},
+	{ source: "bgcatalog", hint: "Its backup, with your games and plays." },
 	{
 		source: "csv",
-		hint: "Any CSV with a column of game names, as a collection or a play log.",
+		hint: "An Excel workbook or a CSV, as a collection or a play log.",
 	},
 	{ source: "lidlift", hint: "The zip, or any file from it." },
 ];

@@ -4,7 +4,8 @@ import {
 	type CsvTable,
 } from "../../csv/read-table";
 import { saysNothing } from "../../csv/word-cells";
-import { holdsValues } from "./headings";
+import type { Field } from "../mapping-schemas";
+import { canMean, holdsValues, meaningsOf } from "./headings";
 
 export interface Column {
 	/** Empty where the file has none. */
@@ -13,6 +14,10 @@ export interface Column {
 	values: string[];
 	/** The number of non-blank cells in the whole column. */
 	filledCount: number;
+}
+
+export interface GuessedColumn extends Column {
+	field: Field | null;
 }
 
 const MOST_COLUMNS = 500;
@@ -36,9 +41,36 @@ function createColumn(heading = ""): Column {
 	return { heading: heading.trim(), values: [], filledCount: 0 };
 }
 
+/** Resolves a two-row header: under a merged "Position" cell, "Ana" and "Ben" become "Ana Position" and "Ben Position". */
+function getFullHeadings(table: CsvTable, headerRow: number): string[] {
+	const headings = getHeadings(table, headerRow)
+		.slice(0, MOST_COLUMNS)
+		.map((heading) => heading.trim());
+	const labels = getHeadings(table, headerRow - 1);
+	let label = "";
+	return headings.map((heading, index) => {
+		// Text in the first cell is the sheet's title.
+		if (index > 0) label = labels[index]?.trim() || label;
+		if (!heading || !label) return heading;
+		const isRepeated =
+			headings.indexOf(heading) !== headings.lastIndexOf(heading);
+		const isInBlock =
+			meaningsOf(heading).length === 0 &&
+			(canMean(label, "rank") || canMean(label, "score"));
+		return isRepeated || isInBlock ? `${heading} ${label}` : heading;
+	});
+}
+
+/** True if at least half of the column's sampled values satisfy `predicate`. */
+export function hasMostly(
+	{ values }: Column,
+	predicate: (value: string) => boolean,
+): boolean {
+	return values.filter(predicate).length >= values.length / 2;
+}
+
 export function getColumns(table: CsvTable, headerRow: number): Column[] {
-	const headings = getHeadings(table, headerRow);
-	const columns = headings.slice(0, MOST_COLUMNS).map(createColumn);
+	const columns = getFullHeadings(table, headerRow).map(createColumn);
 	for (const { cells } of iterateRowsBelow(table, headerRow)) {
 		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
 			const column = (columns[index] ??= createColumn());

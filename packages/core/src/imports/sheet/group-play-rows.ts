@@ -1,51 +1,35 @@
 import type { CsvRow } from "../../csv/read-table";
 import { limits } from "../../limits";
 import { nameKey } from "../../names";
-import { readRowSeats, seatNamed, type NamedSeat } from "./read-row-seats";
+import { NamesInCells } from "./layouts/names-in-cells";
+import { NamesInHeadings } from "./layouts/names-in-headings";
+import { findParticipant, type PlayDraft } from "./participants";
 import type { RowReader } from "./row-reader";
 
-export interface PlayRow {
-	row: CsvRow;
-	seats: NamedSeat[];
-	looseScores: string[];
+export interface PlayRows extends PlayDraft {
+	rows: [CsvRow, ...CsvRow[]];
 }
 
-export type PlayRows = [PlayRow, ...PlayRow[]];
-
-const MAX_MULTI_PLAYER_SHARE = 0.25;
-
-function canJoin(play: PlayRows, { seats: [seat] }: PlayRow): boolean {
-	if (!seat || play.length > limits.playersPerPlay) return false;
-	return play.every(
-		({ seats }) => seats.length > 0 && !seatNamed(seats, seat.name),
-	);
-}
-
-function readPlayRow(reader: RowReader, row: CsvRow): PlayRow {
-	return { row, ...readRowSeats(reader, row) };
-}
-
-/** A row-per-player log may still name a few teams ("Ana & Ben") in one cell. */
-function hasRowPerPlayer(
-	reader: RowReader,
-	rows: Iterable<CsvRow>,
-	rowCount: number,
+function canJoin(
+	{ participants }: PlayRows,
+	{ participants: [player] }: PlayDraft,
 ): boolean {
-	if (reader.headings("player").length !== 1) return false;
-	let multiPlayerRowCount = 0;
-	for (const row of rows) {
-		if (readRowSeats(reader, row).seats.length > 1) multiPlayerRowCount += 1;
-		if (multiPlayerRowCount > rowCount * MAX_MULTI_PLAYER_SHARE) return false;
-	}
-	return true;
+	if (
+		!player ||
+		participants.length === 0 ||
+		participants.length > limits.playersPerPlay
+	)
+		return false;
+	return !findParticipant(participants, player.name);
 }
 
 function readPlayKey(reader: RowReader, row: CsvRow): string {
-	return JSON.stringify([
-		nameKey(reader.text(row, "name")),
-		reader.text(row, "date").toLowerCase(),
-		reader.text(row, "playId").toLowerCase(),
-	]);
+	const parts = [
+		nameKey(reader.getGameName(row)),
+		reader.text(row, "date"),
+		reader.text(row, "playId"),
+	];
+	return parts.some(Boolean) ? JSON.stringify(parts).toLowerCase() : "";
 }
 
 /** For each play key with a `playId`, the number of its last row. */
@@ -54,7 +38,7 @@ function findLastRowNumbers(
 	rows: Iterable<CsvRow>,
 ): Map<string, number> {
 	const lastRowNumbers = new Map<string, number>();
-	for (const row of rows)
+	for (const row of reader.has("playId") ? rows : [])
 		if (reader.text(row, "playId"))
 			lastRowNumbers.set(readPlayKey(reader, row), row.number);
 	return lastRowNumbers;
@@ -64,23 +48,35 @@ function findLastRowNumbers(
 function* groupPlayerRows(
 	reader: RowReader,
 	rows: Iterable<CsvRow>,
+	readRow: (row: CsvRow) => PlayRows,
 ): Generator<PlayRows> {
 	const lastRowNumbers = findLastRowNumbers(reader, rows);
+	const splitsAtEmptyRows = !reader.has("date") && !reader.has("playId");
 	const keysByPendingGroup = new Map<PlayRows, string>();
 	const latestGroupByKey = new Map<string, PlayRows>();
 	let lastGroup: PlayRows | undefined;
 	for (const row of rows) {
-		const playRow = readPlayRow(reader, row);
+		const draft = readRow(row);
 		const key = readPlayKey(reader, row);
 		// With merged cells, only a play's first row has the game and date.
-		const isMerged = !reader.text(row, "name") && !reader.text(row, "date");
+		const isMerged =
+			!key ||
+			(reader.has("name") &&
+				!reader.text(row, "name") &&
+				!reader.text(row, "date"));
 		const group = isMerged ? lastGroup : latestGroupByKey.get(key);
+		const isAdjacent =
+			group === lastGroup &&
+			!(splitsAtEmptyRows && group?.rows.at(-1)?.number !== row.number - 1);
 		if (
 			group &&
-			(reader.text(row, "playId") || group === lastGroup) &&
-			canJoin(group, playRow)
+			(isAdjacent || reader.text(row, "playId")) &&
+			canJoin(group, draft)
 		) {
-			group.push(playRow);
+			group.rows.push(row);
+			group.participants.push(...draft.participants);
+			group.results.push(...draft.results);
+			group.unassigned.push(...draft.unassigned);
 			continue;
 		}
 		for (const [pendingGroup, pendingKey] of keysByPendingGroup) {
@@ -89,7 +85,7 @@ function* groupPlayerRows(
 			latestGroupByKey.delete(pendingKey);
 			yield pendingGroup;
 		}
-		lastGroup = [playRow];
+		lastGroup = draft;
 		keysByPendingGroup.set(lastGroup, key);
 		latestGroupByKey.set(key, lastGroup);
 	}
@@ -97,19 +93,25 @@ function* groupPlayerRows(
 }
 
 /**
- * Groups rows by play, again at each iteration. In a row-per-player log, rows with the same game and date form one
- * play until a player repeats. They must be adjacent unless there is a `playId` column.
+ * Reads rows through the layouts and groups them by play, again at each iteration. In a row-per-player log, rows with
+ * the same game and date form one play until a player repeats. They must be adjacent unless there is a `playId` column.
  */
 export function groupPlayRows(
 	reader: RowReader,
 	rows: Iterable<CsvRow>,
-	rowCount: number,
 ): Iterable<PlayRows> {
-	const isRowPerPlayer = hasRowPerPlayer(reader, rows, rowCount);
+	const namesInCells = new NamesInCells(reader);
+	const namesInHeadings = new NamesInHeadings(reader);
+	function readRow(row: CsvRow): PlayRows {
+		const draft = namesInCells.readRow(row);
+		namesInHeadings.addRow(row, draft);
+		return { rows: [row], ...draft };
+	}
 	return {
 		*[Symbol.iterator](): Generator<PlayRows> {
-			if (isRowPerPlayer) yield* groupPlayerRows(reader, rows);
-			else for (const row of rows) yield [readPlayRow(reader, row)];
+			if (namesInCells.isRowPerPlayer)
+				yield* groupPlayerRows(reader, rows, readRow);
+			else for (const row of rows) yield readRow(row);
 		},
 	};
 }

@@ -1,8 +1,6 @@
 import { parseDate } from "../../csv/date-cells";
 import { parseDecimal, parseLinkedId } from "../../csv/number-cells";
 import { parseDifficulty, parseFlag, parseRating } from "../../csv/word-cells";
-import { nameKey } from "../../names";
-import { parseScore } from "../../plays/parse-score";
 import {
 	GAME_FIELDS,
 	PLAY_FIELDS,
@@ -10,14 +8,17 @@ import {
 	type Field,
 	type Mapping,
 } from "../mapping-schemas";
-import type { Column } from "./columns";
+import { hasMostly, type Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
-import { parseVerdict } from "./verdicts";
+import { isPersonField } from "./layouts/names-in-headings";
+import { hasRepeats, refinePlayColumns } from "./refine-play-columns";
+import { parseRank } from "./verdicts";
 
 type Fields = Mapping["columns"];
 
 const isName = (value: string) =>
-	/^\p{L}/u.test(value) && !/^(up to|ab|bis|de|from|solo)\b/i.test(value);
+	/^[["'@]*\p{L}/u.test(value) &&
+	!/^(up to|ab|bis|de|from|solo)\b/i.test(value);
 
 const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;
 
@@ -29,13 +30,15 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	rating: (value) => parseRating(value, 10) !== null,
 	difficulty: (value) => parseDifficulty(value) !== null,
 	expansion: (value) => parseFlag(value) !== null || !value.includes(" "),
-	date: (value) => /\d/.test(value),
+	date: (value) => /\d/.test(value) && !/^\d{1,3}\s*(x|times)?$/i.test(value),
 	added: (value) => parseDate(value) !== null,
-	rank: (value) => /^\d+\S{0,3}$/.test(value),
+	rank: (value) =>
+		value.split(/[;,|/+]/).every((part) => parseRank(part) !== null),
+	place: (value) => parseRank(value) === null,
+	role: (value) => /\p{L}/u.test(value) && parseFlag(value) === null,
+	cooperative: (value) => parseFlag(value) !== null,
 };
 
-const NOT_A_PERSON =
-	/^(id|no|nr|index|month|week|age|plays|price|cost|rounds?|turns?|level|\d*)$|rank|count|rating/;
 const COLLECTION_ONLY: Field[] = [
 	"status",
 	"owned",
@@ -45,10 +48,6 @@ const COLLECTION_ONLY: Field[] = [
 	"year",
 	"difficulty",
 ];
-
-function mostly({ values }: Column, fits: (value: string) => boolean): boolean {
-	return values.filter(fits).length >= values.length / 2;
-}
 
 function meaningsFor(column: Column): Meaning[] {
 	const { heading, values } = column;
@@ -61,12 +60,13 @@ function meaningsFor(column: Column): Meaning[] {
 					(/\d/.test(heading) && REPEATABLE_FIELDS.has(field)),
 			)
 			.map(({ field }) => ({ field, doubt: field === "name" ? 9 : 0 }));
-	const meanings = meaningsOf(heading).filter(({ field }) =>
-		mostly(column, FITS[field] ?? Boolean),
+	// "Rank 1;...;Rank N" describes a list.
+	const meanings = meaningsOf(heading.replace(/(?<=\d)[,;].*/, "")).filter(
+		({ field }) => hasMostly(column, FITS[field] ?? Boolean),
 	);
 	if (
 		meanings.length === 0 &&
-		mostly(column, (value) => parseLinkedId(value) !== null)
+		hasMostly(column, (value) => parseLinkedId(value) !== null)
 	)
 		return [{ field: "bggId", doubt: 1 }];
 	return meanings.map((meaning) =>
@@ -112,50 +112,46 @@ function guessFieldsByHeading(
 	return fields;
 }
 
-function isHeadedByPlayer(column: Column): boolean {
-	const { heading, values } = column;
-	return (
-		values.length > 0 &&
-		meaningsOf(heading).length === 0 &&
-		isName(heading) &&
-		!NOT_A_PERSON.test(nameKey(heading)) &&
-		mostly(
-			column,
-			(value) =>
-				parseScore(value).kind === "score" || parseVerdict(value) !== null,
-		)
-	);
-}
-
 export function guessColumns(columns: Column[], kind: Mapping["kind"]): Fields {
-	if (kind === "games") return guessFieldsByHeading(columns, GAME_FIELDS);
-	const fields = guessFieldsByHeading(columns, PLAY_FIELDS);
-	const personal = new Set(columns.filter(isHeadedByPlayer));
-	if (
-		fields.includes("player") ||
-		fields.includes("opponent") ||
-		personal.size < 2
-	)
-		return fields;
-	return columns.map((column, index) =>
-		personal.has(column) ? "playerScore" : (fields[index] ?? null),
-	);
+	return kind === "games"
+		? guessFieldsByHeading(columns, GAME_FIELDS)
+		: refinePlayColumns(columns, guessFieldsByHeading(columns, PLAY_FIELDS));
 }
 
 export function guessKind(columns: Column[]): Mapping["kind"] {
 	const asPlays = guessColumns(columns, "plays");
 	const asGames = guessColumns(columns, "games");
 	const has = (field: Field) => asPlays.includes(field);
+	const hasPersonColumns = asPlays.some(isPersonField);
 	const namesPeople = has("winner") || has("player") || has("opponent");
+	const hasResults =
+		has("winner") || (namesPeople && (has("score") || has("rank")));
 	if (namesPeople && has("date")) return "plays";
-	if (COLLECTION_ONLY.some((field) => asGames.includes(field))) return "games";
-	if (has("winner") || (namesPeople && has("score"))) return "plays";
+
+	const nameColumn = columns[asPlays.indexOf("name")];
+	if (!nameColumn) {
+		const isAllMapped = columns.every(
+			({ values }, index) => asPlays[index] || values.length === 0,
+		);
+		const isLog =
+			hasResults ||
+			(has("player") && has("playId")) ||
+			(has("date") && has("score")) ||
+			(hasPersonColumns && (has("date") || has("playId") || isAllMapped));
+		return isLog ? "plays" : "games";
+	}
+	if (COLLECTION_ONLY.some((field) => asGames.includes(field)))
+		return hasPersonColumns && has("date") && hasRepeats(nameColumn)
+			? "plays"
+			: "games";
+	// Undated columns of people are their ratings, unless games recur.
+	if (hasResults || (hasPersonColumns && hasRepeats(nameColumn)))
+		return "plays";
 	if (!has("date")) return "games";
 
 	// "Name, Date" is more often a list of purchases; "Date, Name" and "Game, Date" a diary.
-	const name = asPlays.indexOf("name");
-	return asPlays.indexOf("date") < name ||
-		startsWithGame(columns[name]?.heading ?? "")
+	return asPlays.indexOf("date") < asPlays.indexOf("name") ||
+		startsWithGame(nameColumn.heading)
 		? "plays"
 		: "games";
 }

@@ -6,17 +6,33 @@ const GAME =
 const NAME =
 	"names?|titles?|titel|titre|nom|nombre|nome|naam|namn|navn|nimi|titulo|titolo|nazwa|nazev|tytul|bezeichnung|название|タイトル|名前|名称|名稱|名|이름";
 const PLAYER =
-	"players?|(mit)?spieler|joueurs?|jugador(es)?|giocator[ei]|jogador(es)?|spelers?|spelare|gracz[ey]?|игроки|(プレイ)?人数|participants?|teilnehmer|people";
+	"players?|(mit)?spieler|joueurs?|jugador(es)?|giocator[ei]|jogador(es)?|spelers?|spelare|oyuncu(lar)?|gracz[ey]?|игрок(и|ов)?|(プレイ)?人数|participants?|teilnehmer|people";
 const COUNT =
 	"(number|num|no|nb|nr|n|nombre|numero)(of|de|di)?|count|range|(an)?zahl|aantal|liczba";
-const MIN = "min|minimum|minimo|minimal|fewest|von";
-const MAX = "max|maximum|maximo|maximal|most|bis";
+const MIN = "min|minimum|minimo|minimal|fewest|von|мин";
+const MAX = "max|maximum|maximo|maximal|most|bis|макс";
 const TIME =
-	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время|(プレイ)?時間";
+	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время(партии|игры)?|(プレイ)?時間";
 const SCORE =
-	"(final|total)?(scores?|points?)|pts|vps?|total|punkte|punt(os|i|en|eggio|uacion)|pontos";
+	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|punkty|очки";
 const RATING =
 	"rating|bewertung|wertung|valoracion|calificacion|voto|avaliacao|cijfer|ocena|betyg|оценка|評価";
+
+const RANK =
+	"(final|finish|finishing)?(ranks?|rankings?|positions?|pos|places?|placements?|placings?|standings?)|finish|platz(ierung)?|rang|classement|puesto|posicion|rank(per|por|in)(game|partida)";
+const ROLE =
+	"(roles?|characters?|factions?|corp|corporations?|leaders?|hero(es)?|spirits?|wonders?|commanders?|decks?|civ|civili[sz]ations?|investigators?|rolle|fraktion|personnage|personaje)(name|played)?";
+const WINNING = "win|winning|winners?";
+const LOSING = "lose|loss|losing|losers?";
+const LATER_ORDINAL =
+	"2nd|3rd|[4-9]th|second|third|fourth|fifth|sixth|seventh|eighth";
+const SLOT_WORD = "[a-h]|one|two|three|four|five|six";
+const SLOT = `(${PLAYER}|p|team|seat)?\\d+|(${PLAYER}|team)(${SLOT_WORD})?|(1st|first|${LATER_ORDINAL})(place)?|runnerup|their|opp|opponents?`;
+
+/** `pattern`, optionally with the player whom it belongs to: "Score 2", "P2 score", "2nd place score". */
+function withSlot(pattern: string): string {
+	return `(${SLOT})?(${pattern})(${SLOT}|[ab])?`;
+}
 
 /** For each field, the headings that name it, the surest first. */
 const HEADINGS: [Field, ...string[]][] = [
@@ -27,6 +43,10 @@ const HEADINGS: [Field, ...string[]][] = [
 		GAME,
 		NAME,
 		"primary(name)?|item(name)?|product(name)?|bggname",
+	],
+	[
+		"subtitle",
+		"(game)?subtitle|untertitel|soustitre|subtitulo|sottotitolo|ondertitel|undertitel|podtytul",
 	],
 	["bggId", "objectid|(bgg|boardgamegeek)(game|object)?id|idbgg|externalid"],
 	[
@@ -44,7 +64,7 @@ const HEADINGS: [Field, ...string[]][] = [
 		`(${MAX})(${COUNT})?(${PLAYER})(${COUNT})?|(${COUNT})?(${PLAYER})(${COUNT})?(${MAX})`,
 		"max",
 	],
-	["players", `(${COUNT}|of)?(${PLAYER})(${COUNT})?`],
+	["players", `(${COUNT}|of|total)?(${PLAYER})(${COUNT})?`],
 	[
 		"minutes",
 		`(${TIME})((in|en)?min(s|utes|uten|utos)?)?`,
@@ -68,7 +88,10 @@ const HEADINGS: [Field, ...string[]][] = [
 		"favorite",
 		"(is)?(fav|fave|favou?rites?|favorit[oa]?|favori|favoriet|preferito)",
 	],
-	["tags", "tags?|labels?|categor(y|ies|ie|ia|ias)|kategorien?|genres?|genero"],
+	[
+		"tags",
+		"tags?|labels?|categor(y|ies|ie|ia|ias)|kategorien?|genres?|genero|категории",
+	],
 	[
 		"note",
 		"(my|private|personal|user|wishlist|play)?(notes?|comments?)|remarks?|notiz(en)?|kommentare?|(be|an)merkung(en)?|commentaires?|remarques?|notas?|comentarios?|opmerking(en)?|uwagi",
@@ -92,36 +115,40 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"date",
-		"(play|game|session)date|dateplayed|dateofplay|played(on|at|date)|gespieltam",
-		"date|datum|fecha|data|дата|日付",
+		"(play|game|session|match)date|dateplayed|dateof(play|game)|played(on|at|date)|gespieltam",
+		"date(time)?|datum|dato|tarih|fecha|data|дата|日付",
 		"day|when|played|timestamp",
 	],
 	[
 		"player",
-		`(${PLAYER})(\\d*|[a-h]|one|two|three|four|five|six)(${NAME})?\\d*|who(played)?|losers?|runnerup|(2nd|3rd|[4-9]th|second|third|fourth|fifth)(place)?`,
-		`${NAME}|person`,
+		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat)\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
+		`${NAME}|person|user(name)?`,
 	],
 	["opponent", "opponents?\\d*|(played)?(against|with)|vs|gegner|adversaires?"],
 	["myScore", `(my|meine|mon|mis?)(${SCORE})`],
-	["winnerScore", `(winning|winners?|high|top)(${SCORE})`],
-	["score", `(${PLAYER}|p|their|opponents?)?\\d*(${SCORE})(${PLAYER}|p)?\\d*`],
+	["winnerScore", `(${WINNING}|high|top)(${SCORE})|(${SCORE})winner`],
+	["loserScore", `(${LOSING})(${SCORE})|(${SCORE})loser`],
+	["winnerRole", `(${WINNING})(${ROLE})`],
+	["loserRole", `(${LOSING})(${ROLE})`],
+	["score", withSlot(SCORE)],
 	[
 		"winner",
-		`(is)?winners?\\d*|(${PLAYER})\\d+(win|won|winner)|who?won|won(by)?|win|winloss|wl|result|outcome|(1st|first)(place)?|gewinner|sieger|gewonnen|gagnants?|vainqueurs?|ganador(es)?|vincitore|vencedor|winnaar|zwyciezca`,
+		`(is)?winners?\\d*(${NAME})?|winning(${PLAYER}|team|side)(${NAME})?|(${PLAYER}|p)\\d+(win|won|winner|result)|who?won|won(by)?|win|victor|victory|win(or)?(loss|lose)|wonlost|wl|results?|outcome|(1st|first)(place)?|gewinner|sieger|gewonnen|ergebnis|gagnants?|vainqueurs?|resultat|ganador(es)?|resultado|vincitore|vencedor|winnaar|vinnare|kazanan|zwyciezca|победитель`,
 	],
-	[
-		"rank",
-		"rank|position|place|placement|placing|finish|platz(ierung)?|rang|classement|puesto",
-	],
-	["team", "(team|equipe|equipo|squadra)\\d*"],
+	["rank", withSlot(RANK)],
+	["role", withSlot(ROLE), withSlot("colou?r|farbe|couleur")],
+	["team", `(team|equipe|equipo|squadra)(\\d*|${SLOT_WORD})`],
+	["variant", "variante?|scenario|map|board", "version|(game)?mode"],
+	["cooperative", "(is)?coop(erative)?"],
 	[
 		"place",
-		"location|place|where|venue|ort|lieu|lugar|luogo|local|locatie|plaats|miejsce",
+		"location|place|where|venue|ort|lieu|lugar|ubicacion|luogo|local|locatie|plaats|miejsce",
 	],
 	[
 		"playId",
-		"(play|session|match|partie)(id|no|nr|number)?|game(no|nr|number)",
+		"(play|session|match|partie|partida)(id|no|nr|num|number)?|game(no|nr|num|number)|playedgameid",
 		"gameid",
+		"game|id|index|no|round",
 	],
 	["quantity", "quantity|qty"],
 	["unfinished", "incomplete|unfinished|abandoned"],
@@ -155,6 +182,16 @@ export function meaningsOf(heading: string): Meaning[] {
 	return [];
 }
 
+export function canMean(heading: string, field: Field): boolean {
+	return meaningsOf(heading).some((meaning) => meaning.field === field);
+}
+
+const SCORE_WORD = new RegExp(SCORE);
+
+export function mentionsScore(heading: string): boolean {
+	return SCORE_WORD.test(nameKey(heading));
+}
+
 const GAME_HEADING = new RegExp(`^(${GAME})`);
 
 export function startsWithGame(heading: string): boolean {
@@ -169,6 +206,9 @@ const ALSO_VALUES: ReadonlySet<Field> = new Set([
 	"favorite",
 	"winner",
 	"team",
+	"role",
+	"variant",
+	"cooperative",
 ]);
 
 export function holdsValues(cells: string[]): boolean {

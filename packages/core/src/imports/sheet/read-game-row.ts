@@ -56,7 +56,7 @@ function readGame(reader: RowReader, row: CsvRow): SourceGame {
 	const fewest = reader.value(row, "minPlayers", parsePlayerRange);
 	const most = reader.value(row, "maxPlayers", parsePlayerRange);
 	return {
-		name: reader.text(row, "name"),
+		name: reader.getGameName(row),
 		externalId: reader.externalId(row),
 		year: reader.value(row, "year", parseYear),
 		minPlayers: fewest?.min ?? players?.min,

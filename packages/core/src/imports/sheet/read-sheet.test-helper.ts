@@ -1,10 +1,10 @@
 import { readTable } from "../../csv/read-table";
 import type { ImportBatch } from "../batch";
 import type { MappingChoices } from "../mapping-schemas";
+import type { Importer } from "../people";
 import type { SheetOutline } from "../preview-schemas";
 import { rateHeader } from "./headings";
 import { readSheet } from "./read-sheet";
-import type { Importer } from "./survey-players";
 
 /** Reads `text` with all its batches merged into one. */
 export function readWholeSheet(
@@ -12,7 +12,7 @@ export function readWholeSheet(
 	choices: MappingChoices,
 	importer?: Importer,
 ): { batch: ImportBatch; sheet: SheetOutline } {
-	const reading = readSheet(readTable(text, rateHeader), choices, importer);
+	const reading = readSheet(readTable(text, rateHeader), choices, { importer });
 	const batches = [...reading.batches];
 	return {
 		sheet: reading.sheet,

@@ -8,20 +8,21 @@ import {
 	type Mapping,
 	type MappingChoices,
 } from "../mapping-schemas";
-import type { SheetOutline } from "../preview-schemas";
+import type { ImportProblem, SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
-import { groupPlayRows, type PlayRows } from "./group-play-rows";
 import { guessColumns, guessKind } from "./guess-columns";
 import { outlineSheet } from "./outline-sheet";
 import { readGameRow } from "./read-game-row";
-import { readPlayRows } from "./read-play-rows";
+import {
+	readPlayLog,
+	type SheetContents,
+	type SheetOptions,
+} from "./read-play-log";
 import { RowReader } from "./row-reader";
-import { createRowSkip, selectDataRows } from "./select-data-rows";
-import { surveyDates } from "./survey-dates";
-import { guessMe, listPlayers, type Importer } from "./survey-players";
+import { createRowSkip, NO_NAME, selectDataRows } from "./select-data-rows";
+import { isNewestFirst, surveyDates } from "./survey-dates";
 
 const MAX_STARS = 5;
-const NO_NAME = "No game name";
 const STAR_SCALE_REMARK =
 	'Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".';
 
@@ -38,7 +39,8 @@ function chooseFields(
 		field === null || GAME_FIELDS.some((one) => one === field);
 	const implied =
 		choices.columns && (choices.columns.every(isGameField) ? "games" : "plays");
-	const kind = choices.kind ?? implied ?? guessKind(columns);
+	const kind =
+		choices.kind ?? (choices.gameId ? "plays" : implied) ?? guessKind(columns);
 	const fields = choices.columns ?? guessColumns(columns, kind);
 	const allowed: readonly Field[] =
 		kind === "games" ? GAME_FIELDS : PLAY_FIELDS;
@@ -57,38 +59,63 @@ function hasName(reader: RowReader, row: CsvRow): boolean {
 function readCollection(
 	reader: RowReader,
 	rows: Iterable<CsvRow>,
-): ImportBatch {
-	const items: SourceItem[] = [];
-	const skipped: Skip[] = [];
-	for (const row of rows) {
-		if (hasName(reader, row)) items.push(readGameRow(reader, row));
-		else skipped.push(createRowSkip(row, NO_NAME));
+): SheetContents {
+	function* readBatches(): Generator<ImportBatch> {
+		const items: SourceItem[] = [];
+		const skipped: Skip[] = [];
+		for (const row of rows) {
+			if (hasName(reader, row)) items.push(readGameRow(reader, row));
+			else skipped.push(createRowSkip(row, NO_NAME));
+		}
+		const isStarScale = reader.has("rating") && isPossiblyStarScale(items);
+		yield { items, skipped, remarks: isStarScale ? [STAR_SCALE_REMARK] : [] };
 	}
-	const isStarScale = reader.has("rating") && isPossiblyStarScale(items);
-	return { items, skipped, remarks: isStarScale ? [STAR_SCALE_REMARK] : [] };
+	return {
+		batches: readBatches(),
+		playerNames: [],
+		gamesWithoutRule: [],
+		readings: [],
+		problem: null,
+	};
 }
 
-function* readPlayLog(
+function findGameProblem(
 	reader: RowReader,
-	groups: Iterable<PlayRows>,
-): Generator<ImportBatch> {
-	for (const group of groups) {
-		const [{ row }] = group;
-		yield hasName(reader, row)
-			? readPlayRows(reader, group)
-			: { skipped: [createRowSkip(row, NO_NAME)] };
-	}
+	rows: Iterable<CsvRow>,
+): ImportProblem | null {
+	const { kind, gameId } = reader.mapping;
+	if (!reader.has("name") && kind === "games")
+		return {
+			code: "no_name_column",
+			message:
+				'This file has no name column. Choose the column that holds the games\' names, or head it "Name".',
+		};
+	const [firstRow] = filterLazily(
+		rows,
+		(row) => !reader.has("name") || hasName(reader, row),
+	);
+	if (!firstRow)
+		return { code: "no_rows", message: "No row of this file names a game." };
+	if (reader.has("name") || gameId) return null;
+	return {
+		code: "no_game",
+		message:
+			"Which game are these plays of? This file has no name column, so choose the game, or the column that names the games.",
+	};
 }
 
 /** Reads `table` as a collection or a play log. Mapping options that `choices` omits are guessed. */
 export function readSheet(
 	table: CsvTable,
 	choices: MappingChoices,
-	importer?: Importer,
-): { batches: Iterable<ImportBatch>; sheet: SheetOutline } {
+	options: SheetOptions = {},
+): Pick<SheetContents, "batches" | "readings"> & {
+	sheet: SheetOutline;
+	isNewestFirst: boolean;
+} {
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
 	const columns = getColumns(table, headerRow);
-	const { rows, rowCount, skipped, remarks } = selectDataRows(table, headerRow);
+	const { rows, skipped, remarks } = selectDataRows(table, headerRow, columns);
 	const fields = chooseFields(columns, choices);
 	const { ambiguousDate, order } = surveyDates(rows, fields.columns);
 	const mapping: Mapping = {
@@ -96,47 +123,44 @@ export function readSheet(
 		headerRow,
 		dateOrder: choices.dateOrder ?? order,
 		me: choices.me ?? null,
+		isMeInEveryPlay: null,
 		status: choices.status ?? "owned",
+		gameId: choices.gameId ?? null,
+		worksheet: choices.worksheet ?? null,
+		numbers: choices.numbers ?? null,
+		lowestWins: choices.lowestWins ?? [],
+		merges: choices.merges ?? [],
 	};
 
 	const reader = new RowReader(mapping, columns);
-	const [firstNamedRow] = filterLazily(rows, (row) => hasName(reader, row));
-	const isEmpty = !firstNamedRow;
-
-	let groups: Iterable<PlayRows> = [];
-	let playerNames: string[] = [];
-	if (!isEmpty && mapping.kind === "plays") {
-		groups = groupPlayRows(reader, rows, rowCount);
-		playerNames = listPlayers(
-			reader,
-			filterLazily(groups, ([{ row }]) => hasName(reader, row)),
-		);
-		if (importer && choices.me === undefined)
-			mapping.me = guessMe(playerNames, importer);
-		if (
-			mapping.me === null &&
-			playerNames.length > 0 &&
-			!reader.has("opponent")
-		)
-			remarks.push(
-				"None of the players is marked as you, so these plays don't count towards your wins and best scores.",
-			);
-	}
+	const { batches, readings, problem, ...findings } =
+		mapping.kind === "games"
+			? readCollection(reader, rows)
+			: readPlayLog(reader, rows, choices, options);
+	const gameProblem = findGameProblem(reader, rows);
+	const dateProblem: ImportProblem | null =
+		ambiguousDate && !mapping.dateOrder
+			? {
+					code: "ambiguous_dates",
+					message: `The date "${ambiguousDate.text}" can be read two ways. Choose whether the day or the month comes first.`,
+				}
+			: null;
 
 	function* readBatches(): Generator<ImportBatch> {
-		if (mapping.kind === "games") yield readCollection(reader, rows);
-		else yield* readPlayLog(reader, groups);
+		yield* batches;
 		// The reader knows its unreadable cells only after the last row.
 		yield { skipped, remarks: [...remarks, ...reader.remarks()] };
 	}
 
 	return {
-		batches: isEmpty ? [] : readBatches(),
-		sheet: outlineSheet(
-			table,
-			columns,
-			{ mapping, ambiguousDate, playerNames },
-			isEmpty,
-		),
+		batches: gameProblem && gameProblem.code !== "no_game" ? [] : readBatches(),
+		readings,
+		isNewestFirst: isNewestFirst(rows, mapping),
+		sheet: outlineSheet(table, columns, {
+			...findings,
+			mapping,
+			ambiguousDate,
+			problem: gameProblem ?? dateProblem ?? problem,
+		}),
 	};
 }

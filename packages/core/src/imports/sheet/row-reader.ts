@@ -19,14 +19,14 @@ export class RowReader {
 
 	constructor(
 		readonly mapping: Mapping,
-		private readonly columns: Column[],
+		readonly columns: Column[],
 	) {
 		mapping.columns.forEach((field, index) =>
 			this.indexes.set(field, [...this.indexesOf(field), index]),
 		);
 	}
 
-	private indexesOf(field: Field | null): number[] {
+	indexesOf(field: Field | null): number[] {
 		return this.indexes.get(field) ?? [];
 	}
 
@@ -35,20 +35,39 @@ export class RowReader {
 	}
 
 	headings(field: Field): string[] {
-		return this.indexesOf(field).map((index) => labelOf(this.columns, index));
+		return this.indexesOf(field).map((index) => this.getHeading(index));
+	}
+
+	getHeading(index: number): string {
+		return labelOf(this.columns, index);
+	}
+
+	/** Trimmed, and empty for a placeholder such as "n/a". */
+	getCell(row: CsvRow, index: number): string {
+		const cell = row.cells[index]?.trim() ?? "";
+		// There are games called "Unknown" and "???".
+		return this.mapping.columns[index] !== "name" && saysNothing(cell)
+			? ""
+			: cell;
 	}
 
 	/** A cell for each column of the field, empty ones included. */
 	all(row: CsvRow, field: Field): string[] {
-		return this.indexesOf(field).map((index) => {
-			const cell = row.cells[index]?.trim() ?? "";
-			// There are games called "Unknown" and "???".
-			return field !== "name" && saysNothing(cell) ? "" : cell;
-		});
+		return this.indexesOf(field).map((index) => this.getCell(row, index));
 	}
 
 	text(row: CsvRow, field: Field): string {
+		if (!this.has(field)) return "";
 		return this.all(row, field).filter(Boolean).join("\n");
+	}
+
+	/** The game's name, with its subtitle: "Karuba: The Card Game". */
+	getGameName(row: CsvRow): string {
+		const name = this.text(row, "name");
+		const subtitle = this.text(row, "subtitle");
+		return name && subtitle && !name.endsWith(subtitle)
+			? `${name}: ${subtitle}`
+			: name;
 	}
 
 	value<T>(
@@ -57,8 +76,9 @@ export class RowReader {
 		parse: (cell: string) => T | null,
 	): T | null {
 		const [index] = this.indexesOf(field);
-		const [cell] = this.all(row, field);
-		if (index === undefined || !cell) return null;
+		if (index === undefined) return null;
+		const cell = this.getCell(row, index);
+		if (!cell) return null;
 		const value = parse(cell);
 		if (value === null) {
 			const { count = 0, first = `"${excerpt(cell)}" in row ${row.number}` } =

@@ -8,14 +8,16 @@ import { filterLazily } from "../../iterables";
 import { plural } from "../../words";
 import type { Skip } from "../batch";
 import { excerpt } from "../excerpt";
+import type { Column } from "./columns";
 import { quoteRow } from "./outline-sheet";
 
 const TOTAL_LABEL =
-	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal)\s*(:.*)?$/i;
+	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal|averages?|avg|(total )?wins)\s*(:.*)?$/i;
+
+export const NO_NAME = "No game name";
 
 interface DataRows {
 	rows: Iterable<CsvRow>;
-	rowCount: number;
 	skipped: Skip[];
 	remarks: string[];
 }
@@ -44,13 +46,20 @@ function describeOverlongRows(rowNumbers: number[]): string[] {
 	];
 }
 
-function isTotal({ cells }: CsvRow): boolean {
+export function isTotal({ cells }: CsvRow): boolean {
 	return TOTAL_LABEL.test(cells.find((cell) => cell.trim())?.trim() ?? "");
 }
 
 /** The rows below `headerRow`, without repeated headers (from concatenated sheets) and a trailing total. */
-export function selectDataRows(table: CsvTable, headerRow: number): DataRows {
+export function selectDataRows(
+	table: CsvTable,
+	headerRow: number,
+	columns: Column[],
+): DataRows {
 	const headings = getHeadings(table, headerRow);
+	const hasTwoRowHeader = columns.some(
+		({ heading }, index) => heading !== (headings[index]?.trim() ?? ""),
+	);
 	const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
 		headings.length > 1 &&
 		headings.every((heading, index) => heading === cells[index]);
@@ -61,21 +70,18 @@ export function selectDataRows(table: CsvTable, headerRow: number): DataRows {
 		(row) => !isRepeatedHeader(row),
 	);
 
-	let rowCount = 0;
 	let lastRow: CsvRow | undefined;
 	const overlongRowNumbers: number[] = [];
 	for (const row of rows) {
-		rowCount += 1;
 		lastRow = row;
 		if (isOverlong(row) && !isTotal(row)) overlongRowNumbers.push(row.number);
 	}
 	const totalRow = lastRow && isTotal(lastRow) ? lastRow : undefined;
 	return {
 		rows: filterLazily(rows, (row) => row.number !== totalRow?.number),
-		rowCount: totalRow ? rowCount - 1 : rowCount,
 		skipped: totalRow ? [createRowSkip(totalRow, "A total, not a game")] : [],
 		remarks: [
-			...describeTitleRows(table, headerRow),
+			...describeTitleRows(table, hasTwoRowHeader ? headerRow - 1 : headerRow),
 			...describeOverlongRows(overlongRowNumbers),
 		],
 	};

@@ -1,9 +1,13 @@
 import { parseDate } from "../../csv/date-cells";
 import type { CsvRow } from "../../csv/read-table";
+import { takeLazily } from "../../iterables";
+import { compareText } from "../../names";
 import type { Mapping } from "../mapping-schemas";
 import type { SheetOutline } from "../preview-schemas";
 
 const NUMERIC_DATE = /^\D*(\d\d?)\s*[-./ ]\s*\d\d?\s*[-./ ]\s*\d\d/;
+
+const MAX_ORDER_SAMPLE_ROWS = 1_000;
 
 interface DateSurvey {
 	ambiguousDate: SheetOutline["ambiguousDate"];
@@ -39,4 +43,20 @@ export function surveyDates(
 		observedOrders.add("dayFirst");
 	const [order = null] = observedOrders.size === 1 ? observedOrders : [];
 	return { ambiguousDate, order };
+}
+
+/** True if the dates of a play log mostly descend. */
+export function isNewestFirst(
+	rows: Iterable<CsvRow>,
+	{ columns, dateOrder }: Mapping,
+): boolean {
+	const index = columns.indexOf("date");
+	const days = [...takeLazily(rows, MAX_ORDER_SAMPLE_ROWS)].flatMap(
+		({ cells }) =>
+			parseDate(cells[index]?.trim() ?? "")?.[dateOrder ?? "dayFirst"] ?? [],
+	);
+	const steps = days.map((day, position) =>
+		compareText(day, days[position - 1] ?? day),
+	);
+	return steps.reduce((sum, step) => sum + step, 0) < 0;
 }

@@ -1,36 +1,73 @@
+import { parseDecimal } from "../../csv/number-cells";
 import { parseFlag } from "../../csv/word-cells";
+import { memoizeByText } from "../../memoize-by-text";
 import { nameKey } from "../../names";
 
 /** What a winner's cell says when it holds no name. */
-export type Verdict = "won" | "lost" | "tie" | "allWon" | "allLost";
+export type Verdict =
+	"won" | "lost" | "tie" | "allWon" | "allLost" | "unfinished";
 
-const VERDICTS: [Verdict, RegExp][] = [
+const WON =
+	"wins?|won|winner|victory|success|sieg|gewonnen|gagne|victoire|victoria|ganado";
+const LOST =
+	"loss|loses?|lost|loser|defeat|fail|failed|failure|niederlage|verloren|perdu|defaite|derrota|perdido";
+const EVERYONE =
+	"(we)?all|everyone|everybody|us|we|both|coop|cooperative|(the)?(team|players|group|humans)|alle|wir|tous|todos";
+const THE_GAME =
+	"nobody|noone|none|nowinner|(the)?(game|board)|niemand|keiner|(das)?spiel|personne|nadie";
+
+const VERDICT_WORDS: [Verdict, string][] = [
+	["won", `w|i?(${WON})`],
+	["lost", `l|i?(${LOST})`],
 	[
-		"won",
-		/^(w|win|won|winner|victory|sieg|gewonnen|gagne|victoire|victoria|ganado)$/,
+		"tie",
+		"tie|tied|draw|drawn|shared(win|victory)?|unentschieden|egalite|empate|pareggio|gelijk(spel)?",
 	],
-	[
-		"lost",
-		/^(l|loss|lose|lost|defeat|niederlage|verloren|perdu|defaite|derrota|perdido)$/,
-	],
-	["tie", /^(tie|tied|draw|unentschieden|egalite|empate|pareggio|gelijk)$/],
-	[
-		"allWon",
-		/^(all|everyone|everybody|us|we|wewon|both|coop|(the)?(team|players|group)|alle|tous|todos)$/,
-	],
+	["allWon", `(${EVERYONE})(${WON})?|(${WON})(coop|together)`],
 	[
 		"allLost",
-		/^(nobody|noone|none|welost|(the)?(game|board)|niemand|keiner|personne|nadie)$/,
+		`(${THE_GAME})(${WON})?|(${EVERYONE})(${LOST})|(${LOST})(coop|together)`,
+	],
+	[
+		"unfinished",
+		"dnf|unfinished|(didnot|didnt|not|never)finish(ed)?|incomplete|abandoned|aborted|cancell?ed|abgebrochen|abandonne",
 	],
 ];
+const VERDICTS = VERDICT_WORDS.map(([verdict, words]) => ({
+	verdict,
+	pattern: new RegExp(`^(${words})$`),
+}));
 
-export function parseVerdict(cell: string): Verdict | null {
-	const word = nameKey(cell);
-	const verdict = VERDICTS.find(([, pattern]) => pattern.test(word))?.[0];
-	if (verdict) return verdict;
-	// In a column of places, only the first won.
-	if (/^\d+(st|nd|rd|th)?$/.test(cell))
-		return parseInt(cell) === 1 ? "won" : "lost";
+const RANK =
+	/^(?:[=#]|t-?)?(\d{1,3})(?:[.,][05]0*)?\s*(?:st|nd|rd|th|er?|[.°º=t*])?(?:\s*\(?tied?\)?)?$/i;
+const ORDINALS = [
+	"first",
+	"second",
+	"third",
+	"fourth",
+	"fifth",
+	"sixth",
+	"seventh",
+	"eighth",
+];
+const MEDALS = ["🥇", "🥈", "🥉"];
+
+/** "2", "2.0", "2nd", "=2", "second" or a medal. A tie written as 1.5 is rank 1. */
+export function parseRank(cell: string): number | null {
+	const text = cell.trim().toLowerCase();
+	const digits = RANK.exec(text)?.[1];
+	if (digits) return Number(digits);
+	return Math.max(ORDINALS.indexOf(text), MEDALS.indexOf(text)) + 1 || null;
+}
+
+export const parseVerdict = memoizeByText((cell): Verdict | null => {
+	const word = nameKey(cell.replace(/(?<=.)\(.*/, ""));
+	const match = VERDICTS.find(({ pattern }) => pattern.test(word));
+	if (match) return match.verdict;
+	if (parseDecimal(cell) === 0.5) return "tie";
+	// In a column of ranks, only the first won.
+	const rank = parseRank(cell);
+	if (rank !== null) return rank === 1 ? "won" : "lost";
 	const flag = parseFlag(cell);
 	return flag === null ? null : flag ? "won" : "lost";
-}
+});

@@ -1,27 +1,5 @@
 import { z } from "zod";
-
-// The app has changed over the years: flags are booleans or 0 and 1, and any field may be null or missing.
-const flag = z
-	.unknown()
-	.optional()
-	.transform(
-		(value) =>
-			value === true || value === 1 || value === "true" || value === "1",
-	);
-const text = z
-	.unknown()
-	.optional()
-	.transform((value) =>
-		typeof value === "string" || typeof value === "number" ? String(value) : "",
-	);
-const number = text.transform((value) => Number(value) || 0);
-
-function listOf<Item extends z.ZodType>(item: Item) {
-	return z
-		.array(item)
-		.nullish()
-		.transform((items) => items ?? []);
-}
+import { flag, listOf, number, text } from "../lenient-schemas";
 
 /** Some fields are JSON inside a string. Null when that is missing or damaged. */
 function nested<Shape extends z.ZodType>(shape: Shape) {
@@ -138,6 +116,8 @@ const play = z.object({
 export type BgStatsPlay = z.infer<typeof play>;
 
 export const bgStatsExport = z.object({
+	/** Only a shared .bgsplay file has it. */
+	about: text,
 	games: z.array(game),
 	plays: z.array(play),
 	players: listOf(

@@ -53,6 +53,8 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 			`This BG Stats export is damaged at "${error.issues[0]?.path.join(".")}". Export it again.`,
 		);
 
+	// In a shared file, the user, the copies and the ratings are the sender's.
+	const isShared = file.about !== "";
 	const references: References = {
 		games: new Map(
 			file.games.map((game) => [
@@ -60,7 +62,7 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 				{ game: readGame(game), settings: game },
 			]),
 		),
-		players: readPlayers(file),
+		players: readPlayers(isShared ? { ...file, userInfo: null } : file),
 		places: new Map(file.locations.map(({ id, name }) => [id, name])),
 		tagNames: new Map(
 			file.tags
@@ -99,7 +101,7 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 			.flatMap((play) => [play, ...play.expansionPlays])
 			.map(({ gameRefId }) => gameRefId),
 	);
-	const items = file.games
+	const items = (isShared ? [] : file.games)
 		.filter(
 			(game) =>
 				game.copies.length > 0 ||
@@ -107,5 +109,14 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 				!playedGameIds.has(game.id),
 		)
 		.map((game) => readItem(game, references.tagNames));
-	return { items, plays, skipped, remarks: [...references.remarks] };
+	const isMeUnknown = ![...references.players.values()].some(
+		({ who }) => who === "me",
+	);
+	return {
+		items,
+		plays,
+		skipped,
+		remarks: [...references.remarks],
+		isMeUnknown,
+	};
 }

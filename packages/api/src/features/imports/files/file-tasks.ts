@@ -2,6 +2,8 @@ import { open, type FileHandle } from "node:fs/promises";
 import { pick, uniqBy } from "es-toolkit";
 import { tooManyRows } from "@lidlift/core/csv/tidy-csv";
 import { gameFacts } from "@lidlift/core/games/schemas";
+import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
+import { PeopleResolver, UNKNOWN_PLAYER } from "@lidlift/core/imports/people";
 import type {
 	ImportPreview,
 	PreviewGame,
@@ -16,10 +18,13 @@ import {
 	type CleanRecord,
 } from "../prepare/prepare-batch";
 import { Summary, type SummaryParts } from "../summary";
-import { readSourceFile, type SourceFile } from "./read-source-file";
+import { readSourceFile } from "./read-source-file";
+import type { SourceFile } from "./source-file";
 import { SectionWriter, type SpoolSection } from "./spool";
 
 const PREVIEW_ROWS = 5;
+const NOBODY_IS_ME =
+	"None of the players is marked as you, so these plays don't count towards your wins and best scores.";
 
 export interface PhotoReference {
 	/** The source key of the photo's play. */
@@ -31,6 +36,8 @@ export interface PhotoReference {
 
 export interface ParsedFile {
 	preview: Omit<ImportPreview, "uploadId" | "name">;
+	/** The choices with every guess filled in. Parsing with them gives this result again. */
+	mapping: MappingChoices;
 	sections: Record<
 		"items" | "records" | "rowKeys" | "plays" | "photos",
 		SpoolSection
@@ -42,11 +49,21 @@ function toPreviewGame({ game, status, rating }: CleanItem): PreviewGame {
 	return { ...pick(game, gameFacts.keyof().options), status, rating };
 }
 
-function toPreviewPlay({ game, playedOn, seats }: CleanPlay): PreviewPlay {
+function toPreviewPlay({
+	game,
+	playedOn,
+	unfinished,
+	nobodyWon,
+	seats,
+}: CleanPlay): PreviewPlay {
 	return {
 		name: game.name,
 		playedOn,
-		seats: seats.map((seat) => pick(seat, ["guestName", "total", "isWinner"])),
+		unfinished,
+		nobodyWon,
+		seats: seats.map((seat) =>
+			pick(seat, ["guestName", "total", "isWinner", "rank", "role"]),
+		),
 	};
 }
 
@@ -54,9 +71,23 @@ async function parseIntoSpool(
 	file: SourceFile,
 	spool: FileHandle,
 ): Promise<ParsedFile> {
-	const { source, sheet, batches } = await readSourceFile(file);
+	const {
+		source,
+		sheet,
+		batches,
+		readings = [],
+		worksheets = [],
+		isNewestFirst = source === "lidlift",
+	} = await readSourceFile(file);
 	const summary = new Summary();
-	const preparer = new BatchPreparer(summary);
+	// A spreadsheet's reader has already marked the importer, who may have no name in it.
+	const resolver = new PeopleResolver(
+		sheet ? { merges: file.choices.merges } : file.choices,
+	);
+	const preparer = new BatchPreparer(summary, {
+		people: resolver,
+		isNewestFirst,
+	});
 	const items = new SectionWriter<CleanItem>(spool);
 	const records = new SectionWriter<CleanRecord>(spool);
 	const rowKeys = new SectionWriter<string>(spool);
@@ -64,8 +95,10 @@ async function parseIntoSpool(
 	const photos = new SectionWriter<PhotoReference>(spool);
 	const allItems: CleanItem[] = [];
 	const firstPlays: CleanPlay[] = [];
+	let isMeUnknown = false;
 
 	for await (const sourceBatch of batches) {
+		isMeUnknown ||= sourceBatch.isMeUnknown === true;
 		const batch = preparer.prepareBatch(sourceBatch);
 		for (const item of batch.items) {
 			items.append(item);
@@ -86,8 +119,15 @@ async function parseIntoSpool(
 
 	// Owned copies come first, so a game counts as owned if any copy is.
 	const games = uniqBy(allItems, (item) => item.game.identity);
+	const people = resolver.listPeople();
+	const isMeMissing = people.length > 0 && !people.some(({ isMe }) => isMe);
+	const mustChooseMe = isMeMissing && isMeUnknown && file.choices.me !== null;
+	const problem = sheet?.problem ?? (mustChooseMe ? UNKNOWN_PLAYER : null);
+	if (isMeMissing && problem?.code !== UNKNOWN_PLAYER.code)
+		summary.remark(NOBODY_IS_ME);
 	const summaryParts = summary.parts();
 	return {
+		mapping: sheet?.mapping ?? file.choices,
 		preview: {
 			source,
 			sheet,
@@ -99,6 +139,17 @@ async function parseIntoSpool(
 			},
 			games: games.slice(0, PREVIEW_ROWS).map(toPreviewGame),
 			plays: firstPlays.map(toPreviewPlay),
+			people,
+			readings: readings.map(({ numbers, plays: examples }) => ({
+				numbers,
+				plays: new BatchPreparer(new Summary(), {
+					people: new PeopleResolver({ merges: file.choices.merges }),
+				})
+					.prepareBatch({ plays: examples })
+					.plays.map(toPreviewPlay),
+			})),
+			worksheets,
+			problem,
 			remarks: summaryParts.remarks,
 		},
 		sections: {

@@ -1,4 +1,5 @@
 import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
+import { readGames } from "../../games/repository";
 import type { ChunkScope } from "../chunk-scope";
 import { requestUnmatchedLookups } from "../games/link-by-external-id";
 import { importItems } from "../items/import-items";
@@ -7,6 +8,7 @@ import { importPhotos } from "../plays/import-photos";
 import { claimKeyedPlays, importPlays } from "../plays/import-plays";
 import { importRecords } from "../records/import-records";
 import { takeParsedUpload } from "./parse-upload";
+import { toSourceGame } from "./source-file";
 import { readChunks, type SpoolSection } from "./spool";
 import { withUpload } from "./uploads";
 
@@ -17,7 +19,17 @@ export async function importFile(
 ): Promise<void> {
 	const { context, signal } = attempt;
 	await attempt.report("read");
-	const parsed = await takeParsedUpload(context, uploadId, { choices }, signal);
+	// The request that started the job checked that the importer may see this game.
+	const games = choices.gameId
+		? await readGames(context.db, attempt.profileId, [choices.gameId])
+		: [];
+	const [game] = games.map(toSourceGame);
+	const parsed = await takeParsedUpload(
+		context,
+		uploadId,
+		{ choices, game },
+		signal,
+	);
 	const { spool, sections } = parsed;
 
 	async function saveSection<T>(

@@ -10,7 +10,7 @@ import { oncePerServer, type Context } from "../../../context";
 import { withTempFile } from "../../../temp-files";
 import { createIsolatedRunner } from "../../../threads/isolated-process";
 import type { ParsedFile } from "./file-tasks";
-import type { SourceFile } from "./read-source-file";
+import type { SourceFile } from "./source-file";
 import { withUpload } from "./uploads";
 
 /** Its holder must close `spool`, or pass it to `cacheParsedUpload`. */
@@ -62,16 +62,14 @@ export function cacheParsedUpload(
 	getCache(context).set(uploadId, parsed);
 }
 
-/** Only a spreadsheet has a mapping. Its job asks with the complete mapping, which includes the guesses. */
+/** A job asks with the complete mapping, which includes the guesses. */
 function matchesChoices(
 	parsed: ParsedUpload,
 	choices: MappingChoices,
 ): boolean {
-	const { sheet } = parsed.preview;
 	return (
-		!sheet ||
 		isDeepStrictEqual(choices, parsed.choices) ||
-		isDeepStrictEqual(choices, sheet.mapping)
+		isDeepStrictEqual(choices, parsed.mapping)
 	);
 }
 

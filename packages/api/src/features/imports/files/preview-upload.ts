@@ -3,12 +3,24 @@ import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Context } from "../../../context";
 import type { UploadedFile } from "../../../http/read-body";
+import { requireVisibleGame } from "../../games/repository";
 import {
 	cacheParsedUpload,
 	parseLocalFile,
 	takeParsedUpload,
 } from "./parse-upload";
+import { toSourceGame, type SourceFile } from "./source-file";
 import { requireUpload, storeUpload } from "./uploads";
+
+async function getParseOptions(
+	{ db }: Context,
+	importer: Profile,
+	choices: MappingChoices,
+): Promise<Omit<SourceFile, "path">> {
+	if (!choices.gameId) return { choices, importer };
+	const game = await requireVisibleGame(db, importer, choices.gameId);
+	return { choices, importer, game: toSourceGame(game) };
+}
 
 /** Stores `file` if it can be parsed, and returns its preview. */
 export async function receiveUpload(
@@ -19,8 +31,7 @@ export async function receiveUpload(
 ): Promise<ImportPreview> {
 	const parsed = await parseLocalFile(context, {
 		path: file.path,
-		choices,
-		importer,
+		...(await getParseOptions(context, importer, choices)),
 	});
 	try {
 		const { id, name } = await storeUpload(context.db, file, {
@@ -42,10 +53,11 @@ export async function previewUpload(
 	choices: MappingChoices = {},
 ): Promise<ImportPreview> {
 	const { name } = await requireUpload(context.db, importer.id, uploadId);
-	const parsed = await takeParsedUpload(context, uploadId, {
-		choices,
-		importer,
-	});
+	const parsed = await takeParsedUpload(
+		context,
+		uploadId,
+		await getParseOptions(context, importer, choices),
+	);
 	cacheParsedUpload(context, uploadId, parsed);
 	return { ...parsed.preview, uploadId, name };
 }

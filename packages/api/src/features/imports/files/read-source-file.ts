@@ -2,35 +2,31 @@ import { createReadStream } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { readTable } from "@lidlift/core/csv/read-table";
-import { readExportedCsv } from "@lidlift/core/export/read-csv";
+import { exportFiles } from "@lidlift/core/export/format";
 import { invalid } from "@lidlift/core/http/api-error";
-import type { ImportBatch } from "@lidlift/core/imports/batch";
+import { tooLarge } from "@lidlift/core/http/too-large";
 import { refuseOversize } from "@lidlift/core/imports/file-size";
-import type { ImportSource } from "@lidlift/core/imports/job-schemas";
-import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
-import type { SheetOutline } from "@lidlift/core/imports/preview-schemas";
 import { rateHeader } from "@lidlift/core/imports/sheet/headings";
-import { readSheet } from "@lidlift/core/imports/sheet/read-sheet";
-import type { Importer } from "@lidlift/core/imports/sheet/survey-players";
+import { limits } from "@lidlift/core/limits";
 import { decodeText } from "../../../decode-text";
 import { readBgStats } from "../bgstats/read-bgstats";
-import { readOwnArchive } from "../own/read-own-archive";
+import {
+	openArchive,
+	readOwnArchive,
+	toZipError,
+} from "../own/read-own-archive";
 import { readOwnJson } from "../own/read-own-json";
-
-export interface SourceFile {
-	path: string;
-	choices: MappingChoices;
-	/** To guess which player they are. */
-	importer?: Importer;
-}
-
-interface Reading {
-	source: ImportSource;
-	batches: Iterable<ImportBatch> | AsyncIterable<ImportBatch>;
-	sheet: SheetOutline | null;
-}
+import { readTableFile } from "./read-table-file";
+import { readWorkbook } from "./read-workbook";
+import type { FileContents, SourceFile } from "./source-file";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
+
+/** Each returns undefined for another app's file. BG Catalog's has the keys that identify BG Stats', so it comes first. */
+const JSON_READERS = [
+	["lidlift", readOwnJson],
+	["bgstats", readBgStats],
+] as const;
 
 function parseJson(text: string): unknown {
 	try {
@@ -40,23 +36,72 @@ function parseJson(text: string): unknown {
 	}
 }
 
-function readJson(text: string): Reading {
+function readJson(text: string): FileContents {
 	const json = parseJson(text);
-	const ownBatch = readOwnJson(json);
-	if (ownBatch) return { source: "lidlift", batches: [ownBatch], sheet: null };
-	const batch = readBgStats(json);
-	if (batch) return { source: "bgstats", batches: [batch], sheet: null };
-	throw invalid("This JSON file is not an export from BG Stats or Lidlift.");
+	for (const [source, readBatch] of JSON_READERS) {
+		const batch = readBatch(json);
+		if (batch) return { source, batches: [batch], sheet: null };
+	}
+	throw invalid(
+		"This JSON file is not an export from BG Stats, BG Catalog or Lidlift.",
+	);
+}
+
+function throwZipError(error: unknown): never {
+	throw toZipError(error);
+}
+
+/** A zip is our own archive, a workbook, or another app's JSON backup with its images. */
+async function readZip(file: SourceFile): Promise<FileContents> {
+	const archive = await openArchive(file.path).catch(throwZipError);
+	try {
+		const { entrySizes } = archive;
+		const names = [...entrySizes.keys()];
+		if (entrySizes.has("workbook.xml")) {
+			refuseOversize((await stat(file.path)).size, "text");
+			const xmlBytes = names.reduce(
+				(sum, name) =>
+					sum + (name.endsWith(".xml") ? (entrySizes.get(name) ?? 0) : 0),
+				0,
+			);
+			if (xmlBytes > limits.importBytes)
+				throw tooLarge("An unpacked workbook", limits.importBytes);
+			return await readWorkbook(file);
+		}
+		if (
+			names.some((name) => /^(content\.xml|workbook\.bin|.*\.iwa)$/.test(name))
+		)
+			throw invalid(
+				"This kind of spreadsheet can't be read. Save it as .xlsx or CSV first.",
+			);
+
+		const [jsonName, ...otherJsonNames] = names.filter((name) =>
+			/^[^.].*\.json$/.test(name),
+		);
+		const isForeignBackup =
+			jsonName && jsonName !== exportFiles.json && otherJsonNames.length === 0;
+		const json =
+			isForeignBackup &&
+			(await archive
+				.openEntry(jsonName, limits.importBytes)
+				.catch(throwZipError));
+		if (json)
+			return readJson(decodeText(await buffer(json).catch(throwZipError)));
+		return {
+			source: "lidlift",
+			batches: readOwnArchive(file.path),
+			sheet: null,
+		};
+	} finally {
+		archive.close();
+	}
 }
 
 /** Tells a file's kind by what it holds, whatever its name. */
-export async function readSourceFile({
-	path,
-	choices,
-	importer,
-}: SourceFile): Promise<Reading> {
+export async function readSourceFile(file: SourceFile): Promise<FileContents> {
+	const { path } = file;
 	if (ZIP_SIGNATURE.equals(await buffer(createReadStream(path, { end: 3 }))))
-		return { source: "lidlift", batches: readOwnArchive(path), sheet: null };
+		return readZip(file);
 	refuseOversize((await stat(path)).size, "text");
 
 	const text = decodeText(await readFile(path));
@@ -64,10 +109,7 @@ export async function readSourceFile({
 	if (/^\s*(\{\s*["}]|\[\s*[{[\]"])/.test(text)) return readJson(text);
 	if (/^\s*(%PDF|<\?xml|<!doctype|<html)|\0\0/i.test(text.slice(0, 1_000)))
 		throw invalid(
-			"This file is neither CSV nor JSON. If it is a spreadsheet, save it as CSV first.",
+			"This kind of file can't be read. If it is a spreadsheet, save it as CSV or .xlsx first.",
 		);
-	const table = readTable(text, rateHeader);
-	const batches = readExportedCsv(table);
-	if (batches) return { source: "lidlift", batches, sheet: null };
-	return { source: "csv", ...readSheet(table, choices, importer) };
+	return readTableFile(readTable(text, rateHeader), file);
 }

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import type { ImportStep } from "@lidlift/core/imports/job-schemas";
+import { PeopleResolver } from "@lidlift/core/imports/people";
 import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
@@ -19,7 +20,7 @@ export class Attempt implements ImportRun {
 	readonly jobId: string;
 	readonly profileId: string;
 	private readonly memory = new AttemptMemory();
-	private readonly preparer = new BatchPreparer(this.memory.summary);
+	private readonly preparer: BatchPreparer;
 	private readonly steps = new Map<ImportStep["name"], ImportStep>();
 
 	constructor(
@@ -29,6 +30,9 @@ export class Attempt implements ImportRun {
 	) {
 		this.jobId = job.id;
 		this.profileId = job.profileId;
+		this.preparer = new BatchPreparer(this.summary, {
+			people: new PeopleResolver(job.mapping ?? {}),
+		});
 	}
 
 	get summary(): Summary {

@@ -76,11 +76,15 @@ async function resolveUpload(
 	viewer: Profile,
 	{ uploadId, mapping = {} }: Request,
 	file: UploadedFile | undefined,
-): Promise<Pick<ImportPreview, "uploadId" | "name" | "source" | "sheet">> {
+): Promise<
+	Pick<ImportPreview, "uploadId" | "name" | "source" | "sheet" | "problem">
+> {
 	if (file || !uploadId)
 		return receiveUpload(context, viewer, requireFile(file), mapping);
 	const { name, source } = await requireUpload(context.db, viewer.id, uploadId);
-	if (source !== "csv") return { uploadId, name, source, sheet: null };
+	// Our own export raises no question, and an archive can take minutes to parse.
+	if (source === "lidlift")
+		return { uploadId, name, source, sheet: null, problem: null };
 	return previewUpload(context, viewer, uploadId, mapping);
 }
 
@@ -96,22 +100,21 @@ export async function startImport(
 			source: "bgg",
 			name: request.username,
 			uploadId: null,
-			mapping: null,
+			mapping: request.mapping ?? null,
 		});
 	}
-	const { uploadId, name, source, sheet } = await resolveUpload(
+	const { uploadId, name, source, sheet, problem } = await resolveUpload(
 		context,
 		viewer,
 		request,
 		file,
 	);
-	if (sheet?.problem)
-		throw new ApiError(400, sheet.problem.code, sheet.problem.message);
+	if (problem) throw new ApiError(400, problem.code, problem.message);
 	return createJob(context, viewer.id, {
 		source,
 		name,
 		uploadId,
-		mapping: sheet?.mapping ?? null,
+		mapping: sheet?.mapping ?? request.mapping ?? null,
 	});
 }
 

@@ -10,6 +10,8 @@ import { limits, MEGABYTE } from "@lidlift/core/limits";
 import { createNotArchiveError, streamOwnJson } from "./read-own-json";
 
 export interface Archive {
+	/** Each entry's unpacked size, by base name. */
+	entrySizes: Map<string, number>;
 	/** Undefined for a missing entry. Throws for one that unpacks to more than `maxBytes`. */
 	openEntry(name: string, maxBytes: number): Promise<Readable | undefined>;
 	close(): void;
@@ -40,6 +42,9 @@ export async function openArchive(path: string): Promise<Archive> {
 		throw error;
 	}
 	return {
+		entrySizes: new Map(
+			[...entries].map(([name, entry]) => [name, entry.uncompressedSize]),
+		),
 		async openEntry(name, maxBytes) {
 			const entry = entries.get(posix.basename(name));
 			if (!entry) return undefined;
@@ -49,6 +54,12 @@ export async function openArchive(path: string): Promise<Archive> {
 		},
 		close: () => zip.close(),
 	};
+}
+
+export function toZipError(error: unknown): ApiError {
+	return error instanceof ApiError
+		? error
+		: invalid("This zip is damaged or cut short. Export it again.");
 }
 
 export async function* readOwnArchive(
@@ -61,9 +72,7 @@ export async function* readOwnArchive(
 		if (!json) throw createNotArchiveError();
 		yield* streamOwnJson(json);
 	} catch (error) {
-		throw error instanceof ApiError
-			? error
-			: invalid("This zip is damaged or cut short. Export it again.");
+		throw toZipError(error);
 	} finally {
 		archive?.close();
 	}

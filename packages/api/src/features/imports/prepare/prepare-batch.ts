@@ -6,6 +6,7 @@ import type {
 	SourcePlay,
 	SourceRecord,
 } from "@lidlift/core/imports/batch";
+import { PeopleResolver } from "@lidlift/core/imports/people";
 import { limits } from "@lidlift/core/limits";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
@@ -59,7 +60,7 @@ function storableKey(key: string): string {
 		: `${key.split(":", 1)[0]}:${deriveId(key)}`;
 }
 
-/** Notes, the order of columns and the choice of "me" can all change without making it another play. */
+/** Notes, the order of columns, merged names and the choice of "me" can all change without making it another play. */
 function contentKey(
 	rough: SourcePlay,
 	{ game, playedOn, seats }: CleanPlay,
@@ -78,8 +79,17 @@ export class BatchPreparer {
 	private readonly keyCounts = new Map<string, number>();
 	/** Plays without a timestamp get consecutive milliseconds, which keep their order and all lie in the past. */
 	private nextLoggedAt = Date.now() - limits.importRows;
+	private readonly timestampCounts = new Map<number, number>();
+	private readonly people: PeopleResolver;
+	private readonly stepMs: number;
 
-	constructor(private readonly summary: Summary) {}
+	constructor(
+		private readonly summary: Summary,
+		{ people = new PeopleResolver(), isNewestFirst = false } = {},
+	) {
+		this.people = people;
+		this.stepMs = isNewestFirst ? -1 : 1;
+	}
 
 	prepareBatch({
 		items,
@@ -116,21 +126,34 @@ export class BatchPreparer {
 		return count;
 	}
 
+	/** History breaks a tie by id, so each repeat of a timestamp moves by a millisecond to keep the source's order. */
+	private getOrderedTimestamp(loggedAt: string | null): string {
+		if (!loggedAt)
+			return new Date((this.nextLoggedAt += this.stepMs)).toISOString();
+		const time = Date.parse(loggedAt);
+		const repeatCount = this.timestampCounts.get(time) ?? 0;
+		this.timestampCounts.set(time, repeatCount + 1);
+		return repeatCount === 0
+			? loggedAt
+			: new Date(time + repeatCount * this.stepMs).toISOString();
+	}
+
 	private preparePlay(source: SourcePlay): CleanPlay | undefined {
-		const play = cleanPlay(source, this.prepareGame, this.summary);
+		const resolved = this.people.resolvePlay(source);
+		const play = cleanPlay(resolved, this.prepareGame, this.summary);
 		if (!play) return undefined;
-		play.loggedAt ??= new Date(this.nextLoggedAt++).toISOString();
+		play.loggedAt = this.getOrderedTimestamp(play.loggedAt);
 		play.roundOf &&= storableKey(play.roundOf);
 		play.keys = [...new Set(play.keys.map(storableKey))];
 		if (play.keys.length === 0) {
 			// Two equal rows are two plays.
 			const key = contentKey(source, play);
 			play.keys = [`${key}:${this.countKey(key)}`];
-			return play;
+		} else if (Math.max(...play.keys.map((key) => this.countKey(key))) > 1) {
+			this.summary.skip(PLAY_LISTED_TWICE, play.game.name);
+			return undefined;
 		}
-		const counts = play.keys.map((key) => this.countKey(key));
-		if (counts.every((count) => count === 1)) return play;
-		this.summary.skip(PLAY_LISTED_TWICE, play.game.name);
-		return undefined;
+		this.people.countPlay(resolved);
+		return play;
 	}
 }

@@ -1,0 +1,128 @@
+import {
+	findParticipant,
+	parsePlayers,
+	upsertParticipant,
+	type NamedParticipant,
+	type PlayDraft,
+} from "../participants";
+import { parseRank } from "../verdicts";
+
+export type DetailField = PlayDraft["unassigned"][number]["field"];
+
+const TEXT_SEPARATORS = [/[;|\n]/, /,\s/, /,/, /[/+&]/];
+const NUMBER_SEPARATORS = [
+	/[;|/\n]/,
+	/,\s/,
+	/,/,
+	/\s(?:[-–]|to|vs\.?)\s|(?<=\d)[-–:]/,
+	/\s+/,
+	/\+/,
+];
+const SIDE_SEPARATORS = [/\svs\.?\s/i, /[;|\n]/, /,/, /\//];
+const NAME_WITH_NUMBER = /^(.*\p{L})\s*(-?\d[\d.,]*)$/u;
+
+function setValue(
+	side: NamedParticipant[],
+	field: DetailField,
+	text: string,
+): void {
+	const value = text.trim();
+	if (!value) return;
+	// A team's total is the sum of its players' scores, so its score is stored once.
+	for (const participant of field === "score" ? side.slice(0, 1) : side) {
+		if (field === "rank") participant.rank = parseRank(value);
+		else participant[field] = value;
+	}
+}
+
+function splitValues(
+	cell: string,
+	field: DetailField,
+	count: number,
+): string[] | undefined {
+	if (count === 1) return [cell];
+	const list = cell.replace(/^\[(.*)\]$/, "$1");
+	const isNumeric = field === "score" || field === "rank";
+	for (const separator of isNumeric ? NUMBER_SEPARATORS : TEXT_SEPARATORS) {
+		const values = list.split(separator);
+		// "9 turns" is not two scores.
+		const isProse = separator.test(" ") && /\p{L}{3}/u.test(list);
+		if (values.length === count && !isProse) return values;
+	}
+	return undefined;
+}
+
+/** "Ana: 52; Ben: 40" and "Ana52+Ben40". Returns false if `cell` has another form. */
+function assignNamedScores(
+	participants: NamedParticipant[],
+	cell: string,
+): boolean {
+	if (!/\p{L}/u.test(cell)) return false;
+	const players = parsePlayers(cell).map((player) => {
+		const [, name = "", score] = NAME_WITH_NUMBER.exec(player.name) ?? [];
+		return !player.score && findParticipant(participants, name)
+			? { ...player, name, score }
+			: player;
+	});
+	const isScoreList =
+		players.every(({ score }) => score) &&
+		(players.some(({ name }) => findParticipant(participants, name)) ||
+			(participants.length === 0 && players.length > 1));
+	if (isScoreList)
+		for (const player of players) upsertParticipant(participants, player);
+	return isScoreList;
+}
+
+/** "Ana,Ben;Cleo,Dev" with "1;2" is two teams. Returns false if no separator gives one side for each value. */
+function assignToTeams(
+	participants: NamedParticipant[],
+	namesCell: string,
+	field: DetailField,
+	cell: string,
+): boolean {
+	for (const separator of SIDE_SEPARATORS) {
+		const sides = namesCell.split(separator);
+		const values = sides.length > 1 && splitValues(cell, field, sides.length);
+		if (!values) continue;
+		const remaining = [...participants];
+		sides.forEach((side, index) => {
+			const members = remaining.splice(0, parsePlayers(side).length);
+			if (members.length > 1)
+				for (const member of members) member.team ??= `Team ${index + 1}`;
+			setValue(members, field, values[index] ?? "");
+		});
+		return true;
+	}
+	return false;
+}
+
+/**
+ * Distributes `cell` over the `participants` parsed from `namesCell`: by name, by position or by team.
+ * With `isOneSide`, a single value applies to them all. Returns false if the counts do not match.
+ */
+export function assignValues(
+	participants: NamedParticipant[],
+	field: DetailField,
+	cell: string,
+	{
+		namesCell = "",
+		isOneSide = false,
+	}: { namesCell?: string; isOneSide?: boolean },
+): boolean {
+	if (field === "score" && assignNamedScores(participants, cell)) return true;
+	if (participants.length === 0) return false;
+	const values = splitValues(cell, field, participants.length);
+	if (values) {
+		participants.forEach((participant, index) =>
+			setValue([participant], field, values[index] ?? ""),
+		);
+		return true;
+	}
+	if (assignToTeams(participants, namesCell, field, cell)) return true;
+	if (!isOneSide) return false;
+	// Players who share a cell without being a team are tied.
+	const isTeam = participants.every(({ team }) => team);
+	for (const side of isTeam ? [participants] : participants.map((one) => [one]))
+		setValue(side, field, cell);
+	return true;
+}

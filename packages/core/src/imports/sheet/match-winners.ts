@@ -1,0 +1,81 @@
+import { foldName } from "../../names";
+import {
+	findParticipant,
+	parsePlayers,
+	type NamedParticipant,
+} from "./participants";
+import { isLikelyPersonName } from "./person-names";
+import { parseVerdict } from "./verdicts";
+
+const MAX_RESULT_LENGTH = 1_000;
+const COMMENT =
+	/\((?![-−]?\d+\))[^)]*\)?|\s(?:wins?|won|tied?|by|on|with|after|-\s\D)\b.*|[!?]+$/giu;
+const TIE_LABEL = /^(?:tied?|draw)\b(?: between)?\W*(.*?)\)?$/i;
+
+/** The names in a winner's cell, without comments: "Dora (tiebreak)", "Ana won by 3", "Tie: Ana, Ben". */
+function parseWinnerNames(cell: string): NamedParticipant[] {
+	return parsePlayers(
+		cell
+			.slice(0, MAX_RESULT_LENGTH)
+			.replace(TIE_LABEL, "$1")
+			.replace(COMMENT, ""),
+	);
+}
+
+/** For a log that names its winners nowhere else. Empty unless `cell` holds only people's names. */
+export function parseNewWinners(cell: string): NamedParticipant[] {
+	const winners = parseWinnerNames(cell);
+	const isPerson = ({ name }: NamedParticipant): boolean =>
+		parseVerdict(name) === null && isLikelyPersonName(name.replace(/\d+$/, ""));
+	return winners.every(isPerson) ? winners : [];
+}
+
+/** By full name, or else by a beginning or a word that only one participant has: "Ben" for "Ben Smith". */
+export function matchName(
+	participants: NamedParticipant[],
+	name: string,
+): NamedParticipant | undefined {
+	const exactMatch = findParticipant(participants, name);
+	if (exactMatch) return exactMatch;
+	const text = foldName(name);
+	const matches = participants.filter((participant) => {
+		const fullName = foldName(participant.name);
+		return (
+			fullName.startsWith(text) ||
+			fullName.endsWith(` ${text}`) ||
+			(text.startsWith(`${fullName} `) && isLikelyPersonName(name))
+		);
+	});
+	return matches.length === 1 ? matches[0] : undefined;
+}
+
+function matchSide(
+	participants: NamedParticipant[],
+	name: string,
+): NamedParticipant[] {
+	const getKey = (text: string): string =>
+		foldName(text).replace(/^(the|team) | team$/, "");
+	const key = getKey(name);
+	return participants.filter(({ team, role }) =>
+		[team, role].some((side) => side && getKey(side) === key),
+	);
+}
+
+/** The participants whom `cell` names, directly or by team or role. Empty unless every name in it matches. */
+export function matchWinners(
+	participants: NamedParticipant[],
+	cell: string,
+): NamedParticipant[] {
+	const exactMatch = findParticipant(participants, cell);
+	if (exactMatch) return [exactMatch];
+	const side = matchSide(participants, cell);
+	if (side.length > 0) return side;
+
+	const matches = parseWinnerNames(cell).map(({ name, score }) => {
+		const participant = matchName(participants, name);
+		if (!participant) return matchSide(participants, name);
+		participant.score ||= score;
+		return [participant];
+	});
+	return matches.every((match) => match.length > 0) ? matches.flat() : [];
+}

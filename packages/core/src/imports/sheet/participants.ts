@@ -1,0 +1,80 @@
+import { limits } from "../../limits";
+import { guestKey } from "../../plays/seats";
+import type { SourceSeat } from "../batch";
+
+export type NamedParticipant = SourceSeat & { name: string };
+
+/** What a layout reads from one row, or from all the rows of a play. */
+export interface PlayDraft {
+	participants: NamedParticipant[];
+	/** Cells of winner columns that apply to the whole play. */
+	results: string[];
+	/** Cells that could not be assigned to a participant. */
+	unassigned: { field: "score" | "rank" | "role" | "team"; cell: string }[];
+}
+
+// A comma before a digit is a decimal mark, and a plus sign before one is part of a sum.
+const NAME_SEPARATOR =
+	/[;|/\n&、]|,(?!\d)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s/iu;
+const NAME_AND_SCORE =
+	/^(.*?\p{L}.*?)(\s*[:=(]\s*|\s+-\s+|\s+)([-−]?\d[\d.,+-]*)\s*(?:pts|points)?\)?$/u;
+const WINNER_MARK = /(?<=.)(\*|🏆|👑|\((w|won|winner)\))$/iu;
+const LIST_SYNTAX = /^[\s["']+|[\s\]"']+$/g;
+
+function parsePlayer(text: string, isInList: boolean): NamedParticipant {
+	if (WINNER_MARK.test(text))
+		return {
+			...parsePlayer(text.replace(WINNER_MARK, "").trim(), isInList),
+			isWinner: true,
+		};
+	if (!/\d/.test(text)) return { who: "guest", name: text };
+	if (/^\d+$/.test(text)) return { who: "guest", name: `Player ${text}` };
+	const [, name = "", mark = "", score] = NAME_AND_SCORE.exec(text) ?? [];
+	// With only a space before it, the number of "Player 2" is part of the name.
+	const isScore =
+		mark.trim() || (isInList && !/^(player|guest|bot|team)$/i.test(name));
+	return score && isScore
+		? { who: "guest", name, score }
+		: { who: "guest", name: text };
+}
+
+/** "Ana, Ben", "Ana+Ben", "Ana (42) & Ben (37)", "Ana: 42; Ben: 37", "['Ana', 'Ben']". */
+export function parsePlayers(cell: string): NamedParticipant[] {
+	const parts = cell
+		.split(NAME_SEPARATOR, 2 * limits.playersPerPlay)
+		.map((part) => part.trim().slice(0, limits.nameLength))
+		.map((part) =>
+			cell.startsWith("[") ? part.replace(LIST_SYNTAX, "") : part,
+		)
+		.filter(Boolean);
+	return parts.map((part) => parsePlayer(part, parts.length > 1));
+}
+
+export function findParticipant(
+	participants: NamedParticipant[],
+	name: string,
+): NamedParticipant | undefined {
+	const key = guestKey(name);
+	return participants.find((participant) => guestKey(participant.name) === key);
+}
+
+/** Adds `player` to `participants`, or fills in the participant of that name. Returns the listed one. */
+export function upsertParticipant(
+	participants: NamedParticipant[],
+	player: NamedParticipant,
+): NamedParticipant {
+	const existing = findParticipant(participants, player.name);
+	if (!existing) {
+		participants.push(player);
+		return player;
+	}
+	existing.score ||= player.score;
+	existing.rank ??= player.rank;
+	existing.role ||= player.role;
+	existing.isWinner ||= player.isWinner;
+	return existing;
+}
+
+export function markWinners(participants: NamedParticipant[]): void {
+	for (const participant of participants) participant.isWinner = true;
+}

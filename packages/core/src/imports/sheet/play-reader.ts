@@ -1,0 +1,285 @@
+import { parseWhole } from "../../csv/number-cells";
+import type { CsvRow } from "../../csv/read-table";
+import { normalizeScoreCell } from "../../csv/score-cells";
+import { parseFlag } from "../../csv/word-cells";
+import { getPlayDetails } from "../../plays/fields";
+import type { PlayRule } from "../../plays/schemas";
+import { findReadySheet } from "../../score-sheets/find-ready-sheet";
+import { plural } from "../../words";
+import type { ImportBatch, SourceGame, SourcePlay } from "../batch";
+import { excerpt } from "../excerpt";
+import type { Field } from "../mapping-schemas";
+import { DEFAULT_OWN_NAME, PeopleResolver } from "../people";
+import type { PlayRows } from "./group-play-rows";
+import { assignValues } from "./layouts/assign-values";
+import { isPersonField } from "./layouts/names-in-headings";
+import {
+	addUnnamedPlayers,
+	addWinnerAndLoser,
+	namesOnlyWinners,
+} from "./layouts/winner-and-loser";
+import { upsertParticipant } from "./participants";
+import { applyNumberMeaning } from "./player-numbers";
+import type { RowReader } from "./row-reader";
+import {
+	isDecidedByScores,
+	readStatedResult,
+	settleResult,
+	type StatedResult,
+} from "./settle-result";
+import type { LogSurvey } from "./survey-log";
+
+const MAX_QUANTITY = 1_000;
+const NOTE_LABELS = {
+	score: "Score",
+	rank: "Position",
+	role: "Role",
+	team: "Team",
+};
+
+function getDistinctTexts(
+	reader: RowReader,
+	rows: CsvRow[],
+	field: Field,
+): string[] {
+	if (!reader.has(field)) return [];
+	return [...new Set(rows.map((row) => reader.text(row, field)))].filter(
+		Boolean,
+	);
+}
+
+/** Turns the drafts of the layouts into plays: finds the importer, applies the game's rule and settles the result. */
+export class PlayReader {
+	readonly namesOnlyWinners: boolean;
+	/** True if the importer took part in every play without being listed. */
+	readonly isMeImplicit: boolean;
+	private readonly people: PeopleResolver;
+	private readonly myName: string;
+	private readonly knownPersonKeys: Set<string>;
+	private readonly hasPersonColumns: boolean;
+	private readonly rulesByGameName = new Map<string, PlayRule | undefined>();
+	private assumedRuleCount = 0;
+	private unreadResultCount = 0;
+	private firstUnreadResult = "";
+
+	/** `game` is the game of a log that has no name column. */
+	constructor(
+		private readonly reader: RowReader,
+		private readonly survey: LogSurvey,
+		private readonly game: SourceGame,
+	) {
+		const { mapping } = reader;
+		this.people = new PeopleResolver(mapping);
+		this.myName = mapping.me ?? DEFAULT_OWN_NAME;
+		this.knownPersonKeys = new Set(
+			[...survey.playerNames, this.myName].map((name) =>
+				this.people.getPersonKey(name),
+			),
+		);
+		this.hasPersonColumns = mapping.columns.some(isPersonField);
+		this.namesOnlyWinners = namesOnlyWinners(reader);
+		this.isMeImplicit =
+			(reader.has("opponent") && !reader.has("player")) ||
+			mapping.isMeInEveryPlay === true ||
+			(survey.unmatchedWinners.some(this.isMe) &&
+				!survey.playerNames.some(this.isMe));
+	}
+
+	/** The rule from the starter list, or else from the log's own stated winners. */
+	findKnownRule(row: CsvRow): PlayRule | undefined {
+		const name = this.reader.getGameName(row);
+		if (!this.rulesByGameName.has(name)) {
+			const { numbers, highestWinsBalances } = this.survey;
+			const balance = numbers.isTurnOrder
+				? 0
+				: (highestWinsBalances.get(name) ?? 0);
+			const observedRule =
+				balance < 0 ? "lowest" : balance > 0 ? "highest" : undefined;
+			this.rulesByGameName.set(
+				name,
+				findReadySheet(this.readGame(row))?.rule ?? observedRule,
+			);
+		}
+		return this.rulesByGameName.get(name);
+	}
+
+	readGame(row: CsvRow): SourceGame {
+		const { reader } = this;
+		return reader.has("name")
+			? { name: reader.getGameName(row), externalId: reader.externalId(row) }
+			: this.game;
+	}
+
+	/** The play of `draft`, with a copy without results for each further unit of its quantity. */
+	readBatch(draft: PlayRows): ImportBatch {
+		const play = this.readPlay(draft);
+		const quantity =
+			this.reader.value(draft.rows[0], "quantity", parseWhole) ?? 1;
+		if (quantity < 1 || quantity > MAX_QUANTITY) {
+			const reason =
+				quantity < 1 ? "Its quantity is 0" : "Its quantity is over 1,000";
+			return { skipped: [{ name: play.game.name, reason }] };
+		}
+		const { place, rule, unfinished, variant } = play;
+		const plays = [play];
+		while (plays.length < quantity)
+			plays.push({
+				...play,
+				seats: play.seats.map(({ who, name, team }) => ({ who, name, team })),
+				...getPlayDetails({ place, rule, unfinished, variant }),
+			});
+		return { plays };
+	}
+
+	/** What was assumed in the plays read so far. */
+	listRemarks(): string[] {
+		const remarks: string[] = [];
+		if (this.unreadResultCount > 0)
+			remarks.push(
+				`${plural(this.unreadResultCount, "result names", "results name")} none of the players, such as ${this.firstUnreadResult}. That text went into the notes.`,
+			);
+		if (this.assumedRuleCount > 0)
+			remarks.push(
+				`${plural(this.assumedRuleCount, "play names", "plays name")} no winner and the game's rule is unknown, so the highest score was taken to win.`,
+			);
+		if (this.survey.numbers.isTurnOrder)
+			remarks.push(
+				"The positions in this file don't match its results, so they are read as turn order.",
+			);
+		const { isMeInEveryPlay } = this.reader.mapping;
+		if (isMeInEveryPlay !== null)
+			remarks.push(
+				`This file doesn't list everyone who played, so you count as a player ${isMeInEveryPlay ? "in every play" : "only where you won"}.`,
+			);
+		return remarks;
+	}
+
+	private readonly isMe = (name: string): boolean =>
+		this.people.getPersonKey(name) === this.people.getPersonKey(this.myName);
+
+	private readRule(
+		row: CsvRow,
+		game: SourceGame,
+		{ verdict }: StatedResult,
+	): PlayRule | undefined {
+		if (this.reader.value(row, "cooperative", parseFlag)) return "cooperative";
+		if (this.reader.mapping.lowestWins.includes(game.name)) return "lowest";
+		// Where the other rows name their winner, "Won" and "Lost" are the whole table's.
+		const isTableVerdict =
+			(verdict === "won" || verdict === "lost") &&
+			this.namesOnlyWinners &&
+			this.survey.playerNames.length > 0;
+		return isTableVerdict ? "cooperative" : this.findKnownRule(row);
+	}
+
+	/** In a person's own column, rank 0 means that they did not play. In a list, ranks may start at 0. */
+	private normalizeRanks(draft: PlayRows): void {
+		if (this.hasPersonColumns)
+			draft.participants = draft.participants.filter(({ rank }) => rank !== 0);
+		const offset =
+			!this.hasPersonColumns && this.survey.numbers.isZeroBased ? 1 : 0;
+		for (const participant of draft.participants) {
+			if (typeof participant.rank !== "number") continue;
+			const rank = participant.rank + offset || null;
+			Object.assign(
+				participant,
+				this.survey.numbers.isTurnOrder
+					? { rank: null, turnOrder: rank }
+					: { rank },
+			);
+		}
+	}
+
+	private markMe(draft: PlayRows, { verdict }: StatedResult): void {
+		const { participants } = draft;
+		const myScore = this.reader.text(draft.rows[0], "myScore");
+		const isDiaryEntry =
+			this.survey.playerNames.length === 0 &&
+			participants.length === 0 &&
+			(verdict !== null || draft.unassigned.length > 0);
+		let me = participants.find(({ name }) => this.isMe(name));
+		if (myScore || isDiaryEntry || this.isMeImplicit)
+			me ??= upsertParticipant(participants, { who: "me", name: this.myName });
+		if (!me) return;
+		me.who = "me";
+		if (myScore) me.score = myScore;
+		// A single rank beside several players is the importer's own, as is everything in a play with no other player.
+		const side = [me];
+		draft.unassigned = draft.unassigned.filter(({ field, cell }) => {
+			const isMine =
+				participants.length === 1 || (field === "rank" && /^\w+$/.test(cell));
+			return !(isMine && assignValues(side, field, cell, {}));
+		});
+	}
+
+	private readPlay(draft: PlayRows): SourcePlay {
+		const { reader } = this;
+		const [row] = draft.rows;
+		const game = this.readGame(row);
+		const stated = readStatedResult(draft, (name) =>
+			this.knownPersonKeys.has(this.people.getPersonKey(name)),
+		);
+		applyNumberMeaning(draft.participants, reader.mapping.numbers);
+		this.markMe(draft, stated);
+		this.normalizeRanks(draft);
+		if (reader.value(row, "unfinished", parseFlag))
+			stated.verdict = "unfinished";
+
+		const { participants } = draft;
+		const rule = this.readRule(row, game, stated);
+		const hasGame = reader.has("name") || reader.mapping.gameId !== null;
+		if (hasGame && !rule && isDecidedByScores(participants, stated))
+			this.assumedRuleCount += 1;
+		for (const cell of stated.unreadCells) {
+			this.unreadResultCount += 1;
+			this.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
+		}
+		const result = settleResult(participants, stated, rule);
+		if (this.namesOnlyWinners && participants.length > 0)
+			addUnnamedPlayers(
+				reader,
+				row,
+				participants,
+				result.rule === "cooperative",
+			);
+		addWinnerAndLoser(reader, row, draft);
+		for (const participant of participants)
+			participant.score &&= normalizeScoreCell(participant.score);
+
+		const playedOn = reader.day(row, "date");
+		return {
+			keys: [],
+			game,
+			playedOn,
+			durationMin: reader.minutes(row),
+			place: getDistinctTexts(reader, draft.rows, "place")[0],
+			variant:
+				getDistinctTexts(reader, draft.rows, "variant").join(", ") || null,
+			notes: this.readNotes(draft, stated, playedOn !== null),
+			seats: participants,
+			...result,
+		};
+	}
+
+	/** The note columns, then each cell that has no field to go to. */
+	private readNotes(
+		{ rows, results, unassigned }: PlayRows,
+		{ unreadCells }: StatedResult,
+		hasDate: boolean,
+	): string {
+		const commentedResults = new Set([
+			...unreadCells,
+			...results.filter((cell) => /\s\(\D/.test(cell)),
+		]);
+		return [
+			...getDistinctTexts(this.reader, rows, "note"),
+			...[...commentedResults].map((cell) => `Result: ${cell}`),
+			...unassigned.map(({ field, cell }) => `${NOTE_LABELS[field]}: ${cell}`),
+			...(hasDate
+				? []
+				: getDistinctTexts(this.reader, rows, "date").map(
+						(date) => `Date: ${date}`,
+					)),
+		].join("\n");
+	}
+}

@@ -1,0 +1,281 @@
+import { describe, expect, it } from "vitest";
+import { readWholeSheet } from "./read-sheet.test-helper";
+
+const IMPORTER = { displayName: "Ines", handle: "meeple" };
+const readLog = (lines: string[], choices = {}) =>
+	readWholeSheet(lines.join("\n"), choices, IMPORTER);
+
+/** Adds a date and a game to each of `lines`, of which the first is the header. */
+const createLog = ([header, ...rows]: string[], game = "Azul") => [
+	`Date,Game,${header}`,
+	...rows.map((row) => `2024-03-25,${game},${row}`),
+];
+
+/** Each play as "Ines #1 (role) 52*, Omar", where an asterisk marks a winner. */
+const formatPlays = (lines: string[], choices = {}) =>
+	readLog(lines, choices).batch.plays?.map(({ seats }) =>
+		seats
+			.map(
+				({ name, rank, role, score, isWinner }) =>
+					[name || "?", rank && `#${rank}`, role && `(${role})`, score]
+						.filter(Boolean)
+						.join(" ") + (isWinner ? "*" : ""),
+			)
+			.join(", "),
+	);
+
+const RANK_COLUMNS = ["Ines,Omar,Max", "3,1,2", "1,2,", "2,2,1"];
+
+describe("layouts", () => {
+	it.each([
+		["ranks under each person", RANK_COLUMNS, "Ines #3, Omar #1*, Max #2"],
+		[
+			"0 for an absent person",
+			["Ines,Omar,Max", "2,0,1", "1,2,3", "0,2,1"],
+			"Ines #2, Max #1*",
+		],
+		[
+			"win marks under each person",
+			["Ines,Omar", "0,1", "1,0", "0,1"],
+			"Ines, Omar*",
+		],
+		[
+			"a score after each place",
+			["1st,Pts,2nd,Pts,3rd", "Omar,9,Ines,6,Max"],
+			"Omar #1 9*, Ines #2 6, Max #3",
+		],
+		[
+			"a score before each place",
+			["Win score,Winner,2nd score,2nd place", "9,Omar,6,Ines"],
+			"Omar #1 9*, Ines #2 6",
+		],
+		[
+			"repeated headings",
+			[
+				"Player,Faction,Place,VP,Player,Faction,Place,VP",
+				"Ines,Cats,2,8,Omar,Birds,1,8",
+			],
+			"Ines #2 (Cats) 8, Omar #1 (Birds) 8*",
+		],
+		[
+			"a list of ranks by team",
+			["Players,Rank", '"Ines,Omar;Max,Uma",2;1'],
+			"Ines #2, Omar #2, Max #1*, Uma #1*",
+		],
+		[
+			"ranks from 0",
+			["Players,Rank", "Ines;Omar;Max,1;0;2"],
+			"Ines #2, Omar #1*, Max #3",
+		],
+		[
+			"plus signs",
+			["Players,Scores", "Ines+Omar,Omar31+Ines28"],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"winner and loser",
+			["Winner,Loser,Winner score,Loser score", "Omar,Max,31,28"],
+			"Omar 31*, Max 28",
+		],
+		[
+			"an unnamed loser",
+			["Winner,Winning score,Losing score", "Ines,31,28"],
+			"Ines 31*, ? 28",
+		],
+		[
+			"a winner and a player count",
+			["Number of players,Winning player names", "3,Omar"],
+			"Omar*, ?, ?",
+		],
+		[
+			"a player and an opponent",
+			["Player,Opponent,Result", "Omar,Max,Lost"],
+			"Omar, Max*",
+		],
+		[
+			"my score and an opponent's",
+			["Opponent,Score,Opponent score", "Omar,31,28"],
+			"Omar 28, Me 31*",
+		],
+		[
+			"the winner's number",
+			["Player 1,Player 2,Winner", "Ines,Omar,2"],
+			"Ines, Omar*",
+		],
+		[
+			"team columns",
+			["Team A,Team B,Winner", "Ines & Omar,Max & Uma,Team B"],
+			"Ines, Omar, Max*, Uma*",
+		],
+		[
+			"my own rank",
+			["Players,Place", "Omar & Ines & Max,1"],
+			"Omar, Ines #1*, Max",
+		],
+	])("reads %s", (_, lines, expected) => {
+		expect(formatPlays(createLog(lines))?.[0]).toBe(expected);
+	});
+
+	it("joins the blocks of a two-row header", () => {
+		const lines = [
+			",,Rank,,Points,",
+			...createLog(["Ines,Omar,Ines,Omar", "2,1,30,30"]),
+		];
+		expect(formatPlays(lines)).toEqual(["Ines #2 30, Omar #1 30*"]);
+	});
+
+	it("reads positions that contradict the winners as turn order", () => {
+		const rows = [1, 2, 3].flatMap((id) => [
+			`${id},Ines,1,Omar`,
+			`${id},Omar,2,Omar`,
+		]);
+		const { batch } = readLog(
+			createLog(["Play id,Player,Position,Winner", ...rows]),
+		);
+		expect(batch.plays?.[0]?.seats).toMatchObject([
+			{ rank: null, turnOrder: 1 },
+			{ rank: null, turnOrder: 2, isWinner: true },
+		]);
+	});
+});
+
+describe("people", () => {
+	it.each([
+		[
+			"statistics",
+			["Ines,Omar,Rounds,point_diff", "31,28,6,3"],
+			"Ines 31*, Omar 28",
+		],
+		["columns that no winner names", ["Winner,Foo,Bar", "Ines,75,3"], "Ines*"],
+		[
+			"a column on another scale",
+			["Ines,Omar,Bingos", ...Array(5).fill("310,280,2")],
+			"Ines 310*, Omar 280",
+		],
+	])("does not make players of %s", (_, lines, expected) => {
+		expect(formatPlays(createLog(lines))?.[0]).toBe(expected);
+	});
+
+	it.each(["Omar (on coins)", "Omar won by 3", "O", "Haddad"])(
+		'finds the participant in the result "%s"',
+		(result) => {
+			expect(
+				formatPlays(
+					createLog(["Players,Winner", `Ines & Omar Haddad,${result}`]),
+				),
+			).toEqual(["Ines, Omar Haddad*"]);
+		},
+	);
+
+	it("moves a result that names no participant into the notes, and crowns nobody", () => {
+		const lines = createLog([
+			"Players,Winner",
+			"Ines: 31; Omar: 28,Fire alarm",
+		]);
+		expect(formatPlays(lines)).toEqual(["Ines 31, Omar 28"]);
+		expect(readLog(lines).batch.plays?.[0]?.notes).toBe("Result: Fire alarm");
+	});
+});
+
+describe("rules", () => {
+	const SCORES = ["Ines,Omar", "31,28"];
+
+	it("uses the game's own rule", () => {
+		expect(formatPlays(createLog(SCORES, "No Thanks!"))).toEqual([
+			"Ines 31, Omar 28*",
+		]);
+	});
+
+	it("learns an unknown game's rule from its stated winners", () => {
+		expect(
+			formatPlays(
+				createLog(["Ines,Omar,Winner", "10,40,Ines", "31,28,"], "Moss"),
+			)?.[1],
+		).toBe("Ines 31, Omar 28*");
+	});
+
+	it("lists a game whose rule it had to assume", () => {
+		expect(readLog(createLog(SCORES, "Moss")).sheet.gamesWithoutRule).toEqual([
+			"Moss",
+		]);
+	});
+
+	it("applies lowestWins", () => {
+		expect(
+			formatPlays(createLog(SCORES, "Moss"), { lowestWins: ["Moss"] }),
+		).toEqual(["Ines 31, Omar 28*"]);
+	});
+
+	it("shares a bare win in a cooperative game", () => {
+		expect(
+			formatPlays(createLog(["Players,Result", "Ines & Omar,Won"], "Pandemic")),
+		).toEqual(["Ines*, Omar*"]);
+	});
+
+	it("marks a play that was not finished", () => {
+		expect(
+			readLog(createLog(["Players,Result", "Ines & Omar,Did not finish"])).batch
+				.plays,
+		).toMatchObject([{ unfinished: true }]);
+	});
+});
+
+describe("questions", () => {
+	it.each([
+		["no_game", ["Date,Ines,Omar", "2024-03-25,31,28"]],
+		[
+			"no_game",
+			[
+				"Date,Name,Score",
+				...["25,Uma,3", "25,Omar,9", "26,Uma,8", "26,Omar,7"].map(
+					(row) => `2024-03-${row}`,
+				),
+			],
+		],
+		["ambiguous_numbers", createLog(["Ines,Omar", "2,1"])],
+		[
+			"ambiguous_numbers",
+			createLog(["Ines points,Omar points", "2,1", "1,2", "2,1"]),
+		],
+		["unknown_player", createLog(["Players,Result", "Max & Omar,Won"])],
+	])("reports %s for %j", (expectedCode, lines) => {
+		expect(readLog(lines).sheet.problem?.code).toBe(expectedCode);
+	});
+
+	it("reports rows that cannot be grouped into plays", () => {
+		const lines = [
+			"Player,Won",
+			"Ines,1",
+			"Omar,0",
+			"Max,1",
+			"Ines,0",
+			"Omar,0",
+		];
+		expect(readLog(lines, { gameId: "chosen" }).sheet.problem?.code).toBe(
+			"ambiguous_plays",
+		);
+	});
+
+	it("lets the user overrule a guess of ranks", () => {
+		expect(
+			formatPlays(createLog(RANK_COLUMNS), { numbers: "scores" })?.[0],
+		).toBe("Ines 3*, Omar 1, Max 2");
+	});
+});
+
+describe("collections", () => {
+	it.each([
+		["Players", "3-5 (ages 10+)", { game: { minPlayers: 3, maxPlayers: 5 } }],
+		["Time", "3/4 hour", { game: { playMinutes: 45 } }],
+		["Time", "2 1/2 hrs", { game: { playMinutes: 150 } }],
+		["Time", "1½ h", { game: { playMinutes: 90 } }],
+		["Time", "1 day", { game: { playMinutes: 1440 } }],
+		["Status", "Want to sell", { status: "owned" }],
+		["Played", "4", { status: "owned" }],
+		["Subtitle", "The Card Game", { game: { name: "Karuba: The Card Game" } }],
+	])('reads %s "%s"', (heading, cell, expected) => {
+		expect(
+			readLog([`Game,${heading}`, `Karuba,${cell}`]).batch.items,
+		).toMatchObject([expected]);
+	});
+});
