@@ -3,7 +3,7 @@ import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
 import { compareText } from "../names";
 import { applyFilters, type Filters } from "../shelf/filters";
-import { applyExpansion } from "../shelf/game-groups";
+import { applyExpansion, isPromo } from "../shelf/game-groups";
 import { byName } from "../shelf/sorting";
 import type { GameHistory, GameHistoryLookup } from "./game-history";
 import type { OwnedGame } from "./schemas";
@@ -85,7 +85,8 @@ function listSetups(
 ): Pick<TonightGame, "game" | "requiredExpansion">[] {
 	const hasSameOwner = ({ ownerIds }: PooledGame) =>
 		ownerIds.some((id) => base.ownerIds.includes(id));
-	const expandedSetups = [...expansions]
+	const expandedSetups = expansions
+		.filter(({ game }) => !isPromo(game))
 		.sort((a, b) => Number(hasSameOwner(b)) - Number(hasSameOwner(a)))
 		.map((expansion) => ({
 			game: applyExpansion(base.game, expansion.game),

@@ -1,8 +1,5 @@
 import { z } from "zod";
-import {
-	defineCollection,
-	type FieldsOf,
-} from "../collections/define-collection";
+import { defineCollection } from "../collections/define-collection";
 import { id } from "../field-schemas";
 import { checkPlayerRange } from "./game-records";
 import { gameFacts } from "./schemas";
@@ -28,6 +25,26 @@ function createSchema() {
 		/** Makes the game an expansion, unless `isExpansion` is false. The game's own id means that no base game is to be inferred. */
 		baseGameId: id.nullable(),
 	});
+}
+
+export type ShelfDetails = z.output<ReturnType<typeof createSchema>>;
+
+/** `target` wins. The player range comes whole from one record, because one bound from each could contradict the other. */
+function mergeDetails(
+	target: ShelfDetails,
+	source: ShelfDetails,
+): ShelfDetails {
+	const { minPlayers, maxPlayers } =
+		(target.minPlayers ?? target.maxPlayers) === null ? source : target;
+	const targetValues = Object.entries(target).filter(
+		([, value]) => value !== null,
+	);
+	return {
+		...source,
+		...Object.fromEntries(targetValues),
+		minPlayers,
+		maxPlayers,
+	};
 }
 
 /** A shelf's own name, cover, facts and base game for a game. A null field follows the game. */
@@ -56,6 +73,5 @@ export const shelfDetails = defineCollection({
 	references: { gameId: "games", baseGameId: "games" },
 	describeRecord: (_, gameName) => `the details of ${gameName}`,
 	validateRecord: (fields) => checkPlayerRange(fields),
+	mergeRecords: mergeDetails,
 });
-
-export type ShelfDetails = FieldsOf<typeof shelfDetails>;

@@ -36,7 +36,9 @@ export interface GameCounts {
 const NO_EXPANSIONS: readonly never[] = [];
 
 /** A promo lists the player range of the game with all its expansions, but has no pieces for another player. */
-const PROMO = /\bpromo/i;
+export function isPromo({ name }: Game): boolean {
+	return /\bpromo/i.test(name);
+}
 
 export function countGames(items: readonly GameItem[]): GameCounts {
 	const expansions = items.filter(({ game }) => game.isExpansion).length;
@@ -89,8 +91,7 @@ function findRequiredExpansion<Item extends GameItem>(
 	return expansions
 		?.filter(
 			({ game }) =>
-				!PROMO.test(game.name) &&
-				matchFacts(applyExpansion(base, game), filters),
+				!isPromo(game) && matchFacts(applyExpansion(base, game), filters),
 		)
 		.sort((a, b) => getYear(a) - getYear(b))[0];
 }

@@ -161,3 +161,27 @@ it("cuts an absurd quantity short, and says so", () => {
 		{ name: "Isles", reason: "Plays beyond 1,000 in one entry" },
 	]);
 });
+
+it("reads designers, minimum age and the player count poll", () => {
+	const results = [
+		["1", 0, 2, 9],
+		["2", 1, 8, 2],
+		["3", 9, 2, 0],
+		["3+", 5, 0, 1],
+	].map(
+		([count, best, recommended, against]) =>
+			`<results numplayers="${count}"><result value="Best" numvotes="${best}"/><result value="Recommended" numvotes="${recommended}"/>
+			<result value="Not Recommended" numvotes="${against}"/></results>`,
+	);
+	const [thing] = contentOf(
+		"thing",
+		`<items><item type="boardgame" id="1"><name type="primary" value="Tide"/><minage value="10"/>
+		<link type="boardgamedesigner" id="2" value="Ada Moss"/><poll name="suggested_numplayers">${results.join("")}</poll></item></items>`,
+	);
+	expect(thing?.entry).toMatchObject({
+		designers: ["Ada Moss"],
+		minAge: 10,
+		bestPlayerCounts: [3],
+		recommendedPlayerCounts: [2, 3],
+	});
+});
