@@ -25,7 +25,7 @@ function getResultRows(page) {
 	return page.getByRole("list", { name: "Result" }).getByRole("listitem");
 }
 
-test.describe("tap counts from Game detail with four players", () => {
+test.describe("tap counts from Game detail with four players and a ready sheet", () => {
 	let ana, page, tapCount;
 
 	test.beforeEach(async ({ newPerson }) => {
@@ -59,6 +59,8 @@ test.describe("tap counts from Game detail with four players", () => {
 	});
 
 	async function tapScores(scores) {
+		await expect(page.getByLabel("Columns for You")).toBeAttached();
+		await expect(page.getByLabel("Score for You")).toBeInViewport();
 		await page.getByLabel("Score for You").tap();
 		for (const [index, score] of scores.entries()) {
 			if (index > 0) await getButton(page, "Next").tap();
@@ -127,9 +129,9 @@ test("logs a first play of an unowned game with every field", async ({
 	await page.getByLabel("Friend or guest name").fill("Jon");
 	await getButton(page, "Done").click();
 	await getButton(page, "Add or change a category").click();
-	await page.getByLabel("New category").pressSequentially("Birds\nEggs");
+	await page.getByLabel("New category").pressSequentially("Feathers\nNests");
 	await getButton(page, "Done").click();
-	await page.getByLabel("Birds for You").click();
+	await page.getByLabel("Feathers for You").click();
 	await page.keyboard.type("12+7-3\n20\n12,5\n-4\n");
 	await expect(page.getByText("28.5", { exact: true })).toBeVisible();
 	await page.getByLabel("Notes").fill("<b>Close</b> game");
@@ -148,8 +150,8 @@ test("logs a first play of an unowned game with every field", async ({
 				place: "Café Central",
 				expansionIds: [(await catalogGame(ana, "Wingspan European")).id],
 				participants: [
-					{ categoryScores: { Birds: 16, Eggs: 12.5 }, isWinner: true },
-					{ categoryScores: { Birds: 20, Eggs: -4 }, guestName: "Jon" },
+					{ categoryScores: { Feathers: 16, Nests: 12.5 }, isWinner: true },
+					{ categoryScores: { Feathers: 20, Nests: -4 }, guestName: "Jon" },
 				],
 			},
 		]);

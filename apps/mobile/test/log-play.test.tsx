@@ -125,12 +125,16 @@ test("saves the local calendar date from the system picker", async () => {
 	await waitForServerPlays([{ playedOn: "2026-04-16" }]);
 });
 
-test("picks the first player at random", async () => {
+test("records a random start player", async () => {
 	await openLogPlay();
 	const random = jest.spyOn(Math, "random").mockReturnValue(0.75);
 	await pressButton("Who starts?");
 	random.mockRestore();
 	expect(await screen.findByText("First player: Jon")).toBeOnTheScreen();
+	await pressButton("Save play");
+	await waitForServerPlays([
+		{ participants: [{ isStartPlayer: false }, { isStartPlayer: true }] },
+	]);
 });
 
 test("shows a toast and a success haptic for a new personal best", async () => {

@@ -60,6 +60,11 @@ const participantArbitrary = fc.record({
 	),
 	team: makeNullable(textArbitrary),
 	isWinner: fc.boolean(),
+	rank: makeNullable(fc.integer({ min: 1, max: 4 })),
+	role: makeNullable(textArbitrary),
+	turnOrder: makeNullable(fc.integer({ min: 1, max: 4 })),
+	isStartPlayer: fc.boolean(),
+	isNewPlayer: fc.boolean(),
 	scores: fc.array(makeNullable(scoreArbitrary), { maxLength: 3 }),
 });
 
@@ -79,6 +84,9 @@ const playArbitrary = fc.record({
 		rule: fc.constantFrom(...playRule.options),
 		unfinished: fc.boolean(),
 		categories: textListArbitrary,
+		hasCustomCategories: fc.boolean(),
+		variant: makeNullable(textArbitrary),
+		tags: textListArbitrary,
 	}),
 });
 

@@ -67,10 +67,9 @@ export async function createAccount(server, account) {
 				!participants.some(({ isWinner }) => isWinner),
 			roundOf: isRound ? firstRoundId : null,
 			expansionIds: hasExpansion ? [expansion.id] : [],
-			participants: participants.map(({ player, scores, team, isWinner }) => ({
+			participants: participants.map(({ player, scores, ...details }) => ({
 				...getPlayerFields(player, user, friend),
-				team,
-				isWinner,
+				...details,
 				categoryScores: getCategoryScores(fields.categories, scores),
 			})),
 		});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { isPlainSheet } from "@lidlift/forms/play/score-steps";
+import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { cn } from "@lidlift/ui/lib/cn";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
+import { splitName } from "@lidlift/core/people/split-name";
 import type { Participant } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
 import { plural } from "@lidlift/core/words";
@@ -28,6 +29,7 @@ interface SheetGridProps {
 
 /** Six columns and the category names fit a 390 px screen. */
 const MIN_COLUMN_WIDTH = 45;
+const MIN_WIDTH_FOR_NAMES = 80;
 const HEADER_HEIGHT = 72;
 const ROW_HEIGHT = 46;
 /** The advance of JetBrains Mono at 16 px, rounded up. */
@@ -48,7 +50,7 @@ export function RowLabel({ children }: { children: string }): ReactNode {
 		<Text
 			variant="muted"
 			numberOfLines={2}
-			className="pl-2 pr-1 text-[13px] leading-[16px]"
+			className="pl-1.5 text-[13px] leading-[16px]"
 		>
 			{children}
 		</Text>
@@ -56,9 +58,14 @@ export function RowLabel({ children }: { children: string }): ReactNode {
 }
 
 /** Two single-line texts, because one wrapping text would break a long first name mid-word. */
-function PlayerName({ seat }: { seat: Participant }): ReactNode {
-	const [firstName, ...otherNames] = usePlayerLook()(seat).name.split(" ");
-	const lines = [firstName, otherNames.join(" ")].filter(Boolean);
+function PlayerName({
+	name,
+	otherNames,
+}: {
+	name: string;
+	otherNames: string[];
+}): ReactNode {
+	const lines = splitName(name, otherNames);
 	return lines.map((line, index) => (
 		<Text
 			key={index}
@@ -107,7 +114,7 @@ function ScrollHint({
 }
 
 function getLabelWidthClass(playerCount: number): string {
-	if (playerCount > 5) return "w-[23%]";
+	if (playerCount > 5) return "w-[24%]";
 	return playerCount > 3 ? "w-[33%]" : "w-[40%]";
 }
 
@@ -127,6 +134,13 @@ export function SheetGrid({
 	const contentWidth = columns.reduce((sum, { width }) => sum + width, 0);
 	const [viewportWidth, setViewportWidth] = useState(Infinity);
 
+	const getPlayerLook = usePlayerLook();
+	const hasNarrowColumns =
+		viewportWidth / seats.length < MIN_WIDTH_FOR_NAMES * scale;
+	const truncatedNames = hasNarrowColumns
+		? seats.map((seat) => getPlayerLook(seat).name)
+		: [];
+
 	const headerRow: SheetRow = {
 		key: "header",
 		label: contentWidth > viewportWidth && (
@@ -137,7 +151,10 @@ export function SheetGrid({
 				<View className="pb-1">
 					<PlayerAvatar player={seat} size={26} />
 				</View>
-				<PlayerName seat={seat} />
+				<PlayerName
+					name={getPlayerLook(seat).name}
+					otherNames={truncatedNames}
+				/>
 			</View>
 		),
 	};

@@ -286,3 +286,12 @@ test("a future date is refused", () => {
 		"in the future",
 	);
 });
+
+test("an unsigned number in a penalty row is subtracted", () => {
+	const form = after(
+		createForm(["Stars", "Leftover tiles (−)"]),
+		score("a", "40"),
+		score("a", "3", 1),
+	);
+	expect(readSeats(form)[0]?.total).toBe(37);
+});

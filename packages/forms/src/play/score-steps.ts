@@ -41,6 +41,15 @@ function filterRows(
 	};
 }
 
+const PENALTY_SUFFIX = "(−)";
+
+/** In a penalty row, a number without a sign is negative. */
+function addPenaltySign(typed: string, category = ""): string {
+	return category.endsWith(PENALTY_SUFFIX) && /^[1-9]/.test(typed)
+		? `−${typed}`
+		: typed;
+}
+
 /** Typing in the row after the last one adds a round. */
 export function typeScore({ seatId, row }: Cell, typed: string): PlayStep {
 	if (row === TOTAL_ROW) return updateSeat(seatId, { typedTotal: typed });
@@ -54,7 +63,7 @@ export function typeScore({ seatId, row }: Cell, typed: string): PlayStep {
 			seats: seats.map((seat) => {
 				if (seat.id !== seatId) return seat;
 				const scores = seat.scores.map((text, index) =>
-					index === row ? typed : text,
+					index === row ? addPenaltySign(typed, categories[row]) : text,
 				);
 				return { ...seat, scores };
 			}),

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
-import type { Participant } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE, type Participant } from "@lidlift/core/plays/schemas";
 import {
 	countRows,
 	getCurrentRow,
@@ -28,6 +28,9 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 	const { values, change } = form;
 	const seats = readSeats(values);
 	const hasRounds = isRoundSheet(values.categories);
+	const totalName = values.categories.includes(PLAIN_SCORE)
+		? "Total"
+		: PLAIN_SCORE;
 	const getControlProps = (seat: Participant) => ({
 		seat,
 		name: getPlayerLook(seat).name,
@@ -68,7 +71,7 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 				) ? (
 					<Total seat={seat} />
 				) : (
-					renderInput(seat, TOTAL_ROW, "Score")
+					renderInput(seat, TOTAL_ROW, totalName)
 				),
 		},
 		values.rule !== "cooperative" && {
