@@ -42,7 +42,6 @@ export function GroupsScreen(): ReactNode {
 			{ready && (
 				<ScreenList
 					data={groups}
-					keyExtractor={({ group }) => group.id}
 					renderItem={({ item }) => (
 						<ListRow
 							title={item.group.name}

@@ -47,7 +47,6 @@ function GuestList({ guests }: { guests: GuestWithRecord[] }): ReactNode {
 			/>
 			<ScreenList
 				data={suggestByName(guests, query)}
-				keyExtractor={(guest) => guest.key}
 
 				ListEmptyComponent={
 					<Text tone="muted" className="py-8 text-center">

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import type { ReplacedNote } from "@lidlift/core/games/replaced-notes";
@@ -6,6 +5,7 @@ import type { Backlog, RefusedEdit } from "@lidlift/sync/queue/backlog";
 import type { QueuedEdit } from "@lidlift/sync/queue/queued-edit";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useCollection } from "@/lib/library/use-collection";
 import { useReplicaState } from "@/lib/library/use-replica";
 import { EditRow } from "./edit-row";
@@ -89,10 +89,9 @@ export function SyncScreen(): ReactNode {
 	);
 	return (
 		<Screen title="Sync" width="narrow" backTo="/you">
-			<FlashList
+			<VirtualList
 				data={rows}
 				renderItem={renderRow}
-				keyExtractor={(row) => row.key}
 				getItemType={(row) => row.kind}
 				ListHeaderComponent={
 					lostEdits?.length ? (

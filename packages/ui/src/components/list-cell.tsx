@@ -1,1 +1,1 @@
-export { View as ListCell } from "react-native";
+export { MeasuredCell as ListCell } from "./measured-cell";

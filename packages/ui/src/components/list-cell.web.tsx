@@ -4,7 +4,8 @@ import {
 	type KeyboardEvent,
 	type ReactNode,
 } from "react";
-import { View, type ViewProps } from "react-native";
+import type { ViewProps } from "react-native";
+import { MeasuredCell } from "./measured-cell";
 
 const TAB_STOP_SELECTOR = 'a[href], button, input, [tabindex="0"]';
 
@@ -66,8 +67,7 @@ export function ListCell({
 
 	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
 	return (
-		<View
-			{...webProps}
+		<MeasuredCell {...webProps}
 			{...props}
 			onLayout={(event) => onLayoutRef.current?.(event)}
 		/>

@@ -18,9 +18,15 @@ const DRAW_DISTANCE = Platform.select({ web: 150 });
 // FlashList fills the first screen in batches, each with a layout pass. Its default batch is 2 rows.
 const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
 
+/**
+ * Cells are keyed by index. With `keyExtractor`, FlashList 2 can keep a cell past the end of data that was reordered
+ * and then shortened, and throws "not enough layouts" (Shopify/flash-list#2440). Give a stateful row its own `key`.
+ */
+export type VirtualListProps<Item> = FlashListProps<Item>;
+
 /** FlashList with the app's defaults. */
 export function VirtualList<Item>(
-	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+	props: VirtualListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
 	const refreshControl = useRefreshControl();
 	return (

@@ -76,7 +76,6 @@ export function FriendOverview({
 		>
 			<ScreenList
 				data={list.friends}
-				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => (
 					<FriendRow
 						friend={item}

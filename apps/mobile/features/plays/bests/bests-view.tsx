@@ -48,7 +48,6 @@ export function BestsView(): ReactNode {
 			<VirtualList
 				data={records.filter(({ game }) => matches(game))}
 				numColumns={wide ? 2 : 1}
-				keyExtractor={({ best }) => best.play.id}
 				ListEmptyComponent={
 					<EmptyState
 						icon="magnify"

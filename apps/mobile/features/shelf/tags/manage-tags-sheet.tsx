@@ -46,7 +46,6 @@ export function ManageTagsSheet({
 		<Sheet open tall title="Manage tags" onClose={onClose}>
 			<VirtualList
 				data={tags}
-				keyExtractor={({ tag }) => `tag:${tag}`}
 				ListEmptyComponent={
 					<EmptyState
 						icon="tag-outline"
