@@ -67,6 +67,7 @@ export const featureOrder = {
 		"covers",
 		"shelf",
 		"plays",
+		"campaigns",
 		"stats",
 		"friends",
 		"guests",

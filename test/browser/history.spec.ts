@@ -1,9 +1,11 @@
 import { expect } from "@playwright/test";
-import { addToDay } from "@lidlift/core/days";
+import { addToDay, today } from "@lidlift/core/days";
 import { catalogGame, logPlay } from "../support/records";
 import { importFile } from "../support/run-import";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
+import { fillScores, getButton, savePlay } from "./support/log-play-page";
+import { getPlayRows } from "./support/offline-steps";
 
 function scored(
 	person,
@@ -68,7 +70,7 @@ test("history is searched and filtered, and keeps its filters through a reload",
 	);
 	await logPlay(ana, azul, scored(ana, 55, { guestName: "Priya" }));
 	await logPlay(ana, wingspan, scored(ana, 80));
-	const rows = page.getByRole("link", { name: /logged by you/ });
+	const rows = getPlayRows(page);
 	async function choose(filter, choice) {
 		await page.getByRole("button", { name: filter, exact: true }).click();
 		await page
@@ -201,4 +203,36 @@ test("scrolling reaches the oldest play of a long history", async ({
 			timeout: 500,
 		});
 	}).toPass();
+});
+
+test("after the eighth round, its result and Another round are above the toast", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const azul = await catalogGame(ana, "Azul");
+	const first = await logPlay(
+		ana,
+		azul,
+		scored(ana, 40, { playedOn: today() }),
+	);
+	for (let round = 2; round < 8; round++)
+		await logPlay(
+			ana,
+			azul,
+			scored(ana, 30, { playedOn: today(), roundOf: first.id }),
+		);
+	await page.goto("/plays");
+	await getButton(page, "Another round").click();
+	await fillScores(page, { You: "55", Jon: "50" });
+
+	await savePlay(page);
+
+	const toast = await page
+		.getByText("New personal best: 55 at Azul")
+		.boundingBox();
+	const button = await getButton(page, "Another round").boundingBox();
+	expect(button.y + button.height).toBeLessThan(toast.y);
+	await expect(page.getByText("You win")).toBeInViewport();
+	await expect(page.getByText("Your best score, up from 40")).toBeInViewport();
 });

@@ -19,6 +19,7 @@ import { copiesAndLoans } from "./migrations/0016-copies-and-loans";
 import { groupsAndCampaigns } from "./migrations/0017-groups-and-campaigns";
 import { shelfDetails } from "./migrations/0018-shelf-details";
 import { playDetails } from "./migrations/0019-play-details";
+import { playCampaigns } from "./migrations/0020-play-campaigns";
 
 const steps = {
 	"0001-library": library,
@@ -40,6 +41,7 @@ const steps = {
 	"0017-groups-and-campaigns": groupsAndCampaigns,
 	"0018-shelf-details": shelfDetails,
 	"0019-play-details": playDetails,
+	"0020-play-campaigns": playCampaigns,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

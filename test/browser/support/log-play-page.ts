@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { catalogGame } from "../../support/records";
 import type { BrowserPerson } from "./fixtures";
+import { getPlayRows } from "./offline-steps";
 
 export function getButton(page: Page, name: string) {
 	return page.getByRole("button", { name, exact: true });
@@ -36,5 +37,5 @@ export async function savePlay(page: Page) {
 
 /** Opens Play detail from a history that lists exactly one play. */
 export function openOnlyPlay(page: Page) {
-	return page.getByRole("link", { name: /logged by you/ }).click();
+	return getPlayRows(page).click();
 }

@@ -3,7 +3,7 @@ import { catalogGame, shelve } from "../../support/records";
 import type { BrowserPerson } from "./fixtures";
 
 export const getPlayRows = (page: Page) =>
-	page.getByRole("link", { name: /logged by you/ });
+	page.locator('[data-index] a[href^="/plays/"]').filter({ visible: true });
 
 /** Adds Azul to the shelf through the API, and waits until the browser has stored its first pull. */
 export async function openSyncedShelf(person: BrowserPerson) {

@@ -80,6 +80,12 @@ export function YouScreen(): ReactNode {
 								title="Groups"
 								subtitle="The people you play with regularly"
 							/>
+							<ListRow
+								href="/campaigns"
+								icon="map-marker-path"
+								title="Campaigns"
+								subtitle="Stories that span many plays"
+							/>
 						</RowGroup>
 						<RowGroup label="App">
 							<ListRow

@@ -10,6 +10,7 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { GameCampaigns } from "@/features/campaigns/game-campaigns";
 import { CopyCard } from "@/features/copies/copy-card";
 import { PriorityField } from "@/features/copies/priority-field";
 import { BggCredit } from "@/features/games/bgg-credit";
@@ -89,6 +90,7 @@ export function GameScreen(): ReactNode {
 						<GameButtons game={game} entry={entry} />
 						<GameStats gameId={game.id} />
 						<LastPlayedRow gameId={game.id} />
+						{!game.isExpansion && <GameCampaigns game={game} />}
 						{isWide && <GameStatsInDepth gameId={game.id} />}
 					</>
 				}

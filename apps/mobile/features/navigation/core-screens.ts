@@ -2,6 +2,8 @@
 export { AboutScreen } from "@/features/account/about-screen";
 export { SettingsScreen } from "@/features/account/settings-screen";
 export { YouScreen } from "@/features/account/you-screen";
+export { CampaignScreen } from "@/features/campaigns/campaign-screen";
+export { CampaignsScreen } from "@/features/campaigns/campaigns-screen";
 export { PlayDetailScreen } from "@/features/plays/detail/play-detail-screen";
 export { GroupsScreen } from "@/features/guests/groups-screen";
 export { GuestsScreen } from "@/features/guests/guests-screen";

@@ -11,10 +11,11 @@ interface PlayerChipProps {
 }
 
 export function PlayerChip({ player, ...chip }: PlayerChipProps): ReactNode {
-	const { name, initials, color } = usePlayerLook()(player);
+	const { name, tone, initials, color } = usePlayerLook()(player);
 	return (
 		<Chip
 			label={name}
+			icon={tone === "friend" ? "account-check" : undefined}
 			leading={<Avatar initials={initials} color={color} size={22} />}
 			className="max-w-[170px]"
 			{...chip}

@@ -1,16 +1,21 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
+import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import { formatCount, plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
+import { useStore } from "@lidlift/ui/lib/store";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { TextButton } from "@lidlift/ui/text-button";
 import { LatestBests } from "@/features/plays/bests/latest-bests";
 import { usePersonalBests } from "@/features/plays/bests/use-personal-bests";
+import { FeaturedPlay } from "@/features/plays/history/featured-play";
 import { HistoryFilters } from "@/features/plays/history/history-filters";
 import { HistoryList } from "@/features/plays/history/history-list";
+import { useFeaturedPlay } from "@/features/plays/history/use-featured-play";
 import { useVisiblePlays } from "@/features/plays/history/use-visible-plays";
+import { lastSavedPlayId } from "@/features/plays/last-saved-play";
 import { useLookAlikes } from "@/features/plays/look-alikes/use-look-alikes";
 import {
 	historyWith,
@@ -27,9 +32,21 @@ export function HistoryView({
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
 	const { lookAlikes } = useLookAlikes();
+	// The only play of a game is no record.
+	const bests = useMemo(() => {
+		const tallies = tallyPlays(plays);
+		return standing.filter(
+			({ play }) => tallies.get(play.gameId)?.playCount !== 1,
+		);
+	}, [standing, plays]);
 	const highlights = useMemo(
-		() => ({ records: recordPlayIds, waiting: waitingPlayIds, lookAlikes }),
-		[recordPlayIds, waitingPlayIds, lookAlikes],
+		() => ({
+			records: recordPlayIds,
+			bests: new Map(bests.map((best) => [best.play.id, best])),
+			waiting: waitingPlayIds,
+			lookAlikes,
+		}),
+		[recordPlayIds, bests, waitingPlayIds, lookAlikes],
 	);
 	const wide = useWide();
 
@@ -38,16 +55,9 @@ export function HistoryView({
 	const filters = [q.trim(), game, player, place, period];
 	const isFiltered = filters.some(Boolean);
 
-	const overview = (
-		<View className="gap-2">
-			<RecentActivity plays={plays} />
-			<LatestBests
-				bests={standing}
-				count={wide ? 6 : 1}
-				onShowAll={() => change({ view: "bests" })}
-			/>
-		</View>
-	);
+	const savedPlayId = useStore(lastSavedPlayId);
+	const featuredPlay = useFeaturedPlay(plays, savedPlayId);
+
 	const count = (
 		<SectionLabel
 			trailing={
@@ -71,9 +81,15 @@ export function HistoryView({
 				/>
 				<HistoryList
 					plays={visiblePlays}
-					filterKey={filters.join()}
+					scrollResetKey={[...filters, savedPlayId].join()}
 					highlights={highlights}
-					header={isFiltered ? count : wide ? null : overview}
+					header={
+						isFiltered ? (
+							count
+						) : featuredPlay ? (
+							<FeaturedPlay play={featuredPlay} />
+						) : null
+					}
 					empty={
 						<EmptyState
 							icon="magnify"
@@ -85,7 +101,14 @@ export function HistoryView({
 			</View>
 			{wide && (
 				<View className="w-[38%]">
-					<ScrollArea className="pb-6">{overview}</ScrollArea>
+					<ScrollArea className="pb-6">
+						<RecentActivity plays={plays} />
+						<LatestBests
+							bests={bests}
+							count={6}
+							onShowAll={() => change({ view: "bests" })}
+						/>
+					</ScrollArea>
 				</View>
 			)}
 		</View>

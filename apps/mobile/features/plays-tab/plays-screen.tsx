@@ -13,6 +13,7 @@ import { Screen } from "@lidlift/ui/screen";
 import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { Segmented } from "@lidlift/ui/segmented";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { TextButton } from "@lidlift/ui/text-button";
 import { BestsView } from "@/features/plays/bests/bests-view";
 import { LinkOffer } from "@/features/plays/link-offer";
 import { DraftList } from "@/features/plays/log/draft-list";
@@ -116,6 +117,12 @@ export function PlaysScreen(): ReactNode {
 			actions={
 				<>
 					<SyncIndicator />
+					<TextButton
+						label="Campaigns"
+						hideLabel={!wide}
+						icon="map-marker-path"
+						href="/campaigns"
+					/>
 					{(hasPlays || !ready) && (
 						<Button
 							label="Log play"

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useCallback, useRef } from "react";
+import { findPlayCampaign } from "@lidlift/core/campaigns/campaign-plays";
 import { today } from "@lidlift/core/days";
 import { anotherRound } from "@lidlift/core/plays/rounds";
 import type { Play } from "@lidlift/core/plays/schemas";
@@ -8,7 +9,6 @@ import { showToast } from "@lidlift/ui/lib/toast";
 import { newId } from "@/lib/library/new-id";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
-import { useSession } from "@/lib/session";
 import { toastFailure } from "@/lib/toast-failure";
 
 const DOUBLE_TAP_MS = 400;
@@ -16,7 +16,8 @@ const DOUBLE_TAP_MS = 400;
 /** Saves the next round of a play at once and opens it for scoring, with Undo. */
 export function useAnotherRound(): (play: Play) => void {
 	const edit = useEdit();
-	const loggerId = useSession().profile.id;
+	const account = useLibrary((library) => library.account);
+	const campaigns = useLibrary((library) => library.campaigns);
 	const people = useLibrary((library) => library.people);
 	const lastTap = useRef({ playId: "", at: 0 });
 
@@ -27,7 +28,8 @@ export function useAnotherRound(): (play: Play) => void {
 			if (playId === play.id && performance.now() - at < DOUBLE_TAP_MS) return;
 
 			const round = anotherRound(play, {
-				loggerId,
+				loggerId: account.profile.id,
+				campaignId: findPlayCampaign(play, { account, campaigns })?.id,
 				people,
 				makeId: newId,
 				now: new Date(),
@@ -42,6 +44,6 @@ export function useAnotherRound(): (play: Play) => void {
 			router.push(`/log-play?playId=${round.id}&round=new`);
 			showToast("Round added", { onUndo: undo });
 		},
-		[edit, loggerId, people],
+		[edit, account, campaigns, people],
 	);
 }

@@ -8,11 +8,12 @@ import type { ScoreSheet } from "./score-sheets";
 export type Player = { profileId: string } | { guestName: string };
 
 export function sampleResult(
-	{ rule = "highest", points = {} }: ScoreSheet,
+	{ rule = "highest", points = {}, roles }: ScoreSheet,
 	players: Player[],
 	dice: Dice,
 ): Pick<Play, "rule" | "categories" | "nobodyWon" | "participants"> {
-	const seats = players.map((player) => {
+	const firstRoleIndex = roles ? dice.between(0, roles.length - 1) : 0;
+	const seats = players.map((player, index) => {
 		const scores = Object.entries(points).map(([category, range]) => [
 			category,
 			dice.between(...range),
@@ -20,6 +21,7 @@ export function sampleResult(
 		return buildSeat({
 			...player,
 			id: randomUUID(),
+			role: roles?.[(firstRoleIndex + index) % roles.length],
 			categoryScores: Object.fromEntries(scores),
 		});
 	});

@@ -9,6 +9,8 @@ export interface ScoreSheet {
 	points?: Record<string, [number, number]>;
 	/** Short enough to be played again at once. */
 	inRounds?: boolean;
+	/** At least as many as the largest sample play has players. */
+	roles?: string[];
 }
 
 /** The games that the sample people play, most played first. */
@@ -31,10 +33,16 @@ export const scoreSheets: ScoreSheet[] = [
 		game: "Cascadia",
 		points: { Wildlife: [48, 68], Habitats: [22, 38], "Nature tokens": [0, 4] },
 	},
+	{
+		game: "Root",
+		points: { [PLAIN_SCORE]: [16, 30] },
+		roles: ["Marquise", "Eyrie", "Alliance", "Vagabond"],
+	},
 	{ game: "Splendor", points: { [PLAIN_SCORE]: [9, 17] } },
 	{ game: "Heat: Pedal to the Metal", rule: "noPoints" },
 	{
 		game: "7 Wonders",
+		roles: ["Alexandria", "Babylon", "Ephesus", "Giza", "Olympia", "Rhodes"],
 		expansion: "7 Wonders: Leaders",
 		points: {
 			Military: [-6, 18],
@@ -58,6 +66,7 @@ export const scoreSheets: ScoreSheet[] = [
 	},
 	{
 		game: "Terraforming Mars",
+		roles: ["Ecoline", "Helion", "Inventrix", "Tharsis Republic", "Thorgate"],
 		expansion: "Terraforming Mars: Prelude",
 		points: {
 			Rating: [28, 48],

@@ -6,6 +6,7 @@ import type { Database } from "@lidlift/db/database";
 import { signUp, type SignedInPerson } from "../sign-up";
 import { createDice } from "./dice";
 import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
+import { seedSampleCompany } from "./sample-company";
 import { seedSampleCopies } from "./sample-copies";
 import { samplePeople, type SamplePerson } from "./sample-people";
 import { samplePlays } from "./sample-plays";
@@ -70,6 +71,8 @@ export async function seedSampleAccounts(server: Server): Promise<void> {
 	await Promise.all(
 		everyone.map((person) => fillAccount(person, everyone, catalog)),
 	);
-	const [firstPerson] = everyone;
+	const [firstPerson, secondPerson] = everyone;
+	if (firstPerson && secondPerson)
+		await seedSampleCompany(firstPerson, secondPerson.id, catalog);
 	if (firstPerson) await seedSampleRulebook(firstPerson);
 }

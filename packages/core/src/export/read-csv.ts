@@ -97,6 +97,7 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 		photo: null,
 		categories,
 		hasCustomCategories: first.readBoolean("Custom categories"),
+		campaignId: null,
 		variant: first.readText("Variant"),
 		tags: first.readList("Tags"),
 		players: [...sheets]

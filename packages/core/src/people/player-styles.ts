@@ -20,6 +20,10 @@ type StyleSource = Pick<Library, "account" | "guests" | "people" | "plays">;
 /** A color or pair of initials can be given to a second player once this many plays went without it. */
 const REUSE_AFTER_PLAY_COUNT = 50;
 
+function getStyleKey(player: Player): string {
+	return playerKey(player) ?? `anonymous:${player.guestName}`;
+}
+
 /** All colors, starting from one that depends only on `name`. */
 function listColors(name: string): PlayerColor[] {
 	const checksum = [...foldName(name)].reduce(
@@ -47,7 +51,13 @@ export class PlayerStyleIndex {
 		this.botIds = getBotIds(source);
 		this.getStyle(profilePlayer(source.account.profile.id));
 		for (const { participants } of [...source.plays].reverse()) {
-			for (const player of participants) this.recordUse(this.getStyle(player));
+			const newcomers: Player[] = [];
+			for (const player of participants) {
+				const style = this.styles.get(getStyleKey(player));
+				if (style) this.recordUse(style);
+				else newcomers.push(player);
+			}
+			for (const player of newcomers) this.getStyle(player);
 			this.playIndex++;
 		}
 		for (const id of [...source.people.keys()].sort(compareText))
@@ -56,7 +66,7 @@ export class PlayerStyleIndex {
 
 	/** A player who has no play yet, as in a draft, is assigned a style by the first call. */
 	getStyle(player: Player): PlayerStyle {
-		const key = playerKey(player) ?? `anonymous:${player.guestName}`;
+		const key = getStyleKey(player);
 		let style = this.styles.get(key);
 		if (!style) {
 			const name = seatName(player, this.source.people);

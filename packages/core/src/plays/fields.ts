@@ -4,6 +4,7 @@ import type { Participant, Play } from "./schemas";
 export const PLAY_REFERENCES: References = {
 	gameId: "games",
 	expansionIds: "games",
+	campaignId: "campaigns",
 };
 
 /** The plain fields of a play: those that edits, imports and the archive copy without a rule of their own. */
@@ -18,6 +19,7 @@ export const PLAY_DEFAULTS = {
 	hasCustomCategories: false,
 	variant: null,
 	tags: [],
+	campaignId: null,
 } satisfies Partial<Play>;
 export type PlayDetails = Pick<Play, keyof typeof PLAY_DEFAULTS>;
 

@@ -17,6 +17,8 @@ interface RoundSetting {
 	now: Date;
 	/** For a round after a play with no date or a future one. */
 	today: Day;
+	/** In a campaign, the players also keep their roles. */
+	campaignId?: string;
 }
 
 /** Shared by all rounds of one sitting: the id of the first. */
@@ -54,9 +56,11 @@ export function anotherRound(play: Play, setting: RoundSetting): NewPlay {
 		variant: play.variant,
 		tags: play.tags,
 		expansionIds: play.expansionIds,
+		campaignId: setting.campaignId,
 		participants: play.participants.map((seat) => ({
 			id: setting.makeId(),
 			team: seat.team,
+			role: setting.campaignId ? seat.role : null,
 			...reseat(seat, setting.people, setting.loggerId),
 		})),
 	};

@@ -110,6 +110,8 @@ export const playFields = z.object({
 	tags: z
 		.array(shortText("A tag", limits.tagLength))
 		.max(MAX_PLAY_TAGS, `A play can have at most ${MAX_PLAY_TAGS} tags`),
+	/** One of the logger's campaigns. */
+	campaignId: id.nullable(),
 	expansionIds: z
 		.array(id)
 		.max(

@@ -6,6 +6,7 @@ const azulPlay = {
 	gameId: "azul",
 	place: "Café Meeple",
 	notes: "A close finish",
+	tags: [],
 	participants: [profilePlayer("maya"), guestPlayer("Zoë")],
 };
 const heatPlay = {

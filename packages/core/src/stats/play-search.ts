@@ -4,7 +4,7 @@ import type { Play } from "../plays/schemas";
 import { seatName } from "../plays/seats";
 import { listQueryWords, nameMatcher } from "../shelf/name-matcher";
 
-/** Returns the plays in which each word of `query` occurs in the game, the place, the notes or a player's name, or whose game has `query` as an alternate name. */
+/** Returns the plays in which each word of `query` occurs in the game, the place, the notes, the variant, a tag or a player's name or role, or whose game has `query` as an alternate name. */
 export type PlaySearch = (query: string) => readonly Play[];
 
 type SearchSource = Pick<Library, "plays" | "games" | "people">;
@@ -33,8 +33,12 @@ function buildIndex({ plays, games, people }: SearchSource): IndexEntry[] {
 		addText(games.get(play.gameId)?.name, playIndex);
 		addText(play.place, playIndex);
 		addText(play.notes, playIndex);
-		for (const player of play.participants)
+		addText(play.variant, playIndex);
+		for (const tag of play.tags) addText(tag, playIndex);
+		for (const player of play.participants) {
 			addText(seatName(player, people), playIndex);
+			addText(player.role, playIndex);
+		}
 	});
 	return [...entriesByText.values()];
 }

@@ -31,6 +31,7 @@ export const playColumns = {
 	tags: DataTypes.ARRAY(DataTypes.TEXT),
 	expansionIds: DataTypes.ARRAY(DataTypes.UUID),
 	roundOf: DataTypes.UUID,
+	campaignId: DataTypes.UUID,
 } satisfies Record<
 	Exclude<keyof Play, "id" | "photoUrl" | "participants">,
 	DataType

@@ -68,6 +68,7 @@ export const playValues = z.object({
 	/** True if the `winners` list holds only while they have the best total. */
 	isTieBreak: z.boolean().default(false),
 	expansions: z.array(game),
+	campaignId: z.string().nullable().default(null),
 });
 export type PlayValues = z.infer<typeof playValues>;
 
@@ -99,6 +100,7 @@ export function blankValues(
 		winners: "byScore",
 		isTieBreak: false,
 		expansions: [],
+		campaignId: null,
 	};
 }
 
@@ -118,6 +120,7 @@ export function valuesOfPlay(
 		place: play.place ?? "",
 		variant: play.variant ?? "",
 		tags: play.tags,
+		campaignId: play.campaignId,
 		typedTag: "",
 		notes: play.notes ?? "",
 		rule: play.rule,

@@ -96,6 +96,7 @@ export function readPlay(values: PlayValues): EnteredPlay {
 		hasCustomCategories: values.hasCustomCategories,
 		variant: values.variant.trim() || null,
 		tags: readTags(values),
+		campaignId: values.campaignId,
 		expansionIds: values.expansions.map((expansion) => expansion.id),
 		participants: readSeats(values),
 	};

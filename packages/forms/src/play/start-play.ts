@@ -1,3 +1,7 @@
+import {
+	findPlayCampaign,
+	listCampaignPlays,
+} from "@lidlift/core/campaigns/campaign-plays";
 import { today } from "@lidlift/core/days";
 import type { Game } from "@lidlift/core/games/schemas";
 import { GuestIndex } from "@lidlift/core/guests/guest-index";
@@ -8,6 +12,7 @@ import {
 	getUsualSheet,
 	type FindReadySheet,
 } from "@lidlift/core/score-sheets/usual-sheet";
+import { continueCampaign } from "./campaign-steps";
 import { blankValues, type PlayValues } from "./play-values";
 import { seatLineUp } from "./player-steps";
 
@@ -17,13 +22,22 @@ interface PlaySetup {
 	/** Ids that are not accepted friends are ignored. */
 	friendIds: readonly string[];
 	guestNames: readonly string[];
+	/** Ignored unless it is a campaign of `game`. */
+	campaignId?: string;
 	findReadySheet?: FindReadySheet;
 }
 
 /** Returns the form values of a play dated today, with the game's usual score sheet and the logger as first player. */
 export function startPlay(
 	library: Library,
-	{ game, expansions, friendIds, guestNames, findReadySheet }: PlaySetup,
+	{
+		game,
+		expansions: presetExpansions,
+		friendIds,
+		guestNames,
+		campaignId,
+		findReadySheet,
+	}: PlaySetup,
 	createId: () => string,
 ): PlayValues {
 	const { account, people, guests } = library;
@@ -36,7 +50,22 @@ export function startPlay(
 			toGuestPlayer(guestIndex.findByName(name) ?? { name }),
 		),
 	].slice(0, limits.playersPerPlay);
+	const campaign = findPlayCampaign(
+		{ campaignId: campaignId ?? null, createdBy: loggerId, gameId: game.id },
+		library,
+	);
+	const previousPlay = campaign && listCampaignPlays(campaign, library)[0];
+	const expansions =
+		previousPlay?.expansionIds.flatMap((id) => library.games.get(id) ?? []) ??
+		presetExpansions;
 	const sheet = getUsualSheet(library, game, expansions, findReadySheet);
 	const blank = blankValues(createId(), game, sheet, today());
-	return { ...blank, ...seatLineUp(players, createId)(blank), expansions };
+	const values = {
+		...blank,
+		...seatLineUp(players, createId)(blank),
+		expansions,
+	};
+	return campaign
+		? { ...values, ...continueCampaign(campaign, library, createId)(values) }
+		: values;
 }

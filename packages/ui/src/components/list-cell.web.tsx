@@ -67,7 +67,8 @@ export function ListCell({
 
 	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
 	return (
-		<MeasuredCell {...webProps}
+		<MeasuredCell
+			{...webProps}
 			{...props}
 			onLayout={(event) => onLayoutRef.current?.(event)}
 		/>

@@ -12,14 +12,16 @@ import { LookAlikeNotice } from "../look-alikes/look-alike-notice";
 import { MissingPlay } from "../missing-play";
 import { ScorePhoto } from "../photo/score-photo";
 import { PlayColumns } from "../play-columns";
+import { PlayHighlights } from "../play-highlights";
 import { useAnotherRound } from "../use-another-round";
 import { usePlay } from "../use-play";
+import { CampaignLink } from "./campaign-link";
 import { LoggerActions } from "./logger-actions";
-import { PlaySummary } from "./play-summary";
+import { PlayFacts } from "./play-facts";
 import { RemoveMe } from "./remove-me";
+import { ResultCard } from "./result-card";
 import { Rounds } from "./rounds";
 import { ScoreSheet } from "./score-sheet";
-import { Standings } from "./standings";
 
 export function PlayDetailScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
@@ -57,13 +59,17 @@ export function PlayDetailScreen(): ReactNode {
 				categories={play.categories}
 				left={
 					<>
-						<PlaySummary play={play} game={game} />
 						<LookAlikeNotice play={play} />
-						<Standings play={play} />
+						<ResultCard play={play} game={game} />
+						<PlayFacts play={play} />
 					</>
 				}
 				right={
 					<>
+						<View>
+							<PlayHighlights play={play} />
+							<CampaignLink play={play} />
+						</View>
 						<ScoreSheet play={play} />
 						{play.notes ? (
 							<View className="gap-2">

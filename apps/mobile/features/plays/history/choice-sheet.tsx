@@ -40,7 +40,6 @@ export function ChoiceSheet({
 			/>
 			<VirtualList
 				data={choices.filter(nameMatcher(query))}
-				keyExtractor={(choice) => choice.value}
 				ListEmptyComponent={
 					<Text variant="muted">
 						None of your plays has that {title.toLowerCase()}.

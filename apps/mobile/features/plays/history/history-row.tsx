@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { describeDay, type Day } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { HistoryRow } from "@lidlift/core/stats/history-rows";
+import type { OwnScore } from "@lidlift/core/stats/personal-bests";
 import { plural } from "@lidlift/core/words";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
@@ -13,12 +14,14 @@ import { Touchable } from "@lidlift/ui/touchable";
 import { GameName } from "@/features/games/game-name";
 import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
-import { Logger, OwnOutcome, PlayMarks, type PlayFlags } from "./play-marks";
+import { OwnOutcome, PlayMarks, TaggedBy, type PlayFlags } from "./play-marks";
 import { ResultLine } from "./result-line";
 
 /** Plays to point out, by id. */
 export interface Highlights {
 	records: ReadonlySet<string>;
+	/** The current best of each game that was played more than once. */
+	bests: ReadonlyMap<string, OwnScore>;
 	waiting: ReadonlySet<string>;
 	lookAlikes: ReadonlyMap<string, unknown>;
 }
@@ -94,7 +97,9 @@ const ResultRow = memo(function ResultRow({
 			trailing={<OwnOutcome play={play} />}
 		>
 			<ResultLine play={play} />
-			<PlayMarks {...flags}>{showsLogger && <Logger play={play} />}</PlayMarks>
+			<PlayMarks {...flags}>
+				{showsLogger && <TaggedBy play={play} />}
+			</PlayMarks>
 		</PlayLink>
 	);
 });
@@ -122,7 +127,7 @@ export function HistoryRowView({
 				ruled={false}
 				trailing={<Text variant="mono">{plural(row.rounds, "round")}</Text>}
 			>
-				<Logger play={play} />
+				<TaggedBy play={play} />
 			</PlayLink>
 		);
 	}
@@ -134,6 +139,7 @@ export function HistoryRowView({
 			ruled={!isRound || row.isLast}
 			showsLogger={!isRound || row.hasOtherLogger}
 			isRecord={highlights.records.has(play.id)}
+			best={highlights.bests.get(play.id)}
 			isWaiting={highlights.waiting.has(play.id)}
 			hasLookAlike={highlights.lookAlikes.has(play.id)}
 		/>

@@ -2,7 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { outcomeFor } from "@lidlift/core/plays/results";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { formatScore } from "@lidlift/core/plays/scores";
 import { profilePlayer, seatName } from "@lidlift/core/plays/seats";
+import { getOutcomeLabel } from "@lidlift/core/stats/describe-result";
+import {
+	recordLabels,
+	type OwnScore,
+} from "@lidlift/core/stats/personal-bests";
 import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
@@ -10,23 +16,23 @@ import { SmallLine } from "./result-line";
 
 export interface PlayFlags {
 	isRecord: boolean;
+	best: OwnScore | undefined;
 	isWaiting: boolean;
 	hasLookAlike: boolean;
 }
 
-export function Logger({ play }: { play: Play }): ReactNode {
+export function TaggedBy({ play }: { play: Play }): ReactNode {
 	const name = useLibrary(({ people }) =>
 		seatName(profilePlayer(play.createdBy), people),
 	);
-	return play.createdBy === useSession().profile.id ? (
-		<SmallLine>logged by you</SmallLine>
-	) : (
+	return play.createdBy === useSession().profile.id ? null : (
 		<SmallLine tone="friend">{`tagged by ${name}`}</SmallLine>
 	);
 }
 
 export function PlayMarks({
 	isRecord,
+	best,
 	isWaiting,
 	hasLookAlike,
 	children,
@@ -34,6 +40,9 @@ export function PlayMarks({
 	return (
 		<View className="flex-row flex-wrap gap-x-2.5">
 			{isRecord && <SmallLine tone="win">New personal best</SmallLine>}
+			{best && !isRecord && (
+				<SmallLine>{`${recordLabels[best.kind]} ${formatScore(best.total)}`}</SmallLine>
+			)}
 			{isWaiting && (
 				<SmallLine icon="cloud-clock-outline">Waiting to sync</SmallLine>
 			)}
@@ -48,15 +57,18 @@ export function PlayMarks({
 }
 
 export function OwnOutcome({ play }: { play: Play }): ReactNode {
-	const won = outcomeFor(play, useSession().profile.id) === "win";
+	const viewerId = useSession().profile.id;
+	const label = getOutcomeLabel(play, viewerId);
 	return (
 		<View className="items-end">
-			{won && (
-				<Text variant="mono" tone="win">
-					Won
+			{label && (
+				<Text
+					variant="mono"
+					tone={outcomeFor(play, viewerId) === "win" ? "win" : "text"}
+				>
+					{label}
 				</Text>
 			)}
-			{play.unfinished && <Text variant="mono">Unfinished</Text>}
 			{play.durationMin !== null && (
 				<Text variant="mono">{play.durationMin} min</Text>
 			)}

@@ -59,7 +59,10 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 
 	function findOrCreateDraft(game: Game): InitialDraft {
 		const draft = drafts?.find(
-			({ values, original }) => !original && values.game.id === game.id,
+			({ values, original }) =>
+				!original &&
+				values.game.id === game.id &&
+				(!preset.campaignId || values.campaignId === preset.campaignId),
 		);
 		return draft ? { ...draft, isResumed: true } : createDraft(game);
 	}

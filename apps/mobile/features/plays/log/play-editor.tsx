@@ -10,6 +10,7 @@ import { Screen } from "@lidlift/ui/screen";
 import { useLibrary } from "@/lib/library/use-library";
 import { PhotoButton } from "../photo/photo-button";
 import { PlayColumns } from "../play-columns";
+import { CampaignField } from "./campaign-field";
 import { DraftNote } from "./draft-note";
 import { ExpansionsField } from "./expansions-field";
 import { GameField } from "./game-field";
@@ -173,6 +174,7 @@ export const PlayEditor = memo(function PlayEditor({
 				left={
 					<>
 						<GameField draftId={values.id} game={values.game} change={change} />
+						<CampaignField form={form} isNewPlay={!initialDraft.original} />
 						<WhenFields form={form} onFocus={pad.close} />
 						<PlayersField seats={values.seats} change={change} />
 						{isWide && optionalFields}

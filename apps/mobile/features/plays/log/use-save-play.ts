@@ -1,3 +1,4 @@
+import { findPlayCampaign } from "@lidlift/core/campaigns/campaign-plays";
 import { today } from "@lidlift/core/days";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
@@ -9,8 +10,9 @@ import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useEdit } from "@/lib/library/use-edit";
-import { useSession } from "@/lib/session";
+import { useLibrary } from "@/lib/library/use-library";
 import { usePersonalBests } from "../bests/use-personal-bests";
+import { lastSavedPlayId } from "../last-saved-play";
 import type { PlayDraft } from "./use-play-drafts";
 
 /** `photo` is a new picture, null to remove the old one, or undefined to leave it be. */
@@ -19,11 +21,16 @@ type SavePlay = (draft: PlayDraft, photo?: string | null) => Promise<void>;
 /** Queues the play and says how it went. Rejects only when the play itself was not saved. */
 export function useSavePlay(): SavePlay {
 	const edit = useEdit();
-	const loggerId = useSession().profile.id;
+	const account = useLibrary((library) => library.account);
+	const campaigns = useLibrary((library) => library.campaigns);
+	const loggerId = account.profile.id;
 	const bests = usePersonalBests();
 
 	async function write({ values, original }: PlayDraft) {
-		const play = readPlay(values);
+		// The campaign may have been deleted, or the game changed, since it was chosen.
+		const campaignId =
+			findPlayCampaign(asPlay(values), { account, campaigns })?.id ?? null;
+		const play = { ...readPlay(values), campaignId };
 		const known = { games: [values.game, ...values.expansions] };
 		if (!original) {
 			const body = { ...play, playedOn: play.playedOn ?? today() };
@@ -53,6 +60,7 @@ export function useSavePlay(): SavePlay {
 
 	return async (draft, photo) => {
 		await write(draft);
+		if (!draft.original) lastSavedPlayId.set(draft.values.id);
 		const record = newRecord(draft);
 		haptic(record === null ? "tick" : "success");
 		if (record === null) showToast("Play saved");

@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import { likelyPlayers } from "@lidlift/core/plays/habits";
 import { playerKey, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "@lidlift/forms/play/cells";
 import type { SeatValues } from "@lidlift/forms/play/play-values";
@@ -15,9 +14,10 @@ import { ChipRow } from "@lidlift/ui/chip-row";
 import { Dialog } from "@lidlift/ui/dialog";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { PlayerChip } from "@/features/people/player-chip";
 import { usePlayerLook } from "@/features/people/use-player-look";
+import { useRecentPlayers } from "@/features/people/use-recent-players";
 import { newId } from "@/lib/library/new-id";
-import { useLibrary } from "@/lib/library/use-library";
 import { AddPlayerSheet } from "./add-player-sheet";
 import { FirstPlayerButton } from "./first-player-button";
 import { LastLineUp } from "./last-line-up";
@@ -26,20 +26,12 @@ import type { SeatingProps } from "./seating-props";
 const MAX_CHIP_COUNT = 9;
 
 export function PlayersField({ seats, change }: SeatingProps): ReactNode {
-	const library = useLibrary();
 	const getPlayerLook = usePlayerLook();
 	const [isAdding, setIsAdding] = useState(false);
 	const [seatToRemove, setSeatToRemove] = useState<SeatValues>();
-	const likely = useMemo(
-		() =>
-			likelyPlayers(library, library.account.profile.id).slice(
-				0,
-				MAX_CHIP_COUNT,
-			),
-		[library],
-	);
+	const recentPlayers = useRecentPlayers().slice(0, MAX_CHIP_COUNT);
 	// Chips keep their order when toggled, so no target moves between taps.
-	const regulars = likely.map((player) => ({
+	const regulars = recentPlayers.map((player) => ({
 		player,
 		seat: findSeat(seats, player),
 	}));
@@ -69,19 +61,14 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 				</SectionLabel>
 			</View>
 			<ChipRow>
-				{[...regulars, ...others].map(({ player, seat }) => {
-					const { name, tone } = getPlayerLook(player);
-					return (
-						<Chip
-							key={player === seat ? seat.id : playerKey(player)}
-							label={name}
-							icon={tone === "friend" ? "account-check" : undefined}
-							selected={seat !== undefined}
-							onPress={() => togglePlayer(player, seat)}
-							className="max-w-[150px]"
-						/>
-					);
-				})}
+				{[...regulars, ...others].map(({ player, seat }) => (
+					<PlayerChip
+						key={player === seat ? seat.id : playerKey(player)}
+						player={player}
+						selected={seat !== undefined}
+						onPress={() => togglePlayer(player, seat)}
+					/>
+				))}
 				{seats.length < limits.playersPerPlay && (
 					<Chip
 						label="Add"

@@ -14,6 +14,7 @@ const DETAILS = [
 	"notes",
 	"expansionIds",
 	"variant",
+	"campaignId",
 	"tags",
 ] as const;
 

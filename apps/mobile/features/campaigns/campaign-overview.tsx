@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { listPartyMembers } from "@lidlift/core/campaigns/campaign-party";
+import type { CampaignWithPlays } from "@lidlift/core/campaigns/campaign-plays";
+import type { Game } from "@lidlift/core/games/schemas";
+import { winRecord } from "@lidlift/core/stats/win-record";
+import { formatCount } from "@lidlift/core/words";
+import { Card } from "@lidlift/ui/card";
+import { Cover } from "@lidlift/ui/cover";
+import { Labelled } from "@lidlift/ui/labelled";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { StatCells } from "@lidlift/ui/stat-cells";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import { PlayerAvatar } from "@/features/people/player-avatar";
+import { usePlayerLook } from "@/features/people/use-player-look";
+import { useLibrary } from "@/lib/library/use-library";
+
+export function CampaignOverview({
+	campaign,
+	plays,
+	game,
+}: CampaignWithPlays & { game: Game }): ReactNode {
+	const library = useLibrary();
+	const getPlayerLook = usePlayerLook();
+	const { wins, losses } = winRecord(plays, library.account.profile.id);
+	const members = listPartyMembers({ campaign, plays }, library);
+	return (
+		<View className="gap-3 pb-2">
+			<Touchable
+				href={`/games/${game.id}`}
+				className="flex-row items-center gap-3"
+			>
+				<Cover name={game.name} url={game.coverUrl} size={72} />
+				<View className="flex-1 gap-0.5">
+					<Text
+						variant="title"
+						level={1}
+						numberOfLines={3}
+						className="text-[24px] leading-[30px]"
+					>
+						{campaign.name}
+					</Text>
+					<Text variant="mono">{`${game.name} · ${campaign.isFinished ? "Finished" : "In progress"}`}</Text>
+				</View>
+			</Touchable>
+			{plays.length > 0 && (
+				<StatCells
+					cells={[
+						{
+							label: plays.length === 1 ? "Play" : "Plays",
+							value: formatCount(plays.length),
+						},
+						{ label: "You won", value: formatCount(wins), tone: "win" },
+						{ label: "You lost", value: formatCount(losses) },
+					]}
+				/>
+			)}
+			{members.length > 0 && (
+				<Card>
+					<SectionLabel>Party</SectionLabel>
+					<View
+						role="list"
+						aria-label="Party"
+						className="flex-row flex-wrap gap-y-2"
+					>
+						{members.map(({ player, role }, index) => (
+							<View
+								key={index}
+								role="listitem"
+								className="w-1/2 flex-row items-center gap-2.5 pr-2"
+							>
+								<PlayerAvatar player={player} />
+								<Labelled label={getPlayerLook(player).name} hint={role} />
+							</View>
+						))}
+					</View>
+				</Card>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,116 @@
+import { useLocalSearchParams } from "expo-router";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { listCampaignPlays } from "@lidlift/core/campaigns/campaign-plays";
+import { Button } from "@lidlift/ui/button";
+import { EmptyState } from "@lidlift/ui/empty-state";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { useWide } from "@lidlift/ui/lib/use-wide";
+import { Screen } from "@lidlift/ui/screen";
+import { ScreenList } from "@lidlift/ui/screen-list";
+import { ScrollArea } from "@lidlift/ui/scroll-area";
+import { SectionLabel } from "@lidlift/ui/section-label";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { Text } from "@lidlift/ui/text";
+import { TextButton } from "@lidlift/ui/text-button";
+import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { CampaignMenu } from "./campaign-menu";
+import { CampaignOverview } from "./campaign-overview";
+import { ChoosePlaysSheet } from "./choose-plays-sheet";
+import { ContinueButton } from "./continue-button";
+import { TimelineEntry } from "./timeline-entry";
+
+export function CampaignScreen(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const library = useLibrary();
+	const isWide = useWide();
+	const { ready, error, retry } = useLoadState("plays");
+	const [isChoosingPlays, setChoosingPlays] = useState(false);
+	const campaign = library.campaigns.get(id);
+	const game = campaign && library.games.get(campaign.gameId);
+	const plays = useMemo(
+		() => (campaign ? listCampaignPlays(campaign, library) : []),
+		[campaign, library],
+	);
+
+	if (!ready || !game)
+		return (
+			<Screen title="Campaign" backTo="/campaigns" scroll>
+				{error && <ErrorState cause={error} onRetry={retry} />}
+				{!error && !ready && <SkeletonRows />}
+				{ready && (
+					<EmptyState
+						icon="map-marker-path"
+						title="Campaign not found"
+						message="It may have been deleted."
+					>
+						<Button label="See your campaigns" href="/campaigns" />
+					</EmptyState>
+				)}
+			</Screen>
+		);
+
+	const overview = (
+		<CampaignOverview campaign={campaign} plays={plays} game={game} />
+	);
+	return (
+		<Screen
+			title={campaign.name}
+			hideTitle
+			backTo="/campaigns"
+			actions={<CampaignMenu campaign={campaign} game={game} />}
+			footer={
+				!campaign.isFinished && (
+					<ContinueButton
+						campaign={campaign}
+						plays={plays}
+						variant="primary"
+						className={isWide ? "ml-auto w-64" : "flex-1"}
+					/>
+				)
+			}
+		>
+			<View className="flex-1 flex-row gap-8">
+				{isWide && (
+					<View className="flex-1">
+						<ScrollArea>{overview}</ScrollArea>
+					</View>
+				)}
+				<ScreenList
+					data={plays}
+					renderItem={({ item, index }) => (
+						<TimelineEntry play={item} playNumber={plays.length - index} />
+					)}
+					ListHeaderComponent={
+						<>
+							{!isWide && overview}
+							<SectionLabel
+								trailing={
+									<TextButton
+										label="Choose plays"
+										onPress={() => setChoosingPlays(true)}
+									/>
+								}
+							>
+								Timeline
+							</SectionLabel>
+						</>
+					}
+					ListEmptyComponent={
+						<Text variant="muted">
+							No plays yet. Start the first one, or choose plays that you have
+							already logged.
+						</Text>
+					}
+				/>
+			</View>
+			{isChoosingPlays && (
+				<ChoosePlaysSheet
+					campaign={campaign}
+					onClose={() => setChoosingPlays(false)}
+				/>
+			)}
+		</Screen>
+	);
+}
