@@ -41,7 +41,7 @@ export type SheetOutline = z.infer<typeof sheetOutline>;
 
 const previewGame = gameFacts.extend({
 	status: shelfStatus.nullable(),
-	rating: z.int().nullable(),
+	rating: z.number().nullable(),
 });
 export type PreviewGame = z.infer<typeof previewGame>;
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { describeDay } from "@lidlift/core/days";
+import { formatDecimal } from "@lidlift/core/formats";
 import type {
 	PreviewGame,
 	PreviewPlay,
@@ -29,7 +30,7 @@ export function PreviewGameRow({ game }: { game: PreviewGame }): ReactNode {
 						<Badge label={game.status ?? "Not owned"} />
 					)}
 					{game.rating !== null && (
-						<Badge label={`${game.rating}/10`} tone="accent" />
+						<Badge label={`${formatDecimal(game.rating)}/10`} tone="accent" />
 					)}
 				</>
 			}
