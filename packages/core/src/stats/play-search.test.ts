@@ -6,13 +6,18 @@ const azulPlay = {
 	gameId: "azul",
 	place: "Café Meeple",
 	notes: "A close finish",
-	tags: [],
-	participants: [profilePlayer("maya"), guestPlayer("Zoë")],
+	variant: "Crystal mosaic",
+	tags: ["teaching"],
+	participants: [
+		profilePlayer("maya"),
+		{ ...guestPlayer("Zoë"), role: "Glazier" },
+	],
 };
 const heatPlay = {
 	gameId: "heat",
 	place: null,
 	notes: null,
+	tags: [],
 	participants: [guestPlayer("Jon")],
 };
 const search = createPlaySearch({
@@ -28,6 +33,9 @@ test.each([
 	["game", "AZU"],
 	["place", "cafe"],
 	["notes", "finish"],
+	["variant", "crystal"],
+	["tag", "teaching"],
+	["role", "glazier"],
 	["friend's name", "chen"],
 	["guest's name", "zoe"],
 ])("finds a play by its %s", (_field, query) => {
