@@ -31,6 +31,7 @@ export function LoanList(): ReactNode {
 				<ListRow
 					href={`/games/${game.id}`}
 					title={game.name}
+					trailing={false}
 					leading={<Cover name={game.name} url={game.coverUrl} size={48} />}
 					subtitle={
 						<>

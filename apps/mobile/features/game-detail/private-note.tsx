@@ -77,7 +77,7 @@ export function PrivateNote({ game }: { game: Game }): ReactNode {
 			<Input
 				multiline
 				aria-label="Private note"
-				placeholder="House rules, missing pieces, who borrowed it. Only you see this."
+				placeholder="House rules, missing pieces, how to teach it. Only you see this."
 				maxLength={limits.privateNoteLength}
 				textAlignVertical="top"
 				value={text}

@@ -1,3 +1,4 @@
+import type { CopyStatus } from "../copies/collection";
 import { nameKey } from "../names";
 import type { ShelfStatus } from "../shelf/schemas";
 import { parseDecimal } from "./number-cells";
@@ -8,14 +9,25 @@ const YES =
 const NO =
 	/^(n|no|false|nein|nee|nej|falsch|onwaar|non|faux|nao|falso|nie|нет|[✗✘❌☐])$/u;
 
-const GONE =
-	/prev|former|nolonger|notown|unown|sold|traded|gaveaway|givenaway|wanttoplay|^played|verkauft|verkocht|vend[ui]/;
+const PREVIOUSLY_OWNED =
+	/prev|former|nolonger|sold|traded|gaveaway|givenaway|verkauft|verkocht|vend[ui]/;
+const NEVER_OWNED = /notown|unown|wanttoplay|^played/;
 const OFFERED =
 	/(to|for|will)(sell|sale|trade|swap)|selling|zuverkaufen|avendre|tekoop/;
 const WISHED =
 	/wish|want|tobuy|order|wunsch|bestellt|souhait|envie|dese[aoj]|desider|verlang/;
 const OWNED =
 	/own|have|collection|shelf|trade|besitz|vorhanden|sammlung|possed|tengo|bezit/;
+
+// BoardGameGeek's "Want in trade" is a wish, and matches none of these.
+const COPY_STATUS_WORDS: [CopyStatus, RegExp][] = [
+	[
+		"forTrade",
+		/for(sale|trade|swap)|to(sell|trade|swap)|selling|zuverkaufen|zumtausch|avendre|aechanger|enventa|invendita|tekoop/,
+	],
+	["preordered", /order|bestellt|precommand/],
+	["previouslyOwned", PREVIOUSLY_OWNED],
+];
 
 const DIFFICULTIES = new Map(
 	[
@@ -42,10 +54,25 @@ export function parseFlag(cell: string): boolean | null {
 	return YES.test(word) ? true : NO.test(word) ? false : null;
 }
 
+export function parseCopyStatus(cell: string): CopyStatus | null {
+	const words = nameKey(cell);
+	if (words.startsWith("not")) return null;
+	return (
+		COPY_STATUS_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? null
+	);
+}
+
 export function parseStatus(cell: string): ShelfStatus | "neither" | null {
 	const kinds = cell.split(/[,;|]/).map((part) => {
 		const words = nameKey(part);
-		if (GONE.test(words) || NO.test(words)) return "neither";
+		const copyStatus = parseCopyStatus(part);
+		if (copyStatus === "forTrade") return "owned";
+		if (
+			copyStatus === "previouslyOwned" ||
+			NEVER_OWNED.test(words) ||
+			NO.test(words)
+		)
+			return "neither";
 		if (OFFERED.test(words)) return "owned";
 		if (WISHED.test(words)) return "wishlist";
 		return OWNED.test(words) || YES.test(words) ? "owned" : null;

@@ -4,6 +4,7 @@ import type { ImportBatch } from "../imports/batch";
 import { PLAIN_SCORE, playRule } from "../plays/schemas";
 import { shelfStatus } from "../shelf/schemas";
 import { splitList } from "./cells";
+import { readCopyCells } from "./copy-columns";
 import type { ExportedGame, ExportedPlay, NamedGame } from "./format";
 import { gameHeadings, type GameHeading } from "./games-csv";
 import { playHeadings, type PlayHeading } from "./plays-csv";
@@ -155,7 +156,8 @@ export function readExportedCsv(
 	const gameRows = readRows(table, gameHeadings, "Lidlift game id");
 	if (!gameRows) return undefined;
 	const games = [...gameRows].map(readGame);
-	return [
-		{ items: games.map(toSourceItem), records: listDetailRecords(games) },
+	const copyCells = [...gameRows].map(readCopyCells);
+const items = games.map((game, index) => ({ ...toSourceItem(game), ...copyCells[index] }));
+return [{ items, records: listDetailRecords(games) },
 	];
 }

@@ -1,6 +1,7 @@
 import type { GameFacts } from "../games/schemas";
 import type { ParticipantDetails, PlayDetails } from "../plays/fields";
 import type { ShelfStatus } from "../shelf/schemas";
+import type { SourceCopy } from "./copy-flags";
 
 /** A game as a source names it. Rows and plays of one game may share the object or repeat it. */
 export interface SourceGame extends Partial<GameFacts> {
@@ -24,6 +25,9 @@ export interface SourceItem {
 	rating?: number | null;
 	favorite?: boolean;
 	privateNote?: string | null;
+	copies?: SourceCopy[];
+	/** From 1, the highest, to 5. */
+	wishlistPriority?: number | null;
 }
 
 export interface SourceSeat extends Partial<ParticipantDetails> {

@@ -23,6 +23,17 @@ export const GAME_FIELDS = [
 	"wishlist",
 	"expansion",
 	"added",
+	"price",
+	"currency",
+	"edition",
+	"language",
+	"acquiredFrom",
+	"storageLocation",
+	"condition",
+	"forTrade",
+	"preordered",
+	"previouslyOwned",
+	"priority",
 ] as const;
 
 export const PLAY_FIELDS = [

@@ -9,7 +9,10 @@ export function describeLoanDates(loan: Loan, today: Day): string {
 	const timeSince = describeTimeSince(loan.lentOn, today);
 	const start = timeSince.charAt(0).toUpperCase() + timeSince.slice(1);
 	if (!loan.dueOn) return start;
-	return `${start} · ${isOverdue(loan, today) ? "was due" : "due"} ${formatDate(loan.dueOn, "medium")}`;
+	const dueDate = formatDate(loan.dueOn, "medium");
+	return isOverdue(loan, today)
+		? `Was due ${dueDate}`
+		: `${start} · due ${dueDate}`;
 }
 
 /** Follows a rename wherever the viewer knows the borrower. */

@@ -106,6 +106,9 @@ export function FriendShelf({
 				updateView={updateView}
 			/>
 			<RegionHeading
+				isAwayFromFriend={({ game }) =>
+					theirIndex.matches(game).every(({ isAway }) => isAway)
+				}
 				friend={friend}
 				region={view.region}
 				rows={comparison.matches}

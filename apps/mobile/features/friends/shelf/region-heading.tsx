@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
+import { findAwayGameIds } from "@lidlift/core/loans/open-loans";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { formatCount, plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
@@ -8,6 +9,7 @@ import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { getFirstName } from "@/features/people/first-name";
 import { PickSheet } from "@/features/shelf/pick-sheet";
+import { useLibrary } from "@/lib/library/use-library";
 
 interface RegionHeadingProps {
 	friend: PublicProfile;
@@ -15,6 +17,7 @@ interface RegionHeadingProps {
 	rows: readonly OverlapGame[];
 	/** The games of `region` before filtering, without expansions. */
 	totalGameCount: number;
+	isAwayFromFriend: (item: OverlapGame) => boolean;
 }
 
 export function RegionHeading({
@@ -22,6 +25,7 @@ export function RegionHeading({
 	region,
 	rows,
 	totalGameCount,
+	isAwayFromFriend,
 }: RegionHeadingProps): ReactNode {
 	const [isPickerOpen, setPickerOpen] = useState(false);
 	const name = getFirstName(friend);
@@ -36,6 +40,15 @@ export function RegionHeading({
 		theirs: `${name} brings it`,
 	};
 	const baseGames = rows.filter(({ game }) => !game.isExpansion);
+	const { loans, copies } = useLibrary();
+	const awayGameIds = findAwayGameIds(loans, copies);
+	// Here a game's region says who has a copy at home.
+	const playableGames = baseGames.flatMap((item): OverlapGame[] => {
+		const hasMine = item.region !== "theirs" && !awayGameIds.has(item.game.id);
+		const hasTheirs = item.region !== "mine" && !isAwayFromFriend(item);
+		if (hasMine === hasTheirs) return hasMine ? [item] : [];
+		return [{ ...item, region: hasMine ? "mine" : "theirs" }];
+	});
 	const total = plural(totalGameCount, "game");
 	const expansionCount = rows.length - baseGames.length;
 	const count =
@@ -48,7 +61,7 @@ export function RegionHeading({
 			<SectionLabel
 				className="min-h-11"
 				trailing={
-					baseGames.length > 0 && (
+					playableGames.length > 0 && (
 						<TextButton
 							label="Pick for us"
 							icon="dice-multiple"
@@ -67,7 +80,7 @@ export function RegionHeading({
 			{isPickerOpen && (
 				<PickSheet
 					title={`For you and ${name}`}
-					items={baseGames}
+					items={playableGames}
 					noteOf={(item) => ownerNotes[item.region]}
 					friendIds={[friend.id]}
 					onClose={() => setPickerOpen(false)}

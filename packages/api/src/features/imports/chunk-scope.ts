@@ -1,3 +1,4 @@
+import type { CopyDetails } from "@lidlift/core/copies/collection";
 import type { ImportCounts } from "@lidlift/core/imports/job-schemas";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
@@ -13,6 +14,9 @@ export class AttemptMemory {
 	/** For each game, the first row that was matched to it. */
 	readonly gameClaims = new Map<string, Claim>();
 	readonly listedGameIds = new Set<string>();
+	/** By game id: the records that the source's copies were saved to, and the copies that have none yet. */
+	readonly importedCopyIds = new Map<string, string[]>();
+	readonly pendingCopies = new Map<string, CopyDetails[]>();
 	/** Plays of the account that a play of the source already stands for. */
 	readonly claimedPlayIds = new Set<string>();
 }

@@ -1,5 +1,6 @@
 import { parseDate } from "../../csv/date-cells";
 import { parseDecimal, parseLinkedId } from "../../csv/number-cells";
+import { parsePrice } from "../../csv/price-cells";
 import { parseDifficulty, parseFlag, parseRating } from "../../csv/word-cells";
 import {
 	GAME_FIELDS,
@@ -11,6 +12,7 @@ import {
 import { hasMostly, type Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
 import { isPersonField } from "./layouts/names-in-headings";
+import { parsePriority } from "./read-copy-cells";
 import { hasRepeats, refinePlayColumns } from "./refine-play-columns";
 import { parseRank } from "./verdicts";
 
@@ -31,6 +33,8 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	difficulty: (value) => parseDifficulty(value) !== null,
 	expansion: (value) => parseFlag(value) !== null || !value.includes(" "),
 	date: (value) => /\d/.test(value) && !/^\d{1,3}\s*(x|times)?$/i.test(value),
+	price: (value) => parsePrice(value) !== null,
+	priority: (value) => parsePriority(value) !== null,
 	added: (value) => parseDate(value) !== null,
 	rank: (value) =>
 		value.split(/[;,|/+]/).every((part) => parseRank(part) !== null),

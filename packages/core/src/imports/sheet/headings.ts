@@ -106,7 +106,7 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"wishlist",
-		"(status|on)?(wishlist(ed)?|wanttobuy|preordered)|wanted|wunschliste|verlanglijst",
+		"(status|on)?(wishlist(ed)?|wanttobuy)|wanted|wunschliste|verlanglijst",
 	],
 	["expansion", "itemtype|subtype|(is)?expansion|erweiterung|extension"],
 	[
@@ -151,6 +151,37 @@ const HEADINGS: [Field, ...string[]][] = [
 		"game|id|index|no|round",
 	],
 	["quantity", "quantity|qty"],
+	[
+		"price",
+		"(price|amount)paid|purchaseprice|kaufpreis|prixdachat",
+		"(price|cost|paid|preis|prix|precio|prezzo|preco|prijs|pris|cena)((in|en)?(eur|usd|gbp|cad|aud|chf|pln|sek))?[$€£]?",
+	],
+	["currency", "(pp|pricepaid)?currency|wahrung|devise|moneda|valuta"],
+	[
+		"edition",
+		"version(nick)?name",
+		"edition|version|printing|ausgabe|auflage|edicion|edizione",
+	],
+	[
+		"language",
+		"versionlanguages?",
+		"languages?|sprache|langue|idioma|lingua|taal|jezyk",
+	],
+	[
+		"acquiredFrom",
+		"(acquired|bought|purchased)from|gekauftbei",
+		"source|shop|store|seller|vendor|retailer",
+	],
+	[
+		"storageLocation",
+		"(inv|inventory|storage|shelf)(location|place)|storage|(stored|kept)(at|in)|lagerort|standort|emplacement|ubicacion",
+		"location|room",
+	],
+	["condition", "condition(text)?|zustand"],
+	["forTrade", "(status)?(for(trade|sale)|to(sell|trade))|zuverkaufen|avendre"],
+	["preordered", "(status)?preorder(ed)?|vorbestellt"],
+	["previouslyOwned", "(status)?prev(iously)?owned|sold|verkauft|vendu"],
+	["priority", "(wish(list)?)?(priority|prioritat|priorite|prioridad)"],
 	["unfinished", "incomplete|unfinished|abandoned"],
 ];
 
@@ -201,6 +232,9 @@ export function startsWithGame(heading: string): boolean {
 // "Owned", "Expansion" and "Won" are as often a row's values as its headings.
 const ALSO_VALUES: ReadonlySet<Field> = new Set([
 	"owned",
+	"forTrade",
+	"preordered",
+	"previouslyOwned",
 	"wishlist",
 	"expansion",
 	"favorite",

@@ -9,6 +9,7 @@ import {
 	saysExpansion,
 } from "../../csv/word-cells";
 import type { SourceGame, SourceItem } from "../batch";
+import { hasCopyStatus, parsePriority, readCopies } from "./read-copy-cells";
 import type { RowReader } from "./row-reader";
 
 function parseYear(cell: string): number | null {
@@ -46,6 +47,8 @@ function readStatus(reader: RowReader, row: CsvRow): SourceItem["status"] {
 		parseFlag(cell) ?? parseStatus(cell) === "wishlist";
 	if (said.includes("wishlist") || reader.all(row, "wishlist").some(isWished))
 		return "wishlist";
+	if (hasCopyStatus(reader, row, "preordered")) return "wishlist";
+	if (hasCopyStatus(reader, row, "previouslyOwned")) return null;
 	// Where owned games are ticked, a blank says no.
 	const isUnticked = reader.has("owned") && !reader.text(row, "owned");
 	return said.includes("neither") || isUnticked ? null : reader.mapping.status;
@@ -69,9 +72,15 @@ function readGame(reader: RowReader, row: CsvRow): SourceGame {
 
 export function readGameRow(reader: RowReader, row: CsvRow): SourceItem {
 	const added = reader.day(row, "added");
+	const status = readStatus(reader, row);
 	return {
 		game: readGame(reader, row),
-		status: readStatus(reader, row),
+		status,
+		copies: readCopies(reader, row, {
+			isOwned: status === "owned",
+			addedOn: added,
+		}),
+		wishlistPriority: reader.value(row, "priority", parsePriority),
 		tags: reader.text(row, "tags").split(/[,;|\n]/),
 		// Noon is the same day in nearly every time zone.
 		addedAt: added && `${added}T12:00:00.000Z`,

@@ -24,6 +24,11 @@ const copy = z.object({
 	statusWishlist: flag,
 	statusWantToBuy: flag,
 	statusPreordered: flag,
+	statusForTrade: flag,
+	statusPrevOwned: flag,
+	/** The wishlist priority. */
+	wishlistStatus: number,
+	versionName: text,
 	metaData: nested(
 		z.object({
 			Rating: number,

@@ -1,4 +1,9 @@
+import { parseCurrency, parsePrice } from "@lidlift/core/csv/price-cells";
 import type { SourceGame, SourceItem } from "@lidlift/core/imports/batch";
+import {
+	toSourceCopies,
+	type SourceCopy,
+} from "@lidlift/core/imports/copy-flags";
 import type { BgStatsCopy, BgStatsGame } from "./export-shape";
 
 export function readGame(game: BgStatsGame): SourceGame {
@@ -22,18 +27,39 @@ function getStatus(copies: BgStatsCopy[]): SourceItem["status"] {
 	return isWishlisted ? "wishlist" : null;
 }
 
-/** Purchase details have no field of their own, so they are preserved as text. */
-function buildCopyNote({ metaData }: BgStatsCopy): string {
-	if (!metaData) return "";
-	const lines = [
-		metaData.PublicComment,
-		metaData.PrivateComment,
-		metaData.PricePaid &&
-			`Price paid: ${metaData.PricePaid} ${metaData.PricePaidCurrency}`.trim(),
-		metaData.AcquiredFrom && `Acquired from: ${metaData.AcquiredFrom}`,
-		metaData.InventoryLocation && `Kept at: ${metaData.InventoryLocation}`,
-	];
-	return [...new Set(lines)].filter(Boolean).join("\n");
+function readCopy(copy: BgStatsCopy): SourceCopy[] {
+	const { metaData } = copy;
+	const money = parsePrice(metaData?.PricePaid ?? "");
+	return toSourceCopies(
+		{
+			owned: copy.statusOwned,
+			forTrade: copy.statusForTrade,
+			preordered: copy.statusPreordered,
+			previouslyOwned: copy.statusPrevOwned,
+		},
+		{
+			edition: copy.versionName,
+			price: money?.amount,
+			currency:
+				money &&
+				(parseCurrency(metaData?.PricePaidCurrency ?? "") ?? money.currency),
+			acquiredOn: metaData?.AcquisitionDate,
+			acquiredFrom: metaData?.AcquiredFrom,
+			storageLocation: metaData?.InventoryLocation,
+		},
+	);
+}
+
+/** Purchase details that no copy takes, such as those of a wish, are preserved as text. */
+function buildCopyNote(copy: BgStatsCopy): string {
+if (!copy.metaData) return "";
+const { PublicComment, PrivateComment, PricePaid, PricePaidCurrency, AcquiredFrom, InventoryLocation } = copy.metaData;
+const [imported] = readCopy(copy);
+const lines = [PublicComment, PrivateComment,
+imported?.price === undefined && PricePaid && `Price paid: ${PricePaid} ${PricePaidCurrency}`.trim(),
+!imported && AcquiredFrom && `Acquired from: ${AcquiredFrom}`,
+!imported && InventoryLocation && `Kept at: ${InventoryLocation}`];
+return [...new Set(lines)].filter(Boolean).join("\n");
 }
 
 export function readItem(
@@ -48,6 +74,9 @@ export function readItem(
 	return {
 		game: readGame(game),
 		status: getStatus(game.copies),
+		copies: game.copies.flatMap(readCopy),
+		wishlistPriority: game.copies.find((copy) => copy.statusWishlist)
+			?.wishlistStatus,
 		tags: game.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []),
 		addedAt: acquisitionDate && `${acquisitionDate}T12:00:00Z`,
 		rating: game.rating > 0 ? game.rating / 10 : copyRating,

@@ -19,9 +19,11 @@ import {
 	ALREADY_ON_SHELF,
 	LISTED_TWICE,
 	ONLY_RATED,
+	PREVIOUSLY_OWNED,
 	REMOVED_FROM_SHELF,
 } from "../skip-reasons";
 import { fillItem, offersOf, PERSONAL_FIELDS, type Written } from "./fill-item";
+import { importCopies } from "./import-copies";
 import { readReceipts, saveReceipts, type ItemReceipt } from "./repository";
 import {
 	lockPersonal,
@@ -90,7 +92,7 @@ function reasonToSkip(
 	item: StoredItem | undefined,
 ): string | undefined {
 	if (written.status) return undefined;
-	if (!row.status) return ONLY_RATED;
+	if (!row.status) return row.copies.length > 0 ? PREVIOUSLY_OWNED : ONLY_RATED;
 	return item?.removed ? REMOVED_FROM_SHELF : ALREADY_ON_SHELF;
 }
 
@@ -159,6 +161,7 @@ export async function importItems(
 	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
 	await saveReceipts(scope, [...receipts.values()]);
+	await importCopies(scope, rows, idOf);
 	await importShelfDetails(
 		scope,
 		rows.map(({ game }) => ({

@@ -1,14 +1,17 @@
+import type { CopyDetails } from "@lidlift/core/copies/collection";
 import type { SourceItem } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { formatCount } from "@lidlift/core/words";
 import type { Summary } from "../summary";
+import { cleanCopy } from "./clean-copy";
 import type { CleanGame } from "./clean-game";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";
 
 export interface CleanItem extends Required<Omit<SourceItem, "game">> {
 	game: CleanGame;
 	privateNote: string;
+	copies: CopyDetails[];
 }
 
 function cleanRating(
@@ -59,6 +62,10 @@ export function cleanItem(
 		addedAt: cleanInstant(item.addedAt),
 		rating: cleanRating(item.rating, summary),
 		favorite: item.favorite ?? false,
+		copies: item.copies?.map((copy) => cleanCopy(copy, summary)) ?? [],
+		// BoardGameGeek gives every row a priority.
+		wishlistPriority:
+			(item.status === "wishlist" && item.wishlistPriority) || null,
 		privateNote: cleanText(item.privateNote, limits.privateNoteLength),
 	};
 }

@@ -42,7 +42,13 @@ function prepareItems(items: SourceItem[], summary: Summary): CleanItem[] {
 			const game = cleanGame(rough.game, summary);
 			if (!game) return [];
 			const item = cleanItem(rough, game, summary);
-			if (item.status || item.rating || item.favorite || item.privateNote) {
+			if (
+				item.status ||
+				item.rating ||
+				item.favorite ||
+				item.privateNote ||
+				item.copies.length > 0
+			) {
 				seen.add(game.identity);
 				return item;
 			}
