@@ -234,7 +234,12 @@ describe("privacy", () => {
 		});
 		expect(shelf).toEqual({
 			items: [
-				{ game: azul, tags: ["tiles"], isForTrade: false, isAway: false },
+				{
+					game: { ...azul, originalName: null },
+					tags: ["tiles"],
+					isForTrade: false,
+					isAway: false,
+				},
 			],
 		});
 		const replies = JSON.stringify([

@@ -81,6 +81,7 @@ describe("usage", () => {
 			kinds: [
 				{ kind: "photos", usedBytes: photo.length },
 				{ kind: "rulebooks", usedBytes: 0 },
+				{ kind: "covers", usedBytes: 0 },
 			],
 		});
 	});

@@ -136,7 +136,7 @@ const LIMITS: LimitCase[] = [
 			},
 		}),
 	},
-	...(["setPlayPhoto", "scanBox"] as const).flatMap(
+	...(["setPlayPhoto", "setCoverPhoto", "scanBox"] as const).flatMap(
 		(routeName): LimitCase[] => [
 			{
 				subject: "photo bytes",

@@ -54,6 +54,10 @@ const samples: Record<
 		},
 		change: { dueOn: "2026-03-01" },
 	}),
+	covers: () => ({
+		fields: { photoId: "5b0c1d52-8f0e-4c57-9a53-0d6f4f1f7a10" },
+		change: { photoId: null },
+	}),
 	guests: () => ({
 		fields: { name: "Priya", isBot: true, color: "lime" },
 		change: { name: "Priya N." },

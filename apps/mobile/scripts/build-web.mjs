@@ -25,6 +25,26 @@ await generateSW({
 	navigateFallback: "/index.html",
 	navigateFallbackDenylist: [/^\/api\//],
 	dontCacheBustURLsMatching: /^_expo\/static\//,
+	runtimeCaching: [
+		{
+			urlPattern: /\/api\/cover-photos\//,
+			handler: "CacheFirst",
+			options: {
+				cacheName: "cover-photos",
+				matchOptions: { ignoreVary: true },
+				expiration: { maxEntries: 2000, purgeOnQuotaError: true },
+			},
+		},
+		{
+			urlPattern: /^https:\/\/cf\.geekdo-images\.com\//,
+			// A cross-origin response hides its status. Revalidating replaces a cached error.
+			handler: "StaleWhileRevalidate",
+			options: {
+				cacheName: "covers",
+				expiration: { maxEntries: 2000, purgeOnQuotaError: true },
+			},
+		},
+	],
 	inlineWorkboxRuntime: true,
 	clientsClaim: true,
 	skipWaiting: true,

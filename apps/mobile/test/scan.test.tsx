@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import { notificationAsync } from "expo-haptics";
 import { Linking } from "react-native";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { scanRoutes } from "@lidlift/core/scan/routes";
 import { EAN_13, linkBarcode, UPC_A } from "@lidlift/test/support/barcodes";
 import { makeMember } from "@lidlift/test/support/make-member";
@@ -115,6 +116,28 @@ describe("box scan", () => {
 		await takeBoxPhoto();
 		await pressButton(/Carcassonne/);
 		await waitForShelf(["Carcassonne: owned"]);
+	});
+
+	test("offers its photo as the cover", async () => {
+		await makeMember(ana);
+		server.answer(scanRoutes.scanBox, () => ({
+			candidates: [server.game("CATAN")],
+			title: "catan",
+		}));
+		await renderApp("/box-scan", { as: ana });
+		await takeBoxPhoto();
+		fireEvent.press(
+			await screen.findByRole("checkbox", {
+				name: "Use this photo as the cover",
+			}),
+		);
+		await pressButton(/CATAN/);
+		await pressButton("Use as cover");
+		await waitFor(async () =>
+			expect((await ana.call(collectionRoutes.listCovers, {})).covers).toEqual([
+				{ gameId: server.game("CATAN").id, photoId: expect.any(String) },
+			]),
+		);
 	});
 
 	test("shows an error when the upload fails offline", async () => {

@@ -36,7 +36,13 @@ export function securityHeaders(
 				styleSrc: ["'self'", "'unsafe-inline'"],
 				imgSrc: ["'self'", "data:", "blob:", "https:"],
 				fontSrc: ["'self'", "data:"],
-				connectSrc: ["'self'", "data:", "blob:"],
+				// The service worker fetches covers, to cache them.
+				connectSrc: [
+					"'self'",
+					"data:",
+					"blob:",
+					"https://cf.geekdo-images.com",
+				],
 				workerSrc: ["'self'", "blob:"],
 				objectSrc: ["'none'"],
 				baseUri: ["'none'"],

@@ -2,6 +2,7 @@ import { campaigns } from "./campaigns/collection";
 import type { Collection, RecordOf } from "./collections/define-collection";
 import { copies } from "./copies/collection";
 import { wishes } from "./copies/wishes";
+import { covers } from "./games/covers";
 import { personal } from "./games/personal-data";
 import { replacedNotes } from "./games/replaced-notes";
 import { shelfDetails } from "./games/shelf-details";
@@ -20,6 +21,7 @@ const registry = [
 	loans,
 	groups,
 	campaigns,
+	covers,
 ] as const;
 
 export type RegisteredCollection = (typeof registry)[number];

@@ -20,6 +20,7 @@ import { groupsAndCampaigns } from "./migrations/0017-groups-and-campaigns";
 import { shelfDetails } from "./migrations/0018-shelf-details";
 import { playDetails } from "./migrations/0019-play-details";
 import { playCampaigns } from "./migrations/0020-play-campaigns";
+import { covers } from "./migrations/0021-covers";
 
 const steps = {
 	"0001-library": library,
@@ -42,6 +43,7 @@ const steps = {
 	"0018-shelf-details": shelfDetails,
 	"0019-play-details": playDetails,
 	"0020-play-campaigns": playCampaigns,
+	"0021-covers": covers,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -24,7 +24,10 @@ export async function watchForFaults(
 	await context.route(
 		/^https?:\/\/(?!(127\.0\.0\.1|localhost)[:/])/,
 		(route) => {
-			const isCover = route.request().resourceType() === "image";
+			// The service worker requests covers with fetch.
+			const isCover =
+				route.request().resourceType() === "image" ||
+				new URL(route.request().url()).host === "cf.geekdo-images.com";
 			if (!isCover) faults.push(`Another host: ${route.request().url()}`);
 			return route.abort();
 		},

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { updateRecord } from "@lidlift/api/features/collections/service";
 import { lockOwnPlay } from "@lidlift/api/features/plays/service";
+import { covers } from "@lidlift/core/games/covers";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { handle, type Call } from "../handle";
@@ -20,6 +22,12 @@ async function setPhotoUrl(
 }
 
 export const photoEndpoints = [
+	handle(photoRoutes.setCoverPhoto, async ({ edit, params }) => {
+		await updateRecord(edit, covers, {
+			params,
+			body: { photoId: params.photoId },
+		});
+	}),
 	handle(photoRoutes.setPlayPhoto, async ({ params, ...call }) => {
 		await lockOwnPlay(call.edit, params.id);
 		if (

@@ -20,6 +20,7 @@ import { RowGroup } from "./row-group";
 const KIND_LABELS: Record<StoredFileKind, string> = {
 	photos: "Score photos",
 	rulebooks: "Rulebooks",
+	covers: "Cover photos",
 };
 
 const NEARLY_FULL_SHARE = 0.9;

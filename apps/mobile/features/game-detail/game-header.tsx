@@ -6,6 +6,7 @@ import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { Cover } from "@lidlift/ui/cover";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Text } from "@lidlift/ui/text";
+import { EditableCover } from "@/features/covers/editable-cover";
 import { GameFactsInFull } from "@/features/games/game-facts-in-full";
 import { statusLabels } from "@/features/shelf/statuses";
 import { GameTags } from "./game-tags";
@@ -31,7 +32,11 @@ export function GameHeader({
 	];
 	return (
 		<View className="flex-row gap-4">
-			<Cover name={game.name} url={game.coverUrl} size={coverSize} />
+			{entry ? (
+				<EditableCover game={game} size={coverSize} />
+			) : (
+				<Cover name={game.name} url={game.coverUrl} size={coverSize} />
+			)}
 			<View className="flex-1 justify-end gap-1">
 				<Text variant="label">{overline.filter(Boolean).join(" · ")}</Text>
 				<Text variant={getTitleVariant(game.name)} level={1}>

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
+import { CoverSourceProvider } from "@/features/covers/cover-source-provider";
+import { useCoverPrefetch } from "@/features/covers/use-cover-prefetch";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
 import { useSyncToasts } from "@/features/sync/use-sync-toasts";
@@ -40,6 +42,7 @@ function ScreenStack(): ReactNode {
 function BackgroundTasks(): ReactNode {
 	useReceiptRetry();
 	useSyncToasts();
+	useCoverPrefetch();
 	return null;
 }
 
@@ -55,10 +58,12 @@ function SignedInApp(): ReactNode {
 	return (
 		<LibraryProvider profile={profile}>
 			<CacheGuard>
-				<AppFrame>
-					<ScreenStack />
-				</AppFrame>
-				<BackgroundTasks />
+				<CoverSourceProvider>
+					<AppFrame>
+						<ScreenStack />
+					</AppFrame>
+					<BackgroundTasks />
+				</CoverSourceProvider>
 			</CacheGuard>
 		</LibraryProvider>
 	);

@@ -1,16 +1,19 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { RouteResponse } from "@lidlift/core/http/define-route";
 import type { scanRoutes } from "@lidlift/core/scan/routes";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import { Button } from "@lidlift/ui/button";
+import { Checkbox } from "@lidlift/ui/checkbox";
 import { Icon } from "@lidlift/ui/icon";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { Sheet } from "@lidlift/ui/sheet";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
+import { measurePhoto, type Photo } from "@/features/covers/crop-photo";
+import { CropSheet } from "@/features/covers/crop-sheet";
 import { GameRow } from "@/features/games/game-row";
 import { listNames } from "@/features/shelf/statuses";
 import { useAddGame } from "@/features/shelf/use-add-game";
@@ -30,7 +33,10 @@ function getTitleAndHint({
 	status,
 }: CandidatesSheetProps): [string, string] {
 	if (!result)
-		return ["Reading the box…", "This takes a moment. The photo isn't kept."];
+		return [
+			"Reading the box…",
+			"This takes a moment. The photo isn't kept unless you make it the cover.",
+		];
 	return result.candidates.length > 0
 		? [
 				"Which game is it?",
@@ -49,12 +55,18 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 	const getListing = ({ id }: Game) =>
 		describeListing(shelf.get(id)?.status, status);
 	const [title, hint] = getTitleAndHint(props);
+	const [usesPhotoAsCover, setUsesPhotoAsCover] = useState(false);
+	const [cover, setCover] = useState<{ game: Game; photo: Photo }>();
 
 	async function confirmGame(game: Game) {
 		const listing = getListing(game);
 		if (listing?.isDuplicate) showToast(listing.note);
-		else if (await addGame(game, status)) onClose();
+		else if (!(await addGame(game, status))) return;
+		if (usesPhotoAsCover) setCover({ game, photo: await measurePhoto(photo) });
+		else if (!listing?.isDuplicate) onClose();
 	}
+
+	if (cover) return <CropSheet {...cover} onClose={onClose} />;
 
 	return (
 		<Sheet
@@ -85,6 +97,13 @@ export function CandidatesSheet(props: CandidatesSheetProps): ReactNode {
 					{hint}
 				</Text>
 			</View>
+			{Boolean(result?.candidates.length) && (
+				<Checkbox
+					label="Use this photo as the cover"
+					value={usesPhotoAsCover}
+					onChange={setUsesPhotoAsCover}
+				/>
+			)}
 			{result ? (
 				<View className="border-t border-line">
 					{result.candidates.map((game) => (

@@ -8,6 +8,7 @@ const image = {
 };
 
 export const manipulatorContext = {
+	crop: jest.fn().mockReturnThis(),
 	resize: jest.fn().mockReturnThis(),
 	renderAsync: async () => image,
 };

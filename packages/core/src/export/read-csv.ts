@@ -157,7 +157,9 @@ export function readExportedCsv(
 	if (!gameRows) return undefined;
 	const games = [...gameRows].map(readGame);
 	const copyCells = [...gameRows].map(readCopyCells);
-const items = games.map((game, index) => ({ ...toSourceItem(game), ...copyCells[index] }));
-return [{ items, records: listDetailRecords(games) },
-	];
+	const items = games.map((game, index) => ({
+		...toSourceItem(game),
+		...copyCells[index],
+	}));
+	return [{ items, records: listDetailRecords(games) }];
 }

@@ -1,5 +1,6 @@
 import type { Library } from "../library";
 import { sortKey } from "../names";
+import { COVER_PHOTO_PATH } from "./covers";
 import { inferBaseGames } from "./infer-base-games";
 import type { Game, GameFacts } from "./schemas";
 import type { ShelfDetails } from "./shelf-details";
@@ -61,11 +62,12 @@ export function applyShelfDetails(
 	};
 }
 
-/** The library's games with the shelf's details, and with base games inferred from names. Returns `games` itself if neither applies. */
+/** The library's games with the shelf's details and cover photos, and with base games inferred from names. Returns `games` itself if none applies. */
 export function resolveShelfGames({
 	games,
 	shelfDetails,
-}: Pick<Library, "games" | "shelfDetails">): Library["games"] {
+	covers,
+}: Pick<Library, "games" | "shelfDetails" | "covers">): Library["games"] {
 	const resolved = new Map(games);
 	function updateGame(gameId: string, details: Partial<ShelfDetails>): void {
 		const game = games.get(gameId);
@@ -78,7 +80,14 @@ export function resolveShelfGames({
 		const details = shelfDetails.get(gameId);
 		if (!details?.baseGameId) updateGame(gameId, { ...details, baseGameId });
 	}
-	return shelfDetails.size + inferredBaseIds.size > 0 ? resolved : games;
+	for (const { gameId, photoId } of covers.values()) {
+		const game = resolved.get(gameId);
+		if (game && photoId)
+			resolved.set(gameId, { ...game, coverUrl: COVER_PHOTO_PATH + photoId });
+	}
+	return shelfDetails.size + covers.size + inferredBaseIds.size > 0
+		? resolved
+		: games;
 }
 
 /** The game without the shelf's details. */

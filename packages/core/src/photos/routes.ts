@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idParams, nothing } from "../field-schemas";
+import { id, idParams, nothing } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
 import { limits } from "../limits";
 
@@ -7,6 +7,23 @@ import { limits } from "../limits";
 export const PHOTO_SIDE = 1600;
 
 export const photoRoutes = {
+	getCoverPhoto: defineRoute({
+		method: "get",
+		path: "/cover-photos/:id",
+		summary: "A cover photo, for those who see its game on that shelf",
+		params: idParams,
+		download: "image/jpeg",
+		response: z.unknown(),
+	}),
+	setCoverPhoto: defineRoute({
+		method: "put",
+		path: "/games/:id/cover-photos/:photoId",
+		summary: "Upload a photo under a new id, as the game's cover on your shelf",
+		edit: true,
+		params: idParams.extend({ photoId: id }),
+		file: { label: "A photo", maxBytes: limits.photoBytes },
+		response: nothing,
+	}),
 	getPlayPhoto: defineRoute({
 		method: "get",
 		path: "/plays/:id/photo",

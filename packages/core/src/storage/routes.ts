@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineRoute } from "../http/define-route";
 
-export const storedFileKind = z.enum(["photos", "rulebooks"]);
+export const storedFileKind = z.enum(["photos", "rulebooks", "covers"]);
 export type StoredFileKind = z.infer<typeof storedFileKind>;
 
 const storageUsage = z.object({

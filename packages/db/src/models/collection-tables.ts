@@ -8,6 +8,7 @@ import type { CollectionName } from "@lidlift/core/collection-registry";
 import type { Collection } from "@lidlift/core/collections/define-collection";
 import type { CollectionTable } from "./collection-table";
 import { copyTable } from "./copy";
+import { coverTable } from "./cover";
 import { guestTable } from "./guest";
 import { loanTable } from "./loan";
 import { campaignTable, groupTable } from "./party-tables";
@@ -27,6 +28,7 @@ const tables: Record<CollectionName, CollectionTable> = {
 	copies: copyTable,
 	wishes: wishTable,
 	loans: loanTable,
+	covers: coverTable,
 };
 
 export function getCollectionTable({ name }: Collection): CollectionTable {

@@ -2,6 +2,12 @@ import { DataTypes, type Sequelize } from "sequelize";
 import { keyColumn, type Table } from "./table";
 
 export interface PhotoModels {
+	CoverPhoto: Table<{
+		id: string;
+		profileId: string;
+		jpeg: Buffer;
+		byteCount: number;
+	}>;
 	PlayPhoto: Table<{
 		playId: string;
 		profileId: string;
@@ -12,6 +18,12 @@ export interface PhotoModels {
 
 export function definePhotoModels(sequelize: Sequelize): PhotoModels {
 	const models: PhotoModels = {
+		CoverPhoto: sequelize.define("cover_photos", {
+			id: keyColumn(),
+			profileId: keyColumn(),
+			jpeg: DataTypes.BLOB,
+			byteCount: DataTypes.INTEGER,
+		}),
 		PlayPhoto: sequelize.define("play_photos", {
 			playId: keyColumn(),
 			profileId: DataTypes.UUID,

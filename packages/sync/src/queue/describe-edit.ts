@@ -87,6 +87,8 @@ export function describeEdit(edit: QueuedEdit): string {
 			return "Make a guest's plays your own";
 		case "offerPlays":
 			return `Offer ${input.body.guestName}'s plays to a friend`;
+		case "setCoverPhoto":
+			return `Add a cover photo to ${game}`;
 		case "setPlayPhoto":
 			return `Add a score photo to ${play}`;
 		case "removePlayPhoto":

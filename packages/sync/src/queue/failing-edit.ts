@@ -9,7 +9,7 @@ export const MAX_FAILING_MS = 5 * 60_000;
 /** True for a 5xx, and for a photo upload without a response, which a slow link or a proxy's size limit causes every time. */
 export function mayBeCausedByEdit(error: unknown, edit: QueuedEdit): boolean {
 	if (error instanceof ApiError) return error.status >= 500;
-	return error instanceof NoConnection && edit.name === "setPlayPhoto";
+	return error instanceof NoConnection && "photo" in edit.input;
 }
 
 /** Records that `edit` failed although a pull succeeded. After `MAX_FAILING_MS`, the edit is marked as refused. */

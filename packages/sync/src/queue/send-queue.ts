@@ -17,8 +17,7 @@ async function sendEdit(
 	send: Send,
 	toUpload: Device["toUpload"],
 ): Promise<Outcome> {
-	const file =
-		edit.name === "setPlayPhoto" ? toUpload(edit.input.photo) : undefined;
+	const file = "photo" in edit.input ? toUpload(edit.input.photo) : undefined;
 	const { baseNote } = edit.known;
 	const headers = {
 		[editHeaders.id]: edit.id,

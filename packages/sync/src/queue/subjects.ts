@@ -71,6 +71,7 @@ export function gameIdsOf(edit: QueuedEdit): string[] {
 		case "updateShelf":
 			return input.body.gameIds;
 		case "updateGame":
+		case "setCoverPhoto":
 			return [input.params.id];
 		case "linkGame":
 			return [input.params.id, input.body.gameId];

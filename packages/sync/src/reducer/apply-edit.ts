@@ -1,6 +1,7 @@
 import type { EditName } from "../queue/edit-routes";
 import type { EditOf, Known } from "../queue/queued-edit";
 import { parseRecordEdit, type RecordEdit } from "../queue/subjects";
+import { coverEdits } from "./cover-edits";
 import { gameEdits } from "./game-edits";
 import { guestEdits } from "./guest-edits";
 import type { LocalLibrary, Reducers } from "./local-library";
@@ -12,6 +13,7 @@ import { shelfEdits } from "./shelf-edits";
 const reducers: Partial<Reducers<EditName>> = {
 	...shelfEdits,
 	...gameEdits,
+	...coverEdits,
 	...playEdits,
 	...guestEdits,
 };

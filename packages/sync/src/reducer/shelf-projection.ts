@@ -12,7 +12,8 @@ export function createShelfProjection(
 		if (library === input) return output;
 		const isUnchanged =
 			library.games === input.games &&
-			library.shelfDetails === input.shelfDetails;
+			library.shelfDetails === input.shelfDetails &&
+			library.covers === input.covers;
 		const resolved = isUnchanged ? output.games : resolveShelfGames(library);
 		input = library;
 		output =

@@ -5,9 +5,11 @@ import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { exportJson } from "@lidlift/core/export/json";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
+import { covers, getCoverPhotoFileName } from "@lidlift/core/games/covers";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { textStream } from "../../http/text-stream";
+import { readCoverPhoto } from "../games/cover-repository";
 import { readPhoto } from "../photos/repository";
 import { openExport } from "./open-export";
 
@@ -30,14 +32,22 @@ export async function archiveStream(
 		);
 	}
 
-	function addPhoto({ id, photo }: ExportedPlay): void {
-		if (!id || !photo) return;
-		zip.addReadStreamLazy(photo, { compress: false }, (open) => {
-			readPhoto(db, viewer.id, id).then(
-				(jpeg) => open(null, Readable.from(jpeg ?? [])),
-				fail,
-			);
+	function addJpeg(name: string, readJpeg: () => Promise<Buffer | null>): void {
+		zip.addReadStreamLazy(name, { compress: false }, (open) => {
+			readJpeg().then((jpeg) => open(null, Readable.from(jpeg ?? [])), fail);
 		});
+	}
+
+	function addPhoto({ id, photo }: ExportedPlay): void {
+		if (id && photo) addJpeg(photo, () => readPhoto(db, viewer.id, id));
+	}
+
+	function addCoverPhotos(): void {
+		const photoIds = records
+			.filter(({ collection }) => collection === covers.name)
+			.flatMap(({ fields }) => (fields.photoId as string | null) ?? []);
+		for (const id of new Set(photoIds))
+			addJpeg(getCoverPhotoFileName(id), () => readCoverPhoto(db, viewer, id));
 	}
 
 	// Which photos there are is known only once the plays have gone by.
@@ -62,5 +72,6 @@ export async function archiveStream(
 			playsThenPhotos(),
 		),
 	);
+	addCoverPhotos();
 	return output;
 }

@@ -1,4 +1,5 @@
 import { INDEPENDENT_FIELDS } from "@lidlift/core/games/apply-shelf-details";
+import { COVER_PHOTO_PATH } from "@lidlift/core/games/covers";
 import type { Game } from "@lidlift/core/games/schemas";
 import { notFound } from "@lidlift/core/http/api-error";
 import { byId } from "@lidlift/core/index-rows";
@@ -28,10 +29,11 @@ export const GAME_COLUMNS = `
 	CASE WHEN g.is_expansion THEN (${BASE_GAMES} LIMIT 1) END AS "expansionOfId",
 	CASE WHEN g.is_expansion THEN ARRAY(${BASE_GAMES}) ELSE '{}' END AS "baseGameIds"`;
 
-/** Joins `games g` and `shelf_details details` to `shelf_items item`. */
+/** Joins `games g`, `shelf_details details` and `covers cover` to `shelf_items item`. */
 export const SHELF_GAME_JOINS = `
 	JOIN games g ON g.id = item.game_id
-	LEFT JOIN shelf_details details ON details.shelf_id = item.shelf_id AND details.game_id = item.game_id`;
+	LEFT JOIN shelf_details details ON details.shelf_id = item.shelf_id AND details.game_id = item.game_id
+	LEFT JOIN covers cover ON cover.shelf_id = item.shelf_id AND cover.game_id = item.game_id`;
 
 const OWN_BASE_ID = "nullif(details.base_game_id, g.id)";
 
@@ -52,7 +54,10 @@ export function selectShelfGame(isBaseVisible = "true"): string {
 	const baseIds = `CASE WHEN NOT ${IS_SHELF_EXPANSION} THEN '{}'
 		WHEN ${OWN_BASE_ID} IS NOT NULL AND ${isBaseVisible} THEN ARRAY[details.base_game_id] ELSE ARRAY(${BASE_GAMES}) END`;
 	return `${IDENTITY_COLUMNS},
-		${DETAIL_FIELDS.map((field) => selectOwnValue(field)).join()},
+		${DETAIL_FIELDS.filter((field) => field !== "coverUrl")
+			.map((field) => selectOwnValue(field))
+			.join()},
+		coalesce('${COVER_PHOTO_PATH}' || cover.photo_id, details.cover_url, g.cover_url) AS "coverUrl",
 		${PLAYER_RANGE_FIELDS.map((field) => selectOwnValue(field, hasOwnRange)).join()},
 		CASE WHEN details.name IS NOT NULL THEN g.name END AS "originalName",
 		${IS_SHELF_EXPANSION} AS "isExpansion", ${baseIds} AS "baseGameIds", (${baseIds})[1] AS "expansionOfId"`;

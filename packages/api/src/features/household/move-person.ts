@@ -2,6 +2,7 @@ import { fn } from "sequelize";
 import type { Household } from "@lidlift/core/household/schemas";
 import type { Database } from "@lidlift/db/database";
 import { createEditStore } from "../../edit-store";
+import { clearDanglingCovers } from "../games/cover-repository";
 import { deleteRedirectsFromShelf } from "../games/redirect-repository";
 import { lockProfile } from "../profile/lock-profile";
 import { bringShelf, returnShelf } from "./move-shelf";
@@ -73,6 +74,9 @@ export async function moveOut(
 		{ householdId: null, householdJoinedAt: null, broughtGames: true },
 		{ transaction },
 	);
+
+	// A cover photo goes with whoever took it.
+	await clearDanglingCovers(db, [id, household.id]);
 
 	if (successorId) {
 		const ownerId = household.ownerId === id ? successorId : household.ownerId;

@@ -1,4 +1,5 @@
 import sharp, { type Metadata, type OutputInfo } from "sharp";
+import { COVER_PHOTO_SIDE } from "@lidlift/core/games/covers";
 import { ApiError, invalid } from "@lidlift/core/http/api-error";
 import { limits } from "@lidlift/core/limits";
 import { PHOTO_SIDE } from "@lidlift/core/photos/routes";
@@ -56,8 +57,19 @@ export async function decodePhoto({
 		.catch(refuseUnreadable);
 }
 
-/** The JPEG that is stored for a score photo. */
-export async function encodePhoto(source: PhotoSource): Promise<Uint8Array> {
-	const { data, info } = await decodePhoto({ source, longestSide: PHOTO_SIDE });
+async function encodeJpeg(
+	source: PhotoSource,
+	longestSide: number,
+): Promise<Uint8Array> {
+	const { data, info } = await decodePhoto({ source, longestSide });
 	return sharp(data, { raw: info }).jpeg({ quality: 82 }).toBuffer();
+}
+
+/** The JPEG that is stored for a score photo. */
+export function encodePhoto(source: PhotoSource): Promise<Uint8Array> {
+	return encodeJpeg(source, PHOTO_SIDE);
+}
+
+export function encodeCoverPhoto(source: PhotoSource): Promise<Uint8Array> {
+	return encodeJpeg(source, COVER_PHOTO_SIDE);
 }

@@ -9,6 +9,7 @@ import {
 	type StoredFileKind,
 } from "@lidlift/core/storage/routes";
 import type { Database } from "@lidlift/db/database";
+import { sumCoverPhotoBytes } from "../games/cover-repository";
 import { getTier } from "../membership/get-tier";
 
 export const STORAGE_FULL = "storage_full";
@@ -17,6 +18,7 @@ const BYTE_COUNTERS: Record<
 	StoredFileKind,
 	(db: Database, profileId: string) => Promise<number | null>
 > = {
+	covers: sumCoverPhotoBytes,
 	photos: ({ models, transaction }, profileId) =>
 		models.PlayPhoto.sum("byteCount", { where: { profileId }, transaction }),
 	rulebooks: ({ models, transaction }, uploadedBy) =>

@@ -52,14 +52,26 @@ function readCopy(copy: BgStatsCopy): SourceCopy[] {
 
 /** Purchase details that no copy takes, such as those of a wish, are preserved as text. */
 function buildCopyNote(copy: BgStatsCopy): string {
-if (!copy.metaData) return "";
-const { PublicComment, PrivateComment, PricePaid, PricePaidCurrency, AcquiredFrom, InventoryLocation } = copy.metaData;
-const [imported] = readCopy(copy);
-const lines = [PublicComment, PrivateComment,
-imported?.price === undefined && PricePaid && `Price paid: ${PricePaid} ${PricePaidCurrency}`.trim(),
-!imported && AcquiredFrom && `Acquired from: ${AcquiredFrom}`,
-!imported && InventoryLocation && `Kept at: ${InventoryLocation}`];
-return [...new Set(lines)].filter(Boolean).join("\n");
+	if (!copy.metaData) return "";
+	const {
+		PublicComment,
+		PrivateComment,
+		PricePaid,
+		PricePaidCurrency,
+		AcquiredFrom,
+		InventoryLocation,
+	} = copy.metaData;
+	const [imported] = readCopy(copy);
+	const lines = [
+		PublicComment,
+		PrivateComment,
+		imported?.price === undefined &&
+			PricePaid &&
+			`Price paid: ${PricePaid} ${PricePaidCurrency}`.trim(),
+		!imported && AcquiredFrom && `Acquired from: ${AcquiredFrom}`,
+		!imported && InventoryLocation && `Kept at: ${InventoryLocation}`,
+	];
+	return [...new Set(lines)].filter(Boolean).join("\n");
 }
 
 export function readItem(

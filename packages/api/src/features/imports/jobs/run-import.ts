@@ -6,6 +6,7 @@ import { readBggUser } from "../bgg/read-bgg-user";
 import { saveInferredBaseGames } from "../details/import-details";
 import { importFile } from "../files/import-file";
 import { createUploadGoneError } from "../files/uploads";
+import { importCoverPhotos } from "../records/import-cover-photos";
 import { Attempt } from "./attempt";
 import { startNextAttempt } from "./repository";
 
@@ -32,6 +33,7 @@ export async function runImport(
 	try {
 		await readSource(attempt, job);
 		await attempt.saveChunk(saveInferredBaseGames);
+		if (job.uploadId) await importCoverPhotos(attempt, job.uploadId);
 		await attempt.finish();
 	} catch (error) {
 		if (error instanceof ApiError) return attempt.fail(error);
