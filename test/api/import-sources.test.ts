@@ -249,6 +249,32 @@ describe("workbooks", () => {
 	});
 });
 
+describe("BG Catalog", () => {
+	const BACKUP = JSON.stringify({
+		games: [{ id: 7, name: "Azul", own: 1 }],
+		players: [
+			{ id: 1, name: "A.", me: 1 },
+			{ id: 2, name: "Ben" },
+		],
+		plays: [{ id: 3, gameId: 7, playDate: "2023-06-17T18:30:00.000" }],
+		playersPlays: [
+			{ playId: 3, playerId: 1, score: 28, team: 0 },
+			{ playId: 3, playerId: 2, score: 31, winner: 1, team: 0 },
+		],
+	});
+
+	it.each([
+		["JSON", () => BACKUP],
+		["a zip", () => createZip("backup.json", BACKUP)],
+	])("imports a backup as %s", async (_, createFile) => {
+		expect(await importFile(ana, await createFile())).toMatchObject({
+			source: "bgcatalog",
+			counts: { owned: 1 },
+		});
+		expect(await listResults()).toEqual(["me 28, Ben 31*"]);
+	});
+});
+
 describe("order", () => {
 	const listMinutes = async () =>
 		(await playsOf(ana)).map(({ durationMin }) => durationMin);

@@ -21,6 +21,7 @@ import { shelfDetails } from "./migrations/0018-shelf-details";
 import { playDetails } from "./migrations/0019-play-details";
 import { playCampaigns } from "./migrations/0020-play-campaigns";
 import { covers } from "./migrations/0021-covers";
+import { bgCatalog } from "./migrations/0022-bg-catalog";
 
 const steps = {
 	"0001-library": library,
@@ -44,6 +45,7 @@ const steps = {
 	"0019-play-details": playDetails,
 	"0020-play-campaigns": playCampaigns,
 	"0021-covers": covers,
+	"0022-bg-catalog": bgCatalog,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -24,6 +24,10 @@ function isResult(value: string): boolean {
 	);
 }
 
+function isTotal({ field, heading }: GuessedColumn): boolean {
+	return field === "score" && /total/i.test(heading);
+}
+
 function listCandidates(columns: GuessedColumn[]): Candidate[] {
 	const candidates = columns
 		.filter(({ field, values }) => field === null && values.length > 0)
@@ -97,6 +101,25 @@ function selectPeople(
 		!winners.some(({ name }) => matchName(people, name))
 	)
 		return [];
+	// Parts of a total, some of which are plainly not people, are a score sheet's categories.
+	const isCandidate = (column: GuessedColumn): boolean =>
+		candidates.some((candidate) => candidate.column === column);
+	const totalIndex = columns.findIndex(isTotal);
+	const parts = columns.slice(
+		columns.findIndex(isCandidate),
+		Math.max(totalIndex, 0),
+	);
+	if (
+		winners.length === 0 &&
+		parts.some(
+			(column) =>
+				column.field === null &&
+				column.values.length > 0 &&
+				hasMostly(column, isResult) &&
+				!isCandidate(column),
+		)
+	)
+		return [];
 	const minCount = getValues("myScore").length > 0 ? 1 : 2;
 	return people.length < minCount ? [] : dropOtherScales(candidates);
 }
@@ -106,11 +129,6 @@ export function findPersonColumns(columns: GuessedColumn[]): void {
 	const people = selectPeople(columns, listCandidates(columns));
 	// Beside people's own columns, "Total" is a sum over them.
 	for (const column of columns)
-		if (
-			people.length > 0 &&
-			column.field === "score" &&
-			/total/i.test(column.heading)
-		)
-			column.field = null;
+		if (people.length > 0 && isTotal(column)) column.field = null;
 	for (const { column, field = "playerScore" } of people) column.field = field;
 }

@@ -13,7 +13,7 @@ const COMMENT =
 const TIE_LABEL = /^(?:tied?|draw)\b(?: between)?\W*(.*?)\)?$/i;
 
 /** The names in a winner's cell, without comments: "Dora (tiebreak)", "Ana won by 3", "Tie: Ana, Ben". */
-function parseWinnerNames(cell: string): NamedParticipant[] {
+export function parseWinnerNames(cell: string): NamedParticipant[] {
 	return parsePlayers(
 		cell
 			.slice(0, MAX_RESULT_LENGTH)

@@ -9,10 +9,10 @@ const COMMON_WORDS = new Set(
 	ratio rate rating elo rank weight streak cumulative running year month week weekday day date hour minute time duration
 	length start end age play played player game match session season round turn generation hand move level difficulty
 	price cost stake pot buy size seed order seat table score point vp bonus penalty handicap high low best worst unnamed
-	card coin money gold tile token goal objective egg food nectar route ticket city cities settlement road army
+	card coin money gold tile token goal objective bird egg tucked food nectar route ticket city cities settlement road army
 	military science wonder building award milestone
 	coop solo online new first last expansion teach taught finished complete completed fun
-	win winner won loss losses lost loser tie tiebreak tiebreaker draw result beat called quit stopped off out early close
+	win winner won loss losses lost loser tie tiebreak tiebreaker draw result beat called postponed skipped practice quit stopped off out early close
 	the of by in on at is has not too we nobody unclear forgot unsure
 	team side good evil liberal fascist spy spies resistance villager village werewolf werewolves mafia town traitor
 	rebel empire allies axis heroes`.split(/\s+/),

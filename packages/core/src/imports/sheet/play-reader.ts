@@ -58,6 +58,7 @@ export class PlayReader {
 	private readonly knownPersonKeys: Set<string>;
 	private readonly hasPersonColumns: boolean;
 	private readonly rulesByGameName = new Map<string, PlayRule | undefined>();
+	private readonly isZeroAbsence: boolean;
 	private assumedRuleCount = 0;
 	private unreadResultCount = 0;
 	private firstUnreadResult = "";
@@ -77,6 +78,11 @@ export class PlayReader {
 			),
 		);
 		this.hasPersonColumns = mapping.columns.some(isPersonField);
+		// Within one game, such as rummy, a score of 0 in every play can be real.
+		this.isZeroAbsence =
+			this.hasPersonColumns &&
+			survey.numbers.isZeroFilled &&
+			survey.highestWinsBalances.size > 1;
 		this.namesOnlyWinners = namesOnlyWinners(reader);
 		this.isMeImplicit =
 			(reader.has("opponent") && !reader.has("player")) ||
@@ -146,6 +152,8 @@ export class PlayReader {
 			remarks.push(
 				"The positions in this file don't match its results, so they are read as turn order.",
 			);
+		if (this.isZeroAbsence)
+			remarks.push("A score of 0 is read as not having played.");
 		const { isMeInEveryPlay } = this.reader.mapping;
 		if (isMeInEveryPlay !== null)
 			remarks.push(
@@ -172,10 +180,13 @@ export class PlayReader {
 		return isTableVerdict ? "cooperative" : this.findKnownRule(row);
 	}
 
-	/** In a person's own column, rank 0 means that they did not play. In a list, ranks may start at 0. */
+	/** In a person's own column, 0 can mean that they did not play. In a list, ranks may start at 0. */
 	private normalizeRanks(draft: PlayRows): void {
 		if (this.hasPersonColumns)
-			draft.participants = draft.participants.filter(({ rank }) => rank !== 0);
+			draft.participants = draft.participants.filter(
+				({ rank, score, isWinner }) =>
+					isWinner || (rank !== 0 && !(this.isZeroAbsence && score === "0")),
+			);
 		const offset =
 			!this.hasPersonColumns && this.survey.numbers.isZeroBased ? 1 : 0;
 		for (const participant of draft.participants) {
@@ -216,6 +227,13 @@ export class PlayReader {
 		const { reader } = this;
 		const [row] = draft.rows;
 		const game = this.readGame(row);
+		// A winner's cell that names the game itself is a cooperative loss.
+		draft.results = draft.results.map((cell) =>
+			cell === game.name ? "The game" : cell,
+		);
+		draft.participants = draft.participants.filter(
+			({ name }) => !this.namesOnlyWinners || name !== game.name,
+		);
 		const stated = readStatedResult(draft, (name) =>
 			this.knownPersonKeys.has(this.people.getPersonKey(name)),
 		);

@@ -54,6 +54,8 @@ export class NumberSurvey {
 	private undecidedCount = 0;
 	private rankedPlayCount = 0;
 	private zeroBasedCount = 0;
+	private zeroScoreCount = 0;
+	private readonly participantCounts = new Set<number>();
 	/** Plays whose ranks contradict their result, minus those whose ranks agree. */
 	private contradictionBalance = 0;
 
@@ -72,6 +74,9 @@ export class NumberSurvey {
 			participants.filter(({ isWinner }) => isWinner),
 		);
 		this.playCount += 1;
+		this.participantCounts.add(participants.length);
+		if (numbers.length > 2 && numbers.includes(0) && !couldBeRanks(numbers))
+			this.zeroScoreCount += 1;
 		if (winnerNumbers.length === 0) this.undecidedCount += 1;
 		if (!couldBeRanks(numbers) || winnerNumbers.some((number) => number !== 1))
 			return;
@@ -84,6 +89,15 @@ export class NumberSurvey {
 	/** True if a "Position" or "Rank" column mostly contradicts the results, and so holds the order of play. */
 	get isTurnOrder(): boolean {
 		return this.contradictionBalance >= MIN_CERTAIN_PLAY_COUNT;
+	}
+
+	/** True if no cell is ever blank and most plays have a score of 0, which may then stand for an absence. */
+	get isZeroFilled(): boolean {
+		return (
+			this.participantCounts.size === 1 &&
+			this.zeroScoreCount >=
+				Math.max(this.playCount / 2, MIN_CERTAIN_PLAY_COUNT)
+		);
 	}
 
 	/** True if the log's ranks start at 0. */

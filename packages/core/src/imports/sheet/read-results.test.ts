@@ -177,7 +177,31 @@ describe("people", () => {
 	});
 });
 
+describe("absent players", () => {
+	it("reads 0 as an absence in a log of several games with no blanks", () => {
+		const lines = [
+			"Date,Game,Ines,Omar,Max",
+			...["No Thanks!,12,30,0", "Azul,0,50,40", "Azul,45,0,40"].map(
+				(row) => `2024-03-25,${row}`,
+			),
+		];
+		expect(formatPlays(lines)?.[0]).toBe("Ines 12*, Omar 30");
+	});
+
+	it("does not make players of a score sheet's categories", () => {
+		expect(
+			formatPlays(createLog(["Sheep,Bonus,Pastures,Total", "9,4,7,20"])),
+		).toEqual(["Me 20"]);
+	});
+});
+
 describe("rules", () => {
+	it("reads the game's own name as a loss for everyone", () => {
+		expect(
+			readLog(createLog(["Winner", "Pandemic"], "Pandemic")).batch.plays,
+		).toMatchObject([{ nobodyWon: true, seats: [] }]);
+	});
+
 	const SCORES = ["Ines,Omar", "31,28"];
 
 	it("uses the game's own rule", () => {

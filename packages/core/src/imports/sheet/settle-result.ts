@@ -4,7 +4,7 @@ import { parseScore } from "../../plays/parse-score";
 import { proposeWinners } from "../../plays/results";
 import type { PlayRule } from "../../plays/schemas";
 import type { SourcePlay } from "../batch";
-import { matchWinners, parseNewWinners } from "./match-winners";
+import { matchWinners, parseWinnerNames } from "./match-winners";
 import {
 	findParticipant,
 	markWinners,
@@ -38,7 +38,7 @@ export function readStatedResult(
 		if (verdict && verdict !== "tie") continue;
 		let winners = matchWinners(participants, cell);
 		if (winners.length === 0) {
-			const players = parseNewWinners(cell);
+			const players = parseWinnerNames(cell);
 			if (players.every(({ name }) => isKnownPerson(name)))
 				winners = players.map((player) =>
 					upsertParticipant(participants, player),
@@ -161,7 +161,7 @@ export function settleResult(
 		);
 	if (verdict === "tie") {
 		const contenders = participants.filter(
-			({ isWinner }) => isWinner !== false,
+			(participant) => !hasLost(participant),
 		);
 		const bestScorers = findBestScorers(contenders, competitiveRule);
 		markWinners(bestScorers.length > 1 ? bestScorers : contenders);
@@ -179,6 +179,9 @@ export function settleResult(
 		markWinners(findBestScorers(participants, rule));
 	return {
 		rule,
-		nobodyWon: participants.length > 0 && participants.every(hasLost),
+		nobodyWon:
+			stated.unreadCells.length === 0 &&
+			participants.length > 0 &&
+			participants.every(hasLost),
 	};
 }

@@ -9,6 +9,7 @@ import { refuseOversize } from "@lidlift/core/imports/file-size";
 import { rateHeader } from "@lidlift/core/imports/sheet/headings";
 import { limits } from "@lidlift/core/limits";
 import { decodeText } from "../../../decode-text";
+import { readBgCatalog } from "../bgcatalog/read-bgcatalog";
 import { readBgStats } from "../bgstats/read-bgstats";
 import {
 	openArchive,
@@ -25,6 +26,7 @@ const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 /** Each returns undefined for another app's file. BG Catalog's has the keys that identify BG Stats', so it comes first. */
 const JSON_READERS = [
 	["lidlift", readOwnJson],
+	["bgcatalog", readBgCatalog],
 	["bgstats", readBgStats],
 ] as const;
 

@@ -64,6 +64,8 @@ function cleanSeats(
 		}
 		const categoryScores = Object.fromEntries(scores);
 		return {
+			// With the spread first, V8 creates new hidden classes for every object, which doubles the time to parse a file.
+			categoryScores,
 			...getParticipantDetails(seat),
 			guestId:
 				seat.who === "guest" && name ? orUnknown(id, seat.guestId) : null,
@@ -77,7 +79,6 @@ function cleanSeats(
 			turnOrder: seat.turnOrder
 				? orUnknown(participantFields.shape.turnOrder, seat.turnOrder)
 				: null,
-			categoryScores,
 			total: totalOf(categoryScores),
 		};
 	});
@@ -119,8 +120,8 @@ export function cleanPlay(
 	const listed =
 		play.categories?.flatMap((category) => cleanName(category) ?? []) ?? [];
 	const clean: CleanPlay = {
-		...getPlayDetails(play),
 		keys: play.keys,
+		...getPlayDetails(play),
 		game,
 		playedOn,
 		loggedAt: cleanInstant(play.loggedAt),
