@@ -1,11 +1,10 @@
-import { Image } from "expo-image";
+
 import { memo, use, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
-import { COVER_SIDE, drawCover } from "../lib/cover-art";
+
+import { drawCover } from "../lib/cover-art";
 import { CoverSourceContext } from "../lib/cover-source";
 import { fitCoverTitle, TITLE_PADDING_RATIO } from "../lib/cover-title";
-import { CoverTitle } from "./cover-title";
+import { CoverPicture } from "./cover-picture";
 
 /** A smaller cover has no title, and needs the name beside it. */
 export const MIN_TITLED_SIZE = 64;
@@ -32,58 +31,7 @@ export const Cover = memo(function Cover({
 	const [brokenUrl, setBrokenUrl] = useState<string>();
 	const resolveSource = use(CoverSourceContext);
 	const source = url ? resolveSource(url) : undefined;
-	const { ground, highlight, layers } = drawCover(name);
-	return (
-		<View
-			aria-hidden={titleMode !== "label"}
-			style={{
-				width: size ?? "100%",
-				height: size,
-				aspectRatio: 1,
-				backgroundColor: ground,
-			}}
-		>
-			<Svg
-				width="100%"
-				height="100%"
-				viewBox={`0 0 ${COVER_SIDE} ${COVER_SIDE}`}
-			>
-				{layers.map(({ fill, path }, layer) => (
-					<Path key={layer} d={path} fill={fill} />
-				))}
-			</Svg>
-			{titleMode !== "none" && estimatedSize >= MIN_TITLED_SIZE && (
-				<View
-					style={{
-						position: "absolute",
-						left: 0,
-						right: 0,
-						bottom: 0,
-						minHeight: "33.5%",
-						justifyContent: "center",
-						paddingHorizontal: estimatedSize * TITLE_PADDING_RATIO,
-						backgroundColor: ground,
-					}}
-				>
-					<CoverTitle
-						title={name}
-						fontSize={fitCoverTitle(name, estimatedSize).fontSize}
-						color={highlight}
-						isDecorative={titleMode === "decorative"}
-					/>
-				</View>
-			)}
-			{source && source.uri !== brokenUrl ? (
-				<Image
-					source={source}
-					cachePolicy="memory-disk"
-					recyclingKey={url}
-					accessibilityLabel=""
-					contentFit="cover"
-					onError={() => setBrokenUrl(source.uri)}
-					style={StyleSheet.absoluteFill}
-				/>
-			) : null}
-		</View>
-	);
+	const hasTitle = titleMode !== "none" && estimatedSize >= MIN_TITLED_SIZE;
+const title = hasTitle ? { text: name, fontSize: fitCoverTitle(name, estimatedSize).fontSize, padding: estimatedSize * TITLE_PADDING_RATIO } : undefined;
+return <CoverPicture art={drawCover(name)} size={size} title={title} isLabel={titleMode === "label"} source={source?.uri === brokenUrl ? undefined : source} onError={() => setBrokenUrl(source?.uri)} />;
 });

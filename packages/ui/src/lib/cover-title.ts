@@ -1,12 +1,8 @@
-export interface CoverTitleProps {
-	title: string;
-	fontSize: number;
-	color: string;
-	/** The name is shown beside the cover too, so this copy is only part of the picture. */
-	isDecorative: boolean;
-}
+
 
 export const TITLE_LINE_HEIGHT = 1.15;
+/** Slightly more than the pattern's last row, which the title hides. */
+export const TITLE_MIN_HEIGHT = "33.5%";
 export const TITLE_PADDING_RATIO = 0.07;
 
 const MIN_FONT_SIZE = 9;
