@@ -107,8 +107,10 @@ describe("with a token", () => {
 			)
 			.toMatchObject({
 				rating: 8,
+				exactRating: 7.6,
 				game: {
-					name: "Lantern Ferry",
+					name: "Meine Fähre",
+					originalName: "Lantern Ferry",
 					year: 2024,
 					difficulty: 1.85,
 					isManual: false,

@@ -9,6 +9,9 @@ export interface SourceGame extends Partial<GameFacts> {
 	/** Our own id, where the source knows it. */
 	id?: string | null;
 	externalId?: number | null;
+	/** The user's title, where the source also gives the game's original `name`. */
+	ownName?: string | null;
+	coverUrl?: string | null;
 	isExpansion?: boolean;
 	/** Only our own exports know. With it, manual and catalog games of one name stay apart. */
 	isManual?: boolean;

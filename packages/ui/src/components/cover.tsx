@@ -1,6 +1,4 @@
-
 import { memo, use, useState } from "react";
-
 import { drawCover } from "../lib/cover-art";
 import { CoverSourceContext } from "../lib/cover-source";
 import { fitCoverTitle, TITLE_PADDING_RATIO } from "../lib/cover-title";
@@ -32,6 +30,21 @@ export const Cover = memo(function Cover({
 	const resolveSource = use(CoverSourceContext);
 	const source = url ? resolveSource(url) : undefined;
 	const hasTitle = titleMode !== "none" && estimatedSize >= MIN_TITLED_SIZE;
-const title = hasTitle ? { text: name, fontSize: fitCoverTitle(name, estimatedSize).fontSize, padding: estimatedSize * TITLE_PADDING_RATIO } : undefined;
-return <CoverPicture art={drawCover(name)} size={size} title={title} isLabel={titleMode === "label"} source={source?.uri === brokenUrl ? undefined : source} onError={() => setBrokenUrl(source?.uri)} />;
+	const title = hasTitle
+		? {
+				text: name,
+				fontSize: fitCoverTitle(name, estimatedSize).fontSize,
+				padding: estimatedSize * TITLE_PADDING_RATIO,
+			}
+		: undefined;
+	return (
+		<CoverPicture
+			art={drawCover(name)}
+			size={size}
+			title={title}
+			isLabel={titleMode === "label"}
+			source={source?.uri === brokenUrl ? undefined : source}
+			onError={() => setBrokenUrl(source?.uri)}
+		/>
+	);
 });

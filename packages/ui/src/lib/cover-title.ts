@@ -1,5 +1,3 @@
-
-
 export const TITLE_LINE_HEIGHT = 1.15;
 /** Slightly more than the pattern's last row, which the title hides. */
 export const TITLE_MIN_HEIGHT = "33.5%";

@@ -77,6 +77,26 @@ const HEADINGS: [Field, ...string[]][] = [
 		"(avg|average|bgg)weight|complexityaverage",
 		"(game)?(difficulty|complexity|weight)(level|rating)?|schwierigkeit|komplexitat|difficulte|complexite|dificultad|complejidad|difficolta|peso",
 	],
+	["ownName", `(my|own)(${NAME})`, `(local|translated)(${NAME})`, "objectname"],
+	[
+		"cover",
+		"(url)?thumb(nail)?(url)?",
+		"(cover|image|picture|bild)(url|link|image)?",
+	],
+	[
+		"designers",
+		"(game)?designers?|designedby|authors?|autor(en|es|e|i)?|auteurs?",
+	],
+	[
+		"minAge",
+		`(${MIN})(age|alter)|mindestalter|age(${MIN})`,
+		"bggrecagerange|(recommended)?ages?(range)?|alter|edad|eta|leeftijd",
+	],
+	["bestPlayers", `(bgg)?best(with|at|(${COUNT})?(${PLAYER})(${COUNT})?)`],
+	[
+		"recommendedPlayers",
+		`(bgg)?(rec|recommended|suggested)(${COUNT})?(${PLAYER})(${COUNT})?`,
+	],
 	["stars", `(my)?(stars|sterne|etoiles|estrellas|(${RATING})(outof|0|1)?5)`],
 	[
 		"rating",

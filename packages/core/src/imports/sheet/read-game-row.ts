@@ -8,6 +8,7 @@ import {
 	parseStatus,
 	saysExpansion,
 } from "../../csv/word-cells";
+import { parseDesigners, parsePlayerCounts } from "../../games/fact-lists";
 import type { SourceGame, SourceItem } from "../batch";
 import { hasCopyStatus, parsePriority, readCopies } from "./read-copy-cells";
 import type { RowReader } from "./row-reader";
@@ -31,6 +32,15 @@ function parsePlayerRange(cell: string): PlayerRange | null {
 	if (!/\d/.test(cell)) return null;
 	return parseRangeFromDate(cell) ?? parseRange(cell);
 }
+
+function parseCountsCell(cell: string): number[] | null {
+	const range = /\p{L}|\d{4}/u.test(cell) ? parseRangeFromDate(cell) : null;
+	return parsePlayerCounts(range ? `${range.min}-${range.max}` : cell);
+}
+
+/** Marks an expansion in a file with no column for it. "Catan + expansion" and "Catan (with expansion)" are base games. */
+const EXPANSION_WORD =
+	/^[^+(]+(:| [–-]) [^+(]*\b(expansion|promo|erweiterung)\b/i;
 
 function parseOwned(cell: string): ReturnType<typeof parseStatus> {
 	const flag = parseFlag(cell);
@@ -66,7 +76,19 @@ function readGame(reader: RowReader, row: CsvRow): SourceGame {
 		maxPlayers: most?.max ?? most?.min ?? players?.max,
 		playMinutes: reader.minutes(row),
 		difficulty: reader.value(row, "difficulty", parseDifficulty),
-		isExpansion: reader.value(row, "expansion", saysExpansion) ?? false,
+		ownName: reader.text(row, "ownName"),
+		coverUrl: reader.text(row, "cover"),
+		designers: parseDesigners(reader.text(row, "designers")),
+		minAge: parseRange(reader.text(row, "minAge")).min,
+		bestPlayerCounts: reader.value(row, "bestPlayers", parseCountsCell),
+		recommendedPlayerCounts: reader.value(
+			row,
+			"recommendedPlayers",
+			parseCountsCell,
+		),
+		isExpansion:
+			reader.value(row, "expansion", saysExpansion) ??
+			EXPANSION_WORD.test(reader.text(row, "name")),
 	};
 }
 

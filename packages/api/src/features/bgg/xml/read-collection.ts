@@ -70,6 +70,7 @@ function readRow(item: XmlElement): CollectionRow {
 			externalId: numberIn(item, "objectid"),
 			// `name` is the title of this person's edition, or one that they made up.
 			name: textOf(child(item, "originalname")) || textOf(child(item, "name")),
+			ownName: textOf(child(item, "name")),
 			year: Number(textOf(child(item, "yearpublished"))) || null,
 			minPlayers: numberIn(stats, "minplayers"),
 			maxPlayers: numberIn(stats, "maxplayers"),

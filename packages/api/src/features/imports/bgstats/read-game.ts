@@ -1,4 +1,5 @@
 import { parseCurrency, parsePrice } from "@lidlift/core/csv/price-cells";
+import { parseDesigners } from "@lidlift/core/games/fact-lists";
 import type { SourceGame, SourceItem } from "@lidlift/core/imports/batch";
 import {
 	toSourceCopies,
@@ -8,12 +9,20 @@ import type { BgStatsCopy, BgStatsGame } from "./export-shape";
 
 export function readGame(game: BgStatsGame): SourceGame {
 	return {
-		name: game.name.trim() || game.bggName,
+		name:
+			(game.bggId > 0 && game.bggName.trim()) ||
+			game.name.trim() ||
+			game.bggName,
+		ownName: game.name,
+		// The full image is the upload itself, and can be many megabytes.
+		coverUrl: game.urlThumb || game.urlImage,
 		externalId: game.bggId,
 		year: game.bggYear,
 		minPlayers: game.minPlayerCount,
 		maxPlayers: game.maxPlayerCount,
 		playMinutes: game.maxPlayTime || game.minPlayTime,
+		designers: parseDesigners(game.designers),
+		minAge: game.minAge,
 		isExpansion: game.isExpansion && !game.isBaseGame,
 	};
 }

@@ -41,7 +41,7 @@ function cleanCoverUrl(
 
 /** Gives nothing, and says why, when the name can't be kept. */
 export function cleanGame(
-	game: SourceGame & Partial<Pick<CleanGame, "ownName" | "coverUrl">>,
+	game: SourceGame,
 	summary: Summary,
 ): CleanGame | undefined {
 	const name = cleanName(game.name);
