@@ -236,3 +236,24 @@ test("after the eighth round, its result and Another round are above the toast",
 	await expect(page.getByText("You win")).toBeInViewport();
 	await expect(page.getByText("Your best score, up from 40")).toBeInViewport();
 });
+
+test("History survives editing one play's date and deleting another", async ({ newPerson }) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const azul = await catalogGame(ana, "Azul");
+	const oldest = await logPlay(ana, azul, scored(ana, 10, { playedOn: "2026-04-01" }));
+	await logPlay(ana, azul, scored(ana, 20, { playedOn: "2026-04-02" }));
+	await logPlay(ana, azul, scored(ana, 30, { playedOn: "2026-04-03" }));
+	await page.goto("/plays");
+	await getPlayRows(page).filter({ hasText: "You 10" }).click();
+	await page.getByRole("link", { name: "Edit play" }).click();
+	await page.locator('input[type="date"]').fill("2026-04-03");
+	await getButton(page, "Save play").click();
+	await expect(page).toHaveURL(`/plays/${oldest.id}`);
+	await getButton(page, "Back").click();
+
+	await getPlayRows(page).filter({ hasText: "You 20" }).click();
+	await getButton(page, "Delete play").click();
+
+	await expect(getPlayRows(page)).toHaveCount(2);
+});

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { addToDay, today } from "@lidlift/core/days";
 import { logPlay } from "@lidlift/test/support/records";
 import { renderApp, server } from "./support/render-app";
 
@@ -34,4 +35,15 @@ test("a tagged play shows in history, best scores and stats", async () => {
 	expect(
 		await screen.findByRole("button", { name: "Azul: 2 plays" }),
 	).toBeOnTheScreen();
+});
+
+test("features today's play, not one with a future date", async () => {
+	const ana = server.newPerson("Ana");
+	const logWin = (guestName, playedOn) => logPlay(ana, server.game("Azul"), { playedOn, participants: [{ guestName, isWinner: true }] });
+	await logWin("Jon", today());
+	await logWin("Kim", addToDay(today(), 1, "day"));
+
+	await renderApp("/plays", { as: ana });
+
+	expect(await screen.findByText("Jon wins")).toBeOnTheScreen();
 });

@@ -64,3 +64,14 @@ test("shows an empty state for an unknown play id", async () => {
 	await renderApp(`/plays/${randomUUID()}`, { as: ana });
 	expect(await screen.findByText("Play not found")).toBeOnTheScreen();
 });
+
+test("says that a result was overruled", async () => {
+	const overruled = await logPlay(ana, server.game("Azul"), {
+		participants: [
+			{ profileId: ana.id, categoryScores: { Score: 50 } },
+			{ guestName: "Jon", categoryScores: { Score: 40 }, isWinner: true },
+		],
+	});
+	await renderApp(`/plays/${overruled.id}`, { as: ana });
+	expect(await screen.findByText(/Result overruled/)).toBeOnTheScreen();
+});
