@@ -26,7 +26,9 @@ test("the sample people have full shelves, games in common and a year of plays, 
 	expect(plays[0]!.playedOn! >= firstDay).toBe(true);
 	expect(new Set(plays.map((play) => play.rule)).size).toBe(4);
 	expect(plays.some((play) => play.roundOf)).toBe(true);
-expect(plays.some((play) => play.campaignId && play.participants[0].role)).toBe(true);
+	expect(
+		plays.some((play) => play.campaignId && play.participants[0].role),
+	).toBe(true);
 	expect(plays.some((play) => play.taggedBy?.id === maya.id)).toBe(true);
 
 	await seedSampleAccounts(server);

@@ -32,6 +32,8 @@ async function getAllPaths(server, user) {
 		"/sync",
 		"/about",
 		"/copies",
+		"/groups",
+		"/campaigns",
 		"/no-such-screen",
 	];
 }

@@ -237,11 +237,17 @@ test("after the eighth round, its result and Another round are above the toast",
 	await expect(page.getByText("Your best score, up from 40")).toBeInViewport();
 });
 
-test("History survives editing one play's date and deleting another", async ({ newPerson }) => {
+test("History survives editing one play's date and deleting another", async ({
+	newPerson,
+}) => {
 	const ana = await newPerson("Ana");
 	const { page } = ana;
 	const azul = await catalogGame(ana, "Azul");
-	const oldest = await logPlay(ana, azul, scored(ana, 10, { playedOn: "2026-04-01" }));
+	const oldest = await logPlay(
+		ana,
+		azul,
+		scored(ana, 10, { playedOn: "2026-04-01" }),
+	);
 	await logPlay(ana, azul, scored(ana, 20, { playedOn: "2026-04-02" }));
 	await logPlay(ana, azul, scored(ana, 30, { playedOn: "2026-04-03" }));
 	await page.goto("/plays");

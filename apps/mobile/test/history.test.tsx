@@ -39,7 +39,11 @@ test("a tagged play shows in history, best scores and stats", async () => {
 
 test("features today's play, not one with a future date", async () => {
 	const ana = server.newPerson("Ana");
-	const logWin = (guestName, playedOn) => logPlay(ana, server.game("Azul"), { playedOn, participants: [{ guestName, isWinner: true }] });
+	const logWin = (guestName, playedOn) =>
+		logPlay(ana, server.game("Azul"), {
+			playedOn,
+			participants: [{ guestName, isWinner: true }],
+		});
 	await logWin("Jon", today());
 	await logWin("Kim", addToDay(today(), 1, "day"));
 

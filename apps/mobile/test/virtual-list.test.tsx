@@ -3,7 +3,9 @@ import { Text } from "react-native";
 import { VirtualList } from "@lidlift/ui/virtual-list";
 
 function NameList({ names }) {
-	return <VirtualList data={names} renderItem={({ item }) => <Text>{item}</Text>} />;
+	return (
+		<VirtualList data={names} renderItem={({ item }) => <Text>{item}</Text>} />
+	);
 }
 
 test("ignores a layout event that arrives after its row was removed", async () => {
@@ -14,5 +16,7 @@ test("ignores a layout event that arrives after its row was removed", async () =
 
 	screen.rerender(<NameList names={["Azul"]} />);
 
-	expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 64 } } })).not.toThrow();
+	expect(() =>
+		onLayout({ nativeEvent: { layout: { width: 390, height: 64 } } }),
+	).not.toThrow();
 });

@@ -94,9 +94,13 @@ test("undoing an import keeps only the guests that other plays use", async () =>
 test("an archive's campaign keeps its plays, with the importer in its party", async () => {
 	const [ana, ben] = [await server.newPerson(), await server.newPerson()];
 	const azul = await catalogGame(ana, "Azul");
-	const { id } = await ana.call(collectionRoutes.createCampaign, { body: { name: "Lanterns", gameId: azul.id, profileIds: [ana.id] } });
+	const { id } = await ana.call(collectionRoutes.createCampaign, {
+		body: { name: "Lanterns", gameId: azul.id, profileIds: [ana.id] },
+	});
 	await logPlay(ana, azul, { campaignId: id });
 	await importFile(ben, await download(ana, "exportEverything"));
 	expect(await playsOf(ben)).toMatchObject([{ campaignId: id }]);
-	expect(await ben.call(collectionRoutes.listCampaigns, {})).toMatchObject({ campaigns: [{ id, profileIds: [ben.id] }] });
+	expect(await ben.call(collectionRoutes.listCampaigns, {})).toMatchObject({
+		campaigns: [{ id, profileIds: [ben.id] }],
+	});
 });
