@@ -208,6 +208,21 @@ describe("the starter list", () => {
 		}
 	});
 
+	it("holds at least 1,500 games", () => {
+		const games = STARTER_ENTRIES.filter((entry) => !entry.isExpansion);
+		expect(games.length).toBeGreaterThanOrEqual(1_500);
+	});
+
+	it("has best player counts only within a game's range", () => {
+		const invalidEntries = STARTER_ENTRIES.filter(
+			({ bestPlayerCounts, minPlayers, maxPlayers }) =>
+				bestPlayerCounts?.some(
+					(count) => count < minPlayers || count > maxPlayers,
+				),
+		);
+		expect(invalidEntries).toEqual([]);
+	});
+
 	it("loads whole and once, when two servers start together", async () => {
 		await server.sql("DELETE FROM games; DELETE FROM starter_loads");
 		await Promise.all([

@@ -1,5 +1,6 @@
 import { applyShelfDetails } from "@lidlift/core/games/apply-shelf-details";
 import type { Game } from "@lidlift/core/games/schemas";
+import { isStarterId, listStarterIds } from "@lidlift/core/games/starter-id";
 import { notFound } from "@lidlift/core/http/api-error";
 import { newestFirst } from "@lidlift/core/plays/play-order";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
@@ -76,7 +77,12 @@ export function getShelfGame(
 }
 
 export function resolveGameId(world: World, profileId: string, gameId: string) {
-	return world.gameRedirects.get(profileId)?.[gameId] ?? gameId;
+	if (!isStarterId(gameId))
+		return world.gameRedirects.get(profileId)?.[gameId] ?? gameId;
+	const row = [...world.games.values()].find(({ value }) =>
+		listStarterIds(value).includes(gameId),
+	);
+	return row?.value.id ?? gameId;
 }
 
 /** A replaced manual game gives its replacement. */

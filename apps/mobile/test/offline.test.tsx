@@ -91,3 +91,20 @@ test("a cache of 20,000 plays fits Android's AsyncStorage limits as configured",
 	await renderApp("/export");
 	expect(await screen.findByText(/csv · 20,000 plays/)).toBeOnTheScreen();
 });
+
+test("a play of a starter game found offline is sent with the catalog's game", async () => {
+	const ana = server.newPerson("Ana");
+	await syncAndCloseApp(ana);
+	const reconnect = goOffline();
+	await renderApp("/log-play");
+	fireEvent.changeText(await screen.findByLabelText("Search games"), "siedler");
+	fireEvent.press(await screen.findByRole("button", { name: /CATAN/ }));
+	fireEvent.press(await screen.findByRole("button", { name: "Save play" }));
+	await screen.findByText("Waiting to sync");
+
+	reconnect();
+	await waitFor(() => expect(screen.queryByText("Waiting to sync")).toBeNull());
+	expect(await playsOf(ana)).toMatchObject([
+		{ gameId: server.game("CATAN").id },
+	]);
+});

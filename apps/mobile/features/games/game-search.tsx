@@ -70,7 +70,13 @@ export function GameSearch({
 							<GameRow game={item} showYear onPress={() => onPick?.(item)} />
 						)
 					}
-					ListHeaderComponent={<LoadNotice error={error} onRetry={retry} />}
+					ListHeaderComponent={
+						<LoadNotice
+							error={error}
+							onRetry={retry}
+							offlineMessage="You can still find your own games and 1,500 popular ones."
+						/>
+					}
 					ListFooterComponent={
 						<View className="gap-3 pb-4">
 							{searching && <SkeletonRows count={shown.length > 0 ? 1 : 3} />}

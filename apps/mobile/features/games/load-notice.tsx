@@ -7,9 +7,11 @@ import { Notice } from "@lidlift/ui/notice";
 export function LoadNotice({
 	error,
 	onRetry,
+	offlineMessage = "Only games already on this device are listed.",
 }: {
 	error: Error | null;
 	onRetry: () => void;
+	offlineMessage?: string;
 }): ReactNode {
 	if (!error) return null;
 	if (error instanceof NoConnection) {
@@ -17,7 +19,7 @@ export function LoadNotice({
 			<Notice
 				icon="cloud-off-outline"
 				title={error.message}
-				message="Only games already on this device are listed."
+				message={offlineMessage}
 			/>
 		);
 	}

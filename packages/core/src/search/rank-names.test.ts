@@ -43,3 +43,8 @@ it("matches a substituted number only as a whole word", () => {
 		"Ten Oaks",
 	]);
 });
+
+it('ignores a leading "the" that only an obscure name contains', () => {
+	const weights = { Moss: 30_000, "Moss: The Promo": 10 };
+	expect(rankByQuery("the moss", weights)[0]).toBe("Moss");
+});

@@ -24,6 +24,7 @@ const MAX_PATTERNS = 16;
 const MAX_SUBSTITUTED_WORDS = 8;
 const NUMBER_CONFIDENCE = 0.5;
 const ABBREVIATION_CONFIDENCE = 0.2;
+const EXTRA_ARTICLE_CONFIDENCE = 0.2;
 
 /** The digits, the cardinal forms, and the ordinal forms. */
 const NUMBERS = [
@@ -88,18 +89,27 @@ export function createPattern(
 	return { spellings, wholeWords: [], keys, confidence: 1 };
 }
 
-/** The query as typed, then with its numbers and abbreviations substituted. Each may omit a leading "The". */
-export function listPatterns({ words, key }: SearchTerms): SearchPattern[] {
-	if (words.length > MAX_SUBSTITUTED_WORDS) {
-		const spellings = [...new Set(words)].map((word) => [word]);
-		return [createPattern(spellings, [key])];
-	}
+function expandWords(words: string[], confidence: number): SearchPattern[] {
+	const emptyPattern = { ...createPattern([], ["", "the"]), confidence };
 	return words.reduce(
 		(patterns, word) =>
 			patterns
 				.flatMap((pattern) => appendWord(pattern, word))
 				.sort((a, b) => b.confidence - a.confidence)
 				.slice(0, MAX_PATTERNS),
-		[createPattern([], ["", "the"])],
+		[emptyPattern],
 	);
+}
+
+/** The query as typed, then with its numbers and abbreviations substituted. A leading "the" is optional in both query and name. */
+export function listPatterns({ words, key }: SearchTerms): SearchPattern[] {
+	if (words.length > MAX_SUBSTITUTED_WORDS) {
+		const spellings = [...new Set(words)].map((word) => [word]);
+		return [createPattern(spellings, [key])];
+	}
+	const patterns = expandWords(words, 1);
+	const hasArticle = words[0] === "the" && words.length > 1;
+	return hasArticle
+		? [...patterns, ...expandWords(words.slice(1), EXTRA_ARTICLE_CONFIDENCE)]
+		: patterns;
 }

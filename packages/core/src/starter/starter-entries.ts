@@ -9,6 +9,7 @@ export interface StarterEntry {
 	year: number;
 	minPlayers: number;
 	maxPlayers: number;
+	bestPlayerCounts: number[] | null;
 	playMinutes: number | null;
 	difficulty: number | null;
 	isExpansion: boolean;
@@ -25,7 +26,10 @@ type StarterRow = Record<
 	string
 > &
 	Partial<
-		Record<"difficulty" | "fame" | "bggId" | "rule" | "baseBggIds", string>
+		Record<
+			"bestAt" | "difficulty" | "fame" | "bggId" | "rule" | "baseBggIds",
+			string
+		>
 	>;
 
 /** Indexed by `fame`. Expansions have grade 0. */
@@ -39,6 +43,7 @@ function toStarterEntry(row: StarterRow, index: number): StarterEntry {
 		year: Number(row.year),
 		minPlayers: Number(minPlayers),
 		maxPlayers: Number(maxPlayers),
+		bestPlayerCounts: row.bestAt ? splitList(row.bestAt).map(Number) : null,
 		playMinutes: Number(row.minutes) || null,
 		difficulty: Number(row.difficulty) || null,
 		isExpansion: Boolean(row.baseBggIds),

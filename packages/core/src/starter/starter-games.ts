@@ -36,6 +36,7 @@ function toGame(entry: StarterEntry, library: GameLibrary): Game {
 			difficulty,
 		}),
 		externalId: entry.externalId,
+		bestPlayerCounts: entry.bestPlayerCounts,
 		isExpansion: entry.isExpansion,
 		expansionOfId: baseGameIds[0] ?? null,
 		baseGameIds,

@@ -1,5 +1,6 @@
 import type { GameRedirects } from "@lidlift/core/games/redirects";
 import type { Database } from "@lidlift/db/database";
+import { resolveStarterIds } from "./starter-id-repository";
 
 /** An SQL expression for the game that `idExpression` now stands for. The query binds `$viewerId`. */
 export function selectCurrentGameId(idExpression: string): string {
@@ -34,7 +35,7 @@ export async function readRedirects(
 	return Object.fromEntries(rows.map(({ fromId, toId }) => [fromId, toId]));
 }
 
-/** Maps each of `ids` to the id of the game that replaced it for the viewer, or else to itself. */
+/** Maps a starter id to its catalog game, the id of a replaced game to the viewer's replacement, and any other id to itself. */
 export async function resolveGameIds(
 	db: Database,
 	viewerId: string,
@@ -50,7 +51,10 @@ export async function resolveGameIds(
 	);
 	const redirects =
 		manualGames.length > 0 ? await readRedirects(db, viewerId, ids) : {};
-	return new Map(ids.map((id) => [id, redirects[id] ?? id]));
+	const catalogIds = await resolveStarterIds(db, ids);
+	return new Map(
+		ids.map((id) => [id, catalogIds.get(id) ?? redirects[id] ?? id]),
+	);
 }
 
 /** Core's `addRedirects`, for each of `profileIds`. */

@@ -32,9 +32,10 @@ Century: Golem Edition;Golems|Coins|Crystals
 Century: Spice Road;Point cards|Coins|Spices
 Champions of Midgard;Glory track|Destiny cards|Enemy sets|Runes|Longship|Favor|Coins|Blame (−)
 Citadels;Districts|All five types|Completed city|Unique district bonuses
-Clank!: A Deck-Building Adventure|Clank!: Catacombs;Artifacts|Other tokens|Gold|Cards
 Clank! In! Space!: A Deck-Building Adventure;Artifact|Other tokens|Credits|Cards
+Clank!: A Deck-Building Adventure|Clank!: Catacombs;Artifacts|Other tokens|Gold|Cards
 Clans of Caledonia;Glory|Basic goods|Processed goods|Money|Hops|Cotton, tobacco and sugar|Exports|Settlements
+Coloretto;Three best colors|Other colors (−)|+2 cards
 Colt Express;Purses|Jewels|Strongboxes|Gunslinger
 Concordia;Vesta|Jupiter|Saturnus|Mercurius|Mars|Minerva|Concordia card
 Dominion|Dominion (Second Edition)|Dominion: Intrigue;Estates|Duchies|Provinces|Other cards|Curses (−)
@@ -75,14 +76,15 @@ Railroad Ink: Deep Blue Edition;Exits|Longest highway|Longest railway|Central sp
 Roll for the Galaxy;Tiles|Victory point chips|End-game bonuses
 Roll Player;Attributes|Class dice|Alignment|Backstory|Armor|Traits
 Sagrada;Public objective 1|Public objective 2|Public objective 3|Private objective|Favor tokens|Open spaces (−)
+San Juan|San Juan (Second Edition);Buildings|Chapel|Large building bonuses
 Scythe;Coins|Stars|Territories|Resources|Structure bonus
 Seasons;Crystals|Cards in play|Cards in hand (−)|Bonus track (−)
 Sheriff of Nottingham;Legal goods|Contraband|Gold|King and queen bonuses
 Splendor;Cards|Nobles
 Stone Age;Score track|Culture cards|Farmers|Tool makers|Hut builders|Shamans|Resources
 Suburbia;Population|Goals|Money
-Sushi Go!;Round 1|Round 2|Round 3|Puddings
 Sushi Go Party!;Round 1|Round 2|Round 3|Desserts
+Sushi Go!;Round 1|Round 2|Round 3|Puddings
 Takenoko;Plots|Gardener|Panda|Emperor
 Targi;Point tokens|Tribe cards|Card bonuses|Row bonuses
 Terra Mystica;Score track|Cults|Area|Resources
@@ -102,6 +104,8 @@ Ticket to Ride: Nordic Countries;Routes|Completed tickets|Failed tickets (−)|G
 Ticket to Ride: Rails & Sails;Score track|Completed tickets|Failed tickets (−)|Harbors|Unbuilt harbors (−)
 Tiny Epic Galaxies;Planets|Empire|Secret mission
 Tiny Towns;Cottages|Orange buildings|Green buildings|Gray buildings|Yellow buildings|Black buildings|Monument|Empty squares (−)
+Twice as Clever!;Silver|Yellow|Blue|Green|Pink|Foxes
+Tyrants of the Underdark;Sites|Total control|Trophy hall|Deck|Inner circle|Point tokens
 Tzolk'in: The Mayan Calendar;Score track|Corn and resources|Crystal skulls|Monuments
 Underwater Cities;Score track|Metropolis|End-scoring cards|Cities|Resources
 Village;Score track|Travel|Council|Church|Chronicle|Customers|Coins
@@ -110,6 +114,7 @@ Wingspan;Birds|Bonus cards|End-of-round goals|Eggs|Food on cards|Tucked cards
 Wingspan Asia;Birds|Bonus cards|End-of-round goals|Eggs|Food on cards|Tucked cards|Duet map
 Wyrmspan;Dragon Guild|Dragons|End-game abilities|Eggs|Cached resources|Tucked cards|Public objectives|Leftover coins and items
 Yahtzee;Ones|Twos|Threes|Fours|Fives|Sixes|Upper bonus|Three of a kind|Four of a kind|Full house|Small straight|Large straight|Yahtzee|Chance|Yahtzee bonus
+Zooloretto;Enclosures|Vending stalls|Barn (−)
 `;
 
 /** Model-compiled. The rows that an expansion adds to its base game's sheet. */

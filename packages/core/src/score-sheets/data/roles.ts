@@ -1,6 +1,7 @@
 /** Model-compiled. `games` holds starter names, and `value` the roles or factions in that box. */
 export const ROLE_TABLE = `
 games;value
+1960: The Making of the President;Kennedy|Nixon
 7 Wonders|7 Wonders (Second Edition)|7 Wonders: Architects;Alexandria|Babylon|Ephesus|Giza|Halicarnassus|Olympia|Rhodes
 7 Wonders: Armada;Syracuse
 7 Wonders: Cities;Byzantium|Petra
@@ -20,26 +21,34 @@ Blood on the Clocktower;Townsfolk|Outsider|Minion|Demon|Traveller|Storyteller
 Blood Rage;Bear|Raven|Serpent|Wolf
 Blood Rage: 5th Player Expansion;Ram
 Captain Sonar;Captain|First mate|Engineer|Radio operator
+Chaos in the Old World;Khorne|Nurgle|Slaanesh|Tzeentch
 Chess;White|Black
 Clans of Caledonia;Buchanan|Campbell|Cunningham|Fergusson|MacDonald|MacKenzie|Robertson|Stewart
 Clue;Green|Mustard|Peacock|Plum|Scarlett|White
 Codenames|Codenames: Pictures;Spymaster|Operative
 Colt Express;Belle|Cheyenne|Django|Doc|Ghost|Tuco
+Cthulhu Wars;Black Goat|Crawling Chaos|Great Cthulhu|Yellow Sign
+Cuba Libre;Government|26 July|Directorio|Syndicate
 Deception: Murder in Hong Kong;Forensic scientist|Investigator|Murderer|Accomplice|Witness
 Descent: Journeys in the Dark (Second Edition);Overlord|Healer|Mage|Scout|Warrior
 Diplomacy;Austria-Hungary|England|France|Germany|Italy|Russia|Turkey
 Disney Villainous;Captain Hook|Jafar|Maleficent|Prince John|Queen of Hearts|Ursula
+Disney Villainous: Evil Comes Prepared;Ratigan|Scar|Yzma
+Disney Villainous: Wicked to the Core;Dr. Facilier|Evil Queen|Hades
 Dominant Species;Amphibians|Arachnids|Birds|Insects|Mammals|Reptiles
 Dune;Atreides|Bene Gesserit|Emperor|Fremen|Harkonnen|Spacing Guild
 Dune: Imperium;Paul Atreides|Duke Leto Atreides|Baron Vladimir Harkonnen|Glossu "The Beast" Rabban|Count Ilban Richese|Helena Richese|Earl Memnon Thorvald|Countess Ariana Thorvald
 Dune: Imperium – Rise of Ix;Archduke Armand Ecaz|Ilesa Ecaz|Prince Rhombur Vernius|Tessia Vernius|Viscount Hundro Moritani|"Princess" Yuna Moritani
 Dune: Imperium – Uprising;Feyd-Rautha Harkonnen|Gurney Halleck|Lady Amber Metulli|Lady Jessica|Lady Margot Fenring|Muad'Dib|Princess Irulan|Shaddam Corrino IV|Staban Tuek
+Dune: War for Arrakis;Atreides|Harkonnen
 Eclipse|Eclipse: Second Dawn for the Galaxy;Terran|Descendants of Draco|Eridani Empire|Hydran Progress|Mechanema|Orion Hegemony|Planta
 Eldritch Horror;Akachi Onyele|Charlie Kane|Diana Stanley|Jacqueline Fine|Jim Culver|Leo Anderson|Lily Chen|Lola Hayes|Mark Harrigan|Norman Withers|Silas Marsh|Trish Scarborough
+Fire in the Lake;US|ARVN|NVA|VC
 Flash Point: Fire Rescue;CAFS firefighter|Driver/operator|Fire captain|Generalist|Hazmat technician|Imaging technician|Paramedic|Rescue specialist
 Forbidden Desert;Archeologist|Climber|Explorer|Meteorologist|Navigator|Water carrier
 Forbidden Island;Diver|Engineer|Explorer|Messenger|Navigator|Pilot
 Frosthaven;Banner Spear|Blinkblade|Boneshaper|Deathwalker|Drifter|Geminate
+Fury of Dracula (Third/Fourth Edition)|Fury of Dracula (Second Edition);Dracula|Dr. John Seward|Lord Godalming|Mina Harker|Van Helsing
 Gaia Project;Ambas|Bal T'aks|Bescods|Firaks|Geodens|Gleens|Hadsch Hallas|Itars|Ivits|Lantids|Nevlas|Taklons|Terrans|Xenos
 Gloomhaven;Brute|Cragheart|Mindthief|Scoundrel|Spellweaver|Tinkerer
 Gloomhaven: Forgotten Circles;Diviner
@@ -100,6 +109,8 @@ Terraforming Mars: Colonies;Aridor|Arklight|Polyphemos|Poseidon|Stormcraft Incor
 Terraforming Mars: Prelude;Cheung Shing Mars|Point Luna|Robinson Industries|Valley Trust|Vitor
 Terraforming Mars: Turmoil;Lakefront Resorts|Pristar|Septem Tribus|Terralabs Research|Utopia Invest
 Terraforming Mars: Venus Next;Aphrodite|Celestic|Manutech|Morning Star Inc.|Viron
+The Lord of the Rings: Duel for Middle-earth;Fellowship|Sauron
+The Lord of the Rings: Journeys in Middle-earth;Aragorn|Beravor|Bilbo|Elena|Gimli|Legolas
 The Resistance;Resistance|Spy
 The Resistance: Avalon;Loyal servant|Merlin|Percival|Minion of Mordred|Assassin|Mordred|Morgana|Oberon
 The Werewolves of Miller's Hollow;Villager|Werewolf|Fortune teller|Hunter|Cupid|Witch|Little girl|Thief|Moderator
@@ -109,9 +120,10 @@ Twilight Imperium: Fourth Edition – Prophecy of Kings;Argent Flight|Empyrean|M
 Twilight Struggle;USA|USSR
 Undaunted: Normandy;United States|Germany
 Unmatched: Battle of Legends, Volume One;Alice|King Arthur|Medusa|Sinbad
+Unmatched: Cobble & Fog;Dracula|Invisible Man|Jekyll & Hyde|Sherlock Holmes
+Unmatched: Robin Hood vs. Bigfoot;Robin Hood|Bigfoot
+Vast: The Crystal Caverns;Knight|Goblins|Dragon|Cave|Thief
 War of the Ring: Second Edition;Free Peoples|Shadow
-The Lord of the Rings: Duel for Middle-earth;Fellowship|Sauron
-The Lord of the Rings: Journeys in Middle-earth;Aragorn|Beravor|Bilbo|Elena|Gimli|Legolas
 Watergate;Editor|Nixon
 Zombicide;Amy|Doug|Josh|Ned|Phil|Wanda
 Zombicide: Black Plague;Ann|Baldric|Clovis|Nelly|Samson|Silas

@@ -11,17 +11,24 @@ Dominoes;varies
 Dutch Blitz;varies
 Euchre;varies
 Farkle;varies
+Five Crowns;11
 Flip 7;varies
+Haggis;varies
+Hearts;varies
 L.L.A.M.A.;varies
+Las Vegas;4
 Lost Cities;3
 Mahjong;varies
 Mexican Train;varies
 Mille Bornes;varies
 Monikers;3
+Ohanami;3
 Pit;varies
+Quiddler;8
 Qwirkle;varies
 Rack-O;varies
 Rummikub;varies
+Rummy;varies
 Saboteur;3
 Scattergories;3
 SCOUT;varies
@@ -29,10 +36,13 @@ Scrabble;varies
 Sea Salt & Paper;varies
 Skull King;10
 Skyjo;varies
+Spades;varies
 The Fox in the Forest;varies
 Tichu;varies
+Tides of Time;3
 Time's Up!;3
 UNO;varies
+UNO Flip!;varies
 Upwords;varies
 Wizard;varies
 `;
