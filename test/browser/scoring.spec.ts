@@ -207,3 +207,29 @@ test("requests a screen wake lock while the form is open", async ({
 	await savePlay(ana.page);
 	await expect.poll(isAwake).toBe(false);
 });
+
+test("History throws no error when one play is redated and another deleted", async ({
+	newPerson,
+}) => {
+	const ana = await newPerson("Ana");
+	const { page } = ana;
+	const errors = [];
+	page.on("pageerror", ({ message }) => errors.push(message));
+	const redated = await logDuel(ana, { playedOn: "2026-04-16" });
+	const deleted = await logDuel(ana, { playedOn: "2026-04-16" });
+	const getRow = ({ id }) =>
+		page.locator(`a[href="/plays/${id}"]:visible`).first();
+	await page.goto("/plays");
+	await getRow(redated).click();
+	await page.getByRole("link", { name: "Edit play" }).click();
+	await page.getByLabel("Date").fill("2026-03-01");
+	await savePlay(page);
+	await page.goBack();
+	await getRow(deleted).click();
+	await getButton(page, "Delete play").click();
+	await expect
+		.poll(() => playsOf(ana))
+		.toMatchObject([{ playedOn: "2026-03-01" }]);
+	await expect(getRow(redated)).toBeVisible();
+	expect(errors).toEqual([]);
+});

@@ -36,6 +36,7 @@ const score = z
 // Checked as pairs, because z.record would drop a category named "__proto__".
 function createCategoryRecord<Value>(
 	value: z.ZodType<Value, Value>,
+	maxCount: number,
 ): z.ZodType<Record<string, Value>, Record<string, Value>> {
 	return z
 		.custom<Record<string, Value>>(
@@ -46,17 +47,18 @@ function createCategoryRecord<Value>(
 		.meta({ type: "object", additionalProperties: { type: "number" } })
 		.transform((scores) => Object.entries(scores))
 		.pipe(
-			z
-				.array(z.tuple([category, value]))
-				.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+			z.array(z.tuple([category, value])).max(maxCount, TOO_MANY_CATEGORIES),
 		)
 		.transform((pairs) => Object.fromEntries(pairs));
 }
 
-const categoryScores = createCategoryRecord(score);
+const categoryScores = createCategoryRecord(score, limits.categoriesPerPlay);
 
-/** The categories that an edit changes. Null removes a score. */
-export const scoreChanges = createCategoryRecord(score.nullable());
+/** The categories that an edit changes. Null removes a score, so renaming a category takes two entries. */
+export const scoreChanges = createCategoryRecord(
+	score.nullable(),
+	2 * limits.categoriesPerPlay,
+);
 export type ScoreChanges = z.infer<typeof scoreChanges>;
 
 export const participantFields = z.object({

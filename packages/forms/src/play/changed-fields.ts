@@ -4,7 +4,11 @@ import {
 	transferChoice,
 } from "@lidlift/core/plays/derive-result";
 import type { PlayChange } from "@lidlift/core/plays/play-records";
-import type { Participant, ScoreChanges } from "@lidlift/core/plays/schemas";
+import {
+	PLAIN_SCORE,
+	type Participant,
+	type ScoreChanges,
+} from "@lidlift/core/plays/schemas";
 import { scoreIn, type CategoryScores } from "@lidlift/core/plays/scores";
 import { pickChangedFields } from "../pick-changed-fields";
 import type { EnteredPlay } from "./read-play";
@@ -12,20 +16,36 @@ import type { EnteredPlay } from "./read-play";
 /** These order the players, so a change is sent for all of them: a mix of two devices' orders would be neither. */
 const ORDER_FIELDS = ["rank", "turnOrder", "isStartPlayer"] as const;
 
+/** A typed total and the sheet's rows exclude each other. If two devices each entered one, they must not be added up. */
+function listExcludedCategories(
+	scores: CategoryScores,
+	sheetRows: string[],
+): string[] {
+	if (sheetRows.includes(PLAIN_SCORE)) return [];
+	const candidates =
+		scoreIn(scores, PLAIN_SCORE) === null ? [PLAIN_SCORE] : sheetRows;
+	return candidates.filter((category) => scoreIn(scores, category) === null);
+}
+
 function getScoreChanges(
 	before: CategoryScores,
 	after: CategoryScores,
+	sheetRows: string[],
 ): ScoreChanges | undefined {
 	const changes = Object.keys({ ...before, ...after })
 		.filter(
 			(category) => scoreIn(before, category) !== scoreIn(after, category),
 		)
 		.map((category) => [category, scoreIn(after, category)] as const);
-	return changes.length > 0 ? Object.fromEntries(changes) : undefined;
+	if (changes.length === 0) return undefined;
+	const removals = listExcludedCategories(after, sheetRows).map(
+		(category) => [category, null] as const,
+	);
+	return Object.fromEntries([...removals, ...changes]);
 }
 
 function changedSeats(
-	before: Participant[],
+	{ participants: before, categories }: EnteredPlay,
 	after: Participant[],
 ): NonNullable<PlayChange["participants"]> {
 	const earlierById = new Map(before.map((seat) => [seat.id, seat]));
@@ -41,6 +61,7 @@ function changedSeats(
 		const scoreChanges = getScoreChanges(
 			earlier.categoryScores,
 			categoryScores,
+			categories,
 		);
 		const changed = {
 			...pickChangedFields(earlier, seat),
@@ -85,7 +106,7 @@ export function changedFields(
 		playedOn,
 		...fields
 	} = pickChangedFields(before, after);
-	const participants = changedSeats(before.participants, after.participants);
+	const participants = changedSeats(before, after.participants);
 	const removedParticipantIds = before.participants
 		.map((seat) => seat.id)
 		.filter((id) => !after.participants.some((seat) => seat.id === id));

@@ -6,6 +6,7 @@ import { isOverruled } from "@lidlift/core/plays/derive-result";
 import { buildPlay, changePlay } from "@lidlift/core/plays/play-records";
 import { playRule, type Play } from "@lidlift/core/plays/schemas";
 import { applyStep } from "./apply-step";
+import { TOTAL_ROW } from "./cells";
 import { changedFields } from "./changed-fields";
 import { valuesOfPlay, type PlayStep } from "./play-values";
 import { readPlay } from "./read-play";
@@ -49,9 +50,9 @@ function editInForm(play: Play, steps: PlayStep[]) {
 }
 
 /** Returns the server's play after each edit. A device edits its own copy, which is stale until it pulls. */
-function applyEdits(edits: Edit[]): Play[] {
-	const copies = [initialPlay, initialPlay];
-	let stored = initialPlay;
+function applyEdits(edits: Edit[], play = initialPlay): Play[] {
+	const copies = [play, play];
+	let stored = play;
 	let timestamps = {};
 	return edits.map(({ device, steps, timestamp, pullsFirst }) => {
 		const copy = pullsFirst ? stored : copies[device]!;
@@ -201,3 +202,31 @@ test("the winner follows the merged scores of two players", () => {
 	]);
 	expect(getWinnerIds(play!)).toEqual(["a"]);
 });
+
+test.each([
+	[1, 48],
+	[3, 50],
+])(
+	"a total typed at time %i is not added to another device's rows",
+	(timestamp, expected) => {
+		const unscoredPlay = changePlay(initialPlay, {
+			participants: IDS.map((id) => ({ id, categoryScores: {} })),
+		});
+		const [, play] = applyEdits(
+			[
+				{
+					device: 0,
+					timestamp,
+					steps: [typeScore({ seatId: "a", row: TOTAL_ROW }, "50")],
+				},
+				{
+					device: 1,
+					timestamp: 2,
+					steps: [typeScore({ seatId: "a", row: 0 }, "48")],
+				},
+			],
+			unscoredPlay,
+		);
+		expect(play!.participants[0]?.total).toBe(expected);
+	},
+);

@@ -16,8 +16,6 @@ import { updateSeat } from "./player-steps";
 import { readSeats } from "./read-play";
 import { chooseRule } from "./result-steps";
 
-export { isPlainSheet };
-
 type SheetValues = Pick<PlayValues, "categories" | "seats">;
 
 function appendRow(

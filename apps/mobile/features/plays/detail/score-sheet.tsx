@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore, scoreIn } from "@lidlift/core/plays/scores";
-import { isPlainSheet } from "@lidlift/forms/play/score-steps";
+import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { RowLabel, SheetGrid, totalRow, type SheetRow } from "../sheet-grid";

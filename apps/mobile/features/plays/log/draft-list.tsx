@@ -3,23 +3,14 @@ import { View } from "react-native";
 import { describeDay } from "@lidlift/core/days";
 import { Cover } from "@lidlift/ui/cover";
 import { ListRow } from "@lidlift/ui/list-row";
-import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
-import { useElapsedTime } from "./use-elapsed-time";
+import { ElapsedTime } from "./running-timer";
 import { usePlayDrafts } from "./use-play-drafts";
 
 interface DraftListProps {
 	/** Defaults to `router.push`. */
 	navigate?: (href: string) => void;
 	maxCount?: number;
-}
-
-function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
-	return (
-		<Text tone="accent" className="font-mono-bold text-[16px]">
-			{useElapsedTime(startedAt)}
-		</Text>
-	);
 }
 
 /** Links to the unsaved plays, most recently changed first. Renders nothing without one. */

@@ -20,6 +20,7 @@ import { OverdueTimerDialog } from "./overdue-timer-dialog";
 import { PlaceField } from "./place-field";
 import { PlayerDetailsField } from "./players/player-details-field";
 import { PlayersField } from "./players/players-field";
+import { ElapsedTime } from "./running-timer";
 import { Keypad } from "./scores/keypad";
 import { ScoresField } from "./scores/scores-field";
 import { useScorePad } from "./scores/use-score-pad";
@@ -68,6 +69,7 @@ export const PlayEditor = memo(function PlayEditor({
 	const { form } = editor;
 	const { values, problems, change } = form;
 	const pad = useScorePad(form);
+	const isKeypadOpen = pad.hasKeypad && pad.active !== null;
 	const photoUrl = editor.photo === undefined ? savedPhotoUrl : editor.photo;
 
 	const [overdueMinutes, setOverdueMinutes] = useState<number | null>(null);
@@ -127,7 +129,14 @@ export const PlayEditor = memo(function PlayEditor({
 
 	return (
 		<Screen
-			title={title}
+			// The game and timer fields scroll out of view while the keypad is open.
+			title={isKeypadOpen ? values.game.name : title}
+			actions={
+				isKeypadOpen &&
+				values.timerStartedAt !== null && (
+					<ElapsedTime startedAt={values.timerStartedAt} />
+				)
+			}
 			nav="close"
 			backTo="/plays"
 			scroll

@@ -4,6 +4,14 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { useElapsedTime } from "./use-elapsed-time";
 
+export function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
+	return (
+		<Text tone="accent" className="font-mono-bold text-[16px]">
+			{useElapsedTime(startedAt)}
+		</Text>
+	);
+}
+
 interface RunningTimerProps {
 	startedAt: number;
 	onStop: () => void;
