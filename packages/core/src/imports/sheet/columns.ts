@@ -47,6 +47,12 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 		.slice(0, MOST_COLUMNS)
 		.map((heading) => heading.trim());
 	const labels = getHeadings(table, headerRow - 1);
+	const hasResultBlocks = labels.slice(1, MOST_COLUMNS).some(namesResult);
+	const hasPlayerColumn = headings.some((heading) =>
+		meaningsOf(heading).some(
+			({ field, doubt }) => field === "player" && doubt === 0,
+		),
+	);
 	let label = "";
 	return headings.map((heading, index) => {
 		// Text in the first cell is the sheet's title.
@@ -54,11 +60,21 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 		if (!heading || !label) return heading;
 		const isRepeated =
 			headings.indexOf(heading) !== headings.lastIndexOf(heading);
-		const isInBlock =
-			meaningsOf(heading).length === 0 &&
-			(canMean(label, "rank") || canMean(label, "score"));
-		return isRepeated || isInBlock ? `${heading} ${label}` : heading;
+		const isNameUnderResult = isRepeated
+			? hasResultBlocks
+			: namesResult(label) && meaningsOf(heading).length === 0;
+		const isResultUnderName =
+			isRepeated &&
+			!hasPlayerColumn &&
+			(namesResult(heading) || canMean(heading, "role"));
+		return isNameUnderResult || isResultUnderName
+			? `${heading} ${label}`
+			: heading;
 	});
+}
+
+function namesResult(heading: string): boolean {
+	return canMean(heading, "rank") || canMean(heading, "score");
 }
 
 /** True if at least half of the column's sampled values satisfy `predicate`. */

@@ -43,6 +43,7 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	cooperative: (value) => parseFlag(value) !== null,
 };
 
+const MAX_RANK_BELOW_STARS = 4;
 const COLLECTION_ONLY: Field[] = [
 	"status",
 	"owned",
@@ -148,8 +149,21 @@ export function guessKind(columns: Column[]): Mapping["kind"] {
 		return hasPersonColumns && has("date") && hasRepeats(nameColumn)
 			? "plays"
 			: "games";
-	// Undated columns of people are their ratings, unless games recur.
-	if (hasResults || (hasPersonColumns && hasRepeats(nameColumn)))
+	// Undated columns of people are their ratings, unless games recur or the numbers are too small for stars.
+	const people = columns.filter((_, index) =>
+		isPersonField(asPlays[index] ?? null),
+	);
+	const holdsRanks = people.every(({ values }) =>
+		values.every(
+			(value) =>
+				(parseRank(value) ?? Infinity) <=
+				Math.min(people.length, MAX_RANK_BELOW_STARS),
+		),
+	);
+	if (
+		hasResults ||
+		(hasPersonColumns && (holdsRanks || hasRepeats(nameColumn)))
+	)
 		return "plays";
 	if (!has("date")) return "games";
 

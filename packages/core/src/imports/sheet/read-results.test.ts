@@ -124,6 +124,30 @@ describe("layouts", () => {
 		expect(formatPlays(lines)).toEqual(["Ines #2 30, Omar #1 30*"]);
 	});
 
+	it("joins names above repeated headings", () => {
+		expect(
+			formatPlays([
+				",,Ines,,Omar,",
+				...createLog(["Rank,VP,Rank,VP", "2,30,1,30"]),
+			]),
+		).toEqual(["Ines #2 30, Omar #1 30*"]);
+	});
+
+	it("ignores a label above the columns of listed players", () => {
+		expect(
+			formatPlays([
+				",,Details,,,",
+				...createLog(["Player,VP,Player,VP", "Ines,3,Omar,9"]),
+			]),
+		).toEqual(["Ines 3, Omar 9*"]);
+	});
+
+	it.each(["1.00E+00", "１", "1st", "=1"])('reads the rank "%s"', (rank) => {
+		expect(
+			formatPlays(createLog(["Player,Rank", "Ines,2", `Omar,${rank}`])),
+		).toEqual(["Ines #2, Omar #1*"]);
+	});
+
 	it("reads positions that contradict the winners as turn order", () => {
 		const rows = [1, 2, 3].flatMap((id) => [
 			`${id},Ines,1,Omar`,

@@ -54,7 +54,7 @@ const MEDALS = ["🥇", "🥈", "🥉"];
 
 /** "2", "2.0", "2nd", "=2", "second" or a medal. A tie written as 1.5 is rank 1. */
 export function parseRank(cell: string): number | null {
-	const text = cell.trim().toLowerCase();
+	const text = String(parseDecimal(cell) ?? cell.trim().toLowerCase());
 	const digits = RANK.exec(text)?.[1];
 	if (digits) return Number(digits);
 	return Math.max(ORDINALS.indexOf(text), MEDALS.indexOf(text)) + 1 || null;

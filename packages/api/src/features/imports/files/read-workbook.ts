@@ -73,13 +73,14 @@ async function readWorksheets(path: string): Promise<Worksheet[]> {
 	});
 }
 
-/** 2 for a collection or a log with results, 1 for another log, 0 for anything else. */
+/** 3 for a collection or a dated log with results, less for another log, 0 for anything else. */
 function rateWorksheet({ table }: Worksheet): number {
 	const columns = getColumns(table, guessHeaderRow(table));
 	const kind = guessKind(columns);
 	const fields = guessColumns(columns, kind);
-	if (kind === "games") return fields.includes("name") ? 2 : 0;
-	return RESULT_FIELDS.some((field) => fields.includes(field)) ? 2 : 1;
+	if (kind === "games") return fields.includes("name") ? 3 : 0;
+	if (!RESULT_FIELDS.some((field) => fields.includes(field))) return 1;
+	return fields.includes("date") ? 3 : 2;
 }
 
 /** Reads the worksheet that `file.choices` names, or else the first of the best rated. */

@@ -1,3 +1,4 @@
+import { parseDecimal } from "../../../csv/number-cells";
 import type { CsvRow } from "../../../csv/read-table";
 import { parseFlag } from "../../../csv/word-cells";
 import type { Field } from "../../mapping-schemas";
@@ -52,7 +53,10 @@ function parsePersonCell(
 	cell: string,
 ): Partial<NamedParticipant> | null {
 	if (field === "playerRole") return { role: cell };
-	if (field === "playerScore" && /^[-−(]?\d[^\p{L}]*$/u.test(cell))
+	if (
+		field === "playerScore" &&
+		(/^[-−(]?\d[^\p{L}]*$/u.test(cell) || parseDecimal(cell) !== null)
+	)
 		return cell.endsWith("*")
 			? { score: cell.slice(0, -1), isWinner: true }
 			: { score: cell };
@@ -78,13 +82,11 @@ export class NamesInHeadings {
 
 	constructor(private readonly reader: RowReader) {
 		this.columns = PERSON_FIELDS.flatMap(([field]) =>
-			reader
-				.indexesOf(field)
-				.map((index) => ({
-					index,
-					field,
-					name: parsePersonHeading(reader.getHeading(index)).name,
-				})),
+			reader.indexesOf(field).map((index) => ({
+				index,
+				field,
+				name: parsePersonHeading(reader.getHeading(index)).name,
+			})),
 		);
 	}
 

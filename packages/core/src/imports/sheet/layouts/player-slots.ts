@@ -115,7 +115,10 @@ function findOwners(
 	if (indexes.length === slots.length) return slots;
 	const [firstIndex = 0] = indexes;
 	if (slots.length < 2 || indexes.length < 2) return [];
-	const precedesNames = slots.every(({ index }) => index > firstIndex);
+	const isRightToLeft =
+		(slots[0]?.rank ?? 0) > (slots.at(-1)?.rank ?? Infinity);
+	const precedesNames =
+		isRightToLeft || slots.every(({ index }) => index > firstIndex);
 	const adjacent = indexes.map(
 		(index, position) =>
 			labelled[position] ??
