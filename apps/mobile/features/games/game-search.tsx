@@ -64,7 +64,6 @@ export function GameSearch({
 				<VirtualList
 					ref={list}
 					data={shown}
-					keyExtractor={({ id }) => id}
 					renderItem={({ item }) =>
 						renderGame?.(item) ?? (
 							<GameRow game={item} showYear onPress={() => onPick?.(item)} />

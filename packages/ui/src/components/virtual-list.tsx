@@ -22,7 +22,7 @@ const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
  * Cells are keyed by index. With `keyExtractor`, FlashList 2 can keep a cell past the end of data that was reordered
  * and then shortened, and throws "not enough layouts" (Shopify/flash-list#2440). Give a stateful row its own `key`.
  */
-export type VirtualListProps<Item> = FlashListProps<Item>;
+export type VirtualListProps<Item> = Omit<FlashListProps<Item>, "keyExtractor">;
 
 /** FlashList with the app's defaults. */
 export function VirtualList<Item>(
