@@ -4,6 +4,8 @@ import {
 	getListRouteName,
 } from "@lidlift/core/collection-routes";
 import type { Collection } from "@lidlift/core/collections/define-collection";
+import { photoRoutes } from "@lidlift/core/photos/routes";
+import { createBlankImage, toBlob } from "./images";
 
 interface Sample {
 	/** A valid record without its id. It should use each of the collection's references to games and guests. */
@@ -110,6 +112,12 @@ export async function saveSample(
 ) {
 	const routes = getRoutes(collection);
 	const sample = await buildSample(person, collection, gameId);
+	// The server clears a cover whose photo it does not have.
+	if (collection.name === "covers")
+		await person.call(photoRoutes.setCoverPhoto, {
+			params: { id: gameId, ...sample.fields },
+			file: toBlob(await createBlankImage(8, 8).jpeg().toBuffer()),
+		});
 	const record = await person.call(routes.create ?? routes.update, {
 		params: { id: gameId },
 		body: sample.fields,

@@ -110,7 +110,11 @@ describe("BoardGameGeek's collection CSV", () => {
 
 describe("remarks", () => {
 	it.each([
-		["an unmapped column", "Name,Price\nAzul,30", "1 column left out: Price"],
+		[
+			"an unmapped column",
+			"Name,Sleeves\nAzul,30",
+			"1 column left out: Sleeves",
+		],
 		[
 			"an unreadable cell",
 			"Name,Rating\nAzul,8\nJaipur,great",
