@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
 import { scanRoutes } from "@lidlift/core/scan/routes";
@@ -78,6 +79,17 @@ test.each([
 		expect(await scanBox(photo)).toEqual({ candidates: [], title: "" });
 	},
 );
+
+test("returns no candidates for a busy picture without text", async () => {
+	const raw = { width: 60, height: 45, channels: 3 } as const;
+	const noise = createHash("shake256", {
+		outputLength: raw.width * raw.height * raw.channels,
+	})
+		.update("seed")
+		.digest();
+	const photo = await sharp(noise, { raw }).resize(900).jpeg().toBuffer();
+	expect(await scanBox(photo)).toEqual({ candidates: [], title: "" });
+});
 
 test("reads a greyscale photo", async () => {
 	const photo = sharp(await renderBoxPhoto("WINGSPAN")).toColourspace("b-w");

@@ -1,10 +1,16 @@
-import { expect, test } from "vitest";
+import { beforeAll, describe, expect, test, vi } from "vitest";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
+import { makeMember } from "../support/make-member";
 import { drawPdf, rulebookPdf } from "../support/rulebook-pdf";
-import { ferryman, processed, uploadRulebook } from "../support/rulebooks";
+import {
+	ferryman,
+	processed,
+	scannedPdf,
+	uploadRulebook,
+} from "../support/rulebooks";
 import { useTestServer } from "../support/use-test-server";
 
-const server = useTestServer();
+const server = useTestServer({ standIns: true });
 
 const PROSE = [
 	"northern",
@@ -34,7 +40,7 @@ async function extractText(pdf: Buffer, page = 1) {
 }
 
 test.each([1, 2, 3])(
-	"restores the reading order of %i hyphenated columns that are drawn row by row",
+	"reads %i hyphenated columns in order",
 	async (columns) => {
 		const pdf = await rulebookPdf({
 			title: "Ferryman",
@@ -102,4 +108,165 @@ test("gives a subsection's passage both of its headings", async () => {
 		"How to play › Board",
 		"How to play › Cross",
 	]);
+});
+
+const RULE =
+	"Shuffle the travellers and deal four of them to each landing on the river.";
+
+function drawBesideRule(draw: (document: PDFKit.PDFDocument) => void) {
+	return drawPdf((document) =>
+		draw(document.addPage().fontSize(11).text(PROSE, 60, 100)),
+	);
+}
+
+test.each<[string, (document: PDFKit.PDFDocument) => void]>([
+	["tiny card text", (document) => document.fontSize(4).text(RULE, 60, 400)],
+	["tilted card text", (document) => document.rotate(12).text(RULE, 160, 400)],
+	[
+		"text outside its picture's frame",
+		(document) => document.rect(60, 600, 50, 50).clip().text(RULE, 60, 400),
+	],
+	[
+		"a print mark beyond the page's edge",
+		(document) => document.text("Rules reprint, page 2", 60, -40),
+	],
+	[
+		"a layout file's name",
+		(document) => document.text("Cards_r20.indd 166", 60, 400),
+	],
+	[
+		"a large label that heads no text",
+		(document) => document.fontSize(16).text("Grey Heron", 60, 400),
+	],
+])("drops %s", async (_, draw) => {
+	const passages = await extractPassages(await drawBesideRule(draw));
+	expect(passages.map(({ heading, text }) => heading + text).join(" ")).toBe(
+		PROSE,
+	);
+});
+
+test("drops the glyphs of an icon font", async () => {
+	const pdf = await drawPdf((document) =>
+		document
+			.addPage()
+			.text("Deal four cards ", 60, 100, { continued: true })
+			.font("ZapfDingbats")
+			.text("u", { continued: true })
+			.font("Helvetica")
+			.text(" to each player."),
+	);
+	expect(await extractText(pdf)).toBe("Deal four cards to each player.");
+});
+
+test.each([
+	["in capitals", "Helvetica", "PREPARATION"],
+	["in bold", "Helvetica-Bold", "Preparation"],
+])("recognizes a run-in heading %s", async (_, font, heading) => {
+	const pdf = await drawPdf((document) =>
+		document
+			.addPage()
+			.font(font)
+			.text(`${heading}: `, 60, 100, { continued: true })
+			.font("Helvetica")
+			.text(RULE),
+	);
+	expect(await extractPassages(pdf)).toMatchObject([{ heading, text: RULE }]);
+});
+
+test("puts a heading that is drawn last before the text below it", async () => {
+	const pdf = await drawPdf((document) =>
+		document.addPage().text(RULE, 60, 130).fontSize(24).text("Setup", 250, 90),
+	);
+	expect(await extractPassages(pdf)).toMatchObject([
+		{ heading: "Setup", text: RULE },
+	]);
+});
+
+test("reads a font that uses a predefined CJK character map", async () => {
+	const text = "手札は五枚までです。山札からカードを引きます。";
+	const pdf = await drawPdf((document) => {
+		const font = document.ref({
+			Type: "Font",
+			Subtype: "Type0",
+			BaseFont: "HeiseiMin-W3",
+			Encoding: "UniJIS-UCS2-H",
+			DescendantFonts: [
+				{
+					Type: "Font",
+					Subtype: "CIDFontType0",
+					BaseFont: "HeiseiMin-W3",
+					// PDFKit writes a String object as a PDF string, and a primitive as a name.
+					CIDSystemInfo: {
+						Registry: Object("Adobe"),
+						Ordering: Object("Japan1"),
+						Supplement: 2,
+					},
+				},
+			],
+		});
+		font.end(undefined);
+		document.addPage().page.fonts.Mincho = font;
+		const codes = Buffer.from(text, "utf16le").swap16().toString("hex");
+		document.addContent(`BT /Mincho 12 Tf 1 0 0 -1 60 100 Tm <${codes}> Tj ET`);
+	});
+	expect(await extractText(pdf)).toBe(text);
+});
+
+describe("a scanned rulebook", () => {
+	let member, params;
+	const reportedProgress = new Set();
+
+	beforeAll(async () => {
+		member = await server.newPerson();
+		await makeMember(member);
+		const pdf = await scannedPdf([
+			[
+				"PREPARATION: Lay the river on the table and give",
+				"each player a ferry and three coins.",
+			],
+			[
+				"THE PLAY: Roll the die and move your ferry",
+				"downstream by that many landings.",
+			],
+		]);
+		params = { id: (await uploadRulebook(member, pdf)).id };
+		await vi.waitUntil(
+			async () => {
+				const { status, progress } = await member.call(
+					rulesRoutes.getRulebook,
+					{ params },
+				);
+				if (progress)
+					reportedProgress.add(
+						`${progress.pagesRead} of ${progress.pageCount}`,
+					);
+				return status !== "processing";
+			},
+			{ timeout: 170_000 },
+		);
+	}, 180_000);
+
+	test("has the text of its pictures", async () => {
+		expect(
+			await member.call(rulesRoutes.readRulebookPage, {
+				params: { ...params, page: 2 },
+			}),
+		).toMatchObject({
+			passages: [
+				{
+					heading: "THE PLAY",
+					text: "Roll the die and move your ferry downstream by that many landings.",
+				},
+			],
+		});
+	});
+
+	test("reports its progress page by page", () => {
+		expect([...reportedProgress]).toEqual(["0 of 2", "1 of 2"]);
+	});
+
+	test("has a guide that shows the page instead of the recognized text", async () => {
+		const { parts } = await member.call(rulesRoutes.getGuide, { params });
+		expect(parts[1].steps).toMatchObject([{ page: 1, isTextExact: false }]);
+	});
 });

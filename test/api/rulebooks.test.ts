@@ -128,10 +128,10 @@ describe("unreadable files", () => {
 		);
 	});
 
-	test("marks a scanned PDF as failed", async () => {
+	test("marks a scan without text as failed", async () => {
 		expect(await processPdf(await scannedPdf())).toMatchObject({
 			status: "failed",
-			message: expect.stringContaining("is scanned"),
+			message: expect.stringContaining("No text could be read"),
 		});
 	});
 

@@ -15,6 +15,7 @@ const {
 	listQuestions,
 	listRulebooks,
 	readRulebookPage,
+	searchRulebook,
 } = rulesRoutes;
 
 describeBothServers((server) => {
@@ -71,6 +72,22 @@ describeBothServers((server) => {
 			"tie",
 			"wins",
 		]);
+	});
+
+	test("quotes the answering sentence and names its rulebook", async () => {
+		const { text, quote, rulebookName } = (await ask(ana, rulebook))
+			.passages[0]!;
+		expect([rulebookName, text.slice(quote.start, quote.end)]).toEqual([
+			"Ferryman rules",
+			"In a tie, the player furthest upstream wins.",
+		]);
+	});
+
+	test("searches a rulebook without counting a question", async () => {
+		expect(
+			await ana.call(searchRulebook, { params, query: { q: "nightfall" } }),
+		).toMatchObject({ passages: [{ page: 1 }] });
+		expect(await ana.call(getQuota, {})).toMatchObject({ remaining: 5 });
 	});
 
 	test("does not count a question that matches no passage", async () => {

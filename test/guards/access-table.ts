@@ -224,7 +224,15 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	getRulebook: { statuses: HOUSEHOLD_ONLY, reads: { housemate: RULEBOOK } },
 	deleteRulebook: { statuses: [401, 404, 404, 403, 404, 204] },
 	downloadRulebook: { statuses: HOUSEHOLD_ONLY },
-	readRulebookPage: { statuses: HOUSEHOLD_ONLY },
+	getRulebookPageImage: { statuses: HOUSEHOLD_ONLY },
+	searchRulebook: {
+		statuses: HOUSEHOLD_ONLY,
+		reads: { housemate: ["rulebook"] },
+	},
+	readRulebookPage: {
+		statuses: HOUSEHOLD_ONLY,
+		reads: { housemate: ["rulebook"] },
+	},
 	getGuide: { statuses: HOUSEHOLD_ONLY },
 	askQuestion: {
 		statuses: HOUSEHOLD_ONLY,

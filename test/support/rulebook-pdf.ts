@@ -99,8 +99,7 @@ function drawColumns(pdf: PDFKit.PDFDocument, page: string, columns: number) {
 			x: MARGIN + pitch * Math.floor(index / linesPerColumn),
 		};
 	});
-	// Across the page, not down the columns: only the places give the reading order away.
-	for (const { text, font, size, x, y } of placed.sort((a, b) => a.y - b.y)) {
+	for (const { text, font, size, x, y } of placed) {
 		pdf
 			.font(font)
 			.fontSize(size)

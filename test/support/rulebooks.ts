@@ -1,4 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises";
+import sharp from "sharp";
 import { gameRoutes } from "@lidlift/core/games/routes";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import type { Rulebook } from "@lidlift/core/rules/schemas";
@@ -88,13 +89,24 @@ export function ask(
 	});
 }
 
-export function scannedPdf() {
+function renderScan(lines: string[]) {
+	const texts = lines.map(
+		(line, index) => `<text x="100" y="${240 + index * 44}">${line}</text>`,
+	);
+	const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1240" height="1754" font-family="sans-serif" font-size="32">
+		<rect width="1240" height="1754" fill="#f4f0e6"/>${texts.join("")}
+	</svg>`;
+	return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
+/** Each entry of `pages` is the lines of one page's picture. The default is one blank page. */
+export async function scannedPdf(pages: string[][] = [[]]) {
+	const scans = await Promise.all(pages.map(renderScan));
 	return drawPdf((pdf) => {
-		for (let page = 0; page < 3; page++) {
-			pdf.addPage().rect(20, 20, 555, 760).fill("#ddd");
-			pdf
-				.fill("black")
-				.text("Scanned with a phone", 400, 810, { lineBreak: false });
+		for (const scan of scans) {
+			pdf.addPage().image(scan, 0, 0, { width: 595 });
+			if (scans.length > 1)
+				pdf.text("Scanned with a phone", 400, 810, { lineBreak: false });
 		}
 	});
 }

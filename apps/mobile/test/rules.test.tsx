@@ -6,6 +6,8 @@ import { shareAsync } from "expo-sharing";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { makeMember } from "@lidlift/test/support/make-member";
+import { findCachedPage } from "@/lib/files/rulebook-cache";
+import { expireSession } from "@/lib/session/session-state";
 import { renderApp, server } from "./support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -173,4 +175,48 @@ test("restores a typed question when the screen is opened again", async () => {
 	act(() => router.push(`/games/${gameId}/rules`));
 
 	expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
+});
+
+describe("the reader", () => {
+	let id;
+
+	beforeEach(async () => {
+		({ id } = await createRulebook());
+		await renderApp(`/rulebooks/${id}?page=2`, { as: ana });
+		await screen.findByLabelText("Page 2");
+	});
+
+	test("keeps an opened page in a file", async () => {
+		expect(new File(await findCachedPage(id, 2)).size).toBeGreaterThan(0);
+	});
+
+	test("shows the page as text", async () => {
+		await pressButton("Show as text");
+		expect(await screen.findByText(/board travellers/)).toBeVisible();
+	});
+
+	test("opens the page of a search result", async () => {
+		await pressButton("Search");
+		fireEvent.changeText(
+			screen.getByLabelText("Search this rulebook"),
+			"upstream",
+		);
+		await pressButton(/Final scoring/);
+		expect(await screen.findByLabelText("Page 3")).toBeOnTheScreen();
+	});
+
+	test("deletes the pages of a rulebook that the server no longer lists", async () => {
+		await ana.call(rulesRoutes.deleteRulebook, { params: { id } });
+		act(() => router.replace(`/games/${gameId}/rules`));
+		await waitFor(async () =>
+			expect(await findCachedPage(id, 2)).toBeUndefined(),
+		);
+	});
+
+	test("deletes its pages when the session ends", async () => {
+		await act(expireSession);
+		await waitFor(async () =>
+			expect(await findCachedPage(id, 2)).toBeUndefined(),
+		);
+	});
 });

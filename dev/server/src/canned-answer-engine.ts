@@ -1,20 +1,25 @@
 import type { AnswerEngine } from "@lidlift/api/features/rules/answer-engine";
-import { splitSentences } from "@lidlift/api/features/rules/pdf/prose";
-import { termsOf } from "@lidlift/api/features/rules/search/terms";
+import { findConcepts } from "@lidlift/api/features/rules/search/concepts";
+import { findTokens } from "@lidlift/api/features/rules/search/terms";
 
-/** Understands nothing: it quotes the best passage, from the sentence that has most of the question's words. */
+const segmenter = new Intl.Segmenter("en", { granularity: "sentence" });
+
+/** Understands nothing: it quotes the sentence of the best passage that has most of the question's concepts. */
 export const cannedAnswerEngine: AnswerEngine = {
 	async answer({ question, passages: [best] }) {
 		if (!best) throw new Error("There is no passage to answer from");
-		const asked = termsOf(question);
-		const sentences = best.text.split("\n").flatMap(splitSentences);
-		const matches = sentences.map(
-			(sentence) =>
-				asked.filter((term) => termsOf(sentence).includes(term)).length,
+		const concepts = findConcepts(question);
+		const sentences = [...segmenter.segment(best.text)].map(({ segment }) =>
+			segment.trim(),
 		);
-		const first = matches.indexOf(Math.max(...matches));
+		const matchCounts = sentences.map((sentence) => {
+			const tokens = findTokens(sentence);
+			return concepts.filter(({ weightByTerm }) =>
+				tokens.some(({ term }) => weightByTerm.has(term)),
+			).length;
+		});
 		return {
-			answer: `The rulebook says: “${sentences.slice(first, first + 2).join(" ")}”`,
+			answer: `The rulebook says: “${sentences[matchCounts.indexOf(Math.max(...matchCounts))]}”`,
 			citedPages: [best.page],
 		};
 	},

@@ -22,6 +22,7 @@ import { playDetails } from "./migrations/0019-play-details";
 import { playCampaigns } from "./migrations/0020-play-campaigns";
 import { covers } from "./migrations/0021-covers";
 import { bgCatalog } from "./migrations/0022-bg-catalog";
+import { rulebookPages } from "./migrations/0023-rulebook-pages";
 
 const steps = {
 	"0001-library": library,
@@ -46,6 +47,7 @@ const steps = {
 	"0020-play-campaigns": playCampaigns,
 	"0021-covers": covers,
 	"0022-bg-catalog": bgCatalog,
+	"0023-rulebook-pages": rulebookPages,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -18,6 +18,12 @@ import { handle, type Caller } from "../handle";
 import { requireVisibleGame } from "../visibility";
 import { perWorld } from "../world";
 
+const LINE_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.02 };
+const ONE_PIXEL_WEBP = Buffer.from(
+	"UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==",
+	"base64",
+);
+
 /** The fake reads no PDF: every rulebook says this, with one passage for each part of the guide. */
 const PASSAGES = (
 	[
@@ -33,7 +39,18 @@ const PASSAGES = (
 	heading,
 	text,
 	marks: [],
+	quote: { start: 0, end: text.length },
+	highlights: [LINE_BOX],
+	region: LINE_BOX,
 }));
+
+function listPassages({ id, name }: Rulebook) {
+	return PASSAGES.map((passage) => ({
+		...passage,
+		rulebookId: id,
+		rulebookName: name,
+	}));
+}
 
 const stateOf = perWorld(() => ({
 	rulebooks: new Map<string, Rulebook>(),
@@ -66,6 +83,15 @@ function findRulebook(caller: Caller, id: string, gameId?: string) {
 	return rulebook;
 }
 
+function findRulebookWithPage(
+	caller: Caller,
+	{ id, page }: { id: string; page: number },
+) {
+	const rulebook = findRulebook(caller, id);
+	if (page > rulebook.pages) throw notFound("Page");
+	return rulebook;
+}
+
 function questionsOf({ world, viewer }: Caller) {
 	return stateOf(world).questions.filter(
 		({ profileId }) => profileId === viewer.id,
@@ -88,17 +114,18 @@ function quotaOf(caller: Caller) {
 	);
 }
 
-function findPassages(question: string) {
+function findPassages(rulebook: Rulebook, question: string) {
 	const asked: string[] = question.toLowerCase().match(/\w{3,}/g) ?? [];
-	return PASSAGES.map((passage) => ({
-		...passage,
-		marks: [...passage.text.matchAll(/\w+/g)]
-			.filter(([word]) => asked.includes(word))
-			.map(({ 0: word, index }) => ({
-				start: index,
-				end: index + word.length,
-			})),
-	}))
+	return listPassages(rulebook)
+		.map((passage) => ({
+			...passage,
+			marks: [...passage.text.matchAll(/\w+/g)]
+				.filter(([word]) => asked.includes(word))
+				.map(({ 0: word, index }) => ({
+					start: index,
+					end: index + word.length,
+				})),
+		}))
 		.filter(({ marks }) => marks.length > 0)
 		.sort((a, b) => b.marks.length - a.marks.length);
 }
@@ -123,6 +150,7 @@ export const rulesEndpoints = [
 			pages: pagesOf(PASSAGES).length,
 			status: "processing",
 			message: null,
+			progress: null,
 			createdAt: new Date(world.now()).toISOString(),
 		};
 		stateOf(world).rulebooks.set(rulebook.id, { ...rulebook, status: "ready" });
@@ -142,34 +170,42 @@ export const rulesEndpoints = [
 			if (asked.rulebookId === params.id) asked.rulebookId = null;
 	}),
 	handle(rulesRoutes.readRulebookPage, ({ params, ...caller }) => {
-		const { pages: pageCount } = findRulebook(caller, params.id);
-		if (params.page > pageCount) throw notFound("Page");
+		const rulebook = findRulebookWithPage(caller, params);
 		return {
-			passages: PASSAGES.filter(({ page }) => page === params.page),
-			pageCount,
+			passages: listPassages(rulebook).filter(
+				({ page }) => page === params.page,
+			),
+			pageCount: rulebook.pages,
 		};
 	}),
+	handle(rulesRoutes.getRulebookPageImage, ({ params, ...caller }) => {
+		findRulebookWithPage(caller, params);
+		return ONE_PIXEL_WEBP;
+	}),
+	handle(rulesRoutes.searchRulebook, ({ params, query, ...caller }) => ({
+		passages: findPassages(findRulebook(caller, params.id), query.q),
+	})),
 	handle(rulesRoutes.getGuide, ({ params, ...caller }) => {
 		findRulebook(caller, params.id);
 		if (quotaOf(caller).tier === "free")
 			throw new ApiError(402, "members_only", "Guides are for members");
 		return {
-			parts: PASSAGES.map(({ page, text, position }) => ({
+			parts: PASSAGES.map(({ page, text, position, highlights }) => ({
 				topic: guideTopic.options[position]!,
 				pages: [page],
-				steps: [{ title: null, text, page }],
+				steps: [{ title: null, text, page, highlights, isTextExact: true }],
 			})),
 		};
 	}),
 	handle(rulesRoutes.askQuestion, ({ body, ...caller }) => {
-		const { game } = findRulebook(caller, body.rulebookId, body.gameId);
+		const rulebook = findRulebook(caller, body.rulebookId, body.gameId);
 		requireQuestionLeft(quotaOf(caller));
-		const passages = findPassages(body.question);
+		const passages = findPassages(rulebook, body.question);
 		const asked = {
 			...body,
 			id: randomUUID(),
 			profileId: caller.viewer.id,
-			game,
+			game: rulebook.game,
 			answer: passages[0] ? `The rulebook says: ${passages[0].text}` : null,
 			citedPages: pagesOf(passages.slice(0, 1)),
 			passages,

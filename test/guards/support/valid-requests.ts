@@ -47,6 +47,10 @@ async function createRulebook({ owner, ownedGame }: Scenario) {
 	return processed(owner, uploaded);
 }
 
+async function targetRulebookPage(scenario: Scenario) {
+	return { params: { id: (await createRulebook(scenario)).id, page: 1 } };
+}
+
 async function targetRulebook(scenario: Scenario) {
 	return targetId(await createRulebook(scenario));
 }
@@ -228,8 +232,11 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	deleteRulebook: targetRulebook,
 	downloadRulebook: targetRulebook,
 	getGuide: targetRulebook,
-	readRulebookPage: async (scenario) => ({
-		params: { id: (await createRulebook(scenario)).id, page: 1 },
+	readRulebookPage: targetRulebookPage,
+	getRulebookPageImage: targetRulebookPage,
+	searchRulebook: async (scenario) => ({
+		...(await targetRulebook(scenario)),
+		query: { q: "ferry" },
 	}),
 	askQuestion: async (scenario) => {
 		const { id, gameId } = await createRulebook(scenario);

@@ -59,15 +59,11 @@ export function AboutScreen(): ReactNode {
 							title="Material Design Icons"
 							subtitle="By Pictogrammers, under the Apache License 2.0"
 						/>
-						<ListRow
-							icon="book-alphabet"
-							title="WordNet"
-							subtitle="Synonyms for rules questions, by Princeton University"
-						/>
+
 						<ListRow
 							icon="source-branch"
 							title="Open source"
-							subtitle="Expo, React Native, Express, PostgreSQL, PDF.js, Tesseract, ZXing and many more"
+							subtitle="Expo, React Native, Express, PostgreSQL, PDFium, Tesseract, ZXing and many more"
 						/>
 						<ListRow
 							icon="database-outline"

@@ -1,4 +1,5 @@
-// All three routes import this module, because Metro moves code that two lazy chunks share into the first download.
+// Every route imports this module, because Metro moves code that two lazy chunks share into the first download.
 export { AssistantScreen } from "./assistant/assistant-screen";
 export { GuideScreen } from "./guide/guide-screen";
+export { ReaderScreen } from "./reader/reader-screen";
 export { RulesScreen } from "./tab/rules-screen";

@@ -1,3 +1,4 @@
+import { clearRulebookCache } from "../files/rulebook-cache";
 import { deleteSavedFiles } from "../files/save-file";
 import { useSession } from "../session";
 import { deleteTextDrafts } from "../text-drafts";
@@ -11,5 +12,6 @@ export function useWipeDevice(): () => Promise<void> {
 		await replica.wipe();
 		await deleteTextDrafts(profile.id);
 		deleteSavedFiles();
+		await clearRulebookCache();
 	};
 }

@@ -4,7 +4,10 @@ import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
 import { eraseDeletedPlaysJob } from "../features/retention/erase-deleted-plays";
-import { rulesJobs } from "../features/rules/process-rulebook";
+import {
+	enqueueOutdatedRulebooks,
+	rulesJobs,
+} from "../features/rules/process-rulebook";
 import { startTempFileSweeps } from "../temp-files";
 
 export async function startJobs(context: Context): Promise<void> {
@@ -40,4 +43,5 @@ export async function startJobs(context: Context): Promise<void> {
 			},
 		);
 	}
+	await enqueueOutdatedRulebooks(context);
 }

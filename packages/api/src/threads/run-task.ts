@@ -6,9 +6,11 @@ const taskModules = {
 	bggReplies: () => import("../features/bgg/xml/read-reply"),
 	importFiles: () => import("../features/imports/files/file-tasks"),
 	ocr: () => import("../features/scan/box/read-box"),
+	pageImages: () => import("../features/rules/pdf/page-image-tasks"),
+	pageOcr: () => import("../features/rules/pdf/page-ocr-tasks"),
 	pdf: () => import("../features/rules/pdf/pdf-tasks"),
 	photos: () => import("../features/photos/photo-tasks"),
-	ranking: () => import("../features/rules/search/rank-chunks"),
+	ranking: () => import("../features/rules/search/search-tasks"),
 };
 
 export type TaskModuleName = keyof typeof taskModules;

@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { id, idParams, nothing } from "../field-schemas";
+import { id, idParams, nothing, shortText } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
 import { limits, tiers } from "../limits";
 import {
 	guidePart,
 	passage,
+	QUESTION_LENGTH,
 	questionText,
 	quota,
 	rulebook,
@@ -12,6 +13,10 @@ import {
 } from "./schemas";
 
 const ofOneGame = z.object({ gameId: id.optional() });
+
+const pageParams = idParams.extend({
+	page: z.coerce.number<number>().int().min(1).max(tiers.member.rulebookPages),
+});
 
 export const rulesRoutes = {
 	uploadRulebook: defineRoute({
@@ -56,14 +61,25 @@ export const rulesRoutes = {
 		method: "get",
 		path: "/rules/rulebooks/:id/pages/:page",
 		summary: "Read one page of a rulebook",
-		params: idParams.extend({
-			page: z.coerce
-				.number<number>()
-				.int()
-				.min(1)
-				.max(tiers.member.rulebookPages),
-		}),
+		params: pageParams,
 		response: z.object({ passages: z.array(passage), pageCount: z.int() }),
+	}),
+	getRulebookPageImage: defineRoute({
+		method: "get",
+		path: "/rules/rulebooks/:id/pages/:page/image",
+		summary: "Get one page of a rulebook as a picture",
+		params: pageParams,
+		download: "image/webp",
+		response: z.unknown(),
+	}),
+	searchRulebook: defineRoute({
+		method: "get",
+		path: "/rules/rulebooks/:id/search",
+		summary:
+			"Find the passages that contain some words, without using a question",
+		params: idParams,
+		query: z.object({ q: shortText("The search", QUESTION_LENGTH) }),
+		response: z.object({ passages: z.array(passage) }),
 	}),
 	getGuide: defineRoute({
 		method: "get",
@@ -75,7 +91,7 @@ export const rulesRoutes = {
 	askQuestion: defineRoute({
 		method: "post",
 		path: "/rules/questions",
-		summary: "Ask a rulebook a question",
+		summary: "Ask a question of a game's rulebooks",
 		body: z.object({ gameId: id, rulebookId: id, question: questionText }),
 		response: rulesQuestion.extend({ remaining: z.int() }),
 	}),

@@ -21,18 +21,44 @@ export const rulebook = aboutGame.extend({
 	status: z.enum(["processing", "ready", "failed"]),
 	/** Why it failed. */
 	message: z.string().nullable(),
+	/** Set while the pages of a scanned rulebook are being recognized. */
+	progress: z.object({ pagesRead: z.int(), pageCount: z.int() }).nullable(),
 	createdAt: instant,
 });
 export type Rulebook = z.infer<typeof rulebook>;
 
+/** A rectangle on a page, in fractions of the page's width and height, from its top left corner. */
+const box = z.object({
+	x: z.number(),
+	y: z.number(),
+	width: z.number(),
+	height: z.number(),
+});
+export type Box = z.infer<typeof box>;
+
+const textRange = z.object({ start: z.int(), end: z.int() });
+export type TextRange = z.infer<typeof textRange>;
+
+/** Separates a section's heading from its subsection's in `Passage.heading`. */
+export const HEADING_DIVIDER = " › ";
+
 export const passage = z.object({
+	/** A question searches all of a game's rulebooks, so this can differ from the question's `rulebookId`. */
+	rulebookId: id,
+	rulebookName: z.string(),
 	/** Its place in the rulebook's reading order. */
 	position: z.int(),
 	page: z.int(),
 	heading: z.string(),
 	text: z.string(),
 	/** Where the question's words stand in the text. */
-	marks: z.array(z.object({ start: z.int(), end: z.int() })),
+	marks: z.array(textRange),
+	/** The sentence of `text` that matches best. Without a query, it is all of `text`. */
+	quote: textRange,
+	/** The lines of `quote` on the page. */
+	highlights: z.array(box),
+	/** The bounds of `text` on the page. Null until a rulebook from version 1.0 has been read again. */
+	region: box.nullable(),
 });
 export type Passage = z.infer<typeof passage>;
 
@@ -67,13 +93,17 @@ const guideStep = z.object({
 	title: z.string().nullable(),
 	text: z.string(),
 	page: z.int(),
+	/** The lines of the step on its page. */
+	highlights: z.array(box),
+	/** False for text that was recognized in a scan, which can have misread words and amounts. Show the page instead. */
+	isTextExact: z.boolean(),
 });
 export type GuideStep = z.infer<typeof guideStep>;
 
 export const guidePart = z.object({
 	topic: guideTopic,
 	pages: z.array(z.int()),
-	/** Empty where the rulebook says nothing that can be recognized. */
+	/** Empty if none could be extracted. `pages` then has the page of the part's heading, if there is one. */
 	steps: z.array(guideStep),
 });
 export type GuidePart = z.infer<typeof guidePart>;

@@ -1,24 +1,53 @@
 import { DataTypes, type ModelStatic, type Sequelize } from "sequelize";
-import type { GuidePart, Passage, Rulebook } from "@lidlift/core/rules/schemas";
+import type {
+	Box,
+	GuidePart,
+	Passage,
+	Rulebook,
+	TextRange,
+} from "@lidlift/core/rules/schemas";
 import { definePieceTable, type PieceTable } from "./file-pieces";
 import type { GameRow } from "./game";
 import { idColumn, keyColumn, type Instance, type Table } from "./table";
 
 interface RulebookRow extends Pick<
 	Rulebook,
-	"id" | "gameId" | "uploadedBy" | "name" | "pages" | "status" | "message"
+	| "id"
+	| "gameId"
+	| "uploadedBy"
+	| "name"
+	| "pages"
+	| "status"
+	| "message"
+	| "progress"
 > {
 	guide: GuidePart[];
 	/** The PDF and all that is derived from it. */
 	byteCount: number;
+	/** Its chunks and guide come from an earlier release, and a job will replace them. */
+	isOutdated: boolean;
 	createdAt: Date;
 }
 
-interface RulebookChunkRow extends Omit<Passage, "marks"> {
-	rulebookId: string;
-	headingTerms: string;
-	terms: string;
+export interface RulebookChunkRow extends Pick<
+	Passage,
+	"rulebookId" | "position" | "page" | "heading" | "text"
+> {
+	/** Each sentence's range in `text`, and its lines on the page. */
+	sentences: (TextRange & { boxes: Box[] })[];
+	/** An example or a tip, and not a rule. */
+	isAside: boolean;
 }
+
+interface RulebookPageImageRow {
+	rulebookId: string;
+	page: number;
+	webp: Buffer;
+}
+
+/** A reference to a chunk. It holds none of the text, which only a current reader of the rulebook may see. */
+export type Citation = Pick<Passage, "rulebookId" | "position" | "marks"> &
+	Partial<Pick<Passage, "quote">>;
 
 interface RulesQuestionRow {
 	id: string;
@@ -28,7 +57,7 @@ interface RulesQuestionRow {
 	question: string;
 	answer: string | null;
 	citedPages: number[];
-	passages: Pick<Passage, "position" | "marks">[];
+	passages: Citation[];
 	createdAt: Date;
 }
 
@@ -47,6 +76,7 @@ export interface RulesModels {
 	>;
 	RulebookPiece: PieceTable;
 	RulebookChunk: Table<RulebookChunkRow>;
+	RulebookPageImage: Table<RulebookPageImageRow>;
 	RulesQuestion: ModelStatic<
 		Instance<RulesQuestionRow, keyof RulesQuestionRow> & { game: GameRow }
 	>;
@@ -65,6 +95,8 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			message: DataTypes.TEXT,
 			guide: DataTypes.JSONB,
 			byteCount: DataTypes.INTEGER,
+			progress: DataTypes.JSONB,
+			isOutdated: DataTypes.BOOLEAN,
 			createdAt: DataTypes.DATE,
 		}),
 		RulebookPiece: definePieceTable(
@@ -78,8 +110,13 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 			page: DataTypes.INTEGER,
 			heading: DataTypes.TEXT,
 			text: DataTypes.TEXT,
-			headingTerms: DataTypes.TEXT,
-			terms: DataTypes.TEXT,
+			sentences: DataTypes.JSON,
+			isAside: DataTypes.BOOLEAN,
+		}),
+		RulebookPageImage: sequelize.define("rulebook_page_images", {
+			rulebookId: keyColumn(),
+			page: { type: DataTypes.INTEGER, primaryKey: true },
+			webp: DataTypes.BLOB,
 		}),
 		RulesQuestion: sequelize.define("rules_questions", {
 			id: idColumn(),

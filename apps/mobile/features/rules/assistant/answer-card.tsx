@@ -1,95 +1,134 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { describeMoment } from "@lidlift/core/days";
-import { pagesOf } from "@lidlift/core/rules/pages-of";
-import type { RulesQuestion } from "@lidlift/core/rules/schemas";
+import { cropToPassage } from "@lidlift/core/rules/crop";
+import type { Passage, RulesQuestion } from "@lidlift/core/rules/schemas";
+import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
+import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { useToday } from "@/lib/use-today";
-import { PageChips } from "../page-chips";
-import { PassageText } from "../passage-text";
+import { PageCrop } from "../pages/page-crop";
+import { getReaderHref } from "../pages/page-location";
+import { getQuoteText, getSectionName, PassageRow } from "../passage-row";
+import { QuestionBubble } from "./question-bubble";
 
-/** With no worded answer, the question at the top quotes this many passages, and earlier ones the best alone. */
-const MOST_QUOTED = 3;
-
-function Sources({
-	rulebookId,
-	citedPages,
-	passages,
-}: RulesQuestion): ReactNode {
-	if (!rulebookId || passages.length === 0) {
-		return (
-			<Text variant="mono" className="py-2">
-				p. {citedPages.join(", ")} of a rulebook that you no longer have
-			</Text>
-		);
-	}
-	const otherPages = pagesOf(passages).filter(
-		(page) => !citedPages.includes(page),
-	);
+function Quotation({
+	passage,
+	answer,
+}: {
+	passage: Passage;
+	answer: string | null;
+}): ReactNode {
+	const quote = getQuoteText(passage);
 	return (
 		<>
-			<PageChips
-				label="From"
-				rulebookId={rulebookId}
-				pages={citedPages}
-				passages={passages}
-			/>
-			<PageChips
-				label="Also"
-				rulebookId={rulebookId}
-				pages={otherPages}
-				passages={passages}
-			/>
+			<View>
+				<Text variant="label">
+					{[`Page ${passage.page}`, getSectionName(passage)]
+						.filter(Boolean)
+						.join(" · ")}
+				</Text>
+				<Text variant="mono" numberOfLines={1}>
+					{passage.rulebookName}
+				</Text>
+			</View>
+			{answer ? (
+				<Text selectable className="text-[16px] leading-[24px]">
+					{answer}
+				</Text>
+			) : null}
+			{!answer?.includes(quote) && (
+				<Text
+					selectable
+					tone={answer ? "muted" : "text"}
+					className="text-[16px] leading-[24px]"
+				>{`“${quote}”`}</Text>
+			)}
 		</>
 	);
 }
 
+function OtherPassages({ passages }: { passages: Passage[] }): ReactNode {
+	if (passages.length === 0) return null;
+	return (
+		<View>
+			<SectionLabel>Also</SectionLabel>
+			{passages.map((passage) => (
+				<PassageRow
+					key={`${passage.rulebookId}/${passage.position}`}
+					passage={passage}
+					subtitle={passage.rulebookName}
+					href={getReaderHref(passage)}
+				/>
+			))}
+		</View>
+	);
+}
+
+interface AnswerCardProps {
+	asked: RulesQuestion;
+	/** The answer at the top of the screen starts expanded. The others download no page until they are expanded. */
+	isFeatured?: boolean;
+}
+
 export function AnswerCard({
 	asked,
-	level,
-}: {
-	asked: RulesQuestion;
-	level: 2 | 3;
-}): ReactNode {
+	isFeatured = false,
+}: AnswerCardProps): ReactNode {
 	const today = useToday();
-	const { question, answer, passages, createdAt } = asked;
-	const quoted = answer ? [] : passages.slice(0, level === 2 ? MOST_QUOTED : 1);
+	const [isExpanded, setIsExpanded] = useState(isFeatured);
+	const { question, answer, citedPages, passages, createdAt } = asked;
+	const best = passages.find(({ page }) => citedPages.includes(page));
 	return (
-		<Card role="article" aria-label={question} className="gap-0 p-0">
-			<View className="gap-3 p-4">
-				<View className="gap-0.5">
-					<Text variant="strong" level={level}>
-						{question}
-					</Text>
+		<View role="article" aria-label={question} className="gap-3">
+			{!isFeatured && (
+				<Text variant="mono" className="-mb-2 self-end pt-2">
+					{describeMoment(Date.parse(createdAt), today)}
+				</Text>
+			)}
+			<QuestionBubble question={question} level={isFeatured ? 2 : 3} />
+			{best ? (
+				<Card className="gap-2.5">
+					<Quotation passage={best} answer={answer} />
+					{isExpanded ? (
+						<>
+							<PageCrop
+								location={best}
+								label={`The passage on page ${best.page}`}
+								getCrop={(aspectRatio) =>
+									cropToPassage(best.highlights, best.region, aspectRatio)
+								}
+								showHighlights
+							/>
+							<Button
+								label={`Open page ${best.page}`}
+								icon="book-open-page-variant-outline"
+								href={getReaderHref(best)}
+							/>
+						</>
+					) : (
+						<Button
+							label={`Show page ${best.page}`}
+							icon="chevron-down"
+							size="small"
+							onPress={() => setIsExpanded(true)}
+						/>
+					)}
+				</Card>
+			) : (
+				<Card className="gap-2.5">
+					{answer ? <Text selectable>{answer}</Text> : null}
 					<Text variant="mono">
-						{describeMoment(Date.parse(createdAt), today)}
+						p. {citedPages.join(", ")} of a rulebook that you no longer have
 					</Text>
-				</View>
-				{answer ? (
-					<Text
-						selectable
-						className="border-l-2 border-accent pl-3 text-[16px] leading-[24px]"
-					>
-						{answer}
-					</Text>
-				) : null}
-				{quoted.map((passage) => (
-					<PassageText
-						key={passage.position}
-						cited
-						passage={{
-							...passage,
-							heading: [`p. ${passage.page}`, passage.heading]
-								.filter(Boolean)
-								.join(" · "),
-						}}
-					/>
-				))}
-			</View>
-			<View className="border-t border-line px-4 py-1.5">
-				<Sources {...asked} />
-			</View>
-		</Card>
+				</Card>
+			)}
+			{isExpanded && (
+				<OtherPassages
+					passages={passages.filter((passage) => passage !== best)}
+				/>
+			)}
+		</View>
 	);
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Screen } from "@lidlift/ui/screen";
 import { useGame } from "@/features/games/use-game";
 import { OfflineNotice } from "../offline-notice";
+import { OfflineRulebooks } from "../pages/offline-rulebooks";
 import { AddRulebook } from "../rulebooks/add-rulebook";
 import { useGameRulebooks } from "../rulebooks/use-game-rulebooks";
 import { useQuestions, useQuota } from "../rules-queries";
@@ -20,13 +21,14 @@ export function AssistantScreen(): ReactNode {
 	const name = (game ?? rulebooks.chosen?.game ?? questions.data?.[0]?.game)
 		?.name;
 	const header = {
-		title: name ? `Rules · ${name}` : "Rules",
+		title: name ?? "Rules",
 		backTo: "/rules",
 	};
 
 	if (!name || !rulebooks.stored.data || !questions.data || !quota.data) {
 		return (
 			<Screen {...header} scroll>
+				<OfflineRulebooks gameId={id} />
 				<Unloaded
 					sources={[
 						{ error, refetch: retry },

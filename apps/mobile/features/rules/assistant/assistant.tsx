@@ -2,9 +2,11 @@ import { useRef, type ReactNode } from "react";
 import {
 	Keyboard,
 	Platform,
+	View,
 	type ScrollView,
 	type TextInput,
 } from "react-native";
+import { tiers } from "@lidlift/core/limits";
 import {
 	QUESTION_LENGTH,
 	type Quota,
@@ -14,14 +16,17 @@ import {
 import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
 import type { ScreenHeaderProps } from "@lidlift/ui/screen-header";
+import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import { OfflineNotice } from "../offline-notice";
+import { getReaderHref } from "../pages/page-location";
 import { QuotaCard } from "../quota-card";
 import { ProcessingStatus } from "../rulebooks/processing-status";
 import { RulebookCard } from "../rulebooks/rulebook-card";
 import type { GameRulebooks } from "../rulebooks/use-game-rulebooks";
 import { SideBySide } from "../side-by-side";
-import { Conversation } from "./conversation";
+import { EarlierQuestions } from "./earlier-questions";
+import { LatestAnswer, useFeaturedQuestion } from "./latest-answer";
 import { Suggestions } from "./suggestions";
 import { useAsk } from "./use-ask";
 
@@ -44,6 +49,10 @@ export function Assistant({
 	const scrollRef = useRef<ScrollView>(null);
 	const inputRef = useRef<TextInput>(null);
 	const isReady = rulebook.status === "ready";
+	// On a phone, an answer would push the progress of a new rulebook off the screen.
+	const isAnswerShown = isReady && !rulebooks.upload.transfer;
+	const latest = useFeaturedQuestion(asking, questions);
+	const featured = isAnswerShown ? latest : undefined;
 	const isFirstQuestion = questions.length === 0 && !asking.awaited;
 
 	function submitQuestion() {
@@ -66,12 +75,8 @@ export function Assistant({
 			scroll
 			scrollRef={scrollRef}
 			actions={
-				isReady && (
-					<Button
-						label="Guide"
-						size="small"
-						href={`/games/${rulebook.gameId}/guide?rulebook=${rulebook.id}`}
-					/>
+				quota.hasEngine && (
+					<Text variant="mono">{`${quota.remaining} of ${tiers[quota.tier].questionsPerMonth} left`}</Text>
 				)
 			}
 			footer={
@@ -81,7 +86,7 @@ export function Assistant({
 							ref={inputRef}
 							label="Your question"
 							hideLabel
-							placeholder="Ask a question"
+							placeholder="Ask about the rules"
 							value={asking.draft}
 							onChangeText={asking.setDraft}
 							onSubmitEditing={submitQuestion}
@@ -92,7 +97,7 @@ export function Assistant({
 						<Button
 							label="Ask"
 							variant="primary"
-							icon="arrow-up"
+							icon="send"
 							busy={asking.awaited !== undefined}
 							disabled={!isReady}
 							onPress={submitQuestion}
@@ -103,9 +108,28 @@ export function Assistant({
 		>
 			<OfflineNotice />
 			<SideBySide
+				lead={
+					isAnswerShown && <LatestAnswer asking={asking} featured={featured} />
+				}
 				side={
 					<>
 						<RulebookCard rulebook={rulebook} rulebooks={rulebooks} />
+						{isReady && (
+							<View className="flex-row gap-3">
+								<Button
+									label="Read"
+									icon="book-open-outline"
+									href={getReaderHref({ rulebookId: rulebook.id, page: 1 })}
+									className="flex-1"
+								/>
+								<Button
+									label="Guide"
+									icon="format-list-numbered"
+									href={`/games/${rulebook.gameId}/guide?rulebook=${rulebook.id}`}
+									className="flex-1"
+								/>
+							</View>
+						)}
 						{isReady && (quota.hasEngine || isFirstQuestion) && (
 							<QuotaCard quota={quota} />
 						)}
@@ -113,7 +137,9 @@ export function Assistant({
 				}
 			>
 				<ProcessingStatus rulebook={rulebook} upload={rulebooks.upload} />
-				<Conversation asking={asking} questions={questions} />
+				<EarlierQuestions
+					questions={questions.filter((question) => question !== featured)}
+				/>
 				{isReady && isFirstQuestion && <Suggestions onPick={applySuggestion} />}
 			</SideBySide>
 		</Screen>

@@ -13,7 +13,7 @@ export function EarlierQuestions({
 		<>
 			<SectionLabel className="pt-2">Earlier questions</SectionLabel>
 			{questions.map((asked) => (
-				<AnswerCard key={asked.id} asked={asked} level={3} />
+				<AnswerCard key={asked.id} asked={asked} />
 			))}
 		</>
 	);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { cropToLines, WHOLE_PAGE } from "@lidlift/core/rules/crop";
 import type {
 	GuidePart,
 	GuideStep,
@@ -9,18 +10,47 @@ import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
-import { PageChips } from "../page-chips";
+import { Touchable } from "@lidlift/ui/touchable";
+import { PageCrop } from "../pages/page-crop";
+import { getReaderHref } from "../pages/page-location";
 import { TOPICS } from "./topics";
+
+interface StepContentProps {
+	step: GuideStep;
+	rulebookId: string;
+}
+
+/** Links to the step's lines on its page. */
+function StepContent({
+	step: { text, page, highlights, isTextExact },
+	rulebookId,
+}: StepContentProps): ReactNode {
+	const location = { rulebookId, page, highlights };
+	if (!isTextExact)
+		return (
+			<PageCrop
+				location={location}
+				label={text}
+				getCrop={() => cropToLines(highlights)}
+			/>
+		);
+	return (
+		<Touchable
+			href={getReaderHref(location)}
+			className="min-h-11 web:hover:opacity-80"
+		>
+			<Text className="text-[17px] leading-[26px]">{text}</Text>
+			<Text variant="mono" tone="accent">{`See it on page ${page}`}</Text>
+		</Touchable>
+	);
+}
 
 function Step({
 	step,
+	rulebookId,
 	number,
 	isLast,
-}: {
-	step: GuideStep;
-	number: number;
-	isLast: boolean;
-}): ReactNode {
+}: StepContentProps & { number: number; isLast: boolean }): ReactNode {
 	return (
 		<View role="listitem" className="flex-row gap-3.5">
 			<View className="items-center">
@@ -41,9 +71,7 @@ function Step({
 						{step.title}
 					</Text>
 				) : null}
-				<Text selectable className="text-[17px] leading-[26px]">
-					{step.text}
-				</Text>
+				<StepContent step={step} rulebookId={rulebookId} />
 			</View>
 		</View>
 	);
@@ -70,7 +98,7 @@ export function GuideSteps({
 					<Text variant="mono">{plural(steps.length, "step")}</Text>
 				)}
 			</View>
-			{steps.length === 0 ? (
+			{pages.length === 0 && (
 				<Notice
 					icon="text-search"
 					message="No section on this was found in the rulebook."
@@ -81,20 +109,28 @@ export function GuideSteps({
 						href={`/games/${rulebook.gameId}/rules?rulebook=${rulebook.id}`}
 					/>
 				</Notice>
+			)}
+			{steps.length > 0 ? (
+				<View role="list">
+					{steps.map((step, index) => (
+						<Step
+							key={index}
+							step={step}
+							rulebookId={rulebook.id}
+							number={index + 1}
+							isLast={index === steps.length - 1}
+						/>
+					))}
+				</View>
 			) : (
-				<>
-					<PageChips label="From" rulebookId={rulebook.id} pages={pages} />
-					<View role="list">
-						{steps.map((step, index) => (
-							<Step
-								key={index}
-								step={step}
-								number={index + 1}
-								isLast={index === steps.length - 1}
-							/>
-						))}
-					</View>
-				</>
+				pages.map((page) => (
+					<PageCrop
+						key={page}
+						location={{ rulebookId: rulebook.id, page }}
+						label={`Page ${page}`}
+						getCrop={() => WHOLE_PAGE}
+					/>
+				))
 			)}
 		</>
 	);

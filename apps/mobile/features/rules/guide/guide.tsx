@@ -34,7 +34,6 @@ export function Guide({ header, rulebook, rulebooks }: GuideProps): ReactNode {
 		queryKey: ["guide", id],
 		queryFn: () => api.call(rulesRoutes.getGuide, { params: { id } }),
 		enabled: status === "ready",
-		staleTime: Infinity,
 	});
 	const [params, setParams] = useUrlParams();
 	const scrollRef = useRef<ScrollView>(null);

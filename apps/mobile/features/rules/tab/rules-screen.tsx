@@ -5,6 +5,7 @@ import { EmptyState } from "@lidlift/ui/empty-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { OfflineNotice } from "../offline-notice";
+import { OfflineRulebooks } from "../pages/offline-rulebooks";
 import { QuotaCard } from "../quota-card";
 import { RulebookArt } from "../rulebook-art";
 import { useQuestions, useQuota, useRulebooks } from "../rules-queries";
@@ -75,6 +76,7 @@ export function RulesScreen(): ReactNode {
 				</>
 			}
 		>
+			<OfflineRulebooks />
 			{body()}
 			{choosing && (
 				<ChooseGameSheet

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { pick } from "es-toolkit";
 import { Transaction } from "sequelize";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
@@ -13,6 +14,10 @@ import type { Context } from "../../context";
 import { lockProfile } from "../profile/lock-profile";
 import { findPassages } from "./find-passages";
 import { withReservedQuestion } from "./quota";
+import {
+	listRelatedRulebooks,
+	weighRelatedRulebooks,
+} from "./related-rulebooks";
 import { findUsableRulebook } from "./rulebooks";
 import { wordAnswer } from "./word-answer";
 
@@ -54,10 +59,9 @@ async function keep(db: Database, asked: NewQuestion): Promise<RulesQuestion> {
 	await models.RulesQuestion.create(
 		{
 			...asked,
-			passages: asked.passages.map(({ position, marks }) => ({
-				position,
-				marks,
-			})),
+			passages: asked.passages.map((passage) =>
+				pick(passage, ["rulebookId", "position", "marks", "quote"]),
+			),
 			createdAt: new Date(asked.createdAt),
 		},
 		{ transaction },
@@ -80,7 +84,11 @@ export async function askQuestion(
 		id: rulebookId,
 		gameId,
 	});
-	const passages = await findPassages(context, rulebookId, question);
+	const related = await listRelatedRulebooks(database, viewer, rulebook);
+	const passages = await findPassages(context, [rulebook, ...related], {
+		question,
+		weightByRulebookId: weighRelatedRulebooks(related, question),
+	});
 	const found = unworded(viewer, rulebook, question, passages);
 	if (!answerEngine)
 		return passages.length > 0

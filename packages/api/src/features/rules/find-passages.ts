@@ -1,44 +1,69 @@
-import type { Passage } from "@lidlift/core/rules/schemas";
+import type { Passage, Rulebook } from "@lidlift/core/rules/schemas";
 import type { Context } from "../../context";
 import { createThreadPool } from "../../threads/thread-pool";
-import { readPassageTexts } from "./repository";
-import { markWords } from "./search/mark-words";
+import { getChunkKey, readReferencedChunks, toPassage } from "./passages";
+import { citeChunk, type Match } from "./search/cite-chunk";
+import type { SearchQuery } from "./search/search-tasks";
 
-const MAX_PASSAGES = 5;
-
-// Questions come in bursts during a game, so the thread outlives the pauses between them.
-const inThread = createThreadPool("ranking", {
+// Questions come in bursts during a game, so the thread and its indexes outlive the pauses between them.
+const runInThread = createThreadPool("ranking", {
 	maxThreads: 1,
 	idleTimeout: 15 * 60_000,
-	// Each question builds a short-lived index. Without limits V8 grows the heap instead of collecting it.
+	// Without limits V8 grows the heap instead of collecting evicted indexes.
 	resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 12 },
 });
 
-/** The passages that match `question`, best first. */
-export async function findPassages(
+async function findMatches(
 	context: Context,
-	rulebookId: string,
-	question: string,
-): Promise<Passage[]> {
-	const chunks = await context.db.models.RulebookChunk.findAll({
-		attributes: ["position", "page", "headingTerms", "terms"],
-		where: { rulebookId },
-		order: ["position"],
+	rulebookIds: string[],
+	query: SearchQuery,
+): Promise<Match[]> {
+	const { models } = context.db;
+	// A ready rulebook's chunks change only when it stops being outdated.
+	const indexKey = JSON.stringify(
+		await models.Rulebook.findAll({
+			attributes: ["id", "isOutdated"],
+			where: { id: rulebookIds },
+			order: ["id"],
+			raw: true,
+		}),
+	);
+	const cachedMatches = await runInThread(context, "findMatches", {
+		indexKey,
+		query,
+	});
+	if (cachedMatches) return cachedMatches;
+
+	const chunks = await models.RulebookChunk.findAll({
+		attributes: { exclude: ["page", "sentences"] },
+		where: { rulebookId: rulebookIds },
+		order: ["rulebookId", "position"],
 		raw: true,
 	});
-	const { positions, concepts } = await inThread(context, "rankChunks", {
-		question,
-		chunks,
-	});
-	const passages = await readPassageTexts(context.db, {
-		rulebookId,
-		position: positions.slice(0, MAX_PASSAGES),
-	});
-	passages.sort(
-		(a, b) => positions.indexOf(a.position) - positions.indexOf(b.position),
+	return (
+		(await runInThread(context, "findMatches", { indexKey, query, chunks })) ??
+		[]
 	);
-	return passages.map((passage) => ({
-		...passage,
-		marks: markWords(passage.text, concepts),
-	}));
+}
+
+/** The passages of `rulebooks` that match `query`, best first. */
+export async function findPassages(
+	context: Context,
+	rulebooks: Rulebook[],
+	query: SearchQuery,
+): Promise<Passage[]> {
+	const matches = await findMatches(
+		context,
+		rulebooks.map(({ id }) => id),
+		query,
+	);
+	const chunksByKey = await readReferencedChunks(
+		context.db,
+		rulebooks,
+		matches,
+	);
+	return matches.flatMap((match) => {
+		const chunk = chunksByKey.get(getChunkKey(match));
+		return chunk ? toPassage(chunk, citeChunk(chunk, match.hits)) : [];
+	});
 }

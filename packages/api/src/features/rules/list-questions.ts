@@ -1,7 +1,8 @@
 import type { Profile } from "@lidlift/core/profile/schemas";
-import type { Passage, RulesQuestion } from "@lidlift/core/rules/schemas";
+import type { RulesQuestion } from "@lidlift/core/rules/schemas";
 import type { Database } from "@lidlift/db/database";
-import { buildGameFilter, INCLUDE_GAME, readPassageTexts } from "./repository";
+import { getChunkKey, readReferencedChunks, toPassage } from "./passages";
+import { buildGameFilter, INCLUDE_GAME } from "./repository";
 import { listRulebooks } from "./rulebooks";
 
 const LATEST_OF_ONE_GAME = 50;
@@ -25,27 +26,17 @@ export async function listQuestions(
 	});
 
 	// A question stores no passage text, which is returned only while the viewer can read the rulebook.
-	const textsByRulebookId = new Map<string | null, Omit<Passage, "marks">[]>();
-	for (const { id: rulebookId } of await listRulebooks(db, viewer, {
-		gameId,
-	})) {
-		const position = questions
-			.filter((question) => question.rulebookId === rulebookId)
-			.flatMap(({ passages }) => passages.map((passage) => passage.position));
-		if (position.length > 0)
-			textsByRulebookId.set(
-				rulebookId,
-				await readPassageTexts(db, { rulebookId, position }),
-			);
-	}
+	const chunksByKey = await readReferencedChunks(
+		db,
+		await listRulebooks(db, viewer, {}),
+		questions.flatMap(({ passages }) => passages),
+	);
 	return questions.map((question) => ({
 		...question,
 		createdAt: question.createdAt.toISOString(),
-		passages: question.passages.flatMap(({ position, marks }) => {
-			const text = textsByRulebookId
-				.get(question.rulebookId)
-				?.find((passage) => passage.position === position);
-			return text ? { ...text, marks } : [];
+		passages: question.passages.flatMap((citation) => {
+			const chunk = chunksByKey.get(getChunkKey(citation));
+			return chunk ? toPassage(chunk, citation) : [];
 		}),
 	}));
 }

@@ -1,5 +1,5 @@
-import type { Passage } from "@lidlift/core/rules/schemas";
 import type { Database } from "@lidlift/db/database";
+import type { RulebookChunkRow } from "@lidlift/db/models/rules-models";
 
 export const INCLUDE_GAME = {
 	association: "game",
@@ -21,14 +21,14 @@ export async function buildGameFilter(
 }
 
 /** In reading order. */
-export function readPassageTexts(
+export function readChunks(
 	db: Database,
 	where: { rulebookId: string; page?: number; position?: number[] },
-): Promise<Omit<Passage, "marks">[]> {
+): Promise<RulebookChunkRow[]> {
 	return db.models.RulebookChunk.findAll({
-		attributes: ["position", "page", "heading", "text"],
 		where,
 		order: ["position"],
+		transaction: db.transaction,
 		raw: true,
 	});
 }
@@ -37,11 +37,29 @@ export async function insertChunks(
 	db: Database,
 	rulebookId: string,
 	chunksJson: string,
+	firstPosition = 0,
 ): Promise<void> {
 	await db.query(
-		`INSERT INTO rulebook_chunks (rulebook_id, position, page, heading, text, heading_terms, terms)
-		SELECT $rulebookId, * FROM json_to_recordset($chunksJson)
-			AS chunk(position integer, page integer, heading text, text text, "headingTerms" text, terms text)`,
-		{ rulebookId, chunksJson },
+		`INSERT INTO rulebook_chunks (rulebook_id, position, page, heading, text, sentences, is_aside)
+		SELECT $rulebookId, position + $firstPosition, page, heading, text, sentences, "isAside"
+		FROM json_to_recordset($chunksJson)
+			AS chunk(position integer, page integer, heading text, text text, sentences json, "isAside" boolean)`,
+		{ rulebookId, chunksJson, firstPosition },
 	);
+}
+
+/** The base games of `gameId`, and its expansions that are owned on the shelf. */
+export async function listRelatedGameIds(
+	db: Database,
+	gameId: string,
+	shelfId: string,
+): Promise<string[]> {
+	const rows = await db.query<{ id: string }>(
+		`SELECT base_id AS id FROM game_expansions WHERE expansion_id = $gameId
+		UNION ALL
+		SELECT expansion_id FROM game_expansions JOIN shelf_items ON game_id = expansion_id
+		WHERE base_id = $gameId AND shelf_id = $shelfId AND status = 'owned' AND NOT removed`,
+		{ gameId, shelfId },
+	);
+	return rows.map(({ id }) => id);
 }

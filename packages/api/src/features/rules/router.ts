@@ -6,11 +6,14 @@ import { RawReply } from "../../http/raw-reply";
 import { requireFile } from "../../http/read-body";
 import { readPieces } from "../stored-files/file-pieces";
 import { askQuestion } from "./ask-question";
+import { findPassages } from "./find-passages";
 import { listQuestions } from "./list-questions";
+import { readPageImage } from "./page-images";
 import { readQuota } from "./quota";
 import {
 	deleteRulebook,
 	findRulebook,
+	findUsableRulebook,
 	listRulebooks,
 	readGuide,
 	readRulebookPage,
@@ -42,6 +45,20 @@ export const rulesRouter: Endpoint[] = [
 	}),
 	handle(rulesRoutes.readRulebookPage, ({ db, viewer, params }) =>
 		readRulebookPage(db, viewer, params),
+	),
+	handle(
+		rulesRoutes.getRulebookPageImage,
+		async ({ context, viewer, params }) =>
+			new RawReply(await readPageImage(context, viewer, params)),
+	),
+	handle(
+		rulesRoutes.searchRulebook,
+		async ({ context, db, viewer, params, query }) => {
+			const rulebook = await findUsableRulebook(db, viewer, params);
+			return {
+				passages: await findPassages(context, [rulebook], { words: query.q }),
+			};
+		},
 	),
 	handle(rulesRoutes.getGuide, async ({ db, viewer, params }) => ({
 		parts: await readGuide(db, viewer, params.id),

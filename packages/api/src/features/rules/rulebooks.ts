@@ -1,4 +1,5 @@
 import { pick } from "es-toolkit";
+import { Transaction } from "sequelize";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import {
@@ -9,7 +10,9 @@ import type { GuidePart, Passage, Rulebook } from "@lidlift/core/rules/schemas";
 import type { Database } from "@lidlift/db/database";
 import { getTier } from "../membership/get-tier";
 import { requireMember } from "../membership/is-member";
-import { buildGameFilter, INCLUDE_GAME, readPassageTexts } from "./repository";
+import { lockProfile } from "../profile/lock-profile";
+import { toPassage } from "./passages";
+import { buildGameFilter, INCLUDE_GAME, readChunks } from "./repository";
 
 /** A rulebook is visible to its uploader and to whoever shares their household now. */
 export async function listRulebooks(
@@ -38,7 +41,7 @@ export async function listRulebooks(
 	});
 	return rows.map((row) => ({
 		...pick(row, ["id", "gameId", "game", "uploadedBy"]),
-		...pick(row, ["name", "pages", "status", "message"]),
+		...pick(row, ["name", "pages", "status", "message", "progress"]),
 		householdId,
 		createdAt: row.createdAt.toISOString(),
 	}));
@@ -74,16 +77,52 @@ export async function deleteRulebook(
 	await db.models.Rulebook.destroy({ where: { id } });
 }
 
-export async function readRulebookPage(
+/** Locks the uploader, whose storage quota the rulebook counts in, and then the rulebook. Undefined if it is deleted. */
+export async function lockRulebook(
+	db: Database,
+	id: string,
+): Promise<
+	| {
+			rulebook: InstanceType<Database["models"]["Rulebook"]>;
+			uploader: Profile;
+	  }
+	| undefined
+> {
+	const { models, transaction } = db;
+	const unlocked = await models.Rulebook.findByPk(id, {
+		attributes: ["uploadedBy"],
+		transaction,
+	});
+	if (!unlocked) return undefined;
+	const uploader = await lockProfile(db, unlocked.uploadedBy);
+	const rulebook = await models.Rulebook.findByPk(id, {
+		lock: Transaction.LOCK.NO_KEY_UPDATE,
+		transaction,
+	});
+	return rulebook ? { rulebook, uploader } : undefined;
+}
+
+export async function findRulebookWithPage(
 	db: Database,
 	viewer: Profile,
 	{ id, page }: { id: string; page: number },
+): Promise<Rulebook> {
+	const rulebook = await findUsableRulebook(db, viewer, { id });
+	if (page > rulebook.pages) throw notFound("Page");
+	return rulebook;
+}
+
+export async function readRulebookPage(
+	db: Database,
+	viewer: Profile,
+	params: { id: string; page: number },
 ): Promise<{ passages: Passage[]; pageCount: number }> {
-	const { pages } = await findUsableRulebook(db, viewer, { id });
-	if (page > pages) throw notFound("Page");
-	const texts = await readPassageTexts(db, { rulebookId: id, page });
+	const { id, name, pages } = await findRulebookWithPage(db, viewer, params);
+	const chunks = await readChunks(db, { rulebookId: id, page: params.page });
 	return {
-		passages: texts.map((text) => ({ ...text, marks: [] })),
+		passages: chunks.map((chunk) =>
+			toPassage({ ...chunk, rulebookName: name }),
+		),
 		pageCount: pages,
 	};
 }

@@ -1,22 +1,49 @@
 import { expect, test } from "vitest";
 import type { GuideTopic } from "@lidlift/core/rules/schemas";
-import type { Section } from "../pdf/sections";
+import type { Heading, Paragraph } from "../layout/outline";
+import { ASIDE } from "../layout/prose";
 import { drawGuide } from "./draw-guide";
 
+interface Section {
+	headings: Heading[];
+	paragraphs: Paragraph[];
+}
+
+/** Puts each of `texts` on its own page. */
 function createSection(
 	heading: string,
 	texts: string[],
 	parent?: Section,
 ): Section {
+	const headings = [
+		...(parent?.headings ?? []),
+		{ text: heading, page: 1, rank: 1 },
+	];
 	return {
-		heading,
-		parent,
-		paragraphs: texts.map((text, index) => ({ page: index + 1, text })),
+		headings,
+		paragraphs: texts.map((text, index) => ({
+			page: index + 1,
+			headings,
+			text,
+			sentences: text
+				.split(/(?<=[a-z]\.) /)
+				.map((sentence) => ({ text: sentence, boxes: [] })),
+			left: 0,
+			isAside: ASIDE.test(text),
+			isRecognized: false,
+		})),
 	};
 }
 
+function getPart(topic: GuideTopic, sections: Section[]) {
+	return drawGuide({
+		headings: sections.flatMap(({ headings }) => headings.slice(-1)),
+		paragraphs: sections.flatMap(({ paragraphs }) => paragraphs),
+	}).find((part) => part.topic === topic);
+}
+
 function getSteps(topic: GuideTopic, sections: Section[]) {
-	return drawGuide(sections).find((part) => part.topic === topic)?.steps;
+	return getPart(topic, sections)?.steps;
 }
 
 test.each([
@@ -27,7 +54,13 @@ test.each([
 	["scoring", "End game scoring"],
 ] as const)("finds the %s under the heading %j", (topic, heading) => {
 	expect(getSteps(topic, [createSection(heading, ["Read this."])])).toEqual([
-		{ title: null, text: "Read this.", page: 1 },
+		{
+			title: null,
+			text: "Read this.",
+			page: 1,
+			highlights: [],
+			isTextExact: true,
+		},
 	]);
 });
 
@@ -90,4 +123,55 @@ test("returns no steps for a topic that the rulebook lacks", () => {
 	expect(
 		getSteps("scoring", [createSection("Setup", ["Unfold the map."])]),
 	).toEqual([]);
+});
+
+test("keeps every step of a long set-up, in order", () => {
+	const texts = Array.from(
+		{ length: 30 },
+		(_, index) => `Place tile ${index + 1}.`,
+	);
+	const setup = createSection(
+		"Setup",
+		texts.map((text, index) => `${index + 1}. ${text}`),
+	);
+	expect(getSteps("setup", [setup])?.map(({ text }) => text)).toEqual(texts);
+});
+
+test("keeps a step's own list in that step", () => {
+	const setup = createSection("Setup", [
+		"A. Each player receives:",
+		"• 5 cards",
+		"• 3 coins",
+	]);
+	expect(getSteps("setup", [setup])).toMatchObject([
+		{ text: "Each player receives:\n• 5 cards\n• 3 coins" },
+	]);
+});
+
+test("adds a set-up step that has a section of its own", () => {
+	const sections = [
+		createSection("Preparation", ["Unfold the map."]),
+		createSection("Harbourmaster", ["Choose a harbourmaster."]),
+		createSection("The harbour", ["The harbour holds all coins."]),
+	];
+	expect(getSteps("setup", sections)).toMatchObject([
+		{ text: "Unfold the map." },
+		{ text: "Choose a harbourmaster." },
+	]);
+});
+
+test("says who wins when the overview does not", () => {
+	const sections = [
+		createSection("Overview", ["Play four rounds."]),
+		createSection("Dusk", ["The player with the most coins wins."]),
+	];
+	expect(getSteps("goal", sections)?.[0]?.text).toBe(
+		"The player with the most coins wins.",
+	);
+});
+
+test("gives the page of a section that has only picture labels", () => {
+	expect(
+		getPart("setup", [createSection("Setup", ["Draw pile"])]),
+	).toMatchObject({ steps: [], pages: [1] });
 });

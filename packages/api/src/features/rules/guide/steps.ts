@@ -1,52 +1,110 @@
 import type { GuideStep } from "@lidlift/core/rules/schemas";
-import { groupAdjacent } from "../pdf/group-adjacent";
-import { CELL_DIVIDER } from "../pdf/line";
-import { endsSentence, LIST_MARKER, splitToLength } from "../pdf/prose";
-import type { Paragraph, Section } from "../pdf/sections";
+import { groupAdjacent } from "../layout/group-adjacent";
+import type { Paragraph } from "../layout/outline";
+import {
+	BULLET_MARKER,
+	CELL_DIVIDER,
+	endsSentence,
+	isListItem,
+	NUMBER_MARKER,
+	startsInLowerCase,
+} from "../layout/prose";
 
-/** About two breaths. */
-const STEP_LENGTH = 320;
-const ASIDE = /^(for )?(example|tip|hint|designer'?s note)\b/i;
+/** A paragraph, with the list or the indented paragraphs that belong to it. */
+export type StepSource = [Paragraph, ...Paragraph[]];
 
-export function withoutNumbering(heading: string): string {
+/** In points. A greater offset is another column. */
+const INDENT_RANGE = { min: 4, max: 50 };
+
+export function removeNumbering(heading: string): string {
 	return heading.replace(
 		/^(\d+(\.\d+)*[.)]?|[IVX]+\.|[A-Z][.)])\s+(?!players?\b)/i,
 		"",
 	);
 }
 
+export function isNumbered({ text }: Paragraph): boolean {
+	return NUMBER_MARKER.test(text);
+}
+
 function isTableRow({ text }: Paragraph): boolean {
 	return text.includes(CELL_DIVIDER);
 }
 
-/** True for a table's next row, and for the rest of a sentence that a page break cut. */
-function continues(paragraph: Paragraph, before: Paragraph): boolean {
-	if (isTableRow(paragraph) || isTableRow(before))
-		return isTableRow(paragraph) && isTableRow(before);
+/** True for the rest of a sentence that a page break interrupted. */
+function continuesSentence(paragraph: Paragraph, previous: Paragraph): boolean {
 	return (
-		paragraph.page > before.page &&
-		!endsSentence(before.text) &&
-		!LIST_MARKER.test(paragraph.text)
+		!endsSentence(previous.text) &&
+		startsInLowerCase(paragraph.text) &&
+		!isListItem(paragraph.text) &&
+		paragraph.page > previous.page
 	);
 }
 
-/** A section's own text in pieces that can be read out, without its examples and the labels of its pictures. */
-export function stepsOf({ paragraphs }: Section): GuideStep[] {
-	return groupAdjacent(paragraphs, (paragraph, run) =>
-		continues(paragraph, run.at(-1) ?? run[0]),
-	).flatMap((run) => {
-		const [{ page }] = run;
-		const texts = run.map((paragraph) => paragraph.text);
-		if (isTableRow(run[0]))
-			return { title: null, text: texts.join("\n"), page };
-		const whole = texts.join(" ");
-		if (
-			ASIDE.test(whole) ||
-			!(/[.!:。]/.test(whole) || LIST_MARKER.test(whole))
-		)
-			return [];
-		return splitToLength(whole.replace(LIST_MARKER, ""), STEP_LENGTH).map(
-			(text) => ({ title: null, text, page }),
+function continuesStep(
+	paragraph: Paragraph,
+	previous: Paragraph,
+	[first]: StepSource,
+): boolean {
+	if (paragraph.headings.at(-1) !== first.headings.at(-1)) return false;
+	// A recognized step is shown as a picture of one page.
+	if (first.isRecognized && paragraph.page !== first.page) return false;
+	if (continuesSentence(paragraph, previous)) return true;
+	if (isTableRow(paragraph))
+		return isTableRow(previous) || previous.text.endsWith(":");
+	if (
+		BULLET_MARKER.test(paragraph.text) &&
+		(isNumbered(first) || first.text.endsWith(":"))
+	)
+		return true;
+	const indent = paragraph.left - first.left;
+	return (
+		isListItem(first.text) &&
+		(isListItem(paragraph.text) || endsSentence(paragraph.text)) &&
+		paragraph.page === first.page &&
+		indent > INDENT_RANGE.min &&
+		indent < INDENT_RANGE.max
+	);
+}
+
+function isPictureLabel([first, ...rest]: StepSource): boolean {
+	return (
+		rest.length === 0 &&
+		!isListItem(first.text) &&
+		!first.sentences.some(({ text }) => endsSentence(text))
+	);
+}
+
+export function groupSteps(paragraphs: Paragraph[]): StepSource[] {
+	return groupAdjacent(paragraphs, continuesStep).filter(
+		(source) => !isPictureLabel(source),
+	);
+}
+
+export function toStep(
+	source: StepSource,
+	title: string | null = null,
+): GuideStep {
+	const [first] = source;
+	const texts = source.map((paragraph, index) => {
+		const previous = source[index - 1];
+		if (!previous)
+			return paragraph.text
+				.replace(NUMBER_MARKER, "")
+				.replace(BULLET_MARKER, "");
+		const separator = continuesSentence(paragraph, previous) ? " " : "\n";
+		return (
+			separator +
+			paragraph.text.replace(BULLET_MARKER, (marker) => `${marker.trim()} `)
 		);
 	});
+	return {
+		title,
+		text: texts.join(""),
+		page: first.page,
+		highlights: source
+			.filter(({ page }) => page === first.page)
+			.flatMap(({ sentences }) => sentences.flatMap(({ boxes }) => boxes)),
+		isTextExact: !first.isRecognized,
+	};
 }

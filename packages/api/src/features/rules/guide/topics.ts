@@ -5,7 +5,7 @@ interface TopicSigns {
 	headings: RegExp[];
 	/** Gives away a sentence on the topic, in a rulebook with no such section. */
 	sentence: RegExp;
-	mostSteps: number;
+	maxStepCount: number;
 }
 
 export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
@@ -16,8 +16,8 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/^(game )?overview$|^introduction|^about the game|^the idea/,
 		],
 		sentence:
-			/\b(your|the) (goal|aim|object|objective)( of the game)? is\b|\bwins the game\b|\b(you|players)( all)? win\b|\bmost\b.*\bwins\b/i,
-		mostSteps: 4,
+			/\b(your|the) (goal|aim|object|objective)( of the game)? is\b|\bwins the game\b|\b(you|players)( all)? win\b|\bmost\b.*\bwins\b|\bwinner is\b/i,
+		maxStepCount: 4,
 	},
 	setup: {
 		headings: [
@@ -27,16 +27,16 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 		],
 		sentence:
 			/\b(middle|cent(er|re)) of the table\b|\bshuffle\b.*\bdeal\b|\beach player (starts|begins)\b|\bto set up\b/i,
-		mostSteps: 20,
+		maxStepCount: 80,
 	},
 	turn: {
 		headings: [
 			/^(on |taking )?(a|your|the|player|players|game) turns?$|\b(turn|round) (overview|structure|sequence|summary)|^taking turns/,
-			/^how to play|^playing (the game|a round|a turn)|^game ?play|\b(sequence|flow|course|order) of (play|the game|a round)|^game (flow|round)/,
+			/^how to play|^playing (the game|a round|a turn)|^game ?play|^phase by phase|^(the )?(sequence|flow|course|order) of (play|the game|a round)|^game (flow|round)/,
 			/\b(turns?|rounds?|phases|actions)$|^(the )?play$/,
 		],
 		sentence: /\b(on|during) (your|their|each|a) turn\b|\btake turns\b/i,
-		mostSteps: 16,
+		maxStepCount: 16,
 	},
 	end: {
 		headings: [
@@ -44,8 +44,8 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/^winning|^victory( conditions| and defeat)?$|^the end$|^endgame$/,
 		],
 		sentence:
-			/\bgame (immediately )?(ends|is over)\b|\b(triggers the end of|ends) the game\b/i,
-		mostSteps: 6,
+			/\bgame (immediately )?(ends|is over)\b|\b(triggers the end of|ends) the game\b|\b(last|first) player\b.*\bwins\b/i,
+		maxStepCount: 6,
 	},
 	scoring: {
 		headings: [
@@ -53,11 +53,13 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/\bscor(ing|es?)$|^scoring\b(?! (pad|track|marker))|^counting (up|points)/,
 		],
 		sentence:
-			/\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? up\b.*\bpoints\b/i,
-		mostSteps: 12,
+			/\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? (up|together)\b|\b(most points|highest score|last player left)\b.*\bwins\b/i,
+		maxStepCount: 12,
 	},
 };
 
 /** Sections about another way to play, which a first game leaves out. */
 export const SIDELINE =
-	/\b(solo|variants?|advanced|expansions?|examples?|optional|faq|tips?|credits|appendix|index)\b/;
+	/\b(solo|variants?|modes?|advanced|expansions?|examples?|optional|faq|tips?|credits|appendix|index)\b/;
+
+export const SETUP_INSTRUCTION = /^(select|choose|shuffle|deal|give|place)\b/i;

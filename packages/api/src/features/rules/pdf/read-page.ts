@@ -1,75 +1,252 @@
-import { getResolvedPDFJS, type getDocumentProxy } from "unpdf";
+import { clamp, isEqual, memoize, partition, round } from "es-toolkit";
+import type { Box } from "@lidlift/core/rules/schemas";
+import { groupAdjacent } from "../layout/group-adjacent";
+import type { PageWords, Word } from "../layout/lines";
+import { BULLET } from "../layout/prose";
+import { readTextClips } from "./clipping";
 import {
-	gapBetween,
-	joinLines,
-	shareBaseline,
-	type Line,
-	type Page,
-} from "./line";
+	containsPoint,
+	getBounds,
+	type Bounds,
+	type Point,
+	type Transform,
+} from "./geometry";
+import {
+	outputPointer,
+	pdfium,
+	readOutputFloat,
+	readOutputInteger,
+	readOutputString,
+} from "./pdfium";
 
-export type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
-
-const SPACE_EMS = 0.12;
-const WIDEST_SPACE_EMS = 0.9;
-// Control codes, halves of surrogate pairs and the private codes of icon fonts.
-const UNPRINTABLE = /[\p{Cc}\p{Cs}\p{Co}]/gu;
-
-function joinNeighbours(runs: Line[]): Line[] {
-	const lines: Line[] = [];
-	runs.forEach((run, index) => {
-		const before = runs[index - 1];
-		// Outlined and shadowed type is drawn twice.
-		if (
-			before?.text === run.text &&
-			shareBaseline(before, run) &&
-			Math.abs(before.left - run.left) < run.size / 5
-		)
-			return;
-		const line = lines.at(-1);
-		const gap =
-			line && shareBaseline(line, run) ? gapBetween(line, run) : Infinity;
-		if (line && Math.abs(gap) < WIDEST_SPACE_EMS) {
-			lines[lines.length - 1] = joinLines(
-				line,
-				run,
-				gap > SPACE_EMS ? " " : "",
-			);
-		} else lines.push(run);
-	});
-	return lines;
+/** What the characters of one text object have in common. */
+interface TextStyle extends Pick<Word, "font" | "size" | "baseline"> {
+	/** The axis of page space that is nearest to the writing direction, as a unit vector. */
+	direction: Point;
+	tilt: number;
+	isPainted: boolean;
+	clips: Bounds[];
 }
 
-/** A page's upright text, in the order in which it is drawn. */
-export async function readPage(pdf: Pdf, number: number): Promise<Page> {
-	const { Util } = await getResolvedPDFJS();
-	const page = await pdf.getPage(number);
-	const viewport = page.getViewport({ scale: 1 });
-	const { items } = await page.getTextContent();
-	page.cleanup();
+interface Glyph {
+	text: string;
+	corners: [Point, Point];
+	style: TextStyle;
+}
 
-	const runs = items.flatMap((item): Line[] => {
-		if (!("str" in item)) return [];
-		const text = item.str.replace(UNPRINTABLE, "").trim();
-		const [
-			across = 0,
-			slope = 0,
-			,
-			height = 0,
-			left = 0,
-			baseline = 0,
-		]: number[] = Util.transform(viewport.transform, item.transform);
-		const size = Math.round(Math.abs(height) * 2) / 2;
-		if (!text || !size || Math.abs(slope) > Math.abs(across)) return [];
+type GlyphRun = [Glyph, ...Glyph[]];
+
+const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+/** PDFium's code for a hyphen at the end of a line. */
+const LINE_END_HYPHEN = 2;
+const MAX_CODE_POINT = 0x10ffff;
+/** In radians. Text at a greater angle to the page's edges is part of a picture, unless it is a large title. */
+const MAX_TILT = 0.05;
+const MAX_TITLE_TILT = 0.15;
+const MIN_TITLE_SIZE = 18;
+const MIN_SPACE_EMS = 0.05;
+const DEVICE_SIZE = 100_000;
+
+const ICON_FONT = /dingbat|wingding|webding|icons?\b/i;
+const PRIVATE_USE = /\p{Co}/u;
+const WORD_BREAK = /[\s\p{Cc}\p{Cs}\p{Cn}\ufffd]/u;
+const IDEOGRAPHIC_STOP = /[。！？]/;
+
+function readStyle(
+	textPage: number,
+	charIndex: number,
+	object: number,
+	clips: Bounds[],
+): TextStyle {
+	const font = readOutputString((pointer, byteCount) =>
+		pdfium.FPDFText_GetFontInfo(textPage, charIndex, pointer, byteCount, 0),
+	);
+	const fontSize = pdfium.FPDFText_GetFontSize(textPage, charIndex);
+	pdfium.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
+	const angle = Math.atan2(readOutputFloat(1), readOutputFloat(0));
+	const axisAngle = (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
+	const [cosine, sine] = [Math.cos(axisAngle), Math.sin(axisAngle)];
+	const verticalScale = readOutputFloat(3) * cosine - readOutputFloat(2) * sine;
+	return {
+		// Each embedded subset of a font has its own prefix.
+		font: font.replace(/^[A-Z]{6}\+/, ""),
+		size: round(Math.abs(fontSize * verticalScale), 1),
+		baseline: readOutputFloat(4) * sine - readOutputFloat(5) * cosine,
+		direction: [cosine, sine],
+		tilt: Math.abs(angle - axisAngle),
+		isPainted:
+			pdfium.FPDFTextObj_GetTextRenderMode(object) !==
+			FPDF_TEXTRENDERMODE_INVISIBLE,
+		clips,
+	};
+}
+
+/** Print marks lie outside the trim box, or outside the page. */
+function readPageClips(page: number): Bounds[] {
+	const readBounds = () =>
+		getBounds([
+			[readOutputFloat(0), readOutputFloat(1)],
+			[readOutputFloat(2), readOutputFloat(3)],
+		]);
+	pdfium.FPDF_GetPageBoundingBox(page, outputPointer);
+	const pageBounds = readBounds();
+	const hasTrimBox = pdfium.FPDFPage_GetTrimBox(
+		page,
+		outputPointer,
+		outputPointer + 4,
+		outputPointer + 8,
+		outputPointer + 12,
+	);
+	return hasTrimBox ? [pageBounds, readBounds()] : [pageBounds];
+}
+
+/** From page space to fractions of the rendered page, which applies the crop box and the page's rotation. */
+function readPageTransform(page: number): Transform {
+	return ([x, y]) => {
+		pdfium.FPDF_PageToDevice(
+			page,
+			0,
+			0,
+			DEVICE_SIZE,
+			DEVICE_SIZE,
+			0,
+			x,
+			y,
+			outputPointer,
+			outputPointer + 4,
+		);
 		return [
-			{
-				text,
-				left,
-				right: left + item.width,
-				baseline,
-				size,
-				font: item.fontName,
-			},
+			clamp(readOutputInteger(0) / DEVICE_SIZE, 0, 1),
+			clamp(readOutputInteger(1) / DEVICE_SIZE, 0, 1),
 		];
-	});
-	return { height: viewport.height, lines: joinNeighbours(runs) };
+	};
+}
+
+function isLegible({ corners: [[x1, y1], [x2, y2]], style }: Glyph): boolean {
+	const center: Point = [(x1 + x2) / 2, (y1 + y2) / 2];
+	return (
+		style.tilt < (style.size >= MIN_TITLE_SIZE ? MAX_TITLE_TILT : MAX_TILT) &&
+		style.clips.every((clip) => containsPoint(clip, center))
+	);
+}
+
+/** Some PDFs have a space of no width after each ligature, whose letters share one box: "fi rst". */
+function continuesLigature([first]: GlyphRun, previous: GlyphRun): boolean {
+	const [penultimate, last] = previous.slice(-2);
+	if (!last || !isEqual(last.corners, penultimate?.corners)) return false;
+	const gapEms = (first.corners[0][0] - last.corners[1][0]) / last.style.size;
+	return (
+		gapEms > -0.5 &&
+		gapEms < MIN_SPACE_EMS &&
+		first.style.baseline === last.style.baseline
+	);
+}
+
+/** One run of glyphs for each word. An icon becomes a word of its own, `BULLET`. */
+function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
+	const pageClips = readPageClips(page);
+	const clipsByObject = readTextClips(page);
+	const getStyle = memoize(
+		({ object, charIndex }: { object: number; charIndex: number }) =>
+			readStyle(textPage, charIndex, object, [
+				...pageClips,
+				...(clipsByObject.get(object) ?? []),
+			]),
+		{ getCacheKey: ({ object }) => object },
+	);
+
+	const runs: GlyphRun[] = [];
+	let openRun: GlyphRun | undefined;
+	const charCount = pdfium.FPDFText_CountChars(textPage);
+	for (let charIndex = 0; charIndex < charCount; charIndex++) {
+		const code = Math.min(
+			pdfium.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
+			MAX_CODE_POINT,
+		);
+		const text = code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
+		if (WORD_BREAK.test(text)) {
+			openRun = undefined;
+			continue;
+		}
+		const style = getStyle({
+			object: pdfium.FPDFText_GetTextObject(textPage, charIndex),
+			charIndex,
+		});
+		const isIcon =
+			PRIVATE_USE.test(text) ||
+			ICON_FONT.test(style.font) ||
+			pdfium.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
+		pdfium.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
+		const glyph: Glyph = {
+			text: isIcon ? BULLET : text,
+			corners: [
+				[readOutputFloat(0), readOutputFloat(1)],
+				[readOutputFloat(2), readOutputFloat(3)],
+			],
+			style,
+		};
+		if (!isLegible(glyph)) continue;
+		if (openRun && !isIcon) openRun.push(glyph);
+		else {
+			openRun = [glyph];
+			runs.push(openRun);
+		}
+		if (isIcon || code === LINE_END_HYPHEN || IDEOGRAPHIC_STOP.test(text))
+			openRun = undefined;
+	}
+	return groupAdjacent(runs, continuesLigature).map(([first, ...rest]) => [
+		...first,
+		...rest.flat(),
+	]);
+}
+
+function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
+	// The middle glyph is neither a drop capital nor a footnote mark.
+	const { font, size, baseline, direction } = (
+		glyphs[Math.floor(glyphs.length / 2)] ?? glyphs[0]
+	).style;
+	const bounds = getBounds(glyphs.flatMap(({ corners }) => corners));
+	const corners: Point[] = [
+		[bounds.minX, bounds.minY],
+		[bounds.maxX, bounds.maxY],
+	];
+	const offsets = corners.map(([x, y]) => x * direction[0] + y * direction[1]);
+	const { minX, minY, maxX, maxY } = getBounds(corners.map(toPageFractions));
+	const box: Box = {
+		x: minX,
+		y: minY,
+		width: maxX - minX,
+		height: maxY - minY,
+	};
+	return {
+		text: glyphs.map(({ text }) => text).join(""),
+		left: Math.min(...offsets),
+		right: Math.max(...offsets),
+		baseline,
+		size,
+		font,
+		box,
+	};
+}
+
+/** Returns the page's words in content-stream order, which is the reading order of each text frame. */
+export function readPageWords(page: number): PageWords {
+	const textPage = pdfium.FPDFText_LoadPage(page);
+	try {
+		const [painted, hidden] = partition(
+			readGlyphRuns(page, textPage),
+			([first]) => first.style.isPainted,
+		);
+		// A scanner lays the text that it recognized invisibly over the picture of the page.
+		const isRecognized = hidden.length > painted.length;
+		const toPageFractions = readPageTransform(page);
+		return {
+			words: (isRecognized ? hidden : painted).map((run) =>
+				toWord(run, toPageFractions),
+			),
+			isRecognized,
+		};
+	} finally {
+		pdfium.FPDFText_ClosePage(textPage);
+	}
 }

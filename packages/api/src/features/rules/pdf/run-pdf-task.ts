@@ -1,6 +1,11 @@
 import { createIsolatedRunner } from "../../../threads/isolated-process";
 import { unreadable } from "./unreadable";
 
-export const runPdfTask = createIsolatedRunner("pdf", () =>
-	unreadable("too_complex"),
+const createLimitError = () => unreadable("too_complex");
+
+export const runPdfTask = createIsolatedRunner("pdf", createLimitError);
+export const runPageImageTask = createIsolatedRunner(
+	"pageImages",
+	createLimitError,
 );
+export const runPageOcrTask = createIsolatedRunner("pageOcr", createLimitError);

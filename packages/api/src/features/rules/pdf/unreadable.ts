@@ -4,8 +4,8 @@ const MESSAGES = {
 	locked: "This PDF is locked with a password. Upload a copy without one.",
 	damaged:
 		"This file is damaged, or isn't a PDF. Download the rulebook again and upload that.",
-	scanned:
-		"This PDF is scanned: its pages are pictures, with no text to read. The publisher's own PDF usually has text.",
+	no_text:
+		"No text could be read in this PDF. Try a sharper scan, or the publisher's own PDF.",
 	too_complex:
 		"This PDF holds too much to read. Look for a smaller or print-friendly version.",
 };

@@ -1,16 +1,17 @@
 import { stemmer } from "stemmer";
 import { foldName } from "@lidlift/core/names";
+import type { TextRange } from "@lidlift/core/rules/schemas";
 import { FILLER_WORDS, IRREGULAR_FORMS } from "./vocabulary";
 
-interface Word {
+export interface Token extends TextRange {
 	term: string;
-	start: number;
-	end: number;
 }
 
 // Chinese and Japanese put no spaces between words, so there each character is one.
 const WORD =
 	/[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]|[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’]\p{L}+)?/gu;
+
+const PAIR_GAP = /^[ -]?(?!and |or )(\p{L}{1,3} )?$/u;
 
 const fillers = new Set(FILLER_WORDS.trim().split(/\s+/));
 
@@ -21,8 +22,8 @@ const plainForms = new Map(
 	}),
 );
 
-/** The words of a text that are worth searching for, each as its stem and with its place. */
-export function wordsOf(text: string): Word[] {
+/** The words of `text` that are worth searching for, each as its stem. */
+export function findWords(text: string): Token[] {
 	return [...text.matchAll(WORD)].flatMap(({ 0: written, index: start }) => {
 		const word = foldName(written.replace(/['’]s$/i, ""));
 		if (fillers.has(word)) return [];
@@ -34,11 +35,23 @@ export function wordsOf(text: string): Word[] {
 	});
 }
 
-export function termsOf(text: string): string[] {
-	return wordsOf(text).map((word) => word.term);
+/** The words of `text`, and each pair of them with no more than a short filler word between. */
+export function findTokens(text: string): Token[] {
+	const words = findWords(text);
+	const pairs = words.flatMap((word, index) => {
+		const next = words[index + 1];
+		return next && PAIR_GAP.test(text.slice(word.end, next.start))
+			? { term: `${word.term} ${next.term}`, start: word.start, end: next.end }
+			: [];
+	});
+	return [...words, ...pairs];
 }
 
-/** Each phrase of the comma-separated `list` as terms, separated by spaces. */
+/** The term of each phrase in the comma-separated `list`. */
 export function parsePhrases(list: string): string[] {
-	return list.split(",").map((phrase) => termsOf(phrase).join(" "));
+	return list.split(",").map((phrase) =>
+		findWords(phrase)
+			.map(({ term }) => term)
+			.join(" "),
+	);
 }

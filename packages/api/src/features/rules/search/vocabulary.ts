@@ -10,19 +10,16 @@ export const FILLER_WORDS = `
 
 /** Words that most questions and most rules have, and that so count for less. */
 export const LIGHT_WORDS = `
-	1 after against all already another anywhere around away back bad become before best better between come count
-	different down each even every forget game get go instead know like make many matter more need new no nothing now
-	off only other out over own per play player put right take thing time too under until up use way without work`;
-
-/** Words that are searched for only within a phrase ("any time") or as a question type's cue. */
-export const QUALIFIER_WORDS = "any must not";
+	1 after against all already another any anywhere around away back bad become before begin best better between come count
+	different down each even every forget game get go goes instead know like make many matter more must need new no not nothing now
+	off only other out over own per play player put right start take thing time too under until up use way without work`;
 
 /** Forms that a stemmer can't bring together, each after its plain form. */
 export const IRREGULAR_FORMS = `
 	not cannot cant never doesnt dont isnt arent wont,
 	begin began begun, break broke broken, bring brought, build built, buy bought, catch caught, come came, blow blew blown, freeze froze frozen, meet met, speak spoke spoken, choose chose chosen choice,
 	deal dealt, dice die, draw drew drawn, feed fed, fight fought, find found, fly flew flies, get got, give gave given,
-	go goes going went gone, hide hid hidden, hold held, keep kept, lay laid, lead led, lose lost loss loser, make made,
+	go going went gone, hide hid hidden, hold held, keep kept, lay laid, lead led, lose lost loss loser, make made,
 	move movement, pay paid payment, place placement, run ran, see saw seen, sell sold sale, shoot shot, show shown, sink sank sunk,
 	spend spent, stand stood, strike struck, eat ate eaten, wear wore worn, ride rode ridden, fall fell, rise rose risen, lend lent, send sent,
 	stick stuck, dig dug, sleep slept, grow grew grown, child children, person people, attack attacker attackers, buy buyer, bid bidder,
@@ -33,19 +30,3 @@ export const IRREGULAR_FORMS = `
 	 steal stole stolen, take took taken, tell told, thief thieves, throw threw thrown, tie ties tied tying, win won winner winners,
 	color colour colours, neighbor neighbour neighbours neighbouring, defend defense defence defender defenders,
 	1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten, 0 zero`;
-
-/** Words in the heading of a section that the base game's rules do not depend on. */
-export const SECONDARY_HEADING_WORDS =
-	"variant solo optional campaign tip hint strategy example credit index";
-
-/** Replacements in a question, for phrases whose single words would match the wrong passages. */
-export const IDIOMS: [RegExp, string][] = [
-	[/\b(i|we|you|they|to) die\b/i, "dead"],
-	[/\b(my|your|their|a) go\b/i, "turn"],
-	[/\b(is|in|it's|it’s) a draw\b/i, "tie"],
-	[/\bno[ -]one\b/i, "nobody"],
-	[/\bthrow(s|n|ing)? (\w+ )?(away|out)\b/i, "discard $2"],
-	[/\b(straight|right) away\b/i, "immediately"],
-	[/\bmore than one\b/i, "several"],
-	[/\b(by myself|on my own)\b/i, "solo"],
-];

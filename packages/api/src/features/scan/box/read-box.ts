@@ -1,6 +1,6 @@
-import { createRequire } from "node:module";
 import sharp, { type Sharp } from "sharp";
-import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import { PSM, type Worker } from "tesseract.js";
+import { startOcrWorker } from "../../../ocr-worker";
 import type { Pixels } from "../../photos/photo-tasks";
 import { drawLine } from "./draw-line";
 import type { Bounds, Plane } from "./find-blobs";
@@ -34,26 +34,7 @@ export interface OcrPass {
 	textColors?: Color[];
 }
 
-// The package has no types.
-const english: { code: string; langPath: string; gzip: boolean } =
-	createRequire(import.meta.url)("@tesseract.js-data/eng");
-
 let ocrWorker: Promise<Worker> | undefined;
-
-async function startOcrWorker(): Promise<Worker> {
-	const { code, langPath, gzip } = english;
-	const worker = await createWorker(code, OEM.LSTM_ONLY, {
-		langPath,
-		gzip,
-		cacheMethod: "none",
-	});
-	await worker.setParameters({
-		tessedit_pageseg_mode: PSM.SINGLE_LINE,
-		user_defined_dpi: "300",
-		debug_file: "/dev/null",
-	});
-	return worker;
-}
 
 async function extractChannel(
 	photo: Sharp,
@@ -100,7 +81,7 @@ export async function readBox({
 		maxLineCount,
 	);
 
-	const worker = await (ocrWorker ??= startOcrWorker());
+	const worker = await (ocrWorker ??= startOcrWorker(PSM.SINGLE_LINE));
 	const readings: Reading[] = [];
 	for (const line of lines) {
 		const { data } = await worker.recognize(await drawLine(line));

@@ -21,6 +21,7 @@ const OCR_TIMEOUT_MS = 60_000;
 /** Text that is read in the wrong orientation matches games by chance, with scores below this. */
 const MAX_CHANCE_SCORE = 0.6;
 const CONCLUSIVE_SCORE = 0.72;
+const MIN_WORD_CONFIDENCE = 60;
 
 const UPRIGHT_PASS = { rotation: 0, maxImageSize: 1000, maxLineCount: 16 };
 const REFINING_PASS = { ...UPRIGHT_PASS, maxLineCount: 12 };
@@ -44,6 +45,11 @@ const scanRateLimit = rateLimit({
 	perMinutes: 60,
 	excess: "Too many box scans",
 });
+
+/** Artwork and textures are read as text too, but as short words or with low confidence. */
+function isLegible({ text, confidence }: Reading): boolean {
+	return confidence >= MIN_WORD_CONFIDENCE && /[\p{L}\p{N}]{4}/u.test(text);
+}
 
 /** Matches the photo at `path` to catalog games. The photo is not stored. */
 export async function scanBox(
@@ -99,5 +105,6 @@ export async function scanBox(
 		const rotated = await runPass(pass);
 		if (rotated.bestScore >= CONCLUSIVE_SCORE) return rotated.result;
 	}
-	return refined.result;
+	const hasText = [...first.readings, ...refined.readings].some(isLegible);
+	return hasText ? refined.result : { candidates: [], title: "" };
 }

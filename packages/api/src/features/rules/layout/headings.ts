@@ -1,0 +1,74 @@
+import type { Typography } from "./blocks";
+import type { Line, Word } from "./lines";
+import {
+	ASIDE,
+	BULLET_MARKER,
+	CELL_DIVIDER,
+	isListItem,
+	isUpperCase,
+	startsInLowerCase,
+} from "./prose";
+
+const MAX_SMALL_HEADING_LENGTH = 40;
+const MAX_RUN_IN_WORD_COUNT = 6;
+/** Looks like a run-in heading, but introduces one remark and not a section. */
+const REMARK = /\b(notes?|important|exception|reminder|remember|attention)\b/i;
+
+export function joinHeading(words: Word[]): string {
+	return words
+		.map(({ text }) => text)
+		.join(" ")
+		.replace(/[\s:.–—-]{1,4}$/, "");
+}
+
+/** A heading in the body's size, on a line of its own, in capitals or in another font. */
+export function isSmallHeading(
+	line: Line,
+	next: Line | undefined,
+	{ bodySize, bodyFont }: Typography,
+): boolean {
+	const { text, size, words } = line;
+	const hasOwnFont = words.every(
+		({ font }) => font !== bodyFont && font !== next?.font,
+	);
+	return (
+		next !== undefined &&
+		size >= bodySize * 0.95 &&
+		text.length <= MAX_SMALL_HEADING_LENGTH &&
+		(isUpperCase(text) || hasOwnFont) &&
+		!/[.,;!]\)?$/.test(text) &&
+		!text.includes(CELL_DIVIDER) &&
+		!BULLET_MARKER.test(text) &&
+		!startsInLowerCase(text) &&
+		!startsInLowerCase(next.text)
+	);
+}
+
+/** Returns the words of the heading that a paragraph starts with, as in "PREPARATION: Place the board", or none. */
+export function findRunInHeading(
+	words: Word[],
+	{ bodyFont }: Typography,
+): Word[] {
+	const wordCount =
+		words
+			.slice(0, MAX_RUN_IN_WORD_COUNT)
+			.findIndex(({ text }) => /[:.]$|^[–—-]$/.test(text)) + 1;
+	const heading = words.slice(0, wordCount);
+	const text = heading.map((word) => word.text).join(" ");
+	const next = words[wordCount];
+	if (
+		!next ||
+		!/^["“]?\p{Lu}/u.test(text) ||
+		isListItem(`${text} `) ||
+		ASIDE.test(text) ||
+		REMARK.test(text)
+	)
+		return [];
+	const hasOwnFont = heading
+		.filter((word) => /\p{L}/u.test(word.text))
+		.every(({ font }) => font !== bodyFont && font !== next.font);
+	// An emphasized sentence also has its own font, but ends in a full stop.
+	return isUpperCase(text) || (hasOwnFont && !text.endsWith("."))
+		? heading
+		: [];
+}

@@ -1,0 +1,71 @@
+import { intersection, maxBy, uniq, uniqBy } from "es-toolkit";
+import type { Database } from "@lidlift/db/database";
+import type {
+	Citation,
+	RulebookChunkRow,
+} from "@lidlift/db/models/rules-models";
+import { getChunkKey } from "./passages";
+import { readChunks } from "./repository";
+import { citeChunk } from "./search/cite-chunk";
+import { findConcepts } from "./search/concepts";
+import { findTokens } from "./search/terms";
+
+function listTerms(text: string): string[] {
+	return uniq(findTokens(text).map(({ term }) => term));
+}
+
+/** Cites the chunk of the same page that now has the sentence that answered `question` in `oldChunk`. */
+async function citeReplacement(
+	db: Database,
+	oldChunk: RulebookChunkRow,
+	question: string,
+): Promise<Citation | undefined> {
+	const { rulebookId, page } = oldChunk;
+	const oldTerms = listTerms(oldChunk.text);
+	const answerTerms = intersection(oldTerms, listTerms(question));
+	const replacement = maxBy(
+		await readChunks(db, { rulebookId, page }),
+		({ text }) => {
+			const terms = listTerms(text);
+			// The first factor decides when the old chunk was split in two.
+			return (
+				(1 + intersection(answerTerms, terms).length) *
+				intersection(oldTerms, terms).length
+			);
+		},
+	);
+	const hits = findConcepts(question).map(({ weightByTerm }) => ({
+		terms: [...weightByTerm.keys()],
+		score: Math.max(...weightByTerm.values()),
+	}));
+	return replacement && citeChunk(replacement, hits);
+}
+
+/** Points the stored questions of a rulebook from `oldChunks` to its current chunks. */
+export async function moveCitations(
+	db: Database,
+	rulebookId: string,
+	oldChunks: RulebookChunkRow[],
+): Promise<void> {
+	const { models, transaction } = db;
+	for (const question of await models.RulesQuestion.findAll({
+		where: { rulebookId },
+		transaction,
+	})) {
+		const citations: Citation[] = [];
+		for (const citation of question.passages) {
+			const oldChunk = oldChunks.find(
+				(chunk) => getChunkKey(chunk) === getChunkKey(citation),
+			);
+			citations.push(
+				(oldChunk &&
+					(await citeReplacement(db, oldChunk, question.question))) ??
+					citation,
+			);
+		}
+		await question.update(
+			{ passages: uniqBy(citations, getChunkKey) },
+			{ transaction },
+		);
+	}
+}
