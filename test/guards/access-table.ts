@@ -168,6 +168,11 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	removeDuplicatePlay: { statuses: [401, 409, 409, 409, 409, 204] },
 	renameGuest: { statuses: allowSignedIn(204) },
 	claimGuest: { statuses: allowOwner(204) },
+	getCoverPhoto: { statuses: [401, 404, 404, 200, 200, 200] },
+	setCoverPhoto: {
+		statuses: [401, 404, 404, 204, 204, 204],
+		writers: ["housemate"],
+	},
 	getPlayPhoto: { statuses: [401, 404, 404, 404, 200, 200] },
 	setPlayPhoto: { statuses: LOGGER_ONLY },
 	removePlayPhoto: { statuses: LOGGER_ONLY },

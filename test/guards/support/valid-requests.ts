@@ -173,6 +173,18 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	claimGuest: ({ privatePlay }) => ({
 		params: { id: privatePlay.participants[1]?.guestId },
 	}),
+	getCoverPhoto: async ({ owner, ownedGame }) => {
+		const photoId = crypto.randomUUID();
+		await owner.call(photoRoutes.setCoverPhoto, {
+			params: { id: ownedGame.id, photoId },
+			file: await createPhotoFile(),
+		});
+		return { params: { id: photoId } };
+	},
+	setCoverPhoto: async ({ ownedGame }) => ({
+		params: { id: ownedGame.id, photoId: crypto.randomUUID() },
+		file: await createPhotoFile(),
+	}),
 	getPlayPhoto: async ({ owner, taggedPlay }) => {
 		const params = { id: taggedPlay.id };
 		await owner.call(photoRoutes.setPlayPhoto, {

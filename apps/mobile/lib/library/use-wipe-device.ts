@@ -1,3 +1,4 @@
+import { clearCoverCache } from "../files/cover-cache";
 import { clearRulebookCache } from "../files/rulebook-cache";
 import { deleteSavedFiles } from "../files/save-file";
 import { useSession } from "../session";
@@ -12,6 +13,7 @@ export function useWipeDevice(): () => Promise<void> {
 		await replica.wipe();
 		await deleteTextDrafts(profile.id);
 		deleteSavedFiles();
+		await clearCoverCache();
 		await clearRulebookCache();
 	};
 }

@@ -3,6 +3,7 @@ import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
 import { useStore } from "@lidlift/ui/lib/store";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { api } from "../api";
+import { clearCoverCache } from "../files/cover-cache";
 import { clearRulebookCache } from "../files/rulebook-cache";
 import { deleteSavedFiles } from "../files/save-file";
 import { openPlatform } from "../library/platform";
@@ -12,6 +13,7 @@ import { sessionState, setSession, type SessionState } from "./session-state";
 async function cleanUpIfExpired(state: SessionState | null): Promise<void> {
 	if (state?.stage !== "signedOut" || !state.profileId) return;
 	deleteSavedFiles();
+	await clearCoverCache();
 	await clearRulebookCache();
 	const { isAccountDeleted } = await clearExpiredSession(state.profileId, {
 		...openPlatform(state.profileId),

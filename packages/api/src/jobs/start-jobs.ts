@@ -3,6 +3,7 @@ import { catalogJobs } from "../features/bgg/catalog-jobs";
 import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
+import { deleteUnusedCoverPhotosJob } from "../features/photos/cover-photos";
 import { eraseDeletedPlaysJob } from "../features/retention/erase-deleted-plays";
 import {
 	enqueueOutdatedRulebooks,
@@ -22,6 +23,7 @@ export async function startJobs(context: Context): Promise<void> {
 		followRenewals,
 		pruneAppliedEditsJob,
 		eraseDeletedPlaysJob,
+		deleteUnusedCoverPhotosJob,
 	]) {
 		// Without a heartbeat, the job of a killed process would wait 15 minutes.
 		await boss.createQueue(job.name, {
