@@ -93,7 +93,9 @@ export function readPlayLog(
 		!isTotal(row) &&
 		(reader.has("name")
 			? reader.text(row, "name") !== ""
-			: participants.length + results.length + unassigned.length > 0 ||
+			: participants.length + results.length > 0 ||
+				// Formulas leave numbers in the unused rows of a list of players.
+				(unassigned.length > 0 && !reader.has("player")) ||
 				reader.text(row, "date") !== "");
 	const plays = filterLazily(drafts, isPlay);
 

@@ -202,6 +202,16 @@ describe("people", () => {
 });
 
 describe("absent players", () => {
+	it("skips rows that hold only the results of formulas", () => {
+		const lines = [
+			"Date,Player,Total",
+			"2024-03-25,Ines,7",
+			"2024-03-25,Omar,10",
+			",,0",
+		];
+		expect(formatPlays(lines)).toEqual(["Ines 7, Omar 10*"]);
+	});
+
 	it("reads 0 as an absence in a log of several games with no blanks", () => {
 		const lines = [
 			"Date,Game,Ines,Omar,Max",
