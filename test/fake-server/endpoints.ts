@@ -12,6 +12,7 @@ import { offerEndpoints } from "./nouns/offers";
 import { photoEndpoints } from "./nouns/photos";
 import { profileEndpoints } from "./nouns/profile";
 import { rulesEndpoints } from "./nouns/rules";
+import { sharingEndpoints } from "./nouns/sharing";
 import { storageEndpoints } from "./nouns/storage";
 import { syncEndpoints } from "./nouns/sync";
 
@@ -30,6 +31,7 @@ export const endpoints = [
 	...photoEndpoints,
 	...profileEndpoints,
 	...rulesEndpoints,
+	...sharingEndpoints,
 	...storageEndpoints,
 	...syncEndpoints,
 ];

@@ -3,6 +3,7 @@ import { getRecordKey } from "@lidlift/core/collections/records";
 import { addRedirects, redirectPlay } from "@lidlift/core/games/redirects";
 import { byId } from "@lidlift/core/index-rows";
 import { renameGuest } from "@lidlift/core/plays/rename-guest";
+import { insertNotifications } from "./nouns/sharing";
 import { getTable, listRecordGameIds } from "./records";
 import { readItems, writeItems } from "./shelf-items";
 import {
@@ -130,6 +131,7 @@ export function createMemoryStore(world: World): EditStore {
 				updatePlayRow(value.id, { value, stamps });
 		},
 		revisePlay: async (id, columns) => updatePlayRow(id, columns),
+		insertNotifications: async (input) => insertNotifications(world, input),
 		listDepartedIds: async (playId) =>
 			world.plays.get(playId)?.departedIds ?? [],
 		addDeparture: async (playId, profileId) =>

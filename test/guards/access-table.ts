@@ -209,6 +209,30 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	},
 	dropOffer: { statuses: [401, 404, 404, 404, 204, 404] },
 
+	// link-access.test.ts adds wrong, revoked and expired tokens, a deleted owner and a blocked visitor.
+	listShareLinks: { statuses: allowSignedIn(200) },
+	createShareLink: { statuses: allowSignedIn(201) },
+	revokeShareLink: { statuses: allowOwner(204) },
+	getSharedContent: {
+		statuses: allowAnyone(200),
+		reads: Object.fromEntries(ROLES.map((role) => [role, ["ownedGame"]])),
+	},
+	getSharedCoverPhoto: { statuses: allowAnyone(200) },
+
+	listNotifications: { statuses: allowSignedIn(200) },
+	markNotificationsRead: { statuses: allowSignedIn(204) },
+	setMailPreference: { statuses: allowSignedIn(204) },
+	// The token authorizes it, and only the first request changes anything.
+	unsubscribeFromMail: { statuses: allowAnyone(204), writers: ["visitor"] },
+
+	listBlockedPeople: { statuses: allowSignedIn(200) },
+	blockPerson: {
+		statuses: [401, 204, 204, 204, 204, 400],
+		writers: ["friend"],
+	},
+	unblockPerson: { statuses: allowSignedIn(204) },
+	createReport: { statuses: [401, 404, 404, 404, 204, 400] },
+
 	createHousehold: { statuses: [401, 201, 201, 409, 201, 409] },
 	joinHousehold: { statuses: [401, 404, 404, 409, 404, 409] },
 	leaveHousehold: {

@@ -4,6 +4,7 @@ import { constants } from "node:zlib";
 import compression from "compression";
 import express, { type Express, type RequestHandler } from "express";
 import type { Api } from "@lidlift/api/create-api";
+import { servePublicPages } from "@lidlift/api/features/shared-pages/serve-public-pages";
 import { logRequests } from "./log-requests";
 import { securityHeaders } from "./security-headers";
 import { serveWebApp } from "./serve-web-app";
@@ -33,7 +34,8 @@ export function createApp(api: Api, webRoot: string | undefined): Express {
 		.use(securityHeaders(settings.PUBLIC_URL, page))
 		.use("/api", logRequests(log), forbidCaching, compressQuickly, api.router);
 
-	if (webRoot && page) app.use(serveWebApp(webRoot, page));
+	if (webRoot && page)
+		app.use(servePublicPages(api.context, page), serveWebApp(webRoot, page));
 	else if (webRoot)
 		log.warn("Serving the API alone: `npm run build` makes the web app");
 	return app;

@@ -27,6 +27,7 @@ import {
 	listGuestPlayIds,
 	renameParticipants,
 } from "./features/guests/repository";
+import { insertNotifications } from "./features/notifications/repository";
 import {
 	addDeparture,
 	insertPlays,
@@ -47,6 +48,7 @@ const operations = {
 	lock: (db: Database, name: string) => db.lock(name),
 	listFriendIds,
 	listMemberIds,
+	insertNotifications,
 	findGame,
 	listManualGames,
 	lockManualGames,

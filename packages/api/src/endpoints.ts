@@ -7,11 +7,15 @@ import { gameRouter } from "./features/games/router";
 import { guestRouter } from "./features/guests/router";
 import { householdRouter } from "./features/household/router";
 import { importRouter } from "./features/imports/router";
+import { linkRouter } from "./features/links/router";
 import { membershipRouter } from "./features/membership/router";
+import { moderationRouter } from "./features/moderation/router";
+import { notificationRouter } from "./features/notifications/router";
 import { photoRouter } from "./features/photos/router";
 import { playRouter } from "./features/plays/router";
 import { rulesRouter } from "./features/rules/router";
 import { scanRouter } from "./features/scan/router";
+import { sharedPageRouter } from "./features/shared-pages/router";
 import { shelfRouter } from "./features/shelf/router";
 import { authRouter } from "./features/sign-in/router";
 import { storageRouter } from "./features/stored-files/router";
@@ -36,6 +40,10 @@ export const endpoints: Endpoint[] = [
 	...photoRouter,
 	...syncRouter,
 	...friendRouter,
+	...linkRouter,
+	...sharedPageRouter,
+	...notificationRouter,
+	...moderationRouter,
 	...householdRouter,
 	...membershipRouter,
 	...rulesRouter,

@@ -8,12 +8,16 @@ import { householdRoutes } from "./household/routes";
 import { healthRoutes } from "./http/health-routes";
 import { openApiRoutes } from "./http/openapi-routes";
 import { importRoutes } from "./imports/routes";
+import { linkRoutes } from "./links/routes";
 import { membershipRoutes } from "./membership/routes";
+import { moderationRoutes } from "./moderation/routes";
+import { notificationRoutes } from "./notifications/routes";
 import { photoRoutes } from "./photos/routes";
 import { playRoutes } from "./plays/routes";
 import { profileRoutes } from "./profile/routes";
 import { rulesRoutes } from "./rules/routes";
 import { scanRoutes } from "./scan/routes";
+import { sharedPageRoutes } from "./shared-pages/routes";
 import { shelfRoutes } from "./shelf/routes";
 import { authRoutes } from "./sign-in/routes";
 import { storageRoutes } from "./storage/routes";
@@ -35,10 +39,14 @@ export const routeTable = {
 	...photoRoutes,
 	...syncRoutes,
 	...friendRoutes,
+	...linkRoutes,
+	...sharedPageRoutes,
+	...notificationRoutes,
 	...householdRoutes,
 	...membershipRoutes,
 	...rulesRoutes,
 	...importRoutes,
 	...exportRoutes,
 	...storageRoutes,
+	...moderationRoutes,
 };

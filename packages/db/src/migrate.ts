@@ -23,6 +23,7 @@ import { playCampaigns } from "./migrations/0020-play-campaigns";
 import { covers } from "./migrations/0021-covers";
 import { bgCatalog } from "./migrations/0022-bg-catalog";
 import { rulebookPages } from "./migrations/0023-rulebook-pages";
+import { sharing } from "./migrations/0024-sharing";
 
 const steps = {
 	"0001-library": library,
@@ -48,6 +49,7 @@ const steps = {
 	"0021-covers": covers,
 	"0022-bg-catalog": bgCatalog,
 	"0023-rulebook-pages": rulebookPages,
+	"0024-sharing": sharing,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -54,6 +54,9 @@ const shape = {
 	MAIL_FROM: z
 		.string()
 		.regex(/^.*\S@\S.*$/, "must be a sender such as Lidlift <hi@example.com>"),
+	OPERATOR_EMAIL: z
+		.email("must be an email address such as ops@example.com")
+		.optional(),
 	// Covers a proxy on this host or its private network. A client on the internet has none of these addresses.
 	TRUST_PROXY: proxies.prefault("loopback,linklocal,uniquelocal"),
 	OIDC_ISSUER: address(/^https?$/, "https://id.example.com").optional(),
@@ -98,4 +101,15 @@ export function readSettings(source: SettingsSource): Settings {
 	const missing = PROVIDER_SETTINGS.find((name) => !settings[name]);
 	if (given && missing) throw new Error(`${missing} is needed with ${given}`);
 	return settings;
+}
+
+/** OPERATOR_EMAIL, or else the address in MAIL_FROM. */
+export function getOperatorEmail({
+	OPERATOR_EMAIL,
+	MAIL_FROM,
+}: Settings): string {
+	return (
+		OPERATOR_EMAIL ??
+		(/<([^<>]+)>\s*$/.exec(MAIL_FROM)?.[1] ?? MAIL_FROM).trim()
+	);
 }

@@ -13,6 +13,7 @@ import {
 	publicProfileOf,
 	visiblePlays,
 } from "../visibility";
+import { getAccountNotificationFields } from "./sharing";
 
 /** 52 bits, as the real server's versions have. */
 const hashContent = (data: unknown) =>
@@ -66,6 +67,7 @@ export function listSets(caller: Caller): RecordSets {
 				profile: viewer,
 				household,
 				waitingRequests: requests.length + offers.length,
+				...getAccountNotificationFields(caller),
 				gameRedirects: world.gameRedirects.get(viewer.id) ?? {},
 				taggedBotIds: listTaggedBotIds(caller),
 			},

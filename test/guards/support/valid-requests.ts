@@ -1,9 +1,12 @@
+import { createUnsubscribeToken } from "@lidlift/api/features/notifications/mail-preference";
 import {
 	collectionEdits,
 	type CollectionEdit,
 } from "@lidlift/core/collection-registry";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { importRoutes } from "@lidlift/core/imports/routes";
+import { linkRoutes } from "@lidlift/core/links/routes";
+import { notificationRoutes } from "@lidlift/core/notifications/routes";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import type { routeTable } from "@lidlift/core/route-table";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
@@ -11,7 +14,7 @@ import { scanRoutes } from "@lidlift/core/scan/routes";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { buildSample, saveSample } from "../../support/collection-samples";
 import { createHousehold } from "../../support/households";
-import { catalogGame } from "../../support/records";
+import { catalogGame, logPlay } from "../../support/records";
 import { ask, processed } from "../../support/rulebooks";
 import { followImport } from "../../support/run-import";
 import {
@@ -84,6 +87,10 @@ async function targetOffer({ owner, friend }: Scenario) {
 		body: { guestName: GUEST_NAME },
 	});
 	return targetId(offer);
+}
+
+function createShelfLink({ owner }: Scenario) {
+	return owner.call(linkRoutes.createShareLink, { body: { kind: "shelf" } });
 }
 
 async function buildRecordRequest(
@@ -224,6 +231,49 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	}),
 	acceptOffer: targetOffer,
 	dropOffer: targetOffer,
+
+	createShareLink: () => ({ body: { kind: "shelf" } }),
+	revokeShareLink: async (scenario) =>
+		targetId(await createShelfLink(scenario)),
+	getSharedContent: async (scenario) => ({
+		params: { token: (await createShelfLink(scenario)).token },
+	}),
+	getSharedCoverPhoto: async (scenario) => {
+		const photoId = crypto.randomUUID();
+		await scenario.owner.call(photoRoutes.setCoverPhoto, {
+			params: { id: scenario.ownedGame.id, photoId },
+			file: await createPhotoFile(),
+		});
+		const { token } = await createShelfLink(scenario);
+		return { params: { token, id: photoId } };
+	},
+
+	markNotificationsRead: async ({ owner, friend }) => {
+		await logPlay(friend, await catalogGame(friend, "Azul"), {
+			participants: [{ profileId: owner.id }],
+		});
+		const { notifications } = await owner.call(
+			notificationRoutes.listNotifications,
+			{},
+		);
+		return { body: { ids: notifications.map(({ id }) => id) } };
+	},
+	setMailPreference: () => ({ body: { isMailEnabled: false } }),
+	unsubscribeFromMail: ({ server, owner }) => ({
+		params: {
+			token: createUnsubscribeToken(server.context.settings, owner.id),
+		},
+	}),
+
+	blockPerson: ({ owner }) => targetId(owner),
+	unblockPerson: ({ owner }) => targetId(owner),
+	createReport: ({ owner, taggedPlay }) => ({
+		body: {
+			profileId: owner.id,
+			subject: { kind: "play", id: taggedPlay.id },
+			reason: "spam",
+		},
+	}),
 
 	joinHousehold: ({ revokedInviteCode }) => ({
 		body: { code: revokedInviteCode },

@@ -6,6 +6,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Segmented } from "@lidlift/ui/segmented";
+import { MailSwitch } from "@/features/notifications/mail-switch";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePull } from "@/lib/library/use-pull";
 import { useThemeChoice } from "@/lib/theme";
@@ -50,6 +51,20 @@ export function SettingsScreen(): ReactNode {
 								onChange={chooseTheme}
 							/>
 						</View>
+						<RowGroup label="Privacy">
+							<ListRow
+								href="/links"
+								icon="link-variant"
+								title="Shared links"
+								subtitle="For people who have no account"
+							/>
+							<ListRow
+								href="/blocked"
+								icon="account-cancel-outline"
+								title="Blocked people"
+							/>
+							<MailSwitch />
+						</RowGroup>
 					</>
 				}
 				right={

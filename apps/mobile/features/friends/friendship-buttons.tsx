@@ -3,11 +3,11 @@ import { friendRoutes } from "@lidlift/core/friends/routes";
 import type { FriendList } from "@lidlift/core/friends/schemas";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Button } from "@lidlift/ui/button";
+import { FriendLinkButton } from "@/features/links/friend-link-button";
 import { getFirstName } from "@/features/people/first-name";
 import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { api } from "@/lib/api";
 import { useSession } from "@/lib/session";
-import { shareProfileLink } from "./share-profile-link";
 
 interface FriendshipButtonsProps {
 	person: PublicProfile;
@@ -55,10 +55,9 @@ export function FriendshipButtons({
 
 	if (person.id === viewer.id) {
 		return (
-			<Button
+			<FriendLinkButton
 				{...getButtonProps("Share your link")}
 				variant={variant}
-				onPress={() => shareProfileLink(viewer.handle)}
 			/>
 		);
 	}

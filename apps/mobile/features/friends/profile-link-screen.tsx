@@ -8,7 +8,9 @@ import {
 } from "@lidlift/core/profile/schemas";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
+import { goBack } from "@lidlift/ui/lib/go-back";
 import { Screen } from "@lidlift/ui/screen";
+import { PersonMenu } from "@/features/moderation/person-menu";
 import {
 	getPeopleSearchQuery,
 	useFriendList,
@@ -43,6 +45,7 @@ export function ProfileLinkScreen(): ReactNode {
 	const isOnline = useOnline();
 	const list = useFriendList();
 	const search = useQuery(getPeopleSearchQuery(handle));
+	const person = search.data?.find((result) => result.handle === handle);
 
 	function renderContent() {
 		if (!isOnline || !list.data)
@@ -50,7 +53,6 @@ export function ProfileLinkScreen(): ReactNode {
 		if (!search.data)
 			return <QueryFallback error={search.error} onRetry={search.refetch} />;
 
-		const person = search.data.find((result) => result.handle === handle);
 		if (!person) {
 			return (
 				<EmptyState
@@ -79,7 +81,22 @@ export function ProfileLinkScreen(): ReactNode {
 	}
 
 	return (
-		<Screen title="Add friend" backTo="/friends" width="narrow" scroll>
+		<Screen
+			title="Add friend"
+			backTo="/friends"
+			width="narrow"
+			scroll
+			actions={
+				person &&
+				person.id !== viewerId && (
+					<PersonMenu
+						person={person}
+						subject={{ kind: "profile" }}
+						onBlocked={() => goBack("/friends")}
+					/>
+				)
+			}
+		>
 			{renderContent()}
 		</Screen>
 	);

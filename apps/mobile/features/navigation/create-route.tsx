@@ -12,6 +12,7 @@ const chunkLoaders: Record<ChunkName, () => Record<string, ComponentType>> = {
 	membership: () => require("@/features/membership/membership-screen"),
 	rules: () => require("@/features/rules/screens"),
 	scan: () => require("@/features/scan/screens"),
+	sharedPages: () => require("@/features/shared-pages/screens"),
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

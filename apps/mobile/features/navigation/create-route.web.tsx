@@ -18,6 +18,7 @@ const chunkLoaders = {
 	membership: () => import("@/features/membership/membership-screen"),
 	rules: () => import("@/features/rules/screens"),
 	scan: () => import("@/features/scan/screens"),
+	sharedPages: () => import("@/features/shared-pages/screens"),
 };
 
 export type ChunkName = keyof typeof chunkLoaders;

@@ -1,8 +1,8 @@
-import { useLibrary } from "@/lib/library/use-library";
+import { useUnreadCount } from "@/features/notifications/use-unread-count";
 import type { Place } from "./places";
 
-/** How many things wait for the person's answer in each place. */
+/** Each tab's badge. What's new opens from the Friends tab. */
 export function useWaitingCount(): (place: Place) => number {
-	const waitingRequests = useLibrary(({ account }) => account.waitingRequests);
-	return (place) => (place.name === "friends" ? waitingRequests : 0);
+	const unreadCount = useUnreadCount();
+	return (place) => (place.name === "friends" ? unreadCount : 0);
 }

@@ -6,6 +6,7 @@ import { TextField } from "@lidlift/ui/text-field";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Entrance } from "./entrance";
 import { ProviderButton } from "./provider-button";
+import { useInviterName } from "./use-inviter-name";
 import { useSendCode } from "./use-send-code";
 
 interface EmailStepProps {
@@ -22,11 +23,16 @@ export function EmailStep({
 	onSent,
 }: EmailStepProps): ReactNode {
 	const send = useSendCode(onSent);
+	const inviterName = useInviterName();
 	const submit = () => send.isPending || send.mutate(value);
 	return (
 		<Entrance
 			pageTitle="Sign in"
-			heading="What shall we play?"
+			heading={
+				inviterName
+					? `${inviterName} invites you to be friends`
+					: "What shall we play?"
+			}
 			message="Keep your shelf, log every play, and find the games you share with friends. Free, with no ads."
 		>
 			{expired && (

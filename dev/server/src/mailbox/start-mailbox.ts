@@ -7,6 +7,9 @@ export interface Mail {
 	to: string;
 	subject: string;
 	text: string;
+	html: string;
+	/** Each header as sent, with its name. */
+	headerLines: string[];
 	receivedAt: Date;
 }
 
@@ -28,9 +31,16 @@ export async function startMailbox(): Promise<Mailbox> {
 		greetingDelay: 0,
 		closeTimeout: 100,
 		onData(stream, { envelope }, done) {
-			simpleParser(stream).then(({ subject = "", text = "" }) => {
+			simpleParser(stream).then((parsed) => {
+				const mail = {
+					subject: parsed.subject ?? "",
+					text: parsed.text ?? "",
+					html: parsed.html || "",
+					headerLines: parsed.headerLines.map(({ line }) => line),
+					receivedAt: new Date(),
+				};
 				for (const { address } of envelope.rcptTo)
-					mails.unshift({ to: address, subject, text, receivedAt: new Date() });
+					mails.unshift({ ...mail, to: address });
 				done();
 			}, done);
 		},

@@ -94,11 +94,13 @@ async function readMultipartBody(
 		);
 }
 
-export function readBody(
-	{ file }: Route,
+export async function readBody(
+	{ body, file }: Route,
 	request: Request,
 	response: Response,
 ): Promise<void> {
+	// A route without a body ignores other media types, such as the form that a one-click unsubscribe posts.
+	if (!body && !file && !request.is("json")) return;
 	return file && request.is("multipart")
 		? readMultipartBody(file, request, response)
 		: readJsonBody(request, response);

@@ -3,6 +3,9 @@ import { catalogJobs } from "../features/bgg/catalog-jobs";
 import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
+import { deliverReportsJob } from "../features/moderation/reports";
+import { mailNotificationJob } from "../features/notifications/mail-job";
+import { pruneNotificationsJob } from "../features/notifications/service";
 import { deleteUnusedCoverPhotosJob } from "../features/photos/cover-photos";
 import { eraseDeletedPlaysJob } from "../features/retention/erase-deleted-plays";
 import {
@@ -23,6 +26,9 @@ export async function startJobs(context: Context): Promise<void> {
 		followRenewals,
 		pruneAppliedEditsJob,
 		eraseDeletedPlaysJob,
+		mailNotificationJob,
+		pruneNotificationsJob,
+		deliverReportsJob,
 		deleteUnusedCoverPhotosJob,
 	]) {
 		// Without a heartbeat, the job of a killed process would wait 15 minutes.

@@ -6,7 +6,8 @@ import { oncePerServer, type Context } from "../context";
 export interface Letter {
 	subject: string;
 	text: string;
-	html: string;
+	html?: string;
+	headers?: Record<string, string>;
 }
 
 // A person waits for the answer, and nodemailer's own limits run to minutes.

@@ -9,6 +9,8 @@ interface PageQuery {
 	/** A text expression that is unique for each row. It orders the rows, and is the cursor. */
 	sortKey: string;
 	withClause?: string;
+	/** Added to the response, beside the list. */
+	otherFields?: Record<string, unknown>;
 }
 
 export const MAX_RESPONSE_BYTES = 4_000_000;
@@ -19,9 +21,19 @@ export const ENVELOPE_BYTES = 1000;
 /** JSON with the rows after `cursor` that fit in one response, and `nextCursor` if more follow. */
 export async function readPageJson(
 	db: Database,
-	{ listName, columns, source, sortKey, withClause = "" }: PageQuery,
+	{
+		listName,
+		columns,
+		source,
+		sortKey,
+		withClause = "",
+		otherFields = {},
+	}: PageQuery,
 	{ cursor = "", ...bind }: Record<string, unknown>,
 ): Promise<string> {
+	const otherJson = Object.entries(otherFields)
+		.map(([name, value]) => `"${name}":${JSON.stringify(value)},`)
+		.join("");
 	const [page] = await db.prepared.query<{
 		elements: string | null;
 		nextCursor: string | null;
@@ -31,7 +43,7 @@ export async function readPageJson(
 			CASE WHEN NOT bool_and(fits) THEN max(sort_key) FILTER (WHERE fits) END AS "nextCursor"
 		FROM (
 			SELECT json, sort_key, count(*) OVER running = 1
-				OR count(*) OVER running <= ${MAX_ROW_COUNT} AND sum(octet_length(json) + 1) OVER running <= ${MAX_RESPONSE_BYTES - ENVELOPE_BYTES} AS fits
+				OR count(*) OVER running <= ${MAX_ROW_COUNT} AND sum(octet_length(json) + 1) OVER running <= $maxListBytes::int AS fits
 			FROM (
 				SELECT to_json(element)::text AS json, sort_key
 				FROM (
@@ -42,10 +54,15 @@ export async function readPageJson(
 			) serialized
 			WINDOW running AS (ROWS UNBOUNDED PRECEDING)
 		) measured`,
-		{ ...bind, cursor },
+		{
+			...bind,
+			cursor,
+			maxListBytes:
+				MAX_RESPONSE_BYTES - ENVELOPE_BYTES - Buffer.byteLength(otherJson),
+		},
 	);
 	const cursorJson = page?.nextCursor
 		? `,"nextCursor":${JSON.stringify(page.nextCursor)}`
 		: "";
-	return `{"${listName}":[${page?.elements ?? ""}]${cursorJson}}`;
+	return `{${otherJson}"${listName}":[${page?.elements ?? ""}]${cursorJson}}`;
 }

@@ -17,6 +17,7 @@ import { definePlayDeparture } from "./play-departure";
 import { definePlayParticipant } from "./play-participant";
 import { defineProfile } from "./profile";
 import { defineRulesModels } from "./rules-models";
+import { defineSharingModels } from "./sharing-models";
 import { defineShelfItem } from "./shelf-item";
 
 /** Each model is named after its table. Constraints and defaults live in the migrations alone. */
@@ -44,6 +45,7 @@ export function defineModels(sequelize: Sequelize) {
 		...definePhotoModels(sequelize),
 		...defineImportModels(sequelize),
 		...defineRulesModels(sequelize),
+		...defineSharingModels(sequelize),
 	};
 	const { Friendship, PlayOffer, Profile } = models;
 	Friendship.belongsTo(Profile, { as: "sender", foreignKey: "requesterId" });

@@ -11,6 +11,8 @@ export interface ScreenHeaderProps {
 	nav?: "tab" | "back" | "close";
 	/** For a screen that draws its own level 1 heading. */
 	hideTitle?: boolean;
+	/** Rendered before the title. */
+	leading?: ReactNode;
 	actions?: ReactNode;
 	/** Where Back leads after a deep link. */
 	backTo?: string;
@@ -23,6 +25,7 @@ export function ScreenHeader({
 	subtitle,
 	nav = "back",
 	hideTitle,
+	leading,
 	actions,
 	backTo,
 	onBack,
@@ -37,6 +40,7 @@ export function ScreenHeader({
 					className="-ml-2.5 -mr-1"
 				/>
 			)}
+			{leading}
 			<View className="flex-1 flex-row items-baseline gap-2">
 				{!hideTitle && (
 					<Text

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from "react";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { Dialog } from "@lidlift/ui/dialog";
-import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
-import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { PersonMenu } from "@/features/moderation/person-menu";
 import { getFirstName } from "@/features/people/first-name";
 import { useFriendMutation } from "@/features/people/use-friend-mutation";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
@@ -13,7 +12,7 @@ import { api } from "@/lib/api";
 import { OfferToFriendSheet } from "../offers/offer-to-friend-sheet";
 
 export function FriendMenu({ friend }: { friend: PublicProfile }): ReactNode {
-	const [openSheet, setOpenSheet] = useState<"menu" | "offer" | "remove">();
+	const [openSheet, setOpenSheet] = useState<"offer" | "remove">();
 	const closeSheet = () => setOpenSheet(undefined);
 	const name = getFirstName(friend);
 	const removal = useFriendMutation(async () => {
@@ -24,16 +23,10 @@ export function FriendMenu({ friend }: { friend: PublicProfile }): ReactNode {
 
 	return (
 		<>
-			<IconButton
-				icon="dots-vertical"
-				label="More"
-				onPress={() => setOpenSheet("menu")}
-				className="-mr-2.5"
-			/>
-			<MenuSheet
-				open={openSheet === "menu"}
-				title={friend.displayName}
-				onClose={closeSheet}
+			<PersonMenu
+				person={friend}
+				subject={{ kind: "profile" }}
+				onBlocked={() => goBack("/friends")}
 				items={[
 					{
 						label: "Log a play together",

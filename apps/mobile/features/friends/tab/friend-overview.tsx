@@ -5,14 +5,13 @@ import type { FriendList } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
 import { countGames } from "@lidlift/core/shelf/game-groups";
 import { plural } from "@lidlift/core/words";
-import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { FriendLinkButton } from "@/features/links/friend-link-button";
 import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import { OverlapIllustration } from "../overlap/overlap-illustration";
-import { shareProfileLink } from "../share-profile-link";
 import { SplitLayout, useSplitLayout } from "../split-layout";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
 import { FriendRow } from "./friend-row";
@@ -32,11 +31,10 @@ function NoFriends(): ReactNode {
 			title="See what you both own"
 			message={`Find a friend by their handle, or let them find @${handle}. Friends see your owned games, never your wishlist, ratings or private notes.`}
 		>
-			<Button
+			<FriendLinkButton
 				label="Invite a friend"
 				icon="share-variant-outline"
 				variant="primary"
-				onPress={() => shareProfileLink(handle)}
 			/>
 		</EmptyState>
 	);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { FriendList } from "@lidlift/core/friends/schemas";
 import { SectionLabel } from "@lidlift/ui/section-label";
+import { PersonMenu } from "@/features/moderation/person-menu";
 import { FriendshipButtons } from "../friendship-buttons";
 import { OfferNotice } from "../offers/offer-notice";
 import { PersonRow } from "./person-row";
@@ -27,6 +28,13 @@ export function PendingSection({
 			{requests.map(({ id, person }) => (
 				<PersonRow key={id} person={person}>
 					<FriendshipButtons person={person} list={list} />
+					{!isSent && (
+						<PersonMenu
+							person={person}
+							subject={{ kind: "request" }}
+							label={`Report or block: ${person.displayName}`}
+						/>
+					)}
 				</PersonRow>
 			))}
 			{offers.map((offer) => (

@@ -5,7 +5,9 @@ import type { FriendList } from "@lidlift/core/friends/schemas";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { PersonMenu } from "@/features/moderation/person-menu";
 import { getPeopleSearchQuery } from "@/features/people/friend-queries";
+import { useSession } from "@/lib/session";
 import { useSettled } from "@/lib/use-settled";
 import { FriendshipButtons } from "../friendship-buttons";
 import { QueryFallback } from "../query-fallback";
@@ -22,6 +24,7 @@ export function PeopleSearchResults({
 	prefix,
 	list,
 }: PeopleSearchResultsProps): ReactNode {
+	const viewerId = useSession().profile.id;
 	const debouncedPrefix = useSettled(prefix, DEBOUNCE_MS);
 	const {
 		data: people,
@@ -51,6 +54,13 @@ export function PeopleSearchResults({
 				{people?.map((person) => (
 					<PersonRow key={person.id} person={person}>
 						<FriendshipButtons person={person} list={list} />
+						{person.id !== viewerId && (
+							<PersonMenu
+								person={person}
+								subject={{ kind: "profile" }}
+								label={`Report or block: ${person.displayName}`}
+							/>
+						)}
 					</PersonRow>
 				))}
 			</View>

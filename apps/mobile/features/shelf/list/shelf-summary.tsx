@@ -176,6 +176,12 @@ export function ShelfSummary({
 						icon: "package-variant-closed",
 						onPress: () => router.push("/copies"),
 					},
+					{
+						label: "Share a link",
+						hint: "Show your games or gift ideas to anyone.",
+						icon: "share-variant-outline",
+						onPress: () => router.push("/links"),
+					},
 					isFiltered && {
 						label: "Show all games",
 						hint: "Clear every filter.",

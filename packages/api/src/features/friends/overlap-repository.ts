@@ -35,7 +35,7 @@ const IS_COMMON = `(
 )`;
 
 /** A friend can't open a manual base game that the shelf does not own. */
-const IS_BASE_VISIBLE = `(
+export const IS_BASE_VISIBLE = `(
 	SELECT NOT base.is_manual OR coalesce(owned.status = 'owned' AND NOT owned.removed, false)
 	FROM games base LEFT JOIN shelf_items owned ON owned.shelf_id = item.shelf_id AND owned.game_id = base.id
 	WHERE base.id = details.base_game_id

@@ -14,14 +14,16 @@ import { PUBLIC_COLUMNS, visiblePlays } from "../visibility/repository";
 
 export async function searchPeople(
 	db: Database,
+	viewerId: string,
 	typed: string,
 ): Promise<PublicProfile[]> {
 	const prefix = handlePrefix(typed);
 	if (!prefix) return [];
 	return db.query<PublicProfile>(
 		`SELECT ${PUBLIC_COLUMNS} FROM profiles WHERE starts_with(handle COLLATE "C", $prefix)
+			AND id NOT IN (SELECT blocker_id FROM blocks WHERE blocked_id = $viewerId)
 		ORDER BY handle COLLATE "C" LIMIT ${PEOPLE_PER_SEARCH}`,
-		{ prefix },
+		{ prefix, viewerId },
 	);
 }
 

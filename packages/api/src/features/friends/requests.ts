@@ -5,13 +5,19 @@ import {
 	unknownHandle,
 } from "@lidlift/core/friends/friendships";
 import type { Friendship } from "@lidlift/core/friends/schemas";
-import { notFound } from "@lidlift/core/http/api-error";
+import { ApiError, notFound } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { Models } from "@lidlift/db/models/define-models";
 import type { Context } from "../../context";
 import { rateLimit } from "../../rate-limits/rate-limit";
+import { hasBlocked } from "../visibility/block-repository";
 
 type Row = InstanceType<Models["Friendship"]>;
+
+/** Serializes the requests and blocks between two profiles, who may have no friendship row to lock. */
+export function lockPair(db: Database, pair: string[]): Promise<void> {
+	return db.lock(`friendship:${[...pair].sort().join()}`);
+}
 
 function lockFriendship(db: Database, pair: string[]): Promise<Row | null> {
 	return db.models.Friendship.findOne({
@@ -54,9 +60,16 @@ export async function sendRequest(
 			transaction,
 		});
 		if (!addressee) throw unknownHandle(handle);
-		const pair = [viewerId, addressee.id].sort();
-		// Two first requests that cross have no row to wait on.
-		await db.lock(`friendship:${pair.join()}`);
+		const pair = [viewerId, addressee.id];
+		await lockPair(db, pair);
+		if (await hasBlocked(db, { blockerId: viewerId, blockedId: addressee.id }))
+			throw new ApiError(
+				409,
+				"blocked",
+				`You blocked @${handle}. Unblock them in Settings first.`,
+			);
+		if (await hasBlocked(db, { blockerId: addressee.id, blockedId: viewerId }))
+			throw unknownHandle(handle);
 		const existing = await lockFriendship(db, pair);
 		const next = afterRequest(existing?.get(), viewerId, addressee.id);
 		const saved = existing

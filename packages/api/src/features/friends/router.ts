@@ -12,8 +12,8 @@ import {
 } from "./requests";
 
 export const friendRouter: Endpoint[] = [
-	handle(friendRoutes.searchPeople, async ({ db, query }) => ({
-		people: await searchPeople(db, query.handle),
+	handle(friendRoutes.searchPeople, async ({ db, viewer, query }) => ({
+		people: await searchPeople(db, viewer.id, query.handle),
 	})),
 	handle(friendRoutes.listFriends, async ({ db, viewer }) => ({
 		friends: await listFriends(db, viewer),

@@ -4,7 +4,7 @@ import type { Database } from "@lidlift/db/database";
 import { FRIEND_IDS } from "../visibility/repository";
 
 /** A shelf shows only its own members' photos, so knowing a photo's id gives nobody else access. */
-const IS_PHOTO_OF_COVER = `
+export const IS_PHOTO_OF_COVER = `
 	photo.id = cover.photo_id
 	AND cover.shelf_id IN (photo.profile_id, (SELECT household_id FROM profiles WHERE id = photo.profile_id))`;
 const IS_USED = `EXISTS (SELECT FROM covers cover WHERE ${IS_PHOTO_OF_COVER})`;

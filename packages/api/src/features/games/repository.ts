@@ -43,8 +43,12 @@ export const IS_SHELF_EXPANSION = `coalesce(details.is_expansion, ${OWN_BASE_ID}
 /**
  * Core's `applyShelfDetails` as a select list over `SHELF_GAME_JOINS`. The query binds `$viewerId`.
  * The shelf's own base game is given only where the SQL condition `isBaseVisible` holds.
+ * `photoPath` is an SQL expression for the URL prefix of a cover photo.
  */
-export function selectShelfGame(isBaseVisible = "true"): string {
+export function selectShelfGame(
+	isBaseVisible = "true",
+	photoPath = `'${COVER_PHOTO_PATH}'`,
+): string {
 	const selectOwnValue = (field: string, condition?: string): string => {
 		const column = toColumnName(field);
 		return `CASE WHEN ${condition ?? `details.${column} IS NOT NULL`} THEN details.${column} ELSE g.${column} END AS "${field}"`;
@@ -57,7 +61,7 @@ export function selectShelfGame(isBaseVisible = "true"): string {
 		${DETAIL_FIELDS.filter((field) => field !== "coverUrl")
 			.map((field) => selectOwnValue(field))
 			.join()},
-		coalesce('${COVER_PHOTO_PATH}' || cover.photo_id, details.cover_url, g.cover_url) AS "coverUrl",
+		coalesce(${photoPath} || cover.photo_id, details.cover_url, g.cover_url) AS "coverUrl",
 		${PLAYER_RANGE_FIELDS.map((field) => selectOwnValue(field, hasOwnRange)).join()},
 		CASE WHEN details.name IS NOT NULL THEN g.name END AS "originalName",
 		${IS_SHELF_EXPANSION} AS "isExpansion", ${baseIds} AS "baseGameIds", (${baseIds})[1] AS "expansionOfId"`;

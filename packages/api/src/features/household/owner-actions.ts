@@ -4,6 +4,7 @@ import type { Household } from "@lidlift/core/household/schemas";
 import { invalid, notFound } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
+import { insertNotifications } from "../notifications/repository";
 import { moveOut } from "./move-person";
 import {
 	describeHousehold,
@@ -51,6 +52,10 @@ export function removeMember(
 			throw invalid("To remove yourself, leave the household");
 
 		await moveOut(db, member.id, household);
+		await insertNotifications(db, {
+			kind: "householdRemoval",
+			recipientIds: [member.id],
+		});
 		return describeHousehold(db, household);
 	});
 }

@@ -68,7 +68,8 @@ async function resolveInput<Input extends PlayInput | PlayChange>(
 	return resolved as Input;
 }
 
-async function checkNewTags(
+/** Throws unless every newly tagged profile may be tagged, then notifies them. */
+async function processNewTags(
 	{ store }: StoreEdit,
 	play: Play,
 	previous?: Play,
@@ -79,6 +80,12 @@ async function checkNewTags(
 	if (!taggedIds.every((id) => friendIds.includes(id))) throw cannotTag();
 	const departedIds = previous ? await store.listDepartedIds(play.id) : [];
 	if (taggedIds.some((id) => departedIds.includes(id))) throw leftThePlay();
+	await store.insertNotifications({
+		kind: "playTag",
+		recipientIds: taggedIds,
+		actorId: play.createdBy,
+		subjectId: play.id,
+	});
 }
 
 export async function createPlay(
@@ -100,7 +107,7 @@ export async function createPlay(
 		{ profileId: viewer.id, stamp },
 		randomUUID,
 	);
-	await checkNewTags(edit, play);
+	await processNewTags(edit, play);
 	await store.insertPlays([play]);
 	return play;
 }
@@ -114,7 +121,7 @@ export async function updatePlay(
 	const play = await lockOwnPlay(edit, id);
 	const timestamps = openLedger(play.stamps, edit.stamp);
 	const changed = changePlay(play, change, timestamps);
-	await checkNewTags(edit, changed, play);
+	await processNewTags(edit, changed, play);
 	await keepReplacedNote(edit, {
 		gameId: changed.gameId,
 		playId: id,

@@ -3,6 +3,7 @@ import type { SetName } from "@lidlift/core/sync/record-sets";
 import { isoTime } from "../../sql/json";
 import { getRecordQuery, RECORD_GAME_IDS } from "../collections/repository";
 import { GAME_COLUMNS } from "../games/repository";
+import { ACCOUNT_NOTIFICATION_COLUMNS } from "../notifications/repository";
 import { PLAY_COLUMNS } from "../plays/repository";
 import { ENTRY_COLUMNS } from "../shelf/repository";
 import {
@@ -66,6 +67,7 @@ const ACCOUNT_COLUMNS = `
 	) AS household,
 	(SELECT count(*) FROM friendships WHERE addressee_id = me.id AND state = 'pending')
 		+ (SELECT count(*) FROM play_offers WHERE friend_id = me.id) AS "waitingRequests",
+	${ACCOUNT_NOTIFICATION_COLUMNS},
 	(
 		SELECT coalesce(json_object_agg(from_id, to_id ORDER BY from_id), '{}') FROM game_redirects WHERE profile_id = me.id
 	) AS "gameRedirects",

@@ -1,0 +1,33 @@
+import type { LinkKind } from "@lidlift/core/links/schemas";
+import type { IconName } from "@lidlift/ui/icon";
+
+interface LinkKindDescription {
+	label: string;
+	icon: IconName;
+	/** What a person with the link can see. */
+	disclosure: string;
+	/** Precedes the URL in a shared message. */
+	messagePrefix: string;
+}
+
+export const LINK_KINDS: Record<LinkKind, LinkKindDescription> = {
+	shelf: {
+		label: "Shelf link",
+		icon: "bookshelf",
+		disclosure:
+			"Shows your name and owned games, their tags, and which are for trade or lent out.",
+		messagePrefix: "My board games",
+	},
+	wishlist: {
+		label: "Wishlist link",
+		icon: "gift-outline",
+		disclosure: "Shows your name and wishlist, with its priorities.",
+		messagePrefix: "My board game wishlist",
+	},
+	friend: {
+		label: "Friend link",
+		icon: "account-plus-outline",
+		disclosure: "Shows your name, and lets people send you a friend request.",
+		messagePrefix: "Add me on Lidlift",
+	},
+};

@@ -1,0 +1,2 @@
+export { SharedPageScreen } from "./shared-page-screen";
+export { UnsubscribeScreen } from "./unsubscribe-screen";
