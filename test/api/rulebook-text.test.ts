@@ -173,6 +173,20 @@ test.each([
 	expect(await extractPassages(pdf)).toMatchObject([{ heading, text: RULE }]);
 });
 
+test("keeps a bold heading that is only a little larger than its text", async () => {
+	const pdf = await drawPdf((document) =>
+		document
+			.addPage()
+			.font("Helvetica-Bold", 9)
+			.text("Setup", 60, 100)
+			.font("Helvetica", 8)
+			.text(RULE),
+	);
+	expect(await extractPassages(pdf)).toMatchObject([
+		{ heading: "Setup", text: RULE },
+	]);
+});
+
 test("puts a heading that is drawn last before the text below it", async () => {
 	const pdf = await drawPdf((document) =>
 		document.addPage().text(RULE, 60, 130).fontSize(24).text("Setup", 250, 90),

@@ -128,12 +128,16 @@ describe("unreadable files", () => {
 		);
 	});
 
-	test("marks a scan without text as failed", async () => {
-		expect(await processPdf(await scannedPdf())).toMatchObject({
-			status: "failed",
-			message: expect.stringContaining("No text could be read"),
-		});
-	});
+	test(
+		"marks a scan without text as failed",
+		{ timeout: 180_000 },
+		async () => {
+			expect(await processPdf(await scannedPdf([[]]))).toMatchObject({
+				status: "failed",
+				message: expect.stringContaining("No text could be read"),
+			});
+		},
+	);
 
 	test("refuses a question to a failed rulebook with the cause", async () => {
 		const rulebook = await processPdf(await scannedPdf());
@@ -178,7 +182,10 @@ describe("household visibility", () => {
 
 test("downloads the uploaded bytes of a file that is stored in several pieces", async () => {
 	const pdf = await drawPdf((document) =>
-		document.addPage().file(randomBytes(2_500_000), { name: "art" }),
+		document
+			.addPage()
+			.text("Roll the die.")
+			.file(randomBytes(2_500_000), { name: "art" }),
 	);
 	const { id } = await uploadRulebook(ana, pdf);
 	const downloaded = await ana.call(

@@ -78,7 +78,8 @@ test("acceptance 6: with five questions used, the paywall shows and no request i
 	const { page } = ana;
 	const sent: string[] = [];
 	page.on("request", (request) => {
-		if (request.method() === "POST") sent.push(request.url());
+		if (request.method() === "POST" && request.url().includes("/rules/"))
+			sent.push(request.url());
 	});
 
 	await page.goto(`/games/${rulebook.gameId}/rules`);

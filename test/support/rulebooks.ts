@@ -99,10 +99,11 @@ function renderScan(lines: string[]) {
 	return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
-/** Each entry of `pages` is the lines of one page's picture. The default is one blank page. */
-export async function scannedPdf(pages: string[][] = [[]]) {
+/** Each entry of `pages` is the lines of one page's picture. The default is one empty page, without a picture. */
+export async function scannedPdf(pages: string[][] = []) {
 	const scans = await Promise.all(pages.map(renderScan));
 	return drawPdf((pdf) => {
+		if (scans.length === 0) pdf.addPage();
 		for (const scan of scans) {
 			pdf.addPage().image(scan, 0, 0, { width: 595 });
 			if (scans.length > 1)

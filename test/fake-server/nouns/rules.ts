@@ -180,7 +180,8 @@ export const rulesEndpoints = [
 	}),
 	handle(rulesRoutes.getRulebookPageImage, ({ params, ...caller }) => {
 		findRulebookWithPage(caller, params);
-		return ONE_PIXEL_WEBP;
+		// Replies are copied as JSON, which an array of bytes survives.
+		return [...ONE_PIXEL_WEBP];
 	}),
 	handle(rulesRoutes.searchRulebook, ({ params, query, ...caller }) => ({
 		passages: findPassages(findRulebook(caller, params.id), query.q),

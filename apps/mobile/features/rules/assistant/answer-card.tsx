@@ -51,10 +51,16 @@ function Quotation({
 
 function OtherPassages({ passages }: { passages: Passage[] }): ReactNode {
 	if (passages.length === 0) return null;
+	const rowKeys = passages.map(
+		({ rulebookId, page, heading }) => `${rulebookId}/${page}/${heading}`,
+	);
+	const distinctPassages = passages.filter(
+		(_, index) => rowKeys.findIndex((key) => key === rowKeys[index]) === index,
+	);
 	return (
 		<View>
 			<SectionLabel>Also</SectionLabel>
-			{passages.map((passage) => (
+			{distinctPassages.map((passage) => (
 				<PassageRow
 					key={`${passage.rulebookId}/${passage.position}`}
 					passage={passage}

@@ -26,6 +26,7 @@ export interface Typography {
 
 const DEFAULT_LEADING = 1.2;
 const MIN_HEADING_SCALE = 1.15;
+const MIN_DISPLAY_FONT_SCALE = 1.1;
 const MAX_HEADING_LENGTH = 70;
 const MIN_PROSE_SCALE = 0.7;
 const RARE_STYLE_SHARE = 0.005;
@@ -91,11 +92,14 @@ function isNoise({ text }: Line): boolean {
 
 function isHeadingBlock(
 	lines: Block["lines"],
-	{ bodySize }: Typography,
+	{ bodySize, bodyFont }: Typography,
 ): boolean {
+	const [{ size, font }] = lines;
+	const minScale =
+		font === bodyFont ? MIN_HEADING_SCALE : MIN_DISPLAY_FONT_SCALE;
 	const text = lines.map((line) => line.text).join(" ");
 	return (
-		lines[0].size >= bodySize * MIN_HEADING_SCALE &&
+		size >= bodySize * minScale &&
 		text.length <= MAX_HEADING_LENGTH &&
 		!/[.,;]$/.test(text) &&
 		!BULLET_MARKER.test(text) &&

@@ -34,6 +34,12 @@ async function readPages(
 	recognizedWords: Map<number, Word[]>,
 ): Promise<PageWords[]> {
 	const pages: PageWords[] = [];
+	let objectCount = recognizedWords.size;
+	function readPage(page: number): PageWords {
+		objectCount += pdfium.FPDFPage_CountObjects(page);
+		return readPageWords(page);
+	}
+
 	for (const batch of chunk(pageNumbers, PAGES_PER_BATCH))
 		await withDocument(path, (document) => {
 			for (const pageNumber of batch) {
@@ -41,10 +47,12 @@ async function readPages(
 				pages.push(
 					words
 						? { words, isRecognized: true }
-						: withPage(document, pageNumber, readPageWords),
+						: withPage(document, pageNumber, readPage),
 				);
 			}
 		});
+	// Empty pages leave nothing for recognition to find.
+	if (objectCount === 0) throw unreadable("no_text");
 	return pages;
 }
 

@@ -8,6 +8,17 @@ export const pdfium = await init({});
 pdfium.PDFiumExt_Init();
 
 const runtime = pdfium.pdfium;
+
+/** The functions that run for each character, without the wrappers that take longer than the calls. */
+export const characterApi = runtime.wasmExports as typeof runtime.wasmExports &
+	Pick<
+		typeof pdfium,
+		| "FPDFText_GetUnicode"
+		| "FPDFText_GetTextObject"
+		| "FPDFText_HasUnicodeMapError"
+		| "FPDFText_GetLooseCharBox"
+	>;
+
 const FPDF_ERR_PASSWORD = 4;
 const OUTPUT_BYTE_COUNT = 256;
 

@@ -1,4 +1,4 @@
-import { clamp, isEqual, memoize, partition, round } from "es-toolkit";
+import { clamp, memoize, partition, round } from "es-toolkit";
 import type { Box } from "@lidlift/core/rules/schemas";
 import { groupAdjacent } from "../layout/group-adjacent";
 import type { PageWords, Word } from "../layout/lines";
@@ -12,6 +12,7 @@ import {
 	type Transform,
 } from "./geometry";
 import {
+	characterApi,
 	outputPointer,
 	pdfium,
 	readOutputFloat,
@@ -46,6 +47,7 @@ const MAX_TITLE_TILT = 0.15;
 const MIN_TITLE_SIZE = 18;
 const MIN_SPACE_EMS = 0.05;
 const DEVICE_SIZE = 100_000;
+const PROBE_DISTANCE = 1000;
 
 const ICON_FONT = /dingbat|wingding|webding|icons?\b/i;
 const PRIVATE_USE = /\p{Co}/u;
@@ -102,7 +104,7 @@ function readPageClips(page: number): Bounds[] {
 
 /** From page space to fractions of the rendered page, which applies the crop box and the page's rotation. */
 function readPageTransform(page: number): Transform {
-	return ([x, y]) => {
+	function readFractions(x: number, y: number): Point {
 		pdfium.FPDF_PageToDevice(
 			page,
 			0,
@@ -116,10 +118,20 @@ function readPageTransform(page: number): Transform {
 			outputPointer + 4,
 		);
 		return [
-			clamp(readOutputInteger(0) / DEVICE_SIZE, 0, 1),
-			clamp(readOutputInteger(1) / DEVICE_SIZE, 0, 1),
+			readOutputInteger(0) / DEVICE_SIZE,
+			readOutputInteger(1) / DEVICE_SIZE,
 		];
-	};
+	}
+	// The transform is affine, so three points give all others.
+	const origin = readFractions(0, 0);
+	const alongX = readFractions(PROBE_DISTANCE, 0);
+	const alongY = readFractions(0, PROBE_DISTANCE);
+	function getFraction(axis: 0 | 1, x: number, y: number): number {
+		const offset =
+			x * (alongX[axis] - origin[axis]) + y * (alongY[axis] - origin[axis]);
+		return clamp(origin[axis] + offset / PROBE_DISTANCE, 0, 1);
+	}
+	return ([x, y]) => [getFraction(0, x, y), getFraction(1, x, y)];
 }
 
 function isLegible({ corners: [[x1, y1], [x2, y2]], style }: Glyph): boolean {
@@ -133,7 +145,12 @@ function isLegible({ corners: [[x1, y1], [x2, y2]], style }: Glyph): boolean {
 /** Some PDFs have a space of no width after each ligature, whose letters share one box: "fi rst". */
 function continuesLigature([first]: GlyphRun, previous: GlyphRun): boolean {
 	const [penultimate, last] = previous.slice(-2);
-	if (!last || !isEqual(last.corners, penultimate?.corners)) return false;
+	if (
+		!last ||
+		last.corners[0][0] !== penultimate?.corners[0][0] ||
+		last.corners[0][1] !== penultimate.corners[0][1]
+	)
+		return false;
 	const gapEms = (first.corners[0][0] - last.corners[1][0]) / last.style.size;
 	return (
 		gapEms > -0.5 &&
@@ -160,7 +177,7 @@ function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
 	const charCount = pdfium.FPDFText_CountChars(textPage);
 	for (let charIndex = 0; charIndex < charCount; charIndex++) {
 		const code = Math.min(
-			pdfium.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
+			characterApi.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
 			MAX_CODE_POINT,
 		);
 		const text = code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
@@ -169,14 +186,14 @@ function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
 			continue;
 		}
 		const style = getStyle({
-			object: pdfium.FPDFText_GetTextObject(textPage, charIndex),
+			object: characterApi.FPDFText_GetTextObject(textPage, charIndex),
 			charIndex,
 		});
 		const isIcon =
 			PRIVATE_USE.test(text) ||
 			ICON_FONT.test(style.font) ||
-			pdfium.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
-		pdfium.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
+			characterApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
+		characterApi.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
 		const glyph: Glyph = {
 			text: isIcon ? BULLET : text,
 			corners: [
@@ -205,7 +222,10 @@ function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
 	const { font, size, baseline, direction } = (
 		glyphs[Math.floor(glyphs.length / 2)] ?? glyphs[0]
 	).style;
-	const bounds = getBounds(glyphs.flatMap(({ corners }) => corners));
+	const bounds = getBounds([
+		...glyphs[0].corners,
+		...(glyphs.at(-1) ?? glyphs[0]).corners,
+	]);
 	const corners: Point[] = [
 		[bounds.minX, bounds.minY],
 		[bounds.maxX, bounds.maxY],

@@ -12,7 +12,7 @@ export interface Concept {
 
 const WEIGHTS: Record<Concept["kind"], number> = {
 	subject: 1,
-	light: 0.4,
+	light: 0.8,
 	pair: 0.15,
 	cue: 1.5,
 };

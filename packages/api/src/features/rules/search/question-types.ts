@@ -28,12 +28,14 @@ export const QUESTION_TYPES: Record<string, QuestionType> = {
 	gameEnd: {
 		pattern:
 			/\b(when|how) (does|is) the game (end|over|finish)|\b(triggers?|ends) the (end|game)\b/i,
-		cues: ["game ends, game over, final round, final turn, last player"],
+		cues: [
+			"game ends, game over, final round, final turn, last player, wins the game",
+		],
 	},
 	limit: {
 		pattern:
 			/\bhow (many|much|big|large|high|far)\b.*\b(can|may|allowed)\b|\b(limit|max|maximum|cap)\b/i,
-		cues: ["limit, maximum, no more, never more, exceed, any number"],
+		cues: ["limit, maximum, at most, no more, never more, exceed, any number"],
 	},
 	emptySupply: {
 		pattern:
