@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { use, useCallback } from "react";
 import type { Library } from "@lidlift/core/library";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
 import {
@@ -6,6 +6,7 @@ import {
 	type PlayerStyle,
 } from "@lidlift/core/people/player-styles";
 import { seatName, type Player } from "@lidlift/core/plays/seats";
+import { IsPictureContext } from "@/features/pictures/picture-context";
 import { useLibrary } from "@/lib/library/use-library";
 
 export interface PlayerLook extends PlayerStyle {
@@ -34,15 +35,16 @@ export function usePlayerLook(): (player: Player) => PlayerLook {
 	const plays = useLibrary((library) => library.plays);
 	const styles = getStyleIndex(account)(people)(guests)(plays);
 	const viewerId = account.profile.id;
+const isPicture = use(IsPictureContext);
 	return useCallback(
 		(player) => {
 			const accountTone = player.profileId === viewerId ? "accent" : "friend";
 			return {
 				...styles.getStyle(player),
-				name: seatName(player, people, viewerId),
+				name: seatName(player, people, isPicture ? undefined : viewerId),
 				tone: player.profileId === null ? "muted" : accountTone,
 			};
 		},
-		[styles, people, viewerId],
+		[styles, people, viewerId, isPicture],
 	);
 }

@@ -32,6 +32,16 @@ export async function saveTextFile(
 	await shareAsync(file.uri, fileTypes[type]);
 }
 
+/** Opens the share sheet for the temporary file at `uri`, which is then no longer valid. */
+export async function saveTemporaryFile(
+	{ name, type }: OutputFile,
+	uri: string,
+): Promise<void> {
+	const file = prepareOutputFile(name);
+	await new File(uri).move(file);
+	await shareAsync(file.uri, fileTypes[type]);
+}
+
 /** Downloads `apiPath` to a file and opens the share sheet. */
 export async function saveRemoteFile(
 	{ name, type }: OutputFile,

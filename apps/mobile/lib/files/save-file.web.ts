@@ -18,7 +18,14 @@ export async function saveTextFile(
 	chunks: string[],
 ): Promise<void> {
 	const blob = new Blob(chunks, { type: fileTypes[type].mimeType });
-	const objectUrl = URL.createObjectURL(blob);
+	await saveTemporaryFile({ name, type }, URL.createObjectURL(blob));
+}
+
+/** Downloads `objectUrl`, and revokes it afterwards. */
+export async function saveTemporaryFile(
+	{ name }: OutputFile,
+	objectUrl: string,
+): Promise<void> {
 	startDownload(name, objectUrl);
 	setTimeout(() => URL.revokeObjectURL(objectUrl), OBJECT_URL_LIFETIME_MS);
 }

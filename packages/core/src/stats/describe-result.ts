@@ -44,11 +44,8 @@ export function describeResult(
 		.join(" · ");
 }
 
-/** A headline: "Maya wins", "You and Jon tie", "Team A wins", "Lost together". */
-export function describeOutcome(
-	play: Play,
-	people: Library["people"],
-	viewerId: string,
+/** A headline: "Maya wins", "You and Jon tie", "Team A wins", "Lost together". Without `viewerId`, nobody is "You". */
+export function describeOutcome(play: Play, people: Library["people"], viewerId?: string,
 ): string {
 	if (play.unfinished) return "Unfinished";
 	if (!hasResult(play)) return "No result";

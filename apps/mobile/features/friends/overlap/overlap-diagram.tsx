@@ -25,9 +25,11 @@ interface OverlapDiagramProps {
 	counts: OverlapCounts;
 	/** The lens shows the covers of the first few. */
 	commonGames: readonly Game[];
-	friendName: string;
+	viewerName?: string;
+friendName: string;
 	selectedRegion: OverlapRegion | null;
-	onSelect: (region: OverlapRegion) => void;
+	/** Without it, the diagram is static. */
+onSelect?: (region: OverlapRegion) => void;
 }
 
 const ASPECT_RATIO = 1.52;
@@ -36,15 +38,15 @@ const COVER_MARGIN = 8;
 const CAPTION_CHARACTER_WIDTH = 7;
 const CAPTION_PADDING = 10;
 
-/** "Only Maya" on one line if `width` allows, otherwise on two, and "them" for a name that fits neither way. */
-function formatOwnerCaption(name: string, width: number): string {
+/** "Only Maya" on one line if `width` allows, otherwise on two, and `pronoun` for a name that fits neither way. */
+function formatOwnerCaption(name: string, pronoun: string, width: number): string {
 	const maxLength = (width - CAPTION_PADDING) / CAPTION_CHARACTER_WIDTH;
-	const words = ["Only", name.length > maxLength ? "them" : name];
+	const words = ["Only", name.length > maxLength ? pronoun : name];
 	return words.join(words.join(" ").length > maxLength ? "\n" : " ");
 }
 
 function getCoverRow(games: readonly Game[], covers: OverlapLayout["covers"]) {
-	if (covers.count === 0) return undefined;
+	if (covers.count === 0 || games.length === 0) return undefined;
 	return {
 		height: covers.size + COVER_MARGIN,
 		content: (
@@ -63,8 +65,7 @@ function getCoverRow(games: readonly Game[], covers: OverlapLayout["covers"]) {
 export function OverlapDiagram({
 	width,
 	counts,
-	commonGames,
-	friendName,
+	commonGames, viewerName = "you", friendName,
 	selectedRegion,
 	onSelect,
 }: OverlapDiagramProps): ReactNode {
@@ -79,14 +80,14 @@ export function OverlapDiagram({
 
 	const solidRegion = selectedRegion ?? "both";
 	const accessibleNames = {
-		mine: "Only you",
+		mine: `Only ${viewerName}`,
 		both: "Both",
 		theirs: `Only ${friendName}`,
 	};
 	const captions = {
-		mine: formatOwnerCaption("you", labels.mine.width),
+		mine: formatOwnerCaption(viewerName, "me", labels.mine.width),
 		both: "Both",
-		theirs: formatOwnerCaption(friendName, labels.theirs.width),
+		theirs: formatOwnerCaption(friendName, "them", labels.theirs.width),
 	};
 
 	function getLabelTone(region: OverlapRegion) {
@@ -99,8 +100,7 @@ export function OverlapDiagram({
 	function handleRelease({ nativeEvent }: GestureResponderEvent) {
 		const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
 		const region = findRegionAt(circles, point);
-		if (region) onSelect(region);
-	}
+		if (region) onSelect?.(region); }
 
 	return (
 		<View
@@ -112,7 +112,7 @@ export function OverlapDiagram({
 			<View
 				aria-hidden
 				style={{ pointerEvents: "box-only" }}
-				onStartShouldSetResponder={() => true}
+				onStartShouldSetResponder={() => onSelect !== undefined}
 				onResponderRelease={handleRelease}
 			>
 				<Svg width={width} height={height}>
@@ -148,7 +148,7 @@ export function OverlapDiagram({
 					tone={getLabelTone(region)}
 					maxFontSize={region === "both" ? 34 : 28}
 					isSelected={region === selectedRegion}
-					onPress={() => onSelect(region)}
+					onPress={onSelect && (() => onSelect(region))}
 					footer={
 						region === "both" ? getCoverRow(commonGames, covers) : undefined
 					}

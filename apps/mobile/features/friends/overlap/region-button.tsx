@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import type { RegionLabel } from "@lidlift/core/friends/overlap-layout";
 import { formatCount, plural } from "@lidlift/core/words";
 import { cn } from "@lidlift/ui/lib/cn";
@@ -15,7 +15,8 @@ interface RegionButtonProps {
 	tone: Tone;
 	maxFontSize: number;
 	isSelected: boolean;
-	onPress: () => void;
+	/** Without it, this is a plain label. */
+onPress?: () => void;
 	/** Content below the caption, and its height. */
 	footer?: { content: ReactNode; height: number };
 }
@@ -47,15 +48,11 @@ export function RegionButton({
 	const stateAttribute =
 		Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
-	return (
-		<Touchable
-			aria-label={`${accessibleName}: ${plural(gameCount, "game")}`}
-			{...{ [stateAttribute]: isSelected }}
-			accessibilityHint="Lists these games"
-			onPress={onPress}
-			className="absolute items-center justify-center"
-			style={{ left: x - width / 2, top: y - height / 2, width, height }}
-		>
+	const layoutProps = {
+className: "absolute items-center justify-center",
+style: { left: x - width / 2, top: y - height / 2, width, height },
+};
+const content = (<>
 			<Text
 				variant="figure"
 				tone={tone}
@@ -77,6 +74,9 @@ export function RegionButton({
 				{caption}
 			</Text>
 			{footer?.content}
-		</Touchable>
-	);
+		</>);
+if (!onPress) return <View {...layoutProps}>{content}</View>;
+
+return (
+<Touchable aria-label={`${accessibleName}: ${plural(gameCount, "game")}`} {...{ [stateAttribute]: isSelected }} accessibilityHint="Lists these games" onPress={onPress} {...layoutProps}>{content}</Touchable>);
 }

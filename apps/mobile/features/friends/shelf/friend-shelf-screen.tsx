@@ -20,6 +20,7 @@ import { useSplitLayout } from "../split-layout";
 import { FriendMenu } from "./friend-menu";
 import { FriendShelf } from "./friend-shelf";
 import { FriendShelfSkeleton } from "./friend-shelf-skeleton";
+import { ShareOverlapButton } from "./share-overlap-button";
 import { useFriendShelfView } from "./use-friend-shelf-view";
 
 /** 403 for a profile that is not a friend, and 400 for a malformed id in the URL. */
@@ -94,7 +95,8 @@ export function FriendShelfScreen(): ReactNode {
 						onPress={toggleSearch}
 						className="-mr-2"
 					/>
-					<FriendMenu friend={friend} />
+					<ShareOverlapButton friend={friend} theirGames={theirShelf.data} />
+<FriendMenu friend={friend} />
 				</>
 			}
 		>

@@ -22,6 +22,7 @@ import { RemoveMe } from "./remove-me";
 import { ResultCard } from "./result-card";
 import { Rounds } from "./rounds";
 import { ScoreSheet } from "./score-sheet";
+import { SharePlayButton } from "./share-play-button";
 
 export function PlayDetailScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
@@ -44,6 +45,7 @@ export function PlayDetailScreen(): ReactNode {
 				<>
 					{isWide && <View className="flex-1" />}
 					{!isOwn && <RemoveMe play={play} />}
+<SharePlayButton play={play} game={game} isCompact={!isOwn && !isWide} />
 					<Button
 						label="Another round"
 						icon="repeat"

@@ -45,6 +45,11 @@ export function ResultCard({
 				</View>
 			</Touchable>
 			<Standings play={play} />
+<ResultRemarks play={play} />
+</Card>);}
+
+/** Explains a winner that the scores alone do not give. */
+export function ResultRemarks({ play }: { play: Play }): ReactNode { return (<>
 			{isOverruled(play) && (
 				<Fact
 					icon="gavel"
@@ -53,7 +58,6 @@ export function ResultCard({
 			)}
 			{isTieBroken(play) && (
 				<Fact icon="scale-balance" text="Won on a tie-break" />
-			)}
-		</Card>
+			)}</>
 	);
 }

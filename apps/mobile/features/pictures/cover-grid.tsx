@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Game } from "@lidlift/core/games/schemas";
+import { Cover } from "@lidlift/ui/cover";
+import { PICTURE_PADDING } from "./picture-frame";
+import { usePictureWidth } from "./use-picture-width";
+
+const MAX_COVER_COUNT = 9;
+const GAP = 4;
+
+function getColumnCount(coverCount: number): number {
+	return coverCount === 4 ? 2 : Math.min(coverCount, 3);
+}
+
+/** The covers of the first nine `games`, as wide as a `PictureFrame`'s content. */
+export function CoverGrid({
+	games,
+}: {
+	games: readonly Pick<Game, "id" | "name" | "coverUrl">[];
+}): ReactNode {
+	const width = usePictureWidth() - 2 * PICTURE_PADDING;
+	if (games.length === 0) return null;
+	const size = Math.floor((width + GAP) / getColumnCount(games.length)) - GAP;
+	return (
+		<View className="flex-row flex-wrap" style={{ gap: GAP }}>
+			{games.slice(0, MAX_COVER_COUNT).map(({ id, name, coverUrl }) => (
+				<Cover key={id} name={name} url={coverUrl} size={size} titleMode="label" />
+			))}
+		</View>
+	);
+}
