@@ -68,6 +68,18 @@ const samples: Record<
 		fields: { name: "Thursdays", guestIds: [guestId] },
 		change: { name: "Fridays" },
 	}),
+	challenges: ({ gameId }) => ({
+		fields: {
+			name: "5×5",
+			startsOn: "2026-01-01",
+			endsOn: "2026-12-31",
+			gameCount: 5,
+			playCount: 5,
+			gameIds: [gameId],
+			excludedGameIds: [gameId],
+		},
+		change: { playCount: 8 },
+	}),
 	campaigns: ({ gameId, guestId }) => ({
 		fields: { name: "Winter league", gameId, guestIds: [guestId] },
 		change: { name: "Spring league" },

@@ -1,4 +1,5 @@
 import { campaigns } from "./campaigns/collection";
+import { challenges } from "./challenges/collection";
 import type { Collection, RecordOf } from "./collections/define-collection";
 import { copies } from "./copies/collection";
 import { wishes } from "./copies/wishes";
@@ -22,6 +23,7 @@ const registry = [
 	groups,
 	campaigns,
 	covers,
+	challenges,
 ] as const;
 
 export type RegisteredCollection = (typeof registry)[number];

@@ -24,6 +24,7 @@ import { covers } from "./migrations/0021-covers";
 import { bgCatalog } from "./migrations/0022-bg-catalog";
 import { rulebookPages } from "./migrations/0023-rulebook-pages";
 import { sharing } from "./migrations/0024-sharing";
+import { challenges } from "./migrations/0025-challenges";
 
 const steps = {
 	"0001-library": library,
@@ -50,6 +51,7 @@ const steps = {
 	"0022-bg-catalog": bgCatalog,
 	"0023-rulebook-pages": rulebookPages,
 	"0024-sharing": sharing,
+	"0025-challenges": challenges,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

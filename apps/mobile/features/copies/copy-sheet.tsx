@@ -8,8 +8,12 @@ import {
 } from "@lidlift/core/copies/collection";
 import { COPY_STATUS_LABELS } from "@lidlift/core/copies/describe-copy";
 import type { Game } from "@lidlift/core/games/schemas";
-import { toCopyValues, type CopyValues } from "@lidlift/forms/copy/copy-values";
-import { useCopyForm } from "@lidlift/forms/copy/use-copy-form";
+import {
+	parseCopyValues,
+	toCopyValues,
+	type CopyValues,
+} from "@lidlift/forms/copy/copy-values";
+import { useRecordForm } from "@lidlift/forms/use-record-form";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
@@ -42,11 +46,12 @@ export function CopySheet({
 	const [failure, setFailure] = useState<string>();
 	const closeAfter = (action: Promise<void>) =>
 		action.then(onClose, (error) => setFailure(errorMessage(error)));
-	const form = useCopyForm(
+	const form = useRecordForm(
 		toCopyValues(
 			copy ?? { ...copies.defaults, status: initialStatus },
 			useDefaultCurrency(),
 		),
+		parseCopyValues,
 		(changes) =>
 			closeAfter(
 				saveCopy(copy, copy ? changes : { status: initialStatus, ...changes }),

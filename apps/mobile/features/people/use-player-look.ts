@@ -35,7 +35,7 @@ export function usePlayerLook(): (player: Player) => PlayerLook {
 	const plays = useLibrary((library) => library.plays);
 	const styles = getStyleIndex(account)(people)(guests)(plays);
 	const viewerId = account.profile.id;
-const isPicture = use(IsPictureContext);
+	const isPicture = use(IsPictureContext);
 	return useCallback(
 		(player) => {
 			const accountTone = player.profileId === viewerId ? "accent" : "friend";

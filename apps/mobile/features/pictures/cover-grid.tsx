@@ -24,7 +24,13 @@ export function CoverGrid({
 	return (
 		<View className="flex-row flex-wrap" style={{ gap: GAP }}>
 			{games.slice(0, MAX_COVER_COUNT).map(({ id, name, coverUrl }) => (
-				<Cover key={id} name={name} url={coverUrl} size={size} titleMode="label" />
+				<Cover
+					key={id}
+					name={name}
+					url={coverUrl}
+					size={size}
+					titleMode="label"
+				/>
 			))}
 		</View>
 	);

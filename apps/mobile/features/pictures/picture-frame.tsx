@@ -39,7 +39,11 @@ export function PictureFrame({
 					>
 						{figure}
 					</PictureText>
-					<PictureText variant="heading" numberOfLines={3} className="text-[18px] leading-[24px]">
+					<PictureText
+						variant="heading"
+						numberOfLines={3}
+						className="text-[18px] leading-[24px]"
+					>
 						{caption}
 					</PictureText>
 				</View>

@@ -15,6 +15,7 @@ const ICONS: Record<PlayHighlight["kind"], { name: IconName; tone: Tone }> = {
 	record: { name: "trophy-outline", tone: "win" },
 	streak: { name: "fire", tone: "win" },
 	headToHead: { name: "sword-cross", tone: "friend" },
+	challenge: { name: "grid", tone: "accent" },
 	playCount: { name: "dice-multiple-outline", tone: "accent" },
 };
 

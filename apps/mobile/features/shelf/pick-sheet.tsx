@@ -1,16 +1,17 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
-import { drawNext } from "@lidlift/core/shelf/draw-next";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Cover } from "@lidlift/ui/cover";
 import { haptic } from "@lidlift/ui/lib/haptics";
 import { Rise } from "@lidlift/ui/rise";
 import { Sheet } from "@lidlift/ui/sheet";
+import { Switch } from "@lidlift/ui/switch";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { GameFacts } from "@/features/games/game-facts";
+import { useRandomPick } from "./use-random-pick";
 
 interface PickSheetProps<Item> {
 	title: string;
@@ -30,17 +31,15 @@ export function PickSheet<Item extends { game: Game }>({
 	friendIds,
 	onClose,
 }: PickSheetProps<Item>): ReactNode {
-	// The games as they stood on opening, so that a sync can't change the pick under the person.
-	const [pool] = useState(items);
-	const [drawn, setDrawn] = useState(() => drawNext(pool, []));
-	const item = drawn.at(-1);
+	const { item, itemCount, challengesByGameId, ...pick } = useRandomPick(items);
 	if (!item) return null;
 	const { game } = item;
+	const challenge = challengesByGameId.get(game.id);
 	const seats = friendIds?.length ? `&friends=${friendIds.join(",")}` : "";
 
 	function pickAgain() {
 		haptic();
-		setDrawn(drawNext(pool, drawn));
+		pick.pickAgain();
 	}
 
 	return (
@@ -54,7 +53,7 @@ export function PickSheet<Item extends { game: Game }>({
 						repeatable
 						label="Pick again"
 						icon="dice-multiple"
-						disabled={pool.length < 2}
+						disabled={itemCount < 2}
 						onPress={pickAgain}
 						className="flex-1 px-2"
 					/>
@@ -77,7 +76,7 @@ export function PickSheet<Item extends { game: Game }>({
 					>
 						<Cover name={game.name} url={game.coverUrl} size={180} />
 						<Text variant="label" className="pt-2">
-							Out of {plural(pool.length, "game")}
+							Out of {plural(itemCount, "game")}
 						</Text>
 						<Text variant="title" numberOfLines={3} className="text-center">
 							{game.name}
@@ -88,9 +87,22 @@ export function PickSheet<Item extends { game: Game }>({
 								{noteOf(item)}
 							</Text>
 						)}
+						{challenge && (
+							<Text variant="muted" tone="accent" className="text-center">
+								Counts for {challenge.name}
+							</Text>
+						)}
 					</Touchable>
 				</Rise>
 			</View>
+			{challengesByGameId.size > 0 && (
+				<Switch
+					label="Favor my challenges"
+					hint="Games that count come first"
+					value={pick.favorsChallenges}
+					onChange={pick.setFavorsChallenges}
+				/>
+			)}
 		</Sheet>
 	);
 }

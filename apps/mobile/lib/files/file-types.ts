@@ -3,7 +3,7 @@ export const fileTypes = {
 	csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
 	pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 	png: { mimeType: "image/png", UTI: "public.png" },
-zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+	zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 } as const;
 
 export interface OutputFile {

@@ -6,6 +6,7 @@ import type { Database } from "@lidlift/db/database";
 import { signUp, type SignedInPerson } from "../sign-up";
 import { createDice } from "./dice";
 import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
+import { seedSampleChallenges } from "./sample-challenges";
 import { seedSampleCompany } from "./sample-company";
 import { seedSampleCopies } from "./sample-copies";
 import { samplePeople, type SamplePerson } from "./sample-people";
@@ -74,5 +75,6 @@ export async function seedSampleAccounts(server: Server): Promise<void> {
 	const [firstPerson, secondPerson] = everyone;
 	if (firstPerson && secondPerson)
 		await seedSampleCompany(firstPerson, secondPerson.id, catalog);
+	if (firstPerson) await seedSampleChallenges(firstPerson);
 	if (firstPerson) await seedSampleRulebook(firstPerson);
 }

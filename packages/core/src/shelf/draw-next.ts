@@ -14,3 +14,13 @@ export function drawNext<Choice>(
 	const at = Math.floor(random() * pool.length);
 	return [...(pool === fresh ? drawn : []), ...pool.slice(at, at + 1)];
 }
+
+/** Like `drawNext`, but each round continues with `favored` until all of those have come. */
+export function drawFavoredFirst<Choice>(
+	choices: readonly Choice[],
+	favored: readonly Choice[],
+	drawn: readonly Choice[],
+): Choice[] {
+	const hasUndrawnFavored = favored.some((choice) => !drawn.includes(choice));
+	return drawNext(hasUndrawnFavored ? favored : choices, drawn);
+}

@@ -45,7 +45,10 @@ export function describeResult(
 }
 
 /** A headline: "Maya wins", "You and Jon tie", "Team A wins", "Lost together". Without `viewerId`, nobody is "You". */
-export function describeOutcome(play: Play, people: Library["people"], viewerId?: string,
+export function describeOutcome(
+	play: Play,
+	people: Library["people"],
+	viewerId?: string,
 ): string {
 	if (play.unfinished) return "Unfinished";
 	if (!hasResult(play)) return "No result";

@@ -1,3 +1,4 @@
+import { describeChallengeStep } from "../challenges/describe-challenge";
 import type { Library } from "../library";
 import { foldName } from "../names";
 import { getBotIds } from "../people/bots";
@@ -10,13 +11,20 @@ import { listStandings } from "./describe-result";
 import { beats, findPersonalBests, ownScore } from "./personal-bests";
 
 export interface PlayHighlight {
-	kind: "record" | "streak" | "headToHead" | "playCount";
+	kind: "record" | "streak" | "headToHead" | "challenge" | "playCount";
 	text: string;
 }
 
 type HighlightSource = Pick<
 	Library,
-	"account" | "games" | "guests" | "people" | "plays"
+	| "account"
+	| "games"
+	| "guests"
+	| "people"
+	| "plays"
+	| "challenges"
+	| "shelf"
+	| "copies"
 >;
 
 interface Context {
@@ -129,6 +137,10 @@ const DESCRIBERS = [
 	["record", describeRecord],
 	["streak", describeStreak],
 	["headToHead", describeHeadToHead],
+	[
+		"challenge",
+		({ play, library }: Context) => describeChallengeStep(play, library),
+	],
 	["playCount", describePlayCount],
 ] as const;
 

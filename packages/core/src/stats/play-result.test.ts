@@ -68,6 +68,7 @@ describe("listPlayHighlights", () => {
 			account: { profile: { id: "me" } },
 			games: new Map([["root", { name: "Root" }]]),
 			guests: new Map([["jon", { id: "jon", isBot: isJonBot }]]),
+			challenges: new Map(),
 			people: new Map(),
 			plays: plays.map((play, index) => ({ ...play, id: String(index) })),
 		};

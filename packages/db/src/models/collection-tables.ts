@@ -6,6 +6,7 @@ import {
 } from "sequelize";
 import type { CollectionName } from "@lidlift/core/collection-registry";
 import type { Collection } from "@lidlift/core/collections/define-collection";
+import { challengeTable } from "./challenge";
 import type { CollectionTable } from "./collection-table";
 import { copyTable } from "./copy";
 import { coverTable } from "./cover";
@@ -29,6 +30,7 @@ const tables: Record<CollectionName, CollectionTable> = {
 	wishes: wishTable,
 	loans: loanTable,
 	covers: coverTable,
+	challenges: challengeTable,
 };
 
 export function getCollectionTable({ name }: Collection): CollectionTable {

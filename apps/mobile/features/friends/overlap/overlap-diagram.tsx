@@ -26,10 +26,10 @@ interface OverlapDiagramProps {
 	/** The lens shows the covers of the first few. */
 	commonGames: readonly Game[];
 	viewerName?: string;
-friendName: string;
+	friendName: string;
 	selectedRegion: OverlapRegion | null;
 	/** Without it, the diagram is static. */
-onSelect?: (region: OverlapRegion) => void;
+	onSelect?: (region: OverlapRegion) => void;
 }
 
 const ASPECT_RATIO = 1.52;
@@ -39,7 +39,11 @@ const CAPTION_CHARACTER_WIDTH = 7;
 const CAPTION_PADDING = 10;
 
 /** "Only Maya" on one line if `width` allows, otherwise on two, and `pronoun` for a name that fits neither way. */
-function formatOwnerCaption(name: string, pronoun: string, width: number): string {
+function formatOwnerCaption(
+	name: string,
+	pronoun: string,
+	width: number,
+): string {
 	const maxLength = (width - CAPTION_PADDING) / CAPTION_CHARACTER_WIDTH;
 	const words = ["Only", name.length > maxLength ? pronoun : name];
 	return words.join(words.join(" ").length > maxLength ? "\n" : " ");
@@ -65,7 +69,9 @@ function getCoverRow(games: readonly Game[], covers: OverlapLayout["covers"]) {
 export function OverlapDiagram({
 	width,
 	counts,
-	commonGames, viewerName = "you", friendName,
+	commonGames,
+	viewerName = "you",
+	friendName,
 	selectedRegion,
 	onSelect,
 }: OverlapDiagramProps): ReactNode {
@@ -100,7 +106,8 @@ export function OverlapDiagram({
 	function handleRelease({ nativeEvent }: GestureResponderEvent) {
 		const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
 		const region = findRegionAt(circles, point);
-		if (region) onSelect?.(region); }
+		if (region) onSelect?.(region);
+	}
 
 	return (
 		<View

@@ -16,7 +16,7 @@ interface RegionButtonProps {
 	maxFontSize: number;
 	isSelected: boolean;
 	/** Without it, this is a plain label. */
-onPress?: () => void;
+	onPress?: () => void;
 	/** Content below the caption, and its height. */
 	footer?: { content: ReactNode; height: number };
 }
@@ -49,10 +49,11 @@ export function RegionButton({
 		Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
 	const layoutProps = {
-className: "absolute items-center justify-center",
-style: { left: x - width / 2, top: y - height / 2, width, height },
-};
-const content = (<>
+		className: "absolute items-center justify-center",
+		style: { left: x - width / 2, top: y - height / 2, width, height },
+	};
+	const content = (
+		<>
 			<Text
 				variant="figure"
 				tone={tone}
@@ -74,9 +75,19 @@ const content = (<>
 				{caption}
 			</Text>
 			{footer?.content}
-		</>);
-if (!onPress) return <View {...layoutProps}>{content}</View>;
+		</>
+	);
+	if (!onPress) return <View {...layoutProps}>{content}</View>;
 
-return (
-<Touchable aria-label={`${accessibleName}: ${plural(gameCount, "game")}`} {...{ [stateAttribute]: isSelected }} accessibilityHint="Lists these games" onPress={onPress} {...layoutProps}>{content}</Touchable>);
+	return (
+		<Touchable
+			aria-label={`${accessibleName}: ${plural(gameCount, "game")}`}
+			{...{ [stateAttribute]: isSelected }}
+			accessibilityHint="Lists these games"
+			onPress={onPress}
+			{...layoutProps}
+		>
+			{content}
+		</Touchable>
+	);
 }

@@ -96,7 +96,7 @@ export function FriendShelfScreen(): ReactNode {
 						className="-mr-2"
 					/>
 					<ShareOverlapButton friend={friend} theirGames={theirShelf.data} />
-<FriendMenu friend={friend} />
+					<FriendMenu friend={friend} />
 				</>
 			}
 		>

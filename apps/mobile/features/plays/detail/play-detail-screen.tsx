@@ -45,7 +45,11 @@ export function PlayDetailScreen(): ReactNode {
 				<>
 					{isWide && <View className="flex-1" />}
 					{!isOwn && <RemoveMe play={play} />}
-<SharePlayButton play={play} game={game} isCompact={!isOwn && !isWide} />
+					<SharePlayButton
+						play={play}
+						game={game}
+						isCompact={!isOwn && !isWide}
+					/>
 					<Button
 						label="Another round"
 						icon="repeat"

@@ -45,11 +45,15 @@ export function ResultCard({
 				</View>
 			</Touchable>
 			<Standings play={play} />
-<ResultRemarks play={play} />
-</Card>);}
+			<ResultRemarks play={play} />
+		</Card>
+	);
+}
 
 /** Explains a winner that the scores alone do not give. */
-export function ResultRemarks({ play }: { play: Play }): ReactNode { return (<>
+export function ResultRemarks({ play }: { play: Play }): ReactNode {
+	return (
+		<>
 			{isOverruled(play) && (
 				<Fact
 					icon="gavel"
@@ -58,6 +62,7 @@ export function ResultRemarks({ play }: { play: Play }): ReactNode { return (<>
 			)}
 			{isTieBroken(play) && (
 				<Fact icon="scale-balance" text="Won on a tie-break" />
-			)}</>
+			)}
+		</>
 	);
 }

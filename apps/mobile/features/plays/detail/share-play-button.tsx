@@ -35,10 +35,19 @@ function PlayPicture({ play, game }: PlayProps): ReactNode {
 			label={play.playedOn ? formatDate(play.playedOn, "long") : "Result"}
 		>
 			<View className="flex-row items-center gap-4">
-				<Cover name={game.name} url={game.coverUrl} size={96} titleMode="none" />
+				<Cover
+					name={game.name}
+					url={game.coverUrl}
+					size={96}
+					titleMode="none"
+				/>
 				<View className="flex-1 gap-0.5">
 					{hasPlayers && (
-						<PictureText variant="title" numberOfLines={4} className="text-[26px] leading-[31px]">
+						<PictureText
+							variant="title"
+							numberOfLines={4}
+							className="text-[26px] leading-[31px]"
+						>
 							{describeOutcome(play, people)}
 						</PictureText>
 					)}
