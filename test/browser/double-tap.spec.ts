@@ -118,10 +118,10 @@ test("a sheet's backdrop ignores the second click on its opener", async ({
 test("a stepper counts both clicks", async ({ newPerson }) => {
 	const ana = await newPerson();
 	await logPlay(ana, await catalogGame(ana, "Azul"));
-	await ana.page.goto("/plays?view=stats&stats=2026");
+	await ana.page.goto("/plays?view=stats&period=2026");
 	await getButton(ana.page, "Previous year").dblclick();
 
-	await expect(ana.page).toHaveURL(/stats=2024/);
+	await expect(ana.page).toHaveURL(/period=2024/);
 });
 
 test("Enter pressed twice on Send code sends one request", async ({ page }) => {

@@ -72,11 +72,9 @@ test("history is searched and filtered, and keeps its filters through a reload",
 	await logPlay(ana, wingspan, scored(ana, 80));
 	const rows = getPlayRows(page);
 	async function choose(filter, choice) {
-		await page.getByRole("button", { name: filter, exact: true }).click();
-		await page
-			.getByRole("dialog")
-			.getByRole("button", { name: choice })
-			.click();
+		await getButton(page, filter).click();
+		await page.getByRole("checkbox", { name: choice }).click();
+		await getButton(page, "Done").click();
 	}
 
 	await page.goto("/plays");
@@ -92,7 +90,8 @@ test("history is searched and filtered, and keeps its filters through a reload",
 	await expect(page).toHaveURL(/player=/);
 	await page.reload();
 	await expect(rows).toHaveText([/You 40/]);
-	await choose("Period", /^April 2026/);
+	await getButton(page, "Period: All time").click();
+	await page.getByRole("radio", { name: /^April 2026/ }).click();
 	await expect(page.getByText("No plays match")).toBeVisible();
 
 	await page.getByRole("button", { name: "Clear filters" }).click();
@@ -136,8 +135,9 @@ test("stats follow the period, and a game's own stats lead to its plays", async 
 	await expect(page.getByRole("img", { name: /Played on 1 day/ })).toHaveCount(
 		2,
 	);
-	await page.getByRole("radio", { name: "Month" }).click();
-	await expect(page.getByText("December 2025")).toBeVisible();
+	await getButton(page, "Period: 2025").click();
+	await page.getByRole("radio", { name: /^December 2025/ }).click();
+	await expect(getButton(page, "Period: December 2025")).toBeVisible();
 	await expect(figure("Win rate")).toContainText("100%");
 	await expectAccessible(page);
 
@@ -176,7 +176,7 @@ test("a place in Stats opens the history filtered by that place", async ({
 		await logPlay(ana, azul, { place });
 	await ana.page.goto("/plays?view=stats");
 
-	await ana.page.getByRole("button", { name: "Café: 2 plays" }).click();
+	await ana.page.getByRole("link", { name: "Café: 2 plays" }).click();
 
 	await expect(ana.page.getByText("2 of 3 plays")).toBeVisible();
 });

@@ -28,7 +28,7 @@ test("a bot and anonymous opponents stay out of the stats about people", async (
 	await page.getByRole("radio", { name: "Stats" }).click();
 
 	await expect(
-		page.getByRole("button", { name: /^(Jon|Automa|Opponent)/ }),
+		page.getByRole("link", { name: /^(Jon|Automa|Opponent)/ }),
 	).toHaveText([/Jon/]);
 });
 

@@ -169,12 +169,12 @@ test.describe("a filtered and scrolled list", () => {
 	});
 
 	test("Stats is unchanged after a visit to every tab", async () => {
-		await page.goto("/plays?view=stats&stats=2026");
+		await page.goto("/plays?view=stats&period=2026");
 		await expect(getButton(page, "Previous year")).toBeVisible();
 		await scrollList(page, 300);
 		await visitTabsAndReturn(page, "Plays");
 
-		await expect(page).toHaveURL(/stats=2026/);
+		await expect(page).toHaveURL(/period=2026/);
 		await expectScrollOffset(page, 300);
 	});
 
@@ -203,12 +203,12 @@ test.describe("a filtered and scrolled list", () => {
 		await expectScrollOffset(page, 0);
 	});
 
-	test("Guests is unchanged after Back from a guest's plays", async () => {
+	test("Guests is unchanged after Back from a guest's page", async () => {
 		await page.goto("/guests");
 		await page.getByRole("searchbox").fill("Guest");
 		await scrollList(page);
-		await openRowInView(page, "/plays?");
-		await expect(page.getByText(`1 of ${GAME_COUNT} plays`)).toBeVisible();
+		await openRowInView(page, "/players/");
+		await expect(page.getByRole("link", { name: "1 Together" })).toBeVisible();
 		await page.goBack();
 
 		await expect(page.getByRole("searchbox")).toHaveValue("Guest");

@@ -33,7 +33,7 @@ test("a tagged play shows in history, best scores and stats", async () => {
 
 	fireEvent.press(screen.getByRole("radio", { name: "Stats" }));
 	expect(
-		await screen.findByRole("button", { name: "Azul: 2 plays" }),
+		await screen.findByRole("link", { name: "Azul: 2 plays" }),
 	).toBeOnTheScreen();
 });
 

@@ -17,9 +17,9 @@ import { BggCredit } from "@/features/games/bgg-credit";
 import { NamesakeNotice } from "@/features/games/namesake-notice";
 import { useGame, type GameLookup } from "@/features/games/use-game";
 import {
-	GameLeaderboard,
 	GameStats,
 	GameStatsInDepth,
+	GameWinners,
 	LastPlayedRow,
 } from "@/features/stats/game-stats";
 import { ReplacedNotes } from "@/features/sync/replaced-notes";
@@ -90,6 +90,7 @@ export function GameScreen(): ReactNode {
 						<GameButtons game={game} entry={entry} />
 						<GameStats gameId={game.id} />
 						<LastPlayedRow gameId={game.id} />
+						<GameWinners gameId={game.id} />
 						{!game.isExpansion && <GameCampaigns game={game} />}
 						{isWide && <GameStatsInDepth gameId={game.id} />}
 					</>
@@ -103,7 +104,6 @@ export function GameScreen(): ReactNode {
 						<ReplacedNotes gameId={game.id} />
 						<Relatives game={game} lookup={lookup} />
 						{!isWide && <GameStatsInDepth gameId={game.id} />}
-						<GameLeaderboard gameId={game.id} />
 					</>
 				}
 			/>

@@ -9,7 +9,7 @@ import { ScreenList } from "@lidlift/ui/screen-list";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { GroupSheet } from "@/features/people/group-sheet";
 import { PartyAvatars } from "@/features/people/party-avatars";
-import { useGroups, type GroupWithPlayers } from "@/features/people/use-groups";
+import { useGroups } from "@/features/people/use-groups";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useSession } from "@/lib/session";
@@ -20,7 +20,6 @@ export function GroupsScreen(): ReactNode {
 	const groups = useGroups();
 	const getPlayerLook = usePlayerLook();
 	const [isCreating, setCreating] = useState(false);
-	const [edited, setEdited] = useState<GroupWithPlayers>();
 	const createButton = (
 		<Button
 			label="New group"
@@ -49,14 +48,14 @@ export function GroupsScreen(): ReactNode {
 								.map((player) => getPlayerLook(player).name)
 								.join(" · ")}
 							trailing={<PartyAvatars players={item.players} />}
-							onPress={() => setEdited(item)}
+							href={`/league/${item.group.id}`}
 						/>
 					)}
 					ListEmptyComponent={
 						<EmptyState
 							icon="account-group-outline"
 							title="No groups yet"
-							message="Save the people you play with regularly, and add them all to a play with one tap."
+							message="Save the people you play with regularly, to add them to a play with one tap and keep a league table."
 						>
 							{createButton}
 						</EmptyState>
@@ -68,9 +67,6 @@ export function GroupsScreen(): ReactNode {
 					players={[profilePlayer(viewerId)]}
 					onClose={() => setCreating(false)}
 				/>
-			)}
-			{edited && (
-				<GroupSheet {...edited} onClose={() => setEdited(undefined)} />
 			)}
 		</Screen>
 	);

@@ -19,8 +19,8 @@ import {
 	useAllGuests,
 	type GuestWithRecord,
 } from "@/features/people/use-guests";
+import { getPlayerHref } from "@/features/plays/filter/filter-hrefs";
 import { useLoadState } from "@/lib/library/use-load-state";
-import { openTab } from "@/lib/open-tab";
 import { useToday } from "@/lib/use-today";
 import { GuestSheet } from "./guest-sheet";
 import { RenameGuestSheet } from "./rename-guest-sheet";
@@ -58,8 +58,7 @@ function GuestList({ guests }: { guests: GuestWithRecord[] }): ReactNode {
 						title={guest.name}
 						subtitle={describeGuest(guest, today)}
 						leading={<PlayerAvatar player={toGuestPlayer(guest)} />}
-						href={`/plays?view=history&player=${encodeURIComponent(guest.key)}`}
-						follow={openTab}
+						href={getPlayerHref(guest.key)}
 						trailing={guest.isBot && <Badge label="Bot" />}
 						actions={
 							<>

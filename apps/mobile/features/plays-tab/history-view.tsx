@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
+import { EMPTY_FILTER, FILTER_FIELDS } from "@lidlift/core/stats/play-filter";
 import { formatCount, plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useStore } from "@lidlift/ui/lib/store";
@@ -17,10 +18,7 @@ import { useFeaturedPlay } from "@/features/plays/history/use-featured-play";
 import { useVisiblePlays } from "@/features/plays/history/use-visible-plays";
 import { lastSavedPlayId } from "@/features/plays/last-saved-play";
 import { useLookAlikes } from "@/features/plays/look-alikes/use-look-alikes";
-import {
-	historyWith,
-	type PlaysContentProps,
-} from "@/features/plays/use-plays-params";
+import type { PlaysContentProps } from "@/features/plays/use-plays-params";
 import { RecentActivity } from "@/features/stats/recent-activity";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 
@@ -51,8 +49,10 @@ export function HistoryView({
 	const wide = useWide();
 
 	const { visiblePlays, setSearchFocused } = useVisiblePlays(params);
-	const { q, game, player, place, period } = params;
-	const filters = [q.trim(), game, player, place, period];
+	const filters = [
+		params.q.trim(),
+		...FILTER_FIELDS.map((field) => params[field]),
+	];
 	const isFiltered = filters.some(Boolean);
 
 	const savedPlayId = useStore(lastSavedPlayId);
@@ -63,7 +63,7 @@ export function HistoryView({
 			trailing={
 				<TextButton
 					label="Clear filters"
-					onPress={() => change(historyWith({}))}
+					onPress={() => change({ ...EMPTY_FILTER, q: "" })}
 				/>
 			}
 		>
@@ -77,6 +77,7 @@ export function HistoryView({
 				<HistoryFilters
 					params={params}
 					change={change}
+					plays={plays}
 					onSearchFocusChange={setSearchFocused}
 				/>
 				<HistoryList

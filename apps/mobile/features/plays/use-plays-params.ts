@@ -1,12 +1,13 @@
 import { useMemo } from "react";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { readPeriod } from "@lidlift/core/stats/period";
+import {
+	FILTER_FIELDS,
+	type PlayFilter,
+} from "@lidlift/core/stats/play-filter";
 import { useUrlParams } from "@/lib/use-url-params";
 
-export type PlaysParams = Record<
-	"view" | "q" | "game" | "player" | "place" | "period" | "stats",
-	string
->;
+export type PlaysParams = PlayFilter & Record<"view" | "q", string>;
 
 export interface PlaysViewProps {
 	params: PlaysParams;
@@ -17,24 +18,19 @@ export interface PlaysContentProps extends PlaysViewProps {
 	plays: readonly Play[];
 }
 
-/** The Plays tab's state in the URL query. History (`period`) and Stats (`stats`) have separate periods. */
+const PARAM_NAMES = ["view", "q", ...FILTER_FIELDS];
+
+/** The play filter in the URL query, with the Plays tab's view and History's search text. */
 export function usePlaysParams(): PlaysViewProps {
-	const [params, setParams] = useUrlParams();
+	const [urlParams, setUrlParams] = useUrlParams();
 	return useMemo(() => {
-		const read = (name: keyof PlaysParams): string =>
-			String(params[name] ?? "");
+		const params = Object.fromEntries(
+			PARAM_NAMES.map((name) => [name, String(urlParams[name] ?? "")]),
+		) as PlaysParams;
 		return {
-			params: {
-				view: read("view"),
-				q: read("q"),
-				game: read("game"),
-				player: read("player"),
-				place: read("place"),
-				period: readPeriod(read("period")),
-				stats: readPeriod(read("stats")),
-			},
+			params: { ...params, period: readPeriod(params.period) },
 			change: (changes) =>
-				setParams(
+				setUrlParams(
 					Object.fromEntries(
 						Object.entries(changes).map(([name, value]) => [
 							name,
@@ -43,20 +39,5 @@ export function usePlaysParams(): PlaysViewProps {
 					),
 				),
 		};
-	}, [params, setParams]);
-}
-
-/** History with these filters and no others. */
-export function historyWith(
-	filters: Partial<PlaysParams>,
-): Partial<PlaysParams> {
-	return {
-		view: "",
-		q: "",
-		game: "",
-		player: "",
-		place: "",
-		period: "",
-		...filters,
-	};
+	}, [urlParams, setUrlParams]);
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import type { Play } from "@lidlift/core/plays/schemas";
 import {
 	busiestCount,
 	countPlaysBy,
@@ -12,20 +11,20 @@ import {
 	type Period,
 } from "@lidlift/core/stats/period";
 import { plural } from "@lidlift/core/words";
+import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
 import { ChartCard } from "./chart-card";
+import type { FigureProps } from "./figure-props";
 import { MonthCalendar } from "./month-calendar";
 import { WeekGrid } from "./week-grid";
 import { YearRows } from "./year-rows";
 
-interface ActivityProps {
-	/** The period's own. */
-	plays: readonly Play[];
-	period: Period;
+interface ActivityProps extends FigureProps {
 	onOpen: (year: Period) => void;
 }
 
-function Calendar({ plays, period, onOpen }: ActivityProps): ReactNode {
-	if (kindOf(period) === "all")
+function Calendar({ plays, filter, onOpen }: ActivityProps): ReactNode {
+	const { period = "" } = filter;
+	if (kindOf(period) === "all" || kindOf(period) === "range")
 		return <YearRows plays={plays} onOpen={onOpen} />;
 	const days = getDailyActivity(
 		plays,
@@ -51,6 +50,7 @@ export function ActivityCard(props: ActivityProps): ReactNode {
 	return (
 		<ChartCard
 			title="Activity"
+			asideHref={getHistoryHref(props.filter)}
 			aside={`${plural(countPlaysBy(props.plays, (day) => day).size, "day")} played`}
 		>
 			<Calendar {...props} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import {
+	describeHIndex,
 	playsToNextHIndex,
 	type PeriodStats,
 } from "@lidlift/core/stats/period-stats";
@@ -12,10 +13,13 @@ import { box, Drawing } from "./drawing";
 
 const WIDTH = 330;
 const HEIGHT = 100;
+// With fewer plays, the chart is almost empty.
+const MIN_PLAY_COUNT = 5;
 
 /** A bar for each game. The H-index is the largest block that fits under them; the next one is dashed. */
 export function HIndexCard({ stats }: { stats: PeriodStats }): ReactNode {
 	const colors = useColors();
+	if (stats.plays.length < MIN_PLAY_COUNT) return null;
 	const { hIndex, games } = stats;
 	const columns = Math.max(12, hIndex + 2, Math.min(games.length, 3 * hIndex));
 	const step = WIDTH / columns;
@@ -27,7 +31,6 @@ export function HIndexCard({ stats }: { stats: PeriodStats }): ReactNode {
 			)
 			.join("");
 	const next = hIndex + 1;
-	const meaning = `${plural(hIndex, "game")} played at least ${hIndex === 1 ? "once" : `${hIndex} times each`}`;
 
 	return (
 		<ChartCard
@@ -54,7 +57,7 @@ export function HIndexCard({ stats }: { stats: PeriodStats }): ReactNode {
 					d={`M0 ${HEIGHT - next * unit}H${(next - 0.1) * step}V${HEIGHT}`}
 				/>
 			</Drawing>
-			<Text variant="muted">{meaning}.</Text>
+			<Text variant="muted">{describeHIndex(stats)}.</Text>
 		</ChartCard>
 	);
 }

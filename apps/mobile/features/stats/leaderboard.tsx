@@ -1,15 +1,13 @@
-import { router } from "expo-router";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import type { Play } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
+	getRecordKind,
 	recordLabels,
 	type RecordKind,
 } from "@lidlift/core/stats/personal-bests";
 import {
 	getBestTotals,
-	getPlayerStats,
 	type PlayerStats,
 } from "@lidlift/core/stats/player-stats";
 import { formatCount, plural } from "@lidlift/core/words";
@@ -17,21 +15,18 @@ import { Avatar } from "@lidlift/ui/avatar";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";
 import { Text } from "@lidlift/ui/text";
-import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";
-import { useBotIds } from "@/features/people/use-bot-ids";
 import { usePlayerLook } from "@/features/people/use-player-look";
-import { ChartCard } from "./chart-card";
+import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
+import type { FigureProps } from "./figure-props";
+import { PagedRows } from "./paged-rows";
 
-const INITIAL_ROW_COUNT = 5;
-
-interface LeaderboardProps {
-	gameId: string;
-	plays: readonly Play[];
-	recordKind: RecordKind;
+interface LeaderboardProps extends FigureProps {
+	players: readonly PlayerStats[];
 }
 
-interface LeaderboardRowProps extends Omit<LeaderboardProps, "plays"> {
+interface LeaderboardRowProps extends Pick<FigureProps, "filter"> {
+	recordKind: RecordKind;
 	stats: PlayerStats;
 	bestTotal: number | undefined;
 }
@@ -57,7 +52,7 @@ function NumberCell({
 }
 
 function LeaderboardRow({
-	gameId,
+	filter,
 	recordKind,
 	stats,
 	bestTotal,
@@ -72,8 +67,7 @@ function LeaderboardRow({
 		labelParts.push(`${recordLabels[recordKind].toLowerCase()} ${bestText}`);
 	return (
 		<Touchable
-			href={`/plays?view=history&game=${gameId}&player=${encodeURIComponent(stats.key)}`}
-			follow={router.dismissTo}
+			href={getHistoryHref(filter, { player: stats.key })}
 			aria-label={`${name}: ${labelParts.join(", ")}`}
 			className="min-h-11 flex-row items-center gap-2 border-t border-line web:hover:opacity-80"
 		>
@@ -92,56 +86,38 @@ function LeaderboardRow({
 
 /** The plays, wins and best total of everyone who has played one game, sorted by wins. */
 export function Leaderboard({
-	gameId,
+	players,
 	plays,
-	recordKind,
+	filter,
 }: LeaderboardProps): ReactNode {
-	const [isExpanded, setIsExpanded] = useState(false);
-	const botIds = useBotIds();
-	const rows = useMemo(
-		() =>
-			getPlayerStats(plays)
-				.filter(({ key }) => !botIds.has(key))
-				.sort((a, b) => b.wins - a.wins),
-		[plays, botIds],
-	);
+	const recordKind = plays[0] ? getRecordKind(plays[0]) : "highest";
 	const bestTotals = useMemo(
 		() => getBestTotals(plays, recordKind),
 		[plays, recordKind],
 	);
-	if (rows.length < 2) return null;
-
-	const visibleRows = isExpanded ? rows : rows.slice(0, INITIAL_ROW_COUNT);
 	const columnLabels = [
 		"Plays",
 		"Wins",
 		recordKind === "lowest" ? "Low" : "Best",
 	];
 	return (
-		<ChartCard title="Who wins" aside={plural(rows.length, "player")}>
-			<View className="-mb-2">
-				<View aria-hidden className="flex-row justify-end gap-2 pb-1">
-					{columnLabels.map((label) => (
-						<NumberCell key={label}>{label}</NumberCell>
-					))}
-				</View>
-				{visibleRows.map((stats) => (
+		<View>
+			<View aria-hidden className="flex-row justify-end gap-2 pb-1">
+				{columnLabels.map((label) => (
+					<NumberCell key={label}>{label}</NumberCell>
+				))}
+			</View>
+			<PagedRows
+				entries={[...players].sort((a, b) => b.wins - a.wins)}
+				renderRow={(stats) => (
 					<LeaderboardRow
-						key={stats.key}
-						gameId={gameId}
+						filter={filter}
 						recordKind={recordKind}
 						stats={stats}
 						bestTotal={bestTotals.get(stats.key)}
 					/>
-				))}
-				{visibleRows.length < rows.length && (
-					<TextButton
-						label="Show everyone"
-						className="self-start"
-						onPress={() => setIsExpanded(true)}
-					/>
 				)}
-			</View>
-		</ChartCard>
+			/>
+		</View>
 	);
 }

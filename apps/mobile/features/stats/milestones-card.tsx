@@ -1,85 +1,58 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { GameCount, PeriodStats } from "@lidlift/core/stats/period-stats";
-import { formatCount, plural } from "@lidlift/core/words";
-import { Cover } from "@lidlift/ui/cover";
-import type { Tone } from "@lidlift/ui/lib/colors";
+import { byGameId } from "@lidlift/core/index-rows";
+import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
-import { Touchable } from "@lidlift/ui/touchable";
+import { getGameStatsHref } from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";
 import { ChartCard } from "./chart-card";
+import { CoverGrid } from "./cover-grid";
+import type { PeriodFigureProps } from "./figure-props";
 
-interface MilestoneProps {
-	name: string;
-	meaning: string;
-	tone: Tone;
-	reached: readonly GameCount[];
-}
+const MILESTONES = [
+	{
+		field: "tens",
+		name: "ten",
+		meaning: "played 10 times or more",
+		tone: "win",
+	},
+	{
+		field: "fives",
+		name: "five",
+		meaning: "played 5 to 9 times",
+		tone: "accent",
+	},
+] as const;
 
-const FIRST_COVERS = 11;
-const MORE_COVERS = 48;
-
-function Milestone({
-	name,
-	meaning,
-	tone,
-	reached,
-}: MilestoneProps): ReactNode {
+export function MilestonesCard({
+	stats,
+	filter,
+}: PeriodFigureProps): ReactNode {
 	const games = useLibrary((library) => library.games);
-	const [shown, setShown] = useState(FIRST_COVERS);
-	const hidden = reached.length - shown;
-	return (
-		<View className="gap-1.5">
-			<View className="flex-row flex-wrap items-baseline gap-x-2">
-				<Text variant="strong" tone={tone}>
-					{plural(reached.length, name)}
-				</Text>
-				<Text variant="muted">{meaning}</Text>
-			</View>
-			<View className="flex-row flex-wrap gap-1">
-				{reached.slice(0, shown).map(({ gameId, playCount }) => {
-					const game = games.get(gameId);
-					return (
-						game && (
-							<Touchable
-								key={gameId}
-								href={`/games/${gameId}`}
-								aria-label={`${game.name}, ${plural(playCount, "play")}`}
-							>
-								<Cover name={game.name} url={game.coverUrl} size={76} />
-							</Touchable>
-						)
-					);
-				})}
-				{hidden > 0 && (
-					<Touchable
-						aria-label={`Show more ${name}s`}
-						onPress={() => setShown(shown + MORE_COVERS)}
-						className="h-[76px] min-w-[76px] items-center justify-center border border-line"
-					>
-						<Text variant="mono">+{formatCount(hidden)}</Text>
-					</Touchable>
-				)}
-			</View>
-		</View>
-	);
-}
-
-export function MilestonesCard({ stats }: { stats: PeriodStats }): ReactNode {
+	const milestones = MILESTONES.filter(({ field }) => stats[field].length > 0);
+	if (milestones.length === 0) return null;
+	const counts = byGameId(stats.games);
 	return (
 		<ChartCard title="Fives and tens">
-			<Milestone
-				name="ten"
-				meaning="played 10 times or more"
-				tone="win"
-				reached={stats.tens}
-			/>
-			<Milestone
-				name="five"
-				meaning="played 5 to 9 times"
-				tone="accent"
-				reached={stats.fives}
-			/>
+			{milestones.map(({ field, name, meaning, tone }) => (
+				<View key={field} className="gap-2">
+					<View className="flex-row flex-wrap items-baseline gap-x-2">
+						<Text variant="strong" tone={tone}>
+							{plural(stats[field].length, name)}
+						</Text>
+						<Text variant="muted">{meaning}</Text>
+					</View>
+					<CoverGrid
+						games={stats[field].flatMap(
+							({ gameId }) => games.get(gameId) ?? [],
+						)}
+						getLink={(game) => ({
+							href: getGameStatsHref(game.id, filter),
+							"aria-label": `${game.name}, ${plural(counts.get(game.id)?.playCount ?? 0, "play")}`,
+						})}
+					/>
+				</View>
+			))}
 		</ChartCard>
 	);
 }

@@ -1,43 +1,42 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { getPlaceStats } from "@lidlift/core/plays/place-stats";
-import type { PeriodStats } from "@lidlift/core/stats/period-stats";
 import { getOtherPlayerStats } from "@lidlift/core/stats/player-stats";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Cover } from "@lidlift/ui/cover";
 import { Icon } from "@lidlift/ui/icon";
+import { playerColors } from "@lidlift/ui/lib/colors";
 import { useBotIds } from "@/features/people/use-bot-ids";
 import { usePlayerLook } from "@/features/people/use-player-look";
-import type { PlaysParams } from "@/features/plays/use-plays-params";
+import {
+	getGameStatsHref,
+	getHistoryHref,
+	getPlayerHref,
+} from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";
+import type { PeriodFigureProps } from "./figure-props";
 import { RankingCard } from "./ranking-card";
 
-interface RankingProps {
-	stats: PeriodStats;
-	onOpenHistory: (filters: Partial<PlaysParams>) => void;
-}
-
-export function GameRanking({ stats, onOpenHistory }: RankingProps): ReactNode {
+export function GameRanking({ stats, filter }: PeriodFigureProps): ReactNode {
 	const games = useLibrary((library) => library.games);
 	return (
 		<RankingCard
 			title="Most played"
-			tone="accent"
 			entries={stats.games}
 			describeEntry={({ gameId }) => {
 				const { name = "", coverUrl } = games.get(gameId) ?? {};
-				return { name, image: <Cover name={name} url={coverUrl} size={36} /> };
+				return {
+					name,
+					href: getGameStatsHref(gameId, filter),
+					image: <Cover name={name} url={coverUrl} size={36} />,
+				};
 			}}
-			onOpen={({ gameId }) => onOpenHistory({ game: gameId })}
 		/>
 	);
 }
 
-export function PlayerRanking({
-	stats,
-	onOpenHistory,
-}: RankingProps): ReactNode {
+export function PlayerRanking({ stats, filter }: PeriodFigureProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
 	const getPlayerLook = usePlayerLook();
 	const botIds = useBotIds();
@@ -51,9 +50,8 @@ export function PlayerRanking({
 	return (
 		<RankingCard
 			title="Played with"
-			tone="friend"
 			entries={players}
-			describeEntry={({ player, wins, losses }) => {
+			describeEntry={({ key, player, wins, losses }) => {
 				const { name, initials, color } = getPlayerLook(player);
 				return {
 					name,
@@ -61,18 +59,16 @@ export function PlayerRanking({
 						wins + losses > 0
 							? `won ${describeWinRate({ wins, losses })}`
 							: undefined,
+					href: getPlayerHref(key, filter),
+					color: playerColors[color],
 					image: <Avatar initials={initials} color={color} size={36} />,
 				};
 			}}
-			onOpen={({ key }) => onOpenHistory({ player: key })}
 		/>
 	);
 }
 
-export function PlaceRanking({
-	stats,
-	onOpenHistory,
-}: RankingProps): ReactNode {
+export function PlaceRanking({ stats, filter }: PeriodFigureProps): ReactNode {
 	const places = useMemo(() => getPlaceStats(stats.plays), [stats.plays]);
 	const image = (
 		<View className="h-9 w-9 items-center justify-center bg-raised">
@@ -82,10 +78,12 @@ export function PlaceRanking({
 	return (
 		<RankingCard
 			title="Places"
-			tone="accent"
 			entries={places}
-			describeEntry={({ name }) => ({ name, image })}
-			onOpen={({ key }) => onOpenHistory({ place: key })}
+			describeEntry={({ key, name }) => ({
+				name,
+				image,
+				href: getHistoryHref(filter, { place: key }),
+			})}
 		/>
 	);
 }

@@ -1,45 +1,21 @@
 import { useMemo, type ReactNode } from "react";
-import { describePeriod } from "@lidlift/core/stats/period";
-import {
-	periodStats,
-	type PeriodStats,
-} from "@lidlift/core/stats/period-stats";
-import { describeWinRate } from "@lidlift/core/stats/win-record";
-import { formatCount } from "@lidlift/core/words";
+import { periodStats } from "@lidlift/core/stats/period-stats";
 import { Columns } from "@lidlift/ui/columns";
-import { EmptyState } from "@lidlift/ui/empty-state";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
-import { StatCells } from "@lidlift/ui/stat-cells";
-import {
-	historyWith,
-	type PlaysContentProps,
-	type PlaysParams,
-} from "@/features/plays/use-plays-params";
+import { PlayFilterBar } from "@/features/plays/filter/play-filter-bar";
+import { useFilteredPlays } from "@/features/plays/filter/use-filtered-plays";
+import type { PlaysContentProps } from "@/features/plays/use-plays-params";
 import { useLibrary } from "@/lib/library/use-library";
 import { ActivityCard } from "./activity-card";
 import { HIndexCard } from "./h-index-card";
+import { LeagueLinks } from "./league/league-links";
 import { MilestonesCard } from "./milestones-card";
-import { PeriodPicker } from "./period-picker";
+import { NoMatchingPlays } from "./no-matching-plays";
+import { PeriodStepper } from "./period-stepper";
 import { GameRanking, PlaceRanking, PlayerRanking } from "./rankings";
-
-function Totals({ stats }: { stats: PeriodStats }): ReactNode {
-	const hours = stats.minutes / 60;
-	return (
-		<StatCells
-			cells={[
-				{ label: "Plays", value: formatCount(stats.plays.length) },
-				{
-					label: "Hours",
-					value: formatCount(Number(hours.toFixed(hours < 10 ? 1 : 0))),
-				},
-				{ label: "Games", value: formatCount(stats.games.length) },
-				{ label: "New games", value: formatCount(stats.newGames) },
-				{ label: "Win rate", value: describeWinRate(stats), tone: "win" },
-				{ label: "H-index", value: stats.hIndex, tone: "accent" },
-			]}
-		/>
-	);
-}
+import { RecentFormCard } from "./recent-form-card";
+import { ShelfShareCard } from "./shelf/shelf-share-card";
+import { Totals } from "./totals";
 
 export function StatsView({
 	params,
@@ -47,43 +23,49 @@ export function StatsView({
 	plays,
 }: PlaysContentProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
-	const period = params.stats;
+	const { period } = params;
+	// The plays before the period decide which games are new in it.
+	const allTimeFilter = useMemo(() => ({ ...params, period: "" }), [params]);
+	const allTimePlays = useFilteredPlays(plays, allTimeFilter);
 	const stats = useMemo(
-		() => periodStats(plays, profileId, period),
-		[plays, profileId, period],
+		() => periodStats(allTimePlays, profileId, period),
+		[allTimePlays, profileId, period],
 	);
-	const showPeriod = (selected: string): void => change({ stats: selected });
-	const openHistory = (filters: Partial<PlaysParams>): void =>
-		change(historyWith({ ...filters, period }));
+	const showPeriod = (selected: string): void => change({ period: selected });
 
 	return (
 		<ScrollArea className="gap-2 pb-6">
-			<PeriodPicker period={period} onChange={showPeriod} />
+			<PlayFilterBar params={params} change={change} plays={plays} />
+			<PeriodStepper period={period} onChange={showPeriod} />
 			{stats.plays.length === 0 ? (
-				<EmptyState
-					icon="calendar-blank-outline"
-					title={`No plays in ${describePeriod(period)}`}
-					message="Step back to an earlier one, or look at all time."
-				/>
+				<NoMatchingPlays change={change} />
 			) : (
 				<Columns
 					left={
 						<>
-							<Totals stats={stats} />
-							<ActivityCard
+							<Totals stats={stats} filter={params} />
+							<RecentFormCard
+								title="Your form"
+								playerKey={profileId}
 								plays={stats.plays}
-								period={period}
-								onOpen={showPeriod}
+								filter={params}
 							/>
-							<GameRanking stats={stats} onOpenHistory={openHistory} />
-							<HIndexCard stats={stats} />
+							<GameRanking stats={stats} filter={params} />
+							<PlayerRanking stats={stats} filter={params} />
+							<LeagueLinks filter={params} />
 						</>
 					}
 					right={
 						<>
-							<MilestonesCard stats={stats} />
-							<PlayerRanking stats={stats} onOpenHistory={openHistory} />
-							<PlaceRanking stats={stats} onOpenHistory={openHistory} />
+							<ActivityCard
+								plays={stats.plays}
+								filter={params}
+								onOpen={showPeriod}
+							/>
+							<ShelfShareCard isSummary plays={stats.plays} filter={params} />
+							<HIndexCard stats={stats} />
+							<MilestonesCard stats={stats} filter={params} />
+							<PlaceRanking stats={stats} filter={params} />
 						</>
 					}
 				/>

@@ -1,10 +1,11 @@
-import { outcomeFor } from "../plays/results";
+import { groupByGameId } from "../copies/copy-index";
 import type { Play } from "../plays/schemas";
 import type { PlayTally } from "../shelf/play-tallies";
+import { getPlayerOutcome, hasPlayer } from "../stats/play-facts";
 
 export interface HeadToHeadRecord {
 	playCount: number;
-	/** The viewer won and the friend did not. */
+	/** The viewer won and the opponent did not. */
 	myWinCount: number;
 	theirWinCount: number;
 	/** Both won: a tie, one team, or a co-operative win. */
@@ -16,14 +17,10 @@ export interface HeadToHead extends HeadToHeadRecord {
 	games: (HeadToHeadRecord & { gameId: string })[];
 }
 
-function hasParticipant(play: Play, profileId: string): boolean {
-	return play.participants.some((seat) => seat.profileId === profileId);
-}
-
 function countWins(
 	plays: readonly Play[],
 	viewerId: string,
-	friendId: string,
+	opponentKey: string,
 ): HeadToHeadRecord {
 	const record = {
 		playCount: plays.length,
@@ -32,11 +29,11 @@ function countWins(
 		sharedWinCount: 0,
 	};
 	for (const play of plays) {
-		const hasViewerWon = outcomeFor(play, viewerId) === "win";
-		const hasFriendWon = outcomeFor(play, friendId) === "win";
-		if (hasViewerWon && hasFriendWon) record.sharedWinCount++;
+		const hasViewerWon = getPlayerOutcome(play, viewerId) === "win";
+		const hasOpponentWon = getPlayerOutcome(play, opponentKey) === "win";
+		if (hasViewerWon && hasOpponentWon) record.sharedWinCount++;
 		else if (hasViewerWon) record.myWinCount++;
-		else if (hasFriendWon) record.theirWinCount++;
+		else if (hasOpponentWon) record.theirWinCount++;
 	}
 	return record;
 }
@@ -45,24 +42,18 @@ function countWins(
 export function getHeadToHead(
 	plays: readonly Play[],
 	viewerId: string,
-	friendId: string,
+	opponentKey: string,
 ): HeadToHead {
 	const sharedPlays = plays.filter(
-		(play) => hasParticipant(play, viewerId) && hasParticipant(play, friendId),
+		(play) => hasPlayer(play, viewerId) && hasPlayer(play, opponentKey),
 	);
-	const playsByGame = new Map<string, Play[]>();
-	for (const play of sharedPlays) {
-		const gamePlays = playsByGame.get(play.gameId) ?? [];
-		gamePlays.push(play);
-		playsByGame.set(play.gameId, gamePlays);
-	}
-	const games = [...playsByGame]
+	const games = [...groupByGameId(sharedPlays)]
 		.map(([gameId, gamePlays]) => ({
 			gameId,
-			...countWins(gamePlays, viewerId, friendId),
+			...countWins(gamePlays, viewerId, opponentKey),
 		}))
 		.sort((a, b) => b.playCount - a.playCount);
-	return { ...countWins(sharedPlays, viewerId, friendId), games };
+	return { ...countWins(sharedPlays, viewerId, opponentKey), games };
 }
 
 /** The plays that the viewer shared with each profile, by profile id. `plays` must be newest first. */
@@ -72,7 +63,7 @@ export function tallySharedPlays(
 ): Map<string, PlayTally> {
 	const tallies = new Map<string, PlayTally>();
 	for (const play of plays) {
-		if (!hasParticipant(play, viewerId)) continue;
+		if (!hasPlayer(play, viewerId)) continue;
 		for (const { profileId } of play.participants) {
 			if (profileId === null || profileId === viewerId) continue;
 			const tally = tallies.get(profileId);

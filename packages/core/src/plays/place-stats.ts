@@ -39,13 +39,3 @@ export function groupPlaces(plays: readonly Play[]): PlaceStats[] {
 export function getPlaceStats(plays: readonly Play[]): PlaceStats[] {
 	return groupPlaces(plays).sort((a, b) => b.playCount - a.playCount);
 }
-
-export function filterPlaysByPlace(
-	plays: readonly Play[],
-	placeKey: string,
-): Play[] {
-	const spellings = groupPlaces(plays).find(
-		({ key }) => key === placeKey,
-	)?.spellings;
-	return plays.filter(({ place }) => place !== null && spellings?.has(place));
-}

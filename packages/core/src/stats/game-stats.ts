@@ -1,5 +1,6 @@
 import { PLAIN_SCORE, type Play } from "../plays/schemas";
 import { scoreIn } from "../plays/scores";
+import { getAverageScore, getMean } from "./averages";
 import {
 	beats,
 	ownScore,
@@ -36,10 +37,6 @@ export function usesGame(play: Play, gameId: string): boolean {
 	return play.gameId === gameId || play.expansionIds.includes(gameId);
 }
 
-function mean(values: readonly number[]): number {
-	return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 function categoryBestsOf(scores: readonly OwnScore[]): CategoryBest[] {
 	const bests = new Map<string, CategoryBest>();
 	for (const { play, seat, kind } of scores) {
@@ -68,7 +65,7 @@ function scoreStatsOf(
 			best: scores.reduce((best, score) =>
 				beats(score.total, best.total, kind) ? score : best,
 			),
-			average: Math.round(mean(scores.map(({ total }) => total)) * 10) / 10,
+			average: getAverageScore(scores.map(({ total }) => total)),
 			categoryBests: categoryBestsOf(scores),
 		},
 	];
@@ -89,7 +86,7 @@ export function gameStats(
 	);
 	return {
 		plays,
-		averageMinutes: lengths.length > 0 ? Math.round(mean(lengths)) : null,
+		averageMinutes: lengths.length > 0 ? Math.round(getMean(lengths)) : null,
 		scoring: [
 			...scoreStatsOf("highest", scores),
 			...scoreStatsOf("lowest", scores),

@@ -1,5 +1,6 @@
 import type { Play } from "../plays/schemas";
-import { inPeriod, type Period } from "./period";
+import { plural } from "../words";
+import { firstDayOf, inPeriod, type Period } from "./period";
 import { winRecord, type WinRecord } from "./win-record";
 
 export interface GameCount {
@@ -15,6 +16,7 @@ export interface PeriodStats extends WinRecord {
 	games: GameCount[];
 	/** Games first played in the period. */
 	newGames: number;
+	newGameIds: string[];
 	/** The largest n for which n games were each played n times. */
 	hIndex: number;
 	fives: GameCount[];
@@ -30,23 +32,26 @@ export function periodStats(
 	const plays: Play[] = [];
 	const counts = new Map<string, number>();
 	const playedBefore = new Set<string>();
+	const firstDay = firstDayOf(period);
 	for (const play of allPlays) {
 		if (inPeriod(play.playedOn, period)) {
 			plays.push(play);
 			counts.set(play.gameId, (counts.get(play.gameId) ?? 0) + 1);
-		} else if ((play.playedOn ?? "") < period) {
+		} else if ((play.playedOn ?? "") < firstDay) {
 			playedBefore.add(play.gameId);
 		}
 	}
 	const games = [...counts]
 		.map(([gameId, playCount]) => ({ gameId, playCount }))
 		.sort((a, b) => b.playCount - a.playCount);
+	const newGameIds = [...counts.keys()].filter((id) => !playedBefore.has(id));
 
 	return {
 		plays,
 		minutes: plays.reduce((sum, play) => sum + (play.durationMin ?? 0), 0),
 		games,
-		newGames: games.filter(({ gameId }) => !playedBefore.has(gameId)).length,
+		newGames: newGameIds.length,
+		newGameIds,
 		hIndex: games.filter(({ playCount }, rank) => playCount > rank).length,
 		fives: games.filter(({ playCount }) => playCount >= 5 && playCount < 10),
 		tens: games.filter(({ playCount }) => playCount >= 10),
@@ -61,4 +66,15 @@ export function playsToNextHIndex({ games, hIndex }: PeriodStats): number {
 		.slice(0, next)
 		.reduce((sum, game) => sum + Math.min(game.playCount, next), 0);
 	return next * next - counted;
+}
+
+/** The games with at least `hIndex` plays. There can be more than `hIndex` of them. */
+export function listHIndexGames({ games, hIndex }: PeriodStats): GameCount[] {
+	return games.filter(({ playCount }) => playCount >= hIndex);
+}
+
+/** "7 games played at least once". */
+export function describeHIndex(stats: PeriodStats): string {
+	const frequency = stats.hIndex === 1 ? "once" : `${stats.hIndex} times each`;
+	return `${plural(listHIndexGames(stats).length, "game")} played at least ${frequency}`;
 }

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
-import { filterPlaysByPlace, getPlaceStats } from "../plays/place-stats";
+import { getPlaceStats } from "../plays/place-stats";
 import { buildPlay } from "../plays/play-records";
+import { filterPlays } from "./filter-plays";
 import { getBestTotals, getPlayerStats } from "./player-stats";
 
 function createPlay(fields) {
@@ -82,7 +83,12 @@ describe("places", () => {
 		]);
 	});
 
-	test("filterPlaysByPlace matches every spelling", () => {
-		expect(filterPlaysByPlace(plays, "cafe")).toEqual([plays[1], plays[3]]);
+	test("the place filter matches every spelling", () => {
+		const context = { profileId: "me", botIds: new Set(), groups: new Map() };
+
+		expect(filterPlays(plays, { place: "cafe" }, context)).toEqual([
+			plays[1],
+			plays[3],
+		]);
 	});
 });

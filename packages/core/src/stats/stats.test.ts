@@ -4,11 +4,11 @@ import { newestFirst } from "../plays/play-order";
 import { buildPlay } from "../plays/play-records";
 import { getDailyActivity, heatLevel } from "./activity";
 import { describeResult } from "./describe-result";
+import { filterPlays } from "./filter-plays";
 import { gameStats } from "./game-stats";
-import { filterHistory } from "./history-filter";
 import { buildHistoryRows } from "./history-rows";
 import { readPeriod, shiftPeriod } from "./period";
-import { periodStats, playsToNextHIndex } from "./period-stats";
+import { describeHIndex, periodStats, playsToNextHIndex } from "./period-stats";
 import {
 	createPersonalBestsFinder,
 	findPersonalBests,
@@ -240,6 +240,23 @@ describe("a period's stats", () => {
 		]).toEqual(["2025-12", "2027", ""]);
 	});
 
+	test.each([
+		"2026-02-30..2026-03-05",
+		"2026-03-05..2026-03-04",
+		"2026-03-05..",
+		"0002-01-01..2026-03-05",
+	])("readPeriod rejects the range %s", (text) => {
+		expect(readPeriod(text)).toBe("");
+	});
+
+	test("describeHIndex counts all seven games that were played once", () => {
+		const singlePlays = [..."abcdefg"].map((gameId) => play({ gameId }));
+
+		expect(describeHIndex(periodStats(singlePlays, "me", ""))).toBe(
+			"7 games played at least once",
+		);
+	});
+
 	test("the calendar puts each day under its weekday", () => {
 		const days = getDailyActivity(plays, "2026-04-01", "2026-05-01");
 		expect(days).toHaveLength(30);
@@ -281,17 +298,14 @@ describe("history", () => {
 			play({ guest: "Zoe", gameId: "heat", playedOn: "2025-01-01" }),
 		);
 		const find = (filter) =>
-			filterHistory(plays, {
-				gameId: "",
-				playerKey: "",
-				period: "",
-				...filter,
+			filterPlays(plays, filter, {
+				profileId: "me",
+				botIds: new Set(),
+				groups: new Map(),
 			});
-		expect(find({ playerKey: "guest:zoe" })).toHaveLength(2);
-		expect(find({ playerKey: "guest:zoe", period: "2026" })).toEqual([
-			expected,
-		]);
-		expect(find({ gameId: "heat" })).toHaveLength(1);
+		expect(find({ player: "guest:zoe" })).toHaveLength(2);
+		expect(find({ player: "guest:zoe", period: "2026" })).toEqual([expected]);
+		expect(find({ game: "heat" })).toHaveLength(1);
 	});
 
 	test("a result names the winner first", () => {

@@ -5,9 +5,9 @@ import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { getFirstName } from "@/features/people/first-name";
+import { describeWins, WinBar } from "@/features/people/win-bar";
 import { HeadToHeadDetails } from "./head-to-head-details";
 import { useHeadToHead } from "./use-head-to-head";
-import { describeWins, WinBar } from "./win-bar";
 
 /** A one-line summary that opens the full record. Renders nothing before the first shared play. */
 export function HeadToHeadButton({

@@ -9,11 +9,14 @@ import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 import { getFirstName } from "@/features/people/first-name";
+import { describeWins, GameWins } from "@/features/people/win-bar";
+import {
+	getHistoryHref,
+	getPlayerHref,
+} from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
-import { openTab } from "@/lib/open-tab";
 import { useHeadToHead } from "./use-head-to-head";
-import { describeWins, WinBar } from "./win-bar";
 
 const MAX_GAME_COUNT = 5;
 
@@ -41,14 +44,7 @@ function GameRecord({ record, friendName }: GameRecordProps): ReactNode {
 					</Text>
 					<Text variant="mono">{plays}</Text>
 				</View>
-				{record.sharedWinCount > 0 &&
-				record.myWinCount + record.theirWinCount === 0 ? (
-					<Text variant="mono">
-						{formatCount(record.sharedWinCount)} won together
-					</Text>
-				) : (
-					<WinBar record={record} />
-				)}
+				<GameWins record={record} />
 			</View>
 		</View>
 	);
@@ -60,6 +56,7 @@ export function HeadToHeadDetails({
 	friend: PublicProfile;
 }): ReactNode {
 	const record = useHeadToHead(friend.id);
+	const viewerId = useLibrary(({ account }) => account.profile.id);
 	const name = getFirstName(friend);
 	const { ready } = useLoadState("plays");
 	if (!ready) return <SkeletonRows count={3} />;
@@ -97,8 +94,11 @@ export function HeadToHeadDetails({
 			))}
 			<Button
 				label={`See ${plural(record.playCount, "play")} together`}
-				href={`/plays?player=${friend.id}`}
-				follow={openTab}
+				href={getHistoryHref({ player: friend.id }, { player: viewerId })}
+			/>
+			<Button
+				label={`More stats with ${name}`}
+				href={getPlayerHref(friend.id)}
 			/>
 		</View>
 	);

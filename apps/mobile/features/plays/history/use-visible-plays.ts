@@ -1,8 +1,8 @@
 import { startTransition, useMemo, useState } from "react";
 import type { Play } from "@lidlift/core/plays/schemas";
-import { filterHistory } from "@lidlift/core/stats/history-filter";
 import { createPlaySearch } from "@lidlift/core/stats/play-search";
 import { useLibrary } from "@/lib/library/use-library";
+import { useFilteredPlays } from "../filter/use-filtered-plays";
 import type { PlaysParams } from "../use-plays-params";
 
 interface VisiblePlays {
@@ -12,7 +12,6 @@ interface VisiblePlays {
 }
 
 export function useVisiblePlays(params: PlaysParams): VisiblePlays {
-	const { game: gameId, player: playerKey, place: placeKey, period } = params;
 	const query = params.q.trim();
 	const { plays, games, people } = useLibrary();
 	const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -22,10 +21,11 @@ export function useVisiblePlays(params: PlaysParams): VisiblePlays {
 		() => (needsSearch ? createPlaySearch({ plays, games, people }) : null),
 		[needsSearch, plays, games, people],
 	);
-	const visiblePlays = useMemo(() => {
-		const matches = search && query ? search(query) : plays;
-		return filterHistory(matches, { gameId, playerKey, placeKey, period });
-	}, [plays, search, query, gameId, playerKey, placeKey, period]);
+	const matches = useMemo(
+		() => (search && query ? search(query) : plays),
+		[plays, search, query],
+	);
+	const visiblePlays = useFilteredPlays(matches, params);
 
 	return {
 		visiblePlays,
