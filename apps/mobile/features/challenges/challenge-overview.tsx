@@ -8,9 +8,8 @@ import type { ChallengePace } from "@lidlift/core/challenges/pace";
 import { formatCount } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
 import { Columns } from "@lidlift/ui/columns";
-import type { Tone } from "@lidlift/ui/lib/colors";
 import { ListRow } from "@lidlift/ui/list-row";
-import { StatCells } from "@lidlift/ui/stat-cells";
+import { StatCells, type StatCell } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 import { CountedPlaysSheet } from "./counted-plays-sheet";
 import { ChallengeGrid } from "./grid/challenge-grid";
@@ -23,20 +22,14 @@ import {
 	type ChallengeProps,
 } from "./use-challenges";
 
-interface Cell {
-	label: string;
-	value: string;
-	tone?: Tone;
-}
-
-function getLeadCell(lead: number): Cell {
+function getLeadCell(lead: number): StatCell {
 	const size = formatCount(Math.abs(lead));
 	if (lead > 0) return { label: "Ahead", value: `+${size}`, tone: "friend" };
 	if (lead < 0) return { label: "Behind", value: `−${size}` };
 	return { label: "On pace", value: "±0" };
 }
 
-function getPaceCells({ lead, remainingDayCount }: ChallengePace): Cell[] {
+function getPaceCells({ lead, remainingDayCount }: ChallengePace): StatCell[] {
 	const label = remainingDayCount === 1 ? "Day left" : "Days left";
 	return [getLeadCell(lead), { label, value: formatCount(remainingDayCount) }];
 }
@@ -46,15 +39,21 @@ export function ChallengeOverview({ challenge }: ChallengeProps): ReactNode {
 	const progress = useProgress(challenge);
 	const [selection, setSelection] = useState<PlaySelection>();
 	const { rows, steps, targetCount, status } = progress;
-	const statusCell: Cell = {
+	const statusCell: StatCell = {
 		label: describePace(challenge, progress),
 		value: `${Math.floor((100 * steps.length) / Math.max(targetCount, 1))}%`,
 		tone: status === "completed" ? "win" : undefined,
 	};
+	const showCountedPlays = () =>
+		setSelection({
+			title: "Plays that count",
+			plays: rows.flatMap(({ plays }) => plays),
+		});
 	const cells = [
 		{
 			label: `of ${formatCount(targetCount)}`,
 			value: formatCount(steps.length),
+			onPress: steps.length > 0 ? showCountedPlays : undefined,
 		},
 		...(status === "active" ? getPaceCells(progress) : [statusCell]),
 	];
@@ -82,12 +81,7 @@ export function ChallengeOverview({ challenge }: ChallengeProps): ReactNode {
 							<ListRow
 								title="See the plays that count"
 								icon="format-list-bulleted"
-								onPress={() =>
-									setSelection({
-										title: "Plays that count",
-										plays: rows.flatMap(({ plays }) => plays),
-									})
-								}
+								onPress={showCountedPlays}
 							/>
 						)}
 					</>

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { ChallengeActions } from "./challenge-actions";
@@ -13,15 +12,9 @@ import { ChallengeOverview } from "./challenge-overview";
 export function ChallengeScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const challenge = useLibrary(({ challenges }) => challenges.get(id));
-	const { ready, error, retry } = useLoadState("plays");
+	const { ready } = useLoadState("plays");
 
 	function renderContent(): ReactNode {
-		if (!ready)
-			return error ? (
-				<ErrorState cause={error} onRetry={retry} />
-			) : (
-				<SkeletonRows />
-			);
 		if (challenge) return <ChallengeOverview challenge={challenge} />;
 		return (
 			<EmptyState
@@ -41,7 +34,7 @@ export function ChallengeScreen(): ReactNode {
 			scroll
 			actions={ready && challenge && <ChallengeActions challenge={challenge} />}
 		>
-			{renderContent()}
+			<PlaysLoader>{renderContent()}</PlaysLoader>
 		</Screen>
 	);
 }

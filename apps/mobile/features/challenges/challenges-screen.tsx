@@ -4,10 +4,9 @@ import { listChallengesOn } from "@lidlift/core/challenges/next-games";
 import { compareText } from "@lidlift/core/names";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
@@ -26,7 +25,7 @@ function useSortedChallenges(): Challenge[] {
 
 export function ChallengesScreen(): ReactNode {
 	const challenges = useSortedChallenges();
-	const { ready, error, retry } = useLoadState("plays");
+	const { ready } = useLoadState("plays");
 	const [isCreating, setCreating] = useState(false);
 
 	return (
@@ -46,13 +45,7 @@ export function ChallengesScreen(): ReactNode {
 				)
 			}
 		>
-			{!ready &&
-				(error ? (
-					<ErrorState cause={error} onRetry={retry} />
-				) : (
-					<SkeletonRows />
-				))}
-			{ready && (
+			<PlaysLoader>
 				<ScreenList
 					data={challenges}
 					renderItem={({ item }) => <ChallengeCard challenge={item} />}
@@ -64,7 +57,7 @@ export function ChallengesScreen(): ReactNode {
 						/>
 					}
 				/>
-			)}
+			</PlaysLoader>
 			{isCreating && <NewChallengeFlow onClose={() => setCreating(false)} />}
 		</Screen>
 	);

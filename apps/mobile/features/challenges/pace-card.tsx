@@ -23,14 +23,16 @@ export function PaceCard({ challenge }: ChallengeProps): ReactNode {
 	const { accent, muted } = useColors();
 	const progress = useProgress(challenge);
 	const { steps, targetCount, initialCount, dayCount } = progress;
-	if (targetCount === 0) return null;
+	if (targetCount === initialCount) return null;
 
 	function getX(day: Day): number {
 		const share = (countDaysBetween(challenge.startsOn, day) + 1) / dayCount;
 		return PADDING + Math.min(1, Math.max(0, share)) * (WIDTH - MARKER_SIZE);
 	}
 	const getY = (count: number) =>
-		PADDING + (1 - count / targetCount) * (HEIGHT - MARKER_SIZE);
+		PADDING +
+		((targetCount - count) / (targetCount - initialCount)) *
+			(HEIGHT - MARKER_SIZE);
 
 	// A later step of the same day replaces the earlier one's count.
 	const countsByDay = new Map(

@@ -4,6 +4,8 @@ export { SettingsScreen } from "@/features/account/settings-screen";
 export { YouScreen } from "@/features/account/you-screen";
 export { CampaignScreen } from "@/features/campaigns/campaign-screen";
 export { CampaignsScreen } from "@/features/campaigns/campaigns-screen";
+export { ChallengeScreen } from "@/features/challenges/challenge-screen";
+export { ChallengesScreen } from "@/features/challenges/challenges-screen";
 export { PlayDetailScreen } from "@/features/plays/detail/play-detail-screen";
 export { GroupsScreen } from "@/features/guests/groups-screen";
 export { GuestsScreen } from "@/features/guests/guests-screen";

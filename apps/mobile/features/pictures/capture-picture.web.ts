@@ -4,6 +4,12 @@ const OUTPUT_WIDTH_PX = 1080;
 /** For each font and cover. A cover that takes longer is replaced by its drawing. */
 const RESOURCE_TIMEOUT_MS = 5000;
 
+/** The copy gets computed styles, and Chromium computes `display: -webkit-box` to a value that has no ellipsis. */
+function restoreLineClamp(node: Node): void {
+	if (node instanceof HTMLElement && Number(node.style.webkitLineClamp) > 0)
+		node.style.display = "-webkit-box";
+}
+
 /**
  * Returns an object URL for a PNG of `view`. Not react-native-view-shot, whose web renderer
  * ignores text truncation and `object-fit`, and gives only the screen's resolution.
@@ -18,6 +24,7 @@ export async function capturePicture(view: View): Promise<string> {
 		type: "image/png",
 		scale: OUTPUT_WIDTH_PX / element.offsetWidth,
 		timeout: RESOURCE_TIMEOUT_MS,
+		onCloneEachNode: restoreLineClamp,
 	});
 	return URL.createObjectURL(blob);
 }

@@ -118,6 +118,13 @@ export function PlaysScreen(): ReactNode {
 				<>
 					<SyncIndicator />
 					<TextButton
+						label="Challenges"
+						hideLabel={!wide}
+						icon="flag-checkered"
+						href="/challenges"
+						className={wide ? "mr-2" : "-mr-2"}
+					/>
+					<TextButton
 						label="Campaigns"
 						hideLabel={!wide}
 						icon="map-marker-path"

@@ -14,6 +14,7 @@ import { NoMatchingPlays } from "./no-matching-plays";
 import { PeriodStepper } from "./period-stepper";
 import { GameRanking, PlaceRanking, PlayerRanking } from "./rankings";
 import { RecentFormCard } from "./recent-form-card";
+import { ReviewButton } from "./review/review-button";
 import { ShelfShareCard } from "./shelf/shelf-share-card";
 import { Totals } from "./totals";
 
@@ -44,6 +45,7 @@ export function StatsView({
 					left={
 						<>
 							<Totals stats={stats} filter={params} />
+							<ReviewButton period={period} />
 							<RecentFormCard
 								title="Your form"
 								playerKey={profileId}

@@ -15,7 +15,8 @@ export function Labelled({
 }): ReactNode {
 	return (
 		<View className="flex-1 gap-0.5">
-			<Text tone={tone} className="font-medium">
+			{/* A right-to-left name would otherwise move away from its icon or avatar. */}
+			<Text tone={tone} className="text-left font-medium">
 				{label}
 			</Text>
 			{typeof hint === "string" ? <Text variant="muted">{hint}</Text> : hint}

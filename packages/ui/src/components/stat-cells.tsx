@@ -12,6 +12,7 @@ export interface StatCell {
 	/** Overrides `tone`, for a player's own color. */
 	color?: string;
 	href?: string;
+	onPress?: () => void;
 }
 
 interface StatCellsProps {
@@ -26,7 +27,7 @@ export function StatCells({ cells, columns = 3 }: StatCellsProps): ReactNode {
 	};
 	return (
 		<View className="flex-row flex-wrap border-l border-t border-line bg-card">
-			{cells.map(({ label, value, tone, color, href }, index) => {
+			{cells.map(({ label, value, tone, color, href, onPress }, index) => {
 				const content = (
 					<>
 						<Text
@@ -44,8 +45,8 @@ export function StatCells({ cells, columns = 3 }: StatCellsProps): ReactNode {
 						</Text>
 					</>
 				);
-				return href ? (
-					<Touchable key={index} href={href} {...frameProps}>
+				return href || onPress ? (
+					<Touchable key={index} href={href} onPress={onPress} {...frameProps}>
 						{content}
 					</Touchable>
 				) : (

@@ -22,9 +22,12 @@ interface PlayProps {
 	game: Game;
 }
 
+const MAX_LARGE_HEADLINE_LENGTH = 24;
+
 function PlayPicture({ play, game }: PlayProps): ReactNode {
 	const people = useLibrary((library) => library.people);
 	const hasPlayers = play.participants.length > 0;
+	const headline = describeOutcome(play, people);
 	const facts = [
 		play.variant,
 		play.durationMin && `${play.durationMin} min`,
@@ -46,9 +49,13 @@ function PlayPicture({ play, game }: PlayProps): ReactNode {
 						<PictureText
 							variant="title"
 							numberOfLines={4}
-							className="text-[26px] leading-[31px]"
+							className={
+								headline.length > MAX_LARGE_HEADLINE_LENGTH
+									? "text-[19px] leading-[24px]"
+									: "text-[26px] leading-[31px]"
+							}
 						>
-							{describeOutcome(play, people)}
+							{headline}
 						</PictureText>
 					)}
 					<PictureText variant="strong" numberOfLines={3}>

@@ -33,7 +33,11 @@ export function Standings({ play }: { play: Play }): ReactNode {
 						className="min-h-11 flex-row items-center gap-2.5 py-1"
 					>
 						{hasRanks && (
-							<Text variant="mono" tone={tone} className="min-w-3 text-[14px]">
+							<Text
+								variant="mono"
+								tone={tone}
+								className="min-w-[17px] text-[14px]"
+							>
 								{rank ?? "–"}
 							</Text>
 						)}
