@@ -1,15 +1,17 @@
 const http = require("node:http");
 const { pipeline } = require("node:stream");
 
+const SERVER_PATH = /^\/(api|legal)\//;
+
 /**
- * Passes /api requests on to the server, and the rest to Metro.
+ * Passes /api and /legal requests on to the server, and the rest to Metro.
  * @param {string | undefined} apiUrl
  * @param {import("connect").NextHandleFunction} metro
  * @returns {import("connect").NextHandleFunction}
  */
 function forwardApi(apiUrl, metro) {
 	return (request, response, next) => {
-		if (!apiUrl || !request.url.startsWith("/api/"))
+		if (!apiUrl || !SERVER_PATH.test(request.url))
 			return metro(request, response, next);
 		const { method, headers, url: path } = request;
 		const forwarded = http.request(

@@ -2,23 +2,9 @@ import type { ServerResponse } from "node:http";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { authRoutes } from "@lidlift/core/sign-in/routes";
 import { listenLocally } from "@lidlift/dev-server/listen-locally";
+import { fetchRedirect, finishCallback } from "../support/provider-sign-in";
 import { startTestServer } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
-
-/** Requests `url` without following the redirect. */
-async function fetchRedirect(url: string, cookie = "") {
-	const { headers } = await fetch(url, {
-		redirect: "manual",
-		headers: { cookie },
-	});
-	return {
-		location: new URL(headers.get("Location") ?? "", url),
-		cookie: headers
-			.getSetCookie()
-			.map((header) => header.split(";")[0])
-			.join("; "),
-	};
-}
 
 describe("with a provider", () => {
 	const server = useTestServer({ standIns: true });
@@ -46,8 +32,7 @@ describe("with a provider", () => {
 			email,
 			options,
 		);
-		const { location, cookie } = await fetchRedirect(callbackUrl, stateCookie);
-		return { location, session: await getSession({ cookie }) };
+		return finishCallback(server, callbackUrl, stateCookie);
 	}
 
 	async function expectCallbackToFail(
@@ -62,6 +47,7 @@ describe("with a provider", () => {
 	test("returns the provider's name", async () => {
 		expect(await server.visitor.call(authRoutes.getProvider, {})).toEqual({
 			name: "Local ID",
+			hasApple: true,
 		});
 	});
 
@@ -85,6 +71,17 @@ describe("with a provider", () => {
 			email,
 			profile,
 		});
+	});
+
+	test("opens an account by the provider link that version 1 stored", async () => {
+		const { id, email, profile } = await server.newPerson();
+		const subject = "renamed@example.com";
+		await server.sql(
+			`INSERT INTO auth_provider_accounts (id, "providerId", "accountId", "userId", "createdAt", "updatedAt")
+			VALUES (gen_random_uuid(), 'oidc', $1, $2, now(), now())`,
+			[`${server.context.settings.OIDC_ISSUER} ${subject}`, id],
+		);
+		expect((await signIn(subject)).session).toEqual({ email, profile });
 	});
 
 	test("does not link an unverified address to the existing account", async () => {
@@ -151,6 +148,7 @@ describe("without a provider", () => {
 	test("returns a null name", async () => {
 		expect(await server.visitor.call(authRoutes.getProvider, {})).toEqual({
 			name: null,
+			hasApple: false,
 		});
 	});
 
@@ -183,7 +181,9 @@ describe("with a failing provider", () => {
 		const { location } = await fetchRedirect(
 			`${server.url}/api/auth/provider/start`,
 		);
-		expect(location.href).toBe(`${server.url}/sign-in?error=unreachable`);
+		expect(location.href).toBe(
+			`${server.url}/sign-in?error=unreachable&provider=oidc`,
+		);
 	});
 
 	test("signs in with a mailed code while discovery is pending", async () => {

@@ -1,10 +1,15 @@
 import { ApiError } from "@lidlift/core/http/api-error";
 import { createApiClient, type ApiClient } from "@lidlift/sync/api-client";
+import { uploadFromDisk } from "./files/disk-upload";
 import { serverUrl } from "./server-url";
 import { expireSession, sessionState } from "./session/session-state";
 import { tokenStore } from "./session/token-store";
 
-const client = createApiClient({ serverUrl, getToken: tokenStore?.read });
+const client = createApiClient({
+	serverUrl,
+	getToken: tokenStore?.read,
+	uploadFromDisk,
+});
 
 const send: ApiClient["send"] = async (route, input, options) => {
 	const askedAs = sessionState.get();

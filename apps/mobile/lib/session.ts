@@ -83,9 +83,10 @@ export async function restoreSession(): Promise<void> {
 export async function signInWithCode(
 	email: string,
 	code: string,
+	linkToken?: string,
 ): Promise<void> {
 	const { token, profile } = await api.call(authRoutes.createSession, {
-		body: { email, code },
+		body: { email, code, linkToken },
 	});
 	await tokenStore?.save(token);
 	await enter({ email, profile });

@@ -23,7 +23,7 @@ await generateSW({
 	maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
 	swDest: "dist/service-worker.js",
 	navigateFallback: "/index.html",
-	navigateFallbackDenylist: [/^\/api\//],
+	navigateFallbackDenylist: [/^\/(api|legal|\.well-known)\//],
 	dontCacheBustURLsMatching: /^_expo\/static\//,
 	runtimeCaching: [
 		{

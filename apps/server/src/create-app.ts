@@ -4,9 +4,11 @@ import { constants } from "node:zlib";
 import compression from "compression";
 import express, { type Express, type RequestHandler } from "express";
 import type { Api } from "@lidlift/api/create-api";
+import { serveLegalPages } from "@lidlift/api/features/account/operator/serve-legal-pages";
 import { servePublicPages } from "@lidlift/api/features/shared-pages/serve-public-pages";
 import { logRequests } from "./log-requests";
 import { securityHeaders } from "./security-headers";
+import { serveAppLinks } from "./serve-app-links";
 import { serveWebApp } from "./serve-web-app";
 
 // The app keeps its own copy, and wipes it at sign-out. No cache should keep another.
@@ -32,7 +34,8 @@ export function createApp(api: Api, webRoot: string | undefined): Express {
 	const app = express()
 		.set("trust proxy", settings.TRUST_PROXY)
 		.use(securityHeaders(settings.PUBLIC_URL, page))
-		.use("/api", logRequests(log), forbidCaching, compressQuickly, api.router);
+		.use("/api", logRequests(log), forbidCaching, compressQuickly, api.router)
+		.use(serveAppLinks(settings), serveLegalPages(api.context));
 
 	if (webRoot && page)
 		app.use(servePublicPages(api.context, page), serveWebApp(webRoot, page));

@@ -1,3 +1,4 @@
+import { operatorRouter } from "./features/account/operator/router";
 import { profileRouter } from "./features/account/router";
 import { catalogRouter } from "./features/bgg/catalog-router";
 import { collectionRouter } from "./features/collections/router";
@@ -28,6 +29,7 @@ import { openApiRouter } from "./http/openapi-router";
 export const endpoints: Endpoint[] = [
 	...healthRouter,
 	...openApiRouter,
+	...operatorRouter,
 	...authRouter,
 	...profileRouter,
 	...scanRouter,

@@ -1,3 +1,4 @@
+import { operatorRoutes } from "./account/operator/routes";
 import { catalogRoutes } from "./catalog/routes";
 import { collectionRoutes } from "./collection-routes";
 import { exportRoutes } from "./export/routes";
@@ -27,6 +28,7 @@ import { syncRoutes } from "./sync/routes";
 export const routeTable = {
 	...healthRoutes,
 	...openApiRoutes,
+	...operatorRoutes,
 	...authRoutes,
 	...profileRoutes,
 	...scanRoutes,

@@ -34,6 +34,10 @@ test.for([
 	["MAIL_FROM", "postmaster"],
 	["TRUST_PROXY", "true"],
 	["OIDC_ISSUER", "accounts.example"],
+	["APPLE_TEAM_ID", "team-7"],
+	["APPLE_PRIVATE_KEY", "AuthKey_ABC.p8"],
+	["APPLE_ISSUER", "apple.example"],
+	["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
 	["BGG_API_URL", "bgg.example"],
 	["BGG_REQUEST_GAP_MS", "5s"],
 ] as const)("names an invalid %s without its value", ([name, value]) => {
@@ -51,5 +55,15 @@ test("names the missing part of a provider's settings", () => {
 	};
 	expect(() => readSettings(source)).toThrow(
 		"OIDC_CLIENT_SECRET is needed with OIDC_ISSUER",
+	);
+});
+
+test.for([
+	["APPLE_CLIENT_ID", "APPLE_KEY_ID"],
+	["IOS_BUNDLE_ID", "APPLE_TEAM_ID"],
+	["ANDROID_PACKAGE", "ANDROID_CERT_FINGERPRINTS"],
+] as const)("%s requires %s", ([given, missing]) => {
+	expect(() => readSettings({ ...REQUIRED, [given]: "example.app" })).toThrow(
+		`${missing} is needed with ${given}`,
 	);
 });

@@ -1,5 +1,6 @@
 import { createEnv } from "@t3-oss/env-core";
 import { z } from "zod";
+import { storeSettings } from "./store-settings";
 
 function address(protocol: RegExp, example: string): z.ZodURL {
 	return z.url({ protocol, error: `must be an address such as ${example}` });
@@ -54,6 +55,8 @@ const shape = {
 	MAIL_FROM: z
 		.string()
 		.regex(/^.*\S@\S.*$/, "must be a sender such as Lidlift <hi@example.com>"),
+	OPERATOR_NAME: z.string().optional(),
+	OPERATOR_ADDRESS: z.string().optional(),
 	OPERATOR_EMAIL: z
 		.email("must be an email address such as ops@example.com")
 		.optional(),
@@ -63,6 +66,7 @@ const shape = {
 	OIDC_CLIENT_ID: z.string().optional(),
 	OIDC_CLIENT_SECRET: z.string().optional(),
 	OIDC_NAME: z.string().optional(),
+	...storeSettings,
 	BGG_API_TOKEN: z.string().optional(),
 	BGG_API_URL: address(
 		/^https?$/,
@@ -71,11 +75,19 @@ const shape = {
 	BGG_REQUEST_GAP_MS: wholeNumber(3_600_000).default(5_000),
 };
 
-const PROVIDER_SETTINGS = [
-	"OIDC_ISSUER",
-	"OIDC_CLIENT_ID",
-	"OIDC_CLIENT_SECRET",
-] as const;
+type SettingName = keyof typeof shape;
+
+/** If any of `names` is set, all of them are required, and so are `alsoRequired`. */
+const SETTING_GROUPS: { names: SettingName[]; alsoRequired?: SettingName[] }[] =
+	[
+		{ names: ["OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET"] },
+		{
+			names: ["APPLE_CLIENT_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY"],
+			alsoRequired: ["APPLE_TEAM_ID"],
+		},
+		{ names: ["IOS_BUNDLE_ID"], alsoRequired: ["APPLE_TEAM_ID"] },
+		{ names: ["ANDROID_PACKAGE", "ANDROID_CERT_FINGERPRINTS"] },
+	];
 
 export type Settings = Readonly<z.output<z.ZodObject<typeof shape>>>;
 
@@ -97,9 +109,11 @@ export function readSettings(source: SettingsSource): Settings {
 			throw new Error([...faults.values()].join("; "));
 		},
 	});
-	const given = PROVIDER_SETTINGS.find((name) => settings[name]);
-	const missing = PROVIDER_SETTINGS.find((name) => !settings[name]);
-	if (given && missing) throw new Error(`${missing} is needed with ${given}`);
+	for (const { names, alsoRequired = [] } of SETTING_GROUPS) {
+		const given = names.find((name) => settings[name]);
+		const missing = [...names, ...alsoRequired].find((name) => !settings[name]);
+		if (given && missing) throw new Error(`${missing} is needed with ${given}`);
+	}
 	return settings;
 }
 

@@ -1,4 +1,8 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import axios, {
+	type AxiosRequestConfig,
+	type AxiosResponse,
+	type InternalAxiosRequestConfig,
+} from "axios";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type {
 	Route,
@@ -6,8 +10,21 @@ import type {
 	RouteResponse,
 } from "@lidlift/core/http/define-route";
 
-/** A Blob, or on a phone the address of a local file. */
-export type Upload = Blob | { uri: string; name: string; type: string };
+interface NativeFile {
+	uri: string;
+	name: string;
+	type: string;
+}
+
+/** A Blob, or on a phone a `file:` or `data:` URI. */
+export type Upload = Blob | NativeFile;
+
+/** Sends the request in `config` as a multipart form of `fields` and `file`. */
+export type DiskUploader = (
+	config: InternalAxiosRequestConfig,
+	file: NativeFile,
+	fields: Record<string, string>,
+) => Promise<AxiosResponse>;
 
 export type CallInput<R extends Route> = RouteInput<R> & { file?: Upload };
 
@@ -36,6 +53,8 @@ interface ApiClientOptions extends Pick<AxiosRequestConfig, "adapter"> {
 	serverUrl: string;
 	/** Without a token, the browser's cookie names the person. */
 	getToken?: () => string | null | Promise<string | null>;
+	/** Replaces FormData for an upload with a `file:` URI. */
+	uploadFromDisk?: DiskUploader;
 }
 
 /** No answer came. The request may or may not have been carried out. */
@@ -58,17 +77,29 @@ export function pathOf(
 	return `/api${path}`;
 }
 
-function toMultipart(fields: object, file: Upload): FormData {
+function serializeFields(body: object): Record<string, string> {
+	return Object.fromEntries(
+		Object.entries(body)
+			.filter(([, value]) => value !== undefined)
+			.map(([name, value]) => [
+				name,
+				typeof value === "string" ? value : JSON.stringify(value),
+			]),
+	);
+}
+
+function getUploadConfig(
+	body: object,
+	file: Upload,
+	uploadFromDisk: DiskUploader | undefined,
+): AxiosRequestConfig {
+	const fields = serializeFields(body);
+	if (uploadFromDisk && "uri" in file && file.uri.startsWith("file:"))
+		return { adapter: (config) => uploadFromDisk(config, file, fields) };
 	const form = new FormData();
-	for (const [name, value] of Object.entries(fields)) {
-		if (value === undefined) continue;
-		form.append(
-			name,
-			typeof value === "string" ? value : JSON.stringify(value),
-		);
-	}
+	for (const [name, value] of Object.entries(fields)) form.append(name, value);
 	form.append("file", file as Blob);
-	return form;
+	return { data: form };
 }
 
 function toRefusal({
@@ -86,6 +117,7 @@ export function createApiClient({
 	serverUrl,
 	getToken,
 	adapter,
+	uploadFromDisk,
 }: ApiClientOptions): ApiClient {
 	const http = axios.create({
 		baseURL: serverUrl,
@@ -109,7 +141,9 @@ export function createApiClient({
 				method: route.method,
 				url: pathOf(route, params),
 				params: query,
-				data: file ? toMultipart(body ?? {}, file) : body,
+				...(file
+					? getUploadConfig(body ?? {}, file, uploadFromDisk)
+					: { data: body }),
 				withCredentials: !getToken,
 				headers: {
 					...(token && { Authorization: `Bearer ${token}` }),

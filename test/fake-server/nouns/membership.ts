@@ -1,3 +1,4 @@
+import { operatorRoutes } from "@lidlift/core/account/operator/routes";
 import {
 	requireActivePurchase,
 	requireRedeemable,
@@ -52,6 +53,11 @@ function findBinding({ world }: Caller, purchaseId: string) {
 }
 
 export const membershipEndpoints = [
+	handle(operatorRoutes.getOperator, () => ({
+		name: "Dice Club",
+		email: "help@example.com",
+		postalAddress: null,
+	})),
 	handle(membershipRoutes.getMembership, getMembership),
 	handle(membershipRoutes.redeemReceipt, async ({ body, ...caller }) => {
 		const { purchaseId, renewsAt } = requireActivePurchase(

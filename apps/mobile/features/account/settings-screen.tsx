@@ -7,6 +7,7 @@ import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Segmented } from "@lidlift/ui/segmented";
 import { MailSwitch } from "@/features/notifications/mail-switch";
+import { LegalLinks } from "@/lib/legal-links";
 import { useLibrary } from "@/lib/library/use-library";
 import { usePull } from "@/lib/library/use-pull";
 import { useThemeChoice } from "@/lib/theme";
@@ -79,6 +80,7 @@ export function SettingsScreen(): ReactNode {
 						</RowGroup>
 						<StorageMeter />
 						<AccountRows />
+						<LegalLinks />
 					</>
 				}
 			/>

@@ -7,6 +7,7 @@ import { Notice } from "@lidlift/ui/notice";
 import { Skeleton } from "@lidlift/ui/skeleton";
 import { useBilling, withStoreTimeout } from "@/lib/billing";
 import { Checkout } from "./checkout";
+import { NotOnSaleNotice } from "./not-on-sale-notice";
 import { useMembership } from "./use-membership";
 
 /** The plans, or the reason why there are none. */
@@ -19,13 +20,7 @@ export function Offer(): ReactNode {
 	});
 
 	if (!billing || details.data?.onSale === false || plans.data?.length === 0)
-		return (
-			<Notice
-				icon="store-off-outline"
-				title="Memberships are not on sale here"
-				message="This Lidlift has no store connected. Everything that is free works as usual."
-			/>
-		);
+		return <NotOnSaleNotice />;
 
 	if (details.data && plans.data) {
 		const { renewsAt } = details.data;

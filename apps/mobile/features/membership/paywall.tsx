@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
+import { LegalLinks } from "@/lib/legal-links";
 import { MembershipLayout } from "./membership-layout";
 import { Offer } from "./offer";
 import { paidFeatures, type PaidFeature } from "./paid-features";
@@ -28,6 +29,7 @@ export function Paywall({ feature }: { feature?: PaidFeature }): ReactNode {
 			</View>
 			<PaymentNotices />
 			<Offer />
+			<LegalLinks />
 		</MembershipLayout>
 	);
 }

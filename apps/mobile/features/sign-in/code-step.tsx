@@ -9,23 +9,27 @@ import { TextButton } from "@lidlift/ui/text-button";
 import { TextField } from "@lidlift/ui/text-field";
 import { signInWithCode } from "@/lib/session";
 import { Entrance } from "./entrance";
-import { clearPendingCode } from "./pending-code";
+import { clearPendingCode, type PendingCode } from "./pending-code";
 import { useSendCode } from "./use-send-code";
 
 export function CodeStep({
 	email,
+	isForProvider,
+	linkToken,
+	onResent,
 	onChangeEmail,
-}: {
-	email: string;
+}: PendingCode & {
+	onResent: () => void;
 	onChangeEmail: () => void;
 }): ReactNode {
 	useHardwareBack(onChangeEmail);
 	const [code, setCode] = useState("");
 	const signIn = useMutation({
-		mutationFn: (digits: string) => signInWithCode(email, digits),
+		mutationFn: (digits: string) => signInWithCode(email, digits, linkToken),
 		onSuccess: clearPendingCode,
 	});
 	const resend = useSendCode(() => {
+		onResent();
 		setCode("");
 		signIn.reset();
 		showToast("A new code is on its way");
@@ -47,7 +51,7 @@ export function CodeStep({
 		<Entrance
 			pageTitle="Sign in"
 			heading="Check your email"
-			message={`We sent a six-digit code to ${email}.`}
+			message={`We sent a six-digit code to ${email}.${isForProvider ? " It confirms that the address is yours, so next time you won't need one." : ""}`}
 		>
 			<TextField
 				label="Code"

@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
+import { useKeyboardVisible } from "@lidlift/ui/lib/use-keyboard-visible";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
+import { LegalLinks } from "@/lib/legal-links";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Entrance } from "./entrance";
-import { ProviderButton } from "./provider-button";
+import type { PendingCode } from "./pending-code";
+import { ProviderButtons } from "./provider-buttons";
 import { useInviterName } from "./use-inviter-name";
 import { useSendCode } from "./use-send-code";
 
@@ -13,7 +17,7 @@ interface EmailStepProps {
 	value: string;
 	expired: boolean;
 	onChange: (value: string) => void;
-	onSent: (address: string) => void;
+	onSent: (pendingCode: PendingCode) => void;
 }
 
 export function EmailStep({
@@ -22,8 +26,9 @@ export function EmailStep({
 	onChange,
 	onSent,
 }: EmailStepProps): ReactNode {
-	const send = useSendCode(onSent);
+	const send = useSendCode((email) => onSent({ email }));
 	const inviterName = useInviterName();
+	const isKeyboardVisible = useKeyboardVisible();
 	const submit = () => send.isPending || send.mutate(value);
 	return (
 		<Entrance
@@ -57,10 +62,15 @@ export function EmailStep({
 				busy={send.isPending}
 				onPress={submit}
 			/>
-			<ProviderButton />
-			<Text variant="muted" className="text-center">
-				No password. New here? The code makes your account.
-			</Text>
+			{/* Entrance scrolls to its end for the keyboard, so these would push the field off a small screen. */}
+			<View className={isKeyboardVisible ? "hidden" : "gap-4"}>
+				<ProviderButtons onCodeSent={onSent} />
+				<Text variant="muted" className="text-center">
+					No password. New here? The code makes your account. By signing in you
+					accept the terms of use.
+				</Text>
+				<LegalLinks />
+			</View>
 		</Entrance>
 	);
 }

@@ -1,5 +1,7 @@
-/** The page itself goes to the provider, and comes back with the cookie or with `?error=`. */
-export async function openProvider(startUrl: string): Promise<string | null> {
+import type { ProviderReturn } from "./provider-return";
+
+/** The page itself goes to the provider, and comes back with the session cookie or with a ProviderReturn in its query. */
+export async function openProvider(startUrl: string): Promise<ProviderReturn> {
 	location.assign(startUrl);
-	return null;
+	return {};
 }

@@ -4,25 +4,30 @@ import { readStoredJson, writeStoredJson } from "@/lib/stored-json";
 
 const STORAGE_KEY = "pending-code";
 
-const pendingCodeSchema = z.object({
+const storedCodeSchema = z.object({
 	email: z.string(),
+	/** The code confirms an address that a sign-in provider has not verified. */
+	isForProvider: z.boolean().optional(),
+	linkToken: z.string().optional(),
 	expiresAt: z.number(),
 });
 
+export type PendingCode = Omit<z.output<typeof storedCodeSchema>, "expiresAt">;
+
 /** Persisted, because the page may reload or the app be killed while the user reads their mail. */
-export function storePendingCode(email: string): void {
+export function storePendingCode(pendingCode: PendingCode): void {
 	const expiresAt = Date.now() + signInLimits.codeMinutes * 60_000;
-	writeStoredJson(STORAGE_KEY, { email, expiresAt });
+	writeStoredJson(STORAGE_KEY, { ...pendingCode, expiresAt });
 }
 
 export function clearPendingCode(): void {
 	writeStoredJson(STORAGE_KEY, undefined);
 }
 
-/** The address that an unexpired, unused code was sent to from this device. */
-export async function readPendingCodeEmail(): Promise<string | undefined> {
-	const pending = await readStoredJson(STORAGE_KEY, pendingCodeSchema);
-	if (pending && pending.expiresAt > Date.now()) return pending.email;
+/** The unexpired, unused code that was requested from this device, if any. */
+export async function readPendingCode(): Promise<PendingCode | undefined> {
+	const stored = await readStoredJson(STORAGE_KEY, storedCodeSchema);
+	if (stored && stored.expiresAt > Date.now()) return stored;
 	clearPendingCode();
 	return undefined;
 }

@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { invalid } from "@lidlift/core/http/api-error";
 import { authRoutes, email } from "@lidlift/core/sign-in/routes";
 import { api } from "@/lib/api";
-import { storePendingCode } from "./pending-code";
 
 /** Mails a code, and resolves to the address in the form that the server knows it by. */
 export function useSendCode(
@@ -14,7 +13,6 @@ export function useSendCode(
 			if (!address.success)
 				throw invalid(address.error.issues[0]?.message ?? "");
 			await api.call(authRoutes.requestCode, { body: { email: address.data } });
-			storePendingCode(address.data);
 			return address.data;
 		},
 		onSuccess: (address) => onSent(address),

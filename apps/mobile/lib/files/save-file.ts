@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { serverUrl } from "../server-url";
 import { tokenStore } from "../session/token-store";
+import { sanitizeFileName } from "./file-names";
 import { fileTypes, type OutputFile } from "./file-types";
 
 function getOutputDirectory(): Directory {
@@ -18,7 +19,7 @@ function prepareOutputFile(name: string): File {
 	deleteSavedFiles();
 	const directory = getOutputDirectory();
 	directory.create();
-	return new File(directory, name.replaceAll("/", "-"));
+	return new File(directory, sanitizeFileName(name));
 }
 
 /** Writes `chunks` to a file and opens the share sheet. */

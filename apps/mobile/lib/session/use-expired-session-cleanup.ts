@@ -3,18 +3,14 @@ import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
 import { useStore } from "@lidlift/ui/lib/store";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { api } from "../api";
-import { clearCoverCache } from "../files/cover-cache";
-import { clearRulebookCache } from "../files/rulebook-cache";
-import { deleteSavedFiles } from "../files/save-file";
+import { deleteUserFiles } from "../files/delete-user-files";
 import { openPlatform } from "../library/platform";
 import { deleteTextDrafts } from "../text-drafts";
 import { sessionState, setSession, type SessionState } from "./session-state";
 
 async function cleanUpIfExpired(state: SessionState | null): Promise<void> {
 	if (state?.stage !== "signedOut" || !state.profileId) return;
-	deleteSavedFiles();
-	await clearCoverCache();
-	await clearRulebookCache();
+	await deleteUserFiles();
 	const { isAccountDeleted } = await clearExpiredSession(state.profileId, {
 		...openPlatform(state.profileId),
 		api,

@@ -43,12 +43,14 @@ const NAMED_SCHEMAS = {
 function describeRequestBody({
 	body,
 	file,
+	form,
 }: Route): ZodOpenApiRequestBodyObject | undefined {
 	if (!body && !file) return undefined;
 	const content: ZodOpenApiContentObject = {};
 	// An upload route whose fields are all optional also takes them as JSON, without a file.
 	if (!file || body?.safeParse({}).success)
 		content["application/json"] = { schema: body };
+	if (form) content["application/x-www-form-urlencoded"] = { schema: body };
 	if (file) {
 		content["multipart/form-data"] = {
 			schema: z.object({

@@ -26,6 +26,7 @@ interface ParserError {
 const MAX_TEXT_FIELDS = 20;
 
 const jsonParser = express.json({ limit: limits.jsonBytes });
+const formParser = express.urlencoded({ limit: limits.jsonBytes });
 
 // multer's own files are world-readable, and it keeps the mode of one that exists.
 const tempFileStorage = multer.diskStorage({
@@ -68,6 +69,14 @@ async function readJsonBody(
 	if (error) throw invalid("The request is not valid JSON");
 }
 
+async function readFormBody(
+	request: Request,
+	response: Response,
+): Promise<void> {
+	if (await runParser(formParser, request, response))
+		throw invalid("The request is not a valid form");
+}
+
 async function readMultipartBody(
 	{ label, maxBytes }: NonNullable<Route["file"]>,
 	request: Request,
@@ -95,12 +104,13 @@ async function readMultipartBody(
 }
 
 export async function readBody(
-	{ body, file }: Route,
+	{ body, file, form }: Route,
 	request: Request,
 	response: Response,
 ): Promise<void> {
 	// A route without a body ignores other media types, such as the form that a one-click unsubscribe posts.
 	if (!body && !file && !request.is("json")) return;
+	if (form && request.is("urlencoded")) return readFormBody(request, response);
 	return file && request.is("multipart")
 		? readMultipartBody(file, request, response)
 		: readJsonBody(request, response);

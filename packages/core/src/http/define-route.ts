@@ -11,6 +11,8 @@ export interface Route {
 	query?: z.ZodObject;
 	/** JSON, or the text fields of a multipart request. */
 	body?: z.ZodType;
+	/** The body may also be a URL-encoded form. Any site can post one, so the route must change nothing. */
+	form?: true;
 	/** The route takes a multipart `file`. */
 	file?: { label: string; maxBytes: number };
 	/** The route can be queued offline: it reads the edit headers and applies once. */

@@ -18,6 +18,10 @@ export const signInCode = z
 	.trim()
 	.regex(/^\d{6}$/, NOT_A_CODE);
 
+const providerId = z.enum(["oidc", "apple"]);
+
+export type ProviderId = z.output<typeof providerId>;
+
 const session = z.object({ email: z.string(), profile: profile.nullable() });
 
 export const authRoutes = {
@@ -34,7 +38,11 @@ export const authRoutes = {
 		path: "/auth/session",
 		summary: "Trade a mailed code for a session token",
 		access: "public",
-		body: z.object({ email, code: signInCode }),
+		body: z.object({
+			email,
+			code: signInCode,
+			linkToken: freeText("The link token", 4000).optional(),
+		}),
 		response: z.object({ token: z.string(), profile: profile.nullable() }),
 	}),
 	getSession: defineRoute({
@@ -54,9 +62,10 @@ export const authRoutes = {
 	getProvider: defineRoute({
 		method: "get",
 		path: "/auth/provider",
-		summary: "The name of the sign-in provider, if one is set",
+		summary:
+			"The name of the OpenID Connect provider, and whether Apple is set up",
 		access: "public",
-		response: z.object({ name: z.string().nullable() }),
+		response: z.object({ name: z.string().nullable(), hasApple: z.boolean() }),
 	}),
 	startProviderSignIn: defineRoute({
 		method: "get",
@@ -65,6 +74,7 @@ export const authRoutes = {
 		access: "public",
 		status: 302,
 		query: z.object({
+			provider: providerId.default("oidc"),
 			from: z.enum(["web", "app"]).default("web"),
 			next: freeText("The page to open", 2000).optional(),
 		}),
@@ -74,6 +84,28 @@ export const authRoutes = {
 		method: "get",
 		path: "/auth/callback/oidc",
 		summary: "Where the sign-in provider sends the browser back to",
+		access: "public",
+		status: 302,
+		response: nothing,
+	}),
+	receiveAppleForm: defineRoute({
+		method: "post",
+		path: "/auth/callback/apple",
+		summary: "Where Apple posts the result of a sign-in",
+		access: "public",
+		status: 303,
+		form: true,
+		body: z.object({
+			code: freeText("The code", 1000).optional(),
+			state: freeText("The state", 200).optional(),
+			error: freeText("The error", 200).optional(),
+		}),
+		response: nothing,
+	}),
+	finishAppleSignIn: defineRoute({
+		method: "get",
+		path: "/auth/callback/apple",
+		summary: "Finish a sign-in with Apple",
 		access: "public",
 		status: 302,
 		response: nothing,

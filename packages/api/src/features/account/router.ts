@@ -1,6 +1,7 @@
 import { profileRoutes } from "@lidlift/core/profile/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { saveProfile } from "../profile/save-profile";
+import { listAppleTokens, revokeAppleToken } from "../sign-in/apple";
 import { signOut } from "../sign-in/sign-out";
 import { deleteAccount } from "./delete-account";
 import { isAccountDeleted } from "./repository";
@@ -10,7 +11,10 @@ export const profileRouter: Endpoint[] = [
 		saveProfile(db, session.userId, body),
 	),
 	handle(profileRoutes.deleteAccount, async (call) => {
-		await deleteAccount(call.db, call.session.userId);
+		const { context, db, session } = call;
+		const appleTokens = await listAppleTokens(context, session.userId);
+		await deleteAccount(db, session.userId);
+		for (const token of appleTokens) await revokeAppleToken(context, token);
 		await signOut(call);
 	}),
 	handle(profileRoutes.getDeletionStatus, async ({ db, params }) => ({

@@ -4,9 +4,11 @@ import { handle, type Endpoint } from "../../http/endpoint";
 import { clientOf } from "../../rate-limits/client-of";
 import { findSession } from "./identify";
 import { mailSignInCode } from "./mail-sign-in-code";
+import { getOidcName } from "./provider-config";
+import { readLinkCookie } from "./provider-link";
 import {
 	finishProviderSignIn,
-	providerName,
+	redirectFormPost,
 	startProviderSignIn,
 } from "./provider-sign-in";
 import { signInWithCode } from "./sign-in-with-code";
@@ -17,9 +19,16 @@ export const authRouter: Endpoint[] = [
 		await mailSignInCode(context, clientOf(request), body.email);
 		return { expiresInMinutes: signInLimits.codeMinutes };
 	}),
-	handle(authRoutes.createSession, ({ context, request, body, response }) =>
-		signInWithCode(context, clientOf(request), body, response),
-	),
+	handle(authRoutes.createSession, ({ context, request, body, response }) => {
+		const linkToken =
+			body.linkToken ?? readLinkCookie(context.settings, request);
+		return signInWithCode(
+			context,
+			clientOf(request),
+			{ ...body, linkToken },
+			response,
+		);
+	}),
 	handle(authRoutes.getSession, async ({ session: { email, profile } }) => ({
 		email,
 		profile,
@@ -29,15 +38,22 @@ export const authRouter: Endpoint[] = [
 		return { session: found && { email: found.email, profile: found.profile } };
 	}),
 	handle(authRoutes.getProvider, async ({ context }) => ({
-		name: providerName(context.settings),
+		name: getOidcName(context.settings),
+		hasApple: Boolean(context.settings.APPLE_CLIENT_ID),
 	})),
 	handle(
 		authRoutes.startProviderSignIn,
 		({ context, request, query, response }) =>
 			startProviderSignIn(context, clientOf(request), query, response),
 	),
-	handle(authRoutes.finishProviderSignIn, ({ context, request, response }) =>
-		finishProviderSignIn(context, request, response),
+	handle(authRoutes.finishProviderSignIn, (call) =>
+		finishProviderSignIn(call, "oidc"),
+	),
+	handle(authRoutes.finishAppleSignIn, (call) =>
+		finishProviderSignIn(call, "apple"),
+	),
+	handle(authRoutes.receiveAppleForm, async ({ body, response }) =>
+		redirectFormPost(body, response),
 	),
 	handle(authRoutes.endSession, signOut),
 	handle(authRoutes.endOtherSessions, signOutElsewhere),

@@ -9,6 +9,7 @@ import { findProfile } from "../profile/find-profile";
 import { authOf } from "./auth";
 import { consumeAttempt, MAX_ATTEMPTS_PER_HOUR } from "./code-attempts";
 import { forwardCookies } from "./credentials";
+import { linkProviderAccount } from "./provider-link";
 
 const { codeMinutes, peoplePerClient, triesPerCode } = signInLimits;
 
@@ -42,7 +43,11 @@ function toApiError(reason: string | undefined): ApiError {
 export async function signInWithCode(
 	context: Context,
 	client: string,
-	{ email, code }: { email: string; code: string },
+	{
+		email,
+		code,
+		linkToken,
+	}: { email: string; code: string; linkToken?: string },
 	response: Response,
 ): Promise<{ token: string; profile: Profile | null }> {
 	await triesByClient.spend(context, client);
@@ -59,6 +64,7 @@ export async function signInWithCode(
 	// The token in the body lacks the signature that we require.
 	const token = headers.get("set-auth-token");
 	if (!token) throw new Error("better-auth gave no signed token");
+	if (linkToken) await linkProviderAccount(context, signedIn.user, linkToken);
 	forwardCookies(headers, response);
 	return { token, profile: await findProfile(context.db, signedIn.user.id) };
 }

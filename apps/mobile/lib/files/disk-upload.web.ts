@@ -1,0 +1,2 @@
+/** A browser streams a File in FormData from disk by itself. */
+export const uploadFromDisk = undefined;
