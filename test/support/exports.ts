@@ -1,16 +1,17 @@
 import { buffer } from "node:stream/consumers";
 import Papa from "papaparse";
 import { fromBufferPromise } from "yauzl";
-import { exportRoutes } from "@lidlift/core/export/routes";
+import { exportRoutes, type ArchivePart } from "@lidlift/core/export/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
 
 export async function download(
 	person: ApiClient,
 	route: keyof typeof exportRoutes,
+	query?: ArchivePart,
 ) {
 	const bytes = await person.call(
 		exportRoutes[route],
-		{},
+		{ query },
 		{ responseType: "arraybuffer" },
 	);
 	return Buffer.from(bytes as ArrayBuffer);

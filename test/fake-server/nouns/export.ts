@@ -10,6 +10,7 @@ import { visiblePlays } from "../visibility";
 import { listSets } from "./sync";
 
 export const exportEndpoints = [
+	handle(exportRoutes.countArchiveParts, () => ({ partCount: 1 })),
 	handle(exportRoutes.exportGames, (call) =>
 		gamesCsv(exportedGames(indexSets(listSets(call)))),
 	),

@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import { useMemo, type ReactNode } from "react";
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { exportedPlay } from "@lidlift/core/export/exported-play";
@@ -14,6 +15,7 @@ import { useLoadState } from "@/lib/library/use-load-state";
 import { useOnline } from "@/lib/library/use-online";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { ExportCard } from "./export-card";
+import { partCountQuery } from "./part-count-query";
 import { SheetPreview } from "./sheet-preview";
 
 const PREVIEW_ROWS = 3;
@@ -49,6 +51,7 @@ function QueueNotices(): ReactNode {
 function Files(): ReactNode {
 	const library = useLibrary();
 	const online = useOnline();
+	const { data: partCount = 1 } = useQuery({ ...partCountQuery, enabled: online });
 	const games = useMemo(() => exportedGames(library), [library]);
 	const seats = library.plays
 		.slice(0, PREVIEW_ROWS)
@@ -69,9 +72,16 @@ function Files(): ReactNode {
 				icon="folder-zip-outline"
 				title="Everything"
 				amount={`3 files, ${plural(library.plays.filter((play) => play.photoUrl).length, "photo")}`}
-				description="Both spreadsheets, the same data as JSON, and your score photos. This is the one to keep as a backup."
+				description="Both spreadsheets, all your records as JSON, and your score photos and covers. This is the one to keep as a backup."
+				partCount={partCount}
 				disabled={!online}
-			/>
+			>
+				{partCount > 1 && (
+					<Text>
+						Your photos are spread over {partCount} zips, so that each is small enough to import. Keep them all. They import in any order.
+					</Text>
+				)}
+			</ExportCard>
 			<Columns
 				left={
 					<ExportCard

@@ -1,9 +1,9 @@
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { exportedPlay } from "@lidlift/core/export/exported-play";
-import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
+import { exportFiles, getArchiveName, type ExportedPlay } from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
-import { exportRoutes } from "@lidlift/core/export/routes";
+import { exportRoutes, type ArchivePart } from "@lidlift/core/export/routes";
 import type { Library } from "@lidlift/core/library";
 import { pathOf } from "@lidlift/sync/api-client";
 import { saveRemoteFile, saveTextFile } from "@/lib/files/save-file";
@@ -36,14 +36,15 @@ async function savePlaysCsv(library: Library): Promise<void> {
 	await saveTextFile({ name: exportFiles.plays, type: "csv" }, chunks);
 }
 
-function saveArchive(): Promise<void> {
-	const apiPath = pathOf(exportRoutes.exportEverything);
-	return saveRemoteFile({ name: exportFiles.archive, type: "zip" }, apiPath);
+function saveArchive(archivePart: ArchivePart): Promise<void> {
+	const { part, partCount } = archivePart;
+	const query = partCount > 1 ? `?part=${part}&partCount=${partCount}` : "";
+	return saveRemoteFile({ name: getArchiveName(archivePart), type: "zip" }, pathOf(exportRoutes.exportEverything) + query);
 }
 
 /** The CSVs are built from the local `library`, so they work offline and include queued edits. */
-export function saveExport(kind: ExportKind, library: Library): Promise<void> {
+export function saveExport(kind: ExportKind, library: Library, archivePart: ArchivePart): Promise<void> {
 	if (kind === "games") return saveGamesCsv(library);
 	if (kind === "plays") return savePlaysCsv(library);
-	return saveArchive();
+	return saveArchive(archivePart);
 }

@@ -1,13 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
+import type { ArchivePart } from "@lidlift/core/export/routes";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useReplica } from "@/lib/library/use-replica";
+import { queryClient } from "@/lib/query-client";
+import { partCountQuery } from "./part-count-query";
 import { saveExport, type ExportKind } from "./save-export";
 
 /** How long a CSV export waits for a sync before it uses the local library as it is. */
 const SYNC_TIMEOUT_MS = 3_000;
 
-export function useExport(kind: ExportKind): {
+export function useExport(kind: ExportKind, archivePart: ArchivePart): {
 	start: () => void;
 	busy: boolean;
 } {
@@ -25,8 +28,11 @@ export function useExport(kind: ExportKind): {
 					replica.getState().syncError ??
 					new Error("Your latest edits have not synced yet. Try again.")
 				);
+			} else if ((await queryClient.fetchQuery(partCountQuery)) > archivePart.partCount) {
+				// The server would refuse, and a browser shows no reason for a failed download.
+				throw new Error("Your photos now need more zips. Export each part.");
 			}
-			await saveExport(kind, replica.getState().library);
+			await saveExport(kind, replica.getState().library, archivePart);
 		},
 		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
 	});

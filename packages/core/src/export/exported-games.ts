@@ -1,7 +1,7 @@
 import { indexCopies } from "../copies/copy-index";
 import { resolveShelfGames } from "../games/apply-shelf-details";
 import { getExactRating } from "../games/ratings";
-import type { Game } from "../games/schemas";
+import type { Game, GameFacts } from "../games/schemas";
 import { isBggImageUrl } from "../games/shelf-details";
 import type { Library } from "../library";
 import { compareText } from "../names";
@@ -10,15 +10,21 @@ import { byName } from "../shelf/sorting";
 import type { CopyCells } from "./copy-columns";
 import type { ExportedGame, NamedGame } from "./format";
 
-export function toNamedGame({
-	id,
-	name,
-	originalName,
-	year,
-	externalId,
-	isManual,
-}: Game): NamedGame {
-	return { id, name: originalName ?? name, year, externalId, isManual };
+export function toNamedGame(game: Game): NamedGame {
+	const { id, name, originalName, year, externalId, isManual } = game;
+	const named = { id, name: originalName ?? name, year, externalId, isManual };
+	return isManual && !game.isMine ? { ...getFacts(game), ...named } : named;
+}
+
+function getFacts(game: Game): Omit<GameFacts, "name" | "year"> & Pick<Game, "isExpansion"> {
+	const { minPlayers, maxPlayers, playMinutes, difficulty, isExpansion } = game;
+	return {
+		...{ minPlayers, maxPlayers, playMinutes, difficulty, isExpansion },
+		designers: game.designers ?? null,
+		minAge: game.minAge ?? null,
+		bestPlayerCounts: game.bestPlayerCounts ?? null,
+		recommendedPlayerCounts: game.recommendedPlayerCounts ?? null,
+	};
 }
 
 function getDetails(
@@ -27,10 +33,6 @@ function getDetails(
 ): Partial<ExportedGame> {
 	const baseGame = games.get(game.expansionOfId ?? "");
 	return {
-		designers: game.designers ?? null,
-		minAge: game.minAge ?? null,
-		bestPlayerCounts: game.bestPlayerCounts ?? null,
-		recommendedPlayerCounts: game.recommendedPlayerCounts ?? null,
 		ownName: game.originalName ? game.name : null,
 		coverUrl:
 			game.coverUrl && isBggImageUrl(game.coverUrl) ? game.coverUrl : null,
@@ -50,13 +52,12 @@ function rowsFor(
 	const personal = library.personal.get(game.id);
 	const { favorite = false, privateNote = "" } = personal ?? {};
 	const rating = getExactRating(personal);
-	const { minPlayers, maxPlayers, playMinutes, difficulty, isExpansion } = game;
 	const row = (
 		shelf: ExportedGame["shelf"],
 		entry?: ShelfEntry,
 	): ExportedGame => ({
 		...toNamedGame(game),
-		...{ minPlayers, maxPlayers, playMinutes, difficulty, isExpansion },
+		...getFacts(game),
 		...getDetails(game, library),
 		shelf,
 		status: entry?.status ?? null,

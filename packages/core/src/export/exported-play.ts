@@ -7,7 +7,7 @@ import { profilePlayer, seatName } from "../plays/seats";
 import { toNamedGame } from "./exported-games";
 import type { ExportedPlay, ExportedPlayer, NamedGame } from "./format";
 
-export type ExportNames = Pick<Library, "account" | "games" | "people">;
+export type ExportNames = Pick<Library, "account" | "games" | "people" | "campaigns">;
 
 /** False for a play that was read after the names were, and is about a game or person new to them. */
 export function canName(play: Play, { games, people }: ExportNames): boolean {
@@ -28,7 +28,7 @@ function kindOf(seat: Participant, viewerId: string): ExportedPlayer["kind"] {
 /** A play that stands by itself: it names its games and people, and holds nobody's profile id. */
 export function exportedPlay(
 	play: Play,
-	{ account, games, people }: ExportNames,
+	{ account, games, people, campaigns }: ExportNames,
 ): ExportedPlay {
 	const viewerId = account.profile.id;
 	const ranks = placesOf(play);
@@ -53,6 +53,7 @@ export function exportedPlay(
 				? null
 				: seatName(profilePlayer(play.createdBy), people),
 		...getPlayDetails(play),
+		campaignName: campaigns.get(play.campaignId ?? "")?.name,
 		roundOf: play.roundOf,
 		photo: play.photoUrl && `photos/${play.id}.jpg`,
 

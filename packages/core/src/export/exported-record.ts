@@ -14,6 +14,7 @@ export function toExportedRecord(
 	library: ExportNames,
 ): ExportedRecord {
 	const games: ExportedRecord["games"] = {};
+	const people: ExportedRecord["people"] = {};
 	const fields = mapReferences(
 		record,
 		collection.references,
@@ -23,8 +24,10 @@ export function toExportedRecord(
 			if (target !== "people") return id;
 			if (id === library.account.profile.id) return "me";
 			const person = library.people.get(id);
-			return person ? `@${person.handle}` : null;
+			if (!person) return null;
+			people[`@${person.handle}`] = person.displayName;
+			return `@${person.handle}`;
 		},
 	);
-	return { collection: collection.name, fields, games };
+	return { collection: collection.name, fields, games, people };
 }

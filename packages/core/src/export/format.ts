@@ -2,6 +2,7 @@ import { z } from "zod";
 import { gameFacts } from "../games/schemas";
 import { participantDetailSchemas, playDetailSchemas } from "../plays/schemas";
 import { shelfStatus } from "../shelf/schemas";
+import type { ArchivePart } from "./routes";
 
 export const FORMAT_NAME = "lidlift";
 
@@ -15,7 +16,9 @@ export const exportFiles = {
 	archive: "lidlift.zip",
 } as const;
 
-const namedGame = z.object({
+/** It has facts only if it is another person's manual game, for which `games` may have no row. */
+const namedGame = gameFacts.partial().extend({
+	isExpansion: z.boolean().optional(),
 	id: z.string().nullable(),
 	name: z.string(),
 	year: z.number().nullable(),
@@ -24,8 +27,8 @@ const namedGame = z.object({
 });
 export type NamedGame = z.infer<typeof namedGame>;
 
-const exportedGame = gameFacts.extend({
-	...namedGame.shape,
+const exportedGame = namedGame.extend({
+	...gameFacts.omit({ name: true, year: true }).shape,
 	isExpansion: z.boolean(),
 	/** The shelf's title for the game. This and the next three are missing from an archive that 1.0 wrote. */
 	ownName: z.string().nullish(),
@@ -71,6 +74,8 @@ const exportedPlay = z.object({
 	/** Null for the person's own plays. */
 	taggedBy: z.string().nullable(),
 	...playDetailSchemas,
+	/** For plays.csv. An archive has the campaign in `records`. */
+	campaignName: z.string().optional(),
 	roundOf: z.string().nullable(),
 	/** The photo's path in the archive. */
 	photo: z.string().nullable(),
@@ -84,6 +89,8 @@ const exportedRecord = z.object({
 	collection: z.string(),
 	fields: z.record(z.string(), z.unknown()),
 	games: z.record(z.string(), namedGame),
+	/** Display names by "@handle". */
+	people: z.record(z.string(), z.string()).optional(),
 });
 export type ExportedRecord = z.infer<typeof exportedRecord>;
 
@@ -94,3 +101,7 @@ export const exportedData = z.object({
 	plays: z.array(exportedPlay),
 });
 export type ExportedData = z.infer<typeof exportedData>;
+
+export function getArchiveName({ part, partCount }: ArchivePart): string {
+	return partCount === 1 ? exportFiles.archive : `lidlift-${part}-of-${partCount}.zip`;
+}

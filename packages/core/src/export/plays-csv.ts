@@ -50,6 +50,8 @@ const columns = {
 	"Start player": (_, player) => player?.isStartPlayer,
 	"First play": (_, player) => player?.isNewPlayer,
 	"Custom categories": (play) => play.hasCustomCategories,
+	Campaign: (play) => play.campaignName,
+	"Lidlift campaign id": (play) => play.campaignName && play.campaignId,
 } satisfies Record<string, Column>;
 
 export type PlayHeading = keyof typeof columns;

@@ -1,5 +1,7 @@
+import { campaigns } from "../campaigns/collection";
 import { parseDecimal } from "../csv/number-cells";
 import type { CsvTable } from "../csv/read-table";
+import { id as uuid } from "../field-schemas";
 import type { ImportBatch } from "../imports/batch";
 import { PLAIN_SCORE, playRule } from "../plays/schemas";
 import { shelfStatus } from "../shelf/schemas";
@@ -98,7 +100,8 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 		photo: null,
 		categories,
 		hasCustomCategories: first.readBoolean("Custom categories"),
-		campaignId: null,
+		campaignId: first.readValue("Lidlift campaign id", "an id from Lidlift", (cell) => uuid.safeParse(cell).data),
+		campaignName: first.readText("Campaign") ?? undefined,
 		variant: first.readText("Variant"),
 		tags: first.readList("Tags"),
 		players: [...sheets]
@@ -131,11 +134,21 @@ function* readPlays(rows: Iterable<PlayRow>): Generator<ImportBatch> {
 		const id = row.readText("Lidlift play id");
 		rowCounts.set(id, (rowCounts.get(id) ?? 0) + 1);
 	}
+	const campaignIds = new Set<string>();
+	function toBatch(play: ExportedPlay): ImportBatch {
+		const { campaignId: id, campaignName: name, game } = play;
+		const plays = [toSourcePlay(play)];
+		if (!id || !name || campaignIds.has(id)) return { plays };
+		campaignIds.add(id);
+		const fields = { id, name, gameId: "game" };
+		return { plays, records: [{ collection: campaigns.name, fields, games: { game } }] };
+	}
+
 	const pendingGroups = new Map<string, [PlayRow, ...PlayRow[]]>();
 	for (const row of rows) {
 		const id = row.readText("Lidlift play id");
 		if (id === null) {
-			yield { plays: [toSourcePlay(readPlay([row]))] };
+			yield toBatch(readPlay([row]));
 			continue;
 		}
 		pendingGroups.get(id)?.push(row);
@@ -143,7 +156,7 @@ function* readPlays(rows: Iterable<PlayRow>): Generator<ImportBatch> {
 		pendingGroups.set(id, group);
 		if (group.length !== rowCounts.get(id)) continue;
 		pendingGroups.delete(id);
-		yield { plays: [toSourcePlay(readPlay(group))] };
+		yield toBatch(readPlay(group));
 	}
 }
 

@@ -1,5 +1,15 @@
 import { z } from "zod";
+import { wholeNumber } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
+
+const MAX_PART_COUNT = 1_000;
+const partNumber = z.coerce.number<number>().pipe(wholeNumber("A part number", 1, MAX_PART_COUNT));
+
+const archivePart = z.object({
+	part: partNumber.default(1),
+	partCount: partNumber.default(1),
+});
+export type ArchivePart = z.infer<typeof archivePart>;
 
 export const exportRoutes = {
 	exportGames: defineRoute({
@@ -16,11 +26,18 @@ export const exportRoutes = {
 		download: "text/csv",
 		response: z.string(),
 	}),
+	countArchiveParts: defineRoute({
+		method: "get",
+		path: "/export/parts",
+		summary: "How many zips your photos need, for each to be small enough to import",
+		response: z.object({ partCount: z.int() }),
+	}),
 	exportEverything: defineRoute({
 		method: "get",
 		path: "/export/lidlift.zip",
 		summary:
 			"Both CSVs, the same data as versioned JSON, and your score photos",
+		query: archivePart,
 		download: "application/zip",
 		response: z.unknown(),
 	}),

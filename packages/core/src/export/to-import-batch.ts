@@ -52,6 +52,7 @@ export function toSourcePlay({
 	roundOf,
 	players,
 	taggedBy,
+	campaignName,
 	...details
 }: ExportedPlay): SourcePlay {
 	return {

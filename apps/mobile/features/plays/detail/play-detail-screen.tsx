@@ -22,6 +22,7 @@ import { RemoveMe } from "./remove-me";
 import { ResultCard } from "./result-card";
 import { Rounds } from "./rounds";
 import { ScoreSheet } from "./score-sheet";
+import { SendToBgStats } from "./send-to-bg-stats";
 import { SharePlayButton } from "./share-play-button";
 
 export function PlayDetailScreen(): ReactNode {
@@ -88,6 +89,7 @@ export function PlayDetailScreen(): ReactNode {
 							<ScorePhoto playId={play.id} photoUrl={play.photoUrl} />
 						)}
 						<Rounds play={play} />
+<SendToBgStats play={play} game={game} />
 					</>
 				}
 			/>

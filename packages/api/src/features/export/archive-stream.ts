@@ -5,22 +5,30 @@ import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { exportJson } from "@lidlift/core/export/json";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
+import type { ArchivePart } from "@lidlift/core/export/routes";
 import { covers, getCoverPhotoFileName } from "@lidlift/core/games/covers";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { textStream } from "../../http/text-stream";
 import { readCoverPhoto } from "../games/cover-repository";
 import { readPhoto } from "../photos/repository";
+import { isInPart } from "./archive-parts";
 import { openExport } from "./open-export";
 
-/** Reads each entry only when the zip reaches it, so one page or photo is in memory at a time. */
+/**
+ * Every part has all the data, and names only its own photos, so parts import in any order.
+ * Reads each entry only when the zip reaches it, so one page or photo is in memory at a time.
+ */
 export async function archiveStream(
 	db: Database,
 	viewer: Profile,
+	part: ArchivePart,
 ): Promise<Readable> {
 	const source = await openExport(db, viewer);
 	const games = source.games();
-	const records = await source.readRecords();
+	const records = (await source.readRecords()).filter(
+		({ collection, fields }) => collection !== covers.name || isInPart(String(fields.photoId), part),
+	);
 	const zip = new ZipFile();
 	const output = zip.outputStream as Readable;
 	const fail = (error: Error): unknown => output.destroy(error);
@@ -52,7 +60,8 @@ export async function archiveStream(
 
 	// Which photos there are is known only once the plays have gone by.
 	async function* playsThenPhotos(): AsyncGenerator<ExportedPlay[]> {
-		for await (const plays of source.playPages()) {
+		for await (const page of source.playPages()) {
+			const plays = page.map((play) => play.photo && !isInPart(play.photo, part) ? { ...play, photo: null } : play);
 			plays.forEach(addPhoto);
 			yield plays;
 		}
