@@ -111,6 +111,7 @@ it("gives a shelved game its cover, other names and every expansion, doubling no
 		.poll(async () => (await shelfOf(ana))[0]?.game)
 		.toEqual({
 			...cascadia,
+			originalName: null,
 			coverUrl: thumbnail,
 			alternateNameWords: ["каскадия"],
 		});

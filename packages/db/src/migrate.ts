@@ -25,6 +25,7 @@ import { bgCatalog } from "./migrations/0022-bg-catalog";
 import { rulebookPages } from "./migrations/0023-rulebook-pages";
 import { sharing } from "./migrations/0024-sharing";
 import { challenges } from "./migrations/0025-challenges";
+import { importCorrections } from "./migrations/0026-import-corrections";
 
 const steps = {
 	"0001-library": library,
@@ -52,6 +53,7 @@ const steps = {
 	"0023-rulebook-pages": rulebookPages,
 	"0024-sharing": sharing,
 	"0025-challenges": challenges,
+	"0026-import-corrections": importCorrections,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -1,14 +1,40 @@
-import { download, unzip } from "../../support/exports";
+import { pick } from "es-toolkit";
+import { catalogRoutes } from "@lidlift/core/catalog/routes";
+import {
+	listReferencedIds,
+	mapReferences,
+} from "@lidlift/core/collections/references";
+import { applyShelfDetails } from "@lidlift/core/games/apply-shelf-details";
+import { gameFacts } from "@lidlift/core/games/schemas";
+import { shelfDetails } from "@lidlift/core/games/shelf-details";
+import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
+import { listRecords } from "../../support/collection-samples";
 import { playsOf, shelfOf } from "../../support/records";
 import { FRIEND_NAME } from "./create-account";
 
-/** A manual game gets a new id in another account, so it is compared by its fields. */
-function getGameKey({ id, isManual, name, year, minPlayers, difficulty }) {
-	return isManual ? { name, year, minPlayers, difficulty } : id;
+/** A manual game gets a new id in another account, so it is compared by the facts that the user sees. */
+async function readGameKey(user, id, detailRecords) {
+	const game = await user.call(catalogRoutes.getGame, { params: { id } });
+	if (!game.isManual) return id;
+	const details = detailRecords.find(({ gameId }) => gameId === id);
+	return JSON.stringify(
+		pick(applyShelfDetails(game, details), [
+			...gameFacts.keyof().options,
+			"isExpansion",
+		]),
+	);
 }
 
-function hasPersonalData({ rating, favorite, privateNote }) {
-	return Boolean(rating || favorite || privateNote);
+/** Returns a function that replaces the ids of games and people in a list of rows. */
+async function createIdNormalizer(user) {
+	const detailRecords = await listRecords(user, shelfDetails);
+	const keys = new Map([[user.id, "self"]]);
+	return async (rows, references) => {
+		for (const id of listReferencedIds(rows, references, "games"))
+			if (!keys.has(id))
+				keys.set(id, await readGameKey(user, id, detailRecords));
+		return mapReferences(rows, references, ({ id }) => keys.get(id) ?? id);
+	};
 }
 
 function sortByJson(rows) {
@@ -26,34 +52,34 @@ function normalizeParticipant(
 }
 
 /** Returns every field that an import into another account must preserve: ids are omitted and friends become names. */
-export async function readPortableData(user) {
-	const shelfItems = await shelfOf(user);
-	const plays = await playsOf(user);
-	const archive = await unzip(await download(user, "exportEverything"));
-	const exported = JSON.parse(archive["lidlift.json"].toString());
+export async function readPortableData(user, collections) {
+	const normalizeIds = await createIdNormalizer(user);
+	const shelfItems = await normalizeIds(await shelfOf(user), {
+		gameId: "games",
+	});
+	const plays = await normalizeIds(await playsOf(user), PLAY_REFERENCES);
+	const records = {};
+	for (const collection of collections) {
+		const rows = await normalizeIds(
+			await listRecords(user, collection),
+			collection.references,
+		);
+		records[collection.name] = sortByJson(
+			rows.filter(({ name }) => name !== FRIEND_NAME),
+		);
+	}
 
 	return {
 		shelfItems: sortByJson(
-			shelfItems.map(({ id, gameId, addedBy, game, ...fields }) => ({
-				game: getGameKey(game),
-				...fields,
-			})),
+			shelfItems.map(({ id, addedBy, game, ...fields }) => fields),
 		),
-		offShelfGames: sortByJson(
-			exported.games
-				.filter((game) => !game.status && hasPersonalData(game))
-				.map(({ id, ...fields }) => fields),
-		),
-		plays: plays.map((play, index) => {
-			const { id, gameId, createdBy, taggedBy, roundOf, ...fields } = play;
-			return {
-				...fields,
-				game: getGameKey(exported.plays[index].game),
-				firstRoundIndex: plays.findIndex((other) => other.id === roundOf),
-				participants: play.participants.map((participant) =>
-					normalizeParticipant(participant, user),
-				),
-			};
-		}),
+		records,
+		plays: plays.map(({ id, createdBy, taggedBy, roundOf, ...fields }) => ({
+			...fields,
+			firstRoundIndex: plays.findIndex((other) => other.id === roundOf),
+			participants: fields.participants.map((participant) =>
+				normalizeParticipant(participant, user),
+			),
+		})),
 	};
 }

@@ -116,6 +116,7 @@ export const importEndpoints = [
 			added: gameIds.length,
 			skipped: rowCount - gameIds.length,
 			counts: { ...counts, owned: gameIds.length },
+			correctionCount: 0,
 			code: null,
 			message: null,
 			steps: [],
@@ -140,6 +141,10 @@ export const importEndpoints = [
 		importRoutes.getImport,
 		(call) => requireImport(call, call.params.id).job,
 	),
+	handle(importRoutes.listCorrections, (call) => {
+		requireImport(call, call.params.id);
+		return { corrections: [] };
+	}),
 	handle(importRoutes.undoImport, (call) => {
 		const shelf = call.world.shelves.of(getShelfId(call.viewer));
 		for (const gameId of requireImport(call, call.params.id).gameIds) {

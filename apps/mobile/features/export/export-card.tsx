@@ -16,7 +16,12 @@ interface ExportButtonProps {
 	disabled?: boolean;
 }
 
-function ExportButton({ kind, label, archivePart, disabled }: ExportButtonProps): ReactNode {
+function ExportButton({
+	kind,
+	label,
+	archivePart,
+	disabled,
+}: ExportButtonProps): ReactNode {
 	const { start, busy } = useExport(kind, archivePart);
 	return (
 		<Button
@@ -64,7 +69,11 @@ export function ExportCard({
 				<ExportButton
 					key={index}
 					kind={kind}
-					label={partCount > 1 ? `Export part ${index + 1} of ${partCount}` : `Export ${title.toLowerCase()}`}
+					label={
+						partCount > 1
+							? `Export part ${index + 1} of ${partCount}`
+							: `Export ${title.toLowerCase()}`
+					}
 					archivePart={{ part: index + 1, partCount }}
 					disabled={disabled}
 				/>

@@ -51,7 +51,10 @@ function QueueNotices(): ReactNode {
 function Files(): ReactNode {
 	const library = useLibrary();
 	const online = useOnline();
-	const { data: partCount = 1 } = useQuery({ ...partCountQuery, enabled: online });
+	const { data: partCount = 1 } = useQuery({
+		...partCountQuery,
+		enabled: online,
+	});
 	const games = useMemo(() => exportedGames(library), [library]);
 	const seats = library.plays
 		.slice(0, PREVIEW_ROWS)
@@ -78,7 +81,8 @@ function Files(): ReactNode {
 			>
 				{partCount > 1 && (
 					<Text>
-						Your photos are spread over {partCount} zips, so that each is small enough to import. Keep them all. They import in any order.
+						Your photos are spread over {partCount} zips, so that each is small
+						enough to import. Keep them all. They import in any order.
 					</Text>
 				)}
 			</ExportCard>

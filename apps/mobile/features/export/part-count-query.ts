@@ -4,6 +4,7 @@ import { api } from "@/lib/api";
 
 export const partCountQuery = queryOptions({
 	queryKey: ["export", "partCount"],
-	queryFn: async () => (await api.call(exportRoutes.countArchiveParts, {})).partCount,
+	queryFn: async () =>
+		(await api.call(exportRoutes.countArchiveParts, {})).partCount,
 	staleTime: 0,
 });

@@ -1,6 +1,10 @@
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { exportedPlay } from "@lidlift/core/export/exported-play";
-import { exportFiles, getArchiveName, type ExportedPlay } from "@lidlift/core/export/format";
+import {
+	exportFiles,
+	getArchiveName,
+	type ExportedPlay,
+} from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
 import { exportRoutes, type ArchivePart } from "@lidlift/core/export/routes";
@@ -39,11 +43,18 @@ async function savePlaysCsv(library: Library): Promise<void> {
 function saveArchive(archivePart: ArchivePart): Promise<void> {
 	const { part, partCount } = archivePart;
 	const query = partCount > 1 ? `?part=${part}&partCount=${partCount}` : "";
-	return saveRemoteFile({ name: getArchiveName(archivePart), type: "zip" }, pathOf(exportRoutes.exportEverything) + query);
+	return saveRemoteFile(
+		{ name: getArchiveName(archivePart), type: "zip" },
+		pathOf(exportRoutes.exportEverything) + query,
+	);
 }
 
 /** The CSVs are built from the local `library`, so they work offline and include queued edits. */
-export function saveExport(kind: ExportKind, library: Library, archivePart: ArchivePart): Promise<void> {
+export function saveExport(
+	kind: ExportKind,
+	library: Library,
+	archivePart: ArchivePart,
+): Promise<void> {
 	if (kind === "games") return saveGamesCsv(library);
 	if (kind === "plays") return savePlaysCsv(library);
 	return saveArchive(archivePart);

@@ -10,7 +10,10 @@ import { saveExport, type ExportKind } from "./save-export";
 /** How long a CSV export waits for a sync before it uses the local library as it is. */
 const SYNC_TIMEOUT_MS = 3_000;
 
-export function useExport(kind: ExportKind, archivePart: ArchivePart): {
+export function useExport(
+	kind: ExportKind,
+	archivePart: ArchivePart,
+): {
 	start: () => void;
 	busy: boolean;
 } {
@@ -28,7 +31,9 @@ export function useExport(kind: ExportKind, archivePart: ArchivePart): {
 					replica.getState().syncError ??
 					new Error("Your latest edits have not synced yet. Try again.")
 				);
-			} else if ((await queryClient.fetchQuery(partCountQuery)) > archivePart.partCount) {
+			} else if (
+				(await queryClient.fetchQuery(partCountQuery)) > archivePart.partCount
+			) {
 				// The server would refuse, and a browser shows no reason for a failed download.
 				throw new Error("Your photos now need more zips. Export each part.");
 			}

@@ -1,10 +1,13 @@
 import {
 	keepPreviousData,
+	useInfiniteQuery,
 	useQuery,
+	type UseInfiniteQueryResult,
 	type UseQueryResult,
 } from "@tanstack/react-query";
 import { isNotFound } from "@lidlift/core/http/api-error";
 import type { RouteResponse } from "@lidlift/core/http/define-route";
+import type { Correction } from "@lidlift/core/imports/correction-schemas";
 import { isUnderWay, type ImportJob } from "@lidlift/core/imports/job-schemas";
 import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
 import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
@@ -17,6 +20,11 @@ const LIST_POLL_INTERVAL_MS = 2_000;
 
 const LIST_KEY = ["imports", "list"];
 const getJobKey = (id: string): unknown[] => ["imports", "job", id];
+const getCorrectionsKey = (jobId: string): unknown[] => [
+	"imports",
+	"corrections",
+	jobId,
+];
 const getPreviewKey = (
 	uploadId: string,
 	choices: MappingChoices,
@@ -76,4 +84,24 @@ export function cacheJob(job: ImportJob): void {
 
 export function invalidateImportList(): Promise<void> {
 	return queryClient.invalidateQueries({ queryKey: LIST_KEY });
+}
+
+export function useCorrections(
+	jobId: string,
+): UseInfiniteQueryResult<Correction[]> {
+	return useInfiniteQuery({
+		queryKey: getCorrectionsKey(jobId),
+		queryFn: ({ pageParam }) =>
+			api.call(importRoutes.listCorrections, {
+				params: { id: jobId },
+				query: { cursor: pageParam },
+			}),
+		initialPageParam: undefined as string | undefined,
+		getNextPageParam: ({ nextCursor }) => nextCursor,
+		select: ({ pages }) => pages.flatMap(({ corrections }) => corrections),
+	});
+}
+
+export function invalidateCorrections(jobId: string): Promise<void> {
+	return queryClient.invalidateQueries({ queryKey: getCorrectionsKey(jobId) });
 }

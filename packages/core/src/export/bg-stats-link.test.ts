@@ -9,7 +9,14 @@ import { buildBgStatsLink } from "./bg-stats-link";
 const GAME = { id: "game-1", name: "Tricks & Deserts", externalId: 42 } as Game;
 
 function createParticipant(name: string, overrides: object) {
-	return { ...PARTICIPANT_DEFAULTS, ...toGuestPlayer({ id: `guest-${name}`, name }), id: name, categoryScores: {}, total: null, ...overrides };
+	return {
+		...PARTICIPANT_DEFAULTS,
+		...toGuestPlayer({ id: `guest-${name}`, name }),
+		id: name,
+		categoryScores: {},
+		total: null,
+		...overrides,
+	};
 }
 
 function readLinkData(overrides: Partial<Play>) {
@@ -31,14 +38,43 @@ function readLinkData(overrides: Partial<Play>) {
 }
 
 it("sends the game with the play's rule", () => {
-	expect(readLinkData({ rule: "lowest" }).game).toEqual({ name: "Tricks & Deserts", sourceGameId: "game-1", bggId: 42, highestWins: false, noPoints: false });
+	expect(readLinkData({ rule: "lowest" }).game).toEqual({
+		name: "Tricks & Deserts",
+		sourceGameId: "game-1",
+		bggId: 42,
+		highestWins: false,
+		noPoints: false,
+	});
 });
 
 it("sends every player key, except a missing score", () => {
-	const participants = [createParticipant("Zoë", { total: 52, isWinner: true, role: "Cats", isStartPlayer: true }), createParticipant("Ben", {})];
+	const participants = [
+		createParticipant("Zoë", {
+			total: 52,
+			isWinner: true,
+			role: "Cats",
+			isStartPlayer: true,
+		}),
+		createParticipant("Ben", {}),
+	];
 	expect(readLinkData({ participants }).players).toEqual([
-		{ name: "Zoë", sourcePlayerId: "guest-Zoë", score: 52, rank: 1, role: "Cats", winner: true, startPlayer: true },
-		{ name: "Ben", sourcePlayerId: "guest-Ben", rank: 0, role: "", winner: false, startPlayer: false },
+		{
+			name: "Zoë",
+			sourcePlayerId: "guest-Zoë",
+			score: 52,
+			rank: 1,
+			role: "Cats",
+			winner: true,
+			startPlayer: true,
+		},
+		{
+			name: "Ben",
+			sourcePlayerId: "guest-Ben",
+			rank: 0,
+			role: "",
+			winner: false,
+			startPlayer: false,
+		},
 	]);
 });
 
@@ -47,5 +83,7 @@ it.each([
 	["2026-04-01", "2026-04-01 12:00"],
 ])("sends a play of %s as the local time %s, in UTC", (playedOn, expected) => {
 	const { playDate } = readLinkData({ playedOn });
-	expect(dayjs(`${playDate.replace(" ", "T")}Z`).format("YYYY-MM-DD HH:mm")).toBe(expected);
+	expect(
+		dayjs(`${playDate.replace(" ", "T")}Z`).format("YYYY-MM-DD HH:mm"),
+	).toBe(expected);
 });

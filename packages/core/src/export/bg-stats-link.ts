@@ -11,17 +11,27 @@ const MAX_COMMENT_LENGTH = 500;
 
 /** In UTC. A play that was logged on another day is sent as local noon, so that BG Stats shows the same date. */
 function formatPlayDate({ playedOn, loggedAt }: Play): string {
-	const isSameDay = playedOn === null || dayjs(loggedAt).isSame(playedOn, "day");
-	return dayjs(isSameDay ? loggedAt : `${playedOn}T12:00:00`).toISOString().slice(0, 19).replace("T", " ");
+	const isSameDay =
+		playedOn === null || dayjs(loggedAt).isSame(playedOn, "day");
+	return dayjs(isSameDay ? loggedAt : `${playedOn}T12:00:00`)
+		.toISOString()
+		.slice(0, 19)
+		.replace("T", " ");
 }
 
 function truncateComment(notes: string): string {
 	const characters = [...notes];
-	return characters.length > MAX_COMMENT_LENGTH ? `${characters.slice(0, MAX_COMMENT_LENGTH).join("")}…` : notes;
+	return characters.length > MAX_COMMENT_LENGTH
+		? `${characters.slice(0, MAX_COMMENT_LENGTH).join("")}…`
+		: notes;
 }
 
 /** The link that opens BG Stats' import screen with `play`. Its Android app rejects a play that omits a flag. */
-export function buildBgStatsLink(play: Play, game: Game, people: Library["people"]): string {
+export function buildBgStatsLink(
+	play: Play,
+	game: Game,
+	people: Library["people"],
+): string {
 	const ranks = placesOf(play);
 	const data = {
 		sourceName: "Lidlift",

@@ -16,7 +16,9 @@ export function toNamedGame(game: Game): NamedGame {
 	return isManual && !game.isMine ? { ...getFacts(game), ...named } : named;
 }
 
-function getFacts(game: Game): Omit<GameFacts, "name" | "year"> & Pick<Game, "isExpansion"> {
+function getFacts(
+	game: Game,
+): Omit<GameFacts, "name" | "year"> & Pick<Game, "isExpansion"> {
 	const { minPlayers, maxPlayers, playMinutes, difficulty, isExpansion } = game;
 	return {
 		...{ minPlayers, maxPlayers, playMinutes, difficulty, isExpansion },

@@ -7,7 +7,10 @@ import { profilePlayer, seatName } from "../plays/seats";
 import { toNamedGame } from "./exported-games";
 import type { ExportedPlay, ExportedPlayer, NamedGame } from "./format";
 
-export type ExportNames = Pick<Library, "account" | "games" | "people" | "campaigns">;
+export type ExportNames = Pick<
+	Library,
+	"account" | "games" | "people" | "campaigns"
+>;
 
 /** False for a play that was read after the names were, and is about a game or person new to them. */
 export function canName(play: Play, { games, people }: ExportNames): boolean {

@@ -103,5 +103,7 @@ export const exportedData = z.object({
 export type ExportedData = z.infer<typeof exportedData>;
 
 export function getArchiveName({ part, partCount }: ArchivePart): string {
-	return partCount === 1 ? exportFiles.archive : `lidlift-${part}-of-${partCount}.zip`;
+	return partCount === 1
+		? exportFiles.archive
+		: `lidlift-${part}-of-${partCount}.zip`;
 }

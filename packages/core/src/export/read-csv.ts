@@ -100,7 +100,11 @@ function readPlay(rows: [PlayRow, ...PlayRow[]]): ExportedPlay {
 		photo: null,
 		categories,
 		hasCustomCategories: first.readBoolean("Custom categories"),
-		campaignId: first.readValue("Lidlift campaign id", "an id from Lidlift", (cell) => uuid.safeParse(cell).data),
+		campaignId: first.readValue(
+			"Lidlift campaign id",
+			"an id from Lidlift",
+			(cell) => uuid.safeParse(cell).data,
+		),
 		campaignName: first.readText("Campaign") ?? undefined,
 		variant: first.readText("Variant"),
 		tags: first.readList("Tags"),
@@ -141,7 +145,10 @@ function* readPlays(rows: Iterable<PlayRow>): Generator<ImportBatch> {
 		if (!id || !name || campaignIds.has(id)) return { plays };
 		campaignIds.add(id);
 		const fields = { id, name, gameId: "game" };
-		return { plays, records: [{ collection: campaigns.name, fields, games: { game } }] };
+		return {
+			plays,
+			records: [{ collection: campaigns.name, fields, games: { game } }],
+		};
 	}
 
 	const pendingGroups = new Map<string, [PlayRow, ...PlayRow[]]>();

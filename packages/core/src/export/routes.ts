@@ -3,7 +3,9 @@ import { wholeNumber } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
 
 const MAX_PART_COUNT = 1_000;
-const partNumber = z.coerce.number<number>().pipe(wholeNumber("A part number", 1, MAX_PART_COUNT));
+const partNumber = z.coerce
+	.number<number>()
+	.pipe(wholeNumber("A part number", 1, MAX_PART_COUNT));
 
 const archivePart = z.object({
 	part: partNumber.default(1),
@@ -29,7 +31,8 @@ export const exportRoutes = {
 	countArchiveParts: defineRoute({
 		method: "get",
 		path: "/export/parts",
-		summary: "How many zips your photos need, for each to be small enough to import",
+		summary:
+			"How many zips your photos need, for each to be small enough to import",
 		response: z.object({ partCount: z.int() }),
 	}),
 	exportEverything: defineRoute({

@@ -65,6 +65,8 @@ export interface SourceRecord {
 	/** A referenced game is a key of `games`, and a person is "me" or "@handle". An `id` must be the same in every import of the source. */
 	fields: Record<string, unknown>;
 	games?: Record<string, SourceGame>;
+	/** Display names by "@handle". */
+	people?: Record<string, string>;
 }
 
 export interface Skip {

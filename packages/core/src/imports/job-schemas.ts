@@ -59,6 +59,8 @@ export const importHeadline = z.object({
 	added: z.int(),
 	skipped: z.int(),
 	counts: importCounts,
+	/** The corrections that wait for a decision. */
+	correctionCount: z.int(),
 	/** Why it failed. */
 	code: z.string().nullable(),
 	message: z.string().nullable(),

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { id, idParams, nothing, shortText } from "../field-schemas";
+import { id, idParams, nextCursor, nothing, shortText } from "../field-schemas";
 import { defineRoute } from "../http/define-route";
+import { correction, correctionDecision } from "./correction-schemas";
 import { FILE_LIMITS } from "./file-size";
 import { importHeadline, importJob, importSource } from "./job-schemas";
 import { mappingChoices } from "./mapping-schemas";
@@ -56,6 +57,28 @@ export const importRoutes = {
 		path: "/imports/:id",
 		summary: "Follow an import, and read its summary",
 		params: idParams,
+		response: importJob,
+	}),
+	listCorrections: defineRoute({
+		method: "get",
+		path: "/imports/:id/corrections",
+		summary: "List what has changed in the source since an earlier import",
+		params: idParams,
+		query: z.object({
+			cursor: z
+				.string()
+				.regex(/^\d{1,18}$/, "That cursor is not valid")
+				.optional(),
+		}),
+		response: z.object({ corrections: z.array(correction), nextCursor }),
+	}),
+	decideCorrections: defineRoute({
+		method: "post",
+		path: "/imports/:id/corrections",
+		summary:
+			"Apply or dismiss an import's corrections, or add them as separate plays",
+		params: idParams,
+		body: correctionDecision,
 		response: importJob,
 	}),
 	retryImport: defineRoute({

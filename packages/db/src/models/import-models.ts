@@ -1,5 +1,9 @@
 import { DataTypes, type ModelStatic, type Sequelize } from "sequelize";
 import type {
+	Correction,
+	CorrectionDescription,
+} from "@lidlift/core/imports/correction-schemas";
+import type {
 	ImportJob,
 	ImportSource,
 } from "@lidlift/core/imports/job-schemas";
@@ -10,7 +14,12 @@ import type { PlayRow } from "./play";
 import { idColumn, keyColumn, type Instance, type Table } from "./table";
 
 type Derived =
-	"added" | "unmatched" | "unmatchedGames" | "unmatchedCount" | "canRetry";
+	| "added"
+	| "unmatched"
+	| "unmatchedGames"
+	| "unmatchedCount"
+	| "canRetry"
+	| "correctionCount";
 
 export interface ImportJobRow extends Omit<ImportJob, Derived | "createdAt"> {
 	uploadId: string | null;
@@ -51,7 +60,19 @@ interface ImportedPlayRow {
 	photoId: string | null;
 }
 
+export interface ImportCorrectionRow extends Pick<Correction, "id" | "state"> {
+	jobId: string;
+	position: string;
+	collection: string;
+	recordKey: string;
+	playId: string | null;
+	description: CorrectionDescription;
+	fields: object;
+	sourceKey: string | null;
+}
+
 export interface ImportModels {
+	ImportCorrection: Table<ImportCorrectionRow>;
 	ImportJob: Table<ImportJobRow, "profileId" | "source" | "name">;
 	ImportUpload: Table<ImportUploadRow, "profileId" | "source" | "name">;
 	ImportUploadPiece: PieceTable;
@@ -127,6 +148,18 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			profileId: keyColumn(),
 			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
 			jobId: DataTypes.UUID,
+		}),
+		ImportCorrection: sequelize.define("import_corrections", {
+			jobId: keyColumn(),
+			id: keyColumn(),
+			position: DataTypes.BIGINT,
+			collection: DataTypes.TEXT,
+			recordKey: DataTypes.UUID,
+			playId: DataTypes.UUID,
+			state: DataTypes.TEXT,
+			description: DataTypes.JSONB,
+			fields: DataTypes.JSONB,
+			sourceKey: DataTypes.TEXT,
 		}),
 		FilledPlay: sequelize.define("filled_plays", {
 			playId: keyColumn(),

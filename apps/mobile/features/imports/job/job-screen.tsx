@@ -14,6 +14,7 @@ import { ImportFallback } from "../import-fallback";
 import { invalidateImportList, useImportJob } from "../import-queries";
 import { Remarks } from "../remarks";
 import { SOURCES } from "../sources";
+import { CorrectionList } from "./correction-list";
 import { FailureNotice } from "./failure-notice";
 import { JobTotals } from "./job-totals";
 import { ProgressList } from "./progress-list";
@@ -100,6 +101,7 @@ function JobDetails({
 				</Text>
 			)}
 			{(isDone || (isFailed && job.added > 0)) && <JobTotals job={job} />}
+			{!isUnderWay(job) && <CorrectionList job={job} />}
 			<SkippedList groups={job.skips} />
 			<UnmatchedList job={job} />
 			<Remarks remarks={job.remarks} />

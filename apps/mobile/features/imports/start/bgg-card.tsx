@@ -1,22 +1,64 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { describeMoment } from "@lidlift/core/days";
+import type { ImportHeadline } from "@lidlift/core/imports/job-schemas";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
+import { ListRow } from "@lidlift/ui/list-row";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import { TransferHeading } from "@/features/export/transfer-heading";
 import { BggCredit } from "@/features/games/bgg-credit";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
+import { toastFailure } from "@/lib/toast-failure";
+import { useToday } from "@/lib/use-today";
 import { BggCsvSteps } from "../bgg-csv-steps";
 import { SOURCES } from "../sources";
 import { useStartImport } from "../use-start-import";
 
+function openJob({ id }: ImportHeadline): void {
+	router.push(`/imports/${id}`);
+}
+
+function RefreshRow({ lastImport }: { lastImport: ImportHeadline }): ReactNode {
+	const { name, createdAt } = lastImport;
+	const today = useToday();
+	const start = useStartImport();
+	return (
+		<ListRow
+			title={name}
+			subtitle={describeMoment(Date.parse(createdAt), today)}
+			className="border-t"
+			actions={
+				<Button
+					label="Refresh"
+					aria-label={`Refresh ${name}`}
+					icon="refresh"
+					size="small"
+					busy={start.isPending}
+					onPress={() =>
+						toastFailure(
+							start.mutateAsync(
+								{ source: "bgg", username: name },
+								{ onSuccess: openJob },
+							),
+						)
+					}
+				/>
+			}
+		/>
+	);
+}
+
 interface BggCardProps {
+	/** The latest finished import by username. */
+	lastImport: ImportHeadline | undefined;
 	username: string;
 	onUsernameChange: (username: string) => void;
 }
 
 export function BggCard({
+	lastImport,
 	username,
 	onUsernameChange,
 }: BggCardProps): ReactNode {
@@ -24,10 +66,7 @@ export function BggCard({
 
 	function handleSubmit(): void {
 		if (start.isPending) return;
-		start.mutate(
-			{ source: "bgg", username },
-			{ onSuccess: (job) => router.push(`/imports/${job.id}`) },
-		);
+		start.mutate({ source: "bgg", username }, { onSuccess: openJob });
 	}
 
 	return (
@@ -37,6 +76,7 @@ export function BggCard({
 				title={SOURCES.bgg.label}
 				caption="Games, wishlist, ratings, plays"
 			/>
+			{lastImport && <RefreshRow lastImport={lastImport} />}
 			<TextField
 				label="BoardGameGeek username"
 				value={username}

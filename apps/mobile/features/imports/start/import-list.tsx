@@ -5,6 +5,7 @@ import {
 	isUnderWay,
 	type ImportHeadline,
 } from "@lidlift/core/imports/job-schemas";
+import { plural } from "@lidlift/core/words";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Spinner } from "@lidlift/ui/spinner";
@@ -15,6 +16,8 @@ import { SOURCES } from "../sources";
 function formatOutcome(job: ImportHeadline): string {
 	if (isUnderWay(job)) return "Importing";
 	if (job.state === "failed") return "Didn't finish";
+	if (job.correctionCount > 0)
+		return `${plural(job.correctionCount, "correction")} to review`;
 	return formatCounts(job.counts) || "Nothing new";
 }
 

@@ -29,7 +29,13 @@ function ImportOptions(): ReactNode {
 			<Columns
 				left={
 					bggConnected ? (
-						<BggCard username={username} onUsernameChange={setUsername} />
+						<BggCard
+							lastImport={imports.find(
+								({ source, state }) => source === "bgg" && state === "done",
+							)}
+							username={username}
+							onUsernameChange={setUsername}
+						/>
 					) : (
 						<BggNotConnectedCard />
 					)

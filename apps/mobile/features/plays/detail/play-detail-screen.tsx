@@ -89,7 +89,7 @@ export function PlayDetailScreen(): ReactNode {
 							<ScorePhoto playId={play.id} photoUrl={play.photoUrl} />
 						)}
 						<Rounds play={play} />
-<SendToBgStats play={play} game={game} />
+						<SendToBgStats play={play} game={game} />
 					</>
 				}
 			/>

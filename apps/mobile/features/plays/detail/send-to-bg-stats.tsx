@@ -9,7 +9,13 @@ import { useLibrary } from "@/lib/library/use-library";
 import { shareText } from "@/lib/share-text";
 import { toastFailure } from "@/lib/toast-failure";
 
-export function SendToBgStats({ play, game }: { play: Play; game: Game }): ReactNode {
+export function SendToBgStats({
+	play,
+	game,
+}: {
+	play: Play;
+	game: Game;
+}): ReactNode {
 	const { people } = useLibrary();
 	const buildLink = () => buildBgStatsLink(play, game, people);
 	return (
@@ -19,7 +25,11 @@ export function SendToBgStats({ play, game }: { play: Play; game: Game }): React
 			subtitle="Open it there, or share its link with a friend"
 			onPress={() => toastFailure(Linking.openURL(buildLink()))}
 			actions={
-				<IconButton icon="share-variant-outline" label="Share the BG Stats link" onPress={() => toastFailure(shareText(buildLink(), "Link"))} />
+				<IconButton
+					icon="share-variant-outline"
+					label="Share the BG Stats link"
+					onPress={() => toastFailure(shareText(buildLink(), "Link"))}
+				/>
 			}
 		/>
 	);

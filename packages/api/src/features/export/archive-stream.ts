@@ -27,7 +27,8 @@ export async function archiveStream(
 	const source = await openExport(db, viewer);
 	const games = source.games();
 	const records = (await source.readRecords()).filter(
-		({ collection, fields }) => collection !== covers.name || isInPart(String(fields.photoId), part),
+		({ collection, fields }) =>
+			collection !== covers.name || isInPart(String(fields.photoId), part),
 	);
 	const zip = new ZipFile();
 	const output = zip.outputStream as Readable;
@@ -61,7 +62,11 @@ export async function archiveStream(
 	// Which photos there are is known only once the plays have gone by.
 	async function* playsThenPhotos(): AsyncGenerator<ExportedPlay[]> {
 		for await (const page of source.playPages()) {
-			const plays = page.map((play) => play.photo && !isInPart(play.photo, part) ? { ...play, photo: null } : play);
+			const plays = page.map((play) =>
+				play.photo && !isInPart(play.photo, part)
+					? { ...play, photo: null }
+					: play,
+			);
 			plays.forEach(addPhoto);
 			yield plays;
 		}

@@ -4,7 +4,10 @@ import type { Database } from "@lidlift/db/database";
 import { visiblePlays } from "../visibility/repository";
 
 /** The size of the score photos and covers in the viewer's archive, including those that other people uploaded. */
-export async function sumArchivePhotoBytes(db: Database, viewer: Profile): Promise<number> {
+export async function sumArchivePhotoBytes(
+	db: Database,
+	viewer: Profile,
+): Promise<number> {
 	const [row] = await db.query<{ byteCount: number | null }>(
 		`SELECT sum(byte_count)::float8 AS "byteCount" FROM (
 			SELECT (SELECT byte_count FROM play_photos WHERE play_id = p.id)

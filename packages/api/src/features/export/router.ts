@@ -23,6 +23,9 @@ export const exportRouter: Endpoint[] = [
 	})),
 	handle(exportRoutes.exportEverything, async ({ db, viewer, query }) => {
 		await checkArchivePart(db, viewer, query);
-		return new RawReply(await archiveStream(db, viewer, query), getArchiveName(query));
+		return new RawReply(
+			await archiveStream(db, viewer, query),
+			getArchiveName(query),
+		);
 	}),
 ];

@@ -8,6 +8,12 @@ import { Summary } from "./summary";
 /** Small enough that the person's own edits, and the event loop, never wait long. */
 export const CHUNK_SIZE = 500;
 
+export interface EarlierJob {
+	createdPlayCount: number;
+	/** How many of those plays the current file has unchanged. Counted only for content keys. */
+	unchangedPlayCount: number;
+}
+
 /** What one attempt at an import remembers from chunk to chunk. */
 export class AttemptMemory {
 	readonly summary = new Summary();
@@ -19,6 +25,12 @@ export class AttemptMemory {
 	readonly pendingCopies = new Map<string, CopyDetails[]>();
 	/** Plays of the account that a play of the source already stands for. */
 	readonly claimedPlayIds = new Set<string>();
+	/** Likewise for the records of collections, as "collection key". */
+	readonly claimedRecordKeys = new Set<string>();
+	/** The importer's other jobs with the same kind of source, by id. Only what they wrote gets corrections. */
+	readonly earlierJobs = new Map<string, EarlierJob>();
+	/** By job id: the plays that an earlier job created from rows that the file no longer has. */
+	readonly orphanedPlayIds = new Map<string, string[]>();
 }
 
 /** The transaction in which one chunk is saved. */
@@ -31,8 +43,10 @@ export interface ChunkScope extends AttemptMemory {
 	counts: ImportCounts;
 }
 
+export type JobScope = Pick<ChunkScope, "db" | "viewer" | "jobId">;
+
 /** The transaction in which one chunk of an import is undone. */
-export interface UndoScope extends Pick<ChunkScope, "db" | "viewer" | "jobId"> {
+export interface UndoScope extends JobScope {
 	/** An edit with a later timestamp was made after the import. */
 	startedAt: number;
 }

@@ -1,6 +1,8 @@
 import { importRoutes } from "@lidlift/core/imports/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { requireFile } from "../../http/read-body";
+import { decideCorrections } from "./corrections/decide-corrections";
+import { listCorrections } from "./corrections/list-corrections";
 import { previewUpload, receiveUpload } from "./files/preview-upload";
 import { listImports, readImport } from "./jobs/read-imports";
 import { retryImport, startImport } from "./jobs/start-import";
@@ -22,6 +24,12 @@ export const importRouter: Endpoint[] = [
 	})),
 	handle(importRoutes.getImport, ({ db, viewer, params }) =>
 		readImport(db, viewer.id, params.id),
+	),
+	handle(importRoutes.listCorrections, ({ db, viewer, params, query }) =>
+		listCorrections(db, viewer.id, params.id, query.cursor),
+	),
+	handle(importRoutes.decideCorrections, ({ db, viewer, params, body }) =>
+		decideCorrections(db, viewer.id, params.id, body),
 	),
 	handle(importRoutes.retryImport, ({ context, viewer, params }) =>
 		retryImport(context, viewer.id, params.id),

@@ -6,6 +6,9 @@ export const ALREADY_ON_SHELF = "Already on your shelf";
 export const REMOVED_FROM_SHELF = "Removed from your shelf earlier";
 export const ALREADY_IN_HISTORY = "Plays already in your history";
 export const DELETED_PLAY = "Plays that you deleted or left";
+export const CORRECTED_PLAY = "Changed versions of plays in your history";
+export const EDITED_PLAY =
+	"Plays that changed in the file, but that you edited here";
 export const PLAY_LISTED_TWICE = "Plays listed more than once";
 export const UNREADABLE_PHOTO = "Photos that are missing or can't be read";
 export const PHOTO_OVER_QUOTA =

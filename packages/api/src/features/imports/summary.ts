@@ -1,5 +1,6 @@
 import { excerpt } from "@lidlift/core/imports/excerpt";
 import type { ImportJob } from "@lidlift/core/imports/job-schemas";
+import { describeOmission } from "./describe-omission";
 
 /** Past this many names in one list, a summary only counts. */
 export const MAX_NAME_COUNT = 10_000;
@@ -14,6 +15,10 @@ export class Summary {
 		{ count: number; names: Map<string, number> }
 	>();
 	private readonly remarks = new Set<string>();
+	private readonly omissions = new Map<
+		string,
+		{ count: number; pluralNoun: string }
+	>();
 
 	skip(reason: string, name: string | null, count = 1): void {
 		const group = this.groups.get(reason) ?? {
@@ -32,6 +37,15 @@ export class Summary {
 		this.remarks.add(sentence);
 	}
 
+	/** Adds `count` to the remark for one kind of value that was left out. */
+	countOmission(count: number, singularNoun: string, pluralNoun: string): void {
+		const earlierCount = this.omissions.get(singularNoun)?.count ?? 0;
+		this.omissions.set(singularNoun, {
+			count: earlierCount + count,
+			pluralNoun,
+		});
+	}
+
 	include({ skips, remarks }: SummaryParts): void {
 		for (const sentence of remarks) this.remark(sentence);
 		for (const { reason, count, names } of skips) {
@@ -46,7 +60,15 @@ export class Summary {
 			count,
 			names: [...names].map(([name, count]) => ({ name, count })),
 		}));
-		return { skipped: total(skips), skips, remarks: [...this.remarks] };
+		const omissions = [...this.omissions].flatMap(
+			([singularNoun, { count, pluralNoun }]) =>
+				describeOmission(count, singularNoun, pluralNoun),
+		);
+		return {
+			skipped: total(skips),
+			skips,
+			remarks: [...this.remarks, ...omissions],
+		};
 	}
 }
 

@@ -22,6 +22,8 @@ export interface CollectionRow extends SourceItem {
 	game: SourceItem["game"] & CatalogEntry;
 	copies: SourceCopy[];
 	wishlistPriority: number | null;
+	/** "Want to play" or "Want in trade", which have no field here. */
+	hasUnsupportedStatus: boolean;
 }
 
 function statusOf(flags: XmlElement | undefined): ShelfStatus | null {
@@ -82,6 +84,9 @@ function readRow(item: XmlElement): CollectionRow {
 		status: statusOf(child(item, "status")),
 		copies: readCopy(item),
 		wishlistPriority: numberIn(child(item, "status"), "wishlistpriority"),
+		hasUnsupportedStatus: ["wanttoplay", "want"].some(
+			(flag) => attribute(child(item, "status"), flag) === "1",
+		),
 		rating: numberIn(rating),
 		privateNote: ["comment", "wishlistcomment"]
 			.map((name) => textOf(child(item, name)))

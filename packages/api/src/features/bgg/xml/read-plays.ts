@@ -1,4 +1,5 @@
 import type { SourceSeat } from "@lidlift/core/imports/batch";
+import { readRoleAndPosition } from "../read-role-and-position";
 import { BOARD_GAME_TYPES, EXPANSION } from "./read-things";
 import { withoutMarkup } from "./without-markup";
 import {
@@ -9,6 +10,8 @@ import {
 	textOf,
 	type XmlElement,
 } from "./xml-element";
+
+export type BggPlayer = SourceSeat & { userId: number | null };
 
 /** One entry of a play log, which can stand for any number of plays. */
 export interface PlayRecord {
@@ -22,9 +25,9 @@ export interface PlayRecord {
 	comments: string;
 	unfinished: boolean;
 	countsForWins: boolean;
-	seats: SourceSeat[];
-	/** Colors, start positions or ratings, for which our plays have no place. */
-	hasSeatExtras: boolean;
+	seats: BggPlayer[];
+	/** The players who rated this play, which has no field here. */
+	ratingCount: number;
 }
 
 export interface PlaysPage {
@@ -32,7 +35,7 @@ export interface PlaysPage {
 	records: PlayRecord[];
 }
 
-function readSeats(players: XmlElement[], userId: number | null): SourceSeat[] {
+function readSeats(players: XmlElement[], userId: number | null): BggPlayer[] {
 	const me = players.find(
 		(player) => userId && numberIn(player, "userid") === userId,
 	);
@@ -48,6 +51,12 @@ function readSeats(players: XmlElement[], userId: number | null): SourceSeat[] {
 			who: player === me ? "me" : isNamed ? "guest" : "anonymous",
 			name: isNamed ? name : null,
 			team: (inTeams && attribute(player, "color")) || null,
+			userId: numberIn(player, "userid"),
+			...readRoleAndPosition(
+				inTeams ? [] : [attribute(player, "color")],
+				attribute(player, "startposition"),
+			),
+			isNewPlayer: attribute(player, "new") === "1",
 			isWinner: attribute(player, "win") === "1",
 			score: attribute(player, "score") || null,
 		};
@@ -60,7 +69,6 @@ function readRecord(play: XmlElement, userId: number | null): PlayRecord {
 		attribute(type),
 	);
 	const players = children(child(play, "players"), "player");
-	const seats = readSeats(players, userId);
 	return {
 		id: attribute(play, "id"),
 		game: {
@@ -79,13 +87,8 @@ function readRecord(play: XmlElement, userId: number | null): PlayRecord {
 		comments: withoutMarkup(textOf(child(play, "comments"))),
 		unfinished: attribute(play, "incomplete") === "1",
 		countsForWins: attribute(play, "nowinstats") !== "1",
-		seats,
-		hasSeatExtras: players.some(
-			(player, index) =>
-				attribute(player, "startposition") ||
-				numberIn(player, "rating") ||
-				(attribute(player, "color") && !seats[index]?.team),
-		),
+		seats: readSeats(players, userId),
+		ratingCount: players.filter((player) => numberIn(player, "rating")).length,
 	};
 }
 

@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { decodeHTMLStrict, decodeXML } from "entities";
 import { XMLParser } from "fast-xml-parser";
 
@@ -22,9 +23,22 @@ export function parseXml(xml: string): XmlElement {
 	}
 }
 
+/** Consecutive character references from 128 to 249, escaped once or twice. */
+const BYTE_REFERENCES = /(?:&(?:amp;)?#(?:12[89]|1[3-9]\d|2[0-4]\d);){2,}/g;
+
+/** BoardGameGeek writes some characters as one reference for each UTF-8 byte, such as `&#195;&#188;` for ü. */
+function decodeByteReferences(raw: string): string {
+	return raw.replace(BYTE_REFERENCES, (references) => {
+		const bytes = Buffer.from(references.match(/\d+/g)?.map(Number) ?? []);
+		return isUtf8(bytes) ? bytes.toString() : references;
+	});
+}
+
 /** BoardGameGeek stores text as HTML, and escapes that once more for XML. */
 function unescape(raw: unknown): string {
-	return typeof raw === "string" ? decodeHTMLStrict(decodeXML(raw)).trim() : "";
+	return typeof raw === "string"
+		? decodeHTMLStrict(decodeXML(decodeByteReferences(raw))).trim()
+		: "";
 }
 
 export function children(

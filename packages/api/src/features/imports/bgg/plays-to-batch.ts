@@ -1,10 +1,15 @@
+import { uniqBy } from "es-toolkit";
+import { guests } from "@lidlift/core/guests/collection";
 import {
 	playKey,
+	type ImportBatch,
 	type Skip,
 	type SourcePlay,
+	type SourceSeat,
 } from "@lidlift/core/imports/batch";
 import { formatCount } from "@lidlift/core/words";
-import type { PlayRecord } from "../../bgg/xml/read-plays";
+import type { BggPlayer, PlayRecord } from "../../bgg/xml/read-plays";
+import { deriveId } from "../derive-id";
 
 const MOST_PLAYS_PER_RECORD = 1_000;
 
@@ -17,9 +22,16 @@ function uncountedResult({ countsForWins, seats }: PlayRecord): string {
 	return `Won by ${winners.join(", ")}, and left out of win statistics.`;
 }
 
+function toSourceSeat({ userId, ...seat }: BggPlayer): SourceSeat {
+	return seat.who === "guest" && userId
+		? { ...seat, guestId: deriveId("bgg user", userId) }
+		: seat;
+}
+
 /** A record tells one result, so the rest of its quantity gets the date, place and players alone. */
 function playsOf(record: PlayRecord): SourcePlay[] {
-	const { id, game, date, place, unfinished, seats } = record;
+	const { id, game, date, place, unfinished } = record;
+	const seats = record.seats.map(toSourceSeat);
 	const sitting = { game, playedOn: date, place, unfinished };
 	const first: SourcePlay = {
 		...sitting,
@@ -38,15 +50,17 @@ function playsOf(record: PlayRecord): SourcePlay[] {
 		...sitting,
 		keys: [playKey("bgg", `${id}:${index + 2}`)],
 		roundOf: playKey("bgg", id),
-		seats: seats.map(({ who, name, team }) => ({ who, name, team })),
+		seats: seats.map(({ who, name, guestId, team }) => ({
+			who,
+			name,
+			guestId,
+			team,
+		})),
 	}));
 	return [first, ...rest];
 }
 
-export function playsToBatch(records: PlayRecord[]): {
-	plays: SourcePlay[];
-	skipped: Skip[];
-} {
+export function playsToBatch(records: PlayRecord[]): ImportBatch {
 	const plays: SourcePlay[] = [];
 	const skipped: Skip[] = [];
 	for (const record of records) {
@@ -65,5 +79,16 @@ export function playsToBatch(records: PlayRecord[]): {
 			}
 		}
 	}
-	return { plays, skipped };
+	const linkedGuests = uniqBy(
+		plays.flatMap(({ seats }) => seats.filter(({ guestId }) => guestId)),
+		({ guestId }) => guestId,
+	);
+	return {
+		plays,
+		skipped,
+		records: linkedGuests.map(({ guestId, name }) => ({
+			collection: guests.name,
+			fields: { id: guestId, name },
+		})),
+	};
 }

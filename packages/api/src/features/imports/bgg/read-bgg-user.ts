@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import type { ImportStep } from "@lidlift/core/imports/job-schemas";
 import { enqueue } from "../../../jobs/define-job";
 import { askBgg, type Asker } from "../../bgg/client/ask-bgg";
@@ -6,6 +7,7 @@ import { saveMentionedGames } from "../../bgg/save-mentioned-games";
 import type { CollectionRow } from "../../bgg/xml/read-collection";
 import type { Setback } from "../../bgg/xml/read-reply";
 import { EXPANSION } from "../../bgg/xml/read-things";
+import { describeOmission } from "../describe-omission";
 import type { ImportRun } from "../import-run";
 import { playsToBatch } from "./plays-to-batch";
 
@@ -18,9 +20,6 @@ const NOTES: Record<Setback, string> = {
 	faulty: "BoardGameGeek is having trouble. Trying again.",
 	unreachable: "BoardGameGeek isn't answering. Trying again.",
 };
-
-const SEAT_EXTRAS =
-	"Players' colors, start positions and ratings of single plays were not imported.";
 
 /** Explains each wait beside the step that it holds up. */
 function askerAt(
@@ -69,7 +68,13 @@ async function importCollection(
 		askerAt(run, "games", progress),
 		items.map((item) => item.game),
 	);
-	await run.save({ items });
+	await run.save({
+		items,
+		remarks: describeOmission(
+			items.filter((item) => item.hasUnsupportedStatus).length,
+			"“Want to play” or “Want in trade” mark",
+		),
+	});
 	await run.report("games", { ...progress, done: items.length });
 	await enqueue(run.context, sweepJob, {});
 }
@@ -77,6 +82,7 @@ async function importCollection(
 async function importPlays(run: ImportRun, username: string): Promise<void> {
 	// A play that is logged meanwhile pushes one that we have read onto the next page.
 	const seen = new Set<string>();
+	let ratingCount = 0;
 	let total: number | null = null;
 	await run.report("plays");
 	for (let page = 1; ; page++) {
@@ -95,17 +101,20 @@ async function importPlays(run: ImportRun, username: string): Promise<void> {
 			asker,
 			played.map((record) => record.game),
 		);
-		await run.save({
-			...playsToBatch(records),
-			remarks: played.some((record) => record.hasSeatExtras)
-				? [SEAT_EXTRAS]
-				: [],
-		});
+		await run.save(playsToBatch(records));
+		ratingCount += sumBy(played, (record) => record.ratingCount);
 		for (const { id } of records) seen.add(id);
 		total = Math.max(reply.total, seen.size);
 		if (seen.size === total && reply.records.length < PLAYS_PER_PAGE) break;
 		await run.report("plays", { done: seen.size, total });
 	}
+	await run.save({
+		remarks: describeOmission(
+			ratingCount,
+			"rating of a single play",
+			"ratings of single plays",
+		),
+	});
 	await run.report("plays", { done: seen.size, total: seen.size });
 }
 

@@ -1,22 +1,71 @@
-import type { BgStatsExport } from "./export-shape";
+import { sumBy } from "es-toolkit";
+import { describeOmission } from "../describe-omission";
+import type { BgStatsCopy, BgStatsExport, BgStatsGame } from "./export-shape";
+
+function hasOwnEditionFacts(copy: BgStatsCopy, game: BgStatsGame): boolean {
+	return (
+		!["", game.name, game.bggName].includes(copy.gameName) ||
+		![0, game.bggYear].includes(copy.year) ||
+		!["", game.urlThumb].includes(copy.urlThumb)
+	);
+}
 
 /** Summary remarks for the data in `file` that has no equivalent in Lidlift. */
 export function describeOmissions(file: BgStatsExport): string[] {
-	const { games, plays, players, locations, challenges } = file;
-	const seats = plays.flatMap((play) => play.playerScores);
-	const remarks = [];
-	if (plays.some((play) => play.ignored))
-		remarks.push(
-			"Plays that BG Stats ignores are marked unfinished, which keeps them out of win rates and bests.",
-		);
-	if (plays.some((play) => play.playImages.includes("{")))
-		remarks.push("Photos are not part of a BG Stats export.");
-	if (seats.some((seat) => seat.startPlayer || seat.newPlayer))
-		remarks.push("Left out: the marks for starting player and new player.");
-	if (games.some((game) => game.previouslyPlayedAmount > 0))
-		remarks.push("Left out: counts of plays from before you started logging.");
-	if ([...players, ...locations].some(({ tags }) => tags.length > 0))
-		remarks.push("Left out: tags on players and locations.");
-	if (challenges.length > 0) remarks.push("Left out: challenges.");
-	return remarks;
+	const { games, plays, players, locations, challenges, groups } = file;
+	const copies = games.flatMap((game) => game.copies);
+	return [
+		plays.some((play) => play.ignored)
+			? "Plays that BG Stats ignores are marked unfinished, which keeps them out of win rates and bests."
+			: [],
+		describeOmission(
+			plays.filter((play) => play.playImages.includes("{")).length,
+			"play's photos, which the file doesn't hold",
+			"plays' photos, which the file doesn't hold",
+		),
+		describeOmission(
+			plays.filter((play) => play.rating).length,
+			"rating of a single play",
+			"ratings of single plays",
+		),
+		describeOmission(
+			sumBy(games, (game) => game.previouslyPlayedAmount),
+			"play from before you started logging",
+			"plays from before you started logging",
+		),
+		describeOmission(
+			copies.filter((copy) => copy.statusWantToPlay).length,
+			"“Want to play” mark",
+		),
+		describeOmission(
+			copies.filter((copy) => copy.statusWantInTrade).length,
+			"“Want in trade” mark",
+		),
+		describeOmission(
+			games.flatMap((game) =>
+				game.copies.filter((copy) => hasOwnEditionFacts(copy, game)),
+			).length,
+			"copy's own title, year or picture",
+			"copies' own titles, years or pictures",
+		),
+		describeOmission(
+			copies.filter((copy) => copy.metaData?.Barcode).length,
+			"barcode",
+		),
+		describeOmission(
+			players.filter((player) => player.bggUsername).length,
+			"player's BoardGameGeek username",
+			"players' BoardGameGeek usernames",
+		),
+		describeOmission(
+			sumBy(locations, ({ tags }) => tags.length),
+			"tag on a place",
+			"tags on places",
+		),
+		describeOmission(
+			groups.filter((group) => !group.isDefault).length,
+			"saved filter",
+		),
+		describeOmission(challenges.length, "challenge"),
+	].flat();
 }

@@ -26,9 +26,14 @@ const copy = z.object({
 	statusPreordered: flag,
 	statusForTrade: flag,
 	statusPrevOwned: flag,
+	statusWantToPlay: flag,
+	statusWantInTrade: flag,
 	/** The wishlist priority. */
 	wishlistStatus: number,
 	versionName: text,
+	gameName: text,
+	year: number,
+	urlThumb: text,
 	metaData: nested(
 		z.object({
 			Rating: number,
@@ -39,6 +44,7 @@ const copy = z.object({
 			PricePaidCurrency: text,
 			AcquiredFrom: text,
 			InventoryLocation: text,
+			Barcode: text,
 		}),
 	),
 });
@@ -115,6 +121,9 @@ const play = z.object({
 			startPlayer: flag,
 			newPlayer: flag,
 			winner: flag,
+			rank: number,
+			seatOrder: number,
+			startPosition: text,
 			team: text,
 			role: text,
 			teamRole: text,
@@ -135,12 +144,18 @@ export const bgStatsExport = z.object({
 			uuid: text,
 			name: text,
 			isAnonymous: flag,
+			bggUsername: text,
 			tags: tagReferences,
+			metaData: nested(z.object({ isNpc: flag })),
 		}),
 	),
 	locations: listOf(z.object({ id: text, name: text, tags: tagReferences })),
 	challenges: listOf(z.unknown()),
-	tags: listOf(z.object({ id: text, name: text, isInternal: flag })),
+	tags: listOf(
+		z.object({ id: text, uuid: text, name: text, isInternal: flag }),
+	),
+	/** Saved filters. A group of people is a tag on players. */
+	groups: listOf(z.object({ isDefault: flag })),
 	userInfo: nested(z.object({ meRefId: text })),
 });
 export type BgStatsExport = z.infer<typeof bgStatsExport>;

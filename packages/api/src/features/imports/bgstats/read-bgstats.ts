@@ -5,39 +5,13 @@ import {
 	type Skip,
 	type SourcePlay,
 } from "@lidlift/core/imports/batch";
-import { guestKey } from "@lidlift/core/plays/seats";
+import { describeOmission } from "../describe-omission";
+import { createOccurrenceCounter } from "../occurrence-counter";
 import { describeOmissions } from "./describe-omissions";
-import { bgStatsExport, type BgStatsExport } from "./export-shape";
+import { bgStatsExport } from "./export-shape";
 import { readGame, readItem } from "./read-game";
+import { readGroups, readGuests, readPlayers } from "./read-people";
 import { readPlay, type References } from "./read-play";
-
-/** Counts each call for a key, from 1. */
-function counter(): (key: string) => number {
-	const counts = new Map<string, number>();
-	return (key) =>
-		counts.set(key, (counts.get(key) ?? 0) + 1).get(key) as number;
-}
-
-/** Our guests are told apart by name, so a second Chris becomes "Chris (2)". */
-function readPlayers({
-	players,
-	userInfo,
-}: BgStatsExport): References["players"] {
-	const nth = counter();
-	return new Map(
-		[...players]
-			.sort((a, b) => Number(a.id) - Number(b.id))
-			.map(({ id, uuid, name, isAnonymous }) => {
-				const who =
-					id === userInfo?.meRefId ? "me" : isAnonymous ? "anonymous" : "guest";
-				const count = who === "guest" && name ? nth(guestKey(name)) : 1;
-				return [
-					id,
-					{ who, uuid, name: count > 1 ? `${name} (${count})` : name },
-				];
-			}),
-	);
-}
 
 /** Undefined unless the JSON is a BG Stats export. */
 export function readBgStats(json: unknown): ImportBatch | undefined {
@@ -69,11 +43,11 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 				.filter((tag) => !tag.isInternal)
 				.map(({ id, name }) => [id, name]),
 		),
-		remarks: new Set(describeOmissions(file)),
+		partialSheetCount: 0,
 	};
 	const plays: SourcePlay[] = [];
 	const skipped: Skip[] = [];
-	const nth = counter();
+	const countOccurrence = createOccurrenceCounter();
 	for (const filePlay of file.plays) {
 		const play = readPlay(filePlay, references);
 		if (!play) {
@@ -85,7 +59,7 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		}
 		if (filePlay.bggId > 0) {
 			// BoardGameGeek's one record with a quantity is several plays with one id.
-			const count = nth(String(filePlay.bggId));
+			const count = countOccurrence(String(filePlay.bggId));
 			play.keys.push(
 				playKey(
 					"bgg",
@@ -106,6 +80,7 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 			(game) =>
 				game.copies.length > 0 ||
 				game.rating > 0 ||
+				game.tags.length > 0 ||
 				!playedGameIds.has(game.id),
 		)
 		.map((game) => readItem(game, references.tagNames));
@@ -115,8 +90,19 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 	return {
 		items,
 		plays,
+		records: [
+			...readGuests(file, references.players),
+			...(isShared ? [] : readGroups(file, references.players)),
+		],
 		skipped,
-		remarks: [...references.remarks],
+		remarks: [
+			...describeOmissions(file),
+			...describeOmission(
+				references.partialSheetCount,
+				"score sheet's rows for players whom they can't be tied to (totals are kept)",
+				"score sheets' rows for players whom they can't be tied to (totals are kept)",
+			),
+		],
 		isMeUnknown,
 	};
 }

@@ -4,17 +4,21 @@ import {
 	type SourcePlay,
 	type SourceSeat,
 } from "@lidlift/core/imports/batch";
+import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
+import { readRoleAndPosition } from "../../bgg/read-role-and-position";
 import type { BgStatsGame, BgStatsPlay } from "./export-shape";
+import type { PlayersByRefId } from "./read-people";
 import { readScoreSheet } from "./read-score-sheet";
 
 /** What the file's local ids stand for. */
 export interface References {
 	games: Map<string, { game: SourceGame; settings: BgStatsGame }>;
-	players: Map<string, Pick<SourceSeat, "who" | "name"> & { uuid: string }>;
+	players: PlayersByRefId;
 	places: Map<string, string>;
 	tagNames: Map<string, string>;
-	remarks: Set<string>;
+	/** Incremented for each score sheet that has a column without a player. */
+	partialSheetCount: number;
 }
 
 // A play's own `scoringSetting`, as real exports use it. 0 leaves it to the game, and 8 is added where nobody won.
@@ -51,54 +55,41 @@ function teamName(team: string): string {
 	return /^\d+$/.test(team) ? `Team ${Number(team) + 1}` : team;
 }
 
-/** Details with no field of their own are preserved as text. */
-function buildNotes(
-	play: BgStatsPlay,
-	seats: SourceSeat[],
-	tagNames: References["tagNames"],
-): string {
-	const tags = play.tags.flatMap(
-		({ tagRefId }) => tagNames.get(tagRefId) ?? [],
-	);
-	const roles = play.playerScores.flatMap(({ role, teamRole }, index) =>
-		role || teamRole
-			? `${seats[index]?.name ?? "Anonymous"}: ${role || teamRole}`
-			: [],
-	);
-	const lines = [
-		play.comments,
-		play.board && `Board: ${play.board}`,
-		play.rounds > 0 && `Rounds: ${play.rounds}`,
-		tags.length > 0 && `Tags: ${tags.join(", ")}`,
-		...roles,
-	];
-	return lines.filter(Boolean).join("\n");
-}
-
 /** Returns undefined when `play.gameRefId` is not in the file. */
 export function readPlay(
 	play: BgStatsPlay,
-	{ games, players, places, tagNames, remarks }: References,
+	references: References,
 ): SourcePlay | undefined {
+	const { games, players, places, tagNames } = references;
 	const played = games.get(play.gameRefId);
 	if (!played) return undefined;
 	const sheet = readScoreSheet(play, (refId) => players.get(refId)?.uuid);
 	const seats = play.playerScores.map((seat, index): SourceSeat => {
-		const { who = "anonymous", name } = players.get(seat.playerRefId) ?? {};
+		const {
+			who = "anonymous",
+			name,
+			guestId,
+		} = players.get(seat.playerRefId) ?? {};
+		const { role, turnOrder, isStartPlayer } = readRoleAndPosition(
+			[seat.role, seat.teamRole],
+			seat.startPosition,
+		);
 		return {
 			who,
 			name: (who === "anonymous" && seat.anonymousName) || name,
+			guestId,
+			rank: seat.rank,
+			role,
+			turnOrder: seat.seatOrder || turnOrder,
+			isStartPlayer: seat.startPlayer || isStartPlayer,
+			isNewPlayer: seat.newPlayer,
 			team: play.usesTeams ? teamName(seat.team) : null,
 			isWinner: seat.winner,
 			score: seat.score,
 			categoryScores: sheet.columns[index],
 		};
 	});
-	if (!sheet.isWhole)
-		remarks.add(
-			"Where a score sheet could not be tied to a player's score, the score alone was kept.",
-		);
-	if (play.rating) remarks.add("Ratings of single plays were not imported.");
+	if (!sheet.isWhole) references.partialSheetCount += 1;
 
 	const rule = ruleOf(play, played.settings);
 	const isLost =
@@ -113,7 +104,17 @@ export function readPlay(
 		loggedAt: `${play.playDate.slice(0, 10)}T${play.playDate.slice(11, 19)}Z`,
 		durationMin: play.durationMin,
 		place: places.get(play.locationRefId),
-		notes: buildNotes(play, seats, tagNames),
+		// A round count has no field of its own, except as the rows of a round sheet.
+		notes: [
+			play.comments,
+			play.rounds > 0 &&
+				!isRoundSheet(sheet.categories) &&
+				`Rounds: ${play.rounds}`,
+		]
+			.filter(Boolean)
+			.join("\n"),
+		variant: play.board,
+		tags: play.tags.flatMap(({ tagRefId }) => tagNames.get(tagRefId) ?? []),
 		rule,
 		unfinished: play.ignored,
 		nobodyWon: rule === "cooperative" && isLost && !play.ignored,

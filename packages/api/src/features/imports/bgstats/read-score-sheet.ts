@@ -1,5 +1,9 @@
 import { limits } from "@lidlift/core/limits";
 import { parseScore } from "@lidlift/core/plays/parse-score";
+import {
+	createRoundCategories,
+	getRoundCategory,
+} from "@lidlift/core/plays/round-sheet";
 import { sumScores } from "@lidlift/core/plays/scores";
 import type { BgStatsPlay } from "./export-shape";
 
@@ -65,15 +69,41 @@ function readColumns({
 	return [[...categories], columns];
 }
 
+/** Scores such as "70+74+64" are by round if every player's has one term for each of the play's rounds. */
+function readRoundSums({ rounds, playerScores }: BgStatsPlay): ScoreSheet {
+	const termLists = playerScores.map(({ score }) =>
+		score.split("+").map(numberIn),
+	);
+	const isByRound =
+		rounds > 1 &&
+		rounds <= limits.categoriesPerPlay &&
+		termLists.length > 0 &&
+		termLists.every(
+			(terms) => terms.length === rounds && !terms.includes(null),
+		);
+	if (!isByRound) return { categories: [], columns: [], isWhole: true };
+	return {
+		categories: createRoundCategories(rounds),
+		columns: termLists.map(
+			(terms) =>
+				new Map(
+					terms.map((term, index) => [getRoundCategory(index), term as number]),
+				),
+		),
+		isWhole: true,
+	};
+}
+
 /**
  * A sheet's columns are headed by ids that only some exports repeat on the seats. Elsewhere a column
  * belongs to the one seat whose score it adds up to. A column that would change a score is not used.
  */
 export function readScoreSheet(
-	{ scoresheet, playerScores }: BgStatsPlay,
+	play: BgStatsPlay,
 	playerUuid: (refId: string) => string | undefined,
 ): ScoreSheet {
-	if (!scoresheet) return { categories: [], columns: [], isWhole: true };
+	const { scoresheet, playerScores } = play;
+	if (!scoresheet) return readRoundSums(play);
 	const [categories, byId] = readColumns(scoresheet);
 	if (
 		categories.length >= limits.categoriesPerPlay ||

@@ -25,18 +25,18 @@ import {
 interface MatchedGame {
 	gameId: string;
 	source: CleanGame;
-	/** It was on the shelf before this import, which therefore does not rename it. */
-	wasShelved: boolean;
+	/** The user or another kind of source shelved it, so this import does not rename it. */
+	keepsTitle: boolean;
 }
 
 function getSourceDetails(
-	{ source, wasShelved }: MatchedGame,
+	{ source, keepsTitle }: MatchedGame,
 	game: Game,
 ): Partial<ShelfDetails> {
 	const name = source.ownName ?? source.name;
 	return {
 		...pickMissingFacts(source, game),
-		...(!wasShelved && isDifferentTitle(name, game.name) && { name }),
+		...(!keepsTitle && isDifferentTitle(name, game.name) && { name }),
 		...(source.isExpansion && !game.isExpansion && { isExpansion: true }),
 	};
 }

@@ -14,7 +14,7 @@ import type { CleanItem } from "../prepare/clean-item";
 import type { CleanPlay } from "../prepare/clean-play";
 import {
 	BatchPreparer,
-	ROW_KEY,
+	isContentKey,
 	type CleanRecord,
 } from "../prepare/prepare-batch";
 import { Summary, type SummaryParts } from "../summary";
@@ -108,7 +108,7 @@ async function parseIntoSpool(
 		for (const play of batch.plays) {
 			const [key = ""] = play.keys;
 			plays.append(play);
-			if (key.startsWith(ROW_KEY)) rowKeys.append(key);
+			if (isContentKey(key)) rowKeys.append(key);
 			if (play.photo)
 				photos.append({ key, name: play.photo, gameName: play.game.name });
 			if (firstPlays.length < PREVIEW_ROWS) firstPlays.push(play);

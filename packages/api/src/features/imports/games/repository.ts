@@ -4,7 +4,7 @@ import type { Database } from "@lidlift/db/database";
 import { insertRows } from "../../../sql/bulk-repository";
 import { RECORD_GAME_IDS } from "../../collections/repository";
 import { selectCurrentGameId } from "../../games/redirect-repository";
-import type { ChunkScope } from "../chunk-scope";
+import type { ChunkScope, JobScope } from "../chunk-scope";
 import type { CleanGame } from "../prepare/clean-game";
 import { MAX_NAME_COUNT } from "../summary";
 import type { Candidate } from "./choose-game";
@@ -25,7 +25,7 @@ const IS_USABLE = `
 
 /** The games that each clue leads to, under the keys "id …", "bgg …" and "name …". */
 export async function readCandidates(
-	{ db, viewer }: ChunkScope,
+	{ db, viewer }: JobScope,
 	lookupKeys: LookupKeys,
 ): Promise<Map<string, Candidate[]>> {
 	const rows = await db.query<Candidate & { clue: string }>(

@@ -30,6 +30,10 @@ import {
 	savePersonal,
 	type StoredPersonal,
 } from "./stored-personal";
+import {
+	updateImportedPersonalData,
+	type ReimportedRow,
+} from "./update-personal-data";
 
 function changeItem(
 	item: StoredItem | undefined,
@@ -66,12 +70,19 @@ function changeItem(
 	};
 }
 
-/** One receipt a game: all that any import has offered, and what this one has written. */
+interface GameReceipts {
+	/** One receipt a game: all that any import has offered, and what this one has written. */
+	receipts: Map<string, ItemReceipt>;
+	/** By game id: what earlier imports from the same kind of source wrote. */
+	earlierWrites: Map<string, Written>;
+}
+
 async function openReceipts(
 	scope: ChunkScope,
 	gameIds: string[],
-): Promise<Map<string, ItemReceipt>> {
+): Promise<GameReceipts> {
 	const receipts = new Map<string, ItemReceipt>();
+	const earlierWrites = new Map<string, Written>();
 	for (const { gameId, jobId, offered, written } of await readReceipts(
 		scope,
 		gameIds,
@@ -82,8 +93,10 @@ async function openReceipts(
 			offered: offered.concat(earlier?.offered ?? []),
 			written: { ...earlier?.written, ...(jobId === scope.jobId && written) },
 		});
+		if (scope.earlierJobs.has(jobId))
+			earlierWrites.set(gameId, { ...earlierWrites.get(gameId), ...written });
 	}
-	return receipts;
+	return { receipts, earlierWrites };
 }
 
 function reasonToSkip(
@@ -92,6 +105,8 @@ function reasonToSkip(
 	item: StoredItem | undefined,
 ): string | undefined {
 	if (written.status) return undefined;
+	// Such a row only defines a manual game.
+	if (offersOf(row).length === 0 && row.copies.length === 0) return undefined;
 	if (!row.status) return row.copies.length > 0 ? PREVIOUSLY_OWNED : ONLY_RATED;
 	return item?.removed ? REMOVED_FROM_SHELF : ALREADY_ON_SHELF;
 }
@@ -112,13 +127,17 @@ export async function importItems(
 	const stored = await lockShelfItems(db, { shelfIds: [shelfId], gameIds });
 	const items = new Map(stored.map((item) => [item.gameId, item]));
 	const personals = await lockPersonal(db, viewer.id, gameIds);
-	const receipts = await openReceipts(scope, gameIds);
+	const { receipts, earlierWrites } = await openReceipts(scope, gameIds);
 
 	const now = new Date().toISOString();
 	const changedItems = new Map<string, StoredItem>();
 	const changedPersonals = new Map<string, StoredPersonal>();
+	const reimportedRows: ReimportedRow[] = [];
 	for (const row of rows) {
 		const gameId = idOf(row.game);
+		const earlierWrite = earlierWrites.get(gameId);
+		if (earlierWrite && !listedGameIds.has(gameId))
+			reimportedRows.push({ gameId, row, earlierWrite });
 		const item = changedItems.get(gameId) ?? items.get(gameId);
 		const personal = changedPersonals.get(gameId) ?? personals.get(gameId);
 		const earlier = receipts.get(gameId);
@@ -161,13 +180,16 @@ export async function importItems(
 	if (viewer.householdId) await deleteRedirectsFromShelf(db, shelfId);
 	await savePersonal(db, viewer.id, [...changedPersonals.values()]);
 	await saveReceipts(scope, [...receipts.values()]);
+	await updateImportedPersonalData(scope, reimportedRows);
 	await importCopies(scope, rows, idOf);
 	await importShelfDetails(
 		scope,
 		rows.map(({ game }) => ({
 			gameId: idOf(game),
 			source: game,
-			wasShelved: items.get(idOf(game))?.removed === false,
+			keepsTitle:
+				items.get(idOf(game))?.removed === false &&
+				!earlierWrites.get(idOf(game))?.addedAt,
 		})),
 	);
 }

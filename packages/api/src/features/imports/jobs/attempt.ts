@@ -39,6 +39,19 @@ export class Attempt implements ImportRun {
 		return this.memory.summary;
 	}
 
+	async loadEarlierJobs(): Promise<void> {
+		const jobs = await this.context.db.models.ImportJob.findAll({
+			attributes: ["id", "counts"],
+			where: { profileId: this.profileId, source: this.job.source },
+		});
+		for (const { id, counts } of jobs)
+			if (id !== this.jobId)
+				this.memory.earlierJobs.set(id, {
+					createdPlayCount: counts.plays,
+					unchangedPlayCount: 0,
+				});
+	}
+
 	private async write(
 		db: Database,
 		values: Partial<ImportJobRow>,

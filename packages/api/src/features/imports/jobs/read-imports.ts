@@ -9,12 +9,16 @@ import type {
 	ImportJobRow,
 	ImportModels,
 } from "@lidlift/db/models/import-models";
+import { countPendingCorrections } from "../corrections/repository";
 import { readUnmatched } from "../games/repository";
 
 export const HALF_UNDONE = "half_undone";
 const MAX_LISTED_COUNT = 100;
 
-function toHeadline(job: ImportJobRow): ImportHeadline {
+function toHeadline(
+	job: ImportJobRow,
+	correctionCounts: ReadonlyMap<string, number>,
+): ImportHeadline {
 	const { id, profileId, source, name, state, skipped, counts, code, message } =
 		job;
 	const added = counts.owned + counts.wishlist + counts.plays;
@@ -28,6 +32,7 @@ function toHeadline(job: ImportJobRow): ImportHeadline {
 		added,
 		skipped,
 		counts,
+		correctionCount: correctionCounts.get(id) ?? 0,
 		code,
 		message,
 	};
@@ -70,7 +75,10 @@ export async function readImport(
 		? []
 		: await readUnmatched(db, profileId, id);
 	return {
-		...toHeadline(job),
+		...toHeadline(
+			job,
+			await countPendingCorrections(db, isUnderWay(job) ? [] : [id]),
+		),
 		steps: job.steps,
 		unmatched: unmatched.map(({ name }) => name),
 		unmatchedGames: unmatched.map(({ count, ...game }) => game),
@@ -91,5 +99,9 @@ export async function listImports(
 		order: [["createdAt", "DESC"]],
 		limit: MAX_LISTED_COUNT,
 	});
-	return jobs.map(toHeadline);
+	const correctionCounts = await countPendingCorrections(
+		db,
+		jobs.map(({ id }) => id),
+	);
+	return jobs.map((job) => toHeadline(job, correctionCounts));
 }

@@ -31,6 +31,7 @@ export async function runImport(
 	if (!job) return;
 	const attempt = new Attempt(context, job, signal);
 	try {
+		await attempt.loadEarlierJobs();
 		await readSource(attempt, job);
 		await attempt.saveChunk(saveInferredBaseGames);
 		if (job.uploadId) await importCoverPhotos(attempt, job.uploadId);

@@ -6,9 +6,11 @@ import {
 	type Play,
 } from "@lidlift/core/plays/schemas";
 import type { StoredPlay } from "../../plays/repository";
+import { hasRedundantNotes } from "./has-redundant-notes";
 import { counterpart } from "./likeness";
+import { pairParticipants } from "./pair-participants";
 
-const DETAILS = [
+export const DETAILS = [
 	"durationMin",
 	"place",
 	"notes",
@@ -18,27 +20,59 @@ const DETAILS = [
 	"tags",
 ] as const;
 
-/** The fields that `fillPlay` writes, in groups whose values depend on each other. */
+/** The fields that `fillPlay` and `correctPlay` write, except the game, in groups whose values depend on each other. */
 export const FILLED_FIELD_GROUPS: (keyof Play)[][] = [
 	...DETAILS.map((field) => [field]),
+	["playedOn"],
+	["unfinished"],
 	["participants", "categories", "rule", "nobodyWon"],
 ];
 
-function isBlank(value: Play[(typeof DETAILS)[number]]): boolean {
+const NON_SHEET_STAMPS: string[] = [...DETAILS, "playedOn", "photo", "deleted"];
+
+export function isBlank(value: Play[(typeof DETAILS)[number]]): boolean {
 	return Array.isArray(value) ? value.length === 0 : value === null;
+}
+
+export function hasPlainScore({ categoryScores }: Participant): boolean {
+	return Object.keys(categoryScores).every(
+		(category) => category === PLAIN_SCORE,
+	);
+}
+
+/** The score sheet's rows once `participants` replace those of `stored`. */
+export function mergeCategories(
+	stored: Play,
+	source: Play,
+	participants: Participant[],
+): string[] {
+	const listScored = (players: Participant[]) =>
+		new Set(
+			players.flatMap(({ categoryScores }) => Object.keys(categoryScores)),
+		);
+	const [before, after] = [
+		listScored(stored.participants),
+		listScored(participants),
+	];
+	return [
+		...new Set([
+			...stored.categories.filter(
+				(category) => after.has(category) || !before.has(category),
+			),
+			...source.categories.filter((category) => after.has(category)),
+		]),
+	];
 }
 
 function fillSeat(
 	seat: Participant,
 	other: Participant,
 	takesResult: boolean,
+	takesStartPlayer: boolean,
 ): Participant {
 	// A score sheet spells out a plain total, and says nothing else.
-	const isPlain = Object.keys(seat.categoryScores).every(
-		(category) => category === PLAIN_SCORE,
-	);
 	const takesScores =
-		seat.total === null || (isPlain && seat.total === other.total);
+		seat.total === null || (hasPlainScore(seat) && seat.total === other.total);
 	return {
 		...seat,
 		team: seat.team ?? other.team,
@@ -47,7 +81,7 @@ function fillSeat(
 			seat.rank ??
 			(takesResult || seat.isWinner === other.isWinner ? other.rank : null),
 		turnOrder: seat.turnOrder ?? other.turnOrder,
-		isStartPlayer: seat.isStartPlayer || other.isStartPlayer,
+		isStartPlayer: takesStartPlayer ? other.isStartPlayer : seat.isStartPlayer,
 		isNewPlayer: seat.isNewPlayer || other.isNewPlayer,
 		...(takesResult && { isWinner: other.isWinner }),
 		...(takesScores && {
@@ -65,25 +99,25 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 			source.participants.every(
 				(seat) => !seat.isWinner || counterpart(seat, held),
 			));
+	const pairs = pairParticipants(held, source);
+	const takesStartPlayer = !held.participants.some(
+		({ isStartPlayer }) => isStartPlayer,
+	);
 	const participants = isEmpty
 		? source.participants
 		: held.participants.map((seat) => {
-				const other =
-					counterpart(seat, held) === seat && counterpart(seat, source);
-				return other ? fillSeat(seat, other, takesResult) : seat;
+				const other = pairs.get(seat);
+				// Without a unique name, only an equal result shows that the two are one player.
+				const isSamePlayer =
+					counterpart(seat, held) === seat ||
+					(other?.total === seat.total && other.isWinner === seat.isWinner);
+				return other && isSamePlayer
+					? fillSeat(seat, other, takesResult, takesStartPlayer)
+					: seat;
 			});
-	const scoredIn = (seats: Participant[]) =>
-		new Set(seats.flatMap((seat) => Object.keys(seat.categoryScores)));
-	const [before, after] = [scoredIn(held.participants), scoredIn(participants)];
-	const categories = new Set([
-		...held.categories.filter(
-			(category) => after.has(category) || !before.has(category),
-		),
-		...source.categories.filter((category) => after.has(category)),
-	]);
 	return {
 		participants,
-		categories: [...categories],
+		categories: mergeCategories(held, source, participants),
 		rule: held.rule === "highest" ? source.rule : held.rule,
 		nobodyWon: takesResult ? source.nobodyWon : held.nobodyWon,
 	};
@@ -93,15 +127,20 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 export function fillPlay(
 	held: StoredPlay,
 	source: Play,
+	{ isReimport }: { isReimport: boolean },
 ): StoredPlay | undefined {
 	const blanks = DETAILS.filter(
 		(field) => isBlank(held[field]) && !held.stamps[field],
 	);
-	const isEdited = Object.keys(held.stamps).length > 0;
+	const isSheetEdited = Object.keys(held.stamps).some(
+		(key) => !NON_SHEET_STAMPS.includes(key),
+	);
 	const filled = {
 		...held,
 		...Object.fromEntries(blanks.map((field) => [field, source[field]])),
-		...(!isEdited && fillScoreSheet(held, source)),
+		...(!isSheetEdited && fillScoreSheet(held, source)),
 	};
+	if (isReimport && !held.stamps.notes && hasRedundantNotes(filled, source))
+		filled.notes = source.notes;
 	return isDeepStrictEqual(filled, held) ? undefined : filled;
 }

@@ -28,7 +28,7 @@ function systemsOf(keys: string[]): string[] {
 export async function findTwins(
 	scope: ChunkScope,
 	newcomers: Newcomer[],
-): Promise<Map<Play, StoredPlay>> {
+): Promise<{ twins: Map<Play, StoredPlay>; sameDayPlays: StoredPlay[] }> {
 	const occasions = uniqBy(
 		newcomers.map(({ play }) => play),
 		occasionOf,
@@ -63,9 +63,10 @@ export async function findTwins(
 					continue;
 				others.delete(other);
 				twins.set(play, other);
+				scope.claimedPlayIds.add(other.id);
 				break;
 			}
 		}
 	}
-	return twins;
+	return { twins, sameDayPlays: [...held.values()] };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { byId } from "@lidlift/core/index-rows";
 import { getPlayDetails } from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
+import { readGames } from "../../games/repository";
 import { lockPlays, type StoredPlay } from "../../plays/repository";
 import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
@@ -47,10 +49,26 @@ export async function receivePlays(
 		return [];
 	});
 
+	const heldGames = byId(
+		stored.size === 0
+			? []
+			: await readGames(
+					scope.db,
+					viewer.id,
+					[...stored.values()].map(({ gameId }) => gameId),
+				),
+	);
+	// Matching by name again could give another game than it did, so only a different BoardGameGeek id counts as a change.
+	const keepsGame = ({ game }: CleanPlay, held: StoredPlay): boolean => {
+		const externalId = heldGames.get(held.gameId)?.externalId;
+		return !externalId || !game.externalId || externalId === game.externalId;
+	};
 	const gameIdOf = await matchGames(
 		scope,
 		open.flatMap(({ source, held }) =>
-			held ? source.expansions : [source.game, ...source.expansions],
+			held && keepsGame(source, held)
+				? source.expansions
+				: [source.game, ...source.expansions],
 		),
 	);
 	// A new play's id follows from its key, so a round can name a first play that has yet to come.
@@ -62,7 +80,7 @@ export async function receivePlays(
 		const play: Play = {
 			id: playIdOf(keys[0] as string),
 			createdBy: viewer.id,
-			gameId: held?.gameId ?? gameIdOf(game),
+			gameId: held && keepsGame(source, held) ? held.gameId : gameIdOf(game),
 			playedOn: source.playedOn,
 			loggedAt: source.loggedAt as string,
 			...getPlayDetails(source),

@@ -1,7 +1,8 @@
 import { id } from "@lidlift/core/field-schemas";
 import { playKey } from "@lidlift/core/imports/batch";
 import type { Play } from "@lidlift/core/plays/schemas";
-import { CHUNK_SIZE, type ChunkScope } from "../chunk-scope";
+import type { StoredPlay } from "../../plays/repository";
+import { CHUNK_SIZE, type ChunkScope, type JobScope } from "../chunk-scope";
 
 const OWN_KEY = playKey("lidlift", "");
 
@@ -14,7 +15,7 @@ export interface KeyedPlay {
 
 /** The plays that the person's imports have filed under these keys. */
 export async function readKeyedPlays(
-	{ db, viewer, jobId }: ChunkScope,
+	{ db, viewer, jobId }: JobScope,
 	keys: string[],
 ): Promise<Map<string, KeyedPlay>> {
 	const rows = await db.models.ImportedPlay.findAll({
@@ -31,7 +32,7 @@ export async function readKeyedPlays(
 }
 
 export async function saveKeyedPlays(
-	{ db, viewer, jobId }: ChunkScope,
+	{ db, viewer, jobId }: JobScope,
 	keyed: KeyedPlay[],
 ): Promise<void> {
 	await db.query(
@@ -106,4 +107,43 @@ export async function readErasedKeys(
 		raw: true,
 	});
 	return new Set(rows.map(({ sourceKey }) => sourceKey));
+}
+
+/** Maps each of `playIds` to the job that created the play. A play that was logged here has none. */
+export async function readCreatingJobIds(
+	{ db }: JobScope,
+	playIds: string[],
+): Promise<Map<string, string | null>> {
+	if (playIds.length === 0) return new Map();
+	const rows = await db.models.ImportedPlay.findAll({
+		attributes: ["playId", "jobId"],
+		where: { playId: playIds, made: true },
+		transaction: db.transaction,
+		raw: true,
+	});
+	return new Map(rows.map(({ playId, jobId }) => [playId, jobId]));
+}
+
+export async function listCreatedPlayIds(
+	{ db }: JobScope,
+	jobId: string,
+): Promise<string[]> {
+	const rows = await db.models.ImportedPlay.findAll({
+		attributes: ["playId"],
+		where: { jobId, made: true },
+		transaction: db.transaction,
+		raw: true,
+	});
+	return rows.map(({ playId }) => playId);
+}
+
+/** Stores `plays` as they were before the job first changed them. */
+export async function saveUndoSnapshots(
+	{ db, jobId }: JobScope,
+	plays: StoredPlay[],
+): Promise<void> {
+	await db.models.FilledPlay.bulkCreate(
+		plays.map((before) => ({ playId: before.id, jobId, before })),
+		{ ignoreDuplicates: true, returning: false, transaction: db.transaction },
+	);
 }

@@ -35,7 +35,11 @@ function cleanCoverUrl(
 	const url = text?.trim().replace(/^(http:)?\/\//, "https://");
 	if (!url) return null;
 	if (isBggImageUrl(url)) return url;
-	summary.remark("Covers that are not on BoardGameGeek were left out.");
+	summary.countOmission(
+		1,
+		"cover that is not on BoardGameGeek",
+		"covers that are not on BoardGameGeek",
+	);
 	return null;
 }
 

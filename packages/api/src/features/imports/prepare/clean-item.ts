@@ -20,7 +20,11 @@ function cleanRating(
 ): number | null {
 	if (!rating) return null;
 	if (rating < 0 || rating > 10) {
-		summary.remark("Ratings outside 1 to 10 were left out.");
+		summary.countOmission(
+			1,
+			"rating outside 1 to 10",
+			"ratings outside 1 to 10",
+		);
 		return null;
 	}
 	const rounded = Math.max(1, Math.round(rating * 10) / 10);
@@ -29,14 +33,18 @@ function cleanRating(
 	return rounded;
 }
 
+const TAG_LIMITS = `of more than ${limits.tagLength} characters, or past the first ${limits.tagsPerGame} on a game or play`;
+
 export function cleanTags(rough: string[], summary: Summary): string[] {
 	const tags = uniteTags(rough.flatMap((tag) => cleanName(tag) ?? []));
 	const kept = tags
 		.filter((tag) => tag.length <= limits.tagLength)
 		.slice(0, limits.tagsPerGame);
 	if (kept.length < tags.length)
-		summary.remark(
-			`Tags of more than ${limits.tagLength} characters, and any past a game's first ${limits.tagsPerGame}, were left out.`,
+		summary.countOmission(
+			tags.length - kept.length,
+			`tag ${TAG_LIMITS}`,
+			`tags ${TAG_LIMITS}`,
 		);
 	return kept;
 }
@@ -52,8 +60,10 @@ export function cleanItem(
 		);
 	const tags = cleanTags(item.tags ?? [], summary);
 	if (!item.status && tags.length > 0)
-		summary.remark(
-			"Tags were kept only for games that are owned or wished for.",
+		summary.countOmission(
+			tags.length,
+			"tag on a game that is neither owned nor wished for",
+			"tags on games that are neither owned nor wished for",
 		);
 	return {
 		game,

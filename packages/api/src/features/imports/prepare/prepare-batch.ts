@@ -10,6 +10,7 @@ import { PeopleResolver } from "@lidlift/core/imports/people";
 import { limits } from "@lidlift/core/limits";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
+import { createOccurrenceCounter } from "../occurrence-counter";
 import {
 	LISTED_TWICE,
 	OFF_THE_SHELF,
@@ -19,9 +20,15 @@ import type { Summary } from "../summary";
 import { cleanGame, type CleanGame } from "./clean-game";
 import { cleanItem, type CleanItem } from "./clean-item";
 import { cleanPlay, type CleanPlay } from "./clean-play";
+import { resolveGuestRecords } from "./resolve-guest-records";
 
 /** Stands before the key of a play that has no id in its source. */
 export const ROW_KEY = "row:";
+
+/** True for a key that changes when its play is corrected in the source. BG Catalog's includes the game and date. */
+export function isContentKey(key: string): boolean {
+	return key.startsWith(ROW_KEY) || key.startsWith("bgcatalog:");
+}
 
 export interface CleanRecord extends Omit<SourceRecord, "games"> {
 	games: Record<string, CleanGame | undefined>;
@@ -47,7 +54,9 @@ function prepareItems(items: SourceItem[], summary: Summary): CleanItem[] {
 				item.rating ||
 				item.favorite ||
 				item.privateNote ||
-				item.copies.length > 0
+				item.copies.length > 0 ||
+				// In our own export, this row alone has the manual game's facts.
+				game.isManual
 			) {
 				seen.add(game.identity);
 				return item;
@@ -82,7 +91,7 @@ function contentKey(
 /** Brings the batches of one source within our limits, and notes in `summary` what that cost. */
 export class BatchPreparer {
 	private readonly games = new Map<string, CleanGame | undefined>();
-	private readonly keyCounts = new Map<string, number>();
+	private readonly countKey = createOccurrenceCounter();
 	/** Plays without a timestamp get consecutive milliseconds, which keep their order and all lie in the past. */
 	private nextLoggedAt = Date.now() - limits.importRows;
 	private readonly timestampCounts = new Map<number, number>();
@@ -109,7 +118,7 @@ export class BatchPreparer {
 		return {
 			items: items ? prepareItems(items, this.summary) : [],
 			plays: plays.flatMap((play) => this.preparePlay(play) ?? []),
-			records: records.map((record) => ({
+			records: resolveGuestRecords(records, this.people).map((record) => ({
 				...record,
 				games: mapValues(record.games ?? {}, this.prepareGame),
 			})),
@@ -124,13 +133,6 @@ export class BatchPreparer {
 		this.games.set(json, game);
 		return game;
 	};
-
-	/** Returns how often `key` has occurred, this time included. */
-	private countKey(key: string): number {
-		const count = (this.keyCounts.get(key) ?? 0) + 1;
-		this.keyCounts.set(key, count);
-		return count;
-	}
 
 	/** History breaks a tie by id, so each repeat of a timestamp moves by a millisecond to keep the source's order. */
 	private getOrderedTimestamp(loggedAt: string | null): string {

@@ -27,8 +27,14 @@ import {
 	saveRecords,
 } from "../../collections/repository";
 import type { ChunkScope } from "../chunk-scope";
+import {
+	offerRecordCorrections,
+	type MatchedRecord,
+} from "../corrections/offer-corrections";
 import { matchGames } from "../games/match-games";
 import type { CleanRecord } from "../prepare/prepare-batch";
+import { replaceUnknownMembers } from "./replace-unknown-members";
+import { saveRecordFills } from "./repository";
 
 /** Maps "me", and the "@handle" of each friend and housemate, to a profile id. */
 async function resolvePeople({
@@ -54,21 +60,25 @@ async function resolvePeople({
 async function resolveFields(
 	scope: ChunkScope,
 	{ references = {} }: Collection,
-	sources: CleanRecord[],
+	originalSources: CleanRecord[],
 ): Promise<RecordFields[]> {
+	const targets = new Set(Object.values(references));
+	const profileIds = targets.has("people")
+		? await resolvePeople(scope)
+		: new Map<string, string>();
+	const sources = await replaceUnknownMembers(
+		scope,
+		originalSources,
+		profileIds,
+	);
 	const edit = { store: createEditStore(scope.db), viewer: scope.viewer };
-	const idsByTarget = new Map<string, Map<string, string>>();
-	for (const target of new Set(Object.values(references))) {
-		if (target === "games") continue;
+	const idsByTarget = new Map([["people", profileIds]]);
+	for (const target of targets) {
+		if (target === "games" || target === "people") continue;
 		const ids = sources
 			.flatMap(({ fields }) => listReferencedIds(fields, references, target))
 			.filter((id) => uuid.safeParse(id).success);
-		idsByTarget.set(
-			target,
-			await (target === "people"
-				? resolvePeople(scope)
-				: resolveIds(edit, target, ids)),
-		);
+		idsByTarget.set(target, await resolveIds(edit, target, ids));
 	}
 	const getGameId = await matchGames(
 		scope,
@@ -86,7 +96,10 @@ async function resolveFields(
 	);
 }
 
-function isValidRecord(collection: Collection, record: RecordFields): boolean {
+export function isValidRecord(
+	collection: Collection,
+	record: RecordFields,
+): boolean {
 	try {
 		collection.validateRecord?.(record);
 		return true;
@@ -118,7 +131,7 @@ async function importCollection(
 	collection: Collection,
 	sources: CleanRecord[],
 ): Promise<void> {
-	const { db, viewer, jobId, summary } = scope;
+	const { db, viewer, jobId, summary, claimedRecordKeys, earlierJobs } = scope;
 	const ownerId = getOwnerId(collection, viewer);
 	if (collection.scope === "shelf") await db.lock(`shelf:${ownerId}`);
 	const schema = createRecordSchema(collection);
@@ -141,24 +154,31 @@ async function importCollection(
 		ids: collection.getNaturalKey ? undefined : keys,
 	});
 	const byKey = indexRecords(collection, rows);
+	const getClaimKey = (record: RecordFields) =>
+		`${collection.name} ${getRecordKey(collection, record)}`;
+	const keyedRows = new Set(keys.map((key) => byKey.get(key)));
 	const byNaturalKey = new Map(
 		rows
 			.filter(
 				(row) =>
 					!row.deleted &&
-					row.importJobId !== jobId &&
-					!keys.includes(getRecordKey(collection, row.record)),
+					!keyedRows.has(row) &&
+					!claimedRecordKeys.has(getClaimKey(row.record)),
 			)
 			.map((row) => [collection.getNaturalKey?.(row.record), row]),
 	);
 
 	const written = new Map<string, StoredRecord>();
+	const matches: MatchedRecord[] = [];
 	for (const record of records) {
 		const key = getRecordKey(collection, record);
 		const naturalKey = collection.getNaturalKey?.(record);
 		const namesake =
 			byKey.has(key) || !naturalKey ? undefined : byNaturalKey.get(naturalKey);
 		const existing = written.get(key) ?? byKey.get(key) ?? namesake;
+		const claimKey = getClaimKey(existing?.record ?? record);
+		const isRepeated = claimedRecordKeys.has(claimKey);
+		claimedRecordKeys.add(claimKey);
 		if (!existing) {
 			written.set(key, {
 				record,
@@ -169,17 +189,31 @@ async function importCollection(
 			});
 			continue;
 		}
+		if (existing.deleted) continue;
 		// The source's other records of this name are other people.
 		if (namesake) byNaturalKey.delete(naturalKey);
 		const filled = fillDefaults(collection, existing, record);
 		const updated = namesake ? addMergedIds(filled, [key]) : filled;
-		if (!existing.deleted && !isEqual(updated, existing.record))
+		if (!isEqual(updated, existing.record))
 			written.set(getRecordKey(collection, updated), {
 				...existing,
 				record: updated,
 			});
+		if (!isRepeated && earlierJobs.has(existing.importJobId ?? ""))
+			matches.push({ stored: updated, source: record });
 	}
 	await saveRecords(db, collection, [...written.values()]);
+	await saveRecordFills(
+		scope,
+		collection,
+		[...written].flatMap(([key, { record }]) => {
+			const original = byKey.get(key);
+			return original && original.importJobId !== jobId
+				? { before: original.record, after: record }
+				: [];
+		}),
+	);
+	await offerRecordCorrections(scope, collection, matches);
 	checkRecordCount(collection, await countRecords(db, collection, ownerId));
 }
 

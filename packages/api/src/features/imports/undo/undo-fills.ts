@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { compact, pick } from "es-toolkit";
 import { Op } from "sequelize";
 import { byId } from "@lidlift/core/index-rows";
 import { toPlayer } from "@lidlift/core/plays/seats";
@@ -8,7 +9,9 @@ import {
 	type StoredPlay,
 } from "../../plays/repository";
 import { CHUNK_SIZE, type UndoScope } from "../chunk-scope";
+import { redirectPlayGames } from "../games/redirect-play-games";
 import { FILLED_FIELD_GROUPS } from "../plays/fill-play";
+import { resolveImportedGuests } from "../plays/resolve-imported-guests";
 
 /** A row of `filled_plays`: a play as it was before a job filled its blanks. */
 interface Fill {
@@ -86,12 +89,40 @@ function revertFill(
 	return reverted;
 }
 
+/** By play id: the current ids of the game and expansions that each play had before the job's correction. */
+async function readUncorrectedGames(
+	scope: UndoScope,
+	fills: Fill[],
+): Promise<Map<string, Pick<StoredPlay, "id" | "gameId" | "expansionIds">>> {
+	const { db, jobId } = scope;
+	const corrections = await db.models.ImportCorrection.findAll({
+		attributes: ["playId"],
+		where: {
+			jobId,
+			playId: fills.map(({ playId }) => playId),
+			state: "applied",
+		},
+		transaction: db.transaction,
+	});
+	const correctedIds = new Set(corrections.map(({ playId }) => playId));
+	const plays = await redirectPlayGames(
+		scope,
+		fills
+			.filter(({ playId }) => correctedIds.has(playId))
+			.map(({ before }) => before),
+	);
+	return byId(
+		compact(plays).map((play) => pick(play, ["id", "gameId", "expansionIds"])),
+	);
+}
+
 export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
 	const { db } = scope;
 	const fills = await takeFills(scope);
 	const playIds = fills.map(({ before }) => before.id);
 	const plays = await lockPlays(db, playIds);
 	const allLaterFills = await readLaterFills(scope, playIds);
+	const uncorrectedGames = await readUncorrectedGames(scope, fills);
 
 	const restoredPlays: StoredPlay[] = [];
 	const rebasedFills: Fill[] = [];
@@ -102,7 +133,10 @@ export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
 			(fill) => fill.before.id === before.id,
 		);
 		const after = laterFills[0]?.before ?? current;
-		restoredPlays.push(revertFill(current, before, after));
+		restoredPlays.push({
+			...revertFill(current, before, after),
+			...(laterFills.length === 0 && uncorrectedGames.get(before.id)),
+		});
 		// Otherwise undoing a later job would restore this job's values.
 		for (const fill of laterFills)
 			rebasedFills.push({
@@ -110,7 +144,8 @@ export async function restoreFilledPlays(scope: UndoScope): Promise<number> {
 				before: revertFill(fill.before, before, after),
 			});
 	}
-	await updatePlays(db, restoredPlays);
+	// A participant whom a correction removed may have been merged into another guest since.
+	await updatePlays(db, await resolveImportedGuests(scope, restoredPlays));
 
 	await db.models.FilledPlay.bulkCreate(rebasedFills, {
 		updateOnDuplicate: ["before"],

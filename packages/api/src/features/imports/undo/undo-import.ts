@@ -5,6 +5,7 @@ import { HALF_UNDONE, requireImport } from "../jobs/read-imports";
 import { deleteCreatedPlays, deleteUnusedGames } from "./repository";
 import { restoreFilledPlays } from "./undo-fills";
 import { revertItems } from "./undo-items";
+import { restoreFilledRecords } from "./undo-record-fills";
 import { deleteCreatedRecords } from "./undo-records";
 
 /** Each takes back one chunk, and says how large that was. */
@@ -12,6 +13,7 @@ const STEPS = [
 	deleteCreatedPlays,
 	restoreFilledPlays,
 	revertItems,
+	restoreFilledRecords,
 	deleteCreatedRecords,
 	deleteUnusedGames,
 ];
