@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { describe, expect, test } from "vitest";
+import { declareRestore } from "@lidlift/api/features/sync/restore-repository";
 import { routeTable } from "@lidlift/core/route-table";
 import { createPhotoFile } from "../guards/support/sample-files";
 import { befriend, catalogGame, manualGame, shelve } from "../support/records";
@@ -124,6 +125,12 @@ describe("the list of links", () => {
 		expect(await ana.call(routeTable.listShareLinks, {})).toEqual({
 			links: [link],
 		});
+	});
+
+	test("is emptied by a database restore, which could revive revoked links", async () => {
+		const link = await createLink(await server.newPerson(), "shelf");
+		await declareRestore(server.db);
+		await expect(readLink(link)).rejects.toMatchObject({ status: 404 });
 	});
 
 	test("holds at most 50 links", async () => {

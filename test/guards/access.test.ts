@@ -54,8 +54,11 @@ test("access-table.ts has a row for every route", () => {
 });
 
 test("the server serves exactly the routes of the route table", () => {
-	expect(new Set(endpoints.map(({ route }) => route))).toEqual(
-		new Set(Object.values(routeTable)),
+	// Not by identity, because handlePreparedEdit registers a copy of its route.
+	const describeRoute = ({ method, path, access }: Route) =>
+		`${method} ${path} ${access}`;
+	expect(endpoints.map(({ route }) => describeRoute(route)).sort()).toEqual(
+		Object.values<Route>(routeTable).map(describeRoute).sort(),
 	);
 });
 

@@ -6,6 +6,7 @@ import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { PaymentNotices } from "@/features/membership/payment-notices";
 import { useMembership } from "@/features/membership/use-membership";
+import { NotificationsButton } from "@/features/notifications/notifications-button";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { useLibrary } from "@/lib/library/use-library";
 import { ProfileCard } from "./profile-card";
@@ -17,7 +18,17 @@ export function YouScreen(): ReactNode {
 	const { active, details } = useMembership();
 	const renewsAt = active && household?.membershipRenewsAt;
 	return (
-		<Screen nav="tab" title="You" actions={<SyncIndicator />} scroll>
+		<Screen
+			nav="tab"
+			title="You"
+			actions={
+				<>
+					<SyncIndicator />
+					<NotificationsButton />
+				</>
+			}
+			scroll
+		>
 			<Columns
 				left={
 					<>

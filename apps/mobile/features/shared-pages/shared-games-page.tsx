@@ -49,7 +49,7 @@ function VisitorAction({ owner }: { owner: PublicProfile }): ReactNode {
 		if (!session)
 			return {
 				message: "See which games you both own.",
-				label: "Sign up or in",
+				label: "Join or sign in",
 				href: signInHref,
 			};
 		if (session.profile.id === owner.id)

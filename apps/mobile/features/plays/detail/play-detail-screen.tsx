@@ -6,6 +6,7 @@ import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { PersonMenu } from "@/features/moderation/person-menu";
 import { ReplacedNotes } from "@/features/sync/replaced-notes";
 import { useLibrary } from "@/lib/library/use-library";
 import { LookAlikeNotice } from "../look-alikes/look-alike-notice";
@@ -27,7 +28,7 @@ import { SharePlayButton } from "./share-play-button";
 
 export function PlayDetailScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
-	const { account, games } = useLibrary();
+	const { account, games, people } = useLibrary();
 	const play = usePlay(id);
 	const startRound = useAnotherRound();
 	const isWide = useWide();
@@ -35,13 +36,25 @@ export function PlayDetailScreen(): ReactNode {
 	if (!game) return <MissingPlay title="Play" />;
 
 	const isOwn = play.createdBy === account.profile.id;
+	const logger = people.get(play.createdBy);
 	return (
 		<Screen
 			title={`Play of ${game.name}`}
 			hideTitle
 			backTo="/plays"
 			scroll
-			actions={isOwn && <LoggerActions play={play} />}
+			actions={
+				isOwn ? (
+					<LoggerActions play={play} />
+				) : (
+					logger && (
+						<PersonMenu
+							person={logger}
+							subject={{ kind: "play", id: play.id }}
+						/>
+					)
+				)
+			}
 			footer={
 				<>
 					{isWide && <View className="flex-1" />}

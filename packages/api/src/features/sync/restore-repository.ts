@@ -18,7 +18,7 @@ export function listRestores(db: Database): Promise<Restore[]> {
 }
 
 /**
- * After a restore, ends every session and sign-in code, because the backup contains some that have since been
+ * After a restore, ends every session, sign-in code and share link, because the backup contains some that have since been
  * revoked or used. Resolves to false, and changes nothing, if there was no restore since the last call.
  */
 export async function recordRestore(db: Database): Promise<boolean> {
@@ -29,6 +29,8 @@ export async function recordRestore(db: Database): Promise<boolean> {
 			DELETE FROM auth_sessions WHERE EXISTS (TABLE recorded)
 		), codes AS (
 			DELETE FROM auth_verifications WHERE EXISTS (TABLE recorded)
+		), links AS (
+			DELETE FROM share_links WHERE EXISTS (TABLE recorded)
 		)
 		SELECT * FROM recorded`);
 	return recorded.length > 0;
