@@ -23,6 +23,8 @@ import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";
 import { GuestSheet } from "./guest-sheet";
 
+const MAX_TITLE_LENGTH = 12;
+
 function PlayerHeader({
 	player,
 	plays,
@@ -33,6 +35,7 @@ function PlayerHeader({
 	const { account, people } = useLibrary();
 	const isBot = useBotIds().has(player.guestId ?? "");
 	const person = people.get(player.profileId ?? "");
+	const name = seatName(player, people);
 	const firstDay = plays.findLast(({ playedOn }) => playedOn)?.playedOn;
 	const guestLabel = isBot ? "Bot" : "Guest";
 	const personLabel = person?.isFriend ? "Friend" : "Player";
@@ -40,8 +43,12 @@ function PlayerHeader({
 		<View className="flex-row items-center gap-3">
 			<PlayerAvatar player={player} size={64} />
 			<View className="flex-1">
-				<Text variant="title" level={1} numberOfLines={2}>
-					{seatName(player, people)}
+				<Text
+					variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+					level={1}
+					numberOfLines={3}
+				>
+					{name}
 				</Text>
 				<Text variant="mono">
 					{person ? personLabel : guestLabel}

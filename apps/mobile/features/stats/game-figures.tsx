@@ -95,7 +95,7 @@ export function GameScores({ stats, filter }: GameFigureProps): ReactNode {
 			getHistoryHref(filter, { subset: "ownScore" }),
 		),
 		...createScoreCells(
-			"Usual winning score",
+			"Usual win score",
 			winningScores,
 			getHistoryHref(filter, { subset: "winningScore" }),
 		),

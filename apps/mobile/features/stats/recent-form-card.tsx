@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { listRecentOutcomes } from "@lidlift/core/stats/player-profile";
 import { Icon } from "@lidlift/ui/icon";
 import { colors } from "@lidlift/ui/lib/colors";
-import { useScheme } from "@lidlift/ui/lib/theme";
+import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
 import type { FigureProps } from "./figure-props";
 import { ResultStrip } from "./result-strip";
@@ -14,12 +14,23 @@ interface RecentFormCardProps extends FigureProps {
 }
 
 /** A win is amber in both schemes, like an avatar, so its icon takes the scheme's darkest tone. */
-function OutcomeMark({ isWin }: { isWin: boolean }): ReactNode {
+function OutcomeMark({
+	isWin,
+	size,
+}: {
+	isWin: boolean;
+	size: number;
+}): ReactNode {
+	const { raised } = useColors();
 	const darkTone = useScheme() === "dark" ? "background" : "text";
 	return (
 		<View
-			className="h-7 w-7 items-center justify-center rounded-full bg-raised"
-			style={isWin ? { backgroundColor: colors.dark.win } : undefined}
+			className="items-center justify-center rounded-full"
+			style={{
+				width: size,
+				height: size,
+				backgroundColor: isWin ? colors.dark.win : raised,
+			}}
 		>
 			<Icon
 				name={isWin ? "crown" : "minus"}
@@ -42,7 +53,9 @@ export function RecentFormCard({
 			href={getHistoryHref(filter, { player: playerKey, subset: "decided" })}
 			results={listRecentOutcomes(plays, playerKey).map((outcome) => ({
 				label: outcome,
-				mark: <OutcomeMark isWin={outcome === "win"} />,
+				renderMark: (size) => (
+					<OutcomeMark size={size} isWin={outcome === "win"} />
+				),
 			}))}
 		/>
 	);

@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RECENT_PLAY_COUNT } from "@lidlift/core/stats/player-profile";
+import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { Touchable } from "@lidlift/ui/touchable";
 import { ChartCard } from "./chart-card";
 
 interface ResultStripProps {
 	title: string;
 	/** Oldest first. */
-	results: readonly { label: string; mark: ReactNode }[];
+	results: readonly {
+		label: string;
+		renderMark: (size: number) => ReactNode;
+	}[];
 	href: string;
 }
 
@@ -16,6 +20,7 @@ export function ResultStrip({
 	results,
 	href,
 }: ResultStripProps): ReactNode {
+	const size = useNarrow() ? 24 : 28;
 	if (results.length === 0) return null;
 	return (
 		<ChartCard title={title} aside={`last ${results.length}`}>
@@ -26,8 +31,11 @@ export function ResultStrip({
 			>
 				{Array.from({ length: RECENT_PLAY_COUNT }, (_, index) => (
 					<View key={index}>
-						{results[index]?.mark ?? (
-							<View className="h-7 w-7 rounded-full border border-line" />
+						{results[index]?.renderMark(size) ?? (
+							<View
+								className="rounded-full border border-line"
+								style={{ width: size, height: size }}
+							/>
 						)}
 					</View>
 				))}

@@ -1,7 +1,7 @@
 import type { Party } from "../people/party-schema";
 import type { Play } from "../plays/schemas";
-import type { Player } from "../plays/seats";
-import { findParticipant, getWinChance, hasPlayer } from "./play-facts";
+import { playerKey, type Player } from "../plays/seats";
+import { findParticipant, getWinChance } from "./play-facts";
 
 export interface LeagueRow {
 	key: string;
@@ -35,7 +35,14 @@ export function isGroupPlay(
 	play: Play,
 	memberKeys: readonly string[],
 ): boolean {
-	return memberKeys.filter((key) => hasPlayer(play, key)).length >= 2;
+	let firstMemberKey: string | undefined;
+	for (const participant of play.participants) {
+		const key = playerKey(participant);
+		if (key === null || !memberKeys.includes(key)) continue;
+		firstMemberKey ??= key;
+		if (key !== firstMemberKey) return true;
+	}
+	return false;
 }
 
 /** Rounds halves away from zero, so that +0.25 and −0.25 stay opposites. */

@@ -52,6 +52,11 @@ export function getTurnOrder({
 export const getWinChance = memoizeByIdentity((play: Play): number | null => {
 	if (!hasResult(play) || play.nobodyWon || play.rule === "cooperative")
 		return null;
-	const sides = sidesOf(play.participants);
-	return sides.length < 2 ? null : sides.filter(hasWon).length / sides.length;
+	const { participants } = play;
+	// sidesOf is most of a league table's cost, and without teams each participant is a side.
+	const sideResults = participants.some(({ team }) => team !== null)
+		? sidesOf(participants).map(hasWon)
+		: participants.map(({ isWinner }) => isWinner);
+	if (sideResults.length < 2) return null;
+	return sideResults.filter(Boolean).length / sideResults.length;
 });

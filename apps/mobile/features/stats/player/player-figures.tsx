@@ -40,7 +40,7 @@ interface PlayerFiguresProps extends FigureProps {
 	unfilteredPlays: readonly Play[];
 }
 
-const MAX_FULL_NAME_LENGTH = 9;
+const MAX_LABEL_NAME_LENGTH = 9;
 
 function FavoriteRolesCard({
 	plays,
@@ -122,7 +122,7 @@ export function PlayerFigures({
 	const opponent = getPlayerLook(player);
 	const opponentTextColor = usePlayerTextColor(opponent.color);
 	const name =
-		opponent.name.length > MAX_FULL_NAME_LENGTH
+		opponent.name.length > MAX_LABEL_NAME_LENGTH
 			? getFirstName({ displayName: opponent.name })
 			: opponent.name;
 	const record = useMemo(
@@ -150,7 +150,8 @@ export function PlayerFigures({
 					href: getHistoryHref(filter, { winner: viewerId, loser: playerKey }),
 				},
 				{
-					label: `${name} won`,
+					label:
+						name.length > MAX_LABEL_NAME_LENGTH ? "They won" : `${name} won`,
 					value: formatCount(record.theirWinCount),
 					color: opponentTextColor,
 					href: getHistoryHref(filter, { winner: playerKey, loser: viewerId }),
@@ -162,8 +163,8 @@ export function PlayerFigures({
 		const leader = key === viewerId ? viewer : opponent;
 		return {
 			label: leader.name,
-			mark: (
-				<Avatar initials={leader.initials} color={leader.color} size={28} />
+			renderMark: (size: number) => (
+				<Avatar initials={leader.initials} color={leader.color} size={size} />
 			),
 		};
 	});
