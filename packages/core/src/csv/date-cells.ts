@@ -12,7 +12,7 @@ export interface DateReadings {
 const LANGUAGES = ["en", "de", "fr", "es", "it", "nl", "pt", "pl", "sv"];
 const LONGEST_DATE = 80;
 const TIME_OF_DAY =
-	/(?:T|\b)\d{1,2}:\d\d[\d:.]*(?:\s*[ap]m)?\s*(?:Z|(?:GMT|UTC)?[+-]\d\d:?\d*)?/i;
+	/(?:T|\b)\d{1,2}:\d\d[\d:.]*(?:\s*[ap]m)?\s*(?:Z|(?:GMT|UTC)?[+-]\d\d:?\d*)?|[_T]\d\d-\d\d-\d\d$/i;
 const SPREADSHEET_EPOCH = "1899-12-30";
 
 let monthNames: [name: string, month: number][] | undefined;

@@ -19,7 +19,7 @@ function plain(cell: string | undefined): string {
 	return text
 		.normalize("NFKC")
 		.toLowerCase()
-		.replace(/[−–—]/g, "-")
+		.replace(/[−‐–—]/g, "-")
 		.replace(/^'|^="(.*)"$/, "$1");
 }
 

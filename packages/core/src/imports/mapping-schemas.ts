@@ -59,6 +59,8 @@ export const PLAY_FIELDS = [
 	"playerResult",
 	"opponent",
 	"myScore",
+	"myRole",
+	"category",
 	"winnerScore",
 	"loserScore",
 	"winnerRole",
@@ -94,6 +96,7 @@ export const REPEATABLE_FIELDS: ReadonlySet<Field> = new Set([
 	"rank",
 	"role",
 	"team",
+	"category",
 ]);
 
 export const MAX_LISTED_PEOPLE = 300;

@@ -66,6 +66,8 @@ export const FIELD_LABELS: Record<Field, { label: string; hint?: string }> = {
 	},
 	opponent: { label: "Opponents", hint: "Everyone but you" },
 	myScore: { label: "Your score" },
+	myRole: { label: "Your role" },
+	category: { label: "Score category", hint: "A part of the total score" },
 	winnerScore: { label: "Winning score" },
 	loserScore: { label: "Losing score" },
 	winnerRole: { label: "Winner's role" },

@@ -1,9 +1,11 @@
 import {
 	getHeadings,
 	iterateRowsBelow,
+	type CsvRow,
 	type CsvTable,
 } from "../../csv/read-table";
 import { saysNothing } from "../../csv/word-cells";
+import { findStarterEntry } from "../../starter/find-starter-entry";
 import type { Field } from "../mapping-schemas";
 import { canMean, holdsValues, meaningsOf } from "./headings";
 
@@ -12,6 +14,8 @@ export interface Column {
 	heading: string;
 	/** The first cells that hold something. */
 	values: string[];
+	/** The cells of the first rows, blanks included, so that indexes agree between columns. */
+	cells: string[];
 	/** The number of non-blank cells in the whole column. */
 	filledCount: number;
 }
@@ -23,6 +27,20 @@ export interface GuessedColumn extends Column {
 const MOST_COLUMNS = 500;
 const MOST_VALUES = 200;
 const MOST_TITLE_ROWS = 10;
+const MAX_SAMPLE_ROWS = 50;
+
+/** The second row of a header whose first cell is merged downwards and whose other cells are merged sideways. */
+function findSubheader(header: CsvRow, rows: CsvRow[]): CsvRow | undefined {
+	const next = rows.find(({ number }) => number > header.number);
+	if (!next || holdsValues(next.cells)) return undefined;
+	const firstIndex = header.cells.findIndex((cell) => cell.trim());
+	const filledGaps = next.cells.filter(
+		(cell, index) => cell.trim() && !header.cells[index]?.trim(),
+	);
+	return !next.cells[firstIndex]?.trim() && filledGaps.length > 0
+		? next
+		: undefined;
+}
 
 /** Where no heading is known, the first full row is the header unless it holds numbers or links. */
 export function guessHeaderRow({ openingRows, header }: CsvTable): number {
@@ -32,13 +50,13 @@ export function guessHeaderRow({ openingRows, header }: CsvTable): number {
 	const full = opening.filter(({ cells }) => isFull(cells));
 	// A lone "Games" above a wide table is its title.
 	if (header && (isFull(header.cells) || full.length <= opening.length / 2))
-		return header.number;
+		return (findSubheader(header, openingRows) ?? header).number;
 	const [first] = full;
 	return first && !holdsValues(first.cells) ? first.number : 0;
 }
 
 function createColumn(heading = ""): Column {
-	return { heading: heading.trim(), values: [], filledCount: 0 };
+	return { heading: heading.trim(), values: [], cells: [], filledCount: 0 };
 }
 
 /** Resolves a two-row header: under a merged "Position" cell, "Ana" and "Ben" become "Ana Position" and "Ben Position". */
@@ -46,7 +64,13 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 	const headings = getHeadings(table, headerRow)
 		.slice(0, MOST_COLUMNS)
 		.map((heading) => heading.trim());
-	const labels = getHeadings(table, headerRow - 1);
+	const labels =
+		table.openingRows
+			.filter(
+				({ number, cells }) =>
+					number < headerRow && cells.slice(1).some((cell) => cell.trim()),
+			)
+			.at(-1)?.cells ?? [];
 	const hasResultBlocks = labels.slice(1, MOST_COLUMNS).some(namesResult);
 	const hasPlayerColumn = headings.some((heading) =>
 		meaningsOf(heading).some(
@@ -57,7 +81,9 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 	return headings.map((heading, index) => {
 		// Text in the first cell is the sheet's title.
 		if (index > 0) label = labels[index]?.trim() || label;
-		if (!heading || !label) return heading;
+		const cellAbove = labels[index]?.trim() ?? "";
+		if (!heading) return meaningsOf(cellAbove).length > 0 ? cellAbove : "";
+		if (!label) return heading;
 		const isRepeated =
 			headings.indexOf(heading) !== headings.lastIndexOf(heading);
 		const isNameUnderResult = isRepeated
@@ -77,6 +103,10 @@ function namesResult(heading: string): boolean {
 	return canMean(heading, "rank") || canMean(heading, "score");
 }
 
+export function isKnownGame(name: string): boolean {
+	return findStarterEntry({ name }) !== undefined;
+}
+
 /** True if at least half of the column's sampled values satisfy `predicate`. */
 export function hasMostly(
 	{ values }: Column,
@@ -87,14 +117,17 @@ export function hasMostly(
 
 export function getColumns(table: CsvTable, headerRow: number): Column[] {
 	const columns = getFullHeadings(table, headerRow).map(createColumn);
+	let rowIndex = 0;
 	for (const { cells } of iterateRowsBelow(table, headerRow)) {
 		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
 			const column = (columns[index] ??= createColumn());
 			const value = cells[index]?.trim() ?? "";
+			if (rowIndex < MAX_SAMPLE_ROWS) column.cells[rowIndex] = value;
 			if (value) column.filledCount += 1;
 			if (column.values.length < MOST_VALUES && !saysNothing(value))
 				column.values.push(value);
 		}
+		rowIndex += 1;
 	}
 	return columns;
 }

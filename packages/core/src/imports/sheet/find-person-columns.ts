@@ -1,12 +1,24 @@
-import { median, uniqBy } from "es-toolkit";
-import { parseDecimal } from "../../csv/number-cells";
-import { normalizeScoreCell } from "../../csv/score-cells";
-import { parseScore } from "../../plays/parse-score";
+import {
+	difference,
+	groupBy,
+	median,
+	negate,
+	partition,
+	sortBy,
+	uniqBy,
+} from "es-toolkit";
+import { parseScoreCell, stripNumberMark } from "../../csv/score-cells";
+import { nameKey } from "../../names";
 import { guestKey } from "../../plays/seats";
 import { hasMostly, type Column, type GuessedColumn } from "./columns";
-import { parsePersonHeading } from "./layouts/names-in-headings";
-import { matchName, parseNewWinners } from "./match-winners";
+import { matchName } from "./match-winners";
 import { findParticipant, parsePlayers } from "./participants";
+import {
+	expandInitial,
+	listWinners,
+	parsePersonHeading,
+	splitHeading,
+} from "./person-headings";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
@@ -15,11 +27,12 @@ type Candidate = ReturnType<typeof parsePersonHeading> & {
 };
 
 const MAX_SCALE_RATIO = 4;
-const MIN_SCALE_SAMPLE_COUNT = 5;
+const MIN_SAMPLE_COUNT = 5;
+const MIN_FLAG_SHARE = 0.8;
 
 function isResult(value: string): boolean {
 	return (
-		parseScore(normalizeScoreCell(value.replace(/\*$/, ""))).kind === "score" ||
+		parseScoreCell(stripNumberMark(value.replace(/\*$/, ""))) !== null ||
 		parseVerdict(value) !== null
 	);
 }
@@ -28,33 +41,96 @@ function isTotal({ field, heading }: GuessedColumn): boolean {
 	return field === "score" && /total/i.test(heading);
 }
 
+/** Headings such as "A-Blue", "B-Blue", "A-Red" and "B-Red", which combine two names with two labels. */
+function findGridHeadings(columns: GuessedColumn[]): Set<string> {
+	const splits = columns.flatMap(({ heading }) =>
+		[{ name: heading, label: "" }, ...splitHeading(heading)]
+			// An initial or a number after a name tells namesakes apart.
+			.filter(({ label }) => label === "" || label.length > 2)
+			.map(({ name, label }) => ({
+				heading,
+				name: nameKey(name),
+				label: nameKey(label),
+			})),
+	);
+	const namesByLabel = new Map<string, Set<string>>();
+	const labelsByName = new Map<string, Set<string>>();
+	for (const { name, label } of splits) {
+		namesByLabel.set(label, (namesByLabel.get(label) ?? new Set()).add(name));
+		labelsByName.set(name, (labelsByName.get(name) ?? new Set()).add(label));
+	}
+	const hasSeveralLabels = (name: string): boolean =>
+		(labelsByName.get(name)?.size ?? 0) > 1;
+	return new Set(
+		splits
+			.filter(
+				({ name, label }) =>
+					label &&
+					hasSeveralLabels(name) &&
+					[...(namesByLabel.get(label) ?? [])].filter(hasSeveralLabels).length >
+						1,
+			)
+			.map(({ heading }) => heading),
+	);
+}
+
+/** People come in blocks of one field, so a lone "Worker placement" is nobody's rank. */
+function selectBlocks(candidates: Candidate[]): Candidate[] {
+	const blocks = Object.values(
+		groupBy(candidates, ({ field }) => field ?? "bare"),
+	).filter(({ length }) => length > 1);
+	if (blocks.length === 0)
+		return candidates.filter(({ field }) => !field || field === "playerScore");
+	const members = blocks.flat();
+	const labelled = members.filter(
+		({ field }) => field && field !== "playerRole",
+	);
+	const keys = new Set(
+		(labelled.length > 0 ? labelled : members).map(({ name }) =>
+			guestKey(name),
+		),
+	);
+	const isMember = ({ name }: Candidate): boolean => keys.has(guestKey(name));
+	// Beside "Ana rank" and "Ben rank", another bare heading is a person only between "Ana" and "Ben".
+	const bare = candidates.filter(({ field }) => !field);
+	const memberships = bare.map(isMember);
+	const bareBlock = bare.slice(
+		memberships.indexOf(true),
+		memberships.lastIndexOf(true) + 1,
+	);
+	return candidates.filter((one) => isMember(one) || bareBlock.includes(one));
+}
+
 function listCandidates(columns: GuessedColumn[]): Candidate[] {
-	const candidates = columns
-		.filter(({ field, values }) => field === null && values.length > 0)
+	// "Score (Ana)" was mapped without its brackets.
+	const unmapped = columns.filter(
+		({ field, heading, values }) =>
+			(field === null ||
+				((field === "score" || field === "rank") && heading.includes("("))) &&
+			values.length > 0,
+	);
+	const gridHeadings = findGridHeadings(unmapped);
+	const candidates = unmapped
 		.map((column) => ({ column, ...parsePersonHeading(column.heading) }))
 		.filter(
 			({ column, name, field }) =>
 				isLikelyPersonName(name) &&
-				(field === "playerRole" || hasMostly(column, isResult)),
+				(field || !gridHeadings.has(column.heading)) &&
+				hasMostly(column, field === "playerRole" ? negate(isResult) : isResult),
 		);
-	// Beside "Ana score" and "Ben score", a bare heading such as "Ana bingos" is something else.
-	const labelled = candidates.filter(
-		({ field }) => field && field !== "playerRole",
-	);
-	const labelledKeys = new Set(labelled.map(({ name }) => guestKey(name)));
-	return uniqBy(
-		candidates.filter(
-			({ name }) => labelledKeys.size < 2 || labelledKeys.has(guestKey(name)),
-		),
+	// Of "Ana points" and "Ana total", the total is her score.
+	const unique = uniqBy(
+		sortBy(candidates, [
+			({ column }) => (/total/i.test(column.heading) ? 0 : 1),
+		]),
 		({ name, field = "playerScore" }) => `${field} ${guestKey(name)}`,
 	);
+	return selectBlocks(candidates.filter((one) => unique.includes(one)));
 }
 
 function getMedianSize({ values }: Column): number {
 	return median(
-		values
-			.flatMap((value) => parseDecimal(normalizeScoreCell(value)) ?? [])
-			.map(Math.abs),
+		values.flatMap((value) => parseScoreCell(value) ?? []).map(Math.abs),
 	);
 }
 
@@ -69,12 +145,31 @@ function dropOtherScales(candidates: Candidate[]): Candidate[] {
 	return candidates.filter(({ column, field }) => {
 		if (
 			field ||
-			column.filledCount < Math.max(maxFilledCount, MIN_SCALE_SAMPLE_COUNT)
+			column.filledCount < Math.max(maxFilledCount, MIN_SAMPLE_COUNT)
 		)
 			return true;
 		const ratio = (getMedianSize(column) + 1) / (typicalSize + 1);
 		return !(ratio > MAX_SCALE_RATIO || ratio < 1 / MAX_SCALE_RATIO);
 	});
+}
+
+/** A column that holds only 1, mostly in rows where a player is already first, marks something else. */
+function dropFlagColumns(candidates: Candidate[]): Candidate[] {
+	const [constant, varying] = partition(
+		candidates.filter(({ field }) => !field),
+		({ column }) => column.values.every((value) => value === "1"),
+	);
+	const isFlag = ({ column }: Candidate): boolean => {
+		const rows = column.cells.flatMap((cell, row) => (cell ? row : []));
+		const sharedRows = rows.filter((row) =>
+			varying.some((other) => other.column.cells[row] === "1"),
+		);
+		return (
+			column.values.length >= MIN_SAMPLE_COUNT &&
+			sharedRows.length > rows.length * MIN_FLAG_SHARE
+		);
+	};
+	return difference(candidates, constant.filter(isFlag));
 }
 
 /** The candidates that the rest of the log supports. */
@@ -92,10 +187,13 @@ function selectPeople(
 			? []
 			: candidates.filter(({ name }) => findParticipant(listedPlayers, name));
 
+	const winners = listWinners(getValues("winner"));
 	const people = uniqBy(candidates, ({ name }) => guestKey(name)).map(
-		({ name }) => ({ who: "guest" as const, name }),
+		({ name }) => ({
+			who: "guest" as const,
+			name: expandInitial(name, winners),
+		}),
 	);
-	const winners = getValues("winner").flatMap(parseNewWinners);
 	if (
 		winners.length > 0 &&
 		!winners.some(({ name }) => matchName(people, name))
@@ -121,7 +219,9 @@ function selectPeople(
 	)
 		return [];
 	const minCount = getValues("myScore").length > 0 ? 1 : 2;
-	return people.length < minCount ? [] : dropOtherScales(candidates);
+	return people.length < minCount
+		? []
+		: dropOtherScales(dropFlagColumns(candidates));
 }
 
 /** Assigns a person's field to each unmapped column that is headed by a player's name. */

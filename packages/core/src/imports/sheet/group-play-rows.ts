@@ -77,6 +77,7 @@ function* groupPlayerRows(
 			group.participants.push(...draft.participants);
 			group.results.push(...draft.results);
 			group.unassigned.push(...draft.unassigned);
+			group.notes.push(...draft.notes);
 			continue;
 		}
 		for (const [pendingGroup, pendingKey] of keysByPendingGroup) {

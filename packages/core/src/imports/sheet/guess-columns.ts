@@ -11,9 +11,13 @@ import {
 } from "../mapping-schemas";
 import { hasMostly, type Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
-import { isPersonField } from "./layouts/names-in-headings";
+import { isPersonField } from "./person-headings";
 import { parsePriority } from "./read-copy-cells";
-import { hasRepeats, refinePlayColumns } from "./refine-play-columns";
+import {
+	hasRepeats,
+	isWrittenDate,
+	refinePlayColumns,
+} from "./refine-play-columns";
 import { parseRank } from "./verdicts";
 
 type Fields = Mapping["columns"];
@@ -40,6 +44,7 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 		value.split(/[;,|/+]/).every((part) => parseRank(part) !== null),
 	place: (value) => parseRank(value) === null,
 	role: (value) => /\p{L}/u.test(value) && parseFlag(value) === null,
+	playId: (value) => !isWrittenDate(value),
 	cooperative: (value) => parseFlag(value) !== null,
 };
 
@@ -141,11 +146,15 @@ export function guessKind(columns: Column[]): Mapping["kind"] {
 		const isLog =
 			hasResults ||
 			(has("player") && has("playId")) ||
-			(has("date") && has("score")) ||
+			(has("date") && (has("score") || has("playId"))) ||
 			(hasPersonColumns && (has("date") || has("playId") || isAllMapped));
 		return isLog ? "plays" : "games";
 	}
-	if (COLLECTION_ONLY.some((field) => asGames.includes(field)))
+	// "Max" is also a player's name.
+	const collectionFields = asGames.filter(
+		(field, index) => field !== "maxPlayers" || !asPlays[index],
+	);
+	if (COLLECTION_ONLY.some((field) => collectionFields.includes(field)))
 		return hasPersonColumns && has("date") && hasRepeats(nameColumn)
 			? "plays"
 			: "games";

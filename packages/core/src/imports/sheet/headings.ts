@@ -110,7 +110,7 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"tags",
-		"tags?|labels?|categor(y|ies|ie|ia|ias)|kategorien?|genres?|genero|категории",
+		"tags?|labels?|categor(y|ies|ie|ia|ias)|kategorien?|genres?|genero|категории|タグ",
 	],
 	[
 		"note",
@@ -136,16 +136,17 @@ const HEADINGS: [Field, ...string[]][] = [
 	[
 		"date",
 		"(play|game|session|match)date|dateplayed|dateof(play|game)|played(on|at|date)|gespieltam",
-		"date(time)?|datum|dato|tarih|fecha|data|дата|日付",
-		"day|when|played|timestamp",
+		"date(time)?|startdate|datum|dato|tarih|fecha|data|дата|日付",
+		"day|when|played|timestamp|enddate",
 	],
 	[
 		"player",
 		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat)\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
-		`${NAME}|person|user(name)?`,
+		`${NAME}|person|user(name)?|(final)?(rankings?|standings|placements|placings)|finish(ing)?order`,
 	],
 	["opponent", "opponents?\\d*|(played)?(against|with)|vs|gegner|adversaires?"],
 	["myScore", `(my|meine|mon|mis?)(${SCORE})`],
+	["myRole", `(my|meine?|mon|ma|mi)(${ROLE})`],
 	["winnerScore", `(${WINNING}|high|top)(${SCORE})|(${SCORE})winner`],
 	["loserScore", `(${LOSING})(${SCORE})|(${SCORE})loser`],
 	["winnerRole", `(${WINNING})(${ROLE})`],
@@ -162,13 +163,13 @@ const HEADINGS: [Field, ...string[]][] = [
 	["cooperative", "(is)?coop(erative)?"],
 	[
 		"place",
-		"location|place|where|venue|ort|lieu|lugar|ubicacion|luogo|local|locatie|plaats|miejsce",
+		"location|loc|place|where|venue|ort|lieu|lugar|ubicacion|luogo|local|locatie|plaats|miejsce",
 	],
 	[
 		"playId",
 		"(play|session|match|partie|partida)(id|no|nr|num|number)?|game(no|nr|num|number)|playedgameid",
 		"gameid",
-		"game|id|index|no|round",
+		"game|id|index|no|number|round",
 	],
 	["quantity", "quantity|qty"],
 	[
@@ -274,7 +275,10 @@ export function rateHeader(cells: string[]): number {
 		.slice(0, 200)
 		.flatMap((cell) => meaningsOf(cell)[0]?.field ?? []);
 	const count = new Set(fields.filter((field) => !ALSO_VALUES.has(field))).size;
-	if (count < 2 && holdsValues(cells) && !meaningsOf(cells[0] ?? "").length)
-		return 0;
+	const [firstCell = ""] = cells;
+	// "Total" before numbers starts a closing row.
+	const startsWithHeading =
+		meaningsOf(firstCell).length > 0 && !canMean(firstCell, "score");
+	if (count < 2 && holdsValues(cells) && !startsWithHeading) return 0;
 	return count + (fields.includes("name") ? 1 : 0);
 }

@@ -30,12 +30,29 @@ export function parseNewWinners(cell: string): NamedParticipant[] {
 	return winners.every(isPerson) ? winners : [];
 }
 
+/** Among capitalized names, lower-case text that occurs once, such as "snowed", is a remark. */
+export function findRemarkCells(winnerCells: string[]): Set<string> {
+	const isLowerCase = (cell: string): boolean =>
+		/^\p{Ll}|^\p{L}+ \p{Ll}{3,}$/u.test(cell);
+	const remarks = winnerCells.filter(isLowerCase);
+	if (remarks.length >= winnerCells.length / 2) return new Set();
+	const keys = winnerCells.map(foldName);
+	return new Set(
+		remarks.filter(
+			(cell) => keys.filter((key) => key.includes(foldName(cell))).length === 1,
+		),
+	);
+}
+
 /** By full name, or else by a beginning or a word that only one participant has: "Ben" for "Ben Smith". */
 export function matchName(
 	participants: NamedParticipant[],
 	name: string,
 ): NamedParticipant | undefined {
-	const exactMatch = findParticipant(participants, name);
+	// "Ana-military" says how Ana won.
+	const exactMatch =
+		findParticipant(participants, name) ??
+		findParticipant(participants, name.replace(/-\p{Ll}{5,}$/u, ""));
 	if (exactMatch) return exactMatch;
 	const text = foldName(name);
 	const matches = participants.filter((participant) => {

@@ -11,6 +11,8 @@ export interface PlayDraft {
 	results: string[];
 	/** Cells that could not be assigned to a participant. */
 	unassigned: { field: "score" | "rank" | "role" | "team"; cell: string }[];
+	/** Cells that say more than their number, such as "Ana: 2f". */
+	notes: string[];
 }
 
 // A comma before a digit is a decimal mark, and a plus sign before one is part of a sum.
@@ -18,7 +20,7 @@ const NAME_SEPARATOR =
 	/[;|/\n&、]|,(?!\d)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s/iu;
 const NAME_AND_SCORE =
 	/^(.*?\p{L}.*?)(\s*[:=(]\s*|\s+-\s+|\s+)([-−]?\d[\d.,+-]*)\s*(?:pts|points)?\)?$/u;
-const WINNER_MARK = /(?<=.)(\*|🏆|👑|\((w|won|winner)\))$/iu;
+export const WINNER_MARK = /(?<=.)(\*|🏆|👑|\((w|won|winner)\))$/iu;
 const LIST_SYNTAX = /^[\s["']+|[\s\]"']+$/g;
 
 function parsePlayer(text: string, isInList: boolean): NamedParticipant {

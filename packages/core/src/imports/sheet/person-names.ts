@@ -15,6 +15,9 @@ const COMMON_WORDS = new Set(
 	win winner won loss losses lost loser tie tiebreak tiebreaker draw result beat called postponed skipped practice quit stopped off out early close
 	the of by in on at is has not too we nobody unclear forgot unsure
 	team side good evil liberal fascist spy spies resistance villager village werewolf werewolves mafia town traitor
+	forfeit conceded resigned interrupted paused ongoing pending void stalemate timeout demo tutorial learning test
+	sick vacation bedtime outage alarm dead died
+	monster zombie virus disease cylon alien villain overlord invader dealer
 	rebel empire allies axis heroes`.split(/\s+/),
 );
 

@@ -12,13 +12,17 @@ import type { Field } from "../mapping-schemas";
 import { DEFAULT_OWN_NAME, PeopleResolver } from "../people";
 import type { PlayRows } from "./group-play-rows";
 import { assignValues } from "./layouts/assign-values";
-import { isPersonField } from "./layouts/names-in-headings";
+import {
+	dropPartialCategories,
+	ScoreCategories,
+} from "./layouts/score-categories";
 import {
 	addUnnamedPlayers,
 	addWinnerAndLoser,
 	namesOnlyWinners,
 } from "./layouts/winner-and-loser";
 import { upsertParticipant } from "./participants";
+import { isPersonField } from "./person-headings";
 import { applyNumberMeaning } from "./player-numbers";
 import type { RowReader } from "./row-reader";
 import {
@@ -59,6 +63,8 @@ export class PlayReader {
 	private readonly hasPersonColumns: boolean;
 	private readonly rulesByGameName = new Map<string, PlayRule | undefined>();
 	private readonly isZeroAbsence: boolean;
+	private readonly categories: ScoreCategories;
+	private totalOnlyCount = 0;
 	private assumedRuleCount = 0;
 	private unreadResultCount = 0;
 	private firstUnreadResult = "";
@@ -71,6 +77,7 @@ export class PlayReader {
 	) {
 		const { mapping } = reader;
 		this.people = new PeopleResolver(mapping);
+		this.categories = new ScoreCategories(reader);
 		this.myName = mapping.me ?? DEFAULT_OWN_NAME;
 		this.knownPersonKeys = new Set(
 			[...survey.playerNames, this.myName].map((name) =>
@@ -148,12 +155,25 @@ export class PlayReader {
 			remarks.push(
 				`${plural(this.assumedRuleCount, "play names", "plays name")} no winner and the game's rule is unknown, so the highest score was taken to win.`,
 			);
+		if (this.totalOnlyCount > 0)
+			remarks.push(
+				`${plural(this.totalOnlyCount, "play keeps", "plays keep")} only the totals, as the score categories are missing or don't add up to them.`,
+			);
 		if (this.survey.numbers.isTurnOrder)
 			remarks.push(
 				"The positions in this file don't match its results, so they are read as turn order.",
 			);
 		if (this.isZeroAbsence)
 			remarks.push("A score of 0 is read as not having played.");
+		const { singlePlayNames, playerNames } = this.survey;
+		if (
+			this.namesOnlyWinners &&
+			singlePlayNames.length > 0 &&
+			singlePlayNames.length < playerNames.length
+		)
+			remarks.push(
+				`Check that these winners, each named only once, are people: ${excerpt(singlePlayNames.join(", "), 200)}.`,
+			);
 		const { isMeInEveryPlay } = this.reader.mapping;
 		if (isMeInEveryPlay !== null)
 			remarks.push(
@@ -204,16 +224,18 @@ export class PlayReader {
 	private markMe(draft: PlayRows, { verdict }: StatedResult): void {
 		const { participants } = draft;
 		const myScore = this.reader.text(draft.rows[0], "myScore");
+		const myRole = this.reader.text(draft.rows[0], "myRole");
 		const isDiaryEntry =
 			this.survey.playerNames.length === 0 &&
 			participants.length === 0 &&
 			(verdict !== null || draft.unassigned.length > 0);
 		let me = participants.find(({ name }) => this.isMe(name));
-		if (myScore || isDiaryEntry || this.isMeImplicit)
+		if (myScore || myRole || isDiaryEntry || this.isMeImplicit)
 			me ??= upsertParticipant(participants, { who: "me", name: this.myName });
 		if (!me) return;
 		me.who = "me";
 		if (myScore) me.score = myScore;
+		if (myRole) me.role = myRole;
 		// A single rank beside several players is the importer's own, as is everything in a play with no other player.
 		const side = [me];
 		draft.unassigned = draft.unassigned.filter(({ field, cell }) => {
@@ -221,6 +243,7 @@ export class PlayReader {
 				participants.length === 1 || (field === "rank" && /^\w+$/.test(cell));
 			return !(isMine && assignValues(side, field, cell, {}));
 		});
+		if (isDiaryEntry) this.categories.addRow(draft.rows[0], me);
 	}
 
 	private readPlay(draft: PlayRows): SourcePlay {
@@ -263,6 +286,8 @@ export class PlayReader {
 		addWinnerAndLoser(reader, row, draft);
 		for (const participant of participants)
 			participant.score &&= normalizeScoreCell(participant.score);
+		if (reader.has("category") && dropPartialCategories(participants))
+			this.totalOnlyCount += 1;
 
 		const playedOn = reader.day(row, "date");
 		return {
@@ -281,7 +306,7 @@ export class PlayReader {
 
 	/** The note columns, then each cell that has no field to go to. */
 	private readNotes(
-		{ rows, results, unassigned }: PlayRows,
+		{ rows, results, unassigned, notes }: PlayRows,
 		{ unreadCells }: StatedResult,
 		hasDate: boolean,
 	): string {
@@ -292,6 +317,7 @@ export class PlayReader {
 		return [
 			...getDistinctTexts(this.reader, rows, "note"),
 			...[...commentedResults].map((cell) => `Result: ${cell}`),
+			...notes,
 			...unassigned.map(({ field, cell }) => `${NOTE_LABELS[field]}: ${cell}`),
 			...(hasDate
 				? []

@@ -139,6 +139,12 @@ describe("dates", () => {
 		]);
 	});
 
+	it("reads a timestamp in file name format", () => {
+		expect(readPlays("Date,Game\n2024-03-25_19-30-05,Azul")).toMatchObject([
+			{ playedOn: "2024-03-25" },
+		]);
+	});
+
 	it("moves an unreadable date into the notes", () => {
 		expect(readPlays("Date,Game\nEaster 2020,Azul")).toMatchObject([
 			{ playedOn: null, notes: "Date: Easter 2020" },

@@ -30,6 +30,60 @@ describe("layouts", () => {
 	it.each([
 		["ranks under each person", RANK_COLUMNS, "Ines #3, Omar #1*, Max #2"],
 		[
+			"ranks with footnote marks",
+			["Ines,Omar,Max", "2,1n,3n", "1,2,", "2,3,1"],
+			"Ines #2, Omar #1*, Max #3",
+		],
+		[
+			"a marked rank in a rank column",
+			["Player,Rank", "Ines,2", "Omar,1 (coins)"],
+			"Ines #2, Omar #1*",
+		],
+		[
+			"scores with units",
+			["Player,Score", "Ines,28", "Omar,31 pts"],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"names in brackets after the field",
+			["Score (Ines),Score (Omar)", "28,31"],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"initials in headings",
+			[
+				"I-points,O-points,I-total,O-total,Winner",
+				"9,8,28,31,Omar",
+				"7,7,40,31,Ines",
+			],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"quoted lists",
+			["Names,Scores", `"['Ines', 'Omar']","['28', '31']"`],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"a list in finishing order",
+			["Finishing order", "Omar;Ines;Max"],
+			"Omar #1*, Ines #2, Max #3",
+		],
+		[
+			"a side's initial as the result",
+			["White,Black,Result", "Bea,Omar,B"],
+			"Bea, Omar*",
+		],
+		[
+			"the importer's role beside an opponent",
+			["Opponent,Faction,Result", "Omar,Cats,Lost"],
+			"Omar*, Me (Cats)",
+		],
+		[
+			"an unusual name in first place",
+			["1st,Pts,2nd,Pts", "Uma Day,9,Ines,6"],
+			"Uma Day #1 9*, Ines #2 6",
+		],
+		[
 			"0 for an absent person",
 			["Ines,Omar,Max", "2,0,1", "1,2,3", "0,2,1"],
 			"Ines #2, Max #1*",
@@ -124,6 +178,41 @@ describe("layouts", () => {
 		expect(formatPlays(lines)).toEqual(["Ines #2 30, Omar #1 30*"]);
 	});
 
+	it("copies a marked number into the notes", () => {
+		expect(
+			readLog(createLog(["Ines,Omar", "28,31n"])).batch.plays?.[0]?.notes,
+		).toBe("Omar: 31n");
+	});
+
+	it.each([
+		["merged downwards", ["Date,Game,Rank,,VP,", ",,Ines,Omar,Ines,Omar"]],
+		[
+			"split by an empty row",
+			[",,Rank,,VP,", "", "Date,Game,Ines,Omar,Ines,Omar"],
+		],
+	])("reads a two-row header that is %s", (_, header) => {
+		expect(formatPlays([...header, "2024-03-25,Azul,2,1,28,31"])).toEqual([
+			"Ines #2 28, Omar #1 31*",
+		]);
+	});
+
+	it("reads a column for each play", () => {
+		expect(
+			formatPlays([
+				"Date,2024-03-25,2024-03-26",
+				"Game,Azul,Jaipur",
+				"Ines,28,70",
+				"Omar,31,60",
+			]),
+		).toEqual(["Ines 28, Omar 31*", "Ines 70*, Omar 60"]);
+	});
+
+	it("reads dates under a Session heading as dates", () => {
+		expect(
+			readLog(["Session,Player,Score", "2024-03-25,Ines,28"]).batch.plays,
+		).toMatchObject([{ playedOn: "2024-03-25" }]);
+	});
+
 	it("joins names above repeated headings", () => {
 		expect(
 			formatPlays([
@@ -170,6 +259,29 @@ describe("people", () => {
 			["Ines,Omar,Rounds,point_diff", "31,28,6,3"],
 			"Ines 31*, Omar 28",
 		],
+		[
+			"a grid of initials and labels",
+			["I-Red,O-Red,I-Blue,O-Blue,Ines,Omar", "20,25,30,35,28,31"],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"columns outside the block of names",
+			[
+				"Ines,Max,Omar,Ines won,Omar won,Worker placement,Combat",
+				"28,20,31,0,1,1,12",
+			],
+			"Ines 28, Max 20, Omar 31*",
+		],
+		[
+			"a column of flags",
+			["Ines,Omar,Auction", ...Array(3).fill(["2,1,1", "1,2,1"]).flat()],
+			"Ines #2, Omar #1*",
+		],
+		[
+			"a lower-case word among capitalized winners",
+			["Winner", "snowed", "Omar", "Ines"],
+			"Ines",
+		],
 		["columns that no winner names", ["Winner,Foo,Bar", "Ines,75,3"], "Ines*"],
 		[
 			"a column on another scale",
@@ -198,6 +310,83 @@ describe("people", () => {
 		]);
 		expect(formatPlays(lines)).toEqual(["Ines 31, Omar 28"]);
 		expect(readLog(lines).batch.plays?.[0]?.notes).toBe("Result: Fire alarm");
+	});
+});
+
+describe("winner cells", () => {
+	it.each(["勝ち", "Победа", "Vittoria"])('reads "%s" as a win', (cell) => {
+		expect(formatPlays(createLog(["Result", cell]))).toEqual(["Me*"]);
+	});
+
+	it("finds a name before a hyphenated remark", () => {
+		expect(
+			formatPlays(createLog(["Players,Winner", "Ines & Omar,Omar-science"])),
+		).toEqual(["Ines, Omar*"]);
+	});
+
+	it("reports the winners that a log of winners names only once", () => {
+		expect(
+			readLog(createLog(["Winner", "Ines", "Ines", "Hail"])).batch.remarks,
+		).toContainEqual(expect.stringMatching(/only once.*: Hail\.$/));
+	});
+});
+
+describe("score categories", () => {
+	const readCategories = (lines: string[]) =>
+		readLog(lines)
+			.batch.plays?.at(-1)
+			?.seats.map(
+				({ categoryScores }) =>
+					categoryScores && Object.fromEntries(categoryScores),
+			);
+
+	it.each([
+		[
+			"a row for each player",
+			createLog([
+				"Player,Turns,sheep,stone_walls,Total",
+				"Ines,7,20,8,28",
+				"Omar,6,19,12,31",
+			]),
+		],
+		[
+			"an unlabelled total",
+			createLog(["Player,Sheep,Stone walls,", "Ines,20,8,28", "Omar,19,12,31"]),
+		],
+		[
+			"names in headings",
+			createLog([
+				"Ines sheep,Omar sheep,Ines stone walls,Omar stone walls,Ines,Omar",
+				"20,19,8,12,28,31",
+			]),
+		],
+		[
+			"a score pad",
+			[",Ines,Omar", "Sheep,20,19", "Stone walls,8,12", "Total,28,31"],
+		],
+	])("reads them from %s", (_, lines) => {
+		expect(readCategories(lines)).toEqual([
+			{ Sheep: 20, "Stone walls": 8 },
+			{ Sheep: 19, "Stone walls": 12 },
+		]);
+	});
+
+	it("keeps only the totals of a play whose categories contradict one", () => {
+		const rows = [
+			"Ines,20,8,28",
+			"Omar,19,12,31",
+			"Ines,20,9,29",
+			"Omar,5,5,40",
+		];
+		expect(
+			readCategories(createLog(["Player,Sheep,Walls,Total", ...rows])),
+		).toEqual([undefined, undefined]);
+	});
+
+	it("does not read a log that ends in a total as a score pad", () => {
+		expect(
+			formatPlays([",Ines,Omar", "Azul,28,31", "Azul,40,30", "Total,68,61"]),
+		).toEqual(["Ines 28, Omar 31*", "Ines 40*, Omar 30"]);
 	});
 });
 
@@ -258,6 +447,14 @@ describe("rules", () => {
 		]);
 	});
 
+	it("marks no winner while one number is unreadable", () => {
+		expect(
+			formatPlays(
+				createLog(["Player,Score", "Ines,31", "Omar,28", "Max,about 60"]),
+			),
+		).toEqual(["Ines 31, Omar 28, Max about 60"]);
+	});
+
 	it("applies lowestWins", () => {
 		expect(
 			formatPlays(createLog(SCORES, "Moss"), { lowestWins: ["Moss"] }),
@@ -298,6 +495,16 @@ describe("questions", () => {
 		["unknown_player", createLog(["Players,Result", "Max & Omar,Won"])],
 	])("reports %s for %j", (expectedCode, lines) => {
 		expect(readLog(lines).sheet.problem?.code).toBe(expectedCode);
+	});
+
+	it("asks for the game of a table of titled sessions", () => {
+		const rows = Array.from(
+			{ length: 10 },
+			(_, index) => `s${index},Evening ${index},2024-03-1${index}`,
+		);
+		expect(
+			readLog(["game_id,game_name,start_date", ...rows]).sheet.problem?.code,
+		).toBe("no_game");
 	});
 
 	it("reports rows that cannot be grouped into plays", () => {

@@ -11,6 +11,7 @@ import {
 import type { ImportProblem, SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
 import { guessColumns, guessKind } from "./guess-columns";
+import { orientTable } from "./layouts/transposed-tables";
 import { outlineSheet } from "./outline-sheet";
 import { readGameRow } from "./read-game-row";
 import {
@@ -104,15 +105,16 @@ function findGameProblem(
 	};
 }
 
-/** Reads `table` as a collection or a play log. Mapping options that `choices` omits are guessed. */
+/** Reads `sourceTable` as a collection or a play log. Mapping options that `choices` omits are guessed. */
 export function readSheet(
-	table: CsvTable,
+	sourceTable: CsvTable,
 	choices: MappingChoices,
 	options: SheetOptions = {},
 ): Pick<SheetContents, "batches" | "readings"> & {
 	sheet: SheetOutline;
 	isNewestFirst: boolean;
 } {
+	const table = orientTable(sourceTable);
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
 	const columns = getColumns(table, headerRow);
 	const { rows, skipped, remarks } = selectDataRows(table, headerRow, columns);

@@ -1,14 +1,26 @@
 import { parseDate } from "../../csv/date-cells";
-import { findReadySheet } from "../../score-sheets/find-ready-sheet";
 import type { Field, Mapping } from "../mapping-schemas";
-import { hasMostly, type Column, type GuessedColumn } from "./columns";
+import {
+	hasMostly,
+	isKnownGame,
+	type Column,
+	type GuessedColumn,
+} from "./columns";
+import { findCategoryColumns } from "./find-category-columns";
 import { findPersonColumns } from "./find-person-columns";
 import { canMean, startsWithGame } from "./headings";
+import { SIDE_HEADING } from "./layouts/player-slots";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
 const SEQUENCE_NUMBER = /^(game\s*)?#?\d{1,3}$/i;
 const MAX_DISTINCT_SHARE = 0.75;
+const MIN_TITLE_COUNT = 10;
+
+/** False for a bare number, which `parseDate` reads as a spreadsheet's day number. */
+export function isWrittenDate(value: string): boolean {
+	return /\d\D+\d.*\d/.test(value) && parseDate(value) !== null;
+}
 
 export function hasRepeats({ values }: Column): boolean {
 	return (
@@ -33,7 +45,7 @@ function hasField(columns: GuessedColumn[], ...fields: Field[]): boolean {
 /** "Game" holds 1, 2, 3 in a log of one game. "ID" and "Round" identify plays only if adjacent rows share a value. */
 function refinePlayId(columns: GuessedColumn[]): void {
 	for (const column of selectColumns(columns, "playId")) {
-		const isGeneric = /^(id|index|no\.?|#|round)$/i.test(column.heading);
+		const isGeneric = /^(id|index|no\.?|number|#|round)$/i.test(column.heading);
 		const hasRuns = column.values.some(
 			(value, index) => value === column.values[index + 1],
 		);
@@ -49,15 +61,35 @@ function refinePlayId(columns: GuessedColumn[]): void {
 			column.field = hasField(columns, "playId") ? null : "playId";
 }
 
+/** Numbered, dated rows whose names never repeat and include no known game are sessions with titles. */
+function findSessionTitles(columns: GuessedColumn[]): void {
+	if (
+		!hasField(columns, "playId") ||
+		!hasField(columns, "date") ||
+		hasField(columns, "player", "winner", "playerScore", "bggId")
+	)
+		return;
+	for (const column of selectColumns(columns, "name"))
+		if (
+			column.values.length >= MIN_TITLE_COUNT &&
+			!hasRepeats(column) &&
+			!column.values.some(isKnownGame)
+		)
+			column.field = "note";
+}
+
+function findUnlabelledGames(columns: GuessedColumn[]): void {
+	if (hasField(columns, "name")) return;
+	const column = selectColumns(columns, null).find((one) =>
+		hasMostly(one, isKnownGame),
+	);
+	if (column) column.field = "name";
+}
+
 function findUnlabelledDate(columns: GuessedColumn[]): void {
 	if (hasField(columns, "date")) return;
 	const column = selectColumns(columns, null).find(
-		(one) =>
-			!canMean(one.heading, "added") &&
-			hasMostly(
-				one,
-				(value) => /\d\D+\d.*\d/.test(value) && parseDate(value) !== null,
-			),
+		(one) => !canMean(one.heading, "added") && hasMostly(one, isWrittenDate),
 	);
 	if (
 		column &&
@@ -96,8 +128,7 @@ function findUnlabelledPlayers(columns: GuessedColumn[]): void {
 		return;
 	const sides = columns
 		.filter(
-			({ field, heading }) =>
-				field === "team" || /^(white|black|home|away)$/i.test(heading),
+			({ field, heading }) => field === "team" || SIDE_HEADING.test(heading),
 		)
 		.filter((column) => hasMostly(column, (value) => /^\p{L}{2}/u.test(value)));
 	const hasPlayRuns = [
@@ -113,7 +144,7 @@ function findUnlabelledPlayers(columns: GuessedColumn[]): void {
 			!namesWinners &&
 			hasRepeats(column) &&
 			hasMostly(column, isLikelyPersonName) &&
-			!column.values.some((name) => findReadySheet({ name })),
+			!column.values.some(isKnownGame),
 	);
 	const numbered = selectColumns(columns, "players").filter(({ heading }) =>
 		/^player$/i.test(heading),
@@ -127,16 +158,17 @@ function findUnlabelledPlayers(columns: GuessedColumn[]): void {
 	for (const column of players) column.field = "player";
 }
 
-/** Beside "Opponent", a bare "Score" is the importer's. */
-function findOwnScore(columns: GuessedColumn[]): void {
-	if (!hasField(columns, "opponent") || hasField(columns, "player", "myScore"))
-		return;
-	const column = selectColumns(columns, "score").find(
-		(one) =>
-			!/opp|their|\d/i.test(one.heading) &&
-			hasMostly(one, (value) => /^-?\d+$/.test(value)),
+/** Beside "Opponent", a bare "Score" or "Faction" is the importer's. */
+function findOwnColumns(columns: GuessedColumn[]): void {
+	if (!hasField(columns, "opponent") || hasField(columns, "player")) return;
+	const isOwn = ({ heading }: Column): boolean =>
+		!/opp|their|\d/i.test(heading);
+	const score = selectColumns(columns, "score").find(
+		(one) => isOwn(one) && hasMostly(one, (value) => /^-?\d+$/.test(value)),
 	);
-	if (column) column.field = "myScore";
+	if (score && !hasField(columns, "myScore")) score.field = "myScore";
+	const role = selectColumns(columns, "role").find(isOwn);
+	if (role && !hasField(columns, "myRole")) role.field = "myRole";
 }
 
 /** One column of players has one score, rank and role: the total, or else the first unnumbered column. */
@@ -163,12 +195,15 @@ function dropSurplusDetails(columns: GuessedColumn[]): void {
 const REFINEMENTS = [
 	refinePlayId,
 	findUnlabelledDate,
+	findUnlabelledGames,
 	refineNumericResults,
 	dropStartPlayer,
 	findUnlabelledPlayers,
-	findOwnScore,
+	findOwnColumns,
 	findPersonColumns,
 	dropSurplusDetails,
+	findCategoryColumns,
+	findSessionTitles,
 ];
 
 /** Corrects `fields`, which were guessed from one heading at a time, with the evidence of the other columns. */

@@ -38,6 +38,12 @@ export class RowReader {
 		return this.indexesOf(field).map((index) => this.getHeading(index));
 	}
 
+	getSampleValues(field: Field): string[] {
+		return this.indexesOf(field).flatMap(
+			(index) => this.columns[index]?.values ?? [],
+		);
+	}
+
 	getHeading(index: number): string {
 		return labelOf(this.columns, index);
 	}

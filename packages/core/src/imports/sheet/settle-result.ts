@@ -1,6 +1,5 @@
-import { normalizeScoreCell } from "../../csv/score-cells";
+import { parseScoreCell } from "../../csv/score-cells";
 import { limits } from "../../limits";
-import { parseScore } from "../../plays/parse-score";
 import { proposeWinners } from "../../plays/results";
 import type { PlayRule } from "../../plays/schemas";
 import type { SourcePlay } from "../batch";
@@ -55,14 +54,17 @@ export function findBestScorers(
 	rule: PlayRule,
 ): NamedParticipant[] {
 	if (participants.length > limits.playersPerPlay) return [];
-	const totals = participants.map(({ score, team }, index) => {
-		const parsed = parseScore(score ? normalizeScoreCell(score) : "");
-		return {
-			id: `${index}`,
-			team: team || null,
-			total: parsed.kind === "score" ? parsed.value : null,
-		};
-	});
+	const totals = participants.map(({ score, team }, index) => ({
+		id: `${index}`,
+		team: team || null,
+		total: parseScoreCell(score ?? ""),
+	}));
+	// An unreadable number, such as "about 60", may be the best score.
+	const hasUnreadScore = participants.some(
+		({ score }, index) =>
+			totals[index]?.total === null && /\d/.test(score ?? ""),
+	);
+	if (hasUnreadScore) return [];
 	// One score among several players says nothing about the others.
 	if (totals.filter(({ total }) => total !== null).length < 2) return [];
 	const winnerIds = proposeWinners(rule, totals);

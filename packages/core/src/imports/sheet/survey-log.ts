@@ -18,6 +18,8 @@ const MAX_SURVEYED_PLAYS = 3_000;
 export interface LogSurvey {
 	/** By play count descending. */
 	playerNames: string[];
+	/** Those of `playerNames` who are in one play only. */
+	singlePlayNames: string[];
 	/** Winner cells that matched no participant of their play. */
 	unmatchedWinners: string[];
 	numbers: NumberSurvey;
@@ -80,6 +82,9 @@ export function surveyLog(
 		.map(({ name }) => name);
 	return {
 		playerNames,
+		singlePlayNames: playerNames.filter(
+			(name) => players.get(guestKey(name))?.count === 1,
+		),
 		unmatchedWinners: [...unmatchedWinners],
 		numbers,
 		hasGroupWithoutWinner,

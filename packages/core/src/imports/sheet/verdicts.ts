@@ -1,4 +1,5 @@
 import { parseDecimal } from "../../csv/number-cells";
+import { stripNumberMark } from "../../csv/score-cells";
 import { parseFlag } from "../../csv/word-cells";
 import { memoizeByText } from "../../memoize-by-text";
 import { nameKey } from "../../names";
@@ -8,9 +9,9 @@ export type Verdict =
 	"won" | "lost" | "tie" | "allWon" | "allLost" | "unfinished";
 
 const WON =
-	"wins?|won|winner|victory|success|sieg|gewonnen|gagne|victoire|victoria|ganado";
+	"wins?|won|winner|victory|success|sieg|gewonnen|gagne|victoire|victoria|ganado|vittoria|vitoria|winst|vinst|wygrana|победа|勝ち?|勝利|胜利?|승리?";
 const LOST =
-	"loss|loses?|lost|loser|defeat|fail|failed|failure|niederlage|verloren|perdu|defaite|derrota|perdido";
+	"loss|loses?|lost|loser|defeat|fail|failed|failure|niederlage|verloren|perdu|defaite|derrota|perdido|sconfitta|verlies|forlust|przegrana|поражение|負け?|敗北?|负|失败|패배?";
 const EVERYONE =
 	"(we)?all|everyone|everybody|us|we|both|coop|cooperative|(the)?(team|players|group|humans)|alle|wir|tous|todos";
 const THE_GAME =
@@ -52,10 +53,10 @@ const ORDINALS = [
 ];
 const MEDALS = ["🥇", "🥈", "🥉"];
 
-/** "2", "2.0", "2nd", "=2", "second" or a medal. A tie written as 1.5 is rank 1. */
+/** "2", "2.0", "2nd", "=2", "2f", "second" or a medal. A tie written as 1.5 is rank 1. */
 export function parseRank(cell: string): number | null {
 	const text = String(parseDecimal(cell) ?? cell.trim().toLowerCase());
-	const digits = RANK.exec(text)?.[1];
+	const digits = RANK.exec(stripNumberMark(text))?.[1];
 	if (digits) return Number(digits);
 	return Math.max(ORDINALS.indexOf(text), MEDALS.indexOf(text)) + 1 || null;
 }

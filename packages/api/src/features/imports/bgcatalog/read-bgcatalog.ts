@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+import { parseDate } from "@lidlift/core/csv/date-cells";
 import { invalid } from "@lidlift/core/http/api-error";
 import {
 	playKey,
@@ -6,6 +8,7 @@ import {
 	type SourceItem,
 	type SourceSeat,
 } from "@lidlift/core/imports/batch";
+import { toSourceCopies } from "@lidlift/core/imports/copy-flags";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { findReadySheet } from "@lidlift/core/score-sheets/find-ready-sheet";
 import { plural } from "@lidlift/core/words";
@@ -21,15 +24,28 @@ function readGame(game: BackupGame): SourceGame {
 		minPlayers: game.minPlayers,
 		maxPlayers: game.maxPlayers,
 		playMinutes: game.maxPlayTime || game.minPlayTime,
+		minAge: game.minAge,
+		coverUrl: game.urlThumb,
 		isExpansion: game.expansion,
 	};
 }
 
 function readItem(game: BackupGame): SourceItem {
+	const forTrade = game.fortrade || game.forTrade;
+	const owned = game.own || forTrade;
+	const preordered = game.preordered || game.preOrdered;
+	const previouslyOwned = game.prevowned || game.prevOwned;
+	const isWished =
+		game.wishlist || game.wanttobuy || game.wantToBuy || preordered;
 	return {
 		game: readGame(game),
-		status:
-			game.own || game.fortrade ? "owned" : game.wishlist ? "wishlist" : null,
+		status: owned ? "owned" : isWished ? "wishlist" : null,
+		copies: toSourceCopies(
+			{ owned, forTrade, preordered, previouslyOwned },
+			{},
+		),
+		wishlistPriority: (game.wishlist && game.wishlistPriority) || null,
+		rating: game.myRating,
 		addedAt: `${game.addedDate.slice(0, 10)}T12:00:00.000Z`,
 		privateNote: game.notes,
 	};
@@ -80,16 +96,27 @@ function getRule(
 		: gameRule;
 }
 
-function describeOmissions({ plays, customData }: BgCatalogBackup): string[] {
-	const photoCount = plays.filter(({ image }) => image).length;
-	return [
-		...(photoCount > 0
-			? [`${plural(photoCount, "play photo")} left out.`]
-			: []),
-		...(customData.length > 0
-			? [`${plural(customData.length, "custom field value")} left out.`]
-			: []),
-	];
+function describeOmissions(backup: BgCatalogBackup): string[] {
+	const { plays, images } = backup;
+	const countsByNoun = {
+		"play photo":
+			plays.filter(({ image }) => image).length +
+			images.filter(({ imageType }) => imageType === "play").length,
+		"custom field value": backup.customData.length,
+		"category score": backup.finalScoring.length,
+		campaign: backup.campaigns.length,
+		loan: backup.lents.length,
+		"repeat play": sumBy(plays, ({ quantity }) => Math.max(quantity - 1, 0)),
+	};
+	return Object.entries(countsByNoun).flatMap(([noun, count]) =>
+		count > 0 ? `${plural(count, noun)} left out.` : [],
+	);
+}
+
+/** Null unless `text` has exactly one reading. */
+function readDay(text: string): string | null {
+	const date = parseDate(text);
+	return date && date.dayFirst === date.monthFirst ? date.dayFirst : null;
 }
 
 /** Undefined unless `json` is a BG Catalog backup. */
@@ -104,7 +131,18 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 
 	const games = new Map(backup.games.map((game) => [game.id, readGame(game)]));
 	const rules = new Map(
-		[...games].map(([id, game]) => [id, findReadySheet(game)?.rule]),
+		backup.games.map(
+			(game) =>
+				[
+					game.id,
+					game.cooperative
+						? "cooperative"
+						: findReadySheet(readGame(game))?.rule,
+				] as const,
+		),
+	);
+	const gamesByExternalId = new Map(
+		[...games.values()].map((game) => [game.externalId, game]),
 	);
 	const places = new Map(backup.locations.map(({ id, name }) => [id, name]));
 	const participantsByPlayId = readParticipantsByPlayId(backup);
@@ -113,7 +151,11 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 		// A game that was only played is created by its plays, so it must not be reported as skipped.
 		items: backup.games.flatMap((game) => {
 			const item = readItem(game);
-			return item.status || item.privateNote || !playedGameIds.has(game.id)
+			return item.status ||
+				item.rating ||
+				item.copies?.length ||
+				item.privateNote ||
+				!playedGameIds.has(game.id)
 				? item
 				: [];
 		}),
@@ -122,10 +164,14 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 			if (!game) return [];
 			const seats = participantsByPlayId.get(play.id) ?? [];
 			const rule = getRule(rules.get(play.gameId), seats);
-			const playedOn = play.playDate.slice(0, 10);
+			const playedOn = readDay(play.playDate);
+			const unfinished = play.noInStats || play.incomplete;
 			return {
 				// `id` is a row number, which another installation uses for another play.
-				keys: [playKey("bgcatalog", `${play.id}:${play.gameId}:${playedOn}`)],
+				keys: [
+					playKey("bgcatalog", `${play.id}:${play.gameId}:${playedOn}`),
+					...(play.bggPlayId > 0 ? [playKey("bgg", play.bggPlayId)] : []),
+				],
 				game,
 				playedOn,
 				loggedAt: `${playedOn}T${play.playDate.slice(11, 19)}Z`,
@@ -133,10 +179,13 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 				place: places.get(play.locationId),
 				notes: play.notes,
 				rule,
-				unfinished: play.noInStats,
+				unfinished,
+				expansions: (play.expansionBggIds.match(/[1-9]\d*/g) ?? []).flatMap(
+					(id) => gamesByExternalId.get(Number(id)) ?? [],
+				),
 				nobodyWon:
 					rule === "cooperative" &&
-					!play.noInStats &&
+					!unfinished &&
 					seats.length > 0 &&
 					!seats.some(({ isWinner }) => isWinner),
 				seats,

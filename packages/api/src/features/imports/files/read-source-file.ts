@@ -109,6 +109,10 @@ export async function readSourceFile(file: SourceFile): Promise<FileContents> {
 	const text = decodeText(await readFile(path));
 	if (!/\S/.test(text)) throw invalid("This file is empty.");
 	if (/^\s*(\{\s*["}]|\[\s*[{[\]"])/.test(text)) return readJson(text);
+	if (/^\{\s*"\w+"\s*:/m.test(text.slice(0, 1_000)))
+		throw invalid(
+			"This JSON file has other text before its data. Export it again.",
+		);
 	if (/^\s*(%PDF|<\?xml|<!doctype|<html)|\0\0/i.test(text.slice(0, 1_000)))
 		throw invalid(
 			"This kind of file can't be read. If it is a spreadsheet, save it as CSV or .xlsx first.",

@@ -1,41 +1,21 @@
-import { maxBy } from "es-toolkit";
+import { difference, uniq } from "es-toolkit";
 import { PackedRows } from "@lidlift/core/csv/packed-rows";
-import {
-	appendRow,
-	createTable,
-	type CsvTable,
-} from "@lidlift/core/csv/read-table";
+import { appendRow } from "@lidlift/core/csv/read-table";
 import { invalid } from "@lidlift/core/http/api-error";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { excerpt } from "@lidlift/core/imports/excerpt";
 import {
-	getColumns,
-	guessHeaderRow,
-} from "@lidlift/core/imports/sheet/columns";
-import {
-	guessColumns,
-	guessKind,
-} from "@lidlift/core/imports/sheet/guess-columns";
-import { rateHeader } from "@lidlift/core/imports/sheet/headings";
+	createWorksheet,
+	guessWorksheet,
+	joinWorksheets,
+	type Worksheet,
+} from "@lidlift/core/imports/sheet/worksheets";
 import { readTableFile } from "./read-table-file";
 import type { FileContents, SourceFile } from "./source-file";
-
-interface Worksheet {
-	name: string;
-	rowCount: number;
-	table: CsvTable;
-}
 
 /** A cell that holds only a time or a duration is a date in the spreadsheet's epoch, 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 const SPREADSHEET_PRECISION = 15;
-const RESULT_FIELDS = [
-	"winner",
-	"score",
-	"rank",
-	"playerScore",
-	"playerRank",
-] as const;
 
 function formatDateCell(date: Date): string {
 	if (Number.isNaN(date.getTime())) return "";
@@ -62,34 +42,24 @@ async function readWorksheets(path: string): Promise<Worksheet[]> {
 	const sheets = await readXlsxFile(path).catch(() => {
 		throw invalid("This workbook is damaged. Save it again as .xlsx or CSV.");
 	});
-	return sheets.flatMap(({ sheet: name, data }) => {
+	const worksheets = sheets.flatMap(({ sheet: name, data }) => {
 		const rows = new PackedRows();
 		data.forEach((cells, index) =>
 			appendRow(rows, { number: index + 1, cells: cells.map(formatCell) }),
 		);
-		return rows.length === 0
-			? []
-			: { name, rowCount: rows.length, table: createTable(rows, rateHeader) };
+		return rows.length === 0 ? [] : createWorksheet(name, rows);
 	});
+	const joined = joinWorksheets(worksheets);
+	return joined ? [joined, ...worksheets] : worksheets;
 }
 
-/** 3 for a collection or a dated log with results, less for another log, 0 for anything else. */
-function rateWorksheet({ table }: Worksheet): number {
-	const columns = getColumns(table, guessHeaderRow(table));
-	const kind = guessKind(columns);
-	const fields = guessColumns(columns, kind);
-	if (kind === "games") return fields.includes("name") ? 3 : 0;
-	if (!RESULT_FIELDS.some((field) => fields.includes(field))) return 1;
-	return fields.includes("date") ? 3 : 2;
-}
-
-/** Reads the worksheet that `file.choices` names, or else the first of the best rated. */
+/** Reads the worksheet that `file.choices` names, or else the likeliest one. */
 export async function readWorkbook(file: SourceFile): Promise<FileContents> {
 	const worksheets = await readWorksheets(file.path);
 	const requestedName = file.choices.worksheet;
 	const selected = requestedName
 		? worksheets.find(({ name }) => name === requestedName)
-		: maxBy(worksheets, rateWorksheet);
+		: guessWorksheet(worksheets);
 	if (!selected)
 		throw invalid(
 			requestedName
@@ -101,9 +71,10 @@ export async function readWorkbook(file: SourceFile): Promise<FileContents> {
 		...file,
 		choices: { ...file.choices, worksheet: selected.name },
 	});
-	const otherNames = worksheets
-		.filter((worksheet) => worksheet !== selected)
-		.map(({ name }) => name);
+	const otherNames = difference(
+		uniq(worksheets.flatMap(({ sourceNames }) => sourceNames)),
+		selected.sourceNames,
+	);
 	const remark = `Only the sheet "${selected.name}" is read. Import the file again for another: ${excerpt(otherNames.join(", "), 200)}.`;
 	async function* readBatches(): AsyncGenerator<ImportBatch> {
 		yield { remarks: [remark] };

@@ -1,7 +1,10 @@
+import { parseDecimal } from "../../../csv/number-cells";
+import { stripNumberMark } from "../../../csv/score-cells";
 import {
 	findParticipant,
 	parsePlayers,
 	upsertParticipant,
+	WINNER_MARK,
 	type NamedParticipant,
 	type PlayDraft,
 } from "../participants";
@@ -20,6 +23,23 @@ const NUMBER_SEPARATORS = [
 ];
 const SIDE_SEPARATORS = [/\svs\.?\s/i, /[;|\n]/, /,/, /\//];
 const NAME_WITH_NUMBER = /^(.*\p{L})\s*(-?\d[\d.,]*)$/u;
+const ORDINAL = /^\d+(st|nd|rd|th|er?)$/i;
+
+/** True for a number with a mark that `parseMarkedScore` and `parseRank` discard. */
+export function hasRemark(cell: string): boolean {
+	return stripNumberMark(cell) !== cell && !ORDINAL.test(cell);
+}
+
+/** "52", "19+22", "52f", or "52*" for a winner. Null for text and for an ordinal. */
+export function parseMarkedScore(
+	cell: string,
+): Pick<NamedParticipant, "score" | "isWinner"> | null {
+	if (ORDINAL.test(cell)) return null;
+	const score = stripNumberMark(cell.replace(WINNER_MARK, "").trim());
+	if (!/^[-−(]?\d[^\p{L}]*$/u.test(score) && parseDecimal(score) === null)
+		return null;
+	return WINNER_MARK.test(cell) ? { score, isWinner: true } : { score };
+}
 
 function setValue(
 	side: NamedParticipant[],
@@ -31,6 +51,8 @@ function setValue(
 	// A team's total is the sum of its players' scores, so its score is stored once.
 	for (const participant of field === "score" ? side.slice(0, 1) : side) {
 		if (field === "rank") participant.rank = parseRank(value);
+		else if (field === "score")
+			Object.assign(participant, parseMarkedScore(value) ?? { score: value });
 		else participant[field] = value;
 	}
 }
@@ -40,8 +62,10 @@ function splitValues(
 	field: DetailField,
 	count: number,
 ): string[] | undefined {
-	if (count === 1) return [cell];
-	const list = cell.replace(/^\[(.*)\]$/, "$1");
+	const list = /^\[.*\]$/.test(cell)
+		? cell.slice(1, -1).replace(/(?<=^|,\s?)["']|["'](?=,|$)/g, "")
+		: cell;
+	if (count === 1) return [list];
 	const isNumeric = field === "score" || field === "rank";
 	for (const separator of isNumeric ? NUMBER_SEPARATORS : TEXT_SEPARATORS) {
 		const values = list.split(separator);

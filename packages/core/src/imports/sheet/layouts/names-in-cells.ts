@@ -1,5 +1,9 @@
 import type { CsvRow } from "../../../csv/read-table";
-import { parseNewWinners } from "../match-winners";
+import {
+	findRemarkCells,
+	parseNewWinners,
+	parseWinnerNames,
+} from "../match-winners";
 import {
 	findParticipant,
 	markWinners,
@@ -10,7 +14,7 @@ import {
 } from "../participants";
 import type { RowReader } from "../row-reader";
 import { parseVerdict } from "../verdicts";
-import { assignValues } from "./assign-values";
+import { assignValues, hasRemark } from "./assign-values";
 import {
 	findPlayerSlots,
 	getSlotLabel,
@@ -18,6 +22,7 @@ import {
 	type PlayerSlot,
 	type SlotField,
 } from "./player-slots";
+import { ScoreCategories } from "./score-categories";
 
 const MAX_MULTI_PLAYER_SHARE = 0.25;
 const SLOT_REFERENCE = /^(p|player|team)?[\s_]*(\d|[a-h])$/i;
@@ -25,6 +30,8 @@ const SLOT_REFERENCE = /^(p|player|team)?[\s_]*(\d|[a-h])$/i;
 /** Players' names are in cells: a list, numbered columns, a column for each rank, or a row for each player. */
 export class NamesInCells {
 	readonly isRowPerPlayer: boolean;
+	private readonly categories: ScoreCategories;
+	private readonly remarkCells: Set<string>;
 	private readonly slots: PlayerSlot[];
 	private readonly sharedIndexes: Map<SlotField, number[]>;
 	/** In a winner column that has a 2 and no 0, a 1 is "Player 1" rather than "yes". */
@@ -33,24 +40,27 @@ export class NamesInCells {
 	constructor(private readonly reader: RowReader) {
 		({ slots: this.slots, sharedIndexes: this.sharedIndexes } =
 			findPlayerSlots(reader));
-		const getValues = (field: "player" | "winner"): string[] =>
-			reader
-				.indexesOf(field)
-				.flatMap((index) => reader.columns[index]?.values ?? []);
+		const playerCells = reader.getSampleValues("player");
+		const winnerCells = reader.getSampleValues("winner");
 		// A row-per-player log may still name a few teams ("Ana & Ben") in one cell.
-		const lists = getValues("player").filter(
-			(value) => parsePlayers(value).length > 1,
-		);
+		const lists = playerCells.filter((value) => parsePlayers(value).length > 1);
 		this.isRowPerPlayer =
 			this.slots.length === 1 &&
 			reader.has("player") &&
-			lists.length <= getValues("player").length * MAX_MULTI_PLAYER_SHARE;
+			lists.length <= playerCells.length * MAX_MULTI_PLAYER_SHARE;
 		this.hasNumberedWinners =
-			getValues("winner").includes("2") && !getValues("winner").includes("0");
+			winnerCells.includes("2") && !winnerCells.includes("0");
+		this.remarkCells = findRemarkCells(winnerCells);
+		this.categories = new ScoreCategories(reader);
 	}
 
 	readRow(row: CsvRow): PlayDraft {
-		const draft: PlayDraft = { participants: [], results: [], unassigned: [] };
+		const draft: PlayDraft = {
+			participants: [],
+			results: [],
+			unassigned: [],
+			notes: [],
+		};
 		const sides = this.slots.map((slot) => {
 			const players = this.readSlot(row, slot, draft);
 			// Within one cell, a repeated name is a second person.
@@ -70,6 +80,8 @@ export class NamesInCells {
 			else if (cell && !assignValues(draft.participants, field, cell, {}))
 				draft.unassigned.push({ field, cell });
 		}
+		const [player] = draft.participants;
+		if (player && this.isRowPerPlayer) this.categories.addRow(row, player);
 		return draft;
 	}
 
@@ -81,10 +93,11 @@ export class NamesInCells {
 		const namesCell = this.reader.getCell(row, slot.index);
 		const isWinnerSlot = slot.field === "winner";
 		const players = isWinnerSlot
-			? parseNewWinners(namesCell)
+			? this.readWinners(row, slot)
 			: parsePlayers(namesCell);
 		if (isWinnerSlot && namesCell) draft.results.push(namesCell);
-		for (const player of players) {
+		for (const [index, player] of players.entries()) {
+			if (slot.isRankedList && players.length > 1) player.rank = index + 1;
 			if (slot.rank) player.rank = slot.rank;
 			if (slot.team) player.team = slot.team;
 		}
@@ -99,8 +112,22 @@ export class NamesInCells {
 				readOwnResult(cell, isOneSide ? players : [], draft);
 			else if (!assignValues(players, field, cell, { namesCell, isOneSide }))
 				draft.unassigned.push({ field, cell });
+			else if (hasRemark(cell)) draft.notes.push(`${namesCell}: ${cell}`);
 		}
 		return players;
+	}
+
+	private readWinners(row: CsvRow, slot: PlayerSlot): NamedParticipant[] {
+		const { reader } = this;
+		const cell = reader.getCell(row, slot.index);
+		// Under "Winning player names", or ahead of a named runner-up, even an unusual word is a name.
+		const holdsNames =
+			/names?$/i.test(reader.getHeading(slot.index)) ||
+			this.slots.some(
+				({ rank, index }) => rank === 2 && reader.getCell(row, index),
+			);
+		if (holdsNames && !parseVerdict(cell)) return parseWinnerNames(cell);
+		return this.remarkCells.has(cell) ? [] : parseNewWinners(cell);
 	}
 
 	private readSharedResult(
@@ -114,11 +141,13 @@ export class NamesInCells {
 				(/\d/.test(cell)
 					? this.hasNumberedWinners
 					: this.slots.some(({ team }) => team)));
-		const winners = isReference
-			? sides
-					.filter((_, index) => this.slots[index]?.label === getSlotLabel(cell))
-					.flat()
-			: [];
+		const isNamed = ({ label, side }: PlayerSlot): boolean =>
+			side
+				? [side, side.charAt(0)].includes(cell.toLowerCase())
+				: isReference && label === getSlotLabel(cell);
+		const winners = this.slots.flatMap((slot, index) =>
+			isNamed(slot) ? (sides[index] ?? []) : [],
+		);
 		if (winners.length > 0) markWinners(winners);
 		else draft.results.push(cell);
 	}

@@ -1,10 +1,10 @@
 import { foldName } from "../../../names";
 import type { Field } from "../../mapping-schemas";
 import { parseNewWinners } from "../match-winners";
+import { isPersonField } from "../person-headings";
 import { separateWords } from "../person-names";
 import type { RowReader } from "../row-reader";
-import { parseRank } from "../verdicts";
-import { isPersonField } from "./names-in-headings";
+import { parseRank, parseVerdict } from "../verdicts";
 
 export const SLOT_FIELDS = ["team", "rank", "score", "role", "winner"] as const;
 export type SlotField = (typeof SLOT_FIELDS)[number];
@@ -17,11 +17,17 @@ export interface PlayerSlot {
 	label: string | undefined;
 	/** From a heading such as "2nd place". */
 	rank: number | undefined;
+	/** True for a heading such as "Finishing order", whose cells list the players from first to last. */
+	isRankedList: boolean;
 	/** From a heading such as "Team B". */
 	team: string | undefined;
+	/** A lower-case heading such as "white" or "home", by which a result can name the slot. */
+	side: string | undefined;
 	detailIndexes: Partial<Record<SlotField, number>>;
 }
 
+export const SIDE_HEADING = /^(white|black|home|away)$/i;
+const RANKED_LIST = /ranking|ranked|standings|placements|placings|finish/;
 const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six"];
 const NON_WINNERS = /\b(losers?|losing|others?|last|verlierer|perdants?)\b/;
 
@@ -65,7 +71,9 @@ function createSlot(
 		field,
 		label,
 		rank: (isRanked && Number(label)) || undefined,
+		isRankedList: field === "player" && !label && RANKED_LIST.test(words),
 		team: team ? `Team ${team.toUpperCase()}` : undefined,
+		side: SIDE_HEADING.test(words) ? words : undefined,
 		detailIndexes: {},
 	};
 }
@@ -83,14 +91,15 @@ function listSlots(reader: RowReader): PlayerSlot[] {
 					rank ||
 					NON_WINNERS.test(getWords(reader.getHeading(index)).join(" ")),
 			));
+	const hasRanks = players.some(({ rank }) => rank);
 	const winners = createSlots("winner").filter(
 		({ index }) =>
 			omitsWinner &&
-			reader.columns[index]?.values.some(
-				(value) => parseNewWinners(value).length > 0,
+			reader.columns[index]?.values.some((value) =>
+				hasRanks ? !parseVerdict(value) : parseNewWinners(value).length > 0,
 			),
 	);
-	if (players.some(({ rank }) => rank))
+	if (hasRanks)
 		for (const winner of winners)
 			Object.assign(winner, { rank: 1, label: "1" });
 	return [...players, ...winners, ...createSlots("opponent")].sort(

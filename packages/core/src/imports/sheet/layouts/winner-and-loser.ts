@@ -2,9 +2,9 @@ import { parseWhole } from "../../../csv/number-cells";
 import type { CsvRow } from "../../../csv/read-table";
 import { limits } from "../../../limits";
 import type { NamedParticipant, PlayDraft } from "../participants";
+import { isPersonField } from "../person-headings";
 import type { RowReader } from "../row-reader";
 import { assignValues } from "./assign-values";
-import { isPersonField } from "./names-in-headings";
 
 const SIDE_COLUMNS = [
 	{ column: "winnerScore", field: "score", isWinner: true },

@@ -1,0 +1,76 @@
+import { describe, expect, it } from "vitest";
+import { PackedRows } from "../../csv/packed-rows";
+import { readSheet } from "./read-sheet";
+import { createWorksheet, guessWorksheet, joinWorksheets } from "./worksheets";
+
+function createWorksheets(linesByName: Record<string, string[]>) {
+	return Object.entries(linesByName).map(([name, lines]) => {
+		const rows = new PackedRows();
+		lines.forEach((line, index) =>
+			rows.push({ number: index + 1, cells: line.split(",") }),
+		);
+		return createWorksheet(name, rows);
+	});
+}
+
+function readJoinedPlays(linesByName: Record<string, string[]>) {
+	const joined = joinWorksheets(createWorksheets(linesByName));
+	return (
+		joined &&
+		[...readSheet(joined.table, {}).batches].flatMap(({ plays = [] }) => plays)
+	);
+}
+
+const FIRST_PLAY = ["Player,Score", "Ines,28", "Omar,31"];
+const SECOND_PLAY = ["Player,Score", "Max,40", "Uma,35"];
+const LOG = ["Date,Game,Winner", "2023-03-25,Azul,Ines"];
+
+describe("joinWorksheets", () => {
+	it("reads each numbered sheet as a play", () => {
+		expect(readJoinedPlays({ 1: FIRST_PLAY, 2: SECOND_PLAY })).toMatchObject([
+			{ seats: [{ name: "Ines" }, { name: "Omar", isWinner: true }] },
+			{ seats: [{ name: "Max", isWinner: true }, { name: "Uma" }] },
+		]);
+	});
+
+	it("takes dates from the sheet names", () => {
+		expect(
+			readJoinedPlays({ "25.03.2024": FIRST_PLAY, "01.04.2024": SECOND_PLAY }),
+		).toMatchObject([{ playedOn: "2024-03-25" }, { playedOn: "2024-04-01" }]);
+	});
+
+	it("takes games from the sheet names", () => {
+		expect(
+			readJoinedPlays({ Azul: FIRST_PLAY, Moss: SECOND_PLAY }),
+		).toMatchObject([{ game: { name: "Azul" } }, { game: { name: "Moss" } }]);
+	});
+
+	it("joins a sheet for each year", () => {
+		expect(
+			readJoinedPlays({
+				2023: LOG,
+				2024: ["Date,Game,Winner", "2024-03-25,Azul,Omar"],
+			}),
+		).toMatchObject([{ playedOn: "2023-03-25" }, { playedOn: "2024-03-25" }]);
+	});
+
+	it.each([
+		["a log and its copy", { Plays: LOG, Backup: LOG }],
+		["collections", { Owned: ["Game", "Azul"], Wishes: ["Game", "Jaipur"] }],
+		["sheets of unknown games", { Moss: FIRST_PLAY, Fern: SECOND_PLAY }],
+	])("does not join %s", (_, linesByName) => {
+		expect(readJoinedPlays(linesByName)).toBeUndefined();
+	});
+});
+
+describe("guessWorksheet", () => {
+	it.each([
+		["a list of players", ["Name", "Ines", "Omar"]],
+		["standings", ["Player,Points,Win %", "Ines,120,40", "Omar,150,60"]],
+	])("prefers an undated log to %s", (_, lines) => {
+		expect(
+			guessWorksheet(createWorksheets({ Other: lines, Plays: FIRST_PLAY }))
+				?.name,
+		).toBe("Plays");
+	});
+});

@@ -1,0 +1,142 @@
+import { groupBy, maxBy } from "es-toolkit";
+import { parseDate } from "../../csv/date-cells";
+import { PackedRows } from "../../csv/packed-rows";
+import {
+	appendRow,
+	createTable,
+	iterateRowsBelow,
+	type CsvTable,
+} from "../../csv/read-table";
+import { nameKey } from "../../names";
+import type { Field, Mapping } from "../mapping-schemas";
+import {
+	getColumns,
+	guessHeaderRow,
+	hasMostly,
+	isKnownGame,
+	type Column,
+} from "./columns";
+import { guessColumns, guessKind } from "./guess-columns";
+import { rateHeader, startsWithGame } from "./headings";
+import { orientTable } from "./layouts/transposed-tables";
+import { isLikelyPersonName } from "./person-names";
+import { isTotal } from "./select-data-rows";
+
+export interface Worksheet {
+	name: string;
+	rowCount: number;
+	table: CsvTable;
+	headerRow: number;
+	columns: Column[];
+	kind: Mapping["kind"];
+	fields: Mapping["columns"];
+	/** The names of the workbook's sheets whose rows it holds. */
+	sourceNames: string[];
+}
+
+const STANDINGS_HEADING = /%|\b(wins|win ?rate|average|avg)\b/i;
+const RESULT_FIELDS: Field[] = [
+	"winner",
+	"score",
+	"rank",
+	"playerScore",
+	"playerRank",
+];
+
+export function createWorksheet(name: string, rows: PackedRows): Worksheet {
+	const table = orientTable(createTable(rows, rateHeader));
+	const headerRow = guessHeaderRow(table);
+	const columns = getColumns(table, headerRow);
+	const kind = guessKind(columns);
+	return {
+		name,
+		rowCount: rows.length,
+		table,
+		headerRow,
+		columns,
+		kind,
+		fields: guessColumns(columns, kind),
+		sourceNames: [name],
+	};
+}
+
+/** The heading of a column that holds the sheets' names. Null if the sheets may be of different, unknown games. */
+function guessSheetNameHeading(
+	{ fields }: Worksheet,
+	names: string[],
+): string | null {
+	if (!fields.includes("name")) {
+		if (names.some(isKnownGame)) return "Game";
+		if (!names.every((name) => /\d/.test(name))) return null;
+	}
+	if (fields.includes("date") || fields.includes("playId")) return "Sheet";
+	// A bare number would parse as a spreadsheet's day number.
+	return names.every((name) => /\D/.test(name) && parseDate(name))
+		? "Date"
+		: "Play number";
+}
+
+/** Two sheets that start with the same row are copies or views of one log. */
+function hasCopies(parts: Worksheet[]): boolean {
+	const firstRows = parts.map(({ table, headerRow }) => {
+		const [row] = iterateRowsBelow(table, headerRow);
+		return JSON.stringify(row?.cells);
+	});
+	return new Set(firstRows).size < parts.length;
+}
+
+/** Joins the largest set of logs with equal headings: a sheet for each play, year or game. Undefined if there is none. */
+export function joinWorksheets(worksheets: Worksheet[]): Worksheet | undefined {
+	const logsByHeader = groupBy(
+		worksheets.filter(({ kind }) => kind === "plays"),
+		({ columns }) =>
+			JSON.stringify(
+				columns.flatMap(({ heading }, index) =>
+					heading ? [index, nameKey(heading)] : [],
+				),
+			),
+	);
+	const parts =
+		maxBy(Object.values(logsByHeader), ({ length }) => length) ?? [];
+	const [first] = parts;
+	if (!first || parts.length < 2 || hasCopies(parts)) return undefined;
+	const sourceNames = parts.map(({ name }) => name);
+	const sheetNameHeading = guessSheetNameHeading(first, sourceNames);
+	if (!sheetNameHeading) return undefined;
+
+	const rows = new PackedRows();
+	const appendCells = (cells: string[]): void =>
+		appendRow(rows, { number: rows.length + 1, cells });
+	appendCells([
+		sheetNameHeading,
+		...first.columns.map(({ heading }) => heading),
+	]);
+	for (const { name, table, headerRow } of parts)
+		for (const row of iterateRowsBelow(table, headerRow))
+			if (!isTotal(row)) appendCells([name, ...row.cells]);
+	// A sheet's own name cannot contain a colon, so this one is unique.
+	const name = `${parts.length} sheets: ${first.name} to ${sourceNames.at(-1)}`;
+	return { ...createWorksheet(name, rows), sourceNames };
+}
+
+/** 3 for a collection or a dated log with results, less for another log or list, 0 for anything else. */
+function rateWorksheet({ kind, fields, columns }: Worksheet): number {
+	if (kind === "plays") {
+		const isStandings =
+			!fields.includes("date") &&
+			columns.some(({ heading }) => STANDINGS_HEADING.test(heading));
+		if (isStandings) return 0;
+		if (!RESULT_FIELDS.some((field) => fields.includes(field))) return 1;
+		return fields.includes("date") ? 3 : 2;
+	}
+	const names = columns[fields.indexOf("name")];
+	if (!names) return 0;
+	// "Name" also heads a list of players.
+	if (startsWithGame(names.heading) || names.values.some(isKnownGame)) return 3;
+	return hasMostly(names, isLikelyPersonName) ? 0 : 1;
+}
+
+/** The first of the best rated. */
+export function guessWorksheet(worksheets: Worksheet[]): Worksheet | undefined {
+	return maxBy(worksheets, rateWorksheet);
+}
