@@ -286,11 +286,14 @@ export const accessTable: Record<RouteName, AccessRow> = {
 		reads: { owner: ["importFile"] },
 	},
 	getImport: { statuses: allowOwner(200) },
+	listCorrections: { statuses: allowOwner(200) },
+	decideCorrections: { statuses: allowOwner(200) },
 	retryImport: { statuses: allowOwner(200) },
 	undoImport: { statuses: allowOwner(204) },
 
 	exportGames: { statuses: allowSignedIn(200), reads: { housemate: SHELF } },
 	exportPlays: { statuses: allowSignedIn(200), reads: { friend: TAGGED_PLAY } },
+	countArchiveParts: { statuses: allowSignedIn(200) },
 	exportEverything: {
 		statuses: allowSignedIn(200),
 		reads: { housemate: SHELF, friend: TAGGED_PLAY },

@@ -34,6 +34,8 @@ const ARBITRARIES_BY_FORMAT = {
 function createStringArbitrary({ format, pattern, maxLength }) {
 	if (format in ARBITRARIES_BY_FORMAT) return ARBITRARIES_BY_FORMAT[format];
 	if (pattern) return fc.stringMatching(new RegExp(pattern));
+	// A refinement is not part of the JSON Schema. The only unbounded string is a cover's address.
+	if (!maxLength) return fc.constant("https://cf.geekdo-images.com/cover.jpg");
 	return maxLength > 1_000 ? multilineTextArbitrary : textArbitrary;
 }
 
@@ -45,8 +47,8 @@ function createNumberArbitrary({
 	const scale = type === "integer" ? 1 : 10;
 	return fc
 		.integer({
-			min: Math.max(minimum, -9_999) * scale,
-			max: Math.min(maximum, 9_999) * scale,
+			min: Math.ceil(Math.max(minimum, -9_999) * scale),
+			max: Math.floor(Math.min(maximum, 9_999) * scale),
 		})
 		.map((value) => value / scale);
 }
@@ -54,6 +56,10 @@ function createNumberArbitrary({
 function createArbitrary(node) {
 	if (node.enum) return fc.constantFrom(...node.enum);
 	if ("const" in node) return fc.constant(node.const);
+	if (Array.isArray(node.type))
+		return createArbitrary({
+			anyOf: node.type.map((type) => ({ ...node, type })),
+		});
 	if (node.anyOf)
 		return fc.oneof(
 			...node.anyOf.map((option) => ({
