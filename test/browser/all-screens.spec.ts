@@ -37,6 +37,7 @@ async function getAllPaths(server, user) {
 		"/copies",
 		"/groups",
 		"/campaigns",
+		"/challenges",
 		"/no-such-screen",
 	];
 }

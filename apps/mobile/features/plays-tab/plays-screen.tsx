@@ -8,6 +8,7 @@ import {
 import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
 import { ErrorState } from "@lidlift/ui/error-state";
+import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenLayer } from "@lidlift/ui/screen-layer";
@@ -99,6 +100,7 @@ export function PlaysScreen(): ReactNode {
 	const { ready, error, retry } = useLoadState("plays");
 	const hasPlays = useLibrary((library) => library.plays.length > 0);
 	const wide = useWide();
+	const isNarrow = useNarrow();
 
 	function renderContent(): ReactNode {
 		if (!ready)
@@ -133,7 +135,7 @@ export function PlaysScreen(): ReactNode {
 					{(hasPlays || !ready) && (
 						<Button
 							label="Log play"
-							icon="plus"
+							icon={isNarrow ? undefined : "plus"}
 							variant={wide ? "outline" : "primary"}
 							href="/log-play"
 						/>

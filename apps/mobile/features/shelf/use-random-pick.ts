@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import type { Challenge } from "@lidlift/core/challenges/collection";
 import { findFavoredGames } from "@lidlift/core/challenges/next-games";
 import type { Game } from "@lidlift/core/games/schemas";
 import { drawFavoredFirst } from "@lidlift/core/shelf/draw-next";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
 
 interface RandomPick<Item> {
@@ -28,16 +29,25 @@ export function useRandomPick<Item extends { game: Game }>(
 	const library = useLibrary();
 	const today = useToday();
 	const preference = useDeviceValue("favors-challenges", parsePreference);
-	const favorsChallenges = preference.value === true;
-	// Snapshots from the first render, so that a sync can't change the pick.
+	const { ready } = useLoadState("plays");
+	// Snapshots, so that a sync can't change the pick. Progress needs all plays, so that snapshot waits for them.
 	const [pool] = useState(items);
-	const [challengesByGameId] = useState(() =>
-		findFavoredGames(
-			pool.map(({ game }) => game.id),
-			library,
-			today,
-		),
+	const [loadedLibrary, setLoadedLibrary] = useState(ready ? library : null);
+	if (ready && !loadedLibrary) setLoadedLibrary(library);
+	const challengesByGameId = useMemo(
+		() =>
+			loadedLibrary
+				? findFavoredGames(
+						pool.map(({ game }) => game.id),
+						loadedLibrary,
+						today,
+					)
+				: new Map<string, Challenge>(),
+		[pool, loadedLibrary, today],
 	);
+
+	const canFavor = challengesByGameId.size > 0;
+	const favorsChallenges = canFavor && preference.value === true;
 	const favored = pool.filter(
 		({ game }) => favorsChallenges && challengesByGameId.has(game.id),
 	);
@@ -46,9 +56,7 @@ export function useRandomPick<Item extends { game: Game }>(
 		drawn: drawFavoredFirst(pool, favored, previous),
 	});
 	const [round, setRound] = useState(() => drawAfter([]));
-	const canFavor = challengesByGameId.size > 0;
-	if (canFavor && round.favorsChallenges !== favorsChallenges)
-		setRound(drawAfter([]));
+	if (round.favorsChallenges !== favorsChallenges) setRound(drawAfter([]));
 
 	return {
 		item: canFavor && !preference.loaded ? undefined : round.drawn.at(-1),

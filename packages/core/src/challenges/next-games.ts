@@ -64,7 +64,10 @@ export function listChallengesOn(
 		);
 }
 
-/** Maps each of `gameIds` that would advance a challenge today to that challenge. One that all of them advance favors none. */
+/**
+ * Maps those of `gameIds` that would advance a challenge today to that challenge.
+ * A challenge prefers the games that already have a row, and one that all of `gameIds` advance favors none.
+ */
 export function findFavoredGames(
 	gameIds: readonly string[],
 	library: ChallengeSource & Pick<Library, "challenges">,
@@ -72,10 +75,13 @@ export function findFavoredGames(
 ): Map<string, Challenge> {
 	const favored = new Map<string, Challenge>();
 	for (const challenge of listChallengesOn(library, today)) {
-		const { isAdvancedBy } = getChallengeProgress(challenge, library);
+		const { rows, isAdvancedBy } = getChallengeProgress(challenge, library);
+		const rowKeys = new Set(rows.map(({ key }) => key));
 		const advancingIds = gameIds.filter(isAdvancedBy);
-		if (advancingIds.length === gameIds.length) continue;
-		for (const gameId of advancingIds)
+		const gridIds = advancingIds.filter((gameId) => rowKeys.has(gameId));
+		const favoredIds = gridIds.length > 0 ? gridIds : advancingIds;
+		if (favoredIds.length === gameIds.length) continue;
+		for (const gameId of favoredIds)
 			if (!favored.has(gameId)) favored.set(gameId, challenge);
 	}
 	return favored;

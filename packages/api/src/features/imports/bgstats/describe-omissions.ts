@@ -12,7 +12,7 @@ function hasOwnEditionFacts(copy: BgStatsCopy, game: BgStatsGame): boolean {
 
 /** Summary remarks for the data in `file` that has no equivalent in Lidlift. */
 export function describeOmissions(file: BgStatsExport): string[] {
-	const { games, plays, players, locations, challenges, groups } = file;
+	const { games, plays, players, locations, groups } = file;
 	const copies = games.flatMap((game) => game.copies);
 	return [
 		plays.some((play) => play.ignored)
@@ -66,6 +66,5 @@ export function describeOmissions(file: BgStatsExport): string[] {
 			groups.filter((group) => !group.isDefault).length,
 			"saved filter",
 		),
-		describeOmission(challenges.length, "challenge"),
 	].flat();
 }

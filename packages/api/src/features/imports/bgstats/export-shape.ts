@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { flag, listOf, number, text } from "../lenient-schemas";
+import { bgStatsChallenge } from "./read-challenges";
 
 /** Some fields are JSON inside a string. Null when that is missing or damaged. */
 function nested<Shape extends z.ZodType>(shape: Shape) {
@@ -150,7 +151,7 @@ export const bgStatsExport = z.object({
 		}),
 	),
 	locations: listOf(z.object({ id: text, name: text, tags: tagReferences })),
-	challenges: listOf(z.unknown()),
+	challenges: listOf(bgStatsChallenge),
 	tags: listOf(
 		z.object({ id: text, uuid: text, name: text, isInternal: flag }),
 	),

@@ -45,9 +45,12 @@ it("throws with the path of a malformed record", () => {
 	expect(() => readBgStats({ games: [], plays: [7] })).toThrow("plays.0");
 });
 
-it("reports challenges as left out", () => {
-	expect(readExport({ challenges: [{}] })?.remarks).toEqual([
-		"Left out: 1 challenge.",
+it("reports a challenge that has no period as skipped", () => {
+	expect(readExport({ challenges: [{}] })?.skipped).toEqual([
+		{
+			name: "Unnamed challenge",
+			reason: "A challenge without a first and last day",
+		},
 	]);
 });
 

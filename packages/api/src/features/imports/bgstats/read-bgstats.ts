@@ -9,6 +9,7 @@ import { describeOmission } from "../describe-omission";
 import { createOccurrenceCounter } from "../occurrence-counter";
 import { describeOmissions } from "./describe-omissions";
 import { bgStatsExport } from "./export-shape";
+import { readChallenges } from "./read-challenges";
 import { readGame, readItem } from "./read-game";
 import { readGroups, readGuests, readPlayers } from "./read-people";
 import { readPlay, type References } from "./read-play";
@@ -87,14 +88,19 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 	const isMeUnknown = ![...references.players.values()].some(
 		({ who }) => who === "me",
 	);
+	const challenges = readChallenges(
+		isShared ? [] : file.challenges,
+		references.games,
+	);
 	return {
 		items,
 		plays,
 		records: [
 			...readGuests(file, references.players),
 			...(isShared ? [] : readGroups(file, references.players)),
+			...challenges.records,
 		],
-		skipped,
+		skipped: [...skipped, ...challenges.skipped],
 		remarks: [
 			...describeOmissions(file),
 			...describeOmission(
