@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { Badge } from "@lidlift/ui/badge";
-import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
+import { FriendLinkButton } from "@/features/links/friend-link-button";
 import { useNotificationItems } from "@/features/notifications/use-notification-items";
 import { useFriendList } from "@/features/people/friend-queries";
-import { openTab } from "@/lib/open-tab";
 import { RequestFallback } from "@/lib/request-fallback";
 import { PendingSection } from "./tab/pending-section";
 
@@ -40,11 +39,9 @@ export function NotificationsScreen(): ReactNode {
 				title="Nothing new"
 				message="Friend requests, plays you're tagged in, game night invitations and overdue loans show up here."
 			>
-				<Button
-					label="Find a friend"
-					icon="magnify"
-					href="/friends"
-					follow={openTab}
+				<FriendLinkButton
+					label="Invite a friend"
+					icon="share-variant-outline"
 				/>
 			</EmptyState>
 		);
