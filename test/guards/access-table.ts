@@ -268,7 +268,7 @@ export const accessTable: Record<RouteName, AccessRow> = {
 	getGuide: { statuses: HOUSEHOLD_ONLY },
 	askQuestion: {
 		statuses: HOUSEHOLD_ONLY,
-		reads: { housemate: ["ownedGame"] },
+		reads: { housemate: RULEBOOK },
 	},
 	listQuestions: {
 		statuses: allowSignedIn(200),
