@@ -1,12 +1,12 @@
 import { useMemo, type ReactNode } from "react";
 import { periodStats } from "@lidlift/core/stats/period-stats";
-import { Columns } from "@lidlift/ui/columns";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { PlayFilterBar } from "@/features/plays/filter/play-filter-bar";
 import { useFilteredPlays } from "@/features/plays/filter/use-filtered-plays";
 import type { PlaysContentProps } from "@/features/plays/use-plays-params";
 import { useLibrary } from "@/lib/library/use-library";
 import { ActivityCard } from "./activity-card";
+import { DeferredColumns } from "./deferred-columns";
 import { HIndexCard } from "./h-index-card";
 import { LeagueLinks } from "./league/league-links";
 import { MilestonesCard } from "./milestones-card";
@@ -41,7 +41,7 @@ export function StatsView({
 			{stats.plays.length === 0 ? (
 				<NoMatchingPlays change={change} />
 			) : (
-				<Columns
+				<DeferredColumns
 					left={
 						<>
 							<Totals stats={stats} filter={params} />

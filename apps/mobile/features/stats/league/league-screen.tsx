@@ -10,7 +10,6 @@ import { periodStats } from "@lidlift/core/stats/period-stats";
 import { isFilterActive } from "@lidlift/core/stats/play-filter";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
-import { Columns } from "@lidlift/ui/columns";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
@@ -23,6 +22,7 @@ import { PlayFilterBar } from "@/features/plays/filter/play-filter-bar";
 import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
 import { ChartCard } from "../chart-card";
+import { DeferredColumns } from "../deferred-columns";
 import { NoMatchingPlays } from "../no-matching-plays";
 import { GameRanking } from "../rankings";
 import { useScopedPlays } from "../use-scoped-plays";
@@ -84,7 +84,7 @@ function League({ group }: { group: Group }): ReactNode {
 			{rows.length === 0 ? (
 				emptyState
 			) : (
-				<Columns
+				<DeferredColumns
 					left={table}
 					right={<GameRanking stats={stats} filter={filter} />}
 				/>

@@ -12,7 +12,6 @@ import {
 import { listUnplayedGames } from "@lidlift/core/stats/shelf-stats";
 import { formatCount, plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
-import { Columns } from "@lidlift/ui/columns";
 import { Cover } from "@lidlift/ui/cover";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
@@ -25,6 +24,7 @@ import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";
 import { ChartCard } from "../chart-card";
 import { CoverGrid } from "../cover-grid";
+import { DeferredColumns } from "../deferred-columns";
 import type { FigureProps } from "../figure-props";
 import { FigureRow } from "../figure-row";
 import { PagedRows } from "../paged-rows";
@@ -169,7 +169,7 @@ export function PlayerFigures({
 		};
 	});
 	return (
-		<Columns
+		<DeferredColumns
 			left={
 				<>
 					{totals}
