@@ -1,6 +1,8 @@
 import { parseScore } from "../plays/parse-score";
 import { parseDecimal, parseWhole } from "./number-cells";
 
+/** Nearly every score has this form, which needs no conversion. */
+const PLAIN_INTEGER = /^[1-9]\d{0,8}$/;
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
 const MARKED_NUMBER =
 	/^[`~]?([-−]?\d[\d.,]*)\s*(?:\p{L}{1,3}|points|\(.*\)|[?!]+)?$/u;
@@ -10,7 +12,7 @@ const MARKED_NUMBER =
  * that `parseScore` accepts. Sums and text are returned unchanged.
  */
 export function normalizeScoreCell(cell: string): string {
-	if (/^[1-9]\d{0,8}$/.test(cell)) return cell;
+	if (PLAIN_INTEGER.test(cell)) return cell;
 	const signed = cell.trim().replace(ACCOUNTING_NEGATIVE, "-$1$2");
 	return String(parseWhole(signed) ?? parseDecimal(signed) ?? cell);
 }
@@ -23,5 +25,6 @@ export function parseScoreCell(cell: string): number | null {
 
 /** Removes a footnote mark or a remark from a number: "2f", "52 pts", "1 (tiebreak)". Other text is returned unchanged. */
 export function stripNumberMark(cell: string): string {
+	if (PLAIN_INTEGER.test(cell)) return cell;
 	return MARKED_NUMBER.exec(cell)?.[1] ?? cell;
 }

@@ -64,14 +64,19 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 	const headings = getHeadings(table, headerRow)
 		.slice(0, MOST_COLUMNS)
 		.map((heading) => heading.trim());
-	const labels =
+	const findRowAbove = (
+		predicate: (cell: string) => boolean,
+	): CsvRow | undefined =>
 		table.openingRows
 			.filter(
 				({ number, cells }) =>
-					number < headerRow && cells.slice(1).some((cell) => cell.trim()),
+					number < headerRow && cells.slice(1, MOST_COLUMNS).some(predicate),
 			)
-			.at(-1)?.cells ?? [];
-	const hasResultBlocks = labels.slice(1, MOST_COLUMNS).some(namesResult);
+			.at(-1);
+	const resultRow = findRowAbove(namesResult);
+	const labels =
+		(resultRow ?? findRowAbove((cell) => cell.trim() !== ""))?.cells ?? [];
+	const hasResultBlocks = resultRow !== undefined;
 	const hasPlayerColumn = headings.some((heading) =>
 		meaningsOf(heading).some(
 			({ field, doubt }) => field === "player" && doubt === 0,

@@ -241,7 +241,11 @@ export class PlayReader {
 		draft.unassigned = draft.unassigned.filter(({ field, cell }) => {
 			const isMine =
 				participants.length === 1 || (field === "rank" && /^\w+$/.test(cell));
-			return !(isMine && assignValues(side, field, cell, {}));
+			return !(
+				isMine &&
+				!side[0]?.[field] &&
+				assignValues(side, field, cell, {})
+			);
 		});
 		if (isDiaryEntry) this.categories.addRow(draft.rows[0], me);
 	}

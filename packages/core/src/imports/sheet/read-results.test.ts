@@ -166,6 +166,11 @@ describe("layouts", () => {
 			["Players,Place", "Omar & Ines & Max,1"],
 			"Omar, Ines #1*, Max",
 		],
+		[
+			"the importer's role beside an unnamed opponent's",
+			["My deck,Opponent deck,Result", "Cats,Birds,Won"],
+			"Me (Cats)*",
+		],
 	])("reads %s", (_, lines, expected) => {
 		expect(formatPlays(createLog(lines))?.[0]).toBe(expected);
 	});
@@ -189,6 +194,10 @@ describe("layouts", () => {
 		[
 			"split by an empty row",
 			[",,Rank,,VP,", "", "Date,Game,Ines,Omar,Ines,Omar"],
+		],
+		[
+			"split by a caption",
+			[",,Rank,,VP,", ",Details,,,,", "Date,Game,Ines,Omar,Ines,Omar"],
 		],
 	])("reads a two-row header that is %s", (_, header) => {
 		expect(formatPlays([...header, "2024-03-25,Azul,2,1,28,31"])).toEqual([
@@ -363,6 +372,16 @@ describe("score categories", () => {
 		[
 			"a score pad",
 			[",Ines,Omar", "Sheep,20,19", "Stone walls,8,12", "Total,28,31"],
+		],
+		[
+			"a score pad below a title",
+			[
+				"Round 2",
+				",Ines,Omar",
+				"Sheep,20,19",
+				"Stone walls,8,12",
+				"Total,28,31",
+			],
 		],
 	])("reads them from %s", (_, lines) => {
 		expect(readCategories(lines)).toEqual([

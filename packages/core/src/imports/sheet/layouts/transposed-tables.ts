@@ -1,3 +1,4 @@
+import { dropWhile } from "es-toolkit";
 import { PackedRows } from "../../../csv/packed-rows";
 import {
 	appendRow,
@@ -17,6 +18,10 @@ const MAX_GAME_SHARE = 0.25;
 
 function getLabel({ cells }: CsvRow): string {
 	return cells[0]?.trim() ?? "";
+}
+
+function isTitleRow({ cells }: CsvRow): boolean {
+	return cells.slice(1).filter((cell) => cell.trim()).length < 2;
 }
 
 /** One play, with a column for each player, a row for each category and a total. */
@@ -47,8 +52,9 @@ function isColumnPerPlay(rows: CsvRow[]): boolean {
 
 /** Transposes a score pad or a log with a column for each play. Any other table is returned unchanged. */
 export function orientTable(table: CsvTable): CsvTable {
-	const rows = [...takeLazily(table.rows, MAX_ROW_COUNT + 1)];
-	if (rows.length > MAX_ROW_COUNT) return table;
+	const allRows = [...takeLazily(table.rows, MAX_ROW_COUNT + 1)];
+	if (allRows.length > MAX_ROW_COUNT) return table;
+	const rows = dropWhile(allRows, isTitleRow);
 	const isPad = isScorePad(rows);
 	if (!isPad && !isColumnPerPlay(rows)) return table;
 
