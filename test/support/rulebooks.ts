@@ -14,7 +14,7 @@ export const ferryman: Manuscript = {
 		`# Goal of the game
 Carry travellers across the river and earn their fares. The richest ferryman at nightfall wins.
 # Setup
-1. Lay the river in the middle of the table.
+1. Lay the river and its markers on the table.
 2. Give each player a ferry and 3 coins.
 3. Shuffle the travellers and deal four to each landing.`,
 		`# How to play
