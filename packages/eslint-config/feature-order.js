@@ -35,6 +35,7 @@ export const featureOrder = {
 		"sync",
 		"imports",
 		"export",
+		"nights",
 		"shared-pages",
 	],
 	"packages/api/src/features": [
@@ -62,6 +63,7 @@ export const featureOrder = {
 		"export",
 		"imports",
 		"retention",
+		"nights",
 		"shared-pages",
 		"moderation",
 		"account",
@@ -92,6 +94,7 @@ export const featureOrder = {
 		"imports",
 		"game-detail",
 		"plays-tab",
+		"nights",
 		"shared-pages",
 		"account",
 		"sign-in",

@@ -8,6 +8,7 @@ import { householdEndpoints } from "./nouns/households";
 import { importEndpoints } from "./nouns/imports";
 import { libraryEndpoints } from "./nouns/library";
 import { membershipEndpoints } from "./nouns/membership";
+import { nightEndpoints } from "./nouns/nights";
 import { offerEndpoints } from "./nouns/offers";
 import { photoEndpoints } from "./nouns/photos";
 import { profileEndpoints } from "./nouns/profile";
@@ -26,6 +27,7 @@ export const endpoints = [
 	...libraryEndpoints,
 	...householdEndpoints,
 	...membershipEndpoints,
+	...nightEndpoints,
 	...offerEndpoints,
 	...importEndpoints,
 	...photoEndpoints,

@@ -59,6 +59,15 @@ const SHELF: MarkerName[] = ["ownedGame", "wishlistGame"];
 const RULEBOOK: MarkerName[] = ["ownedGame", "rulebook"];
 const TAGGED_PLAY: MarkerName[] = ["ownedGame", "taggedPlay"];
 
+const NIGHT_ATTENDEES_ONLY: AccessRow = {
+	statuses: [401, 404, 404, 404, 200, 200],
+	reads: { friend: ["night"] },
+};
+const NIGHT_LINK_HOLDERS: AccessRow = {
+	statuses: allowAnyone(200),
+	reads: Object.fromEntries(ROLES.map((role) => [role, ["night"]])),
+};
+
 /** A collection's rows follow from its definition. Its sample references the owned game, which a friend can see. */
 function listCollectionRows(collection: Collection): [string, AccessRow][] {
 	const { key, recordName, references, scope } = collection;
@@ -221,6 +230,21 @@ export const accessTable: Record<RouteName, AccessRow> = {
 		reads: Object.fromEntries(ROLES.map((role) => [role, ["ownedGame"]])),
 	},
 	getSharedCoverPhoto: { statuses: allowAnyone(200) },
+
+	listInvitations: {
+		statuses: allowSignedIn(200),
+		reads: { friend: ["night"] },
+	},
+	getNight: NIGHT_ATTENDEES_ONLY,
+	getNightCalendar: NIGHT_ATTENDEES_ONLY,
+	replyToNight: NIGHT_ATTENDEES_ONLY,
+	removeNightSuggestion: NIGHT_ATTENDEES_ONLY,
+	// The game is on the owner's shelf, not on the friend's.
+	suggestNightGame: { statuses: allowOwner(200) },
+	removeNightReply: { statuses: allowOwner(200) },
+	renewNightLink: { statuses: allowOwner(200) },
+	replyThroughLink: NIGHT_LINK_HOLDERS,
+	getSharedCalendar: NIGHT_LINK_HOLDERS,
 
 	listNotifications: { statuses: allowSignedIn(200) },
 	markNotificationsRead: { statuses: allowSignedIn(204) },

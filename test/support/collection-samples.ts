@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import type { CollectionName } from "@lidlift/core/collection-registry";
 import {
 	collectionRoutes,
@@ -80,6 +81,16 @@ const samples: Record<
 		},
 		change: { playCount: 8 },
 	}),
+	gameNights: ({ gameId, guestId }) => ({
+		fields: {
+			title: "Friday games",
+			startsAt: "2027-01-15T19:30:00.000Z",
+			timeZone: "Europe/Oslo",
+			gameIds: [gameId],
+			guestIds: [guestId],
+		},
+		change: { title: "Saturday games" },
+	}),
 	campaigns: ({ gameId, guestId }) => ({
 		fields: { name: "Winter league", gameId, guestIds: [guestId] },
 		change: { name: "Spring league" },
@@ -130,9 +141,13 @@ export async function saveSample(
 			params: { id: gameId, ...sample.fields },
 			file: toBlob(await createBlankImage(8, 8).jpeg().toBuffer()),
 		});
-	const record = await person.call(routes.create ?? routes.update, {
+	const response = await person.call(routes.create ?? routes.update, {
 		params: { id: gameId },
 		body: sample.fields,
 	});
+	const record = omit(
+		response,
+		Object.keys(collection.createResponseShape?.() ?? {}),
+	);
 	return { ...sample, record, params: { id: record[collection.key] } };
 }

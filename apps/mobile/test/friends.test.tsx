@@ -105,6 +105,29 @@ test("Tonight adds a selected friend's games to the list", async () => {
 	expect(await screen.findByText("Ben can bring it")).toBeOnTheScreen();
 });
 
+test("Tonight lists the own shelf without a connection", async () => {
+	const { ana } = await createFriends({ anaOwns: ["Azul", "Carcassonne"] });
+	await renderApp("/tonight?guest=Jon", { as: ana });
+	await screen.findByText("2 games fit");
+	goOffline();
+	fireEvent.press(screen.getByRole("checkbox", { name: "Ben" }));
+	expect(
+		await screen.findByText(/No games from Ben are listed/),
+	).toBeOnTheScreen();
+	expect(screen.getByText("2 games fit")).toBeOnTheScreen();
+});
+
+test("Tonight's overlap filters the list to what only one person can bring", async () => {
+	const { ana, ben } = await createFriends({
+		anaOwns: ["Azul"],
+		benOwns: ["Azul", "Carcassonne"],
+	});
+	await renderApp(`/tonight?guest=Jon&friend=${ben.id}`, { as: ana });
+	await pressButton("Only Ben: 1 game");
+	expect(await screen.findByText("1 game fits")).toBeOnTheScreen();
+	expect(screen.getByText("Ben can bring it")).toBeOnTheScreen();
+});
+
 test("a profile link with an unknown handle shows the empty state", async () => {
 	await renderApp("/u/nobody", { as: server.newPerson("Ana") });
 	expect(await screen.findByText("Nobody has this handle")).toBeOnTheScreen();
@@ -113,7 +136,6 @@ test("a profile link with an unknown handle shows the empty state", async () => 
 test.each([
 	["the Friends tab", () => "/friends", "1 friend"],
 	["the friend shelf", ({ id }) => `/friends/${id}`, "Overlap"],
-	["Tonight", () => "/tonight", "Who's coming"],
 	["a profile link", ({ handle }) => `/u/${handle}`, "See shelf"],
 ])(
 	"%s shows the offline state without a connection",

@@ -11,6 +11,7 @@ import { importRouter } from "./features/imports/router";
 import { linkRouter } from "./features/links/router";
 import { membershipRouter } from "./features/membership/router";
 import { moderationRouter } from "./features/moderation/router";
+import { nightRouter } from "./features/nights/router";
 import { notificationRouter } from "./features/notifications/router";
 import { photoRouter } from "./features/photos/router";
 import { playRouter } from "./features/plays/router";
@@ -38,6 +39,7 @@ export const endpoints: Endpoint[] = [
 	...shelfRouter,
 	...playRouter,
 	...guestRouter,
+	...nightRouter,
 	...collectionRouter,
 	...photoRouter,
 	...syncRouter,

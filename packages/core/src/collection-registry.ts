@@ -9,6 +9,7 @@ import { replacedNotes } from "./games/replaced-notes";
 import { shelfDetails } from "./games/shelf-details";
 import { guests } from "./guests/collection";
 import { loans } from "./loans/collection";
+import { gameNights } from "./nights/collection";
 import { groups } from "./people/groups";
 
 /** A collection follows the collections that it references. */
@@ -24,6 +25,7 @@ const registry = [
 	campaigns,
 	covers,
 	challenges,
+	gameNights,
 ] as const;
 
 export type RegisteredCollection = (typeof registry)[number];

@@ -85,7 +85,7 @@ function createEditRoute({ collection, action }: CollectionEdit): Route {
 				body: response.partial<Record<string, true>>(
 					Object.fromEntries(optionalFields),
 				),
-				response,
+				response: response.extend(collection.createResponseShape?.() ?? {}),
 			};
 		case "update":
 			return {

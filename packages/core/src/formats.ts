@@ -27,6 +27,7 @@ const DATE_STYLES = {
 		month: "long",
 		year: "numeric",
 	},
+	weekdayOnly: { weekday: "short" },
 	dayAndMonth: { day: "numeric", month: "long" },
 	monthAndYear: { month: "long", year: "numeric" },
 	month: { month: "short" },

@@ -12,6 +12,7 @@ import { importRoutes } from "./imports/routes";
 import { linkRoutes } from "./links/routes";
 import { membershipRoutes } from "./membership/routes";
 import { moderationRoutes } from "./moderation/routes";
+import { nightRoutes } from "./nights/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { photoRoutes } from "./photos/routes";
 import { playRoutes } from "./plays/routes";
@@ -41,6 +42,7 @@ export const routeTable = {
 	...photoRoutes,
 	...syncRoutes,
 	...friendRoutes,
+	...nightRoutes,
 	...linkRoutes,
 	...sharedPageRoutes,
 	...notificationRoutes,

@@ -26,6 +26,7 @@ import { rulebookPages } from "./migrations/0023-rulebook-pages";
 import { sharing } from "./migrations/0024-sharing";
 import { challenges } from "./migrations/0025-challenges";
 import { importCorrections } from "./migrations/0026-import-corrections";
+import { gameNights } from "./migrations/0027-game-nights";
 
 const steps = {
 	"0001-library": library,
@@ -54,6 +55,7 @@ const steps = {
 	"0024-sharing": sharing,
 	"0025-challenges": challenges,
 	"0026-import-corrections": importCorrections,
+	"0027-game-nights": gameNights,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

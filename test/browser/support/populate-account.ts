@@ -84,6 +84,8 @@ export function getFreePaths({ friend, game, play, importJob }) {
 		"/friends",
 		`/friends/${friend.id}`,
 		"/tonight",
+		"/nights",
+		"/plan-night",
 		"/import",
 		`/imports/${importJob.id}`,
 		"/export",

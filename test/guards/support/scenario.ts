@@ -12,6 +12,7 @@ export const MARKERS = {
 	privateNote: "marker-private-note",
 	privatePlay: "marker-private-play",
 	taggedPlay: "marker-tagged-play",
+	night: "marker-night",
 	rulebook: "marker-rulebook",
 	question: "marker-question",
 	importFile: "marker-import",

@@ -3,9 +3,11 @@ import {
 	collectionEdits,
 	type CollectionEdit,
 } from "@lidlift/core/collection-registry";
+import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { importRoutes } from "@lidlift/core/imports/routes";
 import { linkRoutes } from "@lidlift/core/links/routes";
+import { nightRoutes } from "@lidlift/core/nights/routes";
 import { notificationRoutes } from "@lidlift/core/notifications/routes";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import type { routeTable } from "@lidlift/core/route-table";
@@ -91,6 +93,29 @@ async function targetOffer({ owner, friend }: Scenario) {
 
 function createShelfLink({ owner }: Scenario) {
 	return owner.call(linkRoutes.createShareLink, { body: { kind: "shelf" } });
+}
+
+function createNight({ owner, friend }: Scenario) {
+	return owner.call(collectionRoutes.createGameNight, {
+		body: {
+			title: MARKERS.night,
+			startsAt: "2026-01-16T19:30:00Z",
+			profileIds: [friend.id],
+		},
+	});
+}
+
+async function targetNight(scenario: Scenario) {
+	return targetId(await createNight(scenario));
+}
+
+async function targetNightGame(scenario: Scenario) {
+	const { id } = await createNight(scenario);
+	return { params: { id, gameId: scenario.ownedGame.id } };
+}
+
+async function targetNightLink(scenario: Scenario) {
+	return { params: { token: (await createNight(scenario)).token } };
 }
 
 async function buildRecordRequest(
@@ -247,6 +272,29 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 		const { token } = await createShelfLink(scenario);
 		return { params: { token, id: photoId } };
 	},
+
+	listInvitations: targetNight,
+	getNight: targetNight,
+	getNightCalendar: targetNight,
+	renewNightLink: targetNight,
+	replyToNight: async (scenario) => ({
+		...(await targetNight(scenario)),
+		body: { answer: "yes" },
+	}),
+	suggestNightGame: targetNightGame,
+	removeNightSuggestion: targetNightGame,
+	removeNightReply: async (scenario) => {
+		const { id } = await createNight(scenario);
+		const { attendees } = await scenario.owner.call(nightRoutes.getNight, {
+			params: { id },
+		});
+		return { params: { id, replyId: attendees[1].id } };
+	},
+	replyThroughLink: async (scenario) => ({
+		...(await targetNightLink(scenario)),
+		body: { replyKey: crypto.randomUUID(), name: GUEST_NAME, answer: "yes" },
+	}),
+	getSharedCalendar: targetNightLink,
 
 	markNotificationsRead: async ({ owner, friend }) => {
 		await logPlay(friend, await catalogGame(friend, "Azul"), {

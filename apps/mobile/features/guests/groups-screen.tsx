@@ -3,10 +3,12 @@ import { profilePlayer } from "@lidlift/core/plays/seats";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { ErrorState } from "@lidlift/ui/error-state";
+import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { getPlanNightHref } from "@/features/friends/tonight/use-tonight-plan";
 import { GroupSheet } from "@/features/people/group-sheet";
 import { PartyAvatars } from "@/features/people/party-avatars";
 import { useGroups } from "@/features/people/use-groups";
@@ -48,6 +50,14 @@ export function GroupsScreen(): ReactNode {
 								.map((player) => getPlayerLook(player).name)
 								.join(" · ")}
 							trailing={<PartyAvatars players={item.players} />}
+							actions={
+								<IconButton
+									icon="calendar-plus"
+									tone="accent"
+									label={`Plan a night with ${item.group.name}`}
+									href={getPlanNightHref(item.players, item.group.name)}
+								/>
+							}
 							href={`/league/${item.group.id}`}
 						/>
 					)}

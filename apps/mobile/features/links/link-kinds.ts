@@ -24,6 +24,13 @@ export const LINK_KINDS: Record<LinkKind, LinkKindDescription> = {
 		disclosure: "Shows your name and wishlist, with its priorities.",
 		messagePrefix: "My board game wishlist",
 	},
+	night: {
+		label: "Game night link",
+		icon: "calendar-star",
+		disclosure:
+			"Shows the time, place, first names and shortlist. Anyone with it can reply and vote.",
+		messagePrefix: "Game night! Reply and vote here",
+	},
 	friend: {
 		label: "Friend link",
 		icon: "account-plus-outline",

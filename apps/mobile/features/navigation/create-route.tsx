@@ -6,13 +6,13 @@ import type { ChunkName, RouteHeader, ScreenName } from "./create-route.web";
 const chunkLoaders: Record<ChunkName, () => Record<string, ComponentType>> = {
 	core: () => require("./core-screens"),
 	export: () => require("@/features/export/export-screen"),
-	friends: () => require("@/features/friends/screens"),
+	friends: () => require("./social-screens"),
 	household: () => require("@/features/household/household-screen"),
 	imports: () => require("@/features/imports/screens"),
 	membership: () => require("@/features/membership/membership-screen"),
 	rules: () => require("@/features/rules/screens"),
 	scan: () => require("@/features/scan/screens"),
-	sharedPages: () => require("@/features/shared-pages/screens"),
+	sharedPages: () => require("./social-screens"),
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

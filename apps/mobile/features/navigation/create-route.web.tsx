@@ -12,13 +12,13 @@ import { reloadIfOutdated } from "@/lib/reload-if-outdated";
 const chunkLoaders = {
 	core: () => import("./core-screens"),
 	export: () => import("@/features/export/export-screen"),
-	friends: () => import("@/features/friends/screens"),
+	friends: () => import("./social-screens"),
 	household: () => import("@/features/household/household-screen"),
 	imports: () => import("@/features/imports/screens"),
 	membership: () => import("@/features/membership/membership-screen"),
 	rules: () => import("@/features/rules/screens"),
 	scan: () => import("@/features/scan/screens"),
-	sharedPages: () => import("@/features/shared-pages/screens"),
+	sharedPages: () => import("./social-screens"),
 };
 
 export type ChunkName = keyof typeof chunkLoaders;

@@ -60,13 +60,23 @@ function MemberPicker({
 }
 
 interface PartyFieldProps {
+	label?: string;
+	/** A profile that is never suggested. */
+	excludedProfileId?: string;
 	players: Player[];
 	onChange: (players: Player[]) => void;
 }
 
-export function PartyField({ players, onChange }: PartyFieldProps): ReactNode {
+export function PartyField({
+	label = "Players",
+	excludedProfileId,
+	players,
+	onChange,
+}: PartyFieldProps): ReactNode {
 	const [isPickerOpen, setPickerOpen] = useState(false);
-	const suggestions = useRecentPlayers().slice(0, MAX_SUGGESTION_COUNT);
+	const suggestions = useRecentPlayers()
+		.filter(({ profileId }) => profileId !== excludedProfileId)
+		.slice(0, MAX_SUGGESTION_COUNT);
 	const others = players.filter(
 		(player) => !suggestions.some((other) => isSamePlayer(other, player)),
 	);
@@ -77,7 +87,7 @@ export function PartyField({ players, onChange }: PartyFieldProps): ReactNode {
 
 	return (
 		<View className="gap-1">
-			<SectionLabel>Players</SectionLabel>
+			<SectionLabel>{label}</SectionLabel>
 			<ChipRow>
 				{[...suggestions, ...others].map((player) => (
 					<PlayerChip

@@ -1,19 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
-import { GuestIndex } from "@lidlift/core/guests/guest-index";
 import { limits } from "@lidlift/core/limits";
-import { toParty } from "@lidlift/core/people/party";
 import type { Party } from "@lidlift/core/people/party-schema";
-import { toGuestPlayer, type Player } from "@lidlift/core/plays/seats";
+import type { Player } from "@lidlift/core/plays/seats";
 import { Button } from "@lidlift/ui/button";
 import { useDiscardGuard } from "@lidlift/ui/discard-guard";
 import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { Sheet } from "@lidlift/ui/sheet";
 import { TextField } from "@lidlift/ui/text-field";
-import { useCollection } from "@/lib/library/use-collection";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { PartyField } from "./party-field";
-import { useCreateGuest } from "./use-create-guest";
+import { useResolveParty } from "./use-resolve-party";
 
 interface PartySheetProps {
 	title: string;
@@ -36,26 +33,14 @@ export function PartySheet({
 	onDelete,
 	onClose,
 }: PartySheetProps): ReactNode {
-	const guests = useCollection("guests");
-	const createGuest = useCreateGuest();
+	const resolveParty = useResolveParty();
 	const [initial] = useState({ name: initialName, players: initialPlayers });
 	const [name, setName] = useState(initial.name);
 	const [players, setPlayers] = useState(initial.players);
 
-	/** A party stores guest ids, so a typed name needs its record first. */
-	async function resolveGuest(player: Player): Promise<Player> {
-		if (player.guestName === null) return player;
-		const index = new GuestIndex(guests);
-		const guest =
-			index.findById(player.guestId) ?? index.findByName(player.guestName);
-		return guest
-			? toGuestPlayer(guest)
-			: createGuest({ name: player.guestName });
-	}
-
 	const save = useMutation({
 		async mutationFn() {
-			const party = toParty(await Promise.all(players.map(resolveGuest)));
+			const party = await resolveParty(players);
 			await onSave({ name: name.trim(), ...party });
 			onClose();
 		},

@@ -4,6 +4,8 @@ import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
 import { profilePlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
+import { Button } from "@lidlift/ui/button";
+import { CheckMark } from "@lidlift/ui/check-mark";
 import { ListRow } from "@lidlift/ui/list-row";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { SearchField } from "@lidlift/ui/search-field";
@@ -18,7 +20,9 @@ interface PersonPickerSheetProps<Person> {
 	/** Shown when `people` is empty. */
 	emptyMessage?: string;
 	/** Renders a row below the results for the trimmed search text. */
-	renderFooter?: (query: string) => ReactElement | null;
+	renderFooter?: (query: string, clearQuery: () => void) => ReactElement | null;
+	/** Makes the rows checkboxes, and adds a Done button. */
+	isSelected?: (person: Person) => boolean;
 	onPick: (person: Person) => void;
 	onClose: () => void;
 }
@@ -44,15 +48,31 @@ export function PersonPickerSheet<Person extends PublicProfile | Guest>({
 	people,
 	emptyMessage,
 	renderFooter,
+	isSelected,
 	onPick,
 	onClose,
 }: PersonPickerSheetProps<Person>): ReactNode {
 	const [query, setQuery] = useState("");
 	const options = people.map((person) => ({ person, ...getRowText(person) }));
-	const footer = renderFooter?.(query.trim());
+	const footer = renderFooter?.(query.trim(), () => setQuery(""));
 
 	return (
-		<Sheet open tall title={title} onClose={onClose}>
+		<Sheet
+			open
+			tall
+			title={title}
+			onClose={onClose}
+			footer={
+				isSelected && (
+					<Button
+						label="Done"
+						variant="primary"
+						onPress={onClose}
+						className="flex-1"
+					/>
+				)
+			}
+		>
 			<SearchField
 				label={searchLabel}
 				value={query}
@@ -67,6 +87,11 @@ export function PersonPickerSheet<Person extends PublicProfile | Guest>({
 						title={item.name}
 						subtitle={item.detail}
 						leading={<PlayerAvatar player={item.player} />}
+						{...(isSelected && {
+							role: "checkbox",
+							"aria-checked": isSelected(item.person),
+							trailing: <CheckMark checked={isSelected(item.person)} />,
+						})}
 						onPress={() => onPick(item.person)}
 					/>
 				)}

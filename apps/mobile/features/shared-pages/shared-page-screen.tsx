@@ -7,6 +7,7 @@ import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { PublicScreen } from "@/features/links/public-screen";
 import { getSharedContentQuery } from "@/features/links/shared-content-query";
+import { SharedNightPage } from "@/features/nights/shared/shared-night-page";
 import { RequestFallback } from "@/lib/request-fallback";
 import { SharedGamesPage } from "./shared-games-page";
 
@@ -43,6 +44,8 @@ export function SharedPageScreen(): ReactNode {
 		case "shelf":
 		case "wishlist":
 			return <SharedGamesPage list={content} />;
+		case "night":
+			return <SharedNightPage token={token} night={content} />;
 		case "friend":
 			return (
 				<Redirect

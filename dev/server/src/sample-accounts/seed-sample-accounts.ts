@@ -9,6 +9,7 @@ import { readSampleCatalog, type SampleCatalog } from "./sample-catalog";
 import { seedSampleChallenges } from "./sample-challenges";
 import { seedSampleCompany } from "./sample-company";
 import { seedSampleCopies } from "./sample-copies";
+import { seedSampleNight } from "./sample-night";
 import { samplePeople, type SamplePerson } from "./sample-people";
 import { samplePlays } from "./sample-plays";
 import { seedSampleRulebook } from "./sample-rulebook";
@@ -73,8 +74,10 @@ export async function seedSampleAccounts(server: Server): Promise<void> {
 		everyone.map((person) => fillAccount(person, everyone, catalog)),
 	);
 	const [firstPerson, secondPerson] = everyone;
-	if (firstPerson && secondPerson)
+	if (firstPerson && secondPerson) {
 		await seedSampleCompany(firstPerson, secondPerson.id, catalog);
+		await seedSampleNight(server.url, firstPerson, secondPerson);
+	}
 	if (firstPerson) await seedSampleChallenges(firstPerson);
 	if (firstPerson) await seedSampleRulebook(firstPerson);
 }

@@ -22,6 +22,8 @@ export interface Collection<
 	key: Key;
 	/** The fields besides the key. A function, so that the app starts without evaluating zod. */
 	createSchema(): Schema;
+	/** Response fields that the server's own handler for the create route adds to the record. */
+	createResponseShape?(): z.ZodRawShape;
 	/** The fields that a create may omit. A field added after a release needs one, for older archives and queued edits. */
 	defaults: Defaults;
 	references?: References;

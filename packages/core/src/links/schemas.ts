@@ -11,7 +11,7 @@ export const personalLinkKind = z.enum(
 );
 export type PersonalLinkKind = z.infer<typeof personalLinkKind>;
 
-const linkKind = z.enum([...personalLinkKind.options]);
+const linkKind = z.enum([...personalLinkKind.options, "night"]);
 export type LinkKind = z.infer<typeof linkKind>;
 
 export const tokenParams = z.object({

@@ -20,7 +20,7 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
 /** Where the reporter saw the content. */
 const reportSubject = z.discriminatedUnion("kind", [
 	z.object({ kind: z.enum(["profile", "request"]) }),
-	z.object({ kind: z.enum(["play"]), id }),
+	z.object({ kind: z.enum(["play", "night"]), id }),
 ]);
 export type ReportSubject = z.infer<typeof reportSubject>;
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { nextCursor } from "../field-schemas";
 import { ownedGame } from "../friends/schemas";
+import { sharedNight } from "../nights/schemas";
 import { publicProfile } from "../profile/schemas";
 
 const sharedGame = ownedGame.extend({
@@ -26,5 +27,6 @@ const sharedProfile = z.object({
 export const sharedContent = z.discriminatedUnion("kind", [
 	sharedGameList,
 	sharedProfile,
+	sharedNight,
 ]);
 export type SharedContent = z.infer<typeof sharedContent>;

@@ -12,6 +12,7 @@ import { copyTable } from "./copy";
 import { coverTable } from "./cover";
 import { guestTable } from "./guest";
 import { loanTable } from "./loan";
+import { gameNightTable } from "./night-models";
 import { campaignTable, groupTable } from "./party-tables";
 import { personalTable } from "./personal-game-data";
 import { replacedNoteTable } from "./replaced-note";
@@ -30,6 +31,7 @@ const tables: Record<CollectionName, CollectionTable> = {
 	wishes: wishTable,
 	loans: loanTable,
 	covers: coverTable,
+	gameNights: gameNightTable,
 	challenges: challengeTable,
 };
 

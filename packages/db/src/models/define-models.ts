@@ -11,6 +11,7 @@ import { defineGame } from "./game";
 import { defineGameRedirect } from "./game-redirect";
 import { defineHousehold } from "./household";
 import { defineImportModels } from "./import-models";
+import { defineNightModels } from "./night-models";
 import { definePhotoModels } from "./photo-models";
 import { definePlay } from "./play";
 import { definePlayDeparture } from "./play-departure";
@@ -46,6 +47,7 @@ export function defineModels(sequelize: Sequelize) {
 		...defineImportModels(sequelize),
 		...defineRulesModels(sequelize),
 		...defineSharingModels(sequelize),
+		...defineNightModels(sequelize),
 	};
 	const { Friendship, PlayOffer, Profile } = models;
 	Friendship.belongsTo(Profile, { as: "sender", foreignKey: "requesterId" });

@@ -21,20 +21,28 @@ interface PlaySetup {
 	expansions: Game[];
 	/** Ids that are not accepted friends are ignored. */
 	friendIds: readonly string[];
+	/** Unknown ids are ignored. */
+	guestIds?: readonly string[];
 	guestNames: readonly string[];
+	place?: string;
+	/** Today by default. */
+	playedOn?: string;
 	/** Ignored unless it is a campaign of `game`. */
 	campaignId?: string;
 	findReadySheet?: FindReadySheet;
 }
 
-/** Returns the form values of a play dated today, with the game's usual score sheet and the logger as first player. */
+/** Returns the form values of a new play, with the game's usual score sheet and the logger as first player. */
 export function startPlay(
 	library: Library,
 	{
 		game,
 		expansions: presetExpansions,
 		friendIds,
+		guestIds = [],
 		guestNames,
+		place = "",
+		playedOn = today(),
 		campaignId,
 		findReadySheet,
 	}: PlaySetup,
@@ -46,6 +54,9 @@ export function startPlay(
 	const players = [
 		profilePlayer(loggerId),
 		...friendIds.filter((id) => people.get(id)?.isFriend).map(profilePlayer),
+		...guestIds
+			.flatMap((id) => guestIndex.findById(id) ?? [])
+			.map(toGuestPlayer),
 		...guestNames.map((name) =>
 			toGuestPlayer(guestIndex.findByName(name) ?? { name }),
 		),
@@ -59,11 +70,12 @@ export function startPlay(
 		previousPlay?.expansionIds.flatMap((id) => library.games.get(id) ?? []) ??
 		presetExpansions;
 	const sheet = getUsualSheet(library, game, expansions, findReadySheet);
-	const blank = blankValues(createId(), game, sheet, today());
+	const blank = blankValues(createId(), game, sheet, playedOn);
 	const values = {
 		...blank,
 		...seatLineUp(players, createId)(blank),
 		expansions,
+		place,
 	};
 	return campaign
 		? { ...values, ...continueCampaign(campaign, library, createId)(values) }

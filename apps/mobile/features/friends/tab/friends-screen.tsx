@@ -13,6 +13,7 @@ import { QueryFallback } from "../query-fallback";
 import { shareProfileLink } from "../share-profile-link";
 import { FriendOverview } from "./friend-overview";
 import { PeopleSearchResults } from "./people-search-results";
+import { TonightLink } from "./tonight-link";
 
 export function FriendsScreen(): ReactNode {
 	const { handle } = useSession().profile;
@@ -55,6 +56,7 @@ export function FriendsScreen(): ReactNode {
 				</>
 			) : (
 				<ScrollArea>
+					{!isOnline && <TonightLink />}
 					<QueryFallback error={error} onRetry={refetch} />
 				</ScrollArea>
 			)}

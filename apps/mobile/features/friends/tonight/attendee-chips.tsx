@@ -1,51 +1,46 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import { guestKey } from "@lidlift/core/plays/seats";
+import {
+	isSamePlayer,
+	playerKey,
+	toGuestPlayer,
+} from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
-import { useGuests } from "@/features/people/use-guests";
+import { useAllGuests } from "@/features/people/use-guests";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
 import { AttendeePickerSheet } from "./attendee-picker-sheet";
 import type { TonightPlan } from "./use-tonight-plan";
-
-interface AttendeeChipsProps {
-	allFriends: readonly PublicProfile[];
-	plan: TonightPlan;
-}
 
 const SUGGESTED_FRIEND_COUNT = 6;
 const SUGGESTED_GUEST_COUNT = 3;
 
 /** The viewer's most frequent friends and guests, plus whoever else is selected. */
-export function AttendeeChips({
-	allFriends,
-	plan,
-}: AttendeeChipsProps): ReactNode {
-	const allGuests = useGuests();
+export function AttendeeChips({ plan }: { plan: TonightPlan }): ReactNode {
+	const savedGuests = useAllGuests().filter(({ isBot }) => !isBot);
 	const sharedPlays = useSharedPlayTallies();
 	const [isPickerOpen, setPickerOpen] = useState(false);
 
 	const getPlayCount = ({ id }: PublicProfile) =>
 		sharedPlays.get(id)?.playCount ?? 0;
-	const friends = [...allFriends]
+	const friends = [...plan.allFriends]
 		.sort((a, b) => getPlayCount(b) - getPlayCount(a))
 		.filter(
 			(friend, index) =>
 				index < SUGGESTED_FRIEND_COUNT || plan.friends.includes(friend),
 		);
-	const suggestedGuests = allGuests.slice(0, SUGGESTED_GUEST_COUNT);
-	const guestNames = [
-		...new Set(suggestedGuests.map(({ name }) => name)),
-		...plan.guestNames.filter(
-			(name) =>
-				!suggestedGuests.some(
-					(guest) => guestKey(guest.name) === guestKey(name),
-				),
+	const suggestedGuests = savedGuests
+		.slice(0, SUGGESTED_GUEST_COUNT)
+		.map(toGuestPlayer);
+	const guests = [
+		...suggestedGuests,
+		...plan.guests.filter(
+			(guest) => !suggestedGuests.some((other) => isSamePlayer(other, guest)),
 		),
 	];
 
@@ -72,13 +67,13 @@ export function AttendeeChips({
 						onPress={() => plan.toggleFriend(friend.id)}
 					/>
 				))}
-				{guestNames.map((name) => (
+				{guests.map((guest) => (
 					<Chip
-						key={name}
-						label={name}
-						aria-label={`${name}, guest`}
-						selected={plan.hasGuest(name)}
-						onPress={() => plan.toggleGuest(name)}
+						key={playerKey(guest)}
+						label={guest.guestName ?? ""}
+						aria-label={`${guest.guestName}, guest`}
+						selected={plan.hasGuest(guest)}
+						onPress={() => plan.toggleGuest(guest)}
 					/>
 				))}
 				<Chip
@@ -91,8 +86,7 @@ export function AttendeeChips({
 			</ChipRow>
 			{isPickerOpen && (
 				<AttendeePickerSheet
-					allFriends={allFriends}
-					allGuests={allGuests}
+					savedGuests={savedGuests}
 					plan={plan}
 					onClose={() => setPickerOpen(false)}
 				/>

@@ -9,9 +9,12 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { GameFacts } from "@/features/games/game-facts";
 import { GameName } from "@/features/games/game-name";
-import { getFirstName } from "@/features/people/first-name";
-import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import {
+	getLogPlayHref,
+	toPlayerPreset,
+} from "@/features/plays/log/log-play-href";
 import { useToday } from "@/lib/use-today";
+import { formatOwners } from "./owner-names";
 import type { TonightPlan } from "./use-tonight-plan";
 
 interface TonightGameRowProps {
@@ -21,36 +24,17 @@ interface TonightGameRowProps {
 
 const DETAIL_CLASS = "shrink text-[13px] leading-[18px]";
 
-/** Uses the handle where two of `friends` share a first name. An id that is not in `friends` is the viewer's. */
-function getOwnerName(
-	ownerId: string,
-	friends: TonightPlan["friends"],
-): string {
-	const owner = friends.find(({ id }) => id === ownerId);
-	if (!owner) return "You";
-	const name = getFirstName(owner);
-	const isAmbiguous = friends.some(
-		(friend) => friend !== owner && getFirstName(friend) === name,
-	);
-	return isAmbiguous ? `@${owner.handle}` : name;
-}
-
-/** "You", "You or Maya", "You, Maya or Leo". */
-function formatOwners(ownerIds: string[], { friends }: TonightPlan): string {
-	const names = ownerIds.map((id) => getOwnerName(id, friends));
-	return [names.slice(0, -1).join(", "), names.at(-1)]
-		.filter(Boolean)
-		.join(" or ");
-}
-
 /** A link that opens Log play with the game and the whole group. */
 export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 	const today = useToday();
 	const { game, requiredExpansion: expansion, lastPlayedOn } = item;
+	const isOwnedByFriend = plan.friends.some(({ id }) =>
+		item.ownerIds.includes(id),
+	);
 	const href = getLogPlayHref({
 		gameId: game.id,
+		...toPlayerPreset(plan.guests),
 		friendIds: plan.friends.map(({ id }) => id),
-		guestNames: plan.guestNames,
 		expansionIds: expansion ? [expansion.game.id] : [],
 	});
 
@@ -64,9 +48,11 @@ export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 				<GameName name={game.name} favorite={item.isFavorite} />
 				<GameFacts game={game} />
 				<View className="flex-row flex-wrap gap-x-2">
-					<Text tone="friend" className={DETAIL_CLASS}>
-						{formatOwners(item.ownerIds, plan)} can bring it
-					</Text>
+					{isOwnedByFriend && (
+						<Text tone="friend" className={DETAIL_CLASS}>
+							{formatOwners(item.ownerIds, plan.friends)} can bring it
+						</Text>
+					)}
 					{lastPlayedOn && (
 						<Text variant="muted" className={DETAIL_CLASS}>
 							Played {describeTimeSince(lastPlayedOn, today)}
@@ -75,7 +61,7 @@ export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 				</View>
 				{expansion && (
 					<Text tone="accent" className={DETAIL_CLASS}>
-						{`Needs ${expansionName(expansion.game.name, game.name)} (${formatOwners(expansion.ownerIds, plan)})`}
+						{`Needs ${expansionName(expansion.game.name, game.name)} (${formatOwners(expansion.ownerIds, plan.friends)})`}
 					</Text>
 				)}
 			</View>

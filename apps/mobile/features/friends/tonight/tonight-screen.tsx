@@ -1,29 +1,35 @@
 import type { ReactNode } from "react";
+import { profilePlayer } from "@lidlift/core/plays/seats";
+import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
-import { ScrollArea } from "@lidlift/ui/scroll-area";
-import { useFriendList } from "@/features/people/friend-queries";
-import { useOnline } from "@/lib/library/use-online";
-import { QueryFallback } from "../query-fallback";
 import { useSplitLayout } from "../split-layout";
 import { TonightPlanner } from "./tonight-planner";
+import { getPlanNightHref, useTonightPlan } from "./use-tonight-plan";
 
 export function TonightScreen(): ReactNode {
-	const isOnline = useOnline();
 	const isSplit = useSplitLayout();
-	const { data: list, error, refetch } = useFriendList();
+	const plan = useTonightPlan();
+	const players = [
+		...plan.friends.map(({ id }) => profilePlayer(id)),
+		...plan.guests,
+	];
+
 	return (
 		<Screen
 			title="Tonight"
 			backTo="/friends"
 			width={isSplit ? "regular" : "narrow"}
+			actions={
+				<Button
+					label="Plan a night"
+					icon="calendar-plus"
+					variant="primary"
+					size="small"
+					href={getPlanNightHref(players)}
+				/>
+			}
 		>
-			{isOnline && list ? (
-				<TonightPlanner allFriends={list.friends} />
-			) : (
-				<ScrollArea>
-					<QueryFallback error={error} onRetry={refetch} />
-				</ScrollArea>
-			)}
+			<TonightPlanner plan={plan} />
 		</Screen>
 	);
 }

@@ -11,6 +11,8 @@ import { enqueue, type Job } from "../../jobs/define-job";
 import { sendMail } from "../../mail/send-mail";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { toSingleLine } from "../../to-single-line";
+import { readNightState } from "../nights/read-night";
+import { requireVisibleNight } from "../nights/stored-night";
 import { findProfile } from "../profile/find-profile";
 import { findVisiblePlay } from "./repository";
 
@@ -66,6 +68,20 @@ async function readReportedContent(
 		case "profile":
 		case "request":
 			return {};
+		case "night": {
+			const night = await requireVisibleNight(db, reporterId, subject.id);
+			const { attendees, shortlist } = await readNightState(db, night);
+			if (!attendees.some(({ profile }) => profile?.id === profileId))
+				throw notFound("Game night");
+			return {
+				"Game night id": night.plan.id,
+				Host: describePerson(night.host),
+				Title: night.plan.title,
+				Place: night.plan.place,
+				Replies: attendees.map(({ name }) => name).join(", "),
+				Shortlist: shortlist.map(({ game }) => game.name).join(", "),
+			};
+		}
 		case "play": {
 			const play = await findVisiblePlay(db, reporterId, subject.id);
 			if (play?.createdBy !== profileId) throw notFound("Play");

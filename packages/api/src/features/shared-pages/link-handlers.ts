@@ -2,6 +2,7 @@ import type { LinkKind } from "@lidlift/core/links/schemas";
 import { plural } from "@lidlift/core/words";
 import { RawReply } from "../../http/raw-reply";
 import type { LinkHandler, PagePreview } from "../links/link-handler";
+import { nightLinkHandler } from "../nights/link-handler";
 import {
 	countSharedGames,
 	readSharedCoverPhoto,
@@ -42,4 +43,5 @@ export const linkHandlers: Record<LinkKind, LinkHandler> = {
 	shelf: gameListHandler,
 	wishlist: gameListHandler,
 	friend: friendHandler,
+	night: nightLinkHandler,
 };

@@ -1,0 +1,3 @@
+import { createRoute } from "@/features/navigation/create-route";
+
+export default createRoute("friends", "NightsScreen", { title: "Game nights" });

@@ -1,0 +1,195 @@
+import { difference, intersection } from "es-toolkit";
+import { Op } from "sequelize";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { gameNights, type NightPlan } from "@lidlift/core/nights/collection";
+import {
+	describeStartInHostZone,
+	getEndTime,
+} from "@lidlift/core/nights/night-time";
+import {
+	createRecord,
+	deleteRecord,
+	updateRecord,
+	type RecordInput,
+} from "../collections/service";
+import type { Edit } from "../edits/apply-once";
+import { notifyInAppAndByMail } from "../notifications/service";
+import { listFriendIds } from "../visibility/repository";
+import {
+	deleteLink,
+	findActiveLink,
+	renewLink,
+	updateLink,
+	type NightScope,
+} from "./night-link";
+import type { StoredNight } from "./stored-night";
+
+const MAX_INVITATIONS_PER_DAY = 300;
+const DAY_MS = 24 * 60 * 60_000;
+
+function toStoredNight({ viewer }: Edit, record: object): StoredNight {
+	const plan = record as NightPlan;
+	return { key: { hostId: viewer.id, nightId: plan.id }, plan, host: viewer };
+}
+
+async function findStoredRecord({ store, viewer }: Edit, id: string) {
+	const [stored] = await store.readRecords(gameNights, {
+		ownerId: viewer.id,
+		ids: [id],
+	});
+	return stored;
+}
+
+async function notifyAttendees(
+	scope: NightScope,
+	{ plan, host }: StoredNight,
+	kind: "nightInvitation" | "nightCancellation",
+	recipientIds: string[],
+): Promise<void> {
+	if (getEndTime(plan) < Date.now()) return;
+	await notifyInAppAndByMail(scope, {
+		kind,
+		recipientIds,
+		actorId: host.id,
+		subjectId: plan.id,
+		title: plan.title,
+		mailLines: [
+			`When: ${describeStartInHostZone(plan)}`,
+			...(plan.place ? [`Where: ${plan.place}`] : []),
+		],
+	});
+}
+
+/** Counts rows, because `rateLimit` can't be used in an edit's transaction. */
+async function checkInvitationCount(
+	{ db }: NightScope,
+	hostId: string,
+): Promise<void> {
+	const sentCount = await db.models.Notification.count({
+		where: {
+			actorId: hostId,
+			kind: "nightInvitation",
+			createdAt: { [Op.gt]: new Date(Date.now() - DAY_MS) },
+		},
+		transaction: db.transaction,
+	});
+	if (sentCount > MAX_INVITATIONS_PER_DAY)
+		throw new ApiError(
+			409,
+			"too_many_invitations",
+			`You can send at most ${MAX_INVITATIONS_PER_DAY} invitations a day`,
+		);
+}
+
+/** Invites the plan's friends who have no invitation or reply yet. */
+async function inviteFriends(
+	scope: NightScope,
+	night: StoredNight,
+): Promise<void> {
+	const { models, transaction } = scope.db;
+	const { key, plan, host } = night;
+	if (plan.isCancelled) return;
+	const replies = await models.NightReply.findAll({ where: key, transaction });
+	const newIds = difference(
+		intersection(await listFriendIds(scope.db, host.id), plan.profileIds),
+		replies.flatMap(({ profileId }) => profileId ?? []),
+	);
+	if (newIds.length === 0) return;
+	await models.NightReply.bulkCreate(
+		newIds.map((profileId) => ({ ...key, profileId })),
+		{ transaction, ignoreDuplicates: true },
+	);
+	await notifyAttendees(scope, night, "nightInvitation", newIds);
+	await checkInvitationCount(scope, host.id);
+}
+
+async function withdrawInvitations(
+	{ db }: NightScope,
+	{ key }: StoredNight,
+	profileIds: string[],
+): Promise<void> {
+	const { models, transaction } = db;
+	await models.NightReply.destroy({
+		where: { ...key, profileId: profileIds },
+		transaction,
+	});
+}
+
+async function announceCancellation(
+	scope: NightScope,
+	night: StoredNight,
+): Promise<void> {
+	const replies = await scope.db.models.NightReply.findAll({
+		where: night.key,
+		transaction: scope.db.transaction,
+	});
+	const recipientIds = replies
+		.filter(({ answer }) => answer !== "no")
+		.flatMap(({ profileId }) => profileId ?? []);
+	await notifyAttendees(scope, night, "nightCancellation", recipientIds);
+}
+
+/** The collection's create, plus the link and the invitations. Repeating it changes neither. */
+export async function createPlan(
+	scope: NightScope,
+	edit: Edit,
+	input: Pick<RecordInput, "body">,
+): Promise<NightPlan & { token?: string; url?: string }> {
+	const requestedId = input.body.id as string | undefined;
+	const existing = requestedId && (await findStoredRecord(edit, requestedId));
+	const night = toStoredNight(
+		edit,
+		await createRecord(edit, gameNights, input),
+	);
+	if (!existing) await inviteFriends(scope, night);
+	const link = await (existing
+		? findActiveLink(scope, night)
+		: renewLink(scope, night));
+	return { ...night.plan, token: link?.token, url: link?.url };
+}
+
+export async function updatePlan(
+	scope: NightScope,
+	edit: Edit,
+	input: RecordInput,
+): Promise<NightPlan> {
+	const stored = await findStoredRecord(edit, input.params.id);
+	const night = toStoredNight(
+		edit,
+		await updateRecord(edit, gameNights, input),
+	);
+	if (!stored || stored.deleted) return night.plan;
+
+	const previousPlan = stored.record as NightPlan;
+	await updateLink(scope, night);
+	// An imported plan names friends without inviting them, until its host sets the list.
+	if (input.body.profileIds) {
+		await withdrawInvitations(
+			scope,
+			night,
+			difference(previousPlan.profileIds, night.plan.profileIds),
+		);
+		await inviteFriends(scope, night);
+	}
+	if (night.plan.isCancelled && !previousPlan.isCancelled)
+		await announceCancellation(scope, night);
+	return night.plan;
+}
+
+/** The plan keeps its row, as every deleted record does, but the link and the replies are erased. */
+export async function deletePlan(
+	scope: NightScope,
+	edit: Edit,
+	input: Pick<RecordInput, "params">,
+): Promise<void> {
+	await deleteRecord(edit, gameNights, input);
+	const stored = await findStoredRecord(edit, input.params.id);
+	if (!stored?.deleted) return;
+	const night = toStoredNight(edit, stored.record);
+	await announceCancellation(scope, night);
+	await deleteLink(scope.db, night);
+	await scope.db.models.NightReply.destroy({
+		where: night.key,
+		transaction: scope.db.transaction,
+	});
+}
