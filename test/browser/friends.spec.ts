@@ -64,6 +64,7 @@ test("the share button copies the profile link when the browser has no share she
 	});
 	await ana.page.goto("/friends");
 	await ana.page.getByRole("button", { name: "Share my link" }).click();
+	await ana.page.getByRole("button", { name: "Share link" }).click();
 	await expect(ana.page.getByText("Link copied")).toBeVisible();
 	const expectedUrl = new URL(`/u/${ana.handle}`, ana.page.url()).href;
 	expect(

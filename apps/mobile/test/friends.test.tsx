@@ -48,8 +48,10 @@ describe("the Friends tab", () => {
 			.mockResolvedValue({ action: "sharedAction" });
 		await renderApp("/friends", { as: server.newPerson({ handle: "ana" }) });
 		await pressButton("Share my link");
+		await screen.findByLabelText("QR code of the link");
+		await pressButton("Share link");
 		expect(share).toHaveBeenCalledWith({
-			message: expect.stringMatching(/\/u\/ana$/),
+			message: expect.stringMatching(/\/u\/ana\?invite=\w{32}$/),
 		});
 	});
 });

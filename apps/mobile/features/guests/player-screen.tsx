@@ -10,7 +10,6 @@ import { EmptyState } from "@lidlift/ui/empty-state";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Screen } from "@lidlift/ui/screen";
 import { Text } from "@lidlift/ui/text";
-import { shareProfileLink } from "@/features/friends/share-profile-link";
 import { PlayerAvatar } from "@/features/people/player-avatar";
 import { useBotIds } from "@/features/people/use-bot-ids";
 import { useAllGuests } from "@/features/people/use-guests";
@@ -20,7 +19,6 @@ import { NoMatchingPlays } from "@/features/stats/no-matching-plays";
 import { PlayerFigures } from "@/features/stats/player/player-figures";
 import { useScopedPlays } from "@/features/stats/use-scoped-plays";
 import { useLibrary } from "@/lib/library/use-library";
-import { toastFailure } from "@/lib/toast-failure";
 import { GuestSheet } from "./guest-sheet";
 
 const MAX_TITLE_LENGTH = 12;
@@ -63,10 +61,7 @@ function PlayerHeader({
 				/>
 			)}
 			{!person && !isBot && (
-				<Button
-					label="Invite"
-					onPress={() => toastFailure(shareProfileLink(account.profile.handle))}
-				/>
+				<Button label="Invite" href={`/u/${account.profile.handle}`} />
 			)}
 		</View>
 	);

@@ -1,22 +1,20 @@
 import { useState, type ReactNode } from "react";
 import { handlePrefix } from "@lidlift/core/friends/friendships";
 import { limits } from "@lidlift/core/limits";
-import { Button } from "@lidlift/ui/button";
 import { Screen } from "@lidlift/ui/screen";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SearchField } from "@lidlift/ui/search-field";
+import { FriendLinkButton } from "@/features/links/friend-link-button";
+import { NotificationsButton } from "@/features/notifications/notifications-button";
 import { useFriendList } from "@/features/people/friend-queries";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
 import { useOnline } from "@/lib/library/use-online";
-import { useSession } from "@/lib/session";
 import { QueryFallback } from "../query-fallback";
-import { shareProfileLink } from "../share-profile-link";
 import { FriendOverview } from "./friend-overview";
 import { PeopleSearchResults } from "./people-search-results";
 import { TonightLink } from "./tonight-link";
 
 export function FriendsScreen(): ReactNode {
-	const { handle } = useSession().profile;
 	const isOnline = useOnline();
 	const { data: list, error, refetch } = useFriendList();
 	const [query, setQuery] = useState("");
@@ -29,11 +27,11 @@ export function FriendsScreen(): ReactNode {
 			actions={
 				<>
 					<SyncIndicator />
-					<Button
+					<NotificationsButton />
+					<FriendLinkButton
 						label="My link"
 						aria-label="Share my link"
 						icon="share-variant-outline"
-						onPress={() => shareProfileLink(handle)}
 						className="gap-1.5 px-3"
 					/>
 				</>
