@@ -12,7 +12,7 @@ function hasOwnEditionFacts(copy: BgStatsCopy, game: BgStatsGame): boolean {
 
 /** Summary remarks for the data in `file` that has no equivalent in Lidlift. */
 export function describeOmissions(file: BgStatsExport): string[] {
-	const { games, plays, players, locations, groups } = file;
+	const { games, plays, players, locations, challenges, groups } = file;
 	const copies = games.flatMap((game) => game.copies);
 	return [
 		plays.some((play) => play.ignored)
@@ -65,6 +65,12 @@ export function describeOmissions(file: BgStatsExport): string[] {
 		describeOmission(
 			groups.filter((group) => !group.isDefault).length,
 			"saved filter",
+		),
+		describeOmission(
+			challenges.filter(({ hardCore, completed }) => hardCore || completed)
+				.length,
+			"challenge's “hardcore” or “completed” mark",
+			"challenges' “hardcore” or “completed” marks",
 		),
 	].flat();
 }

@@ -54,6 +54,12 @@ it("reports a challenge that has no period as skipped", () => {
 	]);
 });
 
+it("reports a challenge's hardcore mark as left out", () => {
+	expect(readExport({ challenges: [{ hardCore: true }] })?.remarks).toEqual([
+		"Left out: 1 challenge's “hardcore” or “completed” mark.",
+	]);
+});
+
 describe("games", () => {
 	it.each([
 		[[{ statusPrevOwned: 1 }, { statusOwned: true }], "owned"],

@@ -27,6 +27,8 @@ export const bgStatsChallenge = z.object({
 	startDate: optionalDay,
 	endDate: optionalDay,
 	autoFill: flag,
+	hardCore: flag,
+	completed: flag,
 	games: listOf(z.object({ gameRefId: text, dontInclude: flag })),
 });
 type BgStatsChallenge = z.infer<typeof bgStatsChallenge>;
