@@ -52,7 +52,7 @@ function normalizeParticipant(
 }
 
 /** Returns every field that an import into another account must preserve: ids are omitted and friends become names. */
-export async function readPortableData(user, collections) {
+export async function readPortableData(user, collections = []) {
 	const normalizeIds = await createIdNormalizer(user);
 	const shelfItems = await normalizeIds(await shelfOf(user), {
 		gameId: "games",

@@ -368,6 +368,11 @@ const requestBuilders: Partial<Record<RouteName, RequestBuilder>> = {
 	}),
 	listImports: targetImport,
 	getImport: targetImport,
+	listCorrections: targetImport,
+	decideCorrections: async (scenario) => ({
+		...(await targetImport(scenario)),
+		body: { action: "apply" },
+	}),
 	retryImport: targetImport,
 	undoImport: targetImport,
 };

@@ -112,13 +112,13 @@ export function CorrectionCard({
 						size="small"
 						{...getActionProps("apply")}
 					/>
-					{state === "pending" && (
-						<Button
-							label="Ignore"
-							size="small"
-							{...getActionProps("dismiss")}
-						/>
-					)}
+					{/* Stays in the row, so that a second tap cannot reach the next button. */}
+					<Button
+						label="Ignore"
+						size="small"
+						disabled={state === "dismissed"}
+						{...getActionProps("dismiss")}
+					/>
 					{canAdd && (
 						<Button
 							label="It's another play"

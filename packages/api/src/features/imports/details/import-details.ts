@@ -25,18 +25,32 @@ import {
 interface MatchedGame {
 	gameId: string;
 	source: CleanGame;
-	/** The user or another kind of source shelved it, so this import does not rename it. */
-	keepsTitle: boolean;
+	wasShelved: boolean;
+	/** An earlier import from the same kind of source shelved it. */
+	wasShelvedBySource: boolean;
+}
+
+/** A shelved game takes the source's title only from the source that shelved it, and not if the user has renamed or linked it since. */
+function takesSourceTitle(
+	{ source, wasShelved, wasShelvedBySource }: MatchedGame,
+	game: Game,
+): boolean {
+	const isUnchanged = game.isManual
+		? game.name === source.name
+		: game.externalId !== null && game.externalId === source.externalId;
+	return !wasShelved || (wasShelvedBySource && isUnchanged);
 }
 
 function getSourceDetails(
-	{ source, keepsTitle }: MatchedGame,
+	match: MatchedGame,
 	game: Game,
 ): Partial<ShelfDetails> {
+	const { source } = match;
 	const name = source.ownName ?? source.name;
 	return {
 		...pickMissingFacts(source, game),
-		...(!keepsTitle && isDifferentTitle(name, game.name) && { name }),
+		...(takesSourceTitle(match, game) &&
+			isDifferentTitle(name, game.name) && { name }),
 		...(source.isExpansion && !game.isExpansion && { isExpansion: true }),
 	};
 }

@@ -187,9 +187,8 @@ export async function importItems(
 		rows.map(({ game }) => ({
 			gameId: idOf(game),
 			source: game,
-			keepsTitle:
-				items.get(idOf(game))?.removed === false &&
-				!earlierWrites.get(idOf(game))?.addedAt,
+			wasShelved: items.get(idOf(game))?.removed === false,
+			wasShelvedBySource: earlierWrites.get(idOf(game))?.addedAt !== undefined,
 		})),
 	);
 }
