@@ -86,7 +86,15 @@ test("returns 403 to a session without a profile on every route that needs one",
 	const session = await server.visitor.call(authRoutes.createSession, {
 		body: { email, code: server.mailbox.codeFor(email) },
 	});
-	const params = { id: "1", code: "1", page: "1", name: "plays" };
+	const params = {
+		id: "1",
+		code: "1",
+		page: "1",
+		name: "plays",
+		gameId: "1",
+		photoId: "1",
+		replyId: "1",
+	};
 
 	for (const route of Object.values<Route>(routeTable)) {
 		if (route.access) continue;

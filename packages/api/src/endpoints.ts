@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit";
 import { operatorRouter } from "./features/account/operator/router";
 import { profileRouter } from "./features/account/router";
 import { catalogRouter } from "./features/bgg/catalog-router";
@@ -27,7 +28,7 @@ import { healthRouter } from "./http/health-router";
 import { openApiRouter } from "./http/openapi-router";
 
 // In matching order: /games/barcode/:code stands before the routes under /games/:id.
-export const endpoints: Endpoint[] = [
+const routerEndpoints: Endpoint[] = [
 	...healthRouter,
 	...openApiRouter,
 	...operatorRouter,
@@ -55,3 +56,9 @@ export const endpoints: Endpoint[] = [
 	...exportRouter,
 	...storageRouter,
 ];
+
+/** Of two handlers for a route, the first applies, so a feature can replace a collection's. */
+export const endpoints: Endpoint[] = uniqBy(
+	routerEndpoints,
+	({ route }) => `${route.method} ${route.path}`,
+);
