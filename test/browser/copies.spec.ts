@@ -11,7 +11,7 @@ import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 import { expectListedGames } from "./support/shelf";
 
-async function shelveGame(user, name: string, status = "owned") {
+async function addShelfGame(user, name: string, status = "owned") {
 	const game = await catalogGame(user, name);
 	await shelve(user, game, { status });
 	return game;
@@ -27,7 +27,7 @@ test("a copy's price gives the cost per play and the shelf's cost", async ({
 	newPerson,
 }) => {
 	const { page, ...user } = await newPerson();
-	const root = await shelveGame(user, "Root");
+	const root = await addShelfGame(user, "Root");
 	await logPlay(user, root);
 	await logPlay(user, root);
 	await page.goto(`/games/${root.id}`);
@@ -45,7 +45,7 @@ test("a previously owned game leaves the shelf and stays findable", async ({
 	newPerson,
 }) => {
 	const { page, ...user } = await newPerson();
-	await page.goto(`/games/${(await shelveGame(user, "Root")).id}`);
+	await page.goto(`/games/${(await addShelfGame(user, "Root")).id}`);
 	await page.getByRole("button", { name: "Add price" }).click();
 	await page.getByRole("checkbox", { name: "Previously owned" }).click();
 	await page.getByRole("button", { name: "Save" }).click();
@@ -58,7 +58,7 @@ test("a game is lent to a new guest, and returned in one tap", async ({
 	newPerson,
 }) => {
 	const { page, ...user } = await newPerson();
-	await page.goto(`/games/${(await shelveGame(user, "Root")).id}`);
+	await page.goto(`/games/${(await addShelfGame(user, "Root")).id}`);
 	await page.getByRole("button", { name: "Lend" }).click();
 	await page.getByLabel("Borrower's name").fill("Priya");
 	await page.getByRole("button", { name: "A new guest" }).click();
@@ -82,8 +82,8 @@ test("the shelf filters by Lent out, and picks only what is at home", async ({
 	newPerson,
 }) => {
 	const { page, ...user } = await newPerson();
-	await shelveGame(user, "Azul");
-	await lendGame(user, await shelveGame(user, "Root"));
+	await addShelfGame(user, "Azul");
+	await lendGame(user, await addShelfGame(user, "Root"));
 	await page.goto("/?only=lent");
 	await expectListedGames(page, ["Lent to Priya"]);
 	await page.goto("/");
@@ -98,9 +98,9 @@ test("Tonight leaves out the games that are away", async ({
 	const { page, ...user } = await newPerson();
 	const friend = await server.newPerson();
 	await befriend(user, friend);
-	await shelveGame(user, "Azul");
-	await lendGame(user, await shelveGame(user, "Root"));
-	await lendGame(friend, await shelveGame(friend, "Scythe"));
+	await addShelfGame(user, "Azul");
+	await lendGame(user, await addShelfGame(user, "Root"));
+	await lendGame(friend, await addShelfGame(friend, "Scythe"));
 	await page.goto(`/tonight?friend=${friend.id}`);
 	await expect(page.getByText("Away on loan: Root, Scythe")).toBeVisible();
 	await expect(page.getByText("1 game fits")).toBeVisible();
@@ -113,11 +113,11 @@ test("a friend's page shows their games for trade that the viewer wishes for", a
 	const { page, ...user } = await newPerson();
 	const friend = await server.newPerson();
 	await befriend(user, friend);
-	const { id: gameId } = await shelveGame(friend, "Root");
+	const { id: gameId } = await addShelfGame(friend, "Root");
 	await friend.call(collectionRoutes.createCopy, {
 		body: { gameId, status: "forTrade" },
 	});
-	await shelveGame(user, "Root", "wishlist");
+	await addShelfGame(user, "Root", "wishlist");
 	await page.goto(`/games/${gameId}`);
 	const priority = page.getByRole("checkbox", { name: "Must have" });
 	await priority.click();

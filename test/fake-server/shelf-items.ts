@@ -3,7 +3,7 @@ import type { TrackedItem } from "@lidlift/core/household/tracked-items";
 import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 import type { Stamped, World } from "./world";
 
-export function toTrackedItem({
+function toTrackedItem({
 	value,
 	stamps,
 	contributions,

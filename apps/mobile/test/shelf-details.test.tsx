@@ -9,7 +9,7 @@ function waitForShelf(person, expectedItems) {
 	);
 }
 
-async function selectAllOf(...gameNames) {
+async function selectGames(...gameNames) {
 	const ana = server.newPerson("Ana");
 	for (const name of gameNames) await shelve(ana, server.game(name));
 	await renderApp("/", { as: ana });
@@ -20,7 +20,7 @@ async function selectAllOf(...gameNames) {
 }
 
 test("bulk Remove skips a selected game that a filter hides", async () => {
-	const ana = await selectAllOf("Azul", "CATAN");
+	const ana = await selectGames("Azul", "CATAN");
 	await pressButton("Players");
 	fireEvent.press(await screen.findByRole("radio", { name: "2 players" }));
 	await screen.findByText("1 selected");
@@ -29,7 +29,7 @@ test("bulk Remove skips a selected game that a filter hides", async () => {
 });
 
 test("a comma separates typed tags", async () => {
-	const ana = await selectAllOf("Azul");
+	const ana = await selectGames("Azul");
 	await pressButton("Tag");
 	fireEvent.changeText(
 		await screen.findByLabelText("New tag"),

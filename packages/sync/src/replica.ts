@@ -54,7 +54,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 	});
 	const runExclusive = oneAtATime();
 
-	function getNextStamp(): number {
+	function getNextTimestamp(): number {
 		return Math.max(clock.now(), (queue.edits().at(-1)?.stamp ?? 0) + 1);
 	}
 
@@ -90,14 +90,14 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		followTabs: () => tabs.listen(handleTabMessage),
 		edit: (name, input, known = {}) =>
 			changeQueue(() => {
-				const request = { name, input, known, stamp: getNextStamp() };
+				const request = { name, input, known, stamp: getNextTimestamp() };
 				return queue.put([draftEdit(request, store.getState().library, newId)]);
 			}),
 		take: (resolution) =>
 			changeQueue(async () => {
 				const { queued = [], dropped = [] } = resolution.plan({
 					newId,
-					stamp: getNextStamp(),
+					stamp: getNextTimestamp(),
 				});
 				await queue.put(
 					queued.map((edit) => ({ ...edit, outcome: { state: "waiting" } })),

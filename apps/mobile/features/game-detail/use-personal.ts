@@ -1,6 +1,6 @@
 import { blankPersonal } from "@lidlift/core/games/game-records";
+import type { PersonalGameData } from "@lidlift/core/games/personal-data";
 import type { Game } from "@lidlift/core/games/schemas";
-import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
 import { useEdit } from "@/lib/library/use-edit";
 import { useLibrary } from "@/lib/library/use-library";
 import { toastFailure } from "@/lib/toast-failure";

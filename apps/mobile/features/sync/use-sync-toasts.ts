@@ -18,7 +18,7 @@ export function useSyncToasts(): void {
 		let previous = getState();
 		return subscribe(() => {
 			const { backlog, library } = getState();
-			const hasNewRefusal = backlog.refused.some(({ edit }) =>
+			const hasNewRejection = backlog.refused.some(({ edit }) =>
 				previous.backlog.waiting.some(({ id }) => id === edit.id),
 			);
 			// Neither the first load nor an undone Discard is a new conflict.
@@ -27,7 +27,7 @@ export function useSyncToasts(): void {
 				previous.backlog === backlog &&
 				library.replacedNotes.size > previous.library.replacedNotes.size;
 			previous = getState();
-			if (hasNewRefusal) showReviewToast("A change didn't go through");
+			if (hasNewRejection) showReviewToast("A change didn't go through");
 			if (hasNewReplacedNote) showReviewToast("A note has two versions");
 		});
 	}, [subscribe, getState]);

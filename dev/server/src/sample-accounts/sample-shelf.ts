@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import type { PersonalGameData } from "@lidlift/core/shelf/schemas";
+import type { PersonalGameData } from "@lidlift/core/games/personal-data";
 import type { ShelfAddition } from "@lidlift/core/shelf/shelf-records";
 import type { Dice } from "./dice";
 import type { CatalogGame, SampleCatalog } from "./sample-catalog";

@@ -4,7 +4,7 @@ import { ApiError, invalid } from "@lidlift/core/http/api-error";
 import { isConflict } from "../features/edits/retry-conflicts";
 import { isDatabaseOutage } from "./is-database-outage";
 
-function toRefusal(error: unknown, log: Logger): ApiError {
+function toApiError(error: unknown, log: Logger): ApiError {
 	if (error instanceof ApiError) return error;
 	if (error instanceof URIError) return invalid("That address is not valid");
 	if (isConflict(error) || isDatabaseOutage(error)) {
@@ -31,7 +31,7 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
 			response.destroy();
 			return;
 		}
-		const { status, code, message } = toRefusal(error, log);
+		const { status, code, message } = toApiError(error, log);
 		// The route may already have named the file that it meant to send.
 		response.removeHeader("Content-Disposition");
 		response.status(status).type("json").json({ code, message });

@@ -6,10 +6,7 @@ interface Owned {
 	ownerIds: readonly string[];
 }
 
-export function getGroupRegion(
-	{ ownerIds }: Owned,
-	shelfCount: number,
-): string {
+function getGroupRegion({ ownerIds }: Owned, shelfCount: number): string {
 	const [firstOwnerId] = ownerIds;
 	if (firstOwnerId && ownerIds.length === 1) return firstOwnerId;
 	return ownerIds.length === shelfCount ? EVERYONE_REGION : SEVERAL_REGION;

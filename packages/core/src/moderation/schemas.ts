@@ -2,7 +2,7 @@ import { z } from "zod";
 import { freeText, id } from "../field-schemas";
 
 export const MAX_BLOCK_COUNT = 1_000;
-export const MAX_REPORT_DETAILS_LENGTH = 2_000;
+const MAX_REPORT_DETAILS_LENGTH = 2_000;
 
 export const reportReason = z.enum(
 	["harassment", "offensive", "spam", "other"],

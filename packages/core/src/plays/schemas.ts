@@ -13,7 +13,7 @@ import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "./fields";
 /** The one category of a play that is not scored by category. */
 export const PLAIN_SCORE = "Score";
 
-export const MAX_PLAY_TAGS = limits.tagsPerGame;
+const MAX_PLAY_TAGS = limits.tagsPerGame;
 
 const SCORE_RANGE = "A score is a number between minus and plus one billion";
 export const TOO_MANY_CATEGORIES = `A play can have at most ${limits.categoriesPerPlay} categories`;

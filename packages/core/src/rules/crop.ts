@@ -2,7 +2,7 @@ import { mergeBoxes } from "./boxes";
 import type { Box } from "./schemas";
 
 export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
-export const PASSAGE_CROP_ASPECT_RATIO = 1.45;
+const PASSAGE_CROP_ASPECT_RATIO = 1.45;
 
 /** In line heights, so that a short sentence is not magnified. */
 const MIN_CROP_WIDTH = 20;

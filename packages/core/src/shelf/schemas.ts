@@ -28,10 +28,7 @@ export const shelfEntry = z.object({
 });
 export type ShelfEntry = z.infer<typeof shelfEntry>;
 
-export const personalFields = personal.createSchema();
-
-export const personalGameData = personalFields.extend({ gameId: id });
-export type { PersonalGameData } from "../games/personal-data";
+const personalFields = personal.createSchema();
 
 export const shelfItem = shelfEntry.extend({
 	id,

@@ -13,10 +13,12 @@ export interface PlayGroup {
 /** A role, variant, tag or place as it was typed, or a number. Null if the play does not have it. */
 export type Label = string | number | null;
 
-const foldLabel = memoizeByText(foldName);
+const normalizeLabel = memoizeByText(foldName);
 
 export function getLabelKey(label: Label): string {
-	return typeof label === "string" ? foldLabel(label) : String(label ?? "");
+	return typeof label === "string"
+		? normalizeLabel(label)
+		: String(label ?? "");
 }
 
 /** Returns one group for each distinct label, by play count descending. A play is in a group at most once. */

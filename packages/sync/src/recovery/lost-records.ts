@@ -80,7 +80,7 @@ export function findLostRecords(
 	const cachedLibrary = buildLibrary(before);
 	const oldLibrary = createOverlay(cachedLibrary)(cachedLibrary, acknowledged);
 	const newLibrary = buildLibrary(after);
-	const latestStamp = acknowledged.at(-1)?.stamp ?? before.pulledAt;
+	const latestTimestamp = acknowledged.at(-1)?.stamp ?? before.pulledAt;
 	return SET_NAMES.flatMap((set) => {
 		const pullTimes = new Map(
 			listCachedRecords(before.sets[set]).map(([, data, pulledAt]) => [
@@ -89,7 +89,7 @@ export function findLostRecords(
 			]),
 		);
 		return listCandidates(set, oldLibrary, newLibrary).flatMap((data) => {
-			const stamp = pullTimes.get(data) ?? latestStamp;
+			const stamp = pullTimes.get(data) ?? latestTimestamp;
 			const isLost =
 				stamp >= backupAt && planEdits(set, data, newLibrary).length > 0;
 			return isLost
@@ -106,14 +106,14 @@ export function planRecovery(
 	newId: () => string,
 ): QueuedEdit[] {
 	const { profile } = library.account;
-	const earliestStamp = lostRecords.reduce(
+	const earliestTimestamp = lostRecords.reduce(
 		(earliest, { stamp }) => Math.min(earliest, stamp),
 		Infinity,
 	);
 	return lostRecords.flatMap(({ set, data, stamp, known }) => {
 		// The queue is ordered by stamp, and a record must be created before the edits that reference it.
-		const creationStamp =
-			earliestStamp - SET_NAMES.length + SET_NAMES.indexOf(set);
+		const creationTimestamp =
+			earliestTimestamp - SET_NAMES.length + SET_NAMES.indexOf(set);
 		return planEdits(set, data, library).map(
 			({ name, input }) =>
 				({
@@ -121,7 +121,7 @@ export function planRecovery(
 					id: newId(),
 					profileId: profile.id,
 					shelfId: getShelfId(profile),
-					stamp: name.startsWith("create") ? creationStamp : stamp,
+					stamp: name.startsWith("create") ? creationTimestamp : stamp,
 					name,
 					input,
 					known,

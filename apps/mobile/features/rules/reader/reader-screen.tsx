@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ApiError } from "@lidlift/core/http/api-error";
+import { isNotFound } from "@lidlift/core/http/api-error";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import type { Rulebook } from "@lidlift/core/rules/schemas";
 import { Screen } from "@lidlift/ui/screen";
@@ -9,10 +9,6 @@ import { api } from "@/lib/api";
 import { evictRulebooks, useCachedRulebooks } from "../pages/cached-rulebooks";
 import { Unloaded } from "../unloaded";
 import { Reader } from "./reader";
-
-function isNotFound(error: unknown): boolean {
-	return error instanceof ApiError && error.status === 404;
-}
 
 async function fetchRulebook(id: string): Promise<Rulebook> {
 	try {

@@ -30,7 +30,7 @@ export function queueLookups(
 }
 
 /** A manual game's id counts too: once its game is in the catalog, its maker can link the two. */
-export function queueShelvedLookups(db: Database): Promise<boolean> {
+export function queueShelfGameLookups(db: Database): Promise<boolean> {
 	return queueDueLookups(
 		db,
 		`SELECT external_id FROM games

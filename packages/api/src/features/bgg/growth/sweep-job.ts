@@ -1,7 +1,7 @@
 import { Op } from "sequelize";
 import { enqueue } from "../../../jobs/define-job";
 import { isConnectedToBgg } from "../client/ask-bgg";
-import { queueShelvedLookups } from "../lookup-repository";
+import { queueShelfGameLookups } from "../lookup-repository";
 import { detailsJob } from "./details-job";
 import { GROWTH_QUEUE, type GrowthJob } from "./growth-job";
 
@@ -15,7 +15,7 @@ export const sweepJob: GrowthJob = {
 		await context.db.models.BggSearch.destroy({
 			where: { expiresAt: { [Op.lt]: new Date() } },
 		});
-		await queueShelvedLookups(context.db);
+		await queueShelfGameLookups(context.db);
 		await enqueue(context, detailsJob, {});
 	},
 };

@@ -102,11 +102,11 @@ export async function saveInferredBaseGames(scope: ChunkScope): Promise<void> {
 	if (expansionIds.length === 0) return;
 
 	const playedBaseIds = await readPlayedBaseIds(scope, expansionIds);
-	const shelvedIds = new Set(games.map(({ id }) => id));
+	const shelfGameIds = new Set(games.map(({ id }) => id));
 	const baseIds = new Map([
 		...playedBaseIds,
 		...inferBaseGames(games),
-		...[...playedBaseIds].filter(([, baseId]) => shelvedIds.has(baseId)),
+		...[...playedBaseIds].filter(([, baseId]) => shelfGameIds.has(baseId)),
 	]);
 	await saveDetails(
 		scope,

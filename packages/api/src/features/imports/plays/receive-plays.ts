@@ -49,7 +49,7 @@ export async function receivePlays(
 		return [];
 	});
 
-	const heldGames = byId(
+	const storedGames = byId(
 		stored.size === 0
 			? []
 			: await readGames(
@@ -60,7 +60,7 @@ export async function receivePlays(
 	);
 	// Matching by name again could give another game than it did, so only a different BoardGameGeek id counts as a change.
 	const keepsGame = ({ game }: CleanPlay, held: StoredPlay): boolean => {
-		const externalId = heldGames.get(held.gameId)?.externalId;
+		const externalId = storedGames.get(held.gameId)?.externalId;
 		return !externalId || !game.externalId || externalId === game.externalId;
 	};
 	const gameIdOf = await matchGames(

@@ -18,7 +18,7 @@ const UNSPACED_SCRIPT =
 	/[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uff00-\uffef]{2}/u;
 
 /** Chinese and Japanese put no space between words or sentences. */
-export function getSeparator(before: string, after: string): string {
+function getSeparator(before: string, after: string): string {
 	return UNSPACED_SCRIPT.test(before.slice(-1) + after.slice(0, 1)) ? "" : " ";
 }
 
