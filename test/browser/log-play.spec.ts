@@ -5,16 +5,13 @@ import { test } from "./support/fixtures";
 import {
 	fillScores,
 	getButton,
+	getCheckbox,
 	openLogPlay,
 	openOnlyPlay,
 	savePlay,
 } from "./support/log-play-page";
 
 const PHONE = { hasTouch: true, isMobile: true };
-
-function getCheckbox(page, name) {
-	return page.getByRole("checkbox", { name, exact: true });
-}
 
 async function chooseRule(page, name) {
 	await getButton(page, "Highest wins").click();

@@ -5,13 +5,10 @@ import { test } from "./support/fixtures";
 import {
 	fillScores,
 	getButton,
+	getCheckbox,
 	openLogPlay,
 	savePlay,
 } from "./support/log-play-page";
-
-function getCheckbox(page, name) {
-	return page.getByRole("checkbox", { name, exact: true });
-}
 
 async function pressKeys(page, ...names) {
 	const keypad = page.getByRole("group", { name: "Score keypad" });

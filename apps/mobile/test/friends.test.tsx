@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { logPlay, playsOf, shelve } from "@lidlift/test/support/records";
+import { pressButton } from "./support/press-button";
 import { goOffline, renderApp, server } from "./support/render-app";
 
 async function createFriends({ anaOwns = [], benOwns = [] } = {}) {
@@ -11,10 +12,6 @@ async function createFriends({ anaOwns = [], benOwns = [] } = {}) {
 	for (const name of anaOwns) await shelve(ana, server.game(name));
 	for (const name of benOwns) await shelve(ben, server.game(name));
 	return { ana, ben };
-}
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 const getFriendList = (person) => person.call(friendRoutes.listFriends, {});

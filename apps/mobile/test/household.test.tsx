@@ -3,11 +3,8 @@ import { Share } from "react-native";
 import { createHousehold } from "@lidlift/test/support/households";
 import { makeMember } from "@lidlift/test/support/make-member";
 import { shelve } from "@lidlift/test/support/records";
+import { pressButton } from "./support/press-button";
 import { goOffline, renderApp, server } from "./support/render-app";
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function submitInviteCode(code) {
 	await pressButton("Join with a code");

@@ -8,6 +8,7 @@ import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { makeMember } from "@lidlift/test/support/make-member";
 import { findCachedPage } from "@/lib/files/rulebook-cache";
 import { expireSession } from "@/lib/session/session-state";
+import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -36,10 +37,6 @@ function createRulebook() {
 
 function openScreen(name) {
 	return renderApp(`/games/${gameId}/${name}`, { as: ana });
-}
-
-async function pressButton(name) {
-	fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function submitQuestion() {

@@ -1,22 +1,19 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { manualGame, shelfOf, shelve } from "@lidlift/test/support/records";
+import { pressControl } from "./support/press-button";
 import { goOffline, renderApp, server } from "./support/render-app";
-
-async function press(role, name) {
-	fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 test("the first game is found by name and shelved, but not twice", async () => {
 	const ana = server.newPerson("Ana");
 	await renderApp("/", { as: ana });
-	await press("link", "Search");
+	await pressControl("link", "Search");
 	fireEvent.changeText(await screen.findByLabelText("Search games"), "azul");
-	await press("button", "Add Azul to your shelf");
+	await pressControl("button", "Add Azul to your shelf");
 	await screen.findByText("Added Azul to your shelf");
-	await press("button", "Add Azul to your shelf");
+	await pressControl("button", "Add Azul to your shelf");
 	await screen.findByText("Already on your shelf");
-	await press("button", "Close");
+	await pressControl("button", "Close");
 
 	expect(await screen.findByText("1 game")).toBeOnTheScreen();
 	await waitFor(async () =>
@@ -38,8 +35,8 @@ test("a filter narrows the shelf and counts what it can't judge", async () => {
 	await renderApp("/", { as: ana });
 	await screen.findByText("Duel");
 
-	await press("button", "Players");
-	await press("radio", "4 players");
+	await pressControl("button", "Players");
+	await pressControl("radio", "4 players");
 	expect(await screen.findByText("1 of 3 games")).toBeOnTheScreen();
 	expect(
 		screen.getByText("1 game left out: player count unknown"),
@@ -54,7 +51,7 @@ test("holding a row starts a selection, which can be moved to the wishlist", asy
 	await renderApp("/", { as: ana });
 	fireEvent(await screen.findByText("Azul"), "longPress");
 	await screen.findByText("1 selected");
-	await press("button", "Move to wishlist");
+	await pressControl("button", "Move to wishlist");
 	await waitFor(async () =>
 		expect(await shelfOf(ana)).toMatchObject([{ status: "wishlist" }]),
 	);
@@ -65,17 +62,17 @@ test("a game is rated, starred and noted offline, and an expansion wished for", 
 	const wingspan = server.game("Wingspan");
 	await shelve(ana, wingspan);
 	await renderApp(`/games/${wingspan.id}`, { as: ana });
-	await press("button", /that you don't own/);
+	await pressControl("button", /that you don't own/);
 	const reconnect = goOffline();
 
-	await press("radio", "9");
-	await press("checkbox", "Favorite");
-	await press("button", "Add to wishlist: European Expansion");
+	await pressControl("radio", "9");
+	await pressControl("checkbox", "Favorite");
+	await pressControl("button", "Add to wishlist: European Expansion");
 	fireEvent.changeText(
 		screen.getByLabelText("Private note"),
 		"One egg is missing",
 	);
-	await press("button", "Back");
+	await pressControl("button", "Back");
 	await screen.findByLabelText("Rated 9");
 	reconnect();
 
@@ -97,7 +94,7 @@ test("a modal's close request, as from Android's Back, closes the sheet", async 
 	const ana = server.newPerson("Ana");
 	await shelve(ana, server.game("Azul"));
 	await renderApp("/", { as: ana });
-	await press("button", "Players");
+	await pressControl("button", "Players");
 	await screen.findByText("How many players?");
 
 	fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
@@ -110,10 +107,10 @@ test("a dialog over a sheet is a second native modal on Android only", async () 
 	const game = await manualGame(ana, "Garden");
 	await shelve(ana, game);
 	await renderApp(`/games/${game.id}`, { as: ana });
-	await press("button", "Game options");
-	await press("button", "Edit details");
+	await pressControl("button", "Game options");
+	await pressControl("button", "Edit details");
 	fireEvent.changeText(await screen.findByLabelText("Minutes"), "25");
-	await press("button", "Close");
+	await pressControl("button", "Close");
 	await screen.findByText("Discard what you typed?");
 
 	const expectedCount = Platform.OS === "ios" ? 1 : 2;

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { logPlay } from "@lidlift/test/support/records";
+import { pressControl } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
 
 async function createPersonWithPlays() {
@@ -10,10 +11,6 @@ async function createPersonWithPlays() {
 			participants: [{ profileId: ana.id, isWinner: true }, { guestName }],
 		});
 	return ana;
-}
-
-async function pressControl(role, name) {
-	fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 test("a figure on a player's page opens its plays", async () => {

@@ -3,6 +3,10 @@ import { catalogGame } from "../../support/records";
 import type { BrowserPerson } from "./fixtures";
 import { getPlayRows } from "./offline-steps";
 
+export function getCheckbox(page: Page, name: string) {
+	return page.getByRole("checkbox", { name, exact: true });
+}
+
 export function getButton(page: Page, name: string) {
 	return page.getByRole("button", { name, exact: true });
 }

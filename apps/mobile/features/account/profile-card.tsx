@@ -5,6 +5,7 @@ import { Card } from "@lidlift/ui/card";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 import { ProfileAvatar } from "@/features/people/player-avatar";
+import { useFriends } from "@/features/people/use-friends";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 
@@ -16,12 +17,12 @@ function createStatCell(count: number, noun: string, isKnown: boolean) {
 }
 
 export function ProfileCard(): ReactNode {
-	const { account, shelf, plays, people } = useLibrary();
+	const { account, shelf, plays } = useLibrary();
 	const hasShelf = useLoadState("shelf").ready;
 	const hasPlays = useLoadState("plays").ready;
 	const { displayName, handle } = account.profile;
 	const owned = [...shelf.values()].filter(({ status }) => status === "owned");
-	const friends = [...people.values()].filter(({ isFriend }) => isFriend);
+	const friends = useFriends();
 
 	return (
 		<View>

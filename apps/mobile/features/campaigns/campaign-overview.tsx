@@ -6,12 +6,10 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { winRecord } from "@lidlift/core/stats/win-record";
 import { formatCount } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
-import { Cover } from "@lidlift/ui/cover";
 import { Labelled } from "@lidlift/ui/labelled";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { StatCells } from "@lidlift/ui/stat-cells";
-import { Text } from "@lidlift/ui/text";
-import { Touchable } from "@lidlift/ui/touchable";
+import { GameHeading } from "@/features/games/game-heading";
 import { PlayerAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { useLibrary } from "@/lib/library/use-library";
@@ -27,23 +25,12 @@ export function CampaignOverview({
 	const members = listPartyMembers({ campaign, plays }, library);
 	return (
 		<View className="gap-3 pb-2">
-			<Touchable
-				href={`/games/${game.id}`}
-				className="flex-row items-center gap-3"
-			>
-				<Cover name={game.name} url={game.coverUrl} size={72} />
-				<View className="flex-1 gap-0.5">
-					<Text
-						variant="title"
-						level={1}
-						numberOfLines={3}
-						className="text-[24px] leading-[30px]"
-					>
-						{campaign.name}
-					</Text>
-					<Text variant="mono">{`${game.name} · ${campaign.isFinished ? "Finished" : "In progress"}`}</Text>
-				</View>
-			</Touchable>
+			<GameHeading
+				game={game}
+				coverSize={72}
+				title={campaign.name}
+				caption={`${game.name} · ${campaign.isFinished ? "Finished" : "In progress"}`}
+			/>
 			{plays.length > 0 && (
 				<StatCells
 					cells={[

@@ -4,15 +4,14 @@ import { View } from "react-native";
 import { listCampaignPlays } from "@lidlift/core/campaigns/campaign-plays";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { CampaignMenu } from "./campaign-menu";
@@ -25,7 +24,7 @@ export function CampaignScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const library = useLibrary();
 	const isWide = useWide();
-	const { ready, error, retry } = useLoadState("plays");
+	const { ready } = useLoadState("plays");
 	const [isChoosingPlays, setChoosingPlays] = useState(false);
 	const campaign = library.campaigns.get(id);
 	const game = campaign && library.games.get(campaign.gameId);
@@ -37,9 +36,7 @@ export function CampaignScreen(): ReactNode {
 	if (!ready || !game)
 		return (
 			<Screen title="Campaign" backTo="/campaigns" scroll>
-				{error && <ErrorState cause={error} onRetry={retry} />}
-				{!error && !ready && <SkeletonRows />}
-				{ready && (
+				<PlaysLoader>
 					<EmptyState
 						icon="map-marker-path"
 						title="Campaign not found"
@@ -47,7 +44,7 @@ export function CampaignScreen(): ReactNode {
 					>
 						<Button label="See your campaigns" href="/campaigns" />
 					</EmptyState>
-				)}
+				</PlaysLoader>
 			</Screen>
 		);
 

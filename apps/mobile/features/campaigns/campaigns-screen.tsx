@@ -2,15 +2,13 @@ import { useState, type ReactNode } from "react";
 import type { Game } from "@lidlift/core/games/schemas";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { Sheet } from "@lidlift/ui/sheet";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { GamePicker } from "@/features/plays/log/game-picker";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useCampaigns } from "@/features/plays/use-campaigns";
 import { useLibrary } from "@/lib/library/use-library";
-import { useLoadState } from "@/lib/library/use-load-state";
 import { CampaignRow } from "./campaign-row";
 import { NewCampaignSheet } from "./campaign-sheet";
 
@@ -27,7 +25,6 @@ function NewCampaignFlow({ onClose }: { onClose: () => void }): ReactNode {
 export function CampaignsScreen(): ReactNode {
 	const campaigns = useCampaigns();
 	const games = useLibrary((library) => library.games);
-	const { ready, error, retry } = useLoadState("plays");
 	const [isCreating, setCreating] = useState(false);
 	const createButton = (
 		<Button
@@ -45,9 +42,7 @@ export function CampaignsScreen(): ReactNode {
 			width="narrow"
 			actions={campaigns.length > 0 && createButton}
 		>
-			{error && <ErrorState cause={error} onRetry={retry} />}
-			{!error && !ready && <SkeletonRows />}
-			{ready && (
+			<PlaysLoader>
 				<ScreenList
 					data={campaigns}
 					renderItem={({ item }) => (
@@ -63,7 +58,7 @@ export function CampaignsScreen(): ReactNode {
 						</EmptyState>
 					}
 				/>
-			)}
+			</PlaysLoader>
 			{isCreating && <NewCampaignFlow onClose={() => setCreating(false)} />}
 		</Screen>
 	);

@@ -5,13 +5,11 @@ import { exportedPlay } from "@lidlift/core/export/exported-play";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Columns } from "@lidlift/ui/columns";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { Notice } from "@lidlift/ui/notice";
 import { Screen } from "@lidlift/ui/screen";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
-import { useLoadState } from "@/lib/library/use-load-state";
 import { useOnline } from "@/lib/library/use-online";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 import { ExportCard } from "./export-card";
@@ -127,12 +125,6 @@ function Files(): ReactNode {
 }
 
 export function ExportScreen(): ReactNode {
-	const { ready, error, retry } = useLoadState("plays");
-	const pending = error ? (
-		<ErrorState cause={error} onRetry={retry} />
-	) : (
-		<SkeletonRows />
-	);
 	return (
 		<Screen title="Export" backTo="/you" scroll refreshable={false}>
 			<Text tone="muted">
@@ -140,7 +132,9 @@ export function ExportScreen(): ReactNode {
 				back into Lidlift.
 			</Text>
 			<QueueNotices />
-			{ready ? <Files /> : pending}
+			<PlaysLoader>
+				<Files />
+			</PlaysLoader>
 		</Screen>
 	);
 }

@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ArchivePart } from "@lidlift/core/export/routes";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { useReplica } from "@/lib/library/use-replica";
 import { queryClient } from "@/lib/query-client";
+import { showErrorToast } from "@/lib/toast-failure";
 import { partCountQuery } from "./part-count-query";
 import { saveExport, type ExportKind } from "./save-export";
 
@@ -39,7 +38,7 @@ export function useExport(
 			}
 			await saveExport(kind, replica.getState().library, archivePart);
 		},
-		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+		onError: showErrorToast,
 	});
 	return { start: mutate, busy: isPending };
 }

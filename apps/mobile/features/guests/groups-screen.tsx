@@ -2,23 +2,20 @@ import { useState, type ReactNode } from "react";
 import { profilePlayer } from "@lidlift/core/plays/seats";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { getPlanNightHref } from "@/features/friends/tonight/use-tonight-plan";
 import { GroupSheet } from "@/features/people/group-sheet";
 import { PartyAvatars } from "@/features/people/party-avatars";
 import { useGroups } from "@/features/people/use-groups";
 import { usePlayerLook } from "@/features/people/use-player-look";
-import { useLoadState } from "@/lib/library/use-load-state";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useSession } from "@/lib/session";
 
 export function GroupsScreen(): ReactNode {
 	const viewerId = useSession().profile.id;
-	const { ready, error, retry } = useLoadState("plays");
 	const groups = useGroups();
 	const getPlayerLook = usePlayerLook();
 	const [isCreating, setCreating] = useState(false);
@@ -38,9 +35,7 @@ export function GroupsScreen(): ReactNode {
 			width="narrow"
 			actions={groups.length > 0 && createButton}
 		>
-			{error && <ErrorState cause={error} onRetry={retry} />}
-			{!error && !ready && <SkeletonRows />}
-			{ready && (
+			<PlaysLoader>
 				<ScreenList
 					data={groups}
 					renderItem={({ item }) => (
@@ -71,7 +66,7 @@ export function GroupsScreen(): ReactNode {
 						</EmptyState>
 					}
 				/>
-			)}
+			</PlaysLoader>
 			{isCreating && (
 				<GroupSheet
 					players={[profilePlayer(viewerId)]}

@@ -6,13 +6,11 @@ import { plural } from "@lidlift/core/words";
 import { Badge } from "@lidlift/ui/badge";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { SearchField } from "@lidlift/ui/search-field";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";
 import { PlayerAvatar } from "@/features/people/player-avatar";
 import {
@@ -20,7 +18,7 @@ import {
 	type GuestWithRecord,
 } from "@/features/people/use-guests";
 import { getPlayerHref } from "@/features/plays/filter/filter-hrefs";
-import { useLoadState } from "@/lib/library/use-load-state";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useToday } from "@/lib/use-today";
 import { GuestSheet } from "./guest-sheet";
 import { RenameGuestSheet } from "./rename-guest-sheet";
@@ -94,27 +92,27 @@ function GuestList({ guests }: { guests: GuestWithRecord[] }): ReactNode {
 }
 
 export function GuestsScreen(): ReactNode {
-	const { ready, error, retry } = useLoadState("plays");
 	const guests = useAllGuests();
 	return (
 		<Screen title="Guests" backTo="/you" width="narrow">
-			{error && <ErrorState cause={error} onRetry={retry} />}
-			{!error && !ready && <SkeletonRows />}
-			{ready && guests.length > 0 && <GuestList guests={guests} />}
-			{ready && guests.length === 0 && (
-				<EmptyState
-					icon="account-multiple-outline"
-					title="No guests yet"
-					message="Anyone you add to a play by name is remembered here. They need no account."
-				>
-					<Button
-						label="Log play"
-						icon="plus"
-						variant="primary"
-						href="/log-play"
-					/>
-				</EmptyState>
-			)}
+			<PlaysLoader>
+				{guests.length > 0 ? (
+					<GuestList guests={guests} />
+				) : (
+					<EmptyState
+						icon="account-multiple-outline"
+						title="No guests yet"
+						message="Anyone you add to a play by name is remembered here. They need no account."
+					>
+						<Button
+							label="Log play"
+							icon="plus"
+							variant="primary"
+							href="/log-play"
+						/>
+					</EmptyState>
+				)}
+			</PlaysLoader>
 		</Screen>
 	);
 }

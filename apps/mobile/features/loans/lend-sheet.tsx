@@ -5,9 +5,9 @@ import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { ListRow } from "@lidlift/ui/list-row";
 import { PersonPickerSheet } from "@/features/people/person-picker-sheet";
+import { useFriends } from "@/features/people/use-friends";
 import { useGuests } from "@/features/people/use-guests";
 import { useCollection } from "@/lib/library/use-collection";
-import { useLibrary } from "@/lib/library/use-library";
 import { DueDateSheet } from "./due-date-sheet";
 import { useLoanActions, type Borrower } from "./use-loan-actions";
 
@@ -22,7 +22,7 @@ function toBorrower(person: PublicProfile | Guest): Borrower {
 }
 
 /** Guests by play count, then those who have only borrowed. */
-function useAllGuests(): Guest[] {
+function useBorrowerGuests(): Guest[] {
 	const players = useGuests();
 	const playerIds = new Set(players.map(({ id }) => id));
 	const others = useCollection("guests")
@@ -45,9 +45,8 @@ export function LendSheet({
 	onClose: () => void;
 }): ReactNode {
 	const { lendGame } = useLoanActions();
-	const people = useLibrary((library) => library.people);
-	const friends = [...people.values()].filter(({ isFriend }) => isFriend);
-	const guests = useAllGuests();
+	const friends = useFriends();
+	const guests = useBorrowerGuests();
 	const [borrower, setBorrower] = useState<Borrower>();
 
 	function renderNewGuestRow(name: string) {

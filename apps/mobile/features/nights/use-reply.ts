@@ -1,9 +1,8 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { applyReply } from "@lidlift/core/nights/apply-reply";
 import type { Answer, Night, ReplyChange } from "@lidlift/core/nights/schemas";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { haptic } from "@lidlift/ui/lib/haptics";
-import { showToast } from "@lidlift/ui/lib/toast";
+import { showErrorToast } from "@/lib/toast-failure";
 
 interface ReplyState {
 	/** With the changes that the server has yet to confirm. */
@@ -23,7 +22,7 @@ export function useReply(
 		scope: { id: key },
 		mutationFn: saveChange,
 		onMutate: () => haptic(),
-		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+		onError: showErrorToast,
 	});
 	const pendingChanges = useMutationState({
 		filters: { mutationKey: [key], status: "pending" },

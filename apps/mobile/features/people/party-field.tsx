@@ -12,9 +12,9 @@ import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
-import { useLibrary } from "@/lib/library/use-library";
 import { PersonPickerSheet } from "./person-picker-sheet";
 import { PlayerChip } from "./player-chip";
+import { useFriends } from "./use-friends";
 import { useAllGuests } from "./use-guests";
 import { useRecentPlayers } from "./use-recent-players";
 
@@ -27,9 +27,8 @@ function MemberPicker({
 	onPick: (player: Player) => void;
 	onClose: () => void;
 }): ReactNode {
-	const people = useLibrary((library) => library.people);
 	const guests = useAllGuests();
-	const friends = [...people.values()].filter(({ isFriend }) => isFriend);
+	const friends = useFriends();
 	const isNewName = (name: string) =>
 		name !== "" &&
 		guests.every((guest) => guestKey(guest.name) !== guestKey(name));

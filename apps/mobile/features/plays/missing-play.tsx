@@ -1,20 +1,15 @@
 import type { ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { Screen } from "@lidlift/ui/screen";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { useLoadState } from "@/lib/library/use-load-state";
 import { openTab } from "@/lib/open-tab";
+import { PlaysLoader } from "./plays-loader";
 
 /** In place of a play that this device doesn't have, or not yet. */
 export function MissingPlay({ title }: { title: string }): ReactNode {
-	const { ready, error, retry } = useLoadState("plays");
 	return (
 		<Screen title={title} backTo="/plays" scroll>
-			{error && <ErrorState cause={error} onRetry={retry} />}
-			{!error && !ready && <SkeletonRows />}
-			{ready && (
+			<PlaysLoader>
 				<EmptyState
 					icon="dice-multiple-outline"
 					title="Play not found"
@@ -22,7 +17,7 @@ export function MissingPlay({ title }: { title: string }): ReactNode {
 				>
 					<Button label="See your plays" href="/plays" follow={openTab} />
 				</EmptyState>
-			)}
+			</PlaysLoader>
 		</Screen>
 	);
 }

@@ -7,11 +7,10 @@ import { waysOut, type WayOut } from "@lidlift/sync/queue/ways-out";
 import { Button } from "@lidlift/ui/button";
 import { Card } from "@lidlift/ui/card";
 import { Dialog } from "@lidlift/ui/dialog";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
 import { useReplica } from "@/lib/library/use-replica";
+import { showErrorToast } from "@/lib/toast-failure";
 import { EditRow } from "./edit-row";
 
 const buttonProps = {
@@ -30,9 +29,7 @@ export function RefusedCard({ refused }: { refused: RefusedEdit }): ReactNode {
 
 	function applyResolution(resolution: WayOut): void {
 		setDiscard(null);
-		replica
-			.take(resolution)
-			.catch((error) => showToast(errorMessage(error), { tone: "danger" }));
+		replica.take(resolution).catch(showErrorToast);
 	}
 
 	return (

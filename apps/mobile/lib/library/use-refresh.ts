@@ -1,7 +1,6 @@
 import { useCallback } from "react";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { queryClient } from "../query-client";
+import { showErrorToast } from "../toast-failure";
 import { useReplica } from "./use-replica";
 
 /** Returns a function that syncs the library and refetches the mounted queries, except those within their `staleTime`. */
@@ -12,7 +11,6 @@ export function useRefresh(): () => Promise<void> {
 			replica.sync(),
 			queryClient.refetchQueries({ type: "active", stale: true }),
 		]);
-		if (!isSynced)
-			showToast(errorMessage(replica.getState().syncError), { tone: "danger" });
+		if (!isSynced) showErrorToast(replica.getState().syncError);
 	}, [replica]);
 }

@@ -10,6 +10,7 @@ import { Sheet } from "@lidlift/ui/sheet";
 import { Text } from "@lidlift/ui/text";
 import { GameRow } from "@/features/games/game-row";
 import { useLibrary } from "@/lib/library/use-library";
+import { toggleItem } from "@/lib/toggle-item";
 
 interface ChooseGamesSheetProps {
 	title: string;
@@ -40,11 +41,7 @@ export function ChooseGamesSheet({
 	);
 
 	function toggleGame(gameId: string) {
-		onChange(
-			gameIds.includes(gameId)
-				? gameIds.filter((id) => id !== gameId)
-				: [...gameIds, gameId],
-		);
+		onChange(toggleItem(gameIds, gameId));
 	}
 
 	return (

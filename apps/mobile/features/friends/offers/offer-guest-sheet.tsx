@@ -3,7 +3,7 @@ import { compareText, foldName } from "@lidlift/core/names";
 import type { Guest } from "@lidlift/core/plays/guests";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { PersonPickerSheet } from "@/features/people/person-picker-sheet";
-import { useLibrary } from "@/lib/library/use-library";
+import { useFriends } from "@/features/people/use-friends";
 import { OfferDialog } from "./offer-dialog";
 
 function compareDisplayNames(a: PublicProfile, b: PublicProfile): number {
@@ -22,15 +22,14 @@ export function OfferGuestSheet({
 	onOffered,
 	onClose,
 }: OfferGuestSheetProps): ReactNode {
-	const people = useLibrary((library) => library.people);
 	const [friend, setFriend] = useState<PublicProfile>();
-	const friends = [...people.values()].filter((person) => person.isFriend);
+	const friends = useFriends();
 	return (
 		<>
 			<PersonPickerSheet
 				title={`Which friend is ${guest.name}?`}
 				searchLabel="Search friends"
-				people={friends.sort(compareDisplayNames)}
+				people={[...friends].sort(compareDisplayNames)}
 				emptyMessage={`Add ${guest.name} on the Friends tab first.`}
 				onPick={setFriend}
 				onClose={onClose}

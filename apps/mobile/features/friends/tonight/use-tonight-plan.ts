@@ -13,11 +13,13 @@ import {
 	filtersFromParams,
 	type UrlParams,
 } from "@lidlift/core/shelf/filter-params";
+import { useFriends } from "@/features/people/use-friends";
 import { useLibrary } from "@/lib/library/use-library";
+import { toggleItem } from "@/lib/toggle-item";
 import { useUrlParams } from "@/lib/use-url-params";
 
 export interface TonightPlan {
-	allFriends: PublicProfile[];
+	allFriends: readonly PublicProfile[];
 	friends: PublicProfile[];
 	guests: Player[];
 	/** Includes the viewer. */
@@ -69,16 +71,12 @@ export function getPlanNightHref(
 /** Who is coming and for how long, stored in the URL. Ids of people who are not friends are ignored. */
 export function useTonightPlan(): TonightPlan {
 	const [params, setParams] = useUrlParams();
-	const people = useLibrary((library) => library.people);
 	const guestRecords = useLibrary((library) => library.guests);
 	const guestIndex = useMemo(
 		() => new GuestIndex(guestRecords.values()),
 		[guestRecords],
 	);
-	const allFriends = useMemo(
-		() => [...people.values()].filter(({ isFriend }) => isFriend),
-		[people],
-	);
+	const allFriends = useFriends();
 	const friendIdsText = [params.friend].flat().join();
 	const friends = useMemo(
 		() => allFriends.filter(({ id }) => friendIdsText.includes(id)),
@@ -100,9 +98,7 @@ export function useTonightPlan(): TonightPlan {
 		hasGuest,
 		toggleFriend: (friendId) =>
 			setParams({
-				friend: friendIds.includes(friendId)
-					? friendIds.filter((id) => id !== friendId)
-					: [...friendIds, friendId],
+				friend: toggleItem(friendIds, friendId),
 				region: undefined,
 			}),
 		toggleGuest(guest) {

@@ -1,10 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import type { CorrectionDecision } from "@lidlift/core/imports/correction-schemas";
 import { importRoutes } from "@lidlift/core/imports/routes";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { api } from "@/lib/api";
 import { usePull } from "@/lib/library/use-pull";
+import { showErrorToast } from "@/lib/toast-failure";
 import {
 	cacheJob,
 	invalidateCorrections,
@@ -32,6 +31,6 @@ export function useDecideCorrections(
 				pull(),
 			]);
 		},
-		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+		onError: (error) => showErrorToast(error),
 	});
 }

@@ -4,6 +4,7 @@ import { plural } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
+import { toggleItem } from "@/lib/toggle-item";
 import type { MappingProps } from "./mapping-props";
 import { QuestionCard } from "./question-card";
 
@@ -23,9 +24,7 @@ export function LowestWinsQuestion({
 
 	function toggleGame(name: string): void {
 		onChange({
-			lowestWins: lowestWins.includes(name)
-				? lowestWins.filter((other) => other !== name)
-				: [...lowestWins, name],
+			lowestWins: toggleItem(lowestWins, name),
 		});
 	}
 

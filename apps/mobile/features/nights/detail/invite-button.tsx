@@ -2,11 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { nightRoutes } from "@lidlift/core/nights/routes";
 import { Button } from "@lidlift/ui/button";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
-import { showToast } from "@lidlift/ui/lib/toast";
 import { LinkSheet } from "@/features/links/link-sheet";
 import { api } from "@/lib/api";
 import { usePull } from "@/lib/library/use-pull";
+import { showErrorToast } from "@/lib/toast-failure";
 
 /** Shows the night's link. It creates one for an imported night, and after the last one was revoked. */
 export function InviteButton({
@@ -25,7 +24,7 @@ export function InviteButton({
 			const { url } = await api.call(nightRoutes.getNight, input);
 			return url ?? (await api.call(nightRoutes.renewNightLink, input)).url;
 		},
-		onError: (error) => showToast(errorMessage(error), { tone: "danger" }),
+		onError: showErrorToast,
 	});
 
 	return (

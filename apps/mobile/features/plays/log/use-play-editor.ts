@@ -3,9 +3,9 @@ import { useCallback, useEffect, useRef } from "react";
 import { z } from "zod";
 import type { PlayValues } from "@lidlift/forms/play/play-values";
 import { usePlayForm, type PlayForm } from "@lidlift/forms/play/use-play-form";
-import { errorMessage } from "@lidlift/ui/lib/error-message";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useDeviceValue } from "@/lib/library/use-device-value";
+import { showErrorToast } from "@/lib/toast-failure";
 import type { PlayDraft, StoreDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
 
@@ -78,7 +78,7 @@ export function usePlayEditor(
 				await savePlay({ values, original }, photo);
 			} catch (error) {
 				isSaved.current = false;
-				return showToast(errorMessage(error), { tone: "danger" });
+				return showErrorToast(error);
 			}
 			discardDraft();
 			onSaved();

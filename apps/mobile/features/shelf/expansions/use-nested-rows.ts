@@ -3,6 +3,7 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import type { GameGroup, GameItem } from "@lidlift/core/shelf/game-groups";
 import { plural } from "@lidlift/core/words";
+import { toggleItem } from "@/lib/toggle-item";
 
 /** How a row relates to the rows around it. */
 export interface Nesting {
@@ -34,12 +35,7 @@ export function useNestedRows<Item extends GameItem>(
 ): { rows: NestedRow<Item>[]; toggleGroup?: (gameId: string) => void } {
 	const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
 	const toggleGroup = useCallback(
-		(gameId: string) =>
-			setExpandedIds((ids) =>
-				ids.includes(gameId)
-					? ids.filter((id) => id !== gameId)
-					: [...ids, gameId],
-			),
+		(gameId: string) => setExpandedIds((ids) => toggleItem(ids, gameId)),
 		[],
 	);
 	const rows = useMemo(() => {
