@@ -130,3 +130,20 @@ test("returns from the archive", async () => {
 		(await sharp(await downloadCover(other, photoId)).metadata()).width,
 	).toBe(600);
 });
+
+test("returns to a leaver whose housemate had a photo of the same game", async () => {
+	const { owner, other, game, coverUrl } = await setUp();
+	await shelve(other, game);
+	await uploadCover(other, game);
+	await createHousehold(other, owner);
+	await leaveHousehold(owner);
+	expect(await getCoverUrl(owner)).toBe(coverUrl);
+});
+
+test("returns to a leaver after a housemate replaced it", async () => {
+	const { owner, other, game, coverUrl } = await setUp();
+	await createHousehold(other, owner);
+	await uploadCover(other, game);
+	await leaveHousehold(owner);
+	expect(await getCoverUrl(owner)).toBe(coverUrl);
+});

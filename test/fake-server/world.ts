@@ -58,6 +58,7 @@ export function createWorld(now: () => number) {
 		households: new Map<string, Household>(),
 		/** Who left their games out of their household. */
 		keepingAside: new Set<string>(),
+		householdJoinTimes: new Map<string, number>(),
 		friendships: new Map<string, FriendshipRow>(),
 		offers: new Map<string, OfferRow>(),
 		/** The seats taken through an offer, whose occupants see no notes or photo. */

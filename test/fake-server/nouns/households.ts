@@ -24,6 +24,7 @@ async function addMember(
 	const { world, viewer } = caller;
 	viewer.householdId = household.id;
 	household.memberIds.push(viewer.id);
+	world.householdJoinTimes.set(viewer.id, world.now());
 	const store = createMemoryStore(world);
 	await store.deleteRedirectsFromShelf(household.id);
 	if (bringGames)
@@ -74,6 +75,7 @@ export async function leaveHousehold(caller: Caller) {
 			profileId: viewer.id,
 			householdId: household.id,
 			broughtGames: !world.keepingAside.has(viewer.id),
+			joinedAt: world.householdJoinTimes.get(viewer.id) ?? 0,
 			successorId: longestMemberId,
 		},
 		world.now(),

@@ -4,7 +4,7 @@ import {
 	type Ledger,
 	type Stamps,
 } from "../edits/field-timestamps";
-import { invalid } from "../http/api-error";
+import { ApiError, invalid } from "../http/api-error";
 import type { Profile } from "../profile/schemas";
 import { getShelfId } from "../profile/shelf-id";
 import { formatCount } from "../words";
@@ -101,6 +101,19 @@ export function changeRecord(
 	return changed;
 }
 
+export function isValidRecord(
+	collection: Collection,
+	record: RecordFields,
+): boolean {
+	try {
+		collection.validateRecord?.(record);
+		return true;
+	} catch (error) {
+		if (error instanceof ApiError) return false;
+		throw error;
+	}
+}
+
 export function checkRecordCount({ name }: Collection, count: number): void {
 	if (count > MAX_RECORD_COUNT)
 		throw invalid(
@@ -108,7 +121,9 @@ export function checkRecordCount({ name }: Collection, count: number): void {
 		);
 }
 
-type MergeableRow = Pick<StoredRecord, "record"> & { stamps?: Stamps };
+type MergeableRow = Pick<StoredRecord, "record" | "importJobId"> & {
+	stamps?: Stamps;
+};
 
 /** Merges two records that have the same key. */
 export function mergeRecords<Row extends MergeableRow>(
@@ -130,6 +145,8 @@ export function mergeRecords<Row extends MergeableRow>(
 		...target,
 		record: { ...target.record, ...fields },
 		stamps: mergeStamps(target.stamps, source.stamps),
+		// Undoing the import that created `target` must not delete the edits of `source`.
+		...(source.stamps?.receivedAt && { importJobId: null }),
 	};
 }
 

@@ -14,6 +14,10 @@ const FACT_GROUPS = [
 	["minPlayers", "maxPlayers"],
 	["playMinutes"],
 	["difficulty"],
+	["designers"],
+	["minAge"],
+	["bestPlayerCounts"],
+	["recommendedPlayerCounts"],
 ] as const;
 
 /** Pairs each of `addedGames` with the manual game of the same normalized name in `shelfGames`. Different years tell namesakes apart. */
@@ -45,18 +49,33 @@ export function areYearsCompatible(
 	return a === null || b === null || a === b;
 }
 
-/** The facts that only `duplicate` has, or undefined if there are none. */
+/** The facts and BoardGameGeek id that only `duplicate` has, or undefined if there are none. */
 export function findMissingFacts({
 	duplicate,
 	original,
-}: DuplicateGame): Partial<GameFacts> | undefined {
-	const entries = FACT_GROUPS.filter((fields) =>
-		fields.every((field) => original[field] === null),
-	)
+}: DuplicateGame): Partial<Game> | undefined {
+	const entries = [...FACT_GROUPS, ["externalId"] as const]
+		.filter((fields) => fields.every((field) => original[field] === null))
 		.flat()
 		.filter((field) => duplicate[field] !== null)
 		.map((field) => [field, duplicate[field]] as const);
 	return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+/** The facts of `duplicate` for which `original` has other values. */
+export function findConflictingFacts({
+	duplicate,
+	original,
+}: DuplicateGame): Partial<GameFacts> {
+	const fields = FACT_GROUPS.filter(
+		(group) =>
+			group.some((field) => duplicate[field] !== null) &&
+			group.some((field) => original[field] !== null) &&
+			group.some(
+				(field) => String(duplicate[field]) !== String(original[field]),
+			),
+	).flat();
+	return Object.fromEntries(fields.map((field) => [field, duplicate[field]]));
 }
 
 export function toRedirects(

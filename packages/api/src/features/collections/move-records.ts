@@ -1,7 +1,10 @@
+import { pickBy } from "es-toolkit";
 import { collections } from "@lidlift/core/collection-registry";
+import type { Collection } from "@lidlift/core/collections/define-collection";
 import {
 	getRecordKey,
 	indexRecords,
+	isValidRecord,
 	mergeRecords,
 	type StoredRecord,
 } from "@lidlift/core/collections/records";
@@ -14,11 +17,15 @@ export interface HouseholdMove {
 
 export interface Departure extends HouseholdMove {
 	broughtGames: boolean;
+	/** In Unix milliseconds. */
+	joinedAt: number;
 	/** The member who has been there longest, unless nobody stays. */
 	successorId: string | undefined;
 }
 
-const shelfCollections = collections.filter(({ scope }) => scope === "shelf");
+export const shelfCollections = collections.filter(
+	({ scope }) => scope === "shelf",
+);
 
 /** Records with an id move to the household. A game's record is copied, and the household's own values win. */
 export async function bringRecords(
@@ -47,10 +54,32 @@ export async function bringRecords(
 	}
 }
 
+/** `brought` keeps the values that a housemate's overrode at the join, and takes the fields that were edited since. */
+function restoreBroughtRecord(
+	collection: Collection,
+	brought: StoredRecord,
+	shared: StoredRecord,
+	joinedAt: number,
+): StoredRecord {
+	const merged = mergeRecords(collection, brought, shared);
+	const record = {
+		...merged.record,
+		...pickBy(
+			shared.record,
+			(_, field) => (shared.stamps[field] ?? 0) >= joinedAt,
+		),
+	};
+	// One edited bound of a player range can contradict the other, brought one.
+	return {
+		...merged,
+		record: isValidRecord(collection, record) ? record : shared.record,
+	};
+}
+
 /** Records with an id go with whoever recorded them. A game's record stays, and the leaver gets a copy if they have the game or wrote it. */
 export async function returnRecords(
 	store: EditStore,
-	{ profileId, householdId, broughtGames, successorId }: Departure,
+	{ profileId, householdId, broughtGames, joinedAt, successorId }: Departure,
 	returnedGameIds: ReadonlySet<string>,
 ): Promise<void> {
 	for (const collection of shelfCollections) {
@@ -59,11 +88,9 @@ export async function returnRecords(
 		const shared = await store.readRecords(collection, {
 			ownerId: householdId,
 		});
-		const keptAside = indexRecords(
+		const personal = indexRecords(
 			collection,
-			broughtGames
-				? []
-				: await store.readRecords(collection, { ownerId: profileId }),
+			await store.readRecords(collection, { ownerId: profileId }),
 		);
 		const isOwn = (row: StoredRecord) => row.profileId === profileId;
 		const returned = shared
@@ -73,9 +100,11 @@ export async function returnRecords(
 					(collection.key === "gameId" && returnedGameIds.has(getKey(row))),
 			)
 			.map((row) => {
-				const existing = keptAside.get(getKey(row));
-				return existing
-					? mergeRecords(collection, existing, row)
+				const existing = personal.get(getKey(row));
+				if (existing && !broughtGames)
+					return mergeRecords(collection, existing, row);
+				return existing && collection.key === "gameId"
+					? restoreBroughtRecord(collection, existing, row, joinedAt)
 					: { ...row, ownerId: profileId, profileId };
 			});
 		await store.saveRecords(collection, returned);

@@ -57,20 +57,22 @@ export async function deleteUnusedCoverPhotos(
 export function listDanglingCovers(
 	db: Database,
 	shelfId: string,
-): Promise<{ photoId: string; gameName: string }[]> {
+): Promise<{ photoId: string; gameId: string; gameName: string }[]> {
 	return db.query(
-		`SELECT cover.photo_id AS "photoId", g.name AS "gameName" FROM covers cover JOIN games g ON g.id = cover.game_id
+		`SELECT cover.photo_id AS "photoId", g.id AS "gameId", g.name AS "gameName"
+		FROM covers cover JOIN games g ON g.id = cover.game_id
 		WHERE cover.shelf_id = $shelfId AND ${IS_DANGLING}`,
 		{ shelfId },
 	);
 }
 
+/** Removes the timestamp too, so that the blank does not count as an edit. */
 export async function clearDanglingCovers(
 	db: Database,
 	shelfIds: string[],
 ): Promise<void> {
 	await db.query(
-		`UPDATE covers cover SET photo_id = NULL WHERE shelf_id = ANY ($shelfIds::uuid[]) AND ${IS_DANGLING}`,
+		`UPDATE covers cover SET photo_id = NULL, stamps = stamps - 'photoId' WHERE shelf_id = ANY ($shelfIds::uuid[]) AND ${IS_DANGLING}`,
 		{ shelfIds },
 	);
 }

@@ -1,21 +1,24 @@
 import {
+	findConflictingFacts,
 	findDuplicateGames,
 	findMissingFacts,
 	toRedirects,
+	type DuplicateGame,
 } from "@lidlift/core/games/duplicates";
 import type { Game } from "@lidlift/core/games/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { fillShelfDetails, type DetailsByGameId } from "./fill-shelf-details";
 import { replaceGames } from "./replace-games";
 import { updateManualGame, type GameEdit } from "./service";
 
 /**
  * Call it before `addedGames` are written to the viewer's household shelf, with that shelf locked.
- * Replaces each one that another member has entered too by that member's game.
+ * Replaces each one that another member has entered too by that member's game, and resolves to those pairs.
  */
 export async function mergeDuplicateGames(
 	edit: GameEdit,
 	addedGames: readonly Game[],
-): Promise<void> {
+): Promise<DuplicateGame[]> {
 	const { store, viewer, stamp } = edit;
 	const shelfId = getShelfId(viewer);
 	const duplicates = findDuplicateGames(
@@ -26,7 +29,7 @@ export async function mergeDuplicateGames(
 			addedByOthers: true,
 		}),
 	);
-	if (duplicates.length === 0) return;
+	if (duplicates.length === 0) return [];
 
 	await replaceGames(store, {
 		redirects: toRedirects(duplicates),
@@ -37,4 +40,21 @@ export async function mergeDuplicateGames(
 		const facts = findMissingFacts(pair);
 		if (facts) await updateManualGame(edit, pair.original.id, facts);
 	}
+	return duplicates;
+}
+
+/** Saves the facts that lost in a merge as details of the viewer's personal shelf, which apply once they leave the household. */
+export async function keepConflictingFacts(
+	{ store, viewer }: GameEdit,
+	duplicates: readonly DuplicateGame[],
+): Promise<void> {
+	const details: DetailsByGameId = new Map();
+	for (const pair of duplicates) {
+		const mergedGame = await store.requireVisibleGame(viewer, pair.original.id);
+		details.set(mergedGame.id, findConflictingFacts(pair));
+	}
+	await fillShelfDetails(
+		{ store, viewer: { ...viewer, householdId: null } },
+		details,
+	);
 }

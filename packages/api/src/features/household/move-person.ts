@@ -1,8 +1,14 @@
 import { fn } from "sequelize";
+import type { StoredRecord } from "@lidlift/core/collections/records";
+import { covers } from "@lidlift/core/games/covers";
 import type { Household } from "@lidlift/core/household/schemas";
 import type { Database } from "@lidlift/db/database";
 import { createEditStore } from "../../edit-store";
-import { clearDanglingCovers } from "../games/cover-repository";
+import { readRecords, saveRecords } from "../collections/repository";
+import {
+	clearDanglingCovers,
+	listDanglingCovers,
+} from "../games/cover-repository";
 import { deleteRedirectsFromShelf } from "../games/redirect-repository";
 import { lockProfile } from "../profile/lock-profile";
 import { bringShelf, returnShelf } from "./move-shelf";
@@ -43,6 +49,21 @@ export async function moveIn(
 	return describeHousehold(db, household);
 }
 
+/** Where a housemate's photo replaced one of `broughtCovers`, the leaver gets their own back. */
+async function restoreReplacedCovers(
+	db: Database,
+	profileId: string,
+	broughtCovers: StoredRecord[],
+): Promise<void> {
+	const danglingCovers = await listDanglingCovers(db, profileId);
+	const gameIds = new Set(danglingCovers.map(({ gameId }) => gameId));
+	await saveRecords(
+		db,
+		covers,
+		broughtCovers.filter(({ record }) => gameIds.has(record.gameId as string)),
+	);
+}
+
 /** The caller holds the same locks. Resolves to the household as the person leaves it, with the invite code that no longer works. */
 export async function moveOut(
 	db: Database,
@@ -60,12 +81,14 @@ export async function moveOut(
 		rejectOnEmpty: true,
 	});
 
+	const broughtCovers = await readRecords(db, covers, { ownerId: id });
 	await returnShelf(
 		createEditStore(db),
 		{
 			profileId: id,
 			householdId: household.id,
 			broughtGames: leaver.broughtGames,
+			joinedAt: Number(leaver.householdJoinedAt),
 			successorId,
 		},
 		Date.now(),
@@ -76,6 +99,7 @@ export async function moveOut(
 	);
 
 	// A cover photo goes with whoever took it.
+	await restoreReplacedCovers(db, id, broughtCovers);
 	await clearDanglingCovers(db, [id, household.id]);
 
 	if (successorId) {

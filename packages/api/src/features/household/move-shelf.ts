@@ -13,7 +13,10 @@ import {
 	type Departure,
 	type HouseholdMove,
 } from "../collections/move-records";
-import { mergeDuplicateGames } from "../games/merge-duplicates";
+import {
+	keepConflictingFacts,
+	mergeDuplicateGames,
+} from "../games/merge-duplicates";
 import type { GameEdit } from "../games/service";
 
 async function lockShelves(
@@ -51,7 +54,7 @@ export async function bringShelf(
 ): Promise<void> {
 	const { store, viewer } = edit;
 	const move = { profileId: viewer.id, householdId };
-	await mergeDuplicateGames(
+	const duplicates = await mergeDuplicateGames(
 		edit,
 		await store.listManualGames({
 			viewerId: viewer.id,
@@ -65,6 +68,8 @@ export async function bringShelf(
 		listBroughtItems(await lockShelves(store, move)),
 	);
 	await bringRecords(store, move);
+	// After `bringRecords`, which would copy them over the housemate's facts.
+	await keepConflictingFacts(edit, duplicates);
 	await store.deleteRedirectsFromShelf(householdId);
 }
 

@@ -14,7 +14,10 @@ import {
 import { renameTag } from "@lidlift/core/shelf/tags";
 import type { StoreEdit } from "../edits/apply-once";
 import { lockShelf } from "../edits/lock-shelf";
-import { mergeDuplicateGames } from "../games/merge-duplicates";
+import {
+	keepConflictingFacts,
+	mergeDuplicateGames,
+} from "../games/merge-duplicates";
 import type { StoredItem } from "./repository";
 
 function toItemEdit({ viewer, stamp, receivedAt }: StoreEdit): ItemEdit {
@@ -29,7 +32,7 @@ async function resolveAddedGameId(
 	const { store, viewer } = edit;
 	const game = await store.requireVisibleGame(viewer, requestedId);
 	if (!game.isManual || !viewer.householdId) return game.id;
-	await mergeDuplicateGames(edit, [game]);
+	await keepConflictingFacts(edit, await mergeDuplicateGames(edit, [game]));
 	return (await store.requireVisibleGame(viewer, game.id)).id;
 }
 

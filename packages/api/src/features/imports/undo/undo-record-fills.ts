@@ -4,13 +4,13 @@ import type { Collection } from "@lidlift/core/collections/define-collection";
 import {
 	getOwnerId,
 	getRecordKey,
+	isValidRecord,
 	type StoredRecord,
 } from "@lidlift/core/collections/records";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { readRecords, saveRecords } from "../../collections/repository";
 import type { UndoScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
-import { isValidRecord } from "../records/import-records";
 import { takeRecordFills, type RecordFill } from "../records/repository";
 
 function revertFill(
