@@ -4,7 +4,13 @@ import { gameRoutes } from "@lidlift/core/games/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { createPeople } from "../support/create-people";
 import { createHousehold, leaveHousehold } from "../support/households";
-import { catalogGame, queued, shelfOf, shelve } from "../support/records";
+import {
+	catalogGame,
+	manualGame,
+	queued,
+	shelfOf,
+	shelve,
+} from "../support/records";
 import { importFile, undoImport } from "../support/run-import";
 import { useTestServer } from "../support/use-test-server";
 
@@ -36,6 +42,32 @@ describe("undoing an import", () => {
 		);
 		await undoImport(ana, job);
 		expect(await shelfOf(ana)).toMatchObject([{ rating: 8 }]);
+	});
+
+	test("keeps a game that was lent since", async () => {
+		const job = await importFile(ana, "Name\nAzul");
+		await ana.call(collectionRoutes.createLoan, {
+			body: { gameId: azul.id, borrowerName: "Priya", lentOn: "2026-03-01" },
+		});
+		await undoImport(ana, job);
+		expect(await shelfOf(ana)).toMatchObject([{ gameId: azul.id }]);
+	});
+
+	test("keeps a priority that a link merged into the imported one", async () => {
+		const params = await manualGame(ana, "Tiles");
+		await ana.call(collectionRoutes.updateWish, {
+			params,
+			body: { priority: 1 },
+		});
+		const job = await importFile(
+			ana,
+			"objectname,own,wishlist,wishlistpriority\nAzul,0,1,1",
+		);
+		await ana.call(gameRoutes.linkGame, { params, body: { gameId: azul.id } });
+		await undoImport(ana, job);
+		expect(await ana.call(collectionRoutes.listWishes, {})).toMatchObject({
+			wishes: [{ gameId: azul.id, priority: 1 }],
+		});
 	});
 
 	test("leaves a housemate's earlier wish for the imported game a wish", async () => {

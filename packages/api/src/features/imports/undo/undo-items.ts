@@ -1,8 +1,8 @@
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
-import { shelfDetails } from "@lidlift/core/games/shelf-details";
 import { setContribution } from "@lidlift/core/household/contributions";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
+import { shelfCollections } from "../../collections/move-records";
 import { readRecords } from "../../collections/repository";
 import {
 	lockShelfItems,
@@ -82,7 +82,22 @@ async function readJoinState({
 	};
 }
 
-/** A game that has been tagged, moved, rated, noted or renamed since the import stays as it is. */
+/** The timestamps of the games' shelf records, such as copies, loans and covers. */
+async function readRecordTimestamps(
+	{ db, viewer }: UndoScope,
+	gameIds: string[],
+): Promise<{ gameId: string; stamps: Stamps }[]> {
+	const filter = { ownerId: getShelfId(viewer), ids: gameIds, target: "games" };
+	const rowLists = [];
+	for (const collection of shelfCollections)
+		rowLists.push(await readRecords(db, collection, filter));
+	return rowLists
+		.flat()
+		.filter(({ deleted }) => !deleted)
+		.map(({ record, stamps }) => ({ gameId: record.gameId as string, stamps }));
+}
+
+/** A game stays as it is if its item, personal data or a shelf record has been edited since the import. */
 export async function revertItems(scope: UndoScope): Promise<number> {
 	const { db, viewer, startedAt } = scope;
 	const { transaction, models } = db;
@@ -93,10 +108,6 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const { hasJoinedSince, broughtGames } = await readJoinState(scope);
 	const shelfIds = hasJoinedSince ? [shelfId, viewer.id] : [shelfId];
 	const stored = await lockShelfItems(db, { shelfIds, gameIds });
-	const details = await readRecords(db, shelfDetails, {
-		ownerId: shelfId,
-		ids: gameIds,
-	});
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
 	const isEdited = ({ stamps }: { stamps: Stamps }) =>
@@ -104,7 +115,7 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const edited = [
 		...stored.filter((item) => !item.removed),
 		...personals.values(),
-		...details.map(({ record, stamps }) => ({ gameId: record.gameId, stamps })),
+		...(await readRecordTimestamps(scope, gameIds)),
 	].filter(isEdited);
 	const keptGameIds = new Set(edited.map(({ gameId }) => gameId));
 
