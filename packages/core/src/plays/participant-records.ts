@@ -17,6 +17,11 @@ export function occupantField(seatId: string): string {
 	return `${seatId}:occupant`;
 }
 
+/** The timestamp field of one score. */
+export function getScoreField(participantId: string, category: string): string {
+	return `${participantId}:score:${category}`;
+}
+
 function occupantOf(input: SeatInput): Player | undefined {
 	const { profileId, guestId = null, guestName, isAnonymous = false } = input;
 	if (profileId && guestName)
@@ -59,7 +64,7 @@ function mergeScores(
 	};
 	const scores = new Map(Object.entries(stored));
 	for (const [category, score] of Object.entries(changes)) {
-		if (!ledger.claim(`${id}:score:${category}`)) continue;
+		if (!ledger.claim(getScoreField(id, category))) continue;
 		if (score === null) scores.delete(category);
 		else scores.set(category, score);
 	}

@@ -6,6 +6,7 @@ import {
 import { invalid } from "../http/api-error";
 import type { CheckedInput } from "../http/define-route";
 import { limits } from "../limits";
+import { applyCategoryRenames, updateCategoryNames } from "./category-renames";
 import {
 	BY_SCORES,
 	deriveResult,
@@ -42,6 +43,8 @@ export function buildPlay(
 	logger: { profileId: string; stamp: number },
 	newId: () => string,
 ): Play {
+	if (input.playedOn === null && !input.loggedAt)
+		throw invalid("A play needs a date");
 	const participants = input.participants.map((seat) =>
 		buildSeat({ ...seat, id: seat.id ?? newId() }),
 	);
@@ -126,13 +129,17 @@ function mergeResult(
 
 /** One ledger covers the play and its seats. */
 export function changePlay(
-	play: Play,
-	change: PlayChange,
+	stored: Play,
+	requestedChange: PlayChange,
 	ledger: Ledger = openLedger(),
 ): Play {
+	const play = applyCategoryRenames(stored, requestedChange, ledger);
+	const change = updateCategoryNames(requestedChange, play, ledger.stamps);
 	const {
 		participants = [],
 		removedParticipantIds = [],
+		renamedCategories,
+		previousCategories,
 		result,
 		...fields
 	} = change;

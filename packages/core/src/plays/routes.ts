@@ -11,7 +11,13 @@ import { defineRoute } from "../http/define-route";
 import { limits } from "../limits";
 import { publicProfile } from "../profile/schemas";
 import { RESULT_SOURCES } from "./derive-result";
-import { participantFields, play, playFields, scoreChanges } from "./schemas";
+import {
+	participantFields,
+	play,
+	playFields,
+	scoreChanges,
+	TOO_MANY_CATEGORIES,
+} from "./schemas";
 
 const TOO_MANY_PLAYERS = `A play can have at most ${limits.playersPerPlay} players`;
 
@@ -19,7 +25,11 @@ const seatInput = participantFields
 	.extend({ id, isAnonymous: z.boolean() })
 	.partial();
 
-const listedPlay = play.extend({ taggedBy: publicProfile.nullable() });
+const listedPlay = play.extend({
+	taggedBy: publicProfile.nullable(),
+	/** True if a winner does not have the best total. */
+	isOverruled: z.boolean(),
+});
 
 export const playRoutes = {
 	listPlays: defineRoute({
@@ -43,7 +53,8 @@ export const playRoutes = {
 			.partial()
 			.extend({
 				gameId: playFields.shape.gameId,
-				playedOn: playFields.shape.playedOn,
+				/** Null, with `loggedAt`, for an imported play that a device sends again after a restore. */
+				playedOn: play.shape.playedOn,
 				participants: z
 					.array(seatInput)
 					.max(limits.playersPerPlay, TOO_MANY_PLAYERS)
@@ -73,6 +84,17 @@ export const playRoutes = {
 						.max(limits.playersPerPlay, TOO_MANY_PLAYERS)
 						.default([]),
 				}),
+				/** Moves each row's scores to its new name, before the other fields apply. */
+				renamedCategories: z
+					.array(
+						z.object({
+							from: shortText("A category"),
+							to: shortText("A category"),
+						}),
+					)
+					.max(limits.categoriesPerPlay, TOO_MANY_CATEGORIES),
+				/** The rows that `categories` replaces. Those that another edit has renamed since keep their new names. */
+				previousCategories: playFields.shape.categories,
 				removedParticipantIds: z
 					.array(id)
 					.max(limits.playersPerPlay, TOO_MANY_PLAYERS),

@@ -1,3 +1,4 @@
+import { renameSheetRow } from "@lidlift/core/plays/category-renames";
 import {
 	deriveResult,
 	getResultChoice,
@@ -11,6 +12,7 @@ import {
 } from "@lidlift/core/plays/schemas";
 import { scoreIn, type CategoryScores } from "@lidlift/core/plays/scores";
 import { pickChangedFields } from "../pick-changed-fields";
+import { findRenamedCategories } from "./find-renamed-categories";
 import type { EnteredPlay } from "./read-play";
 
 /** These order the players, so a change is sent for all of them: a mix of two devices' orders would be neither. */
@@ -106,7 +108,11 @@ export function changedFields(
 		playedOn,
 		...fields
 	} = pickChangedFields(before, after);
-	const participants = changedSeats(before, after.participants);
+	const renamedCategories = findRenamedCategories(before, after);
+	const participants = changedSeats(
+		renamedCategories.reduce(renameSheetRow, before),
+		after.participants,
+	);
 	const removedParticipantIds = before.participants
 		.map((seat) => seat.id)
 		.filter((id) => !after.participants.some((seat) => seat.id === id));
@@ -115,6 +121,8 @@ export function changedFields(
 		...fields,
 		...(playedOn && { playedOn }),
 		...(result && { result }),
+		...(fields.categories && { previousCategories: before.categories }),
+		...(renamedCategories.length > 0 && { renamedCategories }),
 		...(participants.length > 0 && { participants }),
 		...(removedParticipantIds.length > 0 && { removedParticipantIds }),
 	};

@@ -11,7 +11,12 @@ import { changedFields } from "./changed-fields";
 import { valuesOfPlay, type PlayStep } from "./play-values";
 import { readPlay } from "./read-play";
 import { chooseRule, setWinners, toggleWinner } from "./result-steps";
-import { typeScore } from "./score-steps";
+import {
+	addCategory,
+	removeCategory,
+	renameCategory,
+	typeScore,
+} from "./score-steps";
 import { moveToNextTeam, toggleTeams } from "./team-steps";
 
 const SEEDED = { seed: 17, numRuns: 300 };
@@ -230,3 +235,84 @@ test.each([
 		expect(play!.participants[0]?.total).toBe(expected);
 	},
 );
+
+const RENAME = { device: 0, timestamp: 2, steps: [renameCategory(0, "Aves")] };
+const RESCORE = {
+	device: 1,
+	timestamp: 1,
+	steps: [typeScore({ seatId: "a", row: 0 }, "30")],
+};
+
+test.each([
+	["before", [RESCORE, RENAME]],
+	["after", [RENAME, RESCORE]],
+])(
+	"a score that arrives %s its category's rename is in the renamed row",
+	(_, edits) => {
+		const [, play] = applyEdits(edits);
+		expect(play!.participants[0]?.categoryScores).toEqual({
+			Aves: 30,
+			Eggs: 1,
+		});
+	},
+);
+
+test("concurrent renames of a category leave one row", () => {
+	const [, play] = applyEdits([
+		RENAME,
+		{ device: 1, timestamp: 3, steps: [renameCategory(0, "Vögel")] },
+	]);
+	expect(play!.categories).toEqual(["Vögel", "Eggs"]);
+});
+
+test("a concurrently added row does not undo a rename", () => {
+	const [, play] = applyEdits([
+		RENAME,
+		{ device: 1, timestamp: 3, steps: [addCategory("Bonus")] },
+	]);
+	expect(play!.categories).toEqual(["Aves", "Eggs", "Bonus"]);
+});
+
+test("a single device stores the score sheet that its form showed", () => {
+	const name = fc.constantFrom("Birds", "Eggs", "Aves", "Bonus");
+	const unlessTaken =
+		(category: string, step: PlayStep): PlayStep =>
+		(values) =>
+			values.categories.includes(category) ? {} : step(values);
+	const sheetStep = fc.oneof(
+		fc
+			.tuple(fc.nat(1), name)
+			.map(([row, to]) => unlessTaken(to, renameCategory(row, to))),
+		name.map((added) => unlessTaken(added, addCategory(added))),
+		fc.nat(1).map(
+			(row): PlayStep =>
+				(values) =>
+					values.categories.length > 2 ? removeCategory(row)(values) : {},
+		),
+		fc
+			.tuple(idArbitrary, fc.nat(1), fc.constantFrom("", "1", "2"))
+			.map(([seatId, row, text]) => typeScore({ seatId, row }, text)),
+	);
+	const getSheet = ({
+		categories,
+		participants,
+	}: Pick<Play, "categories" | "participants">) => ({
+		categories,
+		scores: participants.map(({ categoryScores }) => categoryScores),
+	});
+	fc.assert(
+		fc.property(
+			fc.array(fc.array(sheetStep, { maxLength: 4 })),
+			(stepLists) => {
+				const ledger = openLedger();
+				let play = initialPlay;
+				for (const steps of stepLists) {
+					const { entered, change } = editInForm(play, steps);
+					play = changePlay(play, change, ledger);
+					expect(getSheet(play)).toEqual(getSheet(entered));
+				}
+			},
+		),
+		SEEDED,
+	);
+});
