@@ -295,3 +295,12 @@ test("an unsigned number in a penalty row is subtracted", () => {
 	);
 	expect(readSeats(form)[0]?.total).toBe(37);
 });
+
+test("a sum in a penalty row is subtracted whole", () => {
+	const form = after(
+		createForm(["Stars", "Leftover tiles (−)"]),
+		score("a", "40"),
+		score("a", "3+4", 1),
+	);
+	expect(readSeats(form)[0]?.total).toBe(33);
+});

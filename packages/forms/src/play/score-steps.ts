@@ -41,11 +41,10 @@ function filterRows(
 
 const PENALTY_SUFFIX = "(−)";
 
-/** In a penalty row, a number without a sign is negative. */
+/** In a penalty row, a number without a sign is negative, and so is each one that is added to it. */
 function addPenaltySign(typed: string, category = ""): string {
-	return category.endsWith(PENALTY_SUFFIX) && /^[1-9]/.test(typed)
-		? `−${typed}`
-		: typed;
+	if (!category.endsWith(PENALTY_SUFFIX) || typed.startsWith("+")) return typed;
+	return typed.replace(/(^|\+\s*)(?=[1-9])/g, "−");
 }
 
 /** Typing in the row after the last one adds a round. */
