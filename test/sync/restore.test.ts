@@ -8,6 +8,7 @@ import { clearExpiredSession } from "@lidlift/sync/clear-expired-session";
 import { resendLostRecords } from "@lidlift/sync/recovery/recovery-offer";
 import { LOST_RECORDS_VALUE } from "@lidlift/sync/storage/keys";
 import { catalogGame, playsOf } from "../support/records";
+import { importFile } from "../support/run-import";
 import { startTestServer } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
 import { createDevice } from "./support/test-device";
@@ -50,6 +51,9 @@ async function editBeforeDump() {
 }
 
 async function editAfterDump() {
+	await importFile(ana, "Date,Game,Players,Winner\n,Root,Jon,Jon", {
+		me: null,
+	});
 	await setScore(phoneApp, 50);
 	await phoneApp.edit("updatePlay", {
 		params: { id: playId },
@@ -182,8 +186,15 @@ describe("after the phone sends its newer records again", () => {
 		).toMatchObject(Array(20).fill({ participants: [{ guestName: "Jon" }] }));
 	});
 
-	test("a field that was changed after the restore keeps its later value", () => {
+	test("an undated imported play is back", () => {
 		expect(library.plays.at(-1)).toMatchObject({
+			gameId: root.id,
+			playedOn: null,
+		});
+	});
+
+	test("a field that was changed after the restore keeps its later value", () => {
+		expect(library.plays.find(({ id }) => id === playId)).toMatchObject({
 			place: "Cabin",
 			participants: [{ total: 99 }],
 		});

@@ -123,6 +123,8 @@ const planners: Partial<
 				return planUpdate(`update${recordName}`, id, fields);
 			},
 	),
+	// A device can't send the photo again, and its id alone would hide the cover that the server has.
+	covers: () => [],
 };
 
 /** The edits that put the `lost` record of the set `name` back into `library`. Empty if `library` already has it. */
