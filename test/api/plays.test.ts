@@ -38,7 +38,9 @@ describe("logging", () => {
 		});
 		expect(play.participants.map((seat) => seat.total)).toEqual([-4.7, null]);
 		expect(play.categories).toEqual(["Rows", "__proto__", "constructor"]);
-		expect(await playsOf(ana)).toEqual([{ ...play, taggedBy: null }]);
+		expect(await playsOf(ana)).toEqual([
+			{ ...play, taggedBy: null, isOverruled: false },
+		]);
 	});
 
 	test.each([

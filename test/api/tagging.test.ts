@@ -46,7 +46,9 @@ describe("a tagged play", () => {
 			handle: ana.handle,
 			displayName: "Ana Silva",
 		};
-		expect(await playsOf(ben)).toEqual([{ ...params, taggedBy }]);
+		expect(await playsOf(ben)).toEqual([
+			{ ...params, taggedBy, isOverruled: false },
+		]);
 		await expect(
 			ben.call(updatePlay, { params, body: { notes: "" } }),
 		).rejects.toMatchObject({ code: "not_your_play" });

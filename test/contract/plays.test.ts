@@ -41,7 +41,9 @@ describeBothServers((server) => {
 			{ total: -4.7 },
 			{ total: null },
 		]);
-		expect(await historyOf(ana)).toEqual([{ ...params, taggedBy: null }]);
+		expect(await historyOf(ana)).toEqual([
+			{ ...params, taggedBy: null, isOverruled: true },
+		]);
 		expect(await historyOf(ben)).toMatchObject([
 			{ ...params, taggedBy: { displayName: "Ana" } },
 		]);

@@ -27,6 +27,8 @@ import { sharing } from "./migrations/0024-sharing";
 import { challenges } from "./migrations/0025-challenges";
 import { importCorrections } from "./migrations/0026-import-corrections";
 import { gameNights } from "./migrations/0027-game-nights";
+import { overruledPlays } from "./migrations/0028-overruled-plays";
+import { importedPreferences } from "./migrations/0029-imported-preferences";
 
 const steps = {
 	"0001-library": library,
@@ -56,6 +58,8 @@ const steps = {
 	"0025-challenges": challenges,
 	"0026-import-corrections": importCorrections,
 	"0027-game-nights": gameNights,
+	"0028-overruled-plays": overruledPlays,
+	"0029-imported-preferences": importedPreferences,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

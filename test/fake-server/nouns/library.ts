@@ -27,6 +27,8 @@ import {
 } from "@lidlift/core/collection-registry";
 import { getListRouteName } from "@lidlift/core/collection-routes";
 import { blankPersonal } from "@lidlift/core/games/game-records";
+import { redirectPlay } from "@lidlift/core/games/redirects";
+import { isOverruled } from "@lidlift/core/plays/derive-result";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { routeTable as routes } from "@lidlift/core/route-table";
 import { handle, type Caller } from "../handle";
@@ -56,7 +58,8 @@ const readEndpoints = [
 	})),
 	handle(routes.listPlays, (call) => ({
 		plays: visiblePlays(call).map((play) => ({
-			...play,
+			...redirectPlay(play, call.world.gameRedirects.get(call.viewer.id) ?? {}),
+			isOverruled: isOverruled(play),
 			taggedBy:
 				play.createdBy === call.viewer.id
 					? null

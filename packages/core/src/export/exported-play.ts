@@ -1,4 +1,5 @@
 import type { Library } from "../library";
+import { isOverruled } from "../plays/derive-result";
 import { getParticipantDetails, getPlayDetails } from "../plays/fields";
 import { hasResult, placesOf } from "../plays/results";
 import type { Participant, Play } from "../plays/schemas";
@@ -57,6 +58,7 @@ export function exportedPlay(
 				: seatName(profilePlayer(play.createdBy), people),
 		...getPlayDetails(play),
 		campaignName: campaigns.get(play.campaignId ?? "")?.name,
+		isOverruled: isOverruled(play),
 		roundOf: play.roundOf,
 		photo: play.photoUrl && `photos/${play.id}.jpg`,
 

@@ -9,6 +9,12 @@ export const FORMAT_NAME = "lidlift";
 /** Raise it only with a reader for every earlier version: people keep these files for years. */
 export const FORMAT_VERSION = 1;
 
+/** The `collection` names of the archive's records that are no synced collection. A block has the field `handle`. */
+export const PREFERENCE_RECORDS = {
+	block: "blocks",
+	mailOptOut: "mailOptOuts",
+} as const;
+
 export const exportFiles = {
 	games: "games.csv",
 	plays: "plays.csv",
@@ -76,6 +82,8 @@ const exportedPlay = z.object({
 	...playDetailSchemas,
 	/** For plays.csv. An archive has the campaign in `records`. */
 	campaignName: z.string().optional(),
+	/** True if a winner does not have the best total. An import ignores it. */
+	isOverruled: z.boolean().optional(),
 	roundOf: z.string().nullable(),
 	/** The photo's path in the archive. */
 	photo: z.string().nullable(),

@@ -52,6 +52,7 @@ const columns = {
 	"Custom categories": (play) => play.hasCustomCategories,
 	Campaign: (play) => play.campaignName,
 	"Lidlift campaign id": (play) => play.campaignName && play.campaignId,
+	Overruled: (play) => play.isOverruled,
 } satisfies Record<string, Column>;
 
 export type PlayHeading = keyof typeof columns;

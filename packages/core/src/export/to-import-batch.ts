@@ -53,6 +53,7 @@ export function toSourcePlay({
 	players,
 	taggedBy,
 	campaignName,
+	isOverruled,
 	...details
 }: ExportedPlay): SourcePlay {
 	return {

@@ -8,6 +8,8 @@ export interface PlayRow extends Omit<
 > {
 	loggedAt: Date;
 	photoId: string | null;
+	/** Derived from the participants at each write. */
+	isOverruled: boolean;
 	deleted: boolean;
 	revision: number;
 	stamps: Record<string, number>;
@@ -45,6 +47,7 @@ export function definePlay(
 		...playColumns,
 
 		photoId: DataTypes.UUID,
+		isOverruled: DataTypes.BOOLEAN,
 		deleted: DataTypes.BOOLEAN,
 		revision: DataTypes.INTEGER,
 		stamps: DataTypes.JSONB,

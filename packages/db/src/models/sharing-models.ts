@@ -28,11 +28,19 @@ export interface NotificationRow {
 export interface SharingModels {
 	ShareLink: Table<ShareLinkRow, "token" | "profileId" | "kind">;
 	Block: Table<
-		{ blockerId: string; blockedId: string; createdAt: Date },
+		{
+			blockerId: string;
+			blockedId: string;
+			createdAt: Date;
+			importJobId: string | null;
+		},
 		"blockerId" | "blockedId"
 	>;
 	Notification: Table<NotificationRow, "profileId" | "kind">;
-	MailOptOut: Table<{ profileId: string }>;
+	MailOptOut: Table<
+		{ profileId: string; importJobId: string | null },
+		"profileId"
+	>;
 	/** A mail to the operator that is not sent yet. It references no profile, so deleting an account can't suppress it. */
 	PendingReport: Table<
 		{ id: string; subject: string; text: string; createdAt: Date },
@@ -54,6 +62,7 @@ export function defineSharingModels(sequelize: Sequelize): SharingModels {
 		Block: sequelize.define("blocks", {
 			blockerId: keyColumn(),
 			blockedId: keyColumn(),
+			importJobId: DataTypes.UUID,
 			createdAt: DataTypes.DATE,
 		}),
 		Notification: sequelize.define("notifications", {
@@ -67,7 +76,10 @@ export function defineSharingModels(sequelize: Sequelize): SharingModels {
 			isRead: DataTypes.BOOLEAN,
 			createdAt: DataTypes.DATE,
 		}),
-		MailOptOut: sequelize.define("mail_opt_outs", { profileId: keyColumn() }),
+		MailOptOut: sequelize.define("mail_opt_outs", {
+			profileId: keyColumn(),
+			importJobId: DataTypes.UUID,
+		}),
 		PendingReport: sequelize.define("pending_reports", {
 			id: idColumn(),
 			subject: DataTypes.TEXT,

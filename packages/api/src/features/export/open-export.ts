@@ -15,6 +15,7 @@ import type { Database } from "@lidlift/db/database";
 import { readRecords } from "../collections/repository";
 import { readPlayBatches } from "../plays/list-repository";
 import { readSets } from "../sync/pull-repository";
+import { readPreferenceRecords } from "./preference-records";
 
 export interface OpenExport {
 	games(): (ExportedGame & CopyCells)[];
@@ -47,7 +48,7 @@ export async function openExport(
 					}))
 						if (!deleted)
 							records.push(toExportedRecord(collection, record, library));
-			return records;
+			return records.concat(await readPreferenceRecords(db, viewer.id));
 		},
 		async *playPages() {
 			for await (const plays of readPlayBatches(db, viewer.id)) {

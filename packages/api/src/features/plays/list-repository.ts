@@ -7,8 +7,9 @@ import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import { isoTime, jsonRows, selectJson } from "../../sql/json";
 import { ENVELOPE_BYTES, MAX_RESPONSE_BYTES } from "../../sql/page-repository";
+import { selectCurrentGameId } from "../games/redirect-repository";
 import { publicProfileJson, visiblePlays } from "../visibility/repository";
-import { NEWEST_FIRST, NO_DAY, PLAY_COLUMNS } from "./repository";
+import { NEWEST_FIRST, NO_DAY, NON_GAME_COLUMNS } from "./repository";
 
 interface PlayPage {
 	/** Play ids, newest first, in batches of at most BATCH_SIZE. */
@@ -29,9 +30,18 @@ const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
 const CURSOR = `concat_ws('_', to_char(sort_day, 'YYYY-MM-DD'), ${isoTime("logged_at")}, id)`;
 
+/** Core's `redirectPlay` for tagged plays. A link rewrites only the viewer's own. */
+const CURRENT_GAME_COLUMNS = `
+	CASE WHEN p.created_by = $viewerId THEN p.game_id ELSE ${selectCurrentGameId("p.game_id")} END AS "gameId",
+	CASE WHEN p.created_by = $viewerId OR p.expansion_ids = '{}' THEN p.expansion_ids ELSE ARRAY(
+		SELECT ${selectCurrentGameId("expansion.id")} AS current_id
+		FROM unnest(p.expansion_ids) WITH ORDINALITY AS expansion (id, expansion_index)
+		GROUP BY current_id ORDER BY min(expansion_index)
+	) END AS "expansionIds"`;
+
 // A lookup for each id. With `id = ANY`, the planner also scans the index of all the viewer's plays for every batch.
 const BATCH_JSON = jsonRows(`
-	SELECT ${PLAY_COLUMNS},
+	SELECT ${NON_GAME_COLUMNS}, ${CURRENT_GAME_COLUMNS}, p.is_overruled AS "isOverruled",
 		CASE WHEN p.created_by <> $viewerId THEN ${publicProfileJson("p.created_by")} END AS "taggedBy"
 	FROM unnest($ids::uuid[]) WITH ORDINALITY AS batch (play_id, play_index),
 		LATERAL (${visiblePlays("AND p.id = batch.play_id")}) p

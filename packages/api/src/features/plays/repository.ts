@@ -1,6 +1,7 @@
 import { literal } from "sequelize";
 import type { Stamps } from "@lidlift/core/edits/field-timestamps";
 import { byId } from "@lidlift/core/index-rows";
+import { isOverruled } from "@lidlift/core/plays/derive-result";
 import {
 	PARTICIPANT_DEFAULTS,
 	PLAY_DEFAULTS,
@@ -26,15 +27,18 @@ const PARTICIPANTS = `
 	FROM play_participants participant WHERE play_id = p.id ORDER BY position`;
 
 const PLAIN_FIELDS = Object.keys(playColumns).filter(
-	(field) => field !== "loggedAt" && field !== "notes",
+	(field) => !["gameId", "expansionIds", "loggedAt", "notes"].includes(field),
 );
 
-/** Selects a Play from `p`, a row of `visiblePlays`. */
-export const PLAY_COLUMNS = `
+/** `PLAY_COLUMNS` without `gameId` and `expansionIds`. */
+export const NON_GAME_COLUMNS = `
 	p.id, ${selectFields("p", PLAIN_FIELDS)}, ${isoTime("p.logged_at")} AS "loggedAt",
 	CASE WHEN NOT p.hides_notes THEN p.notes END AS notes,
 	CASE WHEN NOT p.hides_notes AND p.photo_id IS NOT NULL THEN '/api/plays/' || p.id || '/photo?v=' || p.photo_id END AS "photoUrl",
 	${jsonRows(PARTICIPANTS)} AS participants`;
+
+/** Selects a Play from `p`, a row of `visiblePlays`. */
+export const PLAY_COLUMNS = `${NON_GAME_COLUMNS}, ${selectFields("p", ["gameId", "expansionIds"])}`;
 
 /** Anyone's plays by id, deleted ones included, locked in id order until the transaction ends. */
 export async function lockPlays(
@@ -74,8 +78,9 @@ export async function revisePlay(
 }
 
 // The defaults complete a play that an earlier release stored as JSON, for undoing an import.
-function toPlayRow({ participants, ...fields }: Play): object {
-	return { ...PLAY_DEFAULTS, ...fields };
+function toPlayRow(play: Play): object {
+	const { participants, ...fields } = play;
+	return { ...PLAY_DEFAULTS, ...fields, isOverruled: isOverruled(play) };
 }
 
 function toParticipantRows({ id, createdBy, participants }: Play): object[] {

@@ -11,6 +11,7 @@ import {
 	getOwnerId,
 	getRecordKey,
 	indexRecords,
+	isValidRecord,
 	type StoredRecord,
 } from "@lidlift/core/collections/records";
 import {
@@ -18,7 +19,6 @@ import {
 	mapReferences,
 } from "@lidlift/core/collections/references";
 import { id as uuid } from "@lidlift/core/field-schemas";
-import { ApiError } from "@lidlift/core/http/api-error";
 import { createEditStore } from "../../../edit-store";
 import { resolveIds } from "../../collections/references";
 import {
@@ -33,6 +33,7 @@ import {
 } from "../corrections/offer-corrections";
 import { matchGames } from "../games/match-games";
 import type { CleanRecord } from "../prepare/prepare-batch";
+import { importPreferences } from "./import-preferences";
 import { replaceUnknownMembers } from "./replace-unknown-members";
 import { saveRecordFills } from "./repository";
 
@@ -94,19 +95,6 @@ async function resolveFields(
 			);
 		}),
 	);
-}
-
-export function isValidRecord(
-	collection: Collection,
-	record: RecordFields,
-): boolean {
-	try {
-		collection.validateRecord?.(record);
-		return true;
-	} catch (error) {
-		if (error instanceof ApiError) return false;
-		throw error;
-	}
 }
 
 /** Takes from `source` the fields that have their default value and were never edited. */
@@ -230,6 +218,7 @@ export async function importRecords(
 		unknownCount -= matches.length;
 		if (matches.length > 0) await importCollection(scope, collection, matches);
 	}
+	unknownCount -= await importPreferences(scope, sources);
 	if (unknownCount > 0)
 		scope.summary.skip(
 			"Entries from a newer Lidlift than this server runs",
