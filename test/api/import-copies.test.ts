@@ -116,3 +116,8 @@ test("games.csv brings every copy into another account", async () => {
 		copies.map((copy) => ({ ...copy, id: expect.any(String) })),
 	);
 });
+
+test("keeps the price of a wishlist row in the private note", async () => {
+	const { person } = await setUp("Name,Status,Price\nAzul,Wishlist,€35");
+	expect(await shelfOf(person)).toMatchObject([{ privateNote: "Price: €35" }]);
+});

@@ -72,3 +72,19 @@ export function readCopies(
 		},
 	);
 }
+
+/** A wish has no copy to hold these cells, so they are preserved as lines of text. */
+export function describeCopyCells(reader: RowReader, row: CsvRow): string[] {
+	const price = reader.text(row, "price");
+	const cells = {
+		Price: price && `${price} ${reader.text(row, "currency")}`.trim(),
+		Edition: reader.text(row, "edition"),
+		Language: reader.text(row, "language"),
+		Source: reader.text(row, "acquiredFrom"),
+		"Storage place": reader.text(row, "storageLocation"),
+		Condition: reader.text(row, "condition"),
+	};
+	return Object.entries(cells).flatMap(([label, text]) =>
+		text ? `${label}: ${text}` : [],
+	);
+}

@@ -10,7 +10,12 @@ import {
 } from "../../csv/word-cells";
 import { parseDesigners, parsePlayerCounts } from "../../games/fact-lists";
 import type { SourceGame, SourceItem } from "../batch";
-import { hasCopyStatus, parsePriority, readCopies } from "./read-copy-cells";
+import {
+	describeCopyCells,
+	hasCopyStatus,
+	parsePriority,
+	readCopies,
+} from "./read-copy-cells";
 import type { RowReader } from "./row-reader";
 
 function parseYear(cell: string): number | null {
@@ -95,13 +100,18 @@ function readGame(reader: RowReader, row: CsvRow): SourceGame {
 export function readGameRow(reader: RowReader, row: CsvRow): SourceItem {
 	const added = reader.day(row, "added");
 	const status = readStatus(reader, row);
+	const copies = readCopies(reader, row, {
+		isOwned: status === "owned",
+		addedOn: added,
+	});
+	const wishLines =
+		status === "wishlist" && copies.length === 0
+			? describeCopyCells(reader, row)
+			: [];
 	return {
 		game: readGame(reader, row),
 		status,
-		copies: readCopies(reader, row, {
-			isOwned: status === "owned",
-			addedOn: added,
-		}),
+		copies,
 		wishlistPriority: reader.value(row, "priority", parsePriority),
 		tags: reader.text(row, "tags").split(/[,;|\n]/),
 		// Noon is the same day in nearly every time zone.
@@ -110,6 +120,8 @@ export function readGameRow(reader: RowReader, row: CsvRow): SourceItem {
 			reader.value(row, "rating", (cell) => parseRating(cell, 10)) ??
 			reader.value(row, "stars", (cell) => parseRating(cell, 5)),
 		favorite: reader.value(row, "favorite", parseFlag) ?? false,
-		privateNote: reader.text(row, "note"),
+		privateNote: [reader.text(row, "note"), ...wishLines]
+			.filter(Boolean)
+			.join("\n"),
 	};
 }
