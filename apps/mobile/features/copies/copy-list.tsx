@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { CopyStatus } from "@lidlift/core/copies/collection";
+import { applyShelfStatus, indexCopies } from "@lidlift/core/copies/copy-index";
 import { describeCopy } from "@lidlift/core/copies/describe-copy";
 import { byName } from "@lidlift/core/shelf/sorting";
 import { EmptyState } from "@lidlift/ui/empty-state";
@@ -18,13 +19,11 @@ const EMPTY_TITLES: Record<ListedStatus, string> = {
 
 export function CopyList({ status }: { status: ListedStatus }): ReactNode {
 	const { copies, games, shelf } = useLibrary();
-	const matches = [...copies.values()]
-		.filter((copy) => copy.status === status)
-		// Friends don't see a removed game either.
-		.filter(
-			({ gameId }) =>
-				status !== "forTrade" || shelf.get(gameId)?.status === "owned",
-		);
+	const matches = [...indexCopies(copies)]
+		.flatMap(([gameId, gameCopies]) =>
+			applyShelfStatus(gameCopies, shelf.get(gameId)?.status),
+		)
+		.filter((copy) => copy.status === status);
 	return (
 		<ScreenList
 			data={joinGames(matches, games).sort((a, b) => byName(a.game, b.game))}

@@ -1,6 +1,6 @@
 import { getLocales } from "expo-localization";
 import type { Copy } from "@lidlift/core/copies/collection";
-import { indexCopies } from "@lidlift/core/copies/copy-index";
+import { applyShelfStatus, indexCopies } from "@lidlift/core/copies/copy-index";
 import { findMostUsedCurrency } from "@lidlift/core/copies/most-used-currency";
 import { compareText } from "@lidlift/core/names";
 import { useCollection } from "@/lib/library/use-collection";
@@ -10,7 +10,8 @@ import { useLibrary } from "@/lib/library/use-library";
 export function useCopies(gameId: string): Copy[] {
 	const copies =
 		useLibrary((library) => indexCopies(library.copies).get(gameId)) ?? [];
-	return [...copies].sort(
+	const shelfStatus = useLibrary(({ shelf }) => shelf.get(gameId)?.status);
+	return [...applyShelfStatus(copies, shelfStatus)].sort(
 		(a, b) =>
 			compareText(a.acquiredOn ?? "", b.acquiredOn ?? "") ||
 			compareText(a.id, b.id),

@@ -15,6 +15,24 @@ export function getShelfStatus(
 		: null;
 }
 
+/**
+ * One game's copies, with the statuses that follow from moving or removing the game.
+ * They are derived, so that Undo or a housemate's edit of the item loses no stored status.
+ */
+export function applyShelfStatus(
+	copies: readonly Copy[],
+	shelfStatus: "owned" | "wishlist" | undefined,
+): readonly Copy[] {
+	if (shelfStatus !== "owned")
+		return copies.map((copy) =>
+			isOwnedCopy(copy) ? { ...copy, status: "previouslyOwned" } : copy,
+		);
+	if (copies.some(isOwnedCopy)) return copies;
+	return copies.map((copy) =>
+		copy.status === "preordered" ? { ...copy, status: "owned" } : copy,
+	);
+}
+
 export function groupByGameId<Row extends { gameId: string }>(
 	rows: Iterable<Row>,
 ): Map<string, Row[]> {

@@ -39,6 +39,7 @@ test("excludes sold copies, preorders and removed games", () => {
 		computeCost([
 			{ gameId: "azul", price: 10, status: "previouslyOwned" },
 			{ gameId: "root", price: 20, status: "preordered" },
+			{ gameId: "root" },
 			{ gameId: "removed", price: 30 },
 		]),
 	).toEqual({ totals: [], games: [], unpricedCount: 3 });
@@ -55,4 +56,10 @@ test("ranks games by cost per play", () => {
 	expect(
 		games.map(({ cost, playCount }) => formatCostPerPlay(cost, playCount)),
 	).toEqual(["€30", "€18.33"]);
+});
+
+test("includes a preorder whose game was moved onto the shelf", () => {
+	expect(
+		computeCost([{ gameId: "root", price: 20, status: "preordered" }]).totals,
+	).toEqual([{ amount: 20, currency: "EUR" }]);
 });

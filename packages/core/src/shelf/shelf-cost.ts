@@ -1,4 +1,8 @@
-import { indexCopies, isOwnedCopy } from "../copies/copy-index";
+import {
+	applyShelfStatus,
+	indexCopies,
+	isOwnedCopy,
+} from "../copies/copy-index";
 import { sumGameCost, sumPrices, type Money } from "../copies/prices";
 import type { Library } from "../library";
 import { tallyPlays } from "./play-tallies";
@@ -31,7 +35,10 @@ export function computeShelfCost({
 		.filter(({ status }) => status === "owned")
 		.map(({ gameId }) => ({
 			gameId,
-			gameCopies: indexCopies(copies).get(gameId) ?? [],
+			gameCopies: applyShelfStatus(
+				indexCopies(copies).get(gameId) ?? [],
+				"owned",
+			),
 		}));
 	const totals = sumPrices(
 		ownedGames.flatMap(({ gameCopies }) => gameCopies.filter(isOwnedCopy)),
