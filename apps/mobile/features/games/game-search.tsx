@@ -13,6 +13,8 @@ import { GameRow } from "./game-row";
 import { LoadNotice } from "./load-notice";
 import { useGameSearch } from "./use-game-search";
 
+const LINK_PATTERN = /https?:\/\/|\w\.(com|cc)\//i;
+
 interface GameSearchProps {
 	onPick?: (game: Game) => void;
 	/** A row of your own, in place of one that picks. */
@@ -22,8 +24,8 @@ interface GameSearchProps {
 	onQueryChange?: (query: string) => void;
 	/** Shown while nothing is typed. */
 	idle?: ReactNode;
-	/** Shown under the results. */
-	footer?: (query: string) => ReactNode;
+	/** Shown under the results. `typedName` is empty for a pasted link. */
+	footer?: (typedName: string) => ReactNode;
 }
 
 /** Catalog search as you type. It fills its parent. */
@@ -89,7 +91,7 @@ export function GameSearch({
 									No game found for “{query}”.
 								</Text>
 							)}
-							{footer?.(query)}
+							{footer?.(LINK_PATTERN.test(query) ? "" : query)}
 							{shown.length > 0 && <BggCredit />}
 						</View>
 					}

@@ -28,6 +28,7 @@ export function UnlistedGame({ name, onPick }: UnlistedGameProps): ReactNode {
 			onPick(buildManualGame(body));
 		},
 	});
+	if (!name) return null;
 	return (
 		<>
 			<ListRow
