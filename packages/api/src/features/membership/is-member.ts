@@ -19,11 +19,14 @@ export async function isMember(
 }
 
 /** `feature` begins the refusal, as in "Box scanning is". */
+export function createMembersOnlyError(feature: string): ApiError {
+	return new ApiError(402, "members_only", `${feature} for members`);
+}
+
 export async function requireMember(
 	db: Database,
 	profile: Profile,
 	feature: string,
 ): Promise<void> {
-	if (!(await isMember(db, profile)))
-		throw new ApiError(402, "members_only", `${feature} for members`);
+	if (!(await isMember(db, profile))) throw createMembersOnlyError(feature);
 }

@@ -5,6 +5,7 @@ import { handlePreparedEdit } from "../../http/prepared-edit";
 import { RawReply } from "../../http/raw-reply";
 import { requireFile } from "../../http/read-body";
 import { readCoverPhoto } from "../games/cover-repository";
+import { isMember } from "../membership/is-member";
 import { setCoverPhoto } from "./cover-photos";
 import { readPhoto } from "./repository";
 import { runPhotoTask } from "./run-photo-task";
@@ -29,8 +30,12 @@ export const photoRouter: Endpoint[] = [
 	}),
 	handlePreparedEdit(
 		photoRoutes.setPlayPhoto,
-		({ context, file }) =>
-			runPhotoTask(context, "encodePhoto", requireFile(file).path),
+		async ({ context, db, viewer, file }) => {
+			const { path } = requireFile(file);
+			return (await isMember(db, viewer))
+				? runPhotoTask(context, "encodePhoto", path)
+				: null;
+		},
 		({ edit, params }, jpeg) => setPhoto(edit, params.id, jpeg),
 	),
 	handle(photoRoutes.removePlayPhoto, ({ edit, params }) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import type { Edit } from "../edits/apply-once";
-import { requireMember } from "../membership/is-member";
+import { createMembersOnlyError } from "../membership/is-member";
 import { revisePlay } from "../plays/repository";
 import { lockOwnPlay } from "../plays/service";
 import { enforceStorageQuota } from "../stored-files/quota";
@@ -36,13 +36,14 @@ async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
 	return true;
 }
 
+/** `jpeg` is null without a membership, because the upload is then not decoded. */
 export async function setPhoto(
 	edit: Edit,
 	playId: string,
-	jpeg: Uint8Array,
+	jpeg: Uint8Array | null,
 ): Promise<void> {
 	if (!(await claimPhoto(edit, playId))) return;
-	await requireMember(edit.db, edit.viewer, "Score photos are");
+	if (!jpeg) throw createMembersOnlyError("Score photos are");
 	await storePhoto(edit, playId, jpeg);
 }
 
