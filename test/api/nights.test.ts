@@ -4,7 +4,13 @@ import { describe, expect, test, vi } from "vitest";
 import { MAX_REPLY_COUNT } from "@lidlift/core/nights/schemas";
 import { routeTable as routes } from "@lidlift/core/route-table";
 import { download } from "../support/exports";
-import { befriend, catalogGame, manualGame, shelve } from "../support/records";
+import {
+	befriend,
+	catalogGame,
+	logPlay,
+	manualGame,
+	shelve,
+} from "../support/records";
 import { importFile } from "../support/run-import";
 import { useTestServer } from "../support/use-test-server";
 
@@ -418,3 +424,19 @@ test.each(["deleteAccount", "deleteGameNight"])(
 		).toBe(0);
 	},
 );
+
+test("an expected guest stays in the head count after a friend takes over their plays", async () => {
+	const { sam, azul, getNight, updateNight } = await createNight();
+	const play = await logPlay(sam, azul, {
+		participants: [{ guestName: "Jon" }],
+	});
+	await updateNight({ guestIds: [play.participants[0].guestId] });
+	const jon = await server.newPerson();
+	await befriend(sam, jon);
+	const offer = await sam.call(routes.offerPlays, {
+		params: { id: jon.id },
+		body: { guestName: "Jon" },
+	});
+	await jon.call(routes.acceptOffer, { params: offer });
+	expect((await getNight()).headCount).toBe(3);
+});

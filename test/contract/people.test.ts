@@ -91,4 +91,19 @@ describeBothServers((server) => {
 			{ taggedBotIds: [sharedBot.id] },
 		]);
 	});
+
+	test("a former friend's bot stays a bot", async () => {
+		const [ana, maya] = [await server.newPerson(), await server.newPerson()];
+		await befriend(ana, maya);
+		const bot = await ana.call(routes.createGuest, {
+			body: { name: "Automa", isBot: true },
+		});
+		await logPlay(ana, await findGame(ana, "Azul"), {
+			participants: [{ profileId: maya.id }, { guestId: bot.id }],
+		});
+		await maya.call(routes.removeFriend, { params: { id: ana.id } });
+		expect(await readSet(maya, "account")).toMatchObject([
+			{ taggedBotIds: [bot.id] },
+		]);
+	});
 });

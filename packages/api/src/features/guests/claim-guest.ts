@@ -3,6 +3,8 @@ import { campaigns } from "@lidlift/core/campaigns/collection";
 import { indexRecords } from "@lidlift/core/collections/records";
 import { guests } from "@lidlift/core/guests/collection";
 import { notFound } from "@lidlift/core/http/api-error";
+import { gameNights, type NightPlan } from "@lidlift/core/nights/collection";
+import { getEndTime } from "@lidlift/core/nights/night-time";
 import { findClaimableParticipant } from "@lidlift/core/people/claim-guest";
 import { groups } from "@lidlift/core/people/groups";
 import { replacePartyGuest } from "@lidlift/core/people/party";
@@ -14,7 +16,7 @@ import type { StoreEdit } from "../edits/apply-once";
 
 const PLAY_BATCH_SIZE = 500;
 
-/** Call after a guest's plays moved to `profileId`. Replaces the guest in groups and campaigns, and deletes it unless a play still has it. */
+/** Call after a guest's plays moved to `profileId`. Replaces the guest in groups and campaigns, and deletes it unless a play or an upcoming night still has it. */
 export async function finishGuestTransfer(
 	store: EditStore,
 	{
@@ -34,6 +36,17 @@ export async function finishGuestTransfer(
 			})),
 		);
 	}
+	// The friend has no invitation, so only the guest keeps them in a night's head count.
+	const nights =
+		profileId === ownerId ? [] : await store.readRecords(gameNights, filter);
+	if (
+		nights.some(
+			({ record, deleted }) =>
+				!deleted && getEndTime(record as NightPlan) > Date.now(),
+		)
+	)
+		return;
+
 	const remainingPlayIds = await store.listGuestPlayIds(ownerId, guestId);
 	const guest = indexRecords(
 		guests,

@@ -51,6 +51,10 @@ function createProfileSet(columns: string, condition: string): SetQuery {
 	};
 }
 
+/** Includes former friends, whose plays stay in the history. */
+const TAGGER_IDS =
+	"SELECT DISTINCT tagged_by FROM play_participants WHERE profile_id = $viewerId AND tagged_by IS NOT NULL";
+
 const ACCOUNT_COLUMNS = `
 	json_build_object(
 		'id', me.id, 'handle', me.handle, 'displayName', me.display_name,
@@ -73,7 +77,7 @@ const ACCOUNT_COLUMNS = `
 	) AS "gameRedirects",
 	ARRAY(
 		SELECT bot.id FROM guests bot
-		WHERE bot.is_bot AND bot.profile_id = ANY (ARRAY(${FRIEND_IDS})) AND EXISTS (
+		WHERE bot.is_bot AND bot.profile_id = ANY (ARRAY(${TAGGER_IDS})) AND EXISTS (
 			SELECT FROM play_participants bot_participant JOIN play_participants tag USING (play_id)
 			WHERE bot_participant.guest_id = bot.id AND tag.profile_id = me.id AND tag.tagged_by = bot.profile_id
 		) ORDER BY bot.id
