@@ -4,16 +4,18 @@ import { describe, expect, test } from "vitest";
 import { declareRestore } from "@lidlift/api/features/sync/restore-repository";
 import { routeTable } from "@lidlift/core/route-table";
 import { createPhotoFile } from "../guards/support/sample-files";
-import { befriend, catalogGame, manualGame, shelve } from "../support/records";
+import {
+	befriend,
+	catalogGame,
+	createLink,
+	manualGame,
+	shelve,
+} from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer({
 	webRoot: fileURLToPath(new URL("fixtures/web-app", import.meta.url)),
 });
-
-function createLink(owner, kind) {
-	return owner.call(routeTable.createShareLink, { body: { kind } });
-}
 
 function readLink({ token }, caller = server.visitor) {
 	return caller.call(routeTable.getSharedContent, { params: { token } });

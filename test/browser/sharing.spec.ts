@@ -2,7 +2,13 @@ import { expect } from "@playwright/test";
 import { createUnsubscribeToken } from "@lidlift/api/features/notifications/mail-preference";
 import { routeTable } from "@lidlift/core/route-table";
 import { createHousehold, removeMember } from "../support/households";
-import { befriend, logPlay, manualGame, shelve } from "../support/records";
+import {
+	befriend,
+	createLink,
+	logPlay,
+	manualGame,
+	shelve,
+} from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
@@ -21,10 +27,6 @@ async function createShelf(owner) {
 		status: "wishlist",
 	});
 	return { duel };
-}
-
-function createLink(owner, kind) {
-	return owner.call(routeTable.createShareLink, { body: { kind } });
 }
 
 function clickButton(scope, name) {

@@ -5,6 +5,7 @@ import { gameRoutes } from "@lidlift/core/games/routes";
 import type { GameFacts } from "@lidlift/core/games/schemas";
 import type { RouteInput } from "@lidlift/core/http/define-route";
 import { editHeaders } from "@lidlift/core/http/headers";
+import { linkRoutes } from "@lidlift/core/links/routes";
 import { playRoutes } from "@lidlift/core/plays/routes";
 import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import type { ApiClient } from "@lidlift/sync/api-client";
@@ -82,4 +83,11 @@ export function queued(minutesAgo = 0, shelfId?: string) {
 			...(shelfId && { [editHeaders.shelfId]: shelfId }),
 		},
 	};
+}
+
+export function createLink(
+	owner: ApiClient,
+	kind: RouteInput<typeof linkRoutes.createShareLink>["body"]["kind"],
+) {
+	return owner.call(linkRoutes.createShareLink, { body: { kind } });
 }

@@ -1,13 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { routeTable } from "@lidlift/core/route-table";
-import { logPlay, shelve } from "@lidlift/test/support/records";
+import { createLink, logPlay, shelve } from "@lidlift/test/support/records";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
-
-function createLink(owner, kind) {
-	return owner.call(routeTable.createShareLink, { body: { kind } });
-}
 
 async function createTaggedPlay() {
 	const ana = server.newPerson("Ana");

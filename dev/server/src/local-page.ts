@@ -1,10 +1,3 @@
-export function escapeHtml(text: string): string {
-	return text.replace(
-		/[&<>"']/g,
-		(character) => `&#${character.charCodeAt(0)};`,
-	);
-}
-
 const STYLE = `
 :root { color-scheme: dark light; --line: light-dark(#ddd7e0, #353136); --accent: light-dark(#6d28d9, #b79cff) }
 body { max-width: 520px; margin: 48px auto; padding: 0 16px; font: 15px/1.5 system-ui, sans-serif;

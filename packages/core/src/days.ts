@@ -5,6 +5,8 @@ import { plural } from "./words";
 /** A calendar date, "2027-04-16". It is text so that no time zone can move it. */
 export type Day = string;
 
+export const DAY_MS = 24 * 60 * 60_000;
+
 const DAY_FORMAT = "YYYY-MM-DD";
 
 export function today(): Day {

@@ -1,3 +1,5 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
@@ -5,13 +7,31 @@ import { useKeyboardVisible } from "@lidlift/ui/lib/use-keyboard-visible";
 import { Notice } from "@lidlift/ui/notice";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
+import { getSharedContentQuery } from "@/features/links/shared-content-query";
 import { LegalLinks } from "@/lib/legal-links";
 import { resetErrorOnChange } from "@/lib/reset-error-on-change";
 import { Entrance } from "./entrance";
 import type { PendingCode } from "./pending-code";
 import { ProviderButtons } from "./provider-buttons";
-import { useInviterName } from "./use-inviter-name";
 import { useSendCode } from "./use-send-code";
+
+const FRIEND_LINK_PATH = /^\/u\/(\w{2,30})(?:\?|$)/;
+const INVITE_TOKEN = /[?&]invite=(\w+)/;
+
+/** The owner of the friend link that led to sign-in: their display name, or their handle if the link has no valid token. */
+function useInviterName(): string | undefined {
+	const destination = String(useLocalSearchParams().next);
+	const handle = FRIEND_LINK_PATH.exec(destination)?.[1]?.toLowerCase();
+	const token = INVITE_TOKEN.exec(destination)?.[1];
+	const { data: content } = useQuery({
+		...getSharedContentQuery(token ?? ""),
+		enabled: handle !== undefined && token !== undefined,
+	});
+	if (!handle) return undefined;
+	return content?.kind === "friend" && content.owner.handle === handle
+		? content.owner.displayName
+		: `@${handle}`;
+}
 
 interface EmailStepProps {
 	value: string;

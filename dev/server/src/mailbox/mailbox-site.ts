@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
+import { escape as escapeHtml } from "es-toolkit";
 import express, { type Express } from "express";
-import { escapeHtml, localPage } from "../local-page";
+import { localPage } from "../local-page";
 import type { Mail, Mailbox } from "./start-mailbox";
 
 const SHOWN = 20;

@@ -1,5 +1,6 @@
+import { escape as escapeHtml } from "es-toolkit";
 import type { RequestHandler } from "express";
-import { escapeHtml, localPage } from "../local-page";
+import { localPage } from "../local-page";
 
 export function renderHiddenFields(fields: object): string {
 	return Object.entries(fields)

@@ -1,9 +1,10 @@
 import { generateKeyPairSync, randomUUID, type KeyObject } from "node:crypto";
+import { escape as escapeHtml } from "es-toolkit";
 import express, { type Request, type RequestHandler } from "express";
 import { jwtVerify } from "jose";
 import type { SettingsSource } from "@lidlift/env/settings";
 import { listenLocally, type LocalSite } from "../listen-locally";
-import { escapeHtml, localPage } from "../local-page";
+import { localPage } from "../local-page";
 import { createIssuer } from "./create-issuer";
 import { promptForIdentity, renderHiddenFields } from "./identity-form";
 

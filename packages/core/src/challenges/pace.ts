@@ -1,4 +1,4 @@
-import type { Day } from "../days";
+import { DAY_MS, type Day } from "../days";
 import type { ChallengeFields } from "./collection";
 import type { ChallengeProgress } from "./progress";
 
@@ -16,8 +16,6 @@ export interface ChallengePace {
 	/** The progress minus that of an even pace at the end of yesterday. */
 	lead: number;
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** `Date.parse` reads a `Day` as UTC, where every day has the same length. */
 export function countDaysBetween(from: Day, to: Day): number {

@@ -1,5 +1,5 @@
 import type { Game, GameFacts } from "./schemas";
-import type { ShelfDetails } from "./shelf-details";
+import { PLAYER_RANGE_FIELDS, type ShelfDetails } from "./shelf-details";
 
 interface DetailsEdit {
 	/** Every value of the form. */
@@ -10,8 +10,6 @@ interface DetailsEdit {
 	/** Whether the user may change the game itself. */
 	isGameEditable: boolean;
 }
-
-const PLAYER_RANGE = ["minPlayers", "maxPlayers"] as const;
 
 /**
  * Splits a form's changes between a manual game and the shelf's details.
@@ -30,8 +28,8 @@ export function planDetailsEdit({
 	const gameChange: Record<string, unknown> = {};
 	const detailsChange: Record<string, unknown> = {};
 	for (const changedField of Object.keys(changes) as (keyof GameFacts)[]) {
-		const fields = PLAYER_RANGE.some((field) => field === changedField)
-			? PLAYER_RANGE
+		const fields = PLAYER_RANGE_FIELDS.some((field) => field === changedField)
+			? PLAYER_RANGE_FIELDS
 			: [changedField];
 		const isOriginal = fields.every(
 			(field) =>

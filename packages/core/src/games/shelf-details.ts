@@ -27,6 +27,9 @@ function createSchema() {
 	});
 }
 
+/** Written together, because one bound from each source could contradict the other. */
+export const PLAYER_RANGE_FIELDS = ["minPlayers", "maxPlayers"] as const;
+
 export type ShelfDetails = z.output<ReturnType<typeof createSchema>>;
 
 /** `target` wins. The player range comes whole from one record, because one bound from each could contradict the other. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from "../days";
 import { limits } from "../limits";
 import { expiredInvite, householdFull } from "./errors";
 import type { Household } from "./schemas";
@@ -16,9 +17,7 @@ export function newInvite(randomBelow: (bound: number) => number): Invite {
 	);
 	return {
 		inviteCode: characters.join(""),
-		inviteExpiresAt: new Date(
-			Date.now() + INVITE_DAYS * 24 * 3_600_000,
-		).toISOString(),
+		inviteExpiresAt: new Date(Date.now() + INVITE_DAYS * DAY_MS).toISOString(),
 	};
 }
 

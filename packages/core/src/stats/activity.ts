@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import type { Day } from "../days";
+import { DAY_MS, type Day } from "../days";
 import type { Play } from "../plays/schemas";
 
 export interface ActiveDay {
@@ -12,8 +12,6 @@ export interface ActiveDay {
 }
 
 export type HeatLevel = 0 | 1 | 2 | 3;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Dated plays, counted by whatever `keyOf` makes of their day. */
 export function countPlaysBy(

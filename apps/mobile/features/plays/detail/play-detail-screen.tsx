@@ -1,8 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Play } from "@lidlift/core/plays/schemas";
+import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
+import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
@@ -15,8 +18,8 @@ import { ScorePhoto } from "../photo/score-photo";
 import { PlayColumns } from "../play-columns";
 import { PlayHighlights } from "../play-highlights";
 import { useAnotherRound } from "../use-another-round";
+import { useCampaigns } from "../use-campaigns";
 import { usePlay } from "../use-play";
-import { CampaignLink } from "./campaign-link";
 import { LoggerActions } from "./logger-actions";
 import { PlayFacts } from "./play-facts";
 import { RemoveMe } from "./remove-me";
@@ -25,6 +28,23 @@ import { Rounds } from "./rounds";
 import { ScoreSheet } from "./score-sheet";
 import { SendToBgStats } from "./send-to-bg-stats";
 import { SharePlayButton } from "./share-play-button";
+
+function CampaignLink({ play }: { play: Play }): ReactNode {
+	const entry = useCampaigns(play.gameId).find(({ plays }) =>
+		plays.includes(play),
+	);
+	if (!entry) return null;
+	const { campaign, plays } = entry;
+	const playNumber = plays.length - plays.indexOf(play);
+	return (
+		<ListRow
+			href={`/campaigns/${campaign.id}`}
+			icon="map-marker-path"
+			title={campaign.name}
+			subtitle={`Campaign play ${formatCount(playNumber)} of ${formatCount(plays.length)}`}
+		/>
+	);
+}
 
 export function PlayDetailScreen(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit";
 import type { Database } from "@lidlift/db/database";
 import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { CatalogEntry } from "../catalog/catalog-entry";
@@ -38,9 +39,8 @@ export async function saveMentionedGames(
 		(game) => (game.externalId && cleanEntry(game)) || [],
 	);
 	const doubtful = await findDoubtfulIds(db, entries);
-	for (let start = 0; start < doubtful.length; start += IDS_PER_CALL) {
-		await lookUpGames(asker, doubtful.slice(start, start + IDS_PER_CALL));
-	}
+	for (const ids of chunk(doubtful, IDS_PER_CALL))
+		await lookUpGames(asker, ids);
 	// Where the look-up gave nothing, the name alone decides.
 	const withoutDoubtfulYears = entries.map((entry) =>
 		doubtful.includes(entry.externalId ?? 0) ? { ...entry, year: null } : entry,

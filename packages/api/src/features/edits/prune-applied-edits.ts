@@ -1,4 +1,5 @@
 import { Op } from "sequelize";
+import { DAY_MS } from "@lidlift/core/days";
 import type { Database } from "@lidlift/db/database";
 import type { Job } from "../../jobs/define-job";
 
@@ -6,7 +7,7 @@ import type { Job } from "../../jobs/define-job";
 const RETENTION_DAYS = 90;
 
 export async function pruneAppliedEdits(db: Database): Promise<void> {
-	const cutoff = new Date(Date.now() - RETENTION_DAYS * 24 * 60 * 60_000);
+	const cutoff = new Date(Date.now() - RETENTION_DAYS * DAY_MS);
 	await db.models.AppliedEdit.destroy({
 		where: { appliedAt: { [Op.lt]: cutoff } },
 	});

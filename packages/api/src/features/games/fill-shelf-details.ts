@@ -5,6 +5,7 @@ import {
 	type StoredRecord,
 } from "@lidlift/core/collections/records";
 import {
+	PLAYER_RANGE_FIELDS,
 	shelfDetails,
 	type ShelfDetails,
 } from "@lidlift/core/games/shelf-details";
@@ -13,10 +14,10 @@ import type { StoreEdit } from "../edits/apply-once";
 
 export type DetailsByGameId = Map<string, Partial<ShelfDetails>>;
 
-const PLAYER_RANGE = ["minPlayers", "maxPlayers"];
-
 function isFillable({ record, stamps }: StoredRecord, field: string): boolean {
-	const group = PLAYER_RANGE.includes(field) ? PLAYER_RANGE : [field];
+	const group = PLAYER_RANGE_FIELDS.some((name) => name === field)
+		? PLAYER_RANGE_FIELDS
+		: [field];
 	return group.every((name) => record[name] === null && !stamps[name]);
 }
 

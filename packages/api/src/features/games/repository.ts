@@ -1,6 +1,7 @@
 import { INDEPENDENT_FIELDS } from "@lidlift/core/games/apply-shelf-details";
 import { COVER_PHOTO_PATH } from "@lidlift/core/games/covers";
 import type { Game } from "@lidlift/core/games/schemas";
+import { PLAYER_RANGE_FIELDS } from "@lidlift/core/games/shelf-details";
 import { notFound } from "@lidlift/core/http/api-error";
 import { byId } from "@lidlift/core/index-rows";
 import { nameKey } from "@lidlift/core/names";
@@ -21,7 +22,6 @@ const IDENTITY_COLUMNS = `
 	g.is_manual AS "isManual", coalesce(g.created_by = $viewerId, false) AS "isMine"`;
 
 const DETAIL_FIELDS = ["name", ...INDEPENDENT_FIELDS];
-const PLAYER_RANGE_FIELDS = ["minPlayers", "maxPlayers"];
 
 /** Selects a Game from `games g`. The query binds `$viewerId`. */
 export const GAME_COLUMNS = `

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { excerpt } from "@lidlift/core/imports/excerpt";
 import type { ImportJob } from "@lidlift/core/imports/job-schemas";
 import { describeOmission } from "./describe-omission";
@@ -73,5 +74,5 @@ export class Summary {
 }
 
 function total(counted: { count: number }[]): number {
-	return counted.reduce((sum, { count }) => sum + count, 0);
+	return sumBy(counted, ({ count }) => count);
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@lidlift/core/days";
 import type { ShareLink } from "@lidlift/core/links/schemas";
 import type { NightPlan } from "@lidlift/core/nights/collection";
 import type { Database } from "@lidlift/db/database";
@@ -9,7 +10,7 @@ import type { StoredNight } from "./stored-night";
 /** `db` may be a transaction. */
 export type NightScope = Pick<Context, "db" | "settings" | "boss">;
 
-const LINK_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+const LINK_LIFETIME_MS = 30 * DAY_MS;
 
 function getLinkFields({ title, startsAt }: NightPlan) {
 	const latestTime = Math.max(Date.parse(startsAt), Date.now());

@@ -1,5 +1,6 @@
 import { difference, intersection } from "es-toolkit";
 import { Op } from "sequelize";
+import { DAY_MS } from "@lidlift/core/days";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { gameNights, type NightPlan } from "@lidlift/core/nights/collection";
 import {
@@ -25,7 +26,6 @@ import {
 import type { StoredNight } from "./stored-night";
 
 const MAX_INVITATIONS_PER_DAY = 300;
-const DAY_MS = 24 * 60 * 60_000;
 
 function toStoredNight({ viewer }: Edit, record: object): StoredNight {
 	const plan = record as NightPlan;

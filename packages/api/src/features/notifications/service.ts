@@ -1,4 +1,5 @@
 import { Op } from "sequelize";
+import { DAY_MS } from "@lidlift/core/days";
 import type { Database } from "@lidlift/db/database";
 import type { Context } from "../../context";
 import { enqueue, type Job } from "../../jobs/define-job";
@@ -35,7 +36,7 @@ export const pruneNotificationsJob: Job<object> = {
 	name: "prune-notifications",
 	schedule: "17 4 * * *",
 	async run({ db }) {
-		const cutoff = new Date(Date.now() - RETENTION_DAYS * 24 * 60 * 60_000);
+		const cutoff = new Date(Date.now() - RETENTION_DAYS * DAY_MS);
 		await db.models.Notification.destroy({
 			where: { createdAt: { [Op.lt]: cutoff } },
 		});

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { getDecimalSeparator } from "@lidlift/core/formats";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import { formatScore } from "@lidlift/core/plays/scores";
@@ -11,13 +11,38 @@ import {
 	TOTAL_ROW,
 	type Cell,
 } from "@lidlift/forms/play/cells";
+import type { PlayValues } from "@lidlift/forms/play/play-values";
+import { readSeats } from "@lidlift/forms/play/read-play";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { usePlayerLook } from "@/features/people/use-player-look";
+import { Total } from "../../sheet-grid";
 import { Key } from "./key";
-import { RunningTotals } from "./running-totals";
 import type { ScoringProps } from "./use-score-pad";
+
+/** Keeps the players and totals in view while a long sheet scrolls. Screen readers get them from the sheet. */
+function RunningTotals({ values }: { values: PlayValues }): ReactNode {
+	return (
+		<ScrollView
+			horizontal
+			aria-hidden
+			testID="running-totals"
+			keyboardShouldPersistTaps="always"
+			showsHorizontalScrollIndicator={false}
+			className="grow-0 border-b border-line"
+			contentContainerClassName="grow gap-2 pb-1"
+		>
+			{readSeats(values).map((participant) => (
+				<View key={participant.id} className="min-w-9 grow items-center">
+					<PlayerAvatar player={participant} size={24} />
+					<Total seat={participant} />
+				</View>
+			))}
+		</ScrollView>
+	);
+}
 
 interface KeypadProps extends ScoringProps {
 	cell: Cell;

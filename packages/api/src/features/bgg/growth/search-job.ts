@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { DAY_MS } from "@lidlift/core/days";
 import { searchTerms } from "../../../../../core/src/search/search-terms";
 import type { Context } from "../../../context";
 import { enqueue } from "../../../jobs/define-job";
@@ -15,7 +16,7 @@ const ENOUGH_HITS = 5;
 const DEBOUNCE_MS = 700;
 /** After this long, the user has stopped waiting for a search's outcome. */
 const MAX_WAIT_MS = 120_000;
-const RESULT_TTL_MS = 7 * 24 * 3_600_000;
+const RESULT_TTL_MS = 7 * DAY_MS;
 
 /** Runs the oldest waiting search. `sweepJob` deletes its outcome once that expires. */
 export const searchJob: GrowthJob = {

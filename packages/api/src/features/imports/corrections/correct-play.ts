@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { newlyTagged } from "@lidlift/core/plays/play-records";
 import { isDecided } from "@lidlift/core/plays/results";
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
@@ -66,7 +67,7 @@ export function correctPlay(stored: StoredPlay, source: Play): StoredPlay {
 	const fields = DETAILS.filter((field) => !isBlank(source[field]));
 	return {
 		...stored,
-		...Object.fromEntries(fields.map((field) => [field, source[field]])),
+		...pick(source, fields),
 		gameId: source.gameId,
 		playedOn: source.playedOn ?? stored.playedOn,
 		rule: source.rule,

@@ -1,6 +1,7 @@
 import { createReadStream } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
+import { sumBy } from "es-toolkit";
 import { readTable } from "@lidlift/core/csv/read-table";
 import { exportFiles } from "@lidlift/core/export/format";
 import { invalid } from "@lidlift/core/http/api-error";
@@ -61,10 +62,9 @@ async function readZip(file: SourceFile): Promise<FileContents> {
 		const names = [...entrySizes.keys()];
 		if (entrySizes.has("workbook.xml")) {
 			refuseOversize((await stat(file.path)).size, "text");
-			const xmlBytes = names.reduce(
-				(sum, name) =>
-					sum + (name.endsWith(".xml") ? (entrySizes.get(name) ?? 0) : 0),
-				0,
+			const xmlBytes = sumBy(
+				names.filter((name) => name.endsWith(".xml")),
+				(name) => entrySizes.get(name) ?? 0,
 			);
 			if (xmlBytes > limits.importBytes)
 				throw tooLarge("An unpacked workbook", limits.importBytes);

@@ -1,10 +1,10 @@
-import type { CopyDetails } from "@lidlift/core/copies/collection";
+import { copies, type CopyDetails } from "@lidlift/core/copies/collection";
 import type { SourceItem } from "@lidlift/core/imports/batch";
+import type { SourceCopy } from "@lidlift/core/imports/copy-flags";
 import { limits } from "@lidlift/core/limits";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { formatCount } from "@lidlift/core/words";
 import type { Summary } from "../summary";
-import { cleanCopy } from "./clean-copy";
 import type { CleanGame } from "./clean-game";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";
 
@@ -47,6 +47,24 @@ export function cleanTags(rough: string[], summary: Summary): string[] {
 			`tags ${TAG_LIMITS}`,
 		);
 	return kept;
+}
+
+const copyFieldSchemas = copies.createSchema().shape;
+
+/** An invalid value is left out, and the copy keeps its other fields. */
+function cleanCopy(source: SourceCopy, summary: Summary): CopyDetails {
+	const entries = Object.entries(source).flatMap(([field, sourceValue]) => {
+		const value =
+			typeof sourceValue === "string" ? cleanName(sourceValue) : sourceValue;
+		if (value === null || value === undefined) return [];
+		if (copyFieldSchemas[field as keyof CopyDetails].safeParse(value).success)
+			return [[field, value] as const];
+		summary.remark(
+			"Prices, currencies and purchase dates that can't be read were left out.",
+		);
+		return [];
+	});
+	return { ...copies.defaults, ...Object.fromEntries(entries) };
 }
 
 export function cleanItem(

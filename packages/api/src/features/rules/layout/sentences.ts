@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { mergeBoxes } from "@lidlift/core/rules/boxes";
 import type { Box } from "@lidlift/core/rules/schemas";
 import { groupAdjacent } from "./group-adjacent";
@@ -31,7 +32,7 @@ function continuesSentence(
 	previous: Word,
 	sentence: Word[],
 ): boolean {
-	const length = sentence.reduce((sum, { text }) => sum + text.length + 1, 0);
+	const length = sumBy(sentence, ({ text }) => text.length + 1);
 	if (length > MAX_SENTENCE_LENGTH || /[。！？]$/.test(previous.text))
 		return false;
 	const isMarker =

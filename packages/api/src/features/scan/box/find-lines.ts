@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { chainLetters, type Line } from "./chain-letters";
 import { findBlobs, type Bounds } from "./find-blobs";
 import type { Mask } from "./masks";
@@ -20,7 +21,7 @@ function scoreLine(line: Line, detectionCount: number): number {
 }
 
 function getPixelCount(line: Line): number {
-	return line.letters.reduce((sum, letter) => sum + letter.area, 0);
+	return sumBy(line.letters, (letter) => letter.area);
 }
 
 /** Picks a stroke weight just below the median, at which letters neither break up nor merge. */

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { foldName } from "@lidlift/core/names";
 import type { Color } from "./masks";
 import type { Reading } from "./read-box";
@@ -43,10 +44,7 @@ function getWeight({ letterHeight, confidence, text }: Reading): number {
 }
 
 function getMeanWeight(readings: Reading[]): number {
-	return (
-		readings.reduce((sum, reading) => sum + getWeight(reading), 0) /
-		readings.length
-	);
+	return sumBy(readings, getWeight) / readings.length;
 }
 
 function hasWord({ text }: Reading): boolean {
