@@ -5,7 +5,7 @@ import { nothingToOffer } from "@lidlift/core/friends/friendships";
 import { pairLookAlikes } from "@lidlift/core/friends/look-alikes";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import { notFound } from "@lidlift/core/http/api-error";
-import { occupantField } from "@lidlift/core/plays/participant-records";
+import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import { takeSeat } from "@lidlift/core/plays/play-records";
 import { handle } from "../handle";
 import { restamp } from "../restamp";
@@ -80,7 +80,7 @@ export const offerEndpoints = [
 				world.plays.get(play.id)!,
 				world.now(),
 				(_, ledger) => {
-					ledger.claim(occupantField(seatId));
+					ledger.claim(getPlayerField(seatId));
 					return play;
 				},
 			);

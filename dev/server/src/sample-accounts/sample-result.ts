@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildSeat } from "@lidlift/core/plays/participant-records";
+import { buildParticipant } from "@lidlift/core/plays/participant-records";
 import { proposeWinners } from "@lidlift/core/plays/results";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { Dice } from "./dice";
@@ -18,7 +18,7 @@ export function sampleResult(
 			category,
 			dice.between(...range),
 		]);
-		return buildSeat({
+		return buildParticipant({
 			...player,
 			id: randomUUID(),
 			role: roles?.[(firstRoleIndex + index) % roles.length],

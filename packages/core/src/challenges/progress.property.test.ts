@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { PLAY_DEFAULTS } from "../plays/fields";
-import { buildSeat } from "../plays/participant-records";
+import { buildParticipant } from "../plays/participant-records";
 import { newestFirst } from "../plays/play-order";
 import { CHALLENGE_KINDS } from "./collection";
 import { listNextGames } from "./next-games";
@@ -51,7 +51,7 @@ const playArbitrary = fc.record({
 				team: fc.constantFrom(null, "Red", "Blue"),
 				isWinner: fc.boolean(),
 			})
-			.map(buildSeat),
+			.map(buildParticipant),
 		{ maxLength: 3 },
 	),
 });

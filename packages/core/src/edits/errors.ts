@@ -62,7 +62,7 @@ export function leftThePlay(): ApiError {
 	);
 }
 
-export function seatedTwice(name: string): ApiError {
+export function duplicatePlayer(name: string): ApiError {
 	return new ApiError(400, "seated_twice", `${name} is in this play twice`);
 }
 

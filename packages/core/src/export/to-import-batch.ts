@@ -2,8 +2,8 @@ import {
 	playKey,
 	type ImportBatch,
 	type SourceItem,
+	type SourceParticipant,
 	type SourcePlay,
-	type SourceSeat,
 } from "../imports/batch";
 import { getParticipantDetails } from "../plays/fields";
 import type {
@@ -29,7 +29,7 @@ export function toSourceItem({
 function toSeat(
 	player: ExportedPlayer,
 	categories: readonly string[],
-): SourceSeat {
+): SourceParticipant {
 	const { name, kind, guestId, scores } = player;
 	const categoryScores = new Map<string, number>();
 	categories.forEach((category, index) => {

@@ -33,7 +33,7 @@ export interface SourceItem {
 	wishlistPriority?: number | null;
 }
 
-export interface SourceSeat extends Partial<ParticipantDetails> {
+export interface SourceParticipant extends Partial<ParticipantDetails> {
 	who: "me" | "guest" | "anonymous";
 	name?: string | null;
 	/** A uuid, if the source tells guests of one name apart. */
@@ -56,7 +56,7 @@ export interface SourcePlay extends Partial<PlayDetails> {
 	roundOf?: string | null;
 	/** The photo's name in our own archive. */
 	photo?: string | null;
-	seats: SourceSeat[];
+	seats: SourceParticipant[];
 }
 
 /** A record of a collection, with its key. A batch lists it after the records that it references. */

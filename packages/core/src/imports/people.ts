@@ -2,7 +2,7 @@ import { limits } from "../limits";
 import { foldName } from "../names";
 import { guestKey } from "../plays/seats";
 import type { Profile } from "../profile/schemas";
-import type { SourcePlay, SourceSeat } from "./batch";
+import type { SourceParticipant, SourcePlay } from "./batch";
 import {
 	MAX_LISTED_PEOPLE,
 	type MappingChoices,
@@ -106,7 +106,7 @@ export class PeopleResolver {
 			.slice(0, MAX_LISTED_PEOPLE);
 	}
 
-	private markMe(seat: SourceSeat): SourceSeat {
+	private markMe(seat: SourceParticipant): SourceParticipant {
 		if (this.me === undefined || seat.who === "anonymous") return seat;
 		const name = seat.name || (seat.who === "me" ? DEFAULT_OWN_NAME : "");
 		const isMe =

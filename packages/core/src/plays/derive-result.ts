@@ -6,7 +6,7 @@ import {
 	type Result,
 } from "./results";
 import type { Participant } from "./schemas";
-import { sidesOf, type ScoredSeat } from "./sides";
+import { sidesOf, type ScoredParticipant } from "./sides";
 
 export const RESULT_SOURCES = [
 	"scores",
@@ -64,8 +64,8 @@ export function isTieBroken(play: Result): boolean {
  */
 export function transferChoice(
 	choice: ResultChoice,
-	before: readonly ScoredSeat[],
-	after: readonly ScoredSeat[],
+	before: readonly ScoredParticipant[],
+	after: readonly ScoredParticipant[],
 ): ResultChoice {
 	if (choice.winnerIds.length === 0) return choice;
 	const oldSides = sidesOf(before);
@@ -86,7 +86,10 @@ export function transferChoice(
 	return winnerIds.length > 0 ? { ...choice, winnerIds } : BY_SCORES;
 }
 
-function includesAny(seats: readonly ScoredSeat[], ids: string[]): boolean {
+function includesAny(
+	seats: readonly ScoredParticipant[],
+	ids: string[],
+): boolean {
 	return seats.some(({ id }) => ids.includes(id));
 }
 

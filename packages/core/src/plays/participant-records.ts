@@ -1,4 +1,4 @@
-import { seatedTwice } from "../edits/errors";
+import { duplicatePlayer } from "../edits/errors";
 import { writeFields, type Ledger } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import { limits } from "../limits";
@@ -7,14 +7,14 @@ import type { Participant, ScoreChanges } from "./schemas";
 import { totalOf, type CategoryScores } from "./scores";
 import { playerKey, profilePlayer, type Player } from "./seats";
 
-type SeatInput = Partial<Omit<Participant, "total">> & {
+type ParticipantInput = Partial<Omit<Participant, "total">> & {
 	id: string;
 	scoreChanges?: ScoreChanges;
 };
 
-/** The stamp that covers who sits in a seat. */
-export function occupantField(seatId: string): string {
-	return `${seatId}:occupant`;
+/** The timestamp field of a participant's player. The name is stored, so it must not change. */
+export function getPlayerField(participantId: string): string {
+	return `${participantId}:occupant`;
 }
 
 /** The timestamp field of one score. */
@@ -22,7 +22,7 @@ export function getScoreField(participantId: string, category: string): string {
 	return `${participantId}:score:${category}`;
 }
 
-function occupantOf(input: SeatInput): Player | undefined {
+function parsePlayer(input: ParticipantInput): Player | undefined {
 	const { profileId, guestId = null, guestName, isAnonymous = false } = input;
 	if (profileId && guestName)
 		throw invalid("A player is a friend or a guest, not both");
@@ -36,14 +36,14 @@ function occupantOf(input: SeatInput): Player | undefined {
 	};
 }
 
-export function buildSeat(input: SeatInput): Participant {
-	const occupant = occupantOf(input);
-	if (!occupant) throw invalid("Each player needs a name");
+export function buildParticipant(input: ParticipantInput): Participant {
+	const player = parsePlayer(input);
+	if (!player) throw invalid("Each player needs a name");
 	const { id, categoryScores = {} } = input;
 	const total = totalOf(categoryScores);
 	return {
 		id,
-		...occupant,
+		...player,
 		...getParticipantDetails(input),
 		categoryScores,
 		total,
@@ -53,7 +53,7 @@ export function buildSeat(input: SeatInput): Participant {
 /** Each category has its own timestamp, so concurrent edits of different categories both apply. */
 function mergeScores(
 	stored: CategoryScores,
-	{ id, categoryScores, scoreChanges }: SeatInput,
+	{ id, categoryScores, scoreChanges }: ParticipantInput,
 	ledger: Ledger,
 ): CategoryScores {
 	const replacesAll = categoryScores && ledger.claim(`${id}:categoryScores`);
@@ -71,9 +71,9 @@ function mergeScores(
 	return Object.fromEntries(scores);
 }
 
-function changeSeat(
-	seat: Participant,
-	input: SeatInput,
+function changeParticipant(
+	participant: Participant,
+	input: ParticipantInput,
 	ledger: Ledger,
 ): Participant {
 	const {
@@ -86,43 +86,48 @@ function changeSeat(
 		scoreChanges,
 		...fields
 	} = input;
-	const scores = mergeScores(seat.categoryScores, input, ledger);
-	const changed = writeFields(seat, fields, ledger, `${id}:`);
-	const occupant = occupantOf(input);
-	// A device that has not heard of someone's leaving still names them in their old seat.
-	const isStale = seat.isAnonymous && occupant?.profileId;
-	const takesSeat =
-		occupant && !isStale && ledger.claim(occupantField(seat.id));
+	const scores = mergeScores(participant.categoryScores, input, ledger);
+	const changed = writeFields(participant, fields, ledger, `${id}:`);
+	const player = parsePlayer(input);
+	// A device that has not synced since a profile left the play still sends that profile's id.
+	const isStale = participant.isAnonymous && player?.profileId;
+	const replacesPlayer =
+		player && !isStale && ledger.claim(getPlayerField(participant.id));
 	return {
 		...changed,
-		...(takesSeat && occupant),
+		...(replacesPlayer && player),
 		categoryScores: scores,
 		total: totalOf(scores),
 	};
 }
 
-export function changeSeats(
-	seats: readonly Participant[],
-	inputs: readonly SeatInput[],
+export function changeParticipants(
+	participants: readonly Participant[],
+	inputs: readonly ParticipantInput[],
 	removedIds: readonly string[],
 	ledger: Ledger,
 ): Participant[] {
-	const byId = new Map(seats.map((seat) => [seat.id, seat]));
+	const byId = new Map(
+		participants.map((participant) => [participant.id, participant]),
+	);
 	for (const input of inputs) {
-		const seat = byId.get(input.id);
-		if (seat) byId.set(seat.id, changeSeat(seat, input, ledger));
-		// With nobody named, it is a change to a seat that has since been removed.
-		else if (occupantOf(input) && ledger.claim(input.id))
-			byId.set(input.id, buildSeat(input));
+		const participant = byId.get(input.id);
+		if (participant)
+			byId.set(participant.id, changeParticipant(participant, input, ledger));
+		// An input with no player is a change to a participant that has since been removed.
+		else if (parsePlayer(input) && ledger.claim(input.id))
+			byId.set(input.id, buildParticipant(input));
 	}
 	for (const id of removedIds) if (ledger.claim(id)) byId.delete(id);
 	return [...byId.values()];
 }
 
-function repeatedSeats(seats: readonly Participant[]): Participant[] {
+function listDuplicateParticipants(
+	participants: readonly Participant[],
+): Participant[] {
 	const seen = new Set<string>();
-	return seats.filter((seat) => {
-		const key = playerKey(seat);
+	return participants.filter((participant) => {
+		const key = playerKey(participant);
 		if (key === null) return false;
 		const isRepeat = seen.has(key);
 		seen.add(key);
@@ -130,15 +135,21 @@ function repeatedSeats(seats: readonly Participant[]): Participant[] {
 	});
 }
 
-/** An imported play may already seat two namesakes, and stays editable. */
-export function checkSeats(
-	seats: readonly Participant[],
+/** An imported play may already have two participants with one name, and stays editable. */
+export function validateParticipants(
+	participants: readonly Participant[],
 	before: readonly Participant[] = [],
 ): void {
-	if (seats.length > limits.playersPerPlay)
+	if (participants.length > limits.playersPerPlay)
 		throw invalid(`A play can have at most ${limits.playersPerPlay} players`);
-	if (new Set(seats.map((seat) => seat.id)).size < seats.length)
+	if (
+		new Set(participants.map((participant) => participant.id)).size <
+		participants.length
+	)
 		throw invalid("Each player needs an id of their own");
-	const repeat = repeatedSeats(seats)[repeatedSeats(before).length];
-	if (repeat) throw seatedTwice(repeat.guestName ?? "Someone");
+	const repeat =
+		listDuplicateParticipants(participants)[
+			listDuplicateParticipants(before).length
+		];
+	if (repeat) throw duplicatePlayer(repeat.guestName ?? "Someone");
 }

@@ -15,7 +15,11 @@ import {
 	transferChoice,
 } from "./derive-result";
 import { getPlayDetails } from "./fields";
-import { buildSeat, changeSeats, checkSeats } from "./participant-records";
+import {
+	buildParticipant,
+	changeParticipants,
+	validateParticipants,
+} from "./participant-records";
 import type { playRoutes } from "./routes";
 import { TOO_MANY_CATEGORIES, type Play } from "./schemas";
 import { profilePlayer } from "./seats";
@@ -46,9 +50,9 @@ export function buildPlay(
 	if (input.playedOn === null && !input.loggedAt)
 		throw invalid("A play needs a date");
 	const participants = input.participants.map((seat) =>
-		buildSeat({ ...seat, id: seat.id ?? newId() }),
+		buildParticipant({ ...seat, id: seat.id ?? newId() }),
 	);
-	checkSeats(participants);
+	validateParticipants(participants);
 	const play = addScoredCategories({
 		id: input.id ?? newId(),
 		createdBy: logger.profileId,
@@ -143,13 +147,13 @@ export function changePlay(
 		result,
 		...fields
 	} = change;
-	const seats = changeSeats(
+	const seats = changeParticipants(
 		play.participants,
 		participants,
 		removedParticipantIds,
 		ledger,
 	);
-	checkSeats(seats, play.participants);
+	validateParticipants(seats, play.participants);
 	const merged = addScoredCategories({
 		...writeFields(play, fields, ledger),
 		participants: seats,

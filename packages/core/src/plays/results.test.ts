@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buildSeat } from "./participant-records";
+import { buildParticipant } from "./participant-records";
 import {
 	hasResult,
 	isTie,
@@ -16,7 +16,7 @@ function scored(
 	{ teams = "", winners }: { teams?: string; winners?: string } = {},
 ) {
 	const seats = totals.map((total, index) =>
-		buildSeat({
+		buildParticipant({
 			id: "abcd"[index]!,
 			profileId: "abcd"[index],
 			team: teams[index],

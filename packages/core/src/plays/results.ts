@@ -1,5 +1,5 @@
 import type { Participant, Play, PlayRule } from "./schemas";
-import { sidesOf, type ScoredSeat, type Side } from "./sides";
+import { sidesOf, type ScoredParticipant, type Side } from "./sides";
 
 export type Outcome = "win" | "loss";
 
@@ -11,7 +11,7 @@ export type Result = Pick<
 /** True if `rule` compares totals and at least one exists. */
 export function isDecidedByScore(
 	rule: PlayRule,
-	seats: readonly ScoredSeat[],
+	seats: readonly ScoredParticipant[],
 ): boolean {
 	return (
 		(rule === "highest" || rule === "lowest") &&
@@ -22,7 +22,7 @@ export function isDecidedByScore(
 /** The ids of the seats that win by score or, in a play without scores, by rank. Ties share. */
 export function proposeWinners(
 	rule: PlayRule,
-	seats: readonly ScoredSeat[],
+	seats: readonly ScoredParticipant[],
 ): string[] {
 	if (rule === "cooperative") return [];
 	const sides = sidesOf(seats);
@@ -88,8 +88,8 @@ export function hasWon(side: Side<Participant>): boolean {
 }
 
 function finishesAhead(
-	side: Side<ScoredSeat>,
-	other: Side<ScoredSeat>,
+	side: Side<ScoredParticipant>,
+	other: Side<ScoredParticipant>,
 	rule: PlayRule,
 ): boolean {
 	return side.rank !== null && other.rank !== null
@@ -98,8 +98,8 @@ function finishesAhead(
 }
 
 export function outscores(
-	side: Side<ScoredSeat>,
-	other: Side<ScoredSeat>,
+	side: Side<ScoredParticipant>,
+	other: Side<ScoredParticipant>,
 	rule: PlayRule,
 ): boolean {
 	if (side.total === null || other.total === null) return false;

@@ -2,7 +2,7 @@ import { foldName } from "../names";
 import type { Participant } from "./schemas";
 import { sumScores } from "./scores";
 
-export type ScoredSeat = Pick<Participant, "id" | "team" | "total"> &
+export type ScoredParticipant = Pick<Participant, "id" | "team" | "total"> &
 	Partial<Pick<Participant, "rank">>;
 
 /** Those who win or lose as one: a team, or a player with no team. */
@@ -16,7 +16,7 @@ export interface Side<Seat> {
 	total: number | null;
 }
 
-export function sidesOf<Seat extends ScoredSeat>(
+export function sidesOf<Seat extends ScoredParticipant>(
 	seats: readonly Seat[],
 ): Side<Seat>[] {
 	const sides = new Map<string | Seat, Side<Seat>>();

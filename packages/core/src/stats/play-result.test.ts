@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { PLAY_DEFAULTS } from "../plays/fields";
-import { buildSeat } from "../plays/participant-records";
+import { buildParticipant } from "../plays/participant-records";
 import {
 	describeOutcome,
 	describeResult,
@@ -19,7 +19,7 @@ function createPlay(participantFields, playFields = {}) {
 		{ guestId: "kim", guestName: "Kim" },
 	];
 	const participants = participantFields.map((fields, index) =>
-		buildSeat({ id: String(index), ...players[index], ...fields }),
+		buildParticipant({ id: String(index), ...players[index], ...fields }),
 	);
 	return { ...PLAY_DEFAULTS, gameId: "root", participants, ...playFields };
 }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { PLAY_DEFAULTS } from "../plays/fields";
-import { buildSeat } from "../plays/participant-records";
+import { buildParticipant } from "../plays/participant-records";
 import { newestFirst } from "../plays/play-order";
 import { computeReview } from "./review";
 
@@ -37,7 +37,7 @@ const playArbitrary = fc
 		const isCooperative = fields.rule === "cooperative";
 		const participants = players.map((player, index) => {
 			const isWinner = isCooperative ? winnerCount > 0 : index < winnerCount;
-			return buildSeat({
+			return buildParticipant({
 				...player,
 				id: String(index),
 				isWinner,

@@ -3,7 +3,7 @@ import {
 	getRoundCategory,
 	isRoundSheet,
 } from "@lidlift/core/plays/round-sheet";
-import type { PlayValues, SeatValues } from "./play-values";
+import type { ParticipantValues, PlayValues } from "./play-values";
 
 /** One box of the score sheet. */
 export interface Cell {
@@ -14,15 +14,15 @@ export interface Cell {
 
 export const TOTAL_ROW = -1;
 
-export function hasRowScores(seat: SeatValues): boolean {
+export function hasRowScores(seat: ParticipantValues): boolean {
 	return seat.scores.some((typed) => typed.trim() !== "");
 }
 
-export function usesTypedTotal(seat: SeatValues): boolean {
+export function usesTypedTotal(seat: ParticipantValues): boolean {
 	return seat.typedTotal.trim() !== "" && !hasRowScores(seat);
 }
 
-export function hasScores(seat: SeatValues): boolean {
+export function hasScores(seat: ParticipantValues): boolean {
 	return hasRowScores(seat) || usesTypedTotal(seat);
 }
 
@@ -78,10 +78,10 @@ export function cellAfter(
 	{ seatId, row }: Cell,
 ): Cell | null {
 	const { seats } = values;
-	const nextSeat = seats
+	const nextParticipant = seats
 		.slice(seats.findIndex((seat) => seat.id === seatId) + 1)
 		.find((seat) => row !== TOTAL_ROW || !hasRowScores(seat));
-	if (nextSeat) return { seatId: nextSeat.id, row };
+	if (nextParticipant) return { seatId: nextParticipant.id, row };
 	const [first] = seats;
 	return first && row !== TOTAL_ROW && row + 1 < countRows(values)
 		? { seatId: first.id, row: row + 1 }

@@ -19,7 +19,7 @@ import {
 
 // A field with a default is missing from the drafts that 1.0 stored.
 
-export const seatValues = z.object({
+export const participantValues = z.object({
 	id: z.string(),
 	profileId: z.string().nullable(),
 	/** Missing from a draft that 1.0 stored, and null for a guest who is new. */
@@ -37,7 +37,7 @@ export const seatValues = z.object({
 	isStartPlayer: z.boolean().default(false),
 	isNewPlayer: z.boolean().default(false),
 });
-export type SeatValues = z.infer<typeof seatValues>;
+export type ParticipantValues = z.infer<typeof participantValues>;
 
 /** What the form holds. It takes anything that can be typed, since it also reads a stored draft. */
 export const playValues = z.object({
@@ -59,7 +59,7 @@ export const playValues = z.object({
 	unfinished: z.boolean(),
 	categories: z.array(z.string()),
 	hasCustomCategories: z.boolean().default(false),
-	seats: z.array(seatValues),
+	seats: z.array(participantValues),
 	/** "byScore" follows the rule. Anything else is the person's own word; a list holds seat ids. */
 	winners: z.union([
 		z.enum(["byScore", "everyone", "nobody"]),
@@ -128,17 +128,17 @@ export function valuesOfPlay(
 		categories,
 		hasCustomCategories: play.hasCustomCategories,
 		seats: play.participants.map((participant) =>
-			toSeatValues(participant, categories),
+			toParticipantValues(participant, categories),
 		),
 		...toWinnerValues(getResultChoice(play)),
 		expansions,
 	};
 }
 
-function toSeatValues(
+function toParticipantValues(
 	participant: Participant,
 	categories: string[],
-): SeatValues {
+): ParticipantValues {
 	const { id, team, rank, role, turnOrder, isStartPlayer, isNewPlayer, total } =
 		participant;
 	const scores = categories.map((category) => {

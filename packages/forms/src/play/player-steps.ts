@@ -1,23 +1,32 @@
 import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "./cells";
 import {
-	seatValues,
+	participantValues,
+	type ParticipantValues,
 	type PlayStep,
 	type PlayValues,
-	type SeatValues,
 } from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
 export function findSeat(
-	seats: readonly SeatValues[],
+	seats: readonly ParticipantValues[],
 	player: Player,
-): SeatValues | undefined {
+): ParticipantValues | undefined {
 	return seats.find((seat) => isSamePlayer(seat, player));
 }
 
-function newSeat(values: PlayValues, player: Player, id: string): SeatValues {
+function newSeat(
+	values: PlayValues,
+	player: Player,
+	id: string,
+): ParticipantValues {
 	const scores = values.categories.map(() => "");
-	return seatValues.parse({ id, ...toPlayer(player), team: null, scores });
+	return participantValues.parse({
+		id,
+		...toPlayer(player),
+		team: null,
+		scores,
+	});
 }
 
 export function addPlayer(player: Player, newId: () => string): PlayStep {
@@ -31,9 +40,9 @@ export function removeSeat(seatId: string): PlayStep {
 	return ({ seats }) => ({ seats: seats.filter((seat) => seat.id !== seatId) });
 }
 
-export function updateSeat(
+export function updateParticipant(
 	seatId: string,
-	fields: Partial<SeatValues>,
+	fields: Partial<ParticipantValues>,
 ): PlayStep {
 	return ({ seats }) => ({
 		seats: seats.map((seat) =>
@@ -76,7 +85,7 @@ export function seatLineUp(
 	newId: () => string,
 ): PlayStep {
 	return (values) => {
-		const seats: SeatValues[] = [];
+		const seats: ParticipantValues[] = [];
 		for (const player of players) {
 			if (findSeat(seats, player)) continue;
 			seats.push(

@@ -12,8 +12,8 @@ import { uniteTags } from "@lidlift/core/shelf/tags";
 import { countStartedRows, hasRowScores, usesTypedTotal } from "./cells";
 import {
 	toResultChoice,
+	type ParticipantValues,
 	type PlayValues,
-	type SeatValues,
 } from "./play-values";
 
 /** The parts of a play that its form decides. */
@@ -22,7 +22,10 @@ export type EnteredPlay = Omit<
 	"createdBy" | "loggedAt" | "roundOf" | "photoUrl"
 >;
 
-function readScores(values: PlayValues, seat: SeatValues): [string, number][] {
+function readScores(
+	values: PlayValues,
+	seat: ParticipantValues,
+): [string, number][] {
 	if (values.rule === "noPoints") return [];
 	const [categories, texts] = usesTypedTotal(seat)
 		? [[PLAIN_SCORE], [seat.typedTotal]]

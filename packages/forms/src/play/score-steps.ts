@@ -12,7 +12,7 @@ import {
 } from "@lidlift/core/score-sheets/usual-sheet";
 import { hasScores, TOTAL_ROW, type Cell } from "./cells";
 import type { PlayStep, PlayValues } from "./play-values";
-import { updateSeat } from "./player-steps";
+import { updateParticipant } from "./player-steps";
 import { readSeats } from "./read-play";
 import { chooseRule } from "./result-steps";
 
@@ -49,7 +49,8 @@ function addPenaltySign(typed: string, category = ""): string {
 
 /** Typing in the row after the last one adds a round. */
 export function typeScore({ seatId, row }: Cell, typed: string): PlayStep {
-	if (row === TOTAL_ROW) return updateSeat(seatId, { typedTotal: typed });
+	if (row === TOTAL_ROW)
+		return updateParticipant(seatId, { typedTotal: typed });
 	return (values) => {
 		const isNewRound = row === values.categories.length;
 		const { categories, seats } = isNewRound

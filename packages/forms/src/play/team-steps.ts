@@ -1,10 +1,12 @@
-import type { PlayStep, SeatValues } from "./play-values";
+import type { ParticipantValues, PlayStep } from "./play-values";
 
 const TEAM_NAMES = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"].map(
 	(letter) => `Team ${letter}`,
 );
 
-export function hasTeams(seats: readonly Pick<SeatValues, "team">[]): boolean {
+export function hasTeams(
+	seats: readonly Pick<ParticipantValues, "team">[],
+): boolean {
 	return seats.some((seat) => seat.team !== null);
 }
 

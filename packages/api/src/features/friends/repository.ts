@@ -4,7 +4,7 @@ import {
 	PEOPLE_PER_SEARCH,
 } from "@lidlift/core/friends/friendships";
 import type { FriendList } from "@lidlift/core/friends/schemas";
-import { occupantField } from "@lidlift/core/plays/participant-records";
+import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
@@ -130,7 +130,7 @@ export async function transferParticipants(
 	const transfers = [...participantIds].map(([playId, participantId]) => ({
 		playId,
 		participantId,
-		stamp: { [occupantField(participantId)]: Date.now() },
+		stamp: { [getPlayerField(participantId)]: Date.now() },
 	}));
 	await db.query(
 		`WITH transfer AS (

@@ -9,7 +9,7 @@ import { findClaimableParticipant } from "@lidlift/core/people/claim-guest";
 import { groups } from "@lidlift/core/people/groups";
 import { replacePartyGuest } from "@lidlift/core/people/party";
 import type { Party } from "@lidlift/core/people/party-schema";
-import { occupantField } from "@lidlift/core/plays/participant-records";
+import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import { takeSeat } from "@lidlift/core/plays/play-records";
 import type { EditStore } from "../../edit-store";
 import type { StoreEdit } from "../edits/apply-once";
@@ -77,7 +77,7 @@ export async function claimGuest(
 				if (!participant) return [];
 				const stamps = {
 					...play.stamps,
-					[occupantField(participant.id)]: stamp,
+					[getPlayerField(participant.id)]: stamp,
 				};
 				return {
 					...play,

@@ -11,7 +11,7 @@ import {
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
 import { invalid, notFound } from "@lidlift/core/http/api-error";
 import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
-import { occupantField } from "@lidlift/core/plays/participant-records";
+import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import {
 	buildPlay,
 	changePlay,
@@ -180,7 +180,7 @@ export async function removeSelfFromPlay(
 	// Leaving takes effect on arrival, so that no earlier edit can put a name back on the participant.
 	const stamps = {
 		...play.stamps,
-		[occupantField(participant.id)]: receivedAt,
+		[getPlayerField(participant.id)]: receivedAt,
 	};
 	await store.updatePlays([{ ...play, ...leavePlay(play, viewer.id), stamps }]);
 	await store.addDeparture(playId, viewer.id);

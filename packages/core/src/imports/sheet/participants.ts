@@ -1,8 +1,8 @@
 import { limits } from "../../limits";
 import { guestKey } from "../../plays/seats";
-import type { SourceSeat } from "../batch";
+import type { SourceParticipant } from "../batch";
 
-export type NamedParticipant = SourceSeat & { name: string };
+export type NamedParticipant = SourceParticipant & { name: string };
 
 /** What a layout reads from one row, or from all the rows of a play. */
 export interface PlayDraft {

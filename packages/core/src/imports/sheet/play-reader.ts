@@ -8,7 +8,6 @@ import { findReadySheet } from "../../score-sheets/find-ready-sheet";
 import { plural } from "../../words";
 import type { ImportBatch, SourceGame, SourcePlay } from "../batch";
 import { excerpt } from "../excerpt";
-import type { Field } from "../mapping-schemas";
 import { DEFAULT_OWN_NAME, PeopleResolver } from "../people";
 import type { PlayRows } from "./group-play-rows";
 import { assignValues } from "./layouts/assign-values";
@@ -24,6 +23,7 @@ import {
 import { upsertParticipant } from "./participants";
 import { isPersonField } from "./person-headings";
 import { applyNumberMeaning } from "./player-numbers";
+import { readPlayTexts } from "./read-play-texts";
 import type { RowReader } from "./row-reader";
 import {
 	isDecidedByScores,
@@ -34,23 +34,6 @@ import {
 import type { LogSurvey } from "./survey-log";
 
 const MAX_QUANTITY = 1_000;
-const NOTE_LABELS = {
-	score: "Score",
-	rank: "Position",
-	role: "Role",
-	team: "Team",
-};
-
-function getDistinctTexts(
-	reader: RowReader,
-	rows: CsvRow[],
-	field: Field,
-): string[] {
-	if (!reader.has(field)) return [];
-	return [...new Set(rows.map((row) => reader.text(row, field)))].filter(
-		Boolean,
-	);
-}
 
 /** Turns the drafts of the layouts into plays: finds the importer, applies the game's rule and settles the result. */
 export class PlayReader {
@@ -299,35 +282,9 @@ export class PlayReader {
 			game,
 			playedOn,
 			durationMin: reader.minutes(row),
-			place: getDistinctTexts(reader, draft.rows, "place")[0],
-			variant:
-				getDistinctTexts(reader, draft.rows, "variant").join(", ") || null,
-			notes: this.readNotes(draft, stated, playedOn !== null),
+			...readPlayTexts(reader, draft, stated, playedOn !== null),
 			seats: participants,
 			...result,
 		};
-	}
-
-	/** The note columns, then each cell that has no field to go to. */
-	private readNotes(
-		{ rows, results, unassigned, notes }: PlayRows,
-		{ unreadCells }: StatedResult,
-		hasDate: boolean,
-	): string {
-		const commentedResults = new Set([
-			...unreadCells,
-			...results.filter((cell) => /\s\(\D/.test(cell)),
-		]);
-		return [
-			...getDistinctTexts(this.reader, rows, "note"),
-			...[...commentedResults].map((cell) => `Result: ${cell}`),
-			...notes,
-			...unassigned.map(({ field, cell }) => `${NOTE_LABELS[field]}: ${cell}`),
-			...(hasDate
-				? []
-				: getDistinctTexts(this.reader, rows, "date").map(
-						(date) => `Date: ${date}`,
-					)),
-		].join("\n");
 	}
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import type { SeatValues } from "@lidlift/forms/play/play-values";
+import type { ParticipantValues } from "@lidlift/forms/play/play-values";
 import { setTurnOrder } from "@lidlift/forms/play/player-steps";
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
@@ -16,7 +16,7 @@ function describeDetails({
 	turnOrder,
 	isStartPlayer,
 	isNewPlayer,
-}: SeatValues): string {
+}: ParticipantValues): string {
 	const turn = isStartPlayer ? "started" : turnOrder && `turn ${turnOrder}`;
 	return [role.trim(), turn, isNewPlayer && "first play"]
 		.filter(Boolean)

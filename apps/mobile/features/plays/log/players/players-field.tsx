@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
 import { playerKey, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "@lidlift/forms/play/cells";
-import type { SeatValues } from "@lidlift/forms/play/play-values";
+import type { ParticipantValues } from "@lidlift/forms/play/play-values";
 import {
 	addPlayer,
 	findSeat,
@@ -28,7 +28,7 @@ const MAX_CHIP_COUNT = 9;
 export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 	const [isAdding, setIsAdding] = useState(false);
-	const [seatToRemove, setSeatToRemove] = useState<SeatValues>();
+	const [seatToRemove, setSeatToRemove] = useState<ParticipantValues>();
 	const recentPlayers = useRecentPlayers().slice(0, MAX_CHIP_COUNT);
 	// Chips keep their order when toggled, so no target moves between taps.
 	const regulars = recentPlayers.map((player) => ({
@@ -39,7 +39,7 @@ export function PlayersField({ seats, change }: SeatingProps): ReactNode {
 		.filter((seat) => !regulars.some((chip) => chip.seat === seat))
 		.map((seat) => ({ player: seat, seat }));
 
-	function togglePlayer(player: Player, seat: SeatValues | undefined) {
+	function togglePlayer(player: Player, seat: ParticipantValues | undefined) {
 		haptic();
 		if (!seat) change(addPlayer(player, newId));
 		else if (hasScores(seat)) setSeatToRemove(seat);

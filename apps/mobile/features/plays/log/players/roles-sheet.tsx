@@ -1,8 +1,11 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { limits } from "@lidlift/core/limits";
-import type { SeatValues } from "@lidlift/forms/play/play-values";
-import { setStartPlayer, updateSeat } from "@lidlift/forms/play/player-steps";
+import type { ParticipantValues } from "@lidlift/forms/play/play-values";
+import {
+	setStartPlayer,
+	updateParticipant,
+} from "@lidlift/forms/play/player-steps";
 import { findLastRole, suggestRoles } from "@lidlift/forms/play/suggestions";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 import { Button } from "@lidlift/ui/button";
@@ -35,7 +38,7 @@ export function RolesSheet({ form, onClose }: RolesSheetProps): ReactNode {
 		(role) => !values.seats.some((seat) => seat.role === role),
 	);
 
-	function getSuggestions(seat: SeatValues): Suggestion[] {
+	function getSuggestions(seat: ParticipantValues): Suggestion[] {
 		const lastRole = findLastRole(gamePlays, seat);
 		const others = freeRoles
 			.filter((name) => name !== lastRole)
@@ -89,7 +92,9 @@ export function RolesSheet({ form, onClose }: RolesSheetProps): ReactNode {
 								selected={seat.isNewPlayer}
 								onPress={() =>
 									change(
-										updateSeat(seat.id, { isNewPlayer: !seat.isNewPlayer }),
+										updateParticipant(seat.id, {
+											isNewPlayer: !seat.isNewPlayer,
+										}),
 									)
 								}
 							/>
@@ -102,7 +107,9 @@ export function RolesSheet({ form, onClose }: RolesSheetProps): ReactNode {
 							value={seat.role}
 							suggestions={getSuggestions(seat)}
 							maxSuggestionCount={MAX_SUGGESTION_COUNT}
-							onChangeText={(role) => change(updateSeat(seat.id, { role }))}
+							onChangeText={(role) =>
+								change(updateParticipant(seat.id, { role }))
+							}
 						/>
 					</View>
 				);

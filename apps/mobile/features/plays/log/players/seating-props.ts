@@ -1,7 +1,7 @@
-import type { SeatValues } from "@lidlift/forms/play/play-values";
+import type { ParticipantValues } from "@lidlift/forms/play/play-values";
 import type { PlayForm } from "@lidlift/forms/play/use-play-form";
 
 export interface SeatingProps {
-	seats: SeatValues[];
+	seats: ParticipantValues[];
 	change: PlayForm["change"];
 }

@@ -1,4 +1,4 @@
-import type { SourceSeat } from "@lidlift/core/imports/batch";
+import type { SourceParticipant } from "@lidlift/core/imports/batch";
 import { readRoleAndPosition } from "../read-role-and-position";
 import { BOARD_GAME_TYPES, EXPANSION } from "./read-things";
 import { withoutMarkup } from "./without-markup";
@@ -11,7 +11,7 @@ import {
 	type XmlElement,
 } from "./xml-element";
 
-export type BggPlayer = SourceSeat & { userId: number | null };
+export type BggPlayer = SourceParticipant & { userId: number | null };
 
 /** One entry of a play log, which can stand for any number of plays. */
 export interface PlayRecord {

@@ -6,7 +6,7 @@ import {
 	type ImportBatch,
 	type SourceGame,
 	type SourceItem,
-	type SourceSeat,
+	type SourceParticipant,
 } from "@lidlift/core/imports/batch";
 import { toSourceCopies } from "@lidlift/core/imports/copy-flags";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
@@ -54,9 +54,9 @@ function readItem(game: BackupGame): SourceItem {
 function readParticipantsByPlayId({
 	players,
 	playersPlays,
-}: BgCatalogBackup): Map<string, SourceSeat[]> {
+}: BgCatalogBackup): Map<string, SourceParticipant[]> {
 	const playersById = new Map(players.map((player) => [player.id, player]));
-	const participantsByPlayId = new Map<string, SourceSeat[]>();
+	const participantsByPlayId = new Map<string, SourceParticipant[]>();
 	for (const entry of playersPlays) {
 		const player = playersById.get(entry.playerId);
 		const participants = participantsByPlayId.get(entry.playId) ?? [];
@@ -85,7 +85,7 @@ function readParticipantsByPlayId({
 /** The backup stores no rule, so the game's own applies unless the play contradicts it. */
 function getRule(
 	gameRule: PlayRule | undefined,
-	participants: SourceSeat[],
+	participants: SourceParticipant[],
 ): PlayRule | undefined {
 	const isSplit =
 		new Set(participants.map(({ isWinner }) => isWinner)).size > 1;

@@ -4,8 +4,8 @@ import {
 	playKey,
 	type ImportBatch,
 	type Skip,
+	type SourceParticipant,
 	type SourcePlay,
-	type SourceSeat,
 } from "@lidlift/core/imports/batch";
 import { formatCount } from "@lidlift/core/words";
 import type { BggPlayer, PlayRecord } from "../../bgg/xml/read-plays";
@@ -22,7 +22,10 @@ function uncountedResult({ countsForWins, seats }: PlayRecord): string {
 	return `Won by ${winners.join(", ")}, and left out of win statistics.`;
 }
 
-function toSourceSeat({ userId, ...seat }: BggPlayer): SourceSeat {
+function toSourceParticipant({
+	userId,
+	...seat
+}: BggPlayer): SourceParticipant {
 	return seat.who === "guest" && userId
 		? { ...seat, guestId: deriveId("bgg user", userId) }
 		: seat;
@@ -31,7 +34,7 @@ function toSourceSeat({ userId, ...seat }: BggPlayer): SourceSeat {
 /** A record tells one result, so the rest of its quantity gets the date, place and players alone. */
 function playsOf(record: PlayRecord): SourcePlay[] {
 	const { id, game, date, place, unfinished } = record;
-	const seats = record.seats.map(toSourceSeat);
+	const seats = record.seats.map(toSourceParticipant);
 	const sitting = { game, playedOn: date, place, unfinished };
 	const first: SourcePlay = {
 		...sitting,

@@ -1,6 +1,9 @@
 import { groupBy } from "es-toolkit";
 import { guests } from "@lidlift/core/guests/collection";
-import type { SourceRecord, SourceSeat } from "@lidlift/core/imports/batch";
+import type {
+	SourceParticipant,
+	SourceRecord,
+} from "@lidlift/core/imports/batch";
 import { groups } from "@lidlift/core/people/groups";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
@@ -10,7 +13,7 @@ import type { BgStatsExport } from "./export-shape";
 /** By the file's local player id. */
 export type PlayersByRefId = Map<
 	string,
-	Pick<SourceSeat, "who" | "name" | "guestId"> & { uuid: string }
+	Pick<SourceParticipant, "who" | "name" | "guestId"> & { uuid: string }
 >;
 
 /** The preview lists and merges people by name, so a second Chris becomes "Chris (2)". */

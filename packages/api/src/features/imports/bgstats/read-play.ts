@@ -1,8 +1,8 @@
 import {
 	playKey,
 	type SourceGame,
+	type SourceParticipant,
 	type SourcePlay,
-	type SourceSeat,
 } from "@lidlift/core/imports/batch";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
@@ -64,7 +64,7 @@ export function readPlay(
 	const played = games.get(play.gameRefId);
 	if (!played) return undefined;
 	const sheet = readScoreSheet(play, (refId) => players.get(refId)?.uuid);
-	const seats = play.playerScores.map((seat, index): SourceSeat => {
+	const seats = play.playerScores.map((seat, index): SourceParticipant => {
 		const {
 			who = "anonymous",
 			name,

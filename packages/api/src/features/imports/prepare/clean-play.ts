@@ -1,8 +1,8 @@
 import { day, id } from "@lidlift/core/field-schemas";
 import type {
 	SourceGame,
+	SourceParticipant,
 	SourcePlay,
-	SourceSeat,
 } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
 import {
@@ -35,7 +35,7 @@ export interface CleanPlay extends Required<
 }
 
 function cleanSeats(
-	seats: SourceSeat[],
+	seats: SourceParticipant[],
 	notes: string[],
 	summary: Summary,
 ): CleanSeat[] {

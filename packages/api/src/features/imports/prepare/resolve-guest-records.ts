@@ -1,10 +1,16 @@
 import { guests } from "@lidlift/core/guests/collection";
-import type { SourceRecord, SourceSeat } from "@lidlift/core/imports/batch";
+import type {
+	SourceParticipant,
+	SourceRecord,
+} from "@lidlift/core/imports/batch";
 import type { PeopleResolver } from "@lidlift/core/imports/people";
 import { guestKey } from "@lidlift/core/plays/seats";
 import { readParty } from "../records/read-party";
 
-function resolveGuest(people: PeopleResolver, guest: SourceSeat): SourceSeat {
+function resolveGuest(
+	people: PeopleResolver,
+	guest: SourceParticipant,
+): SourceParticipant {
 	const play = { keys: [], game: { name: "" }, playedOn: null, seats: [guest] };
 	return people.resolvePlay(play).seats[0] ?? guest;
 }
@@ -14,7 +20,7 @@ export function resolveGuestRecords(
 	records: SourceRecord[],
 	people: PeopleResolver,
 ): SourceRecord[] {
-	const replacements = new Map<unknown, SourceSeat>();
+	const replacements = new Map<unknown, SourceParticipant>();
 	const idsByName = new Map<string, string>();
 	for (const { collection, fields } of records) {
 		if (collection !== guests.name) continue;
