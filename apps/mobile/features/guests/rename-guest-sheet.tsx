@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import { suggestByName, type Guest } from "@lidlift/core/plays/guests";
-import { guestKey } from "@lidlift/core/plays/seats";
 import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import {
-	guestKey,
 	isSamePlayer,
 	playerKey,
 	profilePlayer,

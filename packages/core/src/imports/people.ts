@@ -1,6 +1,6 @@
+import { guestKey } from "../guests/guest-index";
 import { limits } from "../limits";
 import { foldName } from "../names";
-import { guestKey } from "../plays/seats";
 import type { Profile } from "../profile/schemas";
 import type { SourceParticipant, SourcePlay } from "./batch";
 import {

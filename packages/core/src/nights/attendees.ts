@@ -1,4 +1,4 @@
-import { guestKey } from "../plays/seats";
+import { guestKey } from "../guests/guest-index";
 import type { PublicProfile } from "../profile/schemas";
 import type { Answer, Attendee } from "./schemas";
 

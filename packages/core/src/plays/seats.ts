@@ -2,8 +2,6 @@ import { guestKey } from "../guests/guest-index";
 import type { Library } from "../library";
 import type { Participant } from "./schemas";
 
-export { guestKey };
-
 /** Who sits in a seat. */
 export type Player = Pick<
 	Participant,

@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import type { Guest } from "@lidlift/core/plays/guests";
-import {
-	guestKey,
-	guestPlayer,
-	toGuestPlayer,
-} from "@lidlift/core/plays/seats";
+import { guestPlayer, toGuestPlayer } from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { ListRow } from "@lidlift/ui/list-row";
 import { PersonPickerSheet } from "@/features/people/person-picker-sheet";

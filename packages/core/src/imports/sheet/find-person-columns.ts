@@ -8,8 +8,8 @@ import {
 	uniqBy,
 } from "es-toolkit";
 import { parseScoreCell, stripNumberMark } from "../../csv/score-cells";
+import { guestKey } from "../../guests/guest-index";
 import { nameKey } from "../../names";
-import { guestKey } from "../../plays/seats";
 import { hasMostly, type Column, type GuessedColumn } from "./columns";
 import { matchName } from "./match-winners";
 import { findParticipant, parsePlayers } from "./participants";

@@ -1,5 +1,5 @@
+import { guestKey } from "../../guests/guest-index";
 import { limits } from "../../limits";
-import { guestKey } from "../../plays/seats";
 import type { SourceParticipant } from "../batch";
 
 export type NamedParticipant = SourceParticipant & { name: string };

@@ -1,5 +1,5 @@
 import { uniqBy } from "es-toolkit";
-import { guestKey } from "../../plays/seats";
+import { guestKey } from "../../guests/guest-index";
 import type { Field } from "../mapping-schemas";
 import { canMean } from "./headings";
 import { matchName, parseNewWinners } from "./match-winners";

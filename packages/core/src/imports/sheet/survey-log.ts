@@ -1,5 +1,5 @@
+import { guestKey } from "../../guests/guest-index";
 import { takeLazily } from "../../iterables";
-import { guestKey } from "../../plays/seats";
 import { MAX_LISTED_PEOPLE } from "../mapping-schemas";
 import type { PlayRows } from "./group-play-rows";
 import type { NamedParticipant } from "./participants";

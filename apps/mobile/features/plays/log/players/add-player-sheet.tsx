@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import { limits } from "@lidlift/core/limits";
 import { createAnonymousOpponent } from "@lidlift/core/people/anonymous-opponent";
 import { suggestByName } from "@lidlift/core/plays/guests";
-import { guestKey, guestPlayer, type Player } from "@lidlift/core/plays/seats";
+import { guestPlayer, type Player } from "@lidlift/core/plays/seats";
 import { addPlayer, findSeat } from "@lidlift/forms/play/player-steps";
 import { Button } from "@lidlift/ui/button";
 import { Chip } from "@lidlift/ui/chip";

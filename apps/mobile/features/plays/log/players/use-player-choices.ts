@@ -1,6 +1,6 @@
 import { useMemo } from "react";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import {
-	guestKey,
 	seatName,
 	toGuestPlayer,
 	type Player,

@@ -1,11 +1,11 @@
 import { groupBy } from "es-toolkit";
 import { guests } from "@lidlift/core/guests/collection";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import type {
 	SourceParticipant,
 	SourceRecord,
 } from "@lidlift/core/imports/batch";
 import { groups } from "@lidlift/core/people/groups";
-import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
 import { createOccurrenceCounter } from "../occurrence-counter";
 import type { BgStatsExport } from "./export-shape";

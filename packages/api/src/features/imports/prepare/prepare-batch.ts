@@ -1,4 +1,5 @@
 import { mapValues } from "es-toolkit";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import type {
 	ImportBatch,
 	SourceGame,
@@ -8,7 +9,6 @@ import type {
 } from "@lidlift/core/imports/batch";
 import { PeopleResolver } from "@lidlift/core/imports/people";
 import { limits } from "@lidlift/core/limits";
-import { guestKey } from "@lidlift/core/plays/seats";
 import { deriveId } from "../derive-id";
 import { createOccurrenceCounter } from "../occurrence-counter";
 import {

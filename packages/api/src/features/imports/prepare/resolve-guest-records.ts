@@ -1,10 +1,10 @@
 import { guests } from "@lidlift/core/guests/collection";
+import { guestKey } from "@lidlift/core/guests/guest-index";
 import type {
 	SourceParticipant,
 	SourceRecord,
 } from "@lidlift/core/imports/batch";
 import type { PeopleResolver } from "@lidlift/core/imports/people";
-import { guestKey } from "@lidlift/core/plays/seats";
 import { readParty } from "../records/read-party";
 
 function resolveGuest(
