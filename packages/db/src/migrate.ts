@@ -29,6 +29,7 @@ import { importCorrections } from "./migrations/0026-import-corrections";
 import { gameNights } from "./migrations/0027-game-nights";
 import { overruledPlays } from "./migrations/0028-overruled-plays";
 import { importedPreferences } from "./migrations/0029-imported-preferences";
+import { importedRules } from "./migrations/0030-imported-rules";
 
 const steps = {
 	"0001-library": library,
@@ -60,6 +61,7 @@ const steps = {
 	"0027-game-nights": gameNights,
 	"0028-overruled-plays": overruledPlays,
 	"0029-imported-preferences": importedPreferences,
+	"0030-imported-rules": importedRules,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

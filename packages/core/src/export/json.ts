@@ -8,6 +8,7 @@ import {
 	type ExportedData,
 	type ExportedPlay,
 } from "./format";
+import { exportedRules, type ExportedRules } from "./rules-format";
 
 const envelope = z.object({
 	format: z.literal(FORMAT_NAME),
@@ -72,4 +73,8 @@ export function readExportedPlay(
 ): ExportedPlay {
 	if (index === 0) refuseLaterVersion(document);
 	return parseAtPath(exportedData.shape.plays.element, play, ["plays", index]);
+}
+
+export function readExportedRules(json: unknown): ExportedRules {
+	return parseAtPath(exportedRules, json, ["rules"]);
 }

@@ -85,6 +85,7 @@ export interface ImportModels {
 			play: PlayRow;
 		}
 	>;
+	ImportedRulesRecord: Table<{ id: string; jobId: string }>;
 	ErasedPlayKey: Table<
 		Pick<ImportedPlayRow, "profileId" | "sourceKey" | "jobId">
 	>;
@@ -144,6 +145,10 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			made: DataTypes.BOOLEAN,
 			photoId: DataTypes.UUID,
 		}),
+		ImportedRulesRecord: sequelize.define("imported_rules_records", {
+			id: keyColumn(),
+			jobId: DataTypes.UUID,
+		}),
 		ErasedPlayKey: sequelize.define("erased_play_keys", {
 			profileId: keyColumn(),
 			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
@@ -191,5 +196,9 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 	FilledPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
 	FilledPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
 	models.ErasedPlayKey.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
+	models.ImportedRulesRecord.belongsTo(ImportJob, {
+		as: "job",
+		foreignKey: "jobId",
+	});
 	return models;
 }

@@ -10,7 +10,7 @@ import { definePieceTable, type PieceTable } from "./file-pieces";
 import type { GameRow } from "./game";
 import { idColumn, keyColumn, type Instance, type Table } from "./table";
 
-interface RulebookRow extends Pick<
+export interface RulebookRow extends Pick<
 	Rulebook,
 	| "id"
 	| "gameId"

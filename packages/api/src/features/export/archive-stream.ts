@@ -6,17 +6,20 @@ import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { exportJson } from "@lidlift/core/export/json";
 import { playsCsv } from "@lidlift/core/export/plays-csv";
 import type { ArchivePart } from "@lidlift/core/export/routes";
+import { RULES_FILE_NAME } from "@lidlift/core/export/rules-format";
 import { covers, getCoverPhotoFileName } from "@lidlift/core/games/covers";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { textStream } from "../../http/text-stream";
 import { readCoverPhoto } from "../games/cover-repository";
 import { readPhoto } from "../photos/repository";
+import { readPieces } from "../stored-files/file-pieces";
 import { isInPart } from "./archive-parts";
 import { openExport } from "./open-export";
+import { readRules } from "./read-rules";
 
 /**
- * Every part has all the data, and names only its own photos, so parts import in any order.
+ * Every part has all the data, and names only its own photos and PDFs, so parts import in any order.
  * Reads each entry only when the zip reaches it, so one page or photo is in memory at a time.
  */
 export async function archiveStream(
@@ -30,6 +33,7 @@ export async function archiveStream(
 		({ collection, fields }) =>
 			collection !== covers.name || isInPart(String(fields.photoId), part),
 	);
+	const rules = await readRules(db, viewer.id, part);
 	const zip = new ZipFile();
 	const output = zip.outputStream as Readable;
 	const fail = (error: Error): unknown => output.destroy(error);
@@ -57,6 +61,18 @@ export async function archiveStream(
 			.flatMap(({ fields }) => (fields.photoId as string | null) ?? []);
 		for (const id of new Set(photoIds))
 			addJpeg(getCoverPhotoFileName(id), () => readCoverPhoto(db, viewer, id));
+	}
+
+	function addRules(): void {
+		if (rules.rulebooks.length + rules.questions.length === 0) return;
+		zip.addBuffer(Buffer.from(JSON.stringify(rules)), RULES_FILE_NAME);
+		for (const { id, file } of rules.rulebooks) {
+			if (!file) continue;
+			zip.addReadStreamLazy(file, { compress: false }, (open) => {
+				const pieces = readPieces(db.models.RulebookPiece, id);
+				open(null, Readable.from(pieces).on("error", fail));
+			});
+		}
 	}
 
 	// Which photos there are is known only once the plays have gone by.
@@ -87,5 +103,6 @@ export async function archiveStream(
 		),
 	);
 	addCoverPhotos();
+	addRules();
 	return output;
 }

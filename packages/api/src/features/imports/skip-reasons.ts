@@ -13,3 +13,12 @@ export const PLAY_LISTED_TWICE = "Plays listed more than once";
 export const UNREADABLE_PHOTO = "Photos that are missing or can't be read";
 export const PHOTO_OVER_QUOTA =
 	"Photos that don't fit in your storage. Make room and import again";
+export const KNOWN_QUESTION = "Rules questions that you already have";
+export const KNOWN_RULEBOOK = "Rulebooks that you already have";
+export const DELETED_RULEBOOK = "Rulebooks that you deleted";
+export const UNREADABLE_RULEBOOK =
+	"Rulebooks that are missing or can't be read";
+export const RULEBOOK_OVER_PAGE_LIMIT =
+	"Rulebooks with more pages than your account allows";
+export const RULEBOOK_OVER_QUOTA =
+	"Rulebooks that don't fit in your storage. Make room and import again";

@@ -1,8 +1,10 @@
 import { intersection, maxBy, uniq, uniqBy } from "es-toolkit";
+import { Op } from "sequelize";
 import type { Database } from "@lidlift/db/database";
 import type {
 	Citation,
 	RulebookChunkRow,
+	RulebookRow,
 } from "@lidlift/db/models/rules-models";
 import { getChunkKey } from "./passages";
 import { readChunks } from "./repository";
@@ -15,9 +17,9 @@ function listTerms(text: string): string[] {
 }
 
 /** Cites the chunk of the same page that now has the sentence that answered `question` in `oldChunk`. */
-async function citeReplacement(
+export async function citeReplacement(
 	db: Database,
-	oldChunk: RulebookChunkRow,
+	oldChunk: Pick<RulebookChunkRow, "rulebookId" | "page" | "text">,
 	question: string,
 ): Promise<Citation | undefined> {
 	const { rulebookId, page } = oldChunk;
@@ -44,12 +46,14 @@ async function citeReplacement(
 /** Points the stored questions of a rulebook from `oldChunks` to its current chunks. */
 export async function moveCitations(
 	db: Database,
-	rulebookId: string,
+	{ id: rulebookId, uploadedBy }: Pick<RulebookRow, "id" | "uploadedBy">,
 	oldChunks: RulebookChunkRow[],
 ): Promise<void> {
+	if (oldChunks.length === 0) return;
 	const { models, transaction } = db;
 	for (const question of await models.RulesQuestion.findAll({
-		where: { rulebookId },
+		// The uploader's questions of a related rulebook can cite this one too.
+		where: { [Op.or]: [{ rulebookId }, { profileId: uploadedBy }] },
 		transaction,
 	})) {
 		const citations: Citation[] = [];

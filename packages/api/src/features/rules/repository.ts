@@ -1,5 +1,8 @@
 import type { Database } from "@lidlift/db/database";
-import type { RulebookChunkRow } from "@lidlift/db/models/rules-models";
+import type {
+	RulebookChunkRow,
+	RulebookRow,
+} from "@lidlift/db/models/rules-models";
 
 export const INCLUDE_GAME = {
 	association: "game",
@@ -18,6 +21,20 @@ export async function buildGameFilter(
 		transaction,
 	});
 	return { gameId: [gameId, redirect?.toId ?? gameId] };
+}
+
+/** Omits failed rulebooks, which have no file. */
+export function readUploadedRulebooks(
+	{ models, transaction }: Database,
+	uploadedBy: string,
+): Promise<Omit<RulebookRow, "guide">[]> {
+	return models.Rulebook.findAll({
+		attributes: { exclude: ["guide"] },
+		where: { uploadedBy, status: ["processing", "ready"] },
+		order: ["createdAt"],
+		transaction,
+		raw: true,
+	});
 }
 
 /** In reading order. */

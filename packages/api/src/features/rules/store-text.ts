@@ -1,4 +1,5 @@
 import type { Database } from "@lidlift/db/database";
+import type { RulebookRow } from "@lidlift/db/models/rules-models";
 import type { Context } from "../../context";
 import { enqueue } from "../../jobs/define-job";
 import { enforceStorageQuota } from "../stored-files/quota";
@@ -11,19 +12,19 @@ import { lockRulebook } from "./rulebooks";
 /** The new chunks are numbered after the old, so a citation that is stored meanwhile cannot point to the wrong text. */
 async function replaceChunks(
 	db: Database,
-	rulebookId: string,
+	rulebook: Pick<RulebookRow, "id" | "uploadedBy">,
 	chunksJson: string,
 ): Promise<void> {
 	const { RulebookChunk } = db.models;
 	const options = {
-		where: { rulebookId },
+		where: { rulebookId: rulebook.id },
 		transaction: db.transaction,
 		raw: true,
 	};
 	const oldChunks = await RulebookChunk.findAll(options);
 	await RulebookChunk.destroy(options);
-	await insertChunks(db, rulebookId, chunksJson, oldChunks.length);
-	await moveCitations(db, rulebookId, oldChunks);
+	await insertChunks(db, rulebook.id, chunksJson, oldChunks.length);
+	await moveCitations(db, rulebook, oldChunks);
 }
 
 /** Makes a processing rulebook ready, or replaces the text of an outdated one. */
@@ -50,11 +51,10 @@ export function storeText(
 			},
 			{ transaction: db.transaction },
 		);
-		if (isOutdated) return replaceChunks(db, id, chunksJson);
-
-		await enforceStorageQuota(db, locked.uploader);
-		await insertChunks(db, id, chunksJson);
-		if (byteCount >= MIN_PRERENDERED_BYTES)
+		if (!isOutdated) await enforceStorageQuota(db, locked.uploader);
+		// An imported rulebook has placeholder chunks.
+		await replaceChunks(db, locked.rulebook, chunksJson);
+		if (!isOutdated && byteCount >= MIN_PRERENDERED_BYTES)
 			await enqueue({ boss, db }, prerenderPages, { id });
 	});
 }
@@ -74,10 +74,14 @@ export function storeFailure(
 			{ status: "failed", message, byteCount: 0 },
 			{ where: { id, status: "processing" }, transaction },
 		);
-		if (failedCount > 0)
-			await models.RulebookPiece.destroy({
-				where: { fileId: id },
-				transaction,
-			});
+		if (failedCount === 0) return;
+		await models.RulebookChunk.destroy({
+			where: { rulebookId: id },
+			transaction,
+		});
+		await models.RulebookPiece.destroy({
+			where: { fileId: id },
+			transaction,
+		});
 	});
 }

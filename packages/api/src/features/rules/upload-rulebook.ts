@@ -2,6 +2,7 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { requirePagesAllowed } from "@lidlift/core/rules/rulebook-checks";
 import { rulebookNameOf } from "@lidlift/core/rules/rulebook-name";
 import type { Rulebook } from "@lidlift/core/rules/schemas";
+import type { RulebookRow } from "@lidlift/db/models/rules-models";
 import type { Context } from "../../context";
 import type { UploadedFile } from "../../http/read-body";
 import { enqueue } from "../../jobs/define-job";
@@ -22,6 +23,30 @@ const uploads = rateLimit({
 	excess: "Too many rulebook uploads",
 });
 
+type NewRulebook = Pick<
+	RulebookRow,
+	"gameId" | "name" | "pages" | "byteCount"
+> &
+	Partial<Pick<RulebookRow, "id" | "createdAt">>;
+
+/** Stores the PDF at `path`, enqueues its processing and returns its id. `db` is a transaction that has locked `uploader`. */
+export async function storeRulebook(
+	{ boss, db }: Pick<Context, "boss" | "db">,
+	uploader: Profile,
+	rulebook: NewRulebook,
+	path: string,
+): Promise<string> {
+	requirePagesAllowed(rulebook.pages, await getTier(db, uploader));
+	const { id } = await db.models.Rulebook.create(
+		{ ...rulebook, uploadedBy: uploader.id },
+		{ transaction: db.transaction },
+	);
+	await enforceStorageQuota(db, uploader);
+	await writePieces(db.models.RulebookPiece, id, path, db.transaction);
+	await enqueue({ boss, db }, processRulebook, { id });
+	return id;
+}
+
 /** Refuses a file that is locked, damaged or too long before anything is stored, and before any text is read. */
 export async function uploadRulebook(
 	context: Context,
@@ -34,20 +59,17 @@ export async function uploadRulebook(
 	return context.db.inTransaction(async (db) => {
 		const uploader = await lockProfile(db, viewer.id);
 		const game = await requireVisibleGame(db, uploader, gameId);
-		requirePagesAllowed(pages, await getTier(db, uploader));
-		const { id } = await db.models.Rulebook.create(
+		const id = await storeRulebook(
+			{ boss: context.boss, db },
+			uploader,
 			{
 				gameId: game.id,
-				uploadedBy: uploader.id,
 				name: rulebookNameOf(file.originalname),
 				pages,
 				byteCount: file.size,
 			},
-			{ transaction: db.transaction },
+			file.path,
 		);
-		await enforceStorageQuota(db, uploader);
-		await writePieces(db.models.RulebookPiece, id, file.path, db.transaction);
-		await enqueue({ boss: context.boss, db }, processRulebook, { id });
 		return findRulebook(db, uploader, { id });
 	});
 }

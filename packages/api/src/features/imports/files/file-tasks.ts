@@ -1,6 +1,7 @@
 import { open, type FileHandle } from "node:fs/promises";
 import { pick, uniqBy } from "es-toolkit";
 import { tooManyRows } from "@lidlift/core/csv/tidy-csv";
+import type { ExportedRules } from "@lidlift/core/export/rules-format";
 import { gameFacts } from "@lidlift/core/games/schemas";
 import type { MappingChoices } from "@lidlift/core/imports/mapping-schemas";
 import { PeopleResolver, UNKNOWN_PLAYER } from "@lidlift/core/imports/people";
@@ -17,10 +18,11 @@ import {
 	isContentKey,
 	type CleanRecord,
 } from "../prepare/prepare-batch";
+import { cleanRules } from "../rules/clean-rules";
 import { Summary, type SummaryParts } from "../summary";
 import { readSourceFile } from "./read-source-file";
 import type { SourceFile } from "./source-file";
-import { SectionWriter, type SpoolSection } from "./spool";
+import { SectionWriter, writeSection, type SpoolSection } from "./spool";
 
 const PREVIEW_ROWS = 5;
 const NOBODY_IS_ME =
@@ -39,7 +41,13 @@ export interface ParsedFile {
 	/** The choices with every guess filled in. Parsing with them gives this result again. */
 	mapping: MappingChoices;
 	sections: Record<
-		"items" | "records" | "rowKeys" | "plays" | "photos",
+		| "items"
+		| "records"
+		| "rowKeys"
+		| "plays"
+		| "photos"
+		| "rulebooks"
+		| "questions",
 		SpoolSection
 	>;
 	summary: SummaryParts;
@@ -96,9 +104,11 @@ async function parseIntoSpool(
 	const allItems: CleanItem[] = [];
 	const firstPlays: CleanPlay[] = [];
 	let isMeUnknown = false;
+	let rules: ExportedRules = { rulebooks: [], questions: [] };
 
 	for await (const sourceBatch of batches) {
 		isMeUnknown ||= sourceBatch.isMeUnknown === true;
+		rules = sourceBatch.rules ?? rules;
 		const batch = preparer.prepareBatch(sourceBatch);
 		for (const item of batch.items) {
 			items.append(item);
@@ -125,6 +135,7 @@ async function parseIntoSpool(
 	const problem = sheet?.problem ?? (mustChooseMe ? UNKNOWN_PLAYER : null);
 	if (isMeMissing && problem?.code !== UNKNOWN_PLAYER.code)
 		summary.remark(NOBODY_IS_ME);
+	const { rulebooks, questions } = cleanRules(rules, summary);
 	const summaryParts = summary.parts();
 	return {
 		mapping: sheet?.mapping ?? file.choices,
@@ -158,6 +169,8 @@ async function parseIntoSpool(
 			rowKeys: rowKeys.finish(),
 			plays: plays.finish(),
 			photos: photos.finish(),
+			rulebooks: writeSection(spool, rulebooks),
+			questions: writeSection(spool, questions),
 		},
 		summary: summaryParts,
 	};

@@ -7,6 +7,7 @@ import type { Attempt } from "../jobs/attempt";
 import { importPhotos } from "../plays/import-photos";
 import { claimKeyedPlays, importPlays } from "../plays/import-plays";
 import { importRecords } from "../records/import-records";
+import { importRules } from "../rules/import-rules";
 import { takeParsedUpload } from "./parse-upload";
 import { toSourceGame } from "./source-file";
 import { readChunks, type SpoolSection } from "./spool";
@@ -57,6 +58,7 @@ export async function importFile(
 			await withUpload(context.db, uploadId, (path) =>
 				importPhotos(attempt, path, spool, sections.photos),
 			);
+		await importRules(attempt, uploadId, parsed);
 	} finally {
 		await spool.close();
 	}

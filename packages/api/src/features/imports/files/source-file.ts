@@ -1,3 +1,4 @@
+import type { ExportedRules } from "@lidlift/core/export/rules-format";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { ImportBatch, SourceGame } from "@lidlift/core/imports/batch";
 import type { ImportSource } from "@lidlift/core/imports/job-schemas";
@@ -16,9 +17,14 @@ export interface SourceFile extends SheetOptions {
 	choices: MappingChoices;
 }
 
+export interface FileBatch extends ImportBatch {
+	/** Only our own archive has them. */
+	rules?: ExportedRules;
+}
+
 export interface FileContents {
 	source: ImportSource;
-	batches: Iterable<ImportBatch> | AsyncIterable<ImportBatch>;
+	batches: Iterable<FileBatch> | AsyncIterable<FileBatch>;
 	sheet: SheetOutline | null;
 	readings?: SheetContents["readings"];
 	worksheets?: ImportPreview["worksheets"];

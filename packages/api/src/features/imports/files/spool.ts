@@ -49,6 +49,12 @@ export class SectionWriter<T> {
 	}
 }
 
+export function writeSection<T>(spool: FileHandle, records: T[]): SpoolSection {
+	const writer = new SectionWriter<T>(spool);
+	for (const record of records) writer.append(record);
+	return writer.finish();
+}
+
 export async function* readChunks<T>(
 	spool: FileHandle,
 	{ chunks }: SpoolSection,

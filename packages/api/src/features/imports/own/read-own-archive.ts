@@ -1,12 +1,17 @@
 import { posix } from "node:path";
 import type { Readable } from "node:stream";
-import { buffer } from "node:stream/consumers";
+import { buffer, json as parseJsonStream } from "node:stream/consumers";
 import { openPromise, type Entry } from "yauzl";
 import { exportFiles } from "@lidlift/core/export/format";
+import { readExportedRules } from "@lidlift/core/export/json";
+import {
+	RULES_FILE_NAME,
+	type ExportedRules,
+} from "@lidlift/core/export/rules-format";
 import { ApiError, invalid, notFound } from "@lidlift/core/http/api-error";
 import { tooLarge } from "@lidlift/core/http/too-large";
-import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { limits, MEGABYTE } from "@lidlift/core/limits";
+import type { FileBatch } from "../files/source-file";
 import { createNotArchiveError, streamOwnJson } from "./read-own-json";
 
 export interface Archive {
@@ -20,6 +25,8 @@ export interface Archive {
 // The zip's directory is held in memory. A member's whole storage holds about 20,000 photos.
 const MAX_ENTRY_COUNT = 100_000;
 const MAX_DIRECTORY_BYTES = 16 * MEGABYTE;
+/** Enough for about 30,000 rules questions. */
+const MAX_RULES_BYTES = 32 * MEGABYTE;
 
 /** Entries go by their base name, because unpacking and zipping again puts them all in a directory. */
 export async function openArchive(path: string): Promise<Archive> {
@@ -62,15 +69,14 @@ export function toZipError(error: unknown): ApiError {
 		: invalid("This zip is damaged or cut short. Export it again.");
 }
 
-export async function* readOwnArchive(
-	path: string,
-): AsyncGenerator<ImportBatch> {
+export async function* readOwnArchive(path: string): AsyncGenerator<FileBatch> {
 	let archive: Archive | undefined;
 	try {
 		archive = await openArchive(path);
 		const json = await archive.openEntry(exportFiles.json, limits.archiveBytes);
 		if (!json) throw createNotArchiveError();
 		yield* streamOwnJson(json);
+		yield { rules: await readArchiveRules(archive) };
 	} catch (error) {
 		throw toZipError(error);
 	} finally {
@@ -89,4 +95,27 @@ export async function readArchivePhoto(
 		.catch(() => undefined);
 	if (!bytes) throw notFound("Photo");
 	return bytes;
+}
+
+/** Throws an ApiError for an entry that is missing, damaged or larger than `maxBytes`. */
+export async function* streamArchiveEntry(
+	archive: Archive,
+	name: string,
+	maxBytes: number,
+): AsyncGenerator<Buffer> {
+	try {
+		const stream = await archive.openEntry(name, maxBytes);
+		if (!stream) throw notFound("File");
+		yield* stream;
+	} catch (error) {
+		throw toZipError(error);
+	}
+}
+
+/** Undefined for an archive with no rulebook and no question. */
+async function readArchiveRules(
+	archive: Archive,
+): Promise<ExportedRules | undefined> {
+	const stream = await archive.openEntry(RULES_FILE_NAME, MAX_RULES_BYTES);
+	return stream && readExportedRules(await parseJsonStream(stream));
 }

@@ -7,6 +7,7 @@ import { restoreFilledPlays } from "./undo-fills";
 import { revertItems } from "./undo-items";
 import { restoreFilledRecords } from "./undo-record-fills";
 import { deleteCreatedRecords } from "./undo-records";
+import { deleteCreatedRules } from "./undo-rules";
 
 /** Each takes back one chunk, and says how large that was. */
 const STEPS = [
@@ -15,6 +16,7 @@ const STEPS = [
 	revertItems,
 	restoreFilledRecords,
 	deleteCreatedRecords,
+	deleteCreatedRules,
 	deleteUnusedGames,
 ];
 
