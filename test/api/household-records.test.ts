@@ -58,3 +58,20 @@ describe("two members' merged manual games", () => {
 		expect(await shelfOf(ben)).toMatchObject([{ game: { playMinutes: 45 } }]);
 	});
 });
+
+test("a manual game that is renamed to a housemate's merges with it", async () => {
+	const [tafl, misspelled] = [
+		await manualGame(ana, "Tafl"),
+		await manualGame(ben, "Tfal"),
+	];
+	await shelve(ana, tafl);
+	await shelve(ben, misspelled, { tags: ["wood"] });
+	await createHousehold(ana, ben);
+	await ben.call(routes.updateGame, {
+		params: misspelled,
+		body: { name: "tafl" },
+	});
+	expect(await shelfOf(ana)).toMatchObject([
+		{ gameId: tafl.id, tags: ["wood"] },
+	]);
+});

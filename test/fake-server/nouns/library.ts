@@ -1,8 +1,8 @@
 import { recordActions } from "@lidlift/api/features/collections/service";
+import { updateAndMergeGame } from "@lidlift/api/features/games/merge-duplicates";
 import {
 	createManualGame,
 	linkGame,
-	updateManualGame,
 } from "@lidlift/api/features/games/service";
 import { claimGuest } from "@lidlift/api/features/guests/claim-guest";
 import {
@@ -89,7 +89,7 @@ export const libraryEndpoints = [
 	),
 	handle(routes.createGame, ({ edit, body }) => createManualGame(edit, body)),
 	handle(routes.updateGame, ({ edit, params, body }) =>
-		updateManualGame(edit, params.id, body),
+		updateAndMergeGame(edit, params.id, body),
 	),
 	handle(routes.linkGame, ({ edit, params, body }) =>
 		linkGame(edit, params.id, body),

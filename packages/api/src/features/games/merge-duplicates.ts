@@ -5,14 +5,14 @@ import {
 	toRedirects,
 	type DuplicateGame,
 } from "@lidlift/core/games/duplicates";
-import type { Game } from "@lidlift/core/games/schemas";
+import type { Game, GameFacts } from "@lidlift/core/games/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import { fillShelfDetails, type DetailsByGameId } from "./fill-shelf-details";
 import { replaceGames } from "./replace-games";
 import { updateManualGame, type GameEdit } from "./service";
 
 /**
- * Call it before `addedGames` are written to the viewer's household shelf, with that shelf locked.
+ * Call it when the viewer adds or renames `addedGames` on their household's shelf, with that shelf locked.
  * Replaces each one that another member has entered too by that member's game, and resolves to those pairs.
  */
 export async function mergeDuplicateGames(
@@ -57,4 +57,23 @@ export async function keepConflictingFacts(
 		{ store, viewer: { ...viewer, householdId: null } },
 		details,
 	);
+}
+
+/** `updateManualGame`, followed by a merge if the new name is that of another member's game. */
+export async function updateAndMergeGame(
+	edit: GameEdit,
+	id: string,
+	change: Partial<GameFacts>,
+): Promise<Game> {
+	const { store, viewer } = edit;
+	const game = await updateManualGame(edit, id, change);
+	if (!change.name || !viewer.householdId) return game;
+
+	const [item] = await store.lockShelfItems({
+		shelfIds: [viewer.householdId],
+		gameIds: [game.id],
+	});
+	if (!item || item.removed) return game;
+	await keepConflictingFacts(edit, await mergeDuplicateGames(edit, [game]));
+	return store.requireVisibleGame(viewer, id);
 }
