@@ -116,5 +116,14 @@ export function removeFriend(
 	return database.inTransaction(async (db) => {
 		const friendship = await requireFriendship(db, viewerId, friendId);
 		await friendship.destroy({ transaction: db.transaction });
+		// An invitation shows the night's place. Someone who has answered stays, like anyone who replied by link.
+		for (const [hostId, profileId] of [
+			[viewerId, friendId],
+			[friendId, viewerId],
+		])
+			await db.models.NightReply.destroy({
+				where: { hostId, profileId, answer: null },
+				transaction: db.transaction,
+			});
 	});
 }
