@@ -121,3 +121,13 @@ test("an invalid manual entry shows an error and keeps the input", async ({
 		"Garden",
 	);
 });
+
+test("a pasted link is not offered as a manual game's name", async ({
+	newPerson,
+}) => {
+	const { page } = await newPerson();
+	const link = "https://boardgamegeek.com/boardgame/13/catan";
+	await page.goto(`/add-game?q=${encodeURIComponent(link)}`);
+	await page.getByRole("button", { name: "Enter it by hand" }).click();
+	await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("");
+});

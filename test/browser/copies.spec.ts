@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { collectionRoutes } from "@lidlift/core/collection-routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import {
 	befriend,
 	catalogGame,
@@ -127,4 +128,17 @@ test("a friend's page shows their games for trade that the viewer wishes for", a
 	await expect(page.getByRole("link", { name: "Must have" })).toContainText(
 		"Root",
 	);
+});
+
+test("a removed game's copy is listed as previously owned", async ({
+	newPerson,
+}) => {
+	const { page, ...user } = await newPerson();
+	const { id: gameId } = await addShelfGame(user, "Root");
+	await user.call(collectionRoutes.createCopy, { body: { gameId } });
+	await user.call(shelfRoutes.updateShelf, {
+		body: { gameIds: [gameId], removed: true },
+	});
+	await page.goto("/copies?view=previouslyOwned");
+	await expectListedGames(page, ["Root"]);
 });
