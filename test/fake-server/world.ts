@@ -1,6 +1,6 @@
 import { mapCollections } from "@lidlift/core/collection-registry";
 import type { StoredRecord } from "@lidlift/core/collections/records";
-import type { Stamps } from "@lidlift/core/edits/field-timestamps";
+import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
 import type { GameRedirects } from "@lidlift/core/games/redirects";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Contributions } from "@lidlift/core/household/contributions";
@@ -11,7 +11,7 @@ import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
 
 export interface Stamped<Value> {
 	value: Value;
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 }
 
 export interface FriendshipRow {

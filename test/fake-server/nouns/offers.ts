@@ -79,8 +79,8 @@ export const offerEndpoints = [
 			const row = restamp(
 				world.plays.get(play.id)!,
 				world.now(),
-				(_, ledger) => {
-					ledger.claim(getPlayerField(seatId));
+				(_, timestamps) => {
+					timestamps.claim(getPlayerField(seatId));
 					return play;
 				},
 			);

@@ -16,7 +16,8 @@ async function setPhotoUrl(
 	const changed = restamp(
 		call.world.plays.get(playId)!,
 		call.edit.stamp,
-		(play, ledger) => (ledger.claim("photo") ? { ...play, photoUrl } : play),
+		(play, timestamps) =>
+			timestamps.claim("photo") ? { ...play, photoUrl } : play,
 	);
 	call.world.plays.set(playId, changed);
 }

@@ -14,7 +14,7 @@ interface PendingReceipt {
 	/** A receipt from the store that the server has neither accepted nor refused. */
 	receipt: string | null;
 	loaded: boolean;
-	/** Stores `receipt` on the device until the server decides on it. Rejects only with a final refusal. */
+	/** Stores `receipt` on the device until the server decides on it. Rejects only with a final ApiError. */
 	sendReceipt: (receipt: string) => Promise<void>;
 }
 

@@ -1,8 +1,8 @@
 import {
-	mergeStamps,
+	mergeTimestamps,
 	writeFields,
-	type Ledger,
-	type Stamps,
+	type FieldTimestamps,
+	type TimestampTracker,
 } from "../edits/field-timestamps";
 import { ApiError, invalid } from "../http/api-error";
 import type { Profile } from "../profile/schemas";
@@ -25,7 +25,7 @@ export interface StoredRecord<Fields = RecordFields> {
 	ownerId: string;
 	/** Who recorded it. */
 	profileId: string;
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 	/** A deleted record keeps its row, so that references stay valid and neither a late edit nor an import restores it. */
 	deleted?: boolean;
 	/** The import that created it. An edit clears it, so that undoing the import keeps the record. */
@@ -90,7 +90,7 @@ export function changeRecord(
 	collection: Collection,
 	record: RecordFields,
 	change: RecordFields,
-	timestamps?: Ledger,
+	timestamps?: TimestampTracker,
 ): RecordFields {
 	const changed = writeFields(
 		record,
@@ -122,7 +122,7 @@ export function checkRecordCount({ name }: Collection, count: number): void {
 }
 
 type MergeableRow = Pick<StoredRecord, "record" | "importJobId"> & {
-	stamps?: Stamps;
+	stamps?: FieldTimestamps;
 };
 
 /** Merges two records that have the same key. */
@@ -144,7 +144,7 @@ export function mergeRecords<Row extends MergeableRow>(
 	return {
 		...target,
 		record: { ...target.record, ...fields },
-		stamps: mergeStamps(target.stamps, source.stamps),
+		stamps: mergeTimestamps(target.stamps, source.stamps),
 		// Undoing the import that created `target` must not delete the edits of `source`.
 		...(source.stamps?.receivedAt && { importJobId: null }),
 	};

@@ -1,4 +1,4 @@
-import { writeFields, type Ledger } from "../edits/field-timestamps";
+import { writeFields, type TimestampTracker } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import { personal, type PersonalGameData } from "./personal-data";
 import type { Game, GameFacts } from "./schemas";
@@ -14,9 +14,12 @@ export function checkPlayerRange({
 export function changeGame<Facts extends GameFacts>(
 	game: Facts,
 	change: Partial<GameFacts>,
-	ledger?: Ledger,
+	timestamps?: TimestampTracker,
 ): Facts {
-	const changed = { ...game, ...writeFields<GameFacts>(game, change, ledger) };
+	const changed = {
+		...game,
+		...writeFields<GameFacts>(game, change, timestamps),
+	};
 	checkPlayerRange(changed);
 	return changed;
 }

@@ -1,8 +1,8 @@
 import {
-	mergeStamps,
+	mergeTimestamps,
 	openLedger,
 	writeFields,
-	type Stamps,
+	type FieldTimestamps,
 } from "../edits/field-timestamps";
 import type { ShelfStatus } from "../shelf/schemas";
 
@@ -11,7 +11,7 @@ export interface Contribution {
 	status: ShelfStatus;
 	/** The member removed the game. The contribution stays for their Undo. */
 	removed: boolean;
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 }
 
 /** By profile id. */
@@ -27,10 +27,10 @@ export function changeContribution(
 	{ status, removed }: Partial<Contribution>,
 	stamp: number,
 ): Contribution {
-	const ledger = openLedger(contribution.stamps, stamp);
+	const timestamps = openLedger(contribution.stamps, stamp);
 	return {
-		...writeFields(contribution, { status, removed }, ledger),
-		stamps: ledger.stamps,
+		...writeFields(contribution, { status, removed }, timestamps),
+		stamps: timestamps.stamps,
 	};
 }
 
@@ -54,7 +54,7 @@ export function mergeContributions(
 		merged[profileId] = {
 			status: status ?? contribution.status,
 			removed: !status,
-			stamps: mergeStamps(target[profileId]?.stamps, contribution.stamps),
+			stamps: mergeTimestamps(target[profileId]?.stamps, contribution.stamps),
 		};
 	}
 	return merged;

@@ -1,6 +1,6 @@
-import { mergeStamps } from "../edits/field-timestamps";
+import { mergeTimestamps } from "../edits/field-timestamps";
 import { byGameId } from "../index-rows";
-import { mergeItemStamps, mergeShelfRecords } from "../shelf/shelf-records";
+import { mergeItemTimestamps, mergeShelfRecords } from "../shelf/shelf-records";
 import {
 	createContribution,
 	getContributedStatus,
@@ -40,7 +40,7 @@ export function listBroughtItems({
 					...existing?.contributions,
 					[profileId]: createContribution(item.status),
 				},
-				stamps: mergeStamps(existing?.stamps, item.stamps),
+				stamps: mergeTimestamps(existing?.stamps, item.stamps),
 			});
 		});
 }
@@ -53,7 +53,7 @@ export function listReturnedItems(
 	const personalItems = byGameId(personal);
 	return shared.flatMap((item) => {
 		const own = personalItems.get(item.gameId);
-		const stamps = mergeStamps(own?.stamps, item.stamps);
+		const stamps = mergeTimestamps(own?.stamps, item.stamps);
 		const inheritedStatus = isLast && !item.removed ? item.status : undefined;
 		const status =
 			getContributedStatus(item.contributions[profileId]) ?? inheritedStatus;
@@ -67,7 +67,9 @@ export function listReturnedItems(
 			...(keptAside ? mergeShelfRecords(keptAside, returned) : returned),
 			addedBy: profileId,
 			contributions: {},
-			stamps: keptAside ? mergeItemStamps(keptAside, returned, leftAt) : stamps,
+			stamps: keptAside
+				? mergeItemTimestamps(keptAside, returned, leftAt)
+				: stamps,
 		};
 	});
 }

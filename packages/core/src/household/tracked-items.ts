@@ -1,12 +1,12 @@
 import {
 	openLedger,
 	recordArrival,
-	type Stamps,
+	type FieldTimestamps,
 } from "../edits/field-timestamps";
 import {
 	addShelfRecord,
 	changeShelfRecord,
-	mergeLinkedItemStamps,
+	mergeLinkedItemTimestamps,
 	mergeShelfRecords,
 	type ShelfAddition,
 	type ShelfChange,
@@ -23,7 +23,7 @@ import {
 /** A shelf item as a server stores it, with the state that devices never receive. */
 export interface TrackedItem extends ShelfRecord {
 	contributions: Contributions;
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 }
 
 export interface ItemEdit {
@@ -47,8 +47,8 @@ export function addTrackedItem(
 	addition: ShelfAddition,
 	edit: ItemEdit,
 ): TrackedItem {
-	const ledger = openLedger(existing?.stamps, edit.stamp);
-	const record = addShelfRecord(existing, addition, edit, ledger);
+	const timestamps = openLedger(existing?.stamps, edit.stamp);
+	const record = addShelfRecord(existing, addition, edit, timestamps);
 	// A wish for a game that is on the shelf is a merge, in which owned beats wishlist.
 	const setsStatus = addition.status === "owned" || existing?.removed;
 	const contribution = changeContribution(
@@ -63,7 +63,7 @@ export function addTrackedItem(
 			...existing?.contributions,
 			[edit.profileId]: contribution,
 		},
-		stamps: recordArrival(ledger.stamps, edit.receivedAt),
+		stamps: recordArrival(timestamps.stamps, edit.receivedAt),
 	});
 }
 
@@ -88,11 +88,11 @@ export function changeTrackedItem<Item extends TrackedItem>(
 	if (contribution)
 		contributions[profileId] = changeContribution(contribution, change, stamp);
 
-	const ledger = openLedger(item.stamps, stamp);
+	const timestamps = openLedger(item.stamps, stamp);
 	return pruneContributions({
-		...changeShelfRecord(item, change, ledger),
+		...changeShelfRecord(item, change, timestamps),
 		contributions,
-		stamps: recordArrival(ledger.stamps, receivedAt),
+		stamps: recordArrival(timestamps.stamps, receivedAt),
 	});
 }
 
@@ -109,6 +109,6 @@ export function mergeTrackedItems<Item extends TrackedItem>(
 			target.contributions,
 			source.contributions,
 		),
-		stamps: mergeLinkedItemStamps(target, source, mergedAt),
+		stamps: mergeLinkedItemTimestamps(target, source, mergedAt),
 	});
 }

@@ -1,4 +1,7 @@
-import type { Ledger, Stamps } from "../edits/field-timestamps";
+import type {
+	FieldTimestamps,
+	TimestampTracker,
+} from "../edits/field-timestamps";
 import { getScoreField } from "./participant-records";
 import type { PlayChange } from "./play-records";
 import type { Play } from "./schemas";
@@ -36,7 +39,7 @@ export function renameSheetRow<Sheet extends ScoreSheet>(
 /** Maps each former name of a row to the row's name in `categories`. */
 function indexFormerNames(
 	categories: string[],
-	stamps: Stamps,
+	stamps: FieldTimestamps,
 ): Map<string, string> {
 	return new Map(
 		Object.keys(stamps)
@@ -58,11 +61,11 @@ function indexFormerNames(
 export function applyCategoryRenames(
 	stored: Play,
 	{ renamedCategories = [] }: PlayChange,
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): Play {
 	let play = stored;
 	for (const { from: requestedName, to } of renamedCategories) {
-		const formerNames = indexFormerNames(play.categories, ledger.stamps);
+		const formerNames = indexFormerNames(play.categories, timestamps.stamps);
 		const from = formerNames.get(requestedName) ?? requestedName;
 		if (!play.categories.includes(from) || play.categories.includes(to))
 			continue;
@@ -70,10 +73,12 @@ export function applyCategoryRenames(
 		play = renameSheetRow(play, { from, to });
 		for (const [formerName, name] of [...formerNames, [from, from]])
 			if (name === from)
-				ledger.claim(RENAME_FIELD_PREFIX + JSON.stringify([formerName, to]));
+				timestamps.claim(
+					RENAME_FIELD_PREFIX + JSON.stringify([formerName, to]),
+				);
 		for (const { id } of play.participants)
-			ledger.stamps[getScoreField(id, to)] =
-				ledger.stamps[getScoreField(id, from)] ?? 0;
+			timestamps.stamps[getScoreField(id, to)] =
+				timestamps.stamps[getScoreField(id, from)] ?? 0;
 	}
 	return play;
 }
@@ -82,7 +87,7 @@ export function applyCategoryRenames(
 export function updateCategoryNames(
 	change: PlayChange,
 	play: Play,
-	stamps: Stamps,
+	stamps: FieldTimestamps,
 ): PlayChange {
 	const formerNames = indexFormerNames(play.categories, stamps);
 	if (formerNames.size === 0) return change;

@@ -1,5 +1,5 @@
 import { duplicatePlayer } from "../edits/errors";
-import { writeFields, type Ledger } from "../edits/field-timestamps";
+import { writeFields, type TimestampTracker } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import { limits } from "../limits";
 import { getParticipantDetails } from "./fields";
@@ -54,9 +54,10 @@ export function buildParticipant(input: ParticipantInput): Participant {
 function mergeScores(
 	stored: CategoryScores,
 	{ id, categoryScores, scoreChanges }: ParticipantInput,
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): CategoryScores {
-	const replacesAll = categoryScores && ledger.claim(`${id}:categoryScores`);
+	const replacesAll =
+		categoryScores && timestamps.claim(`${id}:categoryScores`);
 	const removals = Object.keys(stored).map((name) => [name, null] as const);
 	const changes: ScoreChanges = {
 		...(replacesAll && { ...Object.fromEntries(removals), ...categoryScores }),
@@ -64,7 +65,7 @@ function mergeScores(
 	};
 	const scores = new Map(Object.entries(stored));
 	for (const [category, score] of Object.entries(changes)) {
-		if (!ledger.claim(getScoreField(id, category))) continue;
+		if (!timestamps.claim(getScoreField(id, category))) continue;
 		if (score === null) scores.delete(category);
 		else scores.set(category, score);
 	}
@@ -74,7 +75,7 @@ function mergeScores(
 function changeParticipant(
 	participant: Participant,
 	input: ParticipantInput,
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): Participant {
 	const {
 		id,
@@ -86,13 +87,13 @@ function changeParticipant(
 		scoreChanges,
 		...fields
 	} = input;
-	const scores = mergeScores(participant.categoryScores, input, ledger);
-	const changed = writeFields(participant, fields, ledger, `${id}:`);
+	const scores = mergeScores(participant.categoryScores, input, timestamps);
+	const changed = writeFields(participant, fields, timestamps, `${id}:`);
 	const player = parsePlayer(input);
 	// A device that has not synced since a profile left the play still sends that profile's id.
 	const isStale = participant.isAnonymous && player?.profileId;
 	const replacesPlayer =
-		player && !isStale && ledger.claim(getPlayerField(participant.id));
+		player && !isStale && timestamps.claim(getPlayerField(participant.id));
 	return {
 		...changed,
 		...(replacesPlayer && player),
@@ -105,7 +106,7 @@ export function changeParticipants(
 	participants: readonly Participant[],
 	inputs: readonly ParticipantInput[],
 	removedIds: readonly string[],
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): Participant[] {
 	const byId = new Map(
 		participants.map((participant) => [participant.id, participant]),
@@ -113,12 +114,15 @@ export function changeParticipants(
 	for (const input of inputs) {
 		const participant = byId.get(input.id);
 		if (participant)
-			byId.set(participant.id, changeParticipant(participant, input, ledger));
+			byId.set(
+				participant.id,
+				changeParticipant(participant, input, timestamps),
+			);
 		// An input with no player is a change to a participant that has since been removed.
-		else if (parsePlayer(input) && ledger.claim(input.id))
+		else if (parsePlayer(input) && timestamps.claim(input.id))
 			byId.set(input.id, buildParticipant(input));
 	}
-	for (const id of removedIds) if (ledger.claim(id)) byId.delete(id);
+	for (const id of removedIds) if (timestamps.claim(id)) byId.delete(id);
 	return [...byId.values()];
 }
 

@@ -1,7 +1,7 @@
 import {
 	openLedger,
 	writeFields,
-	type Ledger,
+	type TimestampTracker,
 } from "../edits/field-timestamps";
 import { invalid } from "../http/api-error";
 import type { CheckedInput } from "../http/define-route";
@@ -103,13 +103,14 @@ function mergeResult(
 	stored: Play,
 	merged: Play,
 	change: PlayChange,
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): Play {
 	if (!change.result && hasExplicitWinners(change)) {
-		ledger.claim("result");
+		timestamps.claim("result");
 		return merged;
 	}
-	let choice = change.result && ledger.claim("result") ? change.result : null;
+	let choice =
+		change.result && timestamps.claim("result") ? change.result : null;
 	if (!choice && merged.nobodyWon !== stored.nobodyWon)
 		choice = merged.nobodyWon ? getResultChoice(merged) : BY_SCORES;
 	if (
@@ -131,14 +132,14 @@ function mergeResult(
 	return setsRanks ? play : { ...play, participants: dropStaleRanks(play) };
 }
 
-/** One ledger covers the play and its seats. */
+/** `timestamps` covers the play's fields and those of its participants. */
 export function changePlay(
 	stored: Play,
 	requestedChange: PlayChange,
-	ledger: Ledger = openLedger(),
+	timestamps: TimestampTracker = openLedger(),
 ): Play {
-	const play = applyCategoryRenames(stored, requestedChange, ledger);
-	const change = updateCategoryNames(requestedChange, play, ledger.stamps);
+	const play = applyCategoryRenames(stored, requestedChange, timestamps);
+	const change = updateCategoryNames(requestedChange, play, timestamps.stamps);
 	const {
 		participants = [],
 		removedParticipantIds = [],
@@ -151,14 +152,14 @@ export function changePlay(
 		play.participants,
 		participants,
 		removedParticipantIds,
-		ledger,
+		timestamps,
 	);
 	validateParticipants(seats, play.participants);
 	const merged = addScoredCategories({
-		...writeFields(play, fields, ledger),
+		...writeFields(play, fields, timestamps),
 		participants: seats,
 	});
-	return mergeResult(play, merged, change, ledger);
+	return mergeResult(play, merged, change, timestamps);
 }
 
 /** The people whom a write tags, and who must therefore be the logger's friends now. */

@@ -19,7 +19,7 @@ export function isDecidedByScore(
 	);
 }
 
-/** The ids of the seats that win by score or, in a play without scores, by rank. Ties share. */
+/** The ids of the participants that win by score or, in a play without scores, by rank. Ties share. */
 export function proposeWinners(
 	rule: PlayRule,
 	seats: readonly ScoredParticipant[],
@@ -63,7 +63,7 @@ export function isTie(play: Result): boolean {
 /**
  * Places by seat id: 50, 50, 40 is 1, 1, 3. Winners come first whatever they scored,
  * since a tie-break or the person may have overruled the scores. An entered rank precedes a score.
- * A seat that can't be placed is left out.
+ * A participant that can't be ranked is left out.
  */
 export function placesOf(play: Result): Map<string, number> {
 	const places = new Map<string, number>();

@@ -1,10 +1,10 @@
 import { alreadyOnShelf } from "../edits/errors";
 import {
-	mergeStamps,
+	mergeTimestamps,
 	openLedger,
 	writeFields,
-	type Ledger,
-	type Stamps,
+	type FieldTimestamps,
+	type TimestampTracker,
 } from "../edits/field-timestamps";
 import type { CheckedInput } from "../http/define-route";
 import type { shelfRoutes } from "./routes";
@@ -37,19 +37,23 @@ export function addShelfRecord(
 	existing: ShelfRecord | undefined,
 	{ gameId, status, tags, addedAt }: ShelfAddition,
 	adder: { profileId: string; stamp: number },
-	ledger: Ledger = openLedger(),
+	timestamps: TimestampTracker = openLedger(),
 ): ShelfRecord {
-	const isLatest = ledger.claim("removed");
+	const isLatest = timestamps.claim("removed");
 	if (existing && !(existing.removed && isLatest)) {
 		const move = status === "owned" ? status : undefined;
-		return changeShelfRecord(existing, { status: move, addTags: tags }, ledger);
+		return changeShelfRecord(
+			existing,
+			{ status: move, addTags: tags },
+			timestamps,
+		);
 	}
 	// A first wish leaves the status unstamped, so that it can't outvote an earlier "owned" from another device.
-	if (existing || status === "owned") ledger.claim("status");
+	if (existing || status === "owned") timestamps.claim("status");
 	return {
 		gameId,
 		status,
-		tags: changeTags(existing?.tags ?? [], { addTags: tags }, ledger),
+		tags: changeTags(existing?.tags ?? [], { addTags: tags }, timestamps),
 		addedAt: new Date(addedAt ?? adder.stamp).toISOString(),
 		addedBy: adder.profileId,
 		removed: false,
@@ -59,13 +63,13 @@ export function addShelfRecord(
 export function changeShelfRecord<Item extends ShelfRecord>(
 	item: Item,
 	change: ShelfChange,
-	ledger: Ledger = openLedger(),
+	timestamps: TimestampTracker = openLedger(),
 ): Item {
 	const { status, removed } = change;
 	return {
 		...item,
-		...writeFields<ShelfRecord>(item, { status, removed }, ledger),
-		tags: changeTags(item.tags, change, ledger),
+		...writeFields<ShelfRecord>(item, { status, removed }, timestamps),
+		tags: changeTags(item.tags, change, timestamps),
 	};
 }
 
@@ -87,36 +91,36 @@ export function mergeShelfRecords(
 	};
 }
 
-interface StampedItem {
+interface TimestampedItem {
 	removed: boolean;
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 }
 
 /**
  * The stamps for the result of `mergeShelfRecords`. Merging two shelved items counts as adding the game at `mergedAt`,
  * so that neither an earlier removal of one item nor undoing its import deletes both.
  */
-export function mergeItemStamps(
-	a: StampedItem,
-	b: StampedItem,
+export function mergeItemTimestamps(
+	a: TimestampedItem,
+	b: TimestampedItem,
 	mergedAt: number,
-): Stamps {
-	const stamps = mergeStamps(a.stamps, b.stamps);
+): FieldTimestamps {
+	const stamps = mergeTimestamps(a.stamps, b.stamps);
 	if (a.removed || b.removed) return stamps;
-	return mergeStamps(stamps, { removed: mergedAt });
+	return mergeTimestamps(stamps, { removed: mergedAt });
 }
 
 function getDuplicateField(manualGameId: string): string {
 	return `duplicate:${manualGameId}`;
 }
 
-/** `mergeItemStamps` for a manual game that is linked to a shelved catalog game. Records it for `isDuplicateRemoval`. */
-export function mergeLinkedItemStamps(
-	catalogItem: StampedItem,
-	manualItem: StampedItem & { gameId: string },
+/** `mergeItemTimestamps` for a manual game that is linked to a shelved catalog game. Records it for `isDuplicateRemoval`. */
+export function mergeLinkedItemTimestamps(
+	catalogItem: TimestampedItem,
+	manualItem: TimestampedItem & { gameId: string },
 	linkedAt: number,
-): Stamps {
-	const stamps = mergeItemStamps(catalogItem, manualItem, linkedAt);
+): FieldTimestamps {
+	const stamps = mergeItemTimestamps(catalogItem, manualItem, linkedAt);
 	if (catalogItem.removed) return stamps;
 	return { ...stamps, [getDuplicateField(manualItem.gameId)]: 0 };
 }
@@ -128,7 +132,7 @@ export function mergeLinkedItemStamps(
 export function isDuplicateRemoval(
 	change: ShelfChange,
 	requestedGameId: string,
-	stamps: Stamps,
+	stamps: FieldTimestamps,
 ): boolean {
 	return (
 		change.removed === true && getDuplicateField(requestedGameId) in stamps

@@ -1,5 +1,5 @@
 import { tooManyTags } from "../edits/errors";
-import { openLedger, type Ledger } from "../edits/field-timestamps";
+import { openLedger, type TimestampTracker } from "../edits/field-timestamps";
 import { limits } from "../limits";
 
 /** "Party" and "party" are one tag; "2" and "2+" are not. */
@@ -15,18 +15,18 @@ export function uniteTags(...lists: (readonly string[])[]): string[] {
 	return [...byKey.values()];
 }
 
-function claimTag(ledger: Ledger, tag: string): boolean {
-	return ledger.claim(`tag:${tagKey(tag)}`);
+function claimTag(timestamps: TimestampTracker, tag: string): boolean {
+	return timestamps.claim(`tag:${tagKey(tag)}`);
 }
 
-/** Each tag has a stamp of its own, so two devices that tag one game both keep their tag. */
+/** Each tag has a timestamp of its own, so two devices that tag one game both keep their tag. */
 export function changeTags(
 	tags: readonly string[],
 	change: { addTags?: readonly string[]; removeTags?: readonly string[] },
-	ledger: Ledger,
+	timestamps: TimestampTracker,
 ): string[] {
 	const claimed = (list: readonly string[] = []) =>
-		list.filter((tag) => claimTag(ledger, tag));
+		list.filter((tag) => claimTag(timestamps, tag));
 	const gone = new Set(claimed(change.removeTags).map(tagKey));
 	const changed = uniteTags(
 		tags.filter((tag) => !gone.has(tagKey(tag))),
@@ -42,11 +42,11 @@ export function changeTags(
 export function renameTag<Entry extends { tags: string[] }>(
 	entry: Entry,
 	{ from, to }: { from: string; to: string | null },
-	ledger: Ledger = openLedger(),
+	timestamps: TimestampTracker = openLedger(),
 ): Entry {
 	const isRenamed = (tag: string) => tagKey(tag) === tagKey(from);
-	if (!entry.tags.some(isRenamed) || !claimTag(ledger, from)) return entry;
-	const replacement = to !== null && claimTag(ledger, to) ? [to] : [];
+	if (!entry.tags.some(isRenamed) || !claimTag(timestamps, from)) return entry;
+	const replacement = to !== null && claimTag(timestamps, to) ? [to] : [];
 	const tags = entry.tags.flatMap((tag) =>
 		isRenamed(tag) ? replacement : tag,
 	);

@@ -111,7 +111,7 @@ export function planRecovery(
 		Infinity,
 	);
 	return lostRecords.flatMap(({ set, data, stamp, known }) => {
-		// The queue is ordered by stamp, and a record must be created before the edits that reference it.
+		// The queue is ordered by timestamp, and a record must be created before the edits that reference it.
 		const creationTimestamp =
 			earliestTimestamp - SET_NAMES.length + SET_NAMES.indexOf(set);
 		return planEdits(set, data, library).map(

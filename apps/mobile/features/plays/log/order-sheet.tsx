@@ -18,7 +18,7 @@ interface OrderSheetProps {
 	title: string;
 	items: OrderItem[];
 	allowsTies?: boolean;
-	/** Receives each seat's 1-based position, or an empty map to clear the order. */
+	/** Receives each participant's 1-based position, or an empty map to clear the order. */
 	onChange: (positionsById: Map<string, number>) => void;
 	onClose: () => void;
 }

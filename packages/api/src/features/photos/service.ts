@@ -30,9 +30,9 @@ export async function storePhoto(
 /** Locks the logger's play, and says whether this edit is the last word on its photo. */
 async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
 	const { stamps } = await lockOwnPlay(edit, playId);
-	const ledger = openLedger(stamps, edit.stamp);
-	if (!ledger.claim("photo")) return false;
-	await revisePlay(edit.db, playId, { stamps: ledger.stamps });
+	const timestamps = openLedger(stamps, edit.stamp);
+	if (!timestamps.claim("photo")) return false;
+	await revisePlay(edit.db, playId, { stamps: timestamps.stamps });
 	return true;
 }
 

@@ -1,5 +1,5 @@
 import { literal } from "sequelize";
-import type { Stamps } from "@lidlift/core/edits/field-timestamps";
+import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
 import { byId } from "@lidlift/core/index-rows";
 import { isOverruled } from "@lidlift/core/plays/derive-result";
 import {
@@ -14,7 +14,7 @@ import { insertRows, selectFields } from "../../sql/bulk-repository";
 import { isoTime, jsonRows } from "../../sql/json";
 
 /** A play as its logger sees it, with the state that devices never receive. */
-export type StoredPlay = Play & { deleted: boolean; stamps: Stamps };
+export type StoredPlay = Play & { deleted: boolean; stamps: FieldTimestamps };
 
 /** The `sort_day` of an undated play. */
 export const NO_DAY = "0001-01-01";

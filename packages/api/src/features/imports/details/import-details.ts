@@ -25,20 +25,20 @@ import {
 interface MatchedGame {
 	gameId: string;
 	source: CleanGame;
-	wasShelved: boolean;
-	/** An earlier import from the same kind of source shelved it. */
-	wasShelvedBySource: boolean;
+	wasOnShelf: boolean;
+	/** An earlier import from the same kind of source added it to the shelf. */
+	wasAddedBySource: boolean;
 }
 
-/** A shelved game takes the source's title only from the source that shelved it, and not if the user has renamed or linked it since. */
+/** A shelf game takes the source's title only from the source that added it, and not if the user has renamed or linked it since. */
 function takesSourceTitle(
-	{ source, wasShelved, wasShelvedBySource }: MatchedGame,
+	{ source, wasOnShelf, wasAddedBySource }: MatchedGame,
 	game: Game,
 ): boolean {
 	const isUnchanged = game.isManual
 		? game.name === source.name
 		: game.externalId !== null && game.externalId === source.externalId;
-	return !wasShelved || (wasShelvedBySource && isUnchanged);
+	return !wasOnShelf || (wasAddedBySource && isUnchanged);
 }
 
 function getSourceDetails(
@@ -92,7 +92,7 @@ export async function importShelfDetails(
 	);
 }
 
-/** Gives each shelved expansion with no base game the shelved game that it was played with, else the one in its name, else any that it was played with. */
+/** Gives each expansion on the shelf with no base game the shelf game that it was played with, else the one in its name, else any that it was played with. */
 export async function saveInferredBaseGames(scope: ChunkScope): Promise<void> {
 	await scope.db.lock(`shelf:${getShelfId(scope.viewer)}`);
 	const games = await readShelfTitles(scope);

@@ -187,8 +187,8 @@ export async function importItems(
 		rows.map(({ game }) => ({
 			gameId: idOf(game),
 			source: game,
-			wasShelved: items.get(idOf(game))?.removed === false,
-			wasShelvedBySource: earlierWrites.get(idOf(game))?.addedAt !== undefined,
+			wasOnShelf: items.get(idOf(game))?.removed === false,
+			wasAddedBySource: earlierWrites.get(idOf(game))?.addedAt !== undefined,
 		})),
 	);
 }

@@ -1,4 +1,4 @@
-import type { Stamps } from "@lidlift/core/edits/field-timestamps";
+import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
 import {
 	personal,
 	type PersonalGameData,
@@ -10,7 +10,7 @@ import { readRecords, saveRecords } from "../../collections/repository";
 
 /** `rating` is the exact one, as it is everywhere in an import. */
 export type StoredPersonal = Omit<PersonalGameData, "exactRating"> & {
-	stamps: Stamps;
+	stamps: FieldTimestamps;
 };
 
 /** By game id, locked until the transaction ends. */

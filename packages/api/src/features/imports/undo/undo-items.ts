@@ -1,4 +1,4 @@
-import type { Stamps } from "@lidlift/core/edits/field-timestamps";
+import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import { setContribution } from "@lidlift/core/household/contributions";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
@@ -86,7 +86,7 @@ async function readJoinState({
 async function readRecordTimestamps(
 	{ db, viewer }: UndoScope,
 	gameIds: string[],
-): Promise<{ gameId: string; stamps: Stamps }[]> {
+): Promise<{ gameId: string; stamps: FieldTimestamps }[]> {
 	const filter = { ownerId: getShelfId(viewer), ids: gameIds, target: "games" };
 	const rowLists = [];
 	for (const collection of shelfCollections)
@@ -110,7 +110,7 @@ export async function revertItems(scope: UndoScope): Promise<number> {
 	const stored = await lockShelfItems(db, { shelfIds, gameIds });
 	const personals = await lockPersonal(db, viewer.id, gameIds);
 
-	const isEdited = ({ stamps }: { stamps: Stamps }) =>
+	const isEdited = ({ stamps }: { stamps: FieldTimestamps }) =>
 		Object.values(stamps).some((stamp) => stamp > startedAt);
 	const edited = [
 		...stored.filter((item) => !item.removed),
