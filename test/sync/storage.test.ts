@@ -154,3 +154,35 @@ test("restoring ends when the device has no cache", async () => {
 		loaded: { shelf: false },
 	});
 });
+
+async function openBeforeAllPlays(phone, person) {
+	const app = phone.launch(person);
+	const states = [];
+	app.subscribe(() => states.push(app.getState()));
+	await app.load();
+	return states.find(({ loaded }) => loaded.shelf && !loaded.plays);
+}
+
+test("the complete recent days are listed with queued plays before all plays are loaded", async () => {
+	const { ana, app, phone, logPlay } = await setUp();
+	await logPlay({ playedOn: "2026-03-10" });
+	await logPlay({ playedOn: "2026-03-12" });
+	await app.sync();
+	await logPlay({ playedOn: "2026-03-11" });
+	await logPlay({ playedOn: "2020-01-01" });
+
+	const { recentPlays } = await openBeforeAllPlays(phone, ana);
+
+	expect(recentPlays.map(({ playedOn }) => playedOn)).toEqual(["2026-03-12", "2026-03-11"]);
+});
+
+test("the library has no cached play until it has them all", async () => {
+	const { ana, app, phone, logPlay } = await setUp();
+	await logPlay({ playedOn: "2026-03-10" });
+	await logPlay({ playedOn: "2026-03-12" });
+	await app.sync();
+
+	const { library } = await openBeforeAllPlays(phone, ana);
+
+	expect(library.plays).toEqual([]);
+});

@@ -36,18 +36,24 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-let settings = DEFAULT_FORMAT_SETTINGS;
+let settings: FormatSettings | (() => FormatSettings) = DEFAULT_FORMAT_SETTINGS;
 // Constructing a formatter costs far more than using one.
 const dateFormatters = new Map<DateStyle, Intl.DateTimeFormat>();
 
-export function setFormatSettings(newSettings: FormatSettings): void {
+/** A function is called when a setting is first needed, which many first screens avoid. */
+export function setFormatSettings(newSettings: typeof settings): void {
 	settings = newSettings;
 	dateFormatters.clear();
 }
 
+function getSettings(): FormatSettings {
+	if (typeof settings === "function") settings = settings();
+	return settings;
+}
+
 function createDateFormatter(style: DateStyle): Intl.DateTimeFormat {
-	const uses24HourClock = style === "time" ? settings.uses24HourClock() : null;
-	return new Intl.DateTimeFormat(settings.locale, {
+	const uses24HourClock = style === "time" ? getSettings().uses24HourClock() : null;
+	return new Intl.DateTimeFormat(getSettings().locale, {
 		...DATE_STYLES[style],
 		...(uses24HourClock !== null && {
 			hourCycle: uses24HourClock ? "h23" : "h12",
@@ -70,7 +76,7 @@ export function formatDate(value: string | number, style: DateStyle): string {
 }
 
 export function getDecimalSeparator(): string {
-	return settings.decimalSeparator;
+	return getSettings().decimalSeparator;
 }
 
 /** "1234.5", without grouping: for scores, ratings and editable values. */
@@ -79,12 +85,12 @@ export function formatDecimal(value: number, fractionDigits?: number): string {
 		fractionDigits === undefined
 			? String(value)
 			: value.toFixed(fractionDigits);
-	return text.replace(".", settings.decimalSeparator);
+	return text.replace(".", getDecimalSeparator);
 }
 
 /** "12,345.6". Not Intl.NumberFormat, which ignores separators that the user set apart from the region. */
 export function formatCount(count: number): string {
 	return formatDecimal(count).replace(/\d+/, (integerDigits) =>
-		integerDigits.replace(/\B(?=(\d{3})+$)/g, settings.groupingSeparator),
+		integerDigits.replace(/\B(?=(\d{3})+$)/g, () => getSettings().groupingSeparator),
 	);
 }

@@ -15,7 +15,6 @@ const PLAIN_LETTERS = new Map(
 const NON_ASCII = /[^ -~]/;
 
 function toUnaccentedLowerCase(text: string): string {
-	if (!NON_ASCII.test(text)) return text.toLowerCase();
 	return (
 		text
 			.normalize("NFKD")
@@ -27,8 +26,19 @@ function toUnaccentedLowerCase(text: string): string {
 	);
 }
 
+/** Most names are ASCII, and Unicode property classes are slow to compile and to match. */
+function foldAsciiName(name: string): string {
+	const words = name
+		.toLowerCase()
+		.replace(/['`]/g, "")
+		.replace(/[^a-z0-9]+/g, " ")
+		.trim();
+	return words || name.trim();
+}
+
 /** A name as lower-case words without accents or punctuation: "Café Intl." is "cafe intl". */
 export function foldName(name: string): string {
+	if (!NON_ASCII.test(name)) return foldAsciiName(name);
 	const words = toUnaccentedLowerCase(name)
 		.replace(/['’`]/g, "")
 		.replace(/[^\p{L}\p{N}\p{M}]+/gu, " ")

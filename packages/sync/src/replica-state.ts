@@ -1,3 +1,5 @@
+import type { Play } from "@lidlift/core/plays/schemas";
+import { listRecentPlays } from "./recent-plays";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { backlogOf, type Backlog } from "./queue/backlog";
 import type { QueuedEdit } from "./queue/queued-edit";
@@ -10,6 +12,8 @@ export interface ReplicaState {
 	/** The server's last snapshot with the queued edits applied on top. */
 	library: LocalLibrary;
 	loaded: { shelf: boolean; plays: boolean };
+	/** The latest days' plays until `loaded.plays`, and then `library.plays`. For lists only: a figure computed from it could be wrong. */
+	recentPlays: readonly Play[];
 	/** True until the cached shelf has been read from storage, or found missing. */
 	isRestoring: boolean;
 	backlog: Backlog;
@@ -34,6 +38,8 @@ export interface StateStore {
 	update(changes: Partial<Sources>): void;
 }
 
+const NO_PLAYS: readonly Play[] = [];
+
 export function createStateStore(profile: Profile): StateStore {
 	const listeners = new Set<() => void>();
 	let sources: Sources = {
@@ -53,8 +59,12 @@ export function createStateStore(profile: Profile): StateStore {
 		syncError,
 		hasReadStorage,
 	}: Sources): ReplicaState {
+		const library = applyShelfDetails(overlay(base, edits));
 		return {
-			library: applyShelfDetails(overlay(base, edits)),
+			library,
+			recentPlays: snapshot?.newestPlays
+				? listRecentPlays(base, snapshot.newestPlays, edits)
+				: snapshot?.sets.plays ? library.plays : NO_PLAYS,
 			loaded: {
 				shelf: Boolean(snapshot),
 				plays: Boolean(snapshot?.sets.plays),

@@ -36,6 +36,9 @@ export function createRoute<Chunk extends ChunkName>(
 	return header.nav === "tab" ? TabRoute : Route;
 }
 
+/** A phone has nothing to fetch. */
+export function prefetchFirstScreen(): void {}
+
 export function preloadCoreScreens(): void {
 	chunkLoaders.core();
 }

@@ -31,8 +31,7 @@ function createChunkQuery(chunkName: ChunkName) {
 		queryKey: ["chunk", chunkName],
 		queryFn: async (): Promise<Record<string, ComponentType>> => {
 			try {
-				// Copying reads each export, which evaluates its module ahead of the first render.
-				return { ...(await chunkLoaders[chunkName]()) };
+				return await chunkLoaders[chunkName]();
 			} catch (error) {
 				await reloadIfOutdated();
 				throw error;
@@ -65,6 +64,16 @@ export function createRoute(
 	};
 }
 
+/** Lets a page that is not the shelf fetch its likeliest chunk while the cache is read. */
+export function prefetchFirstScreen(): void {
+	if (location.pathname !== "/")
+		void queryClient.prefetchQuery(createChunkQuery("core"));
+}
+
 export function preloadCoreScreens(): void {
-	void queryClient.prefetchQuery(createChunkQuery("core"));
+	// Reading an export evaluates its module. A route that needs the chunk reports its failure.
+	queryClient
+		.fetchQuery(createChunkQuery("core"))
+		.then(Object.values)
+		.catch(() => undefined);
 }

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DefaultTheme, Slot, ThemeProvider, type Theme } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
 import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { ToastHost } from "@lidlift/ui/toast-host";
 import { queryClient } from "@/lib/query-client";
@@ -33,8 +33,8 @@ export function RootLayout(): ReactNode {
 	const fontsReady = useAppFonts();
 
 	// The guard draws nothing until the session is known, so no screen is drawn in the wrong font, theme or formats.
-	useEffect(() => applySystemFormats(), []);
-	useEffect(() => {
+	useLayoutEffect(() => applySystemFormats(), []);
+	useLayoutEffect(() => {
 		if (fontsReady) void restoreTheme().then(restoreSession);
 	}, [fontsReady]);
 

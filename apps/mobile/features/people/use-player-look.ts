@@ -18,12 +18,14 @@ export interface PlayerLook extends PlayerStyle {
 // Building the index reads every play, so all components share one until an input changes.
 const getStyleIndex = memoizeByIdentity((account: Library["account"]) =>
 	memoizeByIdentity((people: Library["people"]) =>
-		memoizeByIdentity((guests: Library["guests"]) =>
-			memoizeByIdentity(
-				(plays: Library["plays"]) =>
-					new PlayerStyleIndex({ account, people, guests, plays }),
-			),
-		),
+		memoizeByIdentity((guests: Library["guests"]) => {
+			let latestIndex: PlayerStyleIndex | undefined;
+			return memoizeByIdentity((plays: Library["plays"]) => {
+				const source = { account, people, guests, plays };
+				latestIndex = new PlayerStyleIndex(source, latestIndex);
+				return latestIndex;
+			});
+		}),
 	),
 );
 

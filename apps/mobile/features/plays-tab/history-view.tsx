@@ -1,4 +1,6 @@
-import { useMemo, type ReactNode } from "react";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { PlaysLoader } from "@/features/plays/plays-loader";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import { EMPTY_FILTER, FILTER_FIELDS } from "@lidlift/core/stats/play-filter";
@@ -22,11 +24,13 @@ import type { PlaysContentProps } from "@/features/plays/use-plays-params";
 import { RecentActivity } from "@/features/stats/recent-activity";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 
+/** While older plays load, it lists the recent ones and shows nothing that depends on the whole history. */
 export function HistoryView({
 	params,
 	change,
 	plays,
 }: PlaysContentProps): ReactNode {
+	const hasAllPlays = useLoadState("plays").ready;
 	const { waitingPlayIds } = useSyncStatus();
 	const { standing, recordPlayIds } = usePersonalBests();
 	const { lookAlikes } = useLookAlikes();
@@ -71,6 +75,11 @@ export function HistoryView({
 		</SectionLabel>
 	);
 
+	function renderHeader(): ReactElement | null {
+		if (isFiltered) return hasAllPlays ? count : null;
+		return featuredPlay ? <FeaturedPlay play={featuredPlay} /> : null;
+	}
+
 	return (
 		<View className="flex-1 flex-row gap-8">
 			<View className="flex-1 gap-2">
@@ -81,35 +90,31 @@ export function HistoryView({
 					onSearchFocusChange={setSearchFocused}
 				/>
 				<HistoryList
-					plays={visiblePlays}
+					plays={hasAllPlays ? visiblePlays : isFiltered ? [] : plays}
 					scrollResetKey={[...filters, savedPlayId].join()}
 					highlights={highlights}
 					header={
-						isFiltered ? (
-							count
-						) : featuredPlay ? (
-							<FeaturedPlay play={featuredPlay} />
-						) : null
-					}
-					empty={
+renderHeader()}
+					footer={hasAllPlays ? null : <PlaysLoader>{null}</PlaysLoader>}
+					empty={hasAllPlays ?
 						<EmptyState
 							icon="magnify"
 							title="No plays match"
 							message="Try fewer filters, or another spelling."
-						/>
+						/> : null
 					}
 				/>
 			</View>
 			{wide && (
 				<View className="w-[38%]">
-					<ScrollArea className="pb-6">
+{hasAllPlays && <ScrollArea className="pb-6">
 						<RecentActivity plays={plays} />
 						<LatestBests
 							bests={bests}
 							count={6}
 							onShowAll={() => change({ view: "bests" })}
 						/>
-					</ScrollArea>
+					</ScrollArea>}
 				</View>
 			)}
 		</View>

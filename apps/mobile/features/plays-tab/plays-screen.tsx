@@ -1,3 +1,4 @@
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import {
 	memo,
 	useMemo,
@@ -7,13 +8,11 @@ import {
 } from "react";
 import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
-import { ErrorState } from "@lidlift/ui/error-state";
 import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { Segmented } from "@lidlift/ui/segmented";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { TextButton } from "@lidlift/ui/text-button";
 import { BestsView } from "@/features/plays/bests/bests-view";
 import { LinkOffer } from "@/features/plays/link-offer";
@@ -24,7 +23,7 @@ import {
 } from "@/features/plays/use-plays-params";
 import { StatsView } from "@/features/stats/stats-view";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
-import { useLibrary } from "@/lib/library/use-library";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { HistoryView } from "./history-view";
 import { NoPlays } from "./no-plays";
@@ -48,10 +47,11 @@ function ViewLayer({
 	change,
 	plays,
 }: ViewLayerProps): ReactNode {
-	const content = useMemo(
-		() => <Content params={params} change={change} plays={plays} />,
-		[Content, params, change, plays],
-	);
+	const content = useMemo(() => {
+		const view = <Content params={params} change={change} plays={plays} />;
+		// Only History has something true to show before all plays are loaded.
+		return Content === HistoryView ? view : <PlaysLoader>{view}</PlaysLoader>;
+	}, [Content, params, change, plays]);
 	const [shownContent, setShownContent] = useState<ReactNode>(null);
 	if (isSelected && shownContent !== content) setShownContent(content);
 	return <ScreenLayer isFocused={isSelected}>{shownContent}</ScreenLayer>;
@@ -92,25 +92,15 @@ const SelectedView = memo(function SelectedView({
 
 function PlaysViews(): ReactNode {
 	// Read outside the memo, so that the navigation after a save renders the new play at once.
-	const plays = useLibrary((library) => library.plays);
+	const plays = useRecentPlays();
 	return <SelectedView {...usePlaysParams()} plays={plays} />;
 }
 
 export function PlaysScreen(): ReactNode {
-	const { ready, error, retry } = useLoadState("plays");
-	const hasPlays = useLibrary((library) => library.plays.length > 0);
+	const { ready } = useLoadState("plays");
+	const hasPlays = useRecentPlays().length > 0;
 	const wide = useWide();
 	const isNarrow = useNarrow();
-
-	function renderContent(): ReactNode {
-		if (!ready)
-			return error ? (
-				<ErrorState cause={error} onRetry={retry} />
-			) : (
-				<SkeletonRows />
-			);
-		return hasPlays ? <PlaysViews /> : <NoPlays />;
-	}
 
 	return (
 		<Screen
@@ -145,7 +135,7 @@ export function PlaysScreen(): ReactNode {
 		>
 			<DraftList maxCount={2} />
 			<LinkOffer />
-			{renderContent()}
+			{hasPlays ? <PlaysViews /> : <PlaysLoader><NoPlays /></PlaysLoader>}
 		</Screen>
 	);
 }

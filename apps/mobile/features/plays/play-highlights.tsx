@@ -1,3 +1,4 @@
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Play } from "@lidlift/core/plays/schemas";
@@ -30,9 +31,10 @@ export function PlayHighlights({
 	isCompact?: boolean;
 }): ReactNode {
 	const library = useLibrary();
+	const { ready } = useLoadState("plays");
 	const highlights = useMemo(
-		() => listPlayHighlights(play, library),
-		[play, library],
+		() => (ready ? listPlayHighlights(play, library) : []),
+		[ready, play, library],
 	);
 	return (
 		<View>

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { useDeviceValue } from "./use-device-value";
 
 interface DismissedKeys {
@@ -7,11 +6,11 @@ interface DismissedKeys {
 	dismissKey: (key: string) => void;
 }
 
-const keysShape = z.array(z.string());
 const NO_KEYS: string[] = [];
 
+/** Without zod, which the tab bar's badge would otherwise load before the first screen. */
 function parseKeys(stored: unknown): string[] | undefined {
-	return keysShape.safeParse(stored).data;
+	return Array.isArray(stored) ? stored.map(String) : undefined;
 }
 
 /** The suggestions that the user has dismissed on this device, stored under `storageName`. */

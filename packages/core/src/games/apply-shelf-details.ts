@@ -25,15 +25,14 @@ function hasPlayerRange({ minPlayers, maxPlayers }: Facts): boolean {
 
 /** The cover and facts that `source` has and `game` lacks. */
 export function pickMissingFacts(source: Facts, game: Facts = {}): Facts {
-	const { minPlayers = null, maxPlayers = null } = source;
-	const fields = INDEPENDENT_FIELDS.filter(
-		(field) => source[field] && !game[field],
-	);
-	return {
-		...Object.fromEntries(fields.map((field) => [field, source[field]])),
-		...(hasPlayerRange(source) &&
-			!hasPlayerRange(game) && { minPlayers, maxPlayers }),
-	};
+	const facts: Record<string, unknown> = {};
+	for (const field of INDEPENDENT_FIELDS)
+		if (source[field] && !game[field]) facts[field] = source[field];
+	if (hasPlayerRange(source) && !hasPlayerRange(game)) {
+		facts.minPlayers = source.minPlayers ?? null;
+		facts.maxPlayers = source.maxPlayers ?? null;
+	}
+	return facts;
 }
 
 /** False when the two differ only in case, accents, punctuation, spacing or a leading article. */

@@ -41,8 +41,8 @@ test.each([
 
 describe("PlayerStyleIndex", () => {
 	const names = ["Maya", "Mark", "Matt", "Amy", "May", "Sandra"];
-	function listStyles(library) {
-		const index = new PlayerStyleIndex(library);
+	function listStyles(library, previous?) {
+		const index = new PlayerStyleIndex(library, previous);
 		return [profilePlayer("me"), ...names.map(createGuest)].map((player) =>
 			index.getStyle(player),
 		);
@@ -62,6 +62,17 @@ describe("PlayerStyleIndex", () => {
 		expect(listStyles(createLibrary([["Mabel", "Yam"], names]))).toEqual(
 			listStyles(createLibrary([names])),
 		);
+	});
+
+	test.each([
+		["a play is added", (plays) => plays.slice(1)],
+		["an older play is added", (plays) => plays.slice(0, 1)],
+	])("continues from a previous index as a new one would when %s", (_, selectPlays) => {
+		const library = createLibrary([names, ["May", "Matt"]]);
+		const previous = new PlayerStyleIndex({ ...library, plays: selectPlays(library.plays) });
+		previous.getStyle(createGuest("Sandra"));
+
+		expect(listStyles(library, previous)).toEqual(listStyles(library));
 	});
 
 	test("makes the viewer violet", () => {

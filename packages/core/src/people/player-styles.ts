@@ -1,3 +1,4 @@
+import { findAddedPlays } from "../plays/added-plays";
 import { PLAYER_COLORS, type PlayerColor } from "../guests/player-colors";
 import type { Library } from "../library";
 import { compareText, foldName } from "../names";
@@ -16,6 +17,11 @@ export interface PlayerStyle {
 }
 
 type StyleSource = Pick<Library, "account" | "guests" | "people" | "plays">;
+
+interface Assignments {
+	styles: ReadonlyMap<string, PlayerStyle>;
+	lastUses: ReadonlyMap<string, number>;
+}
 
 /** A color or pair of initials can be given to a second player once this many plays went without it. */
 const REUSE_AFTER_PLAY_COUNT = 50;
@@ -39,18 +45,28 @@ function listColors(name: string): PlayerColor[] {
  * A style depends only on earlier plays, so it is the same on every device and new plays do not change it.
  */
 export class PlayerStyleIndex {
-	private readonly styles = new Map<string, PlayerStyle>();
+	private readonly styles: Map<string, PlayerStyle>;
 	/** The `playIndex` at which each color and each pair of initials was last used. */
-	private readonly lastUses = new Map<string, number>();
+	private readonly lastUses: Map<string, number>;
+	/** As of the newest play, before any player without a play was given a style. */
+	private readonly checkpoint: Assignments;
 	private readonly source: StyleSource;
 	private readonly botIds: ReadonlySet<string>;
-	private playIndex = 0;
+	private playIndex: number;
 
-	constructor(source: StyleSource) {
+	/** Continues from `previous` if `source` only adds newer plays to it, as saving a play does. */
+	constructor(source: StyleSource, previous?: PlayerStyleIndex) {
 		this.source = source;
 		this.botIds = getBotIds(source);
+		const addedPlays = previous?.findAddedPlays(source);
+		const checkpoint = addedPlays && previous?.checkpoint;
+		const unreadPlays = addedPlays ?? source.plays;
+		this.styles = new Map(checkpoint?.styles);
+		this.lastUses = new Map(checkpoint?.lastUses);
+		this.playIndex = source.plays.length - unreadPlays.length;
+
 		this.getStyle(profilePlayer(source.account.profile.id));
-		for (const { participants } of [...source.plays].reverse()) {
+		for (const { participants } of [...unreadPlays].reverse()) {
 			const newcomers: Player[] = [];
 			for (const player of participants) {
 				const style = this.styles.get(getStyleKey(player));
@@ -60,6 +76,7 @@ export class PlayerStyleIndex {
 			for (const player of newcomers) this.getStyle(player);
 			this.playIndex++;
 		}
+		this.checkpoint = { styles: new Map(this.styles), lastUses: new Map(this.lastUses) };
 		for (const id of [...source.people.keys()].sort(compareText))
 			this.getStyle(profilePlayer(id));
 	}
@@ -78,6 +95,15 @@ export class PlayerStyleIndex {
 			this.recordUse(style);
 		}
 		return style;
+	}
+
+	private findAddedPlays(next: StyleSource): Library["plays"] | undefined {
+		const { account, guests, people, plays } = this.source;
+		const hasSamePlayers =
+			next.account.profile.id === account.profile.id &&
+			next.guests === guests &&
+			next.people === people;
+		return hasSamePlayers ? findAddedPlays(plays, next.plays) : undefined;
 	}
 
 	private findFixedColor({

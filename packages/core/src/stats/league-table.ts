@@ -1,7 +1,7 @@
 import type { Party } from "../people/party-schema";
 import type { Play } from "../plays/schemas";
 import { playerKey, type Player } from "../plays/seats";
-import { findParticipant, getWinChance } from "./play-facts";
+import { getWinChance } from "./play-facts";
 
 export interface LeagueRow {
 	key: string;
@@ -52,22 +52,29 @@ function roundMargin(margin: number): number {
 	return (Math.sign(margin) * Math.round(tenths)) / 10 + 0;
 }
 
-function tallyMember(
-	plays: readonly Play[],
-	key: string,
-): Omit<LeagueRow, "rank"> | undefined {
-	const tally = { playCount: 0, winCount: 0, expectedWinCount: 0 };
-	let player: Player | undefined;
+type Tally = Omit<LeagueRow, "rank" | "margin">;
+
+/** By player key. */
+function tallyPlayers(plays: readonly Play[]): Map<string, Tally> {
+	const tallies = new Map<string, Tally>();
 	for (const play of plays) {
-		const participant = findParticipant(play, key);
-		if (!participant) continue;
-		player ??= participant;
-		tally.playCount++;
-		tally.expectedWinCount += getWinChance(play) ?? 0;
-		if (participant.isWinner) tally.winCount++;
+		const winChance = getWinChance(play) ?? 0;
+		const keys = play.participants.map(playerKey);
+		play.participants.forEach((player, index) => {
+			const key = keys[index];
+			// A player with two seats counts once.
+			if (!key || keys.indexOf(key) < index) return;
+			let tally = tallies.get(key);
+			if (!tally) {
+				tally = { key, player, playCount: 0, winCount: 0, expectedWinCount: 0 };
+				tallies.set(key, tally);
+			}
+			tally.playCount++;
+			tally.expectedWinCount += winChance;
+			if (player.isWinner) tally.winCount++;
+		});
 	}
-	const margin = roundMargin(tally.winCount - tally.expectedWinCount);
-	return player && { key, player, ...tally, margin };
+	return tallies;
 }
 
 export function getLeagueTable(
@@ -77,8 +84,10 @@ export function getLeagueTable(
 	const leaguePlays = plays.filter(
 		(play) => isGroupPlay(play, memberKeys) && getWinChance(play) !== null,
 	);
+	const talliesByKey = tallyPlayers(leaguePlays);
 	const tallies = memberKeys
-		.flatMap((key) => tallyMember(leaguePlays, key) ?? [])
+		.flatMap((key) => talliesByKey.get(key) ?? [])
+		.map((tally) => ({ ...tally, margin: roundMargin(tally.winCount - tally.expectedWinCount) }))
 		.sort((a, b) => b.margin - a.margin || b.winCount - a.winCount);
 	return {
 		playCount: leaguePlays.length,

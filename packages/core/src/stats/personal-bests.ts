@@ -1,3 +1,4 @@
+import { findAddedPlays } from "../plays/added-plays";
 import type { Participant, Play } from "../plays/schemas";
 
 /** Plays marked lowest-wins keep a record of their own. */
@@ -86,12 +87,9 @@ export function createPersonalBestsFinder(
 	let previousPlays: readonly Play[] = [];
 	let bests = NO_BESTS;
 	return (plays) => {
-		const addedCount = plays.length - previousPlays.length;
-		const hasOnlyAdditions = previousPlays.every(
-			(play, index) => play === plays[addedCount + index],
-		);
-		bests = hasOnlyAdditions
-			? findPersonalBests(plays.slice(0, addedCount), profileId, bests)
+		const addedPlays = findAddedPlays(previousPlays, plays);
+		bests = addedPlays
+			? findPersonalBests(addedPlays, profileId, bests)
 			: findPersonalBests(plays, profileId);
 		previousPlays = plays;
 		return bests;

@@ -7,7 +7,7 @@ import {
 } from "../collection-registry";
 import type { RecordOf } from "../collections/define-collection";
 import type { Game } from "../games/schemas";
-import { byGameId, byId } from "../index-rows";
+import { byGameId, byId, indexRows } from "../index-rows";
 import type { Library } from "../library";
 import type { Play } from "../plays/schemas";
 import type { Person } from "../profile/schemas";
@@ -53,7 +53,7 @@ export function indexSets(
 	sets: Omit<RecordSets, "plays">,
 ): Omit<Library, "plays"> {
 	const indexCollection = (name: CollectionName): Map<string, object> =>
-		new Map(sets[name].map((record) => [getKeyInSet(name, record), record]));
+		indexRows<object>(sets[name], (record) => getKeyInSet(name, record));
 	return {
 		account: sets.account[0],
 		games: byId(sets.games),

@@ -15,6 +15,7 @@ export function keepInMap<Value>(
 	after: ReadonlyMap<string, Value>,
 ): ReadonlyMap<string, Value> {
 	if (before === after) return before;
+	if (before.size === 0 && after.size > 0) return after;
 	const kept = new Map<string, Value>();
 	let changed = before.size !== after.size;
 	for (const [id, record] of after) {

@@ -47,14 +47,24 @@ async function writeIndex(
 	}
 }
 
-/** A corrupt entry is removed, so that the next pull writes it again. */
+/** One request to storage. A corrupt entry is removed, so that the next pull writes it again. */
+async function readCacheEntries<Value>(
+	storage: ProfileStorage,
+	keys: string[],
+): Promise<(Value | undefined)[]> {
+	const texts = await storage.read(keys);
+	const values = texts.map((text) => parseStored<Value>(text));
+	await storage.remove(
+		keys.filter((_, index) => texts[index] !== undefined && !values[index]),
+	);
+	return values;
+}
+
 export async function readCacheEntry<Value>(
 	storage: ProfileStorage,
 	key: string,
 ): Promise<Value | undefined> {
-	const [text] = await storage.read([key]);
-	const value = parseStored<Value>(text);
-	if (text !== undefined && !value) await storage.remove([key]);
+	const [value] = await readCacheEntries<Value>(storage, [key]);
 	return value;
 }
 
@@ -74,25 +84,35 @@ export async function readSets(
 	const sets: CachedSets = {};
 
 	async function readSet(name: SetName): Promise<void> {
-		const reads: Promise<Page | undefined>[] = [];
-		for (const digest of pageDigests[name] ?? []) {
-			const page = loaded[name]?.find(
-				(candidate) => candidate.digest === digest,
-			);
-			reads.push(
-				page
-					? Promise.resolve(page)
-					: readCacheEntry(storage, getPageKey(name, digest)),
-			);
-			// The shelf is on screen while plays load, so the UI thread must run between their pages.
-			if (name === "plays") await reads.at(-1);
+		const digests = pageDigests[name] ?? [];
+		const pagesByDigest = new Map<number, Page | undefined>(
+			loaded[name]?.map((page) => [page.digest, page]),
+		);
+		const missingDigests = digests.filter((digest) => !pagesByDigest.has(digest));
+		// A screen is in use while plays load, so the UI thread must run between their pages.
+		const batchSize = name === "plays" ? 1 : missingDigests.length;
+		while (missingDigests.length > 0) {
+			const batch = missingDigests.splice(0, batchSize);
+			const keys = batch.map((digest) => getPageKey(name, digest));
+			const batchPages = await readCacheEntries<Page>(storage, keys);
+			batch.forEach((digest, index) => pagesByDigest.set(digest, batchPages[index]));
 		}
-		const pages = await Promise.all(reads);
+		const pages = digests.map((digest) => pagesByDigest.get(digest));
 		if (pages.every((page) => page !== undefined)) sets[name] = pages;
 	}
 
 	await Promise.all(names.map(readSet));
 	return names.every((name) => sets[name]) ? sets : undefined;
+}
+
+export async function readNewestPlays(
+	storage: ProfileStorage,
+	{ pageDigests }: CacheIndex,
+): Promise<Page | undefined> {
+	const digest = pageDigests.plays?.[0];
+	return digest === undefined
+		? undefined
+		: readCacheEntry(storage, getPageKey("plays", digest));
 }
 
 /** Stores a `page` of an unfinished pull, which no index lists. The next snapshot removes it. */

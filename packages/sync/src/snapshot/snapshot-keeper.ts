@@ -15,6 +15,7 @@ import { readFormat1Cache } from "./read-format-1-cache";
 import { findRollbackTime, type CachedSets, type Snapshot } from "./snapshot";
 import {
 	readIndex,
+	readNewestPlays,
 	readProgress,
 	readSets,
 	writeProgress,
@@ -88,11 +89,16 @@ export function createSnapshotKeeper({
 		}
 
 		const loaded = current?.sets;
-		const sets = await readSets(storage, index, NON_PLAY_SET_NAMES, loaded);
+		const [sets, newestPlays] = await Promise.all([
+			readSets(storage, index, NON_PLAY_SET_NAMES, loaded),
+			loaded?.plays ? undefined : readNewestPlays(storage, index),
+		]);
 		if (!sets) return false;
-		if (!loaded?.plays) publishSnapshot({ sets, etag, pulledAt, restoredAt });
+		if (!loaded?.plays)
+			publishSnapshot({ sets, newestPlays, etag, pulledAt, restoredAt });
+		const loadedPlays = newestPlays ? { plays: [newestPlays] } : loaded;
 		const plays =
-			pageDigests.plays && (await readSets(storage, index, ["plays"], loaded));
+			pageDigests.plays && (await readSets(storage, index, ["plays"], loadedPlays));
 		if (!plays) return false;
 		publishSnapshot({
 			sets: { ...sets, ...plays },

@@ -1,3 +1,5 @@
+import type { Account } from "@lidlift/core/account/schemas";
+import type { Play } from "@lidlift/core/plays/schemas";
 import { collections } from "@lidlift/core/collection-registry";
 import { listReferencedIds } from "@lidlift/core/collections/references";
 import { redirectPlay } from "@lidlift/core/games/redirects";
@@ -19,6 +21,8 @@ export type CachedSets = Partial<Record<SetName, readonly Page[]>>;
 export interface Snapshot {
 	/** `plays` is missing until it is loaded: the shelf renders without it. */
 	sets: CachedSets;
+	/** The first page of the cached plays, while the others are being read. */
+	newestPlays?: Page;
 	/** The ETag of the manifest that every set matches. */
 	etag: string | null;
 	/** Server time, in milliseconds. */
@@ -65,20 +69,23 @@ function omitDanglingRecords(sets: RecordSets): RecordSets {
 	};
 }
 
+/** A friend's play keeps the game that its logger chose, and counts here towards that game's replacement. */
+export function redirectPlays(plays: Play[], account: Account): Play[] {
+	const redirects = account.gameRedirects ?? {};
+	return Object.keys(redirects).length > 0
+		? plays.map((play) => redirectPlay(play, redirects))
+		: plays;
+}
+
 export function buildLibrary(snapshot: Snapshot): LocalLibrary {
 	const pulledSets = Object.fromEntries(
 		SET_NAMES.map((name) => [name, listData(snapshot.sets[name] ?? [])]),
 	) as RecordSets;
 	const sets = snapshot.etag ? pulledSets : omitDanglingRecords(pulledSets);
 	const library = indexSets(sets);
-	// A friend's play keeps the game that its logger chose, and counts here towards that game's replacement.
-	const redirects = library.account.gameRedirects ?? {};
-	const hasRedirects = Object.keys(redirects).length > 0;
 	return {
 		...library,
 		removed: byGameId(sets.removed),
-		plays: hasRedirects
-			? sets.plays.map((play) => redirectPlay(play, redirects))
-			: sets.plays,
+		plays: redirectPlays(sets.plays, library.account),
 	};
 }

@@ -1,3 +1,4 @@
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useMemo } from "react";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
 import type { Profile } from "@lidlift/core/profile/schemas";
@@ -13,8 +14,10 @@ const getFinder = memoizeByIdentity(({ id }: Profile) =>
 	createPersonalBestsFinder(id),
 );
 
+/** Empty until all plays are loaded. */
 export function usePersonalBests(): PersonalBests {
 	const plays = useLibrary((library) => library.plays);
+	const { ready } = useLoadState("plays");
 	const findBests = getFinder(useSession().profile);
-	return useMemo(() => findBests(plays), [findBests, plays]);
+	return useMemo(() => findBests(ready ? plays : []), [findBests, ready, plays]);
 }

@@ -1,3 +1,4 @@
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useState, type ReactNode } from "react";
 import { describePeriod } from "@lidlift/core/stats/period";
 import {
@@ -31,7 +32,9 @@ export function PlayFilterBar({
 	leading,
 }: PlayFilterBarProps): ReactNode {
 	const library = useLibrary();
-	const [openSheet, setOpenSheet] = useState<FilterField | "all">();
+	const [requestedSheet, setOpenSheet] = useState<FilterField | "all">();
+	// A sheet counts the plays of each choice, so it opens once all are loaded.
+	const openSheet = useLoadState("plays").ready ? requestedSheet : undefined;
 	const closeSheet = () => setOpenSheet(undefined);
 	const facets = FACETS.filter(({ field }) => field !== fixedField);
 	const findFacet = (field: string | undefined) =>

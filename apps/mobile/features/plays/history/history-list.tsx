@@ -23,7 +23,8 @@ interface HistoryListProps {
 	/** Must be memoized: a new object renders every mounted row again. */
 	highlights: Highlights;
 	header: ReactElement | null;
-	empty: ReactElement;
+	footer: ReactElement | null;
+	empty: ReactElement | null;
 }
 
 // The list computes a layout for every row that it is given, so rows are added as the user scrolls.
@@ -38,6 +39,7 @@ export function HistoryList({
 	scrollResetKey,
 	highlights,
 	header,
+	footer,
 	empty,
 }: HistoryListProps): ReactNode {
 	const [minRowCount, setMinRowCount] = useState(INITIAL_ROW_COUNT);
@@ -71,6 +73,7 @@ export function HistoryList({
 			onEndReachedThreshold={4}
 			contentContainerStyle={{ paddingBottom: 24 }}
 			ListHeaderComponent={header}
+			ListFooterComponent={footer}
 			ListEmptyComponent={empty}
 		/>
 	);

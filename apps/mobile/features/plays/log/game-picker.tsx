@@ -1,3 +1,5 @@
+import { useLoadState } from "@/lib/library/use-load-state";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { useMemo, type ReactNode } from "react";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
 import type { Game } from "@lidlift/core/games/schemas";
@@ -16,6 +18,7 @@ const MAX_SUGGESTIONS = 20;
 function getSuggestedGames(
 	{ games, plays, shelf }: Library,
 	today: Day,
+	arePlaysPending: boolean,
 ): { game: Game; note?: string }[] {
 	const recent = new Map<string, { game: Game; note: string }>();
 	for (const { gameId, playedOn } of plays) {
@@ -27,6 +30,8 @@ function getSuggestedGames(
 			note: `Played ${describeTimeSince(playedOn, today)}`,
 		});
 	}
+	// Older plays would push owned games down, under the user's finger.
+	if (arePlaysPending || recent.size === MAX_SUGGESTIONS) return [...recent.values()];
 	const owned = [...shelf.values()]
 		.filter(({ status, gameId }) => status === "owned" && !recent.has(gameId))
 		.flatMap(({ gameId }) => games.get(gameId) ?? [])
@@ -47,9 +52,12 @@ interface GamePickerProps {
 export function GamePicker({ header, onPick }: GamePickerProps): ReactNode {
 	const today = useToday();
 	const library = useLibrary();
+	const plays = useRecentPlays();
+	const { ready, error } = useLoadState("plays");
+	const arePlaysPending = !ready && !error;
 	const suggestions = useMemo(
-		() => getSuggestedGames(library, today),
-		[library, today],
+		() => getSuggestedGames({ ...library, plays }, today, arePlaysPending),
+		[library, plays, today, arePlaysPending],
 	);
 	return (
 		<GameSearch

@@ -29,8 +29,10 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const catalog = useStarterCatalog();
 	const findReadySheet = catalog.data?.findReadySheet;
 	const history = useLoadState("plays");
-	// Undefined while loading; null while the game picker is shown.
-	const [initialDraft, setInitialDraft] = useState<InitialDraft | null>();
+	// Undefined while loading; null while the game picker is shown, which waits for nothing.
+	const [initialDraft, setInitialDraft] = useState<InitialDraft | null | undefined>(preset.gameId || draftId ? undefined : null);
+	const [pickedGame, setPickedGame] = useState<Game>();
+	const chosenGame = pickedGame ?? lookup.game;
 
 	const catalogExpansions = lookup.relatives?.expansions;
 	const createDraft = useCallback(
@@ -67,7 +69,7 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 		return draft ? { ...draft, isResumed: true } : createDraft(game);
 	}
 
-	const isGamePending = preset.gameId && !lookup.game && !lookup.error;
+	const isGamePending = preset.gameId && !chosenGame && !lookup.error;
 	const areExpansionsPending =
 		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
 	const isHistoryPending = !history.ready && !history.error;
@@ -82,7 +84,7 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 			({ values, original }) => !original && values.id === draftId,
 		);
 		if (draft) setInitialDraft({ ...draft, isResumed: true });
-		else setInitialDraft(lookup.game ? findOrCreateDraft(lookup.game) : null);
+		else setInitialDraft(chosenGame ? findOrCreateDraft(chosenGame) : null);
 	}
 
 	if (initialDraft) {
@@ -105,7 +107,8 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 				<GamePicker
 					header={<DraftList navigate={router.replace} />}
 					onPick={(game) => {
-						setInitialDraft(findOrCreateDraft(game));
+						setPickedGame(game);
+						setInitialDraft(undefined);
 						router.setParams({ gameId: game.id });
 					}}
 				/>

@@ -18,6 +18,8 @@ import { describePlays } from "./describe-plays";
 /** The game's fields are separate props, so that `memo` skips a row whose values are unchanged. */
 interface ShelfItemProps extends ShelfGame, Nesting {
 	order: ShelfOrder;
+	/** False until all plays are loaded. */
+	hasPlayCounts: boolean;
 	/** Undefined in the list layout. */
 	tileSize?: number;
 	/** Undefined while not selecting. */
@@ -28,13 +30,13 @@ interface ShelfItemProps extends ShelfGame, Nesting {
 
 /** The value that the shelf is sorted by, where a row doesn't show it anyway. */
 function describeSortValue(
-	item: ShelfGame,
+	item: ShelfGame & Pick<ShelfItemProps, "hasPlayCounts">,
 	order: ShelfOrder,
 	today: Day,
 	adder?: Adder,
 ): string | undefined {
 	if (order === "added") return describeAddition(item.addedAt, today, adder);
-	if (order === "lastPlayed" || order === "mostPlayed")
+	if (item.hasPlayCounts && (order === "lastPlayed" || order === "mostPlayed"))
 		return describePlays(item, today);
 }
 

@@ -1,6 +1,9 @@
+import { useLoadState } from "@/lib/library/use-load-state";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
+import { ErrorState } from "@lidlift/ui/error-state";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { Platform, View } from "react-native";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { VirtualList } from "@lidlift/ui/virtual-list";
@@ -20,6 +23,9 @@ interface ShelfListProps {
 	selection: Selection;
 }
 
+/** More lines of games than any screen shows at once. */
+const FIRST_PAINT_LINE_COUNT = 30;
+
 // Memoized, because its parent renders again on every navigation.
 export const ShelfList = memo(function ShelfList({
 	shelf,
@@ -37,6 +43,11 @@ export const ShelfList = memo(function ShelfList({
 		query !== "" || ids !== null,
 	);
 
+	// The list computes a layout for every row that it is given, so a new view is painted with its first rows.
+	const isNewView = useDeferredValue<unknown>(shelf.view, null) !== shelf.view;
+	const firstRows = useMemo(() => rows.slice(0, FIRST_PAINT_LINE_COUNT * columns), [rows, columns]);
+	const history = useLoadState("plays");
+
 	// The search box is the one control that stays in reach far down the list.
 	useEffect(() => list.current?.scrollToTop(), [query]);
 
@@ -46,22 +57,30 @@ export const ShelfList = memo(function ShelfList({
 				{...item}
 				{...nesting}
 				order={order}
+				hasPlayCounts={history.ready}
 				tileSize={tileSize}
 				selected={ids?.has(item.game.id)}
 				onToggle={toggle}
 				onToggleGroup={toggleGroup}
 			/>
 		),
-		[order, tileSize, ids, toggle, toggleGroup],
+		[order, history.ready, tileSize, ids, toggle, toggleGroup],
 	);
 
+	if (!history.ready && shelf.view.only.includes("unplayed"))
+		return (
+			<>
+				<ShelfControls shelf={shelf} />
+				{history.error ? <ErrorState cause={history.error} onRetry={history.retry} /> : <SkeletonRows />}
+			</>
+		);
 	return (
 		// Out into the screen's margin, so that the scroll bar doesn't lie over the rows.
 		<View className="-mx-4 flex-1">
 			<VirtualList
 				key={columns}
 				ref={list}
-				data={rows}
+				data={isNewView ? firstRows : rows}
 				numColumns={columns}
 				renderItem={renderItem}
 				contentContainerStyle={{

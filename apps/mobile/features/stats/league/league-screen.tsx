@@ -1,3 +1,4 @@
+import type { FigureProps } from "../figure-props";
 import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -28,17 +29,18 @@ import { GameRanking } from "../rankings";
 import { useScopedPlays } from "../use-scoped-plays";
 import { LeagueTableRow } from "./league-table-row";
 
-function League({ group }: { group: Group }): ReactNode {
+function MostPlayedGames({ plays, filter }: FigureProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
+	const stats = useMemo(() => periodStats(plays, profileId, ""), [plays, profileId]);
+	return <GameRanking stats={stats} filter={filter} />;
+}
+
+function League({ group }: { group: Group }): ReactNode {
 	const botIds = useBotIds();
 	const { plays, filter, filterBarProps } = useScopedPlays("group", group.id);
 	const { rows, playCount } = useMemo(
 		() => getLeagueTable(plays, listMemberKeys(group, botIds)),
 		[plays, group, botIds],
-	);
-	const stats = useMemo(
-		() => periodStats(plays, profileId, ""),
-		[plays, profileId],
 	);
 	const maxMargin = Math.max(1, ...rows.map(({ margin }) => Math.abs(margin)));
 
@@ -86,7 +88,7 @@ function League({ group }: { group: Group }): ReactNode {
 			) : (
 				<DeferredColumns
 					left={table}
-					right={<GameRanking stats={stats} filter={filter} />}
+					right={<MostPlayedGames plays={plays} filter={filter} />}
 				/>
 			)}
 		</>
