@@ -1,4 +1,5 @@
-import { useLayoutEffect, type ReactNode } from "react";
+import { useFirstScreenPreload } from "./use-first-screen-preload";
+import type { ReactNode } from "react";
 import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
 import { CoverSourceProvider } from "@/features/covers/cover-source-provider";
@@ -14,7 +15,7 @@ import { useSession, verifySession } from "@/lib/session";
 import { useHideSplash } from "@/lib/use-hide-splash";
 import { useIdleTask } from "@/lib/use-idle-task";
 import { AppFrame } from "./app-frame";
-import { prefetchFirstScreen, preloadCoreScreens } from "./create-route";
+import { preloadCoreScreens } from "./create-route";
 import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
 
@@ -55,7 +56,7 @@ function CacheGuard({ children }: { children: ReactNode }): ReactNode {
 
 function SignedInApp(): ReactNode {
 	const { profile } = useSession();
-	useLayoutEffect(() => prefetchFirstScreen(), []);
+	useFirstScreenPreload();
 	return (
 		<LibraryProvider profile={profile}>
 			<CacheGuard>

@@ -10,14 +10,18 @@ export interface TagCount {
 export function countTags(
 	items: Iterable<{ tags: readonly string[] }>,
 ): TagCount[] {
+	// Counted by spelling first, so that each spelling is normalized once.
+	const spellingCounts = new Map<string, number>();
+	for (const { tags } of items)
+		for (const tag of tags)
+			spellingCounts.set(tag, (spellingCounts.get(tag) ?? 0) + 1);
+
 	const counts = new Map<string, TagCount>();
-	for (const { tags } of items) {
-		for (const tag of tags) {
-			const key = tagKey(tag);
-			const counted = counts.get(key);
-			if (counted) counted.count++;
-			else counts.set(key, { tag, count: 1 });
-		}
+	for (const [tag, count] of spellingCounts) {
+		const key = tagKey(tag);
+		const counted = counts.get(key);
+		if (counted) counted.count += count;
+		else counts.set(key, { tag, count });
 	}
 	return [...counts]
 		.sort(
