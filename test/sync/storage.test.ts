@@ -173,7 +173,10 @@ test("the complete recent days are listed with queued plays before all plays are
 
 	const { recentPlays } = await openBeforeAllPlays(phone, ana);
 
-	expect(recentPlays.map(({ playedOn }) => playedOn)).toEqual(["2026-03-12", "2026-03-11"]);
+	expect(recentPlays.map(({ playedOn }) => playedOn)).toEqual([
+		"2026-03-12",
+		"2026-03-11",
+	]);
 });
 
 test("the library has no cached play until it has them all", async () => {

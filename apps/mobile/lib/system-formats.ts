@@ -1,5 +1,9 @@
 import { getCalendars, getLocales } from "expo-localization";
-import { DEFAULT_FORMAT_SETTINGS, setFormatSettings, type FormatSettings } from "@lidlift/core/formats";
+import {
+	DEFAULT_FORMAT_SETTINGS,
+	setFormatSettings,
+	type FormatSettings,
+} from "@lidlift/core/formats";
 
 function readSystemFormats(): FormatSettings {
 	const [{ languageTag, decimalSeparator, digitGroupingSeparator }] =

@@ -52,7 +52,8 @@ function getSettings(): FormatSettings {
 }
 
 function createDateFormatter(style: DateStyle): Intl.DateTimeFormat {
-	const uses24HourClock = style === "time" ? getSettings().uses24HourClock() : null;
+	const uses24HourClock =
+		style === "time" ? getSettings().uses24HourClock() : null;
 	return new Intl.DateTimeFormat(getSettings().locale, {
 		...DATE_STYLES[style],
 		...(uses24HourClock !== null && {
@@ -91,6 +92,9 @@ export function formatDecimal(value: number, fractionDigits?: number): string {
 /** "12,345.6". Not Intl.NumberFormat, which ignores separators that the user set apart from the region. */
 export function formatCount(count: number): string {
 	return formatDecimal(count).replace(/\d+/, (integerDigits) =>
-		integerDigits.replace(/\B(?=(\d{3})+$)/g, () => getSettings().groupingSeparator),
+		integerDigits.replace(
+			/\B(?=(\d{3})+$)/g,
+			() => getSettings().groupingSeparator,
+		),
 	);
 }

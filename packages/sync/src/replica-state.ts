@@ -1,8 +1,8 @@
 import type { Play } from "@lidlift/core/plays/schemas";
-import { listRecentPlays } from "./recent-plays";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { backlogOf, type Backlog } from "./queue/backlog";
 import type { QueuedEdit } from "./queue/queued-edit";
+import { listRecentPlays } from "./recent-plays";
 import { emptyLibrary, type LocalLibrary } from "./reducer/local-library";
 import { createOverlay } from "./reducer/overlay";
 import { createShelfProjection } from "./reducer/shelf-projection";
@@ -64,7 +64,9 @@ export function createStateStore(profile: Profile): StateStore {
 			library,
 			recentPlays: snapshot?.newestPlays
 				? listRecentPlays(base, snapshot.newestPlays, edits)
-				: snapshot?.sets.plays ? library.plays : NO_PLAYS,
+				: snapshot?.sets.plays
+					? library.plays
+					: NO_PLAYS,
 			loaded: {
 				shelf: Boolean(snapshot),
 				plays: Boolean(snapshot?.sets.plays),

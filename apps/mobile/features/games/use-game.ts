@@ -45,7 +45,7 @@ export function useGame(id: string): GameLookup {
 	const { data, error, isLoading, refetch } = useQuery({
 		queryKey: ["game", id],
 		queryFn({ signal }) {
-			if (!idShape.safeParse(id).success) throw notFound("Game");
+			if (!id || !idShape.safeParse(id).success) throw notFound("Game");
 			return api.call(catalogRoutes.getGame, { params: { id } }, { signal });
 		},
 		select: ({ baseGames, expansions, ...game }) => ({

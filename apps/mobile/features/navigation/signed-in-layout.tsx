@@ -1,4 +1,3 @@
-import { useFirstScreenPreload } from "./use-first-screen-preload";
 import type { ReactNode } from "react";
 import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
@@ -18,6 +17,7 @@ import { AppFrame } from "./app-frame";
 import { preloadCoreScreens } from "./create-route";
 import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
+import { useFirstScreenPreload } from "./use-first-screen-preload";
 
 function preloadModules(): void {
 	preloadCoreScreens();

@@ -1,5 +1,3 @@
-import { useLoadState } from "@/lib/library/use-load-state";
-import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
@@ -20,8 +18,10 @@ import { useFeaturedPlay } from "@/features/plays/history/use-featured-play";
 import { useVisiblePlays } from "@/features/plays/history/use-visible-plays";
 import { lastSavedPlayId } from "@/features/plays/last-saved-play";
 import { useLookAlikes } from "@/features/plays/look-alikes/use-look-alikes";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import type { PlaysContentProps } from "@/features/plays/use-plays-params";
 import { RecentActivity } from "@/features/stats/recent-activity";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useSyncStatus } from "@/lib/library/use-sync-status";
 
 /** While older plays load, it lists the recent ones and shows nothing that depends on the whole history. */
@@ -93,28 +93,31 @@ export function HistoryView({
 					plays={hasAllPlays ? visiblePlays : isFiltered ? [] : plays}
 					scrollResetKey={[...filters, savedPlayId].join()}
 					highlights={highlights}
-					header={
-renderHeader()}
+					header={renderHeader()}
 					footer={hasAllPlays ? null : <PlaysLoader>{null}</PlaysLoader>}
-					empty={hasAllPlays ?
-						<EmptyState
-							icon="magnify"
-							title="No plays match"
-							message="Try fewer filters, or another spelling."
-						/> : null
+					empty={
+						hasAllPlays ? (
+							<EmptyState
+								icon="magnify"
+								title="No plays match"
+								message="Try fewer filters, or another spelling."
+							/>
+						) : null
 					}
 				/>
 			</View>
 			{wide && (
 				<View className="w-[38%]">
-{hasAllPlays && <ScrollArea className="pb-6">
-						<RecentActivity plays={plays} />
-						<LatestBests
-							bests={bests}
-							count={6}
-							onShowAll={() => change({ view: "bests" })}
-						/>
-					</ScrollArea>}
+					{hasAllPlays && (
+						<ScrollArea className="pb-6">
+							<RecentActivity plays={plays} />
+							<LatestBests
+								bests={bests}
+								count={6}
+								onShowAll={() => change({ view: "bests" })}
+							/>
+						</ScrollArea>
+					)}
 				</View>
 			)}
 		</View>

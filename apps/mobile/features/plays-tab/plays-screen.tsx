@@ -1,4 +1,3 @@
-import { PlaysLoader } from "@/features/plays/plays-loader";
 import {
 	memo,
 	useMemo,
@@ -17,14 +16,15 @@ import { TextButton } from "@lidlift/ui/text-button";
 import { BestsView } from "@/features/plays/bests/bests-view";
 import { LinkOffer } from "@/features/plays/link-offer";
 import { DraftList } from "@/features/plays/log/draft-list";
+import { PlaysLoader } from "@/features/plays/plays-loader";
 import {
 	usePlaysParams,
 	type PlaysContentProps,
 } from "@/features/plays/use-plays-params";
 import { StatsView } from "@/features/stats/stats-view";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
-import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { HistoryView } from "./history-view";
 import { NoPlays } from "./no-plays";
 
@@ -135,7 +135,13 @@ export function PlaysScreen(): ReactNode {
 		>
 			<DraftList maxCount={2} />
 			<LinkOffer />
-			{hasPlays ? <PlaysViews /> : <PlaysLoader><NoPlays /></PlaysLoader>}
+			{hasPlays ? (
+				<PlaysViews />
+			) : (
+				<PlaysLoader>
+					<NoPlays />
+				</PlaysLoader>
+			)}
 		</Screen>
 	);
 }

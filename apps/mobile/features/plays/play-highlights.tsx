@@ -1,4 +1,3 @@
-import { useLoadState } from "@/lib/library/use-load-state";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Play } from "@lidlift/core/plays/schemas";
@@ -11,6 +10,7 @@ import { cn } from "@lidlift/ui/lib/cn";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 
 const ICONS: Record<PlayHighlight["kind"], { name: IconName; tone: Tone }> = {
 	record: { name: "trophy-outline", tone: "win" },

@@ -67,13 +67,19 @@ describe("PlayerStyleIndex", () => {
 	test.each([
 		["a play is added", (plays) => plays.slice(1)],
 		["an older play is added", (plays) => plays.slice(0, 1)],
-	])("continues from a previous index as a new one would when %s", (_, selectPlays) => {
-		const library = createLibrary([names, ["May", "Matt"]]);
-		const previous = new PlayerStyleIndex({ ...library, plays: selectPlays(library.plays) });
-		previous.getStyle(createGuest("Sandra"));
+	])(
+		"continues from a previous index as a new one would when %s",
+		(_, selectPlays) => {
+			const library = createLibrary([names, ["May", "Matt"]]);
+			const previous = new PlayerStyleIndex({
+				...library,
+				plays: selectPlays(library.plays),
+			});
+			previous.getStyle(createGuest("Sandra"));
 
-		expect(listStyles(library, previous)).toEqual(listStyles(library));
-	});
+			expect(listStyles(library, previous)).toEqual(listStyles(library));
+		},
+	);
 
 	test("makes the viewer violet", () => {
 		expect(listStyles(createLibrary([names]))[0]).toEqual({

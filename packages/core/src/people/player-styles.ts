@@ -1,7 +1,7 @@
-import { findAddedPlays } from "../plays/added-plays";
 import { PLAYER_COLORS, type PlayerColor } from "../guests/player-colors";
 import type { Library } from "../library";
 import { compareText, foldName } from "../names";
+import { findAddedPlays } from "../plays/added-plays";
 import {
 	playerKey,
 	profilePlayer,
@@ -76,7 +76,10 @@ export class PlayerStyleIndex {
 			for (const player of newcomers) this.getStyle(player);
 			this.playIndex++;
 		}
-		this.checkpoint = { styles: new Map(this.styles), lastUses: new Map(this.lastUses) };
+		this.checkpoint = {
+			styles: new Map(this.styles),
+			lastUses: new Map(this.lastUses),
+		};
 		for (const id of [...source.people.keys()].sort(compareText))
 			this.getStyle(profilePlayer(id));
 	}

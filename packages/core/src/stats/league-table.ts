@@ -87,7 +87,10 @@ export function getLeagueTable(
 	const talliesByKey = tallyPlayers(leaguePlays);
 	const tallies = memberKeys
 		.flatMap((key) => talliesByKey.get(key) ?? [])
-		.map((tally) => ({ ...tally, margin: roundMargin(tally.winCount - tally.expectedWinCount) }))
+		.map((tally) => ({
+			...tally,
+			margin: roundMargin(tally.winCount - tally.expectedWinCount),
+		}))
 		.sort((a, b) => b.margin - a.margin || b.winCount - a.winCount);
 	return {
 		playCount: leaguePlays.length,

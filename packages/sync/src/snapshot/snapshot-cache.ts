@@ -88,14 +88,18 @@ export async function readSets(
 		const pagesByDigest = new Map<number, Page | undefined>(
 			loaded[name]?.map((page) => [page.digest, page]),
 		);
-		const missingDigests = digests.filter((digest) => !pagesByDigest.has(digest));
+		const missingDigests = digests.filter(
+			(digest) => !pagesByDigest.has(digest),
+		);
 		// A screen is in use while plays load, so the UI thread must run between their pages.
 		const batchSize = name === "plays" ? 1 : missingDigests.length;
 		while (missingDigests.length > 0) {
 			const batch = missingDigests.splice(0, batchSize);
 			const keys = batch.map((digest) => getPageKey(name, digest));
 			const batchPages = await readCacheEntries<Page>(storage, keys);
-			batch.forEach((digest, index) => pagesByDigest.set(digest, batchPages[index]));
+			batch.forEach((digest, index) =>
+				pagesByDigest.set(digest, batchPages[index]),
+			);
 		}
 		const pages = digests.map((digest) => pagesByDigest.get(digest));
 		if (pages.every((page) => page !== undefined)) sets[name] = pages;

@@ -98,7 +98,8 @@ export function createSnapshotKeeper({
 			publishSnapshot({ sets, newestPlays, etag, pulledAt, restoredAt });
 		const loadedPlays = newestPlays ? { plays: [newestPlays] } : loaded;
 		const plays =
-			pageDigests.plays && (await readSets(storage, index, ["plays"], loadedPlays));
+			pageDigests.plays &&
+			(await readSets(storage, index, ["plays"], loadedPlays));
 		if (!plays) return false;
 		publishSnapshot({
 			sets: { ...sets, ...plays },

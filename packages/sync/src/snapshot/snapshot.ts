@@ -1,10 +1,10 @@
 import type { Account } from "@lidlift/core/account/schemas";
-import type { Play } from "@lidlift/core/plays/schemas";
 import { collections } from "@lidlift/core/collection-registry";
 import { listReferencedIds } from "@lidlift/core/collections/references";
 import { redirectPlay } from "@lidlift/core/games/redirects";
 import { byGameId } from "@lidlift/core/index-rows";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
+import type { Play } from "@lidlift/core/plays/schemas";
 import {
 	indexSets,
 	SET_NAMES,

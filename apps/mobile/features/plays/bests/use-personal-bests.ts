@@ -1,4 +1,3 @@
-import { useLoadState } from "@/lib/library/use-load-state";
 import { useMemo } from "react";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
 import type { Profile } from "@lidlift/core/profile/schemas";
@@ -7,6 +6,7 @@ import {
 	type PersonalBests,
 } from "@lidlift/core/stats/personal-bests";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { useSession } from "@/lib/session";
 
 // All screens share one finder, so that a saved play does not cause another pass over the history.
@@ -19,5 +19,8 @@ export function usePersonalBests(): PersonalBests {
 	const plays = useLibrary((library) => library.plays);
 	const { ready } = useLoadState("plays");
 	const findBests = getFinder(useSession().profile);
-	return useMemo(() => findBests(ready ? plays : []), [findBests, ready, plays]);
+	return useMemo(
+		() => findBests(ready ? plays : []),
+		[findBests, ready, plays],
+	);
 }

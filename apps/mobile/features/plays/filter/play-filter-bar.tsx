@@ -1,4 +1,3 @@
-import { useLoadState } from "@/lib/library/use-load-state";
 import { useState, type ReactNode } from "react";
 import { describePeriod } from "@lidlift/core/stats/period";
 import {
@@ -9,6 +8,7 @@ import {
 import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
 import type { PlaysContentProps } from "../use-plays-params";
 import { AllFiltersSheet } from "./all-filters-sheet";
 import { ChoiceSheet } from "./choice-sheet";

@@ -1,5 +1,3 @@
-import { useLoadState } from "@/lib/library/use-load-state";
-import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { useMemo, type ReactNode } from "react";
 import { describeTimeSince, type Day } from "@lidlift/core/days";
 import type { Game } from "@lidlift/core/games/schemas";
@@ -9,6 +7,8 @@ import { EmptyState } from "@lidlift/ui/empty-state";
 import { GameRow } from "@/features/games/game-row";
 import { GameSearch } from "@/features/games/game-search";
 import { useLibrary } from "@/lib/library/use-library";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { useToday } from "@/lib/use-today";
 import { UnlistedGame } from "./unlisted-game";
 
@@ -31,7 +31,8 @@ function getSuggestedGames(
 		});
 	}
 	// Older plays would push owned games down, under the user's finger.
-	if (arePlaysPending || recent.size === MAX_SUGGESTIONS) return [...recent.values()];
+	if (arePlaysPending || recent.size === MAX_SUGGESTIONS)
+		return [...recent.values()];
 	const owned = [...shelf.values()]
 		.filter(({ status, gameId }) => status === "owned" && !recent.has(gameId))
 		.flatMap(({ gameId }) => games.get(gameId) ?? [])

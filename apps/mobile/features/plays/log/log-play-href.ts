@@ -27,8 +27,6 @@ export type LogPlayParams = Partial<
 	>
 >;
 
-const guestNameList = participantFields.shape.guestName.unwrap().array();
-
 /** Returns the URL of Log play with a game and players preset. The signed-in user is always a player. */
 export function getLogPlayHref({
 	gameId,
@@ -70,7 +68,9 @@ function parseIds(list = ""): string[] {
 	return String(list).split(",").filter(Boolean);
 }
 
-function parseGuestNames(json = "[]"): string[] {
+function parseGuestNames(json: string | undefined): string[] {
+	if (!json) return [];
+	const guestNameList = participantFields.shape.guestName.unwrap().array();
 	try {
 		return guestNameList.parse(JSON.parse(json));
 	} catch {
@@ -87,7 +87,11 @@ export function parseLogPlayPreset(params: LogPlayParams): LogPlayPreset {
 		friendIds: parseIds(params.friends),
 		guestIds: parseIds(params.guestIds),
 		guestNames: parseGuestNames(params.guests),
-		place: playFields.shape.place.unwrap().safeParse(params.place).data,
-		playedOn: playFields.shape.playedOn.safeParse(params.playedOn).data,
+		place: params.place
+			? playFields.shape.place.unwrap().safeParse(params.place).data
+			: undefined,
+		playedOn: params.playedOn
+			? playFields.shape.playedOn.safeParse(params.playedOn).data
+			: undefined,
 	};
 }

@@ -30,7 +30,9 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const findReadySheet = catalog.data?.findReadySheet;
 	const history = useLoadState("plays");
 	// Undefined while loading; null while the game picker is shown, which waits for nothing.
-	const [initialDraft, setInitialDraft] = useState<InitialDraft | null | undefined>(preset.gameId || draftId ? undefined : null);
+	const [initialDraft, setInitialDraft] = useState<
+		InitialDraft | null | undefined
+	>(preset.gameId || draftId ? undefined : null);
 	const [pickedGame, setPickedGame] = useState<Game>();
 	const chosenGame = pickedGame ?? lookup.game;
 

@@ -12,17 +12,20 @@ import { useCollection } from "@/lib/library/use-collection";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
 
-const playDraft = z.object({
-	values: playValues,
+export interface PlayDraft {
+	values: PlayValues;
 	/** For an edit, the play as it was opened: what its changes are measured from. */
-	original: playValues.nullable(),
-});
-export type PlayDraft = z.infer<typeof playDraft>;
-
-const playDrafts = z.array(playDraft);
+	original: PlayValues | null;
+}
 
 function parseDrafts(stored: unknown): PlayDraft[] | undefined {
-	return playDrafts.safeParse(stored).data;
+	// With no draft, History and the game picker open without building the form's schema.
+	if (!Array.isArray(stored) || stored.length === 0) return undefined;
+	const playDraft = z.object({
+		values: playValues,
+		original: playValues.nullable(),
+	});
+	return z.array(playDraft).safeParse(stored).data;
 }
 
 export type StoreDraft = (playId: string, draft: PlayDraft | null) => void;

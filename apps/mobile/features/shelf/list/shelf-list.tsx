@@ -1,12 +1,19 @@
-import { useLoadState } from "@/lib/library/use-load-state";
-import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { ErrorState } from "@lidlift/ui/error-state";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from "react";
+import {
+	memo,
+	useCallback,
+	useDeferredValue,
+	useEffect,
+	useMemo,
+	useRef,
+} from "react";
 import { Platform, View } from "react-native";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
+import { ErrorState } from "@lidlift/ui/error-state";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { VirtualList } from "@lidlift/ui/virtual-list";
+import { useLoadState } from "@/lib/library/use-load-state";
 import { usePull } from "@/lib/library/use-pull";
 import { useNestedRows, type NestedRow } from "../expansions/use-nested-rows";
 import { NoMatches } from "./no-matches";
@@ -45,7 +52,10 @@ export const ShelfList = memo(function ShelfList({
 
 	// The list computes a layout for every row that it is given, so a new view is painted with its first rows.
 	const isNewView = useDeferredValue<unknown>(shelf.view, null) !== shelf.view;
-	const firstRows = useMemo(() => rows.slice(0, FIRST_PAINT_LINE_COUNT * columns), [rows, columns]);
+	const firstRows = useMemo(
+		() => rows.slice(0, FIRST_PAINT_LINE_COUNT * columns),
+		[rows, columns],
+	);
 	const history = useLoadState("plays");
 
 	// The search box is the one control that stays in reach far down the list.
@@ -71,7 +81,11 @@ export const ShelfList = memo(function ShelfList({
 		return (
 			<>
 				<ShelfControls shelf={shelf} />
-				{history.error ? <ErrorState cause={history.error} onRetry={history.retry} /> : <SkeletonRows />}
+				{history.error ? (
+					<ErrorState cause={history.error} onRetry={history.retry} />
+				) : (
+					<SkeletonRows />
+				)}
 			</>
 		);
 	return (

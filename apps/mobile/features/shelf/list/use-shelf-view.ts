@@ -66,7 +66,10 @@ export function useShelfView(): ViewedShelf {
 	}, [shelf, games, personal, copies, loans, wishes, people, guests, tallies]);
 	const list = lists[view.status];
 	const tags = useMemo(() => countTags(list), [list]);
-	const listed = useMemo(() => (view.order === "name" ? list : sortShelf(list, view.order)), [list, view.order]);
+	const listed = useMemo(
+		() => (view.order === "name" ? list : sortShelf(list, view.order)),
+		[list, view.order],
+	);
 
 	return useMemo(() => {
 		const changeView = (changes: Partial<ShelfView>) =>

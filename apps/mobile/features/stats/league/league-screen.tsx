@@ -1,4 +1,3 @@
-import type { FigureProps } from "../figure-props";
 import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -24,6 +23,7 @@ import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
 import { ChartCard } from "../chart-card";
 import { DeferredColumns } from "../deferred-columns";
+import type { FigureProps } from "../figure-props";
 import { NoMatchingPlays } from "../no-matching-plays";
 import { GameRanking } from "../rankings";
 import { useScopedPlays } from "../use-scoped-plays";
@@ -31,7 +31,10 @@ import { LeagueTableRow } from "./league-table-row";
 
 function MostPlayedGames({ plays, filter }: FigureProps): ReactNode {
 	const profileId = useLibrary(({ account }) => account.profile.id);
-	const stats = useMemo(() => periodStats(plays, profileId, ""), [plays, profileId]);
+	const stats = useMemo(
+		() => periodStats(plays, profileId, ""),
+		[plays, profileId],
+	);
 	return <GameRanking stats={stats} filter={filter} />;
 }
 
