@@ -106,6 +106,37 @@ describe("planning", () => {
 		]);
 	});
 
+	test.each([{ startsAt: "2100-01-16T19:30:00+01:00" }, { place: "Cafe" }])(
+		"a change of %o notifies the invited friend",
+		async (changes) => {
+			const { maya, updateNight } = await createNight();
+			await updateNight(changes);
+			expect(await listNotificationKinds(maya)).toEqual(["nightChange", "nightInvitation"]);
+		},
+	);
+
+	test("an edit that keeps the time and place notifies nobody", async () => {
+		const { maya, updateNight } = await createNight();
+		await updateNight({ title: "Games", startsAt: "2100-01-15T18:30:00Z" });
+		expect(await listNotificationKinds(maya)).toEqual(["nightInvitation"]);
+	});
+
+	test("a second change replaces the first one's notification and mail", async () => {
+		const { maya, updateNight } = await createNight();
+		await updateNight({ place: "Cafe" });
+		await updateNight({ place: "Library" });
+		const notifications = await server.db.models.Notification.findAll({
+			where: { profileId: maya.id, kind: "nightChange" },
+		});
+		expect(notifications.map(({ mailLines }) => mailLines.at(-1))).toEqual(["Where: Library"]);
+	});
+
+	test("a friend who is invited along with a change gets only the invitation", async () => {
+		const { maya, updateNight } = await createNight({ profileIds: [] });
+		await updateNight({ profileIds: [maya.id], place: "Cafe" });
+		expect(await listNotificationKinds(maya)).toEqual(["nightInvitation"]);
+	});
+
 	test("a cancelled night takes no replies", async () => {
 		const { replyByLink, updateNight } = await createNight();
 		await updateNight({ isCancelled: true });

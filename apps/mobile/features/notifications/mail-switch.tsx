@@ -23,7 +23,7 @@ export function MailSwitch(): ReactNode {
 	return (
 		<Switch
 			label="Game night emails"
-			hint="Invitations and cancellations"
+			hint="Invitations, changes and cancellations"
 			value={change.isPending ? change.variables : isEnabled}
 			onChange={(value) => toastFailure(change.mutateAsync(value))}
 			className="min-h-14 border-b border-line py-2"

@@ -43,6 +43,7 @@ const ICONS: Record<NotificationKind, IconName> = {
 	playTag: "dice-5-outline",
 	householdRemoval: "home-remove-outline",
 	nightInvitation: "calendar-star",
+	nightChange: "calendar-edit",
 	nightCancellation: "calendar-remove-outline",
 };
 

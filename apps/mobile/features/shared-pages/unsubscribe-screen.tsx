@@ -26,7 +26,7 @@ export function UnsubscribeScreen(): ReactNode {
 					title={isSuccess ? "You're unsubscribed" : "This link doesn't work"}
 					message={
 						isSuccess
-							? "Invitations and cancellations now appear only in the app. You can turn the emails back on in Settings."
+							? "Invitations, changes and cancellations now appear only in the app. You can turn the emails back on in Settings."
 							: "You can turn off game night emails in Settings."
 					}
 				>

@@ -33,6 +33,11 @@ export function describeNotification({
 				headline: `${actorName} invited you to ${title}`,
 				path: `/nights/${subjectId}`,
 			};
+		case "nightChange":
+			return {
+				headline: `${actorName} changed the time or place of ${title}`,
+				path: `/nights/${subjectId}`,
+			};
 		case "nightCancellation":
 			return {
 				headline: `${actorName} cancelled ${title}`,

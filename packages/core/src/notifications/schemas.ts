@@ -10,6 +10,7 @@ export const notification = z.object({
 		"playTag",
 		"householdRemoval",
 		"nightInvitation",
+		"nightChange",
 		"nightCancellation",
 	]),
 	actor: publicProfile.nullable(),

@@ -26,6 +26,8 @@ import {
 import type { StoredNight } from "./stored-night";
 
 const MAX_INVITATIONS_PER_DAY = 300;
+// A later change replaces a pending mail, so a series of edits sends one.
+const CHANGE_MAIL_DELAY_SECONDS = 10 * 60;
 
 function toStoredNight({ viewer }: Edit, record: object): StoredNight {
 	const plan = record as NightPlan;
@@ -43,7 +45,7 @@ async function findStoredRecord({ store, viewer }: Edit, id: string) {
 async function notifyAttendees(
 	scope: NightScope,
 	{ plan, host }: StoredNight,
-	kind: "nightInvitation" | "nightCancellation",
+	kind: "nightInvitation" | "nightChange" | "nightCancellation",
 	recipientIds: string[],
 ): Promise<void> {
 	if (getEndTime(plan) < Date.now()) return;
@@ -57,7 +59,7 @@ async function notifyAttendees(
 			`When: ${describeStartInHostZone(plan)}`,
 			...(plan.place ? [`Where: ${plan.place}`] : []),
 		],
-	});
+	}, kind === "nightChange" ? CHANGE_MAIL_DELAY_SECONDS : 0);
 }
 
 /** Counts rows, because `rateLimit` can't be used in an edit's transaction. */
@@ -115,18 +117,29 @@ async function withdrawInvitations(
 	});
 }
 
-async function announceCancellation(
+/** Notifies the attendees who have not declined, and replaces their earlier "nightChange" notification. */
+async function announceUpdate(
 	scope: NightScope,
 	night: StoredNight,
+	kind: "nightChange" | "nightCancellation",
 ): Promise<void> {
-	const replies = await scope.db.models.NightReply.findAll({
+	const { models, transaction } = scope.db;
+	await models.Notification.destroy({
+		where: { subjectId: night.plan.id, kind: "nightChange", actorId: night.host.id },
+		transaction,
+	});
+	const replies = await models.NightReply.findAll({
 		where: night.key,
-		transaction: scope.db.transaction,
+		transaction,
 	});
 	const recipientIds = replies
 		.filter(({ answer }) => answer !== "no")
 		.flatMap(({ profileId }) => profileId ?? []);
-	await notifyAttendees(scope, night, "nightCancellation", recipientIds);
+	await notifyAttendees(scope, night, kind, recipientIds);
+}
+
+function hasNewTimeOrPlace(previousPlan: NightPlan, plan: NightPlan): boolean {
+	return plan.startsAt !== previousPlan.startsAt || plan.place !== previousPlan.place;
 }
 
 /** The collection's create, plus the link and the invitations. Repeating it changes neither. */
@@ -162,17 +175,19 @@ export async function updatePlan(
 
 	const previousPlan = stored.record as NightPlan;
 	await updateLink(scope, night);
-	// An imported plan names friends without inviting them, until its host sets the list.
-	if (input.body.profileIds) {
+	if (input.body.profileIds)
 		await withdrawInvitations(
 			scope,
 			night,
 			difference(previousPlan.profileIds, night.plan.profileIds),
 		);
-		await inviteFriends(scope, night);
-	}
+	// Before `inviteFriends`, because a new invitation already has the new details.
+	if (!night.plan.isCancelled && hasNewTimeOrPlace(previousPlan, night.plan))
+		await announceUpdate(scope, night, "nightChange");
+	// An imported plan names friends without inviting them, until its host sets the list.
+	if (input.body.profileIds) await inviteFriends(scope, night);
 	if (night.plan.isCancelled && !previousPlan.isCancelled)
-		await announceCancellation(scope, night);
+		await announceUpdate(scope, night, "nightCancellation");
 	return night.plan;
 }
 
@@ -186,7 +201,7 @@ export async function deletePlan(
 	const stored = await findStoredRecord(edit, input.params.id);
 	if (!stored?.deleted) return;
 	const night = toStoredNight(edit, stored.record);
-	await announceCancellation(scope, night);
+	await announceUpdate(scope, night, "nightCancellation");
 	await deleteLink(scope.db, night);
 	await scope.db.models.NightReply.destroy({
 		where: night.key,

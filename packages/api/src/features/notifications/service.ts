@@ -11,14 +11,16 @@ const RETENTION_DAYS = 90;
 /**
  * Notifies each recipient in the app, and by mail unless they have unsubscribed.
  * If `db` is a transaction, nothing is sent unless it commits.
+ * Deleting a notification within `mailDelaySeconds` cancels its mail.
  */
 export async function notifyInAppAndByMail(
 	scope: Pick<Context, "db" | "boss">,
 	notification: NewNotification,
+	mailDelaySeconds = 0,
 ): Promise<void> {
 	const notificationIds = await insertNotifications(scope.db, notification);
 	for (const notificationId of notificationIds)
-		await enqueue(scope, mailNotificationJob, { notificationId });
+		await enqueue(scope, mailNotificationJob, { notificationId }, { startAfter: mailDelaySeconds });
 }
 
 export async function markNotificationsRead(
