@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { ChallengeFields } from "@lidlift/core/challenges/collection";
-import { formatCount } from "@lidlift/core/words";
+import { summarizeNames } from "@lidlift/core/words";
 import {
 	parseChallengeValues,
 	toChallengeValues,
@@ -89,12 +89,8 @@ export function ChallengeSheet({
 
 	function describeGames(gameIds: string[]): string {
 		const names = listGames(gameIds.slice(0, MAX_NAMED_GAME_COUNT))
-			.map(({ name }) => name)
-			.join(", ");
-		const otherCount = gameIds.length - MAX_NAMED_GAME_COUNT;
-		return otherCount > 0
-			? `${names} and ${formatCount(otherCount)} more`
-			: names;
+			.map(({ name }) => name);
+		return summarizeNames(names, gameIds.length);
 	}
 
 	return (

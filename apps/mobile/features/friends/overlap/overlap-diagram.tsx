@@ -13,8 +13,10 @@ import {
 	type OverlapLayout,
 } from "@lidlift/core/friends/overlap-layout";
 import type { Game } from "@lidlift/core/games/schemas";
+import { summarizeNames } from "@lidlift/core/words";
 import { Cover } from "@lidlift/ui/cover";
 import { useColors } from "@lidlift/ui/lib/theme";
+import { Text } from "@lidlift/ui/text";
 import { OverlapShapes } from "./overlap-shapes";
 import { RegionButton } from "./region-button";
 import { REGION_TONES } from "./region-tones";
@@ -23,7 +25,7 @@ import { useAnimatedLayout } from "./use-animated-layout";
 interface OverlapDiagramProps {
 	width: number;
 	counts: OverlapCounts;
-	/** The lens shows the covers of the first few. */
+	/** The lens shows the covers of the first few, and a line below names them. */
 	commonGames: readonly Game[];
 	viewerName?: string;
 	friendName: string;
@@ -109,7 +111,9 @@ export function OverlapDiagram({
 		if (region) onSelect?.(region);
 	}
 
-	return (
+	const coverNames = commonGames.slice(0, Math.max(covers.count, 1)).map(({ name }) => name);
+
+	const diagram = (
 		<View
 			role="group"
 			aria-label={`Your shelf compared with ${friendName}'s`}
@@ -161,6 +165,17 @@ export function OverlapDiagram({
 					}
 				/>
 			))}
+		</View>
+	);
+
+	return (
+		<View className="gap-1">
+			{diagram}
+			{coverNames.length > 0 && (
+				<Text variant="muted" numberOfLines={2} className="text-center">
+					{`You both own ${summarizeNames(coverNames, both)}`}
+				</Text>
+			)}
 		</View>
 	);
 }
