@@ -111,7 +111,10 @@ describe("planning", () => {
 		async (changes) => {
 			const { maya, updateNight } = await createNight();
 			await updateNight(changes);
-			expect(await listNotificationKinds(maya)).toEqual(["nightChange", "nightInvitation"]);
+			expect(await listNotificationKinds(maya)).toEqual([
+				"nightChange",
+				"nightInvitation",
+			]);
 		},
 	);
 
@@ -128,7 +131,9 @@ describe("planning", () => {
 		const notifications = await server.db.models.Notification.findAll({
 			where: { profileId: maya.id, kind: "nightChange" },
 		});
-		expect(notifications.map(({ mailLines }) => mailLines.at(-1))).toEqual(["Where: Library"]);
+		expect(notifications.map(({ mailLines }) => mailLines.at(-1))).toEqual([
+			"Where: Library",
+		]);
 	});
 
 	test("a friend who is invited along with a change gets only the invitation", async () => {

@@ -23,8 +23,13 @@ async function saveScreenshot(page, fileName, path) {
 		.toFile(fileURLToPath(new URL(fileName, OUTPUT_DIRECTORY)));
 }
 
-function createScores(birds, bonusCards, eggs) {
-	return { Birds: birds, "Bonus cards": bonusCards, Eggs: eggs };
+function createScores(birds, bonusCards, roundGoals, eggs) {
+	return {
+		Birds: birds,
+		"Bonus cards": bonusCards,
+		"Round goals": roundGoals,
+		Eggs: eggs,
+	};
 }
 
 // Playwright's runner provides the server, the web build and the signed-in pages. `npm test` does not run this file.
@@ -47,16 +52,16 @@ test("capture the README's screenshots", async ({ server, newPerson }) => {
 			{
 				profileId: sam.id,
 				isWinner: true,
-				categoryScores: createScores(58, 19, 27),
+				categoryScores: createScores(48, 11, 23, 22),
 			},
-			{ profileId: mayaId, categoryScores: createScores(51, 14, 22) },
-			{ guestName: "Jon", categoryScores: createScores(46, 17, 14) },
+			{ profileId: mayaId, categoryScores: createScores(41, 9, 19, 18) },
+			{ guestName: "Jon", categoryScores: createScores(36, 14, 15, 12) },
 		],
 	});
 
 	const phone = await newPerson(sam, PHONE);
 	await saveScreenshot(phone.page, "shelf.png", "/");
-	await saveScreenshot(phone.page, "history.png", "/plays");
+	await saveScreenshot(phone.page, "result.png", `/plays/${play.id}`);
 	await saveScreenshot(
 		phone.page,
 		"overlap.png",

@@ -8,7 +8,10 @@ export function plural(count: number, one: string, many = `${one}s`): string {
 }
 
 /** "Azul, Root and 3 more", where `names` are the first of `totalCount` items. */
-export function summarizeNames(names: readonly string[], totalCount: number): string {
+export function summarizeNames(
+	names: readonly string[],
+	totalCount: number,
+): string {
 	const otherCount = totalCount - names.length;
 	const list = names.join(", ");
 	return otherCount > 0 ? `${list} and ${formatCount(otherCount)} more` : list;

@@ -66,19 +66,7 @@ export function YouScreen(): ReactNode {
 				}
 				right={
 					<>
-						<RowGroup label="Your data">
-							<ListRow
-								href="/import"
-								icon="tray-arrow-down"
-								title="Import"
-								subtitle="From BoardGameGeek, BG Stats or CSV"
-							/>
-							<ListRow
-								href="/export"
-								icon="tray-arrow-up"
-								title="Export"
-								subtitle="Take everything with you, any time"
-							/>
+						<RowGroup label="At the table">
 							<ListRow
 								href="/guests"
 								icon="account-multiple-outline"
@@ -96,6 +84,26 @@ export function YouScreen(): ReactNode {
 								icon="map-marker-path"
 								title="Campaigns"
 								subtitle="Stories that span many plays"
+							/>
+							<ListRow
+								href="/challenges"
+								icon="flag-checkered"
+								title="Challenges"
+								subtitle="10×10, A to Z and other goals"
+							/>
+						</RowGroup>
+						<RowGroup label="Your data">
+							<ListRow
+								href="/import"
+								icon="tray-arrow-down"
+								title="Import"
+								subtitle="From BoardGameGeek, BG Stats or CSV"
+							/>
+							<ListRow
+								href="/export"
+								icon="tray-arrow-up"
+								title="Export"
+								subtitle="Take everything with you, any time"
 							/>
 						</RowGroup>
 						<RowGroup label="App">

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import type { Game } from "@lidlift/core/games/schemas";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
+import { HeaderButton } from "@lidlift/ui/header-button";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { Sheet } from "@lidlift/ui/sheet";
@@ -26,21 +27,23 @@ export function CampaignsScreen(): ReactNode {
 	const campaigns = useCampaigns();
 	const games = useLibrary((library) => library.games);
 	const [isCreating, setCreating] = useState(false);
-	const createButton = (
-		<Button
-			label="New campaign"
-			icon="plus"
-			variant="primary"
-			onPress={() => setCreating(true)}
-		/>
-	);
+	const createButtonProps = {
+		label: "New campaign",
+		icon: "plus",
+		variant: "primary",
+		onPress: () => setCreating(true),
+	} as const;
 
 	return (
 		<Screen
 			title="Campaigns"
 			backTo="/plays"
 			width="narrow"
-			actions={campaigns.length > 0 && createButton}
+			actions={
+				campaigns.length > 0 && (
+					<HeaderButton {...createButtonProps} shortLabel="New" />
+				)
+			}
 		>
 			<PlaysLoader>
 				<ScreenList
@@ -54,7 +57,7 @@ export function CampaignsScreen(): ReactNode {
 							title="No campaigns yet"
 							message="Follow a legacy game or a long story from play to play. Continue brings back the party, their roles and your last notes."
 						>
-							{createButton}
+							<Button {...createButtonProps} />
 						</EmptyState>
 					}
 				/>

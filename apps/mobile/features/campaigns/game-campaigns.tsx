@@ -7,12 +7,14 @@ import { useCampaigns } from "@/features/plays/use-campaigns";
 import { CampaignRow } from "./campaign-row";
 import { NewCampaignSheet } from "./campaign-sheet";
 
+/** Empty until the game has a campaign. `GameMenu` creates the first. */
 export function GameCampaigns({ game }: { game: Game }): ReactNode {
 	const campaigns = useCampaigns(game.id);
 	const [isCreating, setCreating] = useState(false);
+	if (campaigns.length === 0) return null;
 	return (
 		<View>
-			{campaigns.length > 0 && <SectionLabel>Campaigns</SectionLabel>}
+			<SectionLabel>Campaigns</SectionLabel>
 			{campaigns.map((entry) => (
 				<CampaignRow key={entry.campaign.id} {...entry} />
 			))}

@@ -24,7 +24,7 @@ import {
 
 function getLeadCell(lead: number): StatCell {
 	const size = formatCount(Math.abs(lead));
-	if (lead > 0) return { label: "Ahead", value: size, tone: "friend" };
+	if (lead > 0) return { label: "Ahead", value: `+${size}`, tone: "friend" };
 	if (lead < 0) return { label: "Behind", value: size };
 	return { label: "Pace", value: "Even" };
 }

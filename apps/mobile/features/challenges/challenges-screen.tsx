@@ -4,11 +4,11 @@ import { listChallengesOn } from "@lidlift/core/challenges/next-games";
 import { compareText } from "@lidlift/core/names";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
+import { HeaderButton } from "@lidlift/ui/header-button";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
 import { PlaysLoader } from "@/features/plays/plays-loader";
 import { useLibrary } from "@/lib/library/use-library";
-import { useLoadState } from "@/lib/library/use-load-state";
 import { useToday } from "@/lib/use-today";
 import { ChallengeCard } from "./challenge-card";
 import { NewChallengeFlow } from "./form/new-challenge-flow";
@@ -25,23 +25,22 @@ function useSortedChallenges(): Challenge[] {
 
 export function ChallengesScreen(): ReactNode {
 	const challenges = useSortedChallenges();
-	const { ready } = useLoadState("plays");
 	const [isCreating, setCreating] = useState(false);
+	const createButtonProps = {
+		label: "New challenge",
+		icon: "plus",
+		variant: "primary",
+		onPress: () => setCreating(true),
+	} as const;
 
 	return (
 		<Screen
 			title="Challenges"
 			backTo="/plays"
 			width="narrow"
-			footer={
-				ready && (
-					<Button
-						label="New challenge"
-						icon="plus"
-						variant="primary"
-						onPress={() => setCreating(true)}
-						className="flex-1"
-					/>
+			actions={
+				challenges.length > 0 && (
+					<HeaderButton {...createButtonProps} shortLabel="New" />
 				)
 			}
 		>
@@ -51,10 +50,12 @@ export function ChallengesScreen(): ReactNode {
 					renderItem={({ item }) => <ChallengeCard challenge={item} />}
 					ListEmptyComponent={
 						<EmptyState
-							icon="grid"
+							icon="flag-checkered"
 							title="No challenges yet"
 							message="Play ten games ten times each, work through the alphabet, or get your money's worth. Your plays fill the grid as you log them."
-						/>
+						>
+							<Button {...createButtonProps} />
+						</EmptyState>
 					}
 				/>
 			</PlaysLoader>

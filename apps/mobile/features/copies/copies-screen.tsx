@@ -38,7 +38,7 @@ export function CopiesScreen(): ReactNode {
 	const [params, setParams] = useUrlParams();
 	const currentView = VIEWS.find((view) => view === params.view) ?? "cost";
 	return (
-		<Screen title="Copies and loans" backTo="/you">
+		<Screen title="Copies and loans" backTo="/you" width="narrow">
 			<ChipRow>
 				{VIEWS.map((view) => (
 					<Chip

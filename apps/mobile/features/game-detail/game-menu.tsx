@@ -6,6 +6,7 @@ import type { ShelfEntry } from "@lidlift/core/shelf/schemas";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { MenuSheet } from "@lidlift/ui/menu-sheet";
+import { NewCampaignSheet } from "@/features/campaigns/campaign-sheet";
 import { BaseGameSheet } from "@/features/games/base-game-sheet";
 import { EditDetailsSheet } from "@/features/games/edit-details-sheet";
 import { LinkGameSheet } from "@/features/games/link-game-sheet";
@@ -21,7 +22,9 @@ export function GameMenu({
 	entry?: ShelfEntry;
 }): ReactNode {
 	const { move, remove } = useShelfActions();
-	const [open, setOpen] = useState<"menu" | "edit" | "base" | "link">();
+	const [open, setOpen] = useState<
+		"menu" | "edit" | "base" | "link" | "campaign"
+	>();
 	const close = () => setOpen(undefined);
 	const isEditable = useLibrary((library) => canEditGame(library, game));
 	if (!entry && !isEditable) return null;
@@ -51,6 +54,12 @@ export function GameMenu({
 						icon: "puzzle-outline",
 						onPress: () => setOpen("base"),
 					},
+					!game.isExpansion && {
+						label: "New campaign",
+						hint: "Follow a story from play to play.",
+						icon: "map-marker-path",
+						onPress: () => setOpen("campaign"),
+					},
 					isEditable && {
 						label: "Link to the catalog",
 						hint: "Get its details and expansions, and keep your plays.",
@@ -75,6 +84,7 @@ export function GameMenu({
 			/>
 			{open === "edit" && <EditDetailsSheet game={game} onClose={close} />}
 			{open === "base" && <BaseGameSheet game={game} onClose={close} />}
+			{open === "campaign" && <NewCampaignSheet game={game} onClose={close} />}
 			{open === "link" && (
 				<LinkGameSheet
 					game={game}

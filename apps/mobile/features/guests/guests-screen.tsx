@@ -26,7 +26,7 @@ import { RenameGuestSheet } from "./rename-guest-sheet";
 function describeGuest({ playCount, lastPlayedOn }: Guest, today: Day): string {
 	const plays = plural(playCount, "play");
 	return lastPlayedOn
-		? `${plays} · last played ${describeTimeSince(lastPlayedOn, today)}`
+		? `${plays} · ${describeTimeSince(lastPlayedOn, today)}`
 		: plays;
 }
 

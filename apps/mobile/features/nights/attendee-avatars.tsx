@@ -1,9 +1,13 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { PLAYER_COLORS } from "@lidlift/core/guests/player-colors";
-import type { Night } from "@lidlift/core/nights/schemas";
+import { toNightPlayer } from "@lidlift/core/nights/night-plays";
+import type { Attendee, Night } from "@lidlift/core/nights/schemas";
 import { listInitials } from "@lidlift/core/people/initials";
 import { Avatar } from "@lidlift/ui/avatar";
+import { PlayerAvatar } from "@/features/people/player-avatar";
+import { useLibrary } from "@/lib/library/use-library";
+import { ReplicaContext } from "@/lib/library/use-replica";
 
 interface AttendeeAvatarsProps {
 	night: Night;
@@ -11,12 +15,24 @@ interface AttendeeAvatarsProps {
 	size: number;
 }
 
-/** Colors follow the order of replies, because a visitor has no library to take them from. */
+function LibraryAvatar({
+	attendee,
+	size,
+}: {
+	attendee: Attendee;
+	size: number;
+}): ReactNode {
+	const library = useLibrary();
+	return <PlayerAvatar player={toNightPlayer(attendee, library)} size={size} />;
+}
+
+/** A public page has no library with player colors, so there they follow the order of replies. */
 export function AttendeeAvatars({
 	night,
 	attendeeIds,
 	size,
 }: AttendeeAvatarsProps): ReactNode {
+	const hasLibrary = use(ReplicaContext) !== null;
 	const attendees = night.attendees.filter(({ id }) =>
 		attendeeIds.includes(id),
 	);
@@ -29,6 +45,10 @@ export function AttendeeAvatars({
 			className="shrink flex-row flex-wrap gap-1"
 		>
 			{attendees.map((attendee) => {
+				if (hasLibrary)
+					return (
+						<LibraryAvatar key={attendee.id} attendee={attendee} size={size} />
+					);
 				const colorIndex =
 					night.attendees.indexOf(attendee) % PLAYER_COLORS.length;
 				const color =

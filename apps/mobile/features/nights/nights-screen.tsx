@@ -5,6 +5,7 @@ import { isNightPast } from "@lidlift/core/nights/night-time";
 import type { Invitation, NightDetails } from "@lidlift/core/nights/schemas";
 import { Button } from "@lidlift/ui/button";
 import { EmptyState } from "@lidlift/ui/empty-state";
+import { HeaderButton } from "@lidlift/ui/header-button";
 import { ListRow } from "@lidlift/ui/list-row";
 import { Screen } from "@lidlift/ui/screen";
 import { ScreenList } from "@lidlift/ui/screen-list";
@@ -19,6 +20,12 @@ import { DateTile } from "./date-tile";
 import { useInvitations, useNight } from "./night-queries";
 
 const MAX_PREFETCHED_NIGHT_COUNT = 3;
+const PLAN_BUTTON_PROPS = {
+	label: "Plan a night",
+	icon: "calendar-plus",
+	variant: "primary",
+	href: "/plan-night",
+} as const;
 
 function describeNight(night: NightDetails | Invitation): string {
 	if (night.isCancelled) return "Cancelled";
@@ -45,21 +52,17 @@ export function NightsScreen(): ReactNode {
 	const upcoming = nights.filter((night) => !isNightPast(night, today));
 	const past = nights.filter((night) => isNightPast(night, today)).reverse();
 	const isLoading = !error && !(ready && invitations);
-	const planButton = (
-		<Button
-			label="Plan a night"
-			icon="calendar-plus"
-			variant="primary"
-			href="/plan-night"
-		/>
-	);
 
 	return (
 		<Screen
 			title="Game nights"
 			backTo="/friends"
 			width="narrow"
-			actions={nights.length > 0 && planButton}
+			actions={
+				nights.length > 0 && (
+					<HeaderButton {...PLAN_BUTTON_PROPS} shortLabel="Plan" />
+				)
+			}
 		>
 			{upcoming.slice(0, MAX_PREFETCHED_NIGHT_COUNT).map(({ id }) => (
 				<NightPrefetch key={id} id={id} />
@@ -96,7 +99,7 @@ export function NightsScreen(): ReactNode {
 							title="No game nights yet"
 							message="Pick a date and send one link. Everyone can reply and vote on the games, with or without an account."
 						>
-							{planButton}
+							<Button {...PLAN_BUTTON_PROPS} />
 						</EmptyState>
 					)
 				}

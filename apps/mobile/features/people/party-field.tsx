@@ -60,21 +60,21 @@ function MemberPicker({
 
 interface PartyFieldProps {
 	label?: string;
-	/** A profile that is never suggested. */
-	excludedProfileId?: string;
+	/** The profile and guest ids that are never suggested. */
+	excludedIds?: readonly string[];
 	players: Player[];
 	onChange: (players: Player[]) => void;
 }
 
 export function PartyField({
 	label = "Players",
-	excludedProfileId,
+	excludedIds = [],
 	players,
 	onChange,
 }: PartyFieldProps): ReactNode {
 	const [isPickerOpen, setPickerOpen] = useState(false);
 	const suggestions = useRecentPlayers()
-		.filter(({ profileId }) => profileId !== excludedProfileId)
+		.filter((player) => excludedIds.every((id) => id !== playerKey(player)))
 		.slice(0, MAX_SUGGESTION_COUNT);
 	const others = players.filter(
 		(player) => !suggestions.some((other) => isSamePlayer(other, player)),

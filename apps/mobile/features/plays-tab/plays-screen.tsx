@@ -7,6 +7,7 @@ import {
 } from "react";
 import { View } from "react-native";
 import { Button } from "@lidlift/ui/button";
+import { cn } from "@lidlift/ui/lib/cn";
 import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
@@ -96,6 +97,19 @@ function PlaysViews(): ReactNode {
 	return <SelectedView {...usePlaysParams()} plays={plays} />;
 }
 
+function ChallengeAndCampaignLinks({
+	className,
+}: {
+	className: string;
+}): ReactNode {
+	return (
+		<View className={cn("flex-row flex-wrap gap-x-5", className)}>
+			<TextButton label="Challenges" icon="flag-checkered" href="/challenges" />
+			<TextButton label="Campaigns" icon="map-marker-path" href="/campaigns" />
+		</View>
+	);
+}
+
 export function PlaysScreen(): ReactNode {
 	const { ready } = useLoadState("plays");
 	const hasPlays = useRecentPlays().length > 0;
@@ -109,19 +123,7 @@ export function PlaysScreen(): ReactNode {
 			actions={
 				<>
 					<SyncIndicator />
-					<TextButton
-						label="Challenges"
-						hideLabel={!wide}
-						icon="flag-checkered"
-						href="/challenges"
-						className={wide ? "mr-2" : "-mr-2"}
-					/>
-					<TextButton
-						label="Campaigns"
-						hideLabel={!wide}
-						icon="map-marker-path"
-						href="/campaigns"
-					/>
+					{wide && <ChallengeAndCampaignLinks className="mr-2" />}
 					{(hasPlays || !ready) && (
 						<Button
 							label="Log play"
@@ -133,6 +135,7 @@ export function PlaysScreen(): ReactNode {
 				</>
 			}
 		>
+			{!wide && <ChallengeAndCampaignLinks className="-my-3" />}
 			<DraftList maxCount={2} />
 			<LinkOffer />
 			{hasPlays ? (

@@ -35,6 +35,12 @@ export async function seedSampleNight(
 	const gameIds = [
 		...new Set([...(await pickGameIds(host)), ...(await pickGameIds(friend))]),
 	];
+	const { guests } = await host.call(collectionRoutes.listGuests, {
+		query: {},
+	});
+	const guestIds = guests
+		.filter((guest) => LINK_REPLIES.some(({ name }) => name === guest.name))
+		.map((guest) => guest.id);
 	const { id, token = "" }: { id: string; token?: string } = await host.call(
 		collectionRoutes.createGameNight,
 		{
@@ -46,6 +52,7 @@ export async function seedSampleNight(
 				timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
 				place: "Sam's kitchen",
 				profileIds: [friend.id],
+				guestIds,
 				gameIds,
 			},
 		},

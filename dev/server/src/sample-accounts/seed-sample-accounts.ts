@@ -56,6 +56,21 @@ async function fillAccount(
 	);
 }
 
+/** Seeding creates a year's tag notifications at once. This keeps only the latest of `profileId`. */
+async function deleteOldTagNotifications(
+	{ models }: Database,
+	profileId: string,
+): Promise<void> {
+	const notifications = await models.Notification.findAll({
+		where: { profileId, kind: "playTag" },
+		order: [["createdAt", "DESC"]],
+		offset: 1,
+	});
+	await models.Notification.destroy({
+		where: { id: notifications.map(({ id }) => id) },
+	});
+}
+
 /** Fills a database that has no accounts yet, through the same routes as the app. */
 export async function seedSampleAccounts(server: Server): Promise<void> {
 	if (await server.db.models.Profile.count()) return;
@@ -73,6 +88,7 @@ export async function seedSampleAccounts(server: Server): Promise<void> {
 	await Promise.all(
 		everyone.map((person) => fillAccount(person, everyone, catalog)),
 	);
+	for (const { id } of everyone) await deleteOldTagNotifications(server.db, id);
 	const [firstPerson, secondPerson] = everyone;
 	if (firstPerson && secondPerson) {
 		await seedSampleCompany(firstPerson, secondPerson.id, catalog);

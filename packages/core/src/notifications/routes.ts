@@ -28,7 +28,7 @@ export const notificationRoutes = {
 	setMailPreference: defineRoute({
 		method: "put",
 		path: "/mail/preference",
-		summary: "Turn invitation and cancellation mail on or off",
+		summary: "Turn game night mail on or off",
 		body: z.object({ isMailEnabled: z.boolean() }),
 		response: nothing,
 	}),

@@ -88,8 +88,9 @@ export function ChallengeSheet({
 	}, [createdId, onClose]);
 
 	function describeGames(gameIds: string[]): string {
-		const names = listGames(gameIds.slice(0, MAX_NAMED_GAME_COUNT))
-			.map(({ name }) => name);
+		const names = listGames(gameIds.slice(0, MAX_NAMED_GAME_COUNT)).map(
+			({ name }) => name,
+		);
 		return summarizeNames(names, gameIds.length);
 	}
 

@@ -111,7 +111,9 @@ export function OverlapDiagram({
 		if (region) onSelect?.(region);
 	}
 
-	const coverNames = commonGames.slice(0, Math.max(covers.count, 1)).map(({ name }) => name);
+	const coverNames = commonGames
+		.slice(0, Math.max(covers.count, 1))
+		.map(({ name }) => name);
 
 	const diagram = (
 		<View

@@ -73,7 +73,7 @@ export function RegionHeading({
 				{`${count} ${region ? suffixes[region] : `${name} owns`}`}
 			</SectionLabel>
 			{expansionCount > 0 && (
-				<Text variant="label" className="-mt-3 self-start pb-1">
+				<Text variant="label" className="-mt-1.5 self-start pb-1">
 					{plural(expansionCount, "expansion")}
 				</Text>
 			)}

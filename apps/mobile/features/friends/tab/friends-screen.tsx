@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { handlePrefix } from "@lidlift/core/friends/friendships";
 import { limits } from "@lidlift/core/limits";
+import { useNarrow } from "@lidlift/ui/lib/use-narrow";
 import { Screen } from "@lidlift/ui/screen";
 import { ScrollArea } from "@lidlift/ui/scroll-area";
 import { SearchField } from "@lidlift/ui/search-field";
@@ -15,6 +16,7 @@ import { PeopleSearchResults } from "./people-search-results";
 import { TonightLink } from "./tonight-link";
 
 export function FriendsScreen(): ReactNode {
+	const isNarrow = useNarrow();
 	const isOnline = useOnline();
 	const { data: list, error, refetch } = useFriendList();
 	const [query, setQuery] = useState("");
@@ -29,10 +31,10 @@ export function FriendsScreen(): ReactNode {
 					<SyncIndicator />
 					<NotificationsButton />
 					<FriendLinkButton
-						label="My link"
+						label={isNarrow ? "" : "My link"}
 						aria-label="Share my link"
 						icon="share-variant-outline"
-						className="gap-1.5 px-3"
+						className={isNarrow ? "gap-0 px-3" : "gap-1.5 px-3"}
 					/>
 				</>
 			}

@@ -4,6 +4,7 @@ import { limits } from "@lidlift/core/limits";
 import {
 	isSamePlayer,
 	playerKey,
+	profilePlayer,
 	toGuestPlayer,
 } from "@lidlift/core/plays/seats";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
@@ -12,6 +13,7 @@ import { Chip } from "@lidlift/ui/chip";
 import { ChipRow } from "@lidlift/ui/chip-row";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
+import { PlayerAvatar } from "@/features/people/player-avatar";
 import { useAllGuests } from "@/features/people/use-guests";
 import { useSharedPlayTallies } from "../use-shared-play-tallies";
 import { AttendeePickerSheet } from "./attendee-picker-sheet";
@@ -62,6 +64,9 @@ export function AttendeeChips({ plan }: { plan: TonightPlan }): ReactNode {
 					<Chip
 						key={friend.id}
 						icon="account-check"
+						leading={
+							<PlayerAvatar player={profilePlayer(friend.id)} size={22} />
+						}
 						label={friend.displayName}
 						selected={plan.friends.includes(friend)}
 						onPress={() => plan.toggleFriend(friend.id)}
@@ -70,6 +75,7 @@ export function AttendeeChips({ plan }: { plan: TonightPlan }): ReactNode {
 				{guests.map((guest) => (
 					<Chip
 						key={playerKey(guest)}
+						leading={<PlayerAvatar player={guest} size={22} />}
 						label={guest.guestName ?? ""}
 						aria-label={`${guest.guestName}, guest`}
 						selected={plan.hasGuest(guest)}

@@ -66,7 +66,7 @@ export function TonightGameRow({ item, plan }: TonightGameRowProps): ReactNode {
 				)}
 			</View>
 			<View className="h-9 w-9 items-center justify-center border border-line">
-				<Icon name="play" tone="accent" label="Start play" />
+				<Icon name="dice-5-outline" tone="accent" label="Start play" />
 			</View>
 		</Touchable>
 	);

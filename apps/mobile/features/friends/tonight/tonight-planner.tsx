@@ -44,7 +44,11 @@ function NoGames({ plan }: { plan: TonightPlan }): ReactNode {
 	) : (
 		<EmptyState
 			title="Nothing fits"
-			message={`Nobody here owns a game for ${players}. Change who's coming to see more.`}
+			message={
+				plan.playerCount === 1
+					? "You own no game for one player. Add who's coming, or add a game."
+					: `Nobody here owns a game for ${players}. Change who's coming to see more.`
+			}
 		>
 			<Button label="Add game" icon="plus" href="/add-game" />
 		</EmptyState>

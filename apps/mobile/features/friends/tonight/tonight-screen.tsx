@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { profilePlayer } from "@lidlift/core/plays/seats";
-import { Button } from "@lidlift/ui/button";
+import { HeaderButton } from "@lidlift/ui/header-button";
 import { Screen } from "@lidlift/ui/screen";
 import { useSplitLayout } from "../split-layout";
 import { TonightPlanner } from "./tonight-planner";
@@ -20,11 +20,11 @@ export function TonightScreen(): ReactNode {
 			backTo="/friends"
 			width={isSplit ? "regular" : "narrow"}
 			actions={
-				<Button
+				<HeaderButton
 					label="Plan a night"
 					icon="calendar-plus"
 					variant="primary"
-					size="small"
+					shortLabel="Plan"
 					href={getPlanNightHref(players)}
 				/>
 			}

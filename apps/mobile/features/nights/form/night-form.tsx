@@ -21,6 +21,7 @@ import { Segmented } from "@lidlift/ui/segmented";
 import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import { PartyField } from "@/features/people/party-field";
+import { useBotIds } from "@/features/people/use-bot-ids";
 import { useSession } from "@/lib/session";
 import { useToday } from "@/lib/use-today";
 import { ShortlistField } from "./shortlist-field";
@@ -46,6 +47,7 @@ export function NightForm({
 }: NightFormProps): ReactNode {
 	const today = useToday();
 	const hostId = useSession().profile.id;
+	const botIds = useBotIds();
 	const save = useSaveNight(editedId);
 	const form = useRecordForm(
 		initialValues,
@@ -132,7 +134,7 @@ export function NightForm({
 			<View>
 				<PartyField
 					label="Who's invited"
-					excludedProfileId={hostId}
+					excludedIds={[hostId, ...botIds]}
 					players={values.players}
 					onChange={(players) => setValue("players", players)}
 				/>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { isDecided } from "@lidlift/core/plays/results";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { describeOutcome } from "@lidlift/core/stats/describe-result";
 import { Button } from "@lidlift/ui/button";
@@ -30,7 +31,9 @@ export function FeaturedPlay({ play }: { play: Play }): ReactNode {
 					)}
 					<View className="flex-1">
 						<Text variant="strong" numberOfLines={2}>
-							{describeOutcome(play, people, account.profile.id)}
+							{play.unfinished || isDecided(play)
+								? describeOutcome(play, people, account.profile.id)
+								: "Play logged"}
 						</Text>
 						<Text variant="mono" numberOfLines={1}>
 							{games.get(play.gameId)?.name}

@@ -49,17 +49,21 @@ async function notifyAttendees(
 	recipientIds: string[],
 ): Promise<void> {
 	if (getEndTime(plan) < Date.now()) return;
-	await notifyInAppAndByMail(scope, {
-		kind,
-		recipientIds,
-		actorId: host.id,
-		subjectId: plan.id,
-		title: plan.title,
-		mailLines: [
-			`When: ${describeStartInHostZone(plan)}`,
-			...(plan.place ? [`Where: ${plan.place}`] : []),
-		],
-	}, kind === "nightChange" ? CHANGE_MAIL_DELAY_SECONDS : 0);
+	await notifyInAppAndByMail(
+		scope,
+		{
+			kind,
+			recipientIds,
+			actorId: host.id,
+			subjectId: plan.id,
+			title: plan.title,
+			mailLines: [
+				`When: ${describeStartInHostZone(plan)}`,
+				...(plan.place ? [`Where: ${plan.place}`] : []),
+			],
+		},
+		kind === "nightChange" ? CHANGE_MAIL_DELAY_SECONDS : 0,
+	);
 }
 
 /** Counts rows, because `rateLimit` can't be used in an edit's transaction. */
@@ -125,7 +129,11 @@ async function announceUpdate(
 ): Promise<void> {
 	const { models, transaction } = scope.db;
 	await models.Notification.destroy({
-		where: { subjectId: night.plan.id, kind: "nightChange", actorId: night.host.id },
+		where: {
+			subjectId: night.plan.id,
+			kind: "nightChange",
+			actorId: night.host.id,
+		},
 		transaction,
 	});
 	const replies = await models.NightReply.findAll({
@@ -139,7 +147,9 @@ async function announceUpdate(
 }
 
 function hasNewTimeOrPlace(previousPlan: NightPlan, plan: NightPlan): boolean {
-	return plan.startsAt !== previousPlan.startsAt || plan.place !== previousPlan.place;
+	return (
+		plan.startsAt !== previousPlan.startsAt || plan.place !== previousPlan.place
+	);
 }
 
 /** The collection's create, plus the link and the invitations. Repeating it changes neither. */

@@ -20,7 +20,12 @@ export async function notifyInAppAndByMail(
 ): Promise<void> {
 	const notificationIds = await insertNotifications(scope.db, notification);
 	for (const notificationId of notificationIds)
-		await enqueue(scope, mailNotificationJob, { notificationId }, { startAfter: mailDelaySeconds });
+		await enqueue(
+			scope,
+			mailNotificationJob,
+			{ notificationId },
+			{ startAfter: mailDelaySeconds },
+		);
 }
 
 export async function markNotificationsRead(
