@@ -1,4 +1,4 @@
-// Compares each figure with a direct calculation of its definition in docs/using.md.
+// Compares each figure with a direct calculation of its definition in docs/stats.md.
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { getHeadToHead } from "@lidlift/core/friends/head-to-head";

@@ -4,7 +4,7 @@ import { Icon } from "@lidlift/ui/icon";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 
-/** The credit that BoardGameGeek's terms ask for. An operator adds their logo here: see docs/catalog.md. */
+/** The credit that BoardGameGeek's terms ask for. An operator adds their logo here: see docs/deployment.md. */
 export function BggCredit(): ReactNode {
 	return (
 		<Touchable

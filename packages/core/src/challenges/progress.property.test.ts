@@ -95,7 +95,7 @@ const challengeArbitrary = fc.record({
 	excludedGameIds: fc.subarray(GAME_IDS, { maxLength: 2 }),
 });
 
-/** The definitions in docs/using.md, for the plays up to `lastDay`. */
+/** The definitions in docs/stats.md, for the plays up to `lastDay`. */
 function calculateExpected(challenge, { plays }, lastDay = challenge.endsOn) {
 	const { kind, startsOn, gameCount, playCount, gameIds } = challenge;
 	const chosen = GAMES.filter(({ id }) => gameIds.includes(id));
