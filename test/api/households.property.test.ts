@@ -55,6 +55,8 @@ interface UserModel {
 	ratings: Map<string, number>;
 	playedNames: string[];
 	household?: HouseholdModel;
+	/** The server's shelf as of the last check, which follows every command. */
+	shelfItems: Awaited<ReturnType<typeof shelfOf>>;
 }
 
 interface HouseholdModel {
@@ -93,6 +95,7 @@ async function createUser(server: ContractServer): Promise<UserModel> {
 		keptAside: new Map(),
 		ratings: new Map(),
 		playedNames: [],
+		shelfItems: [],
 	};
 }
 
@@ -196,10 +199,9 @@ async function runCommand(
 		candidates[targetIndex % candidates.length];
 	const user: UserModel = users[userIndex];
 	const { client, household } = user;
-	const items = await shelfOf(client);
 	// The order of items with equal timestamps depends on random ids, which would defeat the seed.
 	const shelfItems = [...(household ?? user).statuses.keys()].map((name) =>
-		items.find(({ game }) => game.name === name),
+		user.shelfItems.find(({ game }) => game.name === name),
 	);
 	const item = selectTarget(shelfItems);
 	const manualItem = selectTarget(
@@ -292,6 +294,7 @@ async function expectShelfToMatchModel(user: UserModel) {
 			rating: ratings.get(item.game.name) ?? null,
 			privateNote: ratings.has(item.game.name) ? client.handle : "",
 		});
+	user.shelfItems = items;
 }
 
 async function expectPlaysToMatchModel({ client, playedNames }: UserModel) {

@@ -126,9 +126,10 @@ test("a change moves the digests of what it touches, and no others", async () =>
 		}),
 	).toEqual(["plays"]);
 	const untag = { removedParticipantIds: [params.participants[0]!.id] };
+	// Removing the tag also lowers the account's unreadNotificationCount.
 	await changes(() =>
 		ben.call(playRoutes.updatePlay, { params, body: untag }),
-	).toEqual(["plays"]);
+	).toEqual(["account", "plays"]);
 });
 
 test("returns 400 for a set that does not exist", async () => {
