@@ -16,6 +16,8 @@ import { sendRequest } from "./support/send-request";
 import { buildValidRequest, type RouteName } from "./support/valid-requests";
 
 const CLONE_COUNT = 200;
+/** The set-up sends every writing route, including imports and rulebook uploads. */
+const SETUP_TIMEOUT_MS = 600_000;
 
 const server = useTestServer({ standIns: true });
 const routeNames = Object.keys(routeTable) as RouteName[];
@@ -86,7 +88,7 @@ describe.runIf(databaseRole?.is_superuser === "on")(
 			await server.sql("ANALYZE");
 			readScenario = await createScenario(server);
 			recordScans = createScanRecorder(server.db);
-		});
+		}, SETUP_TIMEOUT_MS);
 
 		/** A scan that reaches other accounts reads a row of every clone. One scenario has far fewer rows. */
 		async function listCrossAccountScans(work: () => Promise<unknown>) {
