@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { addToDay, type Day } from "@lidlift/core/days";
 import {
 	cannotLeaveOwnPlay,
 	cannotTag,
@@ -9,7 +8,7 @@ import {
 	notYourPlay,
 } from "@lidlift/core/edits/errors";
 import { openLedger } from "@lidlift/core/edits/field-timestamps";
-import { invalid, notFound } from "@lidlift/core/http/api-error";
+import { notFound } from "@lidlift/core/http/api-error";
 import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
 import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import {
@@ -54,29 +53,13 @@ export async function lockOwnPlay(
 		: notFound("Play");
 }
 
-function toUtcDay(time: number): Day {
-	return new Date(time).toISOString().slice(0, 10);
-}
-
-/** Throws for a future date, unless the edit was queued: then the device's clock was wrong, and the edit's day applies. */
-function resolvePlayedOn(
-	{ receivedAt, stamp, wasQueued }: StoreEdit,
-	playedOn: Day,
-): Day {
-	// No time zone is more than a day ahead of UTC.
-	if (playedOn <= addToDay(toUtcDay(receivedAt), 1, "day")) return playedOn;
-	if (wasQueued) return toUtcDay(stamp);
-	throw invalid("A play's date can't be in the future");
-}
-
-/** Returns `input` with a valid date, and the current ids of its games, records and guests. */
+/** Returns `input` with the current ids of its games, records and guests. */
 async function resolveInput<Input extends PlayInput | PlayChange>(
 	edit: StoreEdit,
 	input: Input,
 ): Promise<Input> {
 	// A later round of a friend's play keeps that friend's guests.
 	const adoptsId = "roundOf" in input && Boolean(input.roundOf);
-	const playedOn = input.playedOn && resolvePlayedOn(edit, input.playedOn);
 	// A restore or an undone import can remove a campaign, which is no reason to refuse its queued plays.
 	const uncheckedFields = edit.wasQueued
 		? { campaignId: input.campaignId }
@@ -86,7 +69,7 @@ async function resolveInput<Input extends PlayInput | PlayChange>(
 		[await resolveReferences(edit, input, PLAY_REFERENCES, uncheckedFields)],
 		{ adoptsId },
 	);
-	return { ...resolved, playedOn } as Input;
+	return resolved as Input;
 }
 
 /** Throws unless every newly tagged profile may be tagged, then notifies them. */
