@@ -14,6 +14,8 @@ import {
 interface ProcessLimits {
 	/** The resident set size at which the process is killed. */
 	maxMemoryMb: number;
+	/** A larger young generation costs memory, and saves garbage collection time. */
+	youngGenerationMb: number;
 	taskTimeoutMs: number;
 	/** With 0, each task gets a new process, and so the whole of `maxMemoryMb`. */
 	idleTimeoutMs: number;
@@ -24,8 +26,18 @@ interface ProcessLimits {
  * The sum of `maxMemoryMb` is part of the memory requirement in docs/deployment.md.
  */
 const PROCESS_LIMITS: ProcessLimits[] = [
-	{ maxMemoryMb: 224, taskTimeoutMs: 15_000, idleTimeoutMs: 15_000 },
-	{ maxMemoryMb: 512, taskTimeoutMs: 5 * 60_000, idleTimeoutMs: 0 },
+	{
+		maxMemoryMb: 224,
+		youngGenerationMb: 12,
+		taskTimeoutMs: 15_000,
+		idleTimeoutMs: 15_000,
+	},
+	{
+		maxMemoryMb: 512,
+		youngGenerationMb: 48,
+		taskTimeoutMs: 5 * 60_000,
+		idleTimeoutMs: 0,
+	},
 ];
 
 /** A child process, started on demand, that runs one task at a time. */
@@ -73,7 +85,7 @@ class IsolatedProcess {
 		if (!this.child?.connected)
 			this.child = fork(
 				new URL("./process-entry.js", import.meta.url),
-				[String(this.limits.maxMemoryMb)],
+				[this.limits.maxMemoryMb, this.limits.youngGenerationMb].map(String),
 				{ execArgv: [], serialization: "advanced" },
 			);
 		const listeners = new AbortController();
@@ -115,13 +127,17 @@ const getProcesses = oncePerServer((context) =>
 /**
  * For code that parses a user's file: runs a module's exported functions under limits on memory and time that hold for
  * any library. A task must be safe to repeat, and its result must be small.
+ * `isLarge` skips the first limits, for tasks that are expected to exceed them.
  */
 export function createIsolatedRunner<ModuleName extends TaskModuleName>(
 	moduleName: ModuleName,
 	createLimitError: () => ApiError,
+	{ isLarge = false } = {},
 ): TaskRunner<ModuleName> {
 	return async (context, taskName, input, signal) => {
-		for (const isolatedProcess of getProcesses(context)) {
+		for (const isolatedProcess of getProcesses(context).slice(
+			isLarge ? 1 : 0,
+		)) {
 			const result = await isolatedProcess.runTask(
 				{ moduleName, taskName, input },
 				signal,

@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 10;
 /** Makes V8 collect garbage before the process reaches its limit. */
 const HEAP_SHARE = 0.75;
 
-const maxMemoryMb = Number(process.argv[2]);
+const [maxMemoryMb, youngGenerationMb] = process.argv.slice(2).map(Number);
 
 const pool = new Piscina({
 	filename: new URL("./thread-entry.js", import.meta.url).href,
@@ -15,7 +15,7 @@ const pool = new Piscina({
 	maxThreads: 1,
 	resourceLimits: {
 		maxOldGenerationSizeMb: maxMemoryMb * HEAP_SHARE,
-		maxYoungGenerationSizeMb: 12,
+		maxYoungGenerationSizeMb: youngGenerationMb,
 	},
 });
 

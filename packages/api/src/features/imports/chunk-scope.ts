@@ -19,6 +19,8 @@ export class AttemptMemory {
 	readonly summary = new Summary();
 	/** For each game, the first row that was matched to it. */
 	readonly gameClaims = new Map<string, Claim>();
+	/** By a source game's match key: the id of the game that it was matched to. */
+	readonly matchedGameIds = new Map<string, string>();
 	readonly listedGameIds = new Set<string>();
 	/** By game id: the records that the source's copies were saved to, and the copies that have none yet. */
 	readonly importedCopyIds = new Map<string, string[]>();

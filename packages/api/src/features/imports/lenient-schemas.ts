@@ -1,20 +1,20 @@
 import { z } from "zod";
 
+function toText(value: unknown): string {
+	return typeof value === "string" || typeof value === "number"
+		? String(value)
+		: "";
+}
+
 // Other apps change over the years: flags are booleans or 0 and 1, and any field may be null or missing.
-export const flag = z
-	.unknown()
-	.optional()
-	.transform(
-		(value) =>
-			value === true || value === 1 || value === "true" || value === "1",
-	);
-export const text = z
-	.unknown()
-	.optional()
-	.transform((value) =>
-		typeof value === "string" || typeof value === "number" ? String(value) : "",
-	);
-export const number = text.transform((value) => Number(value) || 0);
+export const flag = z.transform(
+	(value: unknown) =>
+		value === true || value === 1 || value === "true" || value === "1",
+);
+export const text = z.transform(toText);
+export const number = z.transform(
+	(value: unknown) => Number(toText(value)) || 0,
+);
 
 export function listOf<Item extends z.ZodType>(
 	item: Item,

@@ -19,7 +19,8 @@ interface PlayPage {
 
 /** The plays that one query reads. It bounds heap growth and event loop delay. */
 const BATCH_SIZE = 100;
-const BATCHES_PER_PAGE = 50;
+/** A page of typical plays fits in a response. The batches that were read beyond a full response are wasted. */
+const BATCHES_PER_PAGE = 20;
 const CONCURRENT_BATCH_COUNT = 3;
 
 // Scores repeat the category names for each participant. A play counts as several in its batch if that could make it large.

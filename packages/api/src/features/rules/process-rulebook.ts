@@ -5,6 +5,7 @@ import type { Word } from "./layout/lines";
 import { prerenderPages } from "./page-images";
 import type { RulebookText } from "./pdf/pdf-tasks";
 import {
+	runLargePdfTask,
 	runPageImageTask,
 	runPageOcrTask,
 	runPdfTask,
@@ -25,6 +26,8 @@ interface Extraction {
 /** A rulebook with text on a smaller share of its pages is a scan. */
 const MIN_TYPESET_SHARE = 0.6;
 const MIN_RECOGNIZED_SHARE = 0.1;
+/** The words of more dense pages than this exceed the first isolated process's memory. */
+const MAX_SMALL_PAGE_COUNT = 200;
 
 function getTextShare(
 	{ pagesWithoutText }: RulebookText,
@@ -45,7 +48,9 @@ async function withExtraction(
 		return;
 	try {
 		await withRulebookFile(db, id, async (path) => {
-			const text = await runPdfTask(context, "readText", { path });
+			const runTask =
+				rulebook.pages > MAX_SMALL_PAGE_COUNT ? runLargePdfTask : runPdfTask;
+			const text = await runTask(context, "readText", { path });
 			await handleExtraction({ path, pageCount: rulebook.pages, text });
 		});
 	} catch (error) {

@@ -1,6 +1,16 @@
 import { sumBy } from "es-toolkit";
 import { describeOmission } from "../describe-omission";
-import type { BgStatsCopy, BgStatsExport, BgStatsGame } from "./export-shape";
+import type {
+	BgStatsCopy,
+	BgStatsExport,
+	BgStatsGame,
+	BgStatsPlay,
+} from "./export-shape";
+
+export type PlayOmissions = Pick<
+	BgStatsPlay,
+	"ignored" | "playImages" | "rating"
+>;
 
 function hasOwnEditionFacts(copy: BgStatsCopy, game: BgStatsGame): boolean {
 	return (
@@ -11,8 +21,11 @@ function hasOwnEditionFacts(copy: BgStatsCopy, game: BgStatsGame): boolean {
 }
 
 /** Summary remarks for the data in `file` that has no equivalent in Lidlift. */
-export function describeOmissions(file: BgStatsExport): string[] {
-	const { games, plays, players, locations, challenges, groups } = file;
+export function describeOmissions(
+	file: BgStatsExport,
+	plays: PlayOmissions[],
+): string[] {
+	const { games, players, locations, challenges, groups } = file;
 	const copies = games.flatMap((game) => game.copies);
 	return [
 		plays.some((play) => play.ignored)

@@ -92,7 +92,7 @@ const sheetGroup = z.object({
 	),
 });
 
-const play = z.object({
+export const bgStatsPlay = z.object({
 	uuid: text,
 	/** The play's id on BoardGameGeek. */
 	bggId: number,
@@ -132,13 +132,14 @@ const play = z.object({
 		}),
 	),
 });
-export type BgStatsPlay = z.infer<typeof play>;
+export type BgStatsPlay = z.infer<typeof bgStatsPlay>;
 
 export const bgStatsExport = z.object({
 	/** Only a shared .bgsplay file has it. */
 	about: text,
 	games: z.array(game),
-	plays: z.array(play),
+	/** Parsed one at a time with `bgStatsPlay`, so that no second copy of them all is in memory. */
+	plays: z.array(z.unknown()),
 	players: listOf(
 		z.object({
 			id: text,

@@ -10,27 +10,33 @@ function readExport({
 	play?: object;
 	challenges?: object[];
 }) {
-	return readBgStats({
-		userInfo: { meRefId: 1 },
-		players: [
-			{ id: 1, name: "Ana" },
-			{ id: 2, name: "Chris" },
-			{ id: 3, name: "Chris" },
-			{ id: 4, name: "Anonymous player", isAnonymous: true },
-		],
-		tags: [
-			{ id: 1, name: "My games", isInternal: true },
-			{ id: 2, name: "Travel" },
-		],
-		games: [
-			{ id: 1, name: "Harbor", ...game },
-			{ id: 2, name: "Harbor: Ferries", isExpansion: 1 },
-		],
-		plays: [
-			{ uuid: "A1", gameRefId: 1, playDate: "2025-03-14 23:30:00", ...play },
-		],
-		...overrides,
-	});
+	const batches = [
+		...(readBgStats({
+			userInfo: { meRefId: 1 },
+			players: [
+				{ id: 1, name: "Ana" },
+				{ id: 2, name: "Chris" },
+				{ id: 3, name: "Chris" },
+				{ id: 4, name: "Anonymous player", isAnonymous: true },
+			],
+			tags: [
+				{ id: 1, name: "My games", isInternal: true },
+				{ id: 2, name: "Travel" },
+			],
+			games: [
+				{ id: 1, name: "Harbor", ...game },
+				{ id: 2, name: "Harbor: Ferries", isExpansion: 1 },
+			],
+			plays: [
+				{ uuid: "A1", gameRefId: 1, playDate: "2025-03-14 23:30:00", ...play },
+			],
+			...overrides,
+		}) ?? []),
+	];
+	return {
+		...batches.at(-1),
+		plays: batches.flatMap(({ plays }) => plays ?? []),
+	};
 }
 
 const readItem = (game: object) => readExport({ game })?.items?.[0];
@@ -42,7 +48,9 @@ it("returns undefined for other JSON", () => {
 });
 
 it("throws with the path of a malformed record", () => {
-	expect(() => readBgStats({ games: [], plays: [7] })).toThrow("plays.0");
+	expect(() => [...(readBgStats({ games: [], plays: [7] }) ?? [])]).toThrow(
+		"plays.0",
+	);
 });
 
 it("reports a challenge that has no period as skipped", () => {

@@ -1,33 +1,35 @@
+import { pick } from "es-toolkit";
+import type { z } from "zod";
 import { invalid } from "@lidlift/core/http/api-error";
 import {
 	playKey,
 	type ImportBatch,
 	type Skip,
-	type SourcePlay,
 } from "@lidlift/core/imports/batch";
 import { describeOmission } from "../describe-omission";
 import { createOccurrenceCounter } from "../occurrence-counter";
-import { describeOmissions } from "./describe-omissions";
-import { bgStatsExport } from "./export-shape";
+import { describeOmissions, type PlayOmissions } from "./describe-omissions";
+import { bgStatsExport, bgStatsPlay, type BgStatsExport } from "./export-shape";
 import { readChallenges } from "./read-challenges";
 import { readGame, readItem } from "./read-game";
 import { readGroups, readGuests, readPlayers } from "./read-people";
 import { readPlay, type References } from "./read-play";
 
-/** Undefined unless the JSON is a BG Stats export. */
-export function readBgStats(json: unknown): ImportBatch | undefined {
-	if (
-		typeof json !== "object" ||
-		!json ||
-		!("games" in json && "plays" in json)
-	)
-		return undefined;
-	const { data: file, error } = bgStatsExport.safeParse(json);
-	if (!file)
-		throw invalid(
-			`This BG Stats export is damaged at "${error.issues[0]?.path.join(".")}". Export it again.`,
-		);
+function parseAtPath<T>(
+	schema: z.ZodType<T>,
+	json: unknown,
+	path: PropertyKey[],
+): T {
+	const { data, error } = schema.safeParse(json);
+	if (!error) return data;
+	const issuePath = [...path, ...(error.issues[0]?.path ?? [])];
+	throw invalid(
+		`This BG Stats export is damaged at "${issuePath.join(".")}". Export it again.`,
+	);
+}
 
+/** Yields each play, and then the rest of the file. */
+function* readBatches(file: BgStatsExport): Generator<ImportBatch> {
 	// In a shared file, the user, the copies and the ratings are the sender's.
 	const isShared = file.about !== "";
 	const references: References = {
@@ -46,10 +48,15 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		),
 		partialSheetCount: 0,
 	};
-	const plays: SourcePlay[] = [];
+	const playOmissions: PlayOmissions[] = [];
+	const playedGameIds = new Set<string>();
 	const skipped: Skip[] = [];
 	const countOccurrence = createOccurrenceCounter();
-	for (const filePlay of file.plays) {
+	for (const [index, json] of file.plays.entries()) {
+		const filePlay = parseAtPath(bgStatsPlay, json, ["plays", index]);
+		playOmissions.push(pick(filePlay, ["ignored", "playImages", "rating"]));
+		for (const { gameRefId } of [filePlay, ...filePlay.expansionPlays])
+			playedGameIds.add(gameRefId);
 		const play = readPlay(filePlay, references);
 		if (!play) {
 			skipped.push({
@@ -68,14 +75,9 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 				),
 			);
 		}
-		plays.push(play);
+		yield { plays: [play] };
 	}
 	// A game that was only played is created by its plays, so it must not be reported as skipped.
-	const playedGameIds = new Set(
-		file.plays
-			.flatMap((play) => [play, ...play.expansionPlays])
-			.map(({ gameRefId }) => gameRefId),
-	);
 	const items = (isShared ? [] : file.games)
 		.filter(
 			(game) =>
@@ -92,9 +94,8 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		isShared ? [] : file.challenges,
 		references.games,
 	);
-	return {
+	yield {
 		items,
-		plays,
 		records: [
 			...readGuests(file, references.players),
 			...(isShared ? [] : readGroups(file, references.players)),
@@ -102,7 +103,7 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		],
 		skipped: [...skipped, ...challenges.skipped],
 		remarks: [
-			...describeOmissions(file),
+			...describeOmissions(file, playOmissions),
 			...describeOmission(
 				references.partialSheetCount,
 				"score sheet's rows for players whom they can't be tied to (totals are kept)",
@@ -111,4 +112,15 @@ export function readBgStats(json: unknown): ImportBatch | undefined {
 		],
 		isMeUnknown,
 	};
+}
+
+/** Undefined unless the JSON is a BG Stats export. */
+export function readBgStats(json: unknown): Iterable<ImportBatch> | undefined {
+	if (
+		typeof json !== "object" ||
+		!json ||
+		!("games" in json && "plays" in json)
+	)
+		return undefined;
+	return readBatches(parseAtPath(bgStatsExport, json, []));
 }

@@ -24,13 +24,6 @@ import type { FileContents, SourceFile } from "./source-file";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
 
-/** Each returns undefined for another app's file. BG Catalog's has the keys that identify BG Stats', so it comes first. */
-const JSON_READERS = [
-	["lidlift", readOwnJson],
-	["bgcatalog", readBgCatalog],
-	["bgstats", readBgStats],
-] as const;
-
 function parseJson(text: string): unknown {
 	try {
 		return JSON.parse(text);
@@ -41,10 +34,14 @@ function parseJson(text: string): unknown {
 
 function readJson(text: string): FileContents {
 	const json = parseJson(text);
-	for (const [source, readBatch] of JSON_READERS) {
-		const batch = readBatch(json);
-		if (batch) return { source, batches: [batch], sheet: null };
-	}
+	const ownBatch = readOwnJson(json);
+	if (ownBatch) return { source: "lidlift", batches: [ownBatch], sheet: null };
+	// BG Catalog's file has the keys that identify BG Stats', so it comes first.
+	const catalogBatch = readBgCatalog(json);
+	if (catalogBatch)
+		return { source: "bgcatalog", batches: [catalogBatch], sheet: null };
+	const batches = readBgStats(json);
+	if (batches) return { source: "bgstats", batches, sheet: null };
 	throw invalid(
 		"This JSON file is not an export from BG Stats, BG Catalog or Lidlift.",
 	);

@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit";
 import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import type { CleanGame } from "../prepare/clean-game";
@@ -18,22 +19,37 @@ function listNameKeys({ name, nameKey, isManual }: CleanGame): string[] {
 	];
 }
 
+/** Equal for source games that agree in everything that a match depends on. */
+function getMatchKey({
+	id,
+	externalId,
+	year,
+	isManual,
+	name,
+}: CleanGame): string {
+	return [id, externalId, year, isManual, name].join();
+}
+
 /** Finds the game that each source game stands for, and makes a manual game where there is none. */
 export async function matchGames(
 	scope: ChunkScope,
 	games: CleanGame[],
 ): Promise<(game: CleanGame) => string> {
 	// A manual game's id follows from its row, so a later import finds it even after it is renamed or linked.
-	const sources = [...new Set(games)].map((source) => ({
+	const sources = uniqBy(games, getMatchKey).map((source) => ({
 		source,
 		manualId: deriveId(scope.viewer.id, source.identity),
+		matchedId: scope.matchedGameIds.get(getMatchKey(source)),
 	}));
+	// An earlier chunk's match is looked up by id alone, which follows a link that was made since.
+	const newSources = sources.filter(({ matchedId }) => !matchedId);
 	const candidates = await readCandidates(scope, {
-		ids: sources.flatMap(({ source, manualId }) =>
-			source.id ? [source.id, manualId] : manualId,
+		ids: sources.flatMap(
+			({ source, manualId, matchedId }) =>
+				matchedId ?? (source.id ? [source.id, manualId] : manualId),
 		),
-		externalIds: sources.flatMap(({ source }) => source.externalId ?? []),
-		nameKeys: sources.flatMap(({ source }) => listNameKeys(source)),
+		externalIds: newSources.flatMap(({ source }) => source.externalId ?? []),
+		nameKeys: newSources.flatMap(({ source }) => listNameKeys(source)),
 	});
 	const under = (clue: string) => candidates.get(clue) ?? [];
 
@@ -53,11 +69,11 @@ export async function matchGames(
 		return id;
 	}
 
-	const gameIds = new Map<CleanGame, string>();
-	for (const { source, manualId } of sources) {
+	const gameIds = new Map<string, string>();
+	for (const { source, manualId, matchedId } of sources) {
 		const { id, externalId, year } = source;
 		const choice =
-			under(`id ${id}`)[0] ??
+			under(`id ${matchedId ?? id}`)[0] ??
 			under(`id ${manualId}`)[0] ??
 			chooseGame(
 				source,
@@ -76,8 +92,13 @@ export async function matchGames(
 				: choice.gameId;
 		if (!scope.gameClaims.has(gameId) && (id || externalId || year))
 			scope.gameClaims.set(gameId, { id, externalId, year });
-		gameIds.set(source, gameId);
+		const matchKey = getMatchKey(source);
+		scope.matchedGameIds.set(
+			matchKey,
+			typeof choice === "string" ? gameId : choice.id,
+		);
+		gameIds.set(matchKey, gameId);
 	}
 	await insertManualGames(scope, made);
-	return (game) => gameIds.get(game) as string;
+	return (game) => gameIds.get(getMatchKey(game)) as string;
 }

@@ -1,3 +1,4 @@
+import { stat } from "node:fs/promises";
 import { chunk, difference, range } from "es-toolkit";
 import { MEGABYTE } from "@lidlift/core/limits";
 import { pagesOf } from "@lidlift/core/rules/pages-of";
@@ -21,6 +22,8 @@ export interface RulebookText {
 const MAX_JSON_LENGTH = 16 * MEGABYTE;
 /** The document is reopened after this many pages, which frees their pictures. */
 const PAGES_PER_BATCH = 4;
+/** A file of at most this size has little to free, and is opened once. */
+const MAX_SINGLE_BATCH_BYTES = 8 * MEGABYTE;
 
 export async function countPages(path: string): Promise<number> {
 	const pageCount = await withDocument(path, pdfium.FPDF_GetPageCount);
@@ -40,7 +43,10 @@ async function readPages(
 		return readPageWords(page);
 	}
 
-	for (const batch of chunk(pageNumbers, PAGES_PER_BATCH))
+	const { size } = await stat(path);
+	const batchSize =
+		size > MAX_SINGLE_BATCH_BYTES ? PAGES_PER_BATCH : pageNumbers.length;
+	for (const batch of chunk(pageNumbers, batchSize))
 		await withDocument(path, (document) => {
 			for (const pageNumber of batch) {
 				const words = recognizedWords.get(pageNumber);

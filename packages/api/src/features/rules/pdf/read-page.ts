@@ -1,4 +1,4 @@
-import { clamp, memoize, partition, round } from "es-toolkit";
+import { clamp, partition, round } from "es-toolkit";
 import type { Box } from "@lidlift/core/rules/schemas";
 import { groupAdjacent } from "../layout/group-adjacent";
 import type { PageWords, Word } from "../layout/lines";
@@ -26,6 +26,7 @@ interface TextStyle extends Pick<Word, "font" | "size" | "baseline"> {
 	direction: Point;
 	tilt: number;
 	isPainted: boolean;
+	isIconFont: boolean;
 	clips: Bounds[];
 }
 
@@ -60,9 +61,10 @@ function readStyle(
 	object: number,
 	clips: Bounds[],
 ): TextStyle {
+	// Each embedded subset of a font has its own prefix.
 	const font = readOutputString((pointer, byteCount) =>
 		pdfium.FPDFText_GetFontInfo(textPage, charIndex, pointer, byteCount, 0),
-	);
+	).replace(/^[A-Z]{6}\+/, "");
 	const fontSize = pdfium.FPDFText_GetFontSize(textPage, charIndex);
 	pdfium.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
 	const angle = Math.atan2(readOutputFloat(1), readOutputFloat(0));
@@ -70,8 +72,7 @@ function readStyle(
 	const [cosine, sine] = [Math.cos(axisAngle), Math.sin(axisAngle)];
 	const verticalScale = readOutputFloat(3) * cosine - readOutputFloat(2) * sine;
 	return {
-		// Each embedded subset of a font has its own prefix.
-		font: font.replace(/^[A-Z]{6}\+/, ""),
+		font,
 		size: round(Math.abs(fontSize * verticalScale), 1),
 		baseline: readOutputFloat(4) * sine - readOutputFloat(5) * cosine,
 		direction: [cosine, sine],
@@ -79,6 +80,7 @@ function readStyle(
 		isPainted:
 			pdfium.FPDFTextObj_GetTextRenderMode(object) !==
 			FPDF_TEXTRENDERMODE_INVISIBLE,
+		isIconFont: ICON_FONT.test(font),
 		clips,
 	};
 }
@@ -163,14 +165,17 @@ function continuesLigature([first]: GlyphRun, previous: GlyphRun): boolean {
 function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
 	const pageClips = readPageClips(page);
 	const clipsByObject = readTextClips(page);
-	const getStyle = memoize(
-		({ object, charIndex }: { object: number; charIndex: number }) =>
-			readStyle(textPage, charIndex, object, [
-				...pageClips,
-				...(clipsByObject.get(object) ?? []),
-			]),
-		{ getCacheKey: ({ object }) => object },
-	);
+	const stylesByObject = new Map<number, TextStyle>();
+	function getStyle(charIndex: number): TextStyle {
+		const object = characterApi.FPDFText_GetTextObject(textPage, charIndex);
+		let style = stylesByObject.get(object);
+		if (!style) {
+			const clips = pageClips.concat(clipsByObject.get(object) ?? []);
+			style = readStyle(textPage, charIndex, object, clips);
+			stylesByObject.set(object, style);
+		}
+		return style;
+	}
 
 	const runs: GlyphRun[] = [];
 	let openRun: GlyphRun | undefined;
@@ -185,13 +190,10 @@ function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
 			openRun = undefined;
 			continue;
 		}
-		const style = getStyle({
-			object: characterApi.FPDFText_GetTextObject(textPage, charIndex),
-			charIndex,
-		});
+		const style = getStyle(charIndex);
 		const isIcon =
 			PRIVATE_USE.test(text) ||
-			ICON_FONT.test(style.font) ||
+			style.isIconFont ||
 			characterApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
 		characterApi.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
 		const glyph: Glyph = {
@@ -211,10 +213,9 @@ function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
 		if (isIcon || code === LINE_END_HYPHEN || IDEOGRAPHIC_STOP.test(text))
 			openRun = undefined;
 	}
-	return groupAdjacent(runs, continuesLigature).map(([first, ...rest]) => [
-		...first,
-		...rest.flat(),
-	]);
+	return groupAdjacent(runs, continuesLigature).map((group) =>
+		group.reduce((word, run) => [...word, ...run]),
+	);
 }
 
 function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
@@ -222,26 +223,24 @@ function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
 	const { font, size, baseline, direction } = (
 		glyphs[Math.floor(glyphs.length / 2)] ?? glyphs[0]
 	).style;
-	const bounds = getBounds([
+	const { minX, minY, maxX, maxY } = getBounds([
 		...glyphs[0].corners,
 		...(glyphs.at(-1) ?? glyphs[0]).corners,
 	]);
-	const corners: Point[] = [
-		[bounds.minX, bounds.minY],
-		[bounds.maxX, bounds.maxY],
-	];
-	const offsets = corners.map(([x, y]) => x * direction[0] + y * direction[1]);
-	const { minX, minY, maxX, maxY } = getBounds(corners.map(toPageFractions));
+	const startOffset = minX * direction[0] + minY * direction[1];
+	const endOffset = maxX * direction[0] + maxY * direction[1];
+	const [x1, y1] = toPageFractions([minX, minY]);
+	const [x2, y2] = toPageFractions([maxX, maxY]);
 	const box: Box = {
-		x: minX,
-		y: minY,
-		width: maxX - minX,
-		height: maxY - minY,
+		x: Math.min(x1, x2),
+		y: Math.min(y1, y2),
+		width: Math.abs(x2 - x1),
+		height: Math.abs(y2 - y1),
 	};
 	return {
 		text: glyphs.map(({ text }) => text).join(""),
-		left: Math.min(...offsets),
-		right: Math.max(...offsets),
+		left: Math.min(startOffset, endOffset),
+		right: Math.max(startOffset, endOffset),
 		baseline,
 		size,
 		font,

@@ -4,6 +4,9 @@ import { unreadable } from "./unreadable";
 const createLimitError = () => unreadable("too_complex");
 
 export const runPdfTask = createIsolatedRunner("pdf", createLimitError);
+export const runLargePdfTask = createIsolatedRunner("pdf", createLimitError, {
+	isLarge: true,
+});
 export const runPageImageTask = createIsolatedRunner(
 	"pageImages",
 	createLimitError,
