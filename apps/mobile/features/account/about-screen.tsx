@@ -44,6 +44,11 @@ export function AboutScreen(): ReactNode {
 								title="Friends"
 								subtitle="Owned games with their tags, and the plays that you tag them in"
 							/>
+							<ListRow
+								icon="link-variant"
+								title="Anyone with your link"
+								subtitle="The shelf, wishlist or game night that you made it for"
+							/>
 						</RowGroup>
 					</>
 				}

@@ -26,7 +26,7 @@ function LibraryAvatar({
 	return <PlayerAvatar player={toNightPlayer(attendee, library)} size={size} />;
 }
 
-/** A public page has no library with player colors, so there they follow the order of replies. */
+/** Known players keep their colors. On a public page, and for other attendees, colors follow the order of replies. */
 export function AttendeeAvatars({
 	night,
 	attendeeIds,
@@ -45,7 +45,7 @@ export function AttendeeAvatars({
 			className="shrink flex-row flex-wrap gap-1"
 		>
 			{attendees.map((attendee) => {
-				if (hasLibrary)
+				if (hasLibrary && (attendee.profile || attendee.guestId))
 					return (
 						<LibraryAvatar key={attendee.id} attendee={attendee} size={size} />
 					);
