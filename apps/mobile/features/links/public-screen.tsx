@@ -1,6 +1,7 @@
 import { router, usePathname } from "expo-router";
 import { use, type ComponentProps, type ReactNode } from "react";
 import { Button } from "@lidlift/ui/button";
+import { StateHeadingLevelContext } from "@lidlift/ui/empty-state";
 import {
 	CoverSourceContext,
 	type CoverSource,
@@ -21,13 +22,20 @@ export function useSignInHref(): string {
 	return `/sign-in?next=${encodeURIComponent(usePathname())}`;
 }
 
-/** The frame of a page that opens without sign-in. Its content draws the heading, and can't use the library's hooks. */
-export function PublicScreen(
-	props: Pick<
-		ComponentProps<typeof Screen>,
-		"title" | "scroll" | "footer" | "children"
-	>,
-): ReactNode {
+interface PublicScreenProps extends Pick<
+	ComponentProps<typeof Screen>,
+	"title" | "scroll" | "footer" | "children"
+> {
+	/** True if `children` render a level 1 heading. Otherwise their empty state's title is that heading. */
+	hasHeading?: boolean;
+}
+
+/** The frame of a page that opens without sign-in. Its content can't use the library's hooks. */
+export function PublicScreen({
+	hasHeading,
+	children,
+	...screenProps
+}: PublicScreenProps): ReactNode {
 	const isSignedIn = use(SessionContext) !== null;
 	return (
 		<CoverSourceContext value={resolveCoverSource}>
@@ -48,8 +56,12 @@ export function PublicScreen(
 						<Text variant="muted">No account needed</Text>
 					)
 				}
-				{...props}
-			/>
+				{...screenProps}
+			>
+				<StateHeadingLevelContext value={hasHeading ? 2 : 1}>
+					{children}
+				</StateHeadingLevelContext>
+			</Screen>
 		</CoverSourceContext>
 	);
 }

@@ -1,8 +1,11 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "../lib/colors";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
+
+/** The heading level of an empty, error or offline state's title: 1 on a screen that has no other heading. */
+export const StateHeadingLevelContext = createContext<1 | 2>(2);
 
 interface EmptyStateProps {
 	title: string;
@@ -23,6 +26,7 @@ export function EmptyState({
 	art,
 	children,
 }: EmptyStateProps): ReactNode {
+	const headingLevel = use(StateHeadingLevelContext);
 	return (
 		<View className="w-full max-w-[400px] grow justify-center gap-6 self-center py-8">
 			{art}
@@ -34,7 +38,7 @@ export function EmptyState({
 			<View className="gap-2 px-4">
 				<Text
 					variant="title"
-					level={2}
+					level={headingLevel}
 					className="text-center text-[23px] leading-[30px]"
 				>
 					{title}

@@ -146,7 +146,7 @@ export function SharedNightPage({
 	if (isSignedIn && night.viewerAttendeeId)
 		return <Redirect href={`/nights/${night.id}`} />;
 	return (
-		<PublicScreen title={night.title} scroll>
+		<PublicScreen title={night.title} hasHeading scroll>
 			{identity ? (
 				<VisitorNight
 					token={token}
