@@ -6,13 +6,9 @@ import {
 	shelfOf,
 	shelve,
 } from "../support/records";
+import { readDeviceStorage, waitForStoredText } from "./support/device-storage";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
-
-/** Cookies, localStorage and IndexedDB, serialized. */
-async function readDeviceStorage(page: Page) {
-	return JSON.stringify(await page.context().storageState({ indexedDB: true }));
-}
 
 async function deleteAccount(page: Page, handle: string) {
 	await page.getByRole("button", { name: "Delete account" }).click();
@@ -145,7 +141,7 @@ test("erases the device's copy when the account is deleted", async ({
 	const { page } = person;
 	await shelve(person, await catalogGame(person, "Wingspan"));
 	await page.goto("/settings");
-	await expect.poll(() => readDeviceStorage(page)).toContain("Wingspan");
+	await waitForStoredText(page, "Wingspan");
 
 	await deleteAccount(page, person.handle);
 

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { befriend, catalogGame, logPlay, playsOf } from "../support/records";
+import { waitForStoredText } from "./support/device-storage";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 import {
@@ -10,6 +11,7 @@ import {
 	openOnlyPlay,
 	savePlay,
 } from "./support/log-play-page";
+import { getPlayRows } from "./support/offline-steps";
 
 const PHONE = { hasTouch: true, isMobile: true };
 
@@ -227,6 +229,7 @@ test.describe("drafts", () => {
 		await fillScores(page, { You: "40", Jon: "12+7" });
 		await page.getByLabel("Notes").fill("Half-time");
 		await expect(page.getByLabel("Score for Jon")).toHaveValue("19");
+		await waitForStoredText(page, "Half-time");
 
 		await page.reload();
 		await expect(page.getByLabel("Score for Jon")).toHaveValue("19");
@@ -243,6 +246,7 @@ test.describe("drafts", () => {
 		await openLogPlay(ana);
 		await getButton(page, "Start timer").click();
 		await expect(getButton(page, "Stop timer at 00:00")).toBeVisible();
+		await waitForStoredText(page, `timerStartedAt\\":${startTime}`);
 
 		await page.clock.setFixedTime(startTime + 42 * 60_000);
 		await page.reload();
@@ -266,6 +270,8 @@ test.describe("drafts", () => {
 });
 
 test.describe("results", () => {
+	const getHeadline = (page) => page.getByRole("heading", { level: 1 });
+
 	test("ranks 50, 50 and 40 as 1, 1 and 3", async ({ newPerson }) => {
 		const ana = await newPerson("Ana");
 		const { page } = ana;
@@ -278,7 +284,7 @@ test.describe("results", () => {
 			/^1.*Kim/,
 			/^3.*You/,
 		]);
-		await expect(page.getByText("Tie", { exact: true })).toBeVisible();
+		await expect(getHeadline(page)).toHaveText("Jon and Kim tie");
 		await expectAccessible(page);
 	});
 
@@ -294,7 +300,7 @@ test.describe("results", () => {
 			has: page.getByLabel("Winner"),
 		});
 		await expect(winners).toHaveText([/You.*Team A · 60/, /Jon.*Team A · 60/]);
-		await expect(page.getByText("Tie", { exact: true })).toBeHidden();
+		await expect(getHeadline(page)).not.toContainText("tie");
 	});
 
 	test("records a lost co-operative play", async ({ newPerson }) => {
@@ -304,9 +310,7 @@ test.describe("results", () => {
 		await chooseRule(page, /Co-operative/);
 		await getCheckbox(page, "Lost together").click();
 		await savePlay(page);
-		await expect(
-			page.getByRole("link", { name: /Lost together/ }),
-		).toBeVisible();
+		await expect(getPlayRows(page)).toHaveText([/Lost together/]);
 		await expect
 			.poll(() => playsOf(ana))
 			.toMatchObject([{ rule: "cooperative", nobodyWon: true }]);
