@@ -1,11 +1,23 @@
+import { readdirSync } from "node:fs";
 import { expect } from "@playwright/test";
+import { createUnsubscribeToken } from "@lidlift/api/features/notifications/mail-preference";
 import { createHousehold } from "../support/households";
 import { makeMember } from "../support/make-member";
 import { ask, ferryman, readyRulebook } from "../support/rulebooks";
-import { expectAccessible } from "./support/expect-accessible";
+import { findAccessibilityViolations } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 import { openScreen } from "./support/open-screen";
-import { getFreePaths, populateAccount } from "./support/populate-account";
+import { LONG_DISPLAY_NAME, populateAccount } from "./support/populate-account";
+import {
+	getFriendPaths,
+	getMemberPaths,
+	getPlayPaths,
+	getShelfPaths,
+	getSignedOutPaths,
+	getStatsPaths,
+} from "./support/screen-paths";
+
+const ROUTES_DIRECTORY = new URL("../../apps/mobile/app", import.meta.url);
 
 const DEVICES = [
 	{ viewport: { width: 320, height: 568 }, colorScheme: "dark" },
@@ -13,67 +25,105 @@ const DEVICES = [
 	{ viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
 ] as const;
 
-async function getAllPaths(server, user) {
+const FREE_AREAS = {
+	"shelf, import and export": getShelfPaths,
+	play: getPlayPaths,
+	"stats and challenge": getStatsPaths,
+	"friend and game night": getFriendPaths,
+};
+const SIGNED_IN_AREAS = { ...FREE_AREAS, "rules and account": getMemberPaths };
+
+async function populateMemberAccount(server, user) {
 	const records = await populateAccount(server, user);
-	const { friend, game } = records;
-	await createHousehold(user, friend);
+	await createHousehold(user, records.friend);
 	await makeMember(user);
-	await ask(user, await readyRulebook(user, ferryman, game.id));
-	return [
-		...getFreePaths(records),
-		"/box-scan",
-		"/rules",
-		`/games/${game.id}/rules`,
-		`/games/${game.id}/guide`,
-		"/you",
-		"/household",
-		"/membership",
-		"/settings",
-		"/links",
-		"/blocked",
-		"/whats-new",
-		"/sync",
-		"/about",
-		"/copies",
-		"/groups",
-		"/campaigns",
-		"/challenges",
-		"/no-such-screen",
-	];
+	const rulebook = await readyRulebook(user, ferryman, records.game.id);
+	await ask(user, rulebook);
+	return {
+		...records,
+		rulebook,
+		unsubscribeToken: createUnsubscribeToken(server.context.settings, user.id),
+	};
+}
+
+/** The assertions are soft, so that one run reports the violations of every path. */
+async function expectAccessibleScreens(page, paths: string[]) {
+	for (const path of paths)
+		await test.step(path, async () => {
+			await openScreen(page, path);
+			expect.soft(await findAccessibilityViolations(page), path).toEqual([]);
+		});
+}
+
+/** The app's routes, such as "/games/[id]/stats". */
+function listRoutes() {
+	return readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: "utf8" })
+		.filter((file) => file.endsWith(".tsx") && !/(^|\/)[_+]/.test(file))
+		.map(
+			(file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, "") || "/",
+		);
+}
+
+function matchesRoute(path: string, route: string) {
+	const pattern = route.replace(/\[\w+\]/g, "[^/]+");
+	return new RegExp(`^${pattern}(\\?|$)`).test(path);
 }
 
 // The `faults` fixture also fails each test on a console error or a request to another host.
-for (const device of DEVICES) {
-	test(`every screen is accessible with long names at ${device.viewport.width} px, ${device.colorScheme}`, async ({
-		newPerson,
-		server,
-	}) => {
+for (const device of DEVICES)
+	test.describe(`with long names at ${device.viewport.width} px, ${device.colorScheme}`, () => {
+		test.use(device);
 		test.slow();
-		const user = await newPerson("Ana", device);
 
-		for (const path of await getAllPaths(server, user))
-			await test.step(path, async () => {
-				await openScreen(user.page, path);
-				await expectAccessible(user.page);
+		for (const [area, getPaths] of Object.entries(SIGNED_IN_AREAS))
+			test(`the ${area} screens are accessible`, async ({
+				newPerson,
+				server,
+			}) => {
+				const user = await newPerson(LONG_DISPLAY_NAME);
+				const records = await populateMemberAccount(server, user);
+
+				await expectAccessibleScreens(user.page, getPaths(records));
 			});
+
+		test("the signed-out screens are accessible", async ({ page, server }) => {
+			const owner = await server.newPerson(LONG_DISPLAY_NAME);
+			const records = await populateMemberAccount(server, owner);
+
+			await expectAccessibleScreens(page, getSignedOutPaths(records));
+		});
 	});
-}
+
+test("the accessibility tests open every route", async ({ server }) => {
+	const records = await populateMemberAccount(server, await server.newPerson());
+	const paths = [...Object.values(SIGNED_IN_AREAS), getSignedOutPaths].flatMap(
+		(getPaths) => getPaths(records),
+	);
+
+	const unopenedRoutes = listRoutes().filter(
+		(route) => !paths.some((path) => matchesRoute(path, route)),
+	);
+
+	// It exists only during sign-up, where sign-in.spec.ts checks it.
+	expect(unopenedRoutes).toEqual(["/welcome"]);
+});
 
 test.describe("a free account", () => {
 	const PAYWALL_TEXT = /membership|upgrade|subscri/i;
 
-	test("sees no paywall in shelf, plays, friends, import or export", async ({
-		newPerson,
-		server,
-	}) => {
-		const user = await newPerson("Ana");
+	for (const [area, getPaths] of Object.entries(FREE_AREAS))
+		test(`sees no paywall on the ${area} screens`, async ({
+			newPerson,
+			server,
+		}) => {
+			const user = await newPerson("Ana");
 
-		for (const path of getFreePaths(await populateAccount(server, user)))
-			await test.step(path, async () => {
-				await openScreen(user.page, path);
-				await expect(user.page.getByText(PAYWALL_TEXT)).toHaveCount(0);
-			});
-	});
+			for (const path of getPaths(await populateAccount(server, user)))
+				await test.step(path, async () => {
+					await openScreen(user.page, path);
+					await expect(user.page.getByText(PAYWALL_TEXT)).toHaveCount(0);
+				});
+		});
 
 	test("sees the paywall on a paid screen", async ({ newPerson }) => {
 		const { page } = await newPerson("Ana");

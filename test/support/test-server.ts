@@ -13,6 +13,8 @@ export type { SignedInPerson as TestPerson } from "@lidlift/dev-server/sign-up";
 export interface TestServerOptions
 	extends TestEnvironmentOptions, ServerDependencies {
 	webRoot?: string;
+	/** Receives each log line of level error or fatal. The default prints it. */
+	onErrorLine?: (line: string) => void;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -21,6 +23,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
 	standIns,
 	settings,
+	onErrorLine,
 	...parts
 }: TestServerOptions = {}) {
 	const environment = await createTestEnvironment({ standIns, settings });
@@ -30,7 +33,9 @@ export async function startTestServer({
 			...(standIns && environment.standIns.serverDependencies),
 			...parts,
 			settings: readSettings(environment.settings),
-			log: createLog({ write: (line) => keepLogLine(logLines, line) }),
+			log: createLog({
+				write: (line) => keepLogLine(logLines, line, onErrorLine),
+			}),
 		});
 		return {
 			...environment,

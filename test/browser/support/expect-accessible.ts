@@ -1,40 +1,41 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
-/** The page itself never scrolls, so look for what sticks out of the window with no scroller to bring it in. */
-function stickingOut(): string[] {
-	const inSidewaysScroller = (element: Element | null): boolean =>
+/** Describes the elements that overflow the viewport's right edge and have no horizontally scrolling ancestor. */
+function findOverflowingElements(): string[] {
+	const isInHorizontalScroller = (element: Element | null): boolean =>
 		element !== null &&
 		(/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-			inSidewaysScroller(element.parentElement));
+			isInHorizontalScroller(element.parentElement));
 	return [
 		...document.querySelectorAll(
 			"a, button, input, textarea, [role], div[dir], h1, h2",
 		),
 	]
 		.filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-		.filter((element) => !inSidewaysScroller(element.parentElement))
+		.filter((element) => !isInHorizontalScroller(element.parentElement))
 		.map(
 			(element) =>
 				element.textContent?.slice(0, 80) || element.outerHTML.slice(0, 80),
 		);
 }
 
-/** No axe violation, and nothing cut off or scrolling sideways. */
-export async function expectAccessible(page: Page) {
+/** Describes each axe violation and each element that overflows the viewport. */
+export async function findAccessibilityViolations(page: Page) {
 	const { violations } = await new AxeBuilder({ page })
 		.setLegacyMode()
 		.analyze();
-	expect(
-		violations.flatMap(({ id, nodes }) =>
+	const overflowingElements = await page.evaluate(findOverflowingElements);
+	return [
+		...violations.flatMap(({ id, nodes }) =>
 			nodes.map(
 				(node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
 			),
 		),
-		"axe violations",
-	).toEqual([]);
-	expect(
-		await page.evaluate(stickingOut),
-		"past the window's right edge",
-	).toEqual([]);
+		...overflowingElements.map((element) => `viewport-overflow: ${element}`),
+	];
+}
+
+export async function expectAccessible(page: Page) {
+	expect(await findAccessibilityViolations(page)).toEqual([]);
 }

@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import {
 	test as base,
 	expect,
@@ -23,6 +24,8 @@ export interface BrowserPerson extends TestPerson {
 }
 
 interface TestFixtures {
+	/** Adds the errors that the server logged during a failed test to that test's report. */
+	attachServerErrors: void;
 	/** Must be empty when the test ends. A test that provokes one takes it out. */
 	faults: string[];
 	/** A signed-in person with a browser of their own. Pass a person for their second device. */
@@ -34,23 +37,38 @@ interface TestFixtures {
 
 interface WorkerFixtures {
 	serverOptions: TestServerOptions;
+	serverErrorLines: string[];
 	server: TestServer;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
 	serverOptions: [{ standIns: true }, { scope: "worker", option: true }],
+	serverErrorLines: [[], { scope: "worker" }],
 	server: [
-		async ({ serverOptions }, use) => {
+		async ({ serverOptions, serverErrorLines }, use) => {
 			// A static import would also load the server in the process that only lists the tests.
 			const { startTestServer } = await import("../../support/test-server");
 			const server = await startTestServer({
 				webRoot: WEB_ROOT,
+				onErrorLine: (line) => serverErrorLines.push(line),
 				...serverOptions,
 			});
 			await use(server);
 			await server.close();
 		},
 		{ scope: "worker", timeout: 120_000 },
+	],
+	attachServerErrors: [
+		async ({ serverErrorLines }, use, testInfo) => {
+			await use();
+			const errorLines = serverErrorLines.splice(0);
+			if (testInfo.status === testInfo.expectedStatus) return;
+			if (errorLines.length === 0) return;
+			const path = testInfo.outputPath("server-errors.log");
+			await writeFile(path, errorLines.join("\n"));
+			await testInfo.attach("server errors", { path });
+		},
+		{ auto: true },
 	],
 	baseURL: ({ server }, use) => use(server.url),
 	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

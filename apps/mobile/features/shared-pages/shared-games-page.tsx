@@ -150,7 +150,11 @@ export function SharedGamesPage({ list }: { list: SharedGameList }): ReactNode {
 	const { kind, owner, items } = list;
 	const title = `${getFirstName(owner)}'s ${kind}`;
 	return (
-		<PublicScreen title={title} hasHeading footer={<VisitorAction owner={owner} />}>
+		<PublicScreen
+			title={title}
+			hasHeading
+			footer={<VisitorAction owner={owner} />}
+		>
 			<View>
 				<Text variant="title" level={1} numberOfLines={2}>
 					{title}
