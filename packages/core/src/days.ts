@@ -9,8 +9,11 @@ export const DAY_MS = 24 * 60 * 60_000;
 
 const DAY_FORMAT = "YYYY-MM-DD";
 
+/** Without dayjs, because every list row asks on each render. */
 export function today(): Day {
-	return dayjs().format(DAY_FORMAT);
+	const now = new Date();
+	const localTime = now.getTime() - now.getTimezoneOffset() * 60_000;
+	return new Date(localTime).toISOString().slice(0, 10);
 }
 
 export function addToDay(
@@ -35,13 +38,23 @@ export function describeMoment(time: number, now: Day): string {
 	return `${describeDay(dayjs(time).format(DAY_FORMAT), now)} at ${formatDate(time, "time")}`;
 }
 
-/** "today", "5 days ago", "2 years ago". */
+/** A month from 31 January is complete on the last day of February. */
+function countWholeMonths(from: Date, to: Date): number {
+	const isLastDay = new Date(to.getTime() + DAY_MS).getUTCDate() === 1;
+	const isPartial = to.getUTCDate() < from.getUTCDate() && !isLastDay;
+	const years = to.getUTCFullYear() - from.getUTCFullYear();
+	return (
+		years * 12 + to.getUTCMonth() - from.getUTCMonth() - (isPartial ? 1 : 0)
+	);
+}
+
+/** "today", "5 days ago", "2 years ago". Without dayjs, whose `diff` is slow for a screen of rows. */
 export function describeTimeSince(day: Day, now: Day = today()): string {
-	for (const unit of ["year", "month", "week"] as const) {
-		const count = dayjs(now).diff(day, unit);
-		if (count >= 1) return `${plural(count, unit)} ago`;
-	}
-	const days = dayjs(now).diff(day, "day");
+	const months = countWholeMonths(new Date(day), new Date(now));
+	if (months >= 12) return `${plural(Math.floor(months / 12), "year")} ago`;
+	if (months >= 1) return `${plural(months, "month")} ago`;
+	const days = (Date.parse(now) - Date.parse(day)) / DAY_MS;
+	if (days >= 7) return `${plural(Math.floor(days / 7), "week")} ago`;
 	if (days < 0) return `on ${describeDay(day, now)}`;
 	return ["today", "yesterday"][days] ?? `${days} days ago`;
 }

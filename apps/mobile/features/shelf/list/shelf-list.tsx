@@ -51,7 +51,9 @@ export const ShelfList = memo(function ShelfList({
 	);
 
 	// The list computes a layout for every row that it is given, so a new view is painted with its first rows.
-	const isNewView = useDeferredValue<unknown>(shelf.view, null) !== shelf.view;
+	// Compared by value, because shortening a scrolled list would lose its offset.
+	const viewKey = JSON.stringify(shelf.view);
+	const isNewView = useDeferredValue(viewKey, "") !== viewKey;
 	const firstRows = useMemo(
 		() => rows.slice(0, FIRST_PAINT_LINE_COUNT * columns),
 		[rows, columns],
