@@ -1,6 +1,8 @@
+import { mkdtemp, rm } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { devNull } from "node:os";
-import { beforeAll, describe, expect, test, vi } from "vitest";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { APP_LINK_PATHS } from "@lidlift/server/serve-app-links";
 import { runExpo, SERVER_URL } from "./run-expo";
 
@@ -78,7 +80,10 @@ describe("the server URL check", { timeout: EXPO_TIMEOUT_MS }, () => {
 	});
 
 	test("fails the bundle command that Xcode and Gradle run without a URL", async () => {
-		const command = `export:embed --platform ios --dev false --bundle-output ${devNull}`;
+		// Expo deletes the output path before it bundles.
+		const outputDirectory = await mkdtemp(join(tmpdir(), "lidlift-bundle-"));
+		onTestFinished(() => rm(outputDirectory, { recursive: true }));
+		const command = `export:embed --platform ios --dev false --bundle-output ${join(outputDirectory, "main.jsbundle")}`;
 		await expect(runExpo(command, undefined)).rejects.toThrow(MESSAGE);
 	});
 
