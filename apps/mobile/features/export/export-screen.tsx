@@ -73,13 +73,13 @@ function Files(): ReactNode {
 				icon="folder-zip-outline"
 				title="Everything"
 				amount={`3 files, ${plural(library.plays.filter((play) => play.photoUrl).length, "photo")}`}
-				description="Both spreadsheets, all your records as JSON, and your score photos and covers. This is the one to keep as a backup."
+				description="Both spreadsheets, all your records as JSON, and your score photos, covers and rulebooks. This is the one to keep as a backup."
 				partCount={partCount}
 				disabled={!online}
 			>
 				{partCount > 1 && (
 					<Text>
-						Your photos are spread over {partCount} zips, so that each is small
+						Your files are spread over {partCount} zips, so that each is small
 						enough to import. Keep them all. They import in any order.
 					</Text>
 				)}

@@ -34,7 +34,7 @@ export function useExport(
 				(await queryClient.fetchQuery(partCountQuery)) > archivePart.partCount
 			) {
 				// The server would refuse, and a browser shows no reason for a failed download.
-				throw new Error("Your photos now need more zips. Export each part.");
+				throw new Error("Your files now need more zips. Export each part.");
 			}
 			await saveExport(kind, replica.getState().library, archivePart);
 		},
