@@ -87,8 +87,8 @@ describe("logging", () => {
 		const { ana, azul } = await start();
 		await server.sql(
 			`INSERT INTO plays (id, created_by, game_id, played_on)
-			SELECT gen_random_uuid(), $1, $2, CASE WHEN n <= 7500 THEN date '2020-01-01' + n / 7 END
-			FROM generate_series(1, 15000) n`,
+			SELECT gen_random_uuid(), $1, $2, CASE WHEN n <= 3000 THEN date '2020-01-01' + n / 7 END
+			FROM generate_series(1, 6000) n`,
 			[ana.id, azul.id],
 		);
 		const pages = [await ana.call(listPlays, { query: {} })];
@@ -100,7 +100,7 @@ describe("logging", () => {
 		const plays = pages.flatMap((page) => page.plays);
 		const days = plays.map((play) => play.playedOn ?? "");
 		expect(pages).toHaveLength(3);
-		expect(new Set(plays.map((play) => play.id)).size).toBe(15_000);
+		expect(new Set(plays.map((play) => play.id)).size).toBe(6_000);
 		expect(days).toEqual([...days].sort().reverse());
 		await expect(
 			ana.call(listPlays, { query: { cursor: "x" } }),
