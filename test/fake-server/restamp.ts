@@ -1,5 +1,5 @@
 import {
-	openLedger,
+	trackTimestamps,
 	type TimestampTracker,
 } from "@lidlift/core/edits/field-timestamps";
 import type { Stamped } from "./world";
@@ -10,7 +10,7 @@ export function restamp<Row extends Stamped<unknown>>(
 	stamp: number,
 	change: (value: Row["value"], timestamps: TimestampTracker) => Row["value"],
 ): Row {
-	const timestamps = openLedger(row.stamps, stamp);
+	const timestamps = trackTimestamps(row.stamps, stamp);
 	return {
 		...row,
 		value: change(row.value, timestamps),

@@ -10,7 +10,7 @@ export interface TimestampTracker {
 }
 
 /** With no arguments every claim succeeds, which is how a device applies its queue to a snapshot. */
-export function openLedger(
+export function trackTimestamps(
 	stored: FieldTimestamps = {},
 	timestamp = 0,
 ): TimestampTracker {
@@ -29,7 +29,7 @@ export function openLedger(
 export function writeFields<T extends object>(
 	record: T,
 	changes: Partial<NoInfer<T>>,
-	timestamps: TimestampTracker = openLedger(),
+	timestamps: TimestampTracker = trackTimestamps(),
 	prefix = "",
 ): T {
 	const claimedEntries = Object.entries(changes).filter(

@@ -1,6 +1,6 @@
 import {
 	mergeTimestamps,
-	openLedger,
+	trackTimestamps,
 	writeFields,
 	type FieldTimestamps,
 } from "../edits/field-timestamps";
@@ -27,7 +27,7 @@ export function changeContribution(
 	{ status, removed }: Partial<Contribution>,
 	stamp: number,
 ): Contribution {
-	const timestamps = openLedger(contribution.stamps, stamp);
+	const timestamps = trackTimestamps(contribution.stamps, stamp);
 	return {
 		...writeFields(contribution, { status, removed }, timestamps),
 		stamps: timestamps.stamps,

@@ -1,6 +1,6 @@
 import {
-	openLedger,
 	recordArrival,
+	trackTimestamps,
 	type FieldTimestamps,
 } from "../edits/field-timestamps";
 import {
@@ -47,7 +47,7 @@ export function addTrackedItem(
 	addition: ShelfAddition,
 	edit: ItemEdit,
 ): TrackedItem {
-	const timestamps = openLedger(existing?.stamps, edit.stamp);
+	const timestamps = trackTimestamps(existing?.stamps, edit.stamp);
 	const record = addShelfRecord(existing, addition, edit, timestamps);
 	// A wish for a game that is on the shelf is a merge, in which owned beats wishlist.
 	const setsStatus = addition.status === "owned" || existing?.removed;
@@ -88,7 +88,7 @@ export function changeTrackedItem<Item extends TrackedItem>(
 	if (contribution)
 		contributions[profileId] = changeContribution(contribution, change, stamp);
 
-	const timestamps = openLedger(item.stamps, stamp);
+	const timestamps = trackTimestamps(item.stamps, stamp);
 	return pruneContributions({
 		...changeShelfRecord(item, change, timestamps),
 		contributions,

@@ -1,5 +1,5 @@
 import {
-	openLedger,
+	trackTimestamps,
 	writeFields,
 	type TimestampTracker,
 } from "../edits/field-timestamps";
@@ -136,7 +136,7 @@ function mergeResult(
 export function changePlay(
 	stored: Play,
 	requestedChange: PlayChange,
-	timestamps: TimestampTracker = openLedger(),
+	timestamps: TimestampTracker = trackTimestamps(),
 ): Play {
 	const play = applyCategoryRenames(stored, requestedChange, timestamps);
 	const change = updateCategoryNames(requestedChange, play, timestamps.stamps);

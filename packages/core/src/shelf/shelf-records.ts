@@ -1,7 +1,7 @@
 import { alreadyOnShelf } from "../edits/errors";
 import {
 	mergeTimestamps,
-	openLedger,
+	trackTimestamps,
 	writeFields,
 	type FieldTimestamps,
 	type TimestampTracker,
@@ -37,7 +37,7 @@ export function addShelfRecord(
 	existing: ShelfRecord | undefined,
 	{ gameId, status, tags, addedAt }: ShelfAddition,
 	adder: { profileId: string; stamp: number },
-	timestamps: TimestampTracker = openLedger(),
+	timestamps: TimestampTracker = trackTimestamps(),
 ): ShelfRecord {
 	const isLatest = timestamps.claim("removed");
 	if (existing && !(existing.removed && isLatest)) {
@@ -63,7 +63,7 @@ export function addShelfRecord(
 export function changeShelfRecord<Item extends ShelfRecord>(
 	item: Item,
 	change: ShelfChange,
-	timestamps: TimestampTracker = openLedger(),
+	timestamps: TimestampTracker = trackTimestamps(),
 ): Item {
 	const { status, removed } = change;
 	return {

@@ -1,5 +1,8 @@
 import { tooManyTags } from "../edits/errors";
-import { openLedger, type TimestampTracker } from "../edits/field-timestamps";
+import {
+	trackTimestamps,
+	type TimestampTracker,
+} from "../edits/field-timestamps";
 import { limits } from "../limits";
 
 /** "Party" and "party" are one tag; "2" and "2+" are not. */
@@ -42,7 +45,7 @@ export function changeTags(
 export function renameTag<Entry extends { tags: string[] }>(
 	entry: Entry,
 	{ from, to }: { from: string; to: string | null },
-	timestamps: TimestampTracker = openLedger(),
+	timestamps: TimestampTracker = trackTimestamps(),
 ): Entry {
 	const isRenamed = (tag: string) => tagKey(tag) === tagKey(from);
 	if (!entry.tags.some(isRenamed) || !claimTag(timestamps, from)) return entry;

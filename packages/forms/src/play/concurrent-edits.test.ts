@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { trackTimestamps } from "@lidlift/core/edits/field-timestamps";
 import { buildManualGame } from "@lidlift/core/games/game-records";
 import { isOverruled } from "@lidlift/core/plays/derive-result";
 import { buildPlay, changePlay } from "@lidlift/core/plays/play-records";
@@ -63,9 +63,9 @@ function applyEdits(edits: Edit[], play = initialPlay): Play[] {
 		const copy = pullsFirst ? stored : copies[device]!;
 		const { change } = editInForm(copy, steps);
 		copies[device] = changePlay(copy, change);
-		const ledger = openLedger(timestamps, timestamp);
-		stored = changePlay(stored, change, ledger);
-		timestamps = ledger.stamps;
+		const tracker = trackTimestamps(timestamps, timestamp);
+		stored = changePlay(stored, change, tracker);
+		timestamps = tracker.stamps;
 		return stored;
 	});
 }
@@ -304,11 +304,11 @@ test("a single device stores the score sheet that its form showed", () => {
 		fc.property(
 			fc.array(fc.array(sheetStep, { maxLength: 4 })),
 			(stepLists) => {
-				const ledger = openLedger();
+				const tracker = trackTimestamps();
 				let play = initialPlay;
 				for (const steps of stepLists) {
 					const { entered, change } = editInForm(play, steps);
-					play = changePlay(play, change, ledger);
+					play = changePlay(play, change, tracker);
 					expect(getSheet(play)).toEqual(getSheet(entered));
 				}
 			},

@@ -12,8 +12,8 @@ import {
 	type StoredRecord,
 } from "@lidlift/core/collections/records";
 import {
-	openLedger,
 	recordArrival,
+	trackTimestamps,
 } from "@lidlift/core/edits/field-timestamps";
 import { personal } from "@lidlift/core/games/personal-data";
 import { notFound } from "@lidlift/core/http/api-error";
@@ -72,7 +72,7 @@ export async function createRecord(
 	const { store, viewer } = edit;
 	const id = (body.id as string | undefined) ?? randomUUID();
 	const existing = await lockRecord(edit, collection, id);
-	const timestamps = openLedger(existing?.stamps, edit.stamp);
+	const timestamps = trackTimestamps(existing?.stamps, edit.stamp);
 	if (existing && !(existing.deleted && timestamps.claim("deleted")))
 		return existing.record;
 
@@ -111,7 +111,7 @@ export async function updateRecord(
 		collection.references,
 		stored.record,
 	);
-	const timestamps = openLedger(stored.stamps, edit.stamp);
+	const timestamps = trackTimestamps(stored.stamps, edit.stamp);
 	const record = changeRecord(collection, stored.record, change, timestamps);
 	if (collection.name === personal.name)
 		await keepReplacedNote(edit, {
@@ -135,7 +135,7 @@ export async function deleteRecord(
 ): Promise<void> {
 	const stored = await lockRecord(edit, collection, params.id);
 	if (!stored) throw notFound(collection.recordName);
-	const timestamps = openLedger(stored.stamps, edit.stamp);
+	const timestamps = trackTimestamps(stored.stamps, edit.stamp);
 	// Deleting a record that has since been merged must not delete the one that it was merged into.
 	if (stored.record.id !== params.id || !timestamps.claim("deleted")) return;
 	await saveRecord(edit, collection, {

@@ -4,7 +4,7 @@ import {
 	notACatalogGame,
 	notYourGame,
 } from "@lidlift/core/edits/errors";
-import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { trackTimestamps } from "@lidlift/core/edits/field-timestamps";
 import {
 	isDifferentTitle,
 	pickMissingFacts,
@@ -80,7 +80,7 @@ export async function updateManualGame(
 	if (!editable) return store.requireVisibleGame(viewer, id);
 
 	const { row, scope, requiresCopy, copyMakerId } = editable;
-	const timestamps = openLedger(row.stamps, stamp);
+	const timestamps = trackTimestamps(row.stamps, stamp);
 	const changed = {
 		...changeGame(row, change, timestamps),
 		stamps: timestamps.stamps,

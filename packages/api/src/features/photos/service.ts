@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { trackTimestamps } from "@lidlift/core/edits/field-timestamps";
 import type { Edit } from "../edits/apply-once";
 import { createMembersOnlyError } from "../membership/is-member";
 import { revisePlay } from "../plays/repository";
@@ -30,7 +30,7 @@ export async function storePhoto(
 /** Locks the logger's play, and says whether this edit is the last word on its photo. */
 async function claimPhoto(edit: Edit, playId: string): Promise<boolean> {
 	const { stamps } = await lockOwnPlay(edit, playId);
-	const timestamps = openLedger(stamps, edit.stamp);
+	const timestamps = trackTimestamps(stamps, edit.stamp);
 	if (!timestamps.claim("photo")) return false;
 	await revisePlay(edit.db, playId, { stamps: timestamps.stamps });
 	return true;

@@ -7,7 +7,7 @@ import {
 	leftThePlay,
 	notYourPlay,
 } from "@lidlift/core/edits/errors";
-import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { trackTimestamps } from "@lidlift/core/edits/field-timestamps";
 import { notFound } from "@lidlift/core/http/api-error";
 import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
 import { getPlayerField } from "@lidlift/core/plays/participant-records";
@@ -123,7 +123,7 @@ export async function updatePlay(
 ): Promise<void> {
 	const change = await resolveInput(edit, input);
 	const play = await lockOwnPlay(edit, id);
-	const timestamps = openLedger(play.stamps, edit.stamp);
+	const timestamps = trackTimestamps(play.stamps, edit.stamp);
 	const changed = changePlay(play, change, timestamps);
 	await processNewTags(edit, changed, play);
 	await keepReplacedNote(edit, {
@@ -144,7 +144,7 @@ export async function setPlayDeleted(
 	deleted: boolean,
 ): Promise<void> {
 	const { stamps } = await lockOwnPlay(edit, id);
-	const timestamps = openLedger(stamps, edit.stamp);
+	const timestamps = trackTimestamps(stamps, edit.stamp);
 	if (timestamps.claim("deleted"))
 		await edit.store.revisePlay(id, { deleted, stamps: timestamps.stamps });
 }

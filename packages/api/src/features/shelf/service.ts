@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { openLedger } from "@lidlift/core/edits/field-timestamps";
+import { trackTimestamps } from "@lidlift/core/edits/field-timestamps";
 import {
 	addTrackedItem,
 	changeTrackedItem,
@@ -94,7 +94,7 @@ export async function renameShelfTag(
 	const shelfId = await lockShelf(edit);
 	const items = await edit.store.lockShelfItems({ shelfIds: [shelfId] });
 	const changed = items.flatMap((item) => {
-		const timestamps = openLedger(item.stamps, edit.stamp);
+		const timestamps = trackTimestamps(item.stamps, edit.stamp);
 		const renamed = renameTag(item, renaming, timestamps);
 		return renamed === item ? [] : { ...renamed, stamps: timestamps.stamps };
 	});
