@@ -10,6 +10,7 @@ import {
 import { getEndTime, getStartDay } from "./night-time";
 import type { Attendee, Night } from "./schemas";
 
+const EARLY_START_MS = 60 * 60_000;
 const OVERRUN_MS = 4 * 60 * 60_000;
 
 /** Only friends can be tagged, so anyone else plays as a guest. */
@@ -25,7 +26,7 @@ export function toNightPlayer(
 		: toGuestPlayer({ id: guestId, name });
 }
 
-/** The viewer's plays of the night's day, or past its midnight, that have its place or another attendee. Oldest first. */
+/** The viewer's plays of the night's day, or past its midnight, that have its place or, from its start, another attendee. Oldest first. */
 export function listNightPlays(
 	night: Night,
 	library: Pick<Library, "account" | "people" | "plays">,
@@ -42,13 +43,18 @@ export function listNightPlays(
 		playedOn === startDay ||
 		(playedOn === nextDay &&
 			Date.parse(loggedAt) <= getEndTime(night) + OVERRUN_MS);
-	const isWithGroup = ({ place, participants }: Play) =>
-		(place !== null && place === night.place && participants.length > 1) ||
+	const isAtPlace = ({ place, participants }: Play) =>
+		place !== null && place === night.place && participants.length > 1;
+	const isWithAttendee = ({ loggedAt, participants }: Play) =>
+		Date.parse(loggedAt) >= Date.parse(night.startsAt) - EARLY_START_MS &&
 		participants.some((participant) =>
 			otherPlayers.some((player) => isSamePlayer(player, participant)),
 		);
 
 	return library.plays
-		.filter((play) => isDuringNight(play) && isWithGroup(play))
+		.filter(
+			(play) =>
+				isDuringNight(play) && (isAtPlace(play) || isWithAttendee(play)),
+		)
 		.reverse();
 }

@@ -64,6 +64,7 @@ test.each([
 
 test.each([
 	["with an attendee", "2027-01-15T21:00", "Jon", 1],
+	["logged hours before the start", "2027-01-15T12:00", "Jon", 0],
 	["just after midnight", "2027-01-16T00:40", "Jon", 1],
 	["of the next afternoon", "2027-01-16T15:00", "Jon", 0],
 	["with other people", "2027-01-15T12:00", "Kim", 0],
