@@ -32,9 +32,16 @@ function play({
 		{ profileId: "me", isWinner: won, categoryScores: scores },
 		{ guestName: guest, isWinner: guestWon },
 	];
+	const loggedAt = new Date(++made).toISOString();
 	return buildPlay(
-		{ gameId: "azul", playedOn: "2026-04-16", participants, ...fields },
-		{ profileId: "me", stamp: ++made },
+		{
+			gameId: "azul",
+			playedOn: "2026-04-16",
+			loggedAt,
+			participants,
+			...fields,
+		},
+		{ profileId: "me", stamp: made },
 		() => `id-${++made}`,
 	);
 }
