@@ -17,6 +17,8 @@ async function openLinkDialog(page: Page, manualGameId: string) {
 	await page.goto(`/games/${manualGameId}`);
 	await selectMenuItem(page, "Game options", "Link to the catalog");
 	await page.getByRole("searchbox", { name: "Search games" }).fill("wingspan");
+	// The device lists its own games first, and the catalog's results then reuse their rows.
+	await page.getByRole("button", { name: /^Wingspan: European/ }).waitFor();
 	await page.getByRole("button", { name: /^Wingspan 2019/ }).click();
 }
 

@@ -115,7 +115,7 @@ test("a group's league table compares wins with chance", async () => {
 	await ana.call(collectionRoutes.createGroup, { body });
 	await page.goto("/groups");
 
-	await getLink("Thursdays").click();
+	await getLink(/^Thursdays/).click();
 
 	await expect(
 		getLink("1. You: +0.8, won 2 of 3 · 1.3 expected"),

@@ -175,6 +175,7 @@ describe("BoardGameGeek", () => {
 			unmatched: [],
 			unmatchedGames: [],
 			unmatchedCount: 0,
+			correctionCount: 0,
 			skips: [],
 			remarks: [],
 			canRetry: false,
