@@ -1,5 +1,11 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+	Fragment,
+	useRef,
+	useState,
+	type ReactElement,
+	type ReactNode,
+} from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
@@ -66,11 +72,14 @@ export function GameSearch({
 				<VirtualList
 					ref={list}
 					data={shown}
-					renderItem={({ item }) =>
-						renderGame?.(item) ?? (
-							<GameRow game={item} showYear onPress={() => onPick?.(item)} />
-						)
-					}
+					renderItem={({ item }) => (
+						// The key ends a press when later results put another game in this cell.
+						<Fragment key={item.id}>
+							{renderGame?.(item) ?? (
+								<GameRow game={item} showYear onPress={() => onPick?.(item)} />
+							)}
+						</Fragment>
+					)}
 					ListHeaderComponent={
 						<LoadNotice
 							error={error}
