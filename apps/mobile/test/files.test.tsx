@@ -4,7 +4,6 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
-import { api } from "@/lib/api";
 import { saveTextFile } from "@/lib/files/save-file";
 import { tokenStore } from "@/lib/session/token-store";
 import { renderApp, server } from "./support/render-app";
@@ -62,7 +61,9 @@ test("signing out deletes picked photos and files, and keeps the app's assets", 
 describe("uploading a picked file", () => {
 	afterEach(() => jest.restoreAllMocks());
 
-	function uploadPickedFile(options?) {
+	async function uploadPickedFile(options?) {
+		// The client copies axios's defaults, so it must load after render-app has set the adapter.
+		const { api } = await import("@/lib/api");
 		const { uri } = createCacheFile("DocumentPicker/copy.pdf");
 		const file = { uri, name: "Azul [EN].pdf", type: "application/pdf" };
 		const body = { gameId: server.game("Azul").id };
