@@ -1,4 +1,4 @@
-// The web chunk of the screens that must open instantly, but that the shelf's first paint does not need.
+// The screens that must open instantly, but that the shelf's first paint does not need.
 export { AboutScreen } from "@/features/account/about-screen";
 export { SettingsScreen } from "@/features/account/settings-screen";
 export { YouScreen } from "@/features/account/you-screen";

@@ -10,15 +10,15 @@ import { reloadIfOutdated } from "@/lib/reload-if-outdated";
 
 // Metro moves a module that two chunks import into the initial download, so screens that share much code share a chunk.
 const chunkLoaders = {
-	core: () => import("./core-screens"),
+	core: async () => (await import("./main-chunk")).coreScreens,
 	export: () => import("@/features/export/export-screen"),
-	friends: () => import("./social-screens"),
+	friends: async () => (await import("./main-chunk")).socialScreens,
 	household: () => import("@/features/household/household-screen"),
 	imports: () => import("@/features/imports/screens"),
 	membership: () => import("@/features/membership/membership-screen"),
 	rules: () => import("@/features/rules/screens"),
 	scan: () => import("@/features/scan/screens"),
-	sharedPages: () => import("./social-screens"),
+	sharedPages: async () => (await import("./main-chunk")).socialScreens,
 };
 
 export type ChunkName = keyof typeof chunkLoaders;
