@@ -7,15 +7,13 @@ import { renderApp, server } from "./support/render-app";
 
 describe("on a phone set to German", () => {
 	beforeEach(async () => {
-		jest
-			.mocked(getLocales)
-			.mockReturnValueOnce([
-				{
-					languageTag: "de-DE",
-					decimalSeparator: ",",
-					digitGroupingSeparator: ".",
-				},
-			]);
+		jest.mocked(getLocales).mockReturnValueOnce([
+			{
+				languageTag: "de-DE",
+				decimalSeparator: ",",
+				digitGroupingSeparator: ".",
+			},
+		]);
 		const ana = server.newPerson();
 		const play = await logPlay(ana, server.game("Azul"), {
 			playedOn: "2024-03-04",
