@@ -31,6 +31,14 @@ const ARBITRARIES_BY_FORMAT = {
 	"date-time": fc.constantFrom("2026-04-05T19:30:00.000Z"),
 };
 
+/** For fields whose refinement accepts no general text. */
+const ARBITRARIES_BY_FIELD = {
+	timeZone: fc.constantFrom("UTC", "Europe/Oslo", "America/St_Johns"),
+};
+
+// fast-check retries a filter without limit.
+const MAX_REJECTION_COUNT = 10_000;
+
 function createStringArbitrary({ format, pattern, maxLength }) {
 	if (format in ARBITRARIES_BY_FORMAT) return ARBITRARIES_BY_FORMAT[format];
 	if (pattern) return fc.stringMatching(new RegExp(pattern));
@@ -96,7 +104,7 @@ function createArbitrary(node) {
 				Object.fromEntries(
 					Object.entries(node.properties).map(([field, child]) => [
 						field,
-						createArbitrary(child),
+						ARBITRARIES_BY_FIELD[field] ?? createArbitrary(child),
 					]),
 				),
 				{ noNullPrototype: true },
@@ -113,13 +121,16 @@ export function createSchemaArbitrary(
 	schema: z.ZodType,
 	validateRecord?: (fields) => void,
 ) {
+	let rejectionCount = 0;
 	return createArbitrary(z.toJSONSchema(schema, { io: "input" })).filter(
 		(fields) => {
 			try {
 				schema.parse(fields);
 				validateRecord?.(fields);
+				rejectionCount = 0;
 				return true;
-			} catch {
+			} catch (error) {
+				if (++rejectionCount > MAX_REJECTION_COUNT) throw error;
 				return false;
 			}
 		},
