@@ -13,7 +13,7 @@ export function sampleResult(
 	dice: Dice,
 ): Pick<Play, "rule" | "categories" | "nobodyWon" | "participants"> {
 	const firstRoleIndex = roles ? dice.between(0, roles.length - 1) : 0;
-	const seats = players.map((player, index) => {
+	const participants = players.map((player, index) => {
 		const scores = Object.entries(points).map(([category, range]) => [
 			category,
 			dice.between(...range),
@@ -25,17 +25,17 @@ export function sampleResult(
 			categoryScores: Object.fromEntries(scores),
 		});
 	});
-	const seatIds = seats.map(({ id }) => id);
-	let winnerIds = proposeWinners(rule, seats);
-	if (rule === "noPoints") winnerIds = [dice.favor(seatIds)];
-	if (rule === "cooperative" && dice.chance(60)) winnerIds = seatIds;
+	const participantIds = participants.map(({ id }) => id);
+	let winnerIds = proposeWinners(rule, participants);
+	if (rule === "noPoints") winnerIds = [dice.favor(participantIds)];
+	if (rule === "cooperative" && dice.chance(60)) winnerIds = participantIds;
 	return {
 		rule,
 		categories: Object.keys(points),
 		nobodyWon: winnerIds.length === 0,
-		participants: seats.map((seat) => ({
-			...seat,
-			isWinner: winnerIds.includes(seat.id),
+		participants: participants.map((participant) => ({
+			...participant,
+			isWinner: winnerIds.includes(participant.id),
 		})),
 	};
 }

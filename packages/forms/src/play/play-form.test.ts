@@ -22,7 +22,7 @@ import {
 	setStartPlayer,
 	setTurnOrder,
 } from "./player-steps";
-import { readPlay, readSeats } from "./read-play";
+import { readParticipants, readPlay } from "./read-play";
 import {
 	chooseRule,
 	setRanks,
@@ -55,7 +55,7 @@ const score = (seatId: string, typed: string, row = 0) =>
 const table = (...names: string[]) =>
 	after(blankValues("play", game, sheet, "2026-04-16"), ...names.map(seat));
 const winners = (values: PlayValues) =>
-	readSeats(values).flatMap(({ id, isWinner }) => (isWinner ? id : []));
+	readParticipants(values).flatMap(({ id, isWinner }) => (isWinner ? id : []));
 const reopened = (values: PlayValues) => {
 	const rest = { createdBy: "me", loggedAt: "", roundOf: null, photoUrl: null };
 	return valuesOfPlay({ ...readPlay(values), ...rest }, game, []);
@@ -83,11 +83,16 @@ test("a team is crowned as one, and a won co-op includes a late arrival", () => 
 test("no step drops a typed score on the way", () => {
 	expect(after(table("a"), addCategory("Birds")).categories).toEqual(["Birds"]);
 	const split = after(duel, addCategory("Eggs"), score("a", "4", 1));
-	expect(readSeats(split)[0]?.categoryScores).toEqual({ Score: 16, Eggs: 4 });
-	expect(readSeats(after(split, removeCategory(0)))[0]?.total).toBe(4);
+	expect(readParticipants(split)[0]?.categoryScores).toEqual({
+		Score: 16,
+		Eggs: 4,
+	});
+	expect(readParticipants(after(split, removeCategory(0)))[0]?.total).toBe(4);
 
 	const lineUp = seatLineUp(["B", "c", "C"].map(guestPlayer), () => "c");
-	const totals = readSeats(after(duel, lineUp)).map(({ total }) => total);
+	const totals = readParticipants(after(duel, lineUp)).map(
+		({ total }) => total,
+	);
 	expect(totals).toEqual([12.5, null, 16]);
 });
 
@@ -195,7 +200,11 @@ test("ranks give places and a winner without scores", () => {
 
 test("ranks are cleared when scores contradict them", () => {
 	const scored = after(ranked, score("a", "9"), score("b", "1"));
-	expect(readSeats(scored).map(({ rank }) => rank)).toEqual([null, null, null]);
+	expect(readParticipants(scored).map(({ rank }) => rank)).toEqual([
+		null,
+		null,
+		null,
+	]);
 });
 
 test("a new start player rotates the turn order", () => {
@@ -247,7 +256,9 @@ test.each([[["Score"]], [["Round 1"]], [["Birds", "Eggs"]]])(
 			score("a", "4", 1),
 			replaceSheet(categories),
 		);
-		expect(readSeats(changed).map(({ total }) => total)).toEqual([20, 12.5]);
+		expect(readParticipants(changed).map(({ total }) => total)).toEqual([
+			20, 12.5,
+		]);
 	},
 );
 
@@ -293,7 +304,7 @@ test("an unsigned number in a penalty row is subtracted", () => {
 		score("a", "40"),
 		score("a", "3", 1),
 	);
-	expect(readSeats(form)[0]?.total).toBe(37);
+	expect(readParticipants(form)[0]?.total).toBe(37);
 });
 
 test("a sum in a penalty row is subtracted whole", () => {
@@ -302,5 +313,5 @@ test("a sum in a penalty row is subtracted whole", () => {
 		score("a", "40"),
 		score("a", "3+4", 1),
 	);
-	expect(readSeats(form)[0]?.total).toBe(33);
+	expect(readParticipants(form)[0]?.total).toBe(33);
 });

@@ -56,7 +56,7 @@ export function readResult(values: PlayValues): Result {
 	);
 }
 
-export function readSeats(values: PlayValues): Participant[] {
+export function readParticipants(values: PlayValues): Participant[] {
 	return readResult(values).participants;
 }
 
@@ -101,6 +101,6 @@ export function readPlay(values: PlayValues): EnteredPlay {
 		tags: readTags(values),
 		campaignId: values.campaignId,
 		expansionIds: values.expansions.map((expansion) => expansion.id),
-		participants: readSeats(values),
+		participants: readParticipants(values),
 	};
 }

@@ -7,14 +7,14 @@ import { hasWon } from "@lidlift/core/plays/results";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { sidesOf } from "@lidlift/core/plays/sides";
 import { toWinnerValues, type PlayStep } from "./play-values";
-import { readResult, readSeats } from "./read-play";
+import { readParticipants, readResult } from "./read-play";
 
 /** Another rule decides afresh, but crowns that were handed out still hold when there are no points. */
 export function chooseRule(rule: PlayRule): PlayStep {
 	return (values) => {
 		if (rule === values.rule) return {};
 		const keepsWinners = rule === "noPoints" && Array.isArray(values.winners);
-		const winnerIds = readSeats(values).flatMap(({ id, isWinner }) =>
+		const winnerIds = readParticipants(values).flatMap(({ id, isWinner }) =>
 			isWinner ? id : [],
 		);
 		return {
@@ -40,7 +40,9 @@ export function setWinners(winnerIds: string[]): PlayStep {
 /** Moves the win to a player's side. If that side is already the only winner, the scores decide again. */
 export function toggleWinner(seatId: string): PlayStep {
 	return (values) => {
-		const [winner, ...coWinners] = sidesOf(readSeats(values)).filter(hasWon);
+		const [winner, ...coWinners] = sidesOf(readParticipants(values)).filter(
+			hasWon,
+		);
 		const isOnlyWinner =
 			coWinners.length === 0 && winner?.seats.some(({ id }) => id === seatId);
 		return setWinners(isOnlyWinner ? [] : [seatId])(values);

@@ -13,7 +13,7 @@ import {
 import { hasScores, TOTAL_ROW, type Cell } from "./cells";
 import type { PlayStep, PlayValues } from "./play-values";
 import { updateParticipant } from "./player-steps";
-import { readSeats } from "./read-play";
+import { readParticipants } from "./read-play";
 import { chooseRule } from "./result-steps";
 
 type SheetValues = Pick<PlayValues, "categories" | "seats">;
@@ -100,7 +100,7 @@ export function removeCategory(row: number): PlayStep {
 /** Replaces all rows. Each player keeps their total: in the first round or the plain score, or else as a typed total. */
 export function replaceSheet(categories: string[]): PlayStep {
 	return (values) => {
-		const totals = readSeats(values).map(({ total }) =>
+		const totals = readParticipants(values).map(({ total }) =>
 			total === null ? "" : formatScore(total),
 		);
 		const usesFirstRow = isPlainSheet(categories) || isRoundSheet(categories);

@@ -16,7 +16,7 @@ export const number = z.transform(
 	(value: unknown) => Number(toText(value)) || 0,
 );
 
-export function listOf<Item extends z.ZodType>(
+export function createListSchema<Item extends z.ZodType>(
 	item: Item,
 ): z.ZodType<z.output<Item>[]> {
 	return z

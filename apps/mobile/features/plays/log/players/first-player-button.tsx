@@ -11,11 +11,11 @@ export function FirstPlayerButton({ seats, change }: SeatingProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 
 	function pickFirstPlayer() {
-		const seat = seats[Math.floor(Math.random() * seats.length)];
-		if (!seat) return;
+		const participant = seats[Math.floor(Math.random() * seats.length)];
+		if (!participant) return;
 		haptic();
-		change(setStartPlayer(seat.id));
-		showToast(`First player: ${getPlayerLook(seat).name}`);
+		change(setStartPlayer(participant.id));
+		showToast(`First player: ${getPlayerLook(participant).name}`);
 	}
 
 	return (

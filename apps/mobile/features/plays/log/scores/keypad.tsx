@@ -12,7 +12,7 @@ import {
 	type Cell,
 } from "@lidlift/forms/play/cells";
 import type { PlayValues } from "@lidlift/forms/play/play-values";
-import { readSeats } from "@lidlift/forms/play/read-play";
+import { readParticipants } from "@lidlift/forms/play/read-play";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";
 import { Text } from "@lidlift/ui/text";
@@ -34,7 +34,7 @@ function RunningTotals({ values }: { values: PlayValues }): ReactNode {
 			className="grow-0 border-b border-line"
 			contentContainerClassName="grow gap-2 pb-1"
 		>
-			{readSeats(values).map((participant) => (
+			{readParticipants(values).map((participant) => (
 				<View key={participant.id} className="min-w-9 grow items-center">
 					<PlayerAvatar player={participant} size={24} />
 					<Total seat={participant} />

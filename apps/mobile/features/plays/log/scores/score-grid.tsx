@@ -8,7 +8,7 @@ import {
 	hasRowScores,
 	TOTAL_ROW,
 } from "@lidlift/forms/play/cells";
-import { readSeats } from "@lidlift/forms/play/read-play";
+import { readParticipants } from "@lidlift/forms/play/read-play";
 import { hasTeams } from "@lidlift/forms/play/team-steps";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import {
@@ -26,7 +26,7 @@ import type { ScoringProps } from "./use-score-pad";
 export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 	const { values, change } = form;
-	const seats = readSeats(values);
+	const seats = readParticipants(values);
 	const hasRounds = isRoundSheet(values.categories);
 	const totalName = values.categories.includes(PLAIN_SCORE)
 		? "Total"

@@ -22,20 +22,20 @@ export function ScoreList({ form, pad }: ScoringProps): ReactNode {
 	const lookOf = usePlayerLook();
 	const { values, change } = form;
 	const result = readResult(values);
-	const seats = result.participants;
-	const ranksById = seats.some(({ rank }) => rank !== null)
+	const { participants } = result;
+	const ranksById = participants.some(({ rank }) => rank !== null)
 		? placesOf(result)
 		: null;
 	const hasPoints = values.rule !== "noPoints";
 	const offered: (Column | false)[] = [
-		hasTeams(seats) && {
+		hasTeams(participants) && {
 			title: "Team",
 			width: 62,
 			cell: (control) => <TeamButton {...control} />,
 		},
 		hasPoints && {
 			title: "Score",
-			width: hasTeams(seats) ? 64 : 92,
+			width: hasTeams(participants) ? 64 : 92,
 			cell: ({ seat, name }) => (
 				<ScoreCell
 					form={form}
@@ -73,7 +73,7 @@ export function ScoreList({ form, pad }: ScoringProps): ReactNode {
 					</View>
 				))}
 			</View>
-			{seats.map((seat) => {
+			{participants.map((seat) => {
 				const { name, initials, color } = lookOf(seat);
 				return (
 					<View key={seat.id} className="flex-row border-t border-line">

@@ -35,7 +35,10 @@ export interface PlaysPage {
 	records: PlayRecord[];
 }
 
-function readSeats(players: XmlElement[], userId: number | null): BggPlayer[] {
+function readParticipants(
+	players: XmlElement[],
+	userId: number | null,
+): BggPlayer[] {
 	const me = players.find(
 		(player) => userId && numberIn(player, "userid") === userId,
 	);
@@ -87,7 +90,7 @@ function readRecord(play: XmlElement, userId: number | null): PlayRecord {
 		comments: withoutMarkup(textOf(child(play, "comments"))),
 		unfinished: attribute(play, "incomplete") === "1",
 		countsForWins: attribute(play, "nowinstats") !== "1",
-		seats: readSeats(players, userId),
+		seats: readParticipants(players, userId),
 		ratingCount: players.filter((player) => numberIn(player, "rating")).length,
 	};
 }

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { flag, listOf, number, text } from "../lenient-schemas";
+import { createListSchema, flag, number, text } from "../lenient-schemas";
 
 export const bgCatalogBackup = z.object({
-	games: listOf(
+	games: createListSchema(
 		z.object({
 			id: text,
 			bggId: number,
@@ -33,11 +33,11 @@ export const bgCatalogBackup = z.object({
 			notes: text,
 		}),
 	),
-	players: listOf(
+	players: createListSchema(
 		z.object({ id: text, name: text, me: flag, isAnonymous: flag }),
 	),
-	locations: listOf(z.object({ id: text, name: text })),
-	plays: listOf(
+	locations: createListSchema(z.object({ id: text, name: text })),
+	plays: createListSchema(
 		z.object({
 			id: text,
 			gameId: text,
@@ -54,7 +54,7 @@ export const bgCatalogBackup = z.object({
 			image: text,
 		}),
 	),
-	playersPlays: listOf(
+	playersPlays: createListSchema(
 		z.object({
 			playId: text,
 			playerId: text,
@@ -65,10 +65,10 @@ export const bgCatalogBackup = z.object({
 			seatOrder: number,
 		}),
 	),
-	images: listOf(z.object({ imageType: text })),
-	finalScoring: listOf(z.unknown()),
-	campaigns: listOf(z.unknown()),
-	lents: listOf(z.unknown()),
-	customData: listOf(z.unknown()),
+	images: createListSchema(z.object({ imageType: text })),
+	finalScoring: createListSchema(z.unknown()),
+	campaigns: createListSchema(z.unknown()),
+	lents: createListSchema(z.unknown()),
+	customData: createListSchema(z.unknown()),
 });
 export type BgCatalogBackup = z.infer<typeof bgCatalogBackup>;

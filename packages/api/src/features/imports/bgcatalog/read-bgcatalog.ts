@@ -162,8 +162,8 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 		plays: backup.plays.flatMap((play) => {
 			const game = games.get(play.gameId);
 			if (!game) return [];
-			const seats = participantsByPlayId.get(play.id) ?? [];
-			const rule = getRule(rules.get(play.gameId), seats);
+			const participants = participantsByPlayId.get(play.id) ?? [];
+			const rule = getRule(rules.get(play.gameId), participants);
 			const playedOn = readDay(play.playDate);
 			const unfinished = play.noInStats || play.incomplete;
 			return {
@@ -186,9 +186,9 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 				nobodyWon:
 					rule === "cooperative" &&
 					!unfinished &&
-					seats.length > 0 &&
-					!seats.some(({ isWinner }) => isWinner),
-				seats,
+					participants.length > 0 &&
+					!participants.some(({ isWinner }) => isWinner),
+				seats: participants,
 			};
 		}),
 		skipped: backup.plays

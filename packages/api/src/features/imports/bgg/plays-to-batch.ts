@@ -34,7 +34,7 @@ function toSourceParticipant({
 /** A record tells one result, so the rest of its quantity gets the date, place and players alone. */
 function playsOf(record: PlayRecord): SourcePlay[] {
 	const { id, game, date, place, unfinished } = record;
-	const seats = record.seats.map(toSourceParticipant);
+	const participants = record.seats.map(toSourceParticipant);
 	const sitting = { game, playedOn: date, place, unfinished };
 	const first: SourcePlay = {
 		...sitting,
@@ -43,7 +43,7 @@ function playsOf(record: PlayRecord): SourcePlay[] {
 		notes: [record.comments, uncountedResult(record)]
 			.filter(Boolean)
 			.join("\n\n"),
-		seats: seats.map((seat) => ({
+		seats: participants.map((seat) => ({
 			...seat,
 			isWinner: seat.isWinner && record.countsForWins,
 		})),
@@ -53,7 +53,7 @@ function playsOf(record: PlayRecord): SourcePlay[] {
 		...sitting,
 		keys: [playKey("bgg", `${id}:${index + 2}`)],
 		roundOf: playKey("bgg", id),
-		seats: seats.map(({ who, name, guestId, team }) => ({
+		seats: participants.map(({ who, name, guestId, team }) => ({
 			who,
 			name,
 			guestId,

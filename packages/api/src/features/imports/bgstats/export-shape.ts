@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { flag, listOf, number, text } from "../lenient-schemas";
+import { createListSchema, flag, number, text } from "../lenient-schemas";
 import { bgStatsChallenge } from "./read-challenges";
 
 /** Some fields are JSON inside a string. Null when that is missing or damaged. */
@@ -18,7 +18,7 @@ function nested<Shape extends z.ZodType>(shape: Shape) {
 		});
 }
 
-const tagReferences = listOf(z.object({ tagRefId: text }));
+const tagReferences = createListSchema(z.object({ tagRefId: text }));
 
 const copy = z.object({
 	statusOwned: flag,
@@ -74,14 +74,14 @@ const game = z.object({
 	rating: number,
 	previouslyPlayedAmount: number,
 	tags: tagReferences,
-	copies: listOf(copy),
+	copies: createListSchema(copy),
 });
 export type BgStatsGame = z.infer<typeof game>;
 
 const sheetGroup = z.object({
 	label: text,
 	templateId: text,
-	rows: listOf(
+	rows: createListSchema(
 		z.object({
 			label: text,
 			type: text,
@@ -110,10 +110,13 @@ export const bgStatsPlay = z.object({
 	rating: number,
 	playImages: text,
 	scoresheet: nested(
-		z.object({ groups: listOf(sheetGroup), rounds: listOf(sheetGroup) }),
+		z.object({
+			groups: createListSchema(sheetGroup),
+			rounds: createListSchema(sheetGroup),
+		}),
 	),
-	expansionPlays: listOf(z.object({ gameRefId: text })),
-	playerScores: listOf(
+	expansionPlays: createListSchema(z.object({ gameRefId: text })),
+	playerScores: createListSchema(
 		z.object({
 			playerRefId: text,
 			anonymousName: text,
@@ -140,7 +143,7 @@ export const bgStatsExport = z.object({
 	games: z.array(game),
 	/** Parsed one at a time with `bgStatsPlay`, so that no second copy of them all is in memory. */
 	plays: z.array(z.unknown()),
-	players: listOf(
+	players: createListSchema(
 		z.object({
 			id: text,
 			uuid: text,
@@ -151,13 +154,15 @@ export const bgStatsExport = z.object({
 			metaData: nested(z.object({ isNpc: flag })),
 		}),
 	),
-	locations: listOf(z.object({ id: text, name: text, tags: tagReferences })),
-	challenges: listOf(bgStatsChallenge),
-	tags: listOf(
+	locations: createListSchema(
+		z.object({ id: text, name: text, tags: tagReferences }),
+	),
+	challenges: createListSchema(bgStatsChallenge),
+	tags: createListSchema(
 		z.object({ id: text, uuid: text, name: text, isInternal: flag }),
 	),
 	/** Saved filters. A group of people is a tag on players. */
-	groups: listOf(z.object({ isDefault: flag })),
+	groups: createListSchema(z.object({ isDefault: flag })),
 	userInfo: nested(z.object({ meRefId: text })),
 });
 export type BgStatsExport = z.infer<typeof bgStatsExport>;

@@ -11,7 +11,7 @@ import type {
 	SourceRecord,
 } from "@lidlift/core/imports/batch";
 import { deriveId } from "../derive-id";
-import { flag, listOf, number, text } from "../lenient-schemas";
+import { createListSchema, flag, number, text } from "../lenient-schemas";
 
 /** The date part of "2026-12-31 23:59:59". Undefined if it is missing or invalid. */
 const optionalDay = text.transform(
@@ -29,7 +29,7 @@ export const bgStatsChallenge = z.object({
 	autoFill: flag,
 	hardCore: flag,
 	completed: flag,
-	games: listOf(z.object({ gameRefId: text, dontInclude: flag })),
+	games: createListSchema(z.object({ gameRefId: text, dontInclude: flag })),
 });
 type BgStatsChallenge = z.infer<typeof bgStatsChallenge>;
 

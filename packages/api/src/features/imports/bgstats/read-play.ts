@@ -64,38 +64,40 @@ export function readPlay(
 	const played = games.get(play.gameRefId);
 	if (!played) return undefined;
 	const sheet = readScoreSheet(play, (refId) => players.get(refId)?.uuid);
-	const seats = play.playerScores.map((seat, index): SourceParticipant => {
-		const {
-			who = "anonymous",
-			name,
-			guestId,
-		} = players.get(seat.playerRefId) ?? {};
-		const { role, turnOrder, isStartPlayer } = readRoleAndPosition(
-			[seat.role, seat.teamRole],
-			seat.startPosition,
-		);
-		return {
-			who,
-			name: (who === "anonymous" && seat.anonymousName) || name,
-			guestId,
-			rank: seat.rank,
-			role,
-			turnOrder: seat.seatOrder || turnOrder,
-			isStartPlayer: seat.startPlayer || isStartPlayer,
-			isNewPlayer: seat.newPlayer,
-			team: play.usesTeams ? teamName(seat.team) : null,
-			isWinner: seat.winner,
-			score: seat.score,
-			categoryScores: sheet.columns[index],
-		};
-	});
+	const participants = play.playerScores.map(
+		(seat, index): SourceParticipant => {
+			const {
+				who = "anonymous",
+				name,
+				guestId,
+			} = players.get(seat.playerRefId) ?? {};
+			const { role, turnOrder, isStartPlayer } = readRoleAndPosition(
+				[seat.role, seat.teamRole],
+				seat.startPosition,
+			);
+			return {
+				who,
+				name: (who === "anonymous" && seat.anonymousName) || name,
+				guestId,
+				rank: seat.rank,
+				role,
+				turnOrder: seat.seatOrder || turnOrder,
+				isStartPlayer: seat.startPlayer || isStartPlayer,
+				isNewPlayer: seat.newPlayer,
+				team: play.usesTeams ? teamName(seat.team) : null,
+				isWinner: seat.winner,
+				score: seat.score,
+				categoryScores: sheet.columns[index],
+			};
+		},
+	);
 	if (!sheet.isWhole) references.partialSheetCount += 1;
 
 	const rule = ruleOf(play, played.settings);
 	const isLost =
-		seats.length > 0 &&
+		participants.length > 0 &&
 		play.scoringSetting < UNDECIDED &&
-		!seats.some((seat) => seat.isWinner);
+		!participants.some((seat) => seat.isWinner);
 	return {
 		keys: play.uuid ? [playKey("bgstats", play.uuid)] : [],
 		game: played.game,
@@ -122,6 +124,6 @@ export function readPlay(
 		expansions: play.expansionPlays.flatMap(
 			({ gameRefId }) => games.get(gameRefId)?.game ?? [],
 		),
-		seats,
+		seats: participants,
 	};
 }

@@ -64,7 +64,7 @@ export function mergeCategories(
 	];
 }
 
-function fillSeat(
+function fillParticipant(
 	seat: Participant,
 	other: Participant,
 	takesResult: boolean,
@@ -112,7 +112,7 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 					counterpart(seat, held) === seat ||
 					(other?.total === seat.total && other.isWinner === seat.isWinner);
 				return other && isSamePlayer
-					? fillSeat(seat, other, takesResult, takesStartPlayer)
+					? fillParticipant(seat, other, takesResult, takesStartPlayer)
 					: seat;
 			});
 	return {

@@ -6,7 +6,7 @@ import { ROW_KEY } from "../prepare/prepare-batch";
 import { likeness, LIKENESSES } from "./likeness";
 import { readSameDayPlays } from "./repository";
 
-function occasionOf({ gameId, playedOn }: Play): string {
+function getGameDayKey({ gameId, playedOn }: Play): string {
 	return `${gameId} ${playedOn}`;
 }
 
@@ -31,7 +31,7 @@ export async function findTwins(
 ): Promise<{ twins: Map<Play, StoredPlay>; sameDayPlays: StoredPlay[] }> {
 	const occasions = uniqBy(
 		newcomers.map(({ play }) => play),
-		occasionOf,
+		getGameDayKey,
 	);
 	const sameDayPlays = (await readSameDayPlays(scope, occasions)).filter(
 		({ id }) => !scope.claimedPlayIds.has(id),
@@ -44,15 +44,15 @@ export async function findTwins(
 	for (const { id, systems } of sameDayPlays) {
 		const play = held.get(id) as StoredPlay;
 		free.set(
-			occasionOf(play),
-			(free.get(occasionOf(play)) ?? new Map()).set(play, systems),
+			getGameDayKey(play),
+			(free.get(getGameDayKey(play)) ?? new Map()).set(play, systems),
 		);
 	}
 
 	const twins = new Map<Play, StoredPlay>();
 	for (const wanted of LIKENESSES) {
 		for (const { play, keys } of newcomers) {
-			const others = free.get(occasionOf(play));
+			const others = free.get(getGameDayKey(play));
 			if (!others || twins.has(play)) continue;
 			const own = systemsOf(keys);
 			for (const [other, systems] of others) {
