@@ -26,7 +26,7 @@ export function toSourceItem({
 	return { game, status, tags, addedAt, rating, favorite, privateNote };
 }
 
-function toSeat(
+function toSourceParticipant(
 	player: ExportedPlayer,
 	categories: readonly string[],
 ): SourceParticipant {
@@ -60,7 +60,9 @@ export function toSourcePlay({
 		...details,
 		keys: id ? [playKey("lidlift", id)] : [],
 		roundOf: roundOf && playKey("lidlift", roundOf),
-		seats: players.map((player) => toSeat(player, details.categories)),
+		participants: players.map((player) =>
+			toSourceParticipant(player, details.categories),
+		),
 	};
 }
 

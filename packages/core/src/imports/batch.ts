@@ -56,7 +56,7 @@ export interface SourcePlay extends Partial<PlayDetails> {
 	roundOf?: string | null;
 	/** The photo's name in our own archive. */
 	photo?: string | null;
-	seats: SourceParticipant[];
+	participants: SourceParticipant[];
 }
 
 /** A record of a collection, with its key. A batch lists it after the records that it references. */

@@ -58,26 +58,30 @@ export class PeopleResolver {
 		return guestKey(this.merges.get(guestKey(name))?.into ?? name);
 	}
 
-	/** Keeps the number and order of `play.seats`. */
+	/** Keeps the number and order of `play.participants`. */
 	resolvePlay(play: SourcePlay): SourcePlay {
 		if (this.me === undefined && this.merges.size === 0) return play;
 		const usedKeys = new Set(
-			play.seats.map(({ name }) => guestKey(name ?? "")),
+			play.participants.map(({ name }) => guestKey(name ?? "")),
 		);
-		const seats = play.seats.map((seat) => {
-			const merge = this.merges.get(guestKey(seat.name ?? ""));
+		const participants = play.participants.map((participant) => {
+			const merge = this.merges.get(guestKey(participant.name ?? ""));
 			const isRenamed = merge && guestKey(merge.into) !== guestKey(merge.name);
 			// Two participants of one play are two people, whatever the merges say.
 			if (!merge || (isRenamed && usedKeys.has(guestKey(merge.into))))
-				return this.markMe(seat);
+				return this.markMe(participant);
 			usedKeys.add(guestKey(merge.into));
-			return this.markMe({ ...seat, name: merge.into, guestId: merge.guestId });
+			return this.markMe({
+				...participant,
+				name: merge.into,
+				guestId: merge.guestId,
+			});
 		});
-		return { ...play, seats };
+		return { ...play, participants };
 	}
 
-	countPlay({ seats, unfinished }: SourcePlay): void {
-		for (const { who, name, isWinner } of seats) {
+	countPlay({ participants, unfinished }: SourcePlay): void {
+		for (const { who, name, isWinner } of participants) {
 			const isMe = who === "me";
 			const label =
 				name?.trim().slice(0, limits.nameLength) ||
@@ -106,13 +110,15 @@ export class PeopleResolver {
 			.slice(0, MAX_LISTED_PEOPLE);
 	}
 
-	private markMe(seat: SourceParticipant): SourceParticipant {
-		if (this.me === undefined || seat.who === "anonymous") return seat;
-		const name = seat.name || (seat.who === "me" ? DEFAULT_OWN_NAME : "");
+	private markMe(participant: SourceParticipant): SourceParticipant {
+		if (this.me === undefined || participant.who === "anonymous")
+			return participant;
+		const name =
+			participant.name || (participant.who === "me" ? DEFAULT_OWN_NAME : "");
 		const isMe =
 			this.me !== null && guestKey(name) === this.getPersonKey(this.me);
-		return isMe === (seat.who === "me")
-			? seat
-			: { ...seat, name, who: isMe ? "me" : "guest" };
+		return isMe === (participant.who === "me")
+			? participant
+			: { ...participant, name, who: isMe ? "me" : "guest" };
 	}
 }

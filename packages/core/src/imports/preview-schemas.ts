@@ -50,6 +50,7 @@ const previewPlay = z.object({
 	playedOn: day.nullable(),
 	unfinished: z.boolean(),
 	nobodyWon: z.boolean(),
+	/** The participants. Installed apps read them under this name. */
 	seats: z.array(
 		z.object({
 			/** Null for the person importing. */

@@ -38,7 +38,7 @@ export function PreviewGameRow({ game }: { game: PreviewGame }): ReactNode {
 	);
 }
 
-function formatSeat({
+function formatParticipant({
 	guestName,
 	total,
 	rank,
@@ -57,11 +57,12 @@ function formatSeat({
 function describeResult({
 	unfinished,
 	nobodyWon,
-	seats,
+	seats: participants,
 }: PreviewPlay): string | null {
 	if (unfinished) return "Unfinished";
 	if (nobodyWon) return "Nobody won";
-	return seats.length > 0 && !seats.some(({ isWinner }) => isWinner)
+	return participants.length > 0 &&
+		!participants.some(({ isWinner }) => isWinner)
 		? "No winner given"
 		: null;
 }
@@ -75,13 +76,13 @@ export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
 			subtitle={
 				<>
 					<View className="flex-row flex-wrap gap-x-3">
-						{play.seats.map((seat, index) => (
+						{play.seats.map((participant, index) => (
 							<SmallLine
 								key={index}
 								icon={seat.isWinner ? "crown" : undefined}
 								iconTone="win"
 							>
-								{formatSeat(seat)}
+								{formatParticipant(participant)}
 							</SmallLine>
 						))}
 					</View>

@@ -121,7 +121,11 @@ export class PlayReader {
 		while (plays.length < quantity)
 			plays.push({
 				...play,
-				seats: play.seats.map(({ who, name, team }) => ({ who, name, team })),
+				participants: play.participants.map(({ who, name, team }) => ({
+					who,
+					name,
+					team,
+				})),
 				...getPlayDetails({ place, rule, unfinished, variant }),
 			});
 		return { plays };
@@ -283,7 +287,7 @@ export class PlayReader {
 			playedOn,
 			durationMin: reader.minutes(row),
 			...readPlayTexts(reader, draft, stated, playedOn !== null),
-			seats: participants,
+			participants,
 			...result,
 		};
 	}

@@ -35,7 +35,7 @@ describe("layouts", () => {
 			{
 				game: { name: "Azul" },
 				playedOn: "2024-03-25",
-				seats: [
+				participants: [
 					{ who: "me", score: "52", isWinner: true },
 					{ who: "guest", name: "Ben", score: "40" },
 				],
@@ -46,14 +46,16 @@ describe("layouts", () => {
 	it("groups a row-per-player log in which one row names a team", () => {
 		const players = ["Ana & Ben", "Cleo", "Dev", "Eli"];
 		const text = `Date,Game,Player\n${players.map((name) => `2024-03-25,Azul,${name}`).join("\n")}`;
-		expect(readPlays(text)?.map((play) => play.seats.length)).toEqual([5]);
+		expect(readPlays(text)?.map((play) => play.participants.length)).toEqual([
+			5,
+		]);
 	});
 
 	it("adds the importer to the plays of a log that names only winners", () => {
 		const plays = readPlays(
 			"Date,Game,Winner\n2024-03-25,Azul,Ben\n2024-03-26,Azul,Ana",
 		);
-		expect(plays?.[0]?.seats).toMatchObject([
+		expect(plays?.[0]?.participants).toMatchObject([
 			{ name: "Ben", isWinner: true },
 			{ who: "me" },
 		]);
@@ -77,7 +79,7 @@ describe("layouts", () => {
 		const plays = readPlays(
 			"Date,Game,Players,Quantity\n2024-03-25,Azul,Ana: 52; Ben: 40,3",
 		);
-		expect(plays?.map((play) => play.seats[0]?.score)).toEqual([
+		expect(plays?.map((play) => play.participants[0]?.score)).toEqual([
 			"52",
 			undefined,
 			undefined,
@@ -88,8 +90,8 @@ describe("layouts", () => {
 describe("results", () => {
 	const getWinnerNames = (text: string) =>
 		readPlays(text)?.[0]
-			?.seats.filter((seat) => seat.isWinner)
-			.map((seat) => seat.name);
+			?.participants.filter((participant) => participant.isWinner)
+			.map((participant) => participant.name);
 
 	it("prefers the named winner to the highest score", () => {
 		expect(
@@ -116,7 +118,7 @@ describe("results", () => {
 	it("assigns the importer to the player chosen as me", () => {
 		expect(
 			readPlays("Date,Game,Players\n2024-03-25,Azul,Ana & Ben", { me: "Ben" }),
-		).toMatchObject([{ seats: [{ who: "guest" }, { who: "me" }] }]);
+		).toMatchObject([{ participants: [{ who: "guest" }, { who: "me" }] }]);
 	});
 });
 
@@ -166,9 +168,15 @@ describe("long files", () => {
 			...rows.map((row) => `2024-03-25,${row}`),
 		].join("\n");
 		expect(readPlays(csv)).toMatchObject([
-			{ game: { name: "Azul" }, seats: [{ name: "Ana" }, { name: "Cy" }] },
-			{ game: { name: "Jaipur" }, seats: [{ name: "Ana" }, { name: "Ben" }] },
-			{ game: { name: "Go" }, seats: [{ name: "Cy" }] },
+			{
+				game: { name: "Azul" },
+				participants: [{ name: "Ana" }, { name: "Cy" }],
+			},
+			{
+				game: { name: "Jaipur" },
+				participants: [{ name: "Ana" }, { name: "Ben" }],
+			},
+			{ game: { name: "Go" }, participants: [{ name: "Cy" }] },
 		]);
 	});
 

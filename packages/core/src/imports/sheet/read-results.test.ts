@@ -13,8 +13,8 @@ const createLog = ([header, ...rows]: string[], game = "Azul") => [
 
 /** Each play as "Ines #1 (role) 52*, Omar", where an asterisk marks a winner. */
 const formatPlays = (lines: string[], choices = {}) =>
-	readLog(lines, choices).batch.plays?.map(({ seats }) =>
-		seats
+	readLog(lines, choices).batch.plays?.map(({ participants }) =>
+		participants
 			.map(
 				({ name, rank, role, score, isWinner }) =>
 					[name || "?", rank && `#${rank}`, role && `(${role})`, score]
@@ -254,7 +254,7 @@ describe("layouts", () => {
 		const { batch } = readLog(
 			createLog(["Play id,Player,Position,Winner", ...rows]),
 		);
-		expect(batch.plays?.[0]?.seats).toMatchObject([
+		expect(batch.plays?.[0]?.participants).toMatchObject([
 			{ rank: null, turnOrder: 1 },
 			{ rank: null, turnOrder: 2, isWinner: true },
 		]);
@@ -344,7 +344,7 @@ describe("score categories", () => {
 	const readCategories = (lines: string[]) =>
 		readLog(lines)
 			.batch.plays?.at(-1)
-			?.seats.map(
+			?.participants.map(
 				({ categoryScores }) =>
 					categoryScores && Object.fromEntries(categoryScores),
 			);
@@ -441,7 +441,7 @@ describe("rules", () => {
 	it("reads the game's own name as a loss for everyone", () => {
 		expect(
 			readLog(createLog(["Winner", "Pandemic"], "Pandemic")).batch.plays,
-		).toMatchObject([{ nobodyWon: true, seats: [] }]);
+		).toMatchObject([{ nobodyWon: true, participants: [] }]);
 	});
 
 	const SCORES = ["Ines,Omar", "31,28"];

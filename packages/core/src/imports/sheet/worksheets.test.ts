@@ -28,8 +28,8 @@ const LOG = ["Date,Game,Winner", "2023-03-25,Azul,Ines"];
 describe("joinWorksheets", () => {
 	it("reads each numbered sheet as a play", () => {
 		expect(readJoinedPlays({ 1: FIRST_PLAY, 2: SECOND_PLAY })).toMatchObject([
-			{ seats: [{ name: "Ines" }, { name: "Omar", isWinner: true }] },
-			{ seats: [{ name: "Max", isWinner: true }, { name: "Uma" }] },
+			{ participants: [{ name: "Ines" }, { name: "Omar", isWinner: true }] },
+			{ participants: [{ name: "Max", isWinner: true }, { name: "Uma" }] },
 		]);
 	});
 

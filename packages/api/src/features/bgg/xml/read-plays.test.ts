@@ -4,7 +4,8 @@ import { child, parseXml } from "./xml-element";
 
 function readPlayer(attributes: string) {
 	const xml = `<plays userid="7"><play id="1"><players><player ${attributes}/></players></play></plays>`;
-	return readPlays(child(parseXml(xml), "plays") ?? {}).records[0]?.seats[0];
+	return readPlays(child(parseXml(xml), "plays") ?? {}).records[0]
+		?.participants[0];
 }
 
 it.each([

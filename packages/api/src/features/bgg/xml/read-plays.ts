@@ -25,7 +25,7 @@ export interface PlayRecord {
 	comments: string;
 	unfinished: boolean;
 	countsForWins: boolean;
-	seats: BggPlayer[];
+	participants: BggPlayer[];
 	/** The players who rated this play, which has no field here. */
 	ratingCount: number;
 }
@@ -90,7 +90,7 @@ function readRecord(play: XmlElement, userId: number | null): PlayRecord {
 		comments: withoutMarkup(textOf(child(play, "comments"))),
 		unfinished: attribute(play, "incomplete") === "1",
 		countsForWins: attribute(play, "nowinstats") !== "1",
-		seats: readParticipants(players, userId),
+		participants: readParticipants(players, userId),
 		ratingCount: players.filter((player) => numberIn(player, "rating")).length,
 	};
 }

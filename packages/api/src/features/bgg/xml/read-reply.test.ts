@@ -131,7 +131,7 @@ it("reads a play's people, teams and comment", () => {
 			durationMin: null,
 			unfinished: true,
 			notes: "Tea & cranes\n[house rule]",
-			seats: [
+			participants: [
 				{ who: "anonymous", team: "Red" },
 				{ who: "me", team: "Red", isWinner: true, score: "12" },
 				{ who: "guest", name: "ben99", team: "Blue" },
@@ -147,7 +147,7 @@ it("keeps a play out of win rates where its logger did, and notes who won", () =
 	expect(plays).toMatchObject([
 		{
 			notes: expect.stringContaining("Won by Ben"),
-			seats: [{ isWinner: false }],
+			participants: [{ isWinner: false }],
 		},
 	]);
 });

@@ -188,7 +188,7 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 					!unfinished &&
 					participants.length > 0 &&
 					!participants.some(({ isWinner }) => isWinner),
-				seats: participants,
+				participants,
 			};
 		}),
 		skipped: backup.plays

@@ -14,27 +14,30 @@ import { deriveId } from "../derive-id";
 const MOST_PLAYS_PER_RECORD = 1_000;
 
 /** Only a play with no result stays out of win rates here, so its winners move into the notes. */
-function uncountedResult({ countsForWins, seats }: PlayRecord): string {
-	const winners = seats
-		.filter((seat) => seat.isWinner)
-		.map((seat) => seat.name ?? (seat.who === "me" ? "me" : "a guest"));
+function uncountedResult({ countsForWins, participants }: PlayRecord): string {
+	const winners = participants
+		.filter((participant) => participant.isWinner)
+		.map(
+			(participant) =>
+				participant.name ?? (participant.who === "me" ? "me" : "a guest"),
+		);
 	if (countsForWins || winners.length === 0) return "";
 	return `Won by ${winners.join(", ")}, and left out of win statistics.`;
 }
 
 function toSourceParticipant({
 	userId,
-	...seat
+	...participant
 }: BggPlayer): SourceParticipant {
-	return seat.who === "guest" && userId
-		? { ...seat, guestId: deriveId("bgg user", userId) }
-		: seat;
+	return participant.who === "guest" && userId
+		? { ...participant, guestId: deriveId("bgg user", userId) }
+		: participant;
 }
 
 /** A record tells one result, so the rest of its quantity gets the date, place and players alone. */
 function playsOf(record: PlayRecord): SourcePlay[] {
 	const { id, game, date, place, unfinished } = record;
-	const participants = record.seats.map(toSourceParticipant);
+	const participants = record.participants.map(toSourceParticipant);
 	const sitting = { game, playedOn: date, place, unfinished };
 	const first: SourcePlay = {
 		...sitting,
@@ -43,9 +46,9 @@ function playsOf(record: PlayRecord): SourcePlay[] {
 		notes: [record.comments, uncountedResult(record)]
 			.filter(Boolean)
 			.join("\n\n"),
-		seats: participants.map((seat) => ({
-			...seat,
-			isWinner: seat.isWinner && record.countsForWins,
+		participants: participants.map((participant) => ({
+			...participant,
+			isWinner: participant.isWinner && record.countsForWins,
 		})),
 	};
 	const length = Math.min(record.quantity, MOST_PLAYS_PER_RECORD) - 1;
@@ -53,7 +56,7 @@ function playsOf(record: PlayRecord): SourcePlay[] {
 		...sitting,
 		keys: [playKey("bgg", `${id}:${index + 2}`)],
 		roundOf: playKey("bgg", id),
-		seats: participants.map(({ who, name, guestId, team }) => ({
+		participants: participants.map(({ who, name, guestId, team }) => ({
 			who,
 			name,
 			guestId,
@@ -83,7 +86,9 @@ export function playsToBatch(records: PlayRecord[]): ImportBatch {
 		}
 	}
 	const linkedGuests = uniqBy(
-		plays.flatMap(({ seats }) => seats.filter(({ guestId }) => guestId)),
+		plays.flatMap(({ participants }) =>
+			participants.filter(({ guestId }) => guestId),
+		),
 		({ guestId }) => guestId,
 	);
 	return {

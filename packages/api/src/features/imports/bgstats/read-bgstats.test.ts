@@ -108,14 +108,14 @@ describe("plays", () => {
 	it("distinguishes two players with the same name", () => {
 		expect(
 			readPlay({ playerScores: [{ playerRefId: 2 }, { playerRefId: 3 }] })
-				?.seats,
+				?.participants,
 		).toMatchObject([{ name: "Chris" }, { name: "Chris (2)" }]);
 	});
 
-	it("lets the anonymous player fill several seats", () => {
+	it("lets the anonymous player fill several participants", () => {
 		expect(
 			readPlay({ playerScores: [{ playerRefId: 4 }, { playerRefId: 4 }] })
-				?.seats,
+				?.participants,
 		).toMatchObject([{ who: "anonymous" }, { who: "anonymous" }]);
 	});
 
@@ -124,7 +124,7 @@ describe("plays", () => {
 			readPlay({
 				usesTeams: true,
 				playerScores: [{ team: "0" }, { team: "1" }],
-			})?.seats,
+			})?.participants,
 		).toMatchObject([{ team: "Team 1" }, { team: "Team 2" }]);
 	});
 
@@ -157,14 +157,14 @@ describe("plays", () => {
 		[{ startPlayer: true }, { isStartPlayer: true }],
 		[{ newPlayer: 1 }, { isNewPlayer: true }],
 	])("maps the player fields %j to %j", (playerScore, expected) => {
-		expect(readPlay({ playerScores: [playerScore] })?.seats).toMatchObject([
-			expected,
-		]);
+		expect(
+			readPlay({ playerScores: [playerScore] })?.participants,
+		).toMatchObject([expected]);
 	});
 
 	it("reads sums with one term a round as a round sheet", () => {
 		expect(
-			readPlay({ rounds: 2, playerScores: [{ score: "8+5" }] })?.seats[0]
+			readPlay({ rounds: 2, playerScores: [{ score: "8+5" }] })?.participants[0]
 				?.categoryScores,
 		).toEqual(
 			new Map([
@@ -182,7 +182,7 @@ describe("plays", () => {
 
 	it("reads a double minus in a sum as a plus", () => {
 		expect(
-			readPlay({ playerScores: [{ score: "5--3" }] })?.seats[0]?.score,
+			readPlay({ playerScores: [{ score: "5--3" }] })?.participants[0]?.score,
 		).toBe("5+3");
 	});
 });
@@ -198,8 +198,9 @@ describe("score sheets", () => {
 			},
 		],
 	});
-	const readScores = (seat: object) =>
-		readPlay({ scoresheet, playerScores: [seat] })?.seats[0]?.categoryScores;
+	const readScores = (participant: object) =>
+		readPlay({ scoresheet, playerScores: [participant] })?.participants[0]
+			?.categoryScores;
 	const EXPECTED_SCORES = new Map([
 		["Ships", 12],
 		["Debt", -5],
@@ -211,11 +212,11 @@ describe("score sheets", () => {
 		);
 	});
 
-	it("assigns a column by its total when the seat has no scoreUuid", () => {
+	it("assigns a column by its total when the participant has no scoreUuid", () => {
 		expect(readScores({ score: "7" })).toEqual(EXPECTED_SCORES);
 	});
 
-	it("ignores a column whose total differs from the seat's score", () => {
+	it("ignores a column whose total differs from the participant's score", () => {
 		expect(
 			readScores({ score: "9", metaData: '{"scoreUuid":"S1"}' }),
 		).toBeUndefined();

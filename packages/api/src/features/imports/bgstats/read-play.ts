@@ -47,7 +47,8 @@ function ruleOf(
 		(cooperative ? "cooperative" : competitive);
 	// With a traitor, a co-operative game has winners and losers.
 	const isSplit =
-		new Set(play.playerScores.map((seat) => seat.winner)).size > 1;
+		new Set(play.playerScores.map((participant) => participant.winner)).size >
+		1;
 	return rule === "cooperative" && isSplit ? competitive : rule;
 }
 
@@ -65,28 +66,28 @@ export function readPlay(
 	if (!played) return undefined;
 	const sheet = readScoreSheet(play, (refId) => players.get(refId)?.uuid);
 	const participants = play.playerScores.map(
-		(seat, index): SourceParticipant => {
+		(participant, index): SourceParticipant => {
 			const {
 				who = "anonymous",
 				name,
 				guestId,
-			} = players.get(seat.playerRefId) ?? {};
+			} = players.get(participant.playerRefId) ?? {};
 			const { role, turnOrder, isStartPlayer } = readRoleAndPosition(
-				[seat.role, seat.teamRole],
-				seat.startPosition,
+				[participant.role, participant.teamRole],
+				participant.startPosition,
 			);
 			return {
 				who,
-				name: (who === "anonymous" && seat.anonymousName) || name,
+				name: (who === "anonymous" && participant.anonymousName) || name,
 				guestId,
-				rank: seat.rank,
+				rank: participant.rank,
 				role,
-				turnOrder: seat.seatOrder || turnOrder,
-				isStartPlayer: seat.startPlayer || isStartPlayer,
-				isNewPlayer: seat.newPlayer,
-				team: play.usesTeams ? teamName(seat.team) : null,
-				isWinner: seat.winner,
-				score: seat.score,
+				turnOrder: participant.seatOrder || turnOrder,
+				isStartPlayer: participant.startPlayer || isStartPlayer,
+				isNewPlayer: participant.newPlayer,
+				team: play.usesTeams ? teamName(participant.team) : null,
+				isWinner: participant.winner,
+				score: participant.score,
 				categoryScores: sheet.columns[index],
 			};
 		},
@@ -97,7 +98,7 @@ export function readPlay(
 	const isLost =
 		participants.length > 0 &&
 		play.scoringSetting < UNDECIDED &&
-		!participants.some((seat) => seat.isWinner);
+		!participants.some((participant) => participant.isWinner);
 	return {
 		keys: play.uuid ? [playKey("bgstats", play.uuid)] : [],
 		game: played.game,
@@ -124,6 +125,6 @@ export function readPlay(
 		expansions: play.expansionPlays.flatMap(
 			({ gameRefId }) => games.get(gameRefId)?.game ?? [],
 		),
-		seats: participants,
+		participants,
 	};
 }

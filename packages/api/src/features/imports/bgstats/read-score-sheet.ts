@@ -11,7 +11,7 @@ type Column = Map<string, number>;
 
 interface ScoreSheet {
 	categories: string[];
-	/** For each seat. Without a column, the seat keeps its plain score. */
+	/** For each participant. Without a column, the participant keeps its plain score. */
 	columns: (Column | undefined)[];
 	isWhole: boolean;
 }
@@ -49,11 +49,11 @@ function readColumns({
 					.map((part) => part.trim())
 					.filter(Boolean)
 					.join(": ") || "Points";
-			for (const [seatId, text] of Object.entries(row.scores)) {
+			for (const [columnId, text] of Object.entries(row.scores)) {
 				const score = numberIn(text);
 				if (score === null) continue;
 				const column =
-					columns.get(seatId.toLowerCase()) ?? new Map<string, number>();
+					columns.get(columnId.toLowerCase()) ?? new Map<string, number>();
 				column.set(
 					category,
 					sumScores([
@@ -61,7 +61,7 @@ function readColumns({
 						row.negative ? -Math.abs(score) : score,
 					]),
 				);
-				columns.set(seatId.toLowerCase(), column);
+				columns.set(columnId.toLowerCase(), column);
 				categories.add(category);
 			}
 		}
@@ -95,8 +95,8 @@ function readRoundSums({ rounds, playerScores }: BgStatsPlay): ScoreSheet {
 }
 
 /**
- * A sheet's columns are headed by ids that only some exports repeat on the seats. Elsewhere a column
- * belongs to the one seat whose score it adds up to. A column that would change a score is not used.
+ * A sheet's columns are headed by ids that only some exports repeat on the participants. Elsewhere a column
+ * belongs to the one participant whose score it adds up to. A column that would change a score is not used.
  */
 export function readScoreSheet(
 	play: BgStatsPlay,
@@ -112,17 +112,17 @@ export function readScoreSheet(
 		return { categories: [], columns: [], isWhole: false };
 
 	const totalOf = (column: Column) => sumScores([...column.values()]);
-	const columns = playerScores.map((seat) => {
-		const score = numberIn(seat.score);
+	const columns = playerScores.map((participant) => {
+		const score = numberIn(participant.score);
 		const named = byId.get(
 			(
-				seat.metaData?.scoreUuid ||
-				playerUuid(seat.playerRefId) ||
+				participant.metaData?.scoreUuid ||
+				playerUuid(participant.playerRefId) ||
 				""
 			).toLowerCase(),
 		);
 		if (named)
-			return !seat.score || totalOf(named) === score ? named : undefined;
+			return !participant.score || totalOf(named) === score ? named : undefined;
 		const fitting = [...byId.values()].filter(
 			(column) => totalOf(column) === score,
 		);

@@ -62,15 +62,15 @@ function toPreviewPlay({
 	playedOn,
 	unfinished,
 	nobodyWon,
-	seats,
+	participants,
 }: CleanPlay): PreviewPlay {
 	return {
 		name: game.name,
 		playedOn,
 		unfinished,
 		nobodyWon,
-		seats: seats.map((seat) =>
-			pick(seat, ["guestName", "total", "isWinner", "rank", "role"]),
+		seats: participants.map((participant) =>
+			pick(participant, ["guestName", "total", "isWinner", "rank", "role"]),
 		),
 	};
 }

@@ -65,24 +65,29 @@ export function mergeCategories(
 }
 
 function fillParticipant(
-	seat: Participant,
+	participant: Participant,
 	other: Participant,
 	takesResult: boolean,
 	takesStartPlayer: boolean,
 ): Participant {
 	// A score sheet spells out a plain total, and says nothing else.
 	const takesScores =
-		seat.total === null || (hasPlainScore(seat) && seat.total === other.total);
+		participant.total === null ||
+		(hasPlainScore(participant) && participant.total === other.total);
 	return {
-		...seat,
-		team: seat.team ?? other.team,
-		role: seat.role ?? other.role,
+		...participant,
+		team: participant.team ?? other.team,
+		role: participant.role ?? other.role,
 		rank:
-			seat.rank ??
-			(takesResult || seat.isWinner === other.isWinner ? other.rank : null),
-		turnOrder: seat.turnOrder ?? other.turnOrder,
-		isStartPlayer: takesStartPlayer ? other.isStartPlayer : seat.isStartPlayer,
-		isNewPlayer: seat.isNewPlayer || other.isNewPlayer,
+			participant.rank ??
+			(takesResult || participant.isWinner === other.isWinner
+				? other.rank
+				: null),
+		turnOrder: participant.turnOrder ?? other.turnOrder,
+		isStartPlayer: takesStartPlayer
+			? other.isStartPlayer
+			: participant.isStartPlayer,
+		isNewPlayer: participant.isNewPlayer || other.isNewPlayer,
 		...(takesResult && { isWinner: other.isWinner }),
 		...(takesScores && {
 			categoryScores: other.categoryScores,
@@ -97,7 +102,8 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 		!isDecided(held) &&
 		(isEmpty ||
 			source.participants.every(
-				(seat) => !seat.isWinner || counterpart(seat, held),
+				(participant) =>
+					!participant.isWinner || counterpart(participant, held),
 			));
 	const pairs = pairParticipants(held, source);
 	const takesStartPlayer = !held.participants.some(
@@ -105,15 +111,16 @@ function fillScoreSheet(held: Play, source: Play): Partial<Play> {
 	);
 	const participants = isEmpty
 		? source.participants
-		: held.participants.map((seat) => {
-				const other = pairs.get(seat);
+		: held.participants.map((participant) => {
+				const other = pairs.get(participant);
 				// Without a unique name, only an equal result shows that the two are one player.
 				const isSamePlayer =
-					counterpart(seat, held) === seat ||
-					(other?.total === seat.total && other.isWinner === seat.isWinner);
+					counterpart(participant, held) === participant ||
+					(other?.total === participant.total &&
+						other.isWinner === participant.isWinner);
 				return other && isSamePlayer
-					? fillParticipant(seat, other, takesResult, takesStartPlayer)
-					: seat;
+					? fillParticipant(participant, other, takesResult, takesStartPlayer)
+					: participant;
 			});
 	return {
 		participants,

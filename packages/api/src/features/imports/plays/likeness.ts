@@ -10,10 +10,10 @@ export const LIKENESSES = [
 ] as const;
 
 export function counterpart(
-	seat: Participant,
+	participant: Participant,
 	play: Play,
 ): Participant | undefined {
-	const key = getPlayerNameKey(seat);
+	const key = getPlayerNameKey(participant);
 	return key === null
 		? undefined
 		: play.participants.find((other) => getPlayerNameKey(other) === key);
@@ -21,18 +21,18 @@ export function counterpart(
 
 function contradict(a: Play, b: Play): boolean {
 	const bothDecided = [a, b].every(isDecided);
-	return a.participants.some((seat) => {
-		const other = counterpart(seat, b);
-		if (!other || counterpart(seat, a) !== seat) return false;
-		if (seat.total !== null && other.total !== null)
-			return seat.total !== other.total;
-		return bothDecided && seat.isWinner !== other.isWinner;
+	return a.participants.some((participant) => {
+		const other = counterpart(participant, b);
+		if (!other || counterpart(participant, a) !== participant) return false;
+		if (participant.total !== null && other.total !== null)
+			return participant.total !== other.total;
+		return bothDecided && participant.isWinner !== other.isWinner;
 	});
 }
 
 function scoresOf(play: Play): string {
 	return play.participants
-		.flatMap((seat) => seat.total ?? [])
+		.flatMap((participant) => participant.total ?? [])
 		.sort()
 		.join();
 }
@@ -40,7 +40,10 @@ function scoresOf(play: Play): string {
 /** A source that does not know which player is the importer has one guest more than one that does. */
 function guestsAreAmong(a: Play, b: Play): boolean {
 	return a.participants.every(
-		(seat) => seat.profileId || seat.isAnonymous || counterpart(seat, b),
+		(participant) =>
+			participant.profileId ||
+			participant.isAnonymous ||
+			counterpart(participant, b),
 	);
 }
 
@@ -51,7 +54,8 @@ export function likeness(a: Play, b: Play): (typeof LIKENESSES)[number] | null {
 		a.participants.length === b.participants.length &&
 		(guestsAreAmong(a, b) || guestsAreAmong(b, a));
 	const shareAPlayer =
-		haveSamePlayers || a.participants.some((seat) => counterpart(seat, b));
+		haveSamePlayers ||
+		a.participants.some((participant) => counterpart(participant, b));
 	if (scoresA && scoresA === scoresB && shareAPlayer) return "sameScores";
 
 	if (a.durationMin && b.durationMin && a.durationMin !== b.durationMin)

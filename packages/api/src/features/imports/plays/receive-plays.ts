@@ -76,7 +76,7 @@ export async function receivePlays(
 		(originals.get(key) ?? keyed.get(key))?.playId ??
 		deriveId(scope.jobId, key);
 	return open.map(({ source, held }) => {
-		const { keys, game, expansions, seats } = source;
+		const { keys, game, expansions, participants } = source;
 		const play: Play = {
 			id: playIdOf(keys[0] as string),
 			createdBy: viewer.id,
@@ -90,10 +90,10 @@ export async function receivePlays(
 					? playIdOf(source.roundOf)
 					: null,
 			photoUrl: null,
-			participants: seats.map((seat) => ({
+			participants: participants.map((participant) => ({
 				id: randomUUID(),
-				profileId: seat.guestName === null ? viewer.id : null,
-				...seat,
+				profileId: participant.guestName === null ? viewer.id : null,
+				...participant,
 			})),
 		};
 		return {

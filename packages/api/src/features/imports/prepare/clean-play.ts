@@ -23,29 +23,30 @@ import { orUnknown, type CleanGame } from "./clean-game";
 import { cleanTags } from "./clean-item";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";
 
-/** With no guest name, the seat is the importer's own. */
-export type CleanSeat = Omit<Participant, "id" | "profileId">;
+/** With no guest name, the participant is the importer. */
+export type CleanParticipant = Omit<Participant, "id" | "profileId">;
 
 export interface CleanPlay extends Required<
-	Omit<SourcePlay, "game" | "expansions" | "seats">
+	Omit<SourcePlay, "game" | "expansions" | "participants">
 > {
 	game: CleanGame;
 	expansions: CleanGame[];
-	seats: CleanSeat[];
+	participants: CleanParticipant[];
 }
 
-function cleanSeats(
-	seats: SourceParticipant[],
+function cleanParticipants(
+	participants: SourceParticipant[],
 	notes: string[],
 	summary: Summary,
-): CleanSeat[] {
-	// Someone who played two hands has one seat of their own.
-	const mine = seats.find((seat) => seat.who === "me");
-	return seats.map((seat) => {
-		const name = cleanName(seat.name);
+): CleanParticipant[] {
+	// Someone who played two hands is linked to only one of them.
+	const mine = participants.find((participant) => participant.who === "me");
+	return participants.map((participant) => {
+		const name = cleanName(participant.name);
 		const scores = new Map<string, number>();
 		const typed =
-			seat.categoryScores ?? new Map([[PLAIN_SCORE, seat.score ?? ""]]);
+			participant.categoryScores ??
+			new Map([[PLAIN_SCORE, participant.score ?? ""]]);
 		for (const [category, score] of typed) {
 			const parsed =
 				typeof score === "number" && Math.abs(score) <= limits.score
@@ -55,7 +56,7 @@ function cleanSeats(
 				scores.set(cleanName(category) ?? PLAIN_SCORE, parsed.value);
 			if (parsed.kind === "unreadable") {
 				notes.push(
-					`${seat === mine ? "My" : `${name ?? "A guest"}'s`} score: ${score}`,
+					`${participant === mine ? "My" : `${name ?? "A guest"}'s`} score: ${score}`,
 				);
 				summary.remark(
 					"Scores that are no number or sum went into their plays' notes.",
@@ -66,18 +67,21 @@ function cleanSeats(
 		return {
 			// With the spread first, V8 creates new hidden classes for every object, which doubles the time to parse a file.
 			categoryScores,
-			...getParticipantDetails(seat),
+			...getParticipantDetails(participant),
 			guestId:
-				seat.who === "guest" && name ? orUnknown(id, seat.guestId) : null,
-			guestName: seat === mine ? null : (name ?? "Anonymous"),
-			isAnonymous: seat !== mine && (seat.who !== "guest" || !name),
-			team: cleanName(seat.team),
-			role: cleanName(seat.role),
-			rank: seat.rank
-				? orUnknown(participantFields.shape.rank, seat.rank)
+				participant.who === "guest" && name
+					? orUnknown(id, participant.guestId)
+					: null,
+			guestName: participant === mine ? null : (name ?? "Anonymous"),
+			isAnonymous:
+				participant !== mine && (participant.who !== "guest" || !name),
+			team: cleanName(participant.team),
+			role: cleanName(participant.role),
+			rank: participant.rank
+				? orUnknown(participantFields.shape.rank, participant.rank)
 				: null,
-			turnOrder: seat.turnOrder
-				? orUnknown(participantFields.shape.turnOrder, seat.turnOrder)
+			turnOrder: participant.turnOrder
+				? orUnknown(participantFields.shape.turnOrder, participant.turnOrder)
 				: null,
 			total: totalOf(categoryScores),
 		};
@@ -85,11 +89,11 @@ function cleanSeats(
 }
 
 function findExcess({
-	seats,
+	participants,
 	categories,
 	expansions,
 }: CleanPlay): string | undefined {
-	if (seats.length > limits.playersPerPlay)
+	if (participants.length > limits.playersPerPlay)
 		return `${limits.playersPerPlay} players`;
 	if (categories.length > limits.categoriesPerPlay)
 		return `${limits.categoriesPerPlay} score categories`;
@@ -107,7 +111,7 @@ export function cleanPlay(
 	const game = gameOf(play.game);
 	if (!game) return undefined;
 	const lines = play.notes ? [play.notes] : [];
-	const seats = cleanSeats(play.seats, lines, summary);
+	const participants = cleanParticipants(play.participants, lines, summary);
 	const notes = lines.join("\n");
 	if (notes.length > limits.playNotesLength)
 		summary.remark(
@@ -137,7 +141,9 @@ export function cleanPlay(
 		categories: [
 			...new Set(
 				listed.concat(
-					seats.flatMap((seat) => Object.keys(seat.categoryScores)),
+					participants.flatMap((participant) =>
+						Object.keys(participant.categoryScores),
+					),
 				),
 			),
 		],
@@ -145,7 +151,7 @@ export function cleanPlay(
 			play.expansions?.flatMap((expansion) => gameOf(expansion) ?? []) ?? [],
 		roundOf: play.roundOf ?? null,
 		photo: play.photo ?? null,
-		seats,
+		participants,
 	};
 	const excess = findExcess(clean);
 	if (!excess) return clean;

@@ -78,11 +78,11 @@ function storableKey(key: string): string {
 /** Notes, the order of columns, merged names and the choice of "me" can all change without making it another play. */
 function contentKey(
 	rough: SourcePlay,
-	{ game, playedOn, seats }: CleanPlay,
+	{ game, playedOn, participants }: CleanPlay,
 ): string {
-	const players = seats.map(
+	const players = participants.map(
 		({ total }, index) =>
-			`${guestKey(rough.seats[index]?.name ?? "")} ${total}`,
+			`${guestKey(rough.participants[index]?.name ?? "")} ${total}`,
 	);
 	// `join` creates a flat string. With `+`, each of a million keys would retain its parts.
 	return [ROW_KEY, deriveId(game.nameKey, playedOn, players.sort())].join("");

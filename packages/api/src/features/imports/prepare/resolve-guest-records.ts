@@ -11,8 +11,13 @@ function resolveGuest(
 	people: PeopleResolver,
 	guest: SourceParticipant,
 ): SourceParticipant {
-	const play = { keys: [], game: { name: "" }, playedOn: null, seats: [guest] };
-	return people.resolvePlay(play).seats[0] ?? guest;
+	const play = {
+		keys: [],
+		game: { name: "" },
+		playedOn: null,
+		participants: [guest],
+	};
+	return people.resolvePlay(play).participants[0] ?? guest;
 }
 
 /** Drops the records of the guests whom the mapping merges or makes the importer, and redirects the parties that they are in. */
