@@ -1,7 +1,13 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { routeTable } from "@lidlift/core/route-table";
+import { csvRows } from "../support/exports";
 import { befriend, manualGame, shelve } from "../support/records";
 import { describeBothServers } from "./support/both-servers";
+
+async function listCopyStatuses(person) {
+	const { copies } = await person.call(routeTable.listCopies, {});
+	return copies.map(({ status }) => status);
+}
 
 describeBothServers((server) => {
 	async function setUp() {
@@ -14,7 +20,7 @@ describeBothServers((server) => {
 			owner,
 			await manualGame(owner, "Kitchen Chess"),
 		);
-		await owner.call(routeTable.createCopy, {
+		const copy = await owner.call(routeTable.createCopy, {
 			body: {
 				gameId,
 				status: "forTrade",
@@ -31,7 +37,7 @@ describeBothServers((server) => {
 					params: { id: owner.id },
 				})
 			).items[0];
-		return { owner, gameId, loan, getFriendView };
+		return { owner, gameId, copy, loan, getFriendView };
 	}
 
 	test("a friend sees that a game is for trade and away", async () => {
@@ -65,6 +71,59 @@ describeBothServers((server) => {
 		await owner.call(routeTable.createCopy, { body: { gameId } });
 		expect((await getFriendView()).isAway).toBe(false);
 	});
+
+	test("two preorders that moved to the shelf count as two owned copies", async () => {
+		const { owner, gameId, copy, getFriendView } = await setUp();
+		await owner.call(routeTable.updateCopy, {
+			params: copy,
+			body: { status: "preordered" },
+		});
+		await owner.call(routeTable.createCopy, {
+			body: { gameId, status: "preordered" },
+		});
+		expect(await listCopyStatuses(owner)).toEqual(["owned", "owned"]);
+		expect((await getFriendView()).isAway).toBe(false);
+	});
+
+	describe.each([{ removed: true }, { status: "wishlist" }])(
+		"after the shelf change %o",
+		(change) => {
+			async function changeShelf() {
+				const { owner, gameId, loan } = await setUp();
+				const updateItem = (fields) =>
+					owner.call(routeTable.updateShelf, {
+						body: { gameIds: [gameId], ...fields },
+					});
+				await updateItem(change);
+				return { owner, loan, updateItem };
+			}
+
+			test("the API lists the copy as previously owned", async () => {
+				const { owner } = await changeShelf();
+				expect(await listCopyStatuses(owner)).toEqual(["previouslyOwned"]);
+			});
+
+			test("games.csv lists the copy as previously owned", async () => {
+				const { owner } = await changeShelf();
+				expect(
+					csvRows(await owner.call(routeTable.exportGames, {})),
+				).toMatchObject([{ "Copy status": "previouslyOwned" }]);
+			});
+
+			test("undoing it restores the copy's status", async () => {
+				const { owner, updateItem } = await changeShelf();
+				await updateItem({ removed: false, status: "owned" });
+				expect(await listCopyStatuses(owner)).toEqual(["forTrade"]);
+			});
+
+			test("the loan stays open", async () => {
+				const { owner, loan } = await changeShelf();
+				expect(await owner.call(routeTable.listLoans, {})).toEqual({
+					loans: [loan],
+				});
+			});
+		},
+	);
 
 	test("rejects a due date before the loan's start", async () => {
 		const { owner, loan } = await setUp();

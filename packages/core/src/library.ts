@@ -19,6 +19,8 @@ export interface Library extends CollectionMaps {
 	shelf: ReadonlyMap<string, ShelfEntry>;
 	/** Personal games that were not brought into the household, by game id. */
 	keptAside: ReadonlyMap<string, ShelfEntry>;
+	/** Entries taken off the shelf, by game id. They keep their tags, and Undo puts them back. */
+	removed: ReadonlyMap<string, ShelfEntry>;
 
 	/** Own and tagged plays, newest first by playedOn, loggedAt and id. Undated ones come last. */
 	plays: readonly Play[];

@@ -30,6 +30,7 @@ import { gameNights } from "./migrations/0027-game-nights";
 import { overruledPlays } from "./migrations/0028-overruled-plays";
 import { importedPreferences } from "./migrations/0029-imported-preferences";
 import { importedRules } from "./migrations/0030-imported-rules";
+import { importedBarcodes } from "./migrations/0031-imported-barcodes";
 
 const steps = {
 	"0001-library": library,
@@ -62,6 +63,7 @@ const steps = {
 	"0028-overruled-plays": overruledPlays,
 	"0029-imported-preferences": importedPreferences,
 	"0030-imported-rules": importedRules,
+	"0031-imported-barcodes": importedBarcodes,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

@@ -26,6 +26,8 @@ import {
 	collections,
 } from "@lidlift/core/collection-registry";
 import { getListRouteName } from "@lidlift/core/collection-routes";
+import { copies } from "@lidlift/core/copies/collection";
+import { resolveCopies } from "@lidlift/core/copies/copy-index";
 import { blankPersonal } from "@lidlift/core/games/game-records";
 import { redirectPlay } from "@lidlift/core/games/redirects";
 import { isOverruled } from "@lidlift/core/plays/derive-result";
@@ -72,6 +74,13 @@ const readEndpoints = [
 			[collection.name]: listRecords(call, collection),
 		})),
 	),
+
+	handle(routes.listCopies, (call) => ({
+		copies: resolveCopies(listRecords(call, copies), (gameId) => {
+			const item = call.world.shelves.of(getShelfId(call.viewer)).get(gameId);
+			return item?.value.removed ? undefined : item?.value.status;
+		}),
+	})),
 ];
 
 /** Edits run the real server's services. Of two handlers for a route, the later one applies. */

@@ -8,6 +8,7 @@ import { mailNotificationJob } from "../features/notifications/mail-job";
 import { pruneNotificationsJob } from "../features/notifications/service";
 import { deleteUnusedCoverPhotosJob } from "../features/photos/cover-photos";
 import { eraseDeletedPlaysJob } from "../features/retention/erase-deleted-plays";
+import { eraseDeletedRecordsJob } from "../features/retention/erase-deleted-records";
 import {
 	enqueueOutdatedRulebooks,
 	rulesJobs,
@@ -26,6 +27,7 @@ export async function startJobs(context: Context): Promise<void> {
 		followRenewals,
 		pruneAppliedEditsJob,
 		eraseDeletedPlaysJob,
+		eraseDeletedRecordsJob,
 		mailNotificationJob,
 		pruneNotificationsJob,
 		deliverReportsJob,

@@ -27,6 +27,8 @@ export interface Collection<
 	/** The fields that a create may omit. A field added after a release needs one, for older archives and queued edits. */
 	defaults: Defaults;
 	references?: References;
+	/** The fields that erasing a deleted record keeps, besides its required references. */
+	retainedFields?: readonly string[];
 	/** Names a record in the list of unsynced edits, such as "the guest Jon". */
 	describeRecord(fields: Partial<z.output<Schema>>, gameName: string): string;
 	/** Adds to an edit the fields that follow from those it sets. */

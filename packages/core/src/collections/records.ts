@@ -26,7 +26,7 @@ export interface StoredRecord<Fields = RecordFields> {
 	/** Who recorded it. */
 	profileId: string;
 	stamps: FieldTimestamps;
-	/** A deleted record keeps its row, so that references stay valid and neither a late edit nor an import restores it. */
+	/** A deleted record keeps its row, so that references stay valid and neither a late edit nor an import restores it. Its fields are erased later. */
 	deleted?: boolean;
 	/** The import that created it. An edit clears it, so that undoing the import keeps the record. */
 	importJobId?: string | null;

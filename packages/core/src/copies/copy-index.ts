@@ -49,3 +49,13 @@ export function groupByGameId<Row extends { gameId: string }>(
 export const indexCopies = memoizeByIdentity(
 	(copies: ReadonlyMap<string, Copy>) => groupByGameId(copies.values()),
 );
+
+/** Every copy, with `applyShelfStatus` applied. */
+export function resolveCopies(
+	copies: Iterable<Copy>,
+	getStatus: (gameId: string) => "owned" | "wishlist" | undefined,
+): Copy[] {
+	return [...groupByGameId(copies)].flatMap(([gameId, gameCopies]) =>
+		applyShelfStatus(gameCopies, getStatus(gameId)),
+	);
+}

@@ -1,4 +1,4 @@
-import { indexCopies } from "../copies/copy-index";
+import { applyShelfStatus, indexCopies } from "../copies/copy-index";
 import { resolveShelfGames } from "../games/apply-shelf-details";
 import { getExactRating } from "../games/ratings";
 import type { Game, GameFacts } from "../games/schemas";
@@ -54,6 +54,7 @@ function rowsFor(
 	const personal = library.personal.get(game.id);
 	const { favorite = false, privateNote = "" } = personal ?? {};
 	const rating = getExactRating(personal);
+	const removedTags = library.removed.get(game.id)?.tags ?? [];
 	const row = (
 		shelf: ExportedGame["shelf"],
 		entry?: ShelfEntry,
@@ -63,7 +64,7 @@ function rowsFor(
 		...getDetails(game, library),
 		shelf,
 		status: entry?.status ?? null,
-		tags: entry?.tags ?? [],
+		tags: entry?.tags ?? removedTags,
 		addedAt: entry?.addedAt ?? null,
 		rating,
 		favorite,
@@ -83,6 +84,7 @@ function rowsFor(
 		rating !== null ||
 		favorite ||
 		privateNote !== "" ||
+		removedTags.length > 0 ||
 		game.isMine ||
 		indexCopies(library.copies).has(game.id);
 	return rows.length === 0 && hasOwnData ? [row(null)] : rows;
@@ -90,17 +92,19 @@ function rowsFor(
 
 function getCopyCells(
 	gameId: string,
-	library: Pick<Library, "copies" | "wishes">,
+	library: Pick<Library, "copies" | "wishes" | "shelf">,
 ): CopyCells {
 	// Sorted by content, because ids change when games.csv is imported.
-	const copies = indexCopies(library.copies)
-		.get(gameId)
-		?.map(({ id, gameId, ...details }) => details)
+	const copies = applyShelfStatus(
+		indexCopies(library.copies).get(gameId) ?? [],
+		library.shelf.get(gameId)?.status,
+	)
+		.map(({ id, gameId, ...details }) => details)
 		.sort((a, b) => compareText(JSON.stringify(a), JSON.stringify(b)));
 	return { copies, wishlistPriority: library.wishes.get(gameId)?.priority };
 }
 
-/** Every game that the person has shelved, owned, rated, noted or made, by name. */
+/** Every game that the person has shelved, owned, tagged, rated, noted or made, by name. */
 export function exportedGames(
 	library: Omit<Library, "plays" | "people">,
 ): (ExportedGame & CopyCells)[] {
@@ -109,8 +113,10 @@ export function exportedGames(
 		games: library.originalGames ?? library.games,
 	});
 	const resolvedLibrary = { ...library, games };
-	return [...games.values()]
-		.sort(byName)
-		.flatMap((game) => rowsFor(game, resolvedLibrary))
-		.map((row) => ({ ...row, ...getCopyCells(row.id ?? "", library) }));
+	return [...games.values()].sort(byName).flatMap((game) =>
+		// An import would double the copies of a game that listed them in both of its rows.
+		rowsFor(game, resolvedLibrary).map((row, index) =>
+			index === 0 ? { ...row, ...getCopyCells(game.id, library) } : row,
+		),
+	);
 }

@@ -9,10 +9,12 @@ export const FORMAT_NAME = "lidlift";
 /** Raise it only with a reader for every earlier version: people keep these files for years. */
 export const FORMAT_VERSION = 1;
 
-/** The `collection` names of the archive's records that are no synced collection. A block has the field `handle`. */
-export const PREFERENCE_RECORDS = {
+/** The `collection` names of the archive's records that are no synced collection. docs/export.md lists their fields. */
+export const ACCOUNT_RECORDS = {
 	block: "blocks",
 	mailOptOut: "mailOptOuts",
+	barcode: "barcodes",
+	nightReply: "nightReplies",
 } as const;
 
 export const exportFiles = {
@@ -102,7 +104,29 @@ const exportedRecord = z.object({
 });
 export type ExportedRecord = z.infer<typeof exportedRecord>;
 
+/** An import restores none of this. Only `handle` and `displayName` are in an archive that 1.0 or 1.1.0 wrote. */
+const exportedProfile = z.object({
+	handle: z.string(),
+	displayName: z.string(),
+	email: z.string(),
+	friends: z.array(z.object({ handle: z.string(), displayName: z.string() })),
+	/** Without their tokens, which would give whoever has the archive access. */
+	links: z.array(
+		z.object({
+			kind: z.string(),
+			title: z.string().nullable(),
+			createdAt: z.string(),
+		}),
+	),
+	/** `name` is a file's name or a BoardGameGeek username. */
+	imports: z.array(
+		z.object({ source: z.string(), name: z.string(), createdAt: z.string() }),
+	),
+});
+export type ExportedProfile = z.infer<typeof exportedProfile>;
+
 export const exportedData = z.object({
+	profile: exportedProfile.partial().optional(),
 	/** Missing from an archive that 1.0 wrote. */
 	records: z.array(exportedRecord).optional(),
 	games: z.array(exportedGame),

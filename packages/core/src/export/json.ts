@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { invalid } from "../http/api-error";
-import type { PublicProfile } from "../profile/schemas";
 import {
 	exportedData,
 	FORMAT_NAME,
@@ -17,8 +16,7 @@ const envelope = z.object({
 
 /** The file in pieces, with a game or play on each line. */
 export async function* exportJson(
-	{ handle, displayName }: PublicProfile,
-	{ games, records = [] }: Omit<ExportedData, "plays">,
+	{ profile, games, records = [] }: Omit<ExportedData, "plays">,
 	playPages: AsyncIterable<readonly ExportedPlay[]>,
 ): AsyncGenerator<string> {
 	const lines = (rows: readonly object[]): string =>
@@ -27,7 +25,7 @@ export async function* exportJson(
 		format: FORMAT_NAME,
 		version: FORMAT_VERSION,
 		exportedAt: new Date(),
-		profile: { handle, displayName },
+		profile,
 	};
 	yield `${JSON.stringify(head).slice(0, -1)},\n"games":[${lines(games)}\n],\n"records":[${lines(records)}\n],\n"plays":[`;
 	let separator = "";

@@ -11,6 +11,7 @@ import type {
 	ExportedGame,
 	ExportedPlay,
 	ExportedPlayer,
+	ExportedRecord,
 } from "./format";
 
 export function toSourceItem({
@@ -66,14 +67,27 @@ export function toSourcePlay({
 	};
 }
 
+/** A copy's `status` follows from the shelf at the time of the export, so the entered one is imported. */
+function toSourceRecord(record: ExportedRecord): ExportedRecord {
+	const { enteredStatus, ...fields } = record.fields;
+	return enteredStatus
+		? { ...record, fields: { ...fields, status: enteredStatus } }
+		: record;
+}
+
 export function toImportBatch({
+	profile = {},
 	games,
 	plays,
 	records,
 }: ExportedData): ImportBatch {
+	const remarks: string[] = [];
+	if (profile.friends?.length) remarks.push("An import adds no friends.");
+	if (profile.links?.length) remarks.push("An import makes no shared links.");
 	return {
 		items: games.map(toSourceItem),
 		plays: plays.map(toSourcePlay),
-		records,
+		records: records?.map(toSourceRecord),
+		remarks,
 	};
 }

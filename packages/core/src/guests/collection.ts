@@ -25,6 +25,8 @@ export const guests = defineCollection({
 			mergedIds: z.array(id).max(MAX_MERGED_IDS),
 		}),
 	defaults: { isBot: false, color: null, mergedIds: [] },
+	// Queued edits resolve `mergedIds`, and a tagged friend's statistics read `isBot` for the plays that still have the guest.
+	retainedFields: ["isBot", "mergedIds"],
 	describeRecord: ({ name }) => `the guest ${name}`,
 	getNaturalKey: ({ name }) => foldName(name),
 });

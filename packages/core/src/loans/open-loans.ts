@@ -1,5 +1,10 @@
 import type { Copy } from "../copies/collection";
-import { groupByGameId, indexCopies, isOwnedCopy } from "../copies/copy-index";
+import {
+	applyShelfStatus,
+	groupByGameId,
+	indexCopies,
+	isOwnedCopy,
+} from "../copies/copy-index";
 import { memoizeByIdentity } from "../memoize-by-identity";
 import type { Loan } from "./collection";
 
@@ -20,8 +25,10 @@ export function findAwayGameIds(
 ): Set<string> {
 	const awayGameIds = new Set<string>();
 	for (const [gameId, openLoans] of indexOpenLoans(loans)) {
-		const ownedCopies =
-			indexCopies(copies).get(gameId)?.filter(isOwnedCopy) ?? [];
+		const ownedCopies = applyShelfStatus(
+			indexCopies(copies).get(gameId) ?? [],
+			"owned",
+		).filter(isOwnedCopy);
 		if (openLoans.length >= ownedCopies.length) awayGameIds.add(gameId);
 	}
 	return awayGameIds;

@@ -60,6 +60,7 @@ export function indexSets(
 		people: byId(sets.people),
 		shelf: byGameId(sets.shelf),
 		keptAside: byGameId(sets.keptAside),
+		removed: byGameId(sets.removed),
 		...(mapCollections(({ name }) => indexCollection(name)) as CollectionMaps),
 	};
 }

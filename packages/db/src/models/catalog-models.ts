@@ -14,11 +14,15 @@ export interface CatalogModels {
 	}>;
 	GameWord: Table<{ word: string }>;
 	StarterLoad: Table<{ digest: string }>;
-	BarcodeVote: Table<{
-		code: string;
-		profileId: string | null;
-		gameId: string;
-	}>;
+	BarcodeVote: Table<
+		{
+			code: string;
+			profileId: string | null;
+			gameId: string;
+			importJobId: string | null;
+		},
+		"code" | "profileId" | "gameId"
+	>;
 	BggPace: Table<{ onlyRow: true; nextCallAt: Date; bookedUntil: Date }>;
 	BggLookup: Table<{
 		externalId: number;
@@ -52,6 +56,7 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
 			code: textKeyColumn(),
 			profileId: keyColumn(),
 			gameId: DataTypes.UUID,
+			importJobId: DataTypes.UUID,
 		}),
 		BggPace: sequelize.define("bgg_pace", {
 			onlyRow: { type: DataTypes.BOOLEAN, primaryKey: true },

@@ -29,7 +29,11 @@ interface RecordQuery {
 	source: string;
 }
 
-export function getRecordQuery(collection: Collection): RecordQuery {
+/** `derivedFields` has an SQL expression for each field that is not read from its column. */
+export function getRecordQuery(
+	collection: Collection,
+	derivedFields: Record<string, string> = {},
+): RecordQuery {
 	const { key, scope } = collection;
 	const { tableName, columns } = getCollectionTable(collection);
 	const isOwn =
@@ -37,7 +41,13 @@ export function getRecordQuery(collection: Collection): RecordQuery {
 			? "record.shelf_id = $shelfId"
 			: "record.profile_id = $viewerId";
 	return {
-		columns: selectFields("record", [key, ...Object.keys(columns)]),
+		columns: [key, ...Object.keys(columns)]
+			.map((field) =>
+				field in derivedFields
+					? `${derivedFields[field]} AS "${field}"`
+					: selectFields("record", [field]),
+			)
+			.join(", "),
 		key: `record.${toColumnName(key)}`,
 		source: `FROM ${tableName} record WHERE ${isOwn} ${key === "id" ? "AND NOT record.deleted" : ""}`,
 	};
@@ -191,8 +201,9 @@ export function readRecordPageJson(
 	viewer: Profile,
 	collection: Collection,
 	cursor?: string,
+	derivedFields?: Record<string, string>,
 ): Promise<string> {
-	const { columns, key, source } = getRecordQuery(collection);
+	const { columns, key, source } = getRecordQuery(collection, derivedFields);
 	return readPageJson(
 		db,
 		{ listName: collection.name, columns, source, sortKey: `${key}::text` },

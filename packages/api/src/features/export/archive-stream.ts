@@ -14,6 +14,7 @@ import { textStream } from "../../http/text-stream";
 import { readCoverPhoto } from "../games/cover-repository";
 import { readPhoto } from "../photos/repository";
 import { readPieces } from "../stored-files/file-pieces";
+import { readExportedProfile } from "./account-repository";
 import { isInPart } from "./archive-parts";
 import { openExport } from "./open-export";
 import { readRules } from "./read-rules";
@@ -28,6 +29,7 @@ export async function archiveStream(
 	part: ArchivePart,
 ): Promise<Readable> {
 	const source = await openExport(db, viewer);
+	const profile = await readExportedProfile(db, viewer.id);
 	const games = source.games();
 	const records = (await source.readRecords()).filter(
 		({ collection, fields }) =>
@@ -94,8 +96,8 @@ export async function archiveStream(
 	addText(
 		exportFiles.json,
 		exportJson(
-			viewer,
 			{
+				profile,
 				games: games.map((game) => omit(game, ["copies", "wishlistPriority"])),
 				records,
 			},

@@ -3,7 +3,7 @@ import { getOwnerId } from "@lidlift/core/collections/records";
 import type { CopyCells } from "@lidlift/core/export/copy-columns";
 import { exportedGames } from "@lidlift/core/export/exported-games";
 import { canName, exportedPlay } from "@lidlift/core/export/exported-play";
-import { toExportedRecord } from "@lidlift/core/export/exported-record";
+import { toExportedRecords } from "@lidlift/core/export/exported-record";
 import type {
 	ExportedGame,
 	ExportedPlay,
@@ -15,7 +15,7 @@ import type { Database } from "@lidlift/db/database";
 import { readRecords } from "../collections/repository";
 import { readPlayBatches } from "../plays/list-repository";
 import { readSets } from "../sync/pull-repository";
-import { readPreferenceRecords } from "./preference-records";
+import { readAccountRecords } from "./account-repository";
 
 export interface OpenExport {
 	games(): (ExportedGame & CopyCells)[];
@@ -34,7 +34,7 @@ export async function openExport(
 	return {
 		games: () => exportedGames(library),
 		async readRecords() {
-			const records: ExportedRecord[] = [];
+			const recordLists: ExportedRecord[][] = [];
 			// Personal data is part of `games`. Records that were kept aside from a household are not in `library`.
 			for (const collection of collections.filter(
 				({ name }) => name !== "personal",
@@ -42,13 +42,14 @@ export async function openExport(
 				for (const ownerId of new Set([
 					getOwnerId(collection, viewer),
 					viewer.id,
-				]))
-					for (const { record, deleted } of await readRecords(db, collection, {
-						ownerId,
-					}))
-						if (!deleted)
-							records.push(toExportedRecord(collection, record, library));
-			return records.concat(await readPreferenceRecords(db, viewer.id));
+				])) {
+					const rows = await readRecords(db, collection, { ownerId });
+					const records = rows
+						.filter(({ deleted }) => !deleted)
+						.map(({ record }) => record);
+					recordLists.push(toExportedRecords(collection, records, library));
+				}
+			return recordLists.flat().concat(await readAccountRecords(db, library));
 		},
 		async *playPages() {
 			for await (const plays of readPlayBatches(db, viewer.id)) {

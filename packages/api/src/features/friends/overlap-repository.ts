@@ -9,8 +9,8 @@ import {
 	selectShelfGame,
 	SHELF_GAME_JOINS,
 } from "../games/repository";
+import { AVAILABILITY_COLUMNS } from "../shelf/copy-repository";
 import { FRIEND_IDS, PUBLIC_COLUMNS } from "../visibility/repository";
-import { AVAILABILITY_COLUMNS } from "./availability-repository";
 
 /** FROM and WHERE clauses for the games on a shelf, as `item`, `g` and `details`. */
 function ownedGames(shelfId: string): string {

@@ -2,8 +2,8 @@ import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import type { Invitation } from "@lidlift/core/nights/schemas";
 import type { Database } from "@lidlift/db/database";
 import { selectFields } from "../../sql/bulk-repository";
-import { AVAILABILITY_COLUMNS } from "../friends/availability-repository";
 import { selectShelfGame, SHELF_GAME_JOINS } from "../games/repository";
+import { AVAILABILITY_COLUMNS } from "../shelf/copy-repository";
 import { BLOCKED_PAIR_IDS } from "../visibility/block-repository";
 
 const MAX_LISTED_INVITATION_COUNT = 200;

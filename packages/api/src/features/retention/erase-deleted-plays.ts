@@ -1,10 +1,8 @@
 import { col, Op, where } from "sequelize";
-import { DAY_MS } from "@lidlift/core/days";
 import type { Database } from "@lidlift/db/database";
 import type { Job } from "../../jobs/define-job";
-import { clearEditOutcomes, saveErasedKeys } from "./repository";
+import { clearEditOutcomes, RETENTION_MS, saveErasedKeys } from "./repository";
 
-const RETENTION_MS = 30 * DAY_MS;
 const BATCH_SIZE = 500;
 
 /** Returns the number of erased plays. Their participants and photos go by cascade. */

@@ -1,7 +1,6 @@
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { readPageJson } from "../../sql/page-repository";
-import { AVAILABILITY_COLUMNS } from "../friends/availability-repository";
 import { IS_BASE_VISIBLE } from "../friends/overlap-repository";
 import { IS_PHOTO_OF_COVER } from "../games/cover-repository";
 import {
@@ -10,6 +9,7 @@ import {
 	SHELF_GAME_JOINS,
 } from "../games/repository";
 import type { ActiveLink } from "../links/service";
+import { AVAILABILITY_COLUMNS } from "../shelf/copy-repository";
 
 const IS_SHARED_ITEM =
 	"item.shelf_id = $shelfId AND item.status = $status AND NOT item.removed";

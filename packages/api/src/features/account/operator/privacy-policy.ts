@@ -33,7 +33,7 @@ export function getPrivacyPolicy({
 			"To limit abuse, we count requests under a keyed hash of your IP or email address. Lidlift's request log has no addresses, searches or notes.",
 		],
 		"If you have no account": [
-			"When you reply to a game night, we store the name that you give, your reply and your votes. Your device keeps a key, so that you can change them. The host and anyone with the night's link can see them.",
+			"When you reply to a game night, we store the name that you give, your reply and your votes. Your device keeps a key, so that you can change them. The host and anyone with the night's link can see them, and they are part of the host's export.",
 			"A user may also record you by name as a guest in their plays or loans. Ask them, or us, to remove a reply or a name.",
 		],
 		"Who can see it": [
@@ -64,7 +64,7 @@ export function getPrivacyPolicy({
 			"The camera and your photos are used only when you scan or add a picture. Lidlift never records sound.",
 		],
 		"How long we keep it": [
-			"Your records stay until you delete your account. A deleted play is erased after 30 days. Other records that you delete, such as guests, loans and game nights, are hidden at once, but stay in our database so that Undo and your offline devices keep working.",
+			"Your records stay until you delete them or your account. A play, guest, group, copy, loan, campaign, challenge or game night that you delete is hidden at once, and erased after 30 days. We keep only its ids, including its game's, and when it was edited, so that an offline device or an import doesn't bring it back. A deleted guest's name stays in the plays and loans that you keep. A game that you take off your shelf keeps its plays, rating, note, tags, copies and loans.",
 			"Notifications, and the record of each change that stops it from being applied twice, are deleted after 90 days. A file that you upload to import is deleted once it is imported, or after a day.",
 			"Deleting your account erases your profile, records, files and links at once. In other people's plays, your scores stay under “Former player”. A household keeps its shared shelf, and games that you entered stay, without your name, while others use them. We keep a hash of the account's id, so that your other devices know to clear themselves.",
 			"Copies stay in our backups until those expire. A report is delivered even if either account is deleted first, and mail that was sent stays with its recipient.",

@@ -8,7 +8,7 @@ import { lockProfile } from "../../profile/lock-profile";
 import { findBarcode } from "./find-barcode";
 
 /** For one account. It allows for owning several editions. */
-const MAX_VOTES_PER_GAME = 5;
+export const MAX_VOTES_PER_GAME = 5;
 
 // Twice what scanning a 500-game shelf in one hour needs.
 const voteRateLimit = rateLimit({

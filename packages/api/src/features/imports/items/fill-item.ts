@@ -17,7 +17,7 @@ export interface Written extends Partial<
 	Pick<CleanItem, PersonalField | "tags">
 > {
 	status?: ShelfStatus;
-	/** Set when the import put the game on the shelf, rather than moving it off the wishlist. */
+	/** Set when the import added the item, rather than moving it off the wishlist. Without `status`, it added a removed one. */
 	addedAt?: string;
 	details?: Partial<ShelfDetails>;
 }
@@ -43,7 +43,8 @@ function fillShelf(
 	now: string,
 ): Written {
 	const { status } = row;
-	if (!status) return {};
+	if (!status)
+		return !item && row.tags.length > 0 ? { tags: row.tags, addedAt: now } : {};
 	const isNews = !cameFromHere && !offered.has(status) && !offered.has("owned");
 	if (!item || (item.removed && isNews))
 		return { status, tags: row.tags, addedAt: row.addedAt ?? now };

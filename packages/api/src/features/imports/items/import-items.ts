@@ -46,19 +46,19 @@ function changeItem(
 		...(status && { [viewer.id]: createContribution(status) }),
 	};
 	const unitedTags = uniteTags(item?.tags ?? [], tags ?? []);
-	if (status && addedAt) {
+	if (addedAt) {
 		return pruneContributions({
 			id: item?.id ?? randomUUID(),
 			shelfId: getShelfId(viewer),
 			householdId: viewer.householdId,
 			ownerProfileId: viewer.householdId ? null : viewer.id,
 			gameId,
-			status,
+			status: status ?? "owned",
 			tags: unitedTags,
 			addedAt,
 			addedBy: viewer.id,
 			contributions,
-			removed: false,
+			removed: !status,
 			stamps: item?.stamps ?? {},
 		});
 	}

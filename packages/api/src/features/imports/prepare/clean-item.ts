@@ -77,7 +77,9 @@ export function cleanItem(
 			`Private notes were cut to ${formatCount(limits.privateNoteLength)} characters.`,
 		);
 	const tags = cleanTags(item.tags ?? [], summary);
-	if (!item.status && tags.length > 0)
+	// A removed game keeps its tags, so our own export has rows with tags and no status.
+	const keepsTags = item.status !== null || game.isManual !== null;
+	if (!keepsTags && tags.length > 0)
 		summary.countOmission(
 			tags.length,
 			"tag on a game that is neither owned nor wished for",
@@ -86,7 +88,7 @@ export function cleanItem(
 	return {
 		game,
 		status: item.status,
-		tags: item.status ? tags : [],
+		tags: keepsTags ? tags : [],
 		addedAt: cleanInstant(item.addedAt),
 		rating: cleanRating(item.rating, summary),
 		favorite: item.favorite ?? false,

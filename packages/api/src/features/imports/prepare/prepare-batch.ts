@@ -54,6 +54,7 @@ function prepareItems(items: SourceItem[], summary: Summary): CleanItem[] {
 				item.rating ||
 				item.favorite ||
 				item.privateNote ||
+				item.tags.length > 0 ||
 				item.copies.length > 0 ||
 				// In our own export, this row alone has the manual game's facts.
 				game.isManual

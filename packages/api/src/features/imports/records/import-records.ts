@@ -1,5 +1,5 @@
 import { isEqual, pickBy } from "es-toolkit";
-import { collections } from "@lidlift/core/collection-registry";
+import { mapCollections } from "@lidlift/core/collection-registry";
 import { createRecordSchema } from "@lidlift/core/collection-routes";
 import type {
 	Collection,
@@ -33,7 +33,7 @@ import {
 } from "../corrections/offer-corrections";
 import { matchGames } from "../games/match-games";
 import type { CleanRecord } from "../prepare/prepare-batch";
-import { importPreferences } from "./import-preferences";
+import { accountRecordImporters } from "./import-account-records";
 import { replaceUnknownMembers } from "./replace-unknown-members";
 import { saveRecordFills } from "./repository";
 
@@ -210,15 +210,19 @@ export async function importRecords(
 	scope: ChunkScope,
 	sources: CleanRecord[],
 ): Promise<void> {
+	const importers = {
+		...mapCollections(
+			(collection) => (chunkScope: ChunkScope, matches: CleanRecord[]) =>
+				importCollection(chunkScope, collection, matches),
+		),
+		...accountRecordImporters,
+	};
 	let unknownCount = sources.length;
-	for (const collection of collections) {
-		const matches = sources.filter(
-			(source) => source.collection === collection.name,
-		);
+	for (const [name, importMatches] of Object.entries(importers)) {
+		const matches = sources.filter(({ collection }) => collection === name);
 		unknownCount -= matches.length;
-		if (matches.length > 0) await importCollection(scope, collection, matches);
+		if (matches.length > 0) await importMatches(scope, matches);
 	}
-	unknownCount -= await importPreferences(scope, sources);
 	if (unknownCount > 0)
 		scope.summary.skip(
 			"Entries from a newer Lidlift than this server runs",

@@ -8,7 +8,7 @@ import {
 import { PLAY_REFERENCES } from "@lidlift/core/plays/fields";
 import { readRecords } from "../../collections/repository";
 import type { UndoScope } from "../chunk-scope";
-import { deleteImportedPreferences } from "../records/import-preferences";
+import { deleteImportedAccountRecords } from "../records/import-account-records";
 
 /** The ids of `target`'s records that the viewer's plays and records reference. */
 async function listUsedIds(
@@ -63,6 +63,6 @@ export async function deleteCreatedRecords(scope: UndoScope): Promise<0> {
 			transaction: db.transaction,
 		});
 	}
-	await deleteImportedPreferences(scope);
+	await deleteImportedAccountRecords(scope);
 	return 0;
 }

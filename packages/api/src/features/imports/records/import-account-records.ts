@@ -1,9 +1,11 @@
 import { Op } from "sequelize";
-import { PREFERENCE_RECORDS } from "@lidlift/core/export/format";
+import { ACCOUNT_RECORDS } from "@lidlift/core/export/format";
 import { MAX_BLOCK_COUNT } from "@lidlift/core/moderation/schemas";
 import { handle } from "@lidlift/core/profile/schemas";
 import type { ChunkScope, JobScope } from "../chunk-scope";
 import type { CleanRecord } from "../prepare/prepare-batch";
+import { importBarcodes } from "./import-barcodes";
+import { importNightReplies } from "./import-night-replies";
 
 /** A file never ends a friendship or request, and never discloses someone who has blocked the viewer. */
 async function listUnblockableIds({ db, viewer }: JobScope): Promise<string[]> {
@@ -65,31 +67,27 @@ async function importBlocks(
 		);
 }
 
-/** Imports the blocks and the mail opt-out among `sources`, and resolves to their count. */
-export async function importPreferences(
-	scope: ChunkScope,
-	sources: CleanRecord[],
-): Promise<number> {
-	const { db, viewer, jobId } = scope;
-	const blocks = sources.filter(
-		({ collection }) => collection === PREFERENCE_RECORDS.block,
+async function importMailOptOut({
+	db,
+	viewer,
+	jobId,
+}: JobScope): Promise<void> {
+	await db.models.MailOptOut.bulkCreate(
+		[{ profileId: viewer.id, importJobId: jobId }],
+		{ ignoreDuplicates: true, transaction: db.transaction },
 	);
-	const optOuts = sources.filter(
-		({ collection }) => collection === PREFERENCE_RECORDS.mailOptOut,
-	);
-	if (blocks.length > 0) await importBlocks(scope, blocks);
-	if (optOuts.length > 0)
-		await db.models.MailOptOut.bulkCreate(
-			[{ profileId: viewer.id, importJobId: jobId }],
-			{
-				ignoreDuplicates: true,
-				transaction: db.transaction,
-			},
-		);
-	return blocks.length + optOuts.length;
 }
 
-export async function deleteImportedPreferences({
+/** By `collection` name. */
+export const accountRecordImporters = {
+	[ACCOUNT_RECORDS.block]: importBlocks,
+	[ACCOUNT_RECORDS.mailOptOut]: importMailOptOut,
+	[ACCOUNT_RECORDS.barcode]: importBarcodes,
+	[ACCOUNT_RECORDS.nightReply]: importNightReplies,
+};
+
+/** Imported replies are deleted with their night, by cascade. */
+export async function deleteImportedAccountRecords({
 	db,
 	jobId,
 }: JobScope): Promise<void> {
@@ -99,4 +97,5 @@ export async function deleteImportedPreferences({
 	};
 	await db.models.Block.destroy(options);
 	await db.models.MailOptOut.destroy(options);
+	await db.models.BarcodeVote.destroy(options);
 }
