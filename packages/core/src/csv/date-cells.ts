@@ -74,3 +74,8 @@ export const parseDate = memoizeByText((cell): DateReadings | null => {
 	const [dayFirst, monthFirst] = readings(text).filter(Boolean);
 	return dayFirst ? { dayFirst, monthFirst: monthFirst ?? dayFirst } : null;
 });
+
+/** False for a bare number, which `parseDate` reads as a spreadsheet's day number. */
+export function isWrittenDate(cell: string): boolean {
+	return parseDate(cell) !== null && /\d\D+\d.*\d/.test(cell);
+}

@@ -107,7 +107,7 @@ function findHeader(
 }
 
 export function createTable(
-	rows: PackedRows,
+	rows: Iterable<CsvRow>,
 	rateHeader: RateHeader,
 ): CsvTable {
 	const openingRows = getOpeningRows(rows);

@@ -3,7 +3,10 @@ import { nameKey } from "../names";
 import type { ShelfStatus } from "../shelf/schemas";
 import { parseDecimal } from "./number-cells";
 
-const NOTHING = /^([-–—?]*|#?n\/a|na|null|nan|tbd|unknown|unrated|not rated)$/i;
+const NOTHING =
+	/^([-–—?]*|#?n\/a|#(div\/0|value|ref|num)!|na|null|nan|tbd|unknown|unrated|not rated)$/i;
+const DITTO_MARK =
+	/^(["“”„″〃^↑]|''|""|[-–—] ?(["“”„]|''|\|\||\/\/) ?[-–—]|dit?to|idem|same( as above)?|s\. ?o\.)$/i;
 const YES =
 	/^(y|yes|true|x|j|ja|wahr|waar|oui|vrai|si|sim|vero|verdadero|tak|да|[✓✔✅☑★⭐♥❤🏆*]\ufe0f?)$/u;
 const NO =
@@ -44,6 +47,11 @@ const DIFFICULTIES = new Map(
 /** People write "?", "-" or "n/a" where they have nothing to say. */
 export function saysNothing(cell: string): boolean {
 	return NOTHING.test(cell);
+}
+
+/** True for a mark or a word that stands for the cell above. */
+export function isDittoMark(cell: string): boolean {
+	return DITTO_MARK.test(cell);
 }
 
 /** Yes or no in several languages, a tick, or a count. */

@@ -10,7 +10,7 @@ import { parseFlag } from "../csv/word-cells";
 import type { Day } from "../days";
 import { invalid } from "../http/api-error";
 import type { Mapping } from "../imports/mapping-schemas";
-import { surveyDates } from "../imports/sheet/survey-dates";
+import { listDateTexts, surveyDates } from "../imports/sheet/survey-dates";
 import { nameKey } from "../names";
 import { splitList, unescapeFormula } from "./cells";
 
@@ -111,9 +111,11 @@ export function readRows<Heading extends string>(
 	);
 	const rows = iterateRowsBelow(table, table.header.number);
 	const { order } = surveyDates(
-		rows,
-		headerKeys.map((key) =>
-			key === "date" || key === "acquiredon" ? "date" : null,
+		listDateTexts(
+			rows,
+			headerKeys.map((key) =>
+				key === "date" || key === "acquiredon" ? "date" : null,
+			),
 		),
 	);
 	return {

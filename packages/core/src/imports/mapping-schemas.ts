@@ -97,6 +97,7 @@ export const REPEATABLE_FIELDS: ReadonlySet<Field> = new Set([
 	"role",
 	"team",
 	"category",
+	"playId",
 ]);
 
 export const MAX_LISTED_PEOPLE = 300;
@@ -124,6 +125,13 @@ export const mapping = z.object({
 	me: shortText("Your name in the file").nullable(),
 	/** For a log that names only winners: whether `me` also played where another player won. Null for other files. */
 	isMeInEveryPlay: z.boolean().nullable(),
+	/** Whether a play's blank date or game is the one above. Null for a file with no such blank. */
+	fillsBlanks: z.boolean().nullable(),
+	/** Those of the sheet's `uncertainWinners` that are people. Null while unanswered. */
+	confirmedWinners: z
+		.array(shortText("A winner's name"))
+		.max(MAX_LISTED_PEOPLE)
+		.nullable(),
 	/** For rows that don't say. */
 	status: shelfStatus,
 	/** The game of a play log that has no name column. */

@@ -19,7 +19,17 @@ export const UNKNOWN_PLAYER: ImportProblem = {
 		"Which player are you? This file doesn't say, and your wins depend on it.",
 };
 
-const WORDS_FOR_ME = ["me", "myself", "i", "ich", "moi", "yo", "io", "ik"];
+const WORDS_FOR_ME = [
+	"me",
+	"myself",
+	"i",
+	"us",
+	"ich",
+	"moi",
+	"yo",
+	"io",
+	"ik",
+];
 const MAX_COUNTED_PEOPLE = 20_000;
 
 /** The one of `playerNames` that is a word for "me", or the importer's name, handle or first name. */

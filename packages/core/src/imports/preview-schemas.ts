@@ -14,6 +14,7 @@ const importProblem = z.object({
 		"ambiguous_dates",
 		"ambiguous_numbers",
 		"ambiguous_plays",
+		"ambiguous_winners",
 		"unknown_player",
 	]),
 	message: z.string(),
@@ -33,6 +34,8 @@ const sheetOutline = z.object({
 		.nullable(),
 	/** Most frequent first. */
 	playerNames: z.array(z.string()),
+	/** Words in the winner column that may or may not be people. */
+	uncertainWinners: z.array(z.string()),
 	/** Games with no known rule, in which only the scores show who won. */
 	gamesWithoutRule: z.array(z.string()),
 	problem: importProblem.nullable(),

@@ -53,7 +53,7 @@ function HeaderOptions({ sheet, onChange }: MappingProps): ReactNode {
 }
 
 export function MappingOptions({ sheet, onChange }: MappingProps): ReactNode {
-	const { kind, columns, status } = sheet.mapping;
+	const { kind, columns, status, fillsBlanks } = sheet.mapping;
 	return (
 		<View>
 			<SectionLabel>This file is a</SectionLabel>
@@ -68,6 +68,15 @@ export function MappingOptions({ sheet, onChange }: MappingProps): ReactNode {
 				className="my-2"
 			/>
 			<HeaderOptions sheet={sheet} onChange={onChange} />
+			{kind === "plays" && fillsBlanks !== null && (
+				<Switch
+					label="Blanks repeat the row above"
+					hint="For a date or game that is written once for several plays"
+					value={fillsBlanks}
+					onChange={(isOn) => onChange({ fillsBlanks: isOn })}
+					className="border-b border-line py-2"
+				/>
+			)}
 			{kind === "games" && !columns.includes("owned") && (
 				<SelectRow
 					title={

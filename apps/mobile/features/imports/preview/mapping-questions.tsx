@@ -12,6 +12,7 @@ import { GameQuestion } from "./game-question";
 import type { MappingProps } from "./mapping-props";
 import { NumbersQuestion } from "./numbers-question";
 import { QuestionCard } from "./question-card";
+import { WinnersQuestion } from "./winners-question";
 
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
 
@@ -93,6 +94,7 @@ export function MappingQuestions({
 				<Notice tone="danger" message={problem.message} />
 			)}
 			<DateOrderQuestion {...props} />
+			<WinnersQuestion {...props} />
 			<NumbersQuestion {...props} readings={readings} />
 		</>
 	);

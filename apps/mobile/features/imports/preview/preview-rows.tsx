@@ -79,7 +79,7 @@ export function PreviewPlayRow({ play }: { play: PreviewPlay }): ReactNode {
 						{play.seats.map((participant, index) => (
 							<SmallLine
 								key={index}
-								icon={seat.isWinner ? "crown" : undefined}
+								icon={participant.isWinner ? "crown" : undefined}
 								iconTone="win"
 							>
 								{formatParticipant(participant)}

@@ -15,6 +15,8 @@ const CLEARED_CHOICES: MappingChoices = {
 	status: undefined,
 	gameId: undefined,
 	numbers: undefined,
+	fillsBlanks: undefined,
+	confirmedWinners: undefined,
 };
 
 interface WorksheetRowProps

@@ -4,7 +4,7 @@ import {
 	type CsvRow,
 	type CsvTable,
 } from "../../csv/read-table";
-import { saysNothing } from "../../csv/word-cells";
+import { isDittoMark, saysNothing } from "../../csv/word-cells";
 import { findStarterEntry } from "../../starter/find-starter-entry";
 import type { Field } from "../mapping-schemas";
 import { canMean, holdsValues, meaningsOf } from "./headings";
@@ -18,16 +18,19 @@ export interface Column {
 	cells: string[];
 	/** The number of non-blank cells in the whole column. */
 	filledCount: number;
+	/** The number of rows down to its last non-blank cell. */
+	height: number;
 }
 
 export interface GuessedColumn extends Column {
 	field: Field | null;
 }
 
-const MOST_COLUMNS = 500;
-const MOST_VALUES = 200;
-const MOST_TITLE_ROWS = 10;
+export const MAX_COLUMN_COUNT = 500;
+const MAX_VALUE_COUNT = 200;
+const MAX_TITLE_ROWS = 10;
 const MAX_SAMPLE_ROWS = 50;
+const MAX_DISTINCT_SHARE = 0.75;
 
 /** The second row of a header whose first cell is merged downwards and whose other cells are merged sideways. */
 function findSubheader(header: CsvRow, rows: CsvRow[]): CsvRow | undefined {
@@ -42,27 +45,41 @@ function findSubheader(header: CsvRow, rows: CsvRow[]): CsvRow | undefined {
 		: undefined;
 }
 
-/** Where no heading is known, the first full row is the header unless it holds numbers or links. */
+/** Where no heading is known, the first full row is the header unless it holds numbers, links, or only values of later rows. */
 export function guessHeaderRow({ openingRows, header }: CsvTable): number {
 	const isFull = (cells: string[]) =>
 		cells.filter((cell) => cell.trim()).length > 1;
-	const opening = openingRows.slice(0, MOST_TITLE_ROWS);
+	const opening = openingRows.slice(0, MAX_TITLE_ROWS);
 	const full = opening.filter(({ cells }) => isFull(cells));
 	// A lone "Games" above a wide table is its title.
 	if (header && (isFull(header.cells) || full.length <= opening.length / 2))
 		return (findSubheader(header, openingRows) ?? header).number;
 	const [first] = full;
-	return first && !holdsValues(first.cells) ? first.number : 0;
+	if (!first || holdsValues(first.cells)) return 0;
+	const laterCells = new Set(
+		openingRows
+			.filter(({ cells }) => cells.join() !== first.cells.join())
+			.flatMap(({ cells }) => cells.map((cell) => cell.trim())),
+	);
+	return first.cells.every((cell) => laterCells.has(cell.trim()))
+		? 0
+		: first.number;
 }
 
-function createColumn(heading = ""): Column {
-	return { heading: heading.trim(), values: [], cells: [], filledCount: 0 };
+export function createColumn(heading = ""): Column {
+	return {
+		heading: heading.trim(),
+		values: [],
+		cells: [],
+		filledCount: 0,
+		height: 0,
+	};
 }
 
 /** Resolves a two-row header: under a merged "Position" cell, "Ana" and "Ben" become "Ana Position" and "Ben Position". */
 function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 	const headings = getHeadings(table, headerRow)
-		.slice(0, MOST_COLUMNS)
+		.slice(0, MAX_COLUMN_COUNT)
 		.map((heading) => heading.trim());
 	const findRowAbove = (
 		predicate: (cell: string) => boolean,
@@ -70,7 +87,8 @@ function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 		table.openingRows
 			.filter(
 				({ number, cells }) =>
-					number < headerRow && cells.slice(1, MOST_COLUMNS).some(predicate),
+					number < headerRow &&
+					cells.slice(1, MAX_COLUMN_COUNT).some(predicate),
 			)
 			.at(-1);
 	const resultRow = findRowAbove(namesResult);
@@ -120,16 +138,50 @@ export function hasMostly(
 	return values.filter(predicate).length >= values.length / 2;
 }
 
+export function hasRepeats({ values }: Column): boolean {
+	return (
+		values.length > 0 &&
+		new Set(values).size <= values.length * MAX_DISTINCT_SHARE
+	);
+}
+
+/** The columns that have values and one of `fields`. */
+export function selectColumns(
+	columns: GuessedColumn[],
+	...fields: (Field | null)[]
+): GuessedColumn[] {
+	return columns.filter(
+		({ field, values }) => fields.includes(field) && values.length > 0,
+	);
+}
+
+export function hasField(
+	columns: GuessedColumn[],
+	...fields: Field[]
+): boolean {
+	return columns.some(({ field }) => field && fields.includes(field));
+}
+
 export function getColumns(table: CsvTable, headerRow: number): Column[] {
 	const columns = getFullHeadings(table, headerRow).map(createColumn);
 	let rowIndex = 0;
 	for (const { cells } of iterateRowsBelow(table, headerRow)) {
-		for (let index = 0; index < Math.min(cells.length, MOST_COLUMNS); index++) {
+		for (
+			let index = 0;
+			index < Math.min(cells.length, MAX_COLUMN_COUNT);
+			index++
+		) {
 			const column = (columns[index] ??= createColumn());
 			const value = cells[index]?.trim() ?? "";
 			if (rowIndex < MAX_SAMPLE_ROWS) column.cells[rowIndex] = value;
-			if (value) column.filledCount += 1;
-			if (column.values.length < MOST_VALUES && !saysNothing(value))
+			if (!value) continue;
+			column.filledCount += 1;
+			column.height = rowIndex + 1;
+			if (
+				column.values.length < MAX_VALUE_COUNT &&
+				!saysNothing(value) &&
+				!isDittoMark(value)
+			)
 				column.values.push(value);
 		}
 		rowIndex += 1;

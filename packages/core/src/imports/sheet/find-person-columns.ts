@@ -11,6 +11,7 @@ import { parseScoreCell, stripNumberMark } from "../../csv/score-cells";
 import { guestKey } from "../../guests/guest-index";
 import { nameKey } from "../../names";
 import { hasMostly, type Column, type GuessedColumn } from "./columns";
+import { startsWithGivenName } from "./given-names";
 import { matchName } from "./match-winners";
 import { findParticipant, parsePlayers } from "./participants";
 import {
@@ -29,6 +30,7 @@ type Candidate = ReturnType<typeof parsePersonHeading> & {
 const MAX_SCALE_RATIO = 4;
 const MIN_SAMPLE_COUNT = 5;
 const MIN_FLAG_SHARE = 0.8;
+const MIN_TALLY_STEP_COUNT = 3;
 
 function isResult(value: string): boolean {
 	return (
@@ -101,6 +103,36 @@ function selectBlocks(candidates: Candidate[]): Candidate[] {
 	return candidates.filter((one) => isMember(one) || bareBlock.includes(one));
 }
 
+/** True for a count of wins, or for a column that grows in each row by the value of another. */
+function isTally(column: Column, columns: Column[]): boolean {
+	if (/\bwins\b/i.test(column.heading))
+		return column.values.some((value) => Number(value) > 1);
+	const { cells } = column;
+	const rows = cells.flatMap((cell, row) =>
+		cell && cells[row - 1] ? row : [],
+	);
+	const getStep = (row: number): number =>
+		Number(cells[row]) - Number(cells[row - 1]);
+	return (
+		rows.filter(getStep).length >= MIN_TALLY_STEP_COUNT &&
+		columns.some((other) =>
+			rows.every((row) => getStep(row) === Number(other.cells[row])),
+		)
+	);
+}
+
+/** "Uma Day" and "Chris 2" are people, but "Ana streak" beside "Ana" or "Ben streak" is not. */
+function isFullName(heading: string, headings: string[]): boolean {
+	const [, givenName, rest] = /^(\S+) (\d|\p{Lu}\p{L}+)$/u.exec(heading) ?? [];
+	if (!rest || !startsWithGivenName(heading) || /^max /i.test(heading))
+		return false;
+	return !headings.some(
+		(other) =>
+			(other !== heading && other.endsWith(` ${rest}`)) ||
+			(other === givenName && !/\d/.test(rest)),
+	);
+}
+
 function listCandidates(columns: GuessedColumn[]): Candidate[] {
 	// "Score (Ana)" was mapped without its brackets.
 	const unmapped = columns.filter(
@@ -110,11 +142,13 @@ function listCandidates(columns: GuessedColumn[]): Candidate[] {
 			values.length > 0,
 	);
 	const gridHeadings = findGridHeadings(unmapped);
+	const headings = columns.map(({ heading }) => heading);
 	const candidates = unmapped
 		.map((column) => ({ column, ...parsePersonHeading(column.heading) }))
 		.filter(
 			({ column, name, field }) =>
-				isLikelyPersonName(name) &&
+				(isLikelyPersonName(name) || isFullName(name, headings)) &&
+				!isTally(column, unmapped) &&
 				(field || !gridHeadings.has(column.heading)) &&
 				hasMostly(column, field === "playerRole" ? negate(isResult) : isResult),
 		);
@@ -172,6 +206,16 @@ function dropFlagColumns(candidates: Candidate[]): Candidate[] {
 	return difference(candidates, constant.filter(isFlag));
 }
 
+/** Beside players who have numbers, a column of TRUE and FALSE marks something else. */
+function dropCheckboxColumns(candidates: Candidate[]): Candidate[] {
+	const others = candidates.filter(
+		({ column, field }) =>
+			field ||
+			!column.values.every((value) => /^(true|false|yes|no)$/i.test(value)),
+	);
+	return others.length > 1 ? others : candidates;
+}
+
 /** The candidates that the rest of the log supports. */
 function selectPeople(
 	columns: GuessedColumn[],
@@ -221,7 +265,7 @@ function selectPeople(
 	const minCount = getValues("myScore").length > 0 ? 1 : 2;
 	return people.length < minCount
 		? []
-		: dropOtherScales(dropFlagColumns(candidates));
+		: dropOtherScales(dropFlagColumns(dropCheckboxColumns(candidates)));
 }
 
 /** Assigns a person's field to each unmapped column that is headed by a player's name. */

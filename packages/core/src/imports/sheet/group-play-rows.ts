@@ -1,14 +1,11 @@
 import type { CsvRow } from "../../csv/read-table";
 import { limits } from "../../limits";
-import { nameKey } from "../../names";
+import type { FilledRow } from "./fill-down";
 import { NamesInCells } from "./layouts/names-in-cells";
 import { NamesInHeadings } from "./layouts/names-in-headings";
-import { findParticipant, type PlayDraft } from "./participants";
+import { findPartIndex, joinScoreParts } from "./layouts/score-parts";
+import { findParticipant, type PlayDraft, type PlayRows } from "./participants";
 import type { RowReader } from "./row-reader";
-
-export interface PlayRows extends PlayDraft {
-	rows: [CsvRow, ...CsvRow[]];
-}
 
 function canJoin(
 	{ participants }: PlayRows,
@@ -24,12 +21,19 @@ function canJoin(
 }
 
 function readPlayKey(reader: RowReader, row: CsvRow): string {
-	const parts = [
-		nameKey(reader.getGameName(row)),
-		reader.text(row, "date"),
-		reader.text(row, "playId"),
-	];
-	return parts.some(Boolean) ? JSON.stringify(parts).toLowerCase() : "";
+	return JSON.stringify(reader.getPlayKeyParts(row));
+}
+
+/** True if `row` states a game or date that the row above left to a merged cell. */
+function restatesPlay(
+	reader: RowReader,
+	row: FilledRow,
+	rowAbove = row,
+): boolean {
+	return (["name", "date"] as const).some(
+		(field) =>
+			reader.text(row.source, field) && !reader.text(rowAbove.source, field),
+	);
 }
 
 /** For each play key with a `playId`, the number of its last row. */
@@ -47,7 +51,7 @@ function findLastRowNumbers(
 /** Yields the groups in order, each as soon as no later row can join it. */
 function* groupPlayerRows(
 	reader: RowReader,
-	rows: Iterable<CsvRow>,
+	rows: Iterable<FilledRow>,
 	readRow: (row: CsvRow) => PlayRows,
 ): Generator<PlayRows> {
 	const lastRowNumbers = findLastRowNumbers(reader, rows);
@@ -55,19 +59,19 @@ function* groupPlayerRows(
 	const keysByPendingGroup = new Map<PlayRows, string>();
 	const latestGroupByKey = new Map<string, PlayRows>();
 	let lastGroup: PlayRows | undefined;
+	let rowAbove: FilledRow | undefined;
 	for (const row of rows) {
 		const draft = readRow(row);
 		const key = readPlayKey(reader, row);
-		// With merged cells, only a play's first row has the game and date.
-		const isMerged =
-			!key ||
-			(reader.has("name") &&
-				!reader.text(row, "name") &&
-				!reader.text(row, "date"));
-		const group = isMerged ? lastGroup : latestGroupByKey.get(key);
+		const group =
+			lastGroup && reader.continuesPlay(row, lastGroup.rows[0])
+				? lastGroup
+				: latestGroupByKey.get(key);
 		const isAdjacent =
 			group === lastGroup &&
+			!restatesPlay(reader, row, rowAbove) &&
 			!(splitsAtEmptyRows && group?.rows.at(-1)?.number !== row.number - 1);
+		rowAbove = row;
 		if (
 			group &&
 			(isAdjacent || reader.text(row, "playId")) &&
@@ -99,20 +103,27 @@ function* groupPlayerRows(
  */
 export function groupPlayRows(
 	reader: RowReader,
-	rows: Iterable<CsvRow>,
+	rows: Iterable<FilledRow>,
+	nonPersonKeys: ReadonlySet<string>,
 ): Iterable<PlayRows> {
-	const namesInCells = new NamesInCells(reader);
+	const namesInCells = new NamesInCells(reader, nonPersonKeys);
 	const namesInHeadings = new NamesInHeadings(reader);
 	function readRow(row: CsvRow): PlayRows {
 		const draft = namesInCells.readRow(row);
 		namesInHeadings.addRow(row, draft);
 		return { rows: [row], ...draft };
 	}
+	function* readRows(): Generator<PlayRows> {
+		for (const row of rows) yield readRow(row);
+	}
+	const partIndex = findPartIndex(reader);
 	return {
-		*[Symbol.iterator](): Generator<PlayRows> {
+		[Symbol.iterator](): Generator<PlayRows> {
 			if (namesInCells.isRowPerPlayer)
-				yield* groupPlayerRows(reader, rows, readRow);
-			else for (const row of rows) yield readRow(row);
+				return groupPlayerRows(reader, rows, readRow);
+			return partIndex === undefined
+				? readRows()
+				: joinScoreParts(reader, readRows(), partIndex);
 		},
 	};
 }

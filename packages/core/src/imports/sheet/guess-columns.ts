@@ -1,4 +1,4 @@
-import { parseDate } from "../../csv/date-cells";
+import { isWrittenDate, parseDate } from "../../csv/date-cells";
 import { parseDecimal, parseLinkedId } from "../../csv/number-cells";
 import { parsePrice } from "../../csv/price-cells";
 import { parseDifficulty, parseFlag, parseRating } from "../../csv/word-cells";
@@ -9,21 +9,18 @@ import {
 	type Field,
 	type Mapping,
 } from "../mapping-schemas";
-import { hasMostly, type Column } from "./columns";
+import { hasMostly, hasRepeats, type Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
 import { isPersonField } from "./person-headings";
 import { parsePriority } from "./read-copy-cells";
-import {
-	hasRepeats,
-	isWrittenDate,
-	refinePlayColumns,
-} from "./refine-play-columns";
+import { refinePlayColumns } from "./refine-play-columns";
+import { clearSideTables } from "./side-tables";
 import { parseRank } from "./verdicts";
 
 type Fields = Mapping["columns"];
 
 const isName = (value: string) =>
-	/^[["'@]*\p{L}/u.test(value) &&
+	/^([["'@]*|\d[.)] ?)\p{L}/u.test(value) &&
 	!/^(up to|ab|bis|de|from|solo)\b/i.test(value);
 
 const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;
@@ -112,20 +109,29 @@ function guessFieldsByHeading(
 					: doubt,
 		})),
 	);
-	for (const { index, field, doubt } of options.sort(
-		(a, b) => a.doubt - b.doubt,
-	)) {
-		const isFree =
-			!fields.includes(field) || (doubt === 0 && REPEATABLE_FIELDS.has(field));
-		if (isFree && allowedFields.includes(field)) fields[index] ??= field;
+	options.sort((a, b) => a.doubt - b.doubt);
+	const roleDoubt = options.find(({ field }) => field === "role")?.doubt;
+	for (const { index, field, doubt } of options) {
+		// Colors stand in for roles, in every player's column.
+		const isRepeatable =
+			REPEATABLE_FIELDS.has(field) &&
+			(doubt === 0 || (field === "role" && doubt === roleDoubt));
+		if (
+			(isRepeatable || !fields.includes(field)) &&
+			allowedFields.includes(field)
+		)
+			fields[index] ??= field;
 	}
 	return fields;
 }
 
 export function guessColumns(columns: Column[], kind: Mapping["kind"]): Fields {
-	return kind === "games"
-		? guessFieldsByHeading(columns, GAME_FIELDS)
-		: refinePlayColumns(columns, guessFieldsByHeading(columns, PLAY_FIELDS));
+	if (kind === "games") return guessFieldsByHeading(columns, GAME_FIELDS);
+	const logColumns = clearSideTables(columns);
+	return refinePlayColumns(
+		logColumns,
+		guessFieldsByHeading(logColumns, PLAY_FIELDS),
+	);
 }
 
 export function guessKind(columns: Column[]): Mapping["kind"] {
@@ -146,6 +152,7 @@ export function guessKind(columns: Column[]): Mapping["kind"] {
 		const isLog =
 			hasResults ||
 			(has("player") && has("playId")) ||
+			asPlays.filter((field) => field === "player").length > 1 ||
 			(has("date") && (has("score") || has("playId"))) ||
 			(hasPersonColumns && (has("date") || has("playId") || isAllMapped));
 		return isLog ? "plays" : "games";

@@ -2,11 +2,11 @@ import { nameKey } from "../../names";
 import type { Field } from "../mapping-schemas";
 
 const GAME =
-	"(board)?games?|(brett)?spiele?|jeux?|juegos?|gioco|giochi|jogos?|spel|spil|gra|hra|peli|игра|ゲーム|游戏|遊戲|게임";
+	"(board)?games?|(brett)?spiele?|jeux?|juegos?|gioco|giochi|jogos?|spel|spil|gra|hra|peli|oyun|jatek|игра|ゲーム|游戏|遊戲|게임";
 const NAME =
 	"names?|titles?|titel|titre|nom|nombre|nome|naam|namn|navn|nimi|titulo|titolo|nazwa|nazev|tytul|bezeichnung|название|タイトル|名前|名称|名稱|名|이름";
 const PLAYER =
-	"players?|(mit)?spieler|joueurs?|jugador(es)?|giocator[ei]|jogador(es)?|spelers?|spelare|oyuncu(lar)?|gracz[ey]?|игрок(и|ов)?|(プレイ)?人数|participants?|teilnehmer|people";
+	"players?|(mit)?spieler|joueurs?|jugador(es)?|giocator[ei]|jogador(es)?|spelers?|spelare|oyuncu(lar)?|gracz[ey]?|игрок(и|ов)?|hraci?|pelaajat?|spillere?|jatekos(ok)?|(プレイ)?人数|プレイヤー|玩家|플레이어|participants?|teilnehmer|people";
 const COUNT =
 	"(number|num|no|nb|nr|n|nombre|numero)(of|de|di)?|count|range|(an)?zahl|aantal|liczba";
 const MIN = "min|minimum|minimo|minimal|fewest|von|мин";
@@ -14,12 +14,12 @@ const MAX = "max|maximum|maximo|maximal|most|bis|макс";
 const TIME =
 	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время(партии|игры)?|(プレイ)?時間";
 const SCORE =
-	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|punkty|очки";
+	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|pontuacao|punkty|wynik|pisteet|poeng|pont(szam)?|очки|счет|得点|点数|スコア|得分|分数|점수";
 const RATING =
 	"rating|bewertung|wertung|valoracion|calificacion|voto|avaliacao|cijfer|ocena|betyg|оценка|評価";
 
 const RANK =
-	"(final|finish|finishing)?(ranks?|rankings?|positions?|pos|places?|placements?|placings?|standings?)|finish|platz(ierung)?|rang|classement|puesto|posicion|rank(per|por|in)(game|partida)";
+	"(final|finish|finishing)?(ranks?|rankings?|positions?|pos|places?|placements?|placings?|standings?)|finish|platz(ierung)?|rang|classement|puesto|posicion|posicao|colocacao|posizione|plaats|placering|plassering|miejsce|poradi|sija|helyezes|место|順位|名次|排名|순위|rank(per|por|in)(game|partida)";
 const ROLE =
 	"(roles?|characters?|factions?|corp|corporations?|leaders?|hero(es)?|spirits?|wonders?|commanders?|decks?|civ|civili[sz]ations?|investigators?|rolle|fraktion|personnage|personaje)(name|played)?";
 const WINNING = "win|winning|winners?";
@@ -27,7 +27,7 @@ const LOSING = "lose|loss|losing|losers?";
 const LATER_ORDINAL =
 	"2nd|3rd|[4-9]th|second|third|fourth|fifth|sixth|seventh|eighth";
 const SLOT_WORD = "[a-h]|one|two|three|four|five|six";
-const SLOT = `(${PLAYER}|p|team|seat)?\\d+|(${PLAYER}|team)(${SLOT_WORD})?|(1st|first|${LATER_ORDINAL})(place)?|runnerup|their|opp|opponents?`;
+const SLOT = `(${PLAYER}|p|team|seat)?[ab]?\\d+|(${PLAYER}|team)(${SLOT_WORD})?|(1st|first|${LATER_ORDINAL})(place)?|runnerup|their|opp|opponents?`;
 
 /** `pattern`, optionally with the player whom it belongs to: "Score 2", "P2 score", "2nd place score". */
 function withSlot(pattern: string): string {
@@ -136,15 +136,18 @@ const HEADINGS: [Field, ...string[]][] = [
 	[
 		"date",
 		"(play|game|session|match)date|dateplayed|dateof(play|game)|played(on|at|date)|gespieltam",
-		"date(time)?|startdate|datum|dato|tarih|fecha|data|дата|日付",
+		"date(time)?|startdate|datum|dato|tarih|fecha|data|paiva|pvm|дата|日付|日期|날짜",
 		"day|when|played|timestamp|enddate",
 	],
 	[
 		"player",
-		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat)\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
+		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat|(${PLAYER}|p|team)[ab])\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
 		`${NAME}|person|user(name)?|(final)?(rankings?|standings|placements|placings)|finish(ing)?order`,
 	],
-	["opponent", "opponents?\\d*|(played)?(against|with)|vs|gegner|adversaires?"],
+	[
+		"opponent",
+		"opponents?\\d*|(played)?(against|with)|vs|gegner|adversaires?|partner|teammates?",
+	],
 	["myScore", `(my|meine|mon|mis?)(${SCORE})`],
 	["myRole", `(my|meine?|mon|ma|mi)(${ROLE})`],
 	["winnerScore", `(${WINNING}|high|top)(${SCORE})|(${SCORE})winner`],
@@ -154,7 +157,7 @@ const HEADINGS: [Field, ...string[]][] = [
 	["score", withSlot(SCORE)],
 	[
 		"winner",
-		`(is)?winners?\\d*(${NAME})?|winning(${PLAYER}|team|side)(${NAME})?|(${PLAYER}|p)\\d+(win|won|winner|result)|who?won|won(by)?|win|victor|victory|win(or)?(loss|lose)|wonlost|wl|results?|outcome|(1st|first)(place)?|gewinner|sieger|gewonnen|ergebnis|gagnants?|vainqueurs?|resultat|ganador(es)?|resultado|vincitore|vencedor|winnaar|vinnare|kazanan|zwyciezca|победитель`,
+		`(is)?winners?\\d*(${NAME})?|winning(${PLAYER}|team|side)(${NAME})?|(${PLAYER}|p)\\d+(win|won|winner|result)|who?won|won(by)?|win|victor|victory|win(or)?(loss|lose)|wonlost|wl|results?|outcome|(1st|first)(place)?|gewinner|sieger|gewonnen|ergebnis|gagnants?|vainqueurs?|resultat|ganador(es)?|resultado|vincitore|vencedor|winnaar|vinnare|kazanan|zwyciezca|vinder|vinner|voittaja|vitez|gyoztes|победитель|勝者|胜者|赢家|승자`,
 	],
 	["rank", withSlot(RANK)],
 	["role", withSlot(ROLE), withSlot("colou?r|farbe|couleur")],
@@ -167,7 +170,7 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"playId",
-		"(play|session|match|partie|partida)(id|no|nr|num|number)?|game(no|nr|num|number)|playedgameid",
+		`(play|session|match|partie|partida)(id|no|nr|num|number)?|(${GAME})(no|nr|num|number)|playedgameid`,
 		"gameid",
 		"game|id|index|no|number|round",
 	],

@@ -2,6 +2,7 @@ import { foldName } from "../../names";
 import {
 	findParticipant,
 	parsePlayers,
+	parseTeam,
 	type NamedParticipant,
 } from "./participants";
 import { isLikelyPersonName } from "./person-names";
@@ -14,12 +15,20 @@ const TIE_LABEL = /^(?:tied?|draw)\b(?: between)?\W*(.*?)\)?$/i;
 
 /** The names in a winner's cell, without comments: "Dora (tiebreak)", "Ana won by 3", "Tie: Ana, Ben". */
 export function parseWinnerNames(cell: string): NamedParticipant[] {
-	return parsePlayers(
-		cell
-			.slice(0, MAX_RESULT_LENGTH)
-			.replace(TIE_LABEL, "$1")
-			.replace(COMMENT, ""),
+	return (
+		parseTeam(cell) ??
+		parsePlayers(
+			cell
+				.slice(0, MAX_RESULT_LENGTH)
+				.replace(TIE_LABEL, "$1")
+				.replace(COMMENT, ""),
+		)
 	);
+}
+
+/** True for "Ana 52, Ben 40", which lists a loser too. */
+export function hasDifferentScores(players: NamedParticipant[]): boolean {
+	return new Set(players.flatMap(({ score }) => score ?? [])).size > 1;
 }
 
 /** For a log that names its winners nowhere else. Empty unless `cell` holds only people's names. */
@@ -27,21 +36,7 @@ export function parseNewWinners(cell: string): NamedParticipant[] {
 	const winners = parseWinnerNames(cell);
 	const isPerson = ({ name }: NamedParticipant): boolean =>
 		parseVerdict(name) === null && isLikelyPersonName(name.replace(/\d+$/, ""));
-	return winners.every(isPerson) ? winners : [];
-}
-
-/** Among capitalized names, lower-case text that occurs once, such as "snowed", is a remark. */
-export function findRemarkCells(winnerCells: string[]): Set<string> {
-	const isLowerCase = (cell: string): boolean =>
-		/^\p{Ll}|^\p{L}+ \p{Ll}{3,}$/u.test(cell);
-	const remarks = winnerCells.filter(isLowerCase);
-	if (remarks.length >= winnerCells.length / 2) return new Set();
-	const keys = winnerCells.map(foldName);
-	return new Set(
-		remarks.filter(
-			(cell) => keys.filter((key) => key.includes(foldName(cell))).length === 1,
-		),
-	);
+	return winners.every(isPerson) && !hasDifferentScores(winners) ? winners : [];
 }
 
 /** By full name, or else by a beginning or a word that only one participant has: "Ben" for "Ben Smith". */
@@ -88,11 +83,13 @@ export function matchWinners(
 	const side = matchSide(participants, cell);
 	if (side.length > 0) return side;
 
-	const matches = parseWinnerNames(cell).map(({ name, score }) => {
+	const players = parseWinnerNames(cell);
+	const matches = players.map(({ name, score }) => {
 		const participant = matchName(participants, name);
 		if (!participant) return matchSide(participants, name);
 		participant.score ||= score;
 		return [participant];
 	});
+	if (hasDifferentScores(players)) return [];
 	return matches.every((match) => match.length > 0) ? matches.flat() : [];
 }

@@ -1,6 +1,8 @@
+import type { CsvRow } from "../../csv/read-table";
 import { guestKey } from "../../guests/guest-index";
 import { limits } from "../../limits";
 import type { SourceParticipant } from "../batch";
+import { startsWithGivenName } from "./given-names";
 
 export type NamedParticipant = SourceParticipant & { name: string };
 
@@ -15,9 +17,15 @@ export interface PlayDraft {
 	notes: string[];
 }
 
-// A comma before a digit is a decimal mark, and a plus sign before one is part of a sum.
+export interface PlayRows extends PlayDraft {
+	rows: [CsvRow, ...CsvRow[]];
+}
+
+// A comma before a digit is a decimal mark, and a plus sign before one is part of a sum. Nothing separates inside brackets.
 const NAME_SEPARATOR =
-	/[;|/\n&、]|,(?!\d)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s/iu;
+	/(?:[;|/\n&、]|,(?!\d)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s)(?<!\([^()]{0,60})/iu;
+const RANK_AND_NAME = /^(\d\d?)[.)]\s*(\p{L}.*)$/u;
+const TEAM_AND_MEMBERS = /^([^(]+) \(([^()]+)\)$/;
 const NAME_AND_SCORE =
 	/^(.*?\p{L}.*?)(\s*[:=(]\s*|\s+-\s+|\s+)([-−]?\d[\d.,+-]*)\s*(?:pts|points)?\)?$/u;
 export const WINNER_MARK = /(?<=.)(\*|🏆|👑|\((w|won|winner)\))$/iu;
@@ -31,6 +39,9 @@ function parsePlayer(text: string, isInList: boolean): NamedParticipant {
 		};
 	if (!/\d/.test(text)) return { who: "guest", name: text };
 	if (/^\d+$/.test(text)) return { who: "guest", name: `Player ${text}` };
+	const [, rank, rankedName] = RANK_AND_NAME.exec(text) ?? [];
+	if (rankedName)
+		return { ...parsePlayer(rankedName, isInList), rank: Number(rank) };
 	const [, name = "", mark = "", score] = NAME_AND_SCORE.exec(text) ?? [];
 	// With only a space before it, the number of "Player 2" is part of the name.
 	const isScore =
@@ -38,6 +49,17 @@ function parsePlayer(text: string, isInList: boolean): NamedParticipant {
 	return score && isScore
 		? { who: "guest", name, score }
 		: { who: "guest", name: text };
+}
+
+/** "Spies (Ana, Ben)". Undefined for other text. */
+export function parseTeam(text: string): NamedParticipant[] | undefined {
+	const [, team, list] = TEAM_AND_MEMBERS.exec(text) ?? [];
+	const members = list ? parsePlayers(list) : [];
+	return members.length > 1 &&
+		members.some(({ name }) => startsWithGivenName(name)) &&
+		!startsWithGivenName(text)
+		? members.map((member) => ({ ...member, team }))
+		: undefined;
 }
 
 /** "Ana, Ben", "Ana+Ben", "Ana (42) & Ben (37)", "Ana: 42; Ben: 37", "['Ana', 'Ben']". */
@@ -49,7 +71,9 @@ export function parsePlayers(cell: string): NamedParticipant[] {
 			cell.startsWith("[") ? part.replace(LIST_SYNTAX, "") : part,
 		)
 		.filter(Boolean);
-	return parts.map((part) => parsePlayer(part, parts.length > 1));
+	return parts.flatMap(
+		(part) => parseTeam(part) ?? parsePlayer(part, parts.length > 1),
+	);
 }
 
 export function findParticipant(

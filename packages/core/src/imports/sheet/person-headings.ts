@@ -47,10 +47,12 @@ export function parsePersonHeading(heading: string): {
 } {
 	for (const { name, label } of splitHeading(heading)) {
 		const [field] =
-			PERSON_FIELDS.find(([, meaning]) => canMean(label, meaning)) ?? [];
+			PERSON_FIELDS.find(([, meaning]) =>
+				canMean(label.replace(/^wins$/i, "win"), meaning),
+			) ?? [];
 		if (field) return { name, field };
 	}
-	return { name: heading };
+	return { name: heading.replace(/ played\??$/i, "") };
 }
 
 /** The distinct people whom the cells of a winner column name. */

@@ -13,7 +13,7 @@ const COMMON_WORDS = new Set(
 	military science wonder building award milestone
 	coop solo online new first last expansion teach taught finished complete completed fun
 	win winner won loss losses lost loser tie tiebreak tiebreaker draw result beat called postponed skipped practice quit stopped off out early close
-	the of by in on at is has not too we nobody unclear forgot unsure
+	the of by in on at is has not too we nobody other someone unclear forgot unsure
 	team side good evil liberal fascist spy spies resistance villager village werewolf werewolves mafia town traitor
 	forfeit conceded resigned interrupted paused ongoing pending void stalemate timeout demo tutorial learning test
 	sick vacation bedtime outage alarm dead died

@@ -9,18 +9,28 @@ import { plural } from "../../words";
 import type { ImportBatch, SourceGame, SourcePlay } from "../batch";
 import { excerpt } from "../excerpt";
 import { DEFAULT_OWN_NAME, PeopleResolver } from "../people";
-import type { PlayRows } from "./group-play-rows";
 import { assignValues } from "./layouts/assign-values";
+import {
+	applyFirstSideResult,
+	hasSideResults,
+} from "./layouts/first-side-result";
+import { namesPartners, OWN_TEAM } from "./layouts/player-slots";
 import {
 	dropPartialCategories,
 	ScoreCategories,
 } from "./layouts/score-categories";
 import {
+	assignScoresByResult,
+	assignScoresInOrder,
+	hasUnnamedScores,
+	readUnnamedScores,
+} from "./layouts/unnamed-scores";
+import {
 	addUnnamedPlayers,
 	addWinnerAndLoser,
 	namesOnlyWinners,
 } from "./layouts/winner-and-loser";
-import { upsertParticipant } from "./participants";
+import { upsertParticipant, type PlayRows } from "./participants";
 import { isPersonField } from "./person-headings";
 import { applyNumberMeaning } from "./player-numbers";
 import { readPlayTexts } from "./read-play-texts";
@@ -47,6 +57,9 @@ export class PlayReader {
 	private readonly rulesByGameName = new Map<string, PlayRule | undefined>();
 	private readonly isZeroAbsence: boolean;
 	private readonly categories: ScoreCategories;
+	private readonly hasSideResults: boolean;
+	private readonly hasUnnamedScores: boolean;
+	private sideResultCount = 0;
 	private totalOnlyCount = 0;
 	private assumedRuleCount = 0;
 	private unreadResultCount = 0;
@@ -73,6 +86,8 @@ export class PlayReader {
 			this.hasPersonColumns &&
 			survey.numbers.isZeroFilled &&
 			survey.highestWinsBalances.size > 1;
+		this.hasSideResults = hasSideResults(reader);
+		this.hasUnnamedScores = hasUnnamedScores(reader);
 		this.namesOnlyWinners = namesOnlyWinners(reader);
 		this.isMeImplicit =
 			(reader.has("opponent") && !reader.has("player")) ||
@@ -152,14 +167,15 @@ export class PlayReader {
 			);
 		if (this.isZeroAbsence)
 			remarks.push("A score of 0 is read as not having played.");
-		const { singlePlayNames, playerNames } = this.survey;
-		if (
-			this.namesOnlyWinners &&
-			singlePlayNames.length > 0 &&
-			singlePlayNames.length < playerNames.length
-		)
+		if (this.sideResultCount > 0)
 			remarks.push(
-				`Check that these winners, each named only once, are people: ${excerpt(singlePlayNames.join(", "), 200)}.`,
+				"A result of 1 is read as a win for the first player or team.",
+			);
+		if (this.hasUnnamedScores && !this.reader.has("winner"))
+			remarks.push(
+				this.isMeImplicit
+					? "The first score of each play is read as yours."
+					: "This file doesn't say whose the scores are, so the players are numbered. Choose which one you are, and merge the others with your guests.",
 			);
 		const { isMeInEveryPlay } = this.reader.mapping;
 		if (isMeInEveryPlay !== null)
@@ -221,6 +237,7 @@ export class PlayReader {
 			me ??= upsertParticipant(participants, { who: "me", name: this.myName });
 		if (!me) return;
 		me.who = "me";
+		if (namesPartners(this.reader)) me.team = OWN_TEAM;
 		if (myScore) me.score = myScore;
 		if (myRole) me.role = myRole;
 		// A single rank beside several players is the importer's own, as is everything in a play with no other player.
@@ -248,6 +265,20 @@ export class PlayReader {
 		draft.participants = draft.participants.filter(
 			({ name }) => !this.namesOnlyWinners || name !== game.name,
 		);
+		if (
+			this.hasSideResults &&
+			this.findKnownRule(row) !== "cooperative" &&
+			applyFirstSideResult(reader, draft)
+		)
+			this.sideResultCount += 1;
+		const unnamedScores = this.hasUnnamedScores
+			? readUnnamedScores(reader, row)
+			: [];
+		if (this.hasUnnamedScores && !reader.has("winner")) {
+			if (this.isMeImplicit)
+				draft.participants.unshift({ who: "me", name: this.myName });
+			assignScoresInOrder(draft, unnamedScores.splice(0));
+		}
 		const stated = readStatedResult(draft, (name) =>
 			this.knownPersonKeys.has(this.people.getPersonKey(name)),
 		);
@@ -266,6 +297,11 @@ export class PlayReader {
 			this.unreadResultCount += 1;
 			this.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
 		}
+		const impliesOpponent =
+			unnamedScores.length === 2 ||
+			(this.namesOnlyWinners && stated.verdict === "tie");
+		if (participants.length === 1 && impliesOpponent)
+			participants.push({ who: "anonymous", name: "" });
 		const result = settleResult(participants, stated, rule);
 		if (this.namesOnlyWinners && participants.length > 0)
 			addUnnamedPlayers(
@@ -275,9 +311,14 @@ export class PlayReader {
 				result.rule === "cooperative",
 			);
 		addWinnerAndLoser(reader, row, draft);
+		assignScoresByResult(draft, unnamedScores, rule);
 		for (const participant of participants)
 			participant.score &&= normalizeScoreCell(participant.score);
-		if (reader.has("category") && dropPartialCategories(participants))
+		if (
+			(reader.has("category") ||
+				participants.some(({ categoryScores }) => categoryScores)) &&
+			dropPartialCategories(participants)
+		)
 			this.totalOnlyCount += 1;
 
 		const playedOn = reader.day(row, "date");

@@ -1,17 +1,25 @@
+import { difference } from "es-toolkit";
 import type { CsvRow } from "../../csv/read-table";
+import { guestKey } from "../../guests/guest-index";
 import { filterLazily, takeLazily } from "../../iterables";
-import { findReadySheet } from "../../score-sheets/find-ready-sheet";
 import type { ImportBatch, SourceGame, SourcePlay } from "../batch";
+import { excerpt } from "../excerpt";
 import type { MappingChoices, NumberMeaning } from "../mapping-schemas";
 import { guessMe, UNKNOWN_PLAYER, type Importer } from "../people";
 import type { ImportProblem } from "../preview-schemas";
-import { groupPlayRows, type PlayRows } from "./group-play-rows";
+import { fillDown, findFillableColumns } from "./fill-down";
+import { findLayoutProblem } from "./find-layout-problem";
+import { findSummaryRows } from "./find-summary-rows";
+import { groupPlayRows } from "./group-play-rows";
 import { mentionsScore } from "./headings";
+import { hasUnnamedScores } from "./layouts/unnamed-scores";
 import { namesOnlyWinners } from "./layouts/winner-and-loser";
+import type { PlayRows } from "./participants";
 import { PlayReader } from "./play-reader";
 import { RowReader } from "./row-reader";
-import { createRowSkip, isTotal, NO_NAME } from "./select-data-rows";
+import { createRowSkip, NO_NAME } from "./select-data-rows";
 import { surveyLog, type LogSurvey } from "./survey-log";
+import { findUncertainWinners } from "./uncertain-winners";
 
 export interface SheetOptions {
 	/** To guess which player they are. */
@@ -23,6 +31,7 @@ export interface SheetOptions {
 export interface SheetContents {
 	batches: Iterable<ImportBatch>;
 	playerNames: string[];
+	uncertainWinners: string[];
 	gamesWithoutRule: string[];
 	/** The first plays under each possible meaning of the players' numbers. */
 	readings: { numbers: NumberMeaning; plays: SourcePlay[] }[];
@@ -39,12 +48,15 @@ const NUMBER_REMARKS = {
 };
 const UNGROUPED_REMARK =
 	"This file has no dates or play numbers, so a play ends at an empty row or where a name repeats. Add a column of play numbers if that is wrong.";
+const FILLED_REMARK = "A blank date or game is read as the one above it.";
+const NOT_A_PLAY = "Not a play";
 
-const AMBIGUOUS_PLAYS: ImportProblem = {
-	code: "ambiguous_plays",
-	message:
-		'Nothing in this file shows where one play ends and the next begins. Add a "Play number" column, or an empty row between plays, and choose the file again.',
-};
+function describeUncertainWinners(names: string[]): ImportProblem {
+	return {
+		code: "ambiguous_winners",
+		message: `The winner column has words that may not be people: ${excerpt(names.join(", "), 200)}. Choose which of them are.`,
+	};
+}
 
 function describeAmbiguousNumbers([
 	alternative,
@@ -75,29 +87,56 @@ function dependsOnMe(
 	);
 }
 
-/** Completes `reader.mapping` with guesses for `me` and `numbers`, unless `choices` has them. */
+function isPlay(
+	reader: RowReader,
+	{ rows: [row], participants, results, unassigned }: PlayRows,
+): boolean {
+	if (reader.has("name")) return reader.text(row, "name") !== "";
+	if (reader.text(row, "date")) return true;
+	// Formulas leave zeros and other numbers in unused rows.
+	if (participants.length > 0)
+		return (
+			reader.has("player") || participants.some(({ score }) => score !== "0")
+		);
+	const hasNumbers = unassigned.length > 0 || reader.text(row, "score") !== "";
+	return results.length > 0 || (hasNumbers && !reader.has("player"));
+}
+
+/** Completes `reader.mapping` with guesses for the options of a play log that `choices` omits. */
 export function readPlayLog(
 	reader: RowReader,
-	rows: Iterable<CsvRow>,
+	sourceRows: Iterable<CsvRow>,
 	choices: MappingChoices,
 	{ importer, game = UNCHOSEN_GAME }: SheetOptions,
 ): SheetContents {
 	const { mapping } = reader;
-	const drafts = groupPlayRows(reader, rows);
-	const isPlay = ({
-		rows: [row],
-		participants,
-		results,
-		unassigned,
-	}: PlayRows): boolean =>
-		!isTotal(row) &&
-		(reader.has("name")
-			? reader.text(row, "name") !== ""
-			: participants.length + results.length > 0 ||
-				// Formulas leave numbers in the unused rows of a list of players.
-				(unassigned.length > 0 && !reader.has("player")) ||
-				reader.text(row, "date") !== "");
-	const plays = filterLazily(drafts, isPlay);
+	const summaryRows = findSummaryRows(reader, sourceRows);
+	const playRows = filterLazily(
+		sourceRows,
+		({ number }) => !summaryRows.has(number),
+	);
+	const fillable = findFillableColumns(reader, playRows);
+	if (fillable.indexes.length > 0)
+		mapping.fillsBlanks = choices.fillsBlanks ?? fillable.isLikely;
+	const rows = fillDown(
+		reader,
+		playRows,
+		mapping.fillsBlanks ? fillable.indexes : [],
+	);
+
+	const unknownWinners = findUncertainWinners(reader, rows, game.name);
+	const myName =
+		importer && choices.me === undefined
+			? guessMe(unknownWinners, importer)
+			: choices.me;
+	const uncertainWinners = unknownWinners.filter((name) => name !== myName);
+	if (uncertainWinners.length === 0) mapping.confirmedWinners ??= [];
+	const nonPeople = difference(
+		uncertainWinners,
+		mapping.confirmedWinners ?? [],
+	);
+	const drafts = groupPlayRows(reader, rows, new Set(nonPeople.map(guestKey)));
+	const plays = filterLazily(drafts, (draft) => isPlay(reader, draft));
 
 	const isUngrouped = !reader.has("date") && !reader.has("playId");
 	const survey = surveyLog(reader, plays);
@@ -112,8 +151,9 @@ export function readPlayLog(
 			[...survey.playerNames, ...survey.unmatchedWinners],
 			importer,
 		);
-	// A log with a player count, such as NemeStats' export, is a whole group's.
-	if (mapping.me !== null && namesOnlyWinners(reader))
+	const hasNumberedPlayers = hasUnnamedScores(reader) && !reader.has("winner");
+	if (mapping.me !== null && namesOnlyWinners(reader) && !hasNumberedPlayers)
+		// A log with a player count, such as NemeStats' export, is a whole group's.
 		mapping.isMeInEveryPlay =
 			choices.isMeInEveryPlay ??
 			(!reader.has("players") || survey.playerNames.length === 0);
@@ -123,9 +163,8 @@ export function readPlayLog(
 		let hasJoinedRows = false;
 		for (const draft of drafts) {
 			hasJoinedRows ||= draft.rows.length > 1;
-			const reason =
-				reader.has("name") && !isTotal(draft.rows[0]) ? NO_NAME : "Not a play";
-			yield isPlay(draft)
+			const reason = reader.has("name") ? NO_NAME : NOT_A_PLAY;
+			yield isPlay(reader, draft)
 				? playReader.readBatch(draft)
 				: { skipped: [createRowSkip(draft.rows[0], reason)] };
 		}
@@ -133,7 +172,11 @@ export function readPlayLog(
 		if (mapping.numbers && mapping.numbers !== "scores")
 			remarks.push(NUMBER_REMARKS[mapping.numbers]);
 		if (hasJoinedRows && isUngrouped) remarks.push(UNGROUPED_REMARK);
-		yield { remarks };
+		if (mapping.fillsBlanks) remarks.push(FILLED_REMARK);
+		const skipped = [...summaryRows.values()].map((row) =>
+			createRowSkip(row, NOT_A_PLAY),
+		);
+		yield { remarks, skipped };
 	}
 
 	function readExamples(numbers: NumberMeaning): SourcePlay[] {
@@ -148,10 +191,10 @@ export function readPlayLog(
 	}
 
 	function findProblem(): ImportProblem | null {
-		const isCompetitive =
-			!reader.has("name") && findReadySheet(game)?.rule !== "cooperative";
-		if (isUngrouped && isCompetitive && survey.hasGroupWithoutWinner)
-			return AMBIGUOUS_PLAYS;
+		const layoutProblem = findLayoutProblem(reader, survey, game, choices);
+		if (layoutProblem) return layoutProblem;
+		if (mapping.confirmedWinners === null)
+			return describeUncertainWinners(uncertainWinners);
 		if (mapping.numbers === null) return describeAmbiguousNumbers(candidates);
 		const isMeUnknown = mapping.me === null && choices.me === undefined;
 		return isMeUnknown && dependsOnMe(reader, playReader, survey)
@@ -164,6 +207,7 @@ export function readPlayLog(
 	return {
 		batches: readBatches(),
 		playerNames: survey.playerNames,
+		uncertainWinners,
 		gamesWithoutRule: scoreOnlyPlays
 			.flatMap(({ rows: [row] }) =>
 				playReader.findKnownRule(row) ? [] : playReader.readGame(row),

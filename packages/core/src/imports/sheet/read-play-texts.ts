@@ -1,7 +1,7 @@
 import type { CsvRow } from "../../csv/read-table";
 import type { SourcePlay } from "../batch";
 import type { Field } from "../mapping-schemas";
-import type { PlayRows } from "./group-play-rows";
+import type { PlayRows } from "./participants";
 import type { RowReader } from "./row-reader";
 import type { StatedResult } from "./settle-result";
 
@@ -26,13 +26,15 @@ function getDistinctTexts(
 /** The note columns, then each cell that has no field to go to. */
 function readNotes(
 	reader: RowReader,
-	{ rows, results, unassigned, notes }: PlayRows,
+	{ rows, participants, results, unassigned, notes }: PlayRows,
 	{ unreadCells }: StatedResult,
 	hasDate: boolean,
 ): string {
 	const commentedResults = new Set([
 		...unreadCells,
-		...results.filter((cell) => /\s\(\D/.test(cell)),
+		...results.filter(
+			(cell) => participants.length === 0 || /\s\(\D/.test(cell),
+		),
 	]);
 	return [
 		...getDistinctTexts(reader, rows, "note"),

@@ -11,7 +11,7 @@ import {
 import type { ImportProblem, SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
 import { guessColumns, guessKind } from "./guess-columns";
-import { orientTable } from "./layouts/transposed-tables";
+import { normalizeTable } from "./normalize-table";
 import { outlineSheet } from "./outline-sheet";
 import { readGameRow } from "./read-game-row";
 import {
@@ -21,7 +21,7 @@ import {
 } from "./read-play-log";
 import { RowReader } from "./row-reader";
 import { createRowSkip, NO_NAME, selectDataRows } from "./select-data-rows";
-import { isNewestFirst, surveyDates } from "./survey-dates";
+import { isNewestFirst, listDateTexts, surveyDates } from "./survey-dates";
 
 const MAX_STARS = 5;
 const STAR_SCALE_REMARK =
@@ -74,6 +74,7 @@ function readCollection(
 	return {
 		batches: readBatches(),
 		playerNames: [],
+		uncertainWinners: [],
 		gamesWithoutRule: [],
 		readings: [],
 		problem: null,
@@ -114,18 +115,22 @@ export function readSheet(
 	sheet: SheetOutline;
 	isNewestFirst: boolean;
 } {
-	const table = orientTable(sourceTable);
+	const table = normalizeTable(sourceTable);
 	const headerRow = choices.headerRow ?? guessHeaderRow(table);
 	const columns = getColumns(table, headerRow);
 	const { rows, skipped, remarks } = selectDataRows(table, headerRow, columns);
 	const fields = chooseFields(columns, choices);
-	const { ambiguousDate, order } = surveyDates(rows, fields.columns);
+	const { ambiguousDate, order } = surveyDates(
+		listDateTexts(rows, fields.columns),
+	);
 	const mapping: Mapping = {
 		...fields,
 		headerRow,
 		dateOrder: choices.dateOrder ?? order,
 		me: choices.me ?? null,
 		isMeInEveryPlay: null,
+		fillsBlanks: null,
+		confirmedWinners: choices.confirmedWinners ?? null,
 		status: choices.status ?? "owned",
 		gameId: choices.gameId ?? null,
 		worksheet: choices.worksheet ?? null,
@@ -162,7 +167,11 @@ export function readSheet(
 			...findings,
 			mapping,
 			ambiguousDate,
-			problem: gameProblem ?? dateProblem ?? problem,
+			// No other answer helps while the layout is unreadable.
+			problem:
+				problem?.code === "ambiguous_plays"
+					? problem
+					: (gameProblem ?? dateProblem ?? problem),
 		}),
 	};
 }

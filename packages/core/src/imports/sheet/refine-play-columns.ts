@@ -1,46 +1,23 @@
-import { parseDate } from "../../csv/date-cells";
-import type { Field, Mapping } from "../mapping-schemas";
+import { isWrittenDate } from "../../csv/date-cells";
+import type { Mapping } from "../mapping-schemas";
 import {
+	hasField,
 	hasMostly,
+	hasRepeats,
 	isKnownGame,
+	selectColumns,
 	type Column,
 	type GuessedColumn,
 } from "./columns";
 import { findCategoryColumns } from "./find-category-columns";
 import { findPersonColumns } from "./find-person-columns";
-import { canMean, startsWithGame } from "./headings";
-import { SIDE_HEADING } from "./layouts/player-slots";
-import { isLikelyPersonName } from "./person-names";
-import { parseVerdict } from "./verdicts";
+import { findPlayerColumns, findUnlabelledScores } from "./find-player-columns";
+import { canMean } from "./headings";
+import { SIDE_RESULT } from "./layouts/first-side-result";
+import { getSlotLabels } from "./layouts/player-slots";
 
 const SEQUENCE_NUMBER = /^(game\s*)?#?\d{1,3}$/i;
-const MAX_DISTINCT_SHARE = 0.75;
 const MIN_TITLE_COUNT = 10;
-
-/** False for a bare number, which `parseDate` reads as a spreadsheet's day number. */
-export function isWrittenDate(value: string): boolean {
-	return /\d\D+\d.*\d/.test(value) && parseDate(value) !== null;
-}
-
-export function hasRepeats({ values }: Column): boolean {
-	return (
-		values.length > 0 &&
-		new Set(values).size <= values.length * MAX_DISTINCT_SHARE
-	);
-}
-
-function selectColumns(
-	columns: GuessedColumn[],
-	field: Field | null,
-): GuessedColumn[] {
-	return columns.filter(
-		(column) => column.field === field && column.values.length > 0,
-	);
-}
-
-function hasField(columns: GuessedColumn[], ...fields: Field[]): boolean {
-	return columns.some(({ field }) => field && fields.includes(field));
-}
 
 /** "Game" holds 1, 2, 3 in a log of one game. "ID" and "Round" identify plays only if adjacent rows share a value. */
 function refinePlayId(columns: GuessedColumn[]): void {
@@ -59,6 +36,16 @@ function refinePlayId(columns: GuessedColumn[]): void {
 			)
 		)
 			column.field = hasField(columns, "playId") ? null : "playId";
+}
+
+/** In a tournament with a row per player, the round and the table identify a play together. */
+function findTableNumbers(columns: GuessedColumn[]): void {
+	const parts = selectColumns(columns, null).filter(({ heading }) =>
+		/^(round|runde|table|tisch|pod)( ?(no\.?|#|number))?$/i.test(heading),
+	);
+	const hasTables = parts.some(({ heading }) => !/^r/i.test(heading));
+	if (hasTables && selectColumns(columns, "player").length === 1)
+		for (const column of parts) column.field = "playId";
 }
 
 /** Numbered, dated rows whose names never repeat and include no known game are sessions with titles. */
@@ -104,9 +91,7 @@ function refineNumericResults(columns: GuessedColumn[]): void {
 		const isNumeric = hasMostly(column, (value) =>
 			/^-?\d[^\p{L}]*$/u.test(value),
 		);
-		const isFlag = column.values.every((value) =>
-			/^(0|1|0[.,]5)([.,]0)?$/.test(value),
-		);
+		const isFlag = column.values.every((value) => SIDE_RESULT.test(value));
 		if (isNumeric && !isFlag && /result|outcome|ergebnis/i.test(column.heading))
 			column.field = hasField(columns, "score") ? "rank" : "score";
 	}
@@ -117,45 +102,6 @@ function dropStartPlayer(columns: GuessedColumn[]): void {
 	if (columns.some(({ heading }) => /2nd|second|runner/i.test(heading))) return;
 	for (const column of selectColumns(columns, "winner"))
 		if (/^first$/i.test(column.heading)) column.field = null;
-}
-
-/** Players under "Team 1" and "Team 2", "White" and "Black", a numeric "Player", or the "Name" of a log of one game. */
-function findUnlabelledPlayers(columns: GuessedColumn[]): void {
-	if (
-		hasField(columns, "player", "opponent") ||
-		!hasField(columns, "score", "rank", "winner")
-	)
-		return;
-	const sides = columns
-		.filter(
-			({ field, heading }) => field === "team" || SIDE_HEADING.test(heading),
-		)
-		.filter((column) => hasMostly(column, (value) => /^\p{L}{2}/u.test(value)));
-	const hasPlayRuns = [
-		...selectColumns(columns, "playId"),
-		...selectColumns(columns, "date"),
-	].some(hasRepeats);
-	const namesWinners = selectColumns(columns, "winner").some(
-		(column) => !hasMostly(column, (value) => parseVerdict(value) !== null),
-	);
-	const people = selectColumns(columns, "name").filter(
-		(column) =>
-			!startsWithGame(column.heading) &&
-			!namesWinners &&
-			hasRepeats(column) &&
-			hasMostly(column, isLikelyPersonName) &&
-			!column.values.some(isKnownGame),
-	);
-	const numbered = selectColumns(columns, "players").filter(({ heading }) =>
-		/^player$/i.test(heading),
-	);
-	const players =
-		sides.length > 1
-			? sides
-			: hasPlayRuns
-				? [...people, ...numbered].slice(0, 1)
-				: [];
-	for (const column of players) column.field = "player";
 }
 
 /** Beside "Opponent", a bare "Score" or "Faction" is the importer's. */
@@ -183,7 +129,9 @@ function dropSurplusDetails(columns: GuessedColumn[]): void {
 		return;
 	for (const field of ["score", "rank", "role"] as const) {
 		const details = selectColumns(columns, field);
-		const unnumbered = details.filter(({ heading }) => !/\d/.test(heading));
+		const unnumbered = details.filter(
+			({ heading }) => getSlotLabels(heading).length === 0,
+		);
 		const kept =
 			unnumbered.find(({ heading }) => /total|fin/i.test(heading)) ??
 			unnumbered.find(({ heading }) => !/^pos/i.test(heading));
@@ -198,7 +146,9 @@ const REFINEMENTS = [
 	findUnlabelledGames,
 	refineNumericResults,
 	dropStartPlayer,
-	findUnlabelledPlayers,
+	findPlayerColumns,
+	findUnlabelledScores,
+	findTableNumbers,
 	findOwnColumns,
 	findPersonColumns,
 	dropSurplusDetails,

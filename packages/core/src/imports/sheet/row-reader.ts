@@ -7,6 +7,7 @@ import {
 import type { CsvRow } from "../../csv/read-table";
 import { saysNothing } from "../../csv/word-cells";
 import type { Day } from "../../days";
+import { nameKey } from "../../names";
 import { plural } from "../../words";
 import { excerpt } from "../excerpt";
 import type { Field, Mapping } from "../mapping-schemas";
@@ -74,6 +75,23 @@ export class RowReader {
 		return name && subtitle && !name.endsWith(subtitle)
 			? `${name}: ${subtitle}`
 			: name;
+	}
+
+	/** What tells a row's play from others: its game, date and number. */
+	getPlayKeyParts(row: CsvRow): string[] {
+		return [
+			nameKey(this.getGameName(row)),
+			this.text(row, "date").toLowerCase(),
+			this.text(row, "playId").toLowerCase(),
+		];
+	}
+
+	/** With merged cells, only a play's `firstRow` has its game, date or number. */
+	continuesPlay(row: CsvRow, firstRow: CsvRow): boolean {
+		const firstParts = this.getPlayKeyParts(firstRow);
+		return this.getPlayKeyParts(row).every(
+			(part, index) => !part || part === firstParts[index],
+		);
 	}
 
 	value<T>(

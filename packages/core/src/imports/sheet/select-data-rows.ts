@@ -11,7 +11,7 @@ import { excerpt } from "../excerpt";
 import type { Column } from "./columns";
 import { quoteRow } from "./outline-sheet";
 
-const TOTAL_LABEL =
+export const TOTAL_LABEL =
 	/^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal|averages?|avg|(total )?wins)\s*(:.*)?$/i;
 
 export const NO_NAME = "No game name";

@@ -3,7 +3,11 @@ import { limits } from "../../limits";
 import { proposeWinners } from "../../plays/results";
 import type { PlayRule } from "../../plays/schemas";
 import type { SourcePlay } from "../batch";
-import { matchWinners, parseWinnerNames } from "./match-winners";
+import {
+	hasDifferentScores,
+	matchWinners,
+	parseWinnerNames,
+} from "./match-winners";
 import {
 	findParticipant,
 	markWinners,
@@ -38,7 +42,10 @@ export function readStatedResult(
 		let winners = matchWinners(participants, cell);
 		if (winners.length === 0) {
 			const players = parseWinnerNames(cell);
-			if (players.every(({ name }) => isKnownPerson(name)))
+			if (
+				!hasDifferentScores(players) &&
+				players.every(({ name }) => isKnownPerson(name))
+			)
 				winners = players.map((player) =>
 					upsertParticipant(participants, player),
 				);

@@ -15,17 +15,9 @@ interface DateSurvey {
 	order: Mapping["dateOrder"];
 }
 
-export function surveyDates(
-	rows: Iterable<CsvRow>,
-	fields: Mapping["columns"],
-): DateSurvey {
-	const index = fields.findIndex(
-		(field) => field === "date" || field === "added",
-	);
+export function surveyDates(texts: Iterable<string>): DateSurvey {
 	const observedOrders = new Set<Mapping["dateOrder"]>();
 	let ambiguousDate: DateSurvey["ambiguousDate"] = null;
-	const texts = new Set<string>();
-	for (const { cells } of rows) texts.add(cells[index]?.trim() ?? "");
 	for (const text of texts) {
 		const readings = parseDate(text);
 		if (!readings) continue;
@@ -43,6 +35,18 @@ export function surveyDates(
 		observedOrders.add("dayFirst");
 	const [order = null] = observedOrders.size === 1 ? observedOrders : [];
 	return { ambiguousDate, order };
+}
+
+export function listDateTexts(
+	rows: Iterable<CsvRow>,
+	fields: Mapping["columns"],
+): Set<string> {
+	const index = fields.findIndex(
+		(field) => field === "date" || field === "added",
+	);
+	const texts = new Set<string>();
+	for (const { cells } of rows) texts.add(cells[index]?.trim() ?? "");
+	return texts;
 }
 
 /** True if the dates of a play log mostly descend. */

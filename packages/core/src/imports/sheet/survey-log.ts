@@ -1,8 +1,7 @@
 import { guestKey } from "../../guests/guest-index";
 import { takeLazily } from "../../iterables";
 import { MAX_LISTED_PEOPLE } from "../mapping-schemas";
-import type { PlayRows } from "./group-play-rows";
-import type { NamedParticipant } from "./participants";
+import type { NamedParticipant, PlayRows } from "./participants";
 import { NumberSurvey } from "./player-numbers";
 import type { RowReader } from "./row-reader";
 import {
@@ -18,8 +17,6 @@ const MAX_SURVEYED_PLAYS = 3_000;
 export interface LogSurvey {
 	/** By play count descending. */
 	playerNames: string[];
-	/** Those of `playerNames` who are in one play only. */
-	singlePlayNames: string[];
 	/** Winner cells that matched no participant of their play. */
 	unmatchedWinners: string[];
 	numbers: NumberSurvey;
@@ -82,9 +79,6 @@ export function surveyLog(
 		.map(({ name }) => name);
 	return {
 		playerNames,
-		singlePlayNames: playerNames.filter(
-			(name) => players.get(guestKey(name))?.count === 1,
-		),
 		unmatchedWinners: [...unmatchedWinners],
 		numbers,
 		hasGroupWithoutWinner,

@@ -18,9 +18,10 @@ import {
 } from "./columns";
 import { guessColumns, guessKind } from "./guess-columns";
 import { rateHeader, startsWithGame } from "./headings";
-import { orientTable } from "./layouts/transposed-tables";
+import { normalizeTable } from "./normalize-table";
 import { isLikelyPersonName } from "./person-names";
 import { isTotal } from "./select-data-rows";
+import { STANDINGS_HEADING } from "./side-tables";
 
 export interface Worksheet {
 	name: string;
@@ -34,7 +35,6 @@ export interface Worksheet {
 	sourceNames: string[];
 }
 
-const STANDINGS_HEADING = /%|\b(wins|win ?rate|average|avg)\b/i;
 const RESULT_FIELDS: Field[] = [
 	"winner",
 	"score",
@@ -44,7 +44,7 @@ const RESULT_FIELDS: Field[] = [
 ];
 
 export function createWorksheet(name: string, rows: PackedRows): Worksheet {
-	const table = orientTable(createTable(rows, rateHeader));
+	const table = normalizeTable(createTable(rows, rateHeader));
 	const headerRow = guessHeaderRow(table);
 	const columns = getColumns(table, headerRow);
 	const kind = guessKind(columns);

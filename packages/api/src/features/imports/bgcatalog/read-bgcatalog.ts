@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { parseDate } from "@lidlift/core/csv/date-cells";
+import { day } from "@lidlift/core/field-schemas";
 import { invalid } from "@lidlift/core/http/api-error";
 import {
 	playKey,
@@ -12,6 +12,7 @@ import { toSourceCopies } from "@lidlift/core/imports/copy-flags";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { findReadySheet } from "@lidlift/core/score-sheets/find-ready-sheet";
 import { plural } from "@lidlift/core/words";
+import { normalizeDates } from "../files/normalize-dates";
 import { bgCatalogBackup, type BgCatalogBackup } from "./backup-schema";
 
 type BackupGame = BgCatalogBackup["games"][number];
@@ -113,16 +114,11 @@ function describeOmissions(backup: BgCatalogBackup): string[] {
 	);
 }
 
-/** Null unless `text` has exactly one reading. */
-function readDay(text: string): string | null {
-	const date = parseDate(text);
-	return date && date.dayFirst === date.monthFirst ? date.dayFirst : null;
-}
-
 /** Undefined unless `json` is a BG Catalog backup. */
 export function readBgCatalog(json: unknown): ImportBatch | undefined {
 	if (typeof json !== "object" || !json || !("playersPlays" in json))
 		return undefined;
+	normalizeDates(json);
 	const { data: backup, error } = bgCatalogBackup.safeParse(json);
 	if (!backup)
 		throw invalid(
@@ -164,7 +160,7 @@ export function readBgCatalog(json: unknown): ImportBatch | undefined {
 			if (!game) return [];
 			const participants = participantsByPlayId.get(play.id) ?? [];
 			const rule = getRule(rules.get(play.gameId), participants);
-			const playedOn = readDay(play.playDate);
+			const playedOn = day.safeParse(play.playDate.slice(0, 10)).data ?? null;
 			const unfinished = play.noInStats || play.incomplete;
 			return {
 				// `id` is a row number, which another installation uses for another play.

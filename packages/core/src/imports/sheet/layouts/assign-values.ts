@@ -24,20 +24,23 @@ const NUMBER_SEPARATORS = [
 const SIDE_SEPARATORS = [/\svs\.?\s/i, /[;|\n]/, /,/, /\//];
 const NAME_WITH_NUMBER = /^(.*\p{L})\s*(-?\d[\d.,]*)$/u;
 const ORDINAL = /^\d+(st|nd|rd|th|er?)$/i;
+const BRACKETED_ORDINAL = /\((\d+)(?:st|nd|rd|th)\)$/i;
 
 /** True for a number with a mark that `parseMarkedScore` and `parseRank` discard. */
 export function hasRemark(cell: string): boolean {
 	return stripNumberMark(cell) !== cell && !ORDINAL.test(cell);
 }
 
-/** "52", "19+22", "52f", or "52*" for a winner. Null for text and for an ordinal. */
+/** "52", "19+22", "52f", "52 (2nd)", or "52*" for a winner. Null for text and for an ordinal. */
 export function parseMarkedScore(
 	cell: string,
-): Pick<NamedParticipant, "score" | "isWinner"> | null {
+): Pick<NamedParticipant, "score" | "rank" | "isWinner"> | null {
 	if (ORDINAL.test(cell)) return null;
 	const score = stripNumberMark(cell.replace(WINNER_MARK, "").trim());
 	if (!/^[-−(]?\d[^\p{L}]*$/u.test(score) && parseDecimal(score) === null)
 		return null;
+	const rank = BRACKETED_ORDINAL.exec(cell)?.[1];
+	if (rank) return { score, rank: Number(rank) };
 	return WINNER_MARK.test(cell) ? { score, isWinner: true } : { score };
 }
 
@@ -65,7 +68,7 @@ function splitValues(
 	const list = /^\[.*\]$/.test(cell)
 		? cell.slice(1, -1).replace(/(?<=^|,\s?)["']|["'](?=,|$)/g, "")
 		: cell;
-	if (count === 1) return [list];
+	if (count === 1) return [list.replace(/\n+/g, ", ")];
 	const isNumeric = field === "score" || field === "rank";
 	for (const separator of isNumeric ? NUMBER_SEPARATORS : TEXT_SEPARATORS) {
 		const values = list.split(separator);

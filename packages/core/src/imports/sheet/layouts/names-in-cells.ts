@@ -1,9 +1,8 @@
 import type { CsvRow } from "../../../csv/read-table";
-import {
-	findRemarkCells,
-	parseNewWinners,
-	parseWinnerNames,
-} from "../match-winners";
+import { guestKey } from "../../../guests/guest-index";
+import { foldName } from "../../../names";
+import { canMean } from "../headings";
+import { parseNewWinners, parseWinnerNames } from "../match-winners";
 import {
 	findParticipant,
 	markWinners,
@@ -15,9 +14,11 @@ import {
 import type { RowReader } from "../row-reader";
 import { parseVerdict } from "../verdicts";
 import { assignValues, hasRemark } from "./assign-values";
+import { findNamePosition, parsePlayersWithRoles } from "./names-with-roles";
 import {
+	findLabelledSlots,
 	findPlayerSlots,
-	getSlotLabel,
+	SIDE_HEADING,
 	SLOT_FIELDS,
 	type PlayerSlot,
 	type SlotField,
@@ -26,31 +27,91 @@ import { ScoreCategories } from "./score-categories";
 
 const MAX_MULTI_PLAYER_SHARE = 0.25;
 const SLOT_REFERENCE = /^(p|player|team)?[\s_]*(\d|[a-h])$/i;
+const EMPTY_SLOT = /^(x|[Nn]one|[Nn]obody|[Ee]mpty)$/;
+const TIE_MARK = /\s*\(tied?\)/i;
+
+/** True if the words of one player cell, such as "Ana Ben", are winners by themselves. */
+function isSpaceSeparated(
+	playerCells: string[],
+	winnerCells: string[],
+): boolean {
+	const lists = playerCells.filter(
+		(cell) =>
+			parsePlayers(cell).length === 1 &&
+			cell.split(" ").filter((word) => winnerCells.includes(word)).length > 1,
+	);
+	return lists.length > playerCells.length / 2;
+}
+
+function createPlayerParser(
+	playerCells: string[],
+	winnerCells: string[],
+): (cell: string) => NamedParticipant[] {
+	const position = findNamePosition(playerCells, winnerCells);
+	if (position) return (cell) => parsePlayersWithRoles(cell, position);
+	return isSpaceSeparated(playerCells, winnerCells)
+		? (cell) => parsePlayers(cell.replaceAll(" ", ";"))
+		: parsePlayers;
+}
+
+/** True if `cell` is words of the slot's heading, or the initial of a heading such as "White". */
+function namesSide({ side }: PlayerSlot, cell: string): boolean {
+	if (!side) return false;
+	const text = foldName(cell);
+	return text.length > 1
+		? ` ${side} `.includes(` ${text} `)
+		: SIDE_HEADING.test(side) && side.charAt(0) === text;
+}
 
 /** Players' names are in cells: a list, numbered columns, a column for each rank, or a row for each player. */
 export class NamesInCells {
 	readonly isRowPerPlayer: boolean;
+	private readonly isRowPerTeam: boolean;
+	/** Among winners such as "A" and "M", "L" is an initial rather than a loss. */
+	private readonly hasInitials: boolean;
 	private readonly categories: ScoreCategories;
-	private readonly remarkCells: Set<string>;
+	private readonly parseCell: (cell: string) => NamedParticipant[];
 	private readonly slots: PlayerSlot[];
 	private readonly sharedIndexes: Map<SlotField, number[]>;
 	/** In a winner column that has a 2 and no 0, a 1 is "Player 1" rather than "yes". */
 	private readonly hasNumberedWinners: boolean;
+	/** True if the headings are factions, by which the winner column names the players. */
+	private readonly hasRoleHeadings: boolean;
 
-	constructor(private readonly reader: RowReader) {
+	/** `nonPersonKeys` are the `guestKey`s of the words in a winner column that are not people. */
+	constructor(
+		private readonly reader: RowReader,
+		private readonly nonPersonKeys: ReadonlySet<string>,
+	) {
 		({ slots: this.slots, sharedIndexes: this.sharedIndexes } =
 			findPlayerSlots(reader));
 		const playerCells = reader.getSampleValues("player");
 		const winnerCells = reader.getSampleValues("winner");
+		this.parseCell = createPlayerParser(playerCells, winnerCells);
 		// A row-per-player log may still name a few teams ("Ana & Ben") in one cell.
-		const lists = playerCells.filter((value) => parsePlayers(value).length > 1);
+		const lists = playerCells.filter(
+			(value) => this.parseCell(value).length > 1,
+		);
+		this.isRowPerTeam =
+			this.slots.length === 1 &&
+			canMean(reader.headings("player").join(), "team");
 		this.isRowPerPlayer =
 			this.slots.length === 1 &&
 			reader.has("player") &&
-			lists.length <= playerCells.length * MAX_MULTI_PLAYER_SHARE;
+			(this.isRowPerTeam ||
+				lists.length <= playerCells.length * MAX_MULTI_PLAYER_SHARE);
+		this.hasInitials = winnerCells.some(
+			(cell) =>
+				/^\p{L}$/u.test(cell) && !/[td]/i.test(cell) && !parseVerdict(cell),
+		);
 		this.hasNumberedWinners =
 			winnerCells.includes("2") && !winnerCells.includes("0");
-		this.remarkCells = findRemarkCells(winnerCells);
+		this.hasRoleHeadings = this.slots.some(
+			(slot) =>
+				!slot.team &&
+				!SIDE_HEADING.test(slot.side ?? "") &&
+				winnerCells.some((cell) => namesSide(slot, cell)),
+		);
 		this.categories = new ScoreCategories(reader);
 	}
 
@@ -76,7 +137,7 @@ export class NamesInCells {
 			const cell = cells.join("\n").trimEnd();
 			if (field === "winner")
 				for (const result of cells.filter(Boolean))
-					this.readSharedResult(result, sides, draft);
+					this.readSharedResult(row, result, sides, draft);
 			else if (cell && !assignValues(draft.participants, field, cell, {}))
 				draft.unassigned.push({ field, cell });
 		}
@@ -94,12 +155,16 @@ export class NamesInCells {
 		const isWinnerSlot = slot.field === "winner";
 		const players = isWinnerSlot
 			? this.readWinners(row, slot)
-			: parsePlayers(namesCell);
+			: this.parseCell(namesCell.replace(TIE_MARK, "").replace(EMPTY_SLOT, ""));
 		if (isWinnerSlot && namesCell) draft.results.push(namesCell);
 		for (const [index, player] of players.entries()) {
 			if (slot.isRankedList && players.length > 1) player.rank = index + 1;
-			if (slot.rank) player.rank = slot.rank;
+			if (slot.rank) player.rank = this.readRank(row, slot);
+			if (player.rank === 1 && TIE_MARK.test(namesCell)) player.isWinner = true;
 			if (slot.team) player.team = slot.team;
+			if (this.isRowPerTeam && players.length > 1) player.team = namesCell;
+			if (this.hasRoleHeadings)
+				player.role = this.reader.getHeading(slot.index);
 		}
 		const isOneSide =
 			this.isRowPerPlayer || isWinnerSlot || this.slots.length > 1;
@@ -117,20 +182,37 @@ export class NamesInCells {
 		return players;
 	}
 
+	/** Adjacent ranks whose cells are both marked "(tie)" share the better one. */
+	private readRank(row: CsvRow, slot: PlayerSlot): number | undefined {
+		const isTied = ({ index }: PlayerSlot): boolean =>
+			TIE_MARK.test(this.reader.getCell(row, index));
+		const better = this.slots.find(
+			({ rank }) => rank && rank + 1 === slot.rank,
+		);
+		return better && isTied(slot) && isTied(better)
+			? this.readRank(row, better)
+			: slot.rank;
+	}
+
 	private readWinners(row: CsvRow, slot: PlayerSlot): NamedParticipant[] {
 		const { reader } = this;
 		const cell = reader.getCell(row, slot.index);
+		if (this.hasInitials && /^\p{L}$/u.test(cell)) return parsePlayers(cell);
 		// Under "Winning player names", or ahead of a named runner-up, even an unusual word is a name.
 		const holdsNames =
-			/names?$/i.test(reader.getHeading(slot.index)) ||
+			slot.holdsOnlyNames ||
 			this.slots.some(
 				({ rank, index }) => rank === 2 && reader.getCell(row, index),
 			);
 		if (holdsNames && !parseVerdict(cell)) return parseWinnerNames(cell);
-		return this.remarkCells.has(cell) ? [] : parseNewWinners(cell);
+		const winners = parseNewWinners(cell);
+		return winners.some(({ name }) => this.nonPersonKeys.has(guestKey(name)))
+			? []
+			: winners;
 	}
 
 	private readSharedResult(
+		row: CsvRow,
 		cell: string,
 		sides: NamedParticipant[][],
 		draft: PlayDraft,
@@ -141,10 +223,13 @@ export class NamesInCells {
 				(/\d/.test(cell)
 					? this.hasNumberedWinners
 					: this.slots.some(({ team }) => team)));
-		const isNamed = ({ label, side }: PlayerSlot): boolean =>
-			side
-				? [side, side.charAt(0)].includes(cell.toLowerCase())
-				: isReference && label === getSlotLabel(cell);
+		const labelledSlots = isReference
+			? findLabelledSlots(this.slots, cell)
+			: [];
+		const isNamed = (slot: PlayerSlot): boolean =>
+			labelledSlots.includes(slot) ||
+			namesSide(slot, cell) ||
+			this.reader.getCell(row, slot.index) === cell;
 		const winners = this.slots.flatMap((slot, index) =>
 			isNamed(slot) ? (sides[index] ?? []) : [],
 		);

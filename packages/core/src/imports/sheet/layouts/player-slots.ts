@@ -1,10 +1,12 @@
 import { foldName } from "../../../names";
 import type { Field } from "../../mapping-schemas";
+import { canMean } from "../headings";
 import { parseNewWinners } from "../match-winners";
 import { isPersonField } from "../person-headings";
 import { separateWords } from "../person-names";
 import type { RowReader } from "../row-reader";
 import { parseRank, parseVerdict } from "../verdicts";
+import { hasUnnamedScores } from "./unnamed-scores";
 
 export const SLOT_FIELDS = ["team", "rank", "score", "role", "winner"] as const;
 export type SlotField = (typeof SLOT_FIELDS)[number];
@@ -13,15 +15,16 @@ export type SlotField = (typeof SLOT_FIELDS)[number];
 export interface PlayerSlot {
 	index: number;
 	field: Field;
-	/** "2" for "Player 2" and "2nd place", "b" for "Team B". */
-	label: string | undefined;
+	labels: string[];
+	/** False for a winner column, whose cells can be remarks, unless its heading says "names". */
+	holdsOnlyNames: boolean;
 	/** From a heading such as "2nd place". */
 	rank: number | undefined;
 	/** True for a heading such as "Finishing order", whose cells list the players from first to last. */
 	isRankedList: boolean;
 	/** From a heading such as "Team B". */
 	team: string | undefined;
-	/** A lower-case heading such as "white" or "home", by which a result can name the slot. */
+	/** A lower-case heading such as "white" or "red team", by which a result can name the slot. */
 	side: string | undefined;
 	detailIndexes: Partial<Record<SlotField, number>>;
 }
@@ -29,6 +32,15 @@ export interface PlayerSlot {
 export const SIDE_HEADING = /^(white|black|home|away)$/i;
 const RANKED_LIST = /ranking|ranked|standings|placements|placings|finish/;
 const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six"];
+const MEDAL_WORDS = ["gold", "silver", "bronze"];
+const RANK_WORDS = /runner|plac|platz|rank|pos/;
+const ORDINAL_WORDS =
+	/\d(st|nd|rd|th)|^\d (er|eme|[eoa])\b|^(first|second|third|\w+th|gold|silver|bronze)\b/;
+/** "First player" is the one who starts. */
+const UNRANKED_WORDS = /player|joueur|seat|first name/;
+const PARTNER_HEADING = /partner|teammate/i;
+/** The importer's team, in a log that names their partners. */
+export const OWN_TEAM = "Team 1";
 const NON_WINNERS = /\b(losers?|losing|others?|last|verlierer|perdants?)\b/;
 
 function getWords(heading: string): string[] {
@@ -37,16 +49,36 @@ function getWords(heading: string): string[] {
 	);
 }
 
-export function getSlotLabel(heading: string): string | undefined {
-	for (const word of getWords(heading)) {
+/** ["2"] for "Player 2" and "2nd place", ["b"] for "Team B", ["b", "1"] for "PlayerB1". */
+export function getSlotLabels(heading: string): string[] {
+	return getWords(heading).flatMap((word) => {
+		if (word === "runner") return "2";
 		const number =
-			word === "runner"
-				? 2
-				: (parseRank(word) ?? NUMBER_WORDS.indexOf(word) + 1);
+			parseRank(word) ??
+			Math.max(NUMBER_WORDS.indexOf(word), MEDAL_WORDS.indexOf(word)) + 1;
 		if (number) return String(number);
-		if (/^[a-h]$/.test(word)) return word;
-	}
-	return undefined;
+		return /^[a-h]$/.test(word) ? word : [];
+	});
+}
+
+export function namesPartners(reader: RowReader): boolean {
+	return reader
+		.headings("opponent")
+		.some((heading) => PARTNER_HEADING.test(heading));
+}
+
+function findTeam(
+	reader: RowReader,
+	field: Field,
+	heading: string,
+): string | undefined {
+	if (field === "opponent" && namesPartners(reader))
+		return PARTNER_HEADING.test(heading) ? OWN_TEAM : "Team 2";
+	if (field !== "player" || reader.indexesOf(field).length < 2)
+		return undefined;
+	const [label, memberLabel] = getSlotLabels(heading);
+	if (!memberLabel && !getWords(heading).includes("team")) return undefined;
+	return label ? `Team ${label.toUpperCase()}` : heading;
 }
 
 function createSlot(
@@ -54,28 +86,39 @@ function createSlot(
 	field: Field,
 	index: number,
 ): PlayerSlot {
-	const heading = reader.getHeading(index);
+	const heading = reader.columns[index]?.heading ?? "";
 	const words = getWords(heading).join(" ");
-	const label = getSlotLabel(heading);
+	const labels = getSlotLabels(heading);
 	const isRanked =
-		/\d(st|nd|rd|th)|^(first|second|third|\w+th)\b|runner|plac|platz|rank|pos/.test(
-			words,
-		);
-	const team =
-		field === "player" &&
-		reader.indexesOf(field).length > 1 &&
-		/^team /.test(words) &&
-		label;
+		RANK_WORDS.test(words) ||
+		canMean(heading, "rank") ||
+		(ORDINAL_WORDS.test(words) && !UNRANKED_WORDS.test(words));
 	return {
 		index,
 		field,
-		label,
-		rank: (isRanked && Number(label)) || undefined,
-		isRankedList: field === "player" && !label && RANKED_LIST.test(words),
-		team: team ? `Team ${team.toUpperCase()}` : undefined,
-		side: SIDE_HEADING.test(words) ? words : undefined,
+		labels: isRanked ? labels.slice(0, 1) : labels,
+		holdsOnlyNames: field !== "winner" || /names?$/.test(words),
+		rank: (isRanked && Number(labels[0])) || undefined,
+		isRankedList:
+			field === "player" && labels.length === 0 && RANKED_LIST.test(words),
+		team: isRanked ? undefined : findTeam(reader, field, heading),
+		side: (!canMean(heading, field) && words) || undefined,
 		detailIndexes: {},
 	};
+}
+
+/** The slots that `text` refers to by label: "Score 2" to "Player 2", and "Team A" to "PlayerA1" and "PlayerA2". */
+export function findLabelledSlots(
+	slots: PlayerSlot[],
+	text: string,
+): PlayerSlot[] {
+	const [label, memberLabel] = getSlotLabels(text);
+	return slots.filter(
+		({ labels }) =>
+			label &&
+			labels[0] === label &&
+			(!memberLabel || (labels[1] ?? memberLabel) === memberLabel),
+	);
 }
 
 /** A winner column names players of its own only if the other columns leave the winner out. */
@@ -89,6 +132,7 @@ function listSlots(reader: RowReader): PlayerSlot[] {
 			players.some(
 				({ rank, index }) =>
 					rank ||
+					!reader.mapping.headerRow ||
 					NON_WINNERS.test(getWords(reader.getHeading(index)).join(" ")),
 			));
 	const hasRanks = players.some(({ rank }) => rank);
@@ -101,7 +145,7 @@ function listSlots(reader: RowReader): PlayerSlot[] {
 	);
 	if (hasRanks)
 		for (const winner of winners)
-			Object.assign(winner, { rank: 1, label: "1" });
+			Object.assign(winner, { rank: 1, labels: ["1"] });
 	return [...players, ...winners, ...createSlots("opponent")].sort(
 		(a, b) => a.index - b.index,
 	);
@@ -114,11 +158,10 @@ function findOwners(
 	indexes: number[],
 ): (PlayerSlot | undefined)[] {
 	const labelled = indexes.map((index) => {
-		const heading = reader.getHeading(index);
-		const label = getSlotLabel(heading);
+		const heading = reader.columns[index]?.heading ?? "";
 		return /opp|their/i.test(heading)
 			? slots.find(({ field }) => field === "opponent")
-			: slots.find((slot) => label && slot.label === label);
+			: findLabelledSlots(slots, heading)[0];
 	});
 	if (labelled.every(Boolean)) return labelled;
 	if (indexes.length === slots.length) return slots;
@@ -146,6 +189,7 @@ export function findPlayerSlots(reader: RowReader): {
 	const slots = listSlots(reader);
 	const sharedIndexes = new Map<SlotField, number[]>();
 	for (const field of SLOT_FIELDS) {
+		if (field === "score" && hasUnnamedScores(reader)) continue;
 		const indexes = reader
 			.indexesOf(field)
 			.filter((index) => !slots.some((slot) => slot.index === index));

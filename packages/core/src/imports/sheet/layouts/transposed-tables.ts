@@ -1,4 +1,5 @@
 import { dropWhile } from "es-toolkit";
+import { isWrittenDate } from "../../../csv/date-cells";
 import { PackedRows } from "../../../csv/packed-rows";
 import {
 	appendRow,
@@ -15,6 +16,12 @@ import { isTotal } from "../select-data-rows";
 const MAX_ROW_COUNT = 40;
 /** Some categories, such as "Civilization", are also names of games. */
 const MAX_GAME_SHARE = 0.25;
+
+const PLAY_HEADINGS: [string, (title: string) => boolean][] = [
+	["Date", isWrittenDate],
+	["Game", isKnownGame],
+	["Play number", (title) => /^(game|play|match)\s*#?\d+$/i.test(title)],
+];
 
 function getLabel({ cells }: CsvRow): string {
 	return cells[0]?.trim() ?? "";
@@ -50,19 +57,34 @@ function isColumnPerPlay(rows: CsvRow[]): boolean {
 	);
 }
 
+/** For a table with a row for each person and a column for each play, the heading of what its header lists. */
+function findPlayHeading([header, ...body]: CsvRow[]): string | undefined {
+	if (!header || body.length < 2) return undefined;
+	const labels = body.filter((row) => !isTotal(row)).map(getLabel);
+	const listsPeople =
+		new Set(labels).size === labels.length &&
+		labels.every((label) => isLikelyPersonName(label) && !isKnownGame(label));
+	if (!listsPeople || startsWithGame(getLabel(header))) return undefined;
+	const titles = header.cells.slice(1).flatMap((cell) => cell.trim() || []);
+	return PLAY_HEADINGS.find(
+		([, isTitle]) => titles.filter(isTitle).length > titles.length / 2,
+	)?.[0];
+}
+
 /** Transposes a score pad or a log with a column for each play. Any other table is returned unchanged. */
 export function orientTable(table: CsvTable): CsvTable {
 	const allRows = [...takeLazily(table.rows, MAX_ROW_COUNT + 1)];
 	if (allRows.length > MAX_ROW_COUNT) return table;
 	const rows = dropWhile(allRows, isTitleRow);
 	const isPad = isScorePad(rows);
-	if (!isPad && !isColumnPerPlay(rows)) return table;
+	const firstHeading = isPad ? "Player" : findPlayHeading(rows);
+	if (!firstHeading && !isColumnPerPlay(rows)) return table;
 
 	const transposed = new PackedRows();
 	const columnCount = Math.max(...rows.map(({ cells }) => cells.length));
 	for (let index = 0; index < columnCount; index++) {
 		const cells = rows.map((row) => row.cells[index] ?? "");
-		if (isPad && index === 0) cells[0] = "Player";
+		if (firstHeading && index === 0) cells[0] = firstHeading;
 		// A pad's unused columns hold only the results of formulas.
 		if (!isPad || cells[0]?.trim())
 			appendRow(transposed, { number: index + 1, cells });

@@ -50,12 +50,20 @@ export function addWinnerAndLoser(
 	row: CsvRow,
 	{ participants, unassigned }: PlayDraft,
 ): void {
-	const hasWinner = participants.some(({ isWinner }) => isWinner);
+	const winners = participants.filter(({ isWinner }) => isWinner);
+	const hasWinner = winners.length > 0;
+	// In a tie of two, the columns are those of the first and the second player.
+	const isTie =
+		winners.length === 2 &&
+		participants.length === 2 &&
+		reader.text(row, "winnerScore") === reader.text(row, "loserScore") &&
+		reader.text(row, "loserScore") !== "";
+	const firstSide = isTie ? winners.slice(0, 1) : winners;
 	for (const { column, field, isWinner } of SIDE_COLUMNS) {
 		const cell = reader.text(row, column);
 		if (!cell) continue;
 		const side = participants.filter(
-			(participant) => Boolean(participant.isWinner) === isWinner,
+			(participant) => firstSide.includes(participant) === isWinner,
 		);
 		if (!hasWinner || !assignValues(side, field, cell, { isOneSide: isWinner }))
 			unassigned.push({ field, cell });
