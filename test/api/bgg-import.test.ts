@@ -8,7 +8,7 @@ import { playRoutes } from "@lidlift/core/plays/routes";
 import { BUILDING, THROTTLED } from "@lidlift/dev-server/bgg/answer-call";
 import type { BggStandIn } from "@lidlift/dev-server/bgg/start-bgg";
 import { holdAnswers } from "../support/bgg";
-import { shelfOf } from "../support/records";
+import { playsOf, shelfOf } from "../support/records";
 import type { TestPerson } from "../support/test-server";
 import { useTestServer } from "../support/use-test-server";
 
@@ -237,6 +237,77 @@ describe("with a token", () => {
 		expect(
 			await server.sql("SELECT FROM plays WHERE created_by = $1", [ana.id]),
 		).toHaveLength(bgg.users.get("hobbyist")!.plays.length);
+	});
+
+	describe("preview", () => {
+		const createPlay = (id: number, guestName: string) => ({
+			id,
+			thingId: AZUL,
+			date: `2025-03-0${id}`,
+			players: [{ isUser: true }, { name: guestName, win: true }],
+		});
+		let plays;
+		let uploadId: string;
+		const importWithMerge = async () =>
+			outcomeOf(
+				await ana.call(importRoutes.startImport, {
+					body: {
+						uploadId,
+						mapping: { merges: [{ name: "Benny", into: "Ben" }] },
+					},
+				}),
+			);
+		const listGuestNames = async () =>
+			(await playsOf(ana)).map(
+				({ participants }) => participants[1]?.guestName,
+			);
+
+		beforeEach(async () => {
+			plays = [createPlay(1, "Ben"), createPlay(2, "Benny")];
+			bgg.users.set("careful", {
+				collection: [{ id: AZUL, flags: ["own"] }],
+				plays,
+			});
+			const job = await outcomeOf(
+				await ana.call(importRoutes.startImport, {
+					body: { username: "careful", isPreview: true },
+				}),
+			);
+			uploadId = job.preview!.uploadId!;
+		});
+
+		it("shows the games and people, and saves nothing", async () => {
+			expect(
+				await ana.call(importRoutes.previewImport, {
+					params: { id: uploadId },
+					body: { mapping: {} },
+				}),
+			).toMatchObject({
+				source: "bgg",
+				counts: { owned: 1, plays: 2 },
+				people: [
+					{ isMe: true, playCount: 2 },
+					{ name: "Ben", winCount: 1 },
+					{ name: "Benny", winCount: 1 },
+				],
+				problem: null,
+			});
+			expect([await shelfOf(ana), await playsOf(ana)]).toEqual([[], []]);
+		});
+
+		it("is replaced in the list by its import", async () => {
+			const { id } = await importWithMerge();
+			expect(await ana.call(importRoutes.listImports, {})).toMatchObject({
+				imports: [{ id, source: "bgg", name: "careful", added: 3 }],
+			});
+		});
+
+		it("merges names, also in a later refresh", async () => {
+			await importWithMerge();
+			plays.push(createPlay(3, "Benny"));
+			await importUser("careful");
+			expect(await listGuestNames()).toEqual(["Ben", "Ben", "Ben"]);
+		});
 	});
 
 	it("says that an unknown user's collection is not found", async () => {

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { importRoutes } from "@lidlift/core/imports/routes";
 import { holdAnswers } from "../support/bgg";
 import { createBgStatsExport } from "../support/bgstats-export";
 import { playsOf, shelfOf } from "../support/records";
@@ -26,6 +27,14 @@ async function startBggImport(page, username) {
 		.getByRole("textbox", { name: "BoardGameGeek username" })
 		.fill(username);
 	await getButton(page, "Import collection and plays").click();
+}
+
+/** Starts an import with no preview, as Refresh does. */
+async function openBggRefresh(person, username) {
+	const job = await person.call(importRoutes.startImport, {
+		body: { username },
+	});
+	await person.page.goto(`/imports/${job.id}`);
 }
 
 test.afterEach(({ server }) => {
@@ -136,10 +145,11 @@ test('"Stop and undo" returns to the import list', async ({
 	newPerson,
 	server,
 }) => {
-	const { page } = await newPerson();
+	const person = await newPerson();
+	const { page } = person;
 	await page.clock.install();
 	const releasePlays = holdAnswers(server.standIns.bgg, "plays");
-	await startBggImport(page, "newcomer");
+	await openBggRefresh(person, "newcomer");
 	// Several poll intervals pass between the job's deletion and the response.
 	await page.route("**/api/imports/**", async (route) => {
 		if (route.request().method() === "GET") return route.continue();
@@ -172,6 +182,7 @@ test("shows the progress of a BoardGameGeek import after leaving and returning",
 	await expect(gamesProgress).toBeVisible();
 	await expectAccessible(page);
 	releasePlays();
+	await getButton(page, "Import 13 games and 12 plays").click();
 	await expect(getTotals(page)).toContainText("12 plays");
 });
 
@@ -186,6 +197,7 @@ test("completes a failed BoardGameGeek import on Retry", async ({
 
 	server.standIns.bgg.intercept = undefined;
 	await getButton(page, "Retry").click();
+	await getButton(page, "Import 13 games and 12 plays").click();
 	await expect(getTotals(page)).toContainText("12 plays");
 });
 
@@ -254,6 +266,27 @@ test("imports a workbook's log of one game once the sheet, the game and the numb
 	await expect(getTotals(page)).toBeVisible();
 	expect(await playsOf(person)).toMatchObject([
 		{ participants: [{ rank: 2 }, { guestName: "Uma", isWinner: true }] },
+	]);
+});
+
+test("asks which unusual winners are people", async ({ newPerson }) => {
+	const person = await newPerson();
+	const { page } = person;
+	await uploadFile(
+		page,
+		"log.csv",
+		"Date,Game,Winner\n2024-03-25,Azul,Hail\n,Jaipur,Zorka\n2024-03-26,Azul,Ben",
+	);
+	await expect(getButton(page, "Import 3 plays")).toBeDisabled();
+	await page.getByText("Zorka", { exact: true }).click();
+	await expectAccessible(page);
+	await getButton(page, "Import 3 plays").click();
+
+	await expect(getTotals(page)).toBeVisible();
+	expect(await playsOf(person)).toMatchObject([
+		{ participants: [{ guestName: "Ben" }] },
+		{ participants: [{ guestName: "Zorka" }] },
+		{ participants: [], notes: "Result: Hail" },
 	]);
 });
 

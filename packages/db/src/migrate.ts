@@ -31,6 +31,7 @@ import { overruledPlays } from "./migrations/0028-overruled-plays";
 import { importedPreferences } from "./migrations/0029-imported-preferences";
 import { importedRules } from "./migrations/0030-imported-rules";
 import { importedBarcodes } from "./migrations/0031-imported-barcodes";
+import { importPreviews } from "./migrations/0032-import-previews";
 
 const steps = {
 	"0001-library": library,
@@ -64,6 +65,7 @@ const steps = {
 	"0029-imported-preferences": importedPreferences,
 	"0030-imported-rules": importedRules,
 	"0031-imported-barcodes": importedBarcodes,
+	"0032-import-previews": importPreviews,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

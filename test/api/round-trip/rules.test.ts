@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from "vitest";
 import { exportRoutes } from "@lidlift/core/export/routes";
 import { householdRoutes } from "@lidlift/core/household/routes";
+import { importRoutes } from "@lidlift/core/imports/routes";
 import { limits, tiers } from "@lidlift/core/limits";
 import { rulesRoutes } from "@lidlift/core/rules/routes";
 import { download, unzip } from "../../support/exports";
@@ -59,6 +60,15 @@ test("a rulebook imports into a new account", async () => {
 	expect((await readRules(user)).rulebooks).toMatchObject([
 		{ name, game, pages, createdAt, status: "ready" },
 	]);
+});
+
+test("the preview and the summary count rulebooks and questions", async () => {
+	const { user, job } = await importIntoNewAccount(source.archive);
+	const preview = await user.call(importRoutes.uploadImportFile, {
+		file: new File([source.archive], "lidlift.zip"),
+	});
+	const expected = { counts: { rulebooks: 1, questions: 1 } };
+	expect([preview, job]).toMatchObject([expected, expected]);
 });
 
 test("a question keeps its answer and its best passage", async () => {

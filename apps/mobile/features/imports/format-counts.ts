@@ -1,11 +1,19 @@
 import type { ImportCounts } from "@lidlift/core/imports/job-schemas";
 import { plural } from "@lidlift/core/words";
 
-/** "30 games and 79 plays". Empty when there are neither. */
-export function formatCounts({ owned, wishlist, plays }: ImportCounts): string {
-	const gameCount = owned + wishlist;
-	const parts = [];
-	if (gameCount > 0) parts.push(plural(gameCount, "game"));
-	if (plays > 0) parts.push(plural(plays, "play"));
-	return parts.join(" and ");
+/** "30 games, 79 plays and 1 rulebook". Empty when there are none. */
+export function formatCounts({
+	owned,
+	wishlist,
+	plays,
+	rulebooks = 0,
+}: ImportCounts): string {
+	return Object.entries({
+		game: owned + wishlist,
+		play: plays,
+		rulebook: rulebooks,
+	})
+		.flatMap(([noun, count]) => (count > 0 ? plural(count, noun) : []))
+		.join(", ")
+		.replace(/(.*), /, "$1 and ");
 }

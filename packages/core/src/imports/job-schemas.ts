@@ -27,6 +27,9 @@ export const importCounts = z.object({
 	wishlist: z.int(),
 	ratings: z.int(),
 	plays: z.int(),
+	/** These two come only from our own archive, and are absent when 0. */
+	rulebooks: z.int().optional(),
+	questions: z.int().optional(),
 });
 export type ImportCounts = z.infer<typeof importCounts>;
 
@@ -61,6 +64,8 @@ export const importHeadline = z.object({
 	counts: importCounts,
 	/** The corrections that wait for a decision. */
 	correctionCount: z.int(),
+	/** Only for a job that was started with `isPreview`. Once it is done, its upload can be previewed and imported. */
+	preview: z.object({ uploadId: id.nullable() }).optional(),
 	/** Why it failed. */
 	code: z.string().nullable(),
 	message: z.string().nullable(),

@@ -22,7 +22,7 @@ export const importRoutes = {
 	previewImport: defineRoute({
 		method: "post",
 		path: "/imports/uploads/:id/preview",
-		summary: "See an uploaded CSV under another mapping",
+		summary: "See an upload under another mapping",
 		params: idParams,
 		body: z.object({ mapping: mappingChoices }),
 		response: importPreview,
@@ -37,6 +37,8 @@ export const importRoutes = {
 			.object({
 				source: importSource,
 				username: shortText("The BoardGameGeek username"),
+				/** With `username`: only download the account, for a preview. */
+				isPreview: z.boolean(),
 				uploadId: id,
 				mapping: mappingChoices,
 			})

@@ -19,11 +19,13 @@ type Derived =
 	| "unmatchedGames"
 	| "unmatchedCount"
 	| "canRetry"
+	| "preview"
 	| "correctionCount";
 
 export interface ImportJobRow extends Omit<ImportJob, Derived | "createdAt"> {
 	uploadId: string | null;
 	mapping: MappingChoices | null;
+	isPreview: boolean;
 	attempt: number;
 	createdAt: Date;
 }
@@ -102,6 +104,7 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			uploadId: DataTypes.UUID,
 			mapping: DataTypes.JSON,
 			state: DataTypes.TEXT,
+			isPreview: DataTypes.BOOLEAN,
 			attempt: DataTypes.INTEGER,
 			steps: DataTypes.JSON,
 			counts: DataTypes.JSON,

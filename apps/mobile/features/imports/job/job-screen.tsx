@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { describeMoment } from "@lidlift/core/days";
 import { isNotFound } from "@lidlift/core/http/api-error";
@@ -78,9 +78,11 @@ function JobDetails({
 	const { icon, label } = SOURCES[job.source];
 	const isDone = job.state === "done";
 	const isFailed = job.state === "failed";
+	if (job.preview?.uploadId)
+		return <Redirect href={`/import/${job.preview.uploadId}`} />;
 	return (
 		<Screen
-			title={TITLES[job.state]}
+			title={job.preview ? "Getting your preview" : TITLES[job.state]}
 			backTo="/import"
 			width="narrow"
 			scroll
@@ -96,8 +98,10 @@ function JobDetails({
 			{!isDone && <ProgressList job={job} />}
 			{isUnderWay(job) && (
 				<Text variant="muted">
-					You can leave this screen or close the app. The import carries on, and
-					its summary waits under Import.
+					You can leave this screen or close the app.{" "}
+					{job.preview
+						? "Your preview waits under Import, and nothing is saved until you confirm it."
+						: "The import carries on, and its summary waits under Import."}
 				</Text>
 			)}
 			{(isDone || (isFailed && job.added > 0)) && <JobTotals job={job} />}

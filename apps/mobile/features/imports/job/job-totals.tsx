@@ -7,7 +7,12 @@ import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";
 
 function BreakdownBar({ job }: { job: ImportJob }): ReactNode {
-	const { owned, wishlist, plays, ratings } = job.counts;
+	const { owned, wishlist, plays, ratings, rulebooks, questions } = job.counts;
+	const savedCounts = {
+		rating: ratings,
+		rulebook: rulebooks,
+		"rules question": questions,
+	};
 	const segments = [
 		{
 			count: owned,
@@ -48,8 +53,13 @@ function BreakdownBar({ job }: { job: ImportJob }): ReactNode {
 						<Text variant="muted">{label}</Text>
 					</View>
 				))}
-				{ratings > 0 && (
-					<Text variant="muted">{plural(ratings, "rating")} saved</Text>
+				{Object.entries(savedCounts).map(
+					([noun, count = 0]) =>
+						count > 0 && (
+							<Text key={noun} variant="muted">
+								{plural(count, noun)} saved
+							</Text>
+						),
 				)}
 			</View>
 		</View>

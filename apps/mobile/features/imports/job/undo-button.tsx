@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { isUnderWay, type ImportJob } from "@lidlift/core/imports/job-schemas";
 import { Dialog } from "@lidlift/ui/dialog";
 import { TextButton } from "@lidlift/ui/text-button";
+import { toastFailure } from "@/lib/toast-failure";
 import { formatCounts } from "../format-counts";
 import type { UndoMutation } from "./use-undo-import";
 
@@ -15,6 +16,18 @@ export function UndoButton({
 }): ReactNode {
 	const [isConfirming, setIsConfirming] = useState(false);
 	const added = formatCounts(job.counts);
+	// A preview has saved nothing, so there is nothing to confirm.
+	if (job.preview)
+		return (
+			<TextButton
+				label="Cancel"
+				onPress={() =>
+					toastFailure(
+						undo.mutateAsync().then(() => router.dismissTo("/import")),
+					)
+				}
+			/>
+		);
 	return (
 		<>
 			<TextButton

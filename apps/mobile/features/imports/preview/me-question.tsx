@@ -22,7 +22,7 @@ export function MeQuestion({
 			{isRequired && (
 				<Notice
 					tone="accent"
-					message="This file doesn't say which player you are. Choose, so that your wins are right."
+					message="Nothing here says which player you are. Choose, so that your wins are right."
 				/>
 			)}
 			<SelectRow<string | null | undefined>

@@ -34,7 +34,7 @@ export function MergeSheet({
 			.filter((person) => person.name !== name)
 			.map((person) => ({
 				merge: { name, into: person.name },
-				hint: `${person.isMe ? "You" : "In this file"} · ${describePerson(person)}`,
+				hint: `${person.isMe ? "You" : "In this import"} · ${describePerson(person)}`,
 			})),
 		...guests.map((guest) => ({
 			merge: { name, into: guest.name, guestId: guest.id },

@@ -95,6 +95,7 @@ export function PreviewScreen(): ReactNode {
 	return (
 		<Screen
 			{...SCREEN_PROPS}
+			title={preview.source === "bgg" ? "Check your import" : SCREEN_PROPS.title}
 			width={sheet ? "regular" : "narrow"}
 			footer={
 				<Button

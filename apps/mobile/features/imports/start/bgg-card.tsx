@@ -66,7 +66,10 @@ export function BggCard({
 
 	function handleSubmit(): void {
 		if (start.isPending) return;
-		start.mutate({ source: "bgg", username }, { onSuccess: openJob });
+		start.mutate(
+			{ source: "bgg", username, isPreview: true },
+			{ onSuccess: openJob },
+		);
 	}
 
 	return (

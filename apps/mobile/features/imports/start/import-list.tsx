@@ -14,8 +14,10 @@ import { formatCounts } from "../format-counts";
 import { SOURCES } from "../sources";
 
 function formatOutcome(job: ImportHeadline): string {
-	if (isUnderWay(job)) return "Importing";
+	if (isUnderWay(job))
+		return job.preview ? "Getting your preview" : "Importing";
 	if (job.state === "failed") return "Didn't finish";
+	if (job.preview) return "Ready for you to check";
 	if (job.correctionCount > 0)
 		return `${plural(job.correctionCount, "correction")} to review`;
 	return formatCounts(job.counts) || "Nothing new";

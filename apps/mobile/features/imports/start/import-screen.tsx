@@ -19,18 +19,20 @@ function ImportOptions(): ReactNode {
 	if (!list.data) return <Unloaded sources={[list]} />;
 
 	const { imports, bggConnected } = list.data;
+	const openImports = imports.filter((job) => isUnderWay(job) || job.preview?.uploadId);
+	const earlierImports = imports.filter((job) => !openImports.includes(job));
 	return (
 		<>
 			<Text tone="muted">
 				Bring your games and plays with you. Nothing is added twice, and any
 				import can be undone.
 			</Text>
-			<ImportList title="In progress" imports={imports.filter(isUnderWay)} />
+			<ImportList title="In progress" imports={openImports} />
 			<Columns
 				left={
 					bggConnected ? (
 						<BggCard
-							lastImport={imports.find(
+							lastImport={earlierImports.find(
 								({ source, state }) => source === "bgg" && state === "done",
 							)}
 							username={username}
@@ -42,10 +44,7 @@ function ImportOptions(): ReactNode {
 				}
 				right={<FileCard isPrimary={username.trim() === ""} />}
 			/>
-			<ImportList
-				title="Earlier imports"
-				imports={imports.filter((job) => !isUnderWay(job))}
-			/>
+			<ImportList title="Earlier imports" imports={earlierImports} />
 		</>
 	);
 }

@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import type { ImportBatch } from "@lidlift/core/imports/batch";
 import type { ImportStep } from "@lidlift/core/imports/job-schemas";
 import { enqueue } from "../../../jobs/define-job";
 import { askBgg, type Asker } from "../../bgg/client/ask-bgg";
@@ -8,7 +9,7 @@ import type { CollectionRow } from "../../bgg/xml/read-collection";
 import type { Setback } from "../../bgg/xml/read-reply";
 import { EXPANSION } from "../../bgg/xml/read-things";
 import { describeOmission } from "../describe-omission";
-import type { ImportRun } from "../import-run";
+import type { Attempt } from "../jobs/attempt";
 import { playsToBatch } from "./plays-to-batch";
 
 const PLAYS_PER_PAGE = 100;
@@ -22,16 +23,16 @@ const NOTES: Record<Setback, string> = {
 };
 
 /** Explains each wait beside the step that it holds up. */
-function askerAt(
-	run: ImportRun,
+function createAsker(
+	attempt: Attempt,
 	step: ImportStep["name"],
 	progress?: Pick<ImportStep, "done" | "total">,
 ): Asker {
 	return {
-		context: run.context,
-		signal: run.signal,
+		context: attempt.context,
+		signal: attempt.signal,
 		onSetback: (setback) =>
-			run.report(step, { ...progress, note: NOTES[setback] }),
+			attempt.report(step, { ...progress, note: NOTES[setback] }),
 	};
 }
 
@@ -56,37 +57,40 @@ async function fetchCollection(
 	];
 }
 
-async function importCollection(
-	run: ImportRun,
+async function* readCollection(
+	attempt: Attempt,
 	username: string,
-): Promise<void> {
-	await run.report("read");
-	const items = await fetchCollection(askerAt(run, "read"), username);
+): AsyncGenerator<ImportBatch> {
+	await attempt.report("read");
+	const items = await fetchCollection(createAsker(attempt, "read"), username);
 	const progress = { done: 0, total: items.length };
-	await run.report("games", progress);
+	await attempt.report("games", progress);
 	await saveMentionedGames(
-		askerAt(run, "games", progress),
+		createAsker(attempt, "games", progress),
 		items.map((item) => item.game),
 	);
-	await run.save({
+	yield {
 		items,
 		remarks: describeOmission(
 			items.filter((item) => item.hasUnsupportedStatus).length,
 			"“Want to play” or “Want in trade” mark",
 		),
-	});
-	await run.report("games", { ...progress, done: items.length });
-	await enqueue(run.context, sweepJob, {});
+	};
+	await attempt.report("games", { ...progress, done: items.length });
+	await enqueue(attempt.context, sweepJob, {});
 }
 
-async function importPlays(run: ImportRun, username: string): Promise<void> {
+async function* readPlays(
+	attempt: Attempt,
+	username: string,
+): AsyncGenerator<ImportBatch> {
 	// A play that is logged meanwhile pushes one that we have read onto the next page.
 	const seen = new Set<string>();
 	let ratingCount = 0;
 	let total: number | null = null;
-	await run.report("plays");
+	await attempt.report("plays");
 	for (let page = 1; ; page++) {
-		const asker = askerAt(run, "plays", { done: seen.size, total });
+		const asker = createAsker(attempt, "plays", { done: seen.size, total });
 		const reply = await askBgg(asker, "plays", {
 			username,
 			page: String(page),
@@ -101,28 +105,28 @@ async function importPlays(run: ImportRun, username: string): Promise<void> {
 			asker,
 			played.map((record) => record.game),
 		);
-		await run.save(playsToBatch(records));
+		yield playsToBatch(records);
 		ratingCount += sumBy(played, (record) => record.ratingCount);
 		for (const { id } of records) seen.add(id);
 		total = Math.max(reply.total, seen.size);
 		if (seen.size === total && reply.records.length < PLAYS_PER_PAGE) break;
-		await run.report("plays", { done: seen.size, total });
+		await attempt.report("plays", { done: seen.size, total });
 	}
-	await run.save({
+	yield {
 		remarks: describeOmission(
 			ratingCount,
 			"rating of a single play",
 			"ratings of single plays",
 		),
-	});
-	await run.report("plays", { done: seen.size, total: seen.size });
+	};
+	await attempt.report("plays", { done: seen.size, total: seen.size });
 }
 
-/** The games go onto the shelf first, then the plays page by page. Details fill in behind. */
-export async function readBggUser(
-	run: ImportRun,
+/** Yields the collection first, then the plays page by page. */
+export async function* readBggUser(
+	attempt: Attempt,
 	username: string,
-): Promise<void> {
-	await importCollection(run, username);
-	await importPlays(run, username);
+): AsyncGenerator<ImportBatch> {
+	yield* readCollection(attempt, username);
+	yield* readPlays(attempt, username);
 }

@@ -147,6 +147,8 @@ async function parseIntoSpool(
 				wishlist: games.filter((item) => item.status === "wishlist").length,
 				ratings: games.filter((item) => item.rating).length,
 				plays: plays.section.recordCount,
+				rulebooks: rulebooks.filter(({ file }) => file).length || undefined,
+				questions: questions.length || undefined,
 			},
 			games: games.slice(0, PREVIEW_ROWS).map(toPreviewGame),
 			plays: firstPlays.map(toPreviewPlay),

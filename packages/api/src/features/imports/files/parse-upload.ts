@@ -102,7 +102,9 @@ export async function takeParsedUpload(
 		getCache(context).delete(uploadId);
 		return cached;
 	}
+	const upload = await context.db.models.ImportUpload.findByPk(uploadId);
+	const isBggDownload = upload?.source === "bgg";
 	return withUpload(context.db, uploadId, (path) =>
-		parseLocalFile(context, { ...options, path }, signal),
+		parseLocalFile(context, { ...options, path, isBggDownload }, signal),
 	);
 }

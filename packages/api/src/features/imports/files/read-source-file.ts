@@ -99,6 +99,10 @@ async function readZip(file: SourceFile): Promise<FileContents> {
 /** Tells a file's kind by what it holds, whatever its name. */
 export async function readSourceFile(file: SourceFile): Promise<FileContents> {
 	const { path } = file;
+	if (file.isBggDownload) {
+		const batches = JSON.parse(await readFile(path, "utf8"));
+		return { source: "bgg", batches, sheet: null };
+	}
 	if (ZIP_SIGNATURE.equals(await buffer(createReadStream(path, { end: 3 }))))
 		return readZip(file);
 	refuseOversize((await stat(path)).size, "text");

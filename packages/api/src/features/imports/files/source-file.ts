@@ -15,6 +15,8 @@ import type {
 export interface SourceFile extends SheetOptions {
 	path: string;
 	choices: MappingChoices;
+	/** True only for a file that `downloadBggUser` wrote, which needs no validation. */
+	isBggDownload?: boolean;
 }
 
 export interface FileBatch extends ImportBatch {

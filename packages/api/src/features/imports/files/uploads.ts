@@ -27,19 +27,31 @@ function findIdleUploads(
 	});
 }
 
+/** A preview job is listed only until its upload is imported or deleted. */
+export async function deletePreviewJobs(
+	db: Database,
+	uploadIds: string[],
+): Promise<void> {
+	await db.models.ImportJob.destroy({
+		where: { uploadId: uploadIds, isPreview: true },
+		transaction: db.transaction,
+	});
+}
+
 async function deleteUploads(
 	db: Database,
 	uploads: ImportUploadRow[],
 ): Promise<void> {
-	await db.models.ImportUpload.destroy({
-		where: { id: uploads.map(({ id }) => id) },
-	});
+	const ids = uploads.map(({ id }) => id);
+	if (ids.length === 0) return;
+	await deletePreviewJobs(db, ids);
+	await db.models.ImportUpload.destroy({ where: { id: ids } });
 }
 
 /** The file lives in PostgreSQL, so that any server process can finish its import. */
 export async function storeUpload(
 	db: Database,
-	file: UploadedFile,
+	file: Pick<UploadedFile, "path" | "originalname" | "size">,
 	{ profileId, source }: Pick<ImportUploadRow, "profileId" | "source">,
 ): Promise<ImportUploadRow> {
 	const idleUploads = await findIdleUploads(db, { profileId });

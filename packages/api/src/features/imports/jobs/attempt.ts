@@ -8,15 +8,17 @@ import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
 import { lockProfile } from "../../profile/lock-profile";
 import { AttemptMemory, CHUNK_SIZE, type ChunkScope } from "../chunk-scope";
-import type { ImportRun } from "../import-run";
 import { importItems } from "../items/import-items";
 import { importPlays } from "../plays/import-plays";
 import { BatchPreparer } from "../prepare/prepare-batch";
 import { importRecords } from "../records/import-records";
 import type { Summary } from "../summary";
 
-/** One run of a job. Each of its writes checks that the job is still its own, and has not been undone or taken over. */
-export class Attempt implements ImportRun {
+/**
+ * One run of a job. After a crash or a Retry the next run starts from the top, and nothing doubles.
+ * Each write checks that the job is still this run's, and has not been undone or taken over.
+ */
+export class Attempt {
 	readonly jobId: string;
 	readonly profileId: string;
 	private readonly memory = new AttemptMemory();
@@ -70,6 +72,7 @@ export class Attempt implements ImportRun {
 			throw new ApiError(409, "stopped", "This import was stopped");
 	}
 
+	/** Shows a step as the one in progress. Throws once the import has been stopped. */
 	report(
 		name: ImportStep["name"],
 		progress: Partial<ImportStep> = {},
@@ -105,6 +108,10 @@ export class Attempt implements ImportRun {
 			await this.saveChunk((scope) => importRecords(scope, rows));
 		for (const rows of chunk(plays, CHUNK_SIZE))
 			await this.saveChunk((scope) => importPlays(scope, rows));
+	}
+
+	async finishPreview(uploadId: string): Promise<void> {
+		await this.write(this.context.db, { state: "done", uploadId });
 	}
 
 	async finish(): Promise<void> {

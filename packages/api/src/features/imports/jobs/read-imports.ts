@@ -33,6 +33,7 @@ function toHeadline(
 		skipped,
 		counts,
 		correctionCount: correctionCounts.get(id) ?? 0,
+		preview: job.isPreview ? { uploadId: job.uploadId } : undefined,
 		code,
 		message,
 	};

@@ -2,6 +2,7 @@ import { ApiError } from "@lidlift/core/http/api-error";
 import type { Database } from "@lidlift/db/database";
 import type { ImportJobRow } from "@lidlift/db/models/import-models";
 import type { Context } from "../../../context";
+import { downloadBggUser } from "../bgg/download-bgg-user";
 import { readBggUser } from "../bgg/read-bgg-user";
 import { saveInferredBaseGames } from "../details/import-details";
 import { importFile } from "../files/import-file";
@@ -12,16 +13,17 @@ import { startNextAttempt } from "./repository";
 
 export const UNDER_WAY: ImportJobRow["state"][] = ["queued", "running"];
 
-function readSource(
+async function importSource(
 	attempt: Attempt,
 	{ source, name, uploadId, mapping }: ImportJobRow,
 ): Promise<void> {
-	if (source === "bgg") return readBggUser(attempt, name);
-	if (!uploadId) throw createUploadGoneError();
-	return importFile(attempt, uploadId, mapping ?? {});
+	if (uploadId) return importFile(attempt, uploadId, mapping ?? {});
+	if (source !== "bgg") throw createUploadGoneError();
+	for await (const batch of readBggUser(attempt, name))
+		await attempt.save(batch);
 }
 
-/** A ApiError fails the job. Any other error is left to the queue, which starts another attempt. */
+/** An ApiError fails the job. Any other error is left to the queue, which starts another attempt. */
 export async function runImport(
 	context: Context,
 	{ id }: { id: string },
@@ -31,8 +33,12 @@ export async function runImport(
 	if (!job) return;
 	const attempt = new Attempt(context, job, signal);
 	try {
+		if (job.isPreview)
+			return await attempt.finishPreview(
+				await downloadBggUser(attempt, job.name),
+			);
 		await attempt.loadEarlierJobs();
-		await readSource(attempt, job);
+		await importSource(attempt, job);
 		await attempt.saveChunk(saveInferredBaseGames);
 		if (job.uploadId) await importCoverPhotos(attempt, job.uploadId);
 		await attempt.finish();

@@ -11,7 +11,11 @@ import { requireFile, type UploadedFile } from "../../../http/read-body";
 import { enqueue } from "../../../jobs/define-job";
 import { lockProfile } from "../../profile/lock-profile";
 import { previewUpload, receiveUpload } from "../files/preview-upload";
-import { createUploadGoneError, requireUpload } from "../files/uploads";
+import {
+	createUploadGoneError,
+	deletePreviewJobs,
+	requireUpload,
+} from "../files/uploads";
 import { bggImportJob, fileImportJob } from "../import-jobs";
 import { canRetry, readImport, requireImport } from "./read-imports";
 import { UNDER_WAY } from "./run-import";
@@ -23,7 +27,7 @@ const MAX_ACTIVE_COUNT = 5;
 async function queueJob(
 	{ boss }: Context,
 	db: Database,
-	{ id, profileId, source }: ImportJobRow,
+	{ id, profileId, uploadId }: ImportJobRow,
 ): Promise<void> {
 	const underWay = await db.models.ImportJob.count({
 		where: { profileId, state: UNDER_WAY },
@@ -35,7 +39,7 @@ async function queueJob(
 			"rate_limited",
 			`At most ${MAX_ACTIVE_COUNT} imports can run at once. Wait for one to finish.`,
 		);
-	await enqueue({ boss, db }, source === "bgg" ? bggImportJob : fileImportJob, {
+	await enqueue({ boss, db }, uploadId ? fileImportJob : bggImportJob, {
 		id,
 	});
 }
@@ -47,12 +51,18 @@ function createJob(
 	{
 		mapping,
 		...work
-	}: Pick<ImportJobRow, "source" | "name" | "uploadId" | "mapping">,
+	}: Pick<
+		ImportJobRow,
+		"source" | "name" | "uploadId" | "mapping" | "isPreview"
+	>,
 ): Promise<ImportJob> {
 	return context.db.inTransaction(async (db) => {
 		const { models, transaction } = db;
 		await lockProfile(db, profileId);
-		if (work.uploadId) await requireUpload(db, profileId, work.uploadId);
+		if (work.uploadId) {
+			await requireUpload(db, profileId, work.uploadId);
+			await deletePreviewJobs(db, [work.uploadId]);
+		}
 		const where = {
 			profileId,
 			...work,
@@ -88,6 +98,20 @@ async function resolveUpload(
 	return previewUpload(context, viewer, uploadId, mapping);
 }
 
+/** A refresh keeps the importer and the merges that were chosen for `username`. */
+async function findLastMapping(
+	db: Database,
+	profileId: string,
+	username: string,
+): Promise<ImportJobRow["mapping"]> {
+	const job = await db.models.ImportJob.findOne({
+		attributes: ["mapping"],
+		where: { profileId, source: "bgg", name: username, isPreview: false },
+		order: [["createdAt", "DESC"]],
+	});
+	return job?.mapping ?? null;
+}
+
 export async function startImport(
 	context: Context,
 	viewer: Profile,
@@ -100,7 +124,10 @@ export async function startImport(
 			source: "bgg",
 			name: request.username,
 			uploadId: null,
-			mapping: request.mapping ?? null,
+			mapping:
+				request.mapping ??
+				(await findLastMapping(context.db, viewer.id, request.username)),
+			isPreview: request.isPreview ?? false,
 		});
 	}
 	const { uploadId, name, source, sheet, problem } = await resolveUpload(
@@ -115,6 +142,7 @@ export async function startImport(
 		name,
 		uploadId,
 		mapping: sheet?.mapping ?? request.mapping ?? null,
+		isPreview: false,
 	});
 }
 

@@ -75,7 +75,7 @@ export async function importQuestions(
 	sources: CleanQuestion[],
 	rulebooks: CleanRulebook[],
 ): Promise<void> {
-	const { db, viewer, jobId, summary } = scope;
+	const { db, viewer, jobId, summary, counts } = scope;
 	const { models, transaction } = db;
 	const rows = await models.RulesQuestion.findAll({
 		attributes: ["question", "createdAt"],
@@ -121,4 +121,6 @@ export async function importQuestions(
 		questions.map(({ id }) => ({ id, jobId })),
 		{ updateOnDuplicate: ["jobId"], transaction },
 	);
+	if (questions.length > 0)
+		counts.questions = (counts.questions ?? 0) + questions.length;
 }

@@ -69,7 +69,7 @@ async function saveRulebook(
 		isAside: false,
 	}));
 	await attempt.saveChunk(async (scope) => {
-		const { db, viewer, summary } = scope;
+		const { db, viewer, summary, counts } = scope;
 		const { models, transaction } = db;
 		const skipReason = await findSkipReason(scope, id);
 		if (skipReason) return summary.skip(skipReason, source.name);
@@ -89,6 +89,7 @@ async function saveRulebook(
 			{ where: { id: source.questionIds }, transaction },
 		);
 		await models.ImportedRulesRecord.upsert({ id, jobId }, { transaction });
+		counts.rulebooks = (counts.rulebooks ?? 0) + 1;
 	});
 }
 
