@@ -1,18 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { TrackedItem } from "@lidlift/core/household/tracked-items";
-import type { ShelfRecord } from "@lidlift/core/shelf/shelf-records";
-import type { Stamped, World } from "./world";
-
-function toTrackedItem({
-	value,
-	stamps,
-	contributions,
-}: Stamped<ShelfRecord> & Pick<TrackedItem, "contributions">): TrackedItem {
-	return { ...value, stamps, contributions };
-}
+import type { World } from "./world";
 
 export function readItems(world: World, shelfId: string) {
-	return [...world.shelves.of(shelfId).values()].map(toTrackedItem);
+	return [...world.shelves.of(shelfId).values()].map(
+		({ value, stamps, contributions }) => ({ ...value, stamps, contributions }),
+	);
 }
 
 export function writeItems(

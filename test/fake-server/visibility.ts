@@ -3,6 +3,7 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { isStarterId, listStarterIds } from "@lidlift/core/games/starter-id";
 import { notFound } from "@lidlift/core/http/api-error";
 import { newestFirst } from "@lidlift/core/plays/play-order";
+import { toPublicProfile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Caller } from "./handle";
 import { listRecordGameIds } from "./records";
@@ -19,8 +20,7 @@ export function friendIdsOf({ world, viewer }: Caller) {
 }
 
 export function publicProfileOf({ world }: Caller, profileId: string) {
-	const { id, handle, displayName } = world.profiles.get(profileId)!;
-	return { id, handle, displayName };
+	return toPublicProfile(world.profiles.get(profileId)!);
 }
 
 export function visiblePlays({ world, viewer }: Caller) {

@@ -1,6 +1,9 @@
 import { mapCollections } from "@lidlift/core/collection-registry";
 import type { StoredRecord } from "@lidlift/core/collections/records";
-import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
+import {
+	trackTimestamps,
+	type FieldTimestamps,
+} from "@lidlift/core/edits/field-timestamps";
 import type { GameRedirects } from "@lidlift/core/games/redirects";
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Contributions } from "@lidlift/core/household/contributions";
@@ -84,4 +87,16 @@ export function perWorld<State>(create: () => State) {
 		if (!states.has(world)) states.set(world, create());
 		return states.get(world)!;
 	};
+}
+
+/** Stores `value` as its play, unless a later edit has written `field`. */
+export function savePlay(
+	world: World,
+	value: Play,
+	field: string,
+	stamp: number,
+) {
+	const row = world.plays.get(value.id)!;
+	const { claim, stamps } = trackTimestamps(row.stamps, stamp);
+	if (claim(field)) world.plays.set(value.id, { ...row, value, stamps });
 }

@@ -36,7 +36,7 @@ import {
 	revisePlay,
 	updatePlays,
 } from "./features/plays/repository";
-import { listMemberIds } from "./features/profile/list-member-ids";
+import { listMemberIds } from "./features/profile/repository";
 import {
 	deleteItems,
 	lockShelfItems,

@@ -24,6 +24,11 @@ export function addToDay(
 	return dayjs(day).add(amount, unit).format(DAY_FORMAT);
 }
 
+/** `Date.parse` reads a `Day` as UTC, where every day has the same length. */
+export function countDaysBetween(from: Day, to: Day): number {
+	return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
 /** "Today", "Yesterday", "Sat 2 January", and with the year once it is another. */
 export function describeDay(day: Day | null, now: Day = today()): string {
 	if (day === null) return "No date";
@@ -53,7 +58,7 @@ export function describeTimeSince(day: Day, now: Day = today()): string {
 	const months = countWholeMonths(new Date(day), new Date(now));
 	if (months >= 12) return `${plural(Math.floor(months / 12), "year")} ago`;
 	if (months >= 1) return `${plural(months, "month")} ago`;
-	const days = (Date.parse(now) - Date.parse(day)) / DAY_MS;
+	const days = countDaysBetween(day, now);
 	if (days >= 7) return `${plural(Math.floor(days / 7), "week")} ago`;
 	if (days < 0) return `on ${describeDay(day, now)}`;
 	return ["today", "yesterday"][days] ?? `${days} days ago`;

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { formatCount } from "./formats";
 import { limits } from "./limits";
-import { formatCount } from "./words";
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const STORABLE = /^[^\0\ud800-\udfff]*$/u;

@@ -19,3 +19,13 @@ export function byGameId<Row extends { gameId: string }>(
 ): Map<string, Row> {
 	return indexRows(rows, (row) => row.gameId);
 }
+
+export function appendItem<Key, Item>(
+	groups: Map<Key, Item[]>,
+	key: Key,
+	item: Item,
+): void {
+	const group = groups.get(key);
+	if (group) group.push(item);
+	else groups.set(key, [item]);
+}

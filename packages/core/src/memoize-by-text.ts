@@ -7,7 +7,8 @@ export function memoizeByText<Result>(
 ): (text: string) => Result {
 	const results = new Map<string, Result>();
 	return (text) => {
-		if (results.has(text)) return results.get(text) as Result;
+		const cached = results.get(text);
+		if (cached !== undefined || results.has(text)) return cached as Result;
 		if (text.length > MAX_KEY_LENGTH) return compute(text);
 		if (results.size >= MAX_ENTRY_COUNT) results.clear();
 		// A substring keeps its whole parent in memory, which here is an uploaded file.

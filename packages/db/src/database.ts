@@ -1,9 +1,23 @@
+import { hash } from "node:crypto";
 import pg from "pg";
 import { QueryTypes, Sequelize, type Transaction } from "sequelize";
 import { createLimiter, type Limiter } from "./create-limiter";
 import { defineModels, type Models } from "./models/define-models";
 import { CONNECT_TIMEOUT_MS } from "./monitor-connections";
-import { PREPARE_PREFIX, PreparingClient } from "./preparing-client";
+
+const PREPARE_PREFIX = "/* prepare */ ";
+
+/** Sequelize cannot name a statement, so this client names each one that starts with PREPARE_PREFIX. pg prepares a named statement once for each connection. */
+class PreparingClient extends pg.Client {
+	override query(sql: unknown, ...rest: unknown[]): never {
+		const statement =
+			typeof sql === "string" && sql.startsWith(PREPARE_PREFIX)
+				? { name: hash("sha1", sql), text: sql }
+				: sql;
+		// `never` is the only return type that satisfies all of pg's overloads.
+		return Reflect.apply(super.query, this, [statement, ...rest]) as never;
+	}
+}
 
 /** The pool, or one transaction on it. Services take either. */
 export interface Database {

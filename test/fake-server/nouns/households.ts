@@ -37,6 +37,10 @@ export function findHousehold({ world, viewer }: Caller) {
 	return world.households.get(viewer.householdId ?? "");
 }
 
+export function getTier(caller: Caller) {
+	return findHousehold(caller)?.membershipActive ? "member" : "free";
+}
+
 function requireHousehold(caller: Caller) {
 	const household = findHousehold(caller);
 	if (!household) throw notInHousehold();

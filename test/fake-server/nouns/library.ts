@@ -1,14 +1,6 @@
 import { recordActions } from "@lidlift/api/features/collections/service";
-import { updateAndMergeGame } from "@lidlift/api/features/games/merge-duplicates";
-import {
-	createManualGame,
-	linkGame,
-} from "@lidlift/api/features/games/service";
-import { claimGuest } from "@lidlift/api/features/guests/claim-guest";
-import {
-	renameOrMergeGuest,
-	updateGuest,
-} from "@lidlift/api/features/guests/service";
+import { gameRouter } from "@lidlift/api/features/games/router";
+import { guestRouter } from "@lidlift/api/features/guests/router";
 import {
 	createPlay,
 	removeDuplicatePlay,
@@ -91,18 +83,8 @@ export const libraryEndpoints = [
 			recordActions[action](call.edit, collection, call),
 		),
 	),
-	handle(routes.updateGuest, (call) => updateGuest(call.edit, call)),
-	handle(routes.claimGuest, ({ edit, params }) => claimGuest(edit, params.id)),
-	handle(routes.renameGuest, ({ edit, body }) =>
-		renameOrMergeGuest(edit, body),
-	),
-	handle(routes.createGame, ({ edit, body }) => createManualGame(edit, body)),
-	handle(routes.updateGame, ({ edit, params, body }) =>
-		updateAndMergeGame(edit, params.id, body),
-	),
-	handle(routes.linkGame, ({ edit, params, body }) =>
-		linkGame(edit, params.id, body),
-	),
+	...guestRouter,
+	...gameRouter,
 	handle(routes.addToShelf, async (call) =>
 		readShelfItem(call, await addShelfItem(call.edit, call.body)),
 	),

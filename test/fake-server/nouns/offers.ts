@@ -8,9 +8,8 @@ import { notFound } from "@lidlift/core/http/api-error";
 import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import { takeSeat } from "@lidlift/core/plays/play-records";
 import { handle } from "../handle";
-import { restamp } from "../restamp";
 import { visiblePlays } from "../visibility";
-import type { OfferRow, World } from "../world";
+import { savePlay, type OfferRow, type World } from "../world";
 import { requireFriendship } from "./friends";
 
 /** Each play of the guest that the friend can join, as it would be with the friend in the guest's seat. */
@@ -76,15 +75,7 @@ export const offerEndpoints = [
 		);
 		const accepted = offered.filter(({ play }) => !duplicates.has(play));
 		for (const { play, seatId } of accepted) {
-			const row = restamp(
-				world.plays.get(play.id)!,
-				world.now(),
-				(_, timestamps) => {
-					timestamps.claim(getPlayerField(seatId));
-					return play;
-				},
-			);
-			world.plays.set(play.id, row);
+			savePlay(world, play, getPlayerField(seatId), world.now());
 			world.offeredSeatIds.add(seatId);
 		}
 		await finishGuestTransfer(caller.edit.store, {

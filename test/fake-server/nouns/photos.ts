@@ -5,7 +5,8 @@ import { covers } from "@lidlift/core/games/covers";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { photoRoutes } from "@lidlift/core/photos/routes";
 import { handle, type Call } from "../handle";
-import { restamp } from "../restamp";
+import { savePlay } from "../world";
+import { getTier } from "./households";
 
 async function setPhotoUrl(
 	call: Call,
@@ -13,13 +14,8 @@ async function setPhotoUrl(
 	photoUrl: string | null,
 ) {
 	await lockOwnPlay(call.edit, playId);
-	const changed = restamp(
-		call.world.plays.get(playId)!,
-		call.edit.stamp,
-		(play, timestamps) =>
-			timestamps.claim("photo") ? { ...play, photoUrl } : play,
-	);
-	call.world.plays.set(playId, changed);
+	const { value } = call.world.plays.get(playId)!;
+	savePlay(call.world, { ...value, photoUrl }, "photo", call.edit.stamp);
 }
 
 export const photoEndpoints = [
@@ -31,10 +27,7 @@ export const photoEndpoints = [
 	}),
 	handle(photoRoutes.setPlayPhoto, async ({ params, ...call }) => {
 		await lockOwnPlay(call.edit, params.id);
-		if (
-			!call.world.households.get(call.viewer.householdId ?? "")
-				?.membershipActive
-		)
+		if (getTier(call) === "free")
 			throw new ApiError(402, "members_only", "Score photos are for members");
 		await setPhotoUrl(
 			call,

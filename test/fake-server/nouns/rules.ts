@@ -17,6 +17,7 @@ import {
 import { handle, type Caller } from "../handle";
 import { requireVisibleGame } from "../visibility";
 import { perWorld } from "../world";
+import { getTier } from "./households";
 
 const LINE_BOX = { x: 0.1, y: 0.1, width: 0.4, height: 0.02 };
 const ONE_PIXEL_WEBP = Buffer.from(
@@ -99,17 +100,13 @@ function questionsOf({ world, viewer }: Caller) {
 }
 
 function quotaOf(caller: Caller) {
-	const { world, viewer } = caller;
-	const now = new Date(world.now());
+	const now = new Date(caller.world.now());
 	const used = questionsOf(caller).filter(
 		({ createdAt }) => new Date(createdAt) >= startOfQuotaMonth(now),
 	);
-	const isMember = world.households.get(
-		viewer.householdId ?? "",
-	)?.membershipActive;
 	return quotaAfter(
 		used.length,
-		{ tier: isMember ? "member" : "free", hasEngine: true },
+		{ tier: getTier(caller), hasEngine: true },
 		now,
 	);
 }

@@ -5,7 +5,7 @@ import {
 	describePace,
 } from "@lidlift/core/challenges/describe-challenge";
 import type { ChallengePace } from "@lidlift/core/challenges/pace";
-import { formatCount } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
 import { Card } from "@lidlift/ui/card";
 import { Columns } from "@lidlift/ui/columns";
 import { ListRow } from "@lidlift/ui/list-row";

@@ -1,17 +1,59 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { Challenge } from "@lidlift/core/challenges/collection";
+import {
+	describePace,
+	formatProgress,
+} from "@lidlift/core/challenges/describe-challenge";
 import { listChallengesOn } from "@lidlift/core/challenges/next-games";
 import { compareText } from "@lidlift/core/names";
-import { Button } from "@lidlift/ui/button";
-import { EmptyState } from "@lidlift/ui/empty-state";
-import { HeaderButton } from "@lidlift/ui/header-button";
-import { Screen } from "@lidlift/ui/screen";
-import { ScreenList } from "@lidlift/ui/screen-list";
-import { PlaysLoader } from "@/features/plays/plays-loader";
+import { Card } from "@lidlift/ui/card";
+import { Icon } from "@lidlift/ui/icon";
+import { Labelled } from "@lidlift/ui/labelled";
+import { Text } from "@lidlift/ui/text";
+import { Touchable } from "@lidlift/ui/touchable";
+import { RecordListScreen } from "@/features/plays/record-list-screen";
 import { useLibrary } from "@/lib/library/use-library";
 import { useToday } from "@/lib/use-today";
-import { ChallengeCard } from "./challenge-card";
+import { KIND_DETAILS } from "./challenge-kinds";
 import { NewChallengeFlow } from "./form/new-challenge-flow";
+import { Cells } from "./grid/cells";
+import { useProgress, type ChallengeProps } from "./use-challenges";
+
+function ChallengeCard({ challenge }: ChallengeProps): ReactNode {
+	const progress = useProgress(challenge);
+	const { steps, targetCount, status } = progress;
+	return (
+		<Touchable
+			href={`/challenges/${challenge.id}`}
+			className="mb-2.5 web:hover:opacity-80"
+		>
+			<Card className="gap-3">
+				<View className="flex-row items-center gap-3">
+					{status === "completed" ? (
+						<Icon name="trophy-outline" tone="win" size={24} />
+					) : (
+						<Icon
+							name={KIND_DETAILS[challenge.kind].icon}
+							tone="accent"
+							size={24}
+						/>
+					)}
+					<Labelled
+						label={challenge.name}
+						hint={describePace(challenge, progress)}
+					/>
+					<Text variant="mono" tone="text">
+						{formatProgress(steps.length, targetCount)}
+					</Text>
+				</View>
+				{targetCount > 0 && (
+					<Cells filledCount={steps.length} cellCount={targetCount} />
+				)}
+			</Card>
+		</Touchable>
+	);
+}
 
 /** The current challenges, then the others by their last day, descending. */
 function useSortedChallenges(): Challenge[] {
@@ -25,41 +67,19 @@ function useSortedChallenges(): Challenge[] {
 
 export function ChallengesScreen(): ReactNode {
 	const challenges = useSortedChallenges();
-	const [isCreating, setCreating] = useState(false);
-	const createButtonProps = {
-		label: "New challenge",
-		icon: "plus",
-		variant: "primary",
-		onPress: () => setCreating(true),
-	} as const;
-
 	return (
-		<Screen
+		<RecordListScreen
 			title="Challenges"
-			backTo="/plays"
-			width="narrow"
-			actions={
-				challenges.length > 0 && (
-					<HeaderButton {...createButtonProps} shortLabel="New" />
-				)
-			}
-		>
-			<PlaysLoader>
-				<ScreenList
-					data={challenges}
-					renderItem={({ item }) => <ChallengeCard challenge={item} />}
-					ListEmptyComponent={
-						<EmptyState
-							icon="flag-checkered"
-							title="No challenges yet"
-							message="Play ten games ten times each, work through the alphabet, or get your money's worth. Your plays fill the grid as you log them."
-						>
-							<Button {...createButtonProps} />
-						</EmptyState>
-					}
-				/>
-			</PlaysLoader>
-			{isCreating && <NewChallengeFlow onClose={() => setCreating(false)} />}
-		</Screen>
+			items={challenges}
+			renderItem={(challenge) => <ChallengeCard challenge={challenge} />}
+			emptyState={{
+				icon: "flag-checkered",
+				title: "No challenges yet",
+				message:
+					"Play ten games ten times each, work through the alphabet, or get your money's worth. Your plays fill the grid as you log them.",
+			}}
+			createLabel="New challenge"
+			CreateFlow={NewChallengeFlow}
+		/>
 	);
 }

@@ -4,8 +4,7 @@ import {
 	describePace,
 	formatProgress,
 } from "@lidlift/core/challenges/describe-challenge";
-import { countDaysBetween } from "@lidlift/core/challenges/pace";
-import type { Day } from "@lidlift/core/days";
+import { countDaysBetween, type Day } from "@lidlift/core/days";
 import { useColors } from "@lidlift/ui/lib/theme";
 import { Text } from "@lidlift/ui/text";
 import { ChartCard } from "@/features/stats/chart-card";

@@ -1,5 +1,7 @@
 import type { Context } from "../context";
-import { catalogJobs } from "../features/bgg/catalog-jobs";
+import { detailsJob } from "../features/bgg/growth/details-job";
+import { searchJob } from "../features/bgg/growth/search-job";
+import { sweepJob } from "../features/bgg/growth/sweep-job";
 import { pruneAppliedEditsJob } from "../features/edits/prune-applied-edits";
 import { importJobs } from "../features/imports/import-jobs";
 import { followRenewals } from "../features/membership/follow-renewals";
@@ -21,7 +23,9 @@ export async function startJobs(context: Context): Promise<void> {
 	boss.on("error", (error) => log.warn({ err: error }, "job queue fault"));
 	await boss.start();
 	for (const job of [
-		...catalogJobs,
+		searchJob,
+		detailsJob,
+		sweepJob,
 		...importJobs,
 		...rulesJobs,
 		followRenewals,

@@ -1,9 +1,9 @@
 import { formatMoney } from "../copies/prices";
 import { addToDay, type Day } from "../days";
-import { formatDate } from "../formats";
+import { formatCount, formatDate } from "../formats";
 import type { Library } from "../library";
 import type { Play } from "../plays/schemas";
-import { formatCount, plural } from "../words";
+import { plural } from "../words";
 import type { ChallengeFields } from "./collection";
 import type { ChallengeSource } from "./grid-rules";
 import { listChallengesOn } from "./next-games";

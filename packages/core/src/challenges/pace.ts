@@ -1,4 +1,4 @@
-import { DAY_MS, type Day } from "../days";
+import { countDaysBetween, type Day } from "../days";
 import type { ChallengeFields } from "./collection";
 import type { ChallengeProgress } from "./progress";
 
@@ -15,11 +15,6 @@ export interface ChallengePace {
 	initialCount: number;
 	/** The progress minus that of an even pace at the end of yesterday. */
 	lead: number;
-}
-
-/** `Date.parse` reads a `Day` as UTC, where every day has the same length. */
-export function countDaysBetween(from: Day, to: Day): number {
-	return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 function getStatus(

@@ -4,10 +4,10 @@ import {
 	type FieldTimestamps,
 	type TimestampTracker,
 } from "../edits/field-timestamps";
+import { formatCount } from "../formats";
 import { ApiError, invalid } from "../http/api-error";
 import type { Profile } from "../profile/schemas";
 import { getShelfId } from "../profile/shelf-id";
-import { formatCount } from "../words";
 import type {
 	Collection,
 	MergeRequest,

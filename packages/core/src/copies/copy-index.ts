@@ -1,3 +1,4 @@
+import { appendItem } from "../index-rows";
 import { memoizeByIdentity } from "../memoize-by-identity";
 import type { Copy, CopyDetails } from "./collection";
 
@@ -37,11 +38,7 @@ export function groupByGameId<Row extends { gameId: string }>(
 	rows: Iterable<Row>,
 ): Map<string, Row[]> {
 	const groups = new Map<string, Row[]>();
-	for (const row of rows) {
-		const group = groups.get(row.gameId);
-		if (group) group.push(row);
-		else groups.set(row.gameId, [row]);
-	}
+	for (const row of rows) appendItem(groups, row.gameId, row);
 	return groups;
 }
 

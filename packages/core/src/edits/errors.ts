@@ -1,6 +1,5 @@
 import { ApiError } from "../http/api-error";
 import { limits } from "../limits";
-import { formatCount } from "../words";
 
 export function alreadyOnShelf(): ApiError {
 	return new ApiError(409, "already_on_shelf", "Already on your shelf");
@@ -19,14 +18,6 @@ export function tooManyTags(): ApiError {
 		400,
 		"too_many_tags",
 		`A game can have at most ${limits.tagsPerGame} tags`,
-	);
-}
-
-export function notesTooLong(): ApiError {
-	return new ApiError(
-		409,
-		"notes_too_long",
-		`Together your notes on the two games pass ${formatCount(limits.privateNoteLength)} characters. Shorten one first.`,
 	);
 }
 

@@ -1,6 +1,7 @@
 import { addToDay, type Day } from "../days";
 import { indexGames } from "../games/same-game";
 import type { Game } from "../games/schemas";
+import { appendItem } from "../index-rows";
 import { compareText } from "../names";
 import { applyFilters, type Filters } from "../shelf/filters";
 import { applyExpansion, isPromo } from "../shelf/game-groups";
@@ -46,6 +47,10 @@ interface TonightOptions {
 
 const LONG_UNPLAYED_MONTHS = 3;
 
+export function omitAwayGames({ ownerId, items }: OwnerShelf): OwnerShelf {
+	return { ownerId, items: items.filter(({ isAway }) => !isAway) };
+}
+
 /** The first shelf that holds a game supplies its id, so pass the viewer's shelf first. */
 export function poolShelves(shelves: readonly OwnerShelf[]): PooledGame[] {
 	const pool: PooledGame[] = [];
@@ -65,17 +70,6 @@ export function poolShelves(shelves: readonly OwnerShelf[]): PooledGame[] {
 		}
 	}
 	return pool.sort((a, b) => byName(a.game, b.game));
-}
-
-function groupExpansionsByBaseId(
-	pool: readonly PooledGame[],
-): Map<string, PooledGame[]> {
-	const groups = new Map<string, PooledGame[]>();
-	for (const expansion of pool) {
-		for (const baseId of expansion.game.baseGameIds)
-			groups.set(baseId, [...(groups.get(baseId) ?? []), expansion]);
-	}
-	return groups;
 }
 
 /** The ways to set up `base`, in order of preference: alone, then with an expansion that comes from the same shelf. */
@@ -107,7 +101,10 @@ export function listTonightGames(
 	pool: readonly PooledGame[],
 	{ filters, getHistory, viewerId, today }: TonightOptions,
 ): { games: TonightGame[]; unknownCount: number } {
-	const expansionsByBaseId = groupExpansionsByBaseId(pool);
+	const expansionsByBaseId = new Map<string, PooledGame[]>();
+	for (const expansion of pool)
+		for (const baseId of expansion.game.baseGameIds)
+			appendItem(expansionsByBaseId, baseId, expansion);
 	const recentSince = addToDay(today, -LONG_UNPLAYED_MONTHS, "month");
 	const games: TonightGame[] = [];
 	let unknownCount = 0;
@@ -143,11 +140,10 @@ export function planTonight(
 	shelves: readonly OwnerShelf[],
 	options: TonightOptions,
 ): ReturnType<typeof listTonightGames> & { awayGames: TonightGame[] } {
-	const availableShelves = shelves.map(({ ownerId, items }) => ({
-		ownerId,
-		items: items.filter(({ isAway }) => !isAway),
-	}));
-	const result = listTonightGames(poolShelves(availableShelves), options);
+	const result = listTonightGames(
+		poolShelves(shelves.map(omitAwayGames)),
+		options,
+	);
 	if (!shelves.some(({ items }) => items.some(({ isAway }) => isAway)))
 		return { ...result, awayGames: [] };
 	const availableIds = new Set(result.games.flatMap(({ gameIds }) => gameIds));

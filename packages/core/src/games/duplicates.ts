@@ -1,6 +1,8 @@
+import { INDEPENDENT_FIELDS } from "./apply-shelf-details";
 import type { GameRedirects } from "./redirects";
 import { indexGames } from "./same-game";
 import type { Game, GameFacts } from "./schemas";
+import { PLAYER_RANGE_FIELDS } from "./shelf-details";
 
 export interface DuplicateGame {
 	duplicate: Game;
@@ -10,15 +12,11 @@ export interface DuplicateGame {
 
 // The player range is copied whole, because one bound from each game could contradict the other.
 const FACT_GROUPS = [
-	["year"],
-	["minPlayers", "maxPlayers"],
-	["playMinutes"],
-	["difficulty"],
-	["designers"],
-	["minAge"],
-	["bestPlayerCounts"],
-	["recommendedPlayerCounts"],
-] as const;
+	PLAYER_RANGE_FIELDS,
+	...INDEPENDENT_FIELDS.flatMap((field) =>
+		field === "coverUrl" ? [] : [[field]],
+	),
+];
 
 /** Pairs each of `addedGames` with the manual game of the same normalized name in `shelfGames`. Different years tell namesakes apart. */
 export function findDuplicateGames(

@@ -45,17 +45,14 @@ export function planGameEdit(
 	};
 }
 
-/** Whether `planGameEdit` accepts the library's owner, as far as a device can tell. `removed` holds a device's removed shelf items. */
-export function canEditGame(
-	library: Library & { removed?: Library["shelf"] },
-	game: Game,
-): boolean {
+/** Whether `planGameEdit` accepts the library's owner, as far as a device can tell. */
+export function canEditGame(library: Library, game: Game): boolean {
 	const { account, shelf, removed, keptAside, personal, plays } = library;
 	return (
 		game.isManual &&
 		(game.isMine ||
 			[shelf, removed, keptAside, personal].some((records) =>
-				records?.has(game.id),
+				records.has(game.id),
 			) ||
 			plays.some(
 				({ createdBy, gameId, expansionIds }) =>

@@ -3,6 +3,19 @@ import { invalid } from "../http/api-error";
 import { personal, type PersonalGameData } from "./personal-data";
 import type { Game, GameFacts } from "./schemas";
 
+export const UNKNOWN_FACTS = {
+	coverUrl: null,
+	year: null,
+	minPlayers: null,
+	maxPlayers: null,
+	playMinutes: null,
+	difficulty: null,
+	designers: null,
+	minAge: null,
+	bestPlayerCounts: null,
+	recommendedPlayerCounts: null,
+};
+
 export function checkPlayerRange({
 	minPlayers,
 	maxPlayers,
@@ -33,18 +46,9 @@ export function buildManualGame({
 		id,
 		externalId: null,
 		name: facts.name,
-		year: null,
-		minPlayers: null,
-		maxPlayers: null,
-		playMinutes: null,
-		difficulty: null,
-		designers: null,
-		minAge: null,
-		bestPlayerCounts: null,
-		recommendedPlayerCounts: null,
+		...UNKNOWN_FACTS,
 		alternateNameWords: [],
 		barcodes: [],
-		coverUrl: null,
 		isExpansion: false,
 		expansionOfId: null,
 		baseGameIds: [],

@@ -1,5 +1,6 @@
 import type { MergeRequest } from "../collections/define-collection";
-import { notesTooLong } from "../edits/errors";
+import { formatCount } from "../formats";
+import { ApiError } from "../http/api-error";
 import { limits } from "../limits";
 import { getExactRating, toRatingFields, type RatingFields } from "./ratings";
 
@@ -38,7 +39,11 @@ export function mergePersonalData(
 	const privateNote = [...notes].filter(Boolean).join("\n\n");
 	// A housemate's long note is no reason to refuse the link, and is kept whole.
 	if (request && privateNote.length > limits.privateNoteLength)
-		throw notesTooLong();
+		throw new ApiError(
+			409,
+			"notes_too_long",
+			`Together your notes on the two games pass ${formatCount(limits.privateNoteLength)} characters. Shorten one first.`,
+		);
 	return {
 		...toRatingFields(getExactRating(preferred) ?? getExactRating(fallback)),
 		favorite: target.favorite || source.favorite,

@@ -1,3 +1,4 @@
+import { appendItem } from "../index-rows";
 import { getOriginalNameKey } from "./name-keys";
 import type { Game } from "./schemas";
 
@@ -16,16 +17,6 @@ export interface GameIndex<Item> {
 	add(item: Item): void;
 	/** The items that are this game, the surest match first. */
 	matches(game: Game): Item[];
-}
-
-function appendItem<Key, Item>(
-	groups: Map<Key, Item[]>,
-	key: Key,
-	item: Item,
-): void {
-	const group = groups.get(key);
-	if (group) group.push(item);
-	else groups.set(key, [item]);
 }
 
 /** A hash index over the three keys that `isSameGame` compares. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineCollection } from "../collections/define-collection";
 import { id } from "../field-schemas";
-import { checkPlayerRange } from "./game-records";
+import { checkPlayerRange, UNKNOWN_FACTS } from "./game-records";
 import { gameFacts } from "./schemas";
 
 /** Friends' devices load a cover too, so an address on any other host could track them. */
@@ -60,16 +60,7 @@ export const shelfDetails = defineCollection({
 	createSchema,
 	defaults: {
 		name: null,
-		coverUrl: null,
-		year: null,
-		minPlayers: null,
-		maxPlayers: null,
-		playMinutes: null,
-		difficulty: null,
-		designers: null,
-		minAge: null,
-		bestPlayerCounts: null,
-		recommendedPlayerCounts: null,
+		...UNKNOWN_FACTS,
 		isExpansion: null,
 		baseGameId: null,
 	},

@@ -1,5 +1,6 @@
 import { addMergedIds } from "../collections/records";
 import { notFound } from "../http/api-error";
+import { memoizeByText } from "../memoize-by-text";
 import { foldName } from "../names";
 import { guests, type GuestRecord } from "./collection";
 
@@ -11,18 +12,7 @@ interface PlayerInput {
 }
 
 // Normalizing costs more than a lookup, and thousands of participants share a few names.
-const guestKeys = new Map<string, string>();
-const MAX_GUEST_KEYS = 10_000;
-
-export function guestKey(name: string): string {
-	let key = guestKeys.get(name);
-	if (key === undefined) {
-		if (guestKeys.size >= MAX_GUEST_KEYS) guestKeys.clear();
-		key = `guest:${foldName(name)}`;
-		guestKeys.set(name, key);
-	}
-	return key;
-}
+export const guestKey = memoizeByText((name) => `guest:${foldName(name)}`);
 
 /** One logger's guests, by id and by normalized name. Devices and the server resolve participants with it alike. */
 export class GuestIndex {

@@ -1,5 +1,4 @@
 import { ApiError } from "../http/api-error";
-import { limits } from "../limits";
 
 export function alreadyInHousehold(): ApiError {
 	return new ApiError(
@@ -23,20 +22,4 @@ export function notTheOwner(): ApiError {
 
 export function wrongInvite(): ApiError {
 	return new ApiError(404, "wrong_invite", "No household has that invite code");
-}
-
-export function expiredInvite(): ApiError {
-	return new ApiError(
-		410,
-		"invite_expired",
-		"That invite code has expired. Ask the owner for a new one.",
-	);
-}
-
-export function householdFull(): ApiError {
-	return new ApiError(
-		409,
-		"household_full",
-		`Household is full (${limits.householdSize})`,
-	);
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../days";
+import { ApiError } from "../http/api-error";
 import { limits } from "../limits";
-import { expiredInvite, householdFull } from "./errors";
 import type { Household } from "./schemas";
 
 export const INVITE_DAYS = 7;
@@ -30,6 +30,16 @@ export function freeSeats({ memberIds }: Household): number {
 }
 
 export function refuseJoining(household: Household): void {
-	if (hasExpired(household)) throw expiredInvite();
-	if (freeSeats(household) <= 0) throw householdFull();
+	if (hasExpired(household))
+		throw new ApiError(
+			410,
+			"invite_expired",
+			"That invite code has expired. Ask the owner for a new one.",
+		);
+	if (freeSeats(household) <= 0)
+		throw new ApiError(
+			409,
+			"household_full",
+			`Household is full (${limits.householdSize})`,
+		);
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { id, instant } from "../field-schemas";
 
 /** A store subscription whose paid period has not ended. */
-export const subscription = z.object({
+const subscription = z.object({
 	renewsAt: instant,
 	/** Relative to its buyer. "nobody" once its household is deleted. */
 	covers: z.enum(["household", "formerHousehold", "nobody"]),

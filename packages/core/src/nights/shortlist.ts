@@ -1,4 +1,5 @@
 import {
+	omitAwayGames,
 	poolShelves,
 	type OwnerShelf,
 	type PooledGame,
@@ -44,10 +45,7 @@ function poolAvailableGames({
 		["yes", null, "maybe"]
 			.flatMap((answer) => replies.filter((reply) => reply.answer === answer))
 			.flatMap(({ id }) => shelves.filter(({ ownerId }) => ownerId === id))
-			.map(({ ownerId, items }) => ({
-				ownerId,
-				items: items.filter(({ isAway }) => !isAway),
-			})),
+			.map(omitAwayGames),
 	);
 }
 

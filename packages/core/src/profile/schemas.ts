@@ -19,6 +19,14 @@ export const profileInput = z.object({
 export const publicProfile = profileInput.extend({ id });
 export type PublicProfile = z.infer<typeof publicProfile>;
 
+export function toPublicProfile({
+	id,
+	handle,
+	displayName,
+}: PublicProfile): PublicProfile {
+	return { id, handle, displayName };
+}
+
 export const profile = publicProfile.extend({
 	householdId: id.nullable(),
 	createdAt: instant,

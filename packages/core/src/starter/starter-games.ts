@@ -1,3 +1,4 @@
+import { pickMissingFacts } from "../games/apply-shelf-details";
 import { buildManualGame } from "../games/game-records";
 import { findCurrentGame } from "../games/redirects";
 import type { Game } from "../games/schemas";
@@ -23,20 +24,11 @@ function toGame(entry: StarterEntry, library: GameLibrary): Game {
 	const cachedGame = findCurrentGame(library, id);
 	if (cachedGame) return cachedGame;
 
-	const { name, year, minPlayers, maxPlayers, playMinutes, difficulty } = entry;
 	const baseGameIds = listBaseGames(entry, library).map((game) => game.id);
 	return {
-		...buildManualGame({
-			id,
-			name,
-			year,
-			minPlayers,
-			maxPlayers,
-			playMinutes,
-			difficulty,
-		}),
+		...buildManualGame({ id, name: entry.name }),
+		...pickMissingFacts(entry),
 		externalId: entry.externalId,
-		bestPlayerCounts: entry.bestPlayerCounts,
 		isExpansion: entry.isExpansion,
 		expansionOfId: baseGameIds[0] ?? null,
 		baseGameIds,

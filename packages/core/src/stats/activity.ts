@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { DAY_MS, type Day } from "../days";
+import { countDaysBetween, DAY_MS, type Day } from "../days";
 import type { Play } from "../plays/schemas";
 
 export interface ActiveDay {
@@ -40,7 +40,7 @@ export function getDailyActivity(
 	const firstWeekday = (dayjs(from).day() + 6) % 7;
 	// In UTC, where every day has the same length.
 	const startTime = Date.parse(from);
-	const dayCount = (Date.parse(until) - startTime) / DAY_MS;
+	const dayCount = countDaysBetween(from, until);
 	for (let index = 0; index < dayCount; index++) {
 		const day = new Date(startTime + index * DAY_MS).toISOString().slice(0, 10);
 		days.push({

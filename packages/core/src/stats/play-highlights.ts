@@ -1,4 +1,5 @@
 import { describeChallengeStep } from "../challenges/describe-challenge";
+import { formatCount } from "../formats";
 import type { Library } from "../library";
 import { foldName } from "../names";
 import { getBotIds } from "../people/bots";
@@ -6,7 +7,6 @@ import { hasResult, outcomeFor } from "../plays/results";
 import type { Play } from "../plays/schemas";
 import { formatScore } from "../plays/scores";
 import { isSamePlayer, playerKey, seatName } from "../plays/seats";
-import { formatCount } from "../words";
 import { listStandings } from "./describe-result";
 import { beats, findPersonalBests, ownScore } from "./personal-bests";
 

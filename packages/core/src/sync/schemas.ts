@@ -47,4 +47,3 @@ export const changesPage = z.object({
 	/** The page is full. Repeat the request with its versions added. */
 	hasMore: z.boolean(),
 });
-export type ChangesPage = z.infer<typeof changesPage>;

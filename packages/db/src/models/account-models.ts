@@ -1,35 +1,90 @@
 import { DataTypes, type Sequelize } from "sequelize";
-import { definePurchase, type PurchaseRow } from "./purchase";
-import { idColumn, type Table } from "./table";
+import { idColumn, keyColumn, type Table } from "./table";
+
+export interface ProfileRow {
+	id: string;
+	handle: string;
+	displayName: string;
+	householdId: string | null;
+	householdJoinedAt: Date | null;
+	broughtGames: boolean;
+	createdAt: Date;
+}
+
+export interface HouseholdRow {
+	id: string;
+	ownerId: string;
+	inviteCode: string;
+	inviteExpiresAt: Date;
+	membershipRenewsAt: Date | null;
+}
+
+export interface PurchaseRow {
+	id: string;
+	receipt: string;
+	buyerId: string | null;
+	householdId: string | null;
+	renewsAt: Date;
+}
+
+interface AppliedEditRow {
+	profileId: string;
+	id: string;
+	outcome: unknown;
+	mentionedIds: string[];
+	appliedAt: Date;
+}
 
 export interface AccountModels {
 	AuthUser: Table<{ id: string; email: string }>;
-	AuthSession: Table<{ id: string; userId: string }>;
+	Profile: Table<ProfileRow, "id" | "handle" | "displayName">;
+	Household: Table<HouseholdRow, "ownerId" | "inviteCode" | "inviteExpiresAt">;
 	Purchase: Table<PurchaseRow>;
+	AppliedEdit: Table<AppliedEditRow, "profileId" | "id">;
+	DeletedAccount: Table<{ idHash: Buffer }>;
 }
 
-/** better-auth creates the auth_ rows, so those models have only the columns that Lidlift reads. */
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
 	const models: AccountModels = {
+		// better-auth creates these rows, so the model has only the columns that Lidlift reads.
 		AuthUser: sequelize.define("auth_users", {
 			id: idColumn(),
 			email: DataTypes.TEXT,
 		}),
-		AuthSession: sequelize.define("auth_sessions", {
+		Profile: sequelize.define("profiles", {
 			id: idColumn(),
-			userId: { type: DataTypes.UUID, field: "userId" },
+			handle: DataTypes.TEXT,
+			displayName: DataTypes.TEXT,
+			householdId: DataTypes.UUID,
+			householdJoinedAt: DataTypes.DATE,
+			broughtGames: DataTypes.BOOLEAN,
+			createdAt: DataTypes.DATE,
 		}),
-		Purchase: definePurchase(sequelize),
+		Household: sequelize.define("households", {
+			id: idColumn(),
+			ownerId: DataTypes.UUID,
+			inviteCode: DataTypes.TEXT,
+			inviteExpiresAt: DataTypes.DATE,
+			membershipRenewsAt: DataTypes.DATE,
+		}),
+		Purchase: sequelize.define("purchases", {
+			id: keyColumn(DataTypes.TEXT),
+			receipt: DataTypes.TEXT,
+			buyerId: DataTypes.UUID,
+			householdId: DataTypes.UUID,
+			renewsAt: DataTypes.DATE,
+		}),
+		AppliedEdit: sequelize.define("applied_edits", {
+			profileId: keyColumn(),
+			id: idColumn(),
+			outcome: DataTypes.JSON,
+			appliedAt: DataTypes.DATE,
+			mentionedIds: DataTypes.ARRAY(DataTypes.UUID),
+		}),
+		DeletedAccount: sequelize.define("deleted_accounts", {
+			idHash: keyColumn(DataTypes.BLOB),
+		}),
 	};
-	const Profile = sequelize.model("profiles");
-	models.AuthUser.hasOne(Profile, { as: "profile", foreignKey: "id" });
-	models.AuthSession.belongsTo(models.AuthUser, {
-		as: "user",
-		foreignKey: "userId",
-	});
-	models.Purchase.belongsTo(Profile, { as: "buyer", foreignKey: "buyerId" });
-	models.Purchase.belongsTo(sequelize.model("households"), {
-		foreignKey: "householdId",
-	});
+	models.AuthUser.hasOne(models.Profile, { as: "profile", foreignKey: "id" });
 	return models;
 }

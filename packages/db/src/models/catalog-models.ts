@@ -1,8 +1,4 @@
-import {
-	DataTypes,
-	type ModelAttributeColumnOptions,
-	type Sequelize,
-} from "sequelize";
+import { DataTypes, type Sequelize } from "sequelize";
 import { keyColumn, type Table } from "./table";
 
 export interface CatalogModels {
@@ -12,7 +8,7 @@ export interface CatalogModels {
 		words: string;
 		weight: number;
 	}>;
-	GameWord: Table<{ word: string }>;
+	GameRedirect: Table<{ profileId: string; fromId: string; toId: string }>;
 	StarterLoad: Table<{ digest: string }>;
 	BarcodeVote: Table<
 		{
@@ -23,7 +19,6 @@ export interface CatalogModels {
 		},
 		"code" | "profileId" | "gameId"
 	>;
-	BggPace: Table<{ onlyRow: true; nextCallAt: Date; bookedUntil: Date }>;
 	BggLookup: Table<{
 		externalId: number;
 		requestedAt: Date | null;
@@ -38,38 +33,35 @@ export interface CatalogModels {
 	}>;
 }
 
-function textKeyColumn(): ModelAttributeColumnOptions {
-	return { type: DataTypes.TEXT, primaryKey: true };
-}
-
 export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
-	const models: CatalogModels = {
+	return {
 		GameName: sequelize.define("game_names", {
-			nameKey: textKeyColumn(),
+			nameKey: keyColumn(DataTypes.TEXT),
 			gameId: keyColumn(),
 			words: DataTypes.TSVECTOR,
 			weight: DataTypes.REAL,
 		}),
-		GameWord: sequelize.define("game_words", { word: textKeyColumn() }),
-		StarterLoad: sequelize.define("starter_loads", { digest: textKeyColumn() }),
+		GameRedirect: sequelize.define("game_redirects", {
+			profileId: keyColumn(),
+			fromId: keyColumn(),
+			toId: DataTypes.UUID,
+		}),
+		StarterLoad: sequelize.define("starter_loads", {
+			digest: keyColumn(DataTypes.TEXT),
+		}),
 		BarcodeVote: sequelize.define("barcode_votes", {
-			code: textKeyColumn(),
+			code: keyColumn(DataTypes.TEXT),
 			profileId: keyColumn(),
 			gameId: DataTypes.UUID,
 			importJobId: DataTypes.UUID,
 		}),
-		BggPace: sequelize.define("bgg_pace", {
-			onlyRow: { type: DataTypes.BOOLEAN, primaryKey: true },
-			nextCallAt: DataTypes.DATE,
-			bookedUntil: DataTypes.DATE,
-		}),
 		BggLookup: sequelize.define("bgg_lookups", {
-			externalId: { type: DataTypes.INTEGER, primaryKey: true },
+			externalId: keyColumn(DataTypes.INTEGER),
 			requestedAt: { type: DataTypes.DATE, field: "wanted_at" },
 			lookedUpAt: DataTypes.DATE,
 		}),
 		BggSearch: sequelize.define("bgg_searches", {
-			words: textKeyColumn(),
+			words: keyColumn(DataTypes.TEXT),
 			failed: DataTypes.BOOLEAN,
 			expiresAt: { type: DataTypes.DATE, field: "good_until" },
 		}),
@@ -80,11 +72,4 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
 			askedAt: DataTypes.DATE,
 		}),
 	};
-	const Game = sequelize.model("games");
-	const Profile = sequelize.model("profiles");
-	models.GameName.belongsTo(Game, { foreignKey: "gameId" });
-	models.BarcodeVote.belongsTo(Game, { foreignKey: "gameId" });
-	models.BarcodeVote.belongsTo(Profile, { foreignKey: "profileId" });
-	models.BggWaitingSearch.belongsTo(Profile, { foreignKey: "profileId" });
-	return models;
 }

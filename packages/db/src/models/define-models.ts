@@ -1,22 +1,15 @@
 import type { Sequelize } from "sequelize";
 import { mapCollections } from "@lidlift/core/collection-registry";
 import { defineAccountModels } from "./account-models";
-import { defineAppliedEdit } from "./applied-edit";
 import { defineCatalogModels } from "./catalog-models";
 import { defineCollectionModel } from "./collection-tables";
-import { defineDeletedAccount } from "./deleted-account";
 import { defineFriendModels } from "./friend-models";
-import { defineFriendship } from "./friendship";
 import { defineGame } from "./game";
-import { defineGameRedirect } from "./game-redirect";
-import { defineHousehold } from "./household";
 import { defineImportModels } from "./import-models";
 import { defineNightModels } from "./night-models";
 import { definePhotoModels } from "./photo-models";
 import { definePlay } from "./play";
-import { definePlayDeparture } from "./play-departure";
-import { definePlayParticipant } from "./play-participant";
-import { defineProfile } from "./profile";
+import { definePlayDeparture, definePlayParticipant } from "./play-participant";
 import { defineRulesModels } from "./rules-models";
 import { defineSharingModels } from "./sharing-models";
 import { defineShelfItem } from "./shelf-item";
@@ -25,18 +18,12 @@ import { defineShelfItem } from "./shelf-item";
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Models is derived from it
 export function defineModels(sequelize: Sequelize) {
 	const models = {
-		Profile: defineProfile(sequelize),
-		Household: defineHousehold(sequelize),
-		Friendship: defineFriendship(sequelize),
 		Game: defineGame(sequelize),
-		GameRedirect: defineGameRedirect(sequelize),
 		ShelfItem: defineShelfItem(sequelize),
 
 		Play: definePlay(sequelize),
 		PlayParticipant: definePlayParticipant(sequelize),
 		PlayDeparture: definePlayDeparture(sequelize),
-		AppliedEdit: defineAppliedEdit(sequelize),
-		DeletedAccount: defineDeletedAccount(sequelize),
 		collections: mapCollections((collection) =>
 			defineCollectionModel(sequelize, collection),
 		),

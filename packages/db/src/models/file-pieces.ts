@@ -15,7 +15,7 @@ export function definePieceTable(
 ): PieceTable {
 	return sequelize.define(tableName, {
 		fileId: { ...keyColumn(), field: fileIdColumn },
-		position: { type: DataTypes.INTEGER, primaryKey: true },
+		position: keyColumn(DataTypes.INTEGER),
 		bytes: DataTypes.BLOB,
 	});
 }

@@ -1,4 +1,5 @@
 import { DataTypes, type Sequelize } from "sequelize";
+import type { Friendship } from "@lidlift/core/friends/schemas";
 import { idColumn, type Table } from "./table";
 
 export interface PlayOfferRow {
@@ -13,11 +14,18 @@ export interface PlayOfferRow {
 }
 
 export interface FriendModels {
+	Friendship: Table<Friendship, "requesterId" | "addresseeId" | "state">;
 	PlayOffer: Table<PlayOfferRow, Exclude<keyof PlayOfferRow, "id">>;
 }
 
 export function defineFriendModels(sequelize: Sequelize): FriendModels {
 	return {
+		Friendship: sequelize.define("friendships", {
+			id: idColumn(),
+			requesterId: DataTypes.UUID,
+			addresseeId: DataTypes.UUID,
+			state: DataTypes.TEXT,
+		}),
 		PlayOffer: sequelize.define("play_offers", {
 			id: idColumn(),
 			friendshipId: DataTypes.UUID,

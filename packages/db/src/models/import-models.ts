@@ -45,14 +45,6 @@ interface ImportedGameRow {
 	reason: string | null;
 }
 
-interface ImportedItemRow {
-	profileId: string;
-	gameId: string;
-	jobId: string;
-	offered: string[];
-	written: object;
-}
-
 interface ImportedPlayRow {
 	profileId: string;
 	sourceKey: string;
@@ -81,7 +73,6 @@ export interface ImportModels {
 	ImportedGame: ModelStatic<
 		Instance<ImportedGameRow, "gameId" | "jobId"> & { game: GameRow }
 	>;
-	ImportedItem: Table<ImportedItemRow>;
 	ImportedPlay: ModelStatic<
 		Instance<ImportedPlayRow, "profileId" | "sourceKey" | "playId" | "made"> & {
 			play: PlayRow;
@@ -133,15 +124,8 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			jobId: DataTypes.UUID,
 			reason: DataTypes.TEXT,
 		}),
-		ImportedItem: sequelize.define("imported_items", {
-			gameId: keyColumn(),
-			profileId: keyColumn(),
-			jobId: keyColumn(),
-			offered: DataTypes.ARRAY(DataTypes.TEXT),
-			written: DataTypes.JSONB,
-		}),
 		ImportedPlay: sequelize.define("imported_plays", {
-			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
+			sourceKey: keyColumn(DataTypes.TEXT),
 			profileId: keyColumn(),
 			playId: DataTypes.UUID,
 			jobId: DataTypes.UUID,
@@ -154,7 +138,7 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 		}),
 		ErasedPlayKey: sequelize.define("erased_play_keys", {
 			profileId: keyColumn(),
-			sourceKey: { type: DataTypes.TEXT, primaryKey: true },
+			sourceKey: keyColumn(DataTypes.TEXT),
 			jobId: DataTypes.UUID,
 		}),
 		ImportCorrection: sequelize.define("import_corrections", {
@@ -175,33 +159,13 @@ export function defineImportModels(sequelize: Sequelize): ImportModels {
 			before: DataTypes.JSONB,
 		}),
 	};
-	const {
-		ImportJob,
-		ImportUpload,
-		ImportedGame,
-		ImportedItem,
-		ImportedPlay,
-		FilledPlay,
-	} = models;
+	const { ImportJob, ImportUpload, ImportedGame, ImportedPlay, FilledPlay } =
+		models;
 	const Game = sequelize.model("games");
 	const Play = sequelize.model("plays");
 	ImportUpload.hasOne(ImportJob, { as: "job", foreignKey: "uploadId" });
-	ImportUpload.hasMany(models.ImportUploadPiece, {
-		as: "pieces",
-		foreignKey: "fileId",
-	});
-	ImportedGame.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
 	ImportedGame.belongsTo(Game, { as: "game", foreignKey: "gameId" });
-	ImportedItem.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
-	ImportedItem.belongsTo(Game, { as: "game", foreignKey: "gameId" });
-	ImportedPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
 	ImportedPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
 	FilledPlay.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
-	FilledPlay.belongsTo(Play, { as: "play", foreignKey: "playId" });
-	models.ErasedPlayKey.belongsTo(ImportJob, { as: "job", foreignKey: "jobId" });
-	models.ImportedRulesRecord.belongsTo(ImportJob, {
-		as: "job",
-		foreignKey: "jobId",
-	});
 	return models;
 }

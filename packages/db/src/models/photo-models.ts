@@ -17,7 +17,7 @@ export interface PhotoModels {
 }
 
 export function definePhotoModels(sequelize: Sequelize): PhotoModels {
-	const models: PhotoModels = {
+	return {
 		CoverPhoto: sequelize.define("cover_photos", {
 			id: keyColumn(),
 			profileId: keyColumn(),
@@ -31,9 +31,4 @@ export function definePhotoModels(sequelize: Sequelize): PhotoModels {
 			byteCount: DataTypes.INTEGER,
 		}),
 	};
-	models.PlayPhoto.belongsTo(sequelize.model("plays"), {
-		as: "play",
-		foreignKey: "playId",
-	});
-	return models;
 }

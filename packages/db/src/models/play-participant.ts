@@ -38,3 +38,12 @@ export function definePlayParticipant(
 		hidesNotes: DataTypes.BOOLEAN,
 	});
 }
+
+export function definePlayDeparture(
+	sequelize: Sequelize,
+): Table<{ profileId: string; playId: string }> {
+	return sequelize.define("play_departures", {
+		profileId: keyColumn(),
+		playId: keyColumn(),
+	});
+}

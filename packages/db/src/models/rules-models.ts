@@ -106,7 +106,7 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 		),
 		RulebookChunk: sequelize.define("rulebook_chunks", {
 			rulebookId: keyColumn(),
-			position: { type: DataTypes.INTEGER, primaryKey: true },
+			position: keyColumn(DataTypes.INTEGER),
 			page: DataTypes.INTEGER,
 			heading: DataTypes.TEXT,
 			text: DataTypes.TEXT,
@@ -115,7 +115,7 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 		}),
 		RulebookPageImage: sequelize.define("rulebook_page_images", {
 			rulebookId: keyColumn(),
-			page: { type: DataTypes.INTEGER, primaryKey: true },
+			page: keyColumn(DataTypes.INTEGER),
 			webp: DataTypes.BLOB,
 		}),
 		RulesQuestion: sequelize.define("rules_questions", {
@@ -141,22 +141,6 @@ export function defineRulesModels(sequelize: Sequelize): RulesModels {
 	const Profile = sequelize.model("profiles");
 	Rulebook.belongsTo(Game, { as: "game", foreignKey: "gameId" });
 	Rulebook.belongsTo(Profile, { as: "uploader", foreignKey: "uploadedBy" });
-	Rulebook.hasMany(models.RulebookPiece, {
-		as: "pieces",
-		foreignKey: "fileId",
-	});
-	Rulebook.hasMany(models.RulebookChunk, {
-		as: "chunks",
-		foreignKey: "rulebookId",
-	});
 	RulesQuestion.belongsTo(Game, { as: "game", foreignKey: "gameId" });
-	RulesQuestion.belongsTo(Rulebook, {
-		as: "rulebook",
-		foreignKey: "rulebookId",
-	});
-	models.QuestionCharge.belongsTo(Profile, {
-		as: "profile",
-		foreignKey: "profileId",
-	});
 	return models;
 }

@@ -1,5 +1,6 @@
 import {
 	DataTypes,
+	type DataType,
 	type Model,
 	type ModelAttributeColumnOptions,
 	type ModelStatic,
@@ -25,7 +26,9 @@ export function idColumn(): ModelAttributeColumnOptions {
 	};
 }
 
-/** A reference that is part of the primary key. */
-export function keyColumn(): ModelAttributeColumnOptions {
-	return { type: DataTypes.UUID, primaryKey: true };
+/** A column that is part of the primary key. */
+export function keyColumn(
+	type: DataType = DataTypes.UUID,
+): ModelAttributeColumnOptions {
+	return { type, primaryKey: true };
 }

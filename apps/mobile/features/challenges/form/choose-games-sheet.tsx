@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { nameMatcher } from "@lidlift/core/shelf/name-matcher";
 import { byName } from "@lidlift/core/shelf/sorting";
-import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { CheckMark } from "@lidlift/ui/check-mark";
 import { ScreenList } from "@lidlift/ui/screen-list";

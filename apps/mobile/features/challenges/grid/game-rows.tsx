@@ -1,7 +1,7 @@
 import { use, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { formatProgress } from "@lidlift/core/challenges/describe-challenge";
-import { formatCount } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
 import { cn } from "@lidlift/ui/lib/cn";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";

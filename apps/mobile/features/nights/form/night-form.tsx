@@ -1,3 +1,4 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
 import {
 	parseNightValues,
+	type NightFields,
 	type NightValues,
 } from "@lidlift/forms/night/night-values";
 import { useRecordForm } from "@lidlift/forms/use-record-form";
@@ -22,12 +24,57 @@ import { Text } from "@lidlift/ui/text";
 import { TextField } from "@lidlift/ui/text-field";
 import { PartyField } from "@/features/people/party-field";
 import { useBotIds } from "@/features/people/use-bot-ids";
+import { useResolveParty } from "@/features/people/use-resolve-party";
+import { newId } from "@/lib/library/new-id";
+import { useEdit } from "@/lib/library/use-edit";
+import { useLibrary } from "@/lib/library/use-library";
 import { useSession } from "@/lib/session";
 import { useToday } from "@/lib/use-today";
 import { ShortlistField } from "./shortlist-field";
 import { TimePicker } from "./time-picker";
 import { useProposals } from "./use-proposals";
-import { useSaveNight } from "./use-save-night";
+
+interface Submission {
+	fields: NightFields;
+	changes: Partial<NightFields>;
+}
+
+/** Queues a new night, or the changes to the night `editedId`. Resolves to the night's id. */
+function useSaveNight(
+	editedId: string | undefined,
+): UseMutationResult<string, Error, Submission> {
+	const edit = useEdit();
+	const resolveParty = useResolveParty();
+	const cachedGames = useLibrary((library) => library.games);
+
+	return useMutation({
+		async mutationFn({ fields, changes }) {
+			const id = editedId ?? newId();
+			const { players, games, ...details } = editedId ? changes : fields;
+			const body = {
+				...details,
+				...(players && (await resolveParty(players))),
+				...(games && { gameIds: games.map((game) => game.id) }),
+			};
+			const extras = {
+				games: games?.filter((game) => !cachedGames.has(game.id)),
+			};
+
+			if (editedId) {
+				await edit("updateGameNight", { params: { id }, body }, extras);
+			} else {
+				const { title, startsAt } = fields;
+				const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+				await edit(
+					"createGameNight",
+					{ body: { ...body, id, title, startsAt, timeZone } },
+					extras,
+				);
+			}
+			return id;
+		},
+	});
+}
 
 const PROPOSED_GAME_COUNT = 5;
 const DURATION_OPTIONS = [1, 2, 3, 4, 6, 8].map((hours) => ({

@@ -2,6 +2,8 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import { use, useRef, useState, type ReactNode } from "react";
 import { Keyboard, type TextInput } from "react-native";
+import { z } from "zod";
+import { id } from "@lidlift/core/field-schemas";
 import { nightRoutes } from "@lidlift/core/nights/routes";
 import {
 	MAX_REPLY_NAME_LENGTH,
@@ -16,14 +18,46 @@ import { TextField } from "@lidlift/ui/text-field";
 import { PublicScreen, useSignInHref } from "@/features/links/public-screen";
 import { getSharedContentQuery } from "@/features/links/shared-content-query";
 import { api } from "@/lib/api";
+import { newId } from "@/lib/library/new-id";
 import { SessionContext } from "@/lib/session";
+import { readStoredJson, writeStoredJson } from "@/lib/stored-json";
 import { AnswerField } from "../answer-field";
 import { Attendance } from "../attendance";
 import { NightHeading } from "../night-heading";
 import { REFETCH_INTERVAL_MS } from "../night-queries";
 import { Shortlist } from "../shortlist";
 import { useReply } from "../use-reply";
-import { useReplyIdentity, type ReplyIdentity } from "./use-reply-identity";
+
+const replyIdentity = z.object({
+	replyKey: id,
+	attendeeId: id.nullable(),
+	name: z.string(),
+});
+type ReplyIdentity = z.infer<typeof replyIdentity>;
+
+/** What lets this device change its reply later. It is stored by night, so it outlives a renewed link. Undefined while loading. */
+function useReplyIdentity(
+	nightId: string,
+): [ReplyIdentity | undefined, (identity: ReplyIdentity) => void] {
+	const queryClient = useQueryClient();
+	const storageKey = `night-reply:${nightId}`;
+	const { data } = useQuery({
+		queryKey: [storageKey],
+		queryFn: async () =>
+			(await readStoredJson(storageKey, replyIdentity)) ?? {
+				replyKey: newId(),
+				attendeeId: null,
+				name: "",
+			},
+	});
+
+	function saveIdentity(identity: ReplyIdentity) {
+		queryClient.setQueryData([storageKey], identity);
+		writeStoredJson(storageKey, identity);
+	}
+
+	return [data, saveIdentity];
+}
 
 interface SharedNightPageProps {
 	token: string;

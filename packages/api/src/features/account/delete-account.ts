@@ -5,8 +5,8 @@ import { removePersonReferences } from "../collections/references";
 import { retryConflicts } from "../edits/retry-conflicts";
 import { recountVotes } from "../games/barcode-repository";
 import { listManualGameIds } from "../games/reference-repository";
-import { leaveHousehold } from "../household/leave-household";
-import { lockAccount } from "../profile/lock-account";
+import { leaveHousehold } from "../household/service";
+import { lockAccount } from "../profile/repository";
 import {
 	anonymizeParticipants,
 	deleteJsonReferences,

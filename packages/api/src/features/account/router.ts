@@ -1,6 +1,6 @@
 import { profileRoutes } from "@lidlift/core/profile/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
-import { saveProfile } from "../profile/save-profile";
+import { saveProfile } from "../profile/repository";
 import { listAppleTokens, revokeAppleToken } from "../sign-in/apple";
 import { signOut } from "../sign-in/sign-out";
 import { deleteAccount } from "./delete-account";

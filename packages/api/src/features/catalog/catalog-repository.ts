@@ -1,7 +1,8 @@
 import type { Game } from "@lidlift/core/games/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { GameRow } from "@lidlift/db/models/game";
+import { gameDetailColumns, type GameRow } from "@lidlift/db/models/game";
 import { searchTerms } from "../../../../core/src/search/search-terms";
+import { selectFields } from "../../sql/bulk-repository";
 import { GAME_COLUMNS } from "../games/repository";
 import type { CatalogEntry } from "./catalog-entry";
 
@@ -14,17 +15,17 @@ export interface CatalogRow extends Omit<
 	baseExternalIds: number[];
 }
 
+const CATALOG_FIELDS = ["id", "externalId", "nameKey", "popularity"].concat(
+	Object.keys(gameDetailColumns),
+);
+
 /** The catalog games that share an id or a name with one of the entries. */
 export function readCandidates(
 	db: Database,
 	entries: CatalogEntry[],
 ): Promise<CatalogRow[]> {
 	return db.query<CatalogRow>(
-		`SELECT g.id, g.external_id AS "externalId", g.name, g.name_key AS "nameKey", g.year,
-			g.min_players AS "minPlayers", g.max_players AS "maxPlayers", g.play_minutes AS "playMinutes",
-			g.difficulty, g.cover_url AS "coverUrl", g.is_expansion AS "isExpansion", g.popularity,
-			g.designers, g.min_age AS "minAge", g.best_player_counts AS "bestPlayerCounts",
-			g.recommended_player_counts AS "recommendedPlayerCounts",
+		`SELECT ${selectFields("g", CATALOG_FIELDS)},
 			ARRAY(SELECT name_key FROM game_names WHERE game_id = g.id) AS "nameKeys",
 			ARRAY(
 				SELECT base.external_id FROM game_expansions JOIN games base ON base.id = base_id
@@ -40,29 +41,6 @@ export function readCandidates(
 			externalIds: entries.flatMap((entry) => entry.externalId ?? []),
 			keys: entries.map((entry) => searchTerms(entry.name).key),
 		},
-	);
-}
-
-export async function writeRows(
-	db: Database,
-	rows: CatalogRow[],
-): Promise<void> {
-	await db.query(
-		`INSERT INTO games (id, external_id, name, name_key, year, min_players, max_players,
-			play_minutes, difficulty, cover_url, is_expansion, popularity,
-			designers, min_age, best_player_counts, recommended_player_counts)
-		SELECT * FROM json_to_recordset($rows) AS row (id uuid, "externalId" integer, name text,
-			"nameKey" text, year integer, "minPlayers" integer, "maxPlayers" integer, "playMinutes" integer,
-			difficulty double precision, "coverUrl" text, "isExpansion" boolean, popularity integer,
-			designers text[], "minAge" integer, "bestPlayerCounts" integer[], "recommendedPlayerCounts" integer[])
-		ON CONFLICT (id) DO UPDATE SET external_id = excluded.external_id, name = excluded.name,
-			name_key = excluded.name_key, year = excluded.year, min_players = excluded.min_players,
-			max_players = excluded.max_players, play_minutes = excluded.play_minutes,
-			difficulty = excluded.difficulty, cover_url = excluded.cover_url,
-			is_expansion = excluded.is_expansion, popularity = excluded.popularity,
-			designers = excluded.designers, min_age = excluded.min_age, best_player_counts = excluded.best_player_counts,
-			recommended_player_counts = excluded.recommended_player_counts`,
-		{ rows: JSON.stringify(rows) },
 	);
 }
 

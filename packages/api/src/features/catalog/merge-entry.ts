@@ -1,4 +1,9 @@
 import { randomUUID } from "node:crypto";
+import {
+	INDEPENDENT_FIELDS,
+	pickMissingFacts,
+} from "@lidlift/core/games/apply-shelf-details";
+import { UNKNOWN_FACTS } from "@lidlift/core/games/game-records";
 import { nameKey } from "@lidlift/core/names";
 import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { Authority, CatalogEntry } from "./catalog-entry";
@@ -10,16 +15,8 @@ export function rowFor(entry: CatalogEntry): CatalogRow {
 		externalId: entry.externalId,
 		name: entry.name,
 		nameKey: nameKey(entry.name),
-		year: entry.year ?? null,
-		minPlayers: entry.minPlayers ?? null,
-		maxPlayers: entry.maxPlayers ?? null,
-		playMinutes: entry.playMinutes ?? null,
-		difficulty: entry.difficulty ?? null,
-		designers: entry.designers ?? null,
-		minAge: entry.minAge ?? null,
-		bestPlayerCounts: entry.bestPlayerCounts ?? null,
-		recommendedPlayerCounts: entry.recommendedPlayerCounts ?? null,
-		coverUrl: entry.coverUrl ?? null,
+		...UNKNOWN_FACTS,
+		...pickMissingFacts(entry),
 		isExpansion: entry.isExpansion ?? false,
 		popularity: entry.popularity ?? 0,
 		nameKeys: [searchTerms(entry.name).key],
@@ -46,17 +43,12 @@ export function mergeEntry(
 		externalId: row.externalId ?? entry.externalId,
 		name,
 		nameKey: nameKey(name),
-		year: pick(row.year, entry.year),
-		playMinutes: pick(row.playMinutes, entry.playMinutes),
-		difficulty: pick(row.difficulty, entry.difficulty),
-		designers: pick(row.designers, entry.designers),
-		minAge: pick(row.minAge, entry.minAge),
-		bestPlayerCounts: pick(row.bestPlayerCounts, entry.bestPlayerCounts),
-		recommendedPlayerCounts: pick(
-			row.recommendedPlayerCounts,
-			entry.recommendedPlayerCounts,
+		...Object.fromEntries(
+			INDEPENDENT_FIELDS.map((field) => [
+				field,
+				pick(row[field], entry[field]),
+			]),
 		),
-		coverUrl: pick(row.coverUrl, entry.coverUrl),
 		isExpansion: pick(row.isExpansion, entry.isExpansion),
 		popularity: pick(row.popularity || null, entry.popularity) ?? 0,
 	};

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
+import { chunk } from "es-toolkit";
 import type { Database } from "@lidlift/db/database";
+import { insertRows } from "../../sql/bulk-repository";
 import type { Authority, CatalogEntry } from "./catalog-entry";
 import {
 	linkBaseGames,
 	readCandidates,
-	writeRows,
 	type CatalogRow,
 } from "./catalog-repository";
 import { createEntryMatcher } from "./match-entry";
@@ -48,7 +49,9 @@ async function saveBatch(
 		saved.push({ gameId: next.id, entry });
 	}
 
-	await writeRows(db, [...changed.values()]);
+	await insertRows(db, db.models.Game, [...changed.values()], {
+		keyFields: ["id"],
+	});
 	const named = await indexNames(
 		db,
 		saved.map(({ gameId, entry }) => ({
@@ -82,8 +85,7 @@ export function saveCatalogGames(
 
 	return database.runExclusive("catalog", async (db) => {
 		const total: SaveOutcome = { added: 0, updated: 0, ambiguous: [] };
-		for (let start = 0; start < ordered.length; start += BATCH_SIZE) {
-			const batch = ordered.slice(start, start + BATCH_SIZE);
+		for (const batch of chunk(ordered, BATCH_SIZE)) {
 			const { added, updated, ambiguous } = await saveBatch(
 				db,
 				batch,

@@ -6,7 +6,10 @@ import {
 import type { FriendList } from "@lidlift/core/friends/schemas";
 import { getPlayerField } from "@lidlift/core/plays/participant-records";
 import type { Play } from "@lidlift/core/plays/schemas";
-import type { PublicProfile } from "@lidlift/core/profile/schemas";
+import {
+	toPublicProfile,
+	type PublicProfile,
+} from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { PlayOfferRow } from "@lidlift/db/models/friend-models";
 import { PLAY_COLUMNS } from "../plays/repository";
@@ -32,10 +35,8 @@ function getViewerSide(
 	viewerId: string,
 ) {
 	const isMine = (row.get("sender") as PublicProfile).id === viewerId;
-	const { id, handle, displayName } = row.get(
-		isMine ? "recipient" : "sender",
-	) as PublicProfile;
-	return { isMine, person: { id, handle, displayName } };
+	const person = row.get(isMine ? "recipient" : "sender") as PublicProfile;
+	return { isMine, person: toPublicProfile(person) };
 }
 
 /** The friend requests and offers of plays that the viewer sent or has yet to answer. */

@@ -24,7 +24,7 @@ export const REPLACEMENTS =
 
 export async function readRedirects(
 	db: Database,
-	profileId: string,
+	profileId: string | string[],
 	fromIds: readonly string[],
 ): Promise<GameRedirects> {
 	const rows = await db.models.GameRedirect.findAll({

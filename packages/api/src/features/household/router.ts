@@ -1,9 +1,13 @@
 import { householdRoutes } from "@lidlift/core/household/routes";
 import { handle, type Endpoint } from "../../http/endpoint";
 import { clientOf } from "../../rate-limits/client-of";
-import { createHousehold, joinHousehold } from "./enter-household";
-import { leaveHousehold } from "./leave-household";
-import { removeMember, renewInvite } from "./owner-actions";
+import {
+	createHousehold,
+	joinHousehold,
+	leaveHousehold,
+	removeMember,
+	renewInvite,
+} from "./service";
 
 export const householdRouter: Endpoint[] = [
 	handle(householdRoutes.createHousehold, ({ db, viewer, body }) =>

@@ -5,7 +5,7 @@ import { newInvite } from "@lidlift/core/household/invites";
 import type { Household } from "@lidlift/core/household/schemas";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { HouseholdRow } from "@lidlift/db/models/household";
+import type { HouseholdRow } from "@lidlift/db/models/account-models";
 
 export type StoredHousehold = InstanceType<Database["models"]["Household"]>;
 

@@ -13,7 +13,7 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import type { ShareLinkRow } from "@lidlift/db/models/sharing-models";
 import type { Context } from "../../context";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 import { findSession } from "../sign-in/identify";
 import { hasBlocked } from "../visibility/block-repository";
 

@@ -1,12 +1,12 @@
 import dayjs from "dayjs";
 import { Op } from "sequelize";
-import type { PurchaseRow } from "@lidlift/db/models/purchase";
+import type { PurchaseRow } from "@lidlift/db/models/account-models";
 import type { Context } from "../../context";
 import type { Job } from "../../jobs/define-job";
 import { lockHousehold } from "../household/stored-household";
+import { settleRenewal } from "./covered-household";
 import { isGrant } from "./grant-membership";
 import { verifyWithTimeout } from "./purchase-verifier";
-import { settleRenewal } from "./settle-renewal";
 
 // Stores charge up to a day early, and go on trying a card that failed for up to 60 days.
 const DAYS_EARLY = 1;

@@ -1,9 +1,8 @@
 import type { Day } from "@lidlift/core/days";
 import type { Database } from "@lidlift/db/database";
-import type { PurchaseRow } from "@lidlift/db/models/purchase";
+import type { PurchaseRow } from "@lidlift/db/models/account-models";
 import { lockProfile } from "../profile/lock-profile";
-import { lockOrCreateHousehold } from "./lock-or-create-household";
-import { settleRenewal } from "./settle-renewal";
+import { lockOrCreateHousehold, settleRenewal } from "./covered-household";
 
 /** The API rejects an empty receipt, so no store purchase has this one. */
 const GRANT_RECEIPT = "";

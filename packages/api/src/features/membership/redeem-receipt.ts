@@ -6,10 +6,9 @@ import {
 import type { Membership } from "@lidlift/core/membership/schemas";
 import type { Context } from "../../context";
 import { lockProfile } from "../profile/lock-profile";
-import { lockOrCreateHousehold } from "./lock-or-create-household";
+import { lockOrCreateHousehold, settleRenewal } from "./covered-household";
 import { verifyWithTimeout, type VerifiedPurchase } from "./purchase-verifier";
 import { readMembership } from "./read-membership";
-import { settleRenewal } from "./settle-renewal";
 
 async function verifyReceipt(
 	{ purchaseVerifier, log }: Context,

@@ -1,8 +1,11 @@
 import { Op } from "sequelize";
+import { formatCount } from "@lidlift/core/formats";
 import { ApiError, invalid, notFound } from "@lidlift/core/http/api-error";
 import { MAX_BLOCK_COUNT } from "@lidlift/core/moderation/schemas";
-import type { PublicProfile } from "@lidlift/core/profile/schemas";
-import { formatCount } from "@lidlift/core/words";
+import {
+	toPublicProfile,
+	type PublicProfile,
+} from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { lockPair } from "../friends/requests";
 
@@ -15,10 +18,9 @@ export async function listBlockedPeople(
 		include: ["blocked"],
 		order: [["createdAt", "DESC"]],
 	});
-	return blocks.map((block) => {
-		const { id, handle, displayName } = block.get("blocked") as PublicProfile;
-		return { id, handle, displayName };
-	});
+	return blocks.map((block) =>
+		toPublicProfile(block.get("blocked") as PublicProfile),
+	);
 }
 
 export async function blockPerson(

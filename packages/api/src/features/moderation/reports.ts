@@ -13,7 +13,7 @@ import { rateLimit } from "../../rate-limits/rate-limit";
 import { toSingleLine } from "../../to-single-line";
 import { readNightState } from "../nights/read-night";
 import { requireVisibleNight } from "../nights/stored-night";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 import { findVisiblePlay } from "./repository";
 
 /** The lines of a report, by label. Empty values are omitted. */

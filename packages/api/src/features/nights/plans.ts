@@ -23,7 +23,7 @@ import {
 	updateLink,
 	type NightScope,
 } from "./night-link";
-import type { StoredNight } from "./stored-night";
+import { deleteReplies, listReplies, type StoredNight } from "./stored-night";
 
 const MAX_INVITATIONS_PER_DAY = 300;
 // A later change replaces a pending mail, so a series of edits sends one.
@@ -95,7 +95,7 @@ async function inviteFriends(
 	const { models, transaction } = scope.db;
 	const { key, plan, host } = night;
 	if (plan.isCancelled) return;
-	const replies = await models.NightReply.findAll({ where: key, transaction });
+	const replies = await listReplies(scope.db, night);
 	const newIds = difference(
 		intersection(await listFriendIds(scope.db, host.id), plan.profileIds),
 		replies.flatMap(({ profileId }) => profileId ?? []),
@@ -107,18 +107,6 @@ async function inviteFriends(
 	);
 	await notifyAttendees(scope, night, "nightInvitation", newIds);
 	await checkInvitationCount(scope, host.id);
-}
-
-async function withdrawInvitations(
-	{ db }: NightScope,
-	{ key }: StoredNight,
-	profileIds: string[],
-): Promise<void> {
-	const { models, transaction } = db;
-	await models.NightReply.destroy({
-		where: { ...key, profileId: profileIds },
-		transaction,
-	});
 }
 
 /** Notifies the attendees who have not declined, and replaces their earlier "nightChange" notification. */
@@ -136,10 +124,7 @@ async function announceUpdate(
 		},
 		transaction,
 	});
-	const replies = await models.NightReply.findAll({
-		where: night.key,
-		transaction,
-	});
+	const replies = await listReplies(scope.db, night);
 	const recipientIds = replies
 		.filter(({ answer }) => answer !== "no")
 		.flatMap(({ profileId }) => profileId ?? []);
@@ -186,11 +171,9 @@ export async function updatePlan(
 	const previousPlan = stored.record as NightPlan;
 	await updateLink(scope, night);
 	if (input.body.profileIds)
-		await withdrawInvitations(
-			scope,
-			night,
-			difference(previousPlan.profileIds, night.plan.profileIds),
-		);
+		await deleteReplies(scope.db, night, {
+			profileId: difference(previousPlan.profileIds, night.plan.profileIds),
+		});
 	// Before `inviteFriends`, because a new invitation already has the new details.
 	if (!night.plan.isCancelled && hasNewTimeOrPlace(previousPlan, night.plan))
 		await announceUpdate(scope, night, "nightChange");
@@ -213,8 +196,5 @@ export async function deletePlan(
 	const night = toStoredNight(edit, stored.record);
 	await announceUpdate(scope, night, "nightCancellation");
 	await deleteLink(scope.db, night);
-	await scope.db.models.NightReply.destroy({
-		where: night.key,
-		transaction: scope.db.transaction,
-	});
+	await deleteReplies(scope.db, night);
 }

@@ -15,10 +15,11 @@ import type {
 	ShortlistEntry,
 } from "@lidlift/core/nights/schemas";
 import { buildShortlist } from "@lidlift/core/nights/shortlist";
-import type { Profile } from "@lidlift/core/profile/schemas";
+import { toPublicProfile, type Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import type { NightReplyRow } from "@lidlift/db/models/night-models";
+import { readRedirects } from "../games/redirect-repository";
 import { readGames } from "../games/repository";
 import { listFriendIds } from "../visibility/repository";
 import { findActiveLink, type NightScope } from "./night-link";
@@ -45,11 +46,7 @@ function toReply(
 		name: profile?.displayName ?? row.name ?? "",
 		votedGameIds: row.votedGameIds ?? [],
 		suggestedGameIds: row.suggestedGameIds ?? [],
-		profile: profile && {
-			id: profile.id,
-			handle: profile.handle,
-			displayName: profile.displayName,
-		},
+		profile: profile && toPublicProfile(profile),
 		shelfId: profile && getShelfId(profile),
 	};
 }
@@ -89,22 +86,6 @@ async function readExpectedGuests(
 	return rows.map((row) => row.get() as GuestRecord);
 }
 
-async function readRedirects(
-	db: Database,
-	hostId: string,
-	where: { profileId: string[]; fromId: string[] },
-): Promise<GameRedirects> {
-	const rows = await db.models.GameRedirect.findAll({
-		where,
-		transaction: db.transaction,
-	});
-	const hostRows = rows.filter(({ profileId }) => profileId === hostId);
-	// The host's are last, so they override a friend's.
-	return Object.fromEntries(
-		[...rows, ...hostRows].map(({ fromId, toId }) => [fromId, toId]),
-	);
-}
-
 export async function readNightState(
 	db: Database,
 	night: StoredNight,
@@ -130,10 +111,12 @@ export async function readNightState(
 			...reply.votedGameIds,
 		]),
 	]);
-	const redirects = await readRedirects(db, host.id, {
-		profileId: owners.flatMap(({ profile }) => profile?.id ?? []),
-		fromId: storedGameIds,
-	});
+	const ownerIds = owners.flatMap(({ profile }) => profile?.id ?? []);
+	// The host's are last, so they override a friend's.
+	const redirects = {
+		...(await readRedirects(db, ownerIds, storedGameIds)),
+		...(await readRedirects(db, host.id, storedGameIds)),
+	};
 	const gameIds = [...storedGameIds, ...Object.values(redirects)];
 	const items = await listRelatedShelfItems(db, {
 		shelfIds: owners.flatMap(({ shelfId }) => shelfId ?? []),

@@ -9,17 +9,20 @@ import {
 import type { Profile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
-import type { Models } from "@lidlift/db/models/define-models";
 import type { NightReplyRow } from "@lidlift/db/models/night-models";
 import { toSingleLine } from "../../to-single-line";
 import { listFriendIds } from "../visibility/repository";
 import { readNightState } from "./read-night";
 import { listBlockedPairIds } from "./repository";
-import type { StoredNight } from "./stored-night";
+import {
+	deleteReplies,
+	listReplies,
+	type ReplyModel,
+	type StoredNight,
+} from "./stored-night";
 
 // Every function here runs in a transaction that has locked the night.
 
-type ReplyModel = InstanceType<Models["NightReply"]>;
 type ReplyAuthor = Partial<
 	Pick<NightReplyRow, "profileId" | "keyHash" | "name">
 >;
@@ -27,17 +30,6 @@ type ReplyAuthor = Partial<
 function checkNotCancelled({ plan }: StoredNight): void {
 	if (plan.isCancelled)
 		throw new ApiError(409, "night_cancelled", "This game night was cancelled");
-}
-
-function findReply(
-	db: Database,
-	{ key }: StoredNight,
-	author: ReplyAuthor,
-): Promise<ReplyModel | null> {
-	return db.models.NightReply.findOne({
-		where: { ...key, ...author },
-		transaction: db.transaction,
-	});
 }
 
 async function createReply(
@@ -60,7 +52,7 @@ async function findOrCreateAccountReply(
 	night: StoredNight,
 	profileId: string,
 ): Promise<ReplyModel> {
-	const existing = await findReply(db, night, { profileId });
+	const [existing] = await listReplies(db, night, { profileId });
 	if (existing) return existing;
 	// An archive keeps a night's id in another account, and a person can attend only one of the copies.
 	await db.models.NightReply.destroy({
@@ -131,7 +123,7 @@ export async function replyThroughLinkWithAccount(
 ): Promise<void> {
 	if ((await listBlockedPairIds(db, profileId)).includes(night.host.id))
 		throw notFound("Link");
-	const earlier = await findReply(db, night, {
+	const [earlier] = await listReplies(db, night, {
 		keyHash: hash("sha256", input.replyKey),
 	});
 	await earlier?.destroy({ transaction: db.transaction });
@@ -149,7 +141,7 @@ export async function replyWithoutAccount(
 ): Promise<string> {
 	const keyHash = hash("sha256", input.replyKey);
 	const name = toSingleLine(input.name ?? "");
-	const existing = await findReply(db, night, { keyHash });
+	const [existing] = await listReplies(db, night, { keyHash });
 	if (!existing && !(name && input.answer))
 		throw invalid("Give your name and say if you're coming first");
 	const reply = existing ?? (await createReply(db, night, { keyHash, name }));
@@ -160,14 +152,10 @@ export async function replyWithoutAccount(
 
 export async function removeReply(
 	db: Database,
-	{ key }: StoredNight,
+	night: StoredNight,
 	id: string,
 ): Promise<void> {
-	const deletedCount = await db.models.NightReply.destroy({
-		where: { ...key, id },
-		transaction: db.transaction,
-	});
-	if (deletedCount === 0) throw notFound("Reply");
+	if ((await deleteReplies(db, night, { id })) === 0) throw notFound("Reply");
 }
 
 export async function suggestGame(
@@ -215,19 +203,13 @@ export async function removeSuggestion(
 	viewerId: string,
 	gameId: string,
 ): Promise<void> {
-	const { models, transaction } = db;
 	const resolveGameIds = await createGameIdResolver(db, night);
-	const replies = await models.NightReply.findAll({
-		where: {
-			...night.key,
-			...(viewerId !== night.host.id && { profileId: viewerId }),
-		},
-		transaction,
-	});
+	const author = viewerId === night.host.id ? {} : { profileId: viewerId };
+	const replies = await listReplies(db, night, author);
 	for (const reply of replies) {
 		const suggestedGameIds = reply.suggestedGameIds.filter(
 			(id) => !resolveGameIds([id]).includes(gameId),
 		);
-		await reply.update({ suggestedGameIds }, { transaction });
+		await reply.update({ suggestedGameIds }, { transaction: db.transaction });
 	}
 }

@@ -1,10 +1,11 @@
+import type { WhereAttributeHash } from "sequelize";
 import { notFound } from "@lidlift/core/http/api-error";
 import type { NightPlan } from "@lidlift/core/nights/collection";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { NightKey } from "@lidlift/db/models/night-models";
+import type { NightKey, NightReplyRow } from "@lidlift/db/models/night-models";
 import type { ActiveLink } from "../links/service";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 import { listBlockedPairIds } from "./repository";
 
 export interface StoredNight {
@@ -66,4 +67,29 @@ export async function requireLinkedNight(
 	const night = key && (await findNight(db, key));
 	if (!night) throw notFound("Link");
 	return night;
+}
+
+export type ReplyModel = InstanceType<Database["models"]["NightReply"]>;
+
+export function listReplies(
+	{ models, transaction }: Database,
+	{ key }: StoredNight,
+	where?: WhereAttributeHash<NightReplyRow>,
+): Promise<ReplyModel[]> {
+	return models.NightReply.findAll({
+		where: { ...key, ...where },
+		transaction,
+	});
+}
+
+/** Resolves to the number of deleted replies. */
+export function deleteReplies(
+	{ models, transaction }: Database,
+	{ key }: StoredNight,
+	where?: WhereAttributeHash<NightReplyRow>,
+): Promise<number> {
+	return models.NightReply.destroy({
+		where: { ...key, ...where },
+		transaction,
+	});
 }

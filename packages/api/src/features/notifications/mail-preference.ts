@@ -4,7 +4,7 @@ import type { Database } from "@lidlift/db/database";
 import type { Settings } from "@lidlift/env/settings";
 import type { Context } from "../../context";
 import { keyedHash } from "../../keyed-hash";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 
 const UUID_LENGTH = 36;
 

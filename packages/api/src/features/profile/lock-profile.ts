@@ -2,7 +2,7 @@ import { Transaction } from "sequelize";
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
-import type { ProfileRow } from "@lidlift/db/models/profile";
+import type { ProfileRow } from "@lidlift/db/models/account-models";
 
 export function toProfile({
 	id,

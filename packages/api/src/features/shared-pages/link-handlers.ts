@@ -1,4 +1,5 @@
 import type { LinkKind } from "@lidlift/core/links/schemas";
+import { toPublicProfile } from "@lidlift/core/profile/schemas";
 import { plural } from "@lidlift/core/words";
 import { RawReply } from "../../http/raw-reply";
 import type { LinkHandler, PagePreview } from "../links/link-handler";
@@ -33,8 +34,7 @@ export function createFriendPreview(inviterName: string): PagePreview {
 
 const friendHandler: LinkHandler = {
 	async readContent(_db, { link }) {
-		const { id, handle, displayName } = link.owner;
-		return { kind: "friend", owner: { id, handle, displayName } };
+		return { kind: "friend", owner: toPublicProfile(link.owner) };
 	},
 	readPreview: async (_db, { owner }) => createFriendPreview(owner.displayName),
 };

@@ -1,3 +1,4 @@
+import { toPublicProfile } from "@lidlift/core/profile/schemas";
 import { getShelfId } from "@lidlift/core/profile/shelf-id";
 import type { Database } from "@lidlift/db/database";
 import { readPageJson } from "../../sql/page-repository";
@@ -37,12 +38,11 @@ export function readSharedGamesJson(
 	link: ActiveLink,
 	cursor?: string,
 ): Promise<string> {
-	const { id, handle, displayName } = link.owner;
 	return readPageJson(
 		db,
 		{
 			listName: "items",
-			otherFields: { kind: link.kind, owner: { id, handle, displayName } },
+			otherFields: { kind: link.kind, owner: toPublicProfile(link.owner) },
 			columns: link.kind === "wishlist" ? WISHLIST_COLUMNS : SHELF_COLUMNS,
 			source: `FROM shelf_items item ${SHELF_GAME_JOINS} WHERE ${IS_SHARED_ITEM}`,
 			sortKey: "left(g.name_key, 100) || ' ' || g.id",

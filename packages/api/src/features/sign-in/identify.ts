@@ -3,7 +3,7 @@ import type { Request, Response } from "express";
 import { ApiError } from "@lidlift/core/http/api-error";
 import { PROFILE_HEADER } from "@lidlift/core/http/headers";
 import type { Context } from "../../context";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 import { authOf } from "./auth";
 import { credentialsOf, forwardCookies } from "./credentials";
 import type { Session } from "./session";

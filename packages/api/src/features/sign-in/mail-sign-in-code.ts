@@ -1,10 +1,23 @@
 import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
 import type { Context } from "../../context";
-import { sendMail } from "../../mail/send-mail";
+import { sendMail, type Letter } from "../../mail/send-mail";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { authOf } from "./auth";
 import { grantAttempts } from "./code-attempts";
-import { codeLetter } from "./code-letter";
+
+const ADVICE = `It works once, for ${signInLimits.codeMinutes} minutes. If you didn't ask for it, you can ignore this email.`;
+
+function createLetter(code: string): Letter {
+	return {
+		subject: `${code} is your Lidlift code`,
+		text: `Enter this code to sign in to Lidlift:\n\n${code}\n\n${ADVICE}\n`,
+		html: `<div style="font: 16px/1.5 system-ui, sans-serif; max-width: 420px; padding: 24px">
+<p>Enter this code to sign in to <strong>Lidlift</strong>:</p>
+<p style="font: bold 36px ui-monospace, monospace; letter-spacing: 6px; margin: 24px 0">${code}</p>
+<p style="font-size: 14px">${ADVICE}</p>
+</div>`,
+	};
+}
 
 const { codesPerHour, peoplePerClient } = signInLimits;
 
@@ -40,7 +53,7 @@ export async function mailSignInCode(
 	await codesByAddress.spend(context, email);
 	const code = await createSignInCode(context, email);
 	try {
-		await sendMail(context, email, codeLetter(code));
+		await sendMail(context, email, createLetter(code));
 	} catch (error) {
 		// A mail outage should not lock the person out for the hour after it.
 		await codesByAddress.refund(context, email);

@@ -1,5 +1,5 @@
 import type { Database } from "@lidlift/db/database";
-import type { ProfileRow } from "@lidlift/db/models/profile";
+import type { ProfileRow } from "@lidlift/db/models/account-models";
 import { toProfile } from "../profile/lock-profile";
 import type { Session } from "./session";
 

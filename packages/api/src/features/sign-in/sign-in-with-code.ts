@@ -5,7 +5,7 @@ import type { Profile } from "@lidlift/core/profile/schemas";
 import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
 import type { Context } from "../../context";
 import { rateLimit } from "../../rate-limits/rate-limit";
-import { findProfile } from "../profile/find-profile";
+import { findProfile } from "../profile/repository";
 import { authOf } from "./auth";
 import { consumeAttempt, MAX_ATTEMPTS_PER_HOUR } from "./code-attempts";
 import { forwardCookies } from "./credentials";

@@ -67,7 +67,7 @@ export async function readBucketDigests(
 }
 
 /**
- * A ChangesPage. The recursion serializes one record at a time and stops at MAX_RECORD_BYTES, so neither PostgreSQL
+ * Core's `changesPage`. The recursion serializes one record at a time and stops at MAX_RECORD_BYTES, so neither PostgreSQL
  * nor this process holds more than a page. The first record is always included, whatever its size.
  */
 export function readChangesJson(

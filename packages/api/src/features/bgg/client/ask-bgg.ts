@@ -1,10 +1,19 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { ApiError } from "@lidlift/core/http/api-error";
+import { BGG_NOT_CONNECTED } from "@lidlift/core/imports/job-schemas";
 import type { Context } from "../../../context";
 import type { Content, Resource, Setback } from "../xml/read-reply";
 import { callOnce } from "./call-once";
 import { holdCalls, waitForTurn } from "./pace-repository";
-import { collectionNotFound, notConnected, unreachable } from "./refusals";
 import { planRetry } from "./retry-plan";
+
+function notConnected(): ApiError {
+	return new ApiError(
+		409,
+		BGG_NOT_CONNECTED,
+		"This server isn't connected to BoardGameGeek. Download your collection there as a CSV file, and import that instead.",
+	);
+}
 
 /** The job on whose behalf BoardGameGeek is asked. */
 export interface Asker {
@@ -37,7 +46,12 @@ export async function askBgg<R extends Resource>(
 		// Counted from the answer too, as a call can leave well after its turn began.
 		await holdCalls(context, gapMs);
 		if (reply.kind === "content") return reply.content;
-		if (reply.kind === "unknownUser") throw collectionNotFound();
+		if (reply.kind === "unknownUser")
+			throw new ApiError(
+				404,
+				"collection_not_found",
+				"Collection not found or private",
+			);
 		if (reply.kind === "refusedToken") {
 			context.log.warn("BoardGameGeek refused BGG_API_TOKEN");
 			throw notConnected();
@@ -55,7 +69,11 @@ export async function askBgg<R extends Resource>(
 				{ resource, setback: reply.kind },
 				"gave up on BoardGameGeek",
 			);
-			throw unreachable();
+			throw new ApiError(
+				424,
+				"bgg_unreachable",
+				"BoardGameGeek can't be reached right now. Try again in a few minutes.",
+			);
 		}
 		// Its limit is on this server as a whole, so every other job waits as well.
 		if (reply.kind === "throttled") await holdCalls(context, wait);

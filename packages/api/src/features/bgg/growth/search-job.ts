@@ -1,22 +1,63 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { Op } from "sequelize";
 import { DAY_MS } from "@lidlift/core/days";
-import { searchTerms } from "../../../../../core/src/search/search-terms";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { Context } from "../../../context";
 import { enqueue } from "../../../jobs/define-job";
+import type { CatalogEntry } from "../../catalog/catalog-entry";
 import type { SearchResult } from "../../catalog/search/search-games";
-import { isConnectedToBgg } from "../client/ask-bgg";
+import { askBgg, isConnectedToBgg, type Asker } from "../client/ask-bgg";
+import { IDS_PER_CALL, lookUpGames } from "../look-up-games";
+import { saveMentionedGames } from "../save-mentioned-games";
+import { BOARD_GAME_TYPES } from "../xml/read-things";
 import {
 	GROWTH_MAX_ATTEMPTS,
 	GROWTH_QUEUE,
 	type GrowthJob,
 } from "./growth-job";
-import { searchBgg } from "./search-bgg";
 
+const MAX_HITS = 100;
 const ENOUGH_HITS = 5;
 const DEBOUNCE_MS = 700;
 /** After this long, the user has stopped waiting for a search's outcome. */
 const MAX_WAIT_MS = 120_000;
 const RESULT_TTL_MS = 7 * DAY_MS;
+
+/** BoardGameGeek lists hits by the alphabet, and there can be thousands. */
+function selectLikeliestHits(
+	hits: CatalogEntry[],
+	text: string,
+): CatalogEntry[] {
+	const typed = searchTerms(text).key;
+	return hits
+		.map((hit) => ({ hit, key: searchTerms(hit.name).key }))
+		.sort(
+			(a, b) =>
+				Number(b.key.startsWith(typed)) - Number(a.key.startsWith(typed)) ||
+				Number(a.hit.isExpansion) - Number(b.hit.isExpansion) ||
+				a.key.length - b.key.length,
+		)
+		.slice(0, MAX_HITS)
+		.map(({ hit }) => hit);
+}
+
+/** Saves the hits, so that they can be found at once, and then the facts of the likeliest. */
+async function searchBgg(asker: Asker, text: string): Promise<void> {
+	const found = await askBgg(asker, "search", {
+		query: text,
+		type: BOARD_GAME_TYPES.join(),
+	});
+	const hits = selectLikeliestHits(found, text);
+	await saveMentionedGames(asker, hits);
+	const hitIds = hits.flatMap((hit) => hit.externalId ?? []);
+	const lookups = await asker.context.db.models.BggLookup.findAll({
+		where: { externalId: hitIds, lookedUpAt: { [Op.ne]: null } },
+	});
+	const newIds = hitIds.filter(
+		(id) => !lookups.some((lookup) => lookup.externalId === id),
+	);
+	await lookUpGames(asker, newIds.slice(0, IDS_PER_CALL));
+}
 
 /** Runs the oldest waiting search. `sweepJob` deletes its outcome once that expires. */
 export const searchJob: GrowthJob = {

@@ -1,4 +1,5 @@
-import { formatCount, plural } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
+import { plural } from "@lidlift/core/words";
 import type { LoadReport } from "./load-catalog-file";
 import type { GameReport } from "./load-game-rows";
 

@@ -1,20 +1,27 @@
+import { Transaction } from "sequelize";
 import {
 	alreadyInHousehold,
+	notTheOwner,
 	wrongInvite,
 } from "@lidlift/core/household/errors";
 import { refuseJoining } from "@lidlift/core/household/invites";
 import type { Household } from "@lidlift/core/household/schemas";
+import { invalid, notFound } from "@lidlift/core/http/api-error";
+import type { Profile } from "@lidlift/core/profile/schemas";
 import { signInLimits } from "@lidlift/core/sign-in/sign-in-limits";
 import type { Database } from "@lidlift/db/database";
 import type { Context } from "../../context";
 import { rateLimit } from "../../rate-limits/rate-limit";
 import { retryConflicts } from "../edits/retry-conflicts";
+import { insertNotifications } from "../notifications/repository";
 import { lockProfile } from "../profile/lock-profile";
-import { moveIn } from "./move-person";
+import { moveIn, moveOut } from "./move-person";
 import {
 	describeHousehold,
 	inviteColumns,
 	lockHousehold,
+	lockHouseholdOf,
+	type StoredHousehold,
 } from "./stored-household";
 
 const guesses = {
@@ -72,4 +79,61 @@ export async function joinHousehold(
 			return moveIn(db, profileId, household, bringGames);
 		}),
 	);
+}
+
+export function leaveHousehold(
+	database: Database,
+	profileId: string,
+): Promise<Household> {
+	return database.inTransaction(async (db) => {
+		const leaver = await lockProfile(db, profileId);
+		return moveOut(db, profileId, await lockHouseholdOf(db, leaver));
+	});
+}
+
+async function lockAsOwner(
+	db: Database,
+	viewer: Profile,
+): Promise<StoredHousehold> {
+	const household = await lockHouseholdOf(db, viewer);
+	if (household.ownerId !== viewer.id) throw notTheOwner();
+	return household;
+}
+
+export function renewInvite(
+	database: Database,
+	viewer: Profile,
+): Promise<Household> {
+	return database.inTransaction(async (db) => {
+		const household = await lockAsOwner(db, viewer);
+		await household.update(inviteColumns(), { transaction: db.transaction });
+		return describeHousehold(db, household);
+	});
+}
+
+export function removeMember(
+	database: Database,
+	viewer: Profile,
+	memberId: string,
+): Promise<Household> {
+	return database.inTransaction(async (db) => {
+		const member =
+			viewer.householdId &&
+			(await db.models.Profile.findOne({
+				where: { id: memberId, householdId: viewer.householdId },
+				transaction: db.transaction,
+				lock: Transaction.LOCK.NO_KEY_UPDATE,
+			}));
+		const household = await lockAsOwner(db, viewer);
+		if (!member) throw notFound("Member");
+		if (member.id === viewer.id)
+			throw invalid("To remove yourself, leave the household");
+
+		await moveOut(db, member.id, household);
+		await insertNotifications(db, {
+			kind: "householdRemoval",
+			recipientIds: [member.id],
+		});
+		return describeHousehold(db, household);
+	});
 }
