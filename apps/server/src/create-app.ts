@@ -17,10 +17,17 @@ const forbidCaching: RequestHandler = (_request, response, next) => {
 	next();
 };
 
+/** Each chunk of compressed output costs a thread pool task and a socket write. */
+const COMPRESSED_CHUNK_BYTES = 64 * 1024;
+
 // Every answer is compressed anew, so speed counts for more than the last few percent.
 const compressQuickly = compression({
 	level: constants.Z_BEST_SPEED,
-	brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+	chunkSize: COMPRESSED_CHUNK_BYTES,
+	brotli: {
+		chunkSize: COMPRESSED_CHUNK_BYTES,
+		params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+	},
 });
 
 function readPage(webRoot: string | undefined): string {

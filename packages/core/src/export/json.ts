@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit";
 import { z } from "zod";
 import { invalid } from "../http/api-error";
 import {
@@ -14,26 +15,37 @@ const envelope = z.object({
 	version: z.number(),
 });
 
+const ROWS_PER_PAGE = 100;
+
+/** The elements of one JSON array, a page at a time. */
+async function* serializePages(
+	pages: Iterable<readonly object[]> | AsyncIterable<readonly object[]>,
+): AsyncGenerator<string> {
+	let separator = "";
+	for await (const rows of pages) {
+		if (rows.length === 0) continue;
+		yield separator + rows.map((row) => `\n${JSON.stringify(row)}`).join();
+		separator = ",";
+	}
+}
+
 /** The file in pieces, with a game or play on each line. */
 export async function* exportJson(
 	{ profile, games, records = [] }: Omit<ExportedData, "plays">,
 	playPages: AsyncIterable<readonly ExportedPlay[]>,
 ): AsyncGenerator<string> {
-	const lines = (rows: readonly object[]): string =>
-		rows.map((row) => `\n${JSON.stringify(row)}`).join(",");
 	const head = {
 		format: FORMAT_NAME,
 		version: FORMAT_VERSION,
 		exportedAt: new Date(),
 		profile,
 	};
-	yield `${JSON.stringify(head).slice(0, -1)},\n"games":[${lines(games)}\n],\n"records":[${lines(records)}\n],\n"plays":[`;
-	let separator = "";
-	for await (const plays of playPages) {
-		if (plays.length === 0) continue;
-		yield separator + lines(plays);
-		separator = ",";
-	}
+	yield `${JSON.stringify(head).slice(0, -1)},\n"games":[`;
+	yield* serializePages(chunk(games, ROWS_PER_PAGE));
+	yield '\n],\n"records":[';
+	yield* serializePages(chunk(records, ROWS_PER_PAGE));
+	yield '\n],\n"plays":[';
+	yield* serializePages(playPages);
 	yield "\n]}\n";
 }
 

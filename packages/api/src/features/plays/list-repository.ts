@@ -12,20 +12,24 @@ import { publicProfileJson, visiblePlays } from "../visibility/repository";
 import { NEWEST_FIRST, NO_DAY, NON_GAME_COLUMNS } from "./repository";
 
 interface PlayPage {
-	/** Play ids, newest first, in batches of at most BATCH_SIZE. */
-	idBatches: string[][];
+	/** Play ids, newest first, in batches of at most BATCH_SIZE. Each is a PostgreSQL array literal, which is sent back unparsed. */
+	idBatches: string[];
 	nextCursor: string | null;
 }
 
 /** The plays that one query reads. It bounds heap growth and event loop delay. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 125;
 /** A page of typical plays fits in a response. The batches that were read beyond a full response are wasted. */
-const BATCHES_PER_PAGE = 20;
-const CONCURRENT_BATCH_COUNT = 3;
+const BATCHES_PER_PAGE = 16;
+const LIST_CONCURRENCY = 4;
+/** An export is slower than one query, so further batches would only wait, and reach V8's old generation. */
+const EXPORT_CONCURRENCY = 2;
 
 // Scores repeat the category names for each participant. A play counts as several in its batch if that could make it large.
 const BATCH_WEIGHT = `1 + (octet_length(p.categories::text) * ${limits.playersPerPlay} + coalesce(octet_length(p.notes), 0))
 	/ ${Math.round(MAX_RESPONSE_BYTES / BATCH_SIZE)}`;
+
+const COMMA = Buffer.from(",");
 
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
@@ -65,8 +69,8 @@ export async function findPlayPage(
 		: "";
 	// One extra play forms an extra batch, which indicates that another page follows.
 	const pageLimit = `${NEWEST_FIRST} LIMIT ${BATCH_SIZE * BATCHES_PER_PAGE + 1}`;
-	const batches = await db.query<{ ids: string[]; cursor: string }>(
-		`SELECT to_json(ids) AS ids, (SELECT ${CURSOR} FROM plays WHERE id = ids[cardinality(ids)]) AS cursor
+	const batches = await db.prepared.query<{ ids: string; cursor: string }>(
+		`SELECT ids::text, (SELECT ${CURSOR} FROM plays WHERE id = ids[cardinality(ids)]) AS cursor
 		FROM (
 			SELECT row_index / ${BATCH_SIZE} AS batch_index, array_agg(id ORDER BY row_index) AS ids
 			FROM (
@@ -85,34 +89,42 @@ export async function findPlayPage(
 	};
 }
 
-/** One JSON array for each batch, in order. PostgreSQL builds the next batches while the caller consumes one. */
-function readJsonBatches(
+/**
+ * Each batch's JSON array after `convert`, in order. PostgreSQL builds the next batches while the caller consumes one.
+ * They are converted before they wait, because V8 keeps a large string that survives one scavenge until a full collection.
+ */
+function readBatches<Batch>(
 	db: Database,
 	viewerId: string,
 	{ idBatches }: PlayPage,
-): AsyncIterable<string> {
+	concurrency: number,
+	convert: (json: string) => Batch,
+): AsyncIterable<Batch> {
 	return Readable.from(idBatches).map(
-		(ids: string[]) => selectJson(db.prepared, BATCH_JSON, { viewerId, ids }),
-		{ concurrency: CONCURRENT_BATCH_COUNT },
+		(ids: string) =>
+			selectJson(db.prepared, BATCH_JSON, { viewerId, ids }).then(convert),
+		{ concurrency },
 	);
 }
 
 /** The longest prefix of a JSON array that fits in `maxBytes`, or else its first `minCount` elements. */
 function truncateJsonArray(
-	json: string,
+	json: Buffer,
 	maxBytes: number,
 	minCount: number,
-): string {
+): Buffer {
 	let byteCount = 0;
-	const elements = (JSON.parse(json) as unknown[]).filter((element, index) => {
-		byteCount += Buffer.byteLength(JSON.stringify(element)) + 1;
-		return index < minCount || byteCount <= maxBytes;
-	});
-	return JSON.stringify(elements);
+	const elements = (JSON.parse(json.toString()) as unknown[]).filter(
+		(element, index) => {
+			byteCount += Buffer.byteLength(JSON.stringify(element)) + 1;
+			return index < minCount || byteCount <= maxBytes;
+		},
+	);
+	return Buffer.from(JSON.stringify(elements));
 }
 
-function getCursorAfter(batchJson: string): string {
-	const { playedOn, loggedAt, id } = (JSON.parse(batchJson) as Play[]).at(
+function getCursorAfter(elements: Buffer): string {
+	const { playedOn, loggedAt, id } = (JSON.parse(`[${elements}]`) as Play[]).at(
 		-1,
 	) as Play;
 	return [playedOn ?? NO_DAY, loggedAt, id].join("_");
@@ -123,27 +135,30 @@ export async function* streamPlayPageJson(
 	db: Database,
 	viewerId: string,
 	page: PlayPage,
-): AsyncGenerator<string> {
+): AsyncGenerator<string | Buffer> {
 	yield '{"plays":[';
 	let { nextCursor } = page;
 	let remainingBytes = MAX_RESPONSE_BYTES - ENVELOPE_BYTES;
-	let lastBatch = "";
-	for await (const json of readJsonBatches(db, viewerId, page)) {
-		const byteCount = Buffer.byteLength(json);
-		const isFull = byteCount > remainingBytes;
+	let lastElements: Buffer | undefined;
+	const batches = readBatches(db, viewerId, page, LIST_CONCURRENCY, (json) =>
+		Buffer.from(json),
+	);
+	for await (const json of batches) {
+		const isFull = json.length > remainingBytes;
 		const batch = isFull
-			? truncateJsonArray(json, remainingBytes, lastBatch ? 0 : 1)
+			? truncateJsonArray(json, remainingBytes, lastElements ? 0 : 1)
 			: json;
+		const elements = batch.subarray(1, -1);
 		// A batch is also empty when its plays were deleted after `page` was read.
-		if (batch !== "[]") {
-			yield (lastBatch ? "," : "") + batch.slice(1, -1);
-			lastBatch = batch;
+		if (elements.length > 0) {
+			yield lastElements ? Buffer.concat([COMMA, elements]) : elements;
+			lastElements = elements;
 		}
-		if (isFull) {
-			nextCursor = getCursorAfter(lastBatch);
+		if (isFull && lastElements) {
+			nextCursor = getCursorAfter(lastElements);
 			break;
 		}
-		remainingBytes -= byteCount;
+		remainingBytes -= json.length;
 	}
 	yield `],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
@@ -156,8 +171,13 @@ export async function* readPlayBatches(
 	let cursor: string | null = null;
 	do {
 		const page = await findPlayPage(db, viewerId, cursor);
-		for await (const json of readJsonBatches(db, viewerId, page))
-			yield JSON.parse(json) as Play[];
+		yield* readBatches<Play[]>(
+			db,
+			viewerId,
+			page,
+			EXPORT_CONCURRENCY,
+			JSON.parse,
+		);
 		cursor = page.nextCursor;
 	} while (cursor);
 }
