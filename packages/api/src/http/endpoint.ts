@@ -31,6 +31,8 @@ export type Call<R extends Route> = CheckedInput<R> &
 
 export interface Endpoint {
 	route: Route;
+	/** Its response holds the account's library in memory until the download ends. */
+	isExport?: boolean;
 	run(call: never): Promise<unknown>;
 }
 
@@ -39,4 +41,11 @@ export function handle<R extends Route>(
 	run: (call: Call<R>) => Promise<RouteResponse<R> | RawReply>,
 ): Endpoint {
 	return { route, run };
+}
+
+export function handleExport<R extends Route>(
+	route: R,
+	run: (call: Call<R>) => Promise<RawReply>,
+): Endpoint {
+	return { route, isExport: true, run };
 }

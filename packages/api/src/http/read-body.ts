@@ -10,6 +10,7 @@ import type { Route } from "@lidlift/core/http/define-route";
 import { tooLarge } from "@lidlift/core/http/too-large";
 import { limits } from "@lidlift/core/limits";
 import { createTempFile } from "../temp-files";
+import { STALL_TIMEOUT_MS } from "./stall-timeout";
 
 /** A temporary file, which is deleted once the request is answered. */
 export type UploadedFile = Pick<
@@ -93,7 +94,11 @@ async function readMultipartBody(
 			fieldNestingDepth: 0,
 		},
 	}).single("file");
+	// multer would wait for the events of a request that ended in the queue.
+	if (request.destroyed) throw invalid("The upload was cancelled");
+	request.setTimeout(STALL_TIMEOUT_MS);
 	const error = await runParser(multipartParser, request, response);
+	request.setTimeout(0);
 	if (error?.code === "LIMIT_FILE_SIZE") throw tooLarge(label, maxBytes);
 	// A file system error, such as ENOSPC, is a server error that the client may retry.
 	if (error?.syscall) throw error;
