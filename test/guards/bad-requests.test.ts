@@ -4,7 +4,7 @@ import { routeTable } from "@lidlift/core/route-table";
 import { useTestServer } from "../support/use-test-server";
 import { accessTable, ROLES } from "./access-table";
 import { generateBadRequests } from "./support/bad-requests";
-import { createScenario } from "./support/scenario";
+import { createScenario } from "./support/create-scenario";
 import { sendRequest } from "./support/send-request";
 import { buildValidRequest, type RouteName } from "./support/valid-requests";
 

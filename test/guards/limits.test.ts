@@ -7,7 +7,7 @@ import { MEGABYTE } from "@lidlift/core/limits";
 import { routeTable } from "@lidlift/core/route-table";
 import { useTestServer } from "../support/use-test-server";
 import { createPhotoFile, createRulebookFile } from "./support/sample-files";
-import { createScenario, type Scenario } from "./support/scenario";
+import { buildScenario, type Scenario } from "./support/scenario";
 import { sendRequest, type RequestInput } from "./support/send-request";
 import { buildValidRequest, type RouteName } from "./support/valid-requests";
 
@@ -203,7 +203,7 @@ async function getTableDigests() {
 describe("size limits", () => {
 	let scenario: Scenario;
 	beforeAll(async () => {
-		scenario = await createScenario(server);
+		scenario = await buildScenario(server);
 	});
 
 	async function buildInput({ routeName, build }: LimitCase, size: number) {

@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { routeTable } from "@lidlift/core/route-table";
 import { useTestServer } from "../support/use-test-server";
-import { createScenario, type Scenario } from "./support/scenario";
+import { createScenario } from "./support/create-scenario";
+import type { Scenario } from "./support/scenario";
 import { sendRequest } from "./support/send-request";
 import { buildValidRequest, type RouteName } from "./support/valid-requests";
 

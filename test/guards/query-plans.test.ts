@@ -10,8 +10,9 @@ import { catalogGame, logPlay, queued } from "../support/records";
 import { useTestServer } from "../support/use-test-server";
 import { accessTable, ROLES } from "./access-table";
 import { cloneAccounts } from "./support/clone-accounts";
+import { createScenario } from "./support/create-scenario";
 import { createScanRecorder } from "./support/record-scans";
-import { createScenario, type Scenario } from "./support/scenario";
+import type { Scenario } from "./support/scenario";
 import { sendRequest } from "./support/send-request";
 import { buildValidRequest, type RouteName } from "./support/valid-requests";
 

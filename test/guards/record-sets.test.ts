@@ -2,13 +2,13 @@ import { beforeAll, expect, test } from "vitest";
 import { SET_NAMES } from "@lidlift/core/sync/record-sets";
 import { readSet } from "../support/sync";
 import { useTestServer } from "../support/use-test-server";
-import { createScenario, type Scenario } from "./support/scenario";
+import { buildScenario, type Scenario } from "./support/scenario";
 
 const server = useTestServer({ standIns: true });
 
 let scenario: Scenario;
 beforeAll(async () => {
-	scenario = await createScenario(server);
+	scenario = await buildScenario(server);
 });
 
 test.each([

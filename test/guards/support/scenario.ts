@@ -20,7 +20,7 @@ export const MARKERS = {
 
 export const GUEST_NAME = "Jon";
 
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+export type Scenario = Awaited<ReturnType<typeof buildScenario>>;
 
 export type MarkerName = keyof Scenario["markers"];
 
@@ -46,7 +46,7 @@ async function createRecords(owner: TestPerson, friend: TestPerson) {
 }
 
 /** A member who owns a household, games and plays, and one account in each relationship to them. */
-export async function createScenario(server: TestServer) {
+export async function buildScenario(server: TestServer) {
 	const [owner, stranger, friend, housemate, formerHousemate] =
 		await Promise.all([
 			server.newPerson(),
