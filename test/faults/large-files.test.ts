@@ -1,25 +1,33 @@
 import { mkdtempSync, readdirSync, rmSync, statSync } from "node:fs";
-import { request } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { importRoutes } from "@lidlift/core/imports/routes";
 import { MEGABYTE } from "@lidlift/core/limits";
+import { scanRoutes } from "@lidlift/core/scan/routes";
 import exportVersion1 from "../api/fixtures/export-1.json";
+import { renderBoxPhoto, toBlob } from "../support/images";
+import { makeMember } from "../support/make-member";
 import {
 	createArchive,
 	createLargeStreamPdf,
+	createLargeXrefPdf,
 	createNestedJsonArchive,
 	createPlayLogCsv,
 } from "../support/oversized-files";
 import { listProcessTree, measurePeakMb } from "../support/process-memory";
 import { processed, readyRulebook, uploadRulebook } from "../support/rulebooks";
+import { DEV_API_ENTRY } from "../support/server-process";
 import { useServerProcess } from "../support/use-server-process";
+import { startEndlessUpload } from "./support/start-endless-upload";
 
 const MAX_SERVER_MB = 1024;
 
 const tempDirectory = mkdtempSync(join(tmpdir(), "lidlift-test-"));
-const server = useServerProcess({ settings: { TMPDIR: tempDirectory } });
+const server = useServerProcess({
+	entry: DEV_API_ENTRY,
+	settings: { TMPDIR: tempDirectory },
+});
 let ana;
 
 beforeEach(async () => {
@@ -70,6 +78,23 @@ describe("memory", () => {
 		expect(await readyRulebook(ana)).toMatchObject({ status: "ready" });
 	});
 
+	test("scans a box while two files exhaust their processes", async () => {
+		await makeMember(ana);
+		const file = toBlob(await renderBoxPhoto("WINGSPAN"));
+		const scanBox = () => ana.call(scanRoutes.scanBox, { file });
+		// The first scan leaves Tesseract loaded.
+		await scanBox();
+		const pdf = createLargeXrefPdf(1024);
+		const uploadPdf = () => uploadRulebook(ana, pdf).catch(({ code }) => code);
+
+		const [scan, ...errorCodes] = await runUnderMemoryCap(
+			Promise.all([scanBox(), uploadPdf(), uploadPdf()]),
+		);
+
+		expect(scan.candidates[0].name).toBe("Wingspan");
+		expect(errorCodes).toEqual(["pdf_too_complex", "pdf_too_complex"]);
+	});
+
 	test("reads a play log without holding its plays", async () => {
 		await previewFile("Name\nAzul");
 		const idleMb = await measurePeakMb(server.getPid(), Promise.resolve());
@@ -104,17 +129,7 @@ describe("a killed server", () => {
 		readdirSync(tempDirectory).filter((name) => name.startsWith("lidlift-"));
 
 	async function killDuringUpload() {
-		const upload = request(`${server.url}/api/imports`, {
-			method: "POST",
-			headers: {
-				Authorization: `Bearer ${ana.token}`,
-				"Content-Type": "multipart/form-data; boundary=b",
-			},
-		});
-		upload.on("error", () => {});
-		upload.write(
-			'--b\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nName\nAzul',
-		);
+		startEndlessUpload(server, ana);
 		await expect.poll(listUploads).toHaveLength(1);
 		await server.kill();
 	}

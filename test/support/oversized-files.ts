@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import { constants, deflateRawSync } from "node:zlib";
+import { constants, deflateRawSync, deflateSync } from "node:zlib";
 import { ZipFile } from "yazl";
 import { MEGABYTE } from "@lidlift/core/limits";
 
@@ -53,6 +53,17 @@ export function createLargeStreamPdf(sizeMb: number): Buffer {
 	});
 	const trailer = `trailer\n<< /Size 5 /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF`;
 	return Buffer.from(body + xref + trailer, "latin1");
+}
+
+/** A PDF that cannot be opened without decoding `sizeMb` megabytes, from a cross-reference stream that is compressed twice. */
+export function createLargeXrefPdf(sizeMb: number): Buffer {
+	const stream = deflateSync(deflateSpaces(sizeMb)).toString("latin1");
+	const header = "%PDF-1.5\n";
+	const dictionary = `<< /Type /XRef /Size 2 /W [1 2 1] /Root 1 0 R /Length ${stream.length} /Filter [/FlateDecode /FlateDecode] >>`;
+	return Buffer.from(
+		`${header}1 0 obj\n${dictionary}\nstream\n${stream}\nendstream\nendobj\nstartxref\n${header.length}\n%%EOF`,
+		"latin1",
+	);
 }
 
 /** A play log of about 100 bytes a play, with Windows line ends and characters outside Latin-1. */

@@ -1,6 +1,10 @@
+import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
 import type { ServerDependencies } from "@lidlift/api/context";
 import { readSettings } from "@lidlift/env/settings";
 import { createLog } from "@lidlift/server/create-log";
+import { createProcessBundler } from "@lidlift/server/scripts/bundle-server";
 import { startServer } from "@lidlift/server/start-server";
 import { keepLogLine } from "./keep-log-line";
 import {
@@ -28,10 +32,14 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
 	const environment = await createTestEnvironment({ standIns, settings });
 	const logLines: string[] = [];
+	const bundleDirectory = fileURLToPath(
+		new URL(`../dist-${randomUUID()}`, import.meta.url),
+	);
 	try {
 		const server = await startServer({
 			...(standIns && environment.standIns.serverDependencies),
 			...parts,
+			getProcessEntry: createProcessBundler(bundleDirectory),
 			settings: readSettings(environment.settings),
 			log: createLog({
 				write: (line) => keepLogLine(logLines, line, onErrorLine),
@@ -45,6 +53,7 @@ export async function startTestServer({
 			async close() {
 				await server.close();
 				await environment.close();
+				await rm(bundleDirectory, { recursive: true, force: true });
 			},
 		};
 	} catch (error) {

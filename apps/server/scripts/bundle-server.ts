@@ -12,6 +12,9 @@ const RUNTIME_FILES = {
 	"thread-entry": "packages/api/src/threads/run-task.ts",
 };
 
+/** Importing es-toolkit would load hundreds of modules at the start of every isolated process. */
+const BUNDLED_PACKAGES = /^(@lidlift\/|es-toolkit$)/;
+
 /** Imports libraries by relative path: a bare name would resolve to the hoisted version, not the workspace's own. */
 function externalizeLibraries(outputDirectory: string): Plugin {
 	return {
@@ -23,7 +26,7 @@ function externalizeLibraries(outputDirectory: string): Plugin {
 					if (
 						pluginData?.isNested ||
 						isBuiltin(path) ||
-						path.startsWith("@lidlift/")
+						BUNDLED_PACKAGES.test(path)
 					)
 						return undefined;
 					const resolved = await resolve(path, {
@@ -42,18 +45,14 @@ function externalizeLibraries(outputDirectory: string): Plugin {
 	};
 }
 
-/**
- * Compiles the workspaces' TypeScript ahead of time, which saves the memory of a loader in every thread.
- * `entry` is relative to the repository root. Resolves to the path of the compiled entry.
- */
-export async function bundleServer(
-	entry: string,
+async function bundleEntries(
+	entryPoints: Record<string, string>,
 	outputDirectory: string,
-): Promise<string> {
+): Promise<void> {
 	await rm(outputDirectory, { recursive: true, force: true });
 	await build({
 		absWorkingDir: ROOT_DIRECTORY,
-		entryPoints: { main: entry, ...RUNTIME_FILES },
+		entryPoints,
 		outdir: outputDirectory,
 		bundle: true,
 		splitting: true,
@@ -64,5 +63,30 @@ export async function bundleServer(
 		// Resolves packages as Node does. The default adds the "module" condition.
 		conditions: [],
 	});
+}
+
+/**
+ * Compiles the workspaces' TypeScript ahead of time, which saves the memory of a loader in every thread.
+ * `entry` is relative to the repository root. Resolves to the path of the compiled entry.
+ */
+export async function bundleServer(
+	entry: string,
+	outputDirectory: string,
+): Promise<string> {
+	await bundleEntries({ main: entry, ...RUNTIME_FILES }, outputDirectory);
 	return join(outputDirectory, "main.js");
+}
+
+/**
+ * The `getProcessEntry` of a server that runs from source. It compiles at the first call.
+ * With a TypeScript loader, an isolated process would take seconds to start, and exceed its memory limit sooner.
+ */
+export function createProcessBundler(
+	outputDirectory: string,
+): () => Promise<string> {
+	let bundled: Promise<void> | undefined;
+	return async () => {
+		await (bundled ??= bundleEntries(RUNTIME_FILES, outputDirectory));
+		return join(outputDirectory, "process-entry.js");
+	};
 }

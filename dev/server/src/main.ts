@@ -1,6 +1,8 @@
+import { fileURLToPath } from "node:url";
 import { readSettings } from "@lidlift/env/settings";
 import { createLog } from "@lidlift/server/create-log";
 import { runUntilStopped } from "@lidlift/server/run-until-stopped";
+import { createProcessBundler } from "@lidlift/server/scripts/bundle-server";
 import { startServer } from "@lidlift/server/start-server";
 import { ensureDatabase } from "./ensure-database";
 import { freePortFrom } from "./free-port";
@@ -28,6 +30,9 @@ await runUntilStopped(async () => {
 
 	const server = await startServer({
 		...standIns.serverDependencies,
+		getProcessEntry: createProcessBundler(
+			fileURLToPath(new URL("../dist", import.meta.url)),
+		),
 		settings,
 		log: createLog().child({}, { level: "warn" }),
 	});

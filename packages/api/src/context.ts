@@ -10,6 +10,8 @@ import type { AnswerEngine } from "./features/rules/answer-engine";
 export interface ServerDependencies {
 	answerEngine?: AnswerEngine;
 	purchaseVerifier?: PurchaseVerifier;
+	/** For a server that runs from source: resolves to the path of a compiled process-entry.js. A build has its own. */
+	getProcessEntry?: () => Promise<string>;
 }
 
 /** One running server. */

@@ -3,6 +3,14 @@ import { once } from "node:events";
 import { Mutex } from "es-toolkit";
 import type { ApiError } from "@lidlift/core/http/api-error";
 import { oncePerServer } from "../context";
+import { MemoryBudget } from "./memory-budget";
+import {
+	LARGE_LIMITS,
+	MEMORY_BUDGET_MB,
+	MODULE_LIMITS,
+	STANDARD_LIMITS,
+	type ProcessLimits,
+} from "./process-limits";
 import {
 	unwrapResult,
 	type TaskModuleName,
@@ -11,43 +19,24 @@ import {
 	type TaskRunner,
 } from "./run-task";
 
-interface ProcessLimits {
-	/** The resident set size at which the process is killed. */
-	maxMemoryMb: number;
-	/** A larger young generation costs memory, and saves garbage collection time. */
-	youngGenerationMb: number;
-	taskTimeoutMs: number;
-	/** With 0, each task gets a new process, and so the whole of `maxMemoryMb`. */
-	idleTimeoutMs: number;
-}
-
-/**
- * A task that exceeds the first limits runs again under the second, so ordinary files never queue behind a large one.
- * The sum of `maxMemoryMb` is part of the memory requirement in docs/deployment.md.
- */
-const PROCESS_LIMITS: ProcessLimits[] = [
-	{
-		maxMemoryMb: 224,
-		youngGenerationMb: 12,
-		taskTimeoutMs: 15_000,
-		idleTimeoutMs: 15_000,
-	},
-	{
-		maxMemoryMb: 512,
-		youngGenerationMb: 48,
-		taskTimeoutMs: 5 * 60_000,
-		idleTimeoutMs: 0,
-	},
-];
-
-/** A child process, started on demand, that runs one task at a time. */
+/** A child process, started on demand, that runs one task at a time. It holds its share of `budget` until it exits. */
 class IsolatedProcess {
 	private readonly mutex = new Mutex();
 	private child: ChildProcess | undefined;
 	private timer: NodeJS.Timeout | undefined;
+	private exited: Promise<unknown> = Promise.resolve();
 	private isClosed = false;
 
-	constructor(private readonly limits: ProcessLimits) {}
+	constructor(
+		readonly limits: ProcessLimits,
+		private readonly budget: MemoryBudget,
+		private readonly getEntry = async (): Promise<string | URL> =>
+			new URL("./process-entry.js", import.meta.url),
+	) {}
+
+	get isIdle(): boolean {
+		return this.child?.connected === true && !this.mutex.isLocked;
+	}
 
 	/** Resolves to undefined if the task exceeded a limit or crashed the process. */
 	async runTask(
@@ -58,12 +47,15 @@ class IsolatedProcess {
 		signal?.addEventListener("abort", this.kill);
 		try {
 			this.throwIfCancelled(signal);
-			const result = await this.sendRequest(request);
+			if (!this.child?.connected) this.child = await this.startChild();
+			this.throwIfCancelled(signal);
+			const result = await this.sendRequest(this.child, request);
 			this.throwIfCancelled(signal);
 			return result;
 		} finally {
 			signal?.removeEventListener("abort", this.kill);
-			this.killAfter(this.limits.idleTimeoutMs);
+			const mustExit = this.isClosed || this.budget.hasWaiters;
+			this.killAfter(mustExit ? 0 : this.limits.idleTimeoutMs);
 			this.mutex.release();
 		}
 	}
@@ -79,21 +71,40 @@ class IsolatedProcess {
 			throw new Error("The server closed before the task finished");
 	}
 
-	private async sendRequest(
+	private async startChild(): Promise<ChildProcess> {
+		const { maxMemoryMb, youngGenerationMb } = this.limits;
+		const entry = await this.getEntry();
+		await this.exited;
+		return new Promise((resolve, reject) => {
+			this.exited = this.budget
+				.withReservation(maxMemoryMb, () => {
+					const child = fork(
+						entry,
+						[maxMemoryMb, youngGenerationMb].map(String),
+						{
+							execArgv: [],
+							serialization: "advanced",
+							// glibc otherwise keeps freed memory in an arena for each thread.
+							env: { ...process.env, MALLOC_ARENA_MAX: "2" },
+						},
+					);
+					resolve(child);
+					return once(child, "exit");
+				})
+				.catch(reject);
+		});
+	}
+
+	private sendRequest(
+		child: ChildProcess,
 		request: TaskRequest,
 	): Promise<TaskResult | undefined> {
-		if (!this.child?.connected)
-			this.child = fork(
-				new URL("./process-entry.js", import.meta.url),
-				[this.limits.maxMemoryMb, this.limits.youngGenerationMb].map(String),
-				{ execArgv: [], serialization: "advanced" },
-			);
 		const listeners = new AbortController();
-		const reply = once(this.child, "message", listeners);
-		const exit = once(this.child, "exit", listeners);
+		const reply = once(child, "message", listeners);
+		const exit = once(child, "exit", listeners);
 		this.killAfter(this.limits.taskTimeoutMs);
 		// A failed send means that the process has ended, which `exit` reports.
-		this.child.send(request, () => {});
+		child.send(request, () => {});
 		return Promise.race([
 			reply.then(([result]) => result as TaskResult),
 			exit.then(([exitCode, killSignal]) => {
@@ -110,23 +121,33 @@ class IsolatedProcess {
 		else this.timer = setTimeout(this.kill, delayMs).unref();
 	}
 
-	private readonly kill = (): void => {
+	readonly kill = (): void => {
 		this.child?.kill("SIGKILL");
 		this.child = undefined;
 	};
 }
 
-const getProcesses = oncePerServer((context) =>
-	PROCESS_LIMITS.map((limits) => {
-		const isolatedProcess = new IsolatedProcess(limits);
-		context.onClose(() => isolatedProcess.close());
-		return isolatedProcess;
-	}),
-);
+/** One process for each set of limits, in the order in which they are tried and reclaimed. */
+const getProcesses = oncePerServer((context) => {
+	const budget: MemoryBudget = new MemoryBudget(MEMORY_BUDGET_MB, () =>
+		processes.find(({ isIdle }) => isIdle)?.kill(),
+	);
+	const processes = [
+		STANDARD_LIMITS,
+		...Object.values(MODULE_LIMITS),
+		LARGE_LIMITS,
+	].map(
+		(limits) => new IsolatedProcess(limits, budget, context.getProcessEntry),
+	);
+	context.onClose(() =>
+		processes.forEach((isolatedProcess) => isolatedProcess.close()),
+	);
+	return processes;
+});
 
 /**
- * For code that parses a user's file: runs a module's exported functions under limits on memory and time that hold for
- * any library. A task must be safe to repeat, and its result must be small.
+ * For work whose cost depends on a user's input: runs a module's exported functions under limits on memory and time that
+ * hold for any library. A task must be safe to repeat, and its result must be small.
  * `isLarge` skips the first limits, for tasks that are expected to exceed them.
  */
 export function createIsolatedRunner<ModuleName extends TaskModuleName>(
@@ -134,10 +155,11 @@ export function createIsolatedRunner<ModuleName extends TaskModuleName>(
 	createLimitError: () => ApiError,
 	{ isLarge = false } = {},
 ): TaskRunner<ModuleName> {
+	const firstLimits = MODULE_LIMITS[moduleName] ?? STANDARD_LIMITS;
+	const attempts = isLarge ? [LARGE_LIMITS] : [firstLimits, LARGE_LIMITS];
 	return async (context, taskName, input, signal) => {
-		for (const isolatedProcess of getProcesses(context).slice(
-			isLarge ? 1 : 0,
-		)) {
+		for (const isolatedProcess of getProcesses(context)) {
+			if (!attempts.includes(isolatedProcess.limits)) continue;
 			const result = await isolatedProcess.runTask(
 				{ moduleName, taskName, input },
 				signal,

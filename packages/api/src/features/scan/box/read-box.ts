@@ -15,6 +15,9 @@ import {
 	type Mask,
 } from "./masks";
 
+// A scan decodes its photo in the process that reads it, so it needs only one share of the memory budget.
+export { decodePhoto } from "../../photos/photo-tasks";
+
 /** A line of print on the box. */
 export interface Reading extends Bounds {
 	text: string;
@@ -63,7 +66,7 @@ async function createMasks(
 	];
 }
 
-/** Runs in a worker thread. The Tesseract worker is created once per thread. */
+/** The Tesseract worker is created once for each isolated process. */
 export async function readBox({
 	pixels,
 	rotation,

@@ -4,9 +4,9 @@ import { ApiError } from "@lidlift/core/http/api-error";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Context } from "../../../context";
 import { rateLimit } from "../../../rate-limits/rate-limit";
-import { createThreadPool } from "../../../threads/thread-pool";
+import { createIsolatedRunner } from "../../../threads/isolated-process";
 import { requireMember } from "../../membership/is-member";
-import { runPhotoTask } from "../../photos/run-photo-task";
+import { createPhotoLimitError } from "../../photos/run-photo-task";
 import { guessTitleColors, guessTitles } from "./guess-titles";
 import { matchTitles } from "./match-titles";
 import type { OcrPass, Reading } from "./read-box";
@@ -33,11 +33,7 @@ const ROTATED_PASSES = [90, 270, 180].map((rotation) => ({
 	maxLineCount: 5,
 }));
 
-const runInThread = createThreadPool(
-	"ocr",
-	// The idle timeout keeps Tesseract loaded between consecutive scans.
-	{ maxThreads: 1, idleTimeout: 120_000 },
-);
+const runScanTask = createIsolatedRunner("ocr", createPhotoLimitError);
 
 const scanRateLimit = rateLimit({
 	name: "box-scans",
@@ -61,24 +57,27 @@ export async function scanBox(
 	await scanRateLimit.spend(context, viewer.id);
 	const timeoutSignal = AbortSignal.timeout(OCR_TIMEOUT_MS);
 
+	function rejectTimeout(error: unknown): never {
+		if (!timeoutSignal.aborted) throw error;
+		throw new ApiError(429, "busy", "The scanner is busy. Try again shortly.");
+	}
+
 	const decodePhoto = memoize((longestSide: number) =>
-		runPhotoTask(context, "decodePhoto", { source: path, longestSide }),
+		runScanTask(
+			context,
+			"decodePhoto",
+			{ source: path, longestSide },
+			timeoutSignal,
+		).catch(rejectTimeout),
 	);
 
 	async function runPass(pass: OcrPass, earlierReadings: Reading[] = []) {
-		const readings = await runInThread(
+		const readings = await runScanTask(
 			context,
 			"readBox",
 			{ ...pass, pixels: await decodePhoto(pass.maxImageSize) },
 			timeoutSignal,
-		).catch((error: unknown) => {
-			if (!timeoutSignal.aborted) throw error;
-			throw new ApiError(
-				429,
-				"busy",
-				"The scanner is busy. Try again shortly.",
-			);
-		});
+		).catch(rejectTimeout);
 		const guesses = guessTitles([...earlierReadings, ...readings]);
 		const matches = await matchTitles(context.db, viewer.id, guesses);
 		return {
