@@ -38,6 +38,15 @@ export const base = [
 		rules: {
 			"react-hooks/rules-of-hooks": "error",
 			"react-hooks/exhaustive-deps": "error",
+			"no-restricted-syntax": [
+				"error",
+				{
+					selector:
+						':matches(JSXFragment, JSXElement[openingElement.name.name=/^(View|Touchable|Card)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"][expression.raw=/^"/])',
+					message:
+						"A browser renders this string, but a phone needs a <Text> around it.",
+				},
+			],
 		},
 	},
 	{

@@ -34,7 +34,6 @@ export function ShelfControls({
 
 	return (
 		<>
-			{" "}
 			<View className={wide ? "flex-row items-start gap-4" : "gap-2.5"}>
 				<Segmented
 					label="List"
