@@ -6,6 +6,7 @@ import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400R
 import { JetBrainsMono_600SemiBold } from "@expo-google-fonts/jetbrains-mono/600SemiBold";
 import { FontDisplay, useFonts } from "expo-font";
 import { Platform } from "react-native";
+import { glyphFonts } from "@lidlift/ui/icon";
 
 const files = {
 	Geist_400Regular,
@@ -14,6 +15,7 @@ const files = {
 	Geist_700Bold,
 	JetBrainsMono_400Regular,
 	JetBrainsMono_600SemiBold,
+	...glyphFonts,
 };
 
 const fonts = Object.fromEntries(

@@ -2,6 +2,7 @@ import { cva } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { cn } from "../lib/cn";
 import { Icon, type IconName } from "./icon";
+import { memoizeControl } from "./memoize-control";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -34,7 +35,7 @@ interface ButtonProps extends Omit<TouchableProps, "children"> {
 	busy?: boolean;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
 	label,
 	icon,
 	variant = "outline",
@@ -71,4 +72,4 @@ export function Button({
 			</Text>
 		</Touchable>
 	);
-}
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "../lib/cn";
 import { Icon, type IconName } from "./icon";
+import { memoizeControl } from "./memoize-control";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
@@ -17,7 +18,7 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
 	slim?: boolean;
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
 	label,
 	icon,
 	leading,
@@ -65,4 +66,4 @@ export function Chip({
 			</View>
 		</Touchable>
 	);
-}
+});

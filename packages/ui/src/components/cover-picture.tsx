@@ -25,15 +25,17 @@ export function CoverPicture({
 				backgroundColor: art.ground,
 			}}
 		>
-			<Svg
-				width="100%"
-				height="100%"
-				viewBox={`0 0 ${COVER_SIDE} ${COVER_SIDE}`}
-			>
-				{art.layers.map(({ fill, path }, index) => (
-					<Path key={index} d={path} fill={fill} />
-				))}
-			</Svg>
+			{!source && (
+				<Svg
+					width="100%"
+					height="100%"
+					viewBox={`0 0 ${COVER_SIDE} ${COVER_SIDE}`}
+				>
+					{art.layers.map(({ fill, path }, index) => (
+						<Path key={index} d={path} fill={fill} />
+					))}
+				</Svg>
+			)}
 			{title && (
 				<View
 					className="absolute inset-x-0 bottom-0 justify-center"

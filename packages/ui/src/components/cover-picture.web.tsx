@@ -25,15 +25,17 @@ export function CoverPicture({
 				backgroundColor: art.ground,
 			}}
 		>
-			<svg
-				aria-hidden
-				className="absolute h-full w-full"
-				viewBox={`0 0 ${COVER_SIDE} ${COVER_SIDE}`}
-			>
-				{art.layers.map(({ fill, path }, index) => (
-					<path key={index} d={path} fill={fill} />
-				))}
-			</svg>
+			{!source && (
+				<svg
+					aria-hidden
+					className="absolute h-full w-full"
+					viewBox={`0 0 ${COVER_SIDE} ${COVER_SIDE}`}
+				>
+					{art.layers.map(({ fill, path }, index) => (
+						<path key={index} d={path} fill={fill} />
+					))}
+				</svg>
+			)}
 			{title && (
 				<div
 					className="absolute inset-x-0 bottom-0 flex flex-col justify-center"

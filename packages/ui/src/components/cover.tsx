@@ -18,7 +18,7 @@ interface CoverProps {
 	titleMode?: "decorative" | "label" | "none";
 }
 
-/** The real cover where there is one. The drawing shows until it has loaded, and stays if it fails. */
+/** The real cover where there is one. Otherwise, or if it fails to load, a drawing. */
 export const Cover = memo(function Cover({
 	name,
 	url,
@@ -28,8 +28,11 @@ export const Cover = memo(function Cover({
 }: CoverProps) {
 	const [brokenUrl, setBrokenUrl] = useState<string>();
 	const resolveSource = use(CoverSourceContext);
-	const source = url ? resolveSource(url) : undefined;
-	const hasTitle = titleMode !== "none" && estimatedSize >= MIN_TITLED_SIZE;
+	const resolvedSource = url ? resolveSource(url) : undefined;
+	const source = resolvedSource?.uri === brokenUrl ? undefined : resolvedSource;
+	const hasTitle =
+		estimatedSize >= MIN_TITLED_SIZE &&
+		(titleMode === "label" || (titleMode === "decorative" && !source));
 	const title = hasTitle
 		? {
 				text: name,
@@ -43,7 +46,7 @@ export const Cover = memo(function Cover({
 			size={size}
 			title={title}
 			isLabel={titleMode === "label"}
-			source={source?.uri === brokenUrl ? undefined : source}
+			source={source}
 			onError={() => setBrokenUrl(source?.uri)}
 		/>
 	);

@@ -20,17 +20,29 @@ async function loadIconSet(): Promise<void> {
 	}
 }
 
-export function Glyph({ name, size, color }: GlyphProps): ReactNode {
+export function Glyph({
+	name,
+	size,
+	color,
+	...ariaProps
+}: GlyphProps): ReactNode {
 	const iconSet = useStore(iconSetStore);
 	useEffect(() => {
 		if (!isRequested) void loadIconSet();
 	}, []);
 
-	if (!iconSet) return null;
-	const font = `${size}px/1 ${iconSet.getFontFamily()}`;
+	const font = iconSet ? `${size}px/1 ${iconSet.getFontFamily()}` : undefined;
 	return (
-		<span style={{ font, color, userSelect: "none" }}>
-			{String.fromCodePoint(Number(iconSet.glyphMap[name]))}
+		// The fixed size prevents a layout shift while the font loads.
+		<span
+			{...ariaProps}
+			className="relative block shrink-0 select-none"
+			style={{ width: size, height: size, font, color }}
+		>
+			{iconSet && String.fromCodePoint(Number(iconSet.glyphMap[name]))}
 		</span>
 	);
 }
+
+/** The font is loaded with its chunk. */
+export const glyphFonts: Record<string, string | number> = {};

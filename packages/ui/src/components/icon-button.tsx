@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { cn } from "../lib/cn";
 import type { Tone } from "../lib/colors";
 import { Icon, type IconName } from "./icon";
+import { memoizeControl } from "./memoize-control";
 import { Touchable, type TouchableProps } from "./touchable";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
@@ -11,7 +12,7 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
 	outlined?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
 	icon,
 	label,
 	tone,
@@ -32,4 +33,4 @@ export function IconButton({
 			<Icon name={icon} tone={tone} size={outlined ? 20 : 24} />
 		</Touchable>
 	);
-}
+});

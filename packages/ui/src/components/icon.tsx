@@ -1,9 +1,10 @@
 import { memo } from "react";
-import { View } from "react-native";
 import type { Tone } from "../lib/colors";
 import type { GlyphProps } from "../lib/glyph-props";
 import { useColors } from "../lib/theme";
 import { Glyph } from "./glyph";
+
+export { glyphFonts } from "./glyph";
 
 export type IconName = GlyphProps["name"];
 
@@ -23,14 +24,13 @@ export const Icon = memo(function Icon({
 }: IconProps) {
 	const color = useColors()[tone];
 	return (
-		// The fixed size prevents a layout shift while the font loads.
-		<View
-			style={{ width: size, height: size }}
+		<Glyph
+			name={name}
+			size={size}
+			color={color}
 			{...(label
-				? { accessible: true, role: "img", "aria-label": label }
+				? { role: "img", "aria-label": label }
 				: { "aria-hidden": true })}
-		>
-			<Glyph name={name} size={size} color={color} />
-		</View>
+		/>
 	);
 });

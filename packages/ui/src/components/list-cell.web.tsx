@@ -1,9 +1,4 @@
-import {
-	useLayoutEffect,
-	useRef,
-	type KeyboardEvent,
-	type ReactNode,
-} from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 import type { ViewProps } from "react-native";
 import { MeasuredCell } from "./measured-cell";
 
@@ -37,18 +32,8 @@ function findNextTabStop(
 /** FlashList recycles cells without reordering the DOM, so Tab is redirected to follow `index`. */
 export function ListCell({
 	index,
-	onLayout,
 	...props
 }: ViewProps & { index: number }): ReactNode {
-	// react-native-web reports a layout after a timeout, to the handler that it had before. FlashList throws if that handler's index is no longer in the list.
-	const onLayoutRef = useRef(onLayout);
-	useLayoutEffect(() => {
-		onLayoutRef.current = onLayout;
-		return () => {
-			onLayoutRef.current = undefined;
-		};
-	}, [onLayout]);
-
 	function handleKeyDown(event: KeyboardEvent<HTMLElement>) {
 		const { key, shiftKey: isBackward, currentTarget: cell, target } = event;
 		if (key !== "Tab" || target !== getTabStops(cell, isBackward).at(-1))
@@ -66,11 +51,5 @@ export function ListCell({
 	}
 
 	const webProps = { dataSet: { index }, onKeyDown: handleKeyDown };
-	return (
-		<MeasuredCell
-			{...webProps}
-			{...props}
-			onLayout={(event) => onLayoutRef.current?.(event)}
-		/>
-	);
+	return <MeasuredCell {...webProps} {...props} />;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { cn } from "../lib/cn";
 import type { Tone } from "../lib/colors";
 import { Icon, type IconName } from "./icon";
+import { memoizeControl } from "./memoize-control";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
@@ -15,7 +16,7 @@ interface TextButtonProps extends Omit<TouchableProps, "children"> {
 	dropdown?: boolean;
 }
 
-export function TextButton({
+export const TextButton = memoizeControl(function TextButton({
 	label,
 	hideLabel,
 	icon,
@@ -42,4 +43,4 @@ export function TextButton({
 			{dropdown && <Icon name="chevron-down" tone={tone} size={16} />}
 		</Touchable>
 	);
-}
+});

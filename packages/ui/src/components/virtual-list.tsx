@@ -3,7 +3,7 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { useDeferredValue, type ReactNode, type Ref } from "react";
 import { Platform } from "react-native";
 import { ListCell } from "./list-cell";
 import { useRefreshControl } from "./pull-to-refresh";
@@ -22,17 +22,20 @@ const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
  * Cells are keyed by index. With `keyExtractor`, FlashList 2 can keep a cell past the end of data that was reordered
  * and then shortened, and throws "not enough layouts" (Shopify/flash-list#2440). Give a stateful row its own `key`.
  */
-export type VirtualListProps<Item> = Omit<FlashListProps<Item>, "keyExtractor">;
+export type VirtualListProps<Item> = Omit<
+	FlashListProps<Item>,
+	"keyExtractor"
+> & { ref?: Ref<FlashListRef<Item>> };
 
 /** FlashList with the app's defaults. */
-export function VirtualList<Item>(
-	props: VirtualListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
 	const refreshControl = useRefreshControl();
+	// The first paint does not wait for the rows below the screen.
+	const isFirstRender = useDeferredValue(false, true);
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
-			drawDistance={DRAW_DISTANCE}
+			drawDistance={isFirstRender ? 0 : DRAW_DISTANCE}
 			// react-native-web would blur the field on any scroll, a programmatic one included.
 			keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 			keyboardShouldPersistTaps="handled"

@@ -4,4 +4,7 @@ export interface GlyphProps {
 	name: keyof typeof MaterialCommunityIcons.glyphMap;
 	size: number;
 	color: string;
+	role?: "img";
+	"aria-label"?: string;
+	"aria-hidden"?: boolean;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { plural } from "@lidlift/core/words";
 import { Icon } from "@lidlift/ui/icon";
 import { ListRow } from "@lidlift/ui/list-row";
+import { memoizeControl } from "@lidlift/ui/memoize-control";
 import { Text } from "@lidlift/ui/text";
 
 export interface Choice {
@@ -22,7 +23,7 @@ const ICONS = {
 	radio: { selected: "radiobox-marked", empty: "radiobox-blank" },
 } as const;
 
-export function ChoiceRow({
+export const ChoiceRow = memoizeControl(function ChoiceRow({
 	choice,
 	role,
 	isSelected,
@@ -45,4 +46,4 @@ export function ChoiceRow({
 			onPress={onPress}
 		/>
 	);
-}
+});
