@@ -17,21 +17,25 @@ export function GameName({
 	favorite,
 	compact,
 }: GameNameProps): ReactNode {
+	const title = (
+		<Text
+			variant="strong"
+			numberOfLines={2}
+			className={
+				compact
+					? "mt-1 shrink text-[13px] leading-[16px]"
+					: "shrink text-[15px] leading-[20px]"
+			}
+		>
+			{name}
+			{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}
+		</Text>
+	);
+	if (!favorite) return title;
 	return (
 		<View className="flex-row items-center gap-1">
-			<Text
-				variant="strong"
-				numberOfLines={2}
-				className={
-					compact
-						? "shrink text-[13px] leading-[16px]"
-						: "shrink text-[15px] leading-[20px]"
-				}
-			>
-				{name}
-				{year ? <Text variant="mono"> {describeYear(year)}</Text> : null}
-			</Text>
-			{favorite && <Icon name="star" tone="win" size={15} label="Favorite" />}
+			{title}
+			<Icon name="star" tone="win" size={15} label="Favorite" />
 		</View>
 	);
 }

@@ -31,20 +31,20 @@ interface Filtered<Item> {
 /** Null where the game doesn't say. */
 type Answer = boolean | null;
 
-function atMost(value: number | null, limit?: number): Answer {
-	return limit === undefined || (value === null ? null : value <= limit);
+/** Three-valued AND. */
+function combineAnswers(a: Answer, b: Answer): Answer {
+	return a === false || b === false ? false : a && b;
 }
 
-function atLeast(value: number | null, limit?: number): Answer {
-	return limit === undefined || (value === null ? null : value >= limit);
+function isInRange(value: number | null, min: number, max: number): Answer {
+	return value === null ? null : value >= min && value <= max;
 }
 
 /** A range with one bound is open at the other end, as its label ("2+") says. */
 function fitsPlayerCount(
 	{ minPlayers, maxPlayers }: GameFacts,
-	playerCount?: number,
+	playerCount: number,
 ): Answer {
-	if (playerCount === undefined) return true;
 	if (minPlayers === null && maxPlayers === null) return null;
 	return (
 		playerCount >= (minPlayers ?? 1) && playerCount <= (maxPlayers ?? Infinity)
@@ -61,16 +61,25 @@ export function matchFacts(
 	{ players, bestAt, maxMinutes, difficulty }: Filters,
 	options?: FilterOptions,
 ): Answer {
-	const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
-	const answers: Answer[] = [
-		fitsPlayerCount(game, players) ?? (options?.keepUnknownPlayers || null),
-		bestAt === undefined || (game.bestPlayerCounts?.includes(bestAt) ?? null),
-		atMost(game.playMinutes, maxMinutes),
-		atLeast(shownDifficulty, difficulty?.min),
-		atMost(shownDifficulty, difficulty?.max),
-	];
-	if (answers.includes(false)) return false;
-	return answers.includes(null) ? null : true;
+	let answer: Answer = true;
+	if (players !== undefined)
+		answer =
+			fitsPlayerCount(game, players) ?? (options?.keepUnknownPlayers || null);
+	if (bestAt !== undefined)
+		answer = combineAnswers(
+			answer,
+			game.bestPlayerCounts?.includes(bestAt) ?? null,
+		);
+	if (maxMinutes !== undefined)
+		answer = combineAnswers(answer, isInRange(game.playMinutes, 0, maxMinutes));
+	if (difficulty) {
+		const shownDifficulty = game.difficulty && roundDifficulty(game.difficulty);
+		answer = combineAnswers(
+			answer,
+			isInRange(shownDifficulty, difficulty.min, difficulty.max),
+		);
+	}
+	return answer;
 }
 
 /** Returns `items` itself when there are no `tags`. */

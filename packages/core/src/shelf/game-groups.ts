@@ -65,7 +65,7 @@ const indexExpansions = memoizeByIdentity(
 		items: readonly Item[],
 	): ReadonlyMap<string, Item[]> => {
 		const byBaseId = new Map<string, Item[]>();
-		for (const item of items) {
+		for (const item of items.filter(({ game }) => game.baseGameIds.length)) {
 			for (const baseId of item.game.baseGameIds) {
 				const expansions = byBaseId.get(baseId);
 				if (expansions) expansions.push(item);
@@ -73,10 +73,10 @@ const indexExpansions = memoizeByIdentity(
 			}
 		}
 		const index = new Map<string, Item[]>();
-		for (const { game } of items) {
+		items.forEach(({ game }) => {
 			const expansions = byBaseId.get(game.id);
 			if (expansions && !game.isExpansion) index.set(game.id, expansions);
-		}
+		});
 		return index;
 	},
 );
@@ -113,8 +113,8 @@ export function filterGameGroups<Item extends GameItem>(
 	const matchedExpansions = new Set<Item>();
 	let unknown = 0;
 
-	for (const item of items) {
-		if (nestedItems.has(item)) continue;
+	items.forEach((item) => {
+		if (item.game.baseGameIds.length > 0 && nestedItems.has(item)) return;
 		const { game } = item;
 		const isMatch = matchFacts(game, filters, options);
 		const requiredExpansion =
@@ -126,11 +126,11 @@ export function filterGameGroups<Item extends GameItem>(
 					)
 				: undefined;
 		if (isMatch === null) unknown++;
-		if (!isMatch && !requiredExpansion) continue;
+		if (!isMatch && !requiredExpansion) return;
 		const expansions = expansionsByBaseId.get(game.id) ?? NO_EXPANSIONS;
-		for (const expansion of expansions) matchedExpansions.add(expansion);
+		expansions.forEach((expansion) => matchedExpansions.add(expansion));
 		groups.push({ item, expansions, requiredExpansion });
-	}
+	});
 	return {
 		groups,
 		matches: [...groups.map(({ item }) => item), ...matchedExpansions],

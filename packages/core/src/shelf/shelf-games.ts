@@ -1,10 +1,9 @@
-import { indexCopies } from "../copies/copy-index";
 import { getExactRating } from "../games/ratings";
 import type { Game } from "../games/schemas";
 import type { Library } from "../library";
 import { getBorrowerName } from "../loans/describe-loan";
 import { findAwayGameIds, indexOpenLoans } from "../loans/open-loans";
-import type { PlayTally } from "./play-tallies";
+import type { PlayTallies, PlayTally } from "./play-tallies";
 import type { ShelfEntry } from "./schemas";
 
 /** A shelf entry with all that the shelf shows, filters or sorts by. */
@@ -26,66 +25,78 @@ export interface ShelfGame
 	priority: number | null;
 }
 
-export function listShelfGames(
-	{
-		shelf,
-		games,
-		personal,
-		copies,
-		loans,
-		wishes,
-		...borrowers
-	}: Pick<
-		Library,
-		| "shelf"
-		| "games"
-		| "personal"
-		| "copies"
-		| "loans"
-		| "wishes"
-		| "people"
-		| "guests"
-	>,
-	tallies: ReadonlyMap<string, PlayTally>,
-): ShelfGame[] {
+/** Without play counts, which `addPlayTallies` fills in. */
+export function listShelfGames({
+	shelf,
+	games,
+	personal,
+	copies,
+	loans,
+	wishes,
+	...borrowers
+}: Pick<
+	Library,
+	| "shelf"
+	| "games"
+	| "personal"
+	| "copies"
+	| "loans"
+	| "wishes"
+	| "people"
+	| "guests"
+>): ShelfGame[] {
 	const awayGameIds = findAwayGameIds(loans, copies);
-	const copiesByGameId = indexCopies(copies);
 	const loansByGameId = indexOpenLoans(loans);
-	const nameCounts = new Map<string | undefined, number>();
-	for (const gameId of shelf.keys()) {
-		const name = games.get(gameId)?.name;
-		nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
-	}
-	return [...shelf.values()].flatMap(
-		({ gameId, status, tags, addedAt, addedBy }) => {
-			const game = games.get(gameId);
-			if (!game) return [];
-			const rating = getExactRating(personal.get(gameId));
-			const favorite = personal.get(gameId)?.favorite ?? false;
-			const { playCount = 0, lastPlayedOn = null } = tallies.get(gameId) ?? {};
-			return {
-				game,
-				status,
-				tags,
-				addedAt,
-				addedBy,
-				rating,
-				favorite,
-				playCount,
-				lastPlayedOn,
-				hasNamesake: nameCounts.get(game.name) !== 1,
-				borrowerNames: loansByGameId
-					.get(gameId)
-					?.map((loan) => getBorrowerName(loan, borrowers))
-					.join(", "),
-				isAway: awayGameIds.has(gameId),
-				isForTrade:
-					copiesByGameId
-						.get(gameId)
-						?.some((copy) => copy.status === "forTrade") ?? false,
-				priority:
-					(status === "wishlist" && wishes.get(gameId)?.priority) || null,
-			};
-		},
-	);
+	const tradedGameIds = new Set<string>();
+	copies.forEach(({ gameId, status }) => {
+		if (status === "forTrade") tradedGameIds.add(gameId);
+	});
+
+	const items: ShelfGame[] = [];
+	const itemsByName = new Map<string, ShelfGame>();
+	shelf.forEach(({ gameId, status, tags, addedAt, addedBy }) => {
+		const game = games.get(gameId);
+		if (!game) return;
+		const personalData = personal.get(gameId);
+		const namesake = itemsByName.get(game.name);
+		if (namesake) namesake.hasNamesake = true;
+		const item: ShelfGame = {
+			game,
+			status,
+			tags,
+			addedAt,
+			addedBy,
+			rating: getExactRating(personalData),
+			favorite: personalData?.favorite ?? false,
+			playCount: 0,
+			lastPlayedOn: null,
+			hasNamesake: namesake !== undefined,
+			borrowerNames: loansByGameId
+				.get(gameId)
+				?.map((loan) => getBorrowerName(loan, borrowers))
+				.join(", "),
+			isAway: awayGameIds.has(gameId),
+			isForTrade: tradedGameIds.has(gameId),
+			priority: (status === "wishlist" && wishes.get(gameId)?.priority) || null,
+		};
+		items.push(item);
+		itemsByName.set(game.name, item);
+	});
+	return items;
+}
+
+export function addPlayTallies(
+	items: readonly ShelfGame[],
+	tallies: PlayTallies,
+): ShelfGame[] {
+	return items.map((item) => {
+		const tally = tallies.get(item.game.id);
+		return tally
+			? {
+					...item,
+					playCount: tally.playCount,
+					lastPlayedOn: tally.lastPlayedOn,
+				}
+			: item;
+	});
 }

@@ -182,6 +182,27 @@ describe("a person's own shelf", () => {
 			more: { playCount: 1, lastPlayedOn: "2026-02-01" },
 		});
 	});
+
+	test("a newer play is added to a copy of the earlier tallies", () => {
+		const createPlay = (gameId, playedOn) => ({
+			gameId,
+			expansionIds: [],
+			playedOn,
+		});
+		const plays = [
+			createPlay("azul", "2026-02-01"),
+			createPlay("root", "2026-01-01"),
+		];
+		const earlierTallies = tallyPlays(plays);
+
+		const tallies = tallyPlays([createPlay("root", "2026-03-01"), ...plays]);
+
+		expect([...tallies]).toEqual([
+			["root", { playCount: 2, lastPlayedOn: "2026-03-01" }],
+			["azul", { playCount: 1, lastPlayedOn: "2026-02-01" }],
+		]);
+		expect(earlierTallies.get("root").playCount).toBe(1);
+	});
 });
 
 test("a manual entry doubles a shelved game of its name, unless the years differ", () => {

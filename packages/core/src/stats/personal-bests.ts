@@ -1,4 +1,4 @@
-import { findAddedPlays } from "../plays/added-plays";
+import { summarizeIncrementally } from "../plays/added-plays";
 import type { Participant, Play } from "../plays/schemas";
 
 /** Plays marked lowest-wins keep a record of their own. */
@@ -84,16 +84,9 @@ export function findPersonalBests(
 export function createPersonalBestsFinder(
 	profileId: string,
 ): (plays: readonly Play[]) => PersonalBests {
-	let previousPlays: readonly Play[] = [];
-	let bests = NO_BESTS;
-	return (plays) => {
-		const addedPlays = findAddedPlays(previousPlays, plays);
-		bests = addedPlays
-			? findPersonalBests(addedPlays, profileId, bests)
-			: findPersonalBests(plays, profileId);
-		previousPlays = plays;
-		return bests;
-	};
+	return summarizeIncrementally<PersonalBests>((plays, earlierBests) =>
+		findPersonalBests(plays, profileId, earlierBests),
+	);
 }
 
 /** `bests` may cover an earlier version of the score's play. A game's first score beats nothing, even when it is corrected. */

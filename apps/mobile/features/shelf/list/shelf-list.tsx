@@ -1,5 +1,4 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useMutation } from "@tanstack/react-query";
 import {
 	memo,
 	useCallback,
@@ -8,13 +7,12 @@ import {
 	useMemo,
 	useRef,
 } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { ErrorState } from "@lidlift/ui/error-state";
+import { ScreenList } from "@lidlift/ui/screen-list";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
-import { VirtualList } from "@lidlift/ui/virtual-list";
 import { useLoadState } from "@/lib/library/use-load-state";
-import { usePull } from "@/lib/library/use-pull";
 import { useNestedRows, type NestedRow } from "../expansions/use-nested-rows";
 import { NoMatches } from "./no-matches";
 import { ShelfControls } from "./shelf-controls";
@@ -30,8 +28,17 @@ interface ShelfListProps {
 	selection: Selection;
 }
 
-/** More lines of games than any screen shows at once. */
+/** One list cell holds a line of the grid, so that the list measures each line once. */
+type Line = NestedRow<ShelfGame>[];
+
+/** More lines than any screen shows at once. */
 const FIRST_PAINT_LINE_COUNT = 30;
+
+function splitIntoLines(rows: NestedRow<ShelfGame>[], columns: number): Line[] {
+	return Array.from({ length: Math.ceil(rows.length / columns) }, (_, index) =>
+		rows.slice(index * columns, (index + 1) * columns),
+	);
+}
 
 // Memoized, because its parent renders again on every navigation.
 export const ShelfList = memo(function ShelfList({
@@ -39,44 +46,50 @@ export const ShelfList = memo(function ShelfList({
 	layout,
 	selection: { ids, toggle, select },
 }: ShelfListProps) {
-	const list = useRef<FlashListRef<NestedRow<ShelfGame>>>(null);
-	const refresh = useMutation({ mutationFn: usePull() });
+	const list = useRef<FlashListRef<Line>>(null);
 	const { order, query } = shelf.view;
 	const { columns, tileSize } = layout;
-	const grid = columns > 1;
 	// A search must show what it found, and a selection everything that it can act on.
 	const { rows, toggleGroup } = useNestedRows(
 		shelf.groups,
 		query !== "" || ids !== null,
 	);
+	const lines = useMemo(() => splitIntoLines(rows, columns), [rows, columns]);
 
-	// The list computes a layout for every row that it is given, so a new view is painted with its first rows.
+	// The list computes a layout for every line that it is given, so a new view is painted with its first lines.
 	// Compared by value, because shortening a scrolled list would lose its offset.
 	const viewKey = JSON.stringify(shelf.view);
 	const isNewView = useDeferredValue(viewKey, "") !== viewKey;
-	const firstRows = useMemo(
-		() => rows.slice(0, FIRST_PAINT_LINE_COUNT * columns),
-		[rows, columns],
+	const firstLines = useMemo(
+		() => lines.slice(0, FIRST_PAINT_LINE_COUNT),
+		[lines],
 	);
 	const history = useLoadState("plays");
 
 	// The search box is the one control that stays in reach far down the list.
 	useEffect(() => list.current?.scrollToTop(), [query]);
 
-	const renderItem = useCallback(
-		({ item: { item, ...nesting } }: { item: NestedRow<ShelfGame> }) => (
-			<ShelfItem
-				{...item}
-				{...nesting}
-				order={order}
-				hasPlayCounts={history.ready}
-				tileSize={tileSize}
-				selected={ids?.has(item.game.id)}
-				onToggle={toggle}
-				onToggleGroup={toggleGroup}
-			/>
-		),
-		[order, history.ready, tileSize, ids, toggle, toggleGroup],
+	const renderLine = useCallback(
+		({ item: line }: { item: Line }) => {
+			const items = line.map(({ item, ...nesting }, column) => (
+				<ShelfItem
+					key={column}
+					{...item}
+					{...nesting}
+					order={order}
+					hasPlayCounts={history.ready}
+					tileSize={tileSize}
+					selected={ids?.has(item.game.id)}
+					onToggle={toggle}
+					onToggleGroup={toggleGroup}
+				/>
+			));
+			if (columns === 1) return <>{items}</>;
+			while (items.length < columns)
+				items.push(<View key={items.length} className="flex-1" />);
+			return <View className="flex-row gap-2.5 pb-3">{items}</View>;
+		},
+		[order, history.ready, columns, tileSize, ids, toggle, toggleGroup],
 	);
 
 	if (!history.ready && shelf.view.only.includes("unplayed"))
@@ -91,40 +104,24 @@ export const ShelfList = memo(function ShelfList({
 			</>
 		);
 	return (
-		// Out into the screen's margin, so that the scroll bar doesn't lie over the rows.
-		<View className="-mx-4 flex-1">
-			<VirtualList
-				key={columns}
-				ref={list}
-				data={isNewView ? firstRows : rows}
-				numColumns={columns}
-				renderItem={renderItem}
-				contentContainerStyle={{
-					paddingHorizontal: grid ? 11 : 16,
-					paddingBottom: 24,
-				}}
-				ListHeaderComponent={
-					<View className={grid ? "px-[5px] pb-1" : undefined}>
-						<ShelfControls shelf={shelf} />
-						{shelf.listed.length > 0 && (
-							<ShelfSummary
-								shelf={shelf}
-								layout={layout}
-								onSelect={() => select([])}
-							/>
-						)}
-					</View>
-				}
-				ListEmptyComponent={
-					<View className={grid ? "px-[5px]" : undefined}>
-						<NoMatches shelf={shelf} />
-					</View>
-				}
-				{...(Platform.OS !== "web" && {
-					refreshing: refresh.isPending,
-					onRefresh: () => refresh.mutate(),
-				})}
-			/>
-		</View>
+		<ScreenList
+			key={columns}
+			ref={list}
+			data={isNewView ? firstLines : lines}
+			renderItem={renderLine}
+			ListHeaderComponent={
+				<View className={columns > 1 ? "pb-1" : undefined}>
+					<ShelfControls shelf={shelf} />
+					{shelf.listed.length > 0 && (
+						<ShelfSummary
+							shelf={shelf}
+							layout={layout}
+							onSelect={() => select([])}
+						/>
+					)}
+				</View>
+			}
+			ListEmptyComponent={<NoMatches shelf={shelf} />}
+		/>
 	);
 });

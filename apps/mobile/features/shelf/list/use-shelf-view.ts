@@ -6,6 +6,7 @@ import {
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import {
+	addPlayTallies,
 	listShelfGames,
 	type ShelfGame,
 } from "@lidlift/core/shelf/shelf-games";
@@ -53,22 +54,35 @@ export function useShelfView(): ViewedShelf {
 	const lists = useMemo(() => {
 		// In name order, so that a later sort meets its ties already ordered.
 		const all = sortShelf(
-			listShelfGames(
-				{ shelf, games, personal, copies, loans, wishes, people, guests },
-				tallies,
-			),
+			listShelfGames({
+				shelf,
+				games,
+				personal,
+				copies,
+				loans,
+				wishes,
+				people,
+				guests,
+			}),
 			"name",
 		);
 		return {
 			owned: all.filter(({ status }) => status === "owned"),
 			wishlist: all.filter(({ status }) => status === "wishlist"),
 		};
-	}, [shelf, games, personal, copies, loans, wishes, people, guests, tallies]);
+	}, [shelf, games, personal, copies, loans, wishes, people, guests]);
 	const list = lists[view.status];
 	const tags = useMemo(() => countTags(list), [list]);
-	const listed = useMemo(
-		() => (view.order === "name" ? list : sortShelf(list, view.order)),
-		[list, view.order],
+	const listed = useMemo(() => {
+		const items = addPlayTallies(list, tallies);
+		return view.order === "name" ? items : sortShelf(items, view.order);
+	}, [list, tallies, view.order]);
+	const counts = useMemo(
+		() => ({
+			owned: countGames(lists.owned).games,
+			wishlist: lists.wishlist.length,
+		}),
+		[lists],
 	);
 
 	return useMemo(() => {
@@ -78,13 +92,10 @@ export function useShelfView(): ViewedShelf {
 			view,
 			changeView,
 			showAll: () => changeView({ query: "", filters: {}, only: [] }),
-			counts: {
-				owned: countGames(lists.owned).games,
-				wishlist: lists.wishlist.length,
-			},
+			counts,
 			listed,
 			tags,
 			...narrowShelf(listed, view),
 		};
-	}, [view, setParams, lists, listed, tags]);
+	}, [view, setParams, counts, listed, tags]);
 }
