@@ -4,6 +4,7 @@ import { useStore } from "@lidlift/ui/lib/store";
 import { SessionContext } from "@/lib/session";
 import { sessionState } from "@/lib/session/session-state";
 import { useHideSplash } from "@/lib/use-hide-splash";
+import { AppearanceGuard } from "./appearance-guard";
 
 function MainRegion({ children }: { children: ReactNode }): ReactNode {
 	useHideSplash();
@@ -20,8 +21,10 @@ export function PublicLayout({ children }: { children: ReactNode }): ReactNode {
 	if (!state) return null;
 	return (
 		<SessionContext value={state.stage === "signedIn" ? state : null}>
-			{/* A session change clears the query cache, and only a remount subscribes again. */}
-			<MainRegion key={JSON.stringify(state)}>{children}</MainRegion>
+			<AppearanceGuard>
+				{/* A session change clears the query cache, and only a remount subscribes again. */}
+				<MainRegion key={JSON.stringify(state)}>{children}</MainRegion>
+			</AppearanceGuard>
 		</SessionContext>
 	);
 }

@@ -6,9 +6,7 @@ import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { ToastHost } from "@lidlift/ui/toast-host";
 import { queryClient } from "@/lib/query-client";
 import { restoreSession } from "@/lib/session";
-import { applySystemFormats } from "@/lib/system-formats";
-import { restoreTheme } from "@/lib/theme";
-import { useAppFonts } from "@/lib/use-app-fonts";
+import { AppearanceProvider } from "./appearance-guard";
 
 function useNavigationTheme(): Theme {
 	const dark = useScheme() === "dark";
@@ -30,19 +28,15 @@ function useNavigationTheme(): Theme {
 
 export function RootLayout(): ReactNode {
 	const theme = useNavigationTheme();
-	const fontsReady = useAppFonts();
-
-	// The guard draws nothing until the session is known, so no screen is drawn in the wrong font, theme or formats.
-	useLayoutEffect(() => applySystemFormats(), []);
-	useLayoutEffect(() => {
-		if (fontsReady) void restoreTheme().then(restoreSession);
-	}, [fontsReady]);
+	useLayoutEffect(() => void restoreSession(), []);
 
 	return (
 		<QueryClientProvider client={queryClient}>
 			<ThemeProvider value={theme}>
 				<StatusBar style={theme.dark ? "light" : "dark"} />
-				<Slot />
+				<AppearanceProvider>
+					<Slot />
+				</AppearanceProvider>
 				<ToastHost />
 			</ThemeProvider>
 		</QueryClientProvider>

@@ -14,6 +14,7 @@ import { useSession, verifySession } from "@/lib/session";
 import { useHideSplash } from "@/lib/use-hide-splash";
 import { useIdleTask } from "@/lib/use-idle-task";
 import { AppFrame } from "./app-frame";
+import { AppearanceGuard } from "./appearance-guard";
 import { preloadCoreScreens } from "./create-route";
 import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
@@ -51,7 +52,9 @@ function BackgroundTasks(): ReactNode {
 function CacheGuard({ children }: { children: ReactNode }): ReactNode {
 	const isRestoring = useReplicaState((state) => state.isRestoring);
 	const layout = useShelfLayout();
-	return isRestoring || !layout.loaded ? null : children;
+	return isRestoring || !layout.loaded ? null : (
+		<AppearanceGuard>{children}</AppearanceGuard>
+	);
 }
 
 function SignedInApp(): ReactNode {

@@ -1,37 +1,52 @@
-import {
-	TabList,
-	Tabs,
-	TabSlot,
-	TabTrigger,
-	type TabsDescriptor,
-	type TabsSlotRenderOptions,
-} from "expo-router/ui";
-import type { ReactElement, ReactNode } from "react";
+import { Navigator, TabRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
 import { ScreenLayer } from "@lidlift/ui/screen-layer";
 import { places } from "./places";
 
-function renderTab(
-	descriptor: TabsDescriptor,
-	{ isFocused, loaded }: TabsSlotRenderOptions,
-): ReactElement | null {
-	if (!loaded && !isFocused) return null;
-	return <ScreenLayer isFocused={isFocused}>{descriptor.render()}</ScreenLayer>;
+/** A tab mounts when it is first focused, and then stays mounted. */
+function TabLayer({
+	isFocused,
+	renderScreen,
+}: {
+	isFocused: boolean;
+	renderScreen: () => ReactNode;
+}): ReactNode {
+	const [isMounted, setIsMounted] = useState(isFocused);
+	if (isFocused && !isMounted) setIsMounted(true);
+	return (
+		isMounted && (
+			<ScreenLayer isFocused={isFocused}>{renderScreen()}</ScreenLayer>
+		)
+	);
+}
+
+function TabLayers(): ReactNode {
+	const { state, descriptors, NavigationContent } = Navigator.useContext();
+	const screens = state.routes.flatMap(({ key }) => descriptors[key] ?? []);
+	return (
+		<NavigationContent>
+			{screens.map(({ route, render }, index) => (
+				<TabLayer
+					key={route.key}
+					isFocused={index === state.index}
+					renderScreen={render}
+				/>
+			))}
+		</NavigationContent>
+	);
 }
 
 /** Only declares the tabs. AppFrame draws their links, since the rail outlasts this layout. */
 export function TabsLayout(): ReactNode {
 	return (
-		<Tabs options={{ backBehavior: "fullHistory" }}>
-			{/* Unless the slot can shrink, a list inside it mounts every row. */}
-			<TabSlot
-				renderFn={renderTab}
-				style={{ flex: 1, flexShrink: 1, minHeight: 0 }}
-			/>
-			<TabList style={{ display: "none" }}>
-				{places.map(({ name, href }) => (
-					<TabTrigger key={name} name={name} href={href} />
-				))}
-			</TabList>
-		</Tabs>
+		<Navigator
+			router={TabRouter}
+			routerOptions={{ backBehavior: "fullHistory" }}
+		>
+			{places.map(({ name }) => (
+				<Navigator.Screen key={name} name={name} />
+			))}
+			<TabLayers />
+		</Navigator>
 	);
 }
