@@ -1,23 +1,23 @@
-/** A loop, because an interpreter is slow to build and iterate an array of pairs. */
-export function indexRows<Row>(
+/** Not `new Map(pairs)`, because an interpreter is slow to build and iterate an array of pairs. */
+function indexRows<Field extends string, Row extends Record<Field, string>>(
 	rows: readonly Row[],
-	getKey: (row: Row) => string,
+	keyField: Field,
 ): Map<string, Row> {
 	const index = new Map<string, Row>();
-	rows.forEach((row) => index.set(getKey(row), row));
+	rows.forEach((row) => index.set(row[keyField], row));
 	return index;
 }
 
 export function byId<Row extends { id: string }>(
 	rows: readonly Row[],
 ): Map<string, Row> {
-	return indexRows(rows, (row) => row.id);
+	return indexRows(rows, "id");
 }
 
 export function byGameId<Row extends { gameId: string }>(
 	rows: readonly Row[],
 ): Map<string, Row> {
-	return indexRows(rows, (row) => row.gameId);
+	return indexRows(rows, "gameId");
 }
 
 export function appendItem<Key, Item>(

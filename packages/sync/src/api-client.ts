@@ -1,4 +1,7 @@
-import axios, {
+import {
+	create as createAxios,
+	isCancel,
+	type AxiosInstance,
 	type AxiosRequestConfig,
 	type AxiosResponse,
 	type InternalAxiosRequestConfig,
@@ -119,11 +122,8 @@ export function createApiClient({
 	adapter,
 	uploadFromDisk,
 }: ApiClientOptions): ApiClient {
-	const http = axios.create({
-		baseURL: serverUrl,
-		validateStatus: null,
-		adapter,
-	});
+	// Created at the first request, so that the first screen does not wait for axios to load.
+	let http: AxiosInstance | undefined;
 
 	const send: ApiClient["send"] = async (route, input, options = {}) => {
 		const { params, query, body, file } = input as {
@@ -133,6 +133,7 @@ export function createApiClient({
 			file?: Upload;
 		};
 		const token = await getToken?.();
+		http ??= createAxios({ baseURL: serverUrl, validateStatus: null, adapter });
 		const response = await http
 			.request({
 				// A large file on a slow line may take as long as it needs.
@@ -153,7 +154,7 @@ export function createApiClient({
 				},
 			})
 			.catch((error: unknown) => {
-				throw axios.isCancel(error) ? error : new NoConnection(error);
+				throw isCancel(error) ? error : new NoConnection(error);
 			});
 		if (response.status >= 400) throw toRefusal(response);
 		return response;

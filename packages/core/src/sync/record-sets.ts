@@ -2,13 +2,13 @@ import type { Account } from "../account/schemas";
 import {
 	mapCollections,
 	type CollectionMaps,
-	type CollectionName,
 	type RegisteredCollection,
 } from "../collection-registry";
 import type { RecordOf } from "../collections/define-collection";
 import type { Game } from "../games/schemas";
-import { byGameId, byId, indexRows } from "../index-rows";
+import { byGameId, byId } from "../index-rows";
 import type { Library } from "../library";
+import { memoizeByIdentity } from "../memoize-by-identity";
 import type { Play } from "../plays/schemas";
 import type { Person } from "../profile/schemas";
 import type { ShelfEntry } from "../shelf/schemas";
@@ -49,18 +49,25 @@ export function getKeyInSet(name: SetName, record: unknown): string {
 	return field ? ((record as Record<string, string>)[field] ?? "") : name;
 }
 
+// An unchanged set keeps its array, so loading the plays or pulling one record indexes no other set again.
+const INDEXERS = {
+	id: memoizeByIdentity(byId),
+	gameId: memoizeByIdentity(byGameId),
+};
+
 export function indexSets(
 	sets: Omit<RecordSets, "plays">,
 ): Omit<Library, "plays"> {
-	const indexCollection = (name: CollectionName): Map<string, object> =>
-		indexRows<object>(sets[name], (record) => getKeyInSet(name, record));
+	const collectionMaps = mapCollections(({ name, key }) =>
+		(INDEXERS[key] as (records: readonly object[]) => unknown)(sets[name]),
+	);
 	return {
 		account: sets.account[0],
-		games: byId(sets.games),
-		people: byId(sets.people),
-		shelf: byGameId(sets.shelf),
-		keptAside: byGameId(sets.keptAside),
-		removed: byGameId(sets.removed),
-		...(mapCollections(({ name }) => indexCollection(name)) as CollectionMaps),
+		games: INDEXERS.id(sets.games),
+		people: INDEXERS.id(sets.people),
+		shelf: INDEXERS.gameId(sets.shelf),
+		keptAside: INDEXERS.gameId(sets.keptAside),
+		removed: INDEXERS.gameId(sets.removed),
+		...(collectionMaps as CollectionMaps),
 	};
 }

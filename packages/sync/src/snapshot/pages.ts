@@ -1,4 +1,5 @@
 import { getDigest } from "@lidlift/core/sync/digests";
+import type { SetName } from "@lidlift/core/sync/record-sets";
 
 /** `pulledAt` is the server time at which this version was fetched. */
 export type CachedRecord = [version: number, data: unknown, pulledAt: number];
@@ -11,8 +12,9 @@ export interface Page {
 	pullTimes: number[];
 }
 
-// A page of typical plays then fits in one storage chunk, and parses within a frame.
 const MAX_PAGE_LENGTH = 300;
+// A page of typical plays then fits in one storage chunk. The first one is parsed before the first screen.
+const MAX_PLAY_PAGE_LENGTH = 120;
 /** A record whose version is a multiple of this ends its page. */
 const BOUNDARY_DIVISOR = 509;
 
@@ -26,14 +28,18 @@ export function createPage(records: readonly CachedRecord[]): Page {
 }
 
 /** Versions decide where a page ends, so inserting a record shifts pages only up to the next boundary. */
-export function splitIntoPages(records: readonly CachedRecord[]): Page[] {
+export function splitIntoPages(
+	name: SetName,
+	records: readonly CachedRecord[],
+): Page[] {
+	const maxLength = name === "plays" ? MAX_PLAY_PAGE_LENGTH : MAX_PAGE_LENGTH;
 	const pages: Page[] = [];
 	let startIndex = 0;
 	records.forEach(([version], index) => {
 		const endIndex = index + 1;
 		const isPageEnd =
 			version % BOUNDARY_DIVISOR === 0 ||
-			endIndex - startIndex === MAX_PAGE_LENGTH ||
+			endIndex - startIndex === maxLength ||
 			endIndex === records.length;
 		if (!isPageEnd) return;
 		pages.push(createPage(records.slice(startIndex, endIndex)));

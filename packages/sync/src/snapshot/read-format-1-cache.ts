@@ -4,7 +4,7 @@ import {
 } from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
 import type { ProfileStorage } from "../storage/profile-storage";
-import { splitIntoPages, type Page } from "./pages";
+import { createPage, type Page } from "./pages";
 import type { Snapshot } from "./snapshot";
 import { readCacheEntry } from "./snapshot-cache";
 
@@ -48,10 +48,9 @@ export async function readFormat1Cache(
 	}
 
 	// The server has none of these versions, so the first pull replaces every record.
-	const toPages = (records: unknown[]): Page[] =>
-		splitIntoPages(
-			records.map((record, index) => [index + 1, record, pulledAt]),
-		);
+	const toPages = (records: unknown[]): Page[] => [
+		createPage(records.map((record, index) => [index + 1, record, pulledAt])),
+	];
 
 	const [account, shelf, personal, games, people] = await Promise.all([
 		readPart<object>("account"),

@@ -138,7 +138,7 @@ export function createSnapshotKeeper({
 				saveProgress: (fetched) =>
 					writeProgress(storage, name, createPage(fetched)),
 			});
-			sets[name] = splitIntoPages(records);
+			sets[name] = splitIntoPages(name, records);
 		}
 
 		await Promise.all(names.map(fetchSet));
