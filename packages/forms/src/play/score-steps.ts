@@ -3,7 +3,7 @@ import {
 	getRoundCategory,
 	isRoundSheet,
 } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE, type PlayRule } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
 	isCategorySheet,
@@ -143,19 +143,42 @@ export function setExpansions(
 	};
 }
 
+function setBlankSheet(categories: string[]): PlayStep {
+	const scores = categories.map(() => "");
+	return ({ seats }) => ({
+		categories,
+		hasCustomCategories: false,
+		seats: seats.map((participant) => ({ ...participant, scores })),
+	});
+}
+
 /** Brings the game's own score sheet along, unless scores have been typed into this one. */
 export function chooseGame(game: Game, sheet: ScoreSheet): PlayStep {
 	return (values) => {
 		if (game.id === values.game.id) return {};
 		if (values.seats.some(hasScores)) return { game, expansions: [] };
-		const scores = sheet.categories.map(() => "");
 		return {
 			game,
 			expansions: [],
-			categories: sheet.categories,
-			hasCustomCategories: false,
-			seats: values.seats.map((seat) => ({ ...seat, scores })),
+			...setBlankSheet(sheet.categories)(values),
 			...chooseRule(sheet.rule)(values),
+		};
+	};
+}
+
+/** Applies `sheet` to a form that opened with `provisionalRule`, except where the user has already entered something. */
+export function correctSheet(
+	sheet: ScoreSheet,
+	provisionalRule: PlayRule,
+): PlayStep {
+	return (values) => {
+		const keepsRows =
+			values.hasCustomCategories || values.seats.some(hasScores);
+		const keepsRule =
+			values.rule !== provisionalRule || values.winners !== "byScore";
+		return {
+			...(!keepsRows && setBlankSheet(sheet.categories)(values)),
+			...(!keepsRule && chooseRule(sheet.rule)(values)),
 		};
 	};
 }

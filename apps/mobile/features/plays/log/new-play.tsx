@@ -9,6 +9,7 @@ import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { DraftList } from "./draft-list";
 import { GamePicker } from "./game-picker";
 import type { LogPlayPreset } from "./log-play-href";
@@ -24,6 +25,7 @@ interface NewPlayProps {
 /** Resumes the draft `draftId` or else the chosen game's latest draft, and otherwise starts a play from `preset`. */
 export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const library = useLibrary();
+	const plays = useRecentPlays();
 	const { drafts, storeDraft } = usePlayDrafts();
 	const lookup = useGame(preset.gameId ?? "");
 	const catalog = useStarterCatalog();
@@ -48,13 +50,13 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 				)
 				.filter((expansion) => expansion.baseGameIds.includes(game.id));
 			const values = startPlay(
-				library,
+				{ ...library, plays },
 				{ ...preset, game, expansions, findReadySheet },
 				newId,
 			);
 			return { values, original: null, isResumed: false };
 		},
-		[library, preset, catalogExpansions, findReadySheet],
+		[library, plays, preset, catalogExpansions, findReadySheet],
 	);
 	const resetDraft = useCallback(
 		(game: Game) => setInitialDraft(createDraft(game)),
@@ -74,12 +76,14 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const isGamePending = preset.gameId && !chosenGame && !lookup.error;
 	const areExpansionsPending =
 		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
-	const isHistoryPending = !history.ready && !history.error;
+	// A campaign continues from its last play, which can be of any age.
+	const isCampaignPending =
+		preset.campaignId && !history.ready && !history.error;
 	const isLoading =
 		!drafts ||
 		isGamePending ||
 		areExpansionsPending ||
-		isHistoryPending ||
+		isCampaignPending ||
 		catalog.isPending;
 	if (initialDraft === undefined && !isLoading) {
 		const draft = drafts.find(

@@ -11,6 +11,7 @@ import { findPlay } from "@lidlift/sync/reducer/find-play";
 import { useCollection } from "@/lib/library/use-collection";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { useLibrary } from "@/lib/library/use-library";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 
 export interface PlayDraft {
 	values: PlayValues;
@@ -70,7 +71,7 @@ function refreshDraft(
 /** Several drafts can exist, so that a short game can be logged while another game's timer runs. */
 export function usePlayDrafts(): PlayDrafts {
 	const { value, loaded, update } = useDeviceValue("play-drafts", parseDrafts);
-	const plays = useLibrary((library) => library.plays);
+	const plays = useRecentPlays();
 	const account = useLibrary((library) => library.account);
 	const games = useLibrary((library) => library.games);
 	const guests = useCollection("guests");

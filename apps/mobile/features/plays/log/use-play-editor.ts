@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { z } from "zod";
+import { applyStep } from "@lidlift/forms/play/apply-step";
 import type { PlayValues } from "@lidlift/forms/play/play-values";
 import { usePlayForm, type PlayForm } from "@lidlift/forms/play/use-play-form";
 import { showToast } from "@lidlift/ui/lib/toast";
@@ -8,6 +9,7 @@ import { useDeviceValue } from "@/lib/library/use-device-value";
 import { showErrorToast } from "@/lib/toast-failure";
 import type { PlayDraft, StoreDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
+import { useSheetCorrection } from "./use-sheet-correction";
 
 export interface InitialDraft extends PlayDraft {
 	/** True if it was loaded from the stored drafts. */
@@ -46,12 +48,13 @@ export function usePlayEditor(
 	);
 	const photo = storedPhoto.value?.photo;
 
+	const untouchedValuesRef = useRef(initialValues);
 	const isUntouched = useCallback(
 		(values: PlayValues) =>
 			!isResumed &&
 			photo === undefined &&
-			JSON.stringify(values) === JSON.stringify(initialValues),
-		[isResumed, photo, initialValues],
+			JSON.stringify(values) === JSON.stringify(untouchedValuesRef.current),
+		[isResumed, photo],
 	);
 
 	function discardDraft() {
@@ -83,6 +86,17 @@ export function usePlayEditor(
 			discardDraft();
 			onSaved();
 		},
+	});
+
+	useSheetCorrection(form.values, (step) => {
+		if (original || isResumed || isSaved.current) return;
+		// The correction is not the user's change, so it must not start a draft.
+		const untouchedValues = untouchedValuesRef.current;
+		untouchedValuesRef.current = {
+			...untouchedValues,
+			...applyStep(untouchedValues, step),
+		};
+		form.change(step);
 	});
 
 	function announceDraft() {

@@ -7,17 +7,19 @@ import { Text } from "@lidlift/ui/text";
 import { usePlayerLook } from "@/features/people/use-player-look";
 import { newId } from "@/lib/library/new-id";
 import { useLibrary } from "@/lib/library/use-library";
+import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { GroupChips } from "./group-chips";
 import type { SeatingProps } from "./seating-props";
 
 /** The saved groups and the last play's players. Shown until a second player is added. */
 export function LastLineUp({ seats, change }: SeatingProps): ReactNode {
-	const library = useLibrary();
-	const loggerId = library.account.profile.id;
+	const { account, people } = useLibrary();
+	const plays = useRecentPlays();
+	const loggerId = account.profile.id;
 	const lookOf = usePlayerLook();
 	const players = useMemo(
-		() => lastLineUp(library, loggerId),
-		[library, loggerId],
+		() => lastLineUp({ plays, people }, loggerId),
+		[plays, people, loggerId],
 	);
 	const hasCompany = seats.some((seat) => seat.profileId !== loggerId);
 	if (hasCompany) return null;

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { logPlay } from "@lidlift/test/support/records";
+import { getLogPlayHref } from "@/features/plays/log/log-play-href";
+import { pressButton } from "./support/press-button";
+import { renderApp, server } from "./support/render-app";
+
+/** Holds the requests for the plays set until the returned function is called. */
+function delayPlays() {
+	const { adapter } = server;
+	let releasePlays;
+	const released = new Promise((resolve) => (releasePlays = resolve));
+	server.adapter = async (config) => {
+		if (config.url.includes("/sets/plays/")) await released;
+		return adapter(config);
+	};
+	return releasePlays;
+}
+
+let releasePlays;
+
+beforeEach(async () => {
+	const ana = server.newPerson("Ana");
+	const game = server.addGame({ name: "Ferryman" });
+	await logPlay(ana, game, {
+		rule: "lowest",
+		categories: ["Tolls", "Fines"],
+		participants: [
+			{ profileId: ana.id, categoryScores: { Tolls: 3, Fines: 1 } },
+		],
+	});
+	releasePlays = delayPlays();
+	await renderApp(getLogPlayHref({ gameId: game.id }), { as: ana });
+	await screen.findByLabelText("Score for You");
+});
+afterEach(() => releasePlays());
+
+test("the form takes the game's usual sheet when the older plays arrive", async () => {
+	releasePlays();
+	expect(await screen.findByText("Tolls")).toBeOnTheScreen();
+	expect(screen.getByText("Lowest wins")).toBeOnTheScreen();
+});
+
+test("a score typed before the older plays arrive is kept", async () => {
+	fireEvent.changeText(screen.getByLabelText("Score for You"), "12");
+	releasePlays();
+	await screen.findByText("Lowest wins");
+	expect(screen.getByLabelText("Score for You")).toHaveDisplayValue("12");
+});
+
+test("the usual sheet alone does not start a draft", async () => {
+	releasePlays();
+	await screen.findByText("Tolls");
+	await pressButton("Close");
+	await screen.findByRole("radio", { name: "History" });
+	expect(screen.queryByText(/Not saved yet/)).toBeNull();
+});
