@@ -62,22 +62,22 @@ export function HistoryView({
 	const savedPlayId = useStore(lastSavedPlayId);
 	const featuredPlay = useFeaturedPlay(plays, savedPlayId);
 
-	const count = (
-		<SectionLabel
-			trailing={
-				<TextButton
-					label="Clear filters"
-					onPress={() => change({ ...EMPTY_FILTER, q: "" })}
-				/>
-			}
-		>
-			{formatCount(visiblePlays.length)} of {plural(plays.length, "play")}
-		</SectionLabel>
-	);
-
 	function renderHeader(): ReactElement | null {
-		if (isFiltered) return hasAllPlays ? count : null;
-		return featuredPlay ? <FeaturedPlay play={featuredPlay} /> : null;
+		if (!isFiltered)
+			return featuredPlay ? <FeaturedPlay play={featuredPlay} /> : null;
+		if (!hasAllPlays) return null;
+		return (
+			<SectionLabel
+				trailing={
+					<TextButton
+						label="Clear filters"
+						onPress={() => change({ ...EMPTY_FILTER, q: "" })}
+					/>
+				}
+			>
+				{formatCount(visiblePlays.length)} of {plural(plays.length, "play")}
+			</SectionLabel>
+		);
 	}
 
 	return (

@@ -2,6 +2,7 @@ import { groupByGameId } from "../copies/copy-index";
 import type { Play } from "../plays/schemas";
 import type { PlayTally } from "../shelf/play-tallies";
 import { getPlayerOutcome, hasPlayer } from "../stats/play-facts";
+import { getOtherPlayerStats, listPlayerPlays } from "../stats/player-stats";
 
 export interface HeadToHeadRecord {
 	playCount: number;
@@ -38,15 +39,23 @@ function countWins(
 	return record;
 }
 
+function listSharedPlays(
+	plays: readonly Play[],
+	viewerId: string,
+	opponentKey: string,
+): Play[] {
+	return listPlayerPlays(plays, opponentKey).filter((play) =>
+		hasPlayer(play, viewerId),
+	);
+}
+
 /** Covers the plays in which both are participants, whoever logged them. */
 export function getHeadToHead(
 	plays: readonly Play[],
 	viewerId: string,
 	opponentKey: string,
 ): HeadToHead {
-	const sharedPlays = plays.filter(
-		(play) => hasPlayer(play, viewerId) && hasPlayer(play, opponentKey),
-	);
+	const sharedPlays = listSharedPlays(plays, viewerId, opponentKey);
 	const games = [...groupByGameId(sharedPlays)]
 		.map(([gameId, gamePlays]) => ({
 			gameId,
@@ -62,15 +71,16 @@ export function tallySharedPlays(
 	viewerId: string,
 ): Map<string, PlayTally> {
 	const tallies = new Map<string, PlayTally>();
-	for (const play of plays) {
-		if (!hasPlayer(play, viewerId)) continue;
-		for (const { profileId } of play.participants) {
-			if (profileId === null || profileId === viewerId) continue;
-			const tally = tallies.get(profileId);
-			if (tally) tally.playCount++;
-			else
-				tallies.set(profileId, { playCount: 1, lastPlayedOn: play.playedOn });
-		}
+	for (const {
+		player: { profileId },
+	} of getOtherPlayerStats(plays, viewerId)) {
+		if (profileId === null) continue;
+		const sharedPlays = listSharedPlays(plays, viewerId, profileId);
+		if (sharedPlays[0])
+			tallies.set(profileId, {
+				playCount: sharedPlays.length,
+				lastPlayedOn: sharedPlays[0].playedOn,
+			});
 	}
 	return tallies;
 }

@@ -14,7 +14,6 @@ import {
 	getPlayMode,
 	getTurnOrder,
 	getWinChance,
-	hasPlayer,
 } from "./play-facts";
 import {
 	FILTER_FIELDS,
@@ -23,6 +22,7 @@ import {
 	type PlayFilter,
 	type PlaySubset,
 } from "./play-filter";
+import { listPlayerPlays } from "./player-stats";
 import { getWinningScore } from "./score-averages";
 import { listOwnedBaseGames } from "./shelf-stats";
 
@@ -37,7 +37,7 @@ export interface FilterContext extends Pick<
 type Predicate = (play: Play) => boolean;
 
 function createPredicate(
-	field: Exclude<FilterField, "period" | "subset" | "rolePlayer">,
+	field: Exclude<FilterField, "player" | "period" | "subset" | "rolePlayer">,
 	filter: Partial<PlayFilter>,
 	{ botIds, groups }: FilterContext,
 ): Predicate {
@@ -46,8 +46,6 @@ function createPredicate(
 	switch (field) {
 		case "game":
 			return (play) => values.some((gameId) => usesGame(play, gameId));
-		case "player":
-			return (play) => values.every((key) => hasPlayer(play, key));
 		case "playerCount":
 			return (play) => play.participants.length === Number(value);
 		case "place":
@@ -129,9 +127,14 @@ export function filterPlays(
 	context: FilterContext,
 ): readonly Play[] {
 	const { period, subset } = filter;
-	let matches = plays;
+	let matches = splitList(filter.player).reduce(listPlayerPlays, plays);
 	for (const field of FILTER_FIELDS) {
-		if (field === "period" || field === "subset" || field === "rolePlayer")
+		if (
+			field === "player" ||
+			field === "period" ||
+			field === "subset" ||
+			field === "rolePlayer"
+		)
 			continue;
 		if (filter[field])
 			matches = matches.filter(createPredicate(field, filter, context));

@@ -37,6 +37,14 @@ function computePlayerStats(plays: readonly Play[]): readonly PlayerStats[] {
 /** Returns one entry for each named player, sorted by `playCount` descending. */
 export const getPlayerStats = memoizeByIdentity(computePlayerStats);
 
+/** The plays with a participant whose player key is `key`, in the order of `plays`. */
+export function listPlayerPlays(
+	plays: readonly Play[],
+	key: string,
+): readonly Play[] {
+	return getPlayerStats(plays).find((stats) => stats.key === key)?.plays ?? [];
+}
+
 export function getOtherPlayerStats(
 	plays: readonly Play[],
 	profileId: string,

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { isDecided } from "@lidlift/core/plays/results";
 import type { Play } from "@lidlift/core/plays/schemas";
@@ -13,7 +13,11 @@ import { PlayHighlights } from "../play-highlights";
 import { useAnotherRound } from "../use-another-round";
 
 /** Rendered above the list, which keeps Another round clear of toasts however many rounds there are. */
-export function FeaturedPlay({ play }: { play: Play }): ReactNode {
+export const FeaturedPlay = memo(function FeaturedPlay({
+	play,
+}: {
+	play: Play;
+}): ReactNode {
 	const { account, games, people } = useLibrary();
 	const startRound = useAnotherRound();
 	const [winner, ...otherWinners] = play.participants.filter(
@@ -50,4 +54,4 @@ export function FeaturedPlay({ play }: { play: Play }): ReactNode {
 			<PlayHighlights play={play} isCompact />
 		</Card>
 	);
-}
+});

@@ -21,16 +21,20 @@ export function SmallLine({
 	iconTone = tone,
 	children,
 }: SmallLineProps): ReactNode {
+	const text = (
+		<Text
+			tone={tone}
+			numberOfLines={1}
+			className="shrink text-[13px] leading-[18px]"
+		>
+			{children}
+		</Text>
+	);
+	if (!icon) return text;
 	return (
 		<View className="max-w-full flex-row items-center gap-1">
-			{icon && <Icon name={icon} tone={iconTone} size={14} />}
-			<Text
-				tone={tone}
-				numberOfLines={1}
-				className="shrink text-[13px] leading-[18px]"
-			>
-				{children}
-			</Text>
+			<Icon name={icon} tone={iconTone} size={14} />
+			{text}
 		</View>
 	);
 }

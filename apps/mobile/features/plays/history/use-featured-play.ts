@@ -13,12 +13,13 @@ export function useFeaturedPlay(
 	return useMemo(() => {
 		// Yesterday is included, because a game night can continue past midnight.
 		const yesterday = addToDay(today, -1, "day");
-		const latest = plays.find(
-			({ playedOn }) => playedOn === today || playedOn === yesterday,
-		);
-		const saved = plays.find(
-			({ id, loggedAt }) => id === savedPlayId && loggedAt >= yesterday,
-		);
+		const newest = plays.find(({ playedOn }) => (playedOn ?? "") <= today);
+		const latest = (newest?.playedOn ?? "") >= yesterday ? newest : undefined;
+		const saved =
+			savedPlayId &&
+			plays.find(
+				({ id, loggedAt }) => id === savedPlayId && loggedAt >= yesterday,
+			);
 		return saved && saved.loggedAt >= (latest?.loggedAt ?? "") ? saved : latest;
 	}, [plays, savedPlayId, today]);
 }
