@@ -2,7 +2,6 @@ import type { Account } from "@lidlift/core/account/schemas";
 import { collections } from "@lidlift/core/collection-registry";
 import { listReferencedIds } from "@lidlift/core/collections/references";
 import { redirectPlay } from "@lidlift/core/games/redirects";
-import { byGameId } from "@lidlift/core/index-rows";
 import { memoizeByIdentity } from "@lidlift/core/memoize-by-identity";
 import type { Play } from "@lidlift/core/plays/schemas";
 import {
@@ -85,7 +84,6 @@ export function buildLibrary(snapshot: Snapshot): LocalLibrary {
 	const library = indexSets(sets);
 	return {
 		...library,
-		removed: byGameId(sets.removed),
 		plays: redirectPlays(sets.plays, library.account),
 	};
 }
