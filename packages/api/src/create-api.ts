@@ -13,6 +13,7 @@ import { loadStarterCatalog } from "./features/catalog/load-starter-catalog";
 import { answerErrors } from "./http/answer-errors";
 import { serveEndpoint } from "./http/serve-endpoint";
 import { startJobs } from "./jobs/start-jobs";
+import { addQueryTimeout } from "./sql/query-timeout";
 
 export interface Api {
 	/** Belongs under /api. */
@@ -31,7 +32,10 @@ export async function createApi(
 	const monitor = monitorConnections(settings.DATABASE_URL, () =>
 		log.warn("database heartbeat timed out, reconnecting"),
 	);
-	const db = connectDatabase(settings.DATABASE_URL, monitor.clientOptions);
+	const { query_timeout: queryTimeoutMs, ...clientOptions } =
+		monitor.clientOptions;
+	const db = connectDatabase(settings.DATABASE_URL, clientOptions);
+	if (queryTimeoutMs) addQueryTimeout(db, queryTimeoutMs);
 	const boss = new PgBoss({
 		...monitor.clientOptions,
 		max: 3,

@@ -21,7 +21,11 @@ function getFacts(
 ): Omit<GameFacts, "name" | "year"> & Pick<Game, "isExpansion"> {
 	const { minPlayers, maxPlayers, playMinutes, difficulty, isExpansion } = game;
 	return {
-		...{ minPlayers, maxPlayers, playMinutes, difficulty, isExpansion },
+		minPlayers,
+		maxPlayers,
+		playMinutes,
+		difficulty,
+		isExpansion,
 		designers: game.designers ?? null,
 		minAge: game.minAge ?? null,
 		bestPlayerCounts: game.bestPlayerCounts ?? null,
@@ -55,21 +59,25 @@ function rowsFor(
 	const { favorite = false, privateNote = "" } = personal ?? {};
 	const rating = getExactRating(personal);
 	const removedTags = library.removed.get(game.id)?.tags ?? [];
+	// Not a spread: V8 creates new hidden classes for each object that extends one, at 10 KB a game.
 	const row = (
 		shelf: ExportedGame["shelf"],
 		entry?: ShelfEntry,
-	): ExportedGame => ({
-		...toNamedGame(game),
-		...getFacts(game),
-		...getDetails(game, library),
-		shelf,
-		status: entry?.status ?? null,
-		tags: entry?.tags ?? removedTags,
-		addedAt: entry?.addedAt ?? null,
-		rating,
-		favorite,
-		privateNote: privateNote || null,
-	});
+	): ExportedGame =>
+		Object.assign(
+			toNamedGame(game),
+			getFacts(game),
+			getDetails(game, library),
+			{
+				shelf,
+				status: entry?.status ?? null,
+				tags: entry?.tags ?? removedTags,
+				addedAt: entry?.addedAt ?? null,
+				rating,
+				favorite,
+				privateNote: privateNote || null,
+			},
+		);
 
 	const rows: ExportedGame[] = [];
 	const shelved = library.shelf.get(game.id);
@@ -116,7 +124,7 @@ export function exportedGames(
 	return [...games.values()].sort(byName).flatMap((game) =>
 		// An import would double the copies of a game that listed them in both of its rows.
 		rowsFor(game, resolvedLibrary).map((row, index) =>
-			index === 0 ? { ...row, ...getCopyCells(game.id, library) } : row,
+			index === 0 ? Object.assign(row, getCopyCells(game.id, library)) : row,
 		),
 	);
 }

@@ -47,8 +47,8 @@ function addShownStatuses(
 			? "owned"
 			: shelf.get(gameId)?.status,
 	).map((copy) => ({
-		...copy,
 		enteredStatus: storedById.get(copy.id)?.status,
+		...copy,
 	}));
 }
 

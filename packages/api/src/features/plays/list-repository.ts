@@ -22,7 +22,7 @@ const BATCH_SIZE = 125;
 /** A page of typical plays fits in a response. The batches that were read beyond a full response are wasted. */
 const BATCHES_PER_PAGE = 16;
 const LIST_CONCURRENCY = 4;
-/** An export is slower than one query, so further batches would only wait, and reach V8's old generation. */
+/** Formatting a batch takes longer than reading it, so further batches would only wait in memory. */
 const EXPORT_CONCURRENCY = 2;
 
 // Scores repeat the category names for each participant. A play counts as several in its batch if that could make it large.
