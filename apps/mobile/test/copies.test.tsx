@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { collectionRoutes } from "@lidlift/core/collection-routes";
+import { shelfRoutes } from "@lidlift/core/shelf/routes";
 import { befriend, shelve } from "@lidlift/test/support/records";
 import { manipulatorContext } from "./support/mock-image-manipulator";
 import { pressButton } from "./support/press-button";
@@ -51,6 +52,23 @@ test("shows an invalid price's error and keeps the text", async () => {
 		await screen.findByText("Enter an amount, such as 45.50"),
 	).toBeOnTheScreen();
 	expect(screen.getByDisplayValue("cheap")).toBeOnTheScreen();
+});
+
+test("a new copy of a removed game leaves the old one previously owned", async () => {
+	const gameId = server.game("Azul").id;
+	await ana.call(collectionRoutes.createCopy, { body: { gameId } });
+	await ana.call(shelfRoutes.updateShelf, {
+		body: { gameIds: [gameId], removed: true },
+	});
+	await openGame();
+	await pressButton("Add another copy");
+	fireEvent.press(await screen.findByText("Owned"));
+	await pressButton("Save");
+	await waitFor(async () =>
+		expect(
+			(await ana.call(collectionRoutes.listCopies, {})).copies,
+		).toMatchObject([{ status: "previouslyOwned" }, { status: "owned" }]),
+	);
 });
 
 test("crops a cover photo with a pinch", async () => {

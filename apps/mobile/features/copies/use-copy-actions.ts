@@ -23,6 +23,7 @@ export function useCopyActions(game: Game): CopyActions {
 	const shelfStatus = useLibrary(
 		({ shelf }) => shelf.get(game.id)?.status ?? null,
 	);
+	const storedCopies = useLibrary((library) => library.copies);
 	const known = { games: [game] };
 
 	async function moveGame(status: ShelfStatus | null) {
@@ -51,8 +52,16 @@ export function useCopyActions(game: Game): CopyActions {
 			else if (Object.keys(changes).length > 0)
 				await edit("updateCopy", { params: { id: copy.id }, body: changes });
 			const { status } = changes;
+			if (!status) return;
 			const otherCopies = copies.filter(({ id }) => id !== copy?.id);
-			if (status) await moveGame(getShelfStatus([...otherCopies, { status }]));
+			// Their shown status may follow from the shelf and from this copy, so it is stored before those change it.
+			for (const other of otherCopies)
+				if (other.status !== storedCopies.get(other.id)?.status)
+					await edit("updateCopy", {
+						params: { id: other.id },
+						body: { status: other.status },
+					});
+			await moveGame(getShelfStatus([...otherCopies, { status }]));
 		},
 		async deleteCopy(copy) {
 			await edit("deleteCopy", { params: { id: copy.id } });

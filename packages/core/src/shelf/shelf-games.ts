@@ -76,7 +76,7 @@ export function listShelfGames({
 				?.map((loan) => getBorrowerName(loan, borrowers))
 				.join(", "),
 			isAway: awayGameIds.has(gameId),
-			isForTrade: tradedGameIds.has(gameId),
+			isForTrade: status === "owned" && tradedGameIds.has(gameId),
 			priority: (status === "wishlist" && wishes.get(gameId)?.priority) || null,
 		};
 		items.push(item);
