@@ -16,6 +16,8 @@ export interface ReplicaState {
 	recentPlays: readonly Play[];
 	/** True until the cached shelf has been read from storage, or found missing. */
 	isRestoring: boolean;
+	/** What `storeShelfPreview` last stored. Undefined unless `isRestoring`. */
+	shelfPreview: unknown;
 	backlog: Backlog;
 	/** Why the last sync did not finish. */
 	syncError: Error | null;
@@ -30,6 +32,7 @@ interface Sources {
 	edits: readonly QueuedEdit[];
 	syncError: Error | null;
 	hasReadStorage: boolean;
+	shelfPreview?: unknown;
 }
 
 export interface StateStore {
@@ -58,8 +61,10 @@ export function createStateStore(profile: Profile): StateStore {
 		edits,
 		syncError,
 		hasReadStorage,
+		shelfPreview,
 	}: Sources): ReplicaState {
 		const library = applyShelfDetails(overlay(base, edits));
+		const isRestoring = !snapshot && !hasReadStorage;
 		return {
 			library,
 			recentPlays: snapshot?.newestPlays
@@ -71,7 +76,8 @@ export function createStateStore(profile: Profile): StateStore {
 				shelf: Boolean(snapshot),
 				plays: Boolean(snapshot?.sets.plays),
 			},
-			isRestoring: !snapshot && !hasReadStorage,
+			isRestoring,
+			shelfPreview: isRestoring ? shelfPreview : undefined,
 			backlog,
 			syncError,
 			lastSyncedAt: snapshot?.pulledAt ?? null,

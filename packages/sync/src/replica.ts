@@ -9,6 +9,8 @@ import { createServerClock } from "./queue/server-clock";
 import type { WayOut } from "./queue/ways-out";
 import { createStateStore, type StateStore } from "./replica-state";
 import { openDeviceValues, type DeviceValues } from "./storage/device-values";
+import { storageKeys } from "./storage/keys";
+import { parseStored } from "./storage/parse-stored";
 import { openProfileStorage } from "./storage/profile-storage";
 import { createSyncer } from "./syncer";
 
@@ -21,8 +23,10 @@ export type Edit = <Name extends EditName>(
 
 /** One person's library on one device. */
 export interface Replica extends Pick<StateStore, "getState" | "subscribe"> {
-	/** Reads what the device has stored: first the shelf, then the plays. */
+	/** Reads what the device has stored: the shelf's preview, the shelf, then the plays. */
 	load(): Promise<void>;
+	/** Caches the start of the shelf, for the next launch to show while it reads the rest. Never rejects. */
+	storeShelfPreview(preview: unknown): Promise<void>;
 	/** Takes up what other tabs store, until the returned function is called. */
 	followTabs(): () => void;
 	edit: Edit;
@@ -69,6 +73,20 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		});
 	}
 
+	// The shelf loads without its preview too, so a storage error is ignored.
+	async function loadShelfPreview(): Promise<void> {
+		const [text] = await storage
+			.read([storageKeys.shelfPreview])
+			.catch(() => []);
+		store.update({ shelfPreview: parseStored(text) });
+	}
+
+	function storeShelfPreview(preview: unknown): Promise<void> {
+		return storage
+			.write(storageKeys.shelfPreview, JSON.stringify(preview))
+			.catch(() => undefined);
+	}
+
 	async function wipeStorage(): Promise<void> {
 		storage.seal();
 		await syncer.stop();
@@ -84,7 +102,10 @@ export function createReplica(profile: Profile, device: Device): Replica {
 	return {
 		getState: store.getState,
 		subscribe: store.subscribe,
-		load: syncer.catchUp,
+		async load() {
+			await Promise.all([loadShelfPreview(), syncer.catchUp()]);
+		},
+		storeShelfPreview,
 		sync: syncer.sync,
 		values,
 		followTabs: () => tabs.listen(handleTabMessage),

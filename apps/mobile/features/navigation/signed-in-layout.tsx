@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { formatDate } from "@lidlift/core/formats";
 import { RefreshContext } from "@lidlift/ui/pull-to-refresh";
 import { CoverSourceProvider } from "@/features/covers/cover-source-provider";
 import { useCoverPrefetch } from "@/features/covers/use-cover-prefetch";
 import { useReceiptRetry } from "@/features/membership/use-pending-receipt";
 import { useShelfLayout } from "@/features/shelf/list/use-shelf-layout";
+import { useShelfPreview } from "@/features/shelf/list/use-shelf-lists";
 import { useSyncToasts } from "@/features/sync/use-sync-toasts";
 import { LibraryProvider } from "@/lib/library/library-provider";
 import { useLoadState } from "@/lib/library/use-load-state";
@@ -18,6 +19,7 @@ import { AppearanceGuard } from "./appearance-guard";
 import { preloadCoreScreens } from "./create-route";
 import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
+import { useCurrentHref } from "./use-current-href";
 import { useFirstScreenPreload } from "./use-first-screen-preload";
 
 function preloadModules(): void {
@@ -48,13 +50,15 @@ function BackgroundTasks(): ReactNode {
 	return null;
 }
 
-/** Reading the cached shelf takes less time than rendering a skeleton for it. */
+/** Reading the cached shelf, or its preview, takes less time than rendering a skeleton for it. */
 function CacheGuard({ children }: { children: ReactNode }): ReactNode {
 	const isRestoring = useReplicaState((state) => state.isRestoring);
 	const layout = useShelfLayout();
-	return isRestoring || !layout.loaded ? null : (
-		<AppearanceGuard>{children}</AppearanceGuard>
-	);
+	// The preview is of the shelf without a filter or another order.
+	const [opensOnShelf] = useState(useCurrentHref() === "/");
+	const showsPreview = useShelfPreview() !== undefined && opensOnShelf;
+	if (!layout.loaded || (isRestoring && !showsPreview)) return null;
+	return <AppearanceGuard>{children}</AppearanceGuard>;
 }
 
 function SignedInApp(): ReactNode {

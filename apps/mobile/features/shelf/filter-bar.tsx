@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
 import { Chip } from "@lidlift/ui/chip";
@@ -48,6 +48,9 @@ export function FilterBar({
 	const chipKeys = isWide ? keys : [...new Set([...activeKeys, ...keys])];
 	const leadingCount = isWide ? keys.length : VISIBLE_CHIP_COUNT;
 
+	// The first paint does not wait for the chips beyond the edge of a phone.
+	const hasAllChips = useDeferredValue(true, isWide);
+
 	function renderChip(key: FilterKey) {
 		const name = FILTER_NAMES[key];
 		const value = values[key];
@@ -80,9 +83,11 @@ export function FilterBar({
 						}
 						onPress={() => setOverviewOpen(true)}
 					/>,
-					...chipKeys.slice(leadingCount).map(renderChip),
+					...chipKeys
+						.slice(leadingCount, hasAllChips ? undefined : leadingCount + 1)
+						.map(renderChip),
 				]}
-				{children}
+				{hasAllChips && children}
 			</ChipRow>
 			{isOverviewOpen && !openKey && (
 				<AllFiltersSheet

@@ -5,15 +5,16 @@ import { OfflineState } from "@lidlift/ui/offline-state";
 import { Screen } from "@lidlift/ui/screen";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { SyncIndicator } from "@/features/sync/sync-indicator";
-import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { FilledShelf } from "./list/filled-shelf";
 import { FirstGame } from "./list/first-game";
 import { useShelfLayout } from "./list/use-shelf-layout";
+import { useShelfLists } from "./list/use-shelf-lists";
 
 export function ShelfScreen(): ReactNode {
 	const { ready, error, retry } = useLoadState("shelf");
-	const hasGames = useLibrary(({ shelf }) => shelf.size > 0);
+	const lists = useShelfLists();
+	const hasGames = Object.values(lists).some(({ items }) => items.length > 0);
 	const layout = useShelfLayout();
 
 	function whyEmpty() {
@@ -30,7 +31,7 @@ export function ShelfScreen(): ReactNode {
 		return <ErrorState cause={error} onRetry={retry} />;
 	}
 
-	if (hasGames) return <FilledShelf layout={layout} />;
+	if (hasGames) return <FilledShelf lists={lists} layout={layout} />;
 	return (
 		<Screen
 			nav="tab"

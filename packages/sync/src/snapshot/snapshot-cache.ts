@@ -164,7 +164,10 @@ export async function writeSnapshot(
 
 	const isComplete = await writePagesAndIndex();
 	const unusedKeys = (await storage.keys(storageKeys.everyCache)).filter(
-		(key) => key !== INDEX_KEY && !pagesByKey.has(key),
+		(key) =>
+			key !== INDEX_KEY &&
+			key !== storageKeys.shelfPreview &&
+			!pagesByKey.has(key),
 	);
 	await storage.remove(unusedKeys);
 	if (isComplete || unusedKeys.length === 0) return isComplete;

@@ -12,4 +12,5 @@ export const storageKeys = {
 	everyCache: "cache/",
 	cache: `cache/${CACHE_FORMAT}/`,
 	cachedPlays: `cache/${CACHE_FORMAT}/plays/`,
+	shelfPreview: `cache/${CACHE_FORMAT}/shelf-preview`,
 } as const;

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { nameKeyOf } from "@lidlift/core/games/name-keys";
+import type { ShelfLists } from "@lidlift/core/shelf/shelf-lists";
 import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
@@ -17,10 +18,16 @@ import { useSelection } from "./use-selection";
 import type { ShelfLayout } from "./use-shelf-layout";
 import { useShelfView } from "./use-shelf-view";
 
-export function FilledShelf({ layout }: { layout: ShelfLayout }): ReactNode {
+export function FilledShelf({
+	lists,
+	layout,
+}: {
+	lists: ShelfLists;
+	layout: ShelfLayout;
+}): ReactNode {
 	const wide = useWide();
 	const isNarrow = useNarrow();
-	const shelf = useShelfView();
+	const shelf = useShelfView(lists);
 	const selection = useSelection();
 	const { status, query } = shelf.view;
 	const [searchOpened, setSearchOpened] = useState(false);

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { countGames } from "@lidlift/core/shelf/game-groups";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { renameTag } from "@lidlift/core/shelf/tags";
@@ -48,7 +47,15 @@ export function ShelfSummary({
 	onSelect,
 }: ShelfSummaryProps): ReactNode {
 	const today = useToday();
-	const { view, changeView, listed, matches, unknown } = shelf;
+	const {
+		view,
+		changeView,
+		listed,
+		listedCounts,
+		matches,
+		matchCounts,
+		unknown,
+	} = shelf;
 	const isNarrow = useNarrow();
 	const [open, setOpen] = useState<"pick" | "sort" | "menu" | "tags">();
 	const close = () => setOpen(undefined);
@@ -58,8 +65,6 @@ export function ShelfSummary({
 				!item.game.isExpansion && !item.isAway && !requiredExpansion?.isAway,
 		)
 		.map(({ item }) => item);
-	const listedCounts = countGames(listed);
-	const counts = countGames(matches);
 	const isFiltered = matches.length < listed.length;
 
 	function describePick(item: ShelfGame): string {
@@ -84,14 +89,14 @@ export function ShelfSummary({
 			<View className={cn("flex-row items-center", !isNarrow && "gap-3")}>
 				<View aria-live="polite" className="flex-1">
 					<Text variant="label">
-						{counts.games < listedCounts.games
-							? `${formatCount(counts.games)} of `
+						{matchCounts.games < listedCounts.games
+							? `${formatCount(matchCounts.games)} of `
 							: ""}
 						{plural(listedCounts.games, "game")}
 					</Text>
-					{counts.expansions > 0 && (
+					{matchCounts.expansions > 0 && (
 						<Text variant="label">
-							{plural(counts.expansions, "expansion")}
+							{plural(matchCounts.expansions, "expansion")}
 						</Text>
 					)}
 				</View>

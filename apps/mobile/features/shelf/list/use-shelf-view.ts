@@ -2,14 +2,15 @@ import { useDeferredValue, useMemo } from "react";
 import {
 	countGames,
 	type FilteredGroups,
+	type GameCounts,
 } from "@lidlift/core/shelf/game-groups";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import type { ShelfStatus } from "@lidlift/core/shelf/schemas";
 import {
 	addPlayTallies,
-	listShelfGames,
 	type ShelfGame,
 } from "@lidlift/core/shelf/shelf-games";
+import type { ShelfLists } from "@lidlift/core/shelf/shelf-lists";
 import {
 	narrowShelf,
 	viewFromParams,
@@ -29,73 +30,47 @@ export interface ViewedShelf extends FilteredGroups<ShelfGame> {
 	counts: Record<ShelfStatus, number>;
 	/** The list in view, before any filter. */
 	listed: ShelfGame[];
+	listedCounts: GameCounts;
+	matchCounts: GameCounts;
 	tags: TagCount[];
 }
 
 /** Each step has a memo of its own, so that a filter change only filters. */
-export function useShelfView(): ViewedShelf {
-	const {
-		shelf,
-		games,
-		personal,
-		copies,
-		loans,
-		wishes,
-		people,
-		guests,
-		plays,
-	} = useLibrary();
+export function useShelfView(lists: ShelfLists): ViewedShelf {
+	const plays = useLibrary((library) => library.plays);
 	const [params, setParams] = useUrlParams();
 	const view = useMemo(() => viewFromParams(params), [params]);
 
 	// Saving a play must not wait for the shelf behind it, nor returning to the shelf for the new counts.
 	const deferredPlays = useDeferredValue(useFocusedValue(plays));
 	const tallies = useMemo(() => tallyPlays(deferredPlays), [deferredPlays]);
-	const lists = useMemo(() => {
-		// In name order, so that a later sort meets its ties already ordered.
-		const all = sortShelf(
-			listShelfGames({
-				shelf,
-				games,
-				personal,
-				copies,
-				loans,
-				wishes,
-				people,
-				guests,
-			}),
-			"name",
-		);
-		return {
-			owned: all.filter(({ status }) => status === "owned"),
-			wishlist: all.filter(({ status }) => status === "wishlist"),
-		};
-	}, [shelf, games, personal, copies, loans, wishes, people, guests]);
-	const list = lists[view.status];
+	const list = lists[view.status].items;
 	const tags = useMemo(() => countTags(list), [list]);
 	const listed = useMemo(() => {
 		const items = addPlayTallies(list, tallies);
 		return view.order === "name" ? items : sortShelf(items, view.order);
 	}, [list, tallies, view.order]);
-	const counts = useMemo(
-		() => ({
-			owned: countGames(lists.owned).games,
-			wishlist: lists.wishlist.length,
-		}),
-		[lists],
-	);
 
 	return useMemo(() => {
 		const changeView = (changes: Partial<ShelfView>) =>
 			setParams(viewToParams({ ...view, ...changes }));
+		const { owned, wishlist } = lists;
+		const listedCounts = lists[view.status].counts;
+		const filtered = narrowShelf(listed, view);
+		const isFiltered = filtered.matches.length < listed.length;
 		return {
 			view,
 			changeView,
 			showAll: () => changeView({ query: "", filters: {}, only: [] }),
-			counts,
+			counts: {
+				owned: owned.counts.games,
+				wishlist: wishlist.counts.games + wishlist.counts.expansions,
+			},
 			listed,
+			listedCounts,
+			matchCounts: isFiltered ? countGames(filtered.matches) : listedCounts,
 			tags,
-			...narrowShelf(listed, view),
+			...filtered,
 		};
-	}, [view, setParams, counts, listed, tags]);
+	}, [view, setParams, lists, listed, tags]);
 }
