@@ -68,7 +68,8 @@ export function createPlaySearch(source: SearchSource): PlaySearch {
 		);
 		return plays.filter(
 			(play, index) =>
-				namedGameIds.has(play.gameId) || masks.every((mask) => mask[index]),
+				masks.every((mask) => mask[index]) ||
+				(namedGameIds.size > 0 && namedGameIds.has(play.gameId)),
 		);
 	};
 }

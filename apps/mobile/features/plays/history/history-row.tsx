@@ -13,6 +13,7 @@ import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 import { GameName } from "@/features/games/game-name";
 import { useLibrary } from "@/lib/library/use-library";
+import { useSession } from "@/lib/session";
 import { useToday } from "@/lib/use-today";
 import { OwnOutcome, PlayMarks, TaggedBy, type PlayFlags } from "./play-marks";
 import { ResultLine } from "./result-line";
@@ -118,8 +119,10 @@ export function HistoryRowView({
 	row: HistoryRow;
 	highlights: Highlights;
 }): ReactNode {
+	const viewerId = useSession().profile.id;
 	if (row.kind === "day") return <DayHeading day={row.day} />;
 	const { play } = row;
+	const isTagged = play.createdBy !== viewerId;
 	if (row.kind === "sitting") {
 		return (
 			<PlayLink
@@ -127,7 +130,7 @@ export function HistoryRowView({
 				ruled={false}
 				trailing={<Text variant="mono">{plural(row.rounds, "round")}</Text>}
 			>
-				<TaggedBy play={play} />
+				{isTagged && <TaggedBy play={play} />}
 			</PlayLink>
 		);
 	}
@@ -137,7 +140,7 @@ export function HistoryRowView({
 			play={play}
 			isRound={isRound}
 			ruled={!isRound || row.isLast}
-			showsLogger={!isRound || row.hasOtherLogger}
+			showsLogger={isTagged && (!isRound || row.hasOtherLogger)}
 			isRecord={highlights.records.has(play.id)}
 			best={highlights.bests.get(play.id)}
 			isWaiting={highlights.waiting.has(play.id)}

@@ -25,9 +25,7 @@ export function TaggedBy({ play }: { play: Play }): ReactNode {
 	const name = useLibrary(({ people }) =>
 		seatName(profilePlayer(play.createdBy), people),
 	);
-	return play.createdBy === useSession().profile.id ? null : (
-		<SmallLine tone="friend">{`tagged by ${name}`}</SmallLine>
-	);
+	return <SmallLine tone="friend">{`tagged by ${name}`}</SmallLine>;
 }
 
 export function PlayMarks({
@@ -37,6 +35,7 @@ export function PlayMarks({
 	hasLookAlike,
 	children,
 }: PlayFlags & { children?: ReactNode }): ReactNode {
+	if (!(isRecord || best || isWaiting || hasLookAlike || children)) return null;
 	return (
 		<View className="flex-row flex-wrap gap-x-2.5">
 			{isRecord && <SmallLine tone="win">New personal best</SmallLine>}
