@@ -35,7 +35,7 @@ async function getUsedBytes() {
 }
 
 describe("page images", () => {
-	test.each([0, 90])(
+	test.each([0, 90, 180, 270])(
 		"a highlight covers its sentence on a cropped page that is rotated by %i degrees",
 		async (rotation) => {
 			const pdf = await drawPdf((document) => {

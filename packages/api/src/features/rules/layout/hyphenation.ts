@@ -11,13 +11,18 @@ function normalizeWord(text: string): string {
 
 /** The rulebook's own words tell "re-source" from "face-down". */
 export function createHyphenResolver(lines: Line[]): HyphenResolver {
-	const vocabulary = new Set<string>();
-	let isTail = false;
-	for (const { text } of lines.flatMap(({ words }) => words)) {
-		const isHead = BROKEN_WORD.test(text);
-		if (!isHead && !isTail) vocabulary.add(normalizeWord(text));
-		isTail = isHead;
+	const wholeWords = new Set<string>();
+	let startsWithTail = false;
+	for (const { text, words } of lines) {
+		const endsWithHead = BROKEN_WORD.test(text.slice(-3));
+		for (const word of words.slice(
+			Number(startsWithTail),
+			words.length - Number(endsWithHead),
+		))
+			wholeWords.add(word.text);
+		startsWithTail = endsWithHead;
 	}
+	const vocabulary = new Set([...wholeWords].map(normalizeWord));
 
 	return (headText, tailText) => {
 		const [head, tail] = [normalizeWord(headText), normalizeWord(tailText)];

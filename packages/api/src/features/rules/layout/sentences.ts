@@ -47,7 +47,7 @@ function joinWords(words: Word[], resolveHyphen: HyphenResolver): string {
 		.map((word, index) => {
 			const next = words[index + 1];
 			if (!next) return word.text;
-			return BROKEN_WORD.test(word.text) && !sharesLine(next, word)
+			return !sharesLine(next, word) && BROKEN_WORD.test(word.text)
 				? resolveHyphen(word.text, next.text)
 				: word.text + getSeparator(word.text, next.text);
 		})

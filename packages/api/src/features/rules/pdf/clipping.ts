@@ -1,42 +1,45 @@
 import { range } from "es-toolkit";
 import { getBounds, type Bounds, type Point, type Transform } from "./geometry";
-import { outputPointer, pdfium, readOutputFloat } from "./pdfium";
+import { directApi, outputPointer, readOutputFloat } from "./pdfium";
 
 const FPDF_PAGEOBJ_TEXT = 1;
 const FPDF_PAGEOBJ_FORM = 5;
 
 function readClipBounds(object: number, toPageSpace: Transform): Bounds[] {
-	const clipPath = pdfium.FPDFPageObj_GetClipPath(object);
-	const pathCount = Math.max(0, pdfium.FPDFClipPath_CountPaths(clipPath));
+	const clipPath = directApi.FPDFPageObj_GetClipPath(object);
+	const pathCount = Math.max(0, directApi.FPDFClipPath_CountPaths(clipPath));
 	return range(pathCount).map((pathIndex) => {
-		const pointCount = pdfium.FPDFClipPath_CountPathSegments(
+		const pointCount = directApi.FPDFClipPath_CountPathSegments(
 			clipPath,
 			pathIndex,
 		);
 		const points = range(pointCount).map((pointIndex): Point => {
-			pdfium.FPDFPathSegment_GetPoint(
-				pdfium.FPDFClipPath_GetPathSegment(clipPath, pathIndex, pointIndex),
+			directApi.FPDFPathSegment_GetPoint(
+				directApi.FPDFClipPath_GetPathSegment(clipPath, pathIndex, pointIndex),
 				outputPointer,
 				outputPointer + 4,
 			);
-			return toPageSpace([readOutputFloat(0), readOutputFloat(1)]);
+			return toPageSpace({ x: readOutputFloat(0), y: readOutputFloat(1) });
 		});
 		return getBounds(points);
 	});
 }
 
 function readFormTransform(form: number): Transform {
-	pdfium.FPDFPageObj_GetMatrix(form, outputPointer);
+	directApi.FPDFPageObj_GetMatrix(form, outputPointer);
 	const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] =
 		range(6).map(readOutputFloat);
-	return ([x, y]) => [a * x + c * y + e, b * x + d * y + f];
+	return ({ x, y }) => ({ x: a * x + c * y + e, y: b * x + d * y + f });
 }
 
 /**
  * Returns the bounds of the clipping paths of each text object, in page space.
  * A picture of one card is often a whole print sheet, clipped to that card.
  */
-export function readTextClips(page: number): Map<number, Bounds[]> {
+export function readTextClips(
+	page: number,
+	pageClips: Bounds[],
+): Map<number, Bounds[]> {
 	const clipsByObject = new Map<number, Bounds[]>();
 
 	function visitObject(
@@ -44,7 +47,7 @@ export function readTextClips(page: number): Map<number, Bounds[]> {
 		toPageSpace: Transform,
 		parentClips: Bounds[],
 	): void {
-		const type = pdfium.FPDFPageObj_GetType(object);
+		const type = directApi.FPDFPageObj_GetType(object);
 		if (type !== FPDF_PAGEOBJ_TEXT && type !== FPDF_PAGEOBJ_FORM) return;
 		const clips = [...parentClips, ...readClipBounds(object, toPageSpace)];
 		if (type === FPDF_PAGEOBJ_TEXT) {
@@ -52,15 +55,19 @@ export function readTextClips(page: number): Map<number, Bounds[]> {
 			return;
 		}
 		const toParentSpace = readFormTransform(object);
-		for (const index of range(pdfium.FPDFFormObj_CountObjects(object)))
+		for (const index of range(directApi.FPDFFormObj_CountObjects(object)))
 			visitObject(
-				pdfium.FPDFFormObj_GetObject(object, index),
+				directApi.FPDFFormObj_GetObject(object, index),
 				(point) => toPageSpace(toParentSpace(point)),
 				clips,
 			);
 	}
 
-	for (const index of range(pdfium.FPDFPage_CountObjects(page)))
-		visitObject(pdfium.FPDFPage_GetObject(page, index), (point) => point, []);
+	for (const index of range(directApi.FPDFPage_CountObjects(page)))
+		visitObject(
+			directApi.FPDFPage_GetObject(page, index),
+			(point) => point,
+			pageClips,
+		);
 	return clipsByObject;
 }

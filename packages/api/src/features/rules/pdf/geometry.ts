@@ -6,23 +6,22 @@ export interface Bounds {
 	maxY: number;
 }
 
-export type Point = [x: number, y: number];
+export type Point = Record<"x" | "y", number>;
 export type Transform = (point: Point) => Point;
 
 export function getBounds(points: Point[]): Bounds {
-	return points.reduce(
-		(bounds, [x, y]) => ({
-			minX: Math.min(bounds.minX, x),
-			minY: Math.min(bounds.minY, y),
-			maxX: Math.max(bounds.maxX, x),
-			maxY: Math.max(bounds.maxY, y),
-		}),
-		{ minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity },
-	);
+	let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+	for (const { x, y } of points) {
+		minX = Math.min(minX, x);
+		minY = Math.min(minY, y);
+		maxX = Math.max(maxX, x);
+		maxY = Math.max(maxY, y);
+	}
+	return { minX, minY, maxX, maxY };
 }
 
-export function containsPoint(bounds: Bounds, [x, y]: Point): boolean {
+export function overlaps(a: Bounds, b: Bounds): boolean {
 	return (
-		x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY
+		a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY
 	);
 }

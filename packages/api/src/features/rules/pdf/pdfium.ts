@@ -9,15 +9,9 @@ pdfium.PDFiumExt_Init();
 
 const runtime = pdfium.pdfium;
 
-/** The functions that run for each character, without the wrappers that take longer than the calls. */
-export const characterApi = runtime.wasmExports as typeof runtime.wasmExports &
-	Pick<
-		typeof pdfium,
-		| "FPDFText_GetUnicode"
-		| "FPDFText_GetTextObject"
-		| "FPDFText_HasUnicodeMapError"
-		| "FPDFText_GetLooseCharBox"
-	>;
+/** For the calls on each character and object: `pdfium` without its wrappers, which convert strings and take longer than the calls. */
+export const directApi = runtime.wasmExports as typeof runtime.wasmExports &
+	typeof pdfium;
 
 const FPDF_ERR_PASSWORD = 4;
 const OUTPUT_BYTE_COUNT = 256;
@@ -27,10 +21,6 @@ export const outputPointer = runtime.wasmExports.malloc(OUTPUT_BYTE_COUNT);
 
 export function readOutputFloat(index: number): number {
 	return runtime.HEAPF32[outputPointer / 4 + index] ?? 0;
-}
-
-export function readOutputInteger(index: number): number {
-	return runtime.HEAP32[outputPointer / 4 + index] ?? 0;
 }
 
 export function readOutputString(

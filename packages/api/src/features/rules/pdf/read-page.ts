@@ -1,42 +1,42 @@
-import { clamp, partition, round } from "es-toolkit";
+import { clamp, round } from "es-toolkit";
 import type { Box } from "@lidlift/core/rules/schemas";
-import { groupAdjacent } from "../layout/group-adjacent";
 import type { PageWords, Word } from "../layout/lines";
 import { BULLET } from "../layout/prose";
 import { readTextClips } from "./clipping";
 import {
-	containsPoint,
 	getBounds,
+	overlaps,
 	type Bounds,
 	type Point,
 	type Transform,
 } from "./geometry";
 import {
-	characterApi,
+	directApi,
 	outputPointer,
 	pdfium,
 	readOutputFloat,
-	readOutputInteger,
 	readOutputString,
 } from "./pdfium";
 
 /** What the characters of one text object have in common. */
 interface TextStyle extends Pick<Word, "font" | "size" | "baseline"> {
+	object: number;
 	/** The axis of page space that is nearest to the writing direction, as a unit vector. */
 	direction: Point;
-	tilt: number;
+	isTilted: boolean;
 	isPainted: boolean;
 	isIconFont: boolean;
 	clips: Bounds[];
 }
 
-interface Glyph {
+/** One word: the characters with the indexes `first` to `last`. */
+interface CharacterRun {
 	text: string;
-	corners: [Point, Point];
+	first: number;
+	last: number;
+	/** That of its second character, which is neither a drop capital nor a footnote mark. */
 	style: TextStyle;
 }
-
-type GlyphRun = [Glyph, ...Glyph[]];
 
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
 /** PDFium's code for a hyphen at the end of a line. */
@@ -47,8 +47,6 @@ const MAX_TILT = 0.05;
 const MAX_TITLE_TILT = 0.15;
 const MIN_TITLE_SIZE = 18;
 const MIN_SPACE_EMS = 0.05;
-const DEVICE_SIZE = 100_000;
-const PROBE_DISTANCE = 1000;
 
 const ICON_FONT = /dingbat|wingding|webding|icons?\b/i;
 const PRIVATE_USE = /\p{Co}/u;
@@ -59,41 +57,50 @@ function readStyle(
 	textPage: number,
 	charIndex: number,
 	object: number,
-	clips: Bounds[],
+	clips: Bounds[] = [],
 ): TextStyle {
 	// Each embedded subset of a font has its own prefix.
 	const font = readOutputString((pointer, byteCount) =>
-		pdfium.FPDFText_GetFontInfo(textPage, charIndex, pointer, byteCount, 0),
+		directApi.FPDFText_GetFontInfo(textPage, charIndex, pointer, byteCount, 0),
 	).replace(/^[A-Z]{6}\+/, "");
-	const fontSize = pdfium.FPDFText_GetFontSize(textPage, charIndex);
-	pdfium.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
+	const fontSize = directApi.FPDFText_GetFontSize(textPage, charIndex);
+	directApi.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
 	const angle = Math.atan2(readOutputFloat(1), readOutputFloat(0));
 	const axisAngle = (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
 	const [cosine, sine] = [Math.cos(axisAngle), Math.sin(axisAngle)];
 	const verticalScale = readOutputFloat(3) * cosine - readOutputFloat(2) * sine;
+	const size = round(Math.abs(fontSize * verticalScale), 1);
+	const maxTilt = size >= MIN_TITLE_SIZE ? MAX_TITLE_TILT : MAX_TILT;
 	return {
+		object,
 		font,
-		size: round(Math.abs(fontSize * verticalScale), 1),
+		size,
 		baseline: readOutputFloat(4) * sine - readOutputFloat(5) * cosine,
-		direction: [cosine, sine],
-		tilt: Math.abs(angle - axisAngle),
+		direction: { x: cosine, y: sine },
+		isTilted: Math.abs(angle - axisAngle) >= maxTilt,
 		isPainted:
-			pdfium.FPDFTextObj_GetTextRenderMode(object) !==
+			directApi.FPDFTextObj_GetTextRenderMode(object) !==
 			FPDF_TEXTRENDERMODE_INVISIBLE,
 		isIconFont: ICON_FONT.test(font),
 		clips,
 	};
 }
 
+function readOutputCorners(): [Point, Point] {
+	return [
+		{ x: readOutputFloat(0), y: readOutputFloat(1) },
+		{ x: readOutputFloat(2), y: readOutputFloat(3) },
+	];
+}
+
+function readCropBox(page: number): Bounds {
+	pdfium.FPDF_GetPageBoundingBox(page, outputPointer);
+	return getBounds(readOutputCorners());
+}
+
 /** Print marks lie outside the trim box, or outside the page. */
 function readPageClips(page: number): Bounds[] {
-	const readBounds = () =>
-		getBounds([
-			[readOutputFloat(0), readOutputFloat(1)],
-			[readOutputFloat(2), readOutputFloat(3)],
-		]);
-	pdfium.FPDF_GetPageBoundingBox(page, outputPointer);
-	const pageBounds = readBounds();
+	const cropBox = readCropBox(page);
 	const hasTrimBox = pdfium.FPDFPage_GetTrimBox(
 		page,
 		outputPointer,
@@ -101,136 +108,94 @@ function readPageClips(page: number): Bounds[] {
 		outputPointer + 8,
 		outputPointer + 12,
 	);
-	return hasTrimBox ? [pageBounds, readBounds()] : [pageBounds];
+	return hasTrimBox ? [cropBox, getBounds(readOutputCorners())] : [cropBox];
 }
 
-/** From page space to fractions of the rendered page, which applies the crop box and the page's rotation. */
+/** From page space to fractions of the rendered page, which is the crop box rotated clockwise. */
 function readPageTransform(page: number): Transform {
-	function readFractions(x: number, y: number): Point {
-		pdfium.FPDF_PageToDevice(
-			page,
-			0,
-			0,
-			DEVICE_SIZE,
-			DEVICE_SIZE,
-			0,
-			x,
-			y,
-			outputPointer,
-			outputPointer + 4,
-		);
-		return [
-			readOutputInteger(0) / DEVICE_SIZE,
-			readOutputInteger(1) / DEVICE_SIZE,
-		];
-	}
-	// The transform is affine, so three points give all others.
-	const origin = readFractions(0, 0);
-	const alongX = readFractions(PROBE_DISTANCE, 0);
-	const alongY = readFractions(0, PROBE_DISTANCE);
-	function getFraction(axis: 0 | 1, x: number, y: number): number {
-		const offset =
-			x * (alongX[axis] - origin[axis]) + y * (alongY[axis] - origin[axis]);
-		return clamp(origin[axis] + offset / PROBE_DISTANCE, 0, 1);
-	}
-	return ([x, y]) => [getFraction(0, x, y), getFraction(1, x, y)];
+	const { minX, minY, maxX, maxY } = readCropBox(page);
+	const quarterTurns = pdfium.FPDFPage_GetRotation(page);
+	return (point) => {
+		let x = clamp((point.x - minX) / (maxX - minX), 0, 1);
+		let y = clamp((maxY - point.y) / (maxY - minY), 0, 1);
+		for (let turn = 0; turn < quarterTurns; turn++) [x, y] = [1 - y, x];
+		return { x, y };
+	};
 }
 
-function isLegible({ corners: [[x1, y1], [x2, y2]], style }: Glyph): boolean {
-	const center: Point = [(x1 + x2) / 2, (y1 + y2) / 2];
-	return (
-		style.tilt < (style.size >= MIN_TITLE_SIZE ? MAX_TITLE_TILT : MAX_TILT) &&
-		style.clips.every((clip) => containsPoint(clip, center))
-	);
+function readCorners(textPage: number, charIndex: number): [Point, Point] {
+	directApi.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
+	return readOutputCorners();
 }
 
 /** Some PDFs have a space of no width after each ligature, whose letters share one box: "fi rst". */
-function continuesLigature([first]: GlyphRun, previous: GlyphRun): boolean {
-	const [penultimate, last] = previous.slice(-2);
-	if (
-		!last ||
-		last.corners[0][0] !== penultimate?.corners[0][0] ||
-		last.corners[0][1] !== penultimate.corners[0][1]
-	)
+function isLigatureSpace(
+	textPage: number,
+	charIndex: number,
+	{ size }: TextStyle,
+): boolean {
+	const [penultimateStart] = readCorners(textPage, charIndex - 2);
+	const [start, end] = readCorners(textPage, charIndex - 1);
+	if (start.x !== penultimateStart.x || start.y !== penultimateStart.y)
 		return false;
-	const gapEms = (first.corners[0][0] - last.corners[1][0]) / last.style.size;
+	const [nextStart] = readCorners(textPage, charIndex + 1);
+	const gapEms = (nextStart.x - end.x) / size;
 	return (
 		gapEms > -0.5 &&
 		gapEms < MIN_SPACE_EMS &&
-		first.style.baseline === last.style.baseline
+		Math.abs(nextStart.y - start.y) < size / 2
 	);
 }
 
-/** One run of glyphs for each word. An icon becomes a word of its own, `BULLET`. */
-function readGlyphRuns(page: number, textPage: number): GlyphRun[] {
-	const pageClips = readPageClips(page);
-	const clipsByObject = readTextClips(page);
-	const stylesByObject = new Map<number, TextStyle>();
-	function getStyle(charIndex: number): TextStyle {
-		const object = characterApi.FPDFText_GetTextObject(textPage, charIndex);
-		let style = stylesByObject.get(object);
-		if (!style) {
-			const clips = pageClips.concat(clipsByObject.get(object) ?? []);
-			style = readStyle(textPage, charIndex, object, clips);
-			stylesByObject.set(object, style);
-		}
-		return style;
-	}
-
-	const runs: GlyphRun[] = [];
-	let openRun: GlyphRun | undefined;
+/** An icon becomes a word of its own, `BULLET`. */
+function readRuns(page: number, textPage: number): CharacterRun[] {
+	const clipsByObject = readTextClips(page, readPageClips(page));
+	let style: TextStyle | undefined;
+	const runs: CharacterRun[] = [];
+	let openRun: CharacterRun | undefined;
 	const charCount = pdfium.FPDFText_CountChars(textPage);
 	for (let charIndex = 0; charIndex < charCount; charIndex++) {
 		const code = Math.min(
-			characterApi.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
+			directApi.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
 			MAX_CODE_POINT,
 		);
 		const text = code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
 		if (WORD_BREAK.test(text)) {
-			openRun = undefined;
+			if (openRun && !isLigatureSpace(textPage, charIndex, openRun.style))
+				openRun = undefined;
 			continue;
 		}
-		const style = getStyle(charIndex);
+		const object = directApi.FPDFText_GetTextObject(textPage, charIndex);
+		if (style?.object !== object)
+			style = readStyle(textPage, charIndex, object, clipsByObject.get(object));
+		if (style.isTilted) continue;
 		const isIcon =
-			PRIVATE_USE.test(text) ||
 			style.isIconFont ||
-			characterApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
-		characterApi.FPDFText_GetLooseCharBox(textPage, charIndex, outputPointer);
-		const glyph: Glyph = {
-			text: isIcon ? BULLET : text,
-			corners: [
-				[readOutputFloat(0), readOutputFloat(1)],
-				[readOutputFloat(2), readOutputFloat(3)],
-			],
-			style,
-		};
-		if (!isLegible(glyph)) continue;
-		if (openRun && !isIcon) openRun.push(glyph);
-		else {
-			openRun = [glyph];
+			PRIVATE_USE.test(text) ||
+			directApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
+		if (!openRun || isIcon) {
+			openRun = { text: "", first: charIndex, last: charIndex, style };
 			runs.push(openRun);
 		}
+		openRun.text += isIcon ? BULLET : text;
+		openRun.last = charIndex;
+		if (openRun.text.length <= 2) openRun.style = style;
 		if (isIcon || code === LINE_END_HYPHEN || IDEOGRAPHIC_STOP.test(text))
 			openRun = undefined;
 	}
-	return groupAdjacent(runs, continuesLigature).map((group) =>
-		group.reduce((word, run) => [...word, ...run]),
-	);
+	return runs;
 }
 
-function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
-	// The middle glyph is neither a drop capital nor a footnote mark.
-	const { font, size, baseline, direction } = (
-		glyphs[Math.floor(glyphs.length / 2)] ?? glyphs[0]
-	).style;
-	const { minX, minY, maxX, maxY } = getBounds([
-		...glyphs[0].corners,
-		...(glyphs.at(-1) ?? glyphs[0]).corners,
-	]);
-	const startOffset = minX * direction[0] + minY * direction[1];
-	const endOffset = maxX * direction[0] + maxY * direction[1];
-	const [x1, y1] = toPageFractions([minX, minY]);
-	const [x2, y2] = toPageFractions([maxX, maxY]);
+function toWord(
+	text: string,
+	{ minX, minY, maxX, maxY }: Bounds,
+	{ font, size, baseline, direction }: TextStyle,
+	toPageFractions: Transform,
+): Word {
+	const startOffset = minX * direction.x + minY * direction.y;
+	const endOffset = maxX * direction.x + maxY * direction.y;
+	const { x: x1, y: y1 } = toPageFractions({ x: minX, y: minY });
+	const { x: x2, y: y2 } = toPageFractions({ x: maxX, y: maxY });
 	const box: Box = {
 		x: Math.min(x1, x2),
 		y: Math.min(y1, y2),
@@ -238,7 +203,7 @@ function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
 		height: Math.abs(y2 - y1),
 	};
 	return {
-		text: glyphs.map(({ text }) => text).join(""),
+		text,
 		left: Math.min(startOffset, endOffset),
 		right: Math.max(startOffset, endOffset),
 		baseline,
@@ -252,19 +217,19 @@ function toWord(glyphs: GlyphRun, toPageFractions: Transform): Word {
 export function readPageWords(page: number): PageWords {
 	const textPage = pdfium.FPDFText_LoadPage(page);
 	try {
-		const [painted, hidden] = partition(
-			readGlyphRuns(page, textPage),
-			([first]) => first.style.isPainted,
-		);
+		const toPageFractions = readPageTransform(page);
+		const painted: Word[] = [];
+		const hidden: Word[] = [];
+		for (const { text, first, last, style } of readRuns(page, textPage)) {
+			const corners = readCorners(textPage, first);
+			const bounds = getBounds(corners.concat(readCorners(textPage, last)));
+			if (!style.clips.every((clip) => overlaps(clip, bounds))) continue;
+			const word = toWord(text, bounds, style, toPageFractions);
+			(style.isPainted ? painted : hidden).push(word);
+		}
 		// A scanner lays the text that it recognized invisibly over the picture of the page.
 		const isRecognized = hidden.length > painted.length;
-		const toPageFractions = readPageTransform(page);
-		return {
-			words: (isRecognized ? hidden : painted).map((run) =>
-				toWord(run, toPageFractions),
-			),
-			isRecognized,
-		};
+		return { words: isRecognized ? hidden : painted, isRecognized };
 	} finally {
 		pdfium.FPDFText_ClosePage(textPage);
 	}
