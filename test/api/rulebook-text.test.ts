@@ -173,6 +173,39 @@ test.each([
 	expect(await extractPassages(pdf)).toMatchObject([{ heading, text: RULE }]);
 });
 
+test("recognizes a run-in heading directly below a full line", async () => {
+	const pdf = await drawPdf((document) =>
+		document
+			.addPage()
+			.text(RULE, 60, 100)
+			.font("Helvetica-Bold")
+			.text("Weir: ", { continued: true })
+			.font("Helvetica")
+			.text(RULE),
+	);
+	expect(await extractPassages(pdf)).toMatchObject([
+		{ heading: "", text: RULE },
+		{ heading: "Weir", text: RULE },
+	]);
+});
+
+test.each([
+	["in the font of its text", "Helvetica", 60],
+	["whose text a picture indents", "Helvetica-Bold", 120],
+])("recognizes a heading %s", async (_, font, textLeft) => {
+	const pdf = await drawPdf((document) =>
+		document
+			.addPage()
+			.font(font)
+			.text("Setup", 60, 100)
+			.font("Helvetica")
+			.text(RULE, textLeft, 115),
+	);
+	expect(await extractPassages(pdf)).toMatchObject([
+		{ heading: "Setup", text: RULE },
+	]);
+});
+
 test("keeps a bold heading that is only a little larger than its text", async () => {
 	const pdf = await drawPdf((document) =>
 		document
@@ -194,6 +227,23 @@ test("puts a heading that is drawn last before the text below it", async () => {
 	expect(await extractPassages(pdf)).toMatchObject([
 		{ heading: "Setup", text: RULE },
 	]);
+});
+
+test("joins a word across a space of no width after a ligature", async () => {
+	const pdf = await drawPdf((document) => {
+		const font = document.ref({
+			Type: "Font",
+			Subtype: "Type1",
+			BaseFont: "Helvetica",
+		});
+		font.end(undefined);
+		document.addPage().page.fonts.Standard = font;
+		// \256 is "fi" in the standard encoding, and 278 is the width of a space.
+		document.addContent(
+			"BT /Standard 12 Tf 1 0 0 -1 60 100 Tm [(Roll \\256 ) 278 (ve dice.)] TJ ET",
+		);
+	});
+	expect(await extractText(pdf)).toBe("Roll five dice.");
 });
 
 test("reads a font that uses a predefined CJK character map", async () => {

@@ -102,6 +102,21 @@ test("omits examples and variants", () => {
 	]);
 });
 
+test("omits a legal notice", () => {
+	const scoring = createSection("Scoring", [
+		"Count your coins.",
+		"© 2020 Weir Games.",
+	]);
+	expect(getSteps("scoring", [scoring])).toMatchObject([
+		{ text: "Count your coins." },
+	]);
+});
+
+test("does not take a sum of anything but points for scoring", () => {
+	const toll = createSection("Toll", ["Add up the fares and pay a tenth."]);
+	expect(getSteps("scoring", [toll])).toEqual([]);
+});
+
 test("skips a heading in the table of contents", () => {
 	const sections = [
 		createSection("Setup", []),

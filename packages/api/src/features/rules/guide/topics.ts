@@ -53,7 +53,7 @@ export const TOPIC_SIGNS: Record<GuideTopic, TopicSigns> = {
 			/\bscor(ing|es?)$|^scoring\b(?! (pad|track|marker))|^counting (up|points)/,
 		],
 		sentence:
-			/\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? (up|together)\b|\b(most points|highest score|last player left)\b.*\bwins\b/i,
+			/\b(scores?|worth) \d+ (victory )?(points?|VP)\b|\badds? (up|together)\b.*\b(points|scores?|VP)\b|\b(most points|highest score|last player left)\b.*\bwins\b/i,
 		maxStepCount: 12,
 	},
 };

@@ -35,6 +35,8 @@ const COMMON_SMALL_STYLE_SHARE = 0.1;
 const MAX_CARD_WORD_COUNT = 40;
 const MIN_NOTE_WORD_COUNT = 22;
 const PROSE_LINE_LENGTH = 32;
+/** A picture below a short heading can indent the text this far beyond the heading's end. */
+const MAX_PICTURE_INDENT_EMS = 3;
 
 const CONTENTS_ENTRY = /(\. ?){5}[\s|]*\d+$/;
 const PRINT_MARK = /\.(indd|qx[dp])\b/i;
@@ -79,7 +81,7 @@ function isBelow(line: Line, above: Line, maxEms: number): boolean {
 	return (
 		drop > 0 &&
 		drop < maxEms * above.size &&
-		line.left < above.right + above.size &&
+		line.left < above.right + MAX_PICTURE_INDENT_EMS * above.size &&
 		above.left < line.right
 	);
 }
@@ -137,6 +139,11 @@ function isProseBlock(
 	);
 }
 
+/** A large heading can be in lower case too, if its font has only capitals. */
+function isLabel({ lines: [{ text, size }] }: Block, next: Block): boolean {
+	return startsInLowerCase(text) && size < 2 * next.lines[0].size;
+}
+
 /**
  * A heading in a frame of its own can be anywhere in the content stream. This moves it before the text below it,
  * or to the start if it is the page's title, and drops large labels that head nothing.
@@ -167,7 +174,7 @@ function placeHeadings(blocks: Block[]): Block[] {
 			next && !next.isHeading && !ordered[ordered.indexOf(next) - 1]?.isHeading;
 		if (isPageTitle)
 			ordered = union(isIntroduction ? [heading, next] : [heading], ordered);
-		else if (next && !startsInLowerCase(heading.lines[0].text))
+		else if (next && !isLabel(heading, next))
 			ordered.splice(ordered.indexOf(next), 0, heading);
 	}
 	return ordered;

@@ -1,4 +1,4 @@
-import type { Typography } from "./blocks";
+import { isProseLine, type Typography } from "./blocks";
 import type { Line, Word } from "./lines";
 import {
 	ASIDE,
@@ -11,6 +11,8 @@ import {
 
 const MAX_SMALL_HEADING_LENGTH = 40;
 const MAX_RUN_IN_WORD_COUNT = 6;
+/** Up to four words without punctuation, after an optional section number. */
+const PLAIN_TITLE = /^(\d+(\.\d+)+ )?\p{Lu}\p{L}*( \p{L}+){0,3}$/u;
 /** Looks like a run-in heading, but introduces one remark and not a section. */
 const REMARK = /\b(notes?|important|exception|reminder|remember|attention)\b/i;
 
@@ -21,21 +23,22 @@ export function joinHeading(words: Word[]): string {
 		.replace(/[\s:.–—-]{1,4}$/, "");
 }
 
-/** A heading in the body's size, on a line of its own, in capitals or in another font. */
+/** A heading in the body's size, on a line of its own: in capitals, in another font, or a few words above running text. */
 export function isSmallHeading(
 	line: Line,
 	next: Line | undefined,
 	{ bodySize, bodyFont }: Typography,
 ): boolean {
+	if (!next) return false;
 	const { text, size, words } = line;
 	const hasOwnFont = words.every(
-		({ font }) => font !== bodyFont && font !== next?.font,
+		({ font }) => font !== bodyFont && font !== next.font,
 	);
+	const isPlainTitle = PLAIN_TITLE.test(text) && isProseLine(next);
 	return (
-		next !== undefined &&
 		size >= bodySize * 0.95 &&
 		text.length <= MAX_SMALL_HEADING_LENGTH &&
-		(isUpperCase(text) || hasOwnFont) &&
+		(isUpperCase(text) || hasOwnFont || isPlainTitle) &&
 		!/[.,;!]\)?$/.test(text) &&
 		!text.includes(CELL_DIVIDER) &&
 		!BULLET_MARKER.test(text) &&

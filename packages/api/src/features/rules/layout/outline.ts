@@ -1,7 +1,7 @@
-import { findTypography, getLastLine, toBlocks } from "./blocks";
+import { findTypography, toBlocks } from "./blocks";
 import { findRunInHeading, joinHeading } from "./headings";
 import { createHyphenResolver } from "./hyphenation";
-import { toLines, type PageWords } from "./lines";
+import { findCommonest, toLines, type PageWords } from "./lines";
 import { toLineGroups } from "./paragraphs";
 import { ASIDE, isUpperCase } from "./prose";
 import { dropRunningHeaders } from "./running-headers";
@@ -22,7 +22,7 @@ export interface Paragraph {
 	sentences: Sentence[];
 	/** The left edge of its first line, in points. */
 	left: number;
-	/** An example, a tip or a side note, and not a rule. */
+	/** An example, a tip, a side note or a legal notice, and not a rule. */
 	isAside: boolean;
 	isRecognized: boolean;
 }
@@ -86,7 +86,7 @@ export function toOutline(pages: PageWords[]): Outline {
 				typography,
 			)) {
 				const [{ left, size }] = group.lines;
-				const { font } = getLastLine(group);
+				const font = findCommonest(group.lines, (line) => line.font) ?? "";
 				const words = group.lines.flatMap((line) => line.words);
 				if (group.isHeading) {
 					const text = joinHeading(words);

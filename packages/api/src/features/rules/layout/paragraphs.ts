@@ -5,7 +5,7 @@ import {
 	type Typography,
 } from "./blocks";
 import { groupAdjacent } from "./group-adjacent";
-import { isSmallHeading } from "./headings";
+import { findRunInHeading, isSmallHeading } from "./headings";
 import type { Line } from "./lines";
 import {
 	BULLET,
@@ -52,24 +52,26 @@ function addMissingBullets(lines: Line[]): Line[] {
 function startsParagraph(
 	line: Line,
 	previous: Line,
-	{ leading }: Typography,
+	typography: Typography,
 ): boolean {
 	if (isListItem(line.text)) return true;
 	if (startsInLowerCase(line.text) && !endsSentence(previous.text))
 		return false;
 	if (
 		(line.baseline - previous.baseline) / line.size >
-		Math.max(leading, 1.1) + 0.25
+		Math.max(typography.leading, 1.1) + 0.25
 	)
 		return true;
 	if (previous.text.includes(CELL_DIVIDER) || line.text.includes(CELL_DIVIDER))
 		return true;
 	if (isListItem(previous.text) && line.left < previous.left - line.size / 2)
 		return true;
+	if (!endsSentence(previous.text)) return false;
 	const isIndented =
 		line.left > previous.left + 0.9 * line.size && !isListItem(previous.text);
 	const followsShortLine = previous.right < line.right - 6 * line.size;
-	return endsSentence(previous.text) && (isIndented || followsShortLine);
+	const hasRunIn = findRunInHeading(line.words, typography).length > 0;
+	return isIndented || followsShortLine || hasRunIn;
 }
 
 function splitBlock(

@@ -4,8 +4,9 @@ export const CELL_DIVIDER = "|";
 export const BULLET_MARKER = /^(?:[•●▪■◆►▸‣◦»]\s*|[*–-]\s+)/;
 export const NUMBER_MARKER = /^\(?(?:\d{1,2}|[a-zA-Z]|[ivx]{2,4})[.)]\s+/;
 
-/** Starts a paragraph that illustrates a rule without stating one. */
-export const ASIDE = /^(for )?(example|tip|hint|designer['’]?s? note)s?\b/i;
+/** Matches a paragraph that only illustrates a rule, and a legal notice. */
+export const ASIDE =
+	/^(for )?(example|tip|hint|designer['’]?s? note)s?\b|©|all rights reserved/i;
 
 export function isListItem(text: string): boolean {
 	return BULLET_MARKER.test(text) || NUMBER_MARKER.test(text);
