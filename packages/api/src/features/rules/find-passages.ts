@@ -62,8 +62,11 @@ export async function findPassages(
 		rulebooks,
 		matches,
 	);
+	const question = "question" in query ? query.question : undefined;
 	return matches.flatMap((match) => {
 		const chunk = chunksByKey.get(getChunkKey(match));
-		return chunk ? toPassage(chunk, citeChunk(chunk, match.hits)) : [];
+		return chunk
+			? toPassage(chunk, citeChunk(chunk, match.hits, question))
+			: [];
 	});
 }

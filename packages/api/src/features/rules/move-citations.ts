@@ -10,11 +10,7 @@ import { getChunkKey } from "./passages";
 import { readChunks } from "./repository";
 import { citeChunk } from "./search/cite-chunk";
 import { findConcepts } from "./search/concepts";
-import { findTokens } from "./search/terms";
-
-function listTerms(text: string): string[] {
-	return uniq(findTokens(text).map(({ term }) => term));
-}
+import { listTerms } from "./search/terms";
 
 /** Cites the chunk of the same page that now has the sentence that answered `question` in `oldChunk`. */
 export async function citeReplacement(
@@ -23,7 +19,7 @@ export async function citeReplacement(
 	question: string,
 ): Promise<Citation | undefined> {
 	const { rulebookId, page } = oldChunk;
-	const oldTerms = listTerms(oldChunk.text);
+	const oldTerms = uniq(listTerms(oldChunk.text));
 	const answerTerms = intersection(oldTerms, listTerms(question));
 	const replacement = maxBy(
 		await readChunks(db, { rulebookId, page }),
@@ -40,7 +36,7 @@ export async function citeReplacement(
 		terms: [...weightByTerm.keys()],
 		score: Math.max(...weightByTerm.values()),
 	}));
-	return replacement && citeChunk(replacement, hits);
+	return replacement && citeChunk(replacement, hits, question);
 }
 
 /** Points the stored questions of a rulebook from `oldChunks` to its current chunks. */

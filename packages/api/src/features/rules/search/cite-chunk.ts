@@ -5,7 +5,8 @@ import type {
 	RulebookChunkRow,
 } from "@lidlift/db/models/rules-models";
 import { isListItem } from "../layout/prose";
-import { findTokens, findWords } from "./terms";
+import { countAnswerForms } from "./question-types";
+import { findTokens, findWords, listTerms } from "./terms";
 
 /** A chunk that a search found. */
 export interface Match extends Pick<Citation, "rulebookId" | "position"> {
@@ -15,9 +16,18 @@ export interface Match extends Pick<Citation, "rulebookId" | "position"> {
 
 /** A shorter sentence is usually the title of a step. */
 const MIN_QUOTE_LENGTH = 30;
+const ANSWER_FORM_BONUS = 0.2;
 
 function isWithin(inner: TextRange, outer: TextRange): boolean {
 	return inner.start >= outer.start && inner.end <= outer.end;
+}
+
+/** The total score of the `hits` that have a term in `text`. */
+export function scoreText(text: string, hits: Match["hits"]): number {
+	const ownTerms = new Set(listTerms(text));
+	return sumBy(hits, ({ terms, score }) =>
+		terms.some((term) => ownTerms.has(term)) ? score : 0,
+	);
 }
 
 /** Adds the sentence after a title, and the list after a colon. */
@@ -41,15 +51,20 @@ function extendQuote(
 export function citeChunk(
 	chunk: RulebookChunkRow,
 	hits: Match["hits"],
+	question = "",
 ): Citation {
-	const { rulebookId, position, text, sentences } = chunk;
+	const { rulebookId, position, heading, text, sentences } = chunk;
 	const tokens = findTokens(text).filter(({ term }) =>
 		hits.some(({ terms }) => terms.includes(term)),
 	);
-	const bestSentence = maxBy(sentences, (sentence) => {
-		const ownTokens = tokens.filter((token) => isWithin(token, sentence));
-		return sumBy(hits, ({ terms, score }) =>
-			ownTokens.some(({ term }) => terms.includes(term)) ? score : 0,
+	const bestSentence = maxBy(sentences, ({ start, end }) => {
+		const sentence = text.slice(start, end);
+		// Every sentence is about its heading, so repeating the heading's words adds little.
+		const score =
+			scoreText(`${heading}\n${sentence}`, hits) +
+			scoreText(sentence, hits) / 4;
+		return (
+			score * (1 + ANSWER_FORM_BONUS * countAnswerForms(question, sentence))
 		);
 	});
 	return {

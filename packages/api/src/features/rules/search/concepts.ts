@@ -1,5 +1,5 @@
 import { uniqBy } from "es-toolkit";
-import { QUESTION_TYPES } from "./question-types";
+import { findQuestionTypes } from "./question-types";
 import { SYNONYMS } from "./synonym-list";
 import { findTokens, findWords, parsePhrases } from "./terms";
 import { LIGHT_WORDS } from "./vocabulary";
@@ -10,12 +10,7 @@ export interface Concept {
 	weightByTerm: Map<string, number>;
 }
 
-const WEIGHTS: Record<Concept["kind"], number> = {
-	subject: 1,
-	light: 0.8,
-	pair: 0.15,
-	cue: 1.5,
-};
+const PAIR_WEIGHT = 0.3;
 const SYNONYM_WEIGHT = 0.5;
 
 const lightTerms = new Set(findWords(LIGHT_WORDS).map(({ term }) => term));
@@ -30,25 +25,21 @@ export function findConcepts(question: string): Concept[] {
 	const tokens = uniqBy(findTokens(question), ({ term }) => term);
 	const ownConcepts = tokens.map(({ term }): Concept => {
 		const kind = classifyTerm(term);
-		const synonymWeight =
-			SYNONYM_WEIGHT * (kind === "light" ? WEIGHTS.light : 1);
 		const synonyms = synonymGroups
 			.filter((group) => group.includes(term))
 			.flat()
 			.filter((synonym) => tokens.every((token) => token.term !== synonym));
 		const weightByTerm = new Map(
-			synonyms.map((synonym) => [synonym, synonymWeight]),
+			synonyms.map((synonym) => [synonym, SYNONYM_WEIGHT]),
 		);
-		return { kind, weightByTerm: weightByTerm.set(term, WEIGHTS[kind]) };
+		weightByTerm.set(term, kind === "pair" ? PAIR_WEIGHT : 1);
+		return { kind, weightByTerm };
 	});
-	const cueConcepts = Object.values(QUESTION_TYPES)
-		.filter(({ pattern }) => pattern.test(question.replaceAll("’", "'")))
-		.flatMap(({ cues }) => cues)
+	const cueConcepts = findQuestionTypes(question)
+		.flatMap(({ cues = [] }) => cues)
 		.map((list): Concept => ({
 			kind: "cue",
-			weightByTerm: new Map(
-				parsePhrases(list).map((term) => [term, WEIGHTS.cue]),
-			),
+			weightByTerm: new Map(parsePhrases(list).map((term) => [term, 1])),
 		}));
 	return [...ownConcepts, ...cueConcepts];
 }

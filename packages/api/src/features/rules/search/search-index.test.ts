@@ -25,7 +25,7 @@ function askSections(question: string, textByHeading: Record<string, string>) {
 	return rankChunks(createSearchIndex(chunks), { question }).map(
 		({ position, hits }) => {
 			const chunk = chunks[position]!;
-			const { marks, quote } = citeChunk(chunk, hits);
+			const { marks, quote } = citeChunk(chunk, hits, question);
 			return {
 				heading: chunk.heading,
 				markedWords: marks.map(({ start, end }) =>
@@ -40,13 +40,14 @@ function askSections(question: string, textByHeading: Record<string, string>) {
 const RULEBOOK = {
 	Market:
 		"Pay 2 florins for each tile that you bought. A lantern from the capital costs 3 florins.",
-	Combat: "Each wound stays on the hero.",
+	Combat: "Each wound stays on the hero, whatever the bonuses.",
 	Würfel: "Wirf beide Würfel.",
 	手札: "手札は五枚までです。",
 };
 
 test.each([
 	["an irregular verb form", "Can I buy?", "bought"],
+	["a plural that the stemmer misses", "What is a bonus?", "bonuses"],
 	["a hobby synonym", "What about damage?", "wound"],
 	["a word typed without its accent", "wurfel", "Würfel"],
 	["text without spaces", "手札は何枚まで？", "枚"],
@@ -59,6 +60,7 @@ test.each([
 test.each([
 	"Xylophone?",
 	"What is the capital of France?",
+	"Can I freeze cooked rice?",
 	"What is it?",
 	"?!",
 	"(*[\\",
@@ -70,6 +72,63 @@ test("answers a question with a word that the rulebook lacks", () => {
 	expect(
 		askSections("What does Grandma pay for a lantern?", RULEBOOK),
 	).toMatchObject([{ heading: "Market" }]);
+});
+
+test.each([
+	["names a heading", "Is combat lethal?"],
+	["asks for a ruling", "Can I bandage a wound?"],
+])(
+	"answers a question with one known and one unknown subject if it %s",
+	(_, question) => {
+		expect(askSections(question, RULEBOOK)).toMatchObject([
+			{ heading: "Combat" },
+		]);
+	},
+);
+
+test("answers a question with one unknown subject and one that the rulebook uses often", () => {
+	expect(
+		askSections("Is a ferry sinkable?", {
+			Weir: "A ferry stops here.",
+			Lock: "A ferry waits here.",
+			Mill: "A ferry loads here.",
+			Quay: "A ferry unloads here.",
+		}),
+	).toHaveLength(4);
+});
+
+test.each([
+	["an amount", "How many oars?", "Oars come in sets of 4."],
+	["a limit", "What is the cap on oars?", "Oars never exceed the seats."],
+	["a permission", "Am I allowed oars?", "Every boat may carry oars."],
+	["a yes or no", "Do oars float?", "Oars float only there."],
+])(
+	"prefers a sentence that gives %s to one that does not",
+	(_, question, answer) => {
+		const [best] = askSections(question, {
+			Weir: "Oars float past.",
+			Lock: answer,
+		});
+		expect(best?.quote).toBe(answer);
+	},
+);
+
+test("ranks the start of a section above its continuation", () => {
+	const chunks = createChunks({
+		first: "Tolls are paid at every lock.",
+		second: "Tolls are for the upkeep of old locks.",
+	}).map((chunk) => ({ ...chunk, heading: "Crossing" }));
+	const matches = rankChunks(createSearchIndex(chunks), {
+		question: "What is a toll?",
+	});
+	expect(matches.map(({ position }) => position)).toEqual([0, 1]);
+});
+
+test("quotes the sentence with the question's other words, not the one that repeats the heading", () => {
+	const [best] = askSections("When does the ferry sink?", {
+		Ferry: "The ferry is red. It sinks in a storm.",
+	});
+	expect(best?.quote).toBe("It sinks in a storm.");
 });
 
 test("quotes the sentence that answers", () => {

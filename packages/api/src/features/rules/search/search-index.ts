@@ -2,9 +2,10 @@ import { sumBy, uniqBy } from "es-toolkit";
 import MiniSearch from "minisearch";
 import { HEADING_DIVIDER } from "@lidlift/core/rules/schemas";
 import type { RulebookChunkRow } from "@lidlift/db/models/rules-models";
-import type { Match } from "./cite-chunk";
+import { scoreText, type Match } from "./cite-chunk";
 import { findConcepts, type Concept } from "./concepts";
-import { findTokens, findWords } from "./terms";
+import { countAnswerForms } from "./question-types";
+import { findWords, listTerms } from "./terms";
 
 export type IndexedChunk = Omit<RulebookChunkRow, "page" | "sentences">;
 
@@ -20,19 +21,30 @@ export interface RankingQuery {
 	weightByRulebookId?: Record<string, number>;
 }
 
-type Hit = Match["hits"][number] & { concept: Concept };
+type Hit = Match["hits"][number] & { concept: Concept; isInHeading?: boolean };
 
 const MAX_ANSWER_MATCHES = 5;
 const MAX_SEARCH_MATCHES = 30;
-const FIELD_WEIGHTS = { parentHeading: 0.3, heading: 0.7, text: 1 };
-const ASIDE_WEIGHT = 0.6;
+/** Only this many of the best chunks have their sentences scored. */
+const CANDIDATE_COUNT = 20;
+const FIELD_WEIGHTS = { parentHeading: 0.5, heading: 1, text: 1 };
+const ASIDE_WEIGHT = 0.5;
+const NO_SUBJECT_WEIGHT = 0.1;
+const ANSWER_FORM_WEIGHT = 0.75;
+/** A section states its rule first and the details after, so a chunk gets this share of the next one's score. */
+const NEXT_WEIGHT = 0.2;
 /** A passage with this many of a question's subjects is about it, whatever else the question mentions. */
 const CONCLUSIVE_SUBJECT_COUNT = 3;
+/** A word that is in this many chunks, or in a heading, is one of the game's own terms. */
+const GAME_TERM_CHUNK_COUNT = 4;
+
+const SENTENCE_BREAK = /(?<=[.!?]) |\n/;
+const RULING_REQUEST = /^((can|may) (I|we)|what if)\b/i;
 
 export function createSearchIndex(chunks: IndexedChunk[]): SearchIndex {
 	const engine = new MiniSearch({
 		fields: Object.keys(FIELD_WEIGHTS),
-		tokenize: (text) => findTokens(text).map(({ term }) => term),
+		tokenize: listTerms,
 		searchOptions: { boost: FIELD_WEIGHTS, bm25: { k: 1.5, b: 0.7, d: 0 } },
 	});
 	engine.addAll(
@@ -46,54 +58,58 @@ export function createSearchIndex(chunks: IndexedChunk[]): SearchIndex {
 	return { chunks, engine };
 }
 
-function findHits(engine: MiniSearch, concepts: Concept[]): Map<number, Hit[]> {
-	const hitsById = new Map<number, Hit[]>();
-	for (const concept of concepts) {
-		const conceptHits = new Map<number, Hit>();
-		for (const [term, weight] of concept.weightByTerm) {
-			for (const { id, score } of engine.search(term, {
-				tokenize: () => [term],
-			})) {
-				const hit = conceptHits.get(id) ?? { concept, terms: [], score: 0 };
-				conceptHits.set(id, {
-					concept,
-					terms: [...hit.terms, term],
-					score: Math.max(hit.score, score * weight),
-				});
-			}
+/** The hits for `concept`, by chunk id. */
+function findHits(engine: MiniSearch, concept: Concept): Map<number, Hit> {
+	const hitById = new Map<number, Hit>();
+	for (const [term, weight] of concept.weightByTerm) {
+		const results = engine.search(term, { tokenize: () => [term] });
+		for (const { id, score, match } of results) {
+			const hit = hitById.get(id) ?? { concept, terms: [], score: 0 };
+			hit.terms.push(term);
+			hit.score = Math.max(hit.score, score * weight);
+			hit.isInHeading ||= match[term]?.includes("heading");
+			hitById.set(id, hit);
 		}
-		for (const [id, hit] of conceptHits)
-			hitsById.set(id, [...(hitsById.get(id) ?? []), hit]);
 	}
-	return hitsById;
+	return hitById;
 }
 
 function isSubject({ kind }: Concept): boolean {
-	return kind !== "light" && kind !== "pair";
+	return kind === "subject" || kind === "cue";
 }
 
 function countSubjects(hits: Hit[]): number {
 	return hits.filter(({ concept }) => isSubject(concept)).length;
 }
 
-/** True if one chunk has more of the question's subjects than the rulebooks lack altogether. */
-function isCovered(concepts: Concept[], chunkHits: Hit[][]): boolean {
-	if (!concepts.some(isSubject)) return true;
-	const foundConcepts = new Set(chunkHits.flat().map(({ concept }) => concept));
-	const missingCount = concepts.filter(
-		(concept) => concept.kind === "subject" && !foundConcepts.has(concept),
+/** True if the evidence that `question` is about this game outweighs its subjects that the rulebooks lack. */
+function isCovered(
+	question: string,
+	concepts: Concept[],
+	chunkHits: Hit[][],
+): boolean {
+	const subjects = concepts.filter(isSubject).map((concept) => ({
+		// Only the hobby's words have synonyms or cues, and they do not make a question off-topic.
+		isHobbyWord: concept.weightByTerm.size > 1,
+		hits: chunkHits.flat().filter((hit) => hit.concept === concept),
+	}));
+	const foundCount = Math.max(0, ...chunkHits.map(countSubjects));
+	if (foundCount === 0) return subjects.length === 0;
+	const missingCount = subjects.filter(
+		({ isHobbyWord, hits }) => !isHobbyWord && hits.length === 0,
 	).length;
-	// A tie is decided by a matching phrase, or by one of the hobby's words, which alone have synonyms or cues.
-	const isAboutGames = [...foundConcepts].some(
-		(concept) =>
-			concept.kind === "pair" ||
-			(isSubject(concept) && concept.weightByTerm.size > 1),
+	const hasGameTerm = subjects.some(
+		({ hits }) =>
+			hits.length >= GAME_TERM_CHUNK_COUNT ||
+			hits.some(({ isInHeading }) => isInHeading),
 	);
-	const minSubjectCount = Math.min(
-		missingCount + (isAboutGames ? 0 : 1),
-		CONCLUSIVE_SUBJECT_COUNT,
-	);
-	return chunkHits.some((hits) => countSubjects(hits) >= minSubjectCount);
+	const evidence =
+		foundCount + Number(hasGameTerm) + Number(RULING_REQUEST.test(question));
+	return foundCount >= CONCLUSIVE_SUBJECT_COUNT || evidence > missingCount;
+}
+
+function compareScores(a: { score: number }, b: { score: number }): number {
+	return b.score - a.score;
 }
 
 /** The chunks that best answer `question`, or none if the rulebooks do not cover it. */
@@ -102,20 +118,34 @@ export function rankChunks(
 	{ question, weightByRulebookId = {} }: RankingQuery,
 ): Match[] {
 	const concepts = findConcepts(question);
-	const hitsById = findHits(engine, concepts);
-	if (!isCovered(concepts, [...hitsById.values()])) return [];
+	const conceptHits = concepts.map((concept) => findHits(engine, concept));
+	const matches = chunks.flatMap((chunk, id) => {
+		const hits = conceptHits.flatMap((hitById) => hitById.get(id) ?? []);
+		const weight =
+			(countSubjects(hits) || NO_SUBJECT_WEIGHT) *
+			(weightByRulebookId[chunk.rulebookId] ?? 1) *
+			(chunk.isAside ? ASIDE_WEIGHT : 1);
+		const score = weight * sumBy(hits, (hit) => hit.score);
+		return score > 0 ? { ...chunk, id, hits, weight, score } : [];
+	});
+	const chunkHits = matches.map(({ hits }) => hits);
+	if (!isCovered(question, concepts, chunkHits)) return [];
 
-	const ranked = chunks
-		.flatMap(({ rulebookId, position, text, isAside }, id) => {
-			const hits = hitsById.get(id);
-			if (!hits) return [];
-			const weight =
-				(weightByRulebookId[rulebookId] ?? 1) * (isAside ? ASIDE_WEIGHT : 1);
-			const score =
-				sumBy(hits, (hit) => hit.score) * (1 + countSubjects(hits)) * weight;
-			return { rulebookId, position, text, hits, score };
+	const candidates = matches.sort(compareScores).slice(0, CANDIDATE_COUNT);
+	for (const candidate of candidates) {
+		const { text, hits, weight } = candidate;
+		const formScores = text
+			.split(SENTENCE_BREAK)
+			.map((part) => countAnswerForms(question, part) * scoreText(part, hits));
+		candidate.score += ANSWER_FORM_WEIGHT * weight * Math.max(...formScores);
+	}
+	const ranked = candidates
+		.map((candidate) => {
+			const next = candidates.find(({ id }) => id === candidate.id + 1);
+			const nextScore = next?.heading === candidate.heading ? next.score : 0;
+			return { ...candidate, score: candidate.score + NEXT_WEIGHT * nextScore };
 		})
-		.sort((a, b) => b.score - a.score);
+		.sort(compareScores);
 	// Two housemates may have uploaded the same rulebook.
 	return uniqBy(ranked, ({ text }) => text).slice(0, MAX_ANSWER_MATCHES);
 }

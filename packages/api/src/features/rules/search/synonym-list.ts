@@ -1,7 +1,7 @@
 /** One line for each meaning that players and rulebooks have several phrases for. A phrase has at most two words. */
 export const SYNONYMS = `
 	win, victory
-	tie, tiebreaker, tiebreak, same score
+	tie, tiebreaker, tiebreak, same score, equal
 	points, vp, score, worth
 	goal, objective, object, aim
 	penalty, minus, negative, subtract, deduct
@@ -12,7 +12,7 @@ export const SYNONYMS = `
 	beginner, new player, first game
 	easy, easier, hard, harder, difficulty
 	money, coin, gold, cash, credit, dollar
-	buy, purchase
+	buy, purchase, acquire
 	hire, recruit
 	cost, price, pay, spend, afford
 	trade, swap, exchange, convert
@@ -22,7 +22,7 @@ export const SYNONYMS = `
 	increase, raise
 	decrease, reduce, lower
 	start, begin, initial
-	end, finish
+	end, finish, stop
 	last, final
 	setup, set up, preparation
 	pass, skip
@@ -44,14 +44,16 @@ export const SYNONYMS = `
 	discard, throw away, get rid
 	remove, trash, destroy
 	return, put back
-	piece, pawn, figure, meeple, token, marker
+	piece, pawn, figure, meeple, token, marker, chip
 	wild, joker, wildcard
 	ability, power, effect
 	icon, symbol
+	level, tier
+	side, edge
 	roll, reroll, throw
-	secret, hidden, private, public, face down
-	reveal, show, face up
-	look, see, peek
+	secret, hidden, private, public, visible, face down
+	reveal, show, flip, expose, face up
+	look, see, peek, search, inspect
 	choose, pick, select
 	space, spot, square, hex, slot
 	area, region, territory
@@ -61,7 +63,10 @@ export const SYNONYMS = `
 	adjacent, next, neighbor, beside
 	build, construct, erect
 	attack, fight, combat, battle
-	damage, wound
+	kill, eliminate, defeat, dead, knock out
+	army, troop, warrior, soldier, unit
+	cancel, counter, block
+	damage, wound, broken
 	health, life, hp
 	repair, fix
 	jail, prison`;

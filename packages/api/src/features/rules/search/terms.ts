@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { stemmer } from "stemmer";
 import { foldName } from "@lidlift/core/names";
 import type { TextRange } from "@lidlift/core/rules/schemas";
@@ -22,17 +23,22 @@ const plainForms = new Map(
 	}),
 );
 
+/** The stem of each word as it is written, or "" for a filler word. */
+const stems = new LRUCache<string, string>({
+	max: 10_000,
+	memoMethod: (written) => {
+		const word = foldName(written.replace(/['’]s$/i, ""));
+		return fillers.has(word) ? "" : stemmer(plainForms.get(word) ?? word);
+	},
+});
+
 /** The words of `text` that are worth searching for, each as its stem. */
 export function findWords(text: string): Token[] {
-	return [...text.matchAll(WORD)].flatMap(({ 0: written, index: start }) => {
-		const word = foldName(written.replace(/['’]s$/i, ""));
-		if (fillers.has(word)) return [];
-		return {
-			term: stemmer(plainForms.get(word) ?? word),
-			start,
-			end: start + written.length,
-		};
-	});
+	return Array.from(text.matchAll(WORD), ({ 0: written, index: start }) => ({
+		term: stems.memo(written),
+		start,
+		end: start + written.length,
+	})).filter(({ term }) => term !== "");
 }
 
 /** The words of `text`, and each pair of them with no more than a short filler word between. */
@@ -45,6 +51,10 @@ export function findTokens(text: string): Token[] {
 			: [];
 	});
 	return [...words, ...pairs];
+}
+
+export function listTerms(text: string): string[] {
+	return findTokens(text).map(({ term }) => term);
 }
 
 /** The term of each phrase in the comma-separated `list`. */
