@@ -229,7 +229,11 @@ test("puts a heading that is drawn last before the text below it", async () => {
 	]);
 });
 
-test("joins a word across a space of no width after a ligature", async () => {
+// \256 is "fi" in the standard encoding, \037 has no character, and 278 is the width of a space.
+test.each([
+	["before a space of no width", "[(Roll \\256 ) 278 (ve dice.)]"],
+	["that its font maps to no letters", "[(Roll \\037ve dice.)]"],
+])("reads a ligature %s", async (_, glyphs) => {
 	const pdf = await drawPdf((document) => {
 		const font = document.ref({
 			Type: "Font",
@@ -238,9 +242,8 @@ test("joins a word across a space of no width after a ligature", async () => {
 		});
 		font.end(undefined);
 		document.addPage().page.fonts.Standard = font;
-		// \256 is "fi" in the standard encoding, and 278 is the width of a space.
 		document.addContent(
-			"BT /Standard 12 Tf 1 0 0 -1 60 100 Tm [(Roll \\256 ) 278 (ve dice.)] TJ ET",
+			`BT /Standard 12 Tf 1 0 0 -1 60 100 Tm ${glyphs} TJ ET`,
 		);
 	});
 	expect(await extractText(pdf)).toBe("Roll five dice.");

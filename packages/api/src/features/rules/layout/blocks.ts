@@ -36,7 +36,7 @@ const MAX_CARD_WORD_COUNT = 40;
 const MIN_NOTE_WORD_COUNT = 22;
 const PROSE_LINE_LENGTH = 32;
 /** A picture below a short heading can indent the text this far beyond the heading's end. */
-const MAX_PICTURE_INDENT_EMS = 3;
+const MAX_PICTURE_INDENT_EMS = 20;
 
 const CONTENTS_ENTRY = /(\. ?){5}[\s|]*\d+$/;
 const PRINT_MARK = /\.(indd|qx[dp])\b/i;
@@ -76,12 +76,17 @@ export function findTypography(lines: Line[]): Typography {
 	};
 }
 
-function isBelow(line: Line, above: Line, maxEms: number): boolean {
+function isBelow(
+	line: Line,
+	above: Line,
+	maxEms: number,
+	maxIndentEms = 1,
+): boolean {
 	const drop = line.baseline - above.baseline;
 	return (
 		drop > 0 &&
 		drop < maxEms * above.size &&
-		line.left < above.right + MAX_PICTURE_INDENT_EMS * above.size &&
+		line.left < above.right + maxIndentEms * above.size &&
 		above.left < line.right
 	);
 }
@@ -186,7 +191,7 @@ export function toBlocks(pageLines: Line[], typography: Typography): Block[] {
 		pageLines.filter((line) => !isNoise(line)),
 		(line, previous) =>
 			Math.abs(line.size / previous.size - 1) < 0.1 &&
-			isBelow(line, previous, 3),
+			isBelow(line, previous, 3, MAX_PICTURE_INDENT_EMS),
 	).map((lines) => ({ lines, isHeading: isHeadingBlock(lines, typography) }));
 	return placeHeadings(
 		blocks.filter(

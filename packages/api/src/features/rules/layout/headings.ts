@@ -9,7 +9,7 @@ import {
 	startsInLowerCase,
 } from "./prose";
 
-const MAX_SMALL_HEADING_LENGTH = 40;
+const MAX_SMALL_HEADING_LENGTH = 50;
 const MAX_RUN_IN_WORD_COUNT = 6;
 /** Up to four words without punctuation, after an optional section number. */
 const PLAIN_TITLE = /^(\d+(\.\d+)+ )?\p{Lu}\p{L}*( \p{L}+){0,3}$/u;
@@ -31,19 +31,21 @@ export function isSmallHeading(
 ): boolean {
 	if (!next) return false;
 	const { text, size, words } = line;
+	const isLarger = size > next.size * 1.05;
 	const hasOwnFont = words.every(
-		({ font }) => font !== bodyFont && font !== next.font,
+		({ font }) => font !== bodyFont && (isLarger || font !== next.font),
 	);
 	const isPlainTitle = PLAIN_TITLE.test(text) && isProseLine(next);
 	return (
-		size >= bodySize * 0.95 &&
+		size >= bodySize * 0.9 &&
+		!ASIDE.test(text) &&
 		text.length <= MAX_SMALL_HEADING_LENGTH &&
 		(isUpperCase(text) || hasOwnFont || isPlainTitle) &&
 		!/[.,;!]\)?$/.test(text) &&
 		!text.includes(CELL_DIVIDER) &&
 		!BULLET_MARKER.test(text) &&
 		!startsInLowerCase(text) &&
-		!startsInLowerCase(next.text)
+		(isLarger || !startsInLowerCase(next.text))
 	);
 }
 

@@ -12,15 +12,11 @@ function normalizeWord(text: string): string {
 /** The rulebook's own words tell "re-source" from "face-down". */
 export function createHyphenResolver(lines: Line[]): HyphenResolver {
 	const wholeWords = new Set<string>();
-	let startsWithTail = false;
-	for (const { text, words } of lines) {
-		const endsWithHead = BROKEN_WORD.test(text.slice(-3));
-		for (const word of words.slice(
-			Number(startsWithTail),
-			words.length - Number(endsWithHead),
-		))
-			wholeWords.add(word.text);
-		startsWithTail = endsWithHead;
+	let isTail = false;
+	for (const { text } of lines.flatMap(({ words }) => words)) {
+		const isHead = BROKEN_WORD.test(text);
+		if (!isHead && !isTail) wholeWords.add(text);
+		isTail = isHead;
 	}
 	const vocabulary = new Set([...wholeWords].map(normalizeWord));
 

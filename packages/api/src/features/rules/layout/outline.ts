@@ -111,7 +111,7 @@ export function toOutline(pages: PageWords[]): Outline {
 				const sentences = toSentences(words.slice(runIn.length), resolveHyphen);
 				const text = joinSentences(sentences);
 				const isSideNote =
-					ITALIC_FONT.test(font) &&
+					group.lines.every((line) => ITALIC_FONT.test(line.font)) &&
 					size !== typography.bodySize &&
 					!isRecognized;
 				const isAside = ASIDE.test(text) || isSideNote || font === asideFont;

@@ -10,6 +10,7 @@ import {
 	type Point,
 	type Transform,
 } from "./geometry";
+import { restoreLigature, UNMAPPED } from "./ligatures";
 import {
 	directApi,
 	outputPointer,
@@ -50,7 +51,8 @@ const MIN_SPACE_EMS = 0.05;
 
 const ICON_FONT = /dingbat|wingding|webding|icons?\b/i;
 const PRIVATE_USE = /\p{Co}/u;
-const WORD_BREAK = /[\s\p{Cc}\p{Cs}\p{Cn}\ufffd]/u;
+const WHITESPACE = /\s/;
+const NO_CHARACTER = /(?!\s)[\p{Cc}\p{Cs}\p{Cn}]/u;
 const IDEOGRAPHIC_STOP = /[。！？]/;
 
 function readStyle(
@@ -132,12 +134,12 @@ function readCorners(textPage: number, charIndex: number): [Point, Point] {
 function isLigatureSpace(
 	textPage: number,
 	charIndex: number,
-	{ size }: TextStyle,
+	{ text, style: { size } }: CharacterRun,
 ): boolean {
-	const [penultimateStart] = readCorners(textPage, charIndex - 2);
+	const [penultimate] = readCorners(textPage, charIndex - 2);
 	const [start, end] = readCorners(textPage, charIndex - 1);
-	if (start.x !== penultimateStart.x || start.y !== penultimateStart.y)
-		return false;
+	const sharesBox = start.x === penultimate.x && start.y === penultimate.y;
+	if (!sharesBox && !text.endsWith(UNMAPPED)) return false;
 	const [nextStart] = readCorners(textPage, charIndex + 1);
 	const gapEms = (nextStart.x - end.x) / size;
 	return (
@@ -145,6 +147,12 @@ function isLigatureSpace(
 		gapEms < MIN_SPACE_EMS &&
 		Math.abs(nextStart.y - start.y) < size / 2
 	);
+}
+
+function toCharacter(code: number): string {
+	if (code === LINE_END_HYPHEN) return "-";
+	const character = String.fromCodePoint(Math.min(code, MAX_CODE_POINT));
+	return NO_CHARACTER.test(character) ? UNMAPPED : character;
 }
 
 /** An icon becomes a word of its own, `BULLET`. */
@@ -155,13 +163,10 @@ function readRuns(page: number, textPage: number): CharacterRun[] {
 	let openRun: CharacterRun | undefined;
 	const charCount = pdfium.FPDFText_CountChars(textPage);
 	for (let charIndex = 0; charIndex < charCount; charIndex++) {
-		const code = Math.min(
-			directApi.FPDFText_GetUnicode(textPage, charIndex) >>> 0,
-			MAX_CODE_POINT,
-		);
-		const text = code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
-		if (WORD_BREAK.test(text)) {
-			if (openRun && !isLigatureSpace(textPage, charIndex, openRun.style))
+		const code = directApi.FPDFText_GetUnicode(textPage, charIndex) >>> 0;
+		const text = toCharacter(code);
+		if (WHITESPACE.test(text)) {
+			if (openRun && !isLigatureSpace(textPage, charIndex, openRun))
 				openRun = undefined;
 			continue;
 		}
@@ -170,9 +175,10 @@ function readRuns(page: number, textPage: number): CharacterRun[] {
 			style = readStyle(textPage, charIndex, object, clipsByObject.get(object));
 		if (style.isTilted) continue;
 		const isIcon =
-			style.isIconFont ||
-			PRIVATE_USE.test(text) ||
-			directApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1;
+			text !== UNMAPPED &&
+			(style.isIconFont ||
+				PRIVATE_USE.test(text) ||
+				directApi.FPDFText_HasUnicodeMapError(textPage, charIndex) === 1);
 		if (!openRun || isIcon) {
 			openRun = { text: "", first: charIndex, last: charIndex, style };
 			runs.push(openRun);
@@ -224,8 +230,13 @@ export function readPageWords(page: number): PageWords {
 			const corners = readCorners(textPage, first);
 			const bounds = getBounds(corners.concat(readCorners(textPage, last)));
 			if (!style.clips.every((clip) => overlaps(clip, bounds))) continue;
-			const word = toWord(text, bounds, style, toPageFractions);
-			(style.isPainted ? painted : hidden).push(word);
+			const word = toWord(
+				restoreLigature(text),
+				bounds,
+				style,
+				toPageFractions,
+			);
+			if (word.text) (style.isPainted ? painted : hidden).push(word);
 		}
 		// A scanner lays the text that it recognized invisibly over the picture of the page.
 		const isRecognized = hidden.length > painted.length;

@@ -40,7 +40,7 @@ const QUESTION_TYPES: Record<string, QuestionType> = {
 		pattern:
 			/\b(runs?|ran|running|we're|are) out\b|\b(no|any) \w+ left\b|(not|n't) (have )?enough\b/i,
 		cues: [
-			"run out, limited, unlimited, exhausted, depleted, empty, substitute",
+			"run out, no more, limited, unlimited, exhausted, depleted, empty, substitute",
 		],
 	},
 	unaffordable: {

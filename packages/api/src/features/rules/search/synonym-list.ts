@@ -1,7 +1,7 @@
 /** One line for each meaning that players and rulebooks have several phrases for. A phrase has at most two words. */
 export const SYNONYMS = `
 	win, victory
-	tie, tiebreaker, tiebreak, same score, equal
+	tie, tiebreaker, tiebreak, same score, same number, equal
 	points, vp, score, worth
 	goal, objective, object, aim
 	penalty, minus, negative, subtract, deduct
@@ -11,7 +11,7 @@ export const SYNONYMS = `
 	solo, alone, solitaire
 	beginner, new player, first game
 	easy, easier, hard, harder, difficulty
-	money, coin, gold, cash, credit, dollar
+	money, coin, gold, cash, credit, dollar, bill, banknote
 	buy, purchase, acquire
 	hire, recruit
 	cost, price, pay, spend, afford
@@ -39,6 +39,7 @@ export const SYNONYMS = `
 	same, identical, matching
 	refill, replenish, restock, replace
 	shuffle, reshuffle
+	sort, rearrange, reorder
 	deck, pile, stack
 	draw, pick up
 	discard, throw away, get rid
@@ -63,7 +64,7 @@ export const SYNONYMS = `
 	adjacent, next, neighbor, beside
 	build, construct, erect
 	attack, fight, combat, battle
-	kill, eliminate, defeat, dead, knock out
+	kill, eliminate, defeat, dead, dies, death, knock out
 	army, troop, warrior, soldier, unit
 	cancel, counter, block
 	damage, wound, broken

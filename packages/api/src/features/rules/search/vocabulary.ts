@@ -3,7 +3,7 @@ export const FILLER_WORDS = `
 	a about actually allowed also am an and anybody anyone anything are as at be because been being but by
 	can could did do does doing during else ever everybody everyone exactly for from had happen happens has have
 	having he her here him his how i id if ill im in into is it its ive just legal let may me mean means
-	might much my myself of ok okay on or our ours please possible really shall she should so some
+	might much my myself nobody of ok okay on or our ours please possible really shall she should so some
 	somebody someone something still supposed than that thats the their theirs them then there theres these they this
 	those to us want was we were weve what whats when whenever where whether which while who whom whos whose why will
 	with would you youre your yours yourself`;
@@ -12,7 +12,7 @@ export const FILLER_WORDS = `
 export const LIGHT_WORDS = `
 	1 after against all already another any anywhere around away back bad become before begin best better between come count
 	calculate decide determine differ down each even every forget game get go goes instead kind know like make many matter mine more must need new no not nothing now
-	off only other out over own per person play player put right start stuff take thing time too under until up use way without work`;
+	off only other out over own per person play player put represent right start stuff take thing time too under until up use way without work`;
 
 /** Forms that a stemmer can't bring together, each after its plain form. */
 export const IRREGULAR_FORMS = `
@@ -30,4 +30,4 @@ export const IRREGULAR_FORMS = `
 	add added adding, bonus bonuses, dwarf dwarves, focus focuses focused, life lives, try tries tried,
 	steal stole stolen, take took taken, tell told, thief thieves, throw threw thrown, tie ties tied tying, win won winner winners,
 	color colour colours, neighbor neighbour neighbours neighbouring, defend defense defence defender defenders,
-	1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten, 0 zero`;
+	1 one single, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten, 0 zero`;
