@@ -99,8 +99,8 @@ function isCovered(
 		({ isHobbyWord, hits }) => !isHobbyWord && hits.length === 0,
 	).length;
 	const hasGameTerm = subjects.some(
-		({ hits }) =>
-			hits.length >= GAME_TERM_CHUNK_COUNT ||
+		({ isHobbyWord, hits }) =>
+			hits.length >= (isHobbyWord ? 1 : GAME_TERM_CHUNK_COUNT) ||
 			hits.some(({ isInHeading }) => isInHeading),
 	);
 	const evidence =
