@@ -2,8 +2,13 @@ import { hash } from "node:crypto";
 
 /** The same uuid for the same parts, so that a second attempt finds what the first one made. */
 export function deriveId(...parts: unknown[]): string {
-	return hash("sha256", JSON.stringify(parts)).replace(
-		/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-		"$1-$2-8$3-a$4-$5",
-	);
+	const hex = hash("sha256", JSON.stringify(parts));
+	// `join` creates a flat string. A concatenation would retain `hex`, for each of a million ids.
+	return [
+		hex.slice(0, 8),
+		hex.slice(8, 12),
+		`8${hex.slice(13, 16)}`,
+		`a${hex.slice(17, 20)}`,
+		hex.slice(20, 32),
+	].join("-");
 }

@@ -69,8 +69,8 @@ function toPreviewPlay({
 		playedOn,
 		unfinished,
 		nobodyWon,
-		seats: participants.map((participant) =>
-			pick(participant, ["guestName", "total", "isWinner", "rank", "role"]),
+		seats: participants.map(
+			({ guestName, total, isWinner = false, rank = null, role = null }) => ({ guestName, total, isWinner, rank, role }),
 		),
 	};
 }

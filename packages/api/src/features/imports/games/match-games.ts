@@ -3,7 +3,7 @@ import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import type { CleanGame } from "../prepare/clean-game";
 import { chooseGame } from "./choose-game";
-import { insertManualGames, readCandidates, type NewGame } from "./repository";
+import { insertManualGames, listReplacedGameIds, readCandidates, type NewGame } from "./repository";
 
 const REASONS = {
 	unknown: "Not in the catalog",
@@ -27,29 +27,26 @@ function getMatchKey({
 	isManual,
 	name,
 }: CleanGame): string {
-	return [id, externalId, year, isManual, name].join();
+	return `${id},${externalId},${year},${isManual},${name}`;
 }
 
-/** Finds the game that each source game stands for, and makes a manual game where there is none. */
-export async function matchGames(
+/** Adds `games` to `scope.matchedGameIds`, and creates a manual game for each that matches none. */
+async function matchNewGames(
 	scope: ChunkScope,
 	games: CleanGame[],
-): Promise<(game: CleanGame) => string> {
+): Promise<void> {
 	// A manual game's id follows from its row, so a later import finds it even after it is renamed or linked.
-	const sources = uniqBy(games, getMatchKey).map((source) => ({
+	const sources = games.map((source) => ({
 		source,
 		manualId: deriveId(scope.viewer.id, source.identity),
-		matchedId: scope.matchedGameIds.get(getMatchKey(source)),
+		knownId: scope.matchedGameIds.get(getMatchKey(source)) ?? source.id,
 	}));
-	// An earlier chunk's match is looked up by id alone, which follows a link that was made since.
-	const newSources = sources.filter(({ matchedId }) => !matchedId);
 	const candidates = await readCandidates(scope, {
-		ids: sources.flatMap(
-			({ source, manualId, matchedId }) =>
-				matchedId ?? (source.id ? [source.id, manualId] : manualId),
+		ids: sources.flatMap(({ manualId, knownId }) =>
+			knownId ? [knownId, manualId] : manualId,
 		),
-		externalIds: newSources.flatMap(({ source }) => source.externalId ?? []),
-		nameKeys: newSources.flatMap(({ source }) => listNameKeys(source)),
+		externalIds: games.flatMap(({ externalId }) => externalId ?? []),
+		nameKeys: games.flatMap(listNameKeys),
 	});
 	const under = (clue: string) => candidates.get(clue) ?? [];
 
@@ -69,11 +66,10 @@ export async function matchGames(
 		return id;
 	}
 
-	const gameIds = new Map<string, string>();
-	for (const { source, manualId, matchedId } of sources) {
+	for (const { source, manualId, knownId } of sources) {
 		const { id, externalId, year } = source;
 		const choice =
-			under(`id ${matchedId ?? id}`)[0] ??
+			under(`id ${knownId}`)[0] ??
 			under(`id ${manualId}`)[0] ??
 			chooseGame(
 				source,
@@ -92,13 +88,27 @@ export async function matchGames(
 				: choice.gameId;
 		if (!scope.gameClaims.has(gameId) && (id || externalId || year))
 			scope.gameClaims.set(gameId, { id, externalId, year });
-		const matchKey = getMatchKey(source);
-		scope.matchedGameIds.set(
-			matchKey,
-			typeof choice === "string" ? gameId : choice.id,
-		);
-		gameIds.set(matchKey, gameId);
+		scope.matchedGameIds.set(getMatchKey(source), gameId);
 	}
 	await insertManualGames(scope, made);
-	return (game) => gameIds.get(getMatchKey(game)) as string;
+}
+
+/** Finds the game that each source game stands for. An earlier chunk's match is reused unless its game was replaced since. */
+export async function matchGames(
+	scope: ChunkScope,
+	games: CleanGame[],
+): Promise<(game: CleanGame) => string> {
+	const getMatchedId = (game: CleanGame): string =>
+		scope.matchedGameIds.get(getMatchKey(game)) ?? "";
+	const sources = uniqBy(games, getMatchKey);
+	const replacedIds = await listReplacedGameIds(
+		scope,
+		sources.map(getMatchedId).filter(Boolean),
+	);
+	const newSources = sources.filter((source) => {
+		const matchedId = getMatchedId(source);
+		return !matchedId || replacedIds.has(matchedId);
+	});
+	if (newSources.length > 0) await matchNewGames(scope, newSources);
+	return getMatchedId;
 }

@@ -56,6 +56,20 @@ export async function readCandidates(
 	return candidatesByKey;
 }
 
+/** Those of `ids` whose game has been deleted or linked to another. */
+export async function listReplacedGameIds(
+	{ db, viewer }: JobScope,
+	ids: string[],
+): Promise<Set<string>> {
+	if (ids.length === 0) return new Set();
+	const rows = await db.query<{ id: string }>(
+		`SELECT id FROM unnest($ids::uuid[]) given (id) WHERE NOT EXISTS (SELECT FROM games WHERE id = given.id)
+		UNION ALL SELECT from_id FROM game_redirects WHERE profile_id = $viewerId AND from_id = ANY ($ids::uuid[])`,
+		{ ids, viewerId: viewer.id },
+	);
+	return new Set(rows.map(({ id }) => id));
+}
+
 export type NewGame = CleanGame & { reason: string | null };
 
 export async function insertManualGames(

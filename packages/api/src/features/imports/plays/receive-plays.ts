@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { byId } from "@lidlift/core/index-rows";
-import { getPlayDetails } from "@lidlift/core/plays/fields";
+import { getParticipantDetails, getPlayDetails } from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { readGames } from "../../games/repository";
 import { lockPlays, type StoredPlay } from "../../plays/repository";
@@ -93,7 +93,12 @@ export async function receivePlays(
 			participants: participants.map((participant) => ({
 				id: randomUUID(),
 				profileId: participant.guestName === null ? viewer.id : null,
-				...participant,
+				guestId: participant.guestId ?? null,
+				guestName: participant.guestName,
+				isAnonymous: participant.isAnonymous ?? false,
+				categoryScores: participant.categoryScores,
+				total: participant.total,
+				...getParticipantDetails(participant),
 			})),
 		};
 		return {

@@ -18,17 +18,12 @@ export async function readKeyedPlays(
 	{ db, viewer, jobId }: JobScope,
 	keys: string[],
 ): Promise<Map<string, KeyedPlay>> {
-	const rows = await db.models.ImportedPlay.findAll({
-		where: { sourceKey: keys, profileId: viewer.id },
-		transaction: db.transaction,
-		raw: true,
-	});
-	return new Map(
-		rows.map(({ sourceKey: key, playId, ...row }) => [
-			key,
-			{ key, playId, made: row.made && row.jobId === jobId },
-		]),
+	const rows = await db.query<KeyedPlay>(
+		`SELECT source_key AS key, play_id AS "playId", (made AND job_id = $jobId) IS TRUE AS made
+		FROM imported_plays WHERE source_key = ANY ($keys::text[]) AND profile_id = $viewerId`,
+		{ keys, jobId, viewerId: viewer.id },
 	);
+	return new Map(rows.map((row) => [row.key, row]));
 }
 
 export async function saveKeyedPlays(
@@ -101,12 +96,11 @@ export async function readErasedKeys(
 	{ db, viewer }: ChunkScope,
 	keys: string[],
 ): Promise<Set<string>> {
-	const rows = await db.models.ErasedPlayKey.findAll({
-		where: { profileId: viewer.id, sourceKey: keys },
-		transaction: db.transaction,
-		raw: true,
-	});
-	return new Set(rows.map(({ sourceKey }) => sourceKey));
+	const rows = await db.query<{ key: string }>(
+		`SELECT source_key AS key FROM erased_play_keys WHERE profile_id = $viewerId AND source_key = ANY ($keys::text[])`,
+		{ keys, viewerId: viewer.id },
+	);
+	return new Set(rows.map(({ key }) => key));
 }
 
 /** Maps each of `playIds` to the job that created the play. A play that was logged here has none. */

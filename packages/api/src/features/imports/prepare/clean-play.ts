@@ -5,10 +5,8 @@ import type {
 	SourcePlay,
 } from "@lidlift/core/imports/batch";
 import { limits } from "@lidlift/core/limits";
-import {
-	getParticipantDetails,
-	getPlayDetails,
-} from "@lidlift/core/plays/fields";
+import { memoizeByText } from "@lidlift/core/memoize-by-text";
+import { getPlayDetails } from "@lidlift/core/plays/fields";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import {
 	participantFields,
@@ -23,8 +21,12 @@ import { orUnknown, type CleanGame } from "./clean-game";
 import { cleanTags } from "./clean-item";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";
 
-/** With no guest name, the participant is the importer. */
-export type CleanParticipant = Omit<Participant, "id" | "profileId">;
+/** With no guest name, the participant is the importer. Default values are omitted, which keeps the spool small. */
+export type CleanParticipant = Pick<
+	Participant,
+	"guestName" | "categoryScores" | "total"
+> &
+	Partial<Omit<Participant, "id" | "profileId">>;
 
 export interface CleanPlay extends Required<
 	Omit<SourcePlay, "game" | "expansions" | "participants">
@@ -34,57 +36,61 @@ export interface CleanPlay extends Required<
 	participants: CleanParticipant[];
 }
 
+const cleanDay = memoizeByText((text) => orUnknown(day, text));
+const cleanId = memoizeByText((text) => orUnknown(id, text));
+
+/** Calls `onUnreadable` for each score that is no number or sum. */
+function cleanScores(
+	{ score: plainScore, categoryScores }: SourceParticipant,
+	onUnreadable: (score: string | number) => void,
+): Participant["categoryScores"] {
+	const scores: [string, number][] = [];
+	const sources = categoryScores ?? [[PLAIN_SCORE, plainScore ?? ""] as const];
+	for (const [category, score] of sources) {
+		const parsed =
+			typeof score === "number" && Math.abs(score) <= limits.score
+				? ({ kind: "score", value: score } as const)
+				: parseScore(String(score));
+		if (parsed.kind === "score")
+			scores.push([cleanName(category) ?? PLAIN_SCORE, parsed.value]);
+		if (parsed.kind === "unreadable") onUnreadable(score);
+	}
+	return Object.fromEntries(scores);
+}
+
 function cleanParticipants(
 	participants: SourceParticipant[],
 	notes: string[],
 	summary: Summary,
 ): CleanParticipant[] {
+	const schemas = participantFields.shape;
 	// Someone who played two hands is linked to only one of them.
-	const mine = participants.find((participant) => participant.who === "me");
-	return participants.map((participant) => {
-		const name = cleanName(participant.name);
-		const scores = new Map<string, number>();
-		const typed =
-			participant.categoryScores ??
-			new Map([[PLAIN_SCORE, participant.score ?? ""]]);
-		for (const [category, score] of typed) {
-			const parsed =
-				typeof score === "number" && Math.abs(score) <= limits.score
-					? ({ kind: "score", value: score } as const)
-					: parseScore(String(score));
-			if (parsed.kind === "score")
-				scores.set(cleanName(category) ?? PLAIN_SCORE, parsed.value);
-			if (parsed.kind === "unreadable") {
-				notes.push(
-					`${participant === mine ? "My" : `${name ?? "A guest"}'s`} score: ${score}`,
-				);
-				summary.remark(
-					"Scores that are no number or sum went into their plays' notes.",
-				);
-			}
-		}
-		const categoryScores = Object.fromEntries(scores);
+	const me = participants.find(({ who }) => who === "me");
+	return participants.map((source) => {
+		const name = cleanName(source.name);
+		const isNamedGuest = source.who === "guest" && name !== null;
+		const categoryScores = cleanScores(source, (score) => {
+			notes.push(
+				`${source === me ? "My" : `${name ?? "A guest"}'s`} score: ${score}`,
+			);
+			summary.remark(
+				"Scores that are no number or sum went into their plays' notes.",
+			);
+		});
 		return {
-			// With the spread first, V8 creates new hidden classes for every object, which doubles the time to parse a file.
+			guestName: source === me ? null : (name ?? "Anonymous"),
 			categoryScores,
-			...getParticipantDetails(participant),
-			guestId:
-				participant.who === "guest" && name
-					? orUnknown(id, participant.guestId)
-					: null,
-			guestName: participant === mine ? null : (name ?? "Anonymous"),
-			isAnonymous:
-				participant !== mine && (participant.who !== "guest" || !name),
-			team: cleanName(participant.team),
-			role: cleanName(participant.role),
-			rank: participant.rank
-				? orUnknown(participantFields.shape.rank, participant.rank)
-				: null,
-			turnOrder: participant.turnOrder
-				? orUnknown(participantFields.shape.turnOrder, participant.turnOrder)
-				: null,
 			total: totalOf(categoryScores),
-		};
+			guestId: (isNamedGuest && cleanId(source.guestId ?? "")) || undefined,
+			isAnonymous: (source !== me && !isNamedGuest) || undefined,
+			isWinner: source.isWinner || undefined,
+			isStartPlayer: source.isStartPlayer || undefined,
+			isNewPlayer: source.isNewPlayer || undefined,
+			team: cleanName(source.team) ?? undefined,
+			role: cleanName(source.role) ?? undefined,
+			rank: orUnknown(schemas.rank, source.rank) ?? undefined,
+			turnOrder: orUnknown(schemas.turnOrder, source.turnOrder) ?? undefined,
+		} satisfies Record<keyof CleanParticipant, unknown>;
 	});
 }
 
@@ -117,7 +123,7 @@ export function cleanPlay(
 		summary.remark(
 			`Play notes were cut to ${formatCount(limits.playNotesLength)} characters.`,
 		);
-	const playedOn = orUnknown(day, play.playedOn);
+	const playedOn = cleanDay(play.playedOn ?? "");
 	if (!playedOn)
 		summary.remark("Plays with no date are kept, at the end of your history.");
 

@@ -92,6 +92,8 @@ function contentKey(
 /** Brings the batches of one source within our limits, and notes in `summary` what that cost. */
 export class BatchPreparer {
 	private readonly games = new Map<string, CleanGame | undefined>();
+	/** The plays of an app's backup share their game objects, which then need no serializing. */
+	private readonly gamesBySource = new Map<SourceGame, CleanGame | undefined>();
 	private readonly countKey = createOccurrenceCounter();
 	/** Plays without a timestamp get consecutive milliseconds, which keep their order and all lie in the past. */
 	private nextLoggedAt = Date.now() - limits.importRows;
@@ -129,8 +131,11 @@ export class BatchPreparer {
 	private readonly prepareGame = (
 		source: SourceGame,
 	): CleanGame | undefined => {
+		const sharedGame = this.gamesBySource.get(source);
+		if (sharedGame) return sharedGame;
 		const json = JSON.stringify(source);
 		const game = this.games.get(json) ?? cleanGame(source, this.summary);
+		if (!this.games.has(json)) this.gamesBySource.set(source, game);
 		this.games.set(json, game);
 		return game;
 	};
