@@ -5,7 +5,11 @@ const timestampWithOffset = z.iso.datetime({ offset: true });
 
 /** Converts an ISO 8601 timestamp to UTC. A space can replace the "T", and a missing offset means UTC. */
 export function parseTimestamp(text: string): string | null {
-	const isoText = text.trim().toUpperCase().replace(" ", "T");
+	const isoText = text
+		.trim()
+		.toUpperCase()
+		.replace(" ", "T")
+		.replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
 	const timestamp = [isoText, `${isoText}Z`].find(
 		(candidate) => timestampWithOffset.safeParse(candidate).success,
 	);

@@ -10,7 +10,9 @@ import { parseFlag } from "../csv/word-cells";
 import type { Day } from "../days";
 import { invalid } from "../http/api-error";
 import type { Mapping } from "../imports/mapping-schemas";
+import { isTotal } from "../imports/sheet/select-data-rows";
 import { listDateTexts, surveyDates } from "../imports/sheet/survey-dates";
+import { filterLazily } from "../iterables";
 import { nameKey } from "../names";
 import { splitList, unescapeFormula } from "./cells";
 
@@ -96,6 +98,10 @@ export class RowReader<Heading extends string> {
 	}
 }
 
+function removePadding({ number, cells }: CsvRow): CsvRow {
+	return { number, cells: cells.map((cell) => cell.replace(/^ /, "")) };
+}
+
 /** Returns undefined when the table's header lacks `requiredHeading`. */
 export function readRows<Heading extends string>(
 	table: CsvTable,
@@ -109,7 +115,13 @@ export function readRows<Heading extends string>(
 	const columnIndexes = new Map(
 		headings.map((heading) => [heading, headerKeys.indexOf(nameKey(heading))]),
 	);
-	const rows = iterateRowsBelow(table, table.header.number);
+	// Some programs write a space after each separator.
+	const isPadded = table.header.cells[1]?.startsWith(" ");
+	const idIndex = headerKeys.indexOf(nameKey(requiredHeading));
+	const rows = filterLazily(
+		iterateRowsBelow(table, table.header.number),
+		(row) => Boolean(row.cells[idIndex]) || !isTotal(row),
+	);
 	const { order } = surveyDates(
 		listDateTexts(
 			rows,
@@ -120,7 +132,12 @@ export function readRows<Heading extends string>(
 	);
 	return {
 		*[Symbol.iterator]() {
-			for (const row of rows) yield new RowReader(row, columnIndexes, order);
+			for (const row of rows)
+				yield new RowReader(
+					isPadded ? removePadding(row) : row,
+					columnIndexes,
+					order,
+				);
 		},
 	};
 }

@@ -18,7 +18,6 @@ const RESULT_FIELDS: Field[] = [
 	"winner",
 	"score",
 	"myScore",
-	"playerScore",
 	"playerRank",
 	"playerResult",
 ];
@@ -26,11 +25,13 @@ const RESULT_FIELDS: Field[] = [
 const UNUSED_CELL = /^(0|false|tie|draw|#.*|)$/i;
 
 function isPlayRow(reader: RowReader, row: CsvRow): boolean {
-	return (
-		reader.text(row, "name") !== "" ||
-		RESULT_FIELDS.some((field) =>
-			reader.all(row, field).some((cell) => !UNUSED_CELL.test(cell)),
-		)
+	if (reader.text(row, "name")) return true;
+	// Beside people's scores, a formula can name a winner in every row.
+	const fields: Field[] = reader.has("playerScore")
+		? ["playerScore", "playerRank"]
+		: RESULT_FIELDS;
+	return fields.some((field) =>
+		reader.all(row, field).some((cell) => !UNUSED_CELL.test(cell)),
 	);
 }
 

@@ -31,6 +31,8 @@ const MAX_SCALE_RATIO = 4;
 const MIN_SAMPLE_COUNT = 5;
 const MIN_FLAG_SHARE = 0.8;
 const MIN_TALLY_STEP_COUNT = 3;
+/** Smaller numbers, such as ranks, add up by chance. */
+const MIN_TALLY = 10;
 
 function isResult(value: string): boolean {
 	return (
@@ -115,6 +117,7 @@ function isTally(column: Column, columns: Column[]): boolean {
 		Number(cells[row]) - Number(cells[row - 1]);
 	return (
 		rows.filter(getStep).length >= MIN_TALLY_STEP_COUNT &&
+		cells.some((cell) => Number(cell) >= MIN_TALLY) &&
 		columns.some((other) =>
 			rows.every((row) => getStep(row) === Number(other.cells[row])),
 		)

@@ -13,7 +13,11 @@ import {
 import { startsWithGivenName } from "./given-names";
 import { canMean, mentionsScore, startsWithGame } from "./headings";
 import { findNamePosition } from "./layouts/names-with-roles";
-import { getSlotLabels, SIDE_HEADING } from "./layouts/player-slots";
+import {
+	getFirstWord,
+	getSlotLabels,
+	SIDE_HEADING,
+} from "./layouts/player-slots";
 import { parsePlayers } from "./participants";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
@@ -237,19 +241,23 @@ export function findPlayerColumns(columns: GuessedColumn[]): void {
 	});
 }
 
-/** Assigns `score` to the numbers beside each player, or under "Player 1" and "Player 2" in a log without names. */
+/** Assigns `score` to the numbers beside each player, under "Red score" beside "Red 1", or under "Player 1" and "Player 2" in a log without names. */
 export function findUnlabelledScores(columns: GuessedColumn[]): void {
 	if (hasField(columns, "score", "rank")) return;
 	const players = selectColumns(columns, "player");
-	const scores = selectColumns(columns, null).filter((column) => {
+	const numbers = selectColumns(columns, null).filter(holdsNumbers);
+	const sides = new Set(players.map(({ heading }) => getFirstWord(heading)));
+	const sideScores = numbers.filter(
+		({ heading }) => mentionsScore(heading) && sides.has(getFirstWord(heading)),
+	);
+	const playerScores = numbers.filter((column) => {
 		const { heading } = column;
-		const isScore =
-			players.length === 0
-				? canMean(heading, "player") && getSlotLabels(heading).length > 0
-				: columns[columns.indexOf(column) - 1]?.field === "player" &&
+		return players.length === 0
+			? canMean(heading, "player") && getSlotLabels(heading).length > 0
+			: columns[columns.indexOf(column) - 1]?.field === "player" &&
 					(!heading || mentionsScore(heading));
-		return isScore && holdsNumbers(column);
 	});
-	if (scores.length >= Math.max(players.length, 2))
-		for (const column of scores) column.field = "score";
+	const scores =
+		playerScores.length >= players.length ? playerScores : sideScores;
+	if (scores.length > 1) for (const column of scores) column.field = "score";
 }

@@ -4,6 +4,10 @@ import type { FilledRow } from "./fill-down";
 import { NamesInCells } from "./layouts/names-in-cells";
 import { NamesInHeadings } from "./layouts/names-in-headings";
 import { findPartIndex, joinScoreParts } from "./layouts/score-parts";
+import {
+	hasNumberedPlayers,
+	readNumberedPlayers,
+} from "./layouts/unnamed-scores";
 import { findParticipant, type PlayDraft, type PlayRows } from "./participants";
 import type { RowReader } from "./row-reader";
 
@@ -108,9 +112,11 @@ export function groupPlayRows(
 ): Iterable<PlayRows> {
 	const namesInCells = new NamesInCells(reader, nonPersonKeys);
 	const namesInHeadings = new NamesInHeadings(reader);
+	const isNumbered = hasNumberedPlayers(reader);
 	function readRow(row: CsvRow): PlayRows {
 		const draft = namesInCells.readRow(row);
 		namesInHeadings.addRow(row, draft);
+		if (isNumbered) draft.participants = readNumberedPlayers(reader, row);
 		return { rows: [row], ...draft };
 	}
 	function* readRows(): Generator<PlayRows> {

@@ -21,7 +21,7 @@ import {
 } from "./layouts/score-categories";
 import {
 	assignScoresByResult,
-	assignScoresInOrder,
+	hasNumberedPlayers,
 	hasUnnamedScores,
 	readUnnamedScores,
 } from "./layouts/unnamed-scores";
@@ -87,7 +87,8 @@ export class PlayReader {
 			survey.numbers.isZeroFilled &&
 			survey.highestWinsBalances.size > 1;
 		this.hasSideResults = hasSideResults(reader);
-		this.hasUnnamedScores = hasUnnamedScores(reader);
+		this.hasUnnamedScores =
+			hasUnnamedScores(reader) && !hasNumberedPlayers(reader);
 		this.namesOnlyWinners = namesOnlyWinners(reader);
 		this.isMeImplicit =
 			(reader.has("opponent") && !reader.has("player")) ||
@@ -171,11 +172,9 @@ export class PlayReader {
 			remarks.push(
 				"A result of 1 is read as a win for the first player or team.",
 			);
-		if (this.hasUnnamedScores && !this.reader.has("winner"))
+		if (hasNumberedPlayers(this.reader))
 			remarks.push(
-				this.isMeImplicit
-					? "The first score of each play is read as yours."
-					: "This file doesn't say whose the scores are, so the players are numbered. Choose which one you are, and merge the others with your guests.",
+				"This file doesn't say whose the scores are, so the players are numbered. You can merge each with one of your guests.",
 			);
 		const { isMeInEveryPlay } = this.reader.mapping;
 		if (isMeInEveryPlay !== null)
@@ -254,10 +253,9 @@ export class PlayReader {
 		if (isDiaryEntry) this.categories.addRow(draft.rows[0], me);
 	}
 
-	private readPlay(draft: PlayRows): SourcePlay {
+	private readStatedResult(draft: PlayRows, game: SourceGame): StatedResult {
 		const { reader } = this;
 		const [row] = draft.rows;
-		const game = this.readGame(row);
 		// A winner's cell that names the game itself is a cooperative loss.
 		draft.results = draft.results.map((cell) =>
 			cell === game.name ? "The game" : cell,
@@ -271,32 +269,35 @@ export class PlayReader {
 			applyFirstSideResult(reader, draft)
 		)
 			this.sideResultCount += 1;
-		const unnamedScores = this.hasUnnamedScores
-			? readUnnamedScores(reader, row)
-			: [];
-		if (this.hasUnnamedScores && !reader.has("winner")) {
-			if (this.isMeImplicit)
-				draft.participants.unshift({ who: "me", name: this.myName });
-			assignScoresInOrder(draft, unnamedScores.splice(0));
-		}
 		const stated = readStatedResult(draft, (name) =>
 			this.knownPersonKeys.has(this.people.getPersonKey(name)),
 		);
+		if (reader.value(row, "unfinished", parseFlag))
+			stated.verdict = "unfinished";
+		for (const cell of stated.unreadCells) {
+			this.unreadResultCount += 1;
+			this.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
+		}
+		return stated;
+	}
+
+	private readPlay(draft: PlayRows): SourcePlay {
+		const { reader } = this;
+		const [row] = draft.rows;
+		const game = this.readGame(row);
+		const stated = this.readStatedResult(draft, game);
 		applyNumberMeaning(draft.participants, reader.mapping.numbers);
 		this.markMe(draft, stated);
 		this.normalizeRanks(draft);
-		if (reader.value(row, "unfinished", parseFlag))
-			stated.verdict = "unfinished";
 
 		const { participants } = draft;
 		const rule = this.readRule(row, game, stated);
 		const hasGame = reader.has("name") || reader.mapping.gameId !== null;
 		if (hasGame && !rule && isDecidedByScores(participants, stated))
 			this.assumedRuleCount += 1;
-		for (const cell of stated.unreadCells) {
-			this.unreadResultCount += 1;
-			this.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
-		}
+		const unnamedScores = this.hasUnnamedScores
+			? readUnnamedScores(reader, row)
+			: [];
 		const impliesOpponent =
 			unnamedScores.length === 2 ||
 			(this.namesOnlyWinners && stated.verdict === "tie");

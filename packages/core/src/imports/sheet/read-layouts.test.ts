@@ -96,6 +96,32 @@ describe("players", () => {
 			["Ines,Omar,Max,Winner", "1,1,0,Omar", "1,1,1,Max"],
 			"Ines, Omar*",
 		],
+		[
+			"namesakes, whose brackets hold no role",
+			["Player 1,Player 2,Winner", "Omar (work),Omar (club),Omar (club)"],
+			"Omar (work), Omar (club)*",
+		],
+		[
+			"names between dashes",
+			["Players,Winner", "Ines - Omar,Omar"],
+			"Ines, Omar*",
+		],
+		[
+			"teams after the players' numbers",
+			[
+				"Player 1 (Team A),Player 2 (Team A),Player 3 (Team B),Winner",
+				"Ines,Omar,Max,Team A",
+			],
+			"Ines*, Omar*, Max",
+		],
+		[
+			"sides with numbered members",
+			[
+				"red_1,red_2,blue_1,blue_2,red_score,blue_score",
+				"Ines,Omar,Max,Uma,7,10",
+			],
+			"Ines 7, Omar, Max 10*, Uma*",
+		],
 		["initials, of which one is L", ["Winner", "L", "A"], "L*"],
 	])("reads %s", (_, lines, expected) => {
 		expect(formatPlays(createLog(lines))?.[0]).toBe(expected);
@@ -109,6 +135,11 @@ describe("players", () => {
 
 describe("scores", () => {
 	it.each([
+		[
+			"the importer's score and an unnamed one",
+			["My score,Their score", "28,31"],
+			"Player 2 31*, Me 28",
+		],
 		[
 			"numbered scores without names",
 			["Score 1,Score 2", "28,31"],

@@ -12,7 +12,7 @@ import { findLayoutProblem } from "./find-layout-problem";
 import { findSummaryRows } from "./find-summary-rows";
 import { groupPlayRows } from "./group-play-rows";
 import { mentionsScore } from "./headings";
-import { hasUnnamedScores } from "./layouts/unnamed-scores";
+import { hasNumberedPlayers } from "./layouts/unnamed-scores";
 import { namesOnlyWinners } from "./layouts/winner-and-loser";
 import type { PlayRows } from "./participants";
 import { PlayReader } from "./play-reader";
@@ -94,7 +94,7 @@ function isPlay(
 	if (reader.has("name")) return reader.text(row, "name") !== "";
 	if (reader.text(row, "date")) return true;
 	// Formulas leave zeros and other numbers in unused rows.
-	if (participants.length > 0)
+	if (participants.length > 0 || reader.has("playerScore"))
 		return (
 			reader.has("player") || participants.some(({ score }) => score !== "0")
 		);
@@ -151,8 +151,11 @@ export function readPlayLog(
 			[...survey.playerNames, ...survey.unmatchedWinners],
 			importer,
 		);
-	const hasNumberedPlayers = hasUnnamedScores(reader) && !reader.has("winner");
-	if (mapping.me !== null && namesOnlyWinners(reader) && !hasNumberedPlayers)
+	if (
+		mapping.me !== null &&
+		namesOnlyWinners(reader) &&
+		!hasNumberedPlayers(reader)
+	)
 		// A log with a player count, such as NemeStats' export, is a whole group's.
 		mapping.isMeInEveryPlay =
 			choices.isMeInEveryPlay ??

@@ -54,6 +54,18 @@ describe("joinWorksheets", () => {
 		).toMatchObject([{ playedOn: "2023-03-25" }, { playedOn: "2024-03-25" }]);
 	});
 
+	it("aligns sheets that have different people", () => {
+		expect(
+			readJoinedPlays({
+				2023: ["Date,Game,Ines,Omar", "2023-03-25,Azul,28,31"],
+				2024: ["Date,Game,Uma,Ines", "2024-03-25,Azul,40,35"],
+			})?.[1]?.participants,
+		).toMatchObject([
+			{ name: "Ines", score: "35" },
+			{ name: "Uma", score: "40" },
+		]);
+	});
+
 	it.each([
 		["a log and its copy", { Plays: LOG, Backup: LOG }],
 		["collections", { Owned: ["Game", "Azul"], Wishes: ["Game", "Jaipur"] }],

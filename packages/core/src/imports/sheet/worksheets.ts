@@ -1,4 +1,4 @@
-import { groupBy, maxBy } from "es-toolkit";
+import { groupBy, maxBy, uniqBy } from "es-toolkit";
 import { parseDate } from "../../csv/date-cells";
 import { PackedRows } from "../../csv/packed-rows";
 import {
@@ -14,10 +14,11 @@ import {
 	guessHeaderRow,
 	hasMostly,
 	isKnownGame,
+	MAX_COLUMN_COUNT,
 	type Column,
 } from "./columns";
 import { guessColumns, guessKind } from "./guess-columns";
-import { rateHeader, startsWithGame } from "./headings";
+import { canMean, rateHeader, startsWithGame } from "./headings";
 import { normalizeTable } from "./normalize-table";
 import { isLikelyPersonName } from "./person-names";
 import { isTotal } from "./select-data-rows";
@@ -35,6 +36,16 @@ export interface Worksheet {
 	sourceNames: string[];
 }
 
+const MIN_VIEW_DAY_COUNT = 3;
+const LAYOUT_FIELDS: Field[] = [
+	"name",
+	"date",
+	"player",
+	"opponent",
+	"winner",
+	"score",
+	"rank",
+];
 const RESULT_FIELDS: Field[] = [
 	"winner",
 	"score",
@@ -76,28 +87,46 @@ function guessSheetNameHeading(
 		: "Play number";
 }
 
-/** Two sheets that start with the same row are copies or views of one log. */
+/** Sheets that start with the same row, or list the same days, are copies or views of one log. */
 function hasCopies(parts: Worksheet[]): boolean {
-	const firstRows = parts.map(({ table, headerRow }) => {
+	const fingerprints = parts.map(({ table, headerRow, columns, fields }) => {
+		const dates = columns[fields.indexOf("date")]?.values ?? [];
 		const [row] = iterateRowsBelow(table, headerRow);
-		return JSON.stringify(row?.cells);
+		return [row?.cells, new Set(dates).size >= MIN_VIEW_DAY_COUNT && dates];
 	});
-	return new Set(firstRows).size < parts.length;
+	const texts = fingerprints
+		.flat()
+		.flatMap((one) => (one ? JSON.stringify(one) : []));
+	return new Set(texts).size < texts.length;
 }
 
-/** Joins the largest set of logs with equal headings: a sheet for each play, year or game. Undefined if there is none. */
+/** Equal for logs that differ only in their people, number of players and minor columns. */
+function getLayoutKey({ columns }: Worksheet): string {
+	const headings = columns.map(({ heading }) => heading);
+	return LAYOUT_FIELDS.map((field) =>
+		nameKey(headings.find((heading) => canMean(heading, field)) ?? ""),
+	).join();
+}
+
+/** Identifies each column across sheets, by its heading and the number of equal headings before it. */
+function listColumnKeys({ columns }: Worksheet): string[] {
+	const keys = columns.map(({ heading }) => nameKey(heading));
+	return keys.map(
+		(key, index) =>
+			`${key} ${keys.slice(0, index).filter((other) => other === key).length}`,
+	);
+}
+
+/** Joins the largest set of logs with one layout: a sheet for each play, year or game. Undefined if there is none. */
 export function joinWorksheets(worksheets: Worksheet[]): Worksheet | undefined {
-	const logsByHeader = groupBy(
-		worksheets.filter(({ kind }) => kind === "plays"),
-		({ columns }) =>
-			JSON.stringify(
-				columns.flatMap(({ heading }, index) =>
-					heading ? [index, nameKey(heading)] : [],
-				),
-			),
+	const logsByLayout = groupBy(
+		worksheets.filter(
+			(sheet) => sheet.kind === "plays" && rateWorksheet(sheet) > 0,
+		),
+		getLayoutKey,
 	);
 	const parts =
-		maxBy(Object.values(logsByHeader), ({ length }) => length) ?? [];
+		maxBy(Object.values(logsByLayout), ({ length }) => length) ?? [];
 	const [first] = parts;
 	if (!first || parts.length < 2 || hasCopies(parts)) return undefined;
 	const sourceNames = parts.map(({ name }) => name);
@@ -107,13 +136,30 @@ export function joinWorksheets(worksheets: Worksheet[]): Worksheet | undefined {
 	const rows = new PackedRows();
 	const appendCells = (cells: string[]): void =>
 		appendRow(rows, { number: rows.length + 1, cells });
+	const joinedColumns = uniqBy(
+		parts.flatMap((part) =>
+			listColumnKeys(part).map((key, index) => ({
+				key,
+				heading: part.columns[index]?.heading ?? "",
+			})),
+		),
+		({ key }) => key,
+	);
+	if (joinedColumns.length >= MAX_COLUMN_COUNT) return undefined;
 	appendCells([
 		sheetNameHeading,
-		...first.columns.map(({ heading }) => heading),
+		...joinedColumns.map(({ heading }) => heading),
 	]);
-	for (const { name, table, headerRow } of parts)
-		for (const row of iterateRowsBelow(table, headerRow))
-			if (!isTotal(row)) appendCells([name, ...row.cells]);
+	for (const part of parts) {
+		const keys = listColumnKeys(part);
+		const indexes = joinedColumns.map(({ key }) => keys.indexOf(key));
+		for (const row of iterateRowsBelow(part.table, part.headerRow))
+			if (!isTotal(row))
+				appendCells([
+					part.name,
+					...indexes.map((index) => row.cells[index] ?? ""),
+				]);
+	}
 	// A sheet's own name cannot contain a colon, so this one is unique.
 	const name = `${parts.length} sheets: ${first.name} to ${sourceNames.at(-1)}`;
 	return { ...createWorksheet(name, rows), sourceNames };

@@ -70,7 +70,13 @@ function toPreviewPlay({
 		unfinished,
 		nobodyWon,
 		seats: participants.map(
-			({ guestName, total, isWinner = false, rank = null, role = null }) => ({ guestName, total, isWinner, rank, role }),
+			({ guestName, total, isWinner = false, rank = null, role = null }) => ({
+				guestName,
+				total,
+				isWinner,
+				rank,
+				role,
+			}),
 		),
 	};
 }

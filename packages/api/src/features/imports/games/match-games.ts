@@ -3,7 +3,12 @@ import type { ChunkScope } from "../chunk-scope";
 import { deriveId } from "../derive-id";
 import type { CleanGame } from "../prepare/clean-game";
 import { chooseGame } from "./choose-game";
-import { insertManualGames, listReplacedGameIds, readCandidates, type NewGame } from "./repository";
+import {
+	insertManualGames,
+	listReplacedGameIds,
+	readCandidates,
+	type NewGame,
+} from "./repository";
 
 const REASONS = {
 	unknown: "Not in the catalog",

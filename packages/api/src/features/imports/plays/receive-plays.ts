@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { byId } from "@lidlift/core/index-rows";
-import { getParticipantDetails, getPlayDetails } from "@lidlift/core/plays/fields";
+import {
+	getParticipantDetails,
+	getPlayDetails,
+} from "@lidlift/core/plays/fields";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { readGames } from "../../games/repository";
 import { lockPlays, type StoredPlay } from "../../plays/repository";

@@ -14,7 +14,7 @@ import {
 import type { RowReader } from "../row-reader";
 import { parseVerdict } from "../verdicts";
 import { assignValues, hasRemark } from "./assign-values";
-import { findNamePosition, parsePlayersWithRoles } from "./names-with-roles";
+import { createPlayerParser } from "./create-player-parser";
 import {
 	findLabelledSlots,
 	findPlayerSlots,
@@ -29,30 +29,6 @@ const MAX_MULTI_PLAYER_SHARE = 0.25;
 const SLOT_REFERENCE = /^(p|player|team)?[\s_]*(\d|[a-h])$/i;
 const EMPTY_SLOT = /^(x|[Nn]one|[Nn]obody|[Ee]mpty)$/;
 const TIE_MARK = /\s*\(tied?\)/i;
-
-/** True if the words of one player cell, such as "Ana Ben", are winners by themselves. */
-function isSpaceSeparated(
-	playerCells: string[],
-	winnerCells: string[],
-): boolean {
-	const lists = playerCells.filter(
-		(cell) =>
-			parsePlayers(cell).length === 1 &&
-			cell.split(" ").filter((word) => winnerCells.includes(word)).length > 1,
-	);
-	return lists.length > playerCells.length / 2;
-}
-
-function createPlayerParser(
-	playerCells: string[],
-	winnerCells: string[],
-): (cell: string) => NamedParticipant[] {
-	const position = findNamePosition(playerCells, winnerCells);
-	if (position) return (cell) => parsePlayersWithRoles(cell, position);
-	return isSpaceSeparated(playerCells, winnerCells)
-		? (cell) => parsePlayers(cell.replaceAll(" ", ";"))
-		: parsePlayers;
-}
 
 /** True if `cell` is words of the slot's heading, or the initial of a heading such as "White". */
 function namesSide({ side }: PlayerSlot, cell: string): boolean {
@@ -87,7 +63,7 @@ export class NamesInCells {
 			findPlayerSlots(reader));
 		const playerCells = reader.getSampleValues("player");
 		const winnerCells = reader.getSampleValues("winner");
-		this.parseCell = createPlayerParser(playerCells, winnerCells);
+		this.parseCell = createPlayerParser(reader);
 		// A row-per-player log may still name a few teams ("Ana & Ben") in one cell.
 		const lists = playerCells.filter(
 			(value) => this.parseCell(value).length > 1,

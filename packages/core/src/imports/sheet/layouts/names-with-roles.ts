@@ -21,6 +21,14 @@ export function findNamePosition(
 		.map(({ name }) => splitPair(name))
 		.filter((pair) => pair !== undefined);
 	if (pairs.length <= players.length / 2) return undefined;
+	// Within one play, "Chris (work)" and "Chris (brother)" are namesakes.
+	const hasNamesakes = cells.some((cell) => {
+		const names = parsePlayers(cell)
+			.flatMap(({ name }) => splitPair(name)?.[0] ?? [])
+			.filter(startsWithGivenName);
+		return new Set(names).size < names.length;
+	});
+	if (hasNamesakes) return undefined;
 	// A winner column can name roles too, so it decides only where no given name does.
 	for (const isPerson of [
 		startsWithGivenName,

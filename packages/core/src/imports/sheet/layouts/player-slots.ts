@@ -6,7 +6,7 @@ import { isPersonField } from "../person-headings";
 import { separateWords } from "../person-names";
 import type { RowReader } from "../row-reader";
 import { parseRank, parseVerdict } from "../verdicts";
-import { hasUnnamedScores } from "./unnamed-scores";
+import { hasNumberedPlayers, hasUnnamedScores } from "./unnamed-scores";
 
 export const SLOT_FIELDS = ["team", "rank", "score", "role", "winner"] as const;
 export type SlotField = (typeof SLOT_FIELDS)[number];
@@ -49,9 +49,10 @@ function getWords(heading: string): string[] {
 	);
 }
 
-/** ["2"] for "Player 2" and "2nd place", ["b"] for "Team B", ["b", "1"] for "PlayerB1". */
+/** ["2"] for "Player 2" and "2nd place", ["b"] for "Team B", ["b", "1"] for "PlayerB1" and "Player 1 (Team B)". */
 export function getSlotLabels(heading: string): string[] {
-	return getWords(heading).flatMap((word) => {
+	const teamFirstHeading = heading.replace(/(.+)(\bteam \w\b)/i, "$2 $1");
+	return getWords(teamFirstHeading).flatMap((word) => {
 		if (word === "runner") return "2";
 		const number =
 			parseRank(word) ??
@@ -67,6 +68,11 @@ export function namesPartners(reader: RowReader): boolean {
 		.some((heading) => PARTNER_HEADING.test(heading));
 }
 
+/** "red" for "Red 1", "red_score" and "Red team". */
+export function getFirstWord(heading: string): string | undefined {
+	return getWords(heading)[0];
+}
+
 function findTeam(
 	reader: RowReader,
 	field: Field,
@@ -77,8 +83,16 @@ function findTeam(
 	if (field !== "player" || reader.indexesOf(field).length < 2)
 		return undefined;
 	const [label, memberLabel] = getSlotLabels(heading);
-	if (!memberLabel && !getWords(heading).includes("team")) return undefined;
-	return label ? `Team ${label.toUpperCase()}` : heading;
+	if (memberLabel || getWords(heading).includes("team"))
+		return label ? `Team ${label.toUpperCase()}` : heading;
+	const side = getFirstWord(heading);
+	const sides = reader.headings(field).map(getFirstWord);
+	const memberCount = sides.filter((other) => other === side).length;
+	return !canMean(heading, field) &&
+		memberCount > 1 &&
+		memberCount < sides.length
+		? `Team ${side}`
+		: undefined;
 }
 
 function createSlot(
@@ -161,7 +175,10 @@ function findOwners(
 		const heading = reader.columns[index]?.heading ?? "";
 		return /opp|their/i.test(heading)
 			? slots.find(({ field }) => field === "opponent")
-			: findLabelledSlots(slots, heading)[0];
+			: (findLabelledSlots(slots, heading)[0] ??
+					slots.find(
+						({ side }) => side && getFirstWord(side) === getFirstWord(heading),
+					));
 	});
 	if (labelled.every(Boolean)) return labelled;
 	if (indexes.length === slots.length) return slots;
@@ -189,7 +206,11 @@ export function findPlayerSlots(reader: RowReader): {
 	const slots = listSlots(reader);
 	const sharedIndexes = new Map<SlotField, number[]>();
 	for (const field of SLOT_FIELDS) {
-		if (field === "score" && hasUnnamedScores(reader)) continue;
+		if (
+			field === "score" &&
+			(hasUnnamedScores(reader) || hasNumberedPlayers(reader))
+		)
+			continue;
 		const indexes = reader
 			.indexesOf(field)
 			.filter((index) => !slots.some((slot) => slot.index === index));

@@ -81,10 +81,17 @@ export function orientTable(table: CsvTable): CsvTable {
 	if (!firstHeading && !isColumnPerPlay(rows)) return table;
 
 	const transposed = new PackedRows();
+	const names = new Set<string>();
 	const columnCount = Math.max(...rows.map(({ cells }) => cells.length));
 	for (let index = 0; index < columnCount; index++) {
 		const cells = rows.map((row) => row.cells[index] ?? "");
 		if (firstHeading && index === 0) cells[0] = firstHeading;
+		else if (isPad) {
+			// A repeated name would start another play.
+			const name = cells[0]?.trim() ?? "";
+			if (name && names.has(name)) cells[0] = `${name} ${index}`;
+			names.add(name);
+		}
 		// A pad's unused columns hold only the results of formulas.
 		if (!isPad || cells[0]?.trim())
 			appendRow(transposed, { number: index + 1, cells });

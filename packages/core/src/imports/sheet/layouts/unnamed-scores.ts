@@ -2,9 +2,10 @@ import type { CsvRow } from "../../../csv/read-table";
 import { parseScoreCell } from "../../../csv/score-cells";
 import { limits } from "../../../limits";
 import type { PlayRule } from "../../../plays/schemas";
-import type { PlayDraft } from "../participants";
+import type { NamedParticipant, PlayDraft } from "../participants";
 import { isPersonField } from "../person-headings";
 import type { RowReader } from "../row-reader";
+import { namesOnlyWinners } from "./winner-and-loser";
 
 const SEPARATOR = /\s*[;|/]\s*|,\s+|(?<=\d)\s?[-–:]\s?(?=\d)/;
 
@@ -13,6 +14,12 @@ export function hasUnnamedScores(reader: RowReader): boolean {
 	if (reader.has("player") || reader.mapping.columns.some(isPersonField))
 		return false;
 	const values = reader.getSampleValues("score");
+	// In "21/25" and "18/25", the second number is the maximum.
+	const maximums = new Set(
+		values.map((value) => /^\d+\/(\d+)$/.exec(value)?.[1]),
+	);
+	if (values.length > 1 && maximums.size === 1 && !maximums.has(undefined))
+		return false;
 	const lists = values.filter(
 		(value) => SEPARATOR.test(value) && !/\p{L}/u.test(value),
 	);
@@ -28,17 +35,23 @@ export function readUnnamedScores(reader: RowReader, row: CsvRow): string[] {
 		.flatMap((cell) => cell.split(SEPARATOR, limits.playersPerPlay));
 }
 
-/** For a log with no stated results. A score past the last participant is for a new one, such as "Player 2". */
-export function assignScoresInOrder(
-	{ participants }: PlayDraft,
-	scores: string[],
-): void {
-	scores.forEach((score, index) => {
-		const player = participants[index];
-		if (player) player.score = score;
-		else if (score)
-			participants.push({ who: "guest", name: `Player ${index + 1}`, score });
-	});
+/** True if scores are all that a log has of its other players. */
+export function hasNumberedPlayers(reader: RowReader): boolean {
+	if (reader.has("winner") || !namesOnlyWinners(reader)) return false;
+	return (
+		hasUnnamedScores(reader) || (reader.has("myScore") && reader.has("score"))
+	);
+}
+
+/** "Player 1", "Player 2" and so on, each with a score. The importer's own score counts as the first. */
+export function readNumberedPlayers(
+	reader: RowReader,
+	row: CsvRow,
+): NamedParticipant[] {
+	const firstNumber = reader.has("myScore") ? 2 : 1;
+	return readUnnamedScores(reader, row).flatMap((score, index) =>
+		score ? { who: "guest", name: `Player ${firstNumber + index}`, score } : [],
+	);
 }
 
 /** Gives the better of two `scores` to the winner of two players. Any other scores are left unassigned. */

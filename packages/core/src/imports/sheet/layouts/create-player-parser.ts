@@ -1,0 +1,41 @@
+import { zip } from "es-toolkit";
+import { startsWithGivenName } from "../given-names";
+import { parsePlayers, type NamedParticipant } from "../participants";
+import type { RowReader } from "../row-reader";
+import { findNamePosition, parsePlayersWithRoles } from "./names-with-roles";
+
+/** True if most player cells are several people between spaces or dashes, such as "Ana Ben" where each of them wins. */
+function hasUnmarkedLists(
+	playerCells: string[],
+	winnerCells: string[],
+): boolean {
+	const isList = (cell: string): boolean =>
+		cell.split(" ").filter((word) => winnerCells.includes(word)).length > 1 ||
+		(cell.includes(" - ") && cell.split(" - ").every(startsWithGivenName));
+	const lists = playerCells.filter(
+		(cell) => parsePlayers(cell).length === 1 && isList(cell),
+	);
+	return lists.length > playerCells.length / 2;
+}
+
+/** Returns the parser for the form in which the log's player cells are written. */
+export function createPlayerParser(
+	reader: RowReader,
+): (cell: string) => NamedParticipant[] {
+	const winnerCells = reader.getSampleValues("winner");
+	if (hasUnmarkedLists(reader.getSampleValues("player"), winnerCells))
+		return (cell) =>
+			parsePlayers(cell.replaceAll(cell.includes(" - ") ? " - " : " ", ";"));
+	const rows = zip(
+		...reader
+			.indexesOf("player")
+			.map((index) => reader.columns[index]?.cells ?? []),
+	);
+	const position = findNamePosition(
+		rows.map((cells) => cells.join(";")),
+		winnerCells,
+	);
+	return position
+		? (cell) => parsePlayersWithRoles(cell, position)
+		: parsePlayers;
+}
