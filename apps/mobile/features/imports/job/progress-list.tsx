@@ -39,7 +39,7 @@ const MARKERS: Record<StepState, { className: string; content: ReactNode }> = {
 	pending: { className: "border-dashed border-muted", content: null },
 };
 
-function getStepViews({ source, state, steps }: ImportJob): StepView[] {
+function getStepViews({ source, state, steps, preview }: ImportJob): StepView[] {
 	// The steps of a file are unknown until it has been parsed.
 	const expectedNames: ImportStep["name"][] =
 		source === "bgg" ? ["read", "games", "plays"] : ["read"];
@@ -60,7 +60,7 @@ function getStepViews({ source, state, steps }: ImportJob): StepView[] {
 				: STEP_LABELS[name],
 		state: getState(index),
 	}));
-	return [...views, { label: "Summary", state: "pending" }];
+	return [...views, { label: preview ? "Preview" : "Summary", state: "pending" }];
 }
 
 function StepRow({

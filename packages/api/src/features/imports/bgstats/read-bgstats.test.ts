@@ -133,7 +133,7 @@ describe("plays", () => {
 		).toMatchObject([{ name: "Chris" }, { name: "Chris (2)" }]);
 	});
 
-	it("lets the anonymous player fill several participants", () => {
+	it("lets the anonymous player be several participants", () => {
 		expect(
 			readPlay({ playerScores: [{ playerRefId: 4 }, { playerRefId: 4 }] })
 				?.participants,
