@@ -27,7 +27,7 @@ const QUESTION_TYPES: Record<string, QuestionType> = {
 			"goes first, first player, start player, starts play, first turn, turn order, begins",
 		],
 		answerPattern:
-			/\b(youngest|oldest|most recently|randomly|highest)\b.*\b(first.player|start\w*|turn order)\b|\b(goes first|takes the first turn|begins[.,])/i,
+			/\b(youngest|oldest|most recently)\b|\b(randomly|highest)\b.*\b(first.player|start\w*|turn order)\b|\b(goes first|takes the first turn|begins[.,])/i,
 	},
 	gameEnd: {
 		pattern:

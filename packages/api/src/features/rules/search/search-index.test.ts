@@ -137,6 +137,13 @@ test("quotes the sentence that answers", () => {
 	);
 });
 
+test("quotes the tie rule for a question about the tiebreaker", () => {
+	const [best] = askSections("What's the tiebreaker?", {
+		Dusk: "Play until all have had the same number of turns. The youngest wins a tie.",
+	});
+	expect(best?.quote).toBe("The youngest wins a tie.");
+});
+
 test("quotes a list with the sentence that introduces it", () => {
 	const list = "Each player receives:\n• 5 cards\n• 3 coins";
 	expect(

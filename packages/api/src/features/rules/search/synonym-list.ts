@@ -1,7 +1,7 @@
 /** One line for each meaning that players and rulebooks have several phrases for. A phrase has at most two words. */
 export const SYNONYMS = `
 	win, victory
-	tie, tiebreaker, tiebreak, same score, same number, equal
+	tie, same score, equal
 	points, vp, score, worth
 	goal, objective, object, aim
 	penalty, minus, negative, subtract, deduct

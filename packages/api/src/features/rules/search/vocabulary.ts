@@ -28,6 +28,6 @@ export const IRREGULAR_FORMS = `
 	weak weaker weakest, small smaller smallest, far farther farthest further furthest, early earlier earliest,
 	armor armour, honor honour, favor favour, harbor harbour, center centre, gray grey, laborer labourer labourers,
 	add added adding, bonus bonuses, dwarf dwarves, focus focuses focused, life lives, try tries tried,
-	steal stole stolen, take took taken, tell told, thief thieves, throw threw thrown, tie ties tied tying, win won winner winners,
+	steal stole stolen, take took taken, tell told, thief thieves, throw threw thrown, tie ties tied tying tiebreak tiebreaker tiebreakers, win won winner winners,
 	color colour colours, neighbor neighbour neighbours neighbouring, defend defense defence defender defenders,
 	1 one single, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten, 0 zero`;
