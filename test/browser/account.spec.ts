@@ -10,6 +10,8 @@ import { readDeviceStorage, waitForStoredText } from "./support/device-storage";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
+test.use({ installsServiceWorker: true });
+
 async function deleteAccount(page: Page, handle: string) {
 	await page.getByRole("button", { name: "Delete account" }).click();
 	await page

@@ -17,6 +17,8 @@ import {
 	getStatsPaths,
 } from "./support/screen-paths";
 
+test.use({ installsServiceWorker: true });
+
 const ROUTES_DIRECTORY = new URL("../../apps/mobile/app", import.meta.url);
 
 const DEVICES = [

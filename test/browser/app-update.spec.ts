@@ -12,6 +12,8 @@ import {
 	queuePlayOffline,
 } from "./support/offline-steps";
 
+test.use({ installsServiceWorker: true });
+
 function copyUncompressedBuild(directory) {
 	return fs.cp(WEB_ROOT, directory, {
 		recursive: true,

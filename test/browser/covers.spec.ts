@@ -5,6 +5,8 @@ import { catalogGame, shelve } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
+test.use({ installsServiceWorker: true });
+
 function getCoverImage(page: Page) {
 	return page
 		.getByRole("button", { name: "Change cover" })

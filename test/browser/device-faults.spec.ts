@@ -9,6 +9,8 @@ import {
 	submitPlayForm,
 } from "./support/offline-steps";
 
+test.use({ installsServiceWorker: true });
+
 async function signIn(page, server, email) {
 	await page.getByRole("textbox", { name: "Email" }).fill(email);
 	await page.getByRole("button", { name: "Send code" }).click();

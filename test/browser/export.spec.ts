@@ -5,6 +5,8 @@ import { catalogGame, logPlay, shelve } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
+test.use({ installsServiceWorker: true });
+
 async function exported(page, what) {
 	const arriving = page.waitForEvent("download");
 	await page.getByRole("button", { name: `Export ${what}` }).click();

@@ -9,6 +9,8 @@ import {
 	queuePlayOffline,
 } from "./support/offline-steps";
 
+test.use({ installsServiceWorker: true });
+
 test("acceptance 11: a play logged offline appears in a second browser after reconnecting", async ({
 	newPerson,
 }) => {

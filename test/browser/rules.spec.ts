@@ -12,6 +12,8 @@ import {
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
+test.use({ installsServiceWorker: true });
+
 async function upload(page: Page, button: string, buffer: Buffer) {
 	const chooser = page.waitForEvent("filechooser");
 	await page.getByRole("button", { name: button }).click();

@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 
+test.use({ installsServiceWorker: true });
+
 async function askForCode(page, email) {
 	await page.getByRole("textbox", { name: "Email" }).fill(email);
 	await page.getByRole("button", { name: "Send code" }).click();

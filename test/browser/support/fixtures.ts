@@ -24,6 +24,8 @@ export interface BrowserPerson extends TestPerson {
 }
 
 interface TestFixtures {
+	/** By default only `goOffline` installs it, because precaching the app takes a quarter of a short test. */
+	installsServiceWorker: boolean;
 	/** Adds the errors that the server logged during a failed test to that test's report. */
 	attachServerErrors: void;
 	/** Must be empty when the test ends. A test that provokes one takes it out. */
@@ -41,8 +43,15 @@ interface WorkerFixtures {
 	server: TestServer;
 }
 
+function skipRegistration(context: BrowserContext) {
+	return context.route("**/register-service-worker.js", (route) =>
+		route.fulfill({ contentType: "text/javascript", body: "" }),
+	);
+}
+
 export const test = base.extend<TestFixtures, WorkerFixtures>({
 	serverOptions: [{ standIns: true }, { scope: "worker", option: true }],
+	installsServiceWorker: [false, { option: true }],
 	serverErrorLines: [[], { scope: "worker" }],
 	server: [
 		async ({ serverOptions, serverErrorLines }, use) => {
@@ -77,11 +86,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 		await use(faults);
 		expect(faults).toEqual([]);
 	},
-	async context({ context, faults }, use) {
+	async context({ context, faults, installsServiceWorker }, use) {
 		await watchForFaults(context, faults);
+		if (!installsServiceWorker) await skipRegistration(context);
 		await use(context);
 	},
-	async newPerson({ browser, server, faults }, use) {
+	async newPerson({ browser, server, faults, installsServiceWorker }, use) {
 		const contexts: BrowserContext[] = [];
 		await use(async (who, device) => {
 			const person =
@@ -91,14 +101,20 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 			const context = await browser.newContext(device);
 			contexts.push(context);
 			await watchForFaults(context, faults);
+			if (!installsServiceWorker) await skipRegistration(context);
 			await addSessionCookie(context, server.url, person.token);
 			return {
 				...person,
 				page: await context.newPage(),
 				async goOffline() {
-					await context
-						.pages()[0]
-						?.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+					const [page] = context.pages();
+					if (!installsServiceWorker)
+						await page?.evaluate(
+							() => void navigator.serviceWorker.register("/service-worker.js"),
+						);
+					await page?.evaluate(() =>
+						navigator.serviceWorker.ready.then(() => true),
+					);
 					await context.setOffline(true);
 				},
 				goOnline: () => context.setOffline(false),
