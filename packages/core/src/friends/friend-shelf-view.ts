@@ -69,13 +69,15 @@ export function filterOverlapGames(
 	regionItems = items,
 ): FilteredGroups<OverlapGame> {
 	const matchesQuery = nameMatcher(query);
-	return filterGameGroups(
-		items,
-		regionItems.filter(
-			(item) =>
-				matchesQuery(item.game) && (item.isWishlisted || !isWishlistOnly),
-		),
-		filters,
-		{ keepUnknownPlayers: hasDefaultPlayers },
-	);
+	// Without a query the list keeps its identity, and so its index of expansions.
+	const selectedItems =
+		query || isWishlistOnly
+			? regionItems.filter(
+					(item) =>
+						matchesQuery(item.game) && (item.isWishlisted || !isWishlistOnly),
+				)
+			: regionItems;
+	return filterGameGroups(items, selectedItems, filters, {
+		keepUnknownPlayers: hasDefaultPlayers,
+	});
 }

@@ -26,21 +26,34 @@ export function indexGames<Item extends { game: Game }>(
 	const byId = new Map<string, Item[]>();
 	const byExternalId = new Map<number | null, Item[]>();
 	const byName = new Map<string, Item[]>();
+	const pendingItems: Item[] = [];
+	let hasManualGame = false;
+
+	// Only a manual game matches by name, so no name is normalized until one is involved.
+	function findByName(game: Game): Item[] {
+		if (!game.isManual && !hasManualGame) return [];
+		for (const item of pendingItems.splice(0))
+			appendItem(byName, getOriginalNameKey(item.game), item);
+		return byName.get(getOriginalNameKey(game)) ?? [];
+	}
+
 	const index: GameIndex<Item> = {
 		add(item) {
 			const { game } = item;
 			appendItem(byId, game.id, item);
 			if (game.externalId !== null)
 				appendItem(byExternalId, game.externalId, item);
-			appendItem(byName, getOriginalNameKey(game), item);
+			pendingItems.push(item);
+			hasManualGame ||= game.isManual;
 		},
 		matches(game) {
-			const candidates = new Set([
-				...(byId.get(game.id) ?? []),
-				...(byExternalId.get(game.externalId) ?? []),
-				...(byName.get(getOriginalNameKey(game)) ?? []),
-			]);
-			return [...candidates].filter((item) => isSameGame(item.game, game));
+			const candidates = (byId.get(game.id) ?? []).concat(
+				byExternalId.get(game.externalId) ?? [],
+				findByName(game),
+			);
+			return [...new Set(candidates)].filter((item) =>
+				isSameGame(item.game, game),
+			);
 		},
 	};
 	for (const item of items) index.add(item);
