@@ -19,6 +19,12 @@ import {
 	type TaskRunner,
 } from "./run-task";
 
+/** By default glibc keeps the freed buffers of pictures, which would count towards the process's limit. */
+const MALLOC_SETTINGS = {
+	MALLOC_ARENA_MAX: "2",
+	MALLOC_MMAP_THRESHOLD_: String(128 * 1024),
+};
+
 /** A child process, started on demand, that runs one task at a time. It holds its share of `budget` until it exits. */
 class IsolatedProcess {
 	private readonly mutex = new Mutex();
@@ -84,8 +90,7 @@ class IsolatedProcess {
 						{
 							execArgv: [],
 							serialization: "advanced",
-							// glibc otherwise keeps freed memory in an arena for each thread.
-							env: { ...process.env, MALLOC_ARENA_MAX: "2" },
+							env: { ...process.env, ...MALLOC_SETTINGS },
 						},
 					);
 					resolve(child);
