@@ -39,6 +39,7 @@ export default defineConfig({
 				},
 			},
 		],
+		globalSetup: "test/support/global-setup.ts",
 		maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
 		reporters: ["dot"],
 		silent: "passed-only",

@@ -16,6 +16,8 @@ export interface TestEnvironmentOptions {
 	/** Adds every stand-in that `npm run dev` has. Without it the server has mail alone, like a bare production one. */
 	standIns?: boolean;
 	settings?: SettingsSource;
+	/** The database that the new one is a copy of. Without it, the new one is empty. */
+	templateName?: string;
 }
 
 // Below the ephemeral range, so no outgoing connection binds the port while a server starts or restarts.
@@ -27,7 +29,7 @@ export async function createTestEnvironment(options: TestEnvironmentOptions) {
 		developmentDatabaseUrl(),
 		`lidlift_test_${randomBytes(6).toString("hex")}`,
 	);
-	await createDatabase(databaseUrl);
+	await createDatabase(databaseUrl, options.templateName);
 	const standIns = await startStandIns();
 	const { mailbox } = standIns;
 	const port = options.settings?.PORT ?? String(await findFreePort());

@@ -27,10 +27,15 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
 	standIns,
 	settings,
+	templateName,
 	onErrorLine,
 	...parts
 }: TestServerOptions = {}) {
-	const environment = await createTestEnvironment({ standIns, settings });
+	const environment = await createTestEnvironment({
+		standIns,
+		settings,
+		templateName,
+	});
 	const logLines: string[] = [];
 	const bundleDirectory = fileURLToPath(
 		new URL(`../dist-${randomUUID()}`, import.meta.url),

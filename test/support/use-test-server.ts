@@ -1,4 +1,5 @@
 import { afterAll, beforeAll } from "vitest";
+import { getTemplateDatabase } from "./template-database";
 import {
 	startTestServer,
 	type TestServer,
@@ -9,7 +10,8 @@ import {
 export function useTestServer(options?: TestServerOptions) {
 	const server = {} as TestServer;
 	beforeAll(async () => {
-		Object.assign(server, await startTestServer(options));
+		const templateName = await getTemplateDatabase();
+		Object.assign(server, await startTestServer({ templateName, ...options }));
 	});
 	afterAll(() => server.close?.());
 	return server;

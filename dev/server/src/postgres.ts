@@ -47,10 +47,13 @@ function quotedName(databaseUrl: string): string {
 	);
 }
 
-export async function createDatabase(databaseUrl: string): Promise<void> {
+export async function createDatabase(
+	databaseUrl: string,
+	templateName = "template0",
+): Promise<void> {
 	await queryOnce(
 		siblingUrl(databaseUrl, "postgres"),
-		`CREATE DATABASE ${quotedName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+		`CREATE DATABASE ${quotedName(databaseUrl)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
 	);
 }
 
