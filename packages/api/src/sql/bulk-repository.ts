@@ -23,14 +23,6 @@ interface Upsert {
 	overrides?: Record<string, string>;
 }
 
-/** A missing key is NULL too, and PostgreSQL's time to parse a row grows with its keys. */
-function pickValues(row: object, fields: readonly string[]): object {
-	const values: Record<string, unknown> = {};
-	for (const field of fields)
-		values[field] = (row as typeof values)[field] ?? undefined;
-	return values;
-}
-
 /**
  * Writes any number of rows in one statement, without the model instances that `bulkCreate` builds.
  * It writes the fields of the first row that `model` has.
@@ -51,7 +43,7 @@ export async function insertRows(
 		`INSERT INTO ${model.tableName} AS existing (${fields.map(quoteColumn).join()})
 		SELECT * FROM json_to_recordset($rows) AS given (${attributes.map(([field, { type }]) => `"${field}" ${String(type)}`).join()})
 		${upsert ? getConflictClause(fields, upsert) : ""}`,
-		{ rows: JSON.stringify(rows.map((row) => pickValues(row, fields))) },
+		{ rows: JSON.stringify(rows) },
 	);
 }
 

@@ -12,7 +12,6 @@ import { toSourceCopies } from "@lidlift/core/imports/copy-flags";
 import type { PlayRule } from "@lidlift/core/plays/schemas";
 import { findReadySheet } from "@lidlift/core/score-sheets/find-ready-sheet";
 import { plural } from "@lidlift/core/words";
-import { normalizeDates } from "../files/normalize-dates";
 import { bgCatalogBackup, type BgCatalogBackup } from "./backup-schema";
 
 type BackupGame = BgCatalogBackup["games"][number];
@@ -118,7 +117,6 @@ function describeOmissions(backup: BgCatalogBackup): string[] {
 export function readBgCatalog(json: unknown): ImportBatch | undefined {
 	if (typeof json !== "object" || !json || !("playersPlays" in json))
 		return undefined;
-	normalizeDates(json);
 	const { data: backup, error } = bgCatalogBackup.safeParse(json);
 	if (!backup)
 		throw invalid(

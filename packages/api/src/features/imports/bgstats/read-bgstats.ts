@@ -7,7 +7,6 @@ import {
 	type Skip,
 } from "@lidlift/core/imports/batch";
 import { describeOmission } from "../describe-omission";
-import { normalizeDates } from "../files/normalize-dates";
 import { createOccurrenceCounter } from "../occurrence-counter";
 import { describeOmissions, type PlayOmissions } from "./describe-omissions";
 import { bgStatsExport, bgStatsPlay, type BgStatsExport } from "./export-shape";
@@ -123,6 +122,5 @@ export function readBgStats(json: unknown): Iterable<ImportBatch> | undefined {
 		!("games" in json && "plays" in json)
 	)
 		return undefined;
-	normalizeDates(json);
 	return readBatches(parseAtPath(bgStatsExport, json, []));
 }

@@ -18,6 +18,7 @@ import {
 	toZipError,
 } from "../own/read-own-archive";
 import { readOwnJson } from "../own/read-own-json";
+import { normalizeDates } from "./normalize-dates";
 import { readTableFile } from "./read-table-file";
 import { readWorkbook } from "./read-workbook";
 import type { FileContents, SourceFile } from "./source-file";
@@ -34,6 +35,7 @@ function parseJson(text: string): unknown {
 
 function readJson(text: string): FileContents {
 	const json = parseJson(text);
+	normalizeDates(json);
 	const ownBatch = readOwnJson(json);
 	if (ownBatch) return { source: "lidlift", batches: [ownBatch], sheet: null };
 	// BG Catalog's file has the keys that identify BG Stats', so it comes first.

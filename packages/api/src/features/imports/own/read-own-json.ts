@@ -7,7 +7,6 @@ import {
 import { invalid, type ApiError } from "@lidlift/core/http/api-error";
 import type { ImportBatch, SourcePlay } from "@lidlift/core/imports/batch";
 import { MEGABYTE } from "@lidlift/core/limits";
-import { normalizeDates } from "../files/normalize-dates";
 
 // Both are several times what a record within the limits can reach.
 const MAX_DEPTH = 32;
@@ -33,7 +32,6 @@ export function createNotArchiveError(): ApiError {
 
 /** Undefined unless the JSON is our own export. */
 export function readOwnJson(json: unknown): ImportBatch | undefined {
-	normalizeDates(json);
 	const data = readExportedJson(json);
 	return data && toImportBatch(data);
 }
