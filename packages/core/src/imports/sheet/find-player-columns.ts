@@ -23,6 +23,8 @@ import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
 const MIN_AGREEING_SHARE = 0.8;
+/** Bounds the search, which compares every pair of columns. */
+const MAX_PLAYER_COLUMNS = 30;
 
 function isNearlyAlways(checks: boolean[]): boolean {
 	return checks.filter(Boolean).length >= checks.length * MIN_AGREEING_SHARE;
@@ -112,7 +114,9 @@ function findScoreLists(columns: GuessedColumn[]): GuessedColumn[] {
 
 /** Columns under any headings among which the same people rotate, if the winners, scores or headings agree. */
 function findRotatingNames(columns: GuessedColumn[]): GuessedColumn[] {
-	const candidates = selectColumns(columns, null).filter(holdsNames);
+	const candidates = selectColumns(columns, null)
+		.filter(holdsNames)
+		.slice(0, MAX_PLAYER_COLUMNS);
 	const winners = selectColumns(columns, "winner");
 	const players = dropRepeatingColumns(
 		candidates.filter(
@@ -230,12 +234,11 @@ export function findPlayerColumns(columns: GuessedColumn[]): void {
 			!column.field &&
 			holdsNames(column) &&
 			column.values.length > 0;
+		const players = [...selectColumns(columns, "player"), column];
 		if (
 			isContinuation &&
-			dropRepeatingColumns([
-				...selectColumns(columns, "player"),
-				column,
-			]).includes(column)
+			players.length <= MAX_PLAYER_COLUMNS &&
+			dropRepeatingColumns(players).includes(column)
 		)
 			column.field = "player";
 	});

@@ -1,4 +1,3 @@
-import { parseDate } from "../../csv/date-cells";
 import type { CsvRow } from "../../csv/read-table";
 import { isKnownGame } from "./columns";
 import { findPartIndex } from "./layouts/score-parts";
@@ -6,6 +5,7 @@ import type { RowReader } from "./row-reader";
 import { isTotal } from "./select-data-rows";
 
 const MIN_ADDEND_COUNT = 3;
+const MAX_FOOTER_ROWS = 30;
 const STATISTIC_LABEL =
 	/^(mean|median|m(ax|in)(imum)?|st(d|andard)? ?dev\w*|losses|ties|durchschnitt|siege|moyenne|promedio|win ?(%|rate|ratio|percentage)|(games|times) (won|played)|(total|average|avg|max|min|high(est)?|low(est)?|best|worst) (scores?|points|games|plays|rank|place))\W*$/i;
 
@@ -30,7 +30,7 @@ export function findSummaryRows(
 			addendCount >= MIN_ADDEND_COUNT &&
 			scores.some((score) => score > 1) &&
 			scores.every((score, index) => score === sums[index]);
-		const isDated = parseDate(date) !== null;
+		const isDated = /\d/.test(date);
 		const isStatistic =
 			!isDated &&
 			[date, name, reader.text(row, "playId")].some((label) =>
@@ -41,7 +41,8 @@ export function findSummaryRows(
 			if (reader.has("date")) footerRows.push(row);
 			continue;
 		}
-		if (isDated || isKnownGame(name)) footerRows = [];
+		if (isDated || isKnownGame(name) || footerRows.length > MAX_FOOTER_ROWS)
+			footerRows = [];
 		else if (footerRows.length > 0) footerRows.push(row);
 		sums = scores.map((score, index) => (sums[index] ?? 0) + (score || 0));
 		addendCount += 1;

@@ -250,6 +250,16 @@ describe("sheets", () => {
 		]);
 	});
 
+	it("keeps the plays after a subtotal, although their dates have no year", () => {
+		const lines = [
+			"Date,Ines,Omar",
+			"Mar 25,28,31",
+			"Total,28,31",
+			"Apr 2,40,30",
+		];
+		expect(formatPlays(lines)).toHaveLength(2);
+	});
+
 	it("reads names and scores without headings", () => {
 		expect(formatPlays(["2024-03-25,Azul,Ines,28,Omar,31"])).toEqual([
 			"Ines 28, Omar 31*",

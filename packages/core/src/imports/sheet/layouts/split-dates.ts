@@ -30,7 +30,9 @@ export function joinSplitDates(table: CsvTable): CsvTable {
 		for (const { number, cells } of table.rows) {
 			const parts = indexes.map((index) => cells[index] ?? "");
 			const date = number === headerRow ? "Date" : parts.join(" ");
-			yield { number, cells: [date, ...omitParts(cells)] };
+			const joinedCells = omitParts(cells);
+			joinedCells.splice(Math.min(...indexes), 0, date);
+			yield { number, cells: joinedCells };
 		}
 	}
 	return createTable({ [Symbol.iterator]: readRows }, rateHeader);
