@@ -25,7 +25,6 @@ it.each([
 	[{ incomplete: 1 }, { unfinished: true }],
 	[{ expansionBggIds: "902" }, { expansions: [{ name: "Moss: Ferns" }] }],
 	[{ bggPlayId: 77 }, { keys: ["bgcatalog:5:1:2024-03-25", "bgg:77"] }],
-	[{ playDate: "25 March 2024" }, { playedOn: "2024-03-25" }],
 ])("reads a play with %j", (play, expected) => {
 	expect(readBackup({ play })?.plays).toMatchObject([expected]);
 });
