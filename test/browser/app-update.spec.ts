@@ -12,8 +12,6 @@ import {
 	queuePlayOffline,
 } from "./support/offline-steps";
 
-test.use({ installsServiceWorker: true });
-
 function copyUncompressedBuild(directory) {
 	return fs.cp(WEB_ROOT, directory, {
 		recursive: true,
@@ -35,6 +33,8 @@ const test = base.extend<object, { webRoot: string }>({
 	],
 	serverOptions: [({ webRoot }, use) => use({ webRoot }), { scope: "worker" }],
 });
+
+test.use({ installsServiceWorker: true });
 
 test.afterEach(({ webRoot }) => copyUncompressedBuild(webRoot));
 

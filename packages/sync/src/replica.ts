@@ -78,7 +78,7 @@ export function createReplica(profile: Profile, device: Device): Replica {
 		const [text] = await storage
 			.read([storageKeys.shelfPreview])
 			.catch(() => []);
-		store.update({ shelfPreview: parseStored(text) });
+		if (text) store.update({ shelfPreview: parseStored(text) });
 	}
 
 	function storeShelfPreview(preview: unknown): Promise<void> {

@@ -210,6 +210,9 @@ test("a manual entry doubles a shelved game of its name, unless the years differ
 	const library = {
 		games: new Map([[game.id, game]]),
 		shelf: new Map([[game.id, {}]]),
+		removed: new Map(),
+		keptAside: new Map(),
+		personal: new Map(),
 		plays: [],
 	};
 	expect(findNamesake({ name: "DUNE ", year: null }, library)).toBe(game);
