@@ -1,6 +1,9 @@
+import { mapCollections } from "../collection-registry";
+import { game as gameSchema } from "../games/schemas";
+import { listShelfGames } from "./shelf-games";
 import { expect, test } from "vitest";
 import { buildManualGame } from "../games/game-records";
-import { buildShelfLists, truncateShelfLists } from "./shelf-lists";
+import { buildShelfLists, SHELF_LISTS_FORMAT, truncateShelfLists } from "./shelf-lists";
 
 function createItem(name, baseGameIds = []) {
 	const game = buildManualGame({ id: name, name });
@@ -30,4 +33,18 @@ test("a truncated list has its first games, and each of their expansions once", 
 
 test("a truncated list keeps the whole list's counts", () => {
 	expect(truncated.owned.counts).toEqual({ games: 3, expansions: 1 });
+});
+
+test("SHELF_LISTS_FORMAT changes with the fields of an item", () => {
+	const { game } = createItem("Azul");
+	const [item] = listShelfGames({
+		...mapCollections(() => new Map()),
+		games: new Map([[game.id, game]]),
+		shelf: new Map([[game.id, { gameId: game.id }]]),
+	});
+	expect({
+		format: SHELF_LISTS_FORMAT,
+		itemFieldCount: Object.keys(item).length,
+		gameFieldCount: Object.keys(gameSchema.shape).length,
+	}).toEqual({ format: 1, itemFieldCount: 14, gameFieldCount: 21 });
 });

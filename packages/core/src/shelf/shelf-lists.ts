@@ -3,6 +3,9 @@ import type { ShelfStatus } from "./schemas";
 import type { ShelfGame } from "./shelf-games";
 import { sortShelf } from "./sorting";
 
+/** Devices cache `ShelfLists`. Raise this when the fields of an item or its game change, so that they ignore older lists. */
+export const SHELF_LISTS_FORMAT = 1;
+
 export interface ShelfList {
 	/** In name order, so that a later sort meets its ties already ordered. */
 	items: ShelfGame[];

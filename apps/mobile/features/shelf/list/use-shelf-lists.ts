@@ -1,8 +1,8 @@
-import Constants from "expo-constants";
 import { useCallback, useMemo } from "react";
 import { listShelfGames } from "@lidlift/core/shelf/shelf-games";
 import {
 	buildShelfLists,
+	SHELF_LISTS_FORMAT,
 	truncateShelfLists,
 	type ShelfLists,
 } from "@lidlift/core/shelf/shelf-lists";
@@ -12,8 +12,7 @@ import { useReplica, useReplicaState } from "@/lib/library/use-replica";
 import { useIdleTask } from "@/lib/use-idle-task";
 
 interface ShelfPreview {
-	/** Another release's `lists` can have other fields. */
-	appVersion: string | undefined;
+	format: number;
 	lists: ShelfLists;
 }
 
@@ -25,8 +24,8 @@ export function useShelfPreview(): ShelfLists | undefined {
 	const preview = useReplicaState(
 		(state) => state.shelfPreview as ShelfPreview | undefined,
 	);
-	return preview?.appVersion === Constants.expoConfig?.version
-		? preview?.lists
+	return preview?.format === SHELF_LISTS_FORMAT
+		? preview.lists
 		: undefined;
 }
 
@@ -55,7 +54,7 @@ export function useShelfLists(): ShelfLists {
 	const storePreview = useCallback(
 		() =>
 			replica.storeShelfPreview({
-				appVersion: Constants.expoConfig?.version,
+				format: SHELF_LISTS_FORMAT,
 				lists: truncateShelfLists(lists, PREVIEW_GAME_COUNT),
 			} satisfies ShelfPreview),
 		[replica, lists],
