@@ -1,9 +1,13 @@
+import { expect, test } from "vitest";
 import { mapCollections } from "../collection-registry";
+import { buildManualGame } from "../games/game-records";
 import { game as gameSchema } from "../games/schemas";
 import { listShelfGames } from "./shelf-games";
-import { expect, test } from "vitest";
-import { buildManualGame } from "../games/game-records";
-import { buildShelfLists, SHELF_LISTS_FORMAT, truncateShelfLists } from "./shelf-lists";
+import {
+	buildShelfLists,
+	SHELF_LISTS_FORMAT,
+	truncateShelfLists,
+} from "./shelf-lists";
 
 function createItem(name, baseGameIds = []) {
 	const game = buildManualGame({ id: name, name });

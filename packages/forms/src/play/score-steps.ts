@@ -3,7 +3,7 @@ import {
 	getRoundCategory,
 	isRoundSheet,
 } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE, type PlayRule } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
 	isCategorySheet,
@@ -143,12 +143,14 @@ export function setExpansions(
 	};
 }
 
-function setBlankSheet(categories: string[]): PlayStep {
+/** Sets the rule and rows of a form that has no scores. */
+export function applySheet({ rule, categories }: ScoreSheet): PlayStep {
 	const scores = categories.map(() => "");
-	return ({ seats }) => ({
+	return (values) => ({
 		categories,
 		hasCustomCategories: false,
-		seats: seats.map((participant) => ({ ...participant, scores })),
+		seats: values.seats.map((participant) => ({ ...participant, scores })),
+		...chooseRule(rule)(values),
 	});
 }
 
@@ -157,28 +159,6 @@ export function chooseGame(game: Game, sheet: ScoreSheet): PlayStep {
 	return (values) => {
 		if (game.id === values.game.id) return {};
 		if (values.seats.some(hasScores)) return { game, expansions: [] };
-		return {
-			game,
-			expansions: [],
-			...setBlankSheet(sheet.categories)(values),
-			...chooseRule(sheet.rule)(values),
-		};
-	};
-}
-
-/** Applies `sheet` to a form that opened with `provisionalRule`, except where the user has already entered something. */
-export function correctSheet(
-	sheet: ScoreSheet,
-	provisionalRule: PlayRule,
-): PlayStep {
-	return (values) => {
-		const keepsRows =
-			values.hasCustomCategories || values.seats.some(hasScores);
-		const keepsRule =
-			values.rule !== provisionalRule || values.winners !== "byScore";
-		return {
-			...(!keepsRows && setBlankSheet(sheet.categories)(values)),
-			...(!keepsRule && chooseRule(sheet.rule)(values)),
-		};
+		return { game, expansions: [], ...applySheet(sheet)(values) };
 	};
 }

@@ -11,7 +11,6 @@ import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";
 import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { useLibrary } from "@/lib/library/use-library";
-import { useRecentPlays } from "@/lib/library/use-recent-plays";
 import { GamePicker } from "./game-picker";
 
 interface GameFieldProps {
@@ -26,16 +25,12 @@ export const GameField = memo(function GameField({
 	change,
 }: GameFieldProps) {
 	const library = useLibrary();
-	const plays = useRecentPlays();
 	const findReadySheet = useStarterCatalog().data?.findReadySheet;
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
 	function pickGame(picked: Game) {
 		change(
-			chooseGame(
-				picked,
-				getUsualSheet({ ...library, plays }, picked, [], findReadySheet),
-			),
+			chooseGame(picked, getUsualSheet(library, picked, [], findReadySheet)),
 		);
 		// A reload must find this draft, and the game may have another.
 		router.setParams({ gameId: picked.id, draftId });

@@ -7,6 +7,7 @@ import { Button } from "@lidlift/ui/button";
 import { goBack } from "@lidlift/ui/lib/go-back";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { Screen } from "@lidlift/ui/screen";
+import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { useLibrary } from "@/lib/library/use-library";
 import { PhotoButton } from "../photo/photo-button";
 import { PlayColumns } from "../play-columns";
@@ -191,7 +192,11 @@ export const PlayEditor = memo(function PlayEditor({
 				}
 				right={
 					<>
-						<ScoresField form={form} pad={pad} />
+						{editor.isSheetPending ? (
+							<SkeletonRows count={2} />
+						) : (
+							<ScoresField form={form} pad={pad} />
+						)}
 						<PlayerDetailsField form={form} pad={pad} />
 						<NotesField
 							form={form}

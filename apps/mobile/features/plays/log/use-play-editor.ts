@@ -7,9 +7,9 @@ import { usePlayForm, type PlayForm } from "@lidlift/forms/play/use-play-form";
 import { showToast } from "@lidlift/ui/lib/toast";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { showErrorToast } from "@/lib/toast-failure";
+import { usePendingSheet } from "./use-pending-sheet";
 import type { PlayDraft, StoreDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
-import { useSheetCorrection } from "./use-sheet-correction";
 
 export interface InitialDraft extends PlayDraft {
 	/** True if it was loaded from the stored drafts. */
@@ -18,6 +18,8 @@ export interface InitialDraft extends PlayDraft {
 
 interface PlayEditorState {
 	form: PlayForm;
+	/** True while the plays that decide the rule and score sheet are loading. */
+	isSheetPending: boolean;
 	/** A data URI for a new photo, null if the saved photo is removed, undefined if unchanged. */
 	photo: string | null | undefined;
 	setPhoto: (photo: string | null | undefined) => void;
@@ -88,8 +90,8 @@ export function usePlayEditor(
 		},
 	});
 
-	useSheetCorrection(form.values, (step) => {
-		if (original || isResumed || isSaved.current) return;
+	const isSheetPending = usePendingSheet(!original && !isResumed, (step) => {
+		if (isSaved.current) return;
 		// The correction is not the user's change, so it must not start a draft.
 		const untouchedValues = untouchedValuesRef.current;
 		untouchedValuesRef.current = {
@@ -117,6 +119,7 @@ export function usePlayEditor(
 
 	return {
 		form,
+		isSheetPending,
 		photo,
 		setPhoto(next) {
 			storedPhoto.update(() => (next === undefined ? null : { photo: next }));

@@ -24,9 +24,7 @@ export function useShelfPreview(): ShelfLists | undefined {
 	const preview = useReplicaState(
 		(state) => state.shelfPreview as ShelfPreview | undefined,
 	);
-	return preview?.format === SHELF_LISTS_FORMAT
-		? preview.lists
-		: undefined;
+	return preview?.format === SHELF_LISTS_FORMAT ? preview.lists : undefined;
 }
 
 /** Also stores the preview for the next launch. */

@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+import { getUsualSheet } from "@lidlift/core/score-sheets/usual-sheet";
+import type { PlayStep } from "@lidlift/forms/play/play-values";
+import { applySheet } from "@lidlift/forms/play/score-steps";
+import { useStarterCatalog } from "@/features/games/use-starter-catalog";
+import { useLoadState } from "@/lib/library/use-load-state";
+import { useReplica } from "@/lib/library/use-replica";
+
+/**
+ * A new play's form opens before all plays are loaded, but the game's usual sheet can come from any of them.
+ * Returns true until they have arrived and `onStep` has applied that sheet.
+ */
+export function usePendingSheet(
+	isBlankForm: boolean,
+	onStep: (step: PlayStep) => void,
+): boolean {
+	const { getState } = useReplica();
+	const { ready, error } = useLoadState("plays");
+	const findReadySheet = useStarterCatalog().data?.findReadySheet;
+	const arePlaysPending = !ready && !error;
+	const [isPending, setIsPending] = useState(isBlankForm && arePlaysPending);
+
+	useEffect(() => {
+		if (!isPending || arePlaysPending) return;
+		onStep((values) => {
+			const { game, expansions } = values;
+			const sheet = getUsualSheet(
+				getState().library,
+				game,
+				expansions,
+				findReadySheet,
+			);
+			return applySheet(sheet)(values);
+		});
+		setIsPending(false);
+	}, [isPending, arePlaysPending, onStep, getState, findReadySheet]);
+
+	return isPending;
+}
