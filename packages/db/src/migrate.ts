@@ -32,6 +32,7 @@ import { importedPreferences } from "./migrations/0029-imported-preferences";
 import { importedRules } from "./migrations/0030-imported-rules";
 import { importedBarcodes } from "./migrations/0031-imported-barcodes";
 import { importPreviews } from "./migrations/0032-import-previews";
+import { rereadRulebooks } from "./migrations/0033-reread-rulebooks";
 
 const steps = {
 	"0001-library": library,
@@ -66,6 +67,7 @@ const steps = {
 	"0030-imported-rules": importedRules,
 	"0031-imported-barcodes": importedBarcodes,
 	"0032-import-previews": importPreviews,
+	"0033-reread-rulebooks": rereadRulebooks,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */
