@@ -1,6 +1,6 @@
 import { chunk } from "es-toolkit";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { Database } from "@lidlift/db/database";
-import { searchTerms } from "../../../../core/src/search/search-terms";
 import type { CatalogEntry } from "../catalog/catalog-entry";
 import { readCandidates } from "../catalog/catalog-repository";
 import { cleanEntry } from "../catalog/clean-entry";

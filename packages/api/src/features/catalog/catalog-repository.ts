@@ -1,7 +1,7 @@
 import type { Game } from "@lidlift/core/games/schemas";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { Database } from "@lidlift/db/database";
 import { gameDetailColumns, type GameRow } from "@lidlift/db/models/game";
-import { searchTerms } from "../../../../core/src/search/search-terms";
 import { selectFields } from "../../sql/bulk-repository";
 import { GAME_COLUMNS } from "../games/repository";
 import type { CatalogEntry } from "./catalog-entry";

@@ -1,5 +1,5 @@
 import { nameKey } from "@lidlift/core/names";
-import { searchTerms } from "../../../../core/src/search/search-terms";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { CatalogEntry } from "./catalog-entry";
 import type { CatalogRow } from "./catalog-repository";
 

@@ -5,7 +5,7 @@ import {
 } from "@lidlift/core/games/apply-shelf-details";
 import { UNKNOWN_FACTS } from "@lidlift/core/games/game-records";
 import { nameKey } from "@lidlift/core/names";
-import { searchTerms } from "../../../../core/src/search/search-terms";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { Authority, CatalogEntry } from "./catalog-entry";
 import type { CatalogRow } from "./catalog-repository";
 

@@ -1,6 +1,6 @@
 import { ALTERNATE_NAME_FACTOR } from "@lidlift/core/search/rank-names";
+import { searchTerms } from "@lidlift/core/search/search-terms";
 import type { Database } from "@lidlift/db/database";
-import { searchTerms } from "../../../../../core/src/search/search-terms";
 
 const WEIGHT = `((g.popularity + 1.0) * CASE WHEN g.name_key = n.name_key THEN 1 ELSE ${ALTERNATE_NAME_FACTOR} END)::real`;
 

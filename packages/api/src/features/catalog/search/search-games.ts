@@ -4,12 +4,12 @@ import {
 	createPattern,
 	listPatterns,
 } from "@lidlift/core/search/search-patterns";
-import type { Database } from "@lidlift/db/database";
 import {
 	removeStopWords,
 	searchTerms,
 	type SearchTerms,
-} from "../../../../../core/src/search/search-terms";
+} from "@lidlift/core/search/search-terms";
+import type { Database } from "@lidlift/db/database";
 import {
 	findSimilarManualGames,
 	searchCatalog,

@@ -6,11 +6,11 @@ import {
 	type IndexedName,
 } from "@lidlift/core/search/rank-names";
 import type { SearchPattern } from "@lidlift/core/search/search-patterns";
-import type { Database } from "@lidlift/db/database";
 import {
 	searchTerms,
 	type SearchTerms,
-} from "../../../../../core/src/search/search-terms";
+} from "@lidlift/core/search/search-terms";
+import type { Database } from "@lidlift/db/database";
 import { GAME_COLUMNS } from "../../games/repository";
 
 /** For each of the queries that select candidates. */

@@ -2,9 +2,9 @@ import {
 	createPattern,
 	type SearchPattern,
 } from "@lidlift/core/search/search-patterns";
+import type { SearchTerms } from "@lidlift/core/search/search-terms";
+import { oneSlipAway } from "@lidlift/core/search/slips";
 import type { Database } from "@lidlift/db/database";
-import type { SearchTerms } from "../../../../../core/src/search/search-terms";
-import { oneSlipAway } from "../../../../../core/src/search/slips";
 
 const MAX_WORDS = 12;
 const MAX_CORRECTED = 3;
