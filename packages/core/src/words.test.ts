@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { formatCount } from "./words";
+import { formatCount } from "./formats";
 
 test.each([
 	[0, "0"],

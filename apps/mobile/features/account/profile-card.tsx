@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatCount } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
 import { Card } from "@lidlift/ui/card";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { Text } from "@lidlift/ui/text";

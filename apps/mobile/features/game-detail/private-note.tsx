@@ -6,9 +6,9 @@ import {
 	type ReactNode,
 } from "react";
 import { AppState, View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { Game } from "@lidlift/core/games/schemas";
 import { limits } from "@lidlift/core/limits";
-import { formatCount } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
 import { Icon } from "@lidlift/ui/icon";
 import { Input } from "@lidlift/ui/input";

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { Game } from "@lidlift/core/games/schemas";
 import { byId } from "@lidlift/core/index-rows";
 import { expansionName } from "@lidlift/core/shelf/expansion-name";
 import { byName } from "@lidlift/core/shelf/sorting";
-import { formatCount } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { SkeletonRows } from "@lidlift/ui/skeleton";
 import { Text } from "@lidlift/ui/text";

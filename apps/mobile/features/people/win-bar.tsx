@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { HeadToHeadRecord } from "@lidlift/core/friends/head-to-head";
-import { formatCount } from "@lidlift/core/words";
 import { playerColors } from "@lidlift/ui/lib/colors";
 import { useColors } from "@lidlift/ui/lib/theme";
 import { Text } from "@lidlift/ui/text";

@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
 import { EMPTY_FILTER, FILTER_FIELDS } from "@lidlift/core/stats/play-filter";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { EmptyState } from "@lidlift/ui/empty-state";
 import { useStore } from "@lidlift/ui/lib/store";
 import { useWide } from "@lidlift/ui/lib/use-wide";

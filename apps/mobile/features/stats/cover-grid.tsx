@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { Game } from "@lidlift/core/games/schemas";
-import { formatCount } from "@lidlift/core/words";
 import { Cover } from "@lidlift/ui/cover";
 import { TextButton } from "@lidlift/ui/text-button";
 import { Touchable } from "@lidlift/ui/touchable";

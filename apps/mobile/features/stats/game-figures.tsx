@@ -1,4 +1,5 @@
 import { Fragment, useMemo, type ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { formatScore } from "@lidlift/core/plays/scores";
 import type { GameStats } from "@lidlift/core/stats/game-stats";
 import {
@@ -7,7 +8,6 @@ import {
 } from "@lidlift/core/stats/personal-bests";
 import { getUsualWinningScore } from "@lidlift/core/stats/score-averages";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
-import { formatCount } from "@lidlift/core/words";
 import { StatCells, type StatCell } from "@lidlift/ui/stat-cells";
 import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";

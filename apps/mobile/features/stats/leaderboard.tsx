@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import { formatScore } from "@lidlift/core/plays/scores";
 import {
 	getRecordKind,
@@ -10,7 +11,7 @@ import {
 	getBestTotals,
 	type PlayerStats,
 } from "@lidlift/core/stats/player-stats";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { MAX_FONT_SCALE } from "@lidlift/ui/lib/font-scale";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { formatCount, plural } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
+import { plural } from "@lidlift/core/words";
 import { Bar } from "./bar";
 import { ChartCard } from "./chart-card";
 import { FigureRow } from "./figure-row";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { countPlaysBy } from "@lidlift/core/stats/activity";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
-import { formatCount } from "@lidlift/core/words";
 import { StatCells, type StatCell } from "@lidlift/ui/stat-cells";
 import { getHistoryHref } from "@/features/plays/filter/filter-hrefs";
 import { useLibrary } from "@/lib/library/use-library";

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { getPlayerStats } from "@lidlift/core/stats/player-stats";
 import {
 	getWinRates,
@@ -6,7 +7,7 @@ import {
 	type WinRateDimension,
 } from "@lidlift/core/stats/win-rates";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { OptionSheet } from "@lidlift/ui/option-sheet";
 import { TextButton } from "@lidlift/ui/text-button";
 import { useBotIds } from "@/features/people/use-bot-ids";

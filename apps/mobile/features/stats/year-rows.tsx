@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { countPlaysBy } from "@lidlift/core/stats/activity";
 import { periodAround, type Period } from "@lidlift/core/stats/period";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Text } from "@lidlift/ui/text";
 import { Touchable } from "@lidlift/ui/touchable";
 

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { formatCount, plural } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
+import { plural } from "@lidlift/core/words";
 import { Icon, type IconName } from "@lidlift/ui/icon";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { useWide } from "@lidlift/ui/lib/use-wide";

@@ -1,8 +1,8 @@
 import Papa from "papaparse";
+import { formatCount } from "../formats";
 import { invalid } from "../http/api-error";
 import { filterLazily } from "../iterables";
 import { limits } from "../limits";
-import { formatCount } from "../words";
 import { PackedRows, type CsvRow } from "./packed-rows";
 import { tidyCsv, tooManyRows } from "./tidy-csv";
 

@@ -1,6 +1,6 @@
+import { formatCount } from "../formats";
 import { ApiError } from "../http/api-error";
 import { limits } from "../limits";
-import { formatCount } from "../words";
 
 // A spreadsheet may write all of its million rows, though most are empty.
 const MAX_LINE_COUNT = 2 * limits.importRows;

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { friendRoutes } from "@lidlift/core/friends/routes";
 import type { PlayOffer } from "@lidlift/core/friends/schemas";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Notice } from "@lidlift/ui/notice";
 import { getFirstName } from "@/features/people/first-name";

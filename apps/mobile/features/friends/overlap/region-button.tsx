@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { RegionLabel } from "@lidlift/core/friends/overlap-layout";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { cn } from "@lidlift/ui/lib/cn";
 import type { Tone } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";

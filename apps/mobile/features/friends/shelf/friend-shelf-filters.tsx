@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import type { Filters } from "@lidlift/core/shelf/filters";
 import type { TagCount } from "@lidlift/core/shelf/tag-counts";
-import { formatCount } from "@lidlift/core/words";
 import { Chip } from "@lidlift/ui/chip";
 import { FilterBar } from "@/features/shelf/filter-bar";
 import type { FriendShelfViewState } from "./use-friend-shelf-view";

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { HeadToHead } from "@lidlift/core/friends/head-to-head";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { Cover } from "@lidlift/ui/cover";
 import { SkeletonRows } from "@lidlift/ui/skeleton";

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { OverlapGame, OverlapRegion } from "@lidlift/core/friends/overlap";
 import { findAwayGameIds } from "@lidlift/core/loans/open-loans";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { Text } from "@lidlift/ui/text";
 import { TextButton } from "@lidlift/ui/text-button";

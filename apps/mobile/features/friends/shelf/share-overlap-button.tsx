@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import { selectRegion } from "@lidlift/core/friends/friend-shelf-view";
 import { compareShelves, countRegions } from "@lidlift/core/friends/overlap";
 import type { OwnedGame } from "@lidlift/core/friends/schemas";
 import { listShelfCopies } from "@lidlift/core/friends/shelf-copies";
 import type { PublicProfile } from "@lidlift/core/profile/schemas";
 import { tallyPlays } from "@lidlift/core/shelf/play-tallies";
-import { formatCount } from "@lidlift/core/words";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { Text } from "@lidlift/ui/text";
 import { getFirstName } from "@/features/people/first-name";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { ImportJob, ImportStep } from "@lidlift/core/imports/job-schemas";
-import { formatCount } from "@lidlift/core/words";
 import { Card } from "@lidlift/ui/card";
 import { Icon } from "@lidlift/ui/icon";
 import { cn } from "@lidlift/ui/lib/cn";
@@ -39,7 +39,12 @@ const MARKERS: Record<StepState, { className: string; content: ReactNode }> = {
 	pending: { className: "border-dashed border-muted", content: null },
 };
 
-function getStepViews({ source, state, steps, preview }: ImportJob): StepView[] {
+function getStepViews({
+	source,
+	state,
+	steps,
+	preview,
+}: ImportJob): StepView[] {
 	// The steps of a file are unknown until it has been parsed.
 	const expectedNames: ImportStep["name"][] =
 		source === "bgg" ? ["read", "games", "plays"] : ["read"];
@@ -60,7 +65,10 @@ function getStepViews({ source, state, steps, preview }: ImportJob): StepView[] 
 				: STEP_LABELS[name],
 		state: getState(index),
 	}));
-	return [...views, { label: preview ? "Preview" : "Summary", state: "pending" }];
+	return [
+		...views,
+		{ label: preview ? "Preview" : "Summary", state: "pending" },
+	];
 }
 
 function StepRow({

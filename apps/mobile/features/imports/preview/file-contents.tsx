@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { ImportPreview } from "@lidlift/core/imports/preview-schemas";
-import { formatCount } from "@lidlift/core/words";
 import { SectionLabel } from "@lidlift/ui/section-label";
 import { StatCells } from "@lidlift/ui/stat-cells";
 import { PreviewGameRow, PreviewPlayRow } from "./preview-rows";

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import { addMerge } from "@lidlift/core/imports/add-merge";
 import type { NameMerge } from "@lidlift/core/imports/mapping-schemas";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Badge } from "@lidlift/ui/badge";
 import { ListRow } from "@lidlift/ui/list-row";
 import { SectionLabel } from "@lidlift/ui/section-label";

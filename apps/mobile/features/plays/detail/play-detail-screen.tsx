@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { Play } from "@lidlift/core/plays/schemas";
-import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { useWide } from "@lidlift/ui/lib/use-wide";
 import { ListRow } from "@lidlift/ui/list-row";

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { z } from "zod";
-import { formatCount } from "@lidlift/core/words";
+import { formatCount } from "@lidlift/core/formats";
 import { TextField } from "@lidlift/ui/text-field";
 import { FilterSheet } from "./filter-sheet";
 import { Preset } from "./preset";

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { nameKeyOf } from "@lidlift/core/games/name-keys";
 import type { ShelfLists } from "@lidlift/core/shelf/shelf-lists";
-import { formatCount } from "@lidlift/core/words";
 import { Button } from "@lidlift/ui/button";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { useHardwareBack } from "@lidlift/ui/lib/use-hardware-back";

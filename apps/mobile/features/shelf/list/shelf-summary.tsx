@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatCount } from "@lidlift/core/formats";
 import type { ShelfGame } from "@lidlift/core/shelf/shelf-games";
 import { shelfOrders, type ShelfOrder } from "@lidlift/core/shelf/sorting";
 import { renameTag } from "@lidlift/core/shelf/tags";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { IconButton } from "@lidlift/ui/icon-button";
 import { cn } from "@lidlift/ui/lib/cn";
 import { useNarrow } from "@lidlift/ui/lib/use-narrow";

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDecimal } from "@lidlift/core/formats";
+import { formatCount, formatDecimal } from "@lidlift/core/formats";
 import type { LeagueRow } from "@lidlift/core/stats/league-table";
-import { formatCount } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { playerColors } from "@lidlift/ui/lib/colors";
 import { Text } from "@lidlift/ui/text";

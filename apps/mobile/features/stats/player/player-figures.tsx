@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from "react";
+import { formatCount } from "@lidlift/core/formats";
 import { getHeadToHead } from "@lidlift/core/friends/head-to-head";
 import type { Play } from "@lidlift/core/plays/schemas";
 import { profilePlayer, type Player } from "@lidlift/core/plays/seats";
@@ -10,7 +11,7 @@ import {
 	listRecentLeaders,
 } from "@lidlift/core/stats/player-profile";
 import { listUnplayedGames } from "@lidlift/core/stats/shelf-stats";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Cover } from "@lidlift/ui/cover";
 import { StatCells } from "@lidlift/ui/stat-cells";

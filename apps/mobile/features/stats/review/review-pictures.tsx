@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { formatDate } from "@lidlift/core/formats";
+import { formatCount, formatDate } from "@lidlift/core/formats";
 import { busiestCount } from "@lidlift/core/stats/activity";
 import type { Review } from "@lidlift/core/stats/review";
 import { describeWinRate } from "@lidlift/core/stats/win-record";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { Avatar } from "@lidlift/ui/avatar";
 import { Card } from "@lidlift/ui/card";
 import { colors, playerColors } from "@lidlift/ui/lib/colors";

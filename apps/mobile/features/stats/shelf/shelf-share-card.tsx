@@ -1,13 +1,14 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { formatCount } from "@lidlift/core/formats";
 import {
 	describePeriod,
 	kindOf,
 	periodAround,
 } from "@lidlift/core/stats/period";
 import { countPlayedGames } from "@lidlift/core/stats/shelf-stats";
-import { formatCount, plural } from "@lidlift/core/words";
+import { plural } from "@lidlift/core/words";
 import { useColors } from "@lidlift/ui/lib/theme";
 import { Text } from "@lidlift/ui/text";
 import {

@@ -1,4 +1,5 @@
 import { uniqBy } from "es-toolkit";
+import { formatCount } from "@lidlift/core/formats";
 import { guests } from "@lidlift/core/guests/collection";
 import {
 	playKey,
@@ -7,7 +8,6 @@ import {
 	type SourceParticipant,
 	type SourcePlay,
 } from "@lidlift/core/imports/batch";
-import { formatCount } from "@lidlift/core/words";
 import type { BggPlayer, PlayRecord } from "../../bgg/xml/read-plays";
 import { deriveId } from "../derive-id";
 

@@ -1,9 +1,9 @@
 import { copies, type CopyDetails } from "@lidlift/core/copies/collection";
+import { formatCount } from "@lidlift/core/formats";
 import type { SourceItem } from "@lidlift/core/imports/batch";
 import type { SourceCopy } from "@lidlift/core/imports/copy-flags";
 import { limits } from "@lidlift/core/limits";
 import { uniteTags } from "@lidlift/core/shelf/tags";
-import { formatCount } from "@lidlift/core/words";
 import type { Summary } from "../summary";
 import type { CleanGame } from "./clean-game";
 import { cleanInstant, cleanName, cleanText } from "./clean-text";

@@ -1,4 +1,5 @@
 import { day, id } from "@lidlift/core/field-schemas";
+import { formatCount } from "@lidlift/core/formats";
 import type {
 	SourceGame,
 	SourceParticipant,
@@ -15,7 +16,6 @@ import {
 	type Participant,
 } from "@lidlift/core/plays/schemas";
 import { totalOf } from "@lidlift/core/plays/scores";
-import { formatCount } from "@lidlift/core/words";
 import type { Summary } from "../summary";
 import { orUnknown, type CleanGame } from "./clean-game";
 import { cleanTags } from "./clean-item";
