@@ -69,8 +69,14 @@ describe("memory", () => {
 		});
 	});
 
-	test("fails a PDF with a 1 GB stream, and reads the next one", async () => {
-		const rulebook = await uploadRulebook(ana, createLargeStreamPdf(1024));
+	test("refuses the upload of a PDF with a 1 GB stream", async () => {
+		await expect(
+			runUnderMemoryCap(uploadRulebook(ana, createLargeStreamPdf(1024))),
+		).rejects.toMatchObject({ status: 422, code: "pdf_too_complex" });
+	});
+
+	test("fails a PDF with 1 GB of content in small streams, and reads the next one", async () => {
+		const rulebook = await uploadRulebook(ana, createLargeStreamPdf(1024, 64));
 		expect(await runUnderMemoryCap(processed(ana, rulebook))).toMatchObject({
 			status: "failed",
 			message: expect.stringContaining("too much"),

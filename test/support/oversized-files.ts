@@ -36,13 +36,13 @@ function deflateSpaces(sizeMb: number): Buffer {
 	]);
 }
 
-/** A one-page PDF of about 1 KB for each of the `sizeMb` megabytes in its content stream. */
-export function createLargeStreamPdf(sizeMb: number): Buffer {
-	const stream = deflateSpaces(sizeMb).toString("latin1");
+/** A small one-page PDF with `sizeMb` megabytes of content, which repeats one stream `partCount` times. */
+export function createLargeStreamPdf(sizeMb: number, partCount = 1): Buffer {
+	const stream = deflateSpaces(sizeMb / partCount).toString("latin1");
 	const objects = [
 		"<< /Type /Catalog /Pages 2 0 R >>",
 		"<< /Type /Pages /Kids [3 0 R] /Count 1 >>",
-		"<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R >>",
+		`<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents [${"4 0 R ".repeat(partCount)}] >>`,
 		`<< /Length ${stream.length} /Filter /FlateDecode >>\nstream\n${stream}\nendstream`,
 	];
 	let body = "%PDF-1.4\n";

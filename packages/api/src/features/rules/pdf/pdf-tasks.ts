@@ -7,6 +7,7 @@ import { drawGuide } from "../guide/draw-guide";
 import { toChunks } from "../layout/chunks";
 import type { PageWords, Word } from "../layout/lines";
 import { toOutline } from "../layout/outline";
+import { hasOversizedStream } from "./oversized-streams";
 import { pdfium, withDocument, withPage } from "./pdfium";
 import { readPageWords } from "./read-page";
 import { unreadable } from "./unreadable";
@@ -26,6 +27,7 @@ const PAGES_PER_BATCH = 4;
 const MAX_SINGLE_BATCH_BYTES = 8 * MEGABYTE;
 
 export async function countPages(path: string): Promise<number> {
+	if (await hasOversizedStream(path)) throw unreadable("too_complex");
 	const pageCount = await withDocument(path, pdfium.FPDF_GetPageCount);
 	if (pageCount < 1) throw unreadable("damaged");
 	return pageCount;
