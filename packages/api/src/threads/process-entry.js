@@ -10,6 +10,7 @@ const HEAP_SHARE = 0.75;
 const [maxMemoryMb, youngGenerationMb] = process.argv.slice(2).map(Number);
 
 const pool = new Piscina({
+	// bundle-server.ts compiles run-task.ts to this file.
 	filename: new URL("./thread-entry.js", import.meta.url).href,
 	minThreads: 1,
 	maxThreads: 1,

@@ -37,4 +37,11 @@ export const MODULE_LIMITS: Partial<Record<TaskModuleName, ProcessLimits>> = {
 		taskTimeoutMs: 60_000,
 		idleTimeoutMs: 120_000,
 	},
+	// Questions come in bursts during a game, so the search indexes outlive the pauses between them.
+	ranking: {
+		...STANDARD_LIMITS,
+		maxMemoryMb: 256,
+		taskTimeoutMs: 60_000,
+		idleTimeoutMs: 15 * 60_000,
+	},
 };

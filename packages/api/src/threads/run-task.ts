@@ -1,7 +1,7 @@
 import { ApiError } from "@lidlift/core/http/api-error";
 import type { Context } from "../context";
 
-/** Dynamic imports, so that a worker thread loads only the module of its own pool. */
+/** Dynamic imports, so that a process loads only the modules of its own tasks. */
 const taskModules = {
 	bggReplies: () => import("../features/bgg/xml/read-reply"),
 	importFiles: () => import("../features/imports/files/file-tasks"),

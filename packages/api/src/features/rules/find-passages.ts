@@ -1,17 +1,20 @@
+import { ApiError } from "@lidlift/core/http/api-error";
 import type { Passage, Rulebook } from "@lidlift/core/rules/schemas";
 import type { Context } from "../../context";
-import { createThreadPool } from "../../threads/thread-pool";
+import { createIsolatedRunner } from "../../threads/isolated-process";
 import { getChunkKey, readReferencedChunks, toPassage } from "./passages";
 import { citeChunk, type Match } from "./search/cite-chunk";
 import type { SearchQuery } from "./search/search-tasks";
 
-// Questions come in bursts during a game, so the thread and its indexes outlive the pauses between them.
-const runInThread = createThreadPool("ranking", {
-	maxThreads: 1,
-	idleTimeout: 15 * 60_000,
-	// Without limits V8 grows the heap instead of collecting evicted indexes.
-	resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 12 },
-});
+const runSearchTask = createIsolatedRunner(
+	"ranking",
+	() =>
+		new ApiError(
+			413,
+			"too_large",
+			"These rulebooks hold too much to search at once. Delete one that you don't need.",
+		),
+);
 
 async function findMatches(
 	context: Context,
@@ -28,7 +31,7 @@ async function findMatches(
 			raw: true,
 		}),
 	);
-	const cachedMatches = await runInThread(context, "findMatches", {
+	const cachedMatches = await runSearchTask(context, "findMatches", {
 		indexKey,
 		query,
 	});
@@ -41,8 +44,11 @@ async function findMatches(
 		raw: true,
 	});
 	return (
-		(await runInThread(context, "findMatches", { indexKey, query, chunks })) ??
-		[]
+		(await runSearchTask(context, "findMatches", {
+			indexKey,
+			query,
+			chunks,
+		})) ?? []
 	);
 }
 

@@ -1,13 +1,20 @@
 import { stringify } from "node:querystring";
+import { ApiError } from "@lidlift/core/http/api-error";
 import type { Context } from "../../../context";
-import { createThreadPool } from "../../../threads/thread-pool";
+import { createIsolatedRunner } from "../../../threads/isolated-process";
 import type { Reply, Resource } from "../xml/read-reply";
 
 const TIME_LIMIT_MS = 120_000;
 
-const inThread = createThreadPool("bggReplies", {
-	maxThreads: 1,
-});
+const runReplyTask = createIsolatedRunner(
+	"bggReplies",
+	() =>
+		new ApiError(
+			413,
+			"too_large",
+			"BoardGameGeek sent too much to read at once. Import its collection CSV instead.",
+		),
+);
 
 async function download(
 	{ settings }: Context,
@@ -51,7 +58,7 @@ export async function callOnce<R extends Resource>(
 	const retryAfterMs = Number(response.headers.get("Retry-After")) * 1000 || 0;
 	switch (response.status) {
 		case 200:
-			return (await inThread(context, "readReply", {
+			return (await runReplyTask(context, "readReply", {
 				resource,
 				xml,
 			})) as Reply<R>;

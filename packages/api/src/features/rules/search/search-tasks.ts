@@ -21,7 +21,7 @@ const indexes = new LRUCache<string, SearchIndex>({
 	sizeCalculation: ({ chunks }) => 1 + sumBy(chunks, ({ text }) => text.length),
 });
 
-/** Runs in a worker thread. Returns undefined if no index is cached under `indexKey` and `chunks` is not given. */
+/** Runs in an isolated process. Returns undefined if no index is cached under `indexKey` and `chunks` is not given. */
 export function findMatches({
 	indexKey,
 	chunks,
