@@ -27,27 +27,35 @@ function bindViewer(viewer: Profile): Record<string, string> {
 	return { viewerId: viewer.id, shelfId: getShelfId(viewer) };
 }
 
-function selectVersions(name: SetName): string {
+function selectVersions(name: SetName, seed = VERSION_SEED): string {
 	return `
-		SELECT id, uuid_hash_extended(id, revision # ${VERSION_SEED}) & ${VERSION_MODULUS - 1} AS version
+		SELECT id, uuid_hash_extended(id, revision # ${seed}) & ${VERSION_MODULUS - 1} AS version
 		FROM (${setQueries[name].revisions}) revisions`;
 }
+
+/**
+ * Reads its parameters from a row `viewer`, which hides their values from the planner. With the values, PostgreSQL
+ * plans a small account's manifest anew for every poll, which takes several times as long as running it.
+ */
+function selectSummary(name: SetName): string {
+	const versions = selectVersions(name, "viewer.seed")
+		.replaceAll("$viewerId", "viewer.id")
+		.replaceAll("$shelfId", "viewer.shelf_id");
+	return `(SELECT json_build_object('digest', ${DIGEST}, 'count', count(*)) FROM (${versions}) versions) AS "${name}"`;
+}
+
+const MANIFEST = `
+	SELECT json_build_object('sets', sets, 'restores', ${jsonRows(RESTORES)}) FROM (
+		SELECT ${SET_NAMES.map(selectSummary).join()}
+		FROM (SELECT $viewerId::uuid AS id, $shelfId::uuid AS shelf_id, ${VERSION_SEED} AS seed OFFSET 0) viewer
+	) sets`;
 
 /** One statement, so that all digests describe the same moment. */
 export function readManifestJson(
 	db: Database,
 	viewer: Profile,
 ): Promise<string> {
-	const summaries = SET_NAMES.map(
-		(name) => `(
-			SELECT json_build_object('digest', ${DIGEST}, 'count', count(*)) FROM (${selectVersions(name)}) versions
-		) AS "${name}"`,
-	);
-	return selectJson(
-		db.prepared,
-		`SELECT json_build_object('sets', sets, 'restores', ${jsonRows(RESTORES)}) FROM (SELECT ${summaries.join()}) sets`,
-		bindViewer(viewer),
-	);
+	return selectJson(db.prepared, MANIFEST, bindViewer(viewer));
 }
 
 export async function readBucketDigests(
@@ -56,7 +64,7 @@ export async function readBucketDigests(
 	name: SetName,
 	bucketCount: number,
 ): Promise<number[]> {
-	const rows = await db.query<{ bucket: number; digest: string }>(
+	const rows = await db.prepared.query<{ bucket: number; digest: string }>(
 		`SELECT (version % $bucketCount)::int AS bucket, ${DIGEST} AS digest
 		FROM (${selectVersions(name)}) versions GROUP BY bucket`,
 		{ ...bindViewer(viewer), bucketCount },
