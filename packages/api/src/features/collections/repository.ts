@@ -66,10 +66,16 @@ const gameColumns = collections.flatMap((collection) => {
 
 /** Selects the id of each game that the viewer's records reference. Binds `$viewerId` and `$shelfId`. */
 export const RECORD_GAME_IDS = gameColumns
-	.map(
-		({ tableName, column, ownerColumn, isArray }) =>
-			`SELECT ${isArray ? `unnest(${column})` : column} FROM ${tableName} WHERE ${ownerColumn} IN ($viewerId, $shelfId)`,
-	)
+	.flatMap(({ tableName, column, ownerColumn, isArray }) => {
+		const select = `SELECT ${isArray ? `unnest(${column})` : column} FROM ${tableName} WHERE ${ownerColumn}`;
+		// One equality for each owner. With IN, the planner scans the whole table while few shelves have records.
+		return ownerColumn === "shelf_id"
+			? [
+					`${select} = $shelfId`,
+					`${select} = $viewerId AND $viewerId::uuid <> $shelfId::uuid`,
+				]
+			: [`${select} = $viewerId`];
+	})
 	.join(" UNION ALL ");
 
 /** Selects the `id` of the owner of each record that references the game `g`. */

@@ -100,7 +100,7 @@ export async function resolveVisibleGames(
 ): Promise<Map<string, Game>> {
 	const resolvedIds = await resolveGameIds(db, viewer.id, requestedIds);
 	const games = byId(
-		await db.query<Game>(
+		await db.prepared.query<Game>(
 			`SELECT ${GAME_COLUMNS} FROM games g WHERE g.id = ANY ($ids::uuid[]) AND (${IS_VISIBLE})`,
 			{
 				viewerId: viewer.id,
