@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { catalogGame, logPlay, playsOf } from "../support/records";
+import { readDeviceStorage, waitForStoredText } from "./support/device-storage";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 import {
@@ -140,11 +141,14 @@ test("keeps both drafts when one changes to the other's game", async ({
 	const { page } = ana;
 	await openLogPlay(ana);
 	await fillScores(page, { You: "11" });
+	await waitForStoredText(page, '\\"11\\"');
 	await openLogPlay(ana, { gameName: "Wingspan" });
 	await fillScores(page, { You: "22" });
+	await waitForStoredText(page, "Wingspan");
 	await getButton(page, "Change game").click();
 	await page.getByRole("searchbox", { name: "Search games" }).fill("azul");
 	await page.getByRole("button", { name: /^Azul\W*2017/ }).click();
+	await expect.poll(() => readDeviceStorage(page)).not.toContain("Wingspan");
 	for (const [index, expected] of ["22", "11"].entries()) {
 		await page.goto("/log-play");
 		await page

@@ -8,6 +8,11 @@ function NameList({ names }) {
 	);
 }
 
+// The list renders its last rows in a later frame, outside any act().
+beforeEach(() => {
+	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 test("ignores a layout event that arrives after its row was removed", async () => {
 	render(<NameList names={["Azul", "Root"]} />);
 	let cell = await screen.findByText("Root");
