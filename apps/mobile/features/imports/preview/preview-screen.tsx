@@ -95,7 +95,9 @@ export function PreviewScreen(): ReactNode {
 	return (
 		<Screen
 			{...SCREEN_PROPS}
-			title={preview.source === "bgg" ? "Check your import" : SCREEN_PROPS.title}
+			title={
+				preview.source === "bgg" ? "Check your import" : SCREEN_PROPS.title
+			}
 			width={sheet ? "regular" : "narrow"}
 			footer={
 				<Button

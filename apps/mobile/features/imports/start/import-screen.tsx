@@ -19,7 +19,9 @@ function ImportOptions(): ReactNode {
 	if (!list.data) return <Unloaded sources={[list]} />;
 
 	const { imports, bggConnected } = list.data;
-	const openImports = imports.filter((job) => isUnderWay(job) || job.preview?.uploadId);
+	const openImports = imports.filter(
+		(job) => isUnderWay(job) || job.preview?.uploadId,
+	);
 	const earlierImports = imports.filter((job) => !openImports.includes(job));
 	return (
 		<>
