@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
 import {
 	afterAll,
 	beforeAll,
@@ -11,6 +14,7 @@ import { askBgg } from "@lidlift/api/features/bgg/client/ask-bgg";
 import { importRoutes } from "@lidlift/core/imports/routes";
 import { connectDatabase } from "@lidlift/db/database";
 import { readSettings } from "@lidlift/env/settings";
+import { createProcessBundler } from "@lidlift/server/scripts/bundle-server";
 import {
 	startServerProcess,
 	type ServerProcess,
@@ -38,10 +42,17 @@ beforeEach(async () => {
 function askFromHere(query: string, inBackground = false) {
 	const db = connectDatabase(server.databaseUrl);
 	const stop = new AbortController();
-	const releases: (() => unknown)[] = [() => db.sequelize.close()];
+	const bundleDirectory = fileURLToPath(
+		new URL(`../dist-${randomUUID()}`, import.meta.url),
+	);
+	const releases: (() => unknown)[] = [
+		() => db.sequelize.close(),
+		() => rm(bundleDirectory, { recursive: true, force: true }),
+	];
 	const context = {
 		db,
 		settings: readSettings(server.settings),
+		getProcessEntry: createProcessBundler(bundleDirectory),
 		onClose: (release) => void releases.push(release),
 	} as Context;
 	const answer = askBgg(
