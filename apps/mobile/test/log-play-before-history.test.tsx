@@ -1,5 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { logPlay } from "@lidlift/test/support/records";
+import { lastSavedPlayId } from "@/features/plays/last-saved-play";
 import { getLogPlayHref } from "@/features/plays/log/log-play-href";
 import { pressButton } from "./support/press-button";
 import { renderApp, server } from "./support/render-app";
@@ -57,4 +59,21 @@ test("the usual sheet alone does not start a draft", async () => {
 	await pressButton("Close");
 	await screen.findByRole("radio", { name: "History" });
 	expect(screen.queryByText(/Not saved yet/)).toBeNull();
+});
+
+test("a draft edit of a queued play resumes before the older plays arrive", async () => {
+	const openEditor = () =>
+		act(() => router.push(`/log-play?playId=${lastSavedPlayId.get()}`));
+	await pressButton("Save play");
+	await screen.findByRole("heading", { name: "Plays" });
+	openEditor();
+	fireEvent.changeText(await screen.findByLabelText("Notes"), "Half-typed");
+	await pressButton("Close");
+	await screen.findByText("Continue Ferryman");
+
+	openEditor();
+
+	expect(await screen.findByLabelText("Notes")).toHaveDisplayValue(
+		"Half-typed",
+	);
 });

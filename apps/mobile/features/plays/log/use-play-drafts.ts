@@ -40,9 +40,9 @@ interface PlayDrafts {
 /** False for an edit of a deleted play, and for a new play that was saved before its draft could be removed. */
 function isResumable(
 	{ values, original }: PlayDraft,
-	plays: readonly Play[],
+	playLists: (readonly Play[])[],
 ): boolean {
-	const isSaved = findPlay(plays, values.id) !== undefined;
+	const isSaved = playLists.some((plays) => findPlay(plays, values.id));
 	return original ? isSaved : !isSaved;
 }
 
@@ -71,7 +71,9 @@ function refreshDraft(
 /** Several drafts can exist, so that a short game can be logged while another game's timer runs. */
 export function usePlayDrafts(): PlayDrafts {
 	const { value, loaded, update } = useDeviceValue("play-drafts", parseDrafts);
-	const plays = useRecentPlays();
+	// Until all plays are loaded, the library has only the queued ones, which need not be recent.
+	const plays = useLibrary((library) => library.plays);
+	const recentPlays = useRecentPlays();
 	const account = useLibrary((library) => library.account);
 	const games = useLibrary((library) => library.games);
 	const guests = useCollection("guests");
@@ -88,7 +90,7 @@ export function usePlayDrafts(): PlayDrafts {
 		[update],
 	);
 	const drafts = (value ?? [])
-		.filter((draft) => isResumable(draft, plays))
+		.filter((draft) => isResumable(draft, [plays, recentPlays]))
 		.map((draft) => refreshDraft(draft, { account, games }, guestIndex));
 	return { drafts: loaded ? drafts : null, storeDraft };
 }
