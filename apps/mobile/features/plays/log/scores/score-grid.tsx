@@ -26,7 +26,7 @@ import type { ScoringProps } from "./use-score-pad";
 export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 	const getPlayerLook = usePlayerLook();
 	const { values, change } = form;
-	const seats = readParticipants(values);
+	const participants = readParticipants(values);
 	const hasRounds = isRoundSheet(values.categories);
 	const totalName = values.categories.includes(PLAIN_SCORE)
 		? "Total"
@@ -82,11 +82,11 @@ export function ScoreGrid({ form, pad }: ScoringProps): ReactNode {
 	];
 	return (
 		<SheetGrid
-			seats={seats}
+			seats={participants}
 			columnsRef={pad.columnsRef}
 			hasShortLabels={hasRounds}
 			rows={[
-				hasTeams(seats) && {
+				hasTeams(participants) && {
 					key: "team",
 					label: !hasRounds && <RowLabel>Team</RowLabel>,
 					renderCell: (seat) => <TeamButton {...getControlProps(seat)} />,
