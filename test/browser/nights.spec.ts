@@ -126,6 +126,28 @@ test("a guest changes their reply after a reload", async ({
 	).toBeVisible();
 });
 
+test("a guest's first reply stays selected while it is saved", async ({
+	newPerson,
+	page,
+}) => {
+	const { night } = await createNight(newPerson);
+	await page.goto(night.url);
+	await page.getByRole("textbox", { name: "Your name" }).fill("Jon");
+	const yesOption = page.getByRole("radio", { name: "Yes" });
+	const checkedStates = await yesOption.evaluateHandle((option) => {
+		const states = [];
+		new MutationObserver(() => states.push(option.ariaChecked)).observe(
+			option,
+			{ attributeFilter: ["aria-checked"] },
+		);
+		return states;
+	});
+	await yesOption.click();
+	await expect(page.getByText("Are you coming, Jon?")).toBeVisible();
+
+	expect(await checkedStates.jsonValue()).toEqual(["true"]);
+});
+
 test("markup in a guest's name stays text", async ({ newPerson, page }) => {
 	const { night } = await createNight(newPerson);
 	await replyAsGuest(page, night.url, "<script>");

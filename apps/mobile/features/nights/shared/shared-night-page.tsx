@@ -166,16 +166,18 @@ function VisitorNight({
 /** A night as its link shows it. A signed-in attendee is redirected to the night in the app. */
 export function SharedNightPage({
 	token,
-	night,
+	night: loadedNight,
 }: SharedNightPageProps): ReactNode {
 	const isSignedIn = use(SessionContext) !== null;
-	const [identity, saveIdentity] = useReplyIdentity(night.id);
-	// Polls the query that `night` comes from, for other people's replies.
-	useQuery({
+	const [identity, saveIdentity] = useReplyIdentity(loadedNight.id);
+	// Polls for other people's replies.
+	const { data: content } = useQuery({
 		...getSharedContentQuery(token),
 		refetchOnMount: false,
 		refetchInterval: REFETCH_INTERVAL_MS,
 	});
+	// A saved reply changes `identity` one render before `loadedNight`, which then lacks the visitor's attendee.
+	const night = content?.kind === "night" ? content : loadedNight;
 
 	if (isSignedIn && night.viewerAttendeeId)
 		return <Redirect href={`/nights/${night.id}`} />;
