@@ -68,10 +68,15 @@ function rowsOf(play: ExportedPlay): Cell[][] {
 	);
 }
 
+/** The lines of `plays`, without the header. */
+export function formatPlayLines(plays: readonly ExportedPlay[]): string {
+	return csvLines(plays.flatMap(rowsOf));
+}
+
 /** The file in pieces, one for each page of plays, so that nobody has to hold it whole. */
 export async function* playsCsv(
 	pages: AsyncIterable<readonly ExportedPlay[]>,
 ): AsyncGenerator<string> {
 	yield csvHeader(playHeadings);
-	for await (const plays of pages) yield csvLines(plays.flatMap(rowsOf));
+	for await (const plays of pages) yield formatPlayLines(plays);
 }

@@ -1,16 +1,19 @@
+import { open as openFile } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { omit } from "es-toolkit";
 import { ZipFile } from "yazl";
+import { csvHeader } from "@lidlift/core/export/cells";
 import { exportFiles, type ExportedPlay } from "@lidlift/core/export/format";
 import { gamesCsv } from "@lidlift/core/export/games-csv";
 import { exportJson } from "@lidlift/core/export/json";
-import { playsCsv } from "@lidlift/core/export/plays-csv";
+import { formatPlayLines, playHeadings } from "@lidlift/core/export/plays-csv";
 import type { ArchivePart } from "@lidlift/core/export/routes";
 import { RULES_FILE_NAME } from "@lidlift/core/export/rules-format";
 import { covers, getCoverPhotoFileName } from "@lidlift/core/games/covers";
 import type { Profile } from "@lidlift/core/profile/schemas";
 import type { Database } from "@lidlift/db/database";
 import { textStream } from "../../http/text-stream";
+import { withTempFile } from "../../temp-files";
 import { readCoverPhoto } from "../games/cover-repository";
 import { readPhoto } from "../photos/repository";
 import { readPieces } from "../stored-files/file-pieces";
@@ -41,9 +44,14 @@ export async function archiveStream(
 	const fail = (error: Error): unknown => output.destroy(error);
 	zip.on("error", fail);
 
-	function addText(name: string, pieces: AsyncIterable<string>): void {
+	// plays.csv waits here until lidlift.json is complete, so that the plays are read once and the two files agree.
+	// The file is already unlinked, so closing it frees the disk space.
+	const playsFile = await withTempFile([], (path) => openFile(path, "a+"));
+	output.once("close", () => playsFile.close().catch(fail));
+
+	function addText(name: string, createStream: () => Readable): void {
 		zip.addReadStreamLazy(name, { compressionLevel: 3 }, (open) =>
-			open(null, textStream(pieces).on("error", fail)),
+			open(null, createStream().on("error", fail)),
 		);
 	}
 
@@ -79,7 +87,9 @@ export async function archiveStream(
 
 	// Which photos there are is known only once the plays have gone by.
 	async function* playsThenPhotos(): AsyncGenerator<ExportedPlay[]> {
+		await playsFile.appendFile(csvHeader(playHeadings));
 		for await (const page of source.playPages()) {
+			await playsFile.appendFile(formatPlayLines(page));
 			const plays = page.map((play) =>
 				play.photo && !isInPart(play.photo, part)
 					? { ...play, photo: null }
@@ -92,18 +102,15 @@ export async function archiveStream(
 	}
 
 	zip.addBuffer(Buffer.from(gamesCsv(games)), exportFiles.games);
-	addText(exportFiles.plays, playsCsv(source.playPages()));
-	addText(
-		exportFiles.json,
-		exportJson(
-			{
-				profile,
-				games: games.map((game) => omit(game, ["copies", "wishlistPriority"])),
-				records,
-			},
-			playsThenPhotos(),
+	const jsonGames = games.map((game) =>
+		omit(game, ["copies", "wishlistPriority"]),
+	);
+	addText(exportFiles.json, () =>
+		textStream(
+			exportJson({ profile, games: jsonGames, records }, playsThenPhotos()),
 		),
 	);
+	addText(exportFiles.plays, () => playsFile.createReadStream({ start: 0 }));
 	addCoverPhotos();
 	addRules();
 	return output;
