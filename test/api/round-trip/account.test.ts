@@ -3,7 +3,13 @@ import { collections } from "@lidlift/core/collection-registry";
 import { routeTable as routes } from "@lidlift/core/route-table";
 import { findBarcode, linkBarcode } from "../../support/barcodes";
 import { download, unzip } from "../../support/exports";
-import { befriend, catalogGame, manualGame } from "../../support/records";
+import { createHousehold } from "../../support/households";
+import {
+	befriend,
+	catalogGame,
+	manualGame,
+	shelve,
+} from "../../support/records";
 import { importFile, undoImport } from "../../support/run-import";
 import { useTestServer } from "../../support/use-test-server";
 import { readArchiveJson } from "./read-archive-json";
@@ -66,6 +72,17 @@ describe("the profile", () => {
 			links: [{ kind: "shelf" }, { kind: "night", title: "Games" }],
 			imports: [{ source: "csv", name: "import.csv" }],
 		});
+	});
+
+	test("has the member's own status for each game that they put on a household's shelf", async () => {
+		const [ana, ben] = [await server.newPerson(), await server.newPerson()];
+		await shelve(ana, await catalogGame(ana, "Azul"), { status: "wishlist" });
+		await shelve(ben, await catalogGame(ben, "Azul"));
+		await shelve(ben, await catalogGame(ben, "Root"));
+		await createHousehold(ana, ben);
+		expect((await readArchiveJson(ana)).profile.householdGames).toMatchObject([
+			{ name: "Azul", status: "wishlist" },
+		]);
 	});
 
 	test("has no link's token", async () => {

@@ -110,6 +110,10 @@ const exportedProfile = z.object({
 	displayName: z.string(),
 	email: z.string(),
 	friends: z.array(z.object({ handle: z.string(), displayName: z.string() })),
+	/** The household's games that this member brought or added, each with the status that they would get back on leaving. */
+	householdGames: z.array(
+		z.object({ gameId: z.string(), name: z.string(), status: shelfStatus }),
+	),
 	/** Without their tokens, which would give whoever has the archive access. */
 	links: z.array(
 		z.object({

@@ -41,6 +41,12 @@ const NIGHT_REPLIES = `
 		AND NOT ARRAY[reply.host_id, reply.profile_id] && ARRAY(${BLOCKED_PAIR_IDS})
 	ORDER BY night.starts_at, reply.created_at, reply.id`;
 
+/** A subquery of `profiles`. */
+const HOUSEHOLD_GAMES = `
+	SELECT g.id AS "gameId", g.name, contribution ->> 'status' AS status
+	FROM shelf_items item JOIN games g ON g.id = item.game_id, jsonb_extract_path(item.contributions, profiles.id::text) contribution
+	WHERE item.shelf_id = profiles.household_id AND contribution -> 'removed' = 'false' ORDER BY g.name, g.id`;
+
 const accountRecordQueries: AccountRecordQuery[] = [
 	{
 		name: ACCOUNT_RECORDS.block,
@@ -97,6 +103,7 @@ export async function readExportedProfile(
 	const [profile] = await db.query<ExportedProfile>(
 		`SELECT handle, display_name AS "displayName", email,
 			${jsonRows(`SELECT handle, display_name AS "displayName" FROM profiles WHERE id IN (${FRIEND_IDS}) ORDER BY handle`)} AS friends,
+			${jsonRows(HOUSEHOLD_GAMES)} AS "householdGames",
 			${jsonRows(`SELECT kind, title, ${createdAt} FROM share_links WHERE profile_id = $viewerId ORDER BY created_at`)} AS links,
 			${jsonRows(`SELECT source, name, ${createdAt} FROM import_jobs WHERE profile_id = $viewerId ORDER BY created_at`)} AS imports
 		FROM profiles JOIN auth_users USING (id) WHERE id = $viewerId`,
