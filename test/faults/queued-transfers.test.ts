@@ -1,6 +1,8 @@
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { once } from "node:events";
 import { request, type ClientRequest } from "node:http";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, onTestFinished, test } from "vitest";
+import { STALL_TIMEOUT_MS } from "@lidlift/api/http/stall-timeout";
 import { scanRoutes } from "@lidlift/core/scan/routes";
 import { download, unzip } from "../support/exports";
 import { shelfOf } from "../support/records";
@@ -60,6 +62,26 @@ test("queues an account's upload behind its unfinished ones, but not another acc
 
 	expect(firstUploader).toBe("other");
 	expect(await queuedUpload).toBe(402);
+});
+
+test("disconnects stalled uploads, which lets the queued one start", async () => {
+	const sockets = [];
+	const collectSocket = ({ request: { url }, socket }) =>
+		url === "/api/imports" && sockets.push(socket);
+	subscribe("http.server.request.start", collectSocket);
+	onTestFinished(
+		() => void unsubscribe("http.server.request.start", collectSocket),
+	);
+	const uploads = await startRequests(() => startEndlessUpload(server, ana));
+	onTestFinished(uploads.disconnect);
+	// Fake timers do not reach a socket's, so each timeout that the server sets is shortened.
+	const intervalId = setInterval(() => {
+		for (const socket of sockets)
+			if (socket.timeout === STALL_TIMEOUT_MS) socket.setTimeout(1);
+	}, 10);
+	onTestFinished(() => clearInterval(intervalId));
+
+	expect(await uploadBoxPhoto(ana)).toBe(402);
 });
 
 test("runs two of an account's exports at a time", async () => {
