@@ -21,6 +21,7 @@ import { SessionGuard } from "./session-guard";
 import { StackNavigator } from "./stack-navigator";
 import { useCurrentHref } from "./use-current-href";
 import { useFirstScreenPreload } from "./use-first-screen-preload";
+import { useHistoryPreload } from "./use-history-preload";
 
 function preloadModules(): void {
 	preloadCoreScreens();
@@ -47,6 +48,7 @@ function BackgroundTasks(): ReactNode {
 	useReceiptRetry();
 	useSyncToasts();
 	useCoverPrefetch();
+	useHistoryPreload();
 	return null;
 }
 

@@ -16,7 +16,7 @@ export interface PlayerLook extends PlayerStyle {
 }
 
 // Building the index reads every play, so all components share one until an input changes.
-const getStyleIndex = memoizeByIdentity((account: Library["account"]) =>
+const getMemoizedIndex = memoizeByIdentity((account: Library["account"]) =>
 	memoizeByIdentity((people: Library["people"]) =>
 		memoizeByIdentity((guests: Library["guests"]) => {
 			let latestIndex: PlayerStyleIndex | undefined;
@@ -29,13 +29,22 @@ const getStyleIndex = memoizeByIdentity((account: Library["account"]) =>
 	),
 );
 
+export function getStyleIndex({
+	account,
+	people,
+	guests,
+	plays,
+}: Pick<Library, "account" | "people" | "guests" | "plays">): PlayerStyleIndex {
+	return getMemoizedIndex(account)(people)(guests)(plays);
+}
+
 /** Returns a function that gives a player's name, color and initials. */
 export function usePlayerLook(): (player: Player) => PlayerLook {
 	const account = useLibrary((library) => library.account);
 	const people = useLibrary((library) => library.people);
 	const guests = useLibrary((library) => library.guests);
 	const plays = useLibrary((library) => library.plays);
-	const styles = getStyleIndex(account)(people)(guests)(plays);
+	const styles = getStyleIndex({ account, people, guests, plays });
 	const viewerId = account.profile.id;
 	const isPicture = use(IsPictureContext);
 	return useCallback(

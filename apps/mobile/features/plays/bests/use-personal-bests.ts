@@ -10,7 +10,7 @@ import { useLoadState } from "@/lib/library/use-load-state";
 import { useSession } from "@/lib/session";
 
 // All screens share one finder, so that a saved play does not cause another pass over the history.
-const getFinder = memoizeByIdentity(({ id }: Profile) =>
+export const getBestsFinder = memoizeByIdentity(({ id }: Profile) =>
 	createPersonalBestsFinder(id),
 );
 
@@ -18,7 +18,7 @@ const getFinder = memoizeByIdentity(({ id }: Profile) =>
 export function usePersonalBests(): PersonalBests {
 	const plays = useLibrary((library) => library.plays);
 	const { ready } = useLoadState("plays");
-	const findBests = getFinder(useSession().profile);
+	const findBests = getBestsFinder(useSession().profile);
 	return useMemo(
 		() => findBests(ready ? plays : []),
 		[findBests, ready, plays],
