@@ -3,7 +3,13 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import { useDeferredValue, type ReactNode, type Ref } from "react";
+import {
+	startTransition,
+	useEffect,
+	useState,
+	type ReactNode,
+	type Ref,
+} from "react";
 import { Platform } from "react-native";
 import { ListCell } from "./list-cell";
 import { useRefreshControl } from "./pull-to-refresh";
@@ -31,11 +37,17 @@ export type VirtualListProps<Item> = Omit<
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
 	const refreshControl = useRefreshControl();
 	// The first paint does not wait for the rows below the screen.
-	const isFirstRender = useDeferredValue(false, true);
+	const [isPainted, setIsPainted] = useState(false);
+	useEffect(() => {
+		const frameId = requestAnimationFrame(() =>
+			startTransition(() => setIsPainted(true)),
+		);
+		return () => cancelAnimationFrame(frameId);
+	}, []);
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
-			drawDistance={isFirstRender ? 0 : DRAW_DISTANCE}
+			drawDistance={isPainted ? DRAW_DISTANCE : 0}
 			// react-native-web would blur the field on any scroll, a programmatic one included.
 			keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 			keyboardShouldPersistTaps="handled"
