@@ -29,8 +29,6 @@ const EXPORT_CONCURRENCY = 2;
 const BATCH_WEIGHT = `1 + (octet_length(p.categories::text) * ${limits.playersPerPlay} + coalesce(octet_length(p.notes), 0))
 	/ ${Math.round(MAX_RESPONSE_BYTES / BATCH_SIZE)}`;
 
-const COMMA = Buffer.from(",");
-
 const cursorParts = z.tuple([day.or(z.literal(NO_DAY)), instant, id]);
 
 const CURSOR = `concat_ws('_', to_char(sort_day, 'YYYY-MM-DD'), ${isoTime("logged_at")}, id)`;
@@ -151,7 +149,8 @@ export async function* streamPlayPageJson(
 		const elements = batch.subarray(1, -1);
 		// A batch is also empty when its plays were deleted after `page` was read.
 		if (elements.length > 0) {
-			yield lastElements ? Buffer.concat([COMMA, elements]) : elements;
+			// The separator replaces the batch's "[", which saves copying the batch.
+			yield lastElements ? batch.fill(",", 0, 1).subarray(0, -1) : elements;
 			lastElements = elements;
 		}
 		if (isFull && lastElements) {
