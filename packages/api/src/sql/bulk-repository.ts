@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { Utils, type Model, type ModelStatic } from "sequelize";
 import type { Database } from "@lidlift/db/database";
 
@@ -23,28 +24,62 @@ interface Upsert {
 	overrides?: Record<string, string>;
 }
 
+type Row = Record<string, unknown>;
+
+/** Several times faster than es-toolkit's `pick`, which checks that each field exists. */
+function pickFields(row: Row, fields: readonly string[]): Row {
+	const picked: Row = {};
+	for (const field of fields) picked[field] = row[field];
+	return picked;
+}
+
 /**
- * Writes any number of rows in one statement, without the model instances that `bulkCreate` builds.
- * It writes the fields of the first row that `model` has.
+ * Serializes `rows` and returns the function that writes them: in one statement, without the model instances that
+ * `bulkCreate` builds. It writes the fields of the first row that `model` has.
  */
-export async function insertRows(
+export function prepareInsert(
+	model: ModelStatic<Model>,
+	rows: readonly object[],
+	upsert?: Upsert,
+): (db: Database) => Promise<void> {
+	const [firstRow = {}, ...otherRows] = rows as readonly Row[];
+	const attributes = model.getAttributes();
+	const fields = Object.keys(attributes).filter((field) => field in firstRow);
+	// PostgreSQL's time to parse JSON grows with its keys, so a value that every row has is sent once.
+	// A record needs at least one column, so the first field is always sent with each row.
+	const [rowFields, sharedFields] = partition(
+		fields,
+		(field) =>
+			field === fields[0] ||
+			otherRows.some((row) => row[field] !== firstRow[field]),
+	);
+	const declareColumns = (names: string[]): string =>
+		names.map((name) => `"${name}" ${String(attributes[name]?.type)}`).join();
+	const values = fields.map(
+		(field) => `${rowFields.includes(field) ? "given" : "shared"}."${field}"`,
+	);
+	const sql = `
+		INSERT INTO ${model.tableName} AS existing (${fields.map(quoteColumn).join()})
+		SELECT ${values.join()}
+		FROM json_to_record($shared) AS shared (${declareColumns(fields)}),
+			json_to_recordset($rows) AS given (${declareColumns(rowFields)})
+		${upsert ? getConflictClause(fields, upsert) : ""}`;
+	const bind = {
+		shared: JSON.stringify(pickFields(firstRow, sharedFields)),
+		rows: JSON.stringify(rows.map((row) => pickFields(row as Row, rowFields))),
+	};
+	return async (db) => {
+		if (rows.length > 0) await db.query(sql, bind);
+	};
+}
+
+export function insertRows(
 	db: Database,
 	model: ModelStatic<Model>,
 	rows: readonly object[],
 	upsert?: Upsert,
 ): Promise<void> {
-	const [firstRow] = rows;
-	if (!firstRow) return;
-	const attributes = Object.entries(model.getAttributes()).filter(
-		([field]) => field in firstRow,
-	);
-	const fields = attributes.map(([field]) => field);
-	await db.query(
-		`INSERT INTO ${model.tableName} AS existing (${fields.map(quoteColumn).join()})
-		SELECT * FROM json_to_recordset($rows) AS given (${attributes.map(([field, { type }]) => `"${field}" ${String(type)}`).join()})
-		${upsert ? getConflictClause(fields, upsert) : ""}`,
-		{ rows: JSON.stringify(rows) },
-	);
+	return prepareInsert(model, rows, upsert)(db);
 }
 
 function getConflictClause(

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { literal } from "sequelize";
 import type { FieldTimestamps } from "@lidlift/core/edits/field-timestamps";
 import { byId } from "@lidlift/core/index-rows";
@@ -10,7 +11,11 @@ import type { Play } from "@lidlift/core/plays/schemas";
 import type { Database } from "@lidlift/db/database";
 import { playColumns, type PlayRow } from "@lidlift/db/models/play";
 import { participantColumns } from "@lidlift/db/models/play-participant";
-import { insertRows, selectFields } from "../../sql/bulk-repository";
+import {
+	insertRows,
+	prepareInsert,
+	selectFields,
+} from "../../sql/bulk-repository";
 import { isoTime, jsonRows } from "../../sql/json";
 
 /** A play as its logger sees it, with the state that devices never receive. */
@@ -102,12 +107,15 @@ export async function insertPlays(
 	db: Database,
 	plays: readonly Play[],
 ): Promise<void> {
-	await insertRows(db, db.models.Play, plays.map(toPlayRow));
-	await insertRows(
-		db,
-		db.models.PlayParticipant,
-		plays.flatMap(toParticipantRows),
-	);
+	const { Play, PlayParticipant } = db.models;
+	// The participants are serialized while PostgreSQL inserts the plays.
+	const [, insertParticipants] = await Promise.all([
+		insertRows(db, Play, plays.map(toPlayRow)),
+		setImmediate().then(() =>
+			prepareInsert(PlayParticipant, plays.flatMap(toParticipantRows)),
+		),
+	]);
+	await insertParticipants(db);
 }
 
 /** Replaces the stored plays and their participants. */
