@@ -33,6 +33,7 @@ import { importedRules } from "./migrations/0030-imported-rules";
 import { importedBarcodes } from "./migrations/0031-imported-barcodes";
 import { importPreviews } from "./migrations/0032-import-previews";
 import { rereadRulebooks } from "./migrations/0033-reread-rulebooks";
+import { playsByGame } from "./migrations/0034-plays-by-game";
 
 const steps = {
 	"0001-library": library,
@@ -68,6 +69,7 @@ const steps = {
 	"0031-imported-barcodes": importedBarcodes,
 	"0032-import-previews": importPreviews,
 	"0033-reread-rulebooks": rereadRulebooks,
+	"0034-plays-by-game": playsByGame,
 };
 
 /** One transaction under one lock: processes that start together take turns, and a killed one leaves nothing half done. */

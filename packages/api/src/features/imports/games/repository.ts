@@ -20,7 +20,7 @@ const IS_USABLE = `
 	NOT g.is_manual OR g.created_by = $viewerId
 	OR g.id IN (SELECT game_id FROM shelf_items WHERE shelf_id IN ($viewerId, $shelfId))
 	OR g.id IN (${RECORD_GAME_IDS})
-	OR g.id IN (SELECT DISTINCT game_id FROM plays WHERE created_by = $viewerId)
+	OR (SELECT true FROM plays WHERE game_id = g.id AND created_by = $viewerId LIMIT 1)
 	OR redirect.to_id IS NOT NULL`;
 
 /** The games that each clue leads to, under the keys "id …", "bgg …" and "name …". */
