@@ -4,13 +4,14 @@ import { bgStatsChallenge } from "./read-challenges";
 
 /** Some fields are JSON inside a string. Null when that is missing or damaged. */
 function nested<Shape extends z.ZodType>(shape: Shape) {
+	const schema = z.compile(shape);
 	return z
 		.unknown()
 		.optional()
 		.transform((value): z.output<Shape> | null => {
 			try {
 				return value
-					? shape.parse(typeof value === "string" ? JSON.parse(value) : value)
+					? schema.parse(typeof value === "string" ? JSON.parse(value) : value)
 					: null;
 			} catch {
 				return null;
@@ -92,7 +93,7 @@ const sheetGroup = z.object({
 	),
 });
 
-export const bgStatsPlay = z.object({
+const play = z.object({
 	uuid: text,
 	/** The play's id on BoardGameGeek. */
 	bggId: number,
@@ -135,6 +136,8 @@ export const bgStatsPlay = z.object({
 		}),
 	),
 });
+/** Compiled, because a backup has tens of thousands. */
+export const bgStatsPlay = z.compile(play);
 export type BgStatsPlay = z.infer<typeof bgStatsPlay>;
 
 export const bgStatsExport = z.object({

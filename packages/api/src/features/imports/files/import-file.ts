@@ -6,6 +6,7 @@ import { importItems } from "../items/import-items";
 import type { Attempt } from "../jobs/attempt";
 import { importPhotos } from "../plays/import-photos";
 import { claimKeyedPlays, importPlays } from "../plays/import-plays";
+import { hasLoggedPlays } from "../plays/repository";
 import { importRecords } from "../records/import-records";
 import { importRules } from "../rules/import-rules";
 import { takeParsedUpload } from "./parse-upload";
@@ -52,7 +53,8 @@ export async function importFile(
 		attempt.summary.include(parsed.summary);
 		await saveSection(sections.items, importItems, "games");
 		await saveSection(sections.records, importRecords);
-		await saveSection(sections.rowKeys, claimKeyedPlays);
+		if (await hasLoggedPlays(context.db, attempt.profileId))
+			await saveSection(sections.rowKeys, claimKeyedPlays);
 		await saveSection(sections.plays, importPlays, "plays");
 		if (sections.photos.recordCount > 0)
 			await withUpload(context.db, uploadId, (path) =>

@@ -23,6 +23,16 @@ interface Arrival {
 	newKeys: string[];
 }
 
+const ID_PREFIX_LENGTH = 6;
+
+/** One job's ids share a prefix, so that its plays lie together in each index instead of rewriting all of its pages. */
+function derivePlayId(jobId: string, key: string): string {
+	return (
+		jobId.slice(0, ID_PREFIX_LENGTH) +
+		deriveId(jobId, key).slice(ID_PREFIX_LENGTH)
+	);
+}
+
 /** Looks each play up by its keys, and passes on those that may still add something. */
 export async function receivePlays(
 	scope: ChunkScope,
@@ -77,7 +87,7 @@ export async function receivePlays(
 	// A new play's id follows from its key, so a round can name a first play that has yet to come.
 	const playIdOf = (key: string) =>
 		(originals.get(key) ?? keyed.get(key))?.playId ??
-		deriveId(scope.jobId, key);
+		derivePlayId(scope.jobId, key);
 	return open.map(({ source, held }) => {
 		const { keys, game, expansions, participants } = source;
 		const play: Play = {

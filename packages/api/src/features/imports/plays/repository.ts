@@ -1,6 +1,7 @@
 import { id } from "@lidlift/core/field-schemas";
 import { playKey } from "@lidlift/core/imports/batch";
 import type { Play } from "@lidlift/core/plays/schemas";
+import type { Database } from "@lidlift/db/database";
 import type { StoredPlay } from "../../plays/repository";
 import { CHUNK_SIZE, type ChunkScope, type JobScope } from "../chunk-scope";
 
@@ -11,6 +12,19 @@ export interface KeyedPlay {
 	playId: string;
 	/** This job made the play, perhaps in an earlier attempt. */
 	made: boolean;
+}
+
+/** Deleted plays count. */
+export async function hasLoggedPlays(
+	db: Database,
+	profileId: string,
+): Promise<boolean> {
+	// With the order, the planner uses the history index instead of scanning for a first match.
+	const rows = await db.query(
+		"SELECT id FROM plays WHERE created_by = $profileId ORDER BY sort_day LIMIT 1",
+		{ profileId },
+	);
+	return rows.length > 0;
 }
 
 /** The plays that the person's imports have filed under these keys. */
