@@ -1,4 +1,5 @@
 import { pick } from "es-toolkit";
+import type { ParticipantDetails } from "@lidlift/core/plays/fields";
 import { newlyTagged } from "@lidlift/core/plays/play-records";
 import { isDecided } from "@lidlift/core/plays/results";
 import type { Participant, Play } from "@lidlift/core/plays/schemas";
@@ -8,6 +9,7 @@ import {
 	hasPlainScore,
 	isBlank,
 	mergeCategories,
+	mergeParticipantDetails,
 } from "../plays/fill-play";
 import { pairParticipants } from "../plays/pair-participants";
 
@@ -34,21 +36,20 @@ function correctParticipant(
 	const { total, categoryScores } = keepsScores ? stored : source;
 	const { isWinner } = isDecided(sourcePlay) ? source : stored;
 	const isSameResult = total === stored.total && isWinner === stored.isWinner;
-	const getMark = (field: "isStartPlayer" | "isNewPlayer"): boolean =>
-		sourcePlay.participants.some((participant) => participant[field])
-			? source[field]
-			: stored[field];
+	// An unmarked participant is information only if the source marks someone in the play.
+	const hasSourceValue = (field: keyof ParticipantDetails): boolean =>
+		source[field] === false
+			? sourcePlay.participants.some((participant) => participant[field])
+			: source[field] !== null;
 	return {
 		...stored,
+		...mergeParticipantDetails((field) =>
+			hasSourceValue(field) ? source : stored,
+		),
 		total,
 		categoryScores,
 		isWinner,
 		rank: source.rank ?? (isSameResult ? stored.rank : null),
-		team: source.team ?? stored.team,
-		role: source.role ?? stored.role,
-		turnOrder: source.turnOrder ?? stored.turnOrder,
-		isStartPlayer: getMark("isStartPlayer"),
-		isNewPlayer: getMark("isNewPlayer"),
 	};
 }
 

@@ -1,4 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
+import { mapValues } from "es-toolkit";
+import {
+	PARTICIPANT_DEFAULTS,
+	type ParticipantDetails,
+} from "@lidlift/core/plays/fields";
 import { isDecided } from "@lidlift/core/plays/results";
 import {
 	PLAIN_SCORE,
@@ -64,6 +69,16 @@ export function mergeCategories(
 	];
 }
 
+/** Takes each plain field from the version of a participant that `selectVersion` returns for it. */
+export function mergeParticipantDetails(
+	selectVersion: (field: keyof ParticipantDetails) => ParticipantDetails,
+): ParticipantDetails {
+	return mapValues(
+		PARTICIPANT_DEFAULTS,
+		(_, field) => selectVersion(field)[field],
+	) as ParticipantDetails;
+}
+
 function fillParticipant(
 	participant: Participant,
 	other: Participant,
@@ -76,19 +91,18 @@ function fillParticipant(
 		(hasPlainScore(participant) && participant.total === other.total);
 	return {
 		...participant,
-		team: participant.team ?? other.team,
-		role: participant.role ?? other.role,
+		...mergeParticipantDetails((field) =>
+			participant[field] ? participant : other,
+		),
+		isWinner: (takesResult ? other : participant).isWinner,
 		rank:
 			participant.rank ??
 			(takesResult || participant.isWinner === other.isWinner
 				? other.rank
 				: null),
-		turnOrder: participant.turnOrder ?? other.turnOrder,
 		isStartPlayer: takesStartPlayer
 			? other.isStartPlayer
 			: participant.isStartPlayer,
-		isNewPlayer: participant.isNewPlayer || other.isNewPlayer,
-		...(takesResult && { isWinner: other.isWinner }),
 		...(takesScores && {
 			categoryScores: other.categoryScores,
 			total: other.total,
