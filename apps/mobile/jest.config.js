@@ -16,7 +16,7 @@ function project(platform) {
 
 module.exports = {
 	projects: ["ios", "android"].map(project),
-	// Half the cores, because on a cold cache every worker transforms the same modules.
-	maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+	// Few workers, because on a cold cache each transforms the same modules.
+	maxWorkers: Math.min(availableParallelism(), 4),
 	testTimeout: 180_000,
 };
