@@ -61,6 +61,16 @@ test("the usual sheet alone does not start a draft", async () => {
 	expect(screen.queryByText(/Not saved yet/)).toBeNull();
 });
 
+test("a draft that was closed before the older plays arrived resumes with the usual sheet", async () => {
+	fireEvent.changeText(screen.getByLabelText("Notes"), "Close game");
+	await pressButton("Close");
+	releasePlays();
+
+	fireEvent.press(await screen.findByText("Continue Ferryman"));
+
+	expect(await screen.findByText("Tolls")).toBeOnTheScreen();
+});
+
 test("a draft edit of a queued play resumes before the older plays arrive", async () => {
 	const openEditor = () =>
 		act(() => router.push(`/log-play?playId=${lastSavedPlayId.get()}`));

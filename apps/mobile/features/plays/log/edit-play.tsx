@@ -15,8 +15,7 @@ import { toastFailure } from "@/lib/toast-failure";
 import { MissingPlay } from "../missing-play";
 import { usePlay } from "../use-play";
 import { PlayEditor } from "./play-editor";
-import { usePlayDrafts } from "./use-play-drafts";
-import type { InitialDraft } from "./use-play-editor";
+import { usePlayDrafts, type InitialDraft } from "./use-play-drafts";
 
 interface EditPlayProps {
 	playId: string;

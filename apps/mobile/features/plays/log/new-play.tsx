@@ -14,8 +14,7 @@ import { DraftList } from "./draft-list";
 import { GamePicker } from "./game-picker";
 import type { LogPlayPreset } from "./log-play-href";
 import { PlayEditor } from "./play-editor";
-import { usePlayDrafts } from "./use-play-drafts";
-import type { InitialDraft } from "./use-play-editor";
+import { usePlayDrafts, type InitialDraft } from "./use-play-drafts";
 
 interface NewPlayProps {
 	preset: LogPlayPreset;

@@ -26,8 +26,8 @@ import { Keypad } from "./scores/keypad";
 import { ScoresField } from "./scores/scores-field";
 import { useScorePad } from "./scores/use-score-pad";
 import { TagsField } from "./tags-field";
-import type { StoreDraft } from "./use-play-drafts";
-import { usePlayEditor, type InitialDraft } from "./use-play-editor";
+import type { InitialDraft, StoreDraft } from "./use-play-drafts";
+import { usePlayEditor } from "./use-play-editor";
 import { VariantField } from "./variant-field";
 import { WhenFields } from "./when-fields";
 

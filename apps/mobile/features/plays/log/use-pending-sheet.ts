@@ -5,20 +5,23 @@ import { applySheet } from "@lidlift/forms/play/score-steps";
 import { useStarterCatalog } from "@/features/games/use-starter-catalog";
 import { useLoadState } from "@/lib/library/use-load-state";
 import { useReplica } from "@/lib/library/use-replica";
+import type { InitialDraft } from "./use-play-drafts";
 
 /**
  * A new play's form opens before all plays are loaded, but the game's usual sheet can come from any of them.
  * Returns true until they have arrived and `onStep` has applied that sheet.
  */
 export function usePendingSheet(
-	isBlankForm: boolean,
+	{ original, isResumed, isSheetPending }: InitialDraft,
 	onStep: (step: PlayStep) => void,
 ): boolean {
 	const { getState } = useReplica();
 	const { ready, error } = useLoadState("plays");
 	const findReadySheet = useStarterCatalog().data?.findReadySheet;
 	const arePlaysPending = !ready && !error;
-	const [isPending, setIsPending] = useState(isBlankForm && arePlaysPending);
+	const [isPending, setIsPending] = useState(
+		isResumed ? isSheetPending === true : !original && arePlaysPending,
+	);
 
 	useEffect(() => {
 		if (!isPending || arePlaysPending) return;

@@ -17,6 +17,13 @@ export interface PlayDraft {
 	values: PlayValues;
 	/** For an edit, the play as it was opened: what its changes are measured from. */
 	original: PlayValues | null;
+	/** True if it was stored before the plays that decide its rule and score sheet had loaded. */
+	isSheetPending?: boolean;
+}
+
+export interface InitialDraft extends PlayDraft {
+	/** True if it was loaded from the stored drafts. */
+	isResumed: boolean;
 }
 
 function parseDrafts(stored: unknown): PlayDraft[] | undefined {
@@ -25,6 +32,7 @@ function parseDrafts(stored: unknown): PlayDraft[] | undefined {
 	const playDraft = z.object({
 		values: playValues,
 		original: playValues.nullable(),
+		isSheetPending: z.boolean().optional(),
 	});
 	return z.array(playDraft).safeParse(stored).data;
 }
@@ -48,7 +56,7 @@ function isResumable(
 
 /** A draft stores its games and guests, which may have been renamed, linked or merged since. */
 function refreshDraft(
-	{ values, original }: PlayDraft,
+	{ values, original, isSheetPending }: PlayDraft,
 	library: Pick<Library, "account" | "games">,
 	guests: GuestIndex,
 ): PlayDraft {
@@ -65,6 +73,7 @@ function refreshDraft(
 	return {
 		values: refreshValues(values),
 		original: original && refreshValues(original),
+		isSheetPending,
 	};
 }
 

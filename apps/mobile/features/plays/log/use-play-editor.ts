@@ -8,13 +8,8 @@ import { showToast } from "@lidlift/ui/lib/toast";
 import { useDeviceValue } from "@/lib/library/use-device-value";
 import { showErrorToast } from "@/lib/toast-failure";
 import { usePendingSheet } from "./use-pending-sheet";
-import type { PlayDraft, StoreDraft } from "./use-play-drafts";
+import type { InitialDraft, StoreDraft } from "./use-play-drafts";
 import { useSavePlay } from "./use-save-play";
-
-export interface InitialDraft extends PlayDraft {
-	/** True if it was loaded from the stored drafts. */
-	isResumed: boolean;
-}
 
 interface PlayEditorState {
 	form: PlayForm;
@@ -36,11 +31,12 @@ function parsePhotoChange(
 
 /** The form, kept as a draft from its first change until it is saved or discarded. */
 export function usePlayEditor(
-	{ values: initialValues, original, isResumed }: InitialDraft,
+	initialDraft: InitialDraft,
 	storeDraft: StoreDraft,
 	onSaved: () => void,
 	onDiscard?: () => void,
 ): PlayEditorState {
+	const { values: initialValues, original, isResumed } = initialDraft;
 	const savePlay = useSavePlay();
 	const isSaved = useRef(false);
 	// A separate storage key, because the draft is rewritten on every keystroke.
@@ -59,6 +55,17 @@ export function usePlayEditor(
 		[isResumed, photo],
 	);
 
+	const isSheetPendingRef = useRef(false);
+	const storeValues = useCallback(
+		(values: PlayValues) =>
+			storeDraft(values.id, {
+				values,
+				original,
+				isSheetPending: isSheetPendingRef.current,
+			}),
+		[storeDraft, original],
+	);
+
 	function discardDraft() {
 		storeDraft(initialValues.id, null);
 		if (photo !== undefined) storedPhoto.update(() => null);
@@ -68,11 +75,8 @@ export function usePlayEditor(
 		defaultValues: initialValues,
 		onChange: useCallback(
 			(values) =>
-				storeDraft(
-					values.id,
-					isUntouched(values) ? null : { values, original },
-				),
-			[storeDraft, isUntouched, original],
+				isUntouched(values) ? storeDraft(values.id, null) : storeValues(values),
+			[storeDraft, storeValues, isUntouched],
 		),
 		onProblem: (message) => showToast(message, { tone: "danger" }),
 		async onSubmit(values) {
@@ -90,7 +94,8 @@ export function usePlayEditor(
 		},
 	});
 
-	const isSheetPending = usePendingSheet(!original && !isResumed, (step) => {
+	const isSheetPending = usePendingSheet(initialDraft, (step) => {
+		isSheetPendingRef.current = false;
 		if (isSaved.current) return;
 		// The correction is not the user's change, so it must not start a draft.
 		const untouchedValues = untouchedValuesRef.current;
@@ -100,6 +105,9 @@ export function usePlayEditor(
 		};
 		form.change(step);
 	});
+	useEffect(() => {
+		isSheetPendingRef.current = isSheetPending;
+	}, [isSheetPending]);
 
 	function announceDraft() {
 		if (isSaved.current || isUntouched(form.values)) return;
@@ -123,7 +131,7 @@ export function usePlayEditor(
 		photo,
 		setPhoto(next) {
 			storedPhoto.update(() => (next === undefined ? null : { photo: next }));
-			storeDraft(initialValues.id, { values: form.values, original });
+			storeValues(form.values);
 		},
 		discardDraft,
 	};
