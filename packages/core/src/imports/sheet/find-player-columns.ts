@@ -101,14 +101,15 @@ function findNamedRoles(columns: GuessedColumn[]): GuessedColumn[] {
 	return position === "first" || position === "second" ? roles : [];
 }
 
-/** Results that list everyone, as in "Ana 52, Ben 40". */
+function listsEveryone(cell: string): boolean {
+	const results = parsePlayers(cell).map(({ score, rank }) => score ?? rank);
+	return new Set(results).size > 1;
+}
+
+/** Results that list everyone, as in "Ana 52, Ben 40" or "Ana > Ben". */
 function findScoreLists(columns: GuessedColumn[]): GuessedColumn[] {
 	return selectColumns(columns, "winner").filter((column) =>
-		hasMostly(
-			column,
-			(value) =>
-				new Set(parsePlayers(value).map(({ score }) => score)).size > 1,
-		),
+		hasMostly(column, (value) => listsEveryone(value)),
 	);
 }
 

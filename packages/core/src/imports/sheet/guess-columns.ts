@@ -20,7 +20,7 @@ import { parseRank } from "./verdicts";
 type Fields = Mapping["columns"];
 
 const isName = (value: string) =>
-	/^([["'@]*|\d[.)] ?)\p{L}/u.test(value) &&
+	/^([["'@]*|\d[.)] ?|(\d(st|nd|rd|th)|#\d)\W+|[🥇🥈🥉] ?)\p{L}/u.test(value) &&
 	!/^(up to|ab|bis|de|from|solo)\b/i.test(value);
 
 const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;

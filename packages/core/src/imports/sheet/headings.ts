@@ -12,7 +12,7 @@ const COUNT =
 const MIN = "min|minimum|minimo|minimal|fewest|von|мин";
 const MAX = "max|maximum|maximo|maximal|most|bis|макс";
 const TIME =
-	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время(партии|игры)?|(プレイ)?時間";
+	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|howlong[a-z]*|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время(партии|игры)?|(プレイ)?時間";
 const SCORE =
 	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|pontuacao|placar|punkty|wynik|pisteet|poeng|pont(szam)?|очки|счет|得点|点数|スコア|得分|分数|점수";
 const RATING =

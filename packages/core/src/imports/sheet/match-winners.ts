@@ -26,9 +26,12 @@ export function parseWinnerNames(cell: string): NamedParticipant[] {
 	);
 }
 
-/** True for "Ana 52, Ben 40", which lists a loser too. */
-export function hasDifferentScores(players: NamedParticipant[]): boolean {
-	return new Set(players.flatMap(({ score }) => score ?? [])).size > 1;
+/** True for "Ana 52, Ben 40" and "Ana > Ben", which list a loser too. */
+export function hasDifferentResults(players: NamedParticipant[]): boolean {
+	return (["score", "rank"] as const).some(
+		(field) =>
+			new Set(players.flatMap((player) => player[field] ?? [])).size > 1,
+	);
 }
 
 /** For a log that names its winners nowhere else. Empty unless `cell` holds only people's names. */
@@ -36,7 +39,9 @@ export function parseNewWinners(cell: string): NamedParticipant[] {
 	const winners = parseWinnerNames(cell);
 	const isPerson = ({ name }: NamedParticipant): boolean =>
 		parseVerdict(name) === null && isLikelyPersonName(name.replace(/\d+$/, ""));
-	return winners.every(isPerson) && !hasDifferentScores(winners) ? winners : [];
+	return winners.every(isPerson) && !hasDifferentResults(winners)
+		? winners
+		: [];
 }
 
 /** By full name, or else by a beginning or a word that only one participant has: "Ben" for "Ben Smith". */
@@ -84,12 +89,13 @@ export function matchWinners(
 	if (side.length > 0) return side;
 
 	const players = parseWinnerNames(cell);
-	const matches = players.map(({ name, score }) => {
+	const matches = players.map(({ name, score, rank }) => {
 		const participant = matchName(participants, name);
 		if (!participant) return matchSide(participants, name);
 		participant.score ||= score;
+		participant.rank ??= rank;
 		return [participant];
 	});
-	if (hasDifferentScores(players)) return [];
+	if (hasDifferentResults(players)) return [];
 	return matches.every((match) => match.length > 0) ? matches.flat() : [];
 }

@@ -3,6 +3,7 @@ import { guestKey } from "../../guests/guest-index";
 import { limits } from "../../limits";
 import type { SourceParticipant } from "../batch";
 import { startsWithGivenName } from "./given-names";
+import { parseRank } from "./verdicts";
 
 export type NamedParticipant = SourceParticipant & { name: string };
 
@@ -21,10 +22,16 @@ export interface PlayRows extends PlayDraft {
 	rows: [CsvRow, ...CsvRow[]];
 }
 
-// A comma before a digit is a decimal mark, and a plus sign before one is part of a sum. Nothing separates inside brackets.
+// A comma before a digit is a decimal mark, except before "2nd", and a plus sign before one is part of a sum. Nothing separates inside brackets.
 const NAME_SEPARATOR =
-	/(?:[;|/\n&、]|,(?!\d)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s)(?<!\([^()]{0,60})/iu;
-const RANK_AND_NAME = /^(\d\d?)[.)]\s*(\p{L}.*)$/u;
+	/(?:[;|/\n&、]|,(?!\d)|,(?=\d\d?(?:st|nd|rd|th)\b)|\+(?=\s*\p{L})|\s(?:and|und|et|y|vs\.?)\s)(?<!\([^()]{0,60})/iu;
+const RANK_AND_NAME = /^(\d\d?(?=[.)])|[🥇🥈🥉])[.)]?\s*(\p{L}.*)$/u;
+/** Only for a list, because one name can start with an ordinal: "1st Legion". */
+const ORDINAL_AND_NAME =
+	/^(\d\d?(?:st|nd|rd|th)|#\d\d?)(?: place)?[\s:.)-]+(\p{L}.*)$/iu;
+/** "Ana > Ben". An arrow can be the order of play, and angle brackets hold an address or markup. */
+const RANK_SEPARATOR = /(?<![-=]|<[^>]{0,200})>/;
+const TIE_SEPARATOR = /=(?=\s*\p{L})/gu;
 const TEAM_AND_MEMBERS = /^([^(]+) \(([^()]+)\)$/;
 const NAME_AND_SCORE =
 	/^(.*?\p{L}.*?)(\s*[:=(]\s*|\s+-\s+|\s+)([-−]?\d[\d.,+-]*)\s*(?:pts|points)?\)?$/u;
@@ -37,11 +44,14 @@ function parsePlayer(text: string, isInList: boolean): NamedParticipant {
 			...parsePlayer(text.replace(WINNER_MARK, "").trim(), isInList),
 			isWinner: true,
 		};
+	const [, rank = "", rankedName] =
+		RANK_AND_NAME.exec(text) ??
+		(isInList ? ORDINAL_AND_NAME.exec(text) : null) ??
+		[];
+	if (rankedName)
+		return { ...parsePlayer(rankedName, isInList), rank: parseRank(rank) };
 	if (!/\d/.test(text)) return { who: "guest", name: text };
 	if (/^\d+$/.test(text)) return { who: "guest", name: `Player ${text}` };
-	const [, rank, rankedName] = RANK_AND_NAME.exec(text) ?? [];
-	if (rankedName)
-		return { ...parsePlayer(rankedName, isInList), rank: Number(rank) };
 	const [, name = "", mark = "", score] = NAME_AND_SCORE.exec(text) ?? [];
 	// With only a space before it, the number of "Player 2" is part of the name.
 	const isScore =
@@ -62,8 +72,7 @@ export function parseTeam(text: string): NamedParticipant[] | undefined {
 		: undefined;
 }
 
-/** "Ana, Ben", "Ana+Ben", "Ana (42) & Ben (37)", "Ana: 42; Ben: 37", "['Ana', 'Ben']". */
-export function parsePlayers(cell: string): NamedParticipant[] {
+function parseList(cell: string, isInRanking = false): NamedParticipant[] {
 	const parts = cell
 		.split(NAME_SEPARATOR, 2 * limits.playersPerPlay)
 		.map((part) => part.trim().slice(0, limits.nameLength))
@@ -72,7 +81,24 @@ export function parsePlayers(cell: string): NamedParticipant[] {
 		)
 		.filter(Boolean);
 	return parts.flatMap(
-		(part) => parseTeam(part) ?? parsePlayer(part, parts.length > 1),
+		(part) =>
+			parseTeam(part) ?? parsePlayer(part, isInRanking || parts.length > 1),
+	);
+}
+
+/** "Ana, Ben", "Ana+Ben", "Ana (42) & Ben (37)", "Ana: 42; Ben: 37", "['Ana', 'Ben']", "1st Ana, 2nd Ben", "Ana > Ben = Cy". */
+export function parsePlayers(cell: string): NamedParticipant[] {
+	const groups = cell.includes(">")
+		? cell.split(RANK_SEPARATOR, limits.playersPerPlay + 1)
+		: [];
+	const isRanking =
+		groups.length > 1 && groups.every((group) => /\p{L}/u.test(group));
+	if (!isRanking) return parseList(cell);
+	return groups.flatMap((group, index) =>
+		parseList(group.replace(TIE_SEPARATOR, ";"), true).map((player) => ({
+			...player,
+			rank: index + 1,
+		})),
 	);
 }
 

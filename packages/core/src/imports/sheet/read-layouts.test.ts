@@ -70,6 +70,41 @@ describe("players", () => {
 			"Ines, Omar*",
 		],
 		["a numbered list", ["Players", '"1. Omar, 2. Ines"'], "Omar #1*, Ines #2"],
+		[
+			"a list with ordinals and scores",
+			["Results", '"1st Omar 10, 2nd Ines 6,2nd place: Max 6"'],
+			"Omar #1 10*, Ines #2 6, Max #2 6",
+		],
+		[
+			"a list with medals",
+			["Players", '"🥈 Ines, 🥇 Omar"'],
+			"Ines #2, Omar #1*",
+		],
+		[
+			"one name that starts with an ordinal",
+			["Player 1,Player 2,Winner", "1st Legion,Omar,Omar"],
+			"1st Legion, Omar*",
+		],
+		[
+			"a ranking with a tie",
+			["Standings", "Omar > Ines = Max"],
+			"Omar #1*, Ines #2, Max #2",
+		],
+		[
+			"a ranking in the result",
+			["Players,Result", '"Ines, Omar",Omar > Ines'],
+			"Ines #2, Omar #1*",
+		],
+		[
+			"names with addresses, which are no ranking",
+			["Players,Winner", '"Ines <i@example.com>, Omar",Omar'],
+			"Ines <i@example.com>, Omar*",
+		],
+		[
+			"the loser of two players",
+			["Players,Loser", '"Ines, Omar",Ines'],
+			"Ines, Omar*",
+		],
 		["French ordinals", ["1er,2ème", "Omar,Ines"], "Omar #1*, Ines #2"],
 		[
 			"a tie between rank columns",
@@ -258,6 +293,12 @@ describe("sheets", () => {
 			"Apr 2,40,30",
 		];
 		expect(formatPlays(lines)).toHaveLength(2);
+	});
+
+	it("keeps the loser of three players in the notes, and names no winner", () => {
+		const lines = createLog(["Players,Loser", '"Ines, Omar, Max",Max']);
+		expect(formatPlays(lines)).toEqual(["Ines, Omar, Max"]);
+		expect(readLog(lines).batch.plays?.[0].notes).toBe("Loser: Max");
 	});
 
 	it("reads names and scores without headings", () => {

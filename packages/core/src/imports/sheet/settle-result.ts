@@ -4,7 +4,7 @@ import { proposeWinners } from "../../plays/results";
 import type { PlayRule } from "../../plays/schemas";
 import type { SourcePlay } from "../batch";
 import {
-	hasDifferentScores,
+	hasDifferentResults,
 	matchWinners,
 	parseWinnerNames,
 } from "./match-winners";
@@ -43,7 +43,7 @@ export function readStatedResult(
 		if (winners.length === 0) {
 			const players = parseWinnerNames(cell);
 			if (
-				!hasDifferentScores(players) &&
+				!hasDifferentResults(players) &&
 				players.every(({ name }) => isKnownPerson(name))
 			)
 				winners = players.map((player) =>

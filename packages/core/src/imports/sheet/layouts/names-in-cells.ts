@@ -117,6 +117,7 @@ export class NamesInCells {
 			else if (cell && !assignValues(draft.participants, field, cell, {}))
 				draft.unassigned.push({ field, cell });
 		}
+		this.readLosers(row, sides, draft);
 		const [player] = draft.participants;
 		if (player && this.isRowPerPlayer) this.categories.addRow(row, player);
 		return draft;
@@ -134,7 +135,7 @@ export class NamesInCells {
 			: this.parseCell(namesCell.replace(TIE_MARK, "").replace(EMPTY_SLOT, ""));
 		if (isWinnerSlot && namesCell) draft.results.push(namesCell);
 		for (const [index, player] of players.entries()) {
-			if (slot.isRankedList && players.length > 1) player.rank = index + 1;
+			if (slot.isRankedList && players.length > 1) player.rank ??= index + 1;
 			if (slot.rank) player.rank = this.readRank(row, slot);
 			if (player.rank === 1 && TIE_MARK.test(namesCell)) player.isWinner = true;
 			if (slot.team) player.team = slot.team;
@@ -156,6 +157,21 @@ export class NamesInCells {
 			else if (hasRemark(cell)) draft.notes.push(`${namesCell}: ${cell}`);
 		}
 		return players;
+	}
+
+	/** Where a log names its losers but no winner, the others of more than two may not all have won, so the cell is kept. */
+	private readLosers(
+		row: CsvRow,
+		sides: NamedParticipant[][],
+		draft: PlayDraft,
+	): void {
+		if (this.reader.has("winner") || this.slots.length < 2) return;
+		this.slots.forEach(({ index, namesLosers }, slotIndex) => {
+			const cell = namesLosers && this.reader.getCell(row, index);
+			if (!cell) return;
+			for (const loser of sides[slotIndex] ?? []) loser.isWinner ??= false;
+			draft.notes.push(`${this.reader.getHeading(index)}: ${cell}`);
+		});
 	}
 
 	/** Adjacent ranks whose cells are both marked "(tie)" share the better one. */

@@ -22,6 +22,8 @@ export interface PlayerSlot {
 	rank: number | undefined;
 	/** True for a heading such as "Finishing order", whose cells list the players from first to last. */
 	isRankedList: boolean;
+	/** True for a heading such as "Loser". */
+	namesLosers: boolean;
 	/** From a heading such as "Team B". */
 	team: string | undefined;
 	/** A lower-case heading such as "white" or "red team", by which a result can name the slot. */
@@ -41,6 +43,7 @@ const UNRANKED_WORDS = /player|joueur|seat|first name/;
 const PARTNER_HEADING = /partner|teammate/i;
 /** The importer's team, in a log that names their partners. */
 export const OWN_TEAM = "Team 1";
+const LOSERS = /^(losers?|verlierer|perdants?)$/;
 const NON_WINNERS = /\b(losers?|losing|others?|last|verlierer|perdants?)\b/;
 
 function getWords(heading: string): string[] {
@@ -115,6 +118,7 @@ function createSlot(
 		rank: (isRanked && Number(labels[0])) || undefined,
 		isRankedList:
 			field === "player" && labels.length === 0 && RANKED_LIST.test(words),
+		namesLosers: LOSERS.test(words),
 		team: isRanked ? undefined : findTeam(reader, field, heading),
 		side: (!canMean(heading, field) && words) || undefined,
 		detailIndexes: {},
