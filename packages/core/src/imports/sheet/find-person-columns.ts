@@ -13,7 +13,8 @@ import { nameKey } from "../../names";
 import { hasMostly, type Column, type GuessedColumn } from "./columns";
 import { startsWithGivenName } from "./given-names";
 import { matchName } from "./match-winners";
-import { findParticipant, parsePlayers } from "./participants";
+import { parsePlayers } from "./parse-players";
+import { findParticipant } from "./participants";
 import {
 	expandInitial,
 	listWinners,

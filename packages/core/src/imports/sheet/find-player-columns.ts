@@ -18,7 +18,7 @@ import {
 	getSlotLabels,
 	SIDE_HEADING,
 } from "./layouts/player-slots";
-import { parsePlayers } from "./participants";
+import { parsePlayers, SIDE_SEPARATOR } from "./parse-players";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
@@ -108,9 +108,20 @@ function listsEveryone(cell: string): boolean {
 
 /** Results that list everyone, as in "Ana 52, Ben 40" or "Ana > Ben". */
 function findScoreLists(columns: GuessedColumn[]): GuessedColumn[] {
-	return selectColumns(columns, "winner").filter((column) =>
-		hasMostly(column, (value) => listsEveryone(value)),
+	return selectColumns(columns, "winner", "score").filter((column) =>
+		hasMostly(column, listsEveryone),
 	);
+}
+
+/** A column such as "Match" that holds "Ana vs Ben". */
+function findPairings(columns: GuessedColumn[]): GuessedColumn[] {
+	return selectColumns(columns, "playId", null)
+		.filter(
+			(column) =>
+				hasMostly(column, (value) => SIDE_SEPARATOR.test(value)) &&
+				hasMostly(column, startsWithGivenName),
+		)
+		.slice(0, 1);
 }
 
 /** Columns under any headings among which the same people rotate, if the winners, scores or headings agree. */
@@ -218,6 +229,7 @@ const FINDERS = [
 	findSides,
 	findNamedRoles,
 	findScoreLists,
+	findPairings,
 	findRotatingNames,
 	findRowPlayers,
 ];

@@ -11,6 +11,7 @@ import {
 } from "../mapping-schemas";
 import { hasMostly, hasRepeats, type Column } from "./columns";
 import { meaningsOf, startsWithGame, type Meaning } from "./headings";
+import { parsePlayers } from "./parse-players";
 import { isPersonField } from "./person-headings";
 import { parsePriority } from "./read-copy-cells";
 import { refinePlayColumns } from "./refine-play-columns";
@@ -19,9 +20,17 @@ import { parseRank } from "./verdicts";
 
 type Fields = Mapping["columns"];
 
-const isName = (value: string) =>
-	/^([["'@]*|\d[.)] ?|(\d(st|nd|rd|th)|#\d)\W+|[🥇🥈🥉] ?)\p{L}/u.test(value) &&
-	!/^(up to|ab|bis|de|from|solo)\b/i.test(value);
+const NAME_START =
+	/^([["'@]*|\d[.)] ?|(\d(st|nd|rd|th)|#\d)\W+|[🥇🥈🥉🏆👑*]+ ?)\p{L}/u;
+const COUNT_START = /^(up to|ab|bis|de|from|solo)\b/i;
+
+/** False for a player count, such as "2-4", "3 players" or "up to 6". */
+function isName(value: string): boolean {
+	if (NAME_START.test(value)) return !COUNT_START.test(value);
+	// "52 Ana, 40 Ben"
+	const players = parsePlayers(value);
+	return players.length > 1 && players.every(({ score }) => score);
+}
 
 const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;
 

@@ -1,20 +1,19 @@
 import { foldName } from "../../names";
-import {
-	findParticipant,
-	parsePlayers,
-	parseTeam,
-	type NamedParticipant,
-} from "./participants";
+import { parsePlayers, parseTeam } from "./parse-players";
+import { findParticipant, type NamedParticipant } from "./participants";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
 const MAX_RESULT_LENGTH = 1_000;
 const COMMENT =
 	/\((?![-−]?\d+\))[^)]*\)?|\s(?:wins?|won|tied?|by|on|with|after|-\s\D)\b.*|[!?]+$/giu;
+/** "Ana or Ben?" and "Ana vs Ben" name no winner. */
+const ALTERNATIVES = /^[^(]*\s(or|vs\.?)\s/;
 const TIE_LABEL = /^(?:tied?|draw)\b(?: between)?\W*(.*?)\)?$/i;
 
 /** The names in a winner's cell, without comments: "Dora (tiebreak)", "Ana won by 3", "Tie: Ana, Ben". */
 export function parseWinnerNames(cell: string): NamedParticipant[] {
+	if (ALTERNATIVES.test(cell)) return [];
 	return (
 		parseTeam(cell) ??
 		parsePlayers(

@@ -105,6 +105,67 @@ describe("players", () => {
 			["Players,Loser", '"Ines, Omar",Ines'],
 			"Ines, Omar*",
 		],
+		[
+			"ranks after the names",
+			["Players", '"Ines (2nd), Omar - 1st"'],
+			"Ines #2, Omar #1*",
+		],
+		[
+			"a crown before the winner",
+			["Players", '"👑 Omar, Ines"'],
+			"Omar*, Ines",
+		],
+		[
+			"a winner between asterisks",
+			["Players", '"**Omar**, Ines"'],
+			"Omar*, Ines",
+		],
+		[
+			"marks for winner and loser",
+			["Players", '"Ines (L), Omar (W)"'],
+			"Ines, Omar*",
+		],
+		[
+			"roles and scores in one bracket",
+			["Players", '"Ines (Cats, 28), Omar (Birds, 31)"'],
+			"Ines (Cats) 28, Omar (Birds) 31*",
+		],
+		[
+			"scores before the names",
+			["Players", '"28 Ines, 31 Omar"'],
+			"Ines 28, Omar 31*",
+		],
+		[
+			"a count among the names, which is no score",
+			["Players,Winner", '"Ines, 2 Others",Ines'],
+			"Ines*, 2 Others",
+		],
+		[
+			"names that only scores separate",
+			["Players", "Ines 28 Omar 31 Max 9"],
+			"Ines 28, Omar 31*, Max 9",
+		],
+		[
+			"named scores around a dash",
+			["Score", "Max 28 - Omar 31"],
+			"Max 28, Omar 31*",
+		],
+		[
+			"scores between two names",
+			["Result", "Ines 28-31 Omar"],
+			"Ines 28, Omar 31*",
+		],
+		["pairings", ["Match,Score", "Ines vs Omar,28-31"], "Ines 28, Omar 31*"],
+		[
+			"a team that is named by one player",
+			["Players,Winner", "Ines & Omar vs Max & Uma,Max"],
+			"Ines, Omar, Max*, Uma*",
+		],
+		[
+			"a doubt, which names no winner",
+			["Players,Winner", '"Ines, Omar",Ines or Omar?'],
+			"Ines, Omar",
+		],
 		["French ordinals", ["1er,2ème", "Omar,Ines"], "Omar #1*, Ines #2"],
 		[
 			"a tie between rank columns",

@@ -96,6 +96,19 @@ export function isDecidedByScores(
 	);
 }
 
+/** A team that is named by one of its players wins together, unless the log says that another of them lost. */
+function markTeammates(participants: NamedParticipant[]): void {
+	const winningTeams = participants
+		.filter(({ isWinner, team }) => isWinner && team)
+		.map(({ team }) => team);
+	markWinners(
+		participants.filter(
+			(participant) =>
+				winningTeams.includes(participant.team) && !hasLost(participant),
+		),
+	);
+}
+
 function settleTogether(
 	participants: NamedParticipant[],
 	hasWon: boolean,
@@ -148,6 +161,7 @@ export function settleResult(
 
 	if (!participants.some(({ isWinner }) => isWinner))
 		markWinners(participants.filter(({ rank }) => rank === 1));
+	markTeammates(participants);
 	if (participants.some(({ isWinner }) => isWinner))
 		// With a traitor, a cooperative game has winners and losers.
 		return {

@@ -7,7 +7,7 @@ import { MAX_LISTED_PEOPLE } from "../mapping-schemas";
 import { startsWithGivenName } from "./given-names";
 import { findPlayerSlots } from "./layouts/player-slots";
 import { parseNewWinners } from "./match-winners";
-import { parsePlayers } from "./participants";
+import { parsePlayers } from "./parse-players";
 import type { RowReader } from "./row-reader";
 
 const COLORS = "red blue green yellow orange purple pink brown white black";

@@ -1,10 +1,10 @@
 import { parseDecimal } from "../../../csv/number-cells";
 import { stripNumberMark } from "../../../csv/score-cells";
+import { WINNER_MARK } from "../parse-player";
+import { parsePlayers, SIDE_SEPARATOR } from "../parse-players";
 import {
 	findParticipant,
-	parsePlayers,
 	upsertParticipant,
-	WINNER_MARK,
 	type NamedParticipant,
 	type PlayDraft,
 } from "../participants";
@@ -21,7 +21,7 @@ const NUMBER_SEPARATORS = [
 	/\s+/,
 	/\+/,
 ];
-const SIDE_SEPARATORS = [/\svs\.?\s/i, /[;|\n]/, /,/, /\//];
+const SIDE_SEPARATORS = [SIDE_SEPARATOR, /[;|\n]/, /,/, /\//];
 const NAME_WITH_NUMBER = /^(.*\p{L})\s*(-?\d[\d.,]*)$/u;
 const ORDINAL = /^\d+(st|nd|rd|th|er?)$/i;
 const BRACKETED_ORDINAL = /\((\d+)(?:st|nd|rd|th)\)$/i;

@@ -1,6 +1,7 @@
 import { zip } from "es-toolkit";
 import { startsWithGivenName } from "../given-names";
-import { parsePlayers, type NamedParticipant } from "../participants";
+import { parsePlayers } from "../parse-players";
+import type { NamedParticipant } from "../participants";
 import type { RowReader } from "../row-reader";
 import { findNamePosition, parsePlayersWithRoles } from "./names-with-roles";
 

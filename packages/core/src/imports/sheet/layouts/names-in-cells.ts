@@ -3,10 +3,10 @@ import { guestKey } from "../../../guests/guest-index";
 import { foldName } from "../../../names";
 import { canMean } from "../headings";
 import { parseNewWinners, parseWinnerNames } from "../match-winners";
+import { parsePlayers } from "../parse-players";
 import {
 	findParticipant,
 	markWinners,
-	parsePlayers,
 	upsertParticipant,
 	type NamedParticipant,
 	type PlayDraft,

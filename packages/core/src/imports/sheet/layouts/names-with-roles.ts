@@ -1,5 +1,6 @@
 import { startsWithGivenName } from "../given-names";
-import { parsePlayers, type NamedParticipant } from "../participants";
+import { parsePlayers } from "../parse-players";
+import type { NamedParticipant } from "../participants";
 
 /** Which part of a pair is the person. "unknown" if nothing shows it. */
 export type NamePosition = "first" | "second" | "unknown";
