@@ -30,8 +30,8 @@ test("the device and the server write the same files", async ({
 	const files = await unzip(await exported(ana.page, "everything"));
 	expect(Object.keys(files)).toEqual([
 		"games.csv",
-		"plays.csv",
 		"lidlift.json",
+		"plays.csv",
 	]);
 	expect(await exported(ana.page, "games")).toEqual(files["games.csv"]);
 	expect(await exported(ana.page, "plays")).toEqual(
