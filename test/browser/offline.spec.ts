@@ -4,6 +4,7 @@ import { catalogGame, logPlay, playsOf, shelfOf } from "../support/records";
 import { expectAccessible } from "./support/expect-accessible";
 import { test } from "./support/fixtures";
 import {
+	closeOfflinePage,
 	getPlayRows,
 	openSyncedShelf,
 	queuePlayOffline,
@@ -33,7 +34,7 @@ test("reopens offline with the cached shelf and the queued play", async ({
 }) => {
 	const ana = await newPerson("Ana");
 	await queuePlayOffline(ana);
-	await ana.page.close();
+	await closeOfflinePage(ana.page);
 
 	const page = await ana.page.context().newPage();
 	await page.goto("/");

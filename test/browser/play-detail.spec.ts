@@ -7,6 +7,7 @@ import {
 	openLogPlay,
 	savePlay,
 } from "./support/log-play-page";
+import { closeOfflinePage } from "./support/offline-steps";
 
 test.describe("a saved play", () => {
 	let ana, page, play;
@@ -106,7 +107,7 @@ test("syncs a play and two more rounds in order after an offline restart", async
 	}
 
 	const reopenedPage = await page.context().newPage();
-	await page.close();
+	await closeOfflinePage(page);
 	await reopenedPage.goto("/plays");
 	await expect(reopenedPage.getByText("3 rounds")).toBeVisible();
 	expect(await playsOf(ana)).toEqual([]);

@@ -20,11 +20,32 @@ function findOverflowingElements(): string[] {
 		);
 }
 
-/** Describes each axe violation and each element that overflows the viewport. */
-export async function findAccessibilityViolations(page: Page) {
+const MAX_SCAN_COUNT = 3;
+
+function serializeLayout(): string {
+	return JSON.stringify(
+		[...document.querySelectorAll("*")].map((element) =>
+			element.getBoundingClientRect(),
+		),
+	);
+}
+
+/** axe compares positions from different moments, so a failed scan is repeated if the layout changed during it, as when a picture loads. */
+async function listAxeViolations(page: Page, scanNumber = 1) {
+	const layout = await page.evaluate(serializeLayout);
 	const { violations } = await new AxeBuilder({ page })
 		.setLegacyMode()
 		.analyze();
+	const mustRepeat =
+		violations.length > 0 &&
+		scanNumber < MAX_SCAN_COUNT &&
+		layout !== (await page.evaluate(serializeLayout));
+	return mustRepeat ? listAxeViolations(page, scanNumber + 1) : violations;
+}
+
+/** Describes each axe violation and each element that overflows the viewport. */
+export async function findAccessibilityViolations(page: Page) {
+	const violations = await listAxeViolations(page);
 	const overflowingElements = await page.evaluate(findOverflowingElements);
 	return [
 		...violations.flatMap(({ id, nodes }) =>

@@ -5,6 +5,12 @@ import type { BrowserPerson } from "./fixtures";
 export const getPlayRows = (page: Page) =>
 	page.locator('[data-index] a[href^="/plays/"]').filter({ visible: true });
 
+/** Closing a page ends its offline emulation before its scripts stop, which lets a retry reach the server. So the app is unloaded first. */
+export async function closeOfflinePage(page: Page) {
+	await page.goto("about:blank");
+	await page.close();
+}
+
 /** Adds Azul to the shelf through the API, and waits until the browser has stored its first pull. */
 export async function openSyncedShelf(person: BrowserPerson) {
 	const { page } = person;
