@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit";
+import { partition, pick } from "es-toolkit";
 import { Utils, type Model, type ModelStatic } from "sequelize";
 import type { Database } from "@lidlift/db/database";
 
@@ -26,13 +26,6 @@ interface Upsert {
 
 type Row = Record<string, unknown>;
 
-/** Several times faster than es-toolkit's `pick`, which checks that each field exists. */
-function pickFields(row: Row, fields: readonly string[]): Row {
-	const picked: Row = {};
-	for (const field of fields) picked[field] = row[field];
-	return picked;
-}
-
 /**
  * Serializes `rows` and returns the function that writes them: in one statement, without the model instances that
  * `bulkCreate` builds. It writes the fields of the first row that `model` has.
@@ -42,7 +35,8 @@ export function prepareInsert(
 	rows: readonly object[],
 	upsert?: Upsert,
 ): (db: Database) => Promise<void> {
-	const [firstRow = {}, ...otherRows] = rows as readonly Row[];
+	const [firstRow, ...otherRows] = rows as readonly Row[];
+	if (!firstRow) return () => Promise.resolve();
 	const attributes = model.getAttributes();
 	const fields = Object.keys(attributes).filter((field) => field in firstRow);
 	// PostgreSQL's time to parse JSON grows with its keys, so a value that every row has is sent once.
@@ -65,11 +59,11 @@ export function prepareInsert(
 			json_to_recordset($rows) AS given (${declareColumns(rowFields)})
 		${upsert ? getConflictClause(fields, upsert) : ""}`;
 	const bind = {
-		shared: JSON.stringify(pickFields(firstRow, sharedFields)),
-		rows: JSON.stringify(rows.map((row) => pickFields(row as Row, rowFields))),
+		shared: JSON.stringify(pick(firstRow, sharedFields)),
+		rows: JSON.stringify(rows.map((row) => pick(row as Row, rowFields))),
 	};
 	return async (db) => {
-		if (rows.length > 0) await db.query(sql, bind);
+		await db.query(sql, bind);
 	};
 }
 

@@ -11,9 +11,7 @@ export const flag = z.transform(
 	(value: unknown) =>
 		value === true || value === 1 || value === "true" || value === "1",
 );
-export const text = z.transform((value: unknown) =>
-	typeof value === "string" ? value.normalize() : toText(value),
-);
+export const text = z.transform((value: unknown) => toText(value).normalize());
 export const number = z.transform(
 	(value: unknown) => Number(toText(value)) || 0,
 );
