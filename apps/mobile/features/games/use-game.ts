@@ -9,7 +9,7 @@ import { notFound } from "@lidlift/core/http/api-error";
 import { api } from "@/lib/api";
 import { useLibrary } from "@/lib/library/use-library";
 import { useLoadState } from "@/lib/library/use-load-state";
-import { starterCatalogQuery } from "./use-starter-catalog";
+import { useStarterCatalog } from "./use-starter-catalog";
 
 export interface GameLookup {
 	game?: Game;
@@ -26,10 +26,7 @@ function useStarterGame(
 ): Pick<GameLookup, "game" | "relatives" | "loading"> {
 	const account = useLibrary((library) => library.account);
 	const games = useLibrary((library) => library.games);
-	const { data: catalog, isPending } = useQuery({
-		...starterCatalogQuery,
-		enabled: isStarterId(id),
-	});
+	const { data: catalog, isPending } = useStarterCatalog(isStarterId(id));
 	const details = useMemo(
 		() => catalog?.findStarterGameDetails(id, { account, games }),
 		[catalog, id, account, games],
@@ -37,8 +34,14 @@ function useStarterGame(
 	return { ...details, loading: isStarterId(id) && isPending };
 }
 
-/** A game from the device where it is known there, and otherwise from the server or the starter list. */
-export function useGame(id: string): GameLookup {
+/**
+ * A game from the device where it is known there, and otherwise from the server or the starter list.
+ * With `needsRelatives` false, a known game causes no request.
+ */
+export function useGame(
+	id: string,
+	{ needsRelatives = true } = {},
+): GameLookup {
 	const known = useLibrary((library) => findCurrentGame(library, id));
 	const starter = useStarterGame(id);
 	const shelf = useLoadState("shelf");
@@ -53,7 +56,9 @@ export function useGame(id: string): GameLookup {
 			relatives: { baseGames, expansions },
 		}),
 		// A manual game has no expansions, and may not have reached the server yet.
-		enabled: known ? !known.isManual : shelf.ready || Boolean(shelf.error),
+		enabled: known
+			? needsRelatives && !known.isManual
+			: shelf.ready || Boolean(shelf.error),
 	});
 	return {
 		game: known ?? data?.game ?? starter.game,

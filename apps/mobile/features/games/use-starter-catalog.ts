@@ -7,7 +7,7 @@ import type * as starterCatalog from "./starter-catalog";
 
 export type StarterCatalog = typeof starterCatalog;
 
-export const starterCatalogQuery = queryOptions({
+const starterCatalogQuery = queryOptions({
 	queryKey: ["chunk", "starter-catalog"],
 	queryFn: async (): Promise<StarterCatalog> => ({
 		...(await import("./starter-catalog")),
@@ -17,6 +17,8 @@ export const starterCatalogQuery = queryOptions({
 });
 
 /** Loads the starter list and its score sheets at first use. They are in a phone's bundle and in the web app's offline cache. */
-export function useStarterCatalog(): UseQueryResult<StarterCatalog> {
-	return useQuery(starterCatalogQuery);
+export function useStarterCatalog(
+	isEnabled = true,
+): UseQueryResult<StarterCatalog> {
+	return useQuery({ ...starterCatalogQuery, enabled: isEnabled });
 }

@@ -1,7 +1,7 @@
 import { collectionRoutes } from "@lidlift/core/collection-routes";
 import { addToDay, today } from "@lidlift/core/days";
 import { playRoutes } from "@lidlift/core/plays/routes";
-import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/scores";
 import type { SignedInPerson } from "../sign-up";
 import type { SampleCatalog } from "./sample-catalog";
 

@@ -1,4 +1,5 @@
-import { PLAIN_SCORE, type PlayRule } from "@lidlift/core/plays/schemas";
+import type { PlayRule } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/scores";
 
 export interface ScoreSheet {
 	/** As the starter catalog spells it. */

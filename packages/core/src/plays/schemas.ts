@@ -10,9 +10,6 @@ import {
 import { limits } from "../limits";
 import { PARTICIPANT_DEFAULTS, PLAY_DEFAULTS } from "./fields";
 
-/** The one category of a play that is not scored by category. */
-export const PLAIN_SCORE = "Score";
-
 const MAX_PLAY_TAGS = limits.tagsPerGame;
 
 const SCORE_RANGE = "A score is a number between minus and plus one billion";

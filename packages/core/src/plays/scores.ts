@@ -3,6 +3,9 @@ import type { Participant } from "./schemas";
 
 export type CategoryScores = Participant["categoryScores"];
 
+/** The one category of a play that is not scored by category. */
+export const PLAIN_SCORE = "Score";
+
 const DECIMALS = 6;
 
 /** Adds as a person would: 0.1 + 0.2 is 0.3. */

@@ -3,8 +3,8 @@ import type { Library } from "../library";
 import { isOverruled } from "../plays/derive-result";
 import { isDecidedByScore } from "../plays/results";
 import { createRoundCategories, isRoundSheet } from "../plays/round-sheet";
-import { PLAIN_SCORE, type Play, type PlayRule } from "../plays/schemas";
-import { scoreIn } from "../plays/scores";
+import type { Play, PlayRule } from "../plays/schemas";
+import { PLAIN_SCORE, scoreIn } from "../plays/scores";
 import type { findReadySheet, ReadySheet } from "./find-ready-sheet";
 
 export type ScoreSheet = Pick<Play, "rule" | "categories">;

@@ -1,5 +1,5 @@
-import { PLAIN_SCORE, type Play } from "../plays/schemas";
-import { scoreIn } from "../plays/scores";
+import type { Play } from "../plays/schemas";
+import { PLAIN_SCORE, scoreIn } from "../plays/scores";
 import { getAverageScore, getMean } from "./averages";
 import {
 	beats,

@@ -1,7 +1,7 @@
 import { hasResult, hasWon } from "../plays/results";
 import { isRoundSheet } from "../plays/round-sheet";
-import { PLAIN_SCORE, type Play } from "../plays/schemas";
-import { scoreIn } from "../plays/scores";
+import type { Play } from "../plays/schemas";
+import { PLAIN_SCORE, scoreIn } from "../plays/scores";
 import { sidesOf } from "../plays/sides";
 import { getAverageScore, getMedian } from "./averages";
 import { getRecordKind, type RecordKind } from "./personal-bests";

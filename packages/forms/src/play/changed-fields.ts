@@ -5,12 +5,12 @@ import {
 	transferChoice,
 } from "@lidlift/core/plays/derive-result";
 import type { PlayChange } from "@lidlift/core/plays/play-records";
+import type { Participant, ScoreChanges } from "@lidlift/core/plays/schemas";
 import {
 	PLAIN_SCORE,
-	type Participant,
-	type ScoreChanges,
-} from "@lidlift/core/plays/schemas";
-import { scoreIn, type CategoryScores } from "@lidlift/core/plays/scores";
+	scoreIn,
+	type CategoryScores,
+} from "@lidlift/core/plays/scores";
 import { pickChangedFields } from "../pick-changed-fields";
 import { findRenamedCategories } from "./find-renamed-categories";
 import type { EnteredPlay } from "./read-play";

@@ -1,5 +1,4 @@
-import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
-import { scoreIn } from "@lidlift/core/plays/scores";
+import { PLAIN_SCORE, scoreIn } from "@lidlift/core/plays/scores";
 import type { EnteredPlay } from "./read-play";
 
 /** The plain score is left out, because a total is never one category's score. */

@@ -1,11 +1,6 @@
 import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "./cells";
-import {
-	participantValues,
-	type ParticipantValues,
-	type PlayStep,
-	type PlayValues,
-} from "./play-values";
+import type { ParticipantValues, PlayStep, PlayValues } from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
 export function findSeat(
@@ -20,13 +15,18 @@ function newSeat(
 	player: Player,
 	id: string,
 ): ParticipantValues {
-	const scores = values.categories.map(() => "");
-	return participantValues.parse({
+	return {
 		id,
 		...toPlayer(player),
 		team: null,
-		scores,
-	});
+		scores: values.categories.map(() => ""),
+		typedTotal: "",
+		rank: null,
+		role: "",
+		turnOrder: null,
+		isStartPlayer: false,
+		isNewPlayer: false,
+	};
 }
 
 export function addPlayer(player: Player, newId: () => string): PlayStep {

@@ -2,12 +2,8 @@ import { deriveResult } from "@lidlift/core/plays/derive-result";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import type { Result } from "@lidlift/core/plays/results";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
-import {
-	PLAIN_SCORE,
-	type Participant,
-	type Play,
-} from "@lidlift/core/plays/schemas";
-import { totalOf } from "@lidlift/core/plays/scores";
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE, totalOf } from "@lidlift/core/plays/scores";
 import { uniteTags } from "@lidlift/core/shelf/tags";
 import { countStartedRows, hasRowScores, usesTypedTotal } from "./cells";
 import {

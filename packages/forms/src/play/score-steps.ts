@@ -3,8 +3,7 @@ import {
 	getRoundCategory,
 	isRoundSheet,
 } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
-import { formatScore } from "@lidlift/core/plays/scores";
+import { formatScore, PLAIN_SCORE } from "@lidlift/core/plays/scores";
 import {
 	isCategorySheet,
 	isPlainSheet,

@@ -26,10 +26,17 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	const library = useLibrary();
 	const plays = useRecentPlays();
 	const { drafts, storeDraft } = usePlayDrafts();
-	const lookup = useGame(preset.gameId ?? "");
-	const catalog = useStarterCatalog();
-	const findReadySheet = catalog.data?.findReadySheet;
+	const hasUnknownExpansion = preset.expansionIds.some(
+		(id) => !library.games.has(id),
+	);
+	const lookup = useGame(preset.gameId ?? "", {
+		needsRelatives: hasUnknownExpansion,
+	});
 	const history = useLoadState("plays");
+	const arePlaysPending = !history.ready && !history.error;
+	// While plays are loading, the editor opens without its score sheet, and waits for the catalog itself.
+	const catalog = useStarterCatalog(!arePlaysPending);
+	const findReadySheet = catalog.data?.findReadySheet;
 	// Undefined while loading; null while the game picker is shown, which waits for nothing.
 	const [initialDraft, setInitialDraft] = useState<
 		InitialDraft | null | undefined
@@ -73,17 +80,15 @@ export function NewPlay({ preset, draftId }: NewPlayProps): ReactNode {
 	}
 
 	const isGamePending = preset.gameId && !chosenGame && !lookup.error;
-	const areExpansionsPending =
-		lookup.loading && preset.expansionIds.some((id) => !library.games.has(id));
+	const areExpansionsPending = lookup.loading && hasUnknownExpansion;
 	// A campaign continues from its last play, which can be of any age.
-	const isCampaignPending =
-		preset.campaignId && !history.ready && !history.error;
+	const isCampaignPending = preset.campaignId && arePlaysPending;
 	const isLoading =
 		!drafts ||
 		isGamePending ||
 		areExpansionsPending ||
 		isCampaignPending ||
-		catalog.isPending;
+		catalog.isLoading;
 	if (initialDraft === undefined && !isLoading) {
 		const draft = drafts.find(
 			({ values, original }) => !original && values.id === draftId,

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import type { Game } from "@lidlift/core/games/schemas";
 import { getOverdueMinutes } from "@lidlift/forms/play/timer-steps";
@@ -97,7 +97,9 @@ export const PlayEditor = memo(function PlayEditor({
 			className={className}
 		/>
 	);
-	const optionalFields = (
+	// On a phone these are below the screen, so the first paint does not wait for them.
+	const hasOptionalFields = useDeferredValue(true, isWide);
+	const optionalFields = hasOptionalFields && (
 		<>
 			<PlaceField
 				place={values.place}

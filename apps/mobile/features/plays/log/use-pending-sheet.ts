@@ -9,7 +9,7 @@ import type { InitialDraft } from "./use-play-drafts";
 
 /**
  * A new play's form opens before all plays are loaded, but the game's usual sheet can come from any of them.
- * Returns true until they have arrived and `onStep` has applied that sheet.
+ * Returns true until they and the ready sheets have loaded, and `onStep` has applied that sheet.
  */
 export function usePendingSheet(
 	{ original, isResumed, isSheetPending }: InitialDraft,
@@ -17,14 +17,15 @@ export function usePendingSheet(
 ): boolean {
 	const { getState } = useReplica();
 	const { ready, error } = useLoadState("plays");
-	const findReadySheet = useStarterCatalog().data?.findReadySheet;
-	const arePlaysPending = !ready && !error;
+	const catalog = useStarterCatalog();
+	const findReadySheet = catalog.data?.findReadySheet;
+	const areSourcesPending = (!ready && !error) || catalog.isPending;
 	const [isPending, setIsPending] = useState(
-		isResumed ? isSheetPending === true : !original && arePlaysPending,
+		isResumed ? isSheetPending === true : !original && areSourcesPending,
 	);
 
 	useEffect(() => {
-		if (!isPending || arePlaysPending) return;
+		if (!isPending || areSourcesPending) return;
 		onStep((values) => {
 			const { game, expansions } = values;
 			const sheet = getUsualSheet(
@@ -36,7 +37,7 @@ export function usePendingSheet(
 			return applySheet(sheet)(values);
 		});
 		setIsPending(false);
-	}, [isPending, arePlaysPending, onStep, getState, findReadySheet]);
+	}, [isPending, areSourcesPending, onStep, getState, findReadySheet]);
 
 	return isPending;
 }

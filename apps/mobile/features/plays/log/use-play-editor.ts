@@ -21,12 +21,12 @@ interface PlayEditorState {
 	discardDraft: () => void;
 }
 
-const photoChange = z.object({ photo: z.string().nullable() });
-
 function parsePhotoChange(
 	stored: unknown,
-): z.infer<typeof photoChange> | undefined {
-	return photoChange.safeParse(stored).data;
+): { photo: string | null } | undefined {
+	// With no photo, the form opens without loading zod.
+	if (!stored) return undefined;
+	return z.object({ photo: z.string().nullable() }).safeParse(stored).data;
 }
 
 /** The form, kept as a draft from its first change until it is saved or discarded. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { isRoundSheet } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE, type Participant } from "@lidlift/core/plays/schemas";
+import type { Participant } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/scores";
 import {
 	countRows,
 	getCurrentRow,

@@ -4,7 +4,7 @@ import {
 	createRoundCategories,
 	isRoundSheet,
 } from "@lidlift/core/plays/round-sheet";
-import { PLAIN_SCORE } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/scores";
 import { isPlainSheet } from "@lidlift/core/score-sheets/usual-sheet";
 import { hasRowScores } from "@lidlift/forms/play/cells";
 import { replaceSheet } from "@lidlift/forms/play/score-steps";

@@ -3,13 +3,8 @@ import type {
 	FieldChange,
 } from "@lidlift/core/imports/correction-schemas";
 import { excerpt } from "@lidlift/core/imports/excerpt";
-import {
-	PLAIN_SCORE,
-	type Participant,
-	type Play,
-	type PlayRule,
-} from "@lidlift/core/plays/schemas";
-import { scoreIn } from "@lidlift/core/plays/scores";
+import type { Participant, Play, PlayRule } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE, scoreIn } from "@lidlift/core/plays/scores";
 
 type Value = FieldChange["before"];
 

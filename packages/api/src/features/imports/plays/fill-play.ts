@@ -5,11 +5,8 @@ import {
 	type ParticipantDetails,
 } from "@lidlift/core/plays/fields";
 import { isDecided } from "@lidlift/core/plays/results";
-import {
-	PLAIN_SCORE,
-	type Participant,
-	type Play,
-} from "@lidlift/core/plays/schemas";
+import type { Participant, Play } from "@lidlift/core/plays/schemas";
+import { PLAIN_SCORE } from "@lidlift/core/plays/scores";
 import type { StoredPlay } from "../../plays/repository";
 import { hasRedundantNotes } from "./has-redundant-notes";
 import { counterpart } from "./likeness";

@@ -11,11 +11,10 @@ import { getPlayDetails } from "@lidlift/core/plays/fields";
 import { parseScore } from "@lidlift/core/plays/parse-score";
 import {
 	participantFields,
-	PLAIN_SCORE,
 	playFields,
 	type Participant,
 } from "@lidlift/core/plays/schemas";
-import { totalOf } from "@lidlift/core/plays/scores";
+import { PLAIN_SCORE, totalOf } from "@lidlift/core/plays/scores";
 import type { Summary } from "../summary";
 import { orUnknown, type CleanGame } from "./clean-game";
 import { cleanTags } from "./clean-item";
