@@ -4,8 +4,10 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import type { Billing } from "@lidlift/core/membership/billing";
 import { BillingContext } from "./lib/billing";
+import { startApp } from "./lib/start-app";
 
 void preventAutoHideAsync();
+startApp();
 
 const routes = require.context("./app", true, /\.tsx$/);
 

@@ -7,6 +7,7 @@ export type ThemeChoice = Scheme | "system";
 
 const KEY = "theme";
 const choice = createStore<ThemeChoice>("system");
+const isRestoredStore = createStore(false);
 
 function apply(next: ThemeChoice): void {
 	choice.set(next);
@@ -22,6 +23,11 @@ function choose(next: ThemeChoice): void {
 export async function restoreTheme(): Promise<void> {
 	const saved = await AsyncStorage.getItem(KEY).catch(() => null);
 	if (saved === "dark" || saved === "light") apply(saved);
+	isRestoredStore.set(true);
+}
+
+export function useIsThemeRestored(): boolean {
+	return useStore(isRestoredStore);
 }
 
 export function useThemeChoice(): [ThemeChoice, (choice: ThemeChoice) => void] {

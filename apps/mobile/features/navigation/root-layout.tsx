@@ -1,11 +1,10 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DefaultTheme, Slot, ThemeProvider, type Theme } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useLayoutEffect, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useColors, useScheme } from "@lidlift/ui/lib/theme";
 import { ToastHost } from "@lidlift/ui/toast-host";
 import { queryClient } from "@/lib/query-client";
-import { restoreSession } from "@/lib/session";
 import { AppearanceProvider } from "./appearance-guard";
 
 function useNavigationTheme(): Theme {
@@ -28,7 +27,6 @@ function useNavigationTheme(): Theme {
 
 export function RootLayout(): ReactNode {
 	const theme = useNavigationTheme();
-	useLayoutEffect(() => void restoreSession(), []);
 
 	return (
 		<QueryClientProvider client={queryClient}>

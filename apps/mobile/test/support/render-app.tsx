@@ -21,6 +21,7 @@ import { BillingContext } from "@/lib/billing";
 import { queryClient } from "@/lib/query-client";
 import { sessionState, setSession } from "@/lib/session/session-state";
 import { tokenStore } from "@/lib/session/token-store";
+import { startApp } from "@/lib/start-app";
 
 interface Opening {
 	/** Who is signed in on the phone. */
@@ -73,6 +74,7 @@ export async function renderApp(
 		});
 		sessionState.set(null);
 	}
+	startApp();
 	render(
 		<BillingContext value={billing}>
 			<ExpoRoot
