@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
+import { connectDatabase } from "@lidlift/db/database";
 import { useTestServer } from "../support/use-test-server";
 
 const server = useTestServer();
@@ -25,15 +26,23 @@ test("runs in the open transaction", async () => {
 	});
 });
 
+test("rejects a parameter that has no value", async () => {
+	await expect(server.db.prepared.query("SELECT $id::int", {})).rejects.toThrow(
+		'Bind parameter "$id" has no value',
+	);
+});
+
 test("prepares a repeated statement once, and no plain query", async () => {
-	await server.db.inTransaction(async (db) => {
-		await db.prepared.query("SELECT $value::int AS marker", { value: 1 });
-		await db.prepared.query("SELECT $value::int AS marker", { value: 2 });
-		await db.query("SELECT $value::text AS marker", { value: "plain" });
-		expect(
-			await db.query(
-				"SELECT (generic_plans + custom_plans)::int AS runs FROM pg_prepared_statements WHERE statement LIKE '%AS marker'",
-			),
-		).toEqual([{ runs: 2 }]);
-	});
+	// Its own pool, so that consecutive queries share one connection.
+	const db = connectDatabase(server.databaseUrl);
+	onTestFinished(() => db.sequelize.close());
+	await db.prepared.query("SELECT $value::int AS marker", { value: 1 });
+	await db.prepared.query("SELECT $value::int AS marker", { value: 2 });
+	await db.query("SELECT $value::text AS marker", { value: "plain" });
+
+	expect(
+		await db.query(
+			"SELECT (generic_plans + custom_plans)::int AS runs FROM pg_prepared_statements WHERE statement LIKE '%AS marker'",
+		),
+	).toEqual([{ runs: 2 }]);
 });

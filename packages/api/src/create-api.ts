@@ -13,7 +13,6 @@ import { loadStarterCatalog } from "./features/catalog/load-starter-catalog";
 import { answerErrors } from "./http/answer-errors";
 import { serveEndpoint } from "./http/serve-endpoint";
 import { startJobs } from "./jobs/start-jobs";
-import { addQueryTimeout } from "./sql/query-timeout";
 
 export interface Api {
 	/** Belongs under /api. */
@@ -32,10 +31,7 @@ export async function createApi(
 	const monitor = monitorConnections(settings.DATABASE_URL, () =>
 		log.warn("database heartbeat timed out, reconnecting"),
 	);
-	const { query_timeout: queryTimeoutMs, ...clientOptions } =
-		monitor.clientOptions;
-	const db = connectDatabase(settings.DATABASE_URL, clientOptions);
-	if (queryTimeoutMs) addQueryTimeout(db, queryTimeoutMs);
+	const db = connectDatabase(settings.DATABASE_URL, monitor.clientOptions);
 	const boss = new PgBoss({
 		...monitor.clientOptions,
 		max: 3,

@@ -29,6 +29,8 @@ import { openApiRouter } from "./http/openapi-router";
 
 // In matching order: /games/barcode/:code stands before the routes under /games/:id.
 const routerEndpoints: Endpoint[] = [
+	// Express tries the routes in turn, and devices poll these.
+	...syncRouter,
 	...healthRouter,
 	...openApiRouter,
 	...operatorRouter,
@@ -43,7 +45,6 @@ const routerEndpoints: Endpoint[] = [
 	...nightRouter,
 	...collectionRouter,
 	...photoRouter,
-	...syncRouter,
 	...friendRouter,
 	...linkRouter,
 	...sharedPageRouter,

@@ -1,23 +1,10 @@
-import { hash } from "node:crypto";
 import pg from "pg";
 import { QueryTypes, Sequelize, type Transaction } from "sequelize";
 import { createLimiter, type Limiter } from "./create-limiter";
 import { defineModels, type Models } from "./models/define-models";
 import { CONNECT_TIMEOUT_MS } from "./monitor-connections";
-
-const PREPARE_PREFIX = "/* prepare */ ";
-
-/** Sequelize cannot name a statement, so this client names each one that starts with PREPARE_PREFIX. pg prepares a named statement once for each connection. */
-class PreparingClient extends pg.Client {
-	override query(sql: unknown, ...rest: unknown[]): never {
-		const statement =
-			typeof sql === "string" && sql.startsWith(PREPARE_PREFIX)
-				? { name: hash("sha1", sql), text: sql }
-				: sql;
-		// `never` is the only return type that satisfies all of pg's overloads.
-		return Reflect.apply(super.query, this, [statement, ...rest]) as never;
-	}
-}
+import { createPreparedQuery, type Query } from "./prepared-query";
+import { addQueryTimeout } from "./query-timeout";
 
 /** The pool, or one transaction on it. Services take either. */
 export interface Database {
@@ -26,13 +13,10 @@ export interface Database {
 	/** Pass it to every model call: `{ transaction: db.transaction }`. */
 	transaction: Transaction | undefined;
 	/** SQL with `$name` parameters, for the reads and writes that are too large for model instances. */
-	query<Row extends object>(
-		sql: string,
-		bind?: Record<string, unknown>,
-	): Promise<Row[]>;
+	query: Query;
 	/**
 	 * For frequent reads: each connection parses and plans `sql` once, and keeps the statement,
-	 * so `sql` must not vary with the input.
+	 * so `sql` must not vary with the input. In a transaction it equals `query`.
 	 */
 	prepared: Pick<Database, "query">;
 	/** Starts a transaction, or carries on in the one that is open. */
@@ -44,6 +28,7 @@ export interface Database {
 }
 
 interface Pool extends Pick<Database, "sequelize" | "models"> {
+	runPrepared: Query;
 	limitTransactions: Limiter;
 	limitLockHolders: Limiter;
 }
@@ -64,13 +49,14 @@ const SESSION_SETTINGS = [
 
 function createScope(pool: Pool, transaction?: Transaction): Database {
 	const { sequelize, models, limitTransactions, limitLockHolders } = pool;
+	const query: Query = (sql, bind) =>
+		sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
 	const db: Database = {
 		sequelize,
 		models,
 		transaction,
-		query: (sql, bind) =>
-			sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
-		prepared: { query: (sql, bind) => db.query(PREPARE_PREFIX + sql, bind) },
+		query,
+		prepared: { query: transaction ? query : pool.runPrepared },
 		inTransaction(work) {
 			if (transaction) return work(db);
 			return limitTransactions("pool", () =>
@@ -98,10 +84,10 @@ function createScope(pool: Pool, transaction?: Transaction): Database {
 
 export function connectDatabase(
 	url: string,
-	clientOptions: pg.ClientConfig = {},
+	{ query_timeout: queryTimeoutMs, ...clientOptions }: pg.ClientConfig = {},
 ): Database {
 	const sequelize = new Sequelize(url, {
-		dialectModule: { ...pg, Client: PreparingClient },
+		dialectModule: pg,
 		dialectOptions: {
 			connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
 			...clientOptions,
@@ -115,9 +101,11 @@ export function connectDatabase(
 			},
 		},
 	});
+	addQueryTimeout(sequelize, queryTimeoutMs);
 	return createScope({
 		sequelize,
 		models: defineModels(sequelize),
+		runPrepared: createPreparedQuery(sequelize, queryTimeoutMs),
 		limitTransactions: createLimiter(MAX_TRANSACTIONS),
 		limitLockHolders: createLimiter(1),
 	});

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { Mutex } from "es-toolkit";
 import type { ApiError } from "@lidlift/core/http/api-error";
-import { oncePerServer } from "../context";
+import { oncePerServer, type Context } from "../context";
 import { MemoryBudget } from "./memory-budget";
 import {
 	LARGE_LIMITS,
@@ -150,6 +150,13 @@ const getProcesses = oncePerServer((context) => {
 	return processes;
 });
 
+/** It keeps no state between tasks, so its memory is better spent on a large one. */
+function endIdleStandardProcess(context: Context): void {
+	getProcesses(context)
+		.find(({ limits, isIdle }) => limits === STANDARD_LIMITS && isIdle)
+		?.kill();
+}
+
 /**
  * For work whose cost depends on a user's input: runs a module's exported functions under limits on memory and time that
  * hold for any library. A task must be safe to repeat, and its result must be small.
@@ -165,6 +172,8 @@ export function createIsolatedRunner<ModuleName extends TaskModuleName>(
 	return async (context, taskName, input, signal) => {
 		for (const isolatedProcess of getProcesses(context)) {
 			if (!attempts.includes(isolatedProcess.limits)) continue;
+			if (isolatedProcess.limits === LARGE_LIMITS)
+				endIdleStandardProcess(context);
 			const result = await isolatedProcess.runTask(
 				{ moduleName, taskName, input },
 				signal,
