@@ -5,7 +5,7 @@ import { parseDecimal, parseWhole } from "./number-cells";
 const PLAIN_INTEGER = /^[1-9]\d{0,8}$/;
 const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
 const MARKED_NUMBER =
-	/^[`~]?([-−]?\d[\d.,]*)\s*(?:\p{L}{1,3}|points|\(.*\)|[?!]+)?$/u;
+	/^[`~]?([-−]?\d[\d.,]*)\s*(?:\p{L}{1,3}|points|\(.*\)|[?!]+|=)?$/u;
 
 /**
  * Converts spreadsheet number formats ("41,200", "5.25E+01", "(4)", "4-") to the plain form

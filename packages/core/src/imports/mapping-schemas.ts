@@ -53,6 +53,8 @@ export const PLAY_FIELDS = [
 	"rank",
 	"role",
 	"team",
+	"turnOrder",
+	"isNewPlayer",
 	"playerScore",
 	"playerRank",
 	"playerRole",
@@ -96,6 +98,8 @@ export const REPEATABLE_FIELDS: ReadonlySet<Field> = new Set([
 	"rank",
 	"role",
 	"team",
+	"turnOrder",
+	"isNewPlayer",
 	"category",
 	"playId",
 ]);

@@ -77,6 +77,8 @@ export const FIELD_LABELS: Record<Field, { label: string; hint?: string }> = {
 	cooperative: { label: "Co-operative", hint: "Yes or no" },
 	rank: { label: "Finishing position" },
 	team: { label: "Team" },
+	turnOrder: { label: "Turn order", hint: "1 for whoever started" },
+	isNewPlayer: { label: "New to the game", hint: "Yes or no" },
 	place: { label: "Place", hint: "Where you played" },
 	playId: { label: "Play number", hint: "The same on all rows of one play" },
 	quantity: { label: "Times played" },

@@ -31,6 +31,8 @@ const MAX_VALUE_COUNT = 200;
 const MAX_TITLE_ROWS = 10;
 const MAX_SAMPLE_ROWS = 50;
 const MAX_DISTINCT_SHARE = 0.75;
+/** What pandas writes for a column that had no heading. */
+const GENERATED_HEADING = /^Unnamed: \d+$/;
 
 /** The second row of a header whose first cell is merged downwards and whose other cells are merged sideways. */
 function findSubheader(header: CsvRow, rows: CsvRow[]): CsvRow | undefined {
@@ -80,7 +82,7 @@ export function createColumn(heading = ""): Column {
 function getFullHeadings(table: CsvTable, headerRow: number): string[] {
 	const headings = getHeadings(table, headerRow)
 		.slice(0, MAX_COLUMN_COUNT)
-		.map((heading) => heading.trim());
+		.map((heading) => heading.trim().replace(GENERATED_HEADING, ""));
 	const findRowAbove = (
 		predicate: (cell: string) => boolean,
 	): CsvRow | undefined =>

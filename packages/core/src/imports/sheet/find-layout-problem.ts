@@ -2,7 +2,7 @@ import { findReadySheet } from "../../score-sheets/find-ready-sheet";
 import type { SourceGame } from "../batch";
 import type { MappingChoices } from "../mapping-schemas";
 import type { ImportProblem } from "../preview-schemas";
-import { hasMostly, hasRepeats } from "./columns";
+import { hasMostly, hasRepeats, isKnownGame } from "./columns";
 import { startsWithGivenName } from "./given-names";
 import { hasSideResults } from "./layouts/first-side-result";
 import type { RowReader } from "./row-reader";
@@ -52,6 +52,20 @@ function hasZeroBasedWinners(reader: RowReader): boolean {
 		values.has("0") &&
 		values.has("1")
 	);
+}
+
+/** Non-null for a table of people's wins that was guessed to be a collection. */
+export function findTotalsProblem(
+	reader: RowReader,
+	choices: MappingChoices,
+): ImportProblem | null {
+	const names = reader.columns[reader.indexesOf("name")[0] ?? 0];
+	if (!names?.values.length || choices.kind || choices.columns) return null;
+	const isTotals =
+		reader.columns.some(({ heading }) => STANDINGS_HEADING.test(heading)) &&
+		hasMostly(names, startsWithGivenName) &&
+		!names.values.some(isKnownGame);
+	return isTotals ? { code: "ambiguous_plays", message: STANDINGS } : null;
 }
 
 /** Why the results of a play log cannot be read without guessing. Null if they can. */

@@ -22,7 +22,7 @@ import {
 	splitHeading,
 } from "./person-headings";
 import { isLikelyPersonName } from "./person-names";
-import { parseVerdict } from "./verdicts";
+import { parseResultWord, parseVerdict } from "./verdicts";
 
 type Candidate = ReturnType<typeof parsePersonHeading> & {
 	column: GuessedColumn;
@@ -35,10 +35,11 @@ const MIN_TALLY_STEP_COUNT = 3;
 /** Smaller numbers, such as ranks, add up by chance. */
 const MIN_TALLY = 10;
 
-function isResult(value: string): boolean {
+export function isResult(value: string): boolean {
 	return (
 		parseScoreCell(stripNumberMark(value.replace(/\*$/, ""))) !== null ||
-		parseVerdict(value) !== null
+		parseVerdict(value) !== null ||
+		parseResultWord(value) !== undefined
 	);
 }
 

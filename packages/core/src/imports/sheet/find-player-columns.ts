@@ -18,7 +18,9 @@ import {
 	getSlotLabels,
 	SIDE_HEADING,
 } from "./layouts/player-slots";
+import { hasDifferentResults } from "./match-winners";
 import { parsePlayers, SIDE_SEPARATOR } from "./parse-players";
+import { parsePersonHeading } from "./person-headings";
 import { isLikelyPersonName } from "./person-names";
 import { parseVerdict } from "./verdicts";
 
@@ -46,6 +48,16 @@ function holdsNames(column: Column): boolean {
 		(value) =>
 			!parseVerdict(value) &&
 			parsePlayers(value).every(({ name }) => isLikelyPersonName(name)),
+	);
+}
+
+/** "Ana's faction" names its player in the heading, however much the cells look like names. */
+function holdsOwnRoles(column: Column): boolean {
+	const { name, field } = parsePersonHeading(column.heading);
+	return (
+		field === "playerRole" &&
+		isLikelyPersonName(name) &&
+		!hasMostly(column, startsWithGivenName)
 	);
 }
 
@@ -86,9 +98,10 @@ function findSides(columns: GuessedColumn[]): GuessedColumn[] {
 	const listsPeople =
 		sides.length > 1 ||
 		sides.some((side) => hasMostly(side, startsWithGivenName));
-	return listsPeople && hasField(columns, "score", "rank", "winner")
-		? sides
-		: [];
+	const hasResults =
+		hasField(columns, "score", "rank", "winner") ||
+		columns.some(({ heading }) => mentionsScore(heading));
+	return listsPeople && hasResults ? sides : [];
 }
 
 /** Role columns that also name the players, as in "Ana's Goblins". */
@@ -101,15 +114,10 @@ function findNamedRoles(columns: GuessedColumn[]): GuessedColumn[] {
 	return position === "first" || position === "second" ? roles : [];
 }
 
-function listsEveryone(cell: string): boolean {
-	const results = parsePlayers(cell).map(({ score, rank }) => score ?? rank);
-	return new Set(results).size > 1;
-}
-
 /** Results that list everyone, as in "Ana 52, Ben 40" or "Ana > Ben". */
 function findScoreLists(columns: GuessedColumn[]): GuessedColumn[] {
 	return selectColumns(columns, "winner", "score").filter((column) =>
-		hasMostly(column, listsEveryone),
+		hasMostly(column, (cell) => hasDifferentResults(parsePlayers(cell))),
 	);
 }
 
@@ -127,7 +135,7 @@ function findPairings(columns: GuessedColumn[]): GuessedColumn[] {
 /** Columns under any headings among which the same people rotate, if the winners, scores or headings agree. */
 function findRotatingNames(columns: GuessedColumn[]): GuessedColumn[] {
 	const candidates = selectColumns(columns, null)
-		.filter(holdsNames)
+		.filter((column) => holdsNames(column) && !holdsOwnRoles(column))
 		.slice(0, MAX_PLAYER_COLUMNS);
 	const winners = selectColumns(columns, "winner");
 	const players = dropRepeatingColumns(
@@ -239,11 +247,13 @@ export function findPlayerColumns(columns: GuessedColumn[]): void {
 	for (const findColumns of FINDERS)
 		if (!hasField(columns, "player", "opponent"))
 			for (const column of findColumns(columns)) column.field = "player";
-	// A "Players" heading can be merged over several columns.
+	// A "Players" heading can be merged over several columns, and the last of several numbered ones may have too few names to show what it holds.
+	const getStem = ({ heading }: Column): string => heading.replace(/\d+/, "#");
 	columns.forEach((column, index) => {
+		const previous = columns[index - 1];
 		const isContinuation =
-			columns[index - 1]?.field === "player" &&
-			!column.heading &&
+			previous?.field === "player" &&
+			(!column.heading || getStem(column) === getStem(previous)) &&
 			!column.field &&
 			holdsNames(column) &&
 			column.values.length > 0;

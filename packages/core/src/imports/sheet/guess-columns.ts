@@ -48,7 +48,9 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	added: (value) => parseDate(value) !== null,
 	rank: (value) =>
 		value.split(/[;,|/+]/).every((part) => parseRank(part) !== null),
-	place: (value) => parseRank(value) === null,
+	place: (value) => /\p{L}/u.test(value) && parseRank(value) === null,
+	turnOrder: (value) => /^\d[\d\s,;]*$/.test(value),
+	isNewPlayer: (value) => parseFlag(value) !== null,
 	role: (value) => /\p{L}/u.test(value) && parseFlag(value) === null,
 	playId: (value) => !isWrittenDate(value),
 	cooperative: (value) => parseFlag(value) !== null,

@@ -14,14 +14,14 @@ const MAX = "max|maximum|maximo|maximal|most|bis|макс";
 const TIME =
 	"(play|playing|game|avg|average)?(time|length|duration)|minutes|mins|howlong[a-z]*|(spiel)?(dauer|zeit)|duree|temps(dejeu)?|duracion|tiempo|durata|duracao|tempo|(speel)?(duur|tijd)|speltid|czas(gry)?|время(партии|игры)?|(プレイ)?時間";
 const SCORE =
-	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|pontuacao|placar|punkty|wynik|pisteet|poeng|pont(szam)?|очки|счет|得点|点数|スコア|得分|分数|점수";
+	"(final|total|end)?(scores?|(victory)?points?|pts|vps?)|total|poang|puan|(gesamt|sieg)?punkte|punt(os|i|en|eggio|uacion)(total(es|i|e)?)?|pontos|pontuacao|placar|punkty|wynik|pisteet|poeng|pont(szam)?|очки|счет|得点|点数|スコア|得分|分数|점수|승점";
 const RATING =
 	"rating|bewertung|wertung|valoracion|calificacion|voto|avaliacao|cijfer|ocena|betyg|оценка|評価";
 
 const RANK =
 	"(final|finish|finishing)?(ranks?|rankings?|positions?|pos|places?|placements?|placings?|standings?)|finish|platz(ierung)?|rang|classement|puesto|posicion|posicao|colocacao|posizione|plaats|placering|plassering|miejsce|poradi|sija|helyezes|место|順位|名次|排名|순위|rank(per|por|in)(game|partida)";
 const ROLE =
-	"(roles?|characters?|factions?|corp|corporations?|leaders?|hero(es)?|spirits?|wonders?|commanders?|decks?|civ|civili[sz]ations?|investigators?|rolle|fraktion|personnage|personaje)(name|played)?";
+	"(roles?|characters?|factions?|corp|corporations?|leaders?|hero(es)?|spirits?|wonders?|commanders?|decks?|civ|civili[sz]ations?|investigators?|rolle|fraktion|personnage|personaje)((short|full)?name|played)?";
 const WINNING = "win|winning|winners?";
 const LOSING = "lose|loss|losing|losers?";
 const LATER_ORDINAL =
@@ -114,7 +114,7 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"note",
-		"(my|private|personal|user|wishlist|play)?(notes?|comments?)|remarks?|notiz(en)?|kommentare?|(be|an)merkung(en)?|commentaires?|remarques?|notas?|comentarios?|opmerking(en)?|uwagi",
+		"(my|private|personal|user|wishlist|play|game|any|additional|other)?(notes?|comments?)|remarks?|notiz(en)?|kommentare?|(be|an)merkung(en)?|commentaires?|remarques?|notas?|comentarios?|opmerking(en)?|uwagi",
 	],
 	[
 		"status",
@@ -141,8 +141,8 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	[
 		"player",
-		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat|(${PLAYER}|p|team)[ab])\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
-		`${NAME}|person|user(name)?|(final)?(rankings?|standings|placements|placings)|finish(ing)?order`,
+		`(other|losing)?(${PLAYER})(\\d*|${SLOT_WORD})(${NAME})?\\d*|(p|seat|(${PLAYER}|p|team)[ab])\\d+(${NAME})?|(${NAME})\\d+|team\\w?(members?|${PLAYER})\\d*|who(played)?|attendees|others|losers?\\d*|losingteam|verlierer|perdants?|runnerup|gold|silver|bronze|last(place)?|(${LATER_ORDINAL})(place)?|(${RANK})\\d+|\\d+(${RANK})`,
+		`${NAME}|person|user(name)?|playerid|(final)?(rankings?|standings|placements|placings)|finish(ing)?order`,
 	],
 	[
 		"opponent",
@@ -161,6 +161,14 @@ const HEADINGS: [Field, ...string[]][] = [
 	],
 	["rank", withSlot(RANK)],
 	["role", withSlot(ROLE), withSlot("colou?r|farbe|couleur")],
+	[
+		"turnOrder",
+		withSlot(
+			"(turn|start|starting|seat|seating)(order|position)|startplatz|zugreihenfolge",
+		),
+		"seat",
+	],
+	["isNewPlayer", `(${SLOT})new|(is)?newplayer`],
 	["team", `(team|equipe|equipo|squadra)(\\d*|${SLOT_WORD})`],
 	["variant", "variante?|scenario|map|board", "version|(game)?mode"],
 	["cooperative", "(is)?coop(erative)?"],

@@ -1,4 +1,4 @@
-import type { NamedParticipant } from "./participants";
+import { createParticipant, type NamedParticipant } from "./participants";
 import { parseRank } from "./verdicts";
 
 /** Text around a name that says how its player did. */
@@ -55,13 +55,13 @@ function parseNameAndScore(text: string, isInList: boolean): NamedParticipant {
 	const isScore =
 		mark.trim() || (isInList && !/^(player|guest|bot|team)$/i.test(name));
 	return score && isScore
-		? { who: "guest", name, score }
-		: { who: "guest", name: text };
+		? { ...createParticipant(name), score }
+		: createParticipant(text);
 }
 
 /** "Ana", "Ana (42)", "Ana*", "1st Ana 42" or "Ana (Cats, 42)". */
 export function parsePlayer(text: string, isInList: boolean): NamedParticipant {
-	if (PLAIN_NAME.test(text)) return { who: "guest", name: text };
+	if (PLAIN_NAME.test(text)) return createParticipant(text);
 	for (const { pattern, isListOnly, isWinner } of RESULT_MARKS) {
 		if (isListOnly && !isInList) continue;
 		const { rest, rank } = pattern.exec(text)?.groups ?? {};

@@ -4,13 +4,16 @@ import type { SourceParticipant } from "../batch";
 
 export type NamedParticipant = SourceParticipant & { name: string };
 
+export type DetailField =
+	"score" | "rank" | "role" | "team" | "turnOrder" | "isNewPlayer";
+
 /** What a layout reads from one row, or from all the rows of a play. */
 export interface PlayDraft {
 	participants: NamedParticipant[];
 	/** Cells of winner columns that apply to the whole play. */
 	results: string[];
 	/** Cells that could not be assigned to a participant. */
-	unassigned: { field: "score" | "rank" | "role" | "team"; cell: string }[];
+	unassigned: { field: DetailField; cell: string }[];
 	/** Cells that say more than their number, such as "Ana: 2f". */
 	notes: string[];
 }
@@ -19,12 +22,25 @@ export interface PlayRows extends PlayDraft {
 	rows: [CsvRow, ...CsvRow[]];
 }
 
+const PLACEHOLDER_NAME = /^(anonymous( player)?|guests?|others?|gast)$/i;
+
+export function isPlaceholderName(name: string): boolean {
+	return PLACEHOLDER_NAME.test(name);
+}
+
+export function createParticipant(name: string): NamedParticipant {
+	return { who: isPlaceholderName(name) ? "anonymous" : "guest", name };
+}
+
+/** Never an anonymous one, because several can have the same placeholder for a name. */
 export function findParticipant(
 	participants: NamedParticipant[],
 	name: string,
 ): NamedParticipant | undefined {
 	const key = guestKey(name);
-	return participants.find((participant) => guestKey(participant.name) === key);
+	return participants.find(
+		({ who, name: other }) => who !== "anonymous" && guestKey(other) === key,
+	);
 }
 
 /** Adds `player` to `participants`, or fills in the participant of that name. Returns the listed one. */

@@ -8,7 +8,7 @@ const COMMON_WORDS = new Set(
 	`id no nr num number index count total sum average avg mean median diff difference delta margin spread gap percent pct
 	ratio rate rating elo rank weight streak cumulative running year month week weekday day date hour minute time duration
 	length start end age play played player game match session season round turn generation hand move level difficulty
-	price cost stake pot buy size seed order seat table sheet score point vp bonus penalty handicap high low best worst unnamed
+	price cost stake pot buy size seed order seat table sheet score point pt vp bonus penalty handicap high low best worst unnamed
 	card coin money gold tile token goal objective bird egg tucked food nectar route ticket city cities settlement road army
 	military science wonder building award milestone
 	coop solo online new first last expansion teach taught finished complete completed fun

@@ -5,10 +5,10 @@ import { parseFlag } from "../../csv/word-cells";
 import { getPlayDetails } from "../../plays/fields";
 import type { PlayRule } from "../../plays/schemas";
 import { findReadySheet } from "../../score-sheets/find-ready-sheet";
-import { plural } from "../../words";
 import type { ImportBatch, SourceGame, SourcePlay } from "../batch";
 import { excerpt } from "../excerpt";
 import { DEFAULT_OWN_NAME, PeopleResolver } from "../people";
+import { describeAssumptions, type Assumptions } from "./assumptions";
 import { assignValues } from "./layouts/assign-values";
 import {
 	applyFirstSideResult,
@@ -37,6 +37,7 @@ import { readPlayTexts } from "./read-play-texts";
 import type { RowReader } from "./row-reader";
 import {
 	isDecidedByScores,
+	isScoringRule,
 	readStatedResult,
 	settleResult,
 	type StatedResult,
@@ -54,16 +55,14 @@ export class PlayReader {
 	private readonly myName: string;
 	private readonly knownPersonKeys: Set<string>;
 	private readonly hasPersonColumns: boolean;
-	private readonly rulesByGameName = new Map<string, PlayRule | undefined>();
-	private readonly isZeroAbsence: boolean;
+	private readonly listedRulesByGameName = new Map<
+		string,
+		PlayRule | undefined
+	>();
 	private readonly categories: ScoreCategories;
 	private readonly hasSideResults: boolean;
 	private readonly hasUnnamedScores: boolean;
-	private sideResultCount = 0;
-	private totalOnlyCount = 0;
-	private assumedRuleCount = 0;
-	private unreadResultCount = 0;
-	private firstUnreadResult = "";
+	private readonly assumptions: Assumptions;
 
 	/** `game` is the game of a log that has no name column. */
 	constructor(
@@ -82,10 +81,19 @@ export class PlayReader {
 		);
 		this.hasPersonColumns = mapping.columns.some(isPersonField);
 		// Within one game, such as rummy, a score of 0 in every play can be real.
-		this.isZeroAbsence =
+		const isZeroAbsence =
 			this.hasPersonColumns &&
 			survey.numbers.isZeroFilled &&
 			survey.highestWinsBalances.size > 1;
+		this.assumptions = {
+			isZeroAbsence,
+			isTurnOrder: survey.numbers.isTurnOrder,
+			sideResultCount: 0,
+			totalOnlyCount: 0,
+			assumedRuleCount: 0,
+			unreadResultCount: 0,
+			firstUnreadResult: "",
+		};
 		this.hasSideResults = hasSideResults(reader);
 		this.hasUnnamedScores =
 			hasUnnamedScores(reader) && !hasNumberedPlayers(reader);
@@ -97,22 +105,23 @@ export class PlayReader {
 				!survey.playerNames.some(this.isMe));
 	}
 
-	/** The rule from the starter list, or else from the log's own stated winners. */
-	findKnownRule(row: CsvRow): PlayRule | undefined {
+	/** The rule from the starter list, or else from the log's own stated winners. For a play with scores, those overrule "no points". */
+	findKnownRule(row: CsvRow, hasScores = true): PlayRule | undefined {
 		const name = this.reader.getGameName(row);
-		if (!this.rulesByGameName.has(name)) {
-			const { numbers, highestWinsBalances } = this.survey;
-			const balance = numbers.isTurnOrder
-				? 0
-				: (highestWinsBalances.get(name) ?? 0);
-			const observedRule =
-				balance < 0 ? "lowest" : balance > 0 ? "highest" : undefined;
-			this.rulesByGameName.set(
+		if (!this.listedRulesByGameName.has(name))
+			this.listedRulesByGameName.set(
 				name,
-				findReadySheet(this.readGame(row))?.rule ?? observedRule,
+				findReadySheet(this.readGame(row))?.rule,
 			);
-		}
-		return this.rulesByGameName.get(name);
+		const listedRule = this.listedRulesByGameName.get(name);
+		if (isScoringRule(listedRule) || (listedRule && !hasScores))
+			return listedRule;
+		const { numbers, highestWinsBalances } = this.survey;
+		const balance = numbers.isTurnOrder
+			? 0
+			: (highestWinsBalances.get(name) ?? 0);
+		if (balance === 0) return listedRule;
+		return balance < 0 ? "lowest" : "highest";
 	}
 
 	readGame(row: CsvRow): SourceGame {
@@ -149,46 +158,14 @@ export class PlayReader {
 
 	/** What was assumed in the plays read so far. */
 	listRemarks(): string[] {
-		const remarks: string[] = [];
-		if (this.unreadResultCount > 0)
-			remarks.push(
-				`${plural(this.unreadResultCount, "result names", "results name")} none of the players, such as ${this.firstUnreadResult}. That text went into the notes.`,
-			);
-		if (this.assumedRuleCount > 0)
-			remarks.push(
-				`${plural(this.assumedRuleCount, "play names", "plays name")} no winner and the game's rule is unknown, so the highest score was taken to win.`,
-			);
-		if (this.totalOnlyCount > 0)
-			remarks.push(
-				`${plural(this.totalOnlyCount, "play keeps", "plays keep")} only the totals, as the score categories are missing or don't add up to them.`,
-			);
-		if (this.survey.numbers.isTurnOrder)
-			remarks.push(
-				"The positions in this file don't match its results, so they are read as turn order.",
-			);
-		if (this.isZeroAbsence)
-			remarks.push("A score of 0 is read as not having played.");
-		if (this.sideResultCount > 0)
-			remarks.push(
-				"A result of 1 is read as a win for the first player or team.",
-			);
-		if (hasNumberedPlayers(this.reader))
-			remarks.push(
-				"This file doesn't say whose the scores are, so the players are numbered. You can merge each with one of your guests.",
-			);
-		const { isMeInEveryPlay } = this.reader.mapping;
-		if (isMeInEveryPlay !== null)
-			remarks.push(
-				`This file doesn't list everyone who played, so you count as a player ${isMeInEveryPlay ? "in every play" : "only where you won"}.`,
-			);
-		return remarks;
+		return describeAssumptions(this.reader, this.assumptions);
 	}
 
 	private readonly isMe = (name: string): boolean =>
 		this.people.getPersonKey(name) === this.people.getPersonKey(this.myName);
 
 	private readRule(
-		row: CsvRow,
+		{ rows: [row], participants }: PlayRows,
 		game: SourceGame,
 		{ verdict }: StatedResult,
 	): PlayRule | undefined {
@@ -199,7 +176,11 @@ export class PlayReader {
 			(verdict === "won" || verdict === "lost") &&
 			this.namesOnlyWinners &&
 			this.survey.playerNames.length > 0;
-		return isTableVerdict ? "cooperative" : this.findKnownRule(row);
+		if (isTableVerdict) return "cooperative";
+		return this.findKnownRule(
+			row,
+			participants.some(({ score }) => score),
+		);
 	}
 
 	/** In a person's own column, 0 can mean that they did not play. In a list, ranks may start at 0. */
@@ -207,7 +188,8 @@ export class PlayReader {
 		if (this.hasPersonColumns)
 			draft.participants = draft.participants.filter(
 				({ rank, score, isWinner }) =>
-					isWinner || (rank !== 0 && !(this.isZeroAbsence && score === "0")),
+					isWinner ||
+					(rank !== 0 && !(this.assumptions.isZeroAbsence && score === "0")),
 			);
 		const offset =
 			!this.hasPersonColumns && this.survey.numbers.isZeroBased ? 1 : 0;
@@ -268,15 +250,15 @@ export class PlayReader {
 			this.findKnownRule(row) !== "cooperative" &&
 			applyFirstSideResult(reader, draft)
 		)
-			this.sideResultCount += 1;
+			this.assumptions.sideResultCount += 1;
 		const stated = readStatedResult(draft, (name) =>
 			this.knownPersonKeys.has(this.people.getPersonKey(name)),
 		);
 		if (reader.value(row, "unfinished", parseFlag))
 			stated.verdict = "unfinished";
 		for (const cell of stated.unreadCells) {
-			this.unreadResultCount += 1;
-			this.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
+			this.assumptions.unreadResultCount += 1;
+			this.assumptions.firstUnreadResult ||= `"${excerpt(cell)}" in row ${row.number}`;
 		}
 		return stated;
 	}
@@ -291,10 +273,14 @@ export class PlayReader {
 		this.normalizeRanks(draft);
 
 		const { participants } = draft;
-		const rule = this.readRule(row, game, stated);
+		const rule = this.readRule(draft, game, stated);
 		const hasGame = reader.has("name") || reader.mapping.gameId !== null;
-		if (hasGame && !rule && isDecidedByScores(participants, stated))
-			this.assumedRuleCount += 1;
+		if (
+			hasGame &&
+			!isScoringRule(rule) &&
+			isDecidedByScores(participants, stated)
+		)
+			this.assumptions.assumedRuleCount += 1;
 		const unnamedScores = this.hasUnnamedScores
 			? readUnnamedScores(reader, row)
 			: [];
@@ -320,7 +306,7 @@ export class PlayReader {
 				participants.some(({ categoryScores }) => categoryScores)) &&
 			dropPartialCategories(participants)
 		)
-			this.totalOnlyCount += 1;
+			this.assumptions.totalOnlyCount += 1;
 
 		const playedOn = reader.day(row, "date");
 		return {

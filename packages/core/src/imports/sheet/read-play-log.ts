@@ -18,6 +18,7 @@ import type { PlayRows } from "./participants";
 import { PlayReader } from "./play-reader";
 import { RowReader } from "./row-reader";
 import { createRowSkip, NO_NAME } from "./select-data-rows";
+import { isScoringRule } from "./settle-result";
 import { surveyLog, type LogSurvey } from "./survey-log";
 import { findUncertainWinners } from "./uncertain-winners";
 
@@ -213,7 +214,9 @@ export function readPlayLog(
 		uncertainWinners,
 		gamesWithoutRule: scoreOnlyPlays
 			.flatMap(({ rows: [row] }) =>
-				playReader.findKnownRule(row) ? [] : playReader.readGame(row),
+				isScoringRule(playReader.findKnownRule(row))
+					? []
+					: playReader.readGame(row),
 			)
 			.flatMap((one) => (one === UNCHOSEN_GAME ? [] : one.name))
 			.slice(0, MAX_LISTED_GAMES),

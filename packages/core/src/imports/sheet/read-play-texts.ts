@@ -10,6 +10,8 @@ const NOTE_LABELS = {
 	rank: "Position",
 	role: "Role",
 	team: "Team",
+	turnOrder: "Turn order",
+	isNewPlayer: "New player",
 };
 
 function getDistinctTexts(

@@ -10,6 +10,7 @@ import {
 } from "../mapping-schemas";
 import type { ImportProblem, SheetOutline } from "../preview-schemas";
 import { getColumns, guessHeaderRow, type Column } from "./columns";
+import { findTotalsProblem } from "./find-layout-problem";
 import { guessColumns, guessKind } from "./guess-columns";
 import { normalizeTable } from "./normalize-table";
 import { outlineSheet } from "./outline-sheet";
@@ -26,6 +27,8 @@ import { isNewestFirst, listDateTexts, surveyDates } from "./survey-dates";
 const MAX_STARS = 5;
 const STAR_SCALE_REMARK =
 	'Ratings are read as out of 10, and none is above 5. If they are out of 5, import their column as "Rating of 5".';
+const WIN_TOTALS_REMARK =
+	"This file has totals of wins, which don't say who won which play. Its games go on your shelf, and no plays are added.";
 
 function isPossiblyStarScale(items: SourceItem[]): boolean {
 	const ratings = items.flatMap((item) => item.rating || []);
@@ -60,7 +63,12 @@ function hasName(reader: RowReader, row: CsvRow): boolean {
 function readCollection(
 	reader: RowReader,
 	rows: Iterable<CsvRow>,
+	choices: MappingChoices,
 ): SheetContents {
+	const problem = findTotalsProblem(reader, choices);
+	const hasWinTotals = reader.columns.some(({ heading }) =>
+		/\bwins\b/i.test(heading),
+	);
 	function* readBatches(): Generator<ImportBatch> {
 		const items: SourceItem[] = [];
 		const skipped: Skip[] = [];
@@ -69,7 +77,9 @@ function readCollection(
 			else skipped.push(createRowSkip(row, NO_NAME));
 		}
 		const isStarScale = reader.has("rating") && isPossiblyStarScale(items);
-		yield { items, skipped, remarks: isStarScale ? [STAR_SCALE_REMARK] : [] };
+		const remarks = isStarScale ? [STAR_SCALE_REMARK] : [];
+		if (hasWinTotals && !problem) remarks.push(WIN_TOTALS_REMARK);
+		yield { items, skipped, remarks };
 	}
 	return {
 		batches: readBatches(),
@@ -77,7 +87,7 @@ function readCollection(
 		uncertainWinners: [],
 		gamesWithoutRule: [],
 		readings: [],
-		problem: null,
+		problem,
 	};
 }
 
@@ -142,7 +152,7 @@ export function readSheet(
 	const reader = new RowReader(mapping, columns);
 	const { batches, readings, problem, ...findings } =
 		mapping.kind === "games"
-			? readCollection(reader, rows)
+			? readCollection(reader, rows, choices)
 			: readPlayLog(reader, rows, choices, options);
 	const gameProblem = findGameProblem(reader, rows);
 	const dateProblem: ImportProblem | null =

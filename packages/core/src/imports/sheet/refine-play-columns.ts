@@ -10,9 +10,11 @@ import {
 	type GuessedColumn,
 } from "./columns";
 import { findCategoryColumns } from "./find-category-columns";
+import { findExtraPeople } from "./find-extra-people";
 import { findPersonColumns } from "./find-person-columns";
 import { findPlayerColumns, findUnlabelledScores } from "./find-player-columns";
 import { canMean } from "./headings";
+import { ORDINAL } from "./layouts/assign-values";
 import { SIDE_RESULT } from "./layouts/first-side-result";
 import { getSlotLabels } from "./layouts/player-slots";
 
@@ -88,12 +90,15 @@ function findUnlabelledDate(columns: GuessedColumn[]): void {
 /** "Result" can hold points, ranks or "52-40". */
 function refineNumericResults(columns: GuessedColumn[]): void {
 	for (const column of selectColumns(columns, "winner")) {
+		if (!/result|outcome|ergebnis/i.test(column.heading)) continue;
 		const isNumeric = hasMostly(column, (value) =>
 			/^-?\d[^\p{L}]*$/u.test(value),
 		);
 		const isFlag = column.values.every((value) => SIDE_RESULT.test(value));
-		if (isNumeric && !isFlag && /result|outcome|ergebnis/i.test(column.heading))
+		if (isNumeric && !isFlag)
 			column.field = hasField(columns, "score") ? "rank" : "score";
+		if (column.values.every((value) => ORDINAL.test(value)))
+			column.field = "rank";
 	}
 }
 
@@ -102,6 +107,13 @@ function dropStartPlayer(columns: GuessedColumn[]): void {
 	if (columns.some(({ heading }) => /2nd|second|runner/i.test(heading))) return;
 	for (const column of selectColumns(columns, "winner"))
 		if (/^first$/i.test(column.heading)) column.field = null;
+}
+
+/** A 0 can be the first seat or an unknown one, so the other numbers could be off by one. */
+function dropZeroBasedTurnOrder(columns: GuessedColumn[]): void {
+	const orders = selectColumns(columns, "turnOrder");
+	if (orders.some(({ values }) => values.includes("0")))
+		for (const column of orders) column.field = null;
 }
 
 /** Beside "Opponent", a bare "Score" or "Faction" is the importer's. */
@@ -146,11 +158,13 @@ const REFINEMENTS = [
 	findUnlabelledGames,
 	refineNumericResults,
 	dropStartPlayer,
+	dropZeroBasedTurnOrder,
 	findPlayerColumns,
 	findUnlabelledScores,
 	findTableNumbers,
 	findOwnColumns,
 	findPersonColumns,
+	findExtraPeople,
 	dropSurplusDetails,
 	findCategoryColumns,
 	findSessionTitles,

@@ -12,11 +12,21 @@ import { plural } from "../../words";
 import { excerpt } from "../excerpt";
 import type { Field, Mapping } from "../mapping-schemas";
 import { labelOf, type Column } from "./columns";
+import { TIE_LETTER } from "./verdicts";
+
+/** Among "W" and "L", a "D" or "T" is a tie rather than an initial. */
+function holdsResultLetters(values: string[]): boolean {
+	return (
+		values.some((value) => /^[wl]$/i.test(value)) &&
+		values.every((value) => value.length > 1 || /[wldt]/i.test(value))
+	);
+}
 
 /** Reads rows by field, and remembers the cells that made no sense. */
 export class RowReader {
 	private readonly indexes = new Map<Field | null, number[]>();
 	private readonly unread = new Map<number, { count: number; first: string }>();
+	private readonly resultLetterIndexes: number[];
 
 	constructor(
 		readonly mapping: Mapping,
@@ -24,6 +34,9 @@ export class RowReader {
 	) {
 		mapping.columns.forEach((field, index) =>
 			this.indexes.set(field, [...this.indexesOf(field), index]),
+		);
+		this.resultLetterIndexes = this.indexesOf("winner").filter((index) =>
+			holdsResultLetters(columns[index]?.values ?? []),
 		);
 	}
 
@@ -52,6 +65,8 @@ export class RowReader {
 	/** Trimmed, and empty for a placeholder such as "n/a". */
 	getCell(row: CsvRow, index: number): string {
 		const cell = row.cells[index]?.trim() ?? "";
+		if (this.resultLetterIndexes.includes(index) && TIE_LETTER.test(cell))
+			return "Tie";
 		// There are games called "Unknown" and "???".
 		return this.mapping.columns[index] !== "name" && saysNothing(cell)
 			? ""

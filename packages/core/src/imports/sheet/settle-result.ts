@@ -74,12 +74,19 @@ export function findBestScorers(
 	if (hasUnreadScore) return [];
 	// One score among several players says nothing about the others.
 	if (totals.filter(({ total }) => total !== null).length < 2) return [];
+	// Zeros all round fill a row whose scores were not kept.
+	if (totals.every(({ total }) => !total)) return [];
 	const winnerIds = proposeWinners(rule, totals);
 	return participants.filter((_, index) => winnerIds.includes(`${index}`));
 }
 
 export function hasLost({ isWinner, rank }: NamedParticipant): boolean {
 	return !isWinner && (isWinner === false || (rank ?? 0) > 1);
+}
+
+/** False if `rule` doesn't say what scores mean. Logs keep scores of games without points too, such as Phase 10's penalties. */
+export function isScoringRule(rule: PlayRule | undefined): boolean {
+	return rule !== undefined && rule !== "noPoints";
 }
 
 /** True if nothing but the scores can show who won. */

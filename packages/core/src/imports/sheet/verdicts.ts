@@ -72,3 +72,14 @@ export const parseVerdict = memoizeByText((cell): Verdict | null => {
 	const flag = parseFlag(cell);
 	return flag === null ? null : flag ? "won" : "lost";
 });
+
+export const TIE_LETTER = /^[td]$/i;
+
+/** Words that only a person's own column uses: "Played", "Last", and "T" or "D" for a tie. Undefined for other text. */
+export function parseResultWord(
+	cell: string,
+): { isWinner?: boolean } | undefined {
+	if (/^p(layed)?$/i.test(cell)) return {};
+	if (/^last$/i.test(cell)) return { isWinner: false };
+	return TIE_LETTER.test(cell) ? { isWinner: true } : undefined;
+}

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { PackedRows } from "../../csv/packed-rows";
+import { linkWorksheets } from "./link-worksheets";
 import { readSheet } from "./read-sheet";
 import { createWorksheet, guessWorksheet, joinWorksheets } from "./worksheets";
 
@@ -31,6 +32,17 @@ describe("joinWorksheets", () => {
 			{ participants: [{ name: "Ines" }, { name: "Omar", isWinner: true }] },
 			{ participants: [{ name: "Max", isWinner: true }, { name: "Uma" }] },
 		]);
+	});
+
+	it("keeps a person's scores although the sheets head her column differently", () => {
+		expect(
+			readJoinedPlays({
+				Azul: ["Ines,Omar,Winner", "28,31,Omar", "52,40,Ines"],
+				Jaipur: ["I-points,O-points,Winner", "70,61,Ines", "55,66,Omar"],
+			})?.map(({ participants }) =>
+				participants.map(({ score }) => score).join(),
+			),
+		).toEqual(["28,31", "52,40", "70,61", "55,66"]);
 	});
 
 	it("takes dates from the sheet names", () => {
@@ -72,6 +84,69 @@ describe("joinWorksheets", () => {
 		["sheets of unknown games", { Moss: FIRST_PLAY, Fern: SECOND_PLAY }],
 	])("does not join %s", (_, linesByName) => {
 		expect(readJoinedPlays(linesByName)).toBeUndefined();
+	});
+});
+
+describe("linkWorksheets", () => {
+	const RESULTS = [
+		"Play id,Player,Score",
+		"1,Ines,28",
+		"1,Omar,31",
+		"2,Ines,40",
+		"2,Omar,35",
+	];
+	const linkPlays = (plays: string[]) =>
+		linkWorksheets(createWorksheets({ Plays: plays, Results: RESULTS }));
+
+	it("gives each result the date and game of its play", () => {
+		const linked = linkPlays([
+			"ID,Date,Game",
+			"2,2024-04-01,Jaipur",
+			"1,2024-03-25,Azul",
+		]);
+		expect(
+			linked &&
+				[...readSheet(linked.table, {}).batches].flatMap(
+					({ plays = [] }) => plays,
+				),
+		).toMatchObject([
+			{
+				playedOn: "2024-03-25",
+				game: { name: "Azul" },
+				participants: [{ score: "28" }, { score: "31" }],
+			},
+			{
+				playedOn: "2024-04-01",
+				game: { name: "Jaipur" },
+				participants: [{ score: "40" }, { score: "35" }],
+			},
+		]);
+	});
+
+	it("does not take the sessions' titles for games", () => {
+		expect(
+			linkPlays([
+				"Play id,Date,Name",
+				"1,2024-03-25,Rainy Monday",
+				"2,2024-04-01,The rematch",
+			])?.unusedHeadings,
+		).toEqual(["Name"]);
+	});
+
+	it.each([
+		["has no dates", ["ID,Game", "1,Azul", "2,Jaipur"]],
+		["lacks one of the plays", ["ID,Date,Game", "1,2024-03-25,Azul"]],
+		[
+			"repeats an id",
+			[
+				"ID,Date,Game",
+				"1,2024-03-25,Azul",
+				"2,2024-04-01,Jaipur",
+				"2,2024-04-02,Azul",
+			],
+		],
+	])("ignores a sheet that %s", (_reason, plays) => {
+		expect(linkPlays(plays)).toBeUndefined();
 	});
 });
 

@@ -20,6 +20,12 @@ import {
 import { guessColumns, guessKind } from "./guess-columns";
 import { canMean, rateHeader, startsWithGame } from "./headings";
 import { normalizeTable } from "./normalize-table";
+import {
+	expandInitial,
+	isPersonField,
+	listWinners,
+	parsePersonHeading,
+} from "./person-headings";
 import { isLikelyPersonName } from "./person-names";
 import { isTotal } from "./select-data-rows";
 import { STANDINGS_HEADING } from "./side-tables";
@@ -34,6 +40,8 @@ export interface Worksheet {
 	fields: Mapping["columns"];
 	/** The names of the workbook's sheets whose rows it holds. */
 	sourceNames: string[];
+	/** The headings of those sheets' columns that it lacks. */
+	unusedHeadings: string[];
 }
 
 const MIN_VIEW_DAY_COUNT = 3;
@@ -68,6 +76,7 @@ export function createWorksheet(name: string, rows: PackedRows): Worksheet {
 		kind,
 		fields: guessColumns(columns, kind),
 		sourceNames: [name],
+		unusedHeadings: [],
 	};
 }
 
@@ -108,9 +117,25 @@ function getLayoutKey({ columns }: Worksheet): string {
 	).join();
 }
 
-/** Identifies each column across sheets, by its heading and the number of equal headings before it. */
-function listColumnKeys({ columns }: Worksheet): string[] {
-	const keys = columns.map(({ heading }) => nameKey(heading));
+/** Equal for "Ana", "A-points" and "Ana total", so that each sheet's scores go to her one column. */
+function getPersonKey(
+	{ columns, fields }: Worksheet,
+	heading: string,
+	field: Field,
+): string {
+	const winners = listWinners(columns[fields.indexOf("winner")]?.values ?? []);
+	const name = expandInitial(parsePersonHeading(heading).name, winners);
+	return `${field} ${nameKey(name)}`;
+}
+
+/** Identifies each column across sheets, by its heading or person and the number of equal ones before it. */
+function listColumnKeys(sheet: Worksheet): string[] {
+	const keys = sheet.columns.map(({ heading }, index) => {
+		const field = sheet.fields[index] ?? null;
+		return isPersonField(field)
+			? getPersonKey(sheet, heading, field)
+			: nameKey(heading);
+	});
 	return keys.map(
 		(key, index) =>
 			`${key} ${keys.slice(0, index).filter((other) => other === key).length}`,

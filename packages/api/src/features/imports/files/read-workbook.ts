@@ -4,12 +4,14 @@ import { appendRow } from "@lidlift/core/csv/read-table";
 import { invalid } from "@lidlift/core/http/api-error";
 import type { ImportBatch } from "@lidlift/core/imports/batch";
 import { excerpt } from "@lidlift/core/imports/excerpt";
+import { linkWorksheets } from "@lidlift/core/imports/sheet/link-worksheets";
 import {
 	createWorksheet,
 	guessWorksheet,
 	joinWorksheets,
 	type Worksheet,
 } from "@lidlift/core/imports/sheet/worksheets";
+import { plural } from "@lidlift/core/words";
 import { readTableFile } from "./read-table-file";
 import type { FileContents, SourceFile } from "./source-file";
 
@@ -49,8 +51,28 @@ async function readWorksheets(path: string): Promise<Worksheet[]> {
 		);
 		return rows.length === 0 ? [] : createWorksheet(name, rows);
 	});
-	const joined = joinWorksheets(worksheets);
+	const joined = linkWorksheets(worksheets) ?? joinWorksheets(worksheets);
 	return joined ? [joined, ...worksheets] : worksheets;
+}
+
+function describeOmissions(
+	{ name, sourceNames, unusedHeadings }: Worksheet,
+	worksheets: Worksheet[],
+): string[] {
+	const otherNames = difference(
+		uniq(worksheets.flatMap((worksheet) => worksheet.sourceNames)),
+		sourceNames,
+	);
+	const remarks: string[] = [];
+	if (otherNames.length > 0)
+		remarks.push(
+			`Only the sheet "${name}" is read. Import the file again for another: ${excerpt(otherNames.join(", "), 200)}.`,
+		);
+	if (unusedHeadings.length > 0)
+		remarks.push(
+			`${plural(unusedHeadings.length, "column")} of "${sourceNames[0]}" left out: ${excerpt(unusedHeadings.join(", "), 200)}.`,
+		);
+	return remarks;
 }
 
 /** Reads the worksheet that `file.choices` names, or else the likeliest one. */
@@ -71,18 +93,13 @@ export async function readWorkbook(file: SourceFile): Promise<FileContents> {
 		...file,
 		choices: { ...file.choices, worksheet: selected.name },
 	});
-	const otherNames = difference(
-		uniq(worksheets.flatMap(({ sourceNames }) => sourceNames)),
-		selected.sourceNames,
-	);
-	const remark = `Only the sheet "${selected.name}" is read. Import the file again for another: ${excerpt(otherNames.join(", "), 200)}.`;
-	async function* readBatches(): AsyncGenerator<ImportBatch> {
-		yield { remarks: [remark] };
+	async function* readBatches(remarks: string[]): AsyncGenerator<ImportBatch> {
+		yield { remarks };
 		yield* contents.batches;
 	}
 	return {
 		...contents,
-		batches: otherNames.length > 0 ? readBatches() : contents.batches,
+		batches: readBatches(describeOmissions(selected, worksheets)),
 		worksheets: worksheets.map(({ name, rowCount }) => ({ name, rowCount })),
 	};
 }

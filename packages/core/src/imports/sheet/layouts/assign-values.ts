@@ -1,16 +1,16 @@
+import { uniq } from "es-toolkit";
 import { parseDecimal } from "../../../csv/number-cells";
 import { stripNumberMark } from "../../../csv/score-cells";
+import { parseFlag } from "../../../csv/word-cells";
 import { WINNER_MARK } from "../parse-player";
 import { parsePlayers, SIDE_SEPARATOR } from "../parse-players";
 import {
 	findParticipant,
 	upsertParticipant,
+	type DetailField,
 	type NamedParticipant,
-	type PlayDraft,
 } from "../participants";
 import { parseRank } from "../verdicts";
-
-export type DetailField = PlayDraft["unassigned"][number]["field"];
 
 const TEXT_SEPARATORS = [/[;|\n]/, /,\s/, /,/, /[/+&]/];
 const NUMBER_SEPARATORS = [
@@ -23,7 +23,7 @@ const NUMBER_SEPARATORS = [
 ];
 const SIDE_SEPARATORS = [SIDE_SEPARATOR, /[;|\n]/, /,/, /\//];
 const NAME_WITH_NUMBER = /^(.*\p{L})\s*(-?\d[\d.,]*)$/u;
-const ORDINAL = /^\d+(st|nd|rd|th|er?)$/i;
+export const ORDINAL = /^\d+(st|nd|rd|th|er?)$/i;
 const BRACKETED_ORDINAL = /\((\d+)(?:st|nd|rd|th)\)$/i;
 
 /** True for a number with a mark that `parseMarkedScore` and `parseRank` discard. */
@@ -53,7 +53,10 @@ function setValue(
 	if (!value) return;
 	// A team's total is the sum of its players' scores, so its score is stored once.
 	for (const participant of field === "score" ? side.slice(0, 1) : side) {
-		if (field === "rank") participant.rank = parseRank(value);
+		if (field === "rank" || field === "turnOrder")
+			participant[field] = parseRank(value);
+		else if (field === "isNewPlayer")
+			participant.isNewPlayer = parseFlag(value) === true;
 		else if (field === "score")
 			Object.assign(participant, parseMarkedScore(value) ?? { score: value });
 		else participant[field] = value;
@@ -121,6 +124,26 @@ function assignToTeams(
 		return true;
 	}
 	return false;
+}
+
+/** "10-8" beside "Team A" and "Team B". Returns false unless everyone is in a team, and `cell` has a value for each. */
+export function assignToNamedTeams(
+	participants: NamedParticipant[],
+	field: DetailField,
+	cell: string,
+): boolean {
+	if (!participants.every(({ team }) => team)) return false;
+	const teams = uniq(participants.map(({ team }) => team));
+	const values = teams.length > 1 && splitValues(cell, field, teams.length);
+	if (!values) return false;
+	teams.forEach((name, index) =>
+		setValue(
+			participants.filter(({ team }) => team === name),
+			field,
+			values[index] ?? "",
+		),
+	);
+	return true;
 }
 
 /**

@@ -5,16 +5,25 @@ import type { NamedParticipant } from "../participants";
 import type { RowReader } from "../row-reader";
 import { findNamePosition, parsePlayersWithRoles } from "./names-with-roles";
 
-/** True if most player cells are several people between spaces or dashes, such as "Ana Ben" where each of them wins. */
+/** Not "41 200", whose space can group the thousands. */
+const SPACED_SCORES = /^(?!\d{1,3} \d{3}$)\d+( \d+)+$/;
+
+/** True if most player cells are several people between spaces or dashes, such as "Ana Ben" where each of them wins or has a score. */
 function hasUnmarkedLists(
 	playerCells: string[],
 	winnerCells: string[],
+	scoreCells: string[],
 ): boolean {
-	const isList = (cell: string): boolean =>
+	const hasScorePerWord = (cell: string, scoreCell = ""): boolean =>
+		SPACED_SCORES.test(scoreCell) &&
+		scoreCell.split(" ").length === cell.split(" ").length &&
+		cell.split(" ").some(startsWithGivenName);
+	const isList = (cell: string, index: number): boolean =>
+		hasScorePerWord(cell, scoreCells[index]) ||
 		cell.split(" ").filter((word) => winnerCells.includes(word)).length > 1 ||
 		(cell.includes(" - ") && cell.split(" - ").every(startsWithGivenName));
 	const lists = playerCells.filter(
-		(cell) => parsePlayers(cell).length === 1 && isList(cell),
+		(cell, index) => parsePlayers(cell).length === 1 && isList(cell, index),
 	);
 	return lists.length > playerCells.length / 2;
 }
@@ -24,7 +33,13 @@ export function createPlayerParser(
 	reader: RowReader,
 ): (cell: string) => NamedParticipant[] {
 	const winnerCells = reader.getSampleValues("winner");
-	if (hasUnmarkedLists(reader.getSampleValues("player"), winnerCells))
+	if (
+		hasUnmarkedLists(
+			reader.getSampleValues("player"),
+			winnerCells,
+			reader.getSampleValues("score"),
+		)
+	)
 		return (cell) =>
 			parsePlayers(cell.replaceAll(cell.includes(" - ") ? " - " : " ", ";"));
 	const rows = zip(

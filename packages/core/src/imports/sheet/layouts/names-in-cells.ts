@@ -13,7 +13,7 @@ import {
 } from "../participants";
 import type { RowReader } from "../row-reader";
 import { parseVerdict } from "../verdicts";
-import { assignValues, hasRemark } from "./assign-values";
+import { assignToNamedTeams, assignValues, hasRemark } from "./assign-values";
 import { createPlayerParser } from "./create-player-parser";
 import {
 	findLabelledSlots,
@@ -37,6 +37,18 @@ function namesSide({ side }: PlayerSlot, cell: string): boolean {
 	return text.length > 1
 		? ` ${side} `.includes(` ${text} `)
 		: SIDE_HEADING.test(side) && side.charAt(0) === text;
+}
+
+/** A name that another column repeats is the same person, unless the two have different scores. */
+function addToPlay(
+	participants: NamedParticipant[],
+	player: NamedParticipant,
+): NamedParticipant {
+	const { score } = findParticipant(participants, player.name) ?? {};
+	if (!score || !player.score || score === player.score)
+		return upsertParticipant(participants, player);
+	participants.push(player);
+	return player;
 }
 
 /** Players' names are in cells: a list, numbered columns, a column for each rank, or a row for each player. */
@@ -102,9 +114,7 @@ export class NamesInCells {
 			const players = this.readSlot(row, slot, draft);
 			// Within one cell, a repeated name is a second person.
 			if (draft.participants.length > 0)
-				return players.map((player) =>
-					upsertParticipant(draft.participants, player),
-				);
+				return players.map((player) => addToPlay(draft.participants, player));
 			draft.participants.push(...players);
 			return players;
 		});
@@ -114,7 +124,11 @@ export class NamesInCells {
 			if (field === "winner")
 				for (const result of cells.filter(Boolean))
 					this.readSharedResult(row, result, sides, draft);
-			else if (cell && !assignValues(draft.participants, field, cell, {}))
+			else if (
+				cell &&
+				!assignValues(draft.participants, field, cell, {}) &&
+				!assignToNamedTeams(draft.participants, field, cell)
+			)
 				draft.unassigned.push({ field, cell });
 		}
 		this.readLosers(row, sides, draft);
@@ -136,6 +150,7 @@ export class NamesInCells {
 		if (isWinnerSlot && namesCell) draft.results.push(namesCell);
 		for (const [index, player] of players.entries()) {
 			if (slot.isRankedList && players.length > 1) player.rank ??= index + 1;
+			if (slot.isWinnerFirst && index === 0) player.isWinner = true;
 			if (slot.rank) player.rank = this.readRank(row, slot);
 			if (player.rank === 1 && TIE_MARK.test(namesCell)) player.isWinner = true;
 			if (slot.team) player.team = slot.team;
@@ -159,18 +174,19 @@ export class NamesInCells {
 		return players;
 	}
 
-	/** Where a log names its losers but no winner, the others of more than two may not all have won, so the cell is kept. */
+	/** Where a row names its losers but no winner, the others of more than two may not all have won, so the cell is kept. */
 	private readLosers(
 		row: CsvRow,
 		sides: NamedParticipant[][],
 		draft: PlayDraft,
 	): void {
-		if (this.reader.has("winner") || this.slots.length < 2) return;
+		if (draft.results.length > 0 || this.slots.length < 2) return;
 		this.slots.forEach(({ index, namesLosers }, slotIndex) => {
 			const cell = namesLosers && this.reader.getCell(row, index);
 			if (!cell) return;
 			for (const loser of sides[slotIndex] ?? []) loser.isWinner ??= false;
-			draft.notes.push(`${this.reader.getHeading(index)}: ${cell}`);
+			if (draft.participants.some(({ isWinner }) => isWinner === undefined))
+				draft.notes.push(`${this.reader.getHeading(index)}: ${cell}`);
 		});
 	}
 

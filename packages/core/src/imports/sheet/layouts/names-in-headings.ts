@@ -1,6 +1,7 @@
 import type { CsvRow } from "../../../csv/read-table";
 import { parseFlag } from "../../../csv/word-cells";
 import {
+	createParticipant,
 	findParticipant,
 	upsertParticipant,
 	type NamedParticipant,
@@ -14,7 +15,7 @@ import {
 	type PersonField,
 } from "../person-headings";
 import type { RowReader } from "../row-reader";
-import { parseRank, parseVerdict } from "../verdicts";
+import { parseRank, parseResultWord, parseVerdict } from "../verdicts";
 import { hasRemark, parseMarkedScore } from "./assign-values";
 import { ScoreCategories } from "./score-categories";
 
@@ -36,12 +37,10 @@ function parsePersonCell(
 		const rank = parseRank(cell);
 		if (rank !== null) return { rank };
 		// A tick says that they played, not that they won.
-		if (
-			/^p(layed)?$/i.test(cell) ||
-			(parseFlag(cell) !== null && !/\d/.test(cell))
-		)
-			return parseMark(cell);
+		if (parseFlag(cell) !== null && !/\d/.test(cell)) return parseMark(cell);
 	}
+	const result = parseResultWord(cell);
+	if (result) return result;
 	const verdict = parseVerdict(cell);
 	if (verdict) return { isWinner: verdict === "won" || verdict === "tie" };
 	return /^(dnp|absent|away)$/i.test(cell) ? null : { score: cell };
@@ -101,7 +100,10 @@ export class NamesInHeadings {
 					? parseMark(cell)
 					: parsePersonCell(field, cell)
 				: null;
-			const player: NamedParticipant = { who: "guest", name, ...details };
+			const player: NamedParticipant = {
+				...createParticipant(name),
+				...details,
+			};
 			categories?.addRow(row, player);
 			if (!details && !player.categoryScores) continue;
 			// Where another column shows who played, this one may hold a 0 for those who did not.

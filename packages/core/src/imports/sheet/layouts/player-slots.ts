@@ -8,7 +8,15 @@ import type { RowReader } from "../row-reader";
 import { parseRank, parseVerdict } from "../verdicts";
 import { hasNumberedPlayers, hasUnnamedScores } from "./unnamed-scores";
 
-export const SLOT_FIELDS = ["team", "rank", "score", "role", "winner"] as const;
+export const SLOT_FIELDS = [
+	"team",
+	"rank",
+	"score",
+	"role",
+	"turnOrder",
+	"isNewPlayer",
+	"winner",
+] as const;
 export type SlotField = (typeof SLOT_FIELDS)[number];
 
 /** A column of players' names, with the columns that describe those players. */
@@ -22,6 +30,8 @@ export interface PlayerSlot {
 	rank: number | undefined;
 	/** True for a heading such as "Finishing order", whose cells list the players from first to last. */
 	isRankedList: boolean;
+	/** True for a heading such as "Players (winner first)". */
+	isWinnerFirst: boolean;
 	/** True for a heading such as "Loser". */
 	namesLosers: boolean;
 	/** From a heading such as "Team B". */
@@ -33,6 +43,7 @@ export interface PlayerSlot {
 
 export const SIDE_HEADING = /^(white|black|home|away)$/i;
 const RANKED_LIST = /ranking|ranked|standings|placements|placings|finish/;
+const WINNER_FIRST = /\bwinner (listed )?first\b/;
 const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six"];
 const MEDAL_WORDS = ["gold", "silver", "bronze"];
 const RANK_WORDS = /runner|plac|platz|rank|pos/;
@@ -105,7 +116,9 @@ function createSlot(
 ): PlayerSlot {
 	const heading = reader.columns[index]?.heading ?? "";
 	const words = getWords(heading).join(" ");
-	const labels = getSlotLabels(heading);
+	const isWinnerFirst = WINNER_FIRST.test(words);
+	// Here "first" numbers no slot.
+	const labels = isWinnerFirst ? [] : getSlotLabels(heading);
 	const isRanked =
 		RANK_WORDS.test(words) ||
 		canMean(heading, "rank") ||
@@ -118,6 +131,7 @@ function createSlot(
 		rank: (isRanked && Number(labels[0])) || undefined,
 		isRankedList:
 			field === "player" && labels.length === 0 && RANKED_LIST.test(words),
+		isWinnerFirst,
 		namesLosers: LOSERS.test(words),
 		team: isRanked ? undefined : findTeam(reader, field, heading),
 		side: (!canMean(heading, field) && words) || undefined,

@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit";
 import type { CsvRow } from "../../../csv/read-table";
 import { parseScoreCell } from "../../../csv/score-cells";
 import { limits } from "../../../limits";
@@ -8,11 +9,29 @@ import type { RowReader } from "../row-reader";
 import { namesOnlyWinners } from "./winner-and-loser";
 
 const SEPARATOR = /\s*[;|/]\s*|,\s+|(?<=\d)\s?[-–:]\s?(?=\d)/;
+/** Fewer pairs are too often in descending order by chance. */
+const MIN_PAIR_COUNT = 4;
+
+/** True if the scores are pairs that always have the higher first, as "10-7" has whoever won. */
+function hasDescendingPairs(reader: RowReader): boolean {
+	if (!reader.has("winner") || reader.indexesOf("score").length !== 1)
+		return false;
+	const lists = reader
+		.getSampleValues("score")
+		.map((value) => value.split(SEPARATOR).map(Number))
+		.filter(({ length }) => length > 1);
+	return (
+		lists.length >= MIN_PAIR_COUNT &&
+		lists.every(
+			([first = 0, second = 0, ...rest]) =>
+				first >= second && rest.length === 0,
+		)
+	);
+}
 
 /** True if a play has several scores, such as "52-40" or "Score 1" and "Score 2", and no column says whose they are. */
 export function hasUnnamedScores(reader: RowReader): boolean {
-	if (reader.has("player") || reader.mapping.columns.some(isPersonField))
-		return false;
+	if (reader.mapping.columns.some(isPersonField)) return false;
 	const values = reader.getSampleValues("score");
 	// In "21/25" and "18/25", the second number is the maximum.
 	const maximums = new Set(
@@ -20,6 +39,7 @@ export function hasUnnamedScores(reader: RowReader): boolean {
 	);
 	if (values.length > 1 && maximums.size === 1 && !maximums.has(undefined))
 		return false;
+	if (reader.has("player")) return hasDescendingPairs(reader);
 	const lists = values.filter(
 		(value) => SEPARATOR.test(value) && !/\p{L}/u.test(value),
 	);
@@ -54,7 +74,7 @@ export function readNumberedPlayers(
 	);
 }
 
-/** Gives the better of two `scores` to the winner of two players. Any other scores are left unassigned. */
+/** Gives the better of two `scores` to the winning one of two equal sides, or both to a tie. Any other scores are left unassigned. */
 export function assignScoresByResult(
 	{ participants, unassigned }: PlayDraft,
 	scores: string[],
@@ -62,8 +82,16 @@ export function assignScoresByResult(
 ): void {
 	const totals = scores.flatMap((score) => parseScoreCell(score) ?? []);
 	const winners = participants.filter(({ isWinner }) => isWinner);
-	if (totals.length === 2 && participants.length === 2 && winners.length === 1)
-		for (const participant of participants) {
+	const hasTwoSides =
+		winners.length > 0 && participants.length === 2 * winners.length;
+	const isTie = participants.length === 2 && totals[0] === totals[1];
+	// A team's total is the sum of its players' scores, so its score is stored once.
+	const scorers = uniqBy(
+		participants,
+		(participant) => participant.team || participant,
+	);
+	if (totals.length === 2 && (hasTwoSides || isTie))
+		for (const participant of scorers) {
 			const hasMore = Boolean(participant.isWinner) !== (rule === "lowest");
 			participant.score = String((hasMore ? Math.max : Math.min)(...totals));
 		}
