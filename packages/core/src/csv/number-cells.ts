@@ -73,6 +73,9 @@ export function parseMinutes(
 ): number | null {
 	const wholeMinutes = bareUnit === "minutes" ? parseWhole(cell) : null;
 	if (wholeMinutes !== null && wholeMinutes > 0) return wholeMinutes;
+	const bareHours = bareUnit === "hours" ? parseDecimal(cell) : null;
+	if (bareHours !== null && bareHours > 0)
+		return Math.round(bareHours * 60) || null;
 
 	const bounds = replaceFractions(cell).split(
 		/[-/~]|\s(?:to|bis|à|a|tot|or)\s/,

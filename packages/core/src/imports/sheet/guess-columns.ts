@@ -1,5 +1,9 @@
 import { isWrittenDate, parseDate } from "../../csv/date-cells";
-import { parseDecimal, parseLinkedId } from "../../csv/number-cells";
+import {
+	parseDecimal,
+	parseLinkedId,
+	parseWhole,
+} from "../../csv/number-cells";
 import { parsePrice } from "../../csv/price-cells";
 import { parseDifficulty, parseFlag, parseRating } from "../../csv/word-cells";
 import {
@@ -32,6 +36,14 @@ function isName(value: string): boolean {
 	return players.length > 1 && players.every(({ score }) => score);
 }
 
+const MAX_COUNT = 999;
+
+/** "2", "2.0" or "2x". A spreadsheet's day numbers are larger. */
+function isCount(value: string): boolean {
+	const count = parseWhole(value.replace(/\s*(x|times)$/i, ""));
+	return count !== null && count <= MAX_COUNT;
+}
+
 const TIME_OF_DAY = /^[1-9]\d:\d\d|\d\s?[ap]m$/i;
 
 /** "Players", "Time", "Note" and "Place" each mean two things, which their cells tell apart. */
@@ -42,7 +54,7 @@ const FITS: Partial<Record<Field, (value: string) => boolean>> = {
 	rating: (value) => parseRating(value, 10) !== null,
 	difficulty: (value) => parseDifficulty(value) !== null,
 	expansion: (value) => parseFlag(value) !== null || !value.includes(" "),
-	date: (value) => /\d/.test(value) && !/^\d{1,3}\s*(x|times)?$/i.test(value),
+	date: (value) => /\d/.test(value) && !isCount(value),
 	price: (value) => parsePrice(value) !== null,
 	priority: (value) => parsePriority(value) !== null,
 	added: (value) => parseDate(value) !== null,

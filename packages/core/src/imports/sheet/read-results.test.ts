@@ -527,6 +527,8 @@ describe("collections", () => {
 		["Time", "1 day", { game: { playMinutes: 1440 } }],
 		["Status", "Want to sell", { status: "owned" }],
 		["Played", "4", { status: "owned" }],
+		["Played", "4.0", { status: "owned" }],
+		["Hours", "1.5E+00", { game: { playMinutes: 90 } }],
 		["Subtitle", "The Card Game", { game: { name: "Karuba: The Card Game" } }],
 	])('reads %s "%s"', (heading, cell, expected) => {
 		expect(
