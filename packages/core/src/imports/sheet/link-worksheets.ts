@@ -17,7 +17,6 @@ const PLAY_DETAILS: Field[] = [
 	"minutes",
 	"hours",
 	"variant",
-	"note",
 ];
 
 /** Names that are seldom known games are the sessions' titles. */
@@ -25,16 +24,21 @@ function holdsTitles({ values }: Column): boolean {
 	return values.filter(isKnownGame).length < values.length * MIN_KNOWN_SHARE;
 }
 
-/** The indexes of the columns of `plays` that `results` lacks. Empty unless one is a date, which shows that the rows are plays. */
-function findDetailIndexes(plays: Worksheet, results: Worksheet): number[] {
+/** The columns of `plays` that `results` lacks. Empty unless one is a date, which shows that the rows are plays. */
+function findDetails(
+	plays: Worksheet,
+	results: Worksheet,
+): { index: number; heading: string }[] {
 	const fields = guessColumns(plays.columns, "plays");
 	if (!fields.includes("date")) return [];
 	return plays.columns.flatMap((column, index) => {
 		const field = fields[index];
-		const isTitle = field === "name" && holdsTitles(column);
+		// Under their own heading, titles would be read as games.
+		if (field === "note" || (field === "name" && holdsTitles(column)))
+			return { index, heading: "Notes" };
 		const isDetail =
 			field && PLAY_DETAILS.includes(field) && !results.fields.includes(field);
-		return isDetail && !isTitle ? index : [];
+		return isDetail ? { index, heading: column.heading } : [];
 	});
 }
 
@@ -59,29 +63,30 @@ function indexPlayRows(
 function linkPair(plays: Worksheet, results: Worksheet): Worksheet | undefined {
 	const idIndex = results.fields.indexOf("playId");
 	const ids = results.columns[idIndex];
-	const detailIndexes = findDetailIndexes(plays, results);
-	if (!ids || detailIndexes.length === 0) return undefined;
+	const details = findDetails(plays, results);
+	if (!ids || details.length === 0) return undefined;
 	const cellsById = indexPlayRows(plays, ids.heading);
 	if (!cellsById || !ids.values.every((id) => cellsById.has(id)))
 		return undefined;
 
 	const rows = new PackedRows();
-	const appendCells = (details: string[], cells: string[]): void =>
-		appendRow(rows, {
-			number: rows.length + 1,
-			cells: [...detailIndexes.map((index) => details[index] ?? ""), ...cells],
-		});
-	const listHeadings = ({ columns }: Worksheet): string[] =>
-		columns.map(({ heading }) => heading);
-	appendCells(listHeadings(plays), listHeadings(results));
-	for (const { cells } of iterateRowsBelow(results.table, results.headerRow))
-		appendCells(cellsById.get(cells[idIndex]?.trim() ?? "") ?? [], cells);
-	const unusedHeadings = listHeadings(plays).filter(
-		(heading, index) =>
-			heading &&
-			!detailIndexes.includes(index) &&
-			!results.columns.some((column) => column.heading === heading),
+	const appendCells = (cells: string[]): void =>
+		appendRow(rows, { number: rows.length + 1, cells });
+	const headings = [...details, ...results.columns].map(
+		({ heading }) => heading,
 	);
+	appendCells(headings);
+	for (const { cells } of iterateRowsBelow(results.table, results.headerRow)) {
+		const playCells = cellsById.get(cells[idIndex]?.trim() ?? "") ?? [];
+		appendCells([
+			...details.map(({ index }) => playCells[index] ?? ""),
+			...cells,
+		]);
+	}
+	const unusedHeadings = plays.columns
+		.filter((_, index) => !details.some((detail) => detail.index === index))
+		.map(({ heading }) => heading)
+		.filter((heading) => heading && !headings.includes(heading));
 	return {
 		...createWorksheet(`2 sheets: ${plays.name} with ${results.name}`, rows),
 		sourceNames: [plays.name, results.name],

@@ -74,8 +74,6 @@ export function findBestScorers(
 	if (hasUnreadScore) return [];
 	// One score among several players says nothing about the others.
 	if (totals.filter(({ total }) => total !== null).length < 2) return [];
-	// Zeros all round fill a row whose scores were not kept.
-	if (totals.every(({ total }) => !total)) return [];
 	const winnerIds = proposeWinners(rule, totals);
 	return participants.filter((_, index) => winnerIds.includes(`${index}`));
 }
@@ -98,6 +96,8 @@ export function isDecidedByScores(
 		verdict === null &&
 		unreadCells.length === 0 &&
 		participants.filter(({ score }) => score).length > 1 &&
+		// Zeros all round fill a row whose scores were not kept.
+		participants.some(({ score }) => score && parseScoreCell(score) !== 0) &&
 		!participants.some(({ isWinner, rank }) => isWinner || rank) &&
 		!participants.every(({ isWinner }) => isWinner === false)
 	);

@@ -123,14 +123,28 @@ describe("linkWorksheets", () => {
 		]);
 	});
 
-	it("does not take the sessions' titles for games", () => {
+	it.each([2, 12])("reads the titles of %i sessions as notes", (count) => {
+		const rows = Array.from(
+			{ length: count },
+			(_, index) => `${index + 1},2024-03-25,Rematch ${index + 1}`,
+		);
+		expect(linkPlays(["Play id,Date,Game name", ...rows])?.fields).toEqual([
+			"date",
+			"note",
+			"playId",
+			"player",
+			"score",
+		]);
+	});
+
+	it("names the columns that it leaves out", () => {
 		expect(
 			linkPlays([
-				"Play id,Date,Name",
-				"1,2024-03-25,Rainy Monday",
-				"2,2024-04-01,The rematch",
+				"Play id,Date,Weather",
+				"1,2024-03-25,Rain",
+				"2,2024-04-01,Sun",
 			])?.unusedHeadings,
-		).toEqual(["Name"]);
+		).toEqual(["Weather"]);
 	});
 
 	it.each([
