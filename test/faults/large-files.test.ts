@@ -16,7 +16,12 @@ import {
 	createPlayLogCsv,
 } from "../support/oversized-files";
 import { listProcessTree, measurePeakMb } from "../support/process-memory";
-import { processed, readyRulebook, uploadRulebook } from "../support/rulebooks";
+import {
+	pdfOfLength,
+	processed,
+	readyRulebook,
+	uploadRulebook,
+} from "../support/rulebooks";
 import { DEV_API_ENTRY } from "../support/server-process";
 import { useServerProcess } from "../support/use-server-process";
 import { startEndlessUpload } from "./support/start-endless-upload";
@@ -99,6 +104,19 @@ describe("memory", () => {
 
 		expect(scan.candidates[0].name).toBe("Wingspan");
 		expect(errorCodes).toEqual(["pdf_too_complex", "pdf_too_complex"]);
+	});
+
+	test("ends the idle standard process for a long rulebook", async () => {
+		await server.restart();
+		await makeMember(ana);
+		await previewFile("Name\nAzul");
+		const [child] = (await listProcessTree(server.getPid())).filter(
+			({ pid }) => pid !== server.getPid(),
+		);
+
+		await processed(ana, await uploadRulebook(ana, await pdfOfLength(201)));
+
+		expect(await listProcessTree(child.pid)).toEqual([]);
 	});
 
 	test("reads a play log without holding its plays", async () => {
