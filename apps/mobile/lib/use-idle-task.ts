@@ -8,8 +8,8 @@ export function useIdleTask(task: () => unknown, isEnabled = true): void {
 		if (!isEnabled) return;
 		// Safari has no idle callbacks.
 		if (typeof requestIdleCallback === "undefined") {
-			task();
-			return;
+			const timerId = setTimeout(task, 0);
+			return () => clearTimeout(timerId);
 		}
 		const callbackId = requestIdleCallback(() => task(), {
 			timeout: IDLE_TIMEOUT_MS,

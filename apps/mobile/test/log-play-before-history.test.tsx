@@ -42,6 +42,14 @@ test("the form takes the game's usual sheet when the older plays arrive", async 
 	expect(screen.getByText("Lowest wins")).toBeOnTheScreen();
 });
 
+test("a starter game that was never played takes its ready sheet when the plays arrive", async () => {
+	const game = server.addGame({ name: "No Thanks!" });
+	act(() => router.push(getLogPlayHref({ gameId: game.id })));
+	await screen.findByText("No Thanks!");
+	releasePlays();
+	expect(await screen.findByText("Lowest wins")).toBeOnTheScreen();
+});
+
 test("no score cell is shown before the sheet is known", () => {
 	expect(screen.queryByLabelText(/ for You$/)).toBeNull();
 });

@@ -25,7 +25,7 @@ interface Changes {
 /** Up to this size, sending every cached version costs less than a request for bucket digests. */
 const MAX_UNBUCKETED_COUNT = 200;
 /** A response is parsed at once, so this bounds how long the UI thread blocks. */
-const RECORDS_PER_REQUEST = 2000;
+const RECORDS_PER_REQUEST = 1400;
 const CONCURRENT_REQUEST_COUNT = 3;
 
 async function findChangedBuckets(

@@ -3,13 +3,7 @@ import {
 	type FlashListProps,
 	type FlashListRef,
 } from "@shopify/flash-list";
-import {
-	startTransition,
-	useEffect,
-	useState,
-	type ReactNode,
-	type Ref,
-} from "react";
+import { useDeferredValue, type ReactNode, type Ref } from "react";
 import { Platform } from "react-native";
 import { ListCell } from "./list-cell";
 import { useRefreshControl } from "./pull-to-refresh";
@@ -37,17 +31,11 @@ export type VirtualListProps<Item> = Omit<
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
 	const refreshControl = useRefreshControl();
 	// The first paint does not wait for the rows below the screen.
-	const [isPainted, setIsPainted] = useState(false);
-	useEffect(() => {
-		const frameId = requestAnimationFrame(() =>
-			startTransition(() => setIsPainted(true)),
-		);
-		return () => cancelAnimationFrame(frameId);
-	}, []);
+	const hasOffscreenRows = useDeferredValue(true, false);
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
-			drawDistance={isPainted ? DRAW_DISTANCE : 0}
+			drawDistance={hasOffscreenRows ? DRAW_DISTANCE : 0}
 			// react-native-web would blur the field on any scroll, a programmatic one included.
 			keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 			keyboardShouldPersistTaps="handled"
