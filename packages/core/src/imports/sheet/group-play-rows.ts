@@ -14,6 +14,7 @@ import type { RowReader } from "./row-reader";
 function canJoin(
 	{ participants }: PlayRows,
 	{ participants: [player] }: PlayDraft,
+	hasPlayId: boolean,
 ): boolean {
 	if (
 		!player ||
@@ -21,6 +22,8 @@ function canJoin(
 		participants.length > limits.playersPerPlay
 	)
 		return false;
+	// Without an id, a repeated placeholder can as well start the next play.
+	if (hasPlayId && player.who === "anonymous") return true;
 	return !findParticipant(participants, player.name);
 }
 
@@ -76,10 +79,11 @@ function* groupPlayerRows(
 			!restatesPlay(reader, row, rowAbove) &&
 			!(splitsAtEmptyRows && group?.rows.at(-1)?.number !== row.number - 1);
 		rowAbove = row;
+		const hasPlayId = reader.text(row, "playId") !== "";
 		if (
 			group &&
-			(isAdjacent || reader.text(row, "playId")) &&
-			canJoin(group, draft)
+			(isAdjacent || hasPlayId) &&
+			canJoin(group, draft, hasPlayId)
 		) {
 			group.rows.push(row);
 			group.participants.push(...draft.participants);

@@ -32,15 +32,12 @@ export function createParticipant(name: string): NamedParticipant {
 	return { who: isPlaceholderName(name) ? "anonymous" : "guest", name };
 }
 
-/** Never an anonymous one, because several can have the same placeholder for a name. */
 export function findParticipant(
 	participants: NamedParticipant[],
 	name: string,
 ): NamedParticipant | undefined {
 	const key = guestKey(name);
-	return participants.find(
-		({ who, name: other }) => who !== "anonymous" && guestKey(other) === key,
-	);
+	return participants.find((participant) => guestKey(participant.name) === key);
 }
 
 /** Adds `player` to `participants`, or fills in the participant of that name. Returns the listed one. */

@@ -43,6 +43,21 @@ describe("every player is kept", () => {
 			"Omar #2, Max #1*, Uma",
 		],
 		[
+			"one guest who has a column in two blocks",
+			["Omar score,Guest score,Omar rank,Guest rank", "28,31,2,1"],
+			"Omar #2 28, Guest #1 31*",
+		],
+		[
+			"one guest who is named again beside a score",
+			["Players,Scores", "Omar & Guest,Guest: 31; Omar: 28"],
+			"Omar 28, Guest 31*",
+		],
+		[
+			"two guests in the rows of one numbered play",
+			["Play id,Player,Score", "1,Guest,28", "1,Guest,31", "1,Omar,12"],
+			"Guest 28, Guest 31*, Omar 12",
+		],
+		[
 			"names and scores between spaces",
 			["Players,Scores", "Omar Max Uma,28 31 12"],
 			"Omar 28, Max 31*, Uma 12",
@@ -138,6 +153,20 @@ describe("results", () => {
 				"Omar & Max,Max,45-44",
 			],
 			"Omar 28, Max 31*",
+		],
+		[
+			"a solo score among such pairs",
+			[
+				"Players,Winner,Score",
+				"Max,Max,77",
+				...Array(4).fill("Omar & Max,Max,31-28"),
+			],
+			"Max 77*",
+		],
+		[
+			"lists that are sorted by score in the players' order",
+			["Players,Winner,Scores", ...Array(4).fill("Omar & Max,Max,31;28")],
+			"Omar 31, Max 28*",
 		],
 		[
 			"a list with the winner first",

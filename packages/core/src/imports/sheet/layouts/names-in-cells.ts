@@ -39,13 +39,14 @@ function namesSide({ side }: PlayerSlot, cell: string): boolean {
 		: SIDE_HEADING.test(side) && side.charAt(0) === text;
 }
 
-/** A name that another column repeats is the same person, unless the two have different scores. */
+/** A name that another column repeats is the same person, unless it is a placeholder or the two have different scores. */
 function addToPlay(
 	participants: NamedParticipant[],
 	player: NamedParticipant,
 ): NamedParticipant {
 	const { score } = findParticipant(participants, player.name) ?? {};
-	if (!score || !player.score || score === player.score)
+	const hasOtherScore = score && player.score && score !== player.score;
+	if (player.who !== "anonymous" && !hasOtherScore)
 		return upsertParticipant(participants, player);
 	participants.push(player);
 	return player;

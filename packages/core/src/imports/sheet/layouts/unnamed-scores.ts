@@ -9,6 +9,8 @@ import type { RowReader } from "../row-reader";
 import { namesOnlyWinners } from "./winner-and-loser";
 
 const SEPARATOR = /\s*[;|/]\s*|,\s+|(?<=\d)\s?[-–:]\s?(?=\d)/;
+/** A list with commas follows the order of the players. */
+const PAIR = /^(\d+) ?[-–:] ?(\d+)$/;
 /** Fewer pairs are too often in descending order by chance. */
 const MIN_PAIR_COUNT = 4;
 
@@ -18,14 +20,13 @@ function hasDescendingPairs(reader: RowReader): boolean {
 		return false;
 	const lists = reader
 		.getSampleValues("score")
-		.map((value) => value.split(SEPARATOR).map(Number))
-		.filter(({ length }) => length > 1);
+		.filter((value) => SEPARATOR.test(value));
 	return (
 		lists.length >= MIN_PAIR_COUNT &&
-		lists.every(
-			([first = 0, second = 0, ...rest]) =>
-				first >= second && rest.length === 0,
-		)
+		lists.every((value) => {
+			const [, first, second] = PAIR.exec(value) ?? [];
+			return Number(first) >= Number(second);
+		})
 	);
 }
 
@@ -74,7 +75,7 @@ export function readNumberedPlayers(
 	);
 }
 
-/** Gives the better of two `scores` to the winning one of two equal sides, or both to a tie. Any other scores are left unassigned. */
+/** Gives the better of two `scores` to the winning one of two equal sides, both to a tie, or one to a solo player. Any other scores are left unassigned. */
 export function assignScoresByResult(
 	{ participants, unassigned }: PlayDraft,
 	scores: string[],
@@ -90,7 +91,8 @@ export function assignScoresByResult(
 		participants,
 		(participant) => participant.team || participant,
 	);
-	if (totals.length === 2 && (hasTwoSides || isTie))
+	const isSolo = participants.length === 1 && totals.length === 1;
+	if (isSolo || (totals.length === 2 && (hasTwoSides || isTie)))
 		for (const participant of scorers) {
 			const hasMore = Boolean(participant.isWinner) !== (rule === "lowest");
 			participant.score = String((hasMore ? Math.max : Math.min)(...totals));
