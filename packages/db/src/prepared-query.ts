@@ -51,7 +51,12 @@ export function createPreparedQuery(
 		})) as pg.Client;
 		const timer = startQueryTimer(client, timeoutMs);
 		try {
-			return (await client.query({ name, text, values })).rows;
+			// pg's own promise has a callback that V8 allocates in the old generation, which keeps the rows until a full collection.
+			return await new Promise((resolve, reject) =>
+				client.query({ name, text, values }, (error, result) =>
+					error ? reject(error) : resolve(result.rows),
+				),
+			);
 		} finally {
 			clearTimeout(timer);
 			connectionManager.releaseConnection(client);
