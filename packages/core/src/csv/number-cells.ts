@@ -71,11 +71,11 @@ export function parseMinutes(
 	cell: string | undefined,
 	bareUnit: "minutes" | "hours" = "minutes",
 ): number | null {
-	const wholeMinutes = bareUnit === "minutes" ? parseWhole(cell) : null;
-	if (wholeMinutes !== null && wholeMinutes > 0) return wholeMinutes;
-	const bareHours = bareUnit === "hours" ? parseDecimal(cell) : null;
-	if (bareHours !== null && bareHours > 0)
-		return Math.round(bareHours * 60) || null;
+	const bareMinutes =
+		bareUnit === "minutes"
+			? (parseWhole(cell) ?? 0)
+			: (parseDecimal(cell) ?? 0) * 60;
+	if (bareMinutes > 0) return Math.round(bareMinutes) || null;
 
 	const bounds = replaceFractions(cell).split(
 		/[-/~]|\s(?:to|bis|à|a|tot|or)\s/,

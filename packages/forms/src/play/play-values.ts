@@ -80,7 +80,7 @@ export function valuesOfPlay(
 	};
 }
 
-function toParticipantValues(
+export function toParticipantValues(
 	participant: Participant,
 	categories: string[],
 ): ParticipantValues {

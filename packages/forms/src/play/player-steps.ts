@@ -1,6 +1,12 @@
+import { PARTICIPANT_DEFAULTS } from "@lidlift/core/plays/fields";
 import { isSamePlayer, toPlayer, type Player } from "@lidlift/core/plays/seats";
 import { hasScores } from "./cells";
-import type { ParticipantValues, PlayStep, PlayValues } from "./play-values";
+import {
+	toParticipantValues,
+	type ParticipantValues,
+	type PlayStep,
+	type PlayValues,
+} from "./play-values";
 
 /** The seat that a player already has. An anonymous player never has one. */
 export function findSeat(
@@ -15,18 +21,16 @@ function newSeat(
 	player: Player,
 	id: string,
 ): ParticipantValues {
-	return {
-		id,
-		...toPlayer(player),
-		team: null,
-		scores: values.categories.map(() => ""),
-		typedTotal: "",
-		rank: null,
-		role: "",
-		turnOrder: null,
-		isStartPlayer: false,
-		isNewPlayer: false,
-	};
+	return toParticipantValues(
+		{
+			...PARTICIPANT_DEFAULTS,
+			id,
+			...toPlayer(player),
+			categoryScores: {},
+			total: null,
+		},
+		values.categories,
+	);
 }
 
 export function addPlayer(player: Player, newId: () => string): PlayStep {

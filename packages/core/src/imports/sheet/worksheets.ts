@@ -117,24 +117,17 @@ function getLayoutKey({ columns }: Worksheet): string {
 	).join();
 }
 
-/** Equal for "Ana", "A-points" and "Ana total", so that each sheet's scores go to her one column. */
-function getPersonKey(
-	{ columns, fields }: Worksheet,
-	heading: string,
-	field: Field,
-): string {
+/**
+ * Identifies each column across sheets, by its heading and the number of equal ones before it.
+ * "Ana", "A-points" and "Ana total" are equal, so that each sheet's scores go to her one column.
+ */
+function listColumnKeys({ columns, fields }: Worksheet): string[] {
 	const winners = listWinners(columns[fields.indexOf("winner")]?.values ?? []);
-	const name = expandInitial(parsePersonHeading(heading).name, winners);
-	return `${field} ${nameKey(name)}`;
-}
-
-/** Identifies each column across sheets, by its heading or person and the number of equal ones before it. */
-function listColumnKeys(sheet: Worksheet): string[] {
-	const keys = sheet.columns.map(({ heading }, index) => {
-		const field = sheet.fields[index] ?? null;
-		return isPersonField(field)
-			? getPersonKey(sheet, heading, field)
-			: nameKey(heading);
+	const keys = columns.map(({ heading }, index) => {
+		const field = fields[index] ?? null;
+		if (!isPersonField(field)) return nameKey(heading);
+		const name = expandInitial(parsePersonHeading(heading).name, winners);
+		return `${field} ${nameKey(name)}`;
 	});
 	return keys.map(
 		(key, index) =>

@@ -103,6 +103,18 @@ function assignNamedScores(
 	return isScoreList;
 }
 
+/** Gives each of `sides` one of the values in `cell`. Returns false if the counts do not match. */
+function assignToSides(
+	sides: NamedParticipant[][],
+	field: DetailField,
+	cell: string,
+): boolean {
+	const values = splitValues(cell, field, sides.length);
+	if (!values) return false;
+	sides.forEach((side, index) => setValue(side, field, values[index] ?? ""));
+	return true;
+}
+
 /** "Ana,Ben;Cleo,Dev" with "1;2" is two teams. Returns false if no separator gives one side for each value. */
 function assignToTeams(
 	participants: NamedParticipant[],
@@ -111,15 +123,16 @@ function assignToTeams(
 	cell: string,
 ): boolean {
 	for (const separator of SIDE_SEPARATORS) {
-		const sides = namesCell.split(separator);
-		const values = sides.length > 1 && splitValues(cell, field, sides.length);
-		if (!values) continue;
+		const texts = namesCell.split(separator);
+		if (texts.length < 2) continue;
 		const remaining = [...participants];
-		sides.forEach((side, index) => {
-			const members = remaining.splice(0, parsePlayers(side).length);
+		const sides = texts.map((text) =>
+			remaining.splice(0, parsePlayers(text).length),
+		);
+		if (!assignToSides(sides, field, cell)) continue;
+		sides.forEach((members, index) => {
 			if (members.length > 1)
 				for (const member of members) member.team ??= `Team ${index + 1}`;
-			setValue(members, field, values[index] ?? "");
 		});
 		return true;
 	}
@@ -133,17 +146,10 @@ export function assignToNamedTeams(
 	cell: string,
 ): boolean {
 	if (!participants.every(({ team }) => team)) return false;
-	const teams = uniq(participants.map(({ team }) => team));
-	const values = teams.length > 1 && splitValues(cell, field, teams.length);
-	if (!values) return false;
-	teams.forEach((name, index) =>
-		setValue(
-			participants.filter(({ team }) => team === name),
-			field,
-			values[index] ?? "",
-		),
+	const sides = uniq(participants.map(({ team }) => team)).map((name) =>
+		participants.filter(({ team }) => team === name),
 	);
-	return true;
+	return sides.length > 1 && assignToSides(sides, field, cell);
 }
 
 /**
@@ -161,18 +167,13 @@ export function assignValues(
 ): boolean {
 	if (field === "score" && assignNamedScores(participants, cell)) return true;
 	if (participants.length === 0) return false;
-	const values = splitValues(cell, field, participants.length);
-	if (values) {
-		participants.forEach((participant, index) =>
-			setValue([participant], field, values[index] ?? ""),
-		);
-		return true;
-	}
+	const individuals = participants.map((participant) => [participant]);
+	if (assignToSides(individuals, field, cell)) return true;
 	if (assignToTeams(participants, namesCell, field, cell)) return true;
 	if (!isOneSide) return false;
 	// Players who share a cell without being a team are tied.
 	const isTeam = participants.every(({ team }) => team);
-	for (const side of isTeam ? [participants] : participants.map((one) => [one]))
+	for (const side of isTeam ? [participants] : individuals)
 		setValue(side, field, cell);
 	return true;
 }

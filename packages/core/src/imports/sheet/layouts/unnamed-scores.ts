@@ -81,6 +81,7 @@ export function assignScoresByResult(
 	scores: string[],
 	rule: PlayRule | undefined,
 ): void {
+	if (!scores.some(Boolean)) return;
 	const totals = scores.flatMap((score) => parseScoreCell(score) ?? []);
 	const winners = participants.filter(({ isWinner }) => isWinner);
 	const hasTwoSides =
@@ -97,7 +98,7 @@ export function assignScoresByResult(
 			const hasMore = Boolean(participant.isWinner) !== (rule === "lowest");
 			participant.score = String((hasMore ? Math.max : Math.min)(...totals));
 		}
-	else if (scores.some(Boolean))
+	else
 		unassigned.push({
 			field: "score",
 			cell: scores.filter(Boolean).join(", "),
